@@ -1,0 +1,83 @@
+import i18next from 'i18next';
+import backupText from './en/backup.json';
+import commonText from './en/common.json';
+import controlsText from './en/controls.json';
+import documentsText from './en/documents.json';
+import environmentText from './en/environment.json';
+import equipmentText from './en/equipment.json';
+import formText from './en/form.json';
+import gapsText from './en/gaps.json';
+import importText from './en/import.json';
+import indicatorsText from './en/indicators.json';
+import inspectionText from './en/inspection.json';
+import nonconformitiesText from './en/nonconformities.json';
+import peopleText from './en/people.json';
+import poctText from './en/poct.json';
+import qcText from './en/qc.json';
+import reagentsText from './en/reagents.json';
+import registrationText from './en/registration.json';
+import reportsText from './en/reports.json';
+import schedulesText from './en/schedules.json';
+import selfcheckText from './en/selfcheck.json';
+import settingsText from './en/settings.json';
+import shiftsText from './en/shifts.json';
+import trailText from './en/trail.json';
+import workbenchText from './en/workbench.json';
+import errorsText from './en/errors.json';
+import problemsText from './en/problems.json';
+
+export const i18n = i18next.createInstance();
+
+i18n.init({
+  lng: 'en',
+  initAsync: false,
+  interpolation: {escapeValue: false},
+  resources: {
+    en: {
+      translation: {
+        backup: backupText,
+        common: commonText,
+        controls: controlsText,
+        documents: documentsText,
+        environment: environmentText,
+        equipment: equipmentText,
+        form: formText,
+        gaps: gapsText,
+        import: importText,
+        indicators: indicatorsText,
+        inspection: inspectionText,
+        nonconformities: nonconformitiesText,
+        people: peopleText,
+        poct: poctText,
+        qc: qcText,
+        reagents: reagentsText,
+        registration: registrationText,
+        reports: reportsText,
+        schedules: schedulesText,
+        selfcheck: selfcheckText,
+        settings: settingsText,
+        shifts: shiftsText,
+        trail: trailText,
+        workbench: workbenchText,
+        errors: errorsText,
+        problems: problemsText,
+      },
+    },
+  },
+});
+
+export const t = (key, params) => i18n.t(key, params);
+
+const wordings = new Map();
+
+/** Text from a JSON definition. Its English wording is its key in the `definitions` namespace. */
+export function wording(english) {
+  if (!wordings.has(english)) {
+    wordings.set(english, i18n.t(english, {ns: 'definitions', keySeparator: false, nsSeparator: false}));
+  }
+  return wordings.get(english);
+}
+
+/** What to tell the user about an error or a field's problem. */
+export const errorText = (error) =>
+  error.key ? t(error.key, error.params) : t('errors.unexpected', {detail: error.message});

@@ -1,0 +1,20 @@
+export const distinct = (items) => [...new Set(items)];
+
+export const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
+
+/** A Map from each key to its items, in the order first seen. */
+export function groupBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (groups.has(key)) {
+      groups.get(key).push(item);
+    } else {
+      groups.set(key, [item]);
+    }
+  }
+  return groups;
+}
+
+export const chunksOf = (items, size) =>
+  Array.from({length: Math.ceil(items.length / size)}, (_, n) => items.slice(n * size, (n + 1) * size));
