@@ -1,0 +1,55 @@
+const MAX_PENDING = 50;
+
+/** Reminders that fire, unseen, once `clock` passes their time. `allowed` is the permission before any request. */
+export function createNotifier({clock, allowed = false}) {
+  const reminders = new Map();
+  const listeners = new Set();
+  let denied = false;
+
+  const scheduled = () =>
+    [...reminders.values()].filter(({fireAt}) => fireAt > clock.now().getTime()).sort((a, b) => a.fireAt - b.fireAt);
+
+  const notifier = {
+    async requestPermission() {
+      allowed = !denied;
+      return allowed;
+    },
+    isAllowed: async () => allowed,
+    async schedule({id, fireAt, title, body}) {
+      if (![id, title, body].every((text) => typeof text === 'string') || typeof fireAt !== 'number') {
+        throw new TypeError('A reminder has text for its id, title and body, and milliseconds for fireAt');
+      }
+      if (!(fireAt > clock.now().getTime())) {
+        throw new RangeError(`Reminder ${id} must fire in the future`);
+      }
+      if (scheduled().filter((other) => other.id !== id).length >= MAX_PENDING) {
+        throw new RangeError(`No more than ${MAX_PENDING} reminders can be pending`);
+      }
+      reminders.set(id, {id, fireAt, title, body});
+    },
+    pendingIds: async () => scheduled().map(({id}) => id),
+    async cancel(id) {
+      reminders.delete(id);
+    },
+    cancelAll: async () => reminders.clear(),
+    async openSettings() {
+      notifier.settingsOpened += 1;
+    },
+    onPress(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+
+    // The phone has none of these.
+    scheduled,
+    settingsOpened: 0,
+    setAllowed(answer) {
+      allowed = answer;
+      denied = !answer;
+    },
+    press: () => listeners.forEach((listener) => listener()),
+  };
+  return notifier;
+}

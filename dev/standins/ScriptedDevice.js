@@ -1,0 +1,95 @@
+import {createCamera} from './Camera';
+import {webCrypto} from './Crypto';
+import {createDatabase} from './Database';
+import {createFiles} from './Files';
+import {createMemoryDisk} from './MemoryDisk';
+import {createNotifier} from './Notifier';
+import {createPreferences} from './Preferences';
+import {createSharer} from './Sharer';
+import {createMemoryEngine} from './SqliteEngine';
+
+const encode = (text) => new TextEncoder().encode(text);
+
+function createStillClock(start) {
+  let time = new Date(start).getTime();
+  return {
+    now: () => new Date(time),
+    set(instant) {
+      time = new Date(instant).getTime();
+    },
+    advance(milliseconds) {
+      time += milliseconds;
+    },
+  };
+}
+
+function createScriptedFiles({disk, root}) {
+  const picks = [];
+  const viewed = [];
+  const dialogs = {
+    choose() {
+      const next = picks.shift();
+      if (next instanceof Error) {
+        throw next;
+      }
+      return typeof next?.bytes === 'string' ? {...next, bytes: encode(next.bytes)} : next;
+    },
+    view(file) {
+      viewed.push(file);
+    },
+    imageUri: (location) => `file://${location}`,
+  };
+  return {...createFiles({disk, root, dialogs}), viewed, queuePick: (file) => picks.push(file)};
+}
+
+function createRecordingSharer(files) {
+  const shared = [];
+  let cancelling = false;
+  function deliver(file) {
+    if (cancelling) {
+      cancelling = false;
+      return false;
+    }
+    shared.push(file);
+    return true;
+  }
+  return {
+    ...createSharer({files, deliver}),
+    shared,
+    cancelNext() {
+      cancelling = true;
+    },
+  };
+}
+
+function createRecordingPrinter(files) {
+  const printed = [];
+  return {
+    printed,
+    async toPdf(html, path) {
+      const output = `cache/${webCrypto.randomId()}.pdf`;
+      await files.append(output, encode(`%PDF-1.4\n${html}`));
+      await files.move(output, path);
+      printed.push({html, path});
+      return true;
+    },
+  };
+}
+
+/** A phone with nobody holding it: a script sets its clock, answers its dialogs and reads what left it. */
+export function createScriptedDevice({sqlite3, now = new Date(), disk = createMemoryDisk(), root = '/phone'}) {
+  const clock = createStillClock(now);
+  const files = createScriptedFiles({disk, root});
+  return {
+    database: createDatabase({engine: createMemoryEngine(sqlite3), files, namespace: webCrypto.randomId()}),
+    preferences: createPreferences(),
+    files,
+    camera: createCamera(files),
+    notifier: createNotifier({clock}),
+    sharer: createRecordingSharer(files),
+    crypto: {...webCrypto},
+    printer: createRecordingPrinter(files),
+    clock,
+    disk,
+  };
+}
