@@ -1,0 +1,3 @@
+<resources>
+    <color name="clausebook_teal">#0b7575</color>
+</resources>
