@@ -1,0 +1,17 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {space} from '../theme/Theme';
+import {Text} from './Text';
+
+export function AidNote() {
+  const {t} = useTranslation();
+  return (
+    <Text variant="caption" muted style={styles.note}>
+      {t('controls.aidNote')}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {paddingVertical: space.xs, fontSize: 12, textAlign: 'center'},
+});

@@ -1,0 +1,42 @@
+import {StyleSheet, View} from 'react-native';
+import {colors, radius, sizes} from '../theme/Theme';
+import {Icon} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+function initialsOf(name) {
+  const letters = (name.match(/[^\s.,()]+/g) ?? []).map((word) => Array.from(word)[0].toUpperCase());
+  return letters.length > 1 ? letters[0] + letters[letters.length - 1] : letters[0];
+}
+
+export function Avatar({name, label = name, onPress}) {
+  const face = name ? (
+    <Text variant="label" tone="info" maxFontSizeMultiplier={1.2}>
+      {initialsOf(name)}
+    </Text>
+  ) : (
+    <Icon name="account-outline" />
+  );
+  return onPress ? (
+    <Touchable label={label} onPress={onPress} style={styles.avatar}>
+      {face}
+    </Touchable>
+  ) : (
+    <View accessible role="img" aria-label={label} style={styles.avatar}>
+      {face}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: {
+    width: sizes.target,
+    height: sizes.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+    borderRadius: radius.pill,
+    backgroundColor: colors.selected,
+  },
+});

@@ -1,0 +1,43 @@
+import {StyleSheet} from 'react-native';
+import {colors, fonts, radius, sizes, space} from '../theme/Theme';
+import {Icon} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+/** The tile that choices, tabs and dropdowns share. Choosing it never changes its size, so its neighbours stay put. */
+export function ChoiceTile({text, icon, trailingIcon, chosen, label = text, ...props}) {
+  const color = chosen ? colors.primary : colors.text;
+  return (
+    <Touchable {...props} label={label} style={[styles.tile, chosen && styles.chosen]}>
+      {Boolean(icon) && <Icon name={icon} size={18} color={color} />}
+      <Text style={[styles.text, {color}]}>{text}</Text>
+      {Boolean(trailingIcon) && <Icon name={trailingIcon} size={18} color={color} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    minWidth: 56,
+    maxWidth: '100%',
+    minHeight: sizes.target,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  chosen: {
+    paddingHorizontal: space.md - 1,
+    paddingVertical: space.sm - 1,
+    borderWidth: 2,
+    borderColor: colors.outline,
+    backgroundColor: colors.selected,
+  },
+  text: {flexShrink: 1, fontFamily: fonts.medium},
+});

@@ -1,0 +1,44 @@
+import {StyleSheet, View} from 'react-native';
+import {space, tones} from '../theme/Theme';
+import {Icon} from './Icon';
+import {Text} from './Text';
+
+export function Field({label, required, error, help, children}) {
+  return (
+    <View style={styles.field}>
+      {Boolean(label) && (
+        <View style={styles.line}>
+          <Text variant="label" style={styles.text}>
+            {label}
+          </Text>
+          {Boolean(required) && (
+            <Text aria-hidden variant="label" tone="problem">
+              *
+            </Text>
+          )}
+        </View>
+      )}
+      {children}
+      {Boolean(error) && (
+        <View style={styles.line}>
+          <Icon name={tones.problem.icon} size={17} color={tones.problem.text} />
+          <Text role="alert" aria-live="polite" variant="caption" tone="problem" style={styles.text}>
+            {error}
+          </Text>
+        </View>
+      )}
+      {Boolean(help) && (
+        <Text variant="caption" muted style={styles.help}>
+          {help}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {gap: 6},
+  line: {flexDirection: 'row', gap: space.xs, paddingHorizontal: space.xs},
+  text: {flexShrink: 1},
+  help: {paddingHorizontal: space.xs},
+});

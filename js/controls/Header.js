@@ -1,0 +1,50 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {space} from '../theme/Theme';
+import {IconButton} from './IconButton';
+import {Text} from './Text';
+
+// The header never scrolls away, so its growth is bounded to leave room for the page.
+const MAX_TEXT_SCALE = 1.4;
+
+export function Header({title, subtitle, onBack, right, large}) {
+  const {t} = useTranslation();
+  return (
+    <View style={[styles.header, onBack && styles.withBack]}>
+      {onBack && <IconButton icon="arrow-left" label={t('controls.back')} onPress={onBack} />}
+      <View style={styles.titles}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          style={!large && styles.smallTitle}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="caption" muted numberOfLines={3} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <View style={styles.right}>{right}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: 68,
+    paddingTop: space.md,
+    paddingBottom: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.md,
+  },
+  withBack: {paddingLeft: space.xs},
+  titles: {flex: 1},
+  smallTitle: {fontSize: 19, lineHeight: 24},
+  right: {flexDirection: 'row', alignItems: 'center', maxWidth: '55%'},
+});

@@ -1,0 +1,7 @@
+import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons';
+import {colors} from '../theme/Theme';
+
+/** Always decorative: the control around it carries the name. */
+export function Icon({name, size = 22, color = colors.primary}) {
+  return <MaterialDesignIcons aria-hidden name={name} size={size} color={color} />;
+}

@@ -1,0 +1,31 @@
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import {colors, radius, sizes} from '../theme/Theme';
+import {useBusyPress} from './BusyPress';
+import {Icon} from './Icon';
+import {Touchable} from './Touchable';
+
+export function IconButton({icon, label, hint, disabled, onPress}) {
+  const [busy, press] = useBusyPress(onPress);
+  const color = disabled ? colors.inputBorder : colors.primary;
+  return (
+    <Touchable
+      label={label}
+      accessibilityHint={hint}
+      aria-busy={busy}
+      disabled={disabled}
+      onPress={press}
+      style={styles.button}>
+      {busy ? <ActivityIndicator aria-hidden color={color} /> : <Icon name={icon} size={24} color={color} />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: sizes.target,
+    height: sizes.target,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

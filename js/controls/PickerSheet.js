@@ -1,0 +1,103 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {colors, space} from '../theme/Theme';
+import {joinParts, matchesQuery} from '../utilities/Text';
+import {Button} from './Button';
+import {EmptyState} from './EmptyState';
+import {OptionRow} from './OptionRow';
+import {SearchBox} from './SearchBox';
+import {chosenValues, toggled} from './Selection';
+import {Sheet} from './Sheet';
+import {Text} from './Text';
+
+const MOST_WITHOUT_SEARCH = 7;
+const MOST_SHOWN = 200;
+
+const matching = (options, query) => options.filter(({label, detail}) => matchesQuery(joinParts(label, detail), query));
+
+/** A single choice closes the sheet. So does the create button, which passes what was typed to `onCreate`. */
+export function PickerSheet({visible, ...props}) {
+  return visible ? <OpenPicker {...props} /> : null;
+}
+
+function OpenPicker({title, options, value, multiple, onChange, onClose, onSearch, onCreate, createLabel, emptyText}) {
+  const {t} = useTranslation();
+  const [query, setQuery] = useState('');
+  const chosen = chosenValues(value, multiple);
+  const searchable = Boolean(onSearch) || options.length > MOST_WITHOUT_SEARCH;
+  const found = query && !onSearch ? matching(options, query) : options;
+
+  function search(text) {
+    setQuery(text);
+    onSearch?.(text);
+  }
+
+  function close() {
+    search('');
+    onClose();
+  }
+
+  function choose(next) {
+    onChange(multiple ? toggled(chosen, next) : next);
+    if (!multiple) {
+      close();
+    }
+  }
+
+  function create() {
+    close();
+    onCreate(query.trim());
+  }
+
+  return (
+    <Sheet
+      visible
+      title={title}
+      onClose={close}
+      tall={searchable}
+      top={searchable && <SearchBox value={query} onChangeText={search} />}
+      footer={
+        (onCreate || multiple) && (
+          <>
+            {onCreate && (
+              <Button kind="outlined" icon="plus" label={createLabel ?? t('controls.addNew')} onPress={create} />
+            )}
+            {multiple && <Button label={t('controls.done')} onPress={close} />}
+          </>
+        )
+      }>
+      {found.length === 0 ? (
+        <EmptyState
+          compact
+          icon={query ? 'magnify' : 'tray'}
+          message={query ? t('controls.noMatch', {query}) : (emptyText ?? t('controls.noOptions'))}
+        />
+      ) : (
+        <View role={multiple ? 'group' : 'radiogroup'}>
+          {found.slice(0, MOST_SHOWN).map((option) => (
+            <OptionRow
+              key={String(option.value)}
+              role={multiple ? 'checkbox' : 'radio'}
+              label={option.label}
+              detail={option.detail}
+              checked={chosen.includes(option.value)}
+              onPress={() => choose(option.value)}
+              style={[styles.option, !multiple && option.value === value && styles.chosen]}
+            />
+          ))}
+        </View>
+      )}
+      {found.length > MOST_SHOWN && (
+        <Text variant="caption" muted>
+          {t('controls.moreOptions', {more: found.length - MOST_SHOWN})}
+        </Text>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {paddingHorizontal: space.md, paddingVertical: space.sm},
+  chosen: {backgroundColor: colors.selected},
+});

@@ -1,0 +1,65 @@
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {KeyboardAwareScrollView, KeyboardStickyView} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors, sizes, space} from '../theme/Theme';
+import {AddButton} from './AddButton';
+import {ButtonRow} from './ButtonRow';
+import {Header} from './Header';
+
+const ADD_BUTTON_ROOM = sizes.addButton + 2 * space.lg;
+
+/** The `contentContainerStyle` of a list that scrolls itself: the page's margins, and room for the add button. */
+export const listPadding = {paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: ADD_BUTTON_ROOM};
+
+export function Screen({title, subtitle, onBack, right, top, footer, fab, scroll = true, scrollRef, inTabs, children}) {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomInset = inTabs ? 0 : insets.bottom;
+  const bodyInset = footer ? 0 : bottomInset;
+
+  return (
+    <View style={[styles.screen, {paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right}]}>
+      <View style={styles.column}>
+        <Header title={title} subtitle={subtitle} onBack={onBack} right={right} large={inTabs} />
+        {Boolean(top) && <View style={styles.top}>{top}</View>}
+      </View>
+      <View style={styles.body}>
+        {scroll ? (
+          <KeyboardAwareScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            bottomOffset={(footer ? footerHeight : 0) + space.xl}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.column,
+              styles.content,
+              {paddingBottom: bodyInset + (fab ? ADD_BUTTON_ROOM : space.lg)},
+            ]}>
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          <View style={[styles.column, styles.body, {paddingBottom: bodyInset}]}>{children}</View>
+        )}
+        {Boolean(fab) && <AddButton label={fab.label} onPress={fab.onPress} bottomInset={bodyInset} />}
+      </View>
+      {Boolean(footer) && (
+        <KeyboardStickyView offset={{opened: bottomInset}} style={[styles.footer, {paddingBottom: bottomInset}]}>
+          <View style={styles.column} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+            <ButtonRow style={styles.buttons}>{footer}</ButtonRow>
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, backgroundColor: colors.page},
+  column: {width: '100%', maxWidth: sizes.content, alignSelf: 'center'},
+  top: {gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.sm},
+  body: {flex: 1},
+  content: {...listPadding, flexGrow: 1, gap: space.md},
+  footer: {backgroundColor: colors.page, borderTopWidth: 1, borderTopColor: colors.divider},
+  buttons: {padding: space.md},
+});

@@ -1,0 +1,71 @@
+import {useLayoutEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
+import {Modal, Portal} from 'react-native-paper';
+import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors, radius, sizes, space} from '../theme/Theme';
+import {useBottomInset} from './BottomInset';
+import {ButtonRow} from './ButtonRow';
+import {IconButton} from './IconButton';
+import {Rise} from './Rise';
+import {Text} from './Text';
+
+/**
+ * Its children are drawn at the nearest `Portal.Host`, so they see only the contexts above that host.
+ * `top` stays fixed under the title. A `tall` sheet keeps its full height while its content changes.
+ */
+export function Sheet({visible, ...props}) {
+  return visible ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({title, onClose, top, tall, footer, children}) {
+  const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const bottomInset = useBottomInset();
+  const fullHeight = frame.height - insets.top - sizes.target;
+
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onClose}
+        overlayAccessibilityLabel={t('controls.dismiss')}
+        style={styles.modal}
+        contentContainerStyle={styles.holder}>
+        <Rise
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[styles.sheet, {maxHeight: fullHeight, paddingBottom: bottomInset}, tall && {height: fullHeight}]}>
+          <View style={styles.head}>
+            <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('controls.close')} onPress={onClose} />
+          </View>
+          {Boolean(top) && <View style={styles.top}>{top}</View>}
+          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {Boolean(footer) && <ButtonRow style={styles.footer}>{footer}</ButtonRow>}
+        </Rise>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: {justifyContent: 'flex-end', alignItems: 'center', marginBottom: 0},
+  holder: {width: '100%', maxWidth: sizes.sheet},
+  sheet: {borderTopLeftRadius: radius.pill, borderTopRightRadius: radius.pill, backgroundColor: colors.page},
+  head: {flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.lg, paddingBottom: 0},
+  title: {flex: 1, paddingVertical: space.sm},
+  top: {paddingHorizontal: space.lg, paddingVertical: space.xs},
+  content: {gap: space.md, padding: space.lg, paddingTop: space.xs},
+  footer: {paddingHorizontal: space.lg, paddingVertical: space.md, borderTopWidth: 1, borderTopColor: colors.divider},
+});

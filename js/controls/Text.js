@@ -1,0 +1,16 @@
+import {StyleSheet, Text as NativeText} from 'react-native';
+import {colors, fonts, tones} from '../theme/Theme';
+
+export function Text({variant = 'body', tone, muted, style, ...props}) {
+  const color = tones[tone]?.text ?? (muted ? colors.muted : colors.text);
+  return <NativeText {...props} style={[variants[variant], {color}, style]} />;
+}
+
+const variants = StyleSheet.create({
+  title: {fontFamily: fonts.bold, fontSize: 24, lineHeight: 30},
+  heading: {fontFamily: fonts.semiBold, fontSize: 17, lineHeight: 22},
+  label: {fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 20},
+  body: {fontFamily: fonts.regular, fontSize: 15, lineHeight: 21},
+  caption: {fontFamily: fonts.regular, fontSize: 13, lineHeight: 18},
+  figure: {fontFamily: fonts.bold, fontSize: 22, lineHeight: 28},
+});
