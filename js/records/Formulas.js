@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import {addDays} from '../utilities/Dates';
+import {addDays, earliest} from '../utilities/Dates';
 
 const MINUTE_MS = 60 * 1000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -26,7 +26,6 @@ const percent = (part, whole) => from([part, whole], (a, b) => (b.eq(0) ? undefi
 const within = (term, limit) => from([term, limit], (value, most) => value.abs().lte(most));
 
 const daysAfter = (start, key) => from([start, field(key)], (day, days) => addDays(day, Number(days)));
-const earlier = (left, right) => from([left, right], (a, b) => (a < b ? a : b));
 const elapsed = (start, end, unitMs) =>
   from([start, end], (startedAt, endedAt) => {
     const ms = Date.parse(endedAt) - Date.parse(startedAt);
@@ -42,6 +41,7 @@ const standardUncertainty = either(
 );
 const expandedUncertainty = product(standardUncertainty, () => Big(2));
 const meanDifference = difference(number('meanCompared'), number('meanReference'));
+const endOfOpenLife = daysAfter(field('openedOn'), 'openLifeDays');
 const reportsOnTime = difference(number('nReports'), number('nLate'));
 
 const indicatorByUnit = {
@@ -86,7 +86,7 @@ export const formulas = {
   indicatorValue: rounded(indicatorResult, 3),
 
   disposalDate: daysAfter(occurredOn, 'keepDays'),
-  useByDate: either(earlier(field('expiry'), daysAfter(field('openedOn'), 'openLifeDays')), field('expiry')),
+  useByDate: (record) => earliest(record.values.expiry, endOfOpenLife(record)),
 
   indicatorSymbol: lookUp('unit', {percent: '%', minutes: 'min'}),
   parameterUnit: lookUp('parameter', {temperature: '°C', humidity: '%'}),
