@@ -24,7 +24,7 @@ export function ConfirmDialog({title, message, confirmLabel, cancelLabel, danger
       onClose={decline}
       footer={
         <>
-          <Button kind="outlined" label={cancelLabel ?? t('controls.cancel')} disabled={busy} onPress={decline} />
+          <Button kind="outlined" label={cancelLabel ?? t('common.cancel')} disabled={busy} onPress={decline} />
           <Button label={confirmLabel ?? t('controls.ok')} danger={danger} busy={busy} onPress={() => onAnswer(true)} />
         </>
       }>

@@ -1,6 +1,7 @@
-import {Children, useState} from 'react';
+import {Children} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {space} from '../theme/Theme';
+import {useMeasuredWidth} from './MeasuredWidth';
 
 // A small phone keeps two slightly narrow columns, which read better than one wide one.
 const SQUEEZED_PAIR = 1.6;
@@ -9,12 +10,12 @@ const ROW_PERCENT = 99.99;
 
 export function Grid({minWidth = 150, children}) {
   const {fontScale} = useWindowDimensions();
-  const [width, setWidth] = useState(2 * minWidth);
+  const [width, onLayout] = useMeasuredWidth(2 * minWidth);
   const room = width / (minWidth * fontScale);
   const columns = room < SQUEEZED_PAIR ? 1 : Math.max(2, Math.floor(room));
 
   return (
-    <View style={styles.grid} onLayout={({nativeEvent: {layout}}) => setWidth((previous) => layout.width || previous)}>
+    <View style={styles.grid} onLayout={onLayout}>
       {Children.toArray(children).map((child) => (
         <View key={child.key} style={[styles.cell, {width: `${ROW_PERCENT / columns}%`}]}>
           {child}

@@ -11,7 +11,7 @@ export function Header({title, subtitle, onBack, right, large}) {
   const {t} = useTranslation();
   return (
     <View style={[styles.header, onBack && styles.withBack]}>
-      {onBack && <IconButton icon="arrow-left" label={t('controls.back')} onPress={onBack} />}
+      {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
       <View style={styles.titles}>
         <Text
           role="heading"

@@ -63,7 +63,7 @@ function OpenPicker({title, options, value, multiple, onChange, onClose, onSearc
             {onCreate && (
               <Button kind="outlined" icon="plus" label={createLabel ?? t('controls.addNew')} onPress={create} />
             )}
-            {multiple && <Button label={t('controls.done')} onPress={close} />}
+            {multiple && <Button label={t('common.done')} onPress={close} />}
           </>
         )
       }>

@@ -46,7 +46,7 @@ function OpenSheet({title, onClose, top, tall, footer, children}) {
             <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
               {title}
             </Text>
-            <IconButton icon="close" label={t('controls.close')} onPress={onClose} />
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
           {Boolean(top) && <View style={styles.top}>{top}</View>}
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

@@ -2,10 +2,11 @@ import {useEffect, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {space} from '../theme/Theme';
 import {ChoiceTile} from './ChoiceTile';
+import {useMeasuredWidth} from './MeasuredWidth';
 
 export function Tabs({options, value, onChange}) {
   const scroller = useRef(null);
-  const [width, setWidth] = useState(0);
+  const [width, onLayout] = useMeasuredWidth();
   const [centres, setCentres] = useState({});
   const chosenCentre = centres[value];
 
@@ -21,7 +22,7 @@ export function Tabs({options, value, onChange}) {
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      onLayout={onLayout}
       style={styles.scroller}>
       <View role="tablist" style={styles.tabs}>
         {options.map((option) => (

@@ -1,0 +1,135 @@
+import {line as lineThrough} from 'd3-shape';
+import {colors, tones} from '../theme/Colors';
+import {frameOf, GUTTER, hasValue, sideOf} from './ChartFrame';
+import {FONT_SIZE, LINE_HEIGHT, shortened, spreadDown, thinnedAcross} from './ChartLabels';
+import {arrow, circle, cross, diamond, triangle} from './ChartMarks';
+
+const TICK_DROP = 24;
+const RING_RADIUS = 9;
+
+/**
+ * A chart as a flat list of SVG primitives, `{tag, text, ...attributes}`, from back to front.
+ *
+ * - `width`, `height`
+ * - `xDomain`, `yDomain`: `[low, high]`; left out, they fit the data
+ * - `xTicks`: `[{x, label}]`
+ * - `lines`: `[{y, label, rightLabel, tone, dashed}]`
+ * - `bands`: `[{from, to, tone}]`
+ * - `points`: `[{id, x, y, tone, marked}]`; a point with no `y` breaks the trace
+ * - `gaps`: `[x]`, drawn as crosses on the axis
+ */
+export function layOutChart(spec) {
+  const {width, xTicks = [], lines = [], bands = [], points = [], gaps = []} = spec;
+  const frame = frameOf(spec);
+  const shownLines = lines.filter((line) => hasValue(line) && sideOf(frame.yScale, line.y) === 0);
+  const scaleLines = frame.yTicks
+    .filter((y) => shownLines.every((line) => Math.abs(frame.yScale(line.y) - frame.yScale(y)) >= 1.5 * LINE_HEIGHT))
+    .map((y) => ({y, label: y}));
+  const crosses = gaps.map((x) => cross({x: frame.xScale(x), y: frame.bottom}));
+
+  return [
+    ...bands.map((band) => bandOf(band, frame)),
+    ...[frame.bottom, ...scaleLines.map(({y}) => frame.yScale(y))].map((y) => ruleAt(y, colors.divider, frame)),
+    ...shownLines.map((line) => limitOf(line, frame)),
+    ...sideLabels([...shownLines, ...scaleLines], frame),
+    ...tickLabels(xTicks, width, frame),
+    stroked(crosses, colors.muted),
+    ...seriesOf(points, frame),
+  ].filter(({tag, d}) => tag !== 'path' || d);
+}
+
+const filled = (pieces, fill) => ({tag: 'path', d: pieces.join(''), fill});
+
+const stroked = (pieces, stroke) => ({
+  ...filled(pieces, 'none'),
+  stroke,
+  strokeWidth: 1.5,
+  strokeLinecap: 'round',
+  strokeLinejoin: 'round',
+});
+
+const ruleAt = (y, stroke, {left, right}) => ({tag: 'line', x1: left, x2: right, y1: y, y2: y, stroke});
+
+/** `y` is the middle of the text. */
+const written = ({x, y, text}, textAnchor) => ({
+  tag: 'text',
+  text,
+  x,
+  y: y + 0.36 * FONT_SIZE,
+  textAnchor,
+  fontSize: FONT_SIZE,
+  fill: colors.muted,
+});
+
+function bandOf({from, to, tone = 'done'}, {left, right, yScale}) {
+  const [top, bottom] = [yScale(from), yScale(to)].sort((a, b) => a - b);
+  return {
+    tag: 'rect',
+    x: left,
+    y: top,
+    width: right - left,
+    height: bottom - top,
+    fill: tones[tone].fill,
+    opacity: 0.7,
+  };
+}
+
+function limitOf({y, tone, dashed}, frame) {
+  const rule = ruleAt(frame.yScale(y), tones[tone ?? (dashed ? 'neutral' : 'info')].line, frame);
+  return dashed ? {...rule, strokeDasharray: '4 3'} : rule;
+}
+
+function sideLabels(lines, {left, right, top, bottom, leftRoom, rightRoom, yScale}) {
+  const column = (key, room) => {
+    const labels = lines.map((line) => ({y: yScale(line.y), text: shortened(String(line[key] ?? ''), room)}));
+    return spreadDown(
+      labels.filter(({text}) => text),
+      top,
+      bottom,
+    );
+  };
+  return [
+    ...column('label', leftRoom).map((label) => written({...label, x: left - GUTTER}, 'end')),
+    ...column('rightLabel', rightRoom).map((label) => written({...label, x: right + GUTTER}, 'start')),
+  ];
+}
+
+function tickLabels(xTicks, width, {bottom, xScale}) {
+  const labels = xTicks
+    .filter(({x}) => sideOf(xScale, x) === 0)
+    .map(({x, label}) => ({x: xScale(x), text: String(label)}));
+  return thinnedAcross(labels, width).map((label) => written({...label, y: bottom + TICK_DROP}, 'middle'));
+}
+
+function seriesOf(points, {left, right, xScale, yScale}) {
+  const trace = [...points]
+    .sort((a, b) => a.x - b.x)
+    .map(
+      (point) => hasValue(point) && {...point, x: xScale(point.x), y: yScale(point.y), side: sideOf(yScale, point.y)},
+    );
+  const placed = trace.filter(Boolean);
+  const ofTone = (tone) => placed.filter((point) => point.tone === tone);
+  const normal = placed.filter(({tone}) => tone !== 'warning' && tone !== 'problem');
+  const dotRadius = (right - left) / placed.length < 6 ? 1.75 : 3;
+  const traceData = lineThrough(
+    ({x}) => x,
+    ({y}) => y,
+  )
+    .defined(Boolean)
+    .digits(1);
+
+  return [
+    stroked([traceData(trace)], colors.primary),
+    filled(
+      normal.map((point) => circle(point, dotRadius)),
+      colors.primary,
+    ),
+    filled(ofTone('warning').map(triangle), tones.warning.line),
+    filled(ofTone('problem').map(diamond), tones.problem.line),
+    stroked(placed.filter(({side}) => side !== 0).map(arrow), tones.problem.line),
+    stroked(
+      placed.filter(({marked}) => marked).map((point) => circle(point, RING_RADIUS)),
+      colors.text,
+    ),
+  ];
+}

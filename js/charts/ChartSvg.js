@@ -1,0 +1,15 @@
+import Mustache from 'mustache';
+import {layOutChart} from './ChartLayout';
+
+const attributeOf = ([name, value]) => ` ${name.replace(/[A-Z]/g, '-$&').toLowerCase()}="${Mustache.escape(value)}"`;
+
+const elementOf = ({tag, text = '', ...attributes}) =>
+  `<${tag}${Object.entries(attributes).map(attributeOf).join('')}>${Mustache.escape(text)}</${tag}>`;
+
+/** The drawing that `Chart` shows, as markup for a printed report. It scales to the width of the page. */
+export function chartToSvg({width = 680, height = 280, ...spec}) {
+  const elements = layOutChart({...spec, width, height})
+    .map(elementOf)
+    .join('');
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}" width="100%" font-family="sans-serif">${elements}</svg>`;
+}
