@@ -1,0 +1,22 @@
+import {RuleError} from '../../utilities/Errors';
+
+export const MAX_ROWS = 5000;
+export const MAX_MEGABYTES = 20;
+
+/** How far down a sheet its headings are looked for. */
+export const MAX_LEADING_ROWS = 100;
+
+export function checkSize(bytes, key = 'import.refused.tooLarge') {
+  if (bytes > MAX_MEGABYTES * 1024 * 1024) {
+    throw new RuleError(key, {limit: MAX_MEGABYTES});
+  }
+}
+
+export function checkDataRows(count) {
+  if (count > MAX_ROWS) {
+    throw new RuleError('import.refused.tooManyRows', {limit: MAX_ROWS});
+  }
+}
+
+/** The early check, made before it is known which rows are titles and headings. */
+export const checkFilledRows = (count) => checkDataRows(count - MAX_LEADING_ROWS);

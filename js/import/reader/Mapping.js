@@ -1,0 +1,155 @@
+import {t} from '../../locale/Locale';
+import {RuleError} from '../../utilities/Errors';
+import {offsetOf, readDate, readTime, spellingOf} from './DateCells';
+import {fittingSpellings} from './DateColumns';
+import {FIELDS} from './Fields';
+import {bestOf} from './Grid';
+import {cellsOf, columnLetter, findHeading, matchHeadings, tableOf} from './Headings';
+import {scaleNamedIn, unitNamedIn, UNITS} from './ValueCells';
+
+// A mapping is `{type, sheet, headingRow, table, columns}`. `columns` gives, for each field that is read,
+// `{index, spelling, offset, unit}`: its column, and how that column is written.
+
+const SAMPLE_CELLS = 20;
+const isDate = ({kind}) => kind === 'day' || kind === 'instant';
+const isSpeltDate = (text) => /\D.*\D/.test(text) && spellingOf(text) !== undefined;
+const isTime = (text) => !isSpeltDate(text) && /^\d{4}$|^\d\d?\D/.test(text) && !readTime(text).problem;
+
+function mostly(table, index, test) {
+  const cells = cellsOf(table, index, SAMPLE_CELLS);
+  return cells.filter(test).length > cells.length / 2;
+}
+
+/** The time zone that a column's heading names, as `{name, offset}`. */
+export function zoneOf(table, index) {
+  const [name] = /\b(?:UTC|GMT)(?: ?[+-]\d[\d:]*|\b)/i.exec(table.headings[index]) ?? [];
+  return name && offsetOf(name) !== undefined ? {name, offset: offsetOf(name)} : undefined;
+}
+
+function unitOf(table, index, kind) {
+  const inHeading = unitNamedIn(table.headings[index], kind);
+  if (inHeading || kind !== 'temperature') {
+    return inHeading ?? UNITS[kind][0];
+  }
+  const unitCell = table.rows[0]?.cells.find(
+    (cell, column) => /^\W?[CF]$/.test(cell) && (column === index + 1 || /unit|scale/i.test(table.headings[column])),
+  );
+  const around = [...table.titles.flatMap(({cells}) => cells), ...table.headings].join(' ');
+  return (unitCell ? unitNamedIn(unitCell, kind) : scaleNamedIn(around)) ?? 'celsius';
+}
+
+function describeColumn(table, field, index) {
+  const column = {index};
+  if (isDate(field)) {
+    const spellings = fittingSpellings(cellsOf(table, index));
+    column.spelling = spellings.length === 1 ? spellings[0] : undefined;
+  }
+  // "GMT-08:00" is how a logger describes the lab's own clock, whereas a plain "UTC" says that it keeps another.
+  if ((field.kind === 'instant' || field.kind === 'time') && /^utc$/i.test(zoneOf(table, index)?.name)) {
+    column.offset = 0;
+  }
+  if (field.kind in UNITS) {
+    column.unit = unitOf(table, index, field.kind);
+  }
+  return column;
+}
+
+function suits(table, {kind, neverBlank}, index) {
+  if (neverBlank && cellsOf(table, index, 1).length === 0) {
+    return false;
+  }
+  if (kind === 'time') {
+    return (
+      mostly(table, index, isTime) || (/^time$/i.test(table.headings[index]) && !mostly(table, index, isSpeltDate))
+    );
+  }
+  return kind !== 'instant' || !mostly(table, index, isTime);
+}
+
+/** A logger's dates and times are also known by sight, under any heading or none. */
+function withTimesBySight(table, named) {
+  const isFree = (index) => !Object.values(named).includes(index);
+  const holdsDates = (index) => mostly(table, index, isSpeltDate);
+  const holdsClock = (index) => mostly(table, index, (text) => text.includes(':'));
+  const isCandidate = (heading) => named.readAt === undefined || /^(time)?$/i.test(heading);
+  const spelt = table.headings.findIndex(
+    (heading, index) => isFree(index) && isCandidate(heading) && holdsDates(index),
+  );
+  // Serials, or days alone, say less than a column beside them that spells the time out.
+  const saysMore = spelt >= 0 && (named.readAt === undefined || (holdsClock(spelt) && !holdsClock(named.readAt)));
+  const readAt = saysMore ? spelt : named.readAt;
+  const next = readAt + 1;
+  const timeFollows = !holdsClock(readAt) && isFree(next) && holdsClock(next) && mostly(table, next, isTime);
+  return {...named, readAt, time: named.time ?? (timeFollows ? next : undefined)};
+}
+
+function proposeIndexes(table, type) {
+  const named = matchHeadings(table.headings, type, (field, index) => suits(table, field, index));
+  return type === 'environment' ? withTimesBySight(table, named) : named;
+}
+
+/** Proposes the columns of a sheet, and its heading row unless that is given. */
+export function mapSheet(sheet, type, headingRow = findHeading(sheet.rows, type).number) {
+  const table = tableOf(sheet, headingRow, type);
+  const indexes = proposeIndexes(table, type);
+  const found = FIELDS[type].filter(({key}) => indexes[key] !== undefined);
+  const columns = Object.fromEntries(
+    found.map((field) => [field.key, describeColumn(table, field, indexes[field.key])]),
+  );
+  return {type, sheet, headingRow, table, columns};
+}
+
+/** Proposes the sheet, its heading row and its columns. */
+export function proposeMapping(sheets, type) {
+  const suitability = ({rows, hidden}) => {
+    const {number, known} = findHeading(rows, type);
+    return hidden || rows.at(-1).number === number ? -1 : known;
+  };
+  return mapSheet(sheets.length > 1 ? bestOf(sheets, suitability) : sheets[0], type);
+}
+
+/** Reads a field from another column, or with no `index` from none. A column feeds one field. */
+export function withColumn(mapping, field, index) {
+  const others = Object.entries(mapping.columns).filter(([key, column]) => key !== field.key && column.index !== index);
+  const chosen = index === undefined ? [] : [[field.key, describeColumn(mapping.table, field, index)]];
+  return {...mapping, columns: Object.fromEntries([...others, ...chosen])};
+}
+
+/** Changes the `spelling`, `offset` or `unit` in which a field's column is read. */
+export const withReading = (mapping, key, reading) => ({
+  ...mapping,
+  columns: {...mapping.columns, [key]: {...mapping.columns[key], ...reading}},
+});
+
+/** The date fields whose order the user has yet to choose. */
+export const undecidedDates = ({type, columns}) =>
+  FIELDS[type].filter((field) => isDate(field) && columns[field.key] && !columns[field.key].spelling);
+
+export const fieldLabel = (key) => t(`import.fields.${key}`);
+
+/** A column as messages name it: by its heading, or else by its letter. */
+export const columnName = ({headings}, index) =>
+  headings[index]?.replace(/\ufffd(?=[CF]\b)/g, '°') || t('import.column', {letter: columnLetter(index)});
+
+/** What keeps the rows from being read, as a RuleError; undefined when nothing does. */
+export function obstacleIn(mapping) {
+  const {type, table, columns} = mapping;
+  if (table.rows.length === 0) {
+    return new RuleError('import.refused.noRows');
+  }
+  const missing = FIELDS[type].find(({key, required}) => required && !columns[key]);
+  if (missing) {
+    return new RuleError('import.refused.columnNeeded', {field: fieldLabel(missing.key)});
+  }
+  if (type === 'environment' && !columns.temperature && !columns.humidity) {
+    return new RuleError('import.refused.readingNeeded');
+  }
+  const [undecided] = undecidedDates(mapping);
+  if (undecided) {
+    const {index} = columns[undecided.key];
+    return new RuleError('import.refused.dateOrderNeeded', {
+      column: columnName(table, index),
+      value: cellsOf(table, index, 1)[0],
+    });
+  }
+}

@@ -1,0 +1,101 @@
+import Big from 'big.js';
+import {readNumber} from '../../utilities/Numbers';
+import {fold} from '../../utilities/Text';
+
+const problem = (name) => ({problem: `import.problems.${name}`});
+
+/** Lower-case words with single spaces: the form in which headings and keywords are compared. */
+export const wordsOf = (text) =>
+  fold(text)
+    .replace(/[^a-z\d%\u0370-\ufffc]+/g, ' ')
+    .trim();
+
+const DAYS_IN = {days: 1, weeks: 7, months: 365 / 12, years: 365};
+
+/** The units that a column can be in. The first is the one that is stored. */
+export const UNITS = {temperature: ['celsius', 'fahrenheit'], interval: Object.keys(DAYS_IN)};
+
+const UNIT_WORDS = {
+  celsius: /\b((deg|temp|o)?c|celsius|centigrade)\b/,
+  fahrenheit: /\b((deg|temp)?f|fahrenheit)\b/,
+  days: /\b(d|days?)\b/,
+  weeks: /\b(wks?|weeks?)\b/,
+  months: /\b(mos?|mths?|months?)\b/,
+  years: /\b(y|yrs?|years?)\b/,
+};
+
+/** The scale written with a degree sign or in full. A Latin-1 degree sign arrives as U+FFFD. */
+export function scaleNamedIn(text) {
+  const fahrenheit = /[°º˚\ufffd] ?F\b|℉|fahrenheit|\(o?F\)|\bdeg\w*\.? ?F\b/i.test(text);
+  const celsius = /[°º˚\ufffd] ?C\b|℃|celsius|\(o?C\)|\bdeg\w*\.? ?C\b/i.test(text);
+  if (fahrenheit !== celsius) {
+    return fahrenheit ? 'fahrenheit' : 'celsius';
+  }
+}
+
+/** The unit of that kind that a heading or a cell names, if any. */
+export function unitNamedIn(text, kind) {
+  const words = wordsOf(text.replace(/([a-z])([A-Z])/g, '$1 $2'));
+  return (kind === 'temperature' && scaleNamedIn(text)) || UNITS[kind].find((unit) => UNIT_WORDS[unit].test(words));
+}
+
+/** A decimal as a spreadsheet writes it: as it is typed, or with an exponent. */
+export function readDecimal(text, options) {
+  const hasExponent = /^-?\d+([.,]\d+)?e[+-]?\d\d?$/i.test(text);
+  const {value, problem: cause} = readNumber(hasExponent ? Big(text.replace(',', '.')).toFixed() : text, options);
+  return cause ? problem(cause === 'problems.notWhole' ? 'notWhole' : 'notANumber') : {value};
+}
+
+/** In °C. A scale written in the cell outranks the column's. */
+export function readTemperature(text, unit) {
+  const written = /\s*(?:[°º˚]?\s?([cf])|[℃℉°])$/i.exec(text);
+  const number = readDecimal(written ? text.slice(0, written.index) : text);
+  const scale = (written && unitNamedIn(written[0], 'temperature')) || unit;
+  if (number.problem || scale === 'celsius') {
+    return number;
+  }
+  return readDecimal(Big(number.value).minus(32).times(5).div(9).toFixed(3));
+}
+
+export const readPercent = (text) => readDecimal(text.replace(/\s*%\s*(rh)?$/i, ''));
+
+const NAMED_INTERVALS = [
+  [/^daily$/, '1 day'],
+  [/^weekly$/, '1 week'],
+  [/^monthly$/, '1 month'],
+  [/^quarterly$/, '3 months'],
+  [/^(half yearly|(six|6) monthly)$/, '6 months'],
+  [/^(yearly|annual|annually)$/, '1 year'],
+];
+
+/** In whole days, rounded down so that nothing falls due late. */
+export function readInterval(cell, columnUnit) {
+  const text = (/[a-z]$/i.test(cell) && NAMED_INTERVALS.find(([name]) => name.test(wordsOf(cell)))?.[1]) || cell;
+  const written = /\s*[a-z]+\.?$/i.exec(text);
+  const unit = written ? unitNamedIn(written[0], 'interval') : columnUnit;
+  if (!unit) {
+    return problem('notANumber');
+  }
+  const count = readDecimal(text.slice(0, written?.index), {integer: true});
+  return count.problem ? count : {value: String(Math.floor(count.value * DAYS_IN[unit]))};
+}
+
+export function readYesNo(text) {
+  const word = /^[✓✔√]/.test(text) ? 'yes' : wordsOf(text);
+  if (/^(y|yes|true|1|poct)$/.test(word)) {
+    return {value: true};
+  }
+  return /^(n|no|false|0)$/.test(word) ? {value: false} : problem('notYesOrNo');
+}
+
+const OUTCOMES = {
+  done: /^(done|completed?|ok|okay|pass|passed|yes|satisfactory)$/,
+  partly_done: /^(partial|(partly|partially)( done| completed?)?|incomplete)$/,
+  problem_found: /^((problem|fault)( found)?|faulty|fail|failed)$/,
+};
+
+export function readOutcome(text) {
+  const words = wordsOf(text);
+  const value = Object.keys(OUTCOMES).find((outcome) => OUTCOMES[outcome].test(words));
+  return value ? {value} : problem('notAnOutcome');
+}
