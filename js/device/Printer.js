@@ -1,0 +1,34 @@
+import {generatePDF} from 'react-native-html-to-pdf';
+import {RuleError} from '../utilities/Errors';
+import {crypto} from './Crypto';
+import {moveInto} from './Storage';
+
+// In points. Only iOS reads `padding`; Android takes its margins from the page's CSS.
+const A4 = {width: 595, height: 842, padding: 34, bgColor: '#FFFFFF'};
+
+// Android gives up by itself after 30 seconds. iOS never answers when a page fails to load.
+const TIMEOUT_MS = 60000;
+
+function generate(html) {
+  const timedOut = new RuleError('device.pdfTimedOut');
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(timedOut), TIMEOUT_MS);
+    generatePDF({...A4, html, fileName: crypto.randomId()})
+      .then(resolve, (error) => reject(error.code === 'PDF_CONVERSION_TIMEOUT' ? timedOut : error))
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+let lastJob;
+
+/** The library converts one page at a time, so each job waits for the one before. */
+function toPdf(html, path) {
+  lastJob = Promise.allSettled([lastJob]).then(async () => {
+    const {filePath} = await generate(html);
+    await moveInto(path, filePath);
+    return true;
+  });
+  return lastJob;
+}
+
+export const printer = {toPdf};
