@@ -1,20 +1,19 @@
 const MAX_PENDING = 50;
 
-/** Reminders that fire, unseen, once `clock` passes their time. `allowed` is the permission before any request. */
-export function createNotifier({clock, allowed = false}) {
+/** Reminders that fire, unseen, once `clock` passes their time. `permissions` remembers the person's answer. */
+export function createNotifier({clock, permissions = new Map()}) {
   const reminders = new Map();
   const listeners = new Set();
-  let denied = false;
 
   const scheduled = () =>
     [...reminders.values()].filter(({fireAt}) => fireAt > clock.now().getTime()).sort((a, b) => a.fireAt - b.fireAt);
 
   const notifier = {
     async requestPermission() {
-      allowed = !denied;
-      return allowed;
+      await notifier.setAllowed(permissions.get('notifications') ?? true);
+      return notifier.isAllowed();
     },
-    isAllowed: async () => allowed,
+    isAllowed: async () => permissions.get('notifications') ?? false,
     async schedule({id, fireAt, title, body}) {
       if (![id, title, body].every((text) => typeof text === 'string') || typeof fireAt !== 'number') {
         throw new TypeError('A reminder has text for its id, title and body, and milliseconds for fireAt');
@@ -45,9 +44,8 @@ export function createNotifier({clock, allowed = false}) {
     // The phone has none of these.
     scheduled,
     settingsOpened: 0,
-    setAllowed(answer) {
-      allowed = answer;
-      denied = !answer;
+    async setAllowed(answer) {
+      await permissions.set('notifications', answer);
     },
     press: () => listeners.forEach((listener) => listener()),
   };

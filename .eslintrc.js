@@ -1,0 +1,101 @@
+// Folders of js/, from the top down. The files directly in js/ sit above them all.
+const LAYERS = [
+  ['workbench', 'registration', 'inspection', 'settings'],
+  ['import', 'backup', 'reports', 'gaps', 'poct', 'trail', 'selfcheck'],
+  [
+    'documents',
+    'equipment',
+    'reagents',
+    'environment',
+    'qc',
+    'indicators',
+    'people',
+    'nonconformities',
+    'safety',
+    'shifts',
+  ],
+  ['form'],
+  ['records', 'schedules', 'store'],
+  ['controls', 'charts'],
+  ['theme', 'locale', 'utilities'],
+];
+
+const zones = [
+  ...LAYERS.map((folders, depth) => ({
+    target: folders.map((folder) => `js/${folder}`),
+    from: 'js',
+    except: LAYERS.slice(depth).flat(),
+    message: 'Imports point down the layers or sideways.',
+  })),
+  {target: 'js/device', from: 'js', except: ['device', ...LAYERS.at(-1)], message: 'An adapter holds no lab logic.'},
+  {
+    target: ['js/*.js', 'dev/**', 'test/!(device)/**'],
+    from: 'js/device',
+    message: 'Only index.js hands in the real device services.',
+  },
+  {target: ['js', 'index.js'], from: ['dev', 'test'], message: 'Stand-ins and demo data stay out of the app.'},
+];
+
+const NOT_ON_PHONE = 'This works on a desktop but not in Hermes, on the phone.';
+const missingGlobals = [
+  'Buffer',
+  'crypto',
+  'document',
+  'indexedDB',
+  'Iterator',
+  'localStorage',
+  'location',
+  'navigator',
+  'process',
+  'structuredClone',
+  'TextDecoder',
+  'WebAssembly',
+  'window',
+];
+const missingProperties = [
+  {property: 'toSorted'},
+  {object: 'Array', property: 'fromAsync'},
+  {object: 'Map', property: 'groupBy'},
+  {object: 'Object', property: 'groupBy'},
+];
+const missingSyntax = [
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+  // Iterator helpers, such as map.values().filter(…)
+  'CallExpression > MemberExpression.callee' +
+    '[property.name=/^(drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/]' +
+    '[object.callee.property.name=/^(entries|keys|matchAll|values)$/][object.callee.object.name!="Object"]',
+];
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  plugins: ['import'],
+  env: {es2022: true},
+  ignorePatterns: ['android/', 'build/', 'ios/', 'test-results/'],
+  settings: {'import/ignore': ['node_modules']},
+  rules: {
+    'import/named': 'error',
+    'import/no-cycle': ['error', {ignoreExternal: true}],
+    'import/no-duplicates': 'error',
+    'import/no-restricted-paths': ['error', {basePath: __dirname, zones}],
+    'import/no-unresolved': ['error', {ignore: ['^[^.]']}],
+  },
+  overrides: [
+    {
+      files: ['index.js', 'js/**', 'database/**'],
+      globals: {atob: 'readonly', btoa: 'readonly', TextEncoder: 'readonly'},
+      rules: {
+        'import/no-extraneous-dependencies': ['error', {devDependencies: false}],
+        'import/no-nodejs-modules': 'error',
+        'no-restricted-globals': ['error', ...missingGlobals.map((name) => ({name, message: NOT_ON_PHONE}))],
+        'no-restricted-properties': [
+          'error',
+          ...missingProperties.map((property) => ({...property, message: NOT_ON_PHONE})),
+          {object: 'Date', property: 'parse', message: 'Hermes reads fewer date formats than a desktop does.'},
+        ],
+        'no-restricted-syntax': ['error', ...missingSyntax.map((selector) => ({selector, message: NOT_ON_PHONE}))],
+      },
+    },
+    {files: ['dev/**', 'test/**', 'web/**'], env: {browser: true, node: true}},
+  ],
+};

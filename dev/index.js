@@ -1,0 +1,37 @@
+import './page/Frame';
+import {createRoot} from 'react-dom/client';
+import {App} from '../js/App';
+import {loadFonts} from './page/Fonts';
+import {Notice} from './page/Notice';
+import {createBrowserDevice} from './standins/browser/BrowserDevice';
+
+const DEMO_BUILT = 'demo.built';
+
+const root = createRoot(document.getElementById('app'));
+const showNotice = (props) => root.render(<Notice {...props} />);
+
+async function start() {
+  const isDemo = new URLSearchParams(location.search).has('demo');
+  const onBlocked = () =>
+    showNotice({title: 'Clausebook is open in another tab', text: 'Close that tab and the app opens here.'});
+  const [device] = await Promise.all([
+    createBrowserDevice({storage: isDemo ? 'clausebook-demo' : 'clausebook', onBlocked}),
+    loadFonts(),
+  ]);
+
+  if (isDemo && !(await device.preferences.get(DEMO_BUILT))) {
+    const {installDemo} = await import('./page/InstallDemo');
+    await installDemo(device, (progress) =>
+      showNotice({title: 'Setting up the demo lab', text: 'Entering a year of records. This happens once.', progress}),
+    );
+    await device.preferences.set(DEMO_BUILT, 'yes');
+  }
+
+  window.standIns = device;
+  root.render(<App device={device} />);
+}
+
+start().catch((error) => {
+  showNotice({title: 'Clausebook could not start', text: error.message});
+  throw error;
+});

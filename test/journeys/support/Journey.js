@@ -1,0 +1,91 @@
+import {readFile} from 'node:fs/promises';
+import {test as base, expect} from '@playwright/test';
+
+const NO_PAGE_LIMIT = 4294967294;
+
+/** What a person does to the phone around the app, through the stand-ins that dev/index.js exposes. */
+function createPhone(page) {
+  async function withDevice(action, argument) {
+    const device = await page.waitForFunction(() => window.standIns, null, {timeout: 0});
+    return device.evaluate(action, argument);
+  }
+
+  const sql = (text, params = []) =>
+    withDevice(({database}, query) => [...database.connections.values()][0].execute(...query), [text, params]);
+
+  async function during(action, eventName) {
+    const [event] = await Promise.all([page.waitForEvent(eventName), action()]);
+    return event;
+  }
+
+  return {
+    sql,
+    /** Resolves once the app is running, which for `/?demo` is after the demo lab has been built. */
+    async open(address = '/') {
+      await page.goto(address);
+      await withDevice(() => {});
+    },
+    /** Any write that needs another page then fails. A short one may still fit in a page that is in use. */
+    async fillDisk() {
+      await sql('VACUUM');
+      await sql('PRAGMA max_page_count = 1');
+      await withDevice(({files}) => files.setFreeSpace(0));
+    },
+    async freeDisk() {
+      await sql(`PRAGMA max_page_count = ${NO_PAGE_LIMIT}`);
+      await withDevice(({files}) => files.setFreeSpace(8 * 1024 ** 3));
+    },
+    denyNotifications: () => withDevice(({notifier}) => notifier.setAllowed(false)),
+    reminders: () => withDevice(({notifier}) => notifier.scheduled()),
+    /** Answers the picker or camera that `action` opens with a path, or with `{name, mime, bytes}`. */
+    async chooseFile(file, action) {
+      const chooser = await during(action, 'filechooser');
+      await chooser.setFiles(
+        typeof file === 'string' ? file : {name: file.name, mimeType: file.mime, buffer: Buffer.from(file.bytes)},
+      );
+    },
+    async catchShared(action) {
+      const download = await during(action, 'download');
+      return {name: download.suggestedFilename(), bytes: await readFile(await download.path())};
+    },
+    /** The page that `action` prints or opens in the viewer. */
+    async catchOpened(action) {
+      const tab = await during(action, 'popup');
+      await tab.waitForLoadState();
+      return tab;
+    },
+    /** Answers the open date picker with `2026-03-05` or `2026-03-05T09:30`. */
+    async pickDate(value) {
+      const dialog = page.getByRole('dialog', {name: 'Choose a day'});
+      await dialog.getByLabel('Date').fill(value);
+      await dialog.getByRole('button', {name: 'OK'}).click();
+    },
+  };
+}
+
+/** Fails the journey on any console error, uncaught error or request that leaves the page's origin. */
+async function watchForFaults({context, baseURL}, run) {
+  const faults = [];
+  context.on('console', (message) => {
+    if (message.type() === 'error') {
+      faults.push(`Console error: ${message.text()}`);
+    }
+  });
+  context.on('weberror', (event) => faults.push(`Uncaught: ${event.error().stack}`));
+  context.on('request', (request) => {
+    const {origin, protocol} = new URL(request.url());
+    if (/^https?:$/.test(protocol) && origin !== baseURL) {
+      faults.push(`Request to ${request.url()}`);
+    }
+  });
+  context.on('page', (page) => page.on('websocket', (socket) => faults.push(`Socket to ${socket.url()}`)));
+  await run(faults);
+  expect(faults).toEqual([]);
+}
+
+export const test = base.extend({
+  faults: [watchForFaults, {auto: true}],
+  phone: ({page}, run) => run(createPhone(page)),
+});
+
+export {expect};
