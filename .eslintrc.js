@@ -82,7 +82,7 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['index.js', 'js/**', 'database/**'],
+      files: ['./index.js', 'js/**', 'database/**'],
       globals: {atob: 'readonly', btoa: 'readonly', TextEncoder: 'readonly'},
       rules: {
         'import/no-extraneous-dependencies': ['error', {devDependencies: false}],

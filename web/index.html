@@ -46,6 +46,7 @@
         margin: auto;
         padding: 32px;
         text-align: center;
+        text-wrap: balance;
       }
       .notice h1,
       .date-picker h2 {
