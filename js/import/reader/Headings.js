@@ -12,9 +12,10 @@ const UNIT =
 
 const isValue = (cell) => /^[-+]?\d[\d.,:]*$/.test(cell) || spellingOf(cell) !== undefined;
 
+// Brackets usually hold a unit or a hint, but "Calibration date (due)" is not a calibration date.
 function formsOf(heading) {
   const spaced = heading.slice(0, MAX_HEADING_CHARACTERS).replace(/([a-z]{2})([A-Z])/g, '$1 $2');
-  return [wordsOf(spaced), wordsOf(spaced.replace(BRACKETED, ' '))];
+  return [wordsOf(spaced), wordsOf(/\b(due|next|planned)\b/i.test(spaced) ? spaced : spaced.replace(BRACKETED, ' '))];
 }
 
 /**
@@ -46,12 +47,15 @@ export function findHeading(rows, type) {
     const values = cells.filter((cell) => cell && isValue(cell)).length;
     // A logger's name or serial number may head one column.
     const known = values > 1 ? 0 : Object.keys(matchHeadings(cells, type)).length;
-    return {number, known, width, values};
+    return {number, known, width, values, text: cells.join('')};
   });
-  const candidates = leading.filter(({known, width, values}) => known > 1 || (values === 0 && known + width > 1));
-  return (
-    bestOf(candidates, ({known, width}) => (known > 1 ? known * 1000 : width + known / 2)) ?? {number: 0, known: 0}
-  );
+  const candidates = leading
+    .map((row, index) => ({...row, headsValues: leading[index + 1]?.values > 0}))
+    .filter(({text}, index) => leading.findIndex((row) => row.text === text) === index)
+    .filter(({known, width, values}) => known > 1 || (values === 0 && known + width > 1));
+  const likelihood = ({known, width, headsValues}) =>
+    (known > 1 ? known * 1000 : width + known / 2) + (headsValues ? 0.75 : 0);
+  return bestOf(candidates, likelihood) ?? {number: 0, known: 0};
 }
 
 // Under its headings, a sheet may have a row of units, and a logger a row of channel names too.
@@ -69,7 +73,9 @@ export function tableOf({rows, date1904}, headingRow, type) {
   let next = start + 1;
   for (; start >= 0 && next < rows.length && continuesHeadings(rows[next], first, type); next++) {
     rows[next].cells.forEach((cell, index) => {
-      headings[index] = cell === first[index] ? headings[index] : `${headings[index] ?? ''} ${cell}`.trim();
+      const heading = headings[index] ?? '';
+      const addition = cell === first[index] ? '' : cell.replace(/^[([]|[)\]]$/g, '');
+      headings[index] = heading && addition ? `${heading} (${addition})` : heading || addition;
     });
   }
   const repeatsHeadings = ({cells}) => start >= 0 && first.every((heading, index) => heading === (cells[index] ?? ''));

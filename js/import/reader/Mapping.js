@@ -5,7 +5,7 @@ import {fittingSpellings} from './DateColumns';
 import {FIELDS} from './Fields';
 import {bestOf} from './Grid';
 import {cellsOf, columnLetter, findHeading, matchHeadings, tableOf} from './Headings';
-import {scaleNamedIn, unitNamedIn, UNITS} from './ValueCells';
+import {unitNamedIn, UNITS} from './ValueCells';
 
 // A mapping is `{type, sheet, headingRow, table, columns}`. `columns` gives, for each field that is read,
 // `{index, spelling, offset, unit}`: its column, and how that column is written.
@@ -26,16 +26,16 @@ export function zoneOf(table, index) {
   return name && offsetOf(name) !== undefined ? {name, offset: offsetOf(name)} : undefined;
 }
 
-function unitOf(table, index, kind) {
-  const inHeading = unitNamedIn(table.headings[index], kind);
-  if (inHeading || kind !== 'temperature') {
-    return inHeading ?? UNITS[kind][0];
+function unitOf({titles, headings, rows}, index, kind) {
+  const places = [headings[index]];
+  if (kind === 'temperature') {
+    const isUnitColumn = (column) => column === index + 1 || /unit|scale/i.test(headings[column]);
+    const unitCell = rows[0]?.cells.find(
+      (cell, column) => isUnitColumn(column) && /^(\W?[cf]|celsius|fahrenheit)$/i.test(cell),
+    );
+    places.push(unitCell ?? '', ['', ...titles.flatMap(({cells}) => cells), ...headings].join());
   }
-  const unitCell = table.rows[0]?.cells.find(
-    (cell, column) => /^\W?[CF]$/.test(cell) && (column === index + 1 || /unit|scale/i.test(table.headings[column])),
-  );
-  const around = [...table.titles.flatMap(({cells}) => cells), ...table.headings].join(' ');
-  return (unitCell ? unitNamedIn(unitCell, kind) : scaleNamedIn(around)) ?? 'celsius';
+  return places.map((text) => unitNamedIn(text, kind)).find(Boolean) ?? UNITS[kind][0];
 }
 
 function describeColumn(table, field, index) {

@@ -15,28 +15,26 @@ const DAYS_IN = {days: 1, weeks: 7, months: 365 / 12, years: 365};
 /** The units that a column can be in. The first is the one that is stored. */
 export const UNITS = {temperature: ['celsius', 'fahrenheit'], interval: Object.keys(DAYS_IN)};
 
-const UNIT_WORDS = {
-  celsius: /\b((deg|temp|o)?c|celsius|centigrade)\b/,
-  fahrenheit: /\b((deg|temp)?f|fahrenheit)\b/,
-  days: /\b(d|days?)\b/,
-  weeks: /\b(wks?|weeks?)\b/,
-  months: /\b(mos?|mths?|months?)\b/,
-  years: /\b(y|yrs?|years?)\b/,
+// A lone letter is a scale only where it cannot be a name, as in "Fridge F". A Latin-1 degree sign arrives as U+FFFD.
+const scale = (letter, names) =>
+  new RegExp(
+    `(^|[°º˚\ufffd([]|(deg(rees?)?|temp(erature)?|units?|scale)( in)?[\\W_]*) ?${letter}(?![a-z\\d-])|${names}`,
+    'i',
+  );
+
+const UNIT_NAMES = {
+  celsius: scale('c', '℃|celsius|centigrade'),
+  fahrenheit: scale('f', '℉|\\(of\\)|fahrenheit'),
+  days: /\bd\b|days?\b/i,
+  weeks: /(wk|week)s?\b/i,
+  months: /(\bmo|mth|month)s?\b/i,
+  years: /(\by|yr|year)s?\b/i,
 };
 
-/** The scale written with a degree sign or in full. A Latin-1 degree sign arrives as U+FFFD. */
-export function scaleNamedIn(text) {
-  const fahrenheit = /[°º˚\ufffd] ?F\b|℉|fahrenheit|\(o?F\)|\bdeg\w*\.? ?F\b/i.test(text);
-  const celsius = /[°º˚\ufffd] ?C\b|℃|celsius|\(o?C\)|\bdeg\w*\.? ?C\b/i.test(text);
-  if (fahrenheit !== celsius) {
-    return fahrenheit ? 'fahrenheit' : 'celsius';
-  }
-}
-
-/** The unit of that kind that a heading or a cell names, if any. */
+/** The one unit of that kind that a heading, a title or a cell names, if any. */
 export function unitNamedIn(text, kind) {
-  const words = wordsOf(text.replace(/([a-z])([A-Z])/g, '$1 $2'));
-  return (kind === 'temperature' && scaleNamedIn(text)) || UNITS[kind].find((unit) => UNIT_WORDS[unit].test(words));
+  const named = UNITS[kind].filter((unit) => UNIT_NAMES[unit].test(text));
+  return named.length === 1 ? named[0] : undefined;
 }
 
 /** A decimal as a spreadsheet writes it: as it is typed, or with an exponent. */
@@ -50,7 +48,7 @@ export function readDecimal(text, options) {
 export function readTemperature(text, unit) {
   const written = /\s*(?:[°º˚]?\s?([cf])|[℃℉°])$/i.exec(text);
   const number = readDecimal(written ? text.slice(0, written.index) : text);
-  const scale = (written && unitNamedIn(written[0], 'temperature')) || unit;
+  const scale = (written && unitNamedIn(written[0].trim(), 'temperature')) || unit;
   if (number.problem || scale === 'celsius') {
     return number;
   }

@@ -1,0 +1,159 @@
+import {FIELDS} from '../../js/import/reader/Fields';
+import {withColumn, withReading} from '../../js/import/reader/Mapping';
+import {csv, local, readFile, refusalOf} from './Sheets';
+
+const calibrated = (...dates) =>
+  csv('Asset no;Name;Last calibration', ...dates.map((date, n) => `A${n};Balance;${date}`));
+const datesIn = (bytes, change) => readFile('equipment', bytes, change).rows.map(({lastCalibDate}) => lastCalibDate);
+const readingsIn = (...lines) => readFile('environment', csv(...lines)).rows;
+
+describe('dates', () => {
+  test('ISO dates and serials are read, and impossible ones are rejected with their row and column', () => {
+    const bytes = calibrated('44431', '20130320', '2026-02-30', '2025', '2026-03-04', '0026-03-04', 'n/a');
+    expect(datesIn(bytes)).toEqual(['2021-08-23', '2013-03-20', '2026-03-04', undefined]);
+    expect(readFile('equipment', bytes).rejected).toEqual({
+      4: 'Last calibration: “2026-02-30” is not a day in the calendar.',
+      5: expect.stringContaining('“2025” is not a date'),
+      7: expect.stringContaining('between 1950 and 2100'),
+    });
+  });
+
+  test.each([
+    ['31.01.2026', '03.04.2026'],
+    ['1/31/26', '4/3/26'],
+    ['31 Jan 2026', '3-Apr-26'],
+    ['Saturday, January 31, 2026', '3rd April 2026'],
+    ['2026/1/31', '2026年4月3日'],
+  ])('a column of %s and %s needs no question', (...dates) => {
+    expect(datesIn(calibrated(...dates))).toEqual(['2026-01-31', '2026-04-03']);
+  });
+
+  test('where day-first and month-first both fit, the user chooses', () => {
+    const bytes = calibrated('03/04/2026', '05/04/2026');
+    const choosing = (spelling) => (mapping) => withReading(mapping, 'lastCalibDate', {spelling});
+    expect(refusalOf('equipment', bytes)).toMatch(/“Last calibration”, such as 03\/04\/2026/);
+    expect(datesIn(bytes, choosing('dmy'))).toEqual(['2026-04-03', '2026-04-05']);
+    expect(datesIn(bytes, choosing('mdy'))).toEqual(['2026-03-04', '2026-05-04']);
+  });
+
+  test.each([
+    ['contradict each other', ['13/04/2026', '04/13/2026', '03/04/2026']],
+    ['may start with the year', ['26/01/13', '26/01/14']],
+  ])('the user also chooses where the dates %s', (_, dates) => {
+    expect(refusalOf('equipment', calibrated(...dates))).toContain('more than one way');
+  });
+
+  test('a stray spelling in an ISO column is a bad date', () => {
+    const {rejected} = readFile('equipment', calibrated('2026-01-05', '31/01/2026'));
+    expect(rejected).toEqual({3: expect.stringContaining('not written like the other dates')});
+  });
+
+  test('a date that a spreadsheet may have swapped is rejected', () => {
+    const {rejected} = readFile('equipment', calibrated('2026-03-04', '13/04/2026', '14/04/2026'));
+    expect(rejected).toEqual({2: expect.stringContaining('swapped its day and month')});
+  });
+});
+
+describe('loggers', () => {
+  test('°F is converted, and the dew point is not taken for the temperature', () => {
+    const rows = readingsIn(
+      '"Plot Title: Fridge"',
+      '"#","Date Time, GMT-05:00","DewPt, °F","Temp, °F (S/N: 1)","RH, % (S/N: 1)"',
+      '1,01/13/26 12:00:00 AM,25.7,41.000,79.640',
+      '2,01/13/26 01:00:00 PM,25.7,46.401,80',
+    );
+    expect(rows).toEqual([
+      {readAt: local('2026-01-13T00:00'), temperature: '5', humidity: '79.64'},
+      {readAt: local('2026-01-13T13:00'), temperature: '8.001', humidity: '80'},
+    ]);
+  });
+
+  test.each([
+    ['a heading that lost its degree sign', 'Time,Temp(\ufffdF)', '2026-01-13 08:00,41'],
+    ['a run-together heading', 'Time,TempF', '2026-01-13 08:00,41'],
+    ['a line above the table', 'Unit:,Fahrenheit\nTime,Temp', '2026-01-13 08:00,41'],
+    ['a letter above the table', 'Temperature unit,F\nTime,Temp', '2026-01-13 08:00,41'],
+    ['a row of units', 'Time,Temp\n,°F', '2026-01-13 08:00,41'],
+    ['a column of units', 'Time,Temp,Unit', '2026-01-13 08:00,41,F'],
+    ['the cell', 'Time,Temp', '2026-01-13 08:00,41 °F'],
+  ])('°F is noticed in %s', (_, ...lines) => {
+    expect(readingsIn(...lines)).toEqual([{readAt: local('2026-01-13T08:00'), temperature: '5'}]);
+  });
+
+  test('a title that names the columns is not taken for the headings', () => {
+    expect(readingsIn('Temperature log, by date', 'Date,Temp', '2026-01-13 08:00,4')).toHaveLength(1);
+  });
+
+  test('a fridge called F is not in °F', () => {
+    expect(readingsIn('Time,Fridge F temperature', '2026-01-13 08:00,4')[0].temperature).toBe('4');
+  });
+
+  test('three heading rows are read as one, and spelt times are preferred to coarse serials', () => {
+    const rows = readingsIn(
+      ',Date/Time,No.1,No.2,No.3',
+      ',Date/Time,a,b,c',
+      ',,lx,°C,%',
+      '2026-01-13 08:00:00,46035.333,6.2,20.5,51',
+    );
+    expect(rows).toEqual([{readAt: local('2026-01-13T08:00'), temperature: '20.5', humidity: '51'}]);
+  });
+
+  test('a file with no headings loses no row once its columns are chosen', () => {
+    const temperature = FIELDS.environment.find(({key}) => key === 'temperature');
+    const bytes = csv('2026-01-13,08:00,4.5', '2026-01-13,09:00,−80');
+    expect(readFile('environment', bytes, (mapping) => withColumn(mapping, temperature, 2)).rows).toEqual([
+      {readAt: local('2026-01-13T08:00'), temperature: '4.5'},
+      {readAt: local('2026-01-13T09:00'), temperature: '-80'},
+    ]);
+  });
+
+  test('a zone in the cell, or UTC in the heading, is obeyed', () => {
+    expect(readingsIn('Time,Temp', '2026-01-13T08:00:00+05:30,4')[0].readAt).toBe('2026-01-13T02:30:00.000Z');
+    expect(readingsIn('Time (UTC),Temp', '2026-01-13 08:00,4')[0].readAt).toBe('2026-01-13T08:00:00.000Z');
+  });
+
+  test('a blank is never zero, and a missing time is never midnight', () => {
+    const bytes = csv(
+      'Date,Time,Temp',
+      '2026-01-13,0800,0',
+      '2026-01-13,16:00,',
+      '2026-01-14,,4',
+      '2026-01-14,16:00,4.5.1',
+    );
+    expect(readFile('environment', bytes)).toEqual({
+      rows: [{readAt: local('2026-01-13T08:00'), temperature: '0'}],
+      rejected: {3: 'Temp: A value is needed.', 4: 'Time: A value is needed.', 5: 'Temp: “4.5.1” is not a number.'},
+    });
+  });
+});
+
+describe('equipment lists', () => {
+  test('intervals in months become days, and a thousands mark is not taken for a decimal', () => {
+    const bytes = csv(
+      'Asset no;Name;Calibration interval (months)',
+      'A;x;12',
+      'B;x;6.0',
+      'C;x;90 days',
+      'D;x;Annual',
+      'E;x;1.000',
+    );
+    const {rows, rejected} = readFile('equipment', bytes);
+    expect(rows.map(({calibIntervalDays}) => calibIntervalDays)).toEqual(['365', '182', '90', '365']);
+    expect(rejected).toEqual({6: expect.stringContaining('whole number')});
+  });
+
+  test('a due date is not taken for the last calibration', () => {
+    const bytes = csv('Asset no,Name,Next calibration date,Calibration date (due)', 'A1,Balance,2026-05-01,2026-05-01');
+    expect(readFile('equipment', bytes).rows).toEqual([{assetNo: 'A1', name: 'Balance'}]);
+  });
+});
+
+test('a maintenance outcome is read from the usual words, and never guessed', () => {
+  const bytes = csv(
+    'Asset,Date,Result',
+    ...['OK', 'partly done', 'Failed.', 'not done', ''].map((word) => `A1,2026-01-05,${word}`),
+  );
+  const {rows, rejected} = readFile('maintenance', bytes);
+  expect(rows.map(({outcome}) => outcome)).toEqual(['done', 'partly_done', 'problem_found']);
+  expect(Object.keys(rejected)).toEqual(['5', '6']);
+});
