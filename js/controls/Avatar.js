@@ -3,6 +3,7 @@ import {colors, radius, sizes} from '../theme/Theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {nameShowing} from './Wording';
 
 function initialsOf(name) {
   const letters = (name.match(/[^\s.,()]+/g) ?? []).map((word) => Array.from(word)[0].toUpperCase());
@@ -10,15 +11,16 @@ function initialsOf(name) {
 }
 
 export function Avatar({name, label = name, onPress}) {
-  const face = name ? (
+  const initials = name && initialsOf(name);
+  const face = initials ? (
     <Text variant="label" tone="info" maxFontSizeMultiplier={1.2}>
-      {initialsOf(name)}
+      {initials}
     </Text>
   ) : (
     <Icon name="account-outline" />
   );
   return onPress ? (
-    <Touchable label={label} onPress={onPress} style={styles.avatar}>
+    <Touchable label={nameShowing(label, initials)} onPress={onPress} style={styles.avatar}>
       {face}
     </Touchable>
   ) : (

@@ -5,7 +5,7 @@ import {IconButton} from './IconButton';
 import {Text} from './Text';
 
 // The header never scrolls away, so its growth is bounded to leave room for the page.
-const MAX_TEXT_SCALE = 1.4;
+const MAX_SCALE = {title: 1.2, subtitle: 1.5};
 
 export function Header({title, subtitle, onBack, right, large}) {
   const {t} = useTranslation();
@@ -15,14 +15,15 @@ export function Header({title, subtitle, onBack, right, large}) {
       <View style={styles.titles}>
         <Text
           role="heading"
+          aria-level={1}
           variant="title"
           numberOfLines={3}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={MAX_SCALE.title}
           style={!large && styles.smallTitle}>
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" muted numberOfLines={3} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+          <Text variant="caption" muted numberOfLines={3} maxFontSizeMultiplier={MAX_SCALE.subtitle}>
             {subtitle}
           </Text>
         )}

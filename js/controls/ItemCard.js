@@ -6,7 +6,7 @@ import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
-import {figureText, isGiven, spokenName} from './Wording';
+import {figureText, isGiven, nameShowing} from './Wording';
 
 export function ItemCard({tone, onPress, label, action, ...item}) {
   const {lead, title, subtitle, caption, chip, figure} = item;
@@ -15,7 +15,7 @@ export function ItemCard({tone, onPress, label, action, ...item}) {
     <Card tone={tone} label={onPress ? undefined : label} style={styles.card}>
       {onPress ? (
         <Touchable
-          label={label ?? spokenName(lead, title, subtitle, caption, chip?.label, figureText(figure))}
+          label={nameShowing(label, lead, title, subtitle, caption, chip?.label, figureText(figure))}
           onPress={onPress}
           style={rowStyle}>
           <ItemContent {...item} />

@@ -11,16 +11,17 @@ import {spokenName} from './Wording';
 
 export function PickerField({label, required, error, help, text, placeholder, icon = 'menu-down', onPress, onClear}) {
   const {t} = useTranslation();
+  const shown = text || (placeholder ?? t('controls.choose'));
   return (
     <Field label={label} required={required} error={error} help={help}>
       <InputFrame invalid={Boolean(error)}>
         <Touchable
-          label={spokenName(label, text)}
+          label={spokenName(label, shown)}
           accessibilityHint={spokenName(error, required && t('controls.required'))}
           onPress={onPress}
           style={styles.picker}>
           <Text muted={!text} style={styles.text}>
-            {text || (placeholder ?? t('controls.choose'))}
+            {shown}
           </Text>
           <Icon name={icon} />
         </Touchable>

@@ -70,7 +70,7 @@ function OpenPicker({title, options, value, multiple, onChange, onClose, onSearc
       {found.length === 0 ? (
         <EmptyState
           compact
-          icon={query ? 'magnify' : 'tray'}
+          icon={query ? 'magnify' : 'format-list-bulleted'}
           message={query ? t('controls.noMatch', {query}) : (emptyText ?? t('controls.noOptions'))}
         />
       ) : (

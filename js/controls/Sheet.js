@@ -1,4 +1,4 @@
-import {useLayoutEffect} from 'react';
+import {useLayoutEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
@@ -9,6 +9,9 @@ import {ButtonRow} from './ButtonRow';
 import {IconButton} from './IconButton';
 import {Rise} from './Rise';
 import {Text} from './Text';
+
+// The footer opens under the thumb that asked for it, where the second half of a double tap would confirm.
+const DOUBLE_TAP_MS = 350;
 
 /**
  * Its children are drawn at the nearest `Portal.Host`, so they see only the contexts above that host.
@@ -23,10 +26,13 @@ function OpenSheet({title, onClose, top, tall, footer, children}) {
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const bottomInset = useBottomInset();
+  const [justOpened, setJustOpened] = useState(true);
   const fullHeight = frame.height - insets.top - sizes.target;
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
+    const timer = setTimeout(() => setJustOpened(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
   }, []);
 
   return (
@@ -36,7 +42,7 @@ function OpenSheet({title, onClose, top, tall, footer, children}) {
         onDismiss={onClose}
         overlayAccessibilityLabel={t('controls.dismiss')}
         style={styles.modal}
-        contentContainerStyle={styles.holder}>
+        contentContainerStyle={{width: Math.min(frame.width, sizes.sheet)}}>
         <Rise
           role="dialog"
           aria-modal
@@ -52,7 +58,12 @@ function OpenSheet({title, onClose, top, tall, footer, children}) {
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-          {Boolean(footer) && <ButtonRow style={styles.footer}>{footer}</ButtonRow>}
+          {Boolean(footer) && (
+            <ButtonRow style={styles.footer}>
+              {footer}
+              {justOpened && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+            </ButtonRow>
+          )}
         </Rise>
       </Modal>
     </Portal>
@@ -61,7 +72,6 @@ function OpenSheet({title, onClose, top, tall, footer, children}) {
 
 const styles = StyleSheet.create({
   modal: {justifyContent: 'flex-end', alignItems: 'center', marginBottom: 0},
-  holder: {width: '100%', maxWidth: sizes.sheet},
   sheet: {borderTopLeftRadius: radius.pill, borderTopRightRadius: radius.pill, backgroundColor: colors.page},
   head: {flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.lg, paddingBottom: 0},
   title: {flex: 1, paddingVertical: space.sm},

@@ -7,3 +7,15 @@ export const figureText = (value) => (Number.isInteger(value) ? formatCount(valu
 
 /** What a screen reader says for a control made of several texts. */
 export const spokenName = (...parts) => parts.filter(isGiven).join(', ');
+
+const wordsOf = (text) =>
+  ` ${text
+    .toLowerCase()
+    .replace(/[\s,.:·]+/g, ' ')
+    .trim()} `;
+
+/** Voice control finds a control by the words that it shows, so a `label` that lacks them is followed by them. */
+export function nameShowing(label, ...parts) {
+  const shown = spokenName(...parts);
+  return label && wordsOf(label).includes(wordsOf(shown)) ? label : spokenName(label, shown);
+}
