@@ -15,9 +15,12 @@
         color: #1c2529;
       }
       body {
+        position: fixed;
+        inset: 0;
         height: 100%;
         margin: 0;
-        background: #fff;
+        /* A stack screen exactly as large as the body would scroll the page instead of its own list. */
+        padding-bottom: 1px;
         /* Keeps the app's dialogs, which are fixed, inside the frame. */
         contain: strict;
       }
@@ -25,17 +28,18 @@
         display: flex;
         flex-direction: column;
         height: 100%;
+        background: #fff;
       }
       @media (min-width: 1025px) {
         html {
-          display: grid;
-          place-items: center;
           background: #dbe5e7;
         }
         body {
           width: 390px;
           height: min(844px, 100vh - 48px);
+          margin: auto;
           border-radius: 20px;
+          background: #1c2529;
           box-shadow:
             0 0 0 8px #1c2529,
             0 24px 60px #1c252959;

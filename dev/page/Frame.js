@@ -1,11 +1,13 @@
-// react-native-web measures the visual viewport. On a desktop the app's window is the phone-sized body instead.
+const app = document.getElementById('app');
+
+// react-native-web measures the visual viewport. On a desktop the app's window is the phone-sized frame instead.
 window.visualViewport = {
   scale: 1,
   get width() {
-    return document.body.clientWidth;
+    return app.clientWidth;
   },
   get height() {
-    return document.body.clientHeight;
+    return app.clientHeight;
   },
   addEventListener: window.addEventListener.bind(window),
   removeEventListener: window.removeEventListener.bind(window),

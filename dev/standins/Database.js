@@ -1,11 +1,4 @@
-import {DeviceError} from '../../js/utilities/Errors';
-
 const EMPTY = new Uint8Array();
-
-function asPhoneError({message}) {
-  const error = new Error(message);
-  return message.includes('database or disk is full') ? new DeviceError('storageFull', error) : error;
-}
 
 /**
  * SQLite cannot work inside the Files stand-in, so the engine holds a working copy of each open database.
@@ -49,7 +42,8 @@ export function createDatabase({engine, files, namespace}) {
       try {
         result = await engine.run(name, sql, params);
       } catch (error) {
-        throw asPhoneError(error);
+        // The phone's errors carry SQLite's words and no code.
+        throw new Error(error.message);
       }
       if (result.wrote) {
         for (const each of unwritten) {

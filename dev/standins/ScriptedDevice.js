@@ -83,11 +83,12 @@ export function createScriptedDevice({sqlite3, now = new Date(), disk = createMe
   return {
     database: createDatabase({engine: createMemoryEngine(sqlite3), files, namespace: webCrypto.randomId()}),
     preferences: createPreferences(),
-    files,
+    // Copies, so that a fault that a test injects reaches only the app's own calls on this device.
+    files: {...files},
+    crypto: {...webCrypto},
     camera: createCamera(files),
     notifier: createNotifier({clock}),
     sharer: createRecordingSharer(files),
-    crypto: {...webCrypto},
     printer: createRecordingPrinter(files),
     clock,
     disk,

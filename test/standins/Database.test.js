@@ -86,9 +86,9 @@ test('a file that is no database is refused and left as it was', async () => {
   expect(await device.files.readAll('data/damaged.db')).toEqual(bytes);
 });
 
-test('a full database says that storage is full', async () => {
+test('a full database fails in SQLite’s own words', async () => {
   await db.execute('PRAGMA max_page_count = 1');
-  await expect(db.execute('INSERT INTO fridge VALUES (?)', ['x'.repeat(50000)])).rejects.toMatchObject({
-    code: 'storageFull',
-  });
+  await expect(db.execute('INSERT INTO fridge VALUES (?)', ['x'.repeat(50000)])).rejects.toThrow(
+    'database or disk is full',
+  );
 });

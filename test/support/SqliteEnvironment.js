@@ -1,12 +1,11 @@
 const {TestEnvironment} = require('jest-environment-node');
 const {default: loadSqlite} = require('@sqlite.org/sqlite-wasm');
 
-// Jest's module loader cannot run sqlite-wasm, so it is loaded out here, once for each worker.
-const sqlite3 = loadSqlite();
-
+// Jest's module loader cannot run sqlite-wasm, so it is loaded out here.
+// Each test file gets its own, which frees the databases that its tests leave open.
 module.exports = class SqliteEnvironment extends TestEnvironment {
   async setup() {
     await super.setup();
-    this.global.sqlite3 = await sqlite3;
+    this.global.sqlite3 = await loadSqlite();
   }
 };

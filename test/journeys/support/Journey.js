@@ -25,8 +25,9 @@ function createPhone(page) {
       await page.goto(address);
       await withDevice(() => {});
     },
-    /** Any write that needs another page then fails. A short one may still fit in a page that is in use. */
+    /** Packs the database into the smallest pages and allows no more, so a row over 512 bytes cannot fit. */
     async fillDisk() {
+      await sql('PRAGMA page_size = 512');
       await sql('VACUUM');
       await sql('PRAGMA max_page_count = 1');
       await withDevice(({files}) => files.setFreeSpace(0));
