@@ -43,3 +43,7 @@ export function formatBytes(bytes) {
   const size = bytes / 1024 ** step;
   return t(`common.bytes.${step}`, {size: Number(size.toFixed(size < 10 ? 1 : 0))});
 }
+
+/** "1 Jan 2027 to 7 Jan 2027", or "All time" */
+export const formatPeriod = ({from, to}) =>
+  from ? t('form.period.range', {from: formatDay(from), to: formatDay(to)}) : t('form.period.all');

@@ -2,6 +2,7 @@ import i18next from 'i18next';
 import backupText from './en/backup.json';
 import commonText from './en/common.json';
 import controlsText from './en/controls.json';
+import deviceText from './en/device.json';
 import documentsText from './en/documents.json';
 import environmentText from './en/environment.json';
 import equipmentText from './en/equipment.json';
@@ -20,6 +21,7 @@ import reportsText from './en/reports.json';
 import schedulesText from './en/schedules.json';
 import selfcheckText from './en/selfcheck.json';
 import settingsText from './en/settings.json';
+import shellText from './en/shell.json';
 import shiftsText from './en/shifts.json';
 import trailText from './en/trail.json';
 import workbenchText from './en/workbench.json';
@@ -38,6 +40,7 @@ i18n.init({
         backup: backupText,
         common: commonText,
         controls: controlsText,
+        device: deviceText,
         documents: documentsText,
         environment: environmentText,
         equipment: equipmentText,
@@ -56,6 +59,7 @@ i18n.init({
         schedules: schedulesText,
         selfcheck: selfcheckText,
         settings: settingsText,
+        shell: shellText,
         shifts: shiftsText,
         trail: trailText,
         workbench: workbenchText,

@@ -28,7 +28,7 @@ const within = (term, limit) => from([term, limit], (value, most) => value.abs()
 const daysAfter = (start, key) => from([start, field(key)], (day, days) => addDays(day, Number(days)));
 const elapsed = (start, end, unitMs) =>
   from([start, end], (startedAt, endedAt) => {
-    const ms = Date.parse(endedAt) - Date.parse(startedAt);
+    const ms = new Date(endedAt) - new Date(startedAt);
     return ms >= 0 ? Big(ms).div(unitMs) : undefined;
   });
 const wholeMinutes = (start, end) => rounded(elapsed(start, end, MINUTE_MS), 0);

@@ -27,3 +27,13 @@ export function safeFileName(text, extension) {
   const short = Array.from(name.replace(/ +/g, ' ')).slice(0, MAX_NAME_CHARACTERS).join('');
   return `${short.replace(/^[ .]+|[ .]+$/g, '') || '_'}.${extension}`;
 }
+
+/** Text on one line, cut with an ellipsis when it is longer than `most` characters. */
+export function shorten(text, most) {
+  const line = text.replace(/\s+/g, ' ');
+  return line.length > most
+    ? `${Array.from(line)
+        .slice(0, most - 1)
+        .join('')}…`
+    : line;
+}

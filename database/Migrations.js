@@ -1,0 +1,5 @@
+import {recordTables} from './001-first-schema/Records';
+import {scheduleTables} from './001-first-schema/Schedules';
+
+/** Each migration is a list of single statements. A database's `user_version` is how many it has had. */
+export const migrations = [[...recordTables, ...scheduleTables]];

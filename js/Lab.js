@@ -1,0 +1,62 @@
+import {createAttachments, sweepFiles} from './records/Attachments';
+import {createDrafts} from './records/Drafts';
+import {createEvidence} from './records/Evidence';
+import {createHistory} from './records/History';
+import {openLabStore} from './records/LabStore';
+import {createOperators} from './records/Operators';
+import {createRecords} from './records/Records';
+import {createScopes, indexRules} from './records/Scopes';
+import {createSettings} from './records/Settings';
+import {openDatabase} from './store/Database';
+import {subjects} from './Subjects';
+
+const services = [
+  ['records', createRecords],
+  ['attachments', createAttachments],
+  ['drafts', createDrafts],
+  ['evidence', createEvidence],
+  ['history', createHistory],
+  ['operators', createOperators],
+  ['settings', createSettings],
+  ...subjects.flatMap((subject) => Object.entries(subject.services ?? {})),
+];
+
+const rules = indexRules(subjects.flatMap((subject) => subject.rules ?? []));
+
+function assemble(parts, readOnly) {
+  const {device, store, session, refresh} = parts;
+  const lab = {device, store, session, refresh, readOnly, ...createScopes({...parts, rules, readOnly})};
+  for (const [name, create] of services) {
+    lab[name] = create(lab);
+  }
+  return lab;
+}
+
+/**
+ * Opens the lab on a device: the one door to its data for screens, importers, tests and benchmarks.
+ * `lab.inspector` is the same lab, except that it refuses every write and withholds private detail.
+ */
+export async function openLab(device) {
+  // Tidying up is tried again at the next launch, and must never keep a lab from its records.
+  await Promise.allSettled([device.files.remove('cache/')]);
+  const database = await openDatabase(device);
+  try {
+    const parts = {device, database, ...(await openLabStore(device, database))};
+    const lab = Object.assign(assemble(parts, false), {database, inspector: assemble(parts, true)});
+    lab.inspector.inspector = lab.inspector;
+
+    await Promise.allSettled([lab.read(sweepFiles)]);
+    const stops = [];
+    for (const subject of subjects) {
+      stops.push(await subject.start?.(lab));
+    }
+    lab.close = async () => {
+      await Promise.all(stops.map((stop) => stop?.()));
+      await database.close();
+    };
+    return lab;
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}

@@ -1,0 +1,151 @@
+import Big from 'big.js';
+import {wording} from '../locale/Locale';
+import {dayOf} from '../utilities/Dates';
+import {RuleError} from '../utilities/Errors';
+import {joinParts} from '../utilities/Text';
+import {keepPeriods} from './Dated';
+import {typesOf} from './Definitions';
+import {textOf} from './Describe';
+import {defaultsOf, problem, readFields} from './FieldReaders';
+import {formulas} from './Formulas';
+import {holdersOfKeys} from './RecordQueries';
+import {isBlank, isRequired, keyOf, subjectOf, valueOf} from './Values';
+
+export function setValues(record, values) {
+  for (const key in values) {
+    if (isBlank(values[key])) {
+      delete record.values[key];
+    } else {
+      record.values[key] = values[key];
+    }
+  }
+}
+
+export function compute(type, record) {
+  for (const field of type.fields) {
+    if (field.compute) {
+      setValues(record, {[field.key]: formulas[field.compute](record)});
+    }
+  }
+  record.subject = subjectOf(type.id, record.values);
+}
+
+function readEntry(scope, type, input, keptValues, previous) {
+  const {values: read, problems} = readFields(type.inputFields, input, scope);
+  const {occurredAt = previous?.occurredAt ?? scope.now, operatorId = scope.operatorId, ...values} = read;
+  const record = {
+    ...previous,
+    type: type.id,
+    category: type.category,
+    kind: type.kind,
+    values: {...keptValues, ...values},
+    occurredAt,
+    day: occurredAt === previous?.occurredAt ? previous.day : dayOf(occurredAt),
+    operatorId,
+  };
+  return {record, problems};
+}
+
+function linkProblem(type, field, record, previous) {
+  const target = record.links[field.key];
+  if (field.type === 'operator') {
+    const isNewSignature = field.key === 'operatorId' && record.operatorId !== previous?.operatorId;
+    return !target || (isNewSignature && !target.active) ? problem('operatorGone') : undefined;
+  }
+  const isAnother = target && !target.deletedAt && target.id !== record.id;
+  if (!isAnother || !typesOf(field.to).some(({id}) => id === target.type)) {
+    return problem('linkGone');
+  }
+  if (field.within && target.values[field.within] !== record.values[field.within]) {
+    return problem('linkElsewhere', {other: wording(type.fieldsByKey[field.within].label)});
+  }
+}
+
+const boundOf = (field) => field.notBefore ?? field.notAfter ?? field.atMost;
+
+function orderProblem(type, field, record) {
+  const other = type.fieldsByKey[boundOf(field)];
+  const pair = [field, other].map(({key}) => valueOf(record, key));
+  if (pair.some(isBlank)) {
+    return undefined;
+  }
+  const params = {other: wording(other.label)};
+  const [value, bound] = pair.map((time) => (field.type !== other.type && time.includes('T') ? dayOf(time) : time));
+  if (field.atMost) {
+    return Big(value).gt(bound) && problem('aboveField', params);
+  }
+  return field.notBefore
+    ? value < bound && problem('beforeField', params)
+    : value > bound && problem('afterField', params);
+}
+
+function fieldProblem(type, field, record, previous) {
+  if (isBlank(valueOf(record, field.key))) {
+    return isRequired(field, record) ? problem('required') : undefined;
+  }
+  if (field.type === 'link' || field.type === 'operator') {
+    return linkProblem(type, field, record, previous);
+  }
+  return boundOf(field) && orderProblem(type, field, record);
+}
+
+async function applyRules(scope, type, {record, problems}, previous) {
+  compute(type, record);
+  if (type.fieldsByKey.appliesFrom) {
+    keepPeriods(type, record, scope.today);
+  }
+  for (const derive of scope.rules('derive', type.id)) {
+    setValues(record, await derive(scope, record, previous));
+    compute(type, record);
+  }
+  for (const field of type.inputFields) {
+    const found = problems[field.key] ?? fieldProblem(type, field, record, previous);
+    if (found) {
+      problems[field.key] = found;
+    }
+  }
+  for (const check of scope.rules('check', type.id)) {
+    try {
+      Object.assign(problems, await check(scope, record, previous), {...problems});
+    } catch (error) {
+      if (!(error instanceof RuleError)) {
+        throw error;
+      }
+      problems.record ??= error;
+    }
+  }
+}
+
+async function markDuplicates(scope, type, entries) {
+  const keys = entries.map(({record}) => keyOf(type, type.unique, record.values));
+  const holders = await holdersOfKeys(scope, type.id, keys);
+  entries.forEach(({record, problems}, index) => {
+    if (holders.has(keys[index]) && holders.get(keys[index]) !== record.id) {
+      const value = joinParts(...type.unique.map((key) => textOf(record, key)));
+      problems[type.unique[0]] ??= problem('duplicate', {value});
+    } else if (Object.keys(problems).length === 0) {
+      holders.set(keys[index], index);
+    }
+  });
+}
+
+/**
+ * Works out the record that each input would become, and what is wrong with it: `[{record, problems}]`. It writes
+ * nothing, so forms call it on each change and saving calls it once more. `problems.record` refuses the whole record.
+ */
+export async function assess(scope, type, inputs, previous) {
+  const defaults = previous ? {} : defaultsOf(type.fields, scope);
+  // An edit keeps whatever is not typed in: derived values, and those of fields that a later release dropped.
+  const keptValues = Object.fromEntries(
+    Object.entries(previous?.values ?? defaults).filter(([key]) => !type.inputFields.includes(type.fieldsByKey[key])),
+  );
+  const entries = inputs.map((input) => readEntry(scope, type, {...defaults, ...input}, keptValues, previous));
+  await scope.records.link(entries.map((entry) => entry.record));
+  for (const entry of entries) {
+    await applyRules(scope, type, entry, previous);
+  }
+  if (type.unique) {
+    await markDuplicates(scope, type, entries);
+  }
+  return entries;
+}

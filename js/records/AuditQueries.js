@@ -1,0 +1,28 @@
+/** `{key: [old, new]}` for each value that differs. */
+export function diffOf(before, after) {
+  const pairs = Object.keys({...before, ...after}).map((key) => [key, [before[key] ?? null, after[key] ?? null]]);
+  return Object.fromEntries(pairs.filter(([, [old, current]]) => JSON.stringify(old) !== JSON.stringify(current)));
+}
+
+export const writeAudit = ({sql, operatorId, now}, {entity, entityId = entity, action, diff = {}, reason = null}) =>
+  sql('INSERT INTO audit (entity, entity_id, action, operator_id, at, diff, reason) VALUES (?, ?, ?, ?, ?, ?, ?)', [
+    entity,
+    entityId,
+    action,
+    operatorId,
+    now,
+    JSON.stringify(diff),
+    reason,
+  ]);
+
+/** Audit rows, newest first. */
+export async function selectAudit({sql}, {entityId, action, beforeSeq = Number.MAX_SAFE_INTEGER, limit = -1}) {
+  const rows = await sql(
+    `SELECT seq, entity, entity_id AS entityId, action, at, diff, reason,
+      (SELECT name FROM operator WHERE id = operator_id) AS operatorName
+    FROM audit WHERE seq < ? ${entityId ? 'AND entity_id = ?' : ''} ${action ? 'AND action = ?' : ''}
+    ORDER BY seq DESC LIMIT ?`,
+    [beforeSeq, entityId, action, limit].filter(Boolean),
+  );
+  return rows.map((row) => ({...row, diff: JSON.parse(row.diff ?? '{}')}));
+}

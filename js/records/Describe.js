@@ -1,0 +1,61 @@
+import {formatDay, formatInstant, formatMonth} from '../locale/Formats';
+import {t, wording} from '../locale/Locale';
+import {joinParts, shorten} from '../utilities/Text';
+import {typeOf} from './Definitions';
+import {isBlank, stateOf, valueAt, valueOf} from './Values';
+
+// A record in the lab's words. Rows, record views, search, history and reports all read from here.
+
+const LONGEST_NAME = 100;
+
+export function optionLabel(field, option) {
+  if (field.options === 'clauses') {
+    return option;
+  }
+  return wording(field.optionLabels?.[option] ?? option[0].toUpperCase() + option.slice(1).replace(/_/g, ' '));
+}
+
+export const unitOf = ({unit}, record) => (unit?.field ? valueAt(record, unit.field) : unit && wording(unit));
+
+const describers = {
+  text: (value) => String(value),
+  number: (value, field, record) => [value, unitOf(field, record)].filter(Boolean).join(' '),
+  date: (value, field) => (field.month ? formatMonth(value) : formatDay(value)),
+  datetime: formatInstant,
+  select: (value, field) =>
+    field.multiple ? value.map((option) => optionLabel(field, option)).join(', ') : optionLabel(field, value),
+  bool: (value) => t(value ? 'common.yes' : 'common.no'),
+  operator: (value, field, record) => record.links[field.key]?.name ?? '',
+  link: (value, field, record) => (record.links[field.key] ? nameOf(record.links[field.key]) : ''),
+};
+
+export const describeValue = (value, field, record) =>
+  isBlank(value) ? '' : describers[field.type](value, field, record);
+
+/** One of a record's values as text; empty when blank. */
+export const textOf = (record, key) =>
+  describeValue(valueOf(record, key), typeOf(record.type).fieldsByKey[key], record);
+
+export const nounOf = (record) => wording(typeOf(record.type).noun);
+
+export const nameOf = (record) =>
+  shorten(joinParts(...typeOf(record.type).name.map((key) => textOf(record, key))), LONGEST_NAME) || nounOf(record);
+
+// A bare date, count or "Yes" says nothing in a row, so those carry their label.
+function summaryPart(record, key) {
+  const field = typeOf(record.type).fieldsByKey[key];
+  const text = textOf(record, key);
+  const isBare =
+    field.type === 'bool' || (field.type === 'number' ? !field.unit : field.type === 'date' && !field.month);
+  return text && isBare ? `${wording(field.label)}: ${text}` : text;
+}
+
+export const summaryOf = (record) => joinParts(...typeOf(record.type).summary.map((key) => summaryPart(record, key)));
+
+/** The `{tone, label}` of the record's state. */
+export function chipOf(record) {
+  const state = stateOf(record);
+  return state && {tone: state.tone, label: wording(state.label)};
+}
+
+export const isEnteredLate = (record) => record.createdDay > record.day;

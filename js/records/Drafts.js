@@ -1,0 +1,24 @@
+// Unsaved forms. They are no part of the record, so they are not audited and refresh no view.
+
+export const isInDraft = async ({sql}, text) =>
+  (await sql('SELECT 1 FROM draft WHERE instr(data, ?) LIMIT 1', [text])).length > 0;
+
+export const removeDraft = ({sql}, key) => sql('DELETE FROM draft WHERE key = ?', [key]);
+
+/** `lab.drafts` */
+export const createDrafts = (lab) => ({
+  get: (key) =>
+    lab.read(async ({sql}) => {
+      const [row] = await sql('SELECT data, saved_at FROM draft WHERE key = ?', [key]);
+      return row && {values: JSON.parse(row.data), savedAt: row.saved_at};
+    }),
+
+  keep: (key, values) =>
+    lab.write(
+      ({sql, now}) =>
+        sql('INSERT OR REPLACE INTO draft (key, data, saved_at) VALUES (?, ?, ?)', [key, JSON.stringify(values), now]),
+      {quiet: true},
+    ),
+
+  discard: (key) => lab.write((scope) => removeDraft(scope, key), {quiet: true}),
+});

@@ -1,0 +1,150 @@
+import {LIST} from '../store/Sql';
+import {addDays} from '../utilities/Dates';
+import {typeOf, typesOf} from './Definitions';
+
+const COLUMNS = `seq, id, type, record.occurred_at, day, subject, operator_id, created_at, created_day, updated_at,
+  deleted_at, delete_reason, batch_id`;
+
+// One text column per row crosses from SQLite to JavaScript several times faster than fourteen do.
+const PACKED = `'[' || json_array(${COLUMNS}) || ',' || data || ']' AS packed`;
+
+function recordOf({packed}) {
+  const [columns, values] = JSON.parse(packed);
+  const [seq, id, type, occurredAt, day, subject, operatorId, createdAt, createdDay, ...rest] = columns;
+  const [updatedAt, deletedAt, deleteReason, batchId] = rest;
+  const {category, kind} = typeOf(type);
+  return {
+    seq,
+    id,
+    type,
+    category,
+    kind,
+    values,
+    links: {},
+    occurredAt,
+    day,
+    subject,
+    operatorId,
+    createdAt,
+    createdDay,
+    updatedAt,
+    deletedAt,
+    deleteReason,
+    batchId,
+  };
+}
+
+// The index is named, so that no query quietly becomes a scan of history.
+function sourceOf(filter) {
+  if (filter.linkedTo) {
+    return 'link CROSS JOIN record USING (seq, type, occurred_at)';
+  }
+  const narrowest = [
+    ['batchId', 'batch'],
+    ['subject', 'subject'],
+    ['shelves', 'shelf'],
+    ['state', 'state'],
+  ].find(([key]) => filter[key] !== undefined);
+  return `record INDEXED BY record_by_${narrowest?.[1] ?? 'time'}`;
+}
+
+const oneOf = (column, wanted) =>
+  Array.isArray(wanted) ? [`${column} IN ${LIST}`, JSON.stringify(wanted)] : [`${column} = ?`, wanted];
+
+const valueIs = ([key, wanted]) => ['data -> ? IS ?', key, wanted === null ? null : JSON.stringify(wanted)];
+
+function conditionsOf(type, filter) {
+  const {linkedTo, batchId, subject, shelves, state, period, before, after, where = {}, span, terms = []} = filter;
+  return [
+    ['type = ? AND deleted_at IS NULL', type],
+    linkedTo && ['target_id = ?', linkedTo],
+    batchId && ['batch_id = ?', batchId],
+    subject !== undefined && oneOf('subject IS NOT NULL AND subject', subject),
+    shelves && oneOf("shelf != '' AND shelf", shelves),
+    state && oneOf('state IS NOT NULL AND state', state),
+    // A local day lies within a day of the same UTC day, which lets the index bound the search.
+    period?.from && ['occurred_at >= ? AND day >= ?', addDays(period.from, -1), period.from],
+    period?.to && ['occurred_at < ? AND day <= ?', addDays(period.to, 2), period.to],
+    before && ['(occurred_at, seq) < (?, ?)', before.occurredAt, before.seq ?? Number.MAX_SAFE_INTEGER],
+    after && ['(occurred_at, seq) > (?, ?)', after.occurredAt, after.seq ?? Number.MAX_SAFE_INTEGER],
+    span && ['occurred_at BETWEEN ? AND ?', span.first, span.last],
+    ...Object.entries(where).map(valueIs),
+    ...terms.map((spellings) => [`(${spellings.map(() => 'instr(search, ?)').join(' OR ')})`, ...spellings]),
+  ].filter(Boolean);
+}
+
+/** One arm per type: `{type}` and any filters of its own. */
+export const armsOf = (filter) => filter.arms ?? typesOf(filter.of).map((type) => ({type: type.id}));
+
+function unionOf(filter, wrap) {
+  const params = [];
+  const selects = armsOf(filter).map((arm) => {
+    const narrowed = {...filter, ...arm};
+    const conditions = conditionsOf(arm.type, narrowed);
+    params.push(...conditions.flatMap((condition) => condition.slice(1)));
+    return wrap(`FROM ${sourceOf(narrowed)} WHERE ${conditions.map(([text]) => text).join(' AND ')}`);
+  });
+  return {union: selects.join(' UNION ALL '), params};
+}
+
+export async function selectRecords({sql}, filter) {
+  const direction = filter.oldestFirst ? 'ASC' : 'DESC';
+  const order = `ORDER BY occurred_at ${direction}, seq ${direction} LIMIT ${Number(filter.limit ?? -1)}`;
+  const {union, params} = unionOf(filter, (from) => `SELECT * FROM (SELECT seq, occurred_at ${from} ${order})`);
+  const statement = `SELECT ${PACKED} FROM (${union} ${order}) CROSS JOIN record USING (seq, occurred_at) ${order}`;
+  return union ? (await sql(statement, params)).map(recordOf) : [];
+}
+
+export async function countRecords({sql}, filter) {
+  const {union, params} = unionOf(filter, (from) => `SELECT count(*) AS count ${from}`);
+  return union ? (await sql(`SELECT sum(count) AS count FROM (${union})`, params))[0].count : 0;
+}
+
+/** Deleted records too. */
+export const selectByIds = async ({sql}, ids) =>
+  (await sql(`SELECT ${PACKED} FROM record WHERE id IN ${LIST}`, [JSON.stringify(ids)])).map(recordOf);
+
+/** The newest record of each of a type's subjects, found by hopping along the index. */
+export async function selectLatestPerSubject({sql}, type) {
+  const live = 'FROM record INDEXED BY record_by_subject WHERE type = ? AND deleted_at IS NULL';
+  const rows = await sql(
+    `WITH RECURSIVE subjects (name) AS (
+      SELECT min(subject) ${live} AND subject IS NOT NULL
+      UNION ALL SELECT (SELECT min(subject) ${live} AND subject > name) FROM subjects WHERE name IS NOT NULL
+    )
+    SELECT ${PACKED} FROM subjects
+    JOIN record ON seq = (SELECT seq ${live} AND subject = name ORDER BY occurred_at DESC, seq DESC LIMIT 1)
+    ORDER BY occurred_at DESC`,
+    [type, type, type],
+  );
+  return rows.map(recordOf);
+}
+
+/** A Map from each of these unique keys that is taken to the id of the live record that has it. */
+export async function holdersOfKeys({sql}, type, keys) {
+  const rows = await sql(
+    `SELECT unique_key, id FROM record INDEXED BY record_by_key
+    WHERE type = ? AND deleted_at IS NULL AND unique_key IS NOT NULL AND unique_key IN ${LIST}`,
+    [type, JSON.stringify(keys)],
+  );
+  return new Map(rows.map((row) => [row.unique_key, row.id]));
+}
+
+/** The types of the live records that link to any of these, leaving out these records themselves. */
+export async function typesLinkingTo({sql}, records) {
+  const rows = await sql(
+    `SELECT DISTINCT type FROM link WHERE target_id IN ${LIST} AND seq NOT IN ${LIST}`,
+    ['id', 'seq'].map((key) => JSON.stringify(records.map((record) => record[key]))),
+  );
+  return rows.map((row) => row.type);
+}
+
+/** The number of live records in each category. */
+export async function countsByCategory({sql}) {
+  const counts = {};
+  for (const {type, count} of await sql('SELECT type, sum(count) AS count FROM tally GROUP BY type')) {
+    const {category} = typeOf(type);
+    counts[category] = (counts[category] ?? 0) + count;
+  }
+  return counts;
+}

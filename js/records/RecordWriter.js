@@ -1,0 +1,128 @@
+import {RuleError, ValidationError} from '../utilities/Errors';
+import {groupBy} from '../utilities/Lists';
+import {assess, compute, setValues} from './Assess';
+import {storeAttachments} from './Attachments';
+import {diffOf, writeAudit} from './AuditQueries';
+import {typeOf} from './Definitions';
+import {insertRecords, markDeleted, updateRecord} from './RecordRows';
+import {planRemoval} from './Removal';
+import {inputOf} from './Values';
+
+export function refuseProblems(problems) {
+  if (Object.keys(problems).length > 0) {
+    throw problems.record ?? new ValidationError(problems);
+  }
+}
+
+/** A live record as stored, with its links and without the values that are worked out on reading. */
+export async function storedRecord(scope, id) {
+  const record = await scope.records.get(id, {bare: true});
+  if (!record) {
+    throw new RuleError('errors.recordGone');
+  }
+  await scope.records.link([record]);
+  return record;
+}
+
+export async function editableRecord(scope, id) {
+  const record = await storedRecord(scope, id);
+  for (const guard of scope.rules('guardEdit', record.type)) {
+    await guard(scope, record);
+  }
+  return record;
+}
+
+const factsOf = ({values, occurredAt, operatorId}) => ({...values, occurredAt, operatorId});
+
+/** The one write path: what a write's scope can do to records. */
+export function createRecordWriter(scope) {
+  const unheard = [];
+  let isAnnouncing = false;
+
+  /** Tells the subjects what changed. What they change in turn is announced next, until nothing more changes. */
+  async function announce(changes) {
+    scope.records.forget();
+    unheard.push(changes);
+    if (isAnnouncing) {
+      return;
+    }
+    isAnnouncing = true;
+    while (unheard.length > 0) {
+      const byType = groupBy(unheard.splice(0).flat(), ({before, after}) => (after ?? before).type ?? 'operator');
+      for (const [type, ofType] of byType) {
+        for (const afterWrite of scope.rules('afterWrite', type)) {
+          await afterWrite(scope, ofType);
+        }
+      }
+    }
+    isAnnouncing = false;
+  }
+
+  async function addMany(typeName, inputs, {batchId} = {}) {
+    const type = typeOf(typeName);
+    const entries = await assess(scope, type, inputs);
+    entries.forEach((entry) => refuseProblems(entry.problems));
+    const records = entries.map((entry) => entry.record);
+    if (records.length > 0) {
+      await insertRecords(scope, type, records, batchId);
+      for (const [index, {attachments}] of inputs.entries()) {
+        if (attachments?.length > 0) {
+          await storeAttachments(scope, records[index].id, attachments);
+        }
+      }
+      await announce(records.map((after) => ({after})));
+    }
+    return records;
+  }
+
+  async function replace(before, after, {action, reason, attachments}) {
+    const diff = {
+      ...diffOf(factsOf(before), factsOf(after)),
+      ...(attachments && (await storeAttachments(scope, after.id, attachments))),
+    };
+    if (Object.keys(diff).length > 0) {
+      await updateRecord(scope, before, after);
+      await writeAudit(scope, {entity: after.type, entityId: after.id, action, diff, reason});
+      await announce([{before, after}]);
+    }
+    return after;
+  }
+
+  async function update(id, changes) {
+    const before = await editableRecord(scope, id);
+    const [{record, problems}] = await assess(scope, typeOf(before.type), [{...inputOf(before), ...changes}], before);
+    refuseProblems(problems);
+    return replace(before, record, {action: 'update', attachments: changes.attachments});
+  }
+
+  /** For a subject's own rules: sets values as given, past guards and checks, and audits it as a change of state. */
+  async function amend(id, values, {reason} = {}) {
+    const before = await storedRecord(scope, id);
+    const after = {...before, values: {...before.values}};
+    setValues(after, values);
+    await scope.records.link([after]);
+    compute(typeOf(after.type), after);
+    return replace(before, after, {action: 'state_change', reason});
+  }
+
+  async function removeMany(ids, reason) {
+    if (!reason?.trim()) {
+      throw new RuleError('errors.reasonNeeded');
+    }
+    const records = await planRemoval(scope, ids);
+    for (const ofType of groupBy(records, (record) => record.type).values()) {
+      await markDeleted(scope, ofType, reason.trim());
+    }
+    await announce(records.map((before) => ({before})));
+  }
+
+  return {
+    announce,
+    addMany,
+    add: async (typeName, input) => (await addMany(typeName, [input]))[0],
+    update,
+    amend,
+    removeMany,
+    remove: (id, reason) => removeMany([id], reason),
+  };
+}

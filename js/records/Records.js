@@ -1,0 +1,97 @@
+import {distinct} from '../utilities/Lists';
+import {assess} from './Assess';
+import {typeOf} from './Definitions';
+import {removeDraft} from './Drafts';
+import {defaultsOf} from './FieldReaders';
+import {editableRecord, storedRecord} from './RecordWriter';
+import {planRemoval} from './Removal';
+import {inputOf, isInactive} from './Values';
+
+const RECENT_RECORDS = 100;
+const RECENT_VALUES = 6;
+const LINK_CHOICES = 60;
+
+/** One input for each operator picked in an `each` field. */
+function spread(type, input) {
+  const key = type.fields.find((field) => field.each)?.key;
+  const picked = input[key];
+  return Array.isArray(picked) && picked.length > 0 ? picked.map((one) => ({...input, [key]: one})) : [input];
+}
+
+// A record's time is normally the moment of saving, which would fall after any time on the form that must follow it.
+function startingInput(scope, {inputFields}) {
+  const isFollowed = inputFields.some((field) => field.type === 'datetime' && field.notBefore === 'occurredAt');
+  return {...defaultsOf(inputFields, scope), ...(isFollowed && {occurredAt: scope.now})};
+}
+
+async function recentValues({records}, type) {
+  const fields = type.fields.filter((field) => field.recent);
+  const recent = fields.length > 0 ? await records.find({of: type.category, limit: RECENT_RECORDS, bare: true}) : [];
+  const valuesIn = (rows, key) => distinct(rows.map((record) => record.values[key]).filter(Boolean));
+  const byKey = {};
+  for (const {key} of fields) {
+    const isCycleSubject = type.cycleDays && type.subject?.includes(key);
+    const inUse = isCycleSubject ? await records.latestPerSubject(type.id, {bare: true}) : [];
+    const isAlike = (other) => other.fieldsByKey[key]?.recent && (other === type || !other.private);
+    const alike = recent.filter((record) => isAlike(typeOf(record.type)));
+    byKey[key] = distinct([...valuesIn(inUse, key), ...valuesIn(alike, key).slice(0, RECENT_VALUES)]);
+  }
+  return byKey;
+}
+
+// Retired and finished things are left out until they are searched for, which a back-dated entry may need.
+async function linkChoices({records}, field, input, query) {
+  const filter = {of: field.to, query, linkedTo: input[field.within] || undefined, limit: LINK_CHOICES, bare: true};
+  const choices = [];
+  let cursor;
+  do {
+    const page = await records.page(filter, cursor);
+    choices.push(...(await records.link(page.records)).filter((record) => query?.trim() || !isInactive(record)));
+    cursor = page.next;
+  } while (cursor && choices.length < LINK_CHOICES);
+  return choices;
+}
+
+/** `lab.records` */
+export function createRecords(lab) {
+  const reading = (name) => (first, second) => lab.read((scope) => scope.records[name](first, second));
+  const writing = (name) => (first, second, options) => lab.write((scope) => scope[name](first, second, options));
+  return {
+    get: reading('get'),
+    find: reading('find'),
+    latest: reading('latest'),
+    page: reading('page'),
+    count: reading('count'),
+    add: writing('add'),
+    addMany: writing('addMany'),
+    update: writing('update'),
+    remove: writing('remove'),
+    removeMany: writing('removeMany'),
+
+    /** Saves a form, and drops its draft in the same transaction. Gives the saved records. */
+    saveForm: ({type, id, draftKey}, input) =>
+      lab.write(async (scope) => {
+        await removeDraft(scope, draftKey);
+        return id ? [await scope.update(id, input)] : scope.addMany(type, spread(typeOf(type), input));
+      }),
+
+    /** `[{record, problems}]` for new records, with nothing written. */
+    checkMany: (type, inputs) => lab.read((scope) => assess(scope, typeOf(type), inputs)),
+
+    /** `{record, problems}` for a new record or, given an id, an edit, with nothing written. */
+    preview: (type, input, id) =>
+      lab.read(async (scope) => {
+        const previous = id && (await storedRecord(scope, id));
+        const whole = previous ? {...inputOf(previous), ...input} : spread(typeOf(type), input)[0];
+        return (await assess(scope, typeOf(type), [whole], previous))[0];
+      }),
+
+    /** These two reject with the reason, so that a screen can give it before the user has typed anything. */
+    requireEditable: (id) => lab.read((scope) => editableRecord(scope, id)),
+    requireRemovable: (id) => lab.read((scope) => planRemoval(scope, [id])),
+
+    defaults: (type) => lab.read((scope) => startingInput(scope, typeOf(type))),
+    recentValues: (type) => lab.read((scope) => recentValues(scope, typeOf(type))),
+    linkChoices: (field, input, query) => lab.read((scope) => linkChoices(scope, field, input, query)),
+  };
+}

@@ -1,0 +1,73 @@
+import {inTransaction} from '../store/Database';
+import {dayOf} from '../utilities/Dates';
+import {RuleError} from '../utilities/Errors';
+import {allTypes, typesOf} from './Definitions';
+import {createRecordReader} from './RecordReader';
+import {createRecordWriter} from './RecordWriter';
+
+/** Gives `rules(hook, type)`: the subjects' functions of that name for that type. */
+export function indexRules(ruleSets) {
+  const index = {};
+  for (const {for: target, ...hooks} of ruleSets) {
+    const types = target === 'operator' ? [target] : (target ? typesOf(target) : allTypes).map((type) => type.id);
+    for (const [name, hook] of Object.entries(hooks)) {
+      index[name] ??= {};
+      types.forEach((type) => (index[name][type] ??= []).push(hook));
+    }
+  }
+  return (name, type) => index[name]?.[type] ?? [];
+}
+
+/** `read(work)` and `write(work)`, which hand `work` a scope: everything that a rule or a query needs. */
+export function createScopes({device, database, store, rules, refresh, readOnly}) {
+  function openScope(sql, operatorId) {
+    const now = device.clock.now();
+    const {settings, operator} = store.getState();
+    const scope = {
+      sql,
+      device,
+      rules,
+      readOnly,
+      settings,
+      now: now.toISOString(),
+      today: dayOf(now),
+      operatorId: operatorId ?? operator?.id,
+      newId: () => device.crypto.randomId(),
+    };
+    scope.records = createRecordReader(scope);
+    return scope;
+  }
+
+  async function commit(sql, work, operatorId) {
+    const [ifCommitted, ifFailed] = [[], []];
+    const scope = openScope(sql, operatorId);
+    Object.assign(scope, createRecordWriter(scope), {
+      onCommit: (tidy) => ifCommitted.push(tidy),
+      onFailure: (tidy) => ifFailed.push(tidy),
+    });
+    let tidying = ifFailed;
+    try {
+      const result = await inTransaction(sql, () => work(scope));
+      tidying = ifCommitted;
+      return result;
+    } finally {
+      await Promise.allSettled(tidying.map((tidy) => tidy()));
+    }
+  }
+
+  return {
+    read: async (work) => work(openScope(database.sql)),
+
+    /** One transaction, signed by `operatorId` or the current operator. A `quiet` one refreshes no view. */
+    async write(work, {operatorId, quiet} = {}) {
+      if (readOnly) {
+        throw new RuleError('errors.readOnly');
+      }
+      const result = await database.exclusive((sql) => commit(sql, work, operatorId));
+      if (!quiet) {
+        await refresh();
+      }
+      return result;
+    },
+  };
+}

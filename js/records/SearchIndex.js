@@ -1,0 +1,110 @@
+import {wording} from '../locale/Locale';
+import {insertRows, LIST} from '../store/Sql';
+import {fold} from '../utilities/Text';
+import {typeOf} from './Definitions';
+import {textOf} from './Describe';
+import {stateOf} from './Values';
+
+// A record's `search` column holds its words, folded. Each linked name stands between tabs, so that a rename can
+// replace it. The `word` table says, for each type, between which times each word has been used.
+
+const tidy = (parts) => fold(parts.join(' ')).replace(/\s+/g, ' ').trim();
+
+function ownWords(record, fields) {
+  const words = [];
+  for (const {key, type, hidden, derived} of fields) {
+    if (record.values[key] !== undefined && !hidden && derived !== 'live') {
+      if (type === 'select') {
+        words.push(textOf(record, key));
+      } else if (type === 'text' || type === 'number') {
+        words.push(record.values[key]);
+      }
+    }
+  }
+  return words;
+}
+
+const linkedNames = new WeakMap();
+
+/** How an operator or a record appears in the search text of the records that link to it. */
+function linkedName(target) {
+  if (!linkedNames.has(target)) {
+    const type = target.type && typeOf(target.type);
+    const nameFields = type && (type.private ? [] : type.name.map((key) => type.fieldsByKey[key]));
+    linkedNames.set(target, `\t${tidy(type ? ownWords(target, nameFields) : [target.name])}\t`);
+  }
+  return linkedNames.get(target);
+}
+
+export function searchTextOf(record) {
+  const type = typeOf(record.type);
+  const labels = [type.kind && type.title, stateOf(record)?.label].filter(Boolean).map(wording);
+  const names = Object.values(record.links).filter(Boolean).map(linkedName);
+  return `${tidy([...labels, ...ownWords(record, type.fields)])} ${names.join(' ')}`;
+}
+
+/** Notes the words of some `{search, occurredAt}` as used by a type. */
+export function noteWords({sql}, type, entries) {
+  const spans = new Map();
+  for (const {search, occurredAt} of entries) {
+    for (const word of search.match(/\S+/g) ?? []) {
+      const span = spans.get(word);
+      if (!span) {
+        spans.set(word, [type, word, occurredAt, occurredAt]);
+      } else if (occurredAt > span[3]) {
+        span[3] = occurredAt;
+      } else if (occurredAt < span[2]) {
+        span[2] = occurredAt;
+      }
+    }
+  }
+  return insertRows(
+    sql,
+    (values) => `INSERT INTO word (type, word, first_at, last_at) ${values} ON CONFLICT DO UPDATE
+      SET first_at = min(first_at, excluded.first_at), last_at = max(last_at, excluded.last_at)`,
+    [...spans.values()],
+  );
+}
+
+/** Makes the records that name an operator or a record findable by its new name. */
+export async function followRename(scope, before, after) {
+  const [oldName, search] = [linkedName(before), linkedName(after)];
+  if (oldName === search) {
+    return;
+  }
+  const linking = 'seq IN (SELECT seq FROM link WHERE target_id = ?)';
+  const [where, params] = after.type ? [linking, [after.id]] : [`${linking} OR operator_id = ?`, [after.id, after.id]];
+  await scope.sql(`UPDATE record SET search = replace(search, ?, ?) WHERE ${where}`, [oldName, search, ...params]);
+  const spans = await scope.sql(
+    `SELECT type, min(occurred_at) AS first, max(occurred_at) AS last FROM record WHERE ${where} GROUP BY type`,
+    params,
+  );
+  for (const {type, first, last} of spans) {
+    await noteWords(scope, type, [
+      {search, occurredAt: first},
+      {search, occurredAt: last},
+    ]);
+  }
+}
+
+const typesParam = (arms) => JSON.stringify(arms.map((arm) => arm.type));
+
+/** A Map from each type that has used one of these spellings to the `{first, last}` time it did. */
+export async function spansOfWords({sql}, arms, spellings) {
+  const rows = await sql(
+    `SELECT type, min(first_at) AS first, max(last_at) AS last FROM word
+    WHERE type IN ${LIST} AND (${spellings.map(() => 'instr(word, ?)').join(' OR ')}) GROUP BY type`,
+    [typesParam(arms), ...spellings],
+  );
+  return new Map(rows.map((row) => [row.type, row]));
+}
+
+/** The words that the term could be a misspelling of. */
+export async function wordsLike({sql}, arms, term) {
+  const [{words}] = await sql(
+    `SELECT json_group_array(DISTINCT word) AS words FROM word
+    WHERE type IN ${LIST} AND length(word) >= ? AND word NOT GLOB '*[0-9]*'`,
+    [typesParam(arms), term.length - 1],
+  );
+  return JSON.parse(words);
+}

@@ -1,0 +1,73 @@
+import {migrations} from '../../database/Migrations';
+import {DeviceError, RuleError} from '../utilities/Errors';
+
+export const DATABASE_PATH = 'data/lab.sqlite';
+export const SCHEMA_VERSION = migrations.length;
+
+const ignore = () => {};
+
+// The phone's SQLite errors carry no code, only its text.
+function explain(error) {
+  if (/database or disk is full/.test(error.message)) {
+    throw new DeviceError('storageFull', error);
+  }
+  throw /disk I\/O error/.test(error.message) ? new DeviceError('storageFailed', error) : error;
+}
+
+/** Runs `work` between BEGIN and COMMIT. The caller has the connection to itself. */
+export async function inTransaction(sql, work) {
+  try {
+    await sql('BEGIN IMMEDIATE');
+    const result = await work();
+    await sql('COMMIT');
+    return result;
+  } catch (error) {
+    // After a full disk SQLite has already rolled back, and says so with an error of its own.
+    await sql('ROLLBACK').catch(ignore);
+    throw error;
+  }
+}
+
+async function migrate(sql) {
+  const [{user_version: version}] = await sql('PRAGMA user_version');
+  if (version > SCHEMA_VERSION) {
+    throw new RuleError('errors.newerDatabase');
+  }
+  if (version < SCHEMA_VERSION) {
+    await inTransaction(sql, async () => {
+      for (const statement of migrations.slice(version).flat()) {
+        await sql(statement);
+      }
+      await sql(`PRAGMA user_version = ${SCHEMA_VERSION}`);
+    });
+  }
+}
+
+/**
+ * Opens and migrates a database. `sql` runs one statement in its turn. `exclusive(work)` keeps everyone else waiting
+ * while `work(sql, connection)` runs, so nobody reads half a transaction.
+ */
+export async function openDatabase(device, path = DATABASE_PATH) {
+  const connection = await device.database.open(path);
+  const run = (statement, params = []) => connection.execute(statement, params).catch(explain);
+  try {
+    await run('PRAGMA foreign_keys = ON');
+    await run('PRAGMA temp_store = MEMORY');
+    await migrate(run);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+
+  let queue = Promise.resolve();
+  function exclusive(work) {
+    const turn = queue.then(() => work(run, connection));
+    queue = turn.then(ignore, ignore);
+    return turn;
+  }
+  return {
+    exclusive,
+    sql: (statement, params) => exclusive(() => run(statement, params)),
+    close: () => exclusive(() => connection.close()),
+  };
+}

@@ -1,0 +1,14 @@
+import {createContext, useContext} from 'react';
+import {useStore} from 'zustand';
+
+export const LabContext = createContext(null);
+
+/** The lab. Below the Inspection tab it is `lab.inspector`. */
+export const useLab = () => useContext(LabContext);
+
+/** True below the Inspection tab, where no control that changes anything may be drawn. */
+export const useReadOnly = () => Boolean(useLab()?.readOnly);
+
+export const useLabState = (selector) => useStore(useLab().store, selector);
+
+export const useToday = () => useLabState((state) => state.today);

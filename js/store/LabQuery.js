@@ -1,0 +1,73 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useLab, useLabState} from './LabContext';
+
+/** The latest answer, `{key, data}`. A screen that is out of view reads nothing until it is back. */
+function useAnswer(load, key, isPaused) {
+  const lab = useLab();
+  const isReading = useIsFocused() && !isPaused;
+  const revision = useLabState((state) => isReading && state.revision);
+  const [answer, setAnswer] = useState({});
+  const isAnswered = useEffectEvent(() => answer.key === key && answer.revision === revision);
+  const ask = useEffectEvent(async () => load(lab, answer.key === key ? answer.data : undefined));
+
+  useEffect(() => {
+    let isWanted = true;
+    if (revision && !isAnswered()) {
+      ask().then(
+        (data) => isWanted && setAnswer({key, revision, data}),
+        (error) => isWanted && setAnswer({error}),
+      );
+    }
+    return () => {
+      isWanted = false;
+    };
+  }, [key, revision]);
+
+  if (answer.error) {
+    throw answer.error;
+  }
+  return [answer, setAnswer];
+}
+
+/** What `load(lab)` gives, read again after every change to the lab. Undefined until it has answered for `inputs`. */
+export function useLabQuery(load, inputs = []) {
+  const key = JSON.stringify(inputs);
+  const [answer] = useAnswer((lab) => load(lab), key);
+  return answer.key === key ? answer.data : undefined;
+}
+
+/** As useLabQuery, but the last answer stays while the next loads: for inputs that change with each key. */
+export const useSteadyLabQuery = (load, inputs, isPaused) =>
+  useAnswer((lab) => load(lab), JSON.stringify(inputs), isPaused)[0].data;
+
+const joined = (pages, page) => ({...pages, items: [...pages.items, ...page.items], next: page.next});
+
+/**
+ * A list that `loadPage(lab, cursor)` gives a page at a time, as `{items, next}`. The last list stays in view while
+ * one for new `inputs` loads, and a change to the lab reloads as far as the user had scrolled.
+ */
+export function useLabPages(loadPage, inputs) {
+  const lab = useLab();
+  const key = JSON.stringify(inputs);
+  const extended = useRef(null);
+  const [answer, setAnswer] = useAnswer(async (_, shown) => {
+    let pages = await loadPage(lab);
+    while (pages.next && pages.items.length < shown?.items.length) {
+      pages = joined(pages, await loadPage(lab, pages.next));
+    }
+    return pages;
+  }, key);
+
+  function loadMore() {
+    if (answer.key === key && answer.data.next && extended.current !== answer) {
+      extended.current = answer;
+      loadPage(lab, answer.data.next).then(
+        (page) => setAnswer((now) => (now === answer ? {...answer, data: joined(answer.data, page)} : now)),
+        (error) => setAnswer({error}),
+      );
+    }
+  }
+
+  return {...answer.data, listKey: answer.key, loadMore};
+}
