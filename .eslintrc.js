@@ -14,7 +14,7 @@ const LAYERS = [
     'safety',
     'shifts',
   ],
-  ['form'],
+  ['form', 'shell'],
   ['records', 'schedules', 'store'],
   ['controls', 'charts'],
   ['theme', 'locale', 'utilities'],

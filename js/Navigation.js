@@ -1,0 +1,82 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {NavigationContainer} from '@react-navigation/native';
+import {createStackNavigator} from '@react-navigation/stack';
+import {useTranslation} from 'react-i18next';
+import {TabBar} from './controls/TabBar';
+import {InspectionScreen} from './inspection/InspectionScreen';
+import {RegistrationScreen} from './registration/RegistrationScreen';
+import {screens} from './Screens';
+import {FirstRunScreen} from './settings/FirstRunScreen';
+import {SettingsScreen} from './settings/SettingsScreen';
+import {CrashGuard} from './shell/CrashGuard';
+import {useFreshDay} from './shell/FreshDay';
+import {LabContext, useLab, useLabState} from './store/LabContext';
+import {navigationTheme} from './theme/Theme';
+import {WorkbenchScreen} from './workbench/WorkbenchScreen';
+
+const Stack = createStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const TABS = [
+  {name: 'Workbench', component: WorkbenchScreen, icon: 'clipboard-check-outline'},
+  {name: 'Registration', component: RegistrationScreen, icon: 'view-grid-outline'},
+  {name: 'Inspection', component: InspectionScreen, icon: 'shield-search', readOnly: true},
+  {name: 'Settings', component: SettingsScreen, icon: 'cog-outline'},
+];
+
+const useInspecting = () => useLabState((state) => Boolean(state.session.inspecting));
+
+function Route({route, navigation, children}) {
+  const lab = useLab();
+  const readOnly = useInspecting() || route.params?.readOnly;
+  return (
+    <LabContext value={readOnly ? lab.inspector : lab}>
+      <CrashGuard onBack={navigation.canGoBack() ? navigation.goBack : undefined}>{children}</CrashGuard>
+    </LabContext>
+  );
+}
+
+const drawRoute = (props) => <Route {...props} />;
+const drawTabBar = (props) => <TabBar {...props} />;
+
+function Tabs() {
+  const {t} = useTranslation();
+  const isInspecting = useInspecting();
+  return (
+    <Tab.Navigator tabBar={drawTabBar} screenLayout={drawRoute} screenOptions={{headerShown: false}}>
+      {TABS.filter((tab) => tab.readOnly || !isInspecting).map(({name, component, icon, readOnly}) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          initialParams={{readOnly}}
+          options={{title: t(`shell.tabs.${name}`), tabBarIconName: icon}}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+function Routes() {
+  const isSetUp = useLabState((state) => Boolean(state.settings.setUp && state.operator));
+  const isInspecting = useInspecting();
+  const home = isSetUp ? {Tabs} : {FirstRun: FirstRunScreen};
+  return (
+    <NavigationContainer key={`${isSetUp} ${isInspecting}`} theme={navigationTheme} documentTitle={{enabled: false}}>
+      <Stack.Navigator screenLayout={drawRoute} screenOptions={{headerShown: false}}>
+        {Object.entries({...home, ...screens.views, ...(!isInspecting && screens.editors)}).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+export function Navigation({lab}) {
+  useFreshDay(lab);
+  return (
+    <LabContext value={lab}>
+      <Routes />
+    </LabContext>
+  );
+}

@@ -1,0 +1,56 @@
+import {backupScreens} from './backup/Screens';
+import {documentsScreens} from './documents/Screens';
+import {environmentScreens} from './environment/Screens';
+import {equipmentScreens} from './equipment/Screens';
+import {formScreens} from './form/Screens';
+import {gapsScreens} from './gaps/Screens';
+import {importScreens} from './import/Screens';
+import {indicatorsScreens} from './indicators/Screens';
+import {inspectionScreens} from './inspection/Screens';
+import {nonconformitiesScreens} from './nonconformities/Screens';
+import {peopleScreens} from './people/Screens';
+import {poctScreens} from './poct/Screens';
+import {qcScreens} from './qc/Screens';
+import {reagentsScreens} from './reagents/Screens';
+import {registrationScreens} from './registration/Screens';
+import {reportsScreens} from './reports/Screens';
+import {selfcheckScreens} from './selfcheck/Screens';
+import {settingsScreens} from './settings/Screens';
+import {shiftsScreens} from './shifts/Screens';
+import {trailScreens} from './trail/Screens';
+import {workbenchScreens} from './workbench/Screens';
+
+// Parts appear in a slot in this order.
+const features = [
+  formScreens,
+  registrationScreens,
+  inspectionScreens,
+  settingsScreens,
+  workbenchScreens,
+  environmentScreens,
+  equipmentScreens,
+  reagentsScreens,
+  documentsScreens,
+  peopleScreens,
+  nonconformitiesScreens,
+  qcScreens,
+  indicatorsScreens,
+  poctScreens,
+  shiftsScreens,
+  importScreens,
+  backupScreens,
+  reportsScreens,
+  gapsScreens,
+  trailScreens,
+  selfcheckScreens,
+];
+
+const merged = (name) => Object.assign({}, ...features.map((feature) => feature[name]));
+
+/** Every feature's screens, and the parts that features add to each other's. */
+export const screens = {
+  views: merged('views'),
+  editors: merged('editors'),
+  opens: merged('opens'),
+  parts: features.flatMap((feature) => feature.parts ?? []),
+};

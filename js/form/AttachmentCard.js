@@ -1,0 +1,86 @@
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Image, StyleSheet, View} from 'react-native';
+import {Card} from '../controls/Card';
+import {useFeedback} from '../controls/Feedback';
+import {Icon} from '../controls/Icon';
+import {IconButton} from '../controls/IconButton';
+import {Text} from '../controls/Text';
+import {Touchable} from '../controls/Touchable';
+import {formatBytes} from '../locale/Formats';
+import {useGo} from '../shell/Go';
+import {useLab} from '../store/LabContext';
+import {colors, radius, space} from '../theme/Theme';
+
+const isPicture = (mime) => /^image\/(jpeg|png|gif|webp)$/.test(mime);
+
+/** The URI of a picture. There is none for another kind of file, or for one that is missing. */
+export function useImageUri({path, mime} = {}) {
+  const {attachments} = useLab();
+  const [found, setFound] = useState({});
+  useEffect(() => {
+    if (isPicture(mime)) {
+      attachments.imageUri({path}).then(
+        (uri) => setFound({path, uri}),
+        () => setFound({}),
+      );
+    }
+  }, [attachments, path, mime]);
+  return found.path === path ? found.uri : undefined;
+}
+
+/** A picture opens full screen, and any other file in the system's viewer. */
+export function AttachmentCard({attachment, onRemove}) {
+  const {t} = useTranslation();
+  const lab = useLab();
+  const go = useGo();
+  const {attempt} = useFeedback();
+  const uri = useImageUri(attachment);
+  const {name, mime, size} = attachment;
+  const open = () => (uri ? go.to('Picture', {attachment}) : attempt(() => lab.attachments.view(attachment)));
+
+  return (
+    <Card style={styles.card}>
+      <Touchable label={t('form.openAttachment', {name})} onPress={open} style={styles.row}>
+        <View style={styles.thumbnail}>
+          {uri ? (
+            <Image source={{uri}} resizeMethod="resize" alt="" style={styles.thumbnail} />
+          ) : (
+            <Icon name={mime === 'application/pdf' ? 'file-pdf-box' : 'file-outline'} size={28} />
+          )}
+        </View>
+        <View style={styles.texts}>
+          <Text variant="label" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="caption" muted>
+            {formatBytes(size)}
+          </Text>
+        </View>
+        {!onRemove && <Icon name={uri ? 'arrow-expand' : 'open-in-new'} size={22} />}
+      </Touchable>
+      {onRemove && <IconButton icon="close" label={t('form.removeAttachment', {name})} onPress={onRemove} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0},
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.sm,
+    borderRadius: radius.card,
+  },
+  thumbnail: {
+    width: 52,
+    height: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: space.sm,
+    backgroundColor: colors.board,
+  },
+  texts: {flex: 1},
+});

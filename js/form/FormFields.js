@@ -1,0 +1,86 @@
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AidNote} from '../controls/AidNote';
+import {Button} from '../controls/Button';
+import {Card} from '../controls/Card';
+import {Facts} from '../controls/Facts';
+import {typeOf} from '../records/Definitions';
+import {isBlank, isRequired} from '../records/Values';
+import {Slot} from '../shell/Parts';
+import {useLabQuery} from '../store/LabQuery';
+import {space} from '../theme/Theme';
+import {FormField} from './FormField';
+import {factOf} from './RecordFacts';
+
+const isWorkedOut = (field) => Boolean(field.compute || field.derived);
+
+/** A type's fields: the required and usual ones, then `children`, then the rest under "More details". */
+export function FormFields({record, problems, form, prefill, failures, scrollRef, children}) {
+  const {t} = useTranslation();
+  const type = typeOf(record.type);
+  const recent = useLabQuery((lab) => lab.records.recentValues(type.id), [type.id]);
+  const [isMoreOpen, setMoreOpen] = useState(Boolean(record.id));
+  const page = useRef(null);
+  const rows = useRef({});
+
+  const isResult = (field) => !isBlank(record.values[field.key]) && field.default === undefined;
+  const isOffered = (field) => !field.hidden && !(record.id ? field.newOnly : field.editOnly);
+  const fields = type.allFields.filter((field) => isOffered(field) && (!isWorkedOut(field) || isResult(field)));
+  const usual = fields.filter((field) => !field.more || isRequired(field, record) || !isBlank(prefill[field.key]));
+  const more = fields.filter((field) => !usual.includes(field));
+  const hasProblem = (field) => failures > 0 && problems[field.key];
+  if (!isMoreOpen && more.some(hasProblem)) {
+    setMoreOpen(true);
+  }
+
+  const showFirstProblem = useEffectEvent(() => {
+    const row = rows.current[[...usual, ...more].find(hasProblem)?.key];
+    row?.measureLayout(page.current, (x, y) => scrollRef.current?.scrollTo({y}));
+  });
+  useEffect(() => showFirstProblem(), [failures]);
+
+  const drawRow = (field) => (
+    <View
+      key={field.key}
+      collapsable={false}
+      style={styles.row}
+      ref={(view) => {
+        rows.current[field.key] = view;
+      }}>
+      {isWorkedOut(field) ? (
+        <Card style={styles.result}>
+          <Facts rows={[factOf(record, field)]} />
+        </Card>
+      ) : (
+        <FormField field={field} record={record} problems={problems} recent={recent?.[field.key]} />
+      )}
+      <Slot name={`form.${field.key}`} about={[type.id, type.category]} record={record} form={form} />
+    </View>
+  );
+
+  // One keyed list, so that a field keeps its focus when it becomes required and moves up.
+  return (
+    <View ref={page} collapsable={false} style={styles.fields}>
+      {[
+        ...usual.map(drawRow),
+        <View key="attachments">{children}</View>,
+        <Button
+          key="more details"
+          kind="text"
+          icon={isMoreOpen ? 'chevron-up' : 'chevron-down'}
+          label={t(isMoreOpen ? 'form.fewerDetails' : 'form.moreDetails')}
+          onPress={() => setMoreOpen(!isMoreOpen)}
+        />,
+        ...(isMoreOpen ? more.map(drawRow) : []),
+      ]}
+      {fields.some(isWorkedOut) && <AidNote />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: {gap: space.lg},
+  row: {gap: space.sm},
+  result: {paddingVertical: space.xs, justifyContent: 'center'},
+});

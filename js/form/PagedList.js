@@ -1,0 +1,41 @@
+import {FlashList} from '@shopify/flash-list';
+import {useEffect, useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Loading} from '../controls/Loading';
+import {listPadding} from '../controls/Screen';
+import {space} from '../theme/Theme';
+
+const NEWEST_STAYS_ON_TOP = {disabled: true};
+
+/** Draws what useLabPages gives, and asks for more near the end. */
+export function PagedList({pages, keyOf, drawItem, header, empty}) {
+  const list = useRef(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({offset: 0, animated: false});
+  }, [pages.listKey]);
+
+  if (!pages.items) {
+    return <Loading />;
+  }
+  return (
+    <FlashList
+      ref={list}
+      data={pages.items}
+      keyExtractor={keyOf}
+      renderItem={({item}) => <View style={styles.item}>{drawItem(item)}</View>}
+      onEndReached={pages.loadMore}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={NEWEST_STAYS_ON_TOP}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListEmptyComponent={empty}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+      contentContainerStyle={listPadding}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {gap: space.sm, paddingBottom: space.xs},
+  item: {paddingVertical: space.xs},
+});

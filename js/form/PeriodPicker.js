@@ -1,0 +1,76 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../controls/Button';
+import {Dropdown} from '../controls/Dropdown';
+import {Sheet} from '../controls/Sheet';
+import {formatPeriod} from '../locale/Formats';
+import {LabContext, useLab, useToday} from '../store/LabContext';
+import {addDays, addMonths, monthOf} from '../utilities/Dates';
+import {FieldInput} from './inputs/FieldInput';
+
+const presetsOn = (today) => ({
+  all: {},
+  days30: {from: addDays(today, -29), to: today},
+  days90: {from: addDays(today, -89), to: today},
+  lastMonth: monthOf(addMonths(today, -1)),
+  months12: {from: addDays(addMonths(today, -12), 1), to: today},
+});
+
+function CustomPeriod({initial, onChange, onClose}) {
+  const {t} = useTranslation();
+  const lab = useLab();
+  const [period, setPeriod] = useState(initial);
+  const isBackwards = period.from > period.to;
+
+  function apply() {
+    onChange(period);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      visible
+      title={t('form.period.custom')}
+      onClose={onClose}
+      footer={<Button label={t('form.period.apply')} disabled={isBackwards} onPress={apply} />}>
+      <LabContext value={lab}>
+        {['from', 'to'].map((key) => (
+          <FieldInput
+            key={key}
+            field={{key, type: 'date', required: true, label: t(`form.period.${key}`)}}
+            problem={key === 'to' && isBackwards ? {key: 'form.period.backwards'} : undefined}
+            value={period[key]}
+            onChange={(day) => setPeriod((chosen) => ({...chosen, [key]: day}))}
+          />
+        ))}
+      </LabContext>
+    </Sheet>
+  );
+}
+
+/** Picks a period `{from, to}` of days. `{}` is all time. */
+export function PeriodPicker({value, onChange}) {
+  const {t} = useTranslation();
+  const presets = presetsOn(useToday());
+  const [isCustomOpen, setCustomOpen] = useState(false);
+  const preset = Object.keys(presets).find((id) => presets[id].from === value.from && presets[id].to === value.to);
+  const options = [...Object.keys(presets), 'custom'].map((id) => ({value: id, label: t(`form.period.${id}`)}));
+
+  return (
+    <>
+      <Dropdown
+        label={t('form.period.label')}
+        options={preset ? options : [{value: 'chosen', label: formatPeriod(value)}, ...options]}
+        value={preset ?? 'chosen'}
+        onChange={(id) => (id === 'custom' ? setCustomOpen(true) : onChange(presets[id] ?? value))}
+      />
+      {isCustomOpen && (
+        <CustomPeriod
+          initial={{...presets.days30, ...value}}
+          onChange={onChange}
+          onClose={() => setCustomOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import {useTranslation} from 'react-i18next';
+import {Button} from '../controls/Button';
+import {useFeedback} from '../controls/Feedback';
+import {nameOf} from '../records/Describe';
+import {useGo} from '../shell/Go';
+import {useLab} from '../store/LabContext';
+
+/** `edit(record)` and `remove(record)`, which first say why not, if not. `remove` resolves to whether it deleted. */
+export function useRecordActions() {
+  const {t} = useTranslation();
+  const {records} = useLab();
+  const go = useGo();
+  const {ask, attempt, toast} = useFeedback();
+
+  async function edit(record) {
+    if (await attempt(() => records.requireEditable(record.id))) {
+      go.edit(record);
+    }
+  }
+
+  async function remove(record) {
+    const reason =
+      (await attempt(() => records.requireRemovable(record.id))) &&
+      (await ask({
+        title: t('form.remove.title', {name: nameOf(record)}),
+        message: t('form.remove.message'),
+        label: t('form.remove.reason'),
+        confirmLabel: t('common.delete'),
+        danger: true,
+        onSubmit: (text) => records.remove(record.id, text),
+      }));
+    if (reason) {
+      toast(t('form.remove.done'));
+    }
+    return Boolean(reason);
+  }
+
+  return {edit, remove};
+}
+
+/** The footer of an opened record. */
+export function RecordButtons({record}) {
+  const {t} = useTranslation();
+  const go = useGo();
+  const {edit, remove} = useRecordActions();
+  return (
+    <>
+      <Button
+        kind="outlined"
+        danger
+        label={t('common.delete')}
+        onPress={async () => (await remove(record)) && go.back()}
+      />
+      <Button label={t('common.edit')} onPress={() => edit(record)} />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import {useTranslation} from 'react-i18next';
+import {ItemCard} from '../controls/ItemCard';
+import {formatDay, formatInstant} from '../locale/Formats';
+import {typeOf} from '../records/Definitions';
+import {chipOf, isEnteredLate, nameOf, nounOf, summaryOf, textOf} from '../records/Describe';
+import {useGo} from '../shell/Go';
+import {joinParts, shorten} from '../utilities/Text';
+
+const GLOWING = ['problem', 'warning', 'todo'];
+
+/** A record as a row that opens it. `mixed` adds its icon and kind, for a list of several categories. */
+export function RecordCard({record, mixed, ...props}) {
+  const {t} = useTranslation();
+  const go = useGo();
+  const name = nameOf(record);
+  const chip = chipOf(record);
+  const showsNoun = (mixed || record.kind) && name !== nounOf(record);
+  return (
+    <ItemCard
+      icon={mixed ? typeOf(record.type).icon : undefined}
+      title={name}
+      subtitle={shorten(joinParts(showsNoun && nounOf(record), summaryOf(record)), 140)}
+      caption={joinParts(
+        record.withheld ? formatDay(record.day) : formatInstant(record.occurredAt),
+        textOf(record, 'operatorId'),
+        isEnteredLate(record) && t('form.enteredLater'),
+      )}
+      chip={chip}
+      tone={GLOWING.find((tone) => tone === chip?.tone)}
+      onPress={() => go.open(record)}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import {useTranslation} from 'react-i18next';
+import {Chip} from '../controls/Chip';
+import {Facts} from '../controls/Facts';
+import {formatDay} from '../locale/Formats';
+import {wording} from '../locale/Locale';
+import {typeOf} from '../records/Definitions';
+import {chipOf, isEnteredLate, textOf} from '../records/Describe';
+import {useGo} from '../shell/Go';
+
+/** A field as a row for Facts. A value that is the record's state is drawn as its chip. */
+export function factOf(record, field) {
+  const chip = chipOf(record);
+  const text = textOf(record, field.key);
+  const isState = field.type === 'select' && text === chip?.label;
+  return {label: wording(field.label), value: isState ? <Chip {...chip} /> : text, isState};
+}
+
+/** A record's filled fields, except the keys in `omit`. Links open their records. */
+export function RecordFacts({record, omit = []}) {
+  const {t} = useTranslation();
+  const go = useGo();
+  const chip = chipOf(record);
+  const facts = typeOf(record.type)
+    .allFields.filter((field) => !field.hidden && textOf(record, field.key))
+    .map((field) => {
+      const target = field.type === 'link' && record.links[field.key];
+      return {
+        ...factOf(record, field),
+        key: field.key,
+        onPress: target && !target.deletedAt ? () => go.open(target) : undefined,
+      };
+    });
+  const hasOwnStateRow = chip && !facts.some((fact) => fact.isState);
+  const late = <Chip tone="neutral" icon="clock-edit-outline" label={formatDay(record.createdDay)} />;
+  return (
+    <Facts
+      rows={[
+        hasOwnStateRow && {key: 'state', label: t('form.state'), value: <Chip {...chip} />},
+        ...facts,
+        isEnteredLate(record) && {label: t('form.enteredLater'), value: late},
+      ].filter((row) => row && !omit.includes(row.key))}
+    />
+  );
+}

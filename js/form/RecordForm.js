@@ -1,0 +1,123 @@
+import {useRef, useState} from 'react';
+import {Form} from 'react-final-form';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../controls/Banner';
+import {Button} from '../controls/Button';
+import {Choices} from '../controls/Choices';
+import {useFeedback} from '../controls/Feedback';
+import {Field} from '../controls/Field';
+import {errorText, wording} from '../locale/Locale';
+import {diffOf} from '../records/AuditQueries';
+import {typeOf, typesOf} from '../records/Definitions';
+import {isBlank} from '../records/Values';
+import {answerTicket} from '../shell/Go';
+import {LabScreen} from '../shell/LabScreen';
+import {useLeaveGuard} from '../shell/LeaveGuard';
+import {useLab} from '../store/LabContext';
+import {useSteadyLabQuery} from '../store/LabQuery';
+import {AttachmentsInput} from './AttachmentsInput';
+import {useDraftKeeper} from './DraftKeeper';
+import {FormFields} from './FormFields';
+import {submitWith} from './Submit';
+
+function changesBetween(start, values) {
+  const changed = Object.entries(diffOf(start, values)).filter(([, pair]) => !pair.every(isBlank));
+  return changed.length > 0 ? Object.fromEntries(changed.map(([key, [, value]]) => [key, value])) : null;
+}
+
+function KindChoice({kinds, form, value}) {
+  const {t} = useTranslation();
+  const lab = useLab();
+
+  async function choose(type) {
+    const defaults = await lab.records.defaults(type);
+    const merged = {...defaults, ...form.getState().values, type};
+    form.batch(() => Object.entries(merged).forEach(([key, chosen]) => form.change(key, chosen)));
+  }
+
+  const options = kinds.map((kind) => ({value: kind.id, label: wording(kind.title)}));
+  return (
+    <Field label={t('form.kind')}>
+      <Choices label={t('form.kind')} options={options} value={value} onChange={choose} />
+    </Field>
+  );
+}
+
+function FormPage({form, values, submitting, submitSucceeded, submitError, saved, ...entry}) {
+  const {id, prefill = {}, ticket, draftKey, startingValues} = entry;
+  const {t} = useTranslation();
+  const {toast, confirm} = useFeedback();
+  const scrollRef = useRef(null);
+  const [failures, setFailures] = useState(0);
+  const type = typeOf(values.type);
+  const kinds = id ? [] : typesOf(entry.type);
+  const isSaving = submitting || submitSucceeded;
+  const preview = useSteadyLabQuery((lab) => lab.records.preview(type.id, values, id), [values], isSaving);
+
+  // An edit's draft holds only what was changed, so that it cannot undo what happened to the record since.
+  const changes = changesBetween(startingValues, values);
+  const draft = useDraftKeeper(draftKey, id ? changes : changes && values, isSaving);
+  const leave = useLeaveGuard(Boolean(changes), draft.discard);
+
+  async function save() {
+    const question = !id && type.confirm && Object.keys(preview.problems).length === 0;
+    const title = wording(type.noun);
+    if (
+      question &&
+      !(await confirm({title, message: wording(type.confirm), confirmLabel: t('form.confirm'), danger: true}))
+    ) {
+      return;
+    }
+    if (saved.current) {
+      return;
+    }
+    if (await form.submit()) {
+      setFailures(failures + 1);
+    } else if (saved.current) {
+      toast(t('form.saved', {count: saved.current.length}));
+      leave();
+      answerTicket(ticket, saved.current[0]);
+    }
+  }
+
+  const refusal = preview?.problems.record;
+  const alert = refusal ? errorText(refusal) : submitError;
+  return (
+    <LabScreen
+      title={wording(type.noun)}
+      subtitle={t(id ? 'form.editing' : 'form.adding')}
+      scrollRef={scrollRef}
+      top={alert && <Banner tone="problem" message={alert} />}
+      footer={<Button label={t('common.save')} disabled={!preview} onPress={save} />}>
+      {kinds.length > 1 && <KindChoice kinds={kinds} form={form} value={type.id} />}
+      {preview && (
+        <FormFields {...preview} form={form} prefill={prefill} failures={failures} scrollRef={scrollRef}>
+          <AttachmentsInput
+            attachments={values.attachments ?? []}
+            onChange={(attachments) => form.change('attachments', attachments)}
+            beforePicking={draft.keepNow}
+          />
+        </FormFields>
+      )}
+    </LabScreen>
+  );
+}
+
+/** The one form for every type of record. The write path judges it on each change, and again on saving. */
+export function RecordForm({restored, ...entry}) {
+  const lab = useLab();
+  const saved = useRef(null);
+  const [initialValues] = useState(entry.id || !restored ? {...entry.startingValues, ...restored} : restored);
+
+  async function store({type, ...input}) {
+    saved.current = await lab.records.saveForm({type, id: entry.id, draftKey: entry.draftKey}, input);
+  }
+
+  return (
+    <Form initialValues={initialValues} onSubmit={submitWith(store)}>
+      {({form, values, submitting, submitSucceeded, submitError}) => (
+        <FormPage {...entry} {...{form, values, submitting, submitSucceeded, submitError, saved}} />
+      )}
+    </Form>
+  );
+}

@@ -1,0 +1,62 @@
+import {useTranslation} from 'react-i18next';
+import {AidNote} from '../controls/AidNote';
+import {Banner} from '../controls/Banner';
+import {Card} from '../controls/Card';
+import {Loading} from '../controls/Loading';
+import {formatDay} from '../locale/Formats';
+import {typeOf} from '../records/Definitions';
+import {nameOf, nounOf, textOf} from '../records/Describe';
+import {LabScreen} from '../shell/LabScreen';
+import {Slot} from '../shell/Parts';
+import {useReadOnly} from '../store/LabContext';
+import {useLabQuery} from '../store/LabQuery';
+import {RecordButtons} from './RecordActions';
+import {RecordAttachments} from './RecordAttachments';
+import {RecordFacts} from './RecordFacts';
+import {RecordHistory} from './RecordHistory';
+
+function RecordBody({record}) {
+  const {t} = useTranslation();
+  const isJudged = typeOf(record.type).fields.some(
+    (field) => (field.compute || field.derived) && textOf(record, field.key),
+  );
+  return (
+    <>
+      {record.deletedAt && <Banner tone="problem" title={t('form.remove.done')} message={record.deleteReason} />}
+      <Card>
+        <RecordFacts record={record} />
+      </Card>
+      <RecordAttachments record={record} />
+      {!record.deletedAt && <Slot name="record" about={[record.type, record.category]} record={record} />}
+      <RecordHistory record={record} />
+      {isJudged && <AidNote />}
+    </>
+  );
+}
+
+/** Route `Record`: `{id}`. */
+export function RecordScreen({route}) {
+  const {id} = route.params;
+  const {t} = useTranslation();
+  const readOnly = useReadOnly();
+  const record = useLabQuery((lab) => lab.records.get(id, {deleted: true}), [id]);
+  if (!record) {
+    return (
+      <LabScreen>
+        <Loading />
+      </LabScreen>
+    );
+  }
+  return (
+    <LabScreen
+      title={nameOf(record)}
+      subtitle={nameOf(record) === nounOf(record) ? formatDay(record.day) : nounOf(record)}
+      footer={!readOnly && !record.deletedAt && <RecordButtons record={record} />}>
+      {record.withheld ? (
+        <Banner tone="info" title={t('form.withheld.title')} message={t('form.withheld.message')} />
+      ) : (
+        <RecordBody record={record} />
+      )}
+    </LabScreen>
+  );
+}

@@ -1,0 +1,71 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Choices} from '../../controls/Choices';
+import {Field} from '../../controls/Field';
+import {PickerField} from '../../controls/PickerField';
+import {PickerSheet} from '../../controls/PickerSheet';
+import {fullClauseTitle} from '../../records/Clauses';
+import {optionLabel} from '../../records/Describe';
+import {optionsOf} from '../../records/FieldReaders';
+import {useOperatorOptions} from '../../shell/OperatorSwitch';
+
+const MOST_TILES = 6;
+const MOST_TICKED_TILES = 8;
+
+function Tiles({frame, ...choice}) {
+  return (
+    <Field {...frame}>
+      <Choices label={frame.label} clearable={!frame.required} {...choice} />
+    </Field>
+  );
+}
+
+function Picked({frame, placeholder, ...choice}) {
+  const [isOpen, setOpen] = useState(false);
+  const chosen = choice.options.filter((option) => [choice.value].flat().includes(option.value));
+  return (
+    <>
+      <PickerField
+        {...frame}
+        text={chosen.map((option) => option.label).join(', ')}
+        placeholder={placeholder}
+        onPress={() => setOpen(true)}
+        onClear={frame.required ? undefined : () => choice.onChange(null)}
+      />
+      <PickerSheet visible={isOpen} title={frame.label} onClose={() => setOpen(false)} {...choice} />
+    </>
+  );
+}
+
+export function SelectInput({field, frame, value, onChange}) {
+  const options = optionsOf(field).map((option) => ({
+    value: option,
+    label: optionLabel(field, option),
+    detail: field.options === 'clauses' ? fullClauseTitle(option) : undefined,
+  }));
+  const Input = options.length > (field.multiple ? MOST_TICKED_TILES : MOST_TILES) ? Picked : Tiles;
+  return <Input frame={frame} options={options} multiple={field.multiple} value={value} onChange={onChange} />;
+}
+
+export function BoolInput({frame, value, onChange}) {
+  const {t} = useTranslation();
+  const options = [
+    {value: true, label: t('common.yes')},
+    {value: false, label: t('common.no')},
+  ];
+  return <Tiles frame={frame} options={options} value={value} onChange={onChange} />;
+}
+
+export function OperatorInput({field, frame, record, value, onChange}) {
+  const multiple = field.each && !record.id;
+  return (
+    <Picked
+      frame={frame}
+      options={useOperatorOptions(value)}
+      placeholder={field.key === 'operatorId' ? record.links.operatorId?.name : undefined}
+      multiple={multiple}
+      value={multiple ? [value ?? []].flat() : value}
+      onChange={onChange}
+    />
+  );
+}

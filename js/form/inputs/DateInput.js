@@ -1,0 +1,49 @@
+import moment from 'moment';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {PickerField} from '../../controls/PickerField';
+import {describeValue} from '../../records/Describe';
+import {valueOf} from '../../records/Values';
+import {useLab} from '../../store/LabContext';
+import {atLocalTime, dayOf} from '../../utilities/Dates';
+
+const NOON = 12;
+
+// A picker shows no seconds, so the minute in which the earlier time falls means that very time.
+function instantOf(picked, earlier) {
+  const minute = moment(picked).startOf('minute');
+  return earlier && minute.isSame(earlier, 'minute') ? earlier : minute.toISOString();
+}
+
+export function DateInput({field, frame, record, value, onChange}) {
+  const {t} = useTranslation();
+  const {DatePicker, clock} = useLab().device;
+  const [picker, setPicker] = useState(null);
+  const hasTime = field.type === 'datetime';
+
+  function open() {
+    const chosen = value && (hasTime ? new Date(value) : atLocalTime(value, NOON));
+    setPicker({visible: true, value: chosen || clock.now()});
+  }
+
+  const close = () => setPicker((shown) => ({...shown, visible: false}));
+
+  function confirm(picked) {
+    close();
+    onChange(hasTime ? instantOf(picked, field.notBefore && valueOf(record, field.notBefore)) : dayOf(picked));
+  }
+
+  return (
+    <>
+      <PickerField
+        {...frame}
+        icon={hasTime ? 'calendar-clock-outline' : 'calendar-outline'}
+        text={describeValue(value, field)}
+        placeholder={field.key === 'occurredAt' ? t('form.now') : undefined}
+        onPress={open}
+        onClear={frame.required || (field.key === 'occurredAt' && record.id) ? undefined : () => onChange(null)}
+      />
+      {picker && <DatePicker {...picker} mode={field.type} onConfirm={confirm} onCancel={close} />}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {PickerField} from '../../controls/PickerField';
+import {PickerSheet} from '../../controls/PickerSheet';
+import {formatDay} from '../../locale/Formats';
+import {chipOf, nameOf, nounOf, summaryOf} from '../../records/Describe';
+import {useGo} from '../../shell/Go';
+import {useReadOnly} from '../../store/LabContext';
+import {useLabQuery, useSteadyLabQuery} from '../../store/LabQuery';
+import {joinParts} from '../../utilities/Text';
+
+function optionOf(field, record) {
+  const chip = chipOf(record);
+  const context = field.to === 'any' ? [nounOf(record), formatDay(record.day)] : [];
+  return {
+    value: record.id,
+    label: nameOf(record),
+    detail: joinParts(...context, summaryOf(record), chip?.tone !== 'done' && chip?.label),
+  };
+}
+
+function TargetSheet({field, title, within, value, onChange, onClose}) {
+  const {t} = useTranslation();
+  const go = useGo();
+  const canCreate = !useReadOnly() && field.to !== 'any';
+  const [query, setQuery] = useState('');
+  const items = useSteadyLabQuery((lab) => lab.records.linkChoices(field, within, query), [query]);
+  return (
+    <PickerSheet
+      visible={Boolean(items)}
+      title={title}
+      options={items?.map((record) => optionOf(field, record))}
+      value={value}
+      onChange={onChange}
+      onClose={onClose}
+      onSearch={setQuery}
+      onCreate={canCreate ? () => go.add(field.to, within, (created) => onChange(created.id)) : undefined}
+      emptyText={t('form.nothingToLink')}
+    />
+  );
+}
+
+export function LinkInput({field, frame, record, value, onChange}) {
+  const [isOpen, setOpen] = useState(false);
+  const target = useLabQuery((lab) => value && lab.records.get(value, {deleted: true}), [value]);
+  return (
+    <>
+      <PickerField
+        {...frame}
+        text={target && nameOf(target)}
+        onPress={() => setOpen(true)}
+        onClear={frame.required ? undefined : () => onChange(null)}
+      />
+      {isOpen && (
+        <TargetSheet
+          field={field}
+          title={frame.label}
+          within={field.within ? {[field.within]: record.values[field.within]} : {}}
+          value={value}
+          onChange={onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {ChoiceTile} from '../../controls/ChoiceTile';
+import {TextField} from '../../controls/TextField';
+import {wording} from '../../locale/Locale';
+import {space} from '../../theme/Theme';
+import {distinct} from '../../utilities/Lists';
+import {matchesQuery} from '../../utilities/Text';
+
+export function TextInput({field, frame, recent = [], value, onChange, onFocus, onBlur}) {
+  const {t} = useTranslation();
+  const text = value ?? '';
+  const offers = distinct([...recent, ...(field.suggestions ?? []).map(wording)]).filter(
+    (offer) => offer !== text && matchesQuery(offer, text),
+  );
+  return (
+    <View style={styles.spaced}>
+      <TextField
+        {...frame}
+        multiline={field.multiline}
+        autoCorrect={Boolean(field.multiline)}
+        value={text}
+        onChangeText={onChange}
+        onFocus={onFocus}
+        onBlur={onBlur}
+      />
+      {offers.length > 0 && (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.offers}
+          contentContainerStyle={[styles.spaced, styles.inset]}>
+          {offers.map((offer) => (
+            <ChoiceTile
+              key={offer}
+              role="button"
+              label={t('form.useValue', {value: offer})}
+              icon={recent.includes(offer) ? 'history' : undefined}
+              text={offer}
+              onPress={() => onChange(offer)}
+            />
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  spaced: {gap: space.sm},
+  offers: {marginHorizontal: -space.md},
+  inset: {paddingHorizontal: space.md},
+});

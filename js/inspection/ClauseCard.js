@@ -1,0 +1,32 @@
+import {ItemCard} from '../controls/ItemCard';
+import {formatRecentDay} from '../locale/Formats';
+import {t} from '../locale/Locale';
+import {clauseNumber, clauseTitle, parentClause} from '../records/Clauses';
+import {useGo} from '../shell/Go';
+import {useToday} from '../store/LabContext';
+
+export const latestText = (latestDay, today) => t('inspection.latest', {day: formatRecentDay(latestDay, today)});
+
+/** The nearest clause above this one that has evidence filed directly on it. */
+export function filedAbove(id, totals) {
+  const parent = parentClause(id);
+  return parent && (totals[parent].own > 0 ? parent : filedAbove(parent, totals));
+}
+
+export function ClauseCard({id, totals, title = clauseTitle(id)}) {
+  const go = useGo();
+  const today = useToday();
+  const {count, latestDay} = totals[id];
+  const above = filedAbove(id, totals);
+  const none = above ? t('inspection.seeParent', {clause: clauseNumber(above)}) : t('inspection.noEvidence');
+  return (
+    <ItemCard
+      lead={id}
+      title={title}
+      subtitle={count > 0 ? latestText(latestDay, today) : none}
+      figure={count}
+      chevron
+      onPress={() => go.to('Clause', {id})}
+    />
+  );
+}

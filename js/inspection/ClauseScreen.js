@@ -1,0 +1,87 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../controls/EmptyState';
+import {Loading} from '../controls/Loading';
+import {Tabs} from '../controls/Tabs';
+import {RecordList} from '../form/RecordList';
+import {childClauses, clauseNumber, fullClauseTitle} from '../records/Clauses';
+import {useGo} from '../shell/Go';
+import {LabScreen} from '../shell/LabScreen';
+import {Slot} from '../shell/Parts';
+import {useLabQuery} from '../store/LabQuery';
+import {ClauseCard, filedAbove} from './ClauseCard';
+import {ClauseSources} from './ClauseSources';
+
+function NoEvidence({id, totals}) {
+  const {t} = useTranslation();
+  const go = useGo();
+  const above = filedAbove(id, totals);
+  const clause = above && clauseNumber(above);
+  return (
+    <>
+      <Slot name="clause" about={id} />
+      <EmptyState
+        icon="folder-search-outline"
+        title={t(above ? 'inspection.noneOfItsOwn' : 'inspection.noEvidence')}
+        message={t(above ? 'inspection.filedAbove' : 'inspection.noEvidenceHint', {clause})}
+        action={above && {label: t('inspection.seeParent', {clause}), onPress: () => go.to('Clause', {id: above})}}
+      />
+    </>
+  );
+}
+
+/** Route `Clause`: `{id}`. */
+export function ClauseScreen({route}) {
+  const {id} = route.params;
+  const {t} = useTranslation();
+  const [tab, setTab] = useState('evidence');
+  const [period, setPeriod] = useState({});
+  const [category, setCategory] = useState(null);
+  const [totals, sources] =
+    useLabQuery((lab) => Promise.all([lab.evidence.totals(), lab.evidence.sources([id])]), [id]) ?? [];
+
+  const children = childClauses(id);
+  const tabs = ['evidence', 'subclauses'].map((value) => ({
+    value,
+    label: t(`inspection.${value}`, {total: children.length}),
+  }));
+  const shown = sources?.filter((source) => !category || source.category === category);
+  const filter = {arms: shown?.flatMap((source) => source.arms), period};
+  const listsRecords = tab === 'evidence' && sources?.length > 0;
+
+  function drawContent() {
+    if (!totals) {
+      return <Loading />;
+    }
+    if (tab === 'subclauses') {
+      return children.map((child) => <ClauseCard key={child} id={child} totals={totals} />);
+    }
+    return listsRecords ? (
+      <RecordList
+        filter={filter}
+        mixed
+        header={<ClauseSources {...{id, sources, period, category}} onPeriod={setPeriod} onCategory={setCategory} />}
+        empty={
+          <EmptyState icon="calendar-search" title={t('inspection.noneInPeriod')} message={t('inspection.widen')} />
+        }
+      />
+    ) : (
+      <NoEvidence id={id} totals={totals} />
+    );
+  }
+
+  return (
+    <LabScreen
+      title={clauseNumber(id)}
+      subtitle={fullClauseTitle(id)}
+      actions={
+        listsRecords && (
+          <Slot name="list.actions" title={`${clauseNumber(id)} ${fullClauseTitle(id)}`} filter={filter} />
+        )
+      }
+      scroll={!listsRecords}
+      top={children.length > 0 && <Tabs options={tabs} value={tab} onChange={setTab} />}>
+      {drawContent()}
+    </LabScreen>
+  );
+}

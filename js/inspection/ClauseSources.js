@@ -1,0 +1,60 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Board} from '../controls/Board';
+import {ItemCard} from '../controls/ItemCard';
+import {Text} from '../controls/Text';
+import {PeriodPicker} from '../form/PeriodPicker';
+import {wording} from '../locale/Locale';
+import {categoryOf} from '../records/Definitions';
+import {Slot} from '../shell/Parts';
+import {useToday} from '../store/LabContext';
+import {useSteadyLabQuery} from '../store/LabQuery';
+import {space} from '../theme/Theme';
+import {sum} from '../utilities/Lists';
+import {latestText} from './ClauseCard';
+
+/** What stands above a clause's records: its categories, each of which narrows the list, and the period. */
+export function ClauseSources({id, sources, category, period, onCategory, onPeriod}) {
+  const {t} = useTranslation();
+  const today = useToday();
+  const shown = sources.filter((source) => !category || source.category === category);
+  const arms = shown.flatMap((source) => source.arms);
+  const inPeriod = useSteadyLabQuery((lab) => period.from && lab.records.count({arms, period}), [arms, period]);
+  return (
+    <>
+      <Slot name="clause" about={id} />
+      <Board
+        title={t('inspection.categories')}
+        action={category ? {label: t('inspection.showAll'), onPress: () => onCategory(null)} : undefined}>
+        {shown.map((source) => (
+          <ItemCard
+            key={source.category}
+            icon={categoryOf(source.category).icon}
+            title={wording(categoryOf(source.category).title)}
+            subtitle={latestText(source.latestDay, today)}
+            figure={source.count}
+            chevron={shown.length > 1}
+            onPress={shown.length > 1 ? () => onCategory(source.category) : undefined}
+          />
+        ))}
+      </Board>
+      <View style={styles.period}>
+        <Text role="heading" aria-level={2} variant="label" tone="info">
+          {t('common.records', {count: inPeriod ?? sum(shown.map((source) => source.count))})}
+        </Text>
+        <PeriodPicker value={period} onChange={onPeriod} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  period: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    paddingLeft: space.sm,
+  },
+});

@@ -1,0 +1,58 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Board} from '../controls/Board';
+import {EmptyState} from '../controls/EmptyState';
+import {Loading} from '../controls/Loading';
+import {SearchBox} from '../controls/SearchBox';
+import {Text} from '../controls/Text';
+import {childClauses, clauseNumber, clauseTitle, fullClauseTitle} from '../records/Clauses';
+import {LabScreen} from '../shell/LabScreen';
+import {Slot} from '../shell/Parts';
+import {useLabQuery} from '../store/LabQuery';
+import {ClauseCard} from './ClauseCard';
+import {findClauses} from './ClauseSearch';
+
+function Tree({totals}) {
+  const {t} = useTranslation();
+  return (
+    <>
+      <Slot name="inspection" />
+      {childClauses().map((section) => (
+        <Board key={section} title={`${clauseNumber(section)} ${clauseTitle(section)}`}>
+          <Slot name="clause" about={section} />
+          {childClauses(section).map((id) => (
+            <ClauseCard key={id} id={id} totals={totals} />
+          ))}
+        </Board>
+      ))}
+      <Text variant="caption" muted>
+        {t('inspection.countsNote')}
+      </Text>
+    </>
+  );
+}
+
+function Found({query, totals}) {
+  const {t} = useTranslation();
+  const ids = findClauses(query);
+  if (ids.length === 0) {
+    return <EmptyState icon="magnify" title={t('inspection.noClause')} message={t('inspection.noClauseHint')} />;
+  }
+  return ids.map((id) => <ClauseCard key={id} id={id} title={fullClauseTitle(id)} totals={totals} />);
+}
+
+export function InspectionScreen() {
+  const {t} = useTranslation();
+  const [query, setQuery] = useState('');
+  const totals = useLabQuery((lab) => lab.evidence.totals());
+  const Content = query.trim() ? Found : Tree;
+  return (
+    <LabScreen
+      inTabs
+      title={t('shell.tabs.Inspection')}
+      subtitle={t('inspection.standard')}
+      top={<SearchBox value={query} onChangeText={setQuery} placeholder={t('inspection.find')} />}>
+      {totals ? <Content query={query} totals={totals} /> : <Loading />}
+    </LabScreen>
+  );
+}

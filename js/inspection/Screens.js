@@ -1,0 +1,3 @@
+import {ClauseScreen} from './ClauseScreen';
+
+export const inspectionScreens = {views: {Clause: ClauseScreen}};

@@ -1,0 +1,56 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Board} from '../controls/Board';
+import {EmptyState} from '../controls/EmptyState';
+import {Grid} from '../controls/Grid';
+import {SearchBox} from '../controls/SearchBox';
+import {Tile} from '../controls/Tile';
+import {wording} from '../locale/Locale';
+import {categories, wordsOfCategory} from '../records/Definitions';
+import {useGo} from '../shell/Go';
+import {LabScreen} from '../shell/LabScreen';
+import {useLabState} from '../store/LabContext';
+import {groupBy} from '../utilities/Lists';
+import {matchesQuery} from '../utilities/Text';
+
+function CategoryTile({category}) {
+  const {t} = useTranslation();
+  const go = useGo();
+  const count = useLabState((state) => state.counts[category.id] ?? 0);
+  const title = wording(category.title);
+  return (
+    <Tile
+      icon={category.icon}
+      title={title}
+      count={count}
+      label={t('registration.tile', {title, total: count})}
+      onPress={() => go.to('Records', {category: category.id})}
+    />
+  );
+}
+
+export function RegistrationScreen() {
+  const {t} = useTranslation();
+  const [query, setQuery] = useState('');
+  const found = categories.filter((category) => matchesQuery(wordsOfCategory(category), query));
+  return (
+    <LabScreen
+      inTabs
+      title={t('shell.tabs.Registration')}
+      subtitle={t('registration.subtitle', {total: categories.length})}
+      top={<SearchBox value={query} onChangeText={setQuery} placeholder={t('registration.find')} />}>
+      {[...groupBy(found, (category) => category.stage)].map(([stage, ofStage]) => (
+        <Board key={stage} title={t(`registration.stages.${stage}`)}>
+          <Grid>
+            {ofStage.map((category) => (
+              <CategoryTile key={category.id} category={category} />
+            ))}
+          </Grid>
+        </Board>
+      ))}
+      {found.length === 0 && (
+        <EmptyState icon="magnify" title={t('registration.noCategory')} message={t('registration.noCategoryHint')} />
+      )}
+    </LabScreen>
+  );
+}

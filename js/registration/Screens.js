@@ -1,0 +1,3 @@
+import {RecordsScreen} from './RecordsScreen';
+
+export const registrationScreens = {views: {Records: RecordsScreen}};

@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Chip} from '../controls/Chip';
+import {Screen} from '../controls/Screen';
+import {useReadOnly} from '../store/LabContext';
+import {useGo} from './Go';
+import {OperatorSwitch} from './OperatorSwitch';
+
+/** A Screen with a way back and, in its header, any `actions` and then who is signing or that nobody can. */
+export function LabScreen({actions, ...props}) {
+  const {t} = useTranslation();
+  const go = useGo();
+  const readOnly = useReadOnly();
+  return (
+    <Screen
+      onBack={props.inTabs ? undefined : go.back}
+      right={
+        <View style={styles.right}>
+          {actions}
+          <View>
+            {readOnly ? <Chip tone="info" icon="lock-outline" label={t('common.readOnly')} /> : <OperatorSwitch />}
+          </View>
+        </View>
+      }
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  right: {flexDirection: 'row', alignItems: 'center'},
+});

@@ -1,0 +1,39 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Avatar} from '../controls/Avatar';
+import {useFeedback} from '../controls/Feedback';
+import {PickerSheet} from '../controls/PickerSheet';
+import {roleOf} from '../records/Operators';
+import {useLab, useLabState} from '../store/LabContext';
+
+/** The active operators, and any that are already chosen, as a picker's options. */
+export const useOperatorOptions = (chosen) =>
+  useLabState((state) => state.operators)
+    .filter((operator) => operator.active || [chosen].flat().includes(operator.id))
+    .map((operator) => ({value: operator.id, label: operator.name, detail: roleOf(operator)}));
+
+export function OperatorSwitch() {
+  const {t} = useTranslation();
+  const lab = useLab();
+  const {attempt} = useFeedback();
+  const operator = useLabState((state) => state.operator);
+  const options = useOperatorOptions();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Avatar
+        name={operator.name}
+        label={t('shell.switchOperator', {name: operator.name})}
+        onPress={() => setOpen(true)}
+      />
+      <PickerSheet
+        visible={isOpen}
+        title={t('shell.whoIsSigning')}
+        options={options}
+        value={operator.id}
+        onChange={(id) => attempt(() => lab.operators.switchTo(id))}
+        onClose={() => setOpen(false)}
+      />
+    </>
+  );
+}
