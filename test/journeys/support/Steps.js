@@ -1,0 +1,83 @@
+import {expect} from './Journey';
+
+// What a user does on any screen. A name given as text must match whole.
+
+export const button = (page, name) => page.getByRole('button', {name, exact: true});
+
+/** A card, tile or picker, by the words that its name starts with. */
+export const card = (page, start) =>
+  page.getByRole('button', {name: new RegExp(`^${start.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&')}`)});
+
+/** Text on the screen in view, and not on one that it covers. */
+export const shown = (page, text) =>
+  page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)')).filter({visible: true}).first();
+
+export const tap = (page, name) => button(page, name).click();
+
+export const openTab = (page, name) => page.getByRole('tab', {name}).click();
+
+export const type = (page, label, text) => page.getByRole('textbox', {name: label, exact: true}).fill(text);
+
+/** Taps one of a field's tiles. */
+export const choose = (page, label, option) =>
+  page.getByRole('radiogroup', {name: label, exact: true}).getByRole('radio', {name: option, exact: true}).click();
+
+/** Opens a picker or a dropdown, and picks from its sheet. */
+export async function pick(page, label, option) {
+  await card(page, label).click();
+  await page.getByRole('dialog').getByRole('radio', {name: option}).click();
+}
+
+/** Does something that leaves the screen, and waits until it has gone. */
+export async function leaveBy(page, name) {
+  const control = await button(page, name).elementHandle();
+  await control.click();
+  await control.waitForElementState('hidden');
+}
+
+export const save = (page) => leaveBy(page, 'Save');
+
+export const goBack = (page) => leaveBy(page, 'Back');
+
+export async function goHome(page, tab) {
+  while (await button(page, 'Back').isVisible()) {
+    await goBack(page);
+  }
+  await openTab(page, tab);
+}
+
+export async function openCategory(page, title) {
+  await goHome(page, 'Registration');
+  await card(page, `${title},`).click();
+}
+
+export async function setUpLab(page, phone) {
+  await phone.open('/');
+  await type(page, 'Department name', 'Clinical Chemistry');
+  await type(page, 'Operator name', 'Maya Okafor');
+  await tap(page, 'Get started');
+  await expect(page.getByRole('tab', {name: 'Workbench'})).toBeVisible();
+}
+
+export async function addOperator(page, name) {
+  await goHome(page, 'Settings');
+  await card(page, 'Operators').click();
+  await tap(page, 'Add operator');
+  await type(page, 'Operator name', name);
+  await save(page);
+}
+
+export async function switchOperator(page, name) {
+  await page.getByRole('button', {name: 'Switch operator'}).click();
+  await page.getByRole('radio', {name}).click();
+}
+
+/** Ends on the equipment list. `fillMore` can fill other fields before the save. */
+export async function addDevice(page, {assetNo, name}, fillMore) {
+  await openCategory(page, 'Equipment register');
+  await tap(page, 'Add');
+  await type(page, 'Asset number', assetNo);
+  await type(page, 'Name', name);
+  await fillMore?.();
+  await save(page);
+}
