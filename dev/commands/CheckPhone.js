@@ -29,7 +29,7 @@ function autolink(platform) {
 
 function generateCode(platform) {
   const folder = path.join(OUTPUT, platform, 'codegen');
-  reactNative('scripts/generate-codegen-artifacts.js', '-p', ROOT, '-t', platform, '-o', folder);
+  reactNative('scripts/generate-codegen-artifacts.js', '-p', ROOT, '-t', platform, '-o', folder, '--forceOutputPath');
   return fs.readdirSync(folder, {recursive: true, withFileTypes: true}).filter((entry) => entry.isFile());
 }
 
