@@ -1,1 +1,3 @@
-export const environmentSubject = {};
+import {limitRules, readingRules} from './Rules';
+
+export const environmentSubject = {rules: [readingRules, limitRules]};
