@@ -5,7 +5,7 @@ import {Touchable} from './Touchable';
 
 export function AddButton({label, onPress, bottomInset}) {
   return (
-    <Touchable label={label} onDark onPress={onPress} style={[styles.button, {bottom: bottomInset + space.lg}]}>
+    <Touchable label={label} filled onPress={onPress} style={[styles.button, {bottom: bottomInset + space.lg}]}>
       <Icon name="plus" size={28} color={colors.text} />
     </Touchable>
   );

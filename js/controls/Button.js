@@ -26,7 +26,7 @@ export function Button({label, onPress, kind = 'filled', danger, icon, disabled,
       label={label}
       aria-busy={working}
       disabled={Boolean(disabled) || working}
-      onDark={filled}
+      filled={filled}
       onPress={press}
       style={[
         styles.button,

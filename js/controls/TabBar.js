@@ -24,7 +24,7 @@ export function TabBar({state, descriptors, navigation, insets}) {
               role="tab"
               label={title}
               aria-selected={focused}
-              onDark
+              filled
               onPress={() => open(route, focused)}
               style={styles.tab}>
               <View style={[styles.pill, focused && styles.focusedPill]}>

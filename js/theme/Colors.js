@@ -15,7 +15,7 @@ export const colors = {
   shadow: 'rgba(28, 37, 41, 0.16)',
   backdrop: 'rgba(28, 37, 41, 0.45)',
   ripple: 'rgba(11, 117, 117, 0.16)',
-  rippleOnDark: 'rgba(255, 255, 255, 0.24)',
+  rippleOnFill: 'rgba(0, 0, 0, 0.24)',
 };
 
 /** `text` reads on `fill` and on white. `line` is for glows and drawings, never text. `icon` is an icon's name. */
