@@ -4,7 +4,7 @@ import {parseArgs} from 'node:util';
 import {DATE_ORDERS, wallAt} from '../../js/import/reader/DateColumns';
 import {IMPORT_TYPES} from '../../js/import/reader/Fields';
 import {checkSize} from '../../js/import/reader/Limits';
-import {proposeMapping, withReading} from '../../js/import/reader/Mapping';
+import {hasDateOrder, proposeMapping, withReading} from '../../js/import/reader/Mapping';
 import {readRows} from '../../js/import/reader/Rows';
 import {openSheets} from '../../js/import/reader/SheetFile';
 import {errorText} from '../../js/locale/Locale';
@@ -16,7 +16,7 @@ const inLocalTime = (key, value) =>
 
 function withDateOrder(mapping, spelling) {
   return Object.entries(mapping.columns)
-    .filter(([, column]) => 'spelling' in column && [undefined, ...DATE_ORDERS].includes(column.spelling))
+    .filter(([, column]) => hasDateOrder(column))
     .reduce((changed, [key]) => withReading(changed, key, {spelling}), mapping);
 }
 

@@ -1,1 +1,11 @@
-export const importSubject = {};
+import {RuleError} from '../utilities/Errors';
+import {createImports} from './Imports';
+
+function refuse() {
+  throw new RuleError('import.refused.fixed');
+}
+
+export const importSubject = {
+  rules: [{for: 'import_batch', guardEdit: refuse, guardRemove: refuse}],
+  services: {imports: createImports},
+};

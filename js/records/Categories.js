@@ -30,6 +30,7 @@ import testMenu from '../../json/categories/test_menu.json';
 import training from '../../json/categories/training.json';
 import envLimit from '../../json/supporting/env_limit.json';
 import handover from '../../json/supporting/handover.json';
+import importBatch from '../../json/supporting/import_batch.json';
 import qcSeries from '../../json/supporting/qc_series.json';
 import workLog from '../../json/supporting/work_log.json';
 
@@ -67,4 +68,4 @@ export const categoryDefinitions = [
   managementReview,
 ];
 
-export const supportingDefinitions = [envLimit, qcSeries, handover, workLog];
+export const supportingDefinitions = [importBatch, envLimit, qcSeries, handover, workLog];

@@ -111,7 +111,7 @@ describe('workbooks', () => {
         {readAt: local('2026-01-13T11:30'), temperature: '8.04', humidity: '41.5'},
         {readAt: local('2026-01-14T12:00'), temperature: '5'},
       ],
-      rejected: {4: 'Temperature: The cell holds the spreadsheet error #DIV/0!.'},
+      rejected: {4: 'Temperature: “#DIV/0!” is a spreadsheet error, not a value.'},
     });
   });
 

@@ -95,7 +95,7 @@ export const FIELDS = {
     {key: 'humidity', kind: 'percent', headings: measuring('\\bhum|\\br ?h\\b', '%')},
     extreme('minSeen', 'min'),
     extreme('maxSeen', 'max'),
-    location,
+    {...location, neverBlank: true},
     {key: 'correctiveNote', kind: 'text', headings: named('corrective( actions?| notes?)?( taken)?|actions?( taken)?')},
     note,
   ],
@@ -118,6 +118,7 @@ export const FIELDS = {
         'description( of work)?|activity|details',
       ),
     },
+    {key: 'plan', kind: 'text', headings: named(`(${MAINTENANCE} )?plan`)},
     {key: 'outcome', kind: 'outcome', neverBlank: true, headings: named('outcome|result', 'status')},
     {
       key: 'engineer',

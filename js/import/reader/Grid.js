@@ -28,6 +28,9 @@ export function filledRows(worksheet, textOf) {
 /** The number of cells up to the last filled one. */
 export const filledWidth = (cells) => cells.findLastIndex(Boolean) + 1;
 
+/** A cell's text, short enough to quote. */
+export const shortened = (text) => text.replace(/\s+/g, ' ').replace(/^(.{40}).{2,}$/u, '$1…');
+
 /** The first item with the highest score. */
 export function bestOf(items, scoreOf) {
   const scores = items.map(scoreOf);

@@ -1,9 +1,9 @@
 import {t} from '../../locale/Locale';
 import {RuleError} from '../../utilities/Errors';
-import {offsetOf, readDate, readTime, spellingOf} from './DateCells';
-import {fittingSpellings} from './DateColumns';
+import {offsetOf, readTime, spellingOf} from './DateCells';
+import {DATE_ORDERS, fittingSpellings} from './DateColumns';
 import {FIELDS} from './Fields';
-import {bestOf} from './Grid';
+import {bestOf, shortened} from './Grid';
 import {cellsOf, columnLetter, findHeading, matchHeadings, tableOf} from './Headings';
 import {unitNamedIn, UNITS} from './ValueCells';
 
@@ -121,15 +121,14 @@ export const withReading = (mapping, key, reading) => ({
   columns: {...mapping.columns, [key]: {...mapping.columns[key], ...reading}},
 });
 
-/** The date fields whose order the user has yet to choose. */
-export const undecidedDates = ({type, columns}) =>
-  FIELDS[type].filter((field) => isDate(field) && columns[field.key] && !columns[field.key].spelling);
+/** Whether a column's dates are of the shape 03/04/26, whose order the user can choose. */
+export const hasDateOrder = (column) => 'spelling' in column && [undefined, ...DATE_ORDERS].includes(column.spelling);
 
 export const fieldLabel = (key) => t(`import.fields.${key}`);
 
 /** A column as messages name it: by its heading, or else by its letter. */
 export const columnName = ({headings}, index) =>
-  headings[index]?.replace(/\ufffd(?=[CF]\b)/g, '°') || t('import.column', {letter: columnLetter(index)});
+  shortened(headings[index].replace(/\ufffd(?=[CF]\b)/g, '°')) || t('import.column', {letter: columnLetter(index)});
 
 /** What keeps the rows from being read, as a RuleError; undefined when nothing does. */
 export function obstacleIn(mapping) {
@@ -144,9 +143,9 @@ export function obstacleIn(mapping) {
   if (type === 'environment' && !columns.temperature && !columns.humidity) {
     return new RuleError('import.refused.readingNeeded');
   }
-  const [undecided] = undecidedDates(mapping);
+  const undecided = Object.values(columns).find((column) => hasDateOrder(column) && !column.spelling);
   if (undecided) {
-    const {index} = columns[undecided.key];
+    const {index} = undecided;
     return new RuleError('import.refused.dateOrderNeeded', {
       column: columnName(table, index),
       value: cellsOf(table, index, 1)[0],

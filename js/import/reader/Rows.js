@@ -2,11 +2,10 @@ import {t} from '../../locale/Locale';
 import {isoText} from './DateCells';
 import {instantOf, readDateIn, readTimeIn, secondPassOf, withTime} from './DateColumns';
 import {FIELDS} from './Fields';
-import {filledWidth} from './Grid';
+import {filledWidth, shortened} from './Grid';
 import {columnName, fieldLabel, obstacleIn} from './Mapping';
 import {readInterval, readOutcome, readPercent, readTemperature, readYesNo} from './ValueCells';
 
-const MAX_QUOTED_CHARACTERS = 40;
 const SPREADSHEET_ERROR = /^#(N\/A|[A-Z/\d]+[!?]|#+)$/;
 const STANDS_FOR_BLANK = /^([-–—/]+|n\/?a|none|not (applicable|needed|required))$/i;
 
@@ -44,8 +43,7 @@ export function reasonAbout({table, columns}, key, cause) {
 }
 
 function reject(mapping, row, key, problem) {
-  const text = row.cells[mapping.columns[key].index] ?? '';
-  const value = text.length > MAX_QUOTED_CHARACTERS ? `${text.slice(0, MAX_QUOTED_CHARACTERS)}…` : text;
+  const value = shortened(row.cells[mapping.columns[key].index] ?? '');
   row.reasons.push(reasonAbout(mapping, key, t(problem, {value})));
 }
 
@@ -59,8 +57,10 @@ function shiftedTest({headings, rows}) {
 /** Turns each row's date and time into an instant. In the hour that repeats in autumn, the rows' order tells which is meant. */
 function placeInTime(mapping, rows, key) {
   const dated = rows.filter(({values}) => values[key]);
-  for (const {values} of dated) {
-    values[key] = values.time ? withTime(values[key], values.time) : values[key];
+  for (const {values} of rows) {
+    if (values[key] && values.time) {
+      values[key] = withTime(values[key], values.time);
+    }
     delete values.time;
   }
   if (dated.length > 1 && dated[0].values[key].wall > dated.at(-1).values[key].wall) {

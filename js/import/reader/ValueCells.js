@@ -16,15 +16,15 @@ const DAYS_IN = {days: 1, weeks: 7, months: 365 / 12, years: 365};
 export const UNITS = {temperature: ['celsius', 'fahrenheit'], interval: Object.keys(DAYS_IN)};
 
 // A lone letter is a scale only where it cannot be a name, as in "Fridge F". A Latin-1 degree sign arrives as U+FFFD.
-const scale = (letter, names) =>
+const scaleNames = (letter, names) =>
   new RegExp(
     `(^|[°º˚\ufffd([]|(deg(rees?)?|temp(erature)?|units?|scale)( in)?[\\W_]*) ?${letter}(?![a-z\\d-])|${names}`,
     'i',
   );
 
 const UNIT_NAMES = {
-  celsius: scale('c', '℃|celsius|centigrade'),
-  fahrenheit: scale('f', '℉|\\(of\\)|fahrenheit'),
+  celsius: scaleNames('c', '℃|celsius|centigrade'),
+  fahrenheit: scaleNames('f', '℉|\\(of\\)|fahrenheit'),
   days: /\bd\b|days?\b/i,
   weeks: /(wk|week)s?\b/i,
   months: /(\bmo|mth|month)s?\b/i,

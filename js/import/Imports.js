@@ -1,0 +1,84 @@
+import {t} from '../locale/Locale';
+import {chunksOf} from '../utilities/Lists';
+import {shareCsv} from '../utilities/Sharing';
+import {previewImport} from './Preview';
+import {checkSize} from './reader/Limits';
+import {proposeMapping} from './reader/Mapping';
+import {openSheets} from './reader/SheetFile';
+import {rejectedRows, templateRows} from './SharedSheets';
+import {limitsByPlace, TARGETS} from './Targets';
+
+const RECORDS_PER_STEP = 1000;
+const IMPORTS_LISTED = 50;
+
+function inputsOf({entries, excursions}, notes) {
+  const noted = new Map(
+    excursions.flatMap((excursion, index) => excursion.entries.map((entry) => [entry, notes[index] ?? excursion.note])),
+  );
+  return entries.map((entry) =>
+    noted.has(entry) && !entry.input.correctiveNote ? {...entry.input, correctiveNote: noted.get(entry)} : entry.input,
+  );
+}
+
+async function commit(scope, preview, {fileName, notes = [], onProgress}) {
+  const {mapping, rows, rejected} = preview;
+  const inputs = inputsOf(preview, notes);
+  const batch = await scope.add('import_batch', {
+    fileName,
+    importType: mapping.type,
+    added: rows.length - rejected.length,
+    rejected: rejected.length,
+  });
+  const steps = chunksOf(inputs, RECORDS_PER_STEP);
+  for (const [index, step] of steps.entries()) {
+    await scope.addMany(TARGETS[mapping.type].recordType, step, {batchId: batch.id});
+    onProgress?.((index + 1) / steps.length);
+  }
+  return batch;
+}
+
+async function undo(scope, batch, reason) {
+  const records = await scope.records.find({
+    of: TARGETS[batch.values.importType].recordType,
+    batchId: batch.id,
+    bare: true,
+  });
+  await scope.removeMany(
+    records.map(({id}) => id),
+    reason,
+  );
+  await scope.amend(batch.id, {undoReason: reason.trim()});
+}
+
+/** `lab.imports` */
+export function createImports(lab) {
+  return {
+    /** A picked file's `sheets`, and the `mapping` proposed for them. */
+    async open(type, {path, size}) {
+      checkSize(size);
+      const sheets = openSheets(await lab.device.files.read(path, 0, size), type);
+      return {sheets, mapping: proposeMapping(sheets, type)};
+    },
+
+    /** The places that have limits, as `{name, limits}`. */
+    places: async () =>
+      [...(await limitsByPlace(lab)).values()].map((limits) => ({name: limits.at(-1).values.location, limits})),
+
+    /** For readings with no location column, the mapping also names their `place`. */
+    preview: (mapping) => previewImport(lab, mapping),
+
+    /** Adds a preview's records in one transaction. `notes` has the corrective note of each of its excursions. */
+    commit: (preview, options) => lab.write((scope) => commit(scope, preview, options)),
+
+    undo: (batch, reason) => lab.write((scope) => undo(scope, batch, reason)),
+    recent: () => lab.records.find({of: 'import_batch', limit: IMPORTS_LISTED}),
+    shareTemplate: (type) =>
+      shareCsv(lab.device, t('import.templateName', {type: t(`import.types.${type}.title`)}), templateRows(type)),
+    shareRejected: (preview, fileName) =>
+      shareCsv(
+        lab.device,
+        t('import.rejectedSheet.name', {file: fileName.replace(/\.\w+$/, '')}),
+        rejectedRows(preview),
+      ),
+  };
+}

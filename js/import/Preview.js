@@ -1,0 +1,78 @@
+import {errorText, t} from '../locale/Locale';
+import {distinct} from '../utilities/Lists';
+import {findExcursions, isOutOfRange} from './Excursions';
+import {readRows, reasonAbout} from './reader/Rows';
+import {TARGETS} from './Targets';
+
+const isAccepted = ({reasons}) => reasons.length === 0;
+
+/** The import field from which a record's field was filled. */
+function sourceKey({type}, {valueKey}, key) {
+  const sources = {
+    value: valueKey,
+    limit: 'location',
+    device: 'assetNo',
+    occurredAt: type === 'environment' && 'readAt',
+  };
+  return sources[key] || key;
+}
+
+function noteProblems(mapping, entry, problems) {
+  for (const key in problems) {
+    const awaitsNote = key === 'correctiveNote' && isOutOfRange(entry) && !entry.input.correctiveNote;
+    if (!awaitsNote) {
+      const cause = errorText(problems[key]);
+      entry.row.reasons.push(key === 'record' ? cause : reasonAbout(mapping, sourceKey(mapping, entry, key), cause));
+    }
+  }
+}
+
+/** Leaves out what the lab already has. Rows that repeat each other within the file all stay. */
+async function withoutRepeats({records}, {recordType, identity}, entries) {
+  if (!identity || entries.length === 0) {
+    return entries;
+  }
+  const days = distinct(entries.map(({record}) => record.day)).sort();
+  const limits = distinct(entries.map(({input}) => input.limit));
+  const period = {from: days[0], to: days.at(-1)};
+  const existing = await records.find({of: recordType, period, subject: limits[0] && limits, bare: true});
+  const known = new Set(existing.map(identity));
+  return entries.filter(({record}) => !known.has(identity(record)));
+}
+
+/**
+ * What importing would do, with nothing written: `{mapping, rows, rejected, entries, excursions}`.
+ * Each entry is a record to add, as `{row, input, record}`.
+ */
+export async function previewImport(lab, mapping) {
+  const target = TARGETS[mapping.type];
+  const rows = readRows(mapping);
+  const entriesOf = await target.prepare(lab, mapping);
+  const all = rows
+    .filter(isAccepted)
+    .flatMap((row) => entriesOf(row.values).map((entry) => Object.assign(entry, {row})));
+  const accepted = () => all.filter(({row}) => isAccepted(row));
+
+  for (const {row, unknown} of all.filter((entry) => entry.unknown)) {
+    row.reasons.push(reasonAbout(mapping, unknown.key, unknown.cause));
+  }
+  const resolved = accepted();
+  const checks = await lab.records.checkMany(
+    target.recordType,
+    resolved.map(({input}) => input),
+  );
+  resolved.forEach((entry, index) => {
+    entry.record = checks[index].record;
+    entry.row.outOfRange ||= isOutOfRange(entry);
+    noteProblems(mapping, entry, checks[index].problems);
+  });
+
+  const entries = await withoutRepeats(lab, target, accepted());
+  const adding = new Set(entries.map(({row}) => row));
+  const rejected = rows.filter((row) => !adding.has(row));
+  const repeat = t('import.problems.repeat');
+  for (const row of rejected) {
+    row.reasons = isAccepted(row) ? [repeat] : distinct(row.reasons);
+  }
+  return {mapping, rows, rejected, entries, excursions: findExcursions(entries)};
+}

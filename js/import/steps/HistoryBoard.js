@@ -1,0 +1,42 @@
+import {useTranslation} from 'react-i18next';
+import {Board} from '../../controls/Board';
+import {EmptyState} from '../../controls/EmptyState';
+import {ItemCard} from '../../controls/ItemCard';
+import {formatInstant} from '../../locale/Formats';
+import {categoryOf} from '../../records/Definitions';
+import {useLabQuery} from '../../store/LabQuery';
+import {joinParts} from '../../utilities/Text';
+import {useUndo} from './Undo';
+
+function ImportCard({batch}) {
+  const {t} = useTranslation();
+  const undo = useUndo();
+  const {fileName, importType, added, rejected, undoReason} = batch.values;
+  return (
+    <ItemCard
+      icon={categoryOf(importType).icon}
+      title={fileName}
+      subtitle={
+        undoReason ? `“${undoReason}”` : t('import.history.counts', {added: Number(added), rejected: Number(rejected)})
+      }
+      caption={joinParts(formatInstant(batch.occurredAt), batch.links.operatorId.name)}
+      chip={undoReason && {tone: 'neutral', icon: 'undo', label: t('import.history.undone')}}
+      action={
+        !undoReason && {icon: 'undo', label: t('import.undo.named', {file: fileName}), onPress: () => undo(batch)}
+      }
+    />
+  );
+}
+
+export function HistoryBoard() {
+  const {t} = useTranslation();
+  const batches = useLabQuery((lab) => lab.imports.recent());
+  return (
+    <Board title={t('import.history.title')}>
+      {batches?.length === 0 && <EmptyState compact icon="history" message={t('import.history.empty')} />}
+      {batches?.map((batch) => (
+        <ImportCard key={batch.id} batch={batch} />
+      ))}
+    </Board>
+  );
+}
