@@ -1,1 +1,3 @@
-export const reagentsSubject = {};
+import {lotRules} from './Lots';
+
+export const reagentsSubject = {rules: [lotRules]};

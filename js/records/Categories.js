@@ -29,6 +29,7 @@ import tat from '../../json/categories/tat.json';
 import testMenu from '../../json/categories/test_menu.json';
 import training from '../../json/categories/training.json';
 import envLimit from '../../json/supporting/env_limit.json';
+import floorPlan from '../../json/supporting/floor_plan.json';
 import handover from '../../json/supporting/handover.json';
 import importBatch from '../../json/supporting/import_batch.json';
 import qcSeries from '../../json/supporting/qc_series.json';
@@ -68,4 +69,4 @@ export const categoryDefinitions = [
   managementReview,
 ];
 
-export const supportingDefinitions = [importBatch, envLimit, qcSeries, handover, workLog];
+export const supportingDefinitions = [importBatch, envLimit, floorPlan, qcSeries, handover, workLog];

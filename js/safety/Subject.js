@@ -1,1 +1,3 @@
-export const safetySubject = {};
+import {chemicalRules} from './ChemicalStock';
+
+export const safetySubject = {rules: [chemicalRules]};

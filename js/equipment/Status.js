@@ -1,0 +1,20 @@
+export const FAULT = 'equipment_event.fault';
+export const RETURN = 'equipment_event.return_to_service';
+export const RETIREMENT = 'equipment_event.retirement';
+
+const STATUS_AFTER = {[FAULT]: 'out_of_service', [RETURN]: 'in_use', [RETIREMENT]: 'retired'};
+const STOPS_AND_RETURNS = [{type: FAULT, where: {takenOutOfService: true}}, {type: RETURN}];
+
+export const statusAfter = (event) => STATUS_AFTER[event?.type] ?? 'in_use';
+
+/** The event that gave a device the status it had at an instant or, with no instant, has now. There may be none. */
+export async function statusEvent({records}, deviceId, instant) {
+  const filter = {subject: deviceId, before: instant && {occurredAt: instant}, bare: true};
+  return (await records.latest({...filter, of: RETIREMENT})) ?? records.latest({...filter, arms: STOPS_AND_RETURNS});
+}
+
+/** Whether a device was `in_use`, `out_of_service` or `retired` at an instant. */
+export async function statusAt(scope, device, instant) {
+  const {status, statusSince} = device.values;
+  return statusSince && instant < statusSince ? statusAfter(await statusEvent(scope, device.id, instant)) : status;
+}

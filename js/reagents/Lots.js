@@ -1,0 +1,38 @@
+import {formatDay} from '../locale/Formats';
+
+/** A lot is good through its use-by day. */
+const isExpiredOn = ({values}, day) => values.useBy < day;
+
+/** A decision is signed and dated when it is made, unless its signer or day was typed with it. */
+function signDecision(scope, {values, day, operatorId}, previous) {
+  const accepted = values.accepted ?? 'pending';
+  if (accepted === 'pending') {
+    return {accepted, acceptedBy: null, acceptedOn: null};
+  }
+  const isNewDecision = accepted !== previous?.values.accepted;
+  const usual = previous
+    ? {acceptedBy: scope.operatorId, acceptedOn: scope.today}
+    : {acceptedBy: operatorId, acceptedOn: day};
+  function signed(key) {
+    const kept = previous?.values[key];
+    const typed = values[key] === kept ? undefined : values[key];
+    return typed ?? (isNewDecision ? usual[key] : kept);
+  }
+  return {acceptedBy: signed('acceptedBy'), acceptedOn: signed('acceptedOn')};
+}
+
+// A lot that was accepted in time stays accepted, and editable, after it expires.
+function checkAcceptance(scope, lot, previous) {
+  const {accepted, acceptedOn, expiry, useBy} = lot.values;
+  const isTooLate = previous?.values.accepted === 'accepted' ? expiry < acceptedOn : isExpiredOn(lot, scope.today);
+  return accepted === 'accepted' && isTooLate
+    ? {accepted: {key: 'reagents.expiredRefusal', params: {day: formatDay(useBy)}}}
+    : {};
+}
+
+export const lotRules = {
+  for: 'reagent.lot',
+  derive: signDecision,
+  check: checkAcceptance,
+  live: (scope, lot) => ({expired: isExpiredOn(lot, scope.today)}),
+};
