@@ -28,6 +28,7 @@ import supplier from '../../json/categories/supplier.json';
 import tat from '../../json/categories/tat.json';
 import testMenu from '../../json/categories/test_menu.json';
 import training from '../../json/categories/training.json';
+import cycle from '../../json/supporting/cycle.json';
 import envLimit from '../../json/supporting/env_limit.json';
 import floorPlan from '../../json/supporting/floor_plan.json';
 import handover from '../../json/supporting/handover.json';
@@ -69,4 +70,4 @@ export const categoryDefinitions = [
   managementReview,
 ];
 
-export const supportingDefinitions = [importBatch, envLimit, floorPlan, qcSeries, handover, workLog];
+export const supportingDefinitions = [cycle, importBatch, envLimit, floorPlan, qcSeries, handover, workLog];

@@ -1,1 +1,35 @@
-export const schedulesSubject = {};
+import {expiringItems, openItems, overdueItems, todaysItems} from './Items';
+import {followChanges} from './Planning';
+import {selectOpen} from './ScheduleQueries';
+
+const nextDate = (rows, isWanted) => rows.find(isWanted)?.dueDate;
+
+async function nextOfDevice(scope, device) {
+  const rows = await selectOpen(scope, {sourceId: device.id});
+  return {
+    nextCalib: nextDate(rows, (row) => row.sourceType === 'calibration'),
+    nextMaint: nextDate(rows, (row) => row.sourceType === 'maintenance'),
+  };
+}
+
+async function nextOfPlan(scope, plan) {
+  const rows = await selectOpen(scope, {sourceId: plan.values.device});
+  return {nextDue: nextDate(rows, (row) => row.part === plan.id)};
+}
+
+export const schedulesSubject = {
+  rules: [
+    {afterWrite: followChanges},
+    {for: 'operator', afterWrite: followChanges},
+    {for: 'equipment', live: nextOfDevice},
+    {for: 'maintenance.plan', live: nextOfPlan},
+  ],
+  services: {
+    schedules: (lab) => ({
+      open: (filter) => lab.read((scope) => openItems(scope, filter)),
+      overdue: (filter) => lab.read((scope) => overdueItems(scope, filter)),
+      today: () => lab.read(todaysItems),
+      expiring: () => lab.read(expiringItems),
+    }),
+  },
+};

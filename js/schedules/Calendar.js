@@ -1,0 +1,56 @@
+import {valuesOn} from '../records/Dated';
+import {addDays, latest, weekdayOf} from '../utilities/Dates';
+
+// On which days an entry is expected. A pause is `{from, resumesOn, decidedOn}`, and has no end while `resumesOn` is blank.
+
+const DAYS_IN_WEEK = 7;
+
+export const covers = ({from, resumesOn}, day) => from <= day && !(resumesOn <= day);
+
+// Pausing from now on also puts off what is already overdue. A pause planned ahead, or entered later, excuses only its own days.
+const putsOff = (pause, dueDate) => covers(pause, dueDate) || (dueDate < pause.from && covers(pause, pause.decidedOn));
+
+const isClosedOn = (source, day) => Boolean(valuesOn(source, day).closedDays?.includes(weekdayOf(day)));
+
+/** The first day from `day` on that is neither paused nor closed for a limit or series. Undefined if there is none. */
+export function firstOpenDay(day, pauses, source) {
+  if (!day || source?.values.closedDays?.length === DAYS_IN_WEEK) {
+    return undefined;
+  }
+  let open = day;
+  while (source && isClosedOn(source, open)) {
+    open = addDays(open, 1);
+  }
+  const pause = pauses.find((one) => putsOff(one, open));
+  return pause ? firstOpenDay(pause.resumesOn, pauses, source) : open;
+}
+
+/** Whether a limit or series was in use, open and not paused on a day. */
+export const isWorkingDay = (source, pauses, day) =>
+  covers({from: source.day, resumesOn: source.values.endedOn}, day) &&
+  !isClosedOn(source, day) &&
+  !pauses.some((pause) => covers(pause, day));
+
+/** A limit that is read once a day has one slot, with no name. */
+export const slotsOf = ({slots}) => (slots?.length > 0 ? slots : ['']);
+
+/** The day since which a limit has had this slot without a break. */
+export function slotSince(limit, slot) {
+  const {periods} = limit.values;
+  const lastWithout = periods.findLastIndex((period) => !slotsOf(period).includes(slot));
+  return latest(limit.day, lastWithout >= 0 && periods[lastWithout + 1].from);
+}
+
+/** A device's events, oldest first, as the pauses during which it could not be used. */
+export function pausesOfDevice(events) {
+  const pauses = [];
+  for (const {kind, day, values} of events) {
+    const open = pauses.find((pause) => !pause.resumesOn);
+    if (open && kind === 'return_to_service') {
+      open.resumesOn = day;
+    } else if (!open && (kind === 'retirement' || values.takenOutOfService)) {
+      pauses.push({from: day, decidedOn: day});
+    }
+  }
+  return pauses;
+}

@@ -1,0 +1,18 @@
+import {typeOf} from '../records/Definitions';
+import {isAfter} from './SourceQueries';
+
+/** What the lab has made of a type's cycle: its length, and the pauses and end of each source. */
+export async function readCycle(scope, type) {
+  const changes = await scope.records.find({of: 'cycle', subject: type, bare: true});
+  const ofKind = (kind) => changes.filter((change) => change.kind === kind);
+  const pauses = ofKind('pause').map(({id, values, createdDay}) => ({id, ...values, decidedOn: createdDay}));
+  const days = ofKind('length')[0]?.values.days ?? typeOf(type).cycleDays;
+  return {
+    days: days && Number(days),
+    pauses,
+    pausesOf: (sourceId) => pauses.filter(({source}) => !source || source === sourceId),
+
+    // Logging the subject again starts its cycle again.
+    hasEnded: (sourceId, last) => ofKind('end').some((end) => end.values.source === sourceId && isAfter(end, last)),
+  };
+}

@@ -1,0 +1,13 @@
+import {isAfter, linkedRecords} from './SourceQueries';
+
+export const EVENT_TYPES = ['fault', 'return_to_service', 'retirement'].map((kind) => `equipment_event.${kind}`);
+
+/** Gives `eventsOf(deviceId)` for these devices: their faults, returns to service and retirement, oldest first. */
+export async function readEvents(scope, deviceIds) {
+  const events = await linkedRecords(scope, EVENT_TYPES, deviceIds.filter(Boolean), 'device');
+  return (deviceId) => events.get(deviceId) ?? [];
+}
+
+/** The first return to service that asked for something, such as `needsQc`, since that was `last` done. */
+export const unmetRequest = (events, need, last) =>
+  events.find((event) => event.values[need] && (!last || isAfter(event, last)));

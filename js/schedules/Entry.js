@@ -1,0 +1,32 @@
+import {typeOf} from '../records/Definitions';
+import {ABOUT_KEYS} from './Dormancy';
+import {deadlineOf} from './Items';
+
+// A second supplier or staff profile would be a duplicate, so these are renewed by changing their date.
+const RENEWED_IN_PLACE = ['supplier.provider', 'personnel.profile'];
+
+const HANDLED_ON_ITS_PAGE = ['document_review', 'reagent_expiry'];
+
+// Context only: never a measured value, a date or an outcome.
+function contextOf({record}) {
+  if (record.type === 'equipment') {
+    return {device: record.id};
+  }
+  if (record.type === 'maintenance.plan') {
+    return {device: record.values.device, plan: record.id};
+  }
+  const keys = [...typeOf(record.type).subject, ...ABOUT_KEYS].filter((key) => key in record.values);
+  return Object.fromEntries(keys.map((key) => [key, record.values[key]]));
+}
+
+/** How an item is cleared: `{open: record}`, `{edit: record}` or `{add: type, prefill}`. */
+export function entryOf(item) {
+  const {sourceType, type, record} = item;
+  const deadline = deadlineOf(item);
+  const needsReturnFirst = record.values.status === 'out_of_service' && sourceType !== 'maintenance';
+  if (needsReturnFirst || HANDLED_ON_ITS_PAGE.includes(sourceType)) {
+    return {open: record};
+  }
+  const isEdit = deadline && (!deadline.renewed || RENEWED_IN_PLACE.includes(type));
+  return isEdit ? {edit: record} : {add: type, prefill: contextOf(item)};
+}

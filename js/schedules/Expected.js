@@ -1,0 +1,53 @@
+import {valuesOn} from '../records/Dated';
+import {addDays, daysOf, earliest, latest} from '../utilities/Dates';
+import {groupBy} from '../utilities/Lists';
+import {isWorkingDay, pausesOfDevice, slotsOf} from './Calendar';
+import {readCycle} from './CycleChanges';
+import {readEvents} from './DeviceEvents';
+import {selectEntered} from './SourceQueries';
+
+const expectedReadings = (limit, workingDays, entered) =>
+  workingDays.flatMap((day) =>
+    slotsOf(valuesOn(limit, day)).map((slot) => ({
+      day,
+      slot,
+      entered: Boolean(entered.get(day)?.some((entry) => !slot || entry.slot === slot)),
+    })),
+  );
+
+// The cycle counts from the last run, or from the last day on which one was missed.
+function expectedRuns(series, days, isWorking, entered, lastDay) {
+  const runs = [];
+  let last = lastDay;
+  for (const day of days) {
+    const {cycleDays} = valuesOn(series, day);
+    const isDue = cycleDays && isWorking(day) && (!last || addDays(last, Number(cycleDays)) <= day);
+    if (isDue || (cycleDays && isWorking(day) && entered.has(day))) {
+      runs.push({day, slot: '', entered: entered.has(day)});
+    }
+    last = isDue || entered.has(day) ? day : last;
+  }
+  return runs;
+}
+
+/**
+ * The days and slots of a period, up to today, in which a limit or a QC series expected an entry: `[{day, slot, entered}]`.
+ * One that was not entered is missed once its day has passed.
+ */
+export async function expectedEntries(scope, source, {from, to}) {
+  const period = {from: latest(from, source.day), to: earliest(to, scope.today, source.values.endedOn)};
+  if (period.from > period.to) {
+    return [];
+  }
+  const type = source.type === 'env_limit' ? 'environment' : 'iqc.quantitative';
+  const entered = groupBy(await selectEntered(scope, type, source.id, period), (entry) => entry.day);
+  const pauses = (await readCycle(scope, type)).pausesOf(source.id);
+  const isWorking = (day) => isWorkingDay(source, pauses, day);
+  if (type === 'environment') {
+    return expectedReadings(source, daysOf(period).filter(isWorking), entered);
+  }
+  const {device} = source.values;
+  pauses.push(...pausesOfDevice((await readEvents(scope, [device]))(device)));
+  const before = await scope.records.latest({of: type, subject: source.id, period: {to: addDays(period.from, -1)}, bare: true});
+  return expectedRuns(source, daysOf(period), isWorking, entered, before?.day);
+}

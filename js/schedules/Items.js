@@ -1,0 +1,64 @@
+import {typeOf} from '../records/Definitions';
+import {addDays} from '../utilities/Dates';
+import {distinct} from '../utilities/Lists';
+import {deadlines} from './Deadlines';
+import {selectDone, selectOpen} from './ScheduleQueries';
+
+export const EXPIRING_DAYS = 30;
+
+const SLOTS = typeOf('env_limit').fieldsByKey.slots.options;
+
+function statusOf({dueDate}, today) {
+  if (dueDate === today) {
+    return 'due';
+  }
+  return dueDate < today ? 'overdue' : 'upcoming';
+}
+
+const compare = (a, b) => Number(a > b) - Number(a < b);
+
+const inOrder = (a, b) =>
+  compare(a.dueDate, b.dueDate) || a.record.seq - b.record.seq || SLOTS.indexOf(a.part) - SLOTS.indexOf(b.part);
+
+/**
+ * Rows of the schedule as items, oldest first: `{id, sourceType, sourceId, part, type, record, dueDate, status, doneOn,
+ * doneAt, notificationId}`. `type` is what has to be entered, `record` what it is for, and `part` a slot, a plan's id or
+ * a deadline's key.
+ */
+export async function itemsOf(scope, rows) {
+  const found = await scope.records.getMany(distinct(rows.map((row) => row.recordId)), {bare: true});
+  const records = new Map((await scope.records.link(found)).map((record) => [record.id, record]));
+  return (
+    rows
+      .map(({recordId, ...row}) => ({...row, record: records.get(recordId), status: statusOf(row, scope.today)}))
+      // A deletion can commit between the two reads.
+      .filter((item) => item.record)
+      .sort(inOrder)
+  );
+}
+
+/** The filter is `{sourceType, sourceId, type, from, to}`. The first three may be lists. */
+export const openItems = async (scope, filter = {}) => itemsOf(scope, await selectOpen(scope, filter));
+
+export const overdueItems = (scope, filter) => openItems(scope, {...filter, to: addDays(scope.today, -1)});
+
+/** What is due today, then what was completed today. The `dueDate` of a done item is its next one, if any. */
+export async function todaysItems(scope) {
+  const {today} = scope;
+  const due = await openItems(scope, {from: today, to: today});
+  const done = await itemsOf(
+    scope,
+    (await selectDone(scope, today)).filter((row) => !row.dueDate || row.dueDate > today),
+  );
+  return [...due, ...done.map((item) => ({...item, status: 'done'}))];
+}
+
+export const deadlineOf = (item) => deadlines.get(item.type).find((deadline) => deadline.key === item.part);
+
+export async function expiringItems(scope) {
+  const rows = await selectOpen(scope, {from: addDays(scope.today, 1), to: addDays(scope.today, EXPIRING_DAYS)});
+  return itemsOf(
+    scope,
+    rows.filter((row) => row.sourceType === 'calibration' || deadlineOf(row)?.expiry),
+  );
+}

@@ -1,0 +1,54 @@
+import {insertRows, LIST} from '../store/Sql';
+
+const ID = "planner || ' ' || track || ' ' || source_type || ' ' || part";
+
+const COLUMNS = `${ID} AS id, source_type AS sourceType,
+  source_id AS sourceId, part, type, record_id AS recordId, due_date AS dueDate, done_on AS doneOn, done_at AS doneAt,
+  notification_id AS notificationId`;
+
+const listOf = (wanted) => JSON.stringify([wanted].flat());
+
+export function selectOpen({sql}, {sourceType, sourceId, type, from, to}) {
+  const conditions = [
+    sourceId && [`source_id IN ${LIST}`, listOf(sourceId)],
+    sourceType && [`source_type IN ${LIST}`, listOf(sourceType)],
+    type && [`type IN ${LIST}`, listOf(type)],
+    from && ['due_date >= ?', from],
+    to && ['due_date <= ?', to],
+  ].filter(Boolean);
+  return sql(
+    `SELECT ${COLUMNS} FROM schedule INDEXED BY schedule_by_${sourceId ? 'source' : 'due'}
+    WHERE ${['due_date IS NOT NULL', ...conditions.map(([text]) => text)].join(' AND ')} ORDER BY due_date`,
+    conditions.map(([, param]) => param),
+  );
+}
+
+export const selectDone = ({sql}, day) =>
+  sql(`SELECT ${COLUMNS} FROM schedule INDEXED BY schedule_by_done WHERE done_on = ?`, [day]);
+
+/** Every row of these planners, whether it has an open date or is paused. */
+export const selectPlanned = ({sql}, planners) =>
+  sql(`SELECT ${COLUMNS} FROM schedule WHERE planner IN ${LIST}`, [listOf(planners)]);
+
+export const clearSchedules = ({sql}) => sql('DELETE FROM schedule');
+
+/** A plan is `{track, sourceType, sourceId, part, type, record, dueDate, done}`, and `done` is `{day, occurredAt}`. */
+export async function replaceTracks({sql}, planner, tracks, plans) {
+  await sql(`DELETE FROM schedule WHERE planner = ? AND track IN ${LIST}`, [planner, listOf(tracks)]);
+  await insertRows(
+    sql,
+    (values) => `INSERT INTO schedule
+      (planner, track, source_type, source_id, part, type, record_id, due_date, done_on, done_at) ${values}`,
+    plans.map(({track, sourceType, sourceId = track, part = '', type, record, dueDate = null, done}) => [
+      ...[planner, track, sourceType, sourceId, part, type, record.id],
+      ...[dueDate, done?.day ?? null, done?.occurredAt ?? null],
+    ]),
+  );
+}
+
+export const storeNotificationIds = ({sql}, notificationId, itemIds) =>
+  sql(
+    `UPDATE schedule INDEXED BY schedule_by_due SET notification_id = ?
+    WHERE due_date IS NOT NULL AND ${ID} IN ${LIST}`,
+    [notificationId, listOf(itemIds)],
+  );

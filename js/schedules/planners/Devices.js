@@ -1,0 +1,128 @@
+import {isInactive} from '../../records/Values';
+import {addDays, addMonths, earliest, latest} from '../../utilities/Dates';
+import {firstOpenDay} from '../Calendar';
+import {readCycle} from '../CycleChanges';
+import {readEvents, unmetRequest} from '../DeviceEvents';
+import {latestLinked, linkedRecords, readEdits} from '../SourceQueries';
+import {everyId, ownId} from './Tracks';
+
+const AFTER_ONE = {
+  daily: (day) => addDays(day, 1),
+  weekly: (day) => addDays(day, 7),
+  monthly: (day) => addMonths(day, 1),
+  quarterly: (day) => addMonths(day, 3),
+  half_yearly: (day) => addMonths(day, 6),
+  yearly: (day) => addMonths(day, 12),
+};
+
+/** A planner with one track for each device that is not retired. It also hears of records of the `heard` types. */
+const byDevice = (heard, planDevices) => ({
+  tracksOf: {equipment: ownId, ...Object.fromEntries(heard.map((type) => [type, (record) => record.values.device]))},
+  everyTrack: (scope) => everyId(scope, {of: 'equipment'}),
+  async plan(scope, ids) {
+    const devices = await scope.records.getMany(ids, {bare: true});
+    return planDevices(
+      scope,
+      devices.filter((device) => !isInactive(device)),
+    );
+  },
+});
+
+const latestWithOutcome = (scope, type, targets, value) =>
+  latestLinked(
+    scope,
+    type,
+    targets.map(({id}) => ({id, value})),
+    'outcome',
+  );
+
+// An interval with nothing to count from falls due on the day it was set.
+function afterInterval(device, key, lastDay, edits) {
+  const days = device.values[key];
+  if (!days) {
+    return undefined;
+  }
+  return lastDay ? addDays(lastDay, Number(days)) : (edits.find((edit) => edit.diff[key])?.day ?? device.createdDay);
+}
+
+export const calibrations = byDevice(
+  ['calibration.calibration', 'equipment_event.return_to_service'],
+  async (scope, devices) => {
+    const type = 'calibration.calibration';
+    const passes = await latestWithOutcome(scope, type, devices, 'pass');
+    const eventsOf = await readEvents(scope, devices.map(ownId));
+    const editsOf = await readEdits(scope, devices);
+    return devices.flatMap((device, index) => {
+      const [done, events] = [passes[index], eventsOf(device.id)];
+      const lastDay = latest(device.values.lastCalibDate, done?.day);
+      const dueDate = earliest(
+        afterInterval(device, 'calibIntervalDays', lastDay, editsOf(device)),
+        done?.day === lastDay && done?.values.validUntil,
+        unmetRequest(events, 'needsCalibration', done)?.day,
+      );
+      return dueDate || done ? {track: device.id, sourceType: 'calibration', type, record: device, dueDate, done} : [];
+    });
+  },
+);
+
+export const maintenance = byDevice(['maintenance.performed', 'maintenance.plan'], async (scope, devices) => {
+  const type = 'maintenance.performed';
+  const plansOf = await linkedRecords(scope, ['maintenance.plan'], devices.map(ownId), 'device');
+  const sources = devices.flatMap((device) => {
+    const plans = (plansOf.get(device.id) ?? []).filter((plan) => !isInactive(plan));
+    return plans.length === 0 && device.values.maintIntervalDays ? device : plans;
+  });
+  const lastDone = await latestWithOutcome(scope, type, sources, 'done');
+  const editsOf = await readEdits(scope, sources);
+  const cycle = await readCycle(scope, type);
+
+  const ofPlan = ({id, values, day}, done) => ({
+    track: values.device,
+    part: id,
+    next: done ? AFTER_ONE[values.frequency](done.day) : (values.firstDue ?? day),
+  });
+  const ofDevice = (device, done) => ({
+    track: device.id,
+    next: afterInterval(device, 'maintIntervalDays', latest(device.values.lastMaintDate, done?.day), editsOf(device)),
+  });
+  return sources.map((record, index) => {
+    const done = lastDone[index];
+    const {track, part, next} = (record.type === 'equipment' ? ofDevice : ofPlan)(record, done);
+    return {
+      track,
+      sourceType: 'maintenance',
+      part,
+      type,
+      record,
+      dueDate: firstOpenDay(next, cycle.pausesOf(track)),
+      done,
+    };
+  });
+});
+
+// The QC that a return to service asks for falls to the device's series. This covers a device that has none.
+export const returnChecks = byDevice(
+  ['iqc.qualitative', 'qc_series', 'equipment_event.return_to_service'],
+  async (scope, devices) => {
+    const type = 'iqc.qualitative';
+    const eventsOf = await readEvents(scope, devices.map(ownId));
+    const plans = [];
+    for (const device of devices) {
+      const request = eventsOf(device.id).findLast((event) => event.values.needsQc);
+      const ofDevice = {linkedTo: device.id, bare: true};
+      const series = request && (await scope.records.find({of: 'qc_series', ...ofDevice}));
+      if (series?.every(({values}) => values.endedOn < request.day)) {
+        const done = await scope.records.latest({of: type, ...ofDevice, after: request, oldestFirst: true});
+        plans.push({
+          track: device.id,
+          sourceType: 'record_due',
+          type,
+          record: device,
+          dueDate: done ? null : request.day,
+          done,
+        });
+      }
+    }
+    return plans;
+  },
+);

@@ -1,0 +1,27 @@
+import {isInactive} from '../../records/Values';
+import {addDays, latest} from '../../utilities/Dates';
+import {firstOpenDay, slotSince, slotsOf} from '../Calendar';
+import {readCycle} from '../CycleChanges';
+import {latestLinked} from '../SourceQueries';
+import {everyId, ownId} from './Tracks';
+
+const type = 'environment';
+
+export const readings = {
+  tracksOf: {env_limit: ownId, [type]: (reading) => reading.values.limit},
+  everyTrack: (scope) => everyId(scope, {of: 'env_limit'}),
+
+  async plan(scope, ids) {
+    const limits = (await scope.records.getMany(ids, {bare: true})).filter((limit) => !isInactive(limit));
+    const slots = limits.flatMap((limit) => slotsOf(limit.values).map((slot) => ({limit, slot})));
+    const wanted = slots.map(({limit, slot}) => ({id: limit.id, value: slot || null}));
+    const lastReadings = await latestLinked(scope, type, wanted, 'slot');
+    const cycle = await readCycle(scope, type);
+    return slots.map(({limit, slot}, index) => {
+      const done = lastReadings[index];
+      const next = latest(slotSince(limit, slot), done && addDays(done.day, 1));
+      const dueDate = firstOpenDay(next, cycle.pausesOf(limit.id), limit);
+      return {track: limit.id, sourceType: 'reading', part: slot, type, record: limit, dueDate, done};
+    });
+  },
+};

@@ -1,0 +1,25 @@
+// A track is what a planner works out in one go. It is named by a record's id, or by a type and one of its subjects.
+
+export const ownId = (record) => record.id;
+
+export const everyId = async (scope, filter) => (await scope.records.find({...filter, bare: true})).map(ownId);
+
+export const subjectTrack = (record) => `${record.type}:${record.subject}`;
+
+/** The filter that finds the records of a subject's track. */
+export function filterOfTrack(track) {
+  const colon = track.indexOf(':');
+  return {of: track.slice(0, colon), subject: track.slice(colon + 1), bare: true};
+}
+
+/** The parts of a planner that has one track for each subject of these types. */
+export const bySubject = (types) => ({
+  tracksOf: Object.fromEntries(types.map((type) => [type.id, subjectTrack])),
+  async everyTrack(scope) {
+    const tracks = [];
+    for (const type of types) {
+      tracks.push(...(await scope.records.latestPerSubject(type.id, {bare: true})).map(subjectTrack));
+    }
+    return tracks;
+  },
+});
