@@ -48,6 +48,11 @@ export async function expectedEntries(scope, source, {from, to}) {
   }
   const {device} = source.values;
   pauses.push(...pausesOfDevice((await readEvents(scope, [device]))(device)));
-  const before = await scope.records.latest({of: type, subject: source.id, period: {to: addDays(period.from, -1)}, bare: true});
+  const before = await scope.records.latest({
+    of: type,
+    subject: source.id,
+    period: {to: addDays(period.from, -1)},
+    bare: true,
+  });
   return expectedRuns(source, daysOf(period), isWorking, entered, before?.day);
 }

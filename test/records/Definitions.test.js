@@ -16,7 +16,7 @@ const types = definitions.flatMap(
       ...category,
       ...kind,
       id: `${category.id}.${kind.id}`,
-      clauseRefs: [...category.clauseRefs, ...kind.clauseRefs],
+      clauseRefs: [category, kind].flatMap((part) => part.clauseRefs ?? []),
       fieldTemplate: [...category.fieldTemplate, ...kind.fieldTemplate],
     })) ?? [category],
 );
