@@ -1,1 +1,33 @@
-export const documentsSubject = {};
+import {t} from '../locale/Locale';
+import {shareCsv} from '../utilities/Sharing';
+import {documentListRows} from './DocumentList';
+import {unreadVersions, versionsOf} from './DocumentQueries';
+import {documentRules, versionRules} from './DocumentRules';
+import {readRules, reviewRules} from './SignatureRules';
+import {sign, SIGNED_ACTIONS} from './Signing';
+
+/** `lab.documents`. Each signed action is `action(documentId, {operatorId, reason})`. */
+function createDocuments(lab) {
+  const signing =
+    (action) =>
+    (documentId, {operatorId, reason} = {}) =>
+      lab.write((scope) => sign(scope, action, documentId, reason), {operatorId});
+  return {
+    ...Object.fromEntries(SIGNED_ACTIONS.map((action) => [action, signing(action)])),
+    versions: (documentId) => lab.read((scope) => versionsOf(scope, documentId)),
+    unread: (operatorId) => lab.read((scope) => unreadVersions(scope, operatorId)),
+
+    /** Sends the controlled-document list through the share sheet. Resolves to false when the user cancels. */
+    shareList: async () =>
+      shareCsv(
+        lab.device,
+        t('documents.list.fileName', {day: lab.store.getState().today}),
+        await lab.read(documentListRows),
+      ),
+  };
+}
+
+export const documentsSubject = {
+  rules: [documentRules, versionRules, readRules, reviewRules],
+  services: {documents: createDocuments},
+};

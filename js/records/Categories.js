@@ -29,6 +29,9 @@ import tat from '../../json/categories/tat.json';
 import testMenu from '../../json/categories/test_menu.json';
 import training from '../../json/categories/training.json';
 import cycle from '../../json/supporting/cycle.json';
+import documentRead from '../../json/supporting/document_read.json';
+import documentReview from '../../json/supporting/document_review.json';
+import documentVersion from '../../json/supporting/document_version.json';
 import envLimit from '../../json/supporting/env_limit.json';
 import floorPlan from '../../json/supporting/floor_plan.json';
 import handover from '../../json/supporting/handover.json';
@@ -70,4 +73,15 @@ export const categoryDefinitions = [
   managementReview,
 ];
 
-export const supportingDefinitions = [cycle, importBatch, envLimit, floorPlan, qcSeries, handover, workLog];
+export const supportingDefinitions = [
+  documentVersion,
+  documentRead,
+  documentReview,
+  cycle,
+  importBatch,
+  envLimit,
+  floorPlan,
+  qcSeries,
+  handover,
+  workLog,
+];

@@ -1,0 +1,56 @@
+import {t} from '../locale/Locale';
+import {textOf} from '../records/Describe';
+import {groupBy} from '../utilities/Lists';
+import {joinParts} from '../utilities/Text';
+import {unreadVersions} from './DocumentQueries';
+import {highestFirst, isOpen, standingVersion} from './Versions';
+
+const ofDocument =
+  (key) =>
+  ({document}) =>
+    textOf(document, key);
+const signer =
+  (key) =>
+  ({standing}) =>
+    textOf(standing, key);
+
+// Days stay as YYYY-MM-DD, which every spreadsheet reads the same way. The section sign keeps 7.2 from becoming a date.
+const COLUMNS = {
+  code: ofDocument('code'),
+  title: ofDocument('title'),
+  type: ofDocument('docType'),
+  version: ofDocument('version'),
+  state: ofDocument('state'),
+  publishedOn: ({document}) => document.values.publishedOn,
+  lastReviewedOn: ({document}) => document.values.lastReviewedOn,
+  nextReviewDue: ({document}) => document.values.nextReviewDue,
+  interval: ({document}) => document.values.reviewIntervalMonths,
+  author: signer('author'),
+  reviewer: signer('reviewer'),
+  approver: ({standing}) =>
+    standing.values.approvedOutside ? t('documents.approvedOutside') : textOf(standing, 'approver'),
+  obsoletedOn: ({standing}) => standing.values.obsoletedOn,
+  revision: ({revision}) => revision && joinParts(t('documents.version', revision.values), textOf(revision, 'state')),
+  unread: ({unread}) => unread?.map(({name}) => name).join(', '),
+  clauses: ({document}) => document.values.clauseRefs?.map((id) => t('common.section', {id})).join(', '),
+  owner: ofDocument('owner'),
+  section: ofDocument('section'),
+  paperCopies: ofDocument('paperCopies'),
+};
+
+/** The controlled-document list: a row of headings, then a row for each document in the order of their codes. */
+export async function documentListRows(scope) {
+  const all = (await scope.records.find({of: 'document_version'})).sort(highestFirst);
+  const unread = new Map((await unreadVersions(scope)).map(({version, operators}) => [version.id, operators]));
+  const rows = [...groupBy(all, ({values}) => values.document).values()].map((versions) => {
+    const standing = standingVersion(versions);
+    const revision = versions.find((version) => version !== standing && isOpen(version));
+    const entry = {document: standing.links.document, standing, revision, unread: unread.get(standing.id)};
+    return Object.values(COLUMNS).map((cellOf) => cellOf(entry));
+  });
+  const codes = new Intl.Collator('en', {numeric: true});
+  return [
+    Object.keys(COLUMNS).map((key) => t(`documents.list.columns.${key}`)),
+    ...rows.sort(([one], [other]) => codes.compare(one, other)),
+  ];
+}

@@ -1,0 +1,43 @@
+import {typeOf} from '../records/Definitions';
+import {selectOperators} from '../records/OperatorQueries';
+import {holdersOfKeys} from '../records/RecordQueries';
+import {keyOf} from '../records/Values';
+import {highestFirst, wasInForceOn} from './Versions';
+
+const READ = typeOf('document_read');
+
+const readKey = (version, reader) => keyOf(READ, READ.unique, {version: version.id, reader});
+
+/** A document's versions, highest first. */
+export const versionsOf = async ({records}, documentId) =>
+  (await records.find({of: 'document_version', linkedTo: documentId})).sort(highestFirst);
+
+/** The version that was in force on a day, if any. On the day of a change it is the new one. */
+export const versionInForceOn = async (scope, documentId, day) =>
+  (await versionsOf(scope, documentId)).find((version) => wasInForceOn(version, day));
+
+// Acknowledgements are looked up by their unique keys, so those of earlier versions are never touched.
+async function currentReading(scope, operatorIds) {
+  const versions = await scope.records.find({of: 'document_version', state: 'published'});
+  const keys = versions.flatMap((version) => operatorIds.map((id) => readKey(version, id)));
+  return {versions, readIds: await holdersOfKeys(scope, READ.id, keys)};
+}
+
+/** `[{version, operators}]`: each version in force that some active operator, or the given one, has not read. */
+export async function unreadVersions(scope, operatorId) {
+  const staff = (await selectOperators(scope)).filter(({id, active}) => active && id === (operatorId ?? id));
+  const ids = staff.map(({id}) => id);
+  const {versions, readIds} = await currentReading(scope, ids);
+  return versions
+    .map((version) => ({version, operators: staff.filter(({id}) => !readIds.has(readKey(version, id)))}))
+    .filter(({operators}) => operators.length > 0);
+}
+
+/** `[{version, readAt}]`: the versions in force that an operator has read, the latest read first. */
+export async function documentsReadBy(scope, operatorId) {
+  const {readIds} = await currentReading(scope, [operatorId]);
+  const reads = await scope.records.getMany([...readIds.values()]);
+  return reads
+    .sort((one, other) => other.seq - one.seq)
+    .map((read) => ({version: read.links.version, readAt: read.occurredAt}));
+}

@@ -1,0 +1,118 @@
+import {selectAttachments} from '../records/AttachmentQueries';
+import {storeAttachments} from '../records/Attachments';
+import {RuleError} from '../utilities/Errors';
+import {distinct} from '../utilities/Lists';
+import {versionsOf} from './DocumentQueries';
+import {requireAllowed} from './Lifecycle';
+import {
+  consequencesOf,
+  contentOf,
+  numberAfter,
+  readVersion,
+  referenceOf,
+  newVersionOf,
+  standingOf,
+  standingVersion,
+} from './Versions';
+
+// A first draft is written on the document's own form, and its version follows. A revision is written on its version,
+// and the document follows once that is published.
+
+async function copyFiles(scope, from, to) {
+  const held = await selectAttachments(scope, to.id);
+  const wanted = await selectAttachments(scope, from.id);
+  const alreadyHeld = (file) => held.find(({path}) => path === file.path) ?? file;
+  await storeAttachments(scope, to.id, wanted.map(alreadyHeld));
+}
+
+async function followFirstDraft(scope, document) {
+  const [version] = await versionsOf(scope, document.id);
+  await copyFiles(scope, document, version);
+  await scope.amend(version.id, {...contentOf(document), reference: referenceOf(document, version.values.version)});
+}
+
+async function followStandingVersion(scope, documentId) {
+  const version = standingVersion(await versionsOf(scope, documentId));
+  await copyFiles(scope, version, version.links.document);
+  await scope.amend(documentId, {...contentOf(version), ...standingOf(version), ...consequencesOf(version.values)});
+}
+
+const guardFirstDraft = (action, ifPublished) => async (scope, document) => {
+  if (document.values.state === 'published') {
+    throw new RuleError(ifPublished);
+  }
+  requireAllowed(action, await versionsOf(scope, document.id), scope.operatorId);
+};
+
+const FIRST_DRAFT = {state: 'draft', version: '1', approvedOutside: null, publishedOn: null, lastReviewedOn: null};
+
+export const documentRules = {
+  for: 'document',
+
+  derive(scope, {values}, previous) {
+    const version = values.version && (readVersion(values.version) ?? values.version);
+    const standing = values.approvedOutside && !previous ? {state: 'published', version} : FIRST_DRAFT;
+    return {...standing, ...consequencesOf({...values, ...standing})};
+  },
+
+  check: (scope, {values}) =>
+    values.version && !readVersion(values.version) ? {version: {key: 'documents.refused.notAVersion'}} : {},
+
+  guardEdit: guardFirstDraft('edit', 'documents.refused.state.published'),
+  guardRemove: guardFirstDraft('discard', 'documents.refused.obsoleteInstead'),
+
+  async afterWrite(scope, changes) {
+    for (const {before, after} of changes) {
+      if (!before) {
+        const attachments = await selectAttachments(scope, after.id);
+        await scope.add('document_version', {...newVersionOf(after), attachments});
+      } else if (before.values.state === 'draft' && after?.values.state === 'draft') {
+        await followFirstDraft(scope, after);
+      }
+    }
+  },
+};
+
+const guardRevision = (action) => async (scope, version) => {
+  requireAllowed(action, [version], scope.operatorId);
+  if (!version.values.isRevision) {
+    throw new RuleError('documents.refused.firstDraft');
+  }
+};
+
+const documentOf = ({links}) => (links.document?.type === 'document' ? links.document : undefined);
+
+export const versionRules = {
+  for: 'document_version',
+
+  async derive(scope, record, previous) {
+    const document = documentOf(record);
+    if (previous || !document) {
+      return {};
+    }
+    const [last] = await versionsOf(scope, document.id);
+    const start = last
+      ? {version: numberAfter(last), isRevision: true, author: record.operatorId}
+      : {...standingOf(document), author: document.values.approvedOutside ? null : document.operatorId};
+    return {...start, reference: referenceOf(document, start.version)};
+  },
+
+  async check(scope, record, previous) {
+    if (previous && previous.values.document !== record.values.document) {
+      throw new RuleError('documents.refused.otherDocument');
+    }
+    if (!previous && record.values.isRevision) {
+      requireAllowed('revise', await versionsOf(scope, record.values.document), record.operatorId);
+    }
+  },
+
+  guardEdit: guardRevision('edit'),
+  guardRemove: guardRevision('discard'),
+
+  async afterWrite(scope, changes) {
+    const changed = changes.filter(({before, after}) => before && after);
+    for (const documentId of distinct(changed.map(({after}) => after.values.document))) {
+      await followStandingVersion(scope, documentId);
+    }
+  },
+};
