@@ -39,6 +39,9 @@ function assemble(parts, readOnly) {
 export async function openLab(device) {
   // Tidying up is tried again at the next launch, and must never keep a lab from its records.
   await Promise.allSettled([device.files.remove('cache/')]);
+  for (const subject of subjects) {
+    await subject.beforeOpen?.(device);
+  }
   const database = await openDatabase(device);
   try {
     const parts = {device, database, ...(await openLabStore(device, database))};

@@ -6,7 +6,7 @@ import {Button} from '../controls/Button';
 import {Card} from '../controls/Card';
 import {Facts} from '../controls/Facts';
 import {typeOf} from '../records/Definitions';
-import {isBlank, isRequired} from '../records/Values';
+import {holds, isBlank, isRequired} from '../records/Values';
 import {Slot} from '../shell/Parts';
 import {useLabQuery} from '../store/LabQuery';
 import {space} from '../theme/Theme';
@@ -25,7 +25,8 @@ export function FormFields({record, problems, form, prefill, failures, scrollRef
   const rows = useRef({});
 
   const isResult = (field) => !isBlank(record.values[field.key]) && field.default === undefined;
-  const isOffered = (field) => !field.hidden && !(record.id ? field.newOnly : field.editOnly);
+  const isRelevant = (field) => !field.shownWhen || holds(field.shownWhen, record) || problems[field.key];
+  const isOffered = (field) => !field.hidden && !(record.id ? field.newOnly : field.editOnly) && isRelevant(field);
   const fields = type.allFields.filter((field) => isOffered(field) && (!isWorkedOut(field) || isResult(field)));
   const usual = fields.filter((field) => !field.more || isRequired(field, record) || !isBlank(prefill[field.key]));
   const more = fields.filter((field) => !usual.includes(field));

@@ -8,11 +8,14 @@ import {joinParts, shorten} from '../utilities/Text';
 
 const GLOWING = ['problem', 'warning', 'todo'];
 
-/** A record as a row that opens it. `mixed` adds its icon and kind, for a list of several categories. */
-export function RecordCard({record, mixed, ...props}) {
+/**
+ * A record as a row that opens it. `mixed` adds its icon and kind, for a list of several categories. `within` is the
+ * name of the device or person whose page it is on, which the row need not repeat.
+ */
+export function RecordCard({record, mixed, within, ...props}) {
   const {t} = useTranslation();
   const go = useGo();
-  const name = nameOf(record);
+  const name = nameOf(record) === within ? nounOf(record) : nameOf(record);
   const chip = chipOf(record);
   const showsNoun = (mixed || record.kind) && name !== nounOf(record);
   return (

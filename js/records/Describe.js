@@ -17,9 +17,15 @@ export function optionLabel(field, option) {
 
 export const unitOf = ({unit}, record) => (unit?.field ? valueAt(record, unit.field) : unit && wording(unit));
 
+function describeNumber(value, {unit}, record) {
+  const isOneOf = String(value) === '1' && typeof unit === 'string';
+  const unitText = unitOf({unit: isOneOf ? unit.replace(/s$/, '') : unit}, record);
+  return unitText ? `${value} ${unitText}` : String(value);
+}
+
 const describers = {
   text: (value) => String(value),
-  number: (value, field, record) => [value, unitOf(field, record)].filter(Boolean).join(' '),
+  number: describeNumber,
   date: (value, field) => (field.month ? formatMonth(value) : formatDay(value)),
   datetime: formatInstant,
   select: (value, field) =>

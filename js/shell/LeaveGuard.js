@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useFeedback} from '../controls/Feedback';
 
 /** Asks before a screen with unsaved entries is left. Gives a function that leaves without asking. */
-export function useLeaveGuard(hasChanges, onDiscard) {
+export function useLeaveGuard(hasChanges, onDiscard, words = 'shell.leave') {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {confirm} = useFeedback();
@@ -12,10 +12,10 @@ export function useLeaveGuard(hasChanges, onDiscard) {
 
   async function agreesToDiscard() {
     const agrees = await confirm({
-      title: t('shell.leave.title'),
-      message: t('shell.leave.message'),
-      confirmLabel: t('shell.leave.discard'),
-      cancelLabel: t('shell.leave.stay'),
+      title: t(`${words}.title`),
+      message: t(`${words}.message`),
+      confirmLabel: t(`${words}.discard`),
+      cancelLabel: t(`${words}.stay`),
       danger: true,
     });
     if (agrees) {
