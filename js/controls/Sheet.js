@@ -11,7 +11,7 @@ import {Rise} from './Rise';
 import {Text} from './Text';
 
 // The footer opens under the thumb that asked for it, where the second half of a double tap would confirm.
-const DOUBLE_TAP_MS = 350;
+export const DOUBLE_TAP_MS = 350;
 
 /**
  * Its children are drawn at the nearest `Portal.Host`, so they see only the contexts above that host.

@@ -1,17 +1,13 @@
 import {t} from '../locale/Locale';
-import {dayOf} from '../utilities/Dates';
 import {groupBy} from '../utilities/Lists';
 import {sameNameKey} from '../utilities/Text';
 
 const unknown = (key, name, params) => ({key, cause: t(`import.problems.${name}`, params)});
 
-// A place's limits in the order in which they end, so that the first one not ended by a day is that day's.
-const byEnd = (a, b) => ((a.values.endedOn ?? '9') < (b.values.endedOn ?? '9') ? -1 : 1);
-
 /** A Map from the key of each monitored place's name to its limits. */
 export async function limitsByPlace({records}) {
   const limits = await records.find({of: 'env_limit', bare: true, oldestFirst: true});
-  return groupBy(limits.sort(byEnd), ({values}) => sameNameKey(values.location));
+  return groupBy(limits, ({values}) => sameNameKey(values.location));
 }
 
 async function readingInputs(scope, {place}) {
@@ -23,8 +19,7 @@ async function readingInputs(scope, {place}) {
       humidity && ['humidity', {value: humidity}],
     ];
     return measured.filter(Boolean).map(([parameter, values]) => {
-      const candidates = ofPlace.filter((limit) => limit.values.parameter === parameter);
-      const limit = candidates.find(({values: {endedOn}}) => !endedOn || endedOn >= dayOf(readAt)) ?? candidates.at(-1);
+      const limit = ofPlace.find((candidate) => candidate.values.parameter === parameter);
       return limit
         ? {input: {...values, limit: limit.id, occurredAt: readAt, correctiveNote, note}, valueKey: parameter}
         : {unknown: unknown('location', `noLimit.${parameter}`, {place: location})};

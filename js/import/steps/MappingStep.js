@@ -11,24 +11,23 @@ import {useLab} from '../../store/LabContext';
 import {useLabQuery} from '../../store/LabQuery';
 import {obstacleIn} from '../reader/Mapping';
 import {ColumnBoard} from './ColumnBoard';
-import {afterPaint} from './Paint';
 import {PlaceBoard, placeObstacle} from './PlaceBoard';
 import {SourceBoard} from './SourceBoard';
+import {runStep} from './StepWork';
 
 export function MappingStep({fileName, sheets, mapping, onChange, onBack, onPreviewed}) {
   const {t} = useTranslation();
   const {imports} = useLab();
   const {attempt} = useFeedback();
   const places = useLabQuery(imports.places) ?? [];
-  const [hasTried, setTried] = useState(false);
+  const [tried, setTried] = useState();
   const needsPlace = mapping.type === 'environment' && !mapping.columns.location;
   const obstacle = (needsPlace && placeObstacle(places, mapping)) || obstacleIn(mapping);
 
   const [isChecking, preview] = useBusyPress(async () => {
-    setTried(true);
+    setTried(mapping);
     if (!obstacle) {
-      await afterPaint();
-      await attempt(async () => onPreviewed(await imports.preview(mapping)));
+      await attempt(async () => onPreviewed(await runStep(() => imports.preview(mapping))));
     }
   });
   usePreventRemove(true, () => isChecking || onBack());
@@ -37,7 +36,7 @@ export function MappingStep({fileName, sheets, mapping, onChange, onBack, onPrev
     <LabScreen
       title={t('import.mapping.title')}
       subtitle={fileName}
-      top={hasTried && obstacle && <Banner tone="problem" message={errorText(obstacle)} />}
+      top={tried === mapping && obstacle && <Banner tone="problem" message={errorText(obstacle)} />}
       footer={<Button label={t('import.mapping.next')} busy={isChecking} onPress={preview} />}>
       {needsPlace && <PlaceBoard places={places} mapping={mapping} onChange={onChange} />}
       <SourceBoard sheets={sheets} mapping={mapping} onChange={onChange} />

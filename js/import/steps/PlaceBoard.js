@@ -51,7 +51,7 @@ export function PlaceBoard({places, mapping, onChange}) {
         />
         {obstacle?.parameter && (
           <>
-            <Banner tone="todo" message={t(obstacle.key, obstacle.params)} />
+            <Banner tone="warning" message={t(obstacle.key, obstacle.params)} />
             <ButtonRow>
               <Button
                 kind="outlined"

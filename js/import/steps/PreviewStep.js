@@ -9,8 +9,8 @@ import {Progress} from '../../controls/Progress';
 import {LabScreen} from '../../shell/LabScreen';
 import {useLab} from '../../store/LabContext';
 import {ExcursionBoard} from './ExcursionBoard';
-import {afterPaint} from './Paint';
 import {RowBoard, ROWS_SHOWN} from './RowBoard';
+import {runStep} from './StepWork';
 import {Totals} from './Totals';
 
 export function PreviewStep({fileName, preview, onBack, onImported}) {
@@ -38,10 +38,8 @@ export function PreviewStep({fileName, preview, onBack, onImported}) {
     setTried(true);
     if (unnoted === 0) {
       setProgress(0);
-      await afterPaint();
-      await attempt(async () =>
-        onImported(await lab.imports.commit(preview, {fileName, notes, onProgress: setProgress})),
-      );
+      const write = () => lab.imports.commit(preview, {fileName, notes, onProgress: setProgress});
+      await attempt(async () => onImported(await runStep(write)));
       setProgress(undefined);
     }
   }

@@ -1,20 +1,22 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../controls/Banner';
 import {Board} from '../../controls/Board';
 import {Button} from '../../controls/Button';
 import {Card} from '../../controls/Card';
-import {Choices} from '../../controls/Choices';
+import {ChoiceTile} from '../../controls/ChoiceTile';
 import {useFeedback} from '../../controls/Feedback';
 import {Text} from '../../controls/Text';
 import {errorText} from '../../locale/Locale';
 import {categoryOf} from '../../records/Definitions';
 import {LabScreen} from '../../shell/LabScreen';
 import {useLab} from '../../store/LabContext';
+import {space} from '../../theme/Theme';
 import {IMPORT_TYPES} from '../reader/Fields';
 import {MAX_MEGABYTES, MAX_ROWS} from '../reader/Limits';
 import {HistoryBoard} from './HistoryBoard';
-import {afterPaint} from './Paint';
+import {runStep} from './StepWork';
 
 export function StartStep({type, onChangeType, onOpened}) {
   const {t} = useTranslation();
@@ -26,8 +28,7 @@ export function StartStep({type, onChangeType, onOpened}) {
     setRefusal(undefined);
     const file = await attempt(() => lab.device.files.pick({}));
     if (file) {
-      await afterPaint();
-      await lab.imports.open(type, file).then(
+      await runStep(() => lab.imports.open(type, file)).then(
         (opened) => onOpened({...opened, fileName: file.name}),
         (error) => setRefusal({title: t('import.start.refused', {file: file.name}), message: errorText(error)}),
       );
@@ -46,16 +47,19 @@ export function StartStep({type, onChangeType, onOpened}) {
           label: t('import.start.template'),
           onPress: () => attempt(() => lab.imports.shareTemplate(type)),
         }}>
-        <Choices
-          label={t('import.start.question')}
-          options={IMPORT_TYPES.map((value) => ({
-            value,
-            icon: categoryOf(value).icon,
-            label: t(`import.types.${value}.title`),
-          }))}
-          value={type}
-          onChange={onChangeType}
-        />
+        <View role="radiogroup" aria-label={t('import.start.question')} style={styles.types}>
+          {IMPORT_TYPES.map((option) => (
+            <ChoiceTile
+              key={option}
+              role="radio"
+              aria-checked={option === type}
+              chosen={option === type}
+              icon={categoryOf(option).icon}
+              text={t(`import.types.${option}.title`)}
+              onPress={() => onChangeType(option)}
+            />
+          ))}
+        </View>
         <Card>
           <Text>{t(`import.types.${type}.hint`)}</Text>
           <Text variant="caption" muted>
@@ -67,3 +71,7 @@ export function StartStep({type, onChangeType, onOpened}) {
     </LabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  types: {gap: space.sm},
+});
