@@ -1,1 +1,5 @@
-export const peopleSubject = {};
+import {AUTHORIZATION, standingToday} from './Authorizations';
+
+export const peopleSubject = {
+  rules: [{for: AUTHORIZATION, live: standingToday}],
+};
