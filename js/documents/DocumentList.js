@@ -30,7 +30,8 @@ const COLUMNS = {
   approver: ({standing}) =>
     standing.values.approvedOutside ? t('documents.approvedOutside') : textOf(standing, 'approver'),
   obsoletedOn: ({standing}) => standing.values.obsoletedOn,
-  revision: ({revision}) => revision && joinParts(t('documents.version', revision.values), textOf(revision, 'state')),
+  revision: ({revision}) =>
+    revision && joinParts(t('documents.version', {version: revision.values.version}), textOf(revision, 'state')),
   unread: ({unread}) => unread?.map(({name}) => name).join(', '),
   clauses: ({document}) => document.values.clauseRefs?.map((id) => t('common.section', {id})).join(', '),
   owner: ofDocument('owner'),

@@ -28,7 +28,11 @@ async function copyFiles(scope, from, to) {
 async function followFirstDraft(scope, document) {
   const [version] = await versionsOf(scope, document.id);
   await copyFiles(scope, document, version);
-  await scope.amend(version.id, {...contentOf(document), reference: referenceOf(document, version.values.version)});
+  await scope.amend(version.id, {
+    ...contentOf(document),
+    note: document.values.note,
+    reference: referenceOf(document, version.values.version),
+  });
 }
 
 async function followStandingVersion(scope, documentId) {

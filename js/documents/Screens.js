@@ -1,1 +1,16 @@
-export const documentsScreens = {};
+import {ExportListCard, InProgressBoard, ListShortcuts, MoveInCard, StartFromFile} from './DocumentParts';
+import {DocumentScreen} from './DocumentScreen';
+import {ToReadBoard, UnreadDocumentsScreen} from './Reading';
+
+export const documentsScreens = {
+  views: {Document: DocumentScreen, UnreadDocuments: UnreadDocumentsScreen},
+  opens: {document: 'Document', document_version: 'Document', document_read: 'Document', document_review: 'Document'},
+  parts: [
+    {slot: 'list', for: 'document', edits: true, Part: MoveInCard},
+    {slot: 'list', for: 'document', Part: ListShortcuts},
+    {slot: 'form.approvedOutside', for: 'document', edits: true, Part: StartFromFile},
+    {slot: 'workbench.boards', Part: ToReadBoard},
+    {slot: 'workbench.boards', Part: InProgressBoard},
+    {slot: 'settings.assessment', Part: ExportListCard},
+  ],
+};

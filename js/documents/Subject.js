@@ -1,7 +1,8 @@
 import {t} from '../locale/Locale';
 import {shareCsv} from '../utilities/Sharing';
+import {documentDetail} from './DocumentDetail';
 import {documentListRows} from './DocumentList';
-import {unreadVersions, versionsOf} from './DocumentQueries';
+import {unreadVersions} from './DocumentQueries';
 import {documentRules, versionRules} from './DocumentRules';
 import {readRules, reviewRules} from './SignatureRules';
 import {sign, SIGNED_ACTIONS} from './Signing';
@@ -14,7 +15,7 @@ function createDocuments(lab) {
       lab.write((scope) => sign(scope, action, documentId, reason), {operatorId});
   return {
     ...Object.fromEntries(SIGNED_ACTIONS.map((action) => [action, signing(action)])),
-    versions: (documentId) => lab.read((scope) => versionsOf(scope, documentId)),
+    detail: (id) => lab.read((scope) => documentDetail(scope, id)),
     unread: (operatorId) => lab.read((scope) => unreadVersions(scope, operatorId)),
 
     /** Sends the controlled-document list through the share sheet. Resolves to false when the user cancels. */

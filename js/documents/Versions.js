@@ -4,7 +4,7 @@ import {addMonths, latest} from '../utilities/Dates';
 // A version holds the facts. Its document repeats those of the standing version, for lists, links and Inspection.
 
 const CONTENT = ['title', 'docType', 'reviewIntervalMonths', 'clauseRefs', 'owner', 'section', 'paperCopies'];
-const STANDING = ['version', 'state', 'approvedOutside', 'publishedOn', 'lastReviewedOn'];
+const STANDING = ['version', 'state', 'approvedOutside', 'publishedOn', 'lastReviewedOn', 'note'];
 const TYPED_VERSION = /^(?:v|ver|version|rev|revision|issue|ed|edition)?\.?\s*0*(\d{1,6}(?:[.,]\d{1,4}){0,2})$/i;
 
 const valuesOf = ({values}, keys) => Object.fromEntries(keys.map((key) => [key, values[key]]));

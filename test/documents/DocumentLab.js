@@ -19,7 +19,8 @@ export async function labWithDocument(input = SOP) {
     jun,
     maya: currentOperator(lab),
     values: async () => (await lab.records.get(id)).values,
-    states: async () => (await lab.documents.versions(id)).map(({values}) => `${values.version} ${values.state}`),
+    states: async () =>
+      ((await lab.documents.detail(id))?.versions ?? []).map(({values}) => `${values.version} ${values.state}`),
     revise: async (changes) =>
       lab.records.add('document_version', {
         ...newVersionOf(await lab.records.get(id)),

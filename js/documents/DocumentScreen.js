@@ -1,0 +1,62 @@
+import {useTranslation} from 'react-i18next';
+import {Board} from '../controls/Board';
+import {ButtonRow} from '../controls/ButtonRow';
+import {EmptyState} from '../controls/EmptyState';
+import {Loading} from '../controls/Loading';
+import {AttachmentCard} from '../form/AttachmentCard';
+import {RecordHistory} from '../form/RecordHistory';
+import {LabScreen} from '../shell/LabScreen';
+import {Slot} from '../shell/Parts';
+import {useLabQuery} from '../store/LabQuery';
+import {useDocumentButtons} from './DocumentButtons';
+import {ReadersBoard, ReviewsBoard} from './SignatureBoards';
+import {VersionCard, VersionRow} from './VersionCards';
+import {VersionNotices} from './VersionNotices';
+import {isOpen} from './Versions';
+
+function VersionPage({detail}) {
+  const {document, version, versions, files, readers, reviews} = detail;
+  const {t} = useTranslation();
+  const {buttonsFor, sheet} = useDocumentButtons(detail);
+  const main = buttonsFor('edit', 'takeOver', 'returnToDraft', 'revise', 'submit', 'approve', 'publish', 'acknowledge');
+  const further = buttonsFor('review', 'obsolete', 'discard');
+  return (
+    <LabScreen title={document.values.code} subtitle={version.values.title} footer={main}>
+      <VersionNotices {...detail} />
+      {versions[0] !== version && isOpen(versions[0]) && <VersionRow version={versions[0]} tone="todo" />}
+      <VersionCard version={version} />
+      {files.map((file) => (
+        <AttachmentCard key={file.id} attachment={file} />
+      ))}
+      {further && <ButtonRow>{further}</ButtonRow>}
+      <ReadersBoard readers={readers} />
+      <ReviewsBoard reviews={reviews} />
+      {versions.length > 1 && (
+        <Board title={t('documents.versions')} aside={versions.length}>
+          {versions.map((other) => (
+            <VersionRow key={other.id} version={other} isShown={other === version} />
+          ))}
+        </Board>
+      )}
+      <Slot name="record" about={document.type} record={document} />
+      <RecordHistory record={version} />
+      {buttonsFor('retract')}
+      {sheet}
+    </LabScreen>
+  );
+}
+
+/** Route `Document`: the `{id}` of a document, of one of its versions or of a signature on one. */
+export function DocumentScreen({route}) {
+  const {id} = route.params;
+  const {t} = useTranslation();
+  const detail = useLabQuery((lab) => lab.documents.detail(id), [id]);
+  if (detail) {
+    return <VersionPage detail={detail} />;
+  }
+  return (
+    <LabScreen>
+      {detail === null ? <EmptyState icon="delete-outline" title={t('errors.recordGone')} /> : <Loading />}
+    </LabScreen>
+  );
+}
