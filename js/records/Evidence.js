@@ -16,7 +16,7 @@ const FILING_VALUE = `CASE type ${allTypes
   .join(' ')} ELSE shelf END`;
 
 /** Heaps of records that share a type and their clauses: `{type, shelves, clauses, count, latestDay}`. */
-async function selectHeaps({sql}) {
+export async function selectHeaps({sql}) {
   const rows = await sql(
     `SELECT type, ${FILING_VALUE} AS value, json_group_array(shelf) AS shelves, sum(count) AS count,
       max(latest_day) AS latestDay
