@@ -16,7 +16,6 @@ import {registrationScreens} from './registration/Screens';
 import {reportsScreens} from './reports/Screens';
 import {selfcheckScreens} from './selfcheck/Screens';
 import {settingsScreens} from './settings/Screens';
-import {shiftsScreens} from './shifts/Screens';
 import {trailScreens} from './trail/Screens';
 import {workbenchScreens} from './workbench/Screens';
 
@@ -36,7 +35,6 @@ const features = [
   qcScreens,
   indicatorsScreens,
   poctScreens,
-  shiftsScreens,
   importScreens,
   backupScreens,
   reportsScreens,

@@ -1,49 +1,62 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {fonts, space} from '../theme/Theme';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {fonts, radius, space} from '../theme/Theme';
 import {Card} from './Card';
 import {Chip} from './Chip';
 import {Icon} from './Icon';
 import {Ring} from './Ring';
 import {Text} from './Text';
-import {figureText, isGiven, nameShowing} from './Wording';
+import {Touchable} from './Touchable';
+import {figureText} from './Wording';
 
-export function Tile({icon, title, count, label, chip, progress, onPress}) {
+// It takes a tap like the rest of the tile, but is read on its own, so that the button's name holds through the day.
+function Status({progress, chip, onPress}) {
   const {t} = useTranslation();
-  const progressText = progress?.total > 0 && t('controls.doneOf', {done: progress.done, total: progress.total});
   return (
-    <Card
-      label={nameShowing(label, title, figureText(count), progressText, chip?.label)}
-      onPress={onPress}
-      style={styles.tile}>
-      <View style={styles.summary}>
-        <Text style={styles.title}>{title}</Text>
-        <View style={styles.head}>
-          <Icon name={icon} size={26} />
-          {isGiven(count) && (
-            <Text variant="figure" muted={String(count) === '0'} style={styles.count}>
-              {figureText(count)}
-            </Text>
-          )}
-        </View>
-      </View>
-      {progressText && (
+    <Pressable accessible={false} tabIndex={-1} onPress={() => onPress()} style={styles.status}>
+      {progress && (
         <View style={styles.progress}>
-          <Ring fraction={progress.done / progress.total} size={20} label={progressText} />
+          <Ring fraction={progress.done / progress.total} size={20} />
           <Text variant="caption" muted style={styles.progressText}>
-            {progressText}
+            {t('controls.doneOf', progress)}
           </Text>
         </View>
       )}
-      {Boolean(chip) && <Chip {...chip} />}
+      {chip && <Chip {...chip} />}
+    </Pressable>
+  );
+}
+
+export function Tile({icon, title, count, label, chip, progress, onPress}) {
+  return (
+    <Card style={styles.tile}>
+      <Touchable label={label} onPress={onPress} style={styles.summary}>
+        <Text style={styles.title}>{title}</Text>
+        <View style={styles.head}>
+          <Icon name={icon} size={26} />
+          <Text variant="figure" muted={count === 0} style={styles.count}>
+            {figureText(count)}
+          </Text>
+        </View>
+      </Touchable>
+      {(progress || chip) && <Status progress={progress} chip={chip} onPress={onPress} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: {flexGrow: 1, gap: 6, minHeight: 92, paddingHorizontal: 10},
+  tile: {flexGrow: 1, gap: 0, minHeight: 92, padding: 0},
+  status: {gap: 6, paddingHorizontal: 10, paddingBottom: space.md},
   // Reversed, so that the title is read before the count above it.
-  summary: {flexDirection: 'column-reverse', gap: 6},
+  summary: {
+    flexGrow: 1,
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
+    gap: 6,
+    paddingHorizontal: 10,
+    paddingVertical: space.md,
+    borderRadius: radius.card,
+  },
   head: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between'},
   count: {fontSize: 20},
   title: {fontFamily: fonts.medium, fontSize: 14, lineHeight: 18},

@@ -10,10 +10,18 @@ import {categories, wordsOfCategory} from '../records/Definitions';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {useLabState} from '../store/LabContext';
+import {useLabQuery} from '../store/LabQuery';
 import {groupBy} from '../utilities/Lists';
 import {matchesQuery} from '../utilities/Text';
 
-function CategoryTile({category}) {
+function dueChip({overdue, due}, t) {
+  if (overdue > 0) {
+    return {tone: 'problem', label: t('workbench.tile.overdue', {total: overdue})};
+  }
+  return due > 0 ? {tone: 'todo', label: t('workbench.tile.due', {total: due})} : undefined;
+}
+
+function CategoryTile({category, work: {overdue = 0, due = 0, done = 0} = {}}) {
   const {t} = useTranslation();
   const go = useGo();
   const count = useLabState((state) => state.counts[category.id] ?? 0);
@@ -24,6 +32,8 @@ function CategoryTile({category}) {
       title={title}
       count={count}
       label={t('registration.tile', {title, total: count})}
+      progress={due + done > 0 ? {done, total: due + done} : undefined}
+      chip={dueChip({overdue, due}, t)}
       onPress={() => go.to('Records', {category: category.id})}
     />
   );
@@ -32,6 +42,7 @@ function CategoryTile({category}) {
 export function RegistrationScreen() {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
+  const progress = useLabQuery((lab) => lab.schedules.progress());
   const found = categories.filter((category) => matchesQuery(wordsOfCategory(category), query));
   return (
     <LabScreen
@@ -43,7 +54,7 @@ export function RegistrationScreen() {
         <Board key={stage} title={t(`registration.stages.${stage}`)}>
           <Grid>
             {ofStage.map((category) => (
-              <CategoryTile key={category.id} category={category} />
+              <CategoryTile key={category.id} category={category} work={progress?.[category.id]} />
             ))}
           </Grid>
         </Board>

@@ -4,7 +4,7 @@ import {distinct} from '../utilities/Lists';
 import {deadlines} from './Deadlines';
 import {selectDone, selectOpen} from './ScheduleQueries';
 
-export const EXPIRING_DAYS = 30;
+const EXPIRING_DAYS = 30;
 
 const SLOTS = typeOf('env_limit').fieldsByKey.slots.options;
 
@@ -42,15 +42,26 @@ export const openItems = async (scope, filter = {}) => itemsOf(scope, await sele
 
 export const overdueItems = (scope, filter) => openItems(scope, {...filter, to: addDays(scope.today, -1)});
 
+// Something done this morning can be due again, as QC is after a repair.
+const selectDoneToday = async (scope) =>
+  (await selectDone(scope, scope.today)).filter((row) => !row.dueDate || row.dueDate > scope.today);
+
 /** What is due today, then what was completed today. The `dueDate` of a done item is its next one, if any. */
 export async function todaysItems(scope) {
-  const {today} = scope;
-  const due = await openItems(scope, {from: today, to: today});
-  const done = await itemsOf(
-    scope,
-    (await selectDone(scope, today)).filter((row) => !row.dueDate || row.dueDate > today),
-  );
+  const due = await openItems(scope, {from: scope.today, to: scope.today});
+  const done = await itemsOf(scope, await selectDoneToday(scope));
   return [...due, ...done.map((item) => ({...item, status: 'done'}))];
+}
+
+/** `{overdue, due, done}` counts for each category that has work today. */
+export async function progressByCategory(scope) {
+  const progress = {};
+  function count(row, status) {
+    (progress[typeOf(row.type).category] ??= {overdue: 0, due: 0, done: 0})[status] += 1;
+  }
+  (await selectOpen(scope, {to: scope.today})).forEach((row) => count(row, statusOf(row, scope.today)));
+  (await selectDoneToday(scope)).forEach((row) => count(row, 'done'));
+  return progress;
 }
 
 export const deadlineOf = (item) => deadlines.get(item.type).find((deadline) => deadline.key === item.part);

@@ -1,5 +1,7 @@
-import {expiringItems, openItems, overdueItems, todaysItems} from './Items';
+import {cycleOverview} from './CycleOverview';
+import {expiringItems, openItems, overdueItems, progressByCategory, todaysItems} from './Items';
 import {followChanges} from './Planning';
+import {createReminders, startReminders} from './Reminders';
 import {selectOpen} from './ScheduleQueries';
 
 const nextDate = (rows, isWanted) => rows.find(isWanted)?.dueDate;
@@ -30,6 +32,10 @@ export const schedulesSubject = {
       overdue: (filter) => lab.read((scope) => overdueItems(scope, filter)),
       today: () => lab.read(todaysItems),
       expiring: () => lab.read(expiringItems),
+      progress: () => lab.read(progressByCategory),
+      cycles: () => lab.read(cycleOverview),
     }),
+    reminders: createReminders,
   },
+  start: startReminders,
 };

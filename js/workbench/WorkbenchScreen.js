@@ -1,13 +1,93 @@
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {IconButton} from '../controls/IconButton';
+import {Loading} from '../controls/Loading';
+import {formatWeekday} from '../locale/Formats';
+import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
+import {HandoverBoard, WorkLogBoard} from '../shifts/ShiftBoards';
+import {useLab, useLabState, useToday} from '../store/LabContext';
+import {useLabQuery} from '../store/LabQuery';
+import {joinParts} from '../utilities/Text';
+import {AddSheet} from './AddSheet';
+import {DueBoard} from './DueBoard';
+import {dueLists} from './DueLists';
+import {isDone} from './Groups';
+import {RemindersBanner} from './RemindersBanner';
 
-export function WorkbenchScreen() {
+function TodayBoard({items}) {
   const {t} = useTranslation();
+  const go = useGo();
+  const hasLimits = useLabState((state) => state.counts.env_limit > 0);
+  const [done, total] = [items.filter(isDone).length, items.length];
+  const firstStep = {
+    title: t('workbench.today.empty'),
+    message: t('workbench.firstStep.message'),
+    action: {label: t('workbench.firstStep.action'), onPress: () => go.add('env_limit')},
+  };
   return (
-    <LabScreen inTabs title={t('shell.tabs.Workbench')}>
-      <Slot name="workbench.banners" />
+    <DueBoard
+      list="today"
+      items={items}
+      most={6}
+      firstStep={!hasLimits && firstStep}
+      aside={total > 0 && t('controls.doneOf', {done, total})}
+      progress={total > 0 && done / total}
+    />
+  );
+}
+
+function Boards() {
+  const lists = useLabQuery((lab) =>
+    Promise.all(['today', 'overdue', 'expiring'].map((list) => dueLists[list].load(lab))),
+  );
+  if (!lists) {
+    return <Loading />;
+  }
+  const [today, overdue, expiring] = lists;
+  return (
+    <>
+      <TodayBoard items={today} />
+      <DueBoard list="overdue" items={overdue} most={5} />
+      <DueBoard list="expiring" items={expiring} most={4} />
+      <HandoverBoard />
+      <WorkLogBoard />
       <Slot name="workbench.boards" />
+    </>
+  );
+}
+
+export function WorkbenchScreen({navigation}) {
+  const {t} = useTranslation();
+  const go = useGo();
+  const {notifier} = useLab().device;
+  const department = useLabState((state) => state.settings.department);
+  const today = useToday();
+  const [isAdding, setAdding] = useState(false);
+
+  useEffect(
+    () => notifier.onPress(() => navigation.navigate('Tabs', {screen: 'Workbench'}, {pop: true})),
+    [notifier, navigation],
+  );
+
+  return (
+    <LabScreen
+      inTabs
+      title={t('shell.tabs.Workbench')}
+      subtitle={joinParts(department, formatWeekday(today))}
+      actions={
+        <IconButton
+          icon="calendar-month-outline"
+          label={t('workbench.upcoming.title')}
+          onPress={() => go.to('DueList', {list: 'upcoming'})}
+        />
+      }
+      fab={{label: t('workbench.add'), onPress: () => setAdding(true)}}>
+      <RemindersBanner />
+      <Slot name="workbench.banners" />
+      <Boards />
+      {isAdding && <AddSheet onClose={() => setAdding(false)} />}
     </LabScreen>
   );
 }

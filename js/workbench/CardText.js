@@ -1,0 +1,80 @@
+import {formatDay, formatShortDay, formatTime} from '../locale/Formats';
+import {t} from '../locale/Locale';
+import {typeOf} from '../records/Definitions';
+import {nameOf, textOf} from '../records/Describe';
+import {slotNameOf, subjectNameOf, titleOf} from '../schedules/ItemText';
+import {daysBetween, earliest, latest} from '../utilities/Dates';
+import {distinct} from '../utilities/Lists';
+import {joinParts, shorten} from '../utilities/Text';
+
+const LONGEST_LIST = 70;
+const MOST_LISTED = 6;
+const DAYS_WITHOUT_YEAR = 180;
+
+const listed = (names) => shorten(distinct(names).filter(Boolean).join(', '), LONGEST_LIST);
+
+const textsOf = (items, key) => distinct(items.map(({record}) => textOf(record, key)));
+
+function roundText(items) {
+  const places = textsOf(items, 'location');
+  const where = places.length > 2 ? t('workbench.places', {total: places.length}) : listed(places);
+  return {title: titleOf(items[0]), subtitle: joinParts(listed(items.map(slotNameOf)), where)};
+}
+
+function runText(items) {
+  const analytes = textsOf(items, 'analyte');
+  const [device] = textsOf(items, 'device');
+  return {
+    title: joinParts(titleOf(items[0]), device || analytes[0]),
+    subtitle: joinParts(
+      device && listed(analytes),
+      analytes.length > 1 ? t('workbench.levels', {total: items.length}) : listed(textsOf(items, 'level')),
+    ),
+  };
+}
+
+const taskText = (item) =>
+  item.record.type === 'maintenance.plan'
+    ? {title: nameOf(item.record), subtitle: textOf(item.record, 'device')}
+    : {title: titleOf(item), subtitle: subjectNameOf(item)};
+
+const stackText = (items) => ({
+  title: t('workbench.stack', {title: titleOf(items[0]), total: items.length}),
+  subtitle: listed(items.slice(0, MOST_LISTED).map((item) => taskText(item).subtitle)),
+});
+
+function namingText(items) {
+  const batchText = {reading: roundText, qc: runText}[items[0].sourceType];
+  return batchText?.(items) ?? (items.length > 1 ? stackText(items) : taskText(items[0]));
+}
+
+function stateText(items, today) {
+  const dueDate = earliest(...distinct(items.map((item) => item.dueDate)));
+  const count = dueDate && Math.abs(daysBetween(today, dueDate));
+  const day = dueDate && (count > DAYS_WITHOUT_YEAR ? formatDay(dueDate) : formatShortDay(dueDate));
+  const dated = t(items.every((item) => item.dueDate === dueDate) ? 'workbench.due' : 'workbench.firstDue', {day});
+  const doneAt = latest(...distinct(items.map((item) => item.doneAt)));
+  return {
+    due: {tone: 'todo', label: t('workbench.pending')},
+    overdue: {tone: 'problem', label: t('workbench.days', {count}), caption: dated},
+    upcoming: {tone: 'todo', label: t('workbench.days', {count}), caption: dated},
+    done: {
+      tone: 'done',
+      label: t('common.done'),
+      caption: joinParts(doneAt && formatTime(doneAt), day && t('workbench.next', {day})),
+    },
+  }[items[0].status];
+}
+
+/** What a card shows for a group of like items. */
+export function cardOf(items, today) {
+  const {tone, label, caption} = stateText(items, today);
+  const [{type, status}] = items;
+  return {
+    ...namingText(items),
+    caption,
+    icon: typeOf(type).icon,
+    chip: {tone, label},
+    tone: status === 'upcoming' ? undefined : tone,
+  };
+}

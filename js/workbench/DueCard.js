@@ -1,0 +1,45 @@
+import {useTranslation} from 'react-i18next';
+import {ItemCard} from '../controls/ItemCard';
+import {titleOf} from '../schedules/ItemText';
+import {useGo} from '../shell/Go';
+import {useOpenItems} from '../shell/OpenItem';
+import {useToday} from '../store/LabContext';
+import {cardOf} from './CardText';
+import {isBatched, isDone, likenessOf} from './Groups';
+
+// What was entered today for something that is logged, where the item's own record is only its device, limit or series.
+const entriesOf = (items) => ({
+  of: items[0].type,
+  period: {from: items[0].doneOn, to: items[0].doneOn},
+  ...(isBatched(items[0]) ? {subject: items.map((item) => item.sourceId)} : {linkedTo: items[0].record.id}),
+});
+
+/** A group of like items from one of the due lists. It opens their form, what was entered, or a stack's own list. */
+export function DueCard({list, items}) {
+  const {t} = useTranslation();
+  const go = useGo();
+  const openItems = useOpenItems();
+  const card = cardOf(items, useToday());
+  const [item] = items;
+  const isStack = items.length > 1 && !isBatched(item);
+
+  function open() {
+    if (isStack) {
+      go.to('DueList', {list, likeness: likenessOf(item), title: titleOf(item)});
+    } else if (!isDone(item)) {
+      openItems(items);
+    } else if (item.record.type === item.type) {
+      go.open(item.record);
+    } else {
+      go.to('Records', {title: card.title, filter: entriesOf(items)});
+    }
+  }
+
+  const isLapsedCycle = !isStack && item.sourceType === 'record_cycle' && item.status === 'overdue';
+  const changeCycle = {
+    icon: 'calendar-edit',
+    label: t('workbench.changeCycle'),
+    onPress: () => go.to('Cycle', {type: item.type}),
+  };
+  return <ItemCard {...card} chevron={isStack} action={isLapsedCycle ? changeCycle : undefined} onPress={open} />;
+}

@@ -1,0 +1,29 @@
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../controls/EmptyState';
+import {PagedList} from '../form/PagedList';
+import {LabScreen} from '../shell/LabScreen';
+import {useLabPages} from '../store/LabQuery';
+import {DueCard} from './DueCard';
+import {dueLists} from './DueLists';
+import {likenessOf, tasksOf} from './Groups';
+
+/** Route `DueList`: `{list}` for a whole due list, with `{likeness, title}` for one of its stacks. */
+export function DueListScreen({route}) {
+  const {t} = useTranslation();
+  const {list, likeness, title} = route.params;
+  const {icon, load} = dueLists[list];
+  const isWanted = (item) => !likeness || likenessOf(item) === likeness;
+  const pages = useLabPages(async (lab) => ({items: tasksOf((await load(lab)).filter(isWanted))}), []);
+  const listTitle = t(`workbench.${list}.title`);
+  const drawGroup = (group) => <DueCard list={list} items={group} />;
+  return (
+    <LabScreen title={title ?? listTitle} subtitle={title && listTitle} scroll={false}>
+      <PagedList
+        pages={pages}
+        keyOf={(group) => group[0].id}
+        drawItem={drawGroup}
+        empty={<EmptyState icon={icon} title={t(likeness ? 'workbench.noneLeft' : `workbench.${list}.empty`)} />}
+      />
+    </LabScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import {titleOf} from '../schedules/ItemText';
+import {groupBy} from '../utilities/Lists';
+
+// Each card stands for a group of items.
+
+const FEWEST_STACKED = 4;
+const MORNING_ORDER = ['critical_value', 'environment', 'maintenance.performed', 'iqc.quantitative'];
+
+export const isDone = (item) => item.status === 'done';
+
+/** Readings are entered in one round, and a device's QC levels in one run. */
+export const isBatched = ({sourceType}) => sourceType === 'reading' || sourceType === 'qc';
+
+/** Items with the same likeness can share a card. */
+export function likenessOf(item) {
+  const {device, analyte} = item.record.values;
+  return [isDone(item), titleOf(item), item.sourceType === 'qc' && (device ?? analyte)].join();
+}
+
+function grouped(items, isTogether) {
+  const alike = groupBy(items, likenessOf);
+  const sharing = new Map(
+    [...alike.values()].filter(isTogether).flatMap((group) => group.map((item) => [item, group])),
+  );
+  return [...groupBy(items, (item) => sharing.get(item) ?? item).values()];
+}
+
+/** A card for each thing to do, in the items' order. */
+export const tasksOf = (items) => grouped(items, ([item]) => isBatched(item));
+
+/** The same, with several tasks of one kind stacked on one card. */
+export const stacksOf = (items) => grouped(items, (group) => isBatched(group[0]) || group.length >= FEWEST_STACKED);
+
+const rankOf = ({type}) => (MORNING_ORDER.includes(type) ? MORNING_ORDER.indexOf(type) : MORNING_ORDER.length);
+
+/** Pending work in the order of a morning, then finished work with the latest first. */
+export const inOrderOfTheDay = (items) => [
+  ...items.filter((item) => !isDone(item)).sort((a, b) => rankOf(a) - rankOf(b)),
+  ...items.filter(isDone).sort((a, b) => new Date(b.doneAt) - new Date(a.doneAt)),
+];
