@@ -11,6 +11,7 @@ import gapsText from './en/gaps.json';
 import importText from './en/import.json';
 import indicatorsText from './en/indicators.json';
 import inspectionText from './en/inspection.json';
+import keypadText from './en/keypad.json';
 import nonconformitiesText from './en/nonconformities.json';
 import peopleText from './en/people.json';
 import poctText from './en/poct.json';
@@ -49,6 +50,7 @@ i18n.init({
         import: importText,
         indicators: indicatorsText,
         inspection: inspectionText,
+        keypad: keypadText,
         nonconformities: nonconformitiesText,
         people: peopleText,
         poct: poctText,

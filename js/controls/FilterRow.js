@@ -1,0 +1,9 @@
+import {StyleSheet, View} from 'react-native';
+import {space} from '../theme/Theme';
+
+/** Dropdowns side by side, wrapping as they need. */
+export const FilterRow = ({children}) => <View style={styles.row}>{children}</View>;
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
+});

@@ -1,0 +1,34 @@
+import {useTranslation} from 'react-i18next';
+import {Choices} from '../../controls/Choices';
+import {useFeedback} from '../../controls/Feedback';
+import {Field} from '../../controls/Field';
+import {wording} from '../../locale/Locale';
+import {shorten} from '../../utilities/Text';
+
+const OWN_WORDS = '';
+const LONGEST_TILE = 60;
+
+/** A required note in one tap: one of the field's suggestions, or the user's own words. */
+export function NoteChoice({field, value, isMissed, onChange}) {
+  const {t} = useTranslation();
+  const {ask} = useFeedback();
+  const label = wording(field.label);
+  const suggestions = field.suggestions.map(wording);
+  const own = suggestions.includes(value) ? null : value;
+
+  async function choose(chosen) {
+    const text =
+      chosen === OWN_WORDS ? await ask({title: label, label: t('keypad.whatWasDone'), initial: own}) : chosen;
+    onChange(text ?? value);
+  }
+
+  const options = [
+    ...suggestions.map((suggestion) => ({value: suggestion, label: suggestion})),
+    {value: OWN_WORDS, label: own ? shorten(own, LONGEST_TILE) : t('keypad.other'), icon: 'pencil-outline'},
+  ];
+  return (
+    <Field label={t('keypad.required', {label})} error={isMissed && t('keypad.noteNeeded')}>
+      <Choices label={label} options={options} value={own ? OWN_WORDS : value} onChange={choose} />
+    </Field>
+  );
+}
