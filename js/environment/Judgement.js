@@ -1,10 +1,23 @@
 import Big from 'big.js';
 
-/** How far the worst of a reading's values lies outside its limits. The limits themselves are in range. */
-export const excessOf = ({value, minSeen, maxSeen, limitMin, limitMax}) =>
-  [value, minSeen, maxSeen]
-    .filter(Boolean)
-    .flatMap((seen) => [Big(limitMin).minus(seen), Big(seen).minus(limitMax)])
-    .reduce((worst, excess) => (excess.gt(worst) ? excess : worst), Big(0));
+/** A reading's value, and the lowest and highest that its thermometer remembered. */
+export const seenIn = ({value, minSeen, maxSeen}) => [value, minSeen, maxSeen].filter(Boolean);
+
+function beyondLimits(seen, {limitMin, limitMax}) {
+  const value = Big(seen);
+  if (value.lt(limitMin)) {
+    return value.minus(limitMin).abs();
+  }
+  return value.gt(limitMax) ? value.minus(limitMax) : Big(0);
+}
+
+/** Whichever of a reading's values lies furthest outside its limits or, with none outside, the value itself. */
+export const worstOf = (reading) =>
+  seenIn(reading).reduce((worst, seen) =>
+    beyondLimits(seen, reading).gt(beyondLimits(worst, reading)) ? seen : worst,
+  );
+
+/** How far a reading lies outside its limits. The limits themselves are in range. */
+export const excessOf = (reading) => beyondLimits(worstOf(reading), reading);
 
 export const judgementOf = (reading) => (excessOf(reading).gt(0) ? 'out_of_range' : 'in_range');

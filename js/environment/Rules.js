@@ -1,14 +1,8 @@
-import {formatDay} from '../locale/Formats';
-import {valuesOn} from '../records/Dated';
+import {refuseAfterEnd, staysPut, yardstickOf} from '../records/Yardstick';
 import {judgementOf} from './Judgement';
 import {slotAt} from './Slots';
 
-const limitOn = ({links: {limit}, day}) => (limit?.type === 'env_limit' ? valuesOn(limit, day) : undefined);
-
-const staysPut = (reading, previous) =>
-  previous?.values.limit === reading.values.limit && previous?.day === reading.day;
-
-const slotByTime = (reading) => slotAt(limitOn(reading).slots, reading.occurredAt);
+const slotByTime = (reading) => slotAt(yardstickOf(reading, 'limit').slots, reading.occurredAt);
 
 // A slot that came from the time follows the time when that is corrected. One that somebody chose stays.
 function slotOf(reading, previous) {
@@ -20,22 +14,16 @@ function slotOf(reading, previous) {
 
 export const readingRules = {
   for: 'environment',
+  check: refuseAfterEnd('limit', 'environment.limitEnded'),
 
   derive(scope, reading, previous) {
-    const limit = limitOn(reading);
+    const limit = yardstickOf(reading, 'limit');
     if (!limit) {
       return {limitMin: null, limitMax: null, judgement: null};
     }
-    const {limitMin = limit.min, limitMax = limit.max} = staysPut(reading, previous) ? previous.values : {};
+    const {limitMin = limit.min, limitMax = limit.max} = staysPut(reading, previous, 'limit') ? previous.values : {};
     const judgement = reading.values.value && judgementOf({...reading.values, limitMin, limitMax});
     return {limitMin, limitMax, judgement, slot: slotOf(reading, previous)};
-  },
-
-  check(scope, reading, previous) {
-    const endedOn = reading.links.limit?.values.endedOn;
-    if (reading.day > endedOn && !staysPut(reading, previous)) {
-      return {limit: {key: 'environment.limitEnded', params: {day: formatDay(endedOn)}}};
-    }
   },
 };
 

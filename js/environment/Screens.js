@@ -1,1 +1,15 @@
-export const environmentScreens = {};
+import {EnvironmentChartScreen} from './EnvironmentChartScreen';
+import {ChartLink, LimitsHint, RoundLink} from './Parts';
+import {RoundScreen} from './RoundScreen';
+
+export const environmentScreens = {
+  views: {EnvironmentChart: EnvironmentChartScreen},
+  editors: {Round: RoundScreen},
+  parts: [
+    {slot: 'list', for: 'environment', edits: true, Part: RoundLink},
+    {slot: 'list', for: 'environment', Part: ChartLink},
+    {slot: 'clause', for: ['6.3', '6.3.1', '6.3.3'], Part: ChartLink},
+    {slot: 'form.value', for: 'environment', Part: LimitsHint},
+    {slot: 'record', for: ['environment', 'env_limit'], Part: ChartLink},
+  ],
+};

@@ -1,13 +1,16 @@
-const USUAL_HOURS = {morning: 8, midday: 12, afternoon: 16, evening: 20, night: 24};
+export const USUAL_HOURS = {morning: 8.5, midday: 12.5, afternoon: 15.5, evening: 20, night: 24};
 
-function hoursApart(slot, hour) {
-  const apart = Math.abs(USUAL_HOURS[slot] - hour);
-  return Math.min(apart, 24 - apart);
+/** The local time of day, in hours. */
+export function hourOf(instant) {
+  const time = new Date(instant);
+  return time.getHours() + time.getMinutes() / 60;
 }
+
+// Night lies at both ends of a day.
+const hoursApart = (slot, hour) => Math.min(Math.abs(USUAL_HOURS[slot] - hour), slot === 'night' ? hour : Infinity);
 
 /** Which of a limit's times to read is nearest to an instant. Undefined for a limit that is read once a day. */
 export function slotAt(slots, instant) {
-  const time = new Date(instant);
-  const hour = time.getHours() + time.getMinutes() / 60;
+  const hour = hourOf(instant);
   return slots?.reduce((nearest, slot) => (hoursApart(slot, hour) <= hoursApart(nearest, hour) ? slot : nearest));
 }

@@ -1,0 +1,54 @@
+import {valuesOn} from '../records/Dated';
+import {monthOf} from '../utilities/Dates';
+import {excessOf} from './Judgement';
+import {missedReadings} from './Missed';
+
+const isOut = (reading) => reading?.values.judgement === 'out_of_range';
+
+const furtherOut = (a, b) => (excessOf(b.values).gt(excessOf(a.values)) ? b : a);
+
+function excursionsIn(readings) {
+  const stretches = [];
+  readings.forEach((reading, index) => {
+    if (isOut(reading) && isOut(readings[index - 1])) {
+      stretches.at(-1).push(reading);
+    } else if (isOut(reading)) {
+      stretches.push([reading]);
+    }
+  });
+  return stretches.map((stretch) => ({readings: stretch, worst: stretch.reduce(furtherOut)}));
+}
+
+function rangesOf(readings) {
+  const ranges = new Map(readings.map(({values}) => [`${values.limitMin} ${values.limitMax}`, values]));
+  return [...ranges.values()].map(({limitMin, limitMax}) => ({min: limitMin, max: limitMax}));
+}
+
+/**
+ * What a limit's chart shows for the month that holds a day, each list oldest first: `{limit, period, readings, ranges,
+ * excursions, missed}`. `ranges` are the `{min, max}` that applied. An excursion, `{readings, worst}`, is an unbroken
+ * stretch of readings out of range.
+ */
+export async function environmentChartData(scope, limitId, month) {
+  const limit = await scope.records.get(limitId);
+  if (!limit) {
+    return undefined;
+  }
+  const period = monthOf(month);
+  const {min, max} = valuesOn(limit, period.to);
+  const readings = await scope.records.find({
+    of: 'environment',
+    subject: limitId,
+    period,
+    oldestFirst: true,
+    bare: true,
+  });
+  return {
+    limit,
+    period,
+    readings,
+    ranges: readings.length > 0 ? rangesOf(readings) : [{min, max}],
+    excursions: excursionsIn(readings),
+    missed: await missedReadings(scope, [limit], period),
+  };
+}

@@ -1,0 +1,42 @@
+import {formatShortDay} from '../locale/Formats';
+import {t} from '../locale/Locale';
+import {stateOf} from '../records/Values';
+import {daysBetween, daysOf} from '../utilities/Dates';
+import {distinct} from '../utilities/Lists';
+import {worstOf} from './Judgement';
+import {hourOf, USUAL_HOURS} from './Slots';
+
+const NOON = 12;
+const DAYS_PER_TICK = 7;
+
+const limitLine = (y, name) => ({
+  y,
+  label: y,
+  rightLabel: t(`environment.chart.${name}`),
+  tone: 'problem',
+  dashed: true,
+});
+
+/** A month of readings between their limits. A missed reading is a cross on the axis and a break in the trace. */
+export function environmentChartSpec({period, readings, ranges, missed}, markedId) {
+  const days = daysOf(period);
+  const xOf = (day, hour) => daysBetween(period.from, day) + hour / 24;
+  const gaps = missed.map(({day, slot}) => xOf(day, USUAL_HOURS[slot] ?? NOON));
+  const points = readings.map((reading) => ({
+    id: reading.id,
+    x: xOf(reading.day, hourOf(reading.occurredAt)),
+    y: worstOf(reading.values),
+    tone: stateOf(reading).tone,
+    marked: reading.id === markedId,
+  }));
+  return {
+    xDomain: [0, days.length],
+    xTicks: days
+      .filter((_, n) => n % DAYS_PER_TICK === 0)
+      .map((day) => ({x: xOf(day, NOON), label: formatShortDay(day)})),
+    lines: ['min', 'max'].flatMap((end) => distinct(ranges.map((range) => range[end])).map((y) => limitLine(y, end))),
+    bands: ranges.map(({min, max}) => ({from: min, to: max})),
+    points: [...points, ...gaps.map((x) => ({x, y: null}))],
+    gaps,
+  };
+}

@@ -1,0 +1,82 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AidNote} from '../controls/AidNote';
+import {Button} from '../controls/Button';
+import {Dropdown} from '../controls/Dropdown';
+import {EmptyState} from '../controls/EmptyState';
+import {Loading} from '../controls/Loading';
+import {chipOf, nameOf} from '../records/Describe';
+import {isInactive} from '../records/Values';
+import {useGo} from '../shell/Go';
+import {LabScreen} from '../shell/LabScreen';
+import {Slot} from '../shell/Parts';
+import {useReadOnly, useToday} from '../store/LabContext';
+import {useSteadyLabQuery} from '../store/LabQuery';
+import {earliest, startOfMonth} from '../utilities/Dates';
+import {MonthChart} from './MonthChart';
+import {MonthStepper} from './MonthStepper';
+import {rangeText} from './Wording';
+
+const optionOf = (limit) => ({
+  value: limit.id,
+  label: nameOf(limit),
+  detail: isInactive(limit) ? chipOf(limit).label : undefined,
+});
+
+/** Route `EnvironmentChart`: `{limitId, month}`, both optional. `month` is any day of it. */
+export function EnvironmentChartScreen({route: {params}}) {
+  const {t} = useTranslation();
+  const go = useGo();
+  const readOnly = useReadOnly();
+  const today = useToday();
+  const [limitId, setLimitId] = useState(params.limitId);
+  const [month, setMonth] = useState(params.month);
+
+  async function load(lab) {
+    const all = await lab.records.find({of: 'env_limit', oldestFirst: true});
+    const shown = all.find(({id}) => id === limitId) ?? all.find((limit) => !isInactive(limit)) ?? all[0];
+    if (!shown) {
+      return {limits: all};
+    }
+    const oldest = await lab.records.latest({of: 'environment', subject: shown.id, oldestFirst: true, bare: true});
+    return {
+      limits: all,
+      since: earliest(shown.day, oldest?.day),
+      chart: await lab.environment.chart(shown.id, month ?? shown.values.endedOn ?? today),
+    };
+  }
+
+  const {limits, since, chart} = useSteadyLabQuery(load, [limitId, month]) ?? {};
+  if (!chart) {
+    const action = !readOnly && {label: t('environment.addLimit'), onPress: () => go.add('env_limit')};
+    return (
+      <LabScreen title={t('environment.chart.title')}>
+        {limits ? (
+          <EmptyState icon="thermometer-lines" title={t('environment.noLimits')} action={action} />
+        ) : (
+          <Loading />
+        )}
+      </LabScreen>
+    );
+  }
+
+  const {limit, period, ranges} = chart;
+  const addReading = () => go.add('environment', {limit: limit.id});
+  return (
+    <LabScreen
+      title={t('environment.chart.title')}
+      subtitle={t('environment.limits', {range: rangeText(ranges.at(-1).min, ranges.at(-1).max, limit.values.unit)})}
+      actions={<Slot name="chart.actions" about="environment" limitId={limit.id} month={period.from} />}
+      footer={!readOnly && !isInactive(limit) && <Button label={t('environment.addReading')} onPress={addReading} />}>
+      <Dropdown
+        label={t('environment.chart.location')}
+        options={limits.map(optionOf)}
+        value={limit.id}
+        onChange={setLimitId}
+      />
+      <MonthStepper value={period.from} first={startOfMonth(since)} last={startOfMonth(today)} onChange={setMonth} />
+      <MonthChart chart={chart} />
+      <AidNote />
+    </LabScreen>
+  );
+}

@@ -1,0 +1,52 @@
+import {useTranslation} from 'react-i18next';
+import {Text} from '../controls/Text';
+import {LinkCard} from '../shell/LinkCard';
+import {useLabState} from '../store/LabContext';
+import {useLabQuery} from '../store/LabQuery';
+import {rangeText} from './Wording';
+
+/** Leads to the chart of a limit, to a reading's month on it or, with no record, to the first chart. */
+export function ChartLink({record}) {
+  const {t} = useTranslation();
+  const hasLimits = useLabState((state) => state.counts.env_limit > 0);
+  const limit = record?.values.limit;
+  return (
+    hasLimits && (
+      <LinkCard
+        icon="chart-line"
+        title={t('environment.chart.title')}
+        subtitle={t('environment.chart.hint')}
+        to="EnvironmentChart"
+        params={limit ? {limitId: limit, month: record.day} : {limitId: record?.id}}
+      />
+    )
+  );
+}
+
+export function RoundLink() {
+  const {t} = useTranslation();
+  const count = useLabQuery((lab) => lab.environment.pending())?.now.length;
+  return (
+    count > 0 && (
+      <LinkCard
+        icon="dialpad"
+        tone="todo"
+        title={t('environment.round.title')}
+        subtitle={t('environment.round.pending', {count})}
+        to="Round"
+      />
+    )
+  );
+}
+
+/** Under a reading's value on its form. */
+export function LimitsHint({record: {values, links}}) {
+  const {t} = useTranslation();
+  return (
+    values.limitMin !== undefined && (
+      <Text variant="caption" muted>
+        {t('environment.limits', {range: rangeText(values.limitMin, values.limitMax, links.limit.values.unit)})}
+      </Text>
+    )
+  );
+}

@@ -1,0 +1,53 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Chip} from '../controls/Chip';
+import {KeypadScreen} from '../form/keypad/KeypadScreen';
+import {chipOf, textOf} from '../records/Describe';
+import {slotNameOf} from '../schedules/ItemText';
+import {BetweenRounds} from './BetweenRounds';
+import {excessOf} from './Judgement';
+import {rangeText} from './Wording';
+
+function Verdict({record}) {
+  const {t} = useTranslation();
+  const chip = chipOf(record);
+  const excess = excessOf(record.values);
+  const outBy = t('environment.outBy', {excess: excess.toFixed(), unit: record.links.limit.values.unit});
+  return <Chip tone={chip.tone} label={excess.gt(0) ? outBy : chip.label} />;
+}
+
+function stepOf(item) {
+  const {location, min, max, unit} = item.record.values;
+  return {
+    name: location,
+    detail: textOf(item.record, 'parameter'),
+    occasion: slotNameOf(item),
+    expected: rangeText(min, max, unit),
+    unit,
+    input: {limit: item.record.id, slot: item.part},
+  };
+}
+
+/** Route `Round`: every reading that is pending at this time of day. */
+export function RoundScreen() {
+  const {t} = useTranslation();
+  const [earlySlot, setEarlySlot] = useState();
+
+  async function loadSteps(lab) {
+    const {now, later} = await lab.environment.pending();
+    return [...now, ...later.filter((item) => item.part === earlySlot)].map(stepOf);
+  }
+
+  return (
+    <KeypadScreen
+      key={earlySlot}
+      title={t('environment.round.title')}
+      type="environment"
+      noteKey="correctiveNote"
+      Verdict={Verdict}
+      loadSteps={loadSteps}
+      save={(lab, input) => lab.records.add('environment', input)}
+      empty={<BetweenRounds onStartEarly={setEarlySlot} />}
+    />
+  );
+}

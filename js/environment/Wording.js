@@ -1,0 +1,19 @@
+import {t} from '../locale/Locale';
+import {sum} from '../utilities/Lists';
+import {seenIn} from './Judgement';
+
+/** "2 to 8 °C" */
+export const rangeText = (min, max, unit) => t('environment.range', {min, max, unit});
+
+/** `[{label, value}]` that sum up a month's chart. */
+export function figuresOf({readings, excursions, missed}) {
+  const seen = readings.flatMap(({values}) => seenIn(values)).sort((a, b) => a - b);
+  const figures = {
+    readings: readings.length,
+    lowest: seen[0],
+    highest: seen.at(-1),
+    out: sum(excursions.map((excursion) => excursion.readings.length)),
+    missed: missed.length,
+  };
+  return Object.entries(figures).map(([key, value]) => ({label: t(`environment.figures.${key}`), value}));
+}

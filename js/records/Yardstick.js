@@ -1,0 +1,20 @@
+import {formatDay} from '../locale/Formats';
+import {valuesOn} from './Dated';
+
+// A yardstick is the dated record that an entry is judged by: a reading's limit or a result's QC series.
+// `key` is the entry's link to it.
+
+/** The yardstick's values on the entry's own day. */
+export const yardstickOf = ({links, day}, key) => (links[key]?.values.periods ? valuesOn(links[key], day) : undefined);
+
+/** Whether an edit leaves an entry on the same yardstick and day, so that it keeps what it was judged by. */
+export const staysPut = (entry, previous, key) =>
+  previous?.values[key] === entry.values[key] && previous?.day === entry.day;
+
+/** A `check` that refuses, with that sentence, an entry placed after its yardstick's end. */
+export const refuseAfterEnd = (key, sentence) => (scope, entry, previous) => {
+  const endedOn = entry.links[key]?.values.endedOn;
+  if (entry.day > endedOn && !staysPut(entry, previous, key)) {
+    return {[key]: {key: sentence, params: {day: formatDay(endedOn)}}};
+  }
+};
