@@ -1,1 +1,24 @@
-export const qcScreens = {};
+import {ChartLink, RunLink} from './Links';
+import {RESULT} from './Neighbours';
+import {QcChartScreen} from './QcChartScreen';
+import {QcRunScreen} from './QcRunScreen';
+import {NextStep, TargetHint} from './ResultParts';
+import {RuleHits} from './RuleHits';
+import {NewLot, Observed} from './SeriesParts';
+
+export const qcScreens = {
+  views: {QcChart: QcChartScreen},
+  editors: {QcRun: QcRunScreen},
+  parts: [
+    {slot: 'list', for: 'iqc', edits: true, Part: RunLink},
+    {slot: 'list', for: 'iqc', Part: ChartLink},
+    {slot: 'clause', for: ['7.3', '7.3.7', '7.3.7.2'], Part: ChartLink},
+    {slot: 'form.value', for: RESULT, Part: TargetHint},
+    {slot: 'form.value', for: RESULT, Part: RuleHits},
+    {slot: 'record', for: RESULT, Part: RuleHits},
+    {slot: 'record', for: RESULT, edits: true, Part: NextStep},
+    {slot: 'record', for: [RESULT, 'qc_series'], Part: ChartLink},
+    {slot: 'record', for: 'qc_series', edits: true, Part: NewLot},
+    {slot: 'record', for: 'qc_series', edits: true, Part: Observed},
+  ],
+};

@@ -1,1 +1,5 @@
-export const qcSubject = {};
+import {reviewRules} from './Review';
+import {resultRules} from './Rules';
+import {createQc} from './Service';
+
+export const qcSubject = {rules: [resultRules, reviewRules], services: {qc: createQc}};

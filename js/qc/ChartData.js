@@ -1,0 +1,27 @@
+import {valuesOn} from '../records/Dated';
+import {distinct} from '../utilities/Lists';
+import {resultsOf} from './Neighbours';
+import {statisticsOf} from './Statistics';
+
+/**
+ * What a series' chart shows for a period: `{series, period, results, hits, statistics, target}`. Results are oldest
+ * first and hits newest first. `target` is `{mean, sd}`, or undefined when the results were judged by more than one.
+ */
+export async function qcChartData(scope, seriesId, period) {
+  const series = await scope.records.get(seriesId);
+  if (!series) {
+    return undefined;
+  }
+  const results = await resultsOf(scope, seriesId, {period, oldestFirst: true});
+  const judged = results.map((result) => result.values);
+  const {targetMean, targetSd} = valuesOn(series, period.to ?? scope.today);
+  const [{mean, sd} = {mean: targetMean, sd: targetSd}] = judged;
+  return {
+    series,
+    period,
+    results,
+    hits: await scope.records.link(results.filter(({values}) => values.violations).reverse()),
+    statistics: statisticsOf(judged.filter(({accepted}) => accepted).map(({value}) => value)),
+    target: distinct(judged.map((one) => `${one.mean} ${one.sd}`)).length > 1 ? undefined : {mean, sd},
+  };
+}

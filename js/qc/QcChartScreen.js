@@ -1,0 +1,66 @@
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AidNote} from '../controls/AidNote';
+import {Button} from '../controls/Button';
+import {EmptyState} from '../controls/EmptyState';
+import {FilterRow} from '../controls/FilterRow';
+import {Loading} from '../controls/Loading';
+import {PeriodPicker} from '../form/PeriodPicker';
+import {isInactive} from '../records/Values';
+import {useGo} from '../shell/Go';
+import {LabScreen} from '../shell/LabScreen';
+import {Slot} from '../shell/Parts';
+import {useReadOnly} from '../store/LabContext';
+import {useSteadyLabQuery} from '../store/LabQuery';
+import {LeveyJennings} from './LeveyJennings';
+import {SeriesPicker} from './SeriesPicker';
+import {targetText} from './Wording';
+
+/** Route `QcChart`: `{seriesId, resultId}`, both optional. A result given is picked out. */
+export function QcChartScreen({route: {params}}) {
+  const {t} = useTranslation();
+  const go = useGo();
+  const readOnly = useReadOnly();
+  const scrollRef = useRef(null);
+  const [{seriesId, resultId}, setShown] = useState(params);
+  const [period, setPeriod] = useState();
+
+  async function load(lab) {
+    const everySeries = await lab.qc.series();
+    const shown = everySeries.find(({id}) => id === seriesId) ?? everySeries[0];
+    return {all: everySeries, chart: shown && (await lab.qc.chart(shown.id, {period, resultId}))};
+  }
+
+  const {all, chart} = useSteadyLabQuery(load, [seriesId, period]) ?? {};
+  if (!chart) {
+    const action = !readOnly && {label: t('qc.addTarget'), onPress: () => go.add('qc_series')};
+    return (
+      <LabScreen title={t('qc.chart.title')}>
+        {all ? (
+          <EmptyState icon="target" title={t('qc.noTargets')} message={t('qc.noTargetsHint')} action={action} />
+        ) : (
+          <Loading />
+        )}
+      </LabScreen>
+    );
+  }
+
+  const {series, target} = chart;
+  const addResult = () => go.to('QcRun', {seriesIds: [series.id]});
+  return (
+    <LabScreen
+      title={t('qc.chart.title')}
+      subtitle={target && t('qc.target', {target: targetText(target.mean, target.sd, series.values.unit)})}
+      actions={<Slot name="chart.actions" about="qc" seriesId={series.id} period={chart.period} />}
+      scrollRef={scrollRef}
+      footer={!readOnly && !isInactive(series) && <Button label={t('qc.addResult')} onPress={addResult} />}>
+      <FilterRow>
+        <SeriesPicker all={all} chosen={series} onChange={(id) => setShown({seriesId: id})} />
+        <PeriodPicker value={chart.period} onChange={setPeriod} />
+      </FilterRow>
+      <LeveyJennings chart={chart} resultId={resultId} onPickHit={() => scrollRef.current.scrollTo({y: 0})} />
+      <Button kind="text" icon="target" label={t('qc.chart.openTarget')} onPress={() => go.open(series)} />
+      <AidNote />
+    </LabScreen>
+  );
+}

@@ -1,0 +1,45 @@
+import {useTranslation} from 'react-i18next';
+import {useFeedback} from '../controls/Feedback';
+import {ItemCard} from '../controls/ItemCard';
+import {Text} from '../controls/Text';
+import {yardstickOf} from '../records/Yardstick';
+import {useGo} from '../shell/Go';
+import {useLab} from '../store/LabContext';
+import {targetText} from './Wording';
+
+/** Under a result's value on its form. */
+export function TargetHint({record}) {
+  const {t} = useTranslation();
+  const series = yardstickOf(record, 'series');
+  const {mean = series?.targetMean, sd = series?.targetSd} = record.values;
+  return (
+    series && (
+      <Text variant="caption" muted>
+        {t('qc.target', {target: targetText(mean, sd, series.unit)})}
+      </Text>
+    )
+  );
+}
+
+/** What a rejected result still needs: its note, and then word that the problem is corrected. */
+export function NextStep({record}) {
+  const {t} = useTranslation();
+  const go = useGo();
+  const lab = useLab();
+  const {attempt} = useFeedback();
+  const {accepted, action, problemCorrected} = record.values;
+  const step = action ? 'correct' : 'note';
+  const markCorrected = () => attempt(() => lab.records.update(record.id, {problemCorrected: true}));
+  return (
+    !accepted &&
+    !(action && problemCorrected) && (
+      <ItemCard
+        icon={action ? 'wrench-check-outline' : 'pencil-outline'}
+        tone={action ? undefined : 'todo'}
+        title={t(`qc.nextStep.${step}`)}
+        subtitle={t(`qc.nextStep.${step}Hint`)}
+        onPress={action ? markCorrected : () => go.edit(record)}
+      />
+    )
+  );
+}

@@ -1,0 +1,28 @@
+import {refuseAfterEnd, staysPut, yardstickOf} from '../records/Yardstick';
+import {judgeAmongNeighbours, RESULT} from './Neighbours';
+import {rejudge} from './Rejudge';
+import {assayOf} from './Series';
+import {zOf} from './Westgard';
+
+const hasChangedAssay = (result, previous) =>
+  previous && assayOf(previous.links.series) !== assayOf(result.links.series);
+
+export const resultRules = {
+  for: RESULT,
+  check: refuseAfterEnd('series', 'qc.seriesEnded'),
+  afterWrite: rejudge,
+
+  async derive(scope, result, previous) {
+    const target = yardstickOf(result, 'series');
+    if (!target || !result.values.value) {
+      return {z: null, violations: null, accepted: null};
+    }
+    const values = {
+      ...result.values,
+      ...(!staysPut(result, previous, 'series') && {mean: target.targetMean, sd: target.targetSd, rules: target.rules}),
+      ...(hasChangedAssay(result, previous) && {runId: null}),
+    };
+    const [{violations, accepted}] = await judgeAmongNeighbours(scope, [{...result, values}]);
+    return {...values, z: zOf(values), violations, accepted};
+  },
+};

@@ -1,0 +1,72 @@
+import {addDays, earliest} from '../utilities/Dates';
+import {qcChartData} from './ChartData';
+import {judgeAmongNeighbours, otherLevels, RESULT, resultsOf} from './Neighbours';
+import {assayOf, sortSeries} from './Series';
+import {statisticsOf} from './Statistics';
+import {hitSentence, namedRules} from './Wording';
+
+export const RESULTS_FOR_TARGET = 20;
+const MOST_OBSERVED = 200;
+const CHART_DAYS = 30;
+const DAYS_AFTER_RESULT = 7;
+
+async function planRun(scope, seriesIds) {
+  const runIds = {};
+  return sortSeries(await scope.records.getMany(seriesIds)).map((series) => ({
+    series,
+    runId: (runIds[assayOf(series)] ??= scope.newId()),
+  }));
+}
+
+// One problem rejects both levels, so the note written for the second serves the first.
+async function saveInRun(scope, input) {
+  const result = await scope.add(RESULT, input);
+  for (const {id, values} of result.values.action ? await otherLevels(scope, result) : []) {
+    if (!values.accepted && !values.action) {
+      await scope.amend(id, {action: result.values.action});
+    }
+  }
+  return result;
+}
+
+async function explain(scope, result) {
+  const [{hits}] = await judgeAmongNeighbours(scope, [result]);
+  return hits
+    .filter(({rule}) => namedRules(result.values).includes(rule))
+    .map((hit) => ({...hit, sentence: hitSentence(hit)}));
+}
+
+async function observe(scope, {id, values}) {
+  const results = await resultsOf(scope, id, {state: ['accepted', 'warning'], limit: MOST_OBSERVED});
+  const statistics = statisticsOf(results.map((result) => result.values.value));
+  const {n, mean, sd} = statistics;
+  const isOffered = n >= RESULTS_FOR_TARGET && sd !== '0' && (mean !== values.targetMean || sd !== values.targetSd);
+  return {statistics, offer: isOffered ? {targetMean: mean, targetSd: sd} : undefined};
+}
+
+async function usualPeriod(scope, seriesId, resultId) {
+  const wanted = resultId && (await scope.records.get(resultId, {bare: true}));
+  const [result] = wanted ? [wanted] : await resultsOf(scope, seriesId, {limit: 1});
+  const endingOn = (to) => ({from: addDays(to, 1 - CHART_DAYS), to});
+  const isOlder = result?.day < endingOn(scope.today).from;
+  return endingOn(earliest(scope.today, isOlder && addDays(result.day, DAYS_AFTER_RESULT)));
+}
+
+/** `lab.qc` */
+export const createQc = (lab) => ({
+  series: () => lab.read(async ({records}) => sortSeries(await records.find({of: 'qc_series'}))),
+
+  /** `[{series, runId}]` in the order of entry. The levels of one analyte on one instrument share a `runId`. */
+  planRun: (seriesIds) => lab.read((scope) => planRun(scope, seriesIds)),
+  saveInRun: (input) => lab.write((scope) => saveInRun(scope, input)),
+
+  /** `[{rule, results, sentence}]` for a saved or previewed result. */
+  explain: (result) => lab.read((scope) => explain(scope, result)),
+
+  /** `{statistics, offer}` of a series' latest accepted results. `offer` is the target that they suggest, if any. */
+  observed: (series) => lab.read((scope) => observe(scope, series)),
+
+  /** With no `period`, the last 30 days, or the 30 around the given result or the latest one if that is older. */
+  chart: (seriesId, {period, resultId} = {}) =>
+    lab.read(async (scope) => qcChartData(scope, seriesId, period ?? (await usualPeriod(scope, seriesId, resultId)))),
+});

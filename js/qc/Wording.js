@@ -1,0 +1,40 @@
+import {t} from '../locale/Locale';
+import {typeOf} from '../records/Definitions';
+import {optionLabel} from '../records/Describe';
+import {RESULT} from './Neighbours';
+import {WARNING_RULE} from './Westgard';
+
+/** The rules worth naming: beside a rejection, the warning goes without saying. */
+export const namedRules = ({violations = [], accepted}) =>
+  violations.filter((rule) => accepted || rule !== WARNING_RULE);
+
+export const ruleName = (rule) => optionLabel(typeOf(RESULT).fieldsByKey.violations, rule);
+
+/** "1-3s, 2-2s" */
+export const ruleNames = (values) => namedRules(values).map(ruleName).join(', ');
+
+/** "3.5 SD above the mean" */
+export function distanceText(z) {
+  const side = z === '0' ? 'on' : z.startsWith('-') ? 'below' : 'above';
+  return t(`qc.distance.${side}`, {size: z.replace('-', '')});
+}
+
+/** "100 ± 2 mg/dL" */
+export const targetText = (mean, sd, unit) => [`${mean} ± ${sd}`, unit].filter(Boolean).join(' ');
+
+/** What happened, in a sentence. `results` are those behind the hit, the one that it fell on last. */
+export function hitSentence({rule, results}) {
+  const {value, z} = results.at(-1).values;
+  const others = results.slice(0, -1);
+  return t(`qc.hits.${rule}`, {
+    value,
+    distance: distanceText(z),
+    side: t(z.startsWith('-') ? 'qc.below' : 'qc.above'),
+    others: others.map((other) => other.values.value).join(', '),
+    levels: others.map((other) => other.links.series?.values.level).join(', '),
+  });
+}
+
+/** `[{label, value}]` for n, mean, SD and CV. */
+export const figuresOf = ({n, mean, sd, cv}) =>
+  Object.entries({n, mean, sd, cv: cv && `${cv}%`}).map(([key, value]) => ({label: t(`qc.figures.${key}`), value}));
