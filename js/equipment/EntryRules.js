@@ -3,7 +3,12 @@ import {RuleError} from '../utilities/Errors';
 import {FAULT, RETIREMENT, RETURN, statusAt} from './Status';
 
 // Verification is how repaired equipment earns its return, so it can be logged while out of service.
-export const NEEDS_USE = ['calibration.calibration', 'calibration.intermediate_check', 'iqc.quantitative', 'iqc.qualitative'];
+export const NEEDS_USE = [
+  'calibration.calibration',
+  'calibration.intermediate_check',
+  'iqc.quantitative',
+  'iqc.qualitative',
+];
 const ENDS_AT_RETIREMENT = ['calibration.verification', 'maintenance', FAULT, RETURN];
 
 export const deviceOf = ({links}) => links.device ?? links.series?.links.device;

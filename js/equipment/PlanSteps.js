@@ -6,8 +6,11 @@ const linesOf = (text = '') =>
 
 const LIST_MARK = /^(\d+[.)]|[-*•])\s+/;
 
-// Numbered, so that a task which comes twice in a plan is two steps.
-const stepsOf = (plan) => linesOf(plan?.values.steps).map((line, n) => `${n + 1}. ${line.replace(LIST_MARK, '')}`);
+/** A plan's steps, one on each line. They are numbered, so that a task which comes twice is two steps. */
+export const stepsOf = (plan) =>
+  linesOf(plan?.values.steps)
+    .map((line, n) => `${n + 1}. ${line.replace(LIST_MARK, '')}`)
+    .join('\n');
 
 /** `[{step, isTicked}]` for a maintenance record's values. */
 export function checklistOf({planSteps, stepsDone}) {
@@ -33,7 +36,7 @@ export function outcomeOf(checklist, chosen) {
 /** A record keeps the steps that its plan had when the work was logged. */
 function keepSteps(scope, {values, links}, previous) {
   const hasSamePlan = previous && previous.values.plan === values.plan;
-  const planSteps = hasSamePlan ? previous.values.planSteps : stepsOf(links.plan).join('\n');
+  const planSteps = hasSamePlan ? previous.values.planSteps : stepsOf(links.plan);
   return {planSteps, stepsDone: ticksOf(checklistOf({...values, planSteps}))};
 }
 

@@ -1,1 +1,21 @@
-export const equipmentScreens = {};
+import {StepsDone, StepTicks} from './Checklist';
+import {NEEDS_USE} from './EntryRules';
+import {EquipmentScreen} from './EquipmentScreen';
+import {MapLink} from './map/MapLinks';
+import {MapScreen} from './map/MapScreen';
+import {ReturnFromFault, ReturnFromForm} from './ReturnToService';
+import {FAULT} from './Status';
+
+export const equipmentScreens = {
+  views: {Equipment: EquipmentScreen, DepartmentMap: MapScreen},
+  opens: {equipment: 'Equipment', floor_plan: 'DepartmentMap'},
+  parts: [
+    {slot: 'list', for: 'equipment', Part: MapLink},
+    {slot: 'clause', for: '6.4', Part: MapLink},
+    {slot: 'form.plan', for: 'maintenance.performed', Part: StepTicks},
+    {slot: 'record', for: 'maintenance.performed', Part: StepsDone},
+    {slot: 'record', for: FAULT, edits: true, Part: ReturnFromFault},
+    {slot: 'form.device', for: NEEDS_USE, Part: ReturnFromForm},
+    {slot: 'form.series', for: NEEDS_USE, Part: ReturnFromForm},
+  ],
+};

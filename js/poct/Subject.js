@@ -1,1 +1,3 @@
-export const poctSubject = {};
+import {readinessRows} from './ReadinessQueries';
+
+export const poctSubject = {services: {poct: (lab) => ({readiness: () => lab.read(readinessRows)})}};

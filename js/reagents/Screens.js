@@ -1,1 +1,7 @@
-export const reagentsScreens = {};
+import {LotLife} from './LotLife';
+import {LotStepScreen} from './LotStepScreen';
+
+export const reagentsScreens = {
+  editors: {LotStep: LotStepScreen},
+  parts: [{slot: 'record', for: 'reagent.lot', Part: LotLife}],
+};

@@ -1,0 +1,85 @@
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../controls/Banner';
+import {Loading} from '../controls/Loading';
+import {Tabs} from '../controls/Tabs';
+import {RecordScreen} from '../form/RecordScreen';
+import {formatInstant} from '../locale/Formats';
+import {chipOf, nameOf} from '../records/Describe';
+import {LabScreen} from '../shell/LabScreen';
+import {Slot} from '../shell/Parts';
+import {useReadOnly} from '../store/LabContext';
+import {useLabQuery} from '../store/LabQuery';
+import {joinParts, shorten} from '../utilities/Text';
+import {DeviceButtons} from './DeviceButtons';
+import {CalibrationTab, ChecksTab, FaultsTab, MaintenanceTab} from './HistoryTabs';
+import {withDatesInForce} from './LastDone';
+import {OverviewTab} from './OverviewTab';
+import {statusEvent} from './Status';
+
+const TABS = {
+  overview: OverviewTab,
+  calibration: CalibrationTab,
+  maintenance: MaintenanceTab,
+  checks: ChecksTab,
+  faults: FaultsTab,
+};
+
+const LONGEST_CAUSE = 160;
+
+const readDevice = async (scope, id) => withDatesInForce(scope, await scope.records.get(id, {deleted: true}));
+
+function WhyNotInUse({device}) {
+  const {t} = useTranslation();
+  const {status} = device.values;
+  const event = useLabQuery((lab) => lab.read((scope) => statusEvent(scope, device.id)), [device.id, status]);
+  return (
+    event && (
+      <Banner
+        tone={chipOf(device).tone}
+        title={t(`equipment.since.${status}`, {when: formatInstant(event.occurredAt)})}
+        message={shorten(joinParts(event.values.description, event.values.reason), LONGEST_CAUSE)}
+      />
+    )
+  );
+}
+
+/** Route `Equipment`: `{id, tab}`. */
+export function EquipmentScreen({route}) {
+  const {id} = route.params;
+  const {t} = useTranslation();
+  const readOnly = useReadOnly();
+  const [tab, setTab] = useState(route.params.tab ?? 'overview');
+  const page = useRef(null);
+  const device = useLabQuery((lab) => lab.read((scope) => readDevice(scope, id)), [id]);
+  if (!device) {
+    return (
+      <LabScreen>
+        <Loading />
+      </LabScreen>
+    );
+  }
+  if (device.deletedAt) {
+    return <RecordScreen route={route} />;
+  }
+
+  function showTab(chosen) {
+    setTab(chosen);
+    page.current.scrollTo({y: 0, animated: false});
+  }
+
+  const Tab = TABS[tab];
+  const tabs = Object.keys(TABS).map((value) => ({value, label: t(`equipment.tabs.${value}`)}));
+  return (
+    <LabScreen
+      title={nameOf(device)}
+      subtitle={joinParts(device.values.assetNo, device.values.model)}
+      actions={<Slot name="device.actions" record={device} />}
+      scrollRef={page}
+      top={<Tabs options={tabs} value={tab} onChange={showTab} />}
+      footer={!readOnly && <DeviceButtons device={device} tab={tab} />}>
+      {device.values.status !== 'in_use' && <WhyNotInUse device={device} />}
+      <Tab device={device} />
+    </LabScreen>
+  );
+}

@@ -1,0 +1,96 @@
+import {useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import {Text} from '../../controls/Text';
+import {Touchable} from '../../controls/Touchable';
+import {spokenName} from '../../controls/Wording';
+import {chipOf, nameOf} from '../../records/Describe';
+import {colors, radius, space} from '../../theme/Theme';
+import {Pin, PIN_SIZE} from './Pin';
+import {pinAtPoint, pointOfPin} from './Viewport';
+
+const NAME_WIDTH = 160;
+const ZOOM_FOR_NAMES = 2;
+
+/** Follows a place on the plan, and keeps its own size at any zoom. */
+function Anchor({stage, view, pin, device, isChosen, children}) {
+  const position = useAnimatedStyle(() => {
+    const {x, y} = pointOfPin(stage, view.get(), pin);
+    return {transform: [{translateX: x}, {translateY: y - PIN_SIZE / 2}]};
+  });
+  const naming = useAnimatedStyle(() => ({opacity: isChosen || view.get().zoom >= ZOOM_FOR_NAMES ? 1 : 0}));
+  return (
+    <Animated.View style={[styles.anchor, isChosen && styles.inFront, position]}>
+      {children}
+      <Animated.View aria-hidden style={[styles.nameHolder, naming]}>
+        <Text variant="caption" numberOfLines={1} style={styles.name}>
+          {nameOf(device)}
+        </Text>
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+export function FixedPin({onPress, onLongPress, ...anchor}) {
+  const {device} = anchor;
+  return (
+    <Anchor {...anchor}>
+      <Touchable
+        label={spokenName(nameOf(device), chipOf(device).label)}
+        onPress={onPress}
+        onLongPress={onLongPress}
+        style={styles.target}>
+        <Pin device={device} />
+      </Touchable>
+    </Anchor>
+  );
+}
+
+/** Another device's pin, while one is being placed. */
+export const FadedPin = (anchor) => (
+  <Anchor {...anchor}>
+    <View style={styles.faded}>
+      <Pin device={anchor.device} />
+    </View>
+  </Anchor>
+);
+
+export function MovablePin({onMove, ...anchor}) {
+  const {stage, view, pin, device} = anchor;
+  const start = useRef(null);
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(1)
+    .onBegin(() => {
+      start.current = pointOfPin(stage, view.get(), pin);
+    })
+    .onUpdate(({translationX, translationY}) =>
+      onMove(pinAtPoint(stage, view.get(), {x: start.current.x + translationX, y: start.current.y + translationY})),
+    );
+  return (
+    <Anchor {...anchor} isChosen>
+      <GestureDetector gesture={drag}>
+        <View collapsable={false} accessible role="img" aria-label={nameOf(device)}>
+          <Pin device={device} />
+        </View>
+      </GestureDetector>
+    </Anchor>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: {position: 'absolute', width: PIN_SIZE, height: PIN_SIZE, alignItems: 'center'},
+  inFront: {zIndex: 1},
+  target: {borderRadius: radius.card},
+  faded: {opacity: 0.35},
+  nameHolder: {position: 'absolute', top: PIN_SIZE, width: NAME_WIDTH, alignItems: 'center', pointerEvents: 'none'},
+  name: {
+    maxWidth: NAME_WIDTH,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+    color: colors.onPrimary,
+    backgroundColor: colors.text,
+  },
+});

@@ -1,0 +1,29 @@
+import {StyleSheet, View} from 'react-native';
+import Svg, {Path} from 'react-native-svg';
+import {Icon} from '../../controls/Icon';
+import {chipOf} from '../../records/Describe';
+import {colors, sizes, tones} from '../../theme/Theme';
+
+export const PIN_SIZE = sizes.target;
+
+const OUTLINE = 'M24 47C21 41 10 33 10 23a14 14 0 0 1 28 0c0 10-11 18-14 24z';
+const MARKS = {in_use: 'check-bold', out_of_service: 'exclamation-thick'};
+
+/** A device's status as a map pin, whose tip is the middle of its lower edge. */
+export function Pin({device}) {
+  return (
+    <View aria-hidden style={styles.pin}>
+      <Svg width={PIN_SIZE} height={PIN_SIZE} viewBox="0 0 48 48">
+        <Path d={OUTLINE} fill={tones[chipOf(device).tone].text} stroke={colors.page} strokeWidth={2} />
+      </Svg>
+      <View style={styles.mark}>
+        <Icon name={MARKS[device.values.status]} size={16} color={colors.onPrimary} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pin: {width: PIN_SIZE, height: PIN_SIZE, alignItems: 'center', justifyContent: 'center'},
+  mark: {position: 'absolute'},
+});
