@@ -96,6 +96,7 @@ module.exports = {
         'no-restricted-syntax': ['error', ...missingSyntax.map((selector) => ({selector, message: NOT_ON_PHONE}))],
       },
     },
+    {files: ['js/backup/SealedFile.js', 'test/backup/**'], rules: {'no-bitwise': ['error', {allow: ['^', '^=']}]}},
     {files: ['dev/**', 'test/**', 'web/**'], env: {browser: true, node: true}},
   ],
 };

@@ -11,6 +11,7 @@ import gapsText from './en/gaps.json';
 import importText from './en/import.json';
 import indicatorsText from './en/indicators.json';
 import inspectionText from './en/inspection.json';
+import jobsText from './en/jobs.json';
 import keypadText from './en/keypad.json';
 import nonconformitiesText from './en/nonconformities.json';
 import peopleText from './en/people.json';
@@ -50,6 +51,7 @@ i18n.init({
         import: importText,
         indicators: indicatorsText,
         inspection: inspectionText,
+        jobs: jobsText,
         keypad: keypadText,
         nonconformities: nonconformitiesText,
         people: peopleText,

@@ -1,0 +1,69 @@
+import {refuseProblems} from '../records/RecordWriter';
+import {dayOf, daysBetween} from '../utilities/Dates';
+import {discard, inTurn} from '../utilities/Jobs';
+import {firstChangeAfter, readLastBackup, summarise, writeLastBackup} from './BackupQueries';
+import {makeBackup} from './MakeBackup';
+import {passphraseProblems} from './Passphrase';
+import {rescueFromBackup} from './Rescue';
+import {restoreBackup} from './Restore';
+import {checkBackup, openBackup} from './Staging';
+
+const MIME = 'application/octet-stream';
+const DAYS_BEFORE_ASKING = 7;
+
+async function backupStatus(scope) {
+  const last = await readLastBackup(scope);
+  const firstChange = await firstChangeAfter(scope, last?.auditSeq ?? 0);
+  const changedSince = firstChange && dayOf(firstChange);
+  return {
+    ageInDays: last && Math.max(0, daysBetween(dayOf(last.createdAt), scope.today)),
+    changedSince,
+    isDue: Boolean(changedSince) && daysBetween(changedSince, scope.today) >= DAYS_BEFORE_ASKING,
+  };
+}
+
+/** What can be done with a backup when no lab is open. A `source` is a picked file's `{path, passphrase}`. */
+export const createRescue = (device) => ({
+  pick: () => device.files.pick({}),
+  forget: ({path}) => inTurn(device, () => discard(device.files, path)),
+  manifestOf: async (source) => (await openBackup(device, source)).manifest,
+  restore: (source, job) => inTurn(device, () => rescueFromBackup(device, source, job)),
+});
+
+/** `lab.backups` */
+export function createBackups(lab) {
+  const {device} = lab;
+  const markKept = ({manifest, auditSeq}) => lab.write((scope) => writeLastBackup(scope, manifest.createdAt, auditSeq));
+  return {
+    ...createRescue(device),
+    status: () => lab.read(backupStatus),
+    summary: () => lab.read(summarise),
+    check: (source, job) => inTurn(device, () => checkBackup(device, source, job)),
+
+    async restore(source, job) {
+      const isFirstRun = !lab.store.getState().operator;
+      await inTurn(device, () => restoreBackup(lab, source, job));
+      if (isFirstRun) {
+        await Promise.allSettled([device.notifier.requestPermission()]);
+        await lab.refresh();
+      }
+    },
+
+    async make(typed, job) {
+      refuseProblems(passphraseProblems(typed));
+      return inTurn(device, () => makeBackup(lab, typed.passphrase, job));
+    },
+
+    async save(backup) {
+      const isSaved = await device.sharer.save(backup.path, MIME);
+      if (isSaved) {
+        await markKept(backup);
+      }
+      return isSaved;
+    },
+
+    /** Android says only that an app was chosen, so a shared backup counts only after `markKept`. */
+    share: (backup) => device.sharer.share(backup.path, MIME),
+    markKept,
+  };
+}

@@ -1,0 +1,42 @@
+import {rebuildSchedules} from '../schedules/Planning';
+import {discard} from '../utilities/Jobs';
+import {copyTables, databaseSize} from './BackupQueries';
+import {adopt, placeAttachments, restoredFolder, stageBackup, STAGED_DATABASE, STAGING} from './Staging';
+import {markUnwanted, ownAttachmentPaths, sweepUnwanted} from './Unwanted';
+
+const ALIAS = 'staged';
+
+const detach = (lab) => Promise.allSettled([lab.database.exclusive((_, connection) => connection.detach(ALIAS))]);
+
+/** The one transaction. Until it commits the new attachments are the unwanted ones, and afterwards the old are. */
+async function switchOver(lab, manifest) {
+  const id = lab.device.crypto.randomId();
+  const {operator} = lab.store.getState();
+  await markUnwanted(lab.database, [restoredFolder(id)]);
+  await placeAttachments(lab.device.files, id);
+  await lab.database.exclusive((_, connection) => connection.attach(STAGED_DATABASE, ALIAS));
+
+  return lab.write(async (scope) => {
+    const unwanted = await ownAttachmentPaths(scope);
+    await copyTables(scope, ALIAS);
+    await rebuildSchedules(scope);
+    return adopt(scope, {manifest, id, unwanted, operator});
+  });
+}
+
+/** Replaces all of an open lab's data with a backup's. It rejects only if nothing has changed. */
+export async function restoreBackup(lab, source, job) {
+  // The last restore may have failed to clear up.
+  await detach(lab);
+  await sweepUnwanted(lab);
+  try {
+    // SQLite keeps the old pages in its journal while it writes the new.
+    const journal = await lab.read(databaseSize);
+    const manifest = await stageBackup(lab.device, source, (bytes) => bytes + journal, job);
+    const signer = await switchOver(lab, manifest);
+    await Promise.allSettled([lab.operators.switchTo(signer?.id)]);
+  } finally {
+    await detach(lab);
+    await Promise.allSettled([discard(lab.device.files, STAGING), sweepUnwanted(lab)]);
+  }
+}
