@@ -53,7 +53,7 @@ function linkProblem(type, field, record, previous) {
     return !target || (isNewSignature && !target.active) ? problem('operatorGone') : undefined;
   }
   const isAnother = target && !target.deletedAt && target.id !== record.id;
-  if (!isAnother || !typesOf(field.to).some(({id}) => id === target.type)) {
+  if (!isAnother || !(field.to === 'any' || typesOf(field.to).some(({id}) => id === target.type))) {
     return problem('linkGone');
   }
   if (field.within && target.values[field.within] !== record.values[field.within]) {
@@ -95,7 +95,11 @@ async function applyRules(scope, type, {record, problems}, previous) {
     keepPeriods(type, record, scope.today);
   }
   for (const derive of scope.rules('derive', type.id)) {
-    setValues(record, await derive(scope, record, previous));
+    const derived = (await derive(scope, record, previous)) ?? {};
+    setValues(record, derived);
+    if (type.linkFields.some(({key}) => key in derived)) {
+      await scope.records.link([record]);
+    }
     compute(type, record);
   }
   for (const field of type.inputFields) {
