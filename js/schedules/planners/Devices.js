@@ -6,7 +6,7 @@ import {readEvents, unmetRequest} from '../DeviceEvents';
 import {latestLinked, linkedRecords, readEdits} from '../SourceQueries';
 import {everyId, ownId} from './Tracks';
 
-const AFTER_ONE = {
+export const AFTER_ONE = {
   daily: (day) => addDays(day, 1),
   weekly: (day) => addDays(day, 7),
   monthly: (day) => addMonths(day, 1),

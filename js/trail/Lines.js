@@ -1,0 +1,31 @@
+import {t} from '../locale/Locale';
+import {chipOf, nameOf} from '../records/Describe';
+import {readEdits} from '../schedules/SourceQueries';
+import {joinParts} from '../utilities/Text';
+
+export const chip = (tone, name) => ({tone, label: t(`trail.chips.${name}`)});
+
+/** A line of the trail, which opens its record. */
+export const lineOf = (record, details, own) => ({
+  title: nameOf(record),
+  detail: joinParts(...details),
+  chip: chipOf(record),
+  record,
+  ...own,
+});
+
+/** A link of the trail for which there is no evidence. */
+export const missing = (name, params) => ({
+  title: t(`trail.missing.${name}`, params),
+  chip: chip('problem', 'missing'),
+});
+
+/** A record as it read at the end of a day. A value that was filled in only later is taken to have held all along. */
+export async function asItWasOn(scope, record, day) {
+  const laterEdits = (await readEdits(scope, [record]))(record).filter((edit) => edit.day > day);
+  const values = {...record.values};
+  for (const [key, [old]] of laterEdits.flatMap((edit) => Object.entries(edit.diff))) {
+    values[key] = old ?? values[key];
+  }
+  return (await scope.records.link([{...record, values}]))[0];
+}
