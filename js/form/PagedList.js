@@ -8,7 +8,7 @@ import {space} from '../theme/Theme';
 const NEWEST_STAYS_ON_TOP = {disabled: true};
 
 /** Draws what useLabPages gives, and asks for more near the end. */
-export function PagedList({pages, keyOf, drawItem, header, empty}) {
+export function PagedList({pages, keyOf, drawItem, header, empty, footer}) {
   const list = useRef(null);
   useEffect(() => {
     list.current?.scrollToOffset({offset: 0, animated: false});
@@ -28,6 +28,7 @@ export function PagedList({pages, keyOf, drawItem, header, empty}) {
       maintainVisibleContentPosition={NEWEST_STAYS_ON_TOP}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={empty}
+      ListFooterComponent={footer}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       contentContainerStyle={listPadding}

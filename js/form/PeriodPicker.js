@@ -5,13 +5,13 @@ import {Dropdown} from '../controls/Dropdown';
 import {Sheet} from '../controls/Sheet';
 import {formatPeriod} from '../locale/Formats';
 import {LabContext, useLab, useToday} from '../store/LabContext';
-import {addDays, addMonths, monthOf} from '../utilities/Dates';
+import {addDays, addMonths, lastDays, monthOf} from '../utilities/Dates';
 import {FieldInput} from './inputs/FieldInput';
 
 const presetsOn = (today) => ({
   all: {},
-  days30: {from: addDays(today, -29), to: today},
-  days90: {from: addDays(today, -89), to: today},
+  days30: lastDays(today, 30),
+  days90: lastDays(today, 90),
   lastMonth: monthOf(addMonths(today, -1)),
   months12: {from: addDays(addMonths(today, -12), 1), to: today},
 });

@@ -1,15 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {Board} from '../controls/Board';
 import {ItemCard} from '../controls/ItemCard';
-import {Text} from '../controls/Text';
-import {PeriodPicker} from '../form/PeriodPicker';
+import {PeriodHeading} from '../form/PeriodHeading';
 import {wording} from '../locale/Locale';
 import {categoryOf} from '../records/Definitions';
 import {Slot} from '../shell/Parts';
 import {useToday} from '../store/LabContext';
 import {useSteadyLabQuery} from '../store/LabQuery';
-import {space} from '../theme/Theme';
 import {sum} from '../utilities/Lists';
 import {latestText} from './ClauseCard';
 
@@ -20,6 +17,7 @@ export function ClauseSources({id, sources, category, period, onCategory, onPeri
   const shown = sources.filter((source) => !category || source.category === category);
   const arms = shown.flatMap((source) => source.arms);
   const inPeriod = useSteadyLabQuery((lab) => period.from && lab.records.count({arms, period}), [arms, period]);
+  const count = inPeriod ?? sum(shown.map((source) => source.count));
   return (
     <>
       <Slot name="clause" about={id} />
@@ -38,23 +36,7 @@ export function ClauseSources({id, sources, category, period, onCategory, onPeri
           />
         ))}
       </Board>
-      <View style={styles.period}>
-        <Text role="heading" aria-level={2} variant="label" tone="info">
-          {t('common.records', {count: inPeriod ?? sum(shown.map((source) => source.count))})}
-        </Text>
-        <PeriodPicker value={period} onChange={onPeriod} />
-      </View>
+      <PeriodHeading title={t('common.records', {count})} period={period} onPeriod={onPeriod} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  period: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.sm,
-    paddingLeft: space.sm,
-  },
-});

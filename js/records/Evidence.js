@@ -35,21 +35,19 @@ const totalOf = (heaps) => ({
 
 const withAncestors = (id) => (id ? [id, ...withAncestors(parentClause(id))] : []);
 
+/** `{count, latestDay, own}` for every clause id. `own` counts those filed on that very clause. */
+export async function clauseTotals(scope) {
+  const byClause = new Map(clauseIds.map((id) => [id, []]));
+  for (const heap of await selectHeaps(scope)) {
+    distinct(heap.clauses.flatMap(withAncestors)).forEach((id) => byClause.get(id).push(heap));
+  }
+  const ownCount = (id, heaps) => totalOf(heaps.filter((heap) => heap.clauses.includes(id))).count;
+  return Object.fromEntries([...byClause].map(([id, heaps]) => [id, {...totalOf(heaps), own: ownCount(id, heaps)}]));
+}
+
 /** `lab.evidence`: records by ISO 15189 clause. A clause counts its own and its descendants', each record once. */
 export const createEvidence = (lab) => ({
-  /** `{count, latestDay, own}` for every clause id. `own` counts those filed on that very clause. */
-  totals: () =>
-    lab.read(async (scope) => {
-      const byClause = new Map(clauseIds.map((id) => [id, []]));
-      for (const heap of await selectHeaps(scope)) {
-        distinct(heap.clauses.flatMap(withAncestors)).forEach((id) => byClause.get(id).push(heap));
-      }
-      const totals = [...byClause].map(([id, heaps]) => [
-        id,
-        {...totalOf(heaps), own: totalOf(heaps.filter((heap) => heap.clauses.includes(id))).count},
-      ]);
-      return Object.fromEntries(totals);
-    }),
+  totals: () => lab.read(clauseTotals),
 
   /** The categories with evidence for any of these clauses: `{category, count, latestDay, arms}`. `arms` is a filter. */
   sources: (ids) =>

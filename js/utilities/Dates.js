@@ -29,6 +29,9 @@ export const startOfMonth = (day) => `${day.slice(0, 7)}-01`;
 /** The period `{from, to}` of the month that holds the day. */
 export const monthOf = (day) => ({from: startOfMonth(day), to: addDays(addMonths(startOfMonth(day), 1), -1)});
 
+/** The period of that many days which ends today. */
+export const lastDays = (today, count) => ({from: addDays(today, 1 - count), to: today});
+
 export const daysOf = ({from, to}) => Array.from({length: daysBetween(from, to) + 1}, (_, n) => addDays(from, n));
 
 const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];

@@ -1,0 +1,22 @@
+import {addDays, startOfMonth} from '../utilities/Dates';
+import {groupBy} from '../utilities/Lists';
+
+const DAYS_COVERED = 31;
+
+/** What can close a gap in the past: a nonconformity, or that month's review, signed once the gap was there. */
+export async function readExplanations({records}, {from}) {
+  const since = (of) => records.find({of, period: {from}, bare: true});
+  const raised = groupBy(await since('nonconformity'), (record) => record.values.sourceRecord);
+  const reviews = groupBy(await since(['audit.record_review', 'iqc.review']), (record) => record.values.month);
+  const isReviewed = (day, isAbout) =>
+    reviews.get(startOfMonth(day))?.some((review) => review.createdDay > day && isAbout(review));
+
+  return {
+    /** A nonconformity on a limit, a series or a lot covers the month up to its own date. */
+    isRaised: (id, day) =>
+      raised.get(id)?.some((record) => !day || (day <= record.day && record.day < addDays(day, DAYS_COVERED))),
+    areReadingsReviewed: (day) => isReviewed(day, ({values}) => values.log === 'environment'),
+    isQcReviewed: (day, device) =>
+      isReviewed(day, ({type, values}) => type === 'iqc.review' && (!values.device || values.device === device)),
+  };
+}

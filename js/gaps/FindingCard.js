@@ -1,0 +1,62 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ItemCard} from '../controls/ItemCard';
+import {Sheet} from '../controls/Sheet';
+import {Text} from '../controls/Text';
+import {nameOf} from '../records/Describe';
+import {useGo} from '../shell/Go';
+import {useOpenItems} from '../shell/OpenItem';
+
+/** Opens a finding's record or the form that mends it. A gap in the past first offers the ways to explain it. */
+export function FindingCard({finding}) {
+  const {title, detail, item, form, record, review, nonconformity} = finding;
+  const {t} = useTranslation();
+  const go = useGo();
+  const openItems = useOpenItems();
+  const [isChoosing, setChoosing] = useState(false);
+  const openForm = ({type, prefill}) => go.add(type, prefill);
+
+  function open() {
+    if (nonconformity) {
+      return setChoosing(true);
+    }
+    if (item) {
+      return openItems([item]);
+    }
+    return form ? openForm(form) : go.open(record);
+  }
+
+  const way = (icon, words, follow) => (
+    <ItemCard
+      icon={icon}
+      title={words}
+      chevron
+      onPress={() => {
+        setChoosing(false);
+        follow();
+      }}
+    />
+  );
+
+  return (
+    <>
+      <ItemCard
+        icon={form ? 'folder-alert-outline' : 'alert-circle-outline'}
+        title={title}
+        subtitle={detail}
+        tone={form ? 'todo' : 'problem'}
+        chevron
+        onPress={open}
+      />
+      {isChoosing && (
+        <Sheet visible title={title} onClose={() => setChoosing(false)}>
+          <Text>{detail}</Text>
+          <Text muted>{t('gaps.past.explanation')}</Text>
+          {review && way('file-sign', t('gaps.past.review'), () => openForm(review))}
+          {way('alert-octagon-outline', t('gaps.past.raise'), () => openForm(nonconformity))}
+          {way('open-in-app', t('gaps.past.open', {name: nameOf(record)}), () => go.open(record))}
+        </Sheet>
+      )}
+    </>
+  );
+}

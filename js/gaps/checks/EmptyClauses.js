@@ -1,0 +1,36 @@
+import {t, wording} from '../../locale/Locale';
+import {childClauses, isUnderClause} from '../../records/Clauses';
+import {typeOf, typesOf} from '../../records/Definitions';
+import {clauseTotals} from '../../records/Evidence';
+
+/** A form whose record would be evidence for the clause. A tagged document always is. */
+function formFor(clause) {
+  const reaches = (clauses) => clauses.some((id) => isUnderClause(id, clause));
+  const direct = typesOf('any').find((type) => reaches(type.clauseRefs));
+  if (direct) {
+    return {type: direct.id};
+  }
+  for (const {id, filing, fieldsByKey} of typesOf('any')) {
+    const [value] = Object.entries(filing?.clauses ?? {}).find(([, clauses]) => reaches(clauses)) ?? [];
+    if (value && fieldsByKey[filing.by]) {
+      return {type: id, prefill: {[filing.by]: value}};
+    }
+  }
+  return {type: 'document', prefill: {clauseRefs: [clause]}};
+}
+
+export async function emptyClauses(scope) {
+  const totals = await clauseTotals(scope);
+  return childClauses()
+    .flatMap((section) => childClauses(section))
+    .filter((clause) => totals[clause].count === 0)
+    .map((clause) => {
+      const form = formFor(clause);
+      return {
+        clause,
+        form,
+        title: t('gaps.noEvidence'),
+        detail: t('gaps.addOne', {noun: wording(typeOf(form.type).noun)}),
+      };
+    });
+}

@@ -1,0 +1,49 @@
+import {t} from '../../locale/Locale';
+import {nameOf} from '../../records/Describe';
+import {expectedEntries} from '../../schedules/Expected';
+import {startOfMonth} from '../../utilities/Dates';
+import {groupBy} from '../../utilities/Lists';
+import {inUseSince} from '../GapQueries';
+import {pastGap, qcReview, readingsReview} from '../PastGap';
+
+/** One finding for each source and month that has missed days which nothing explains. */
+async function missedByMonth(scope, type, period, isExplained, describe) {
+  const findings = [];
+  for (const record of await inUseSince(scope, type, period.from)) {
+    const expected = await expectedEntries(scope, record, period);
+    const missed = expected.filter(({day, entered}) => !entered && day < scope.today && !isExplained(record, day));
+    for (const [month, entries] of groupBy(missed, ({day}) => startOfMonth(day))) {
+      const days = entries.map(({day}) => day);
+      findings.push(pastGap(scope, {about: nameOf(record), record, days, ...describe(record, month, days.length)}));
+    }
+  }
+  return findings;
+}
+
+export const missedReadings = (scope, {period, explained}) =>
+  missedByMonth(
+    scope,
+    'env_limit',
+    period,
+    (limit, day) => explained.areReadingsReviewed(day) || explained.isRaised(limit.id, day),
+    (limit, month, count) => ({
+      clause: '6.3',
+      title: t('gaps.missedReadings', {count}),
+      source: 'environment',
+      review: readingsReview(month),
+    }),
+  );
+
+export const missedQc = (scope, {period, explained}) =>
+  missedByMonth(
+    scope,
+    'qc_series',
+    period,
+    (series, day) => explained.isQcReviewed(day, series.values.device) || explained.isRaised(series.id, day),
+    (series, month, count) => ({
+      clause: '7.3.7.2',
+      title: t('gaps.missedQc', {count}),
+      source: 'iqc',
+      review: qcReview(month, series.values.device),
+    }),
+  );

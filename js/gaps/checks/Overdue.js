@@ -1,0 +1,39 @@
+import {formatDay} from '../../locale/Formats';
+import {t} from '../../locale/Locale';
+import {typeOf} from '../../records/Definitions';
+import {subjectNameOf, titleOf} from '../../schedules/ItemText';
+import {joinParts} from '../../utilities/Text';
+
+const REVIEW_CYCLES = [
+  'management_review.review',
+  'audit.internal',
+  'audit.record_review',
+  'iqc.review',
+  'info_system.access_review',
+  'supplier.evaluation',
+];
+
+const overdueCheck =
+  (name, isWanted, clause) =>
+  (scope, {overdue}) =>
+    overdue.filter(isWanted).map((item) => ({
+      clause: clause ?? typeOf(item.type).clauseRefs[0],
+      title: t(`gaps.overdue.${name}`, {task: titleOf(item)}),
+      detail: joinParts(subjectNameOf(item), t('gaps.due', {day: formatDay(item.dueDate)})),
+      item,
+    }));
+
+export const overdueCalibrations = overdueCheck('calibration', (item) => item.sourceType === 'calibration', '6.5.2');
+
+export const overdueMaintenance = overdueCheck('maintenance', (item) => item.sourceType === 'maintenance', '6.4.5');
+
+export const overdueDocuments = overdueCheck('document', (item) => item.sourceType === 'document_review', '8.3.2');
+
+export const overdueReviews = overdueCheck(
+  'review',
+  (item) => item.part === 'reviewDue' || REVIEW_CYCLES.includes(item.type),
+);
+
+export const lapsedCompetence = overdueCheck('competence', (item) => typeOf(item.type).category === 'competency');
+
+export const lateActions = overdueCheck('action', (item) => item.type === 'nonconformity', '8.7');

@@ -1,0 +1,16 @@
+import {formatDay} from '../../locale/Formats';
+import {t} from '../../locale/Locale';
+import {nameOf} from '../../records/Describe';
+import {latestLinked} from '../../schedules/SourceQueries';
+import {joinParts} from '../../utilities/Text';
+
+export async function unansweredEqa(scope) {
+  const rounds = await scope.records.find({of: 'eqa', state: 'unsatisfactory', bare: true});
+  const answers = await latestLinked(scope, 'nonconformity', rounds);
+  return (await scope.records.link(rounds.filter((round, index) => !answers[index]))).map((record) => ({
+    clause: '7.3.7.3',
+    title: t('gaps.unansweredEqa'),
+    detail: joinParts(nameOf(record), formatDay(record.day)),
+    record,
+  }));
+}
