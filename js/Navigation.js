@@ -10,7 +10,7 @@ import {FirstRunScreen} from './settings/FirstRunScreen';
 import {SettingsScreen} from './settings/SettingsScreen';
 import {CrashGuard} from './shell/CrashGuard';
 import {useFreshDay} from './shell/FreshDay';
-import {LabContext, useLab, useLabState} from './store/LabContext';
+import {LabContext, useInspecting, useLab, useLabState} from './store/LabContext';
 import {navigationTheme} from './theme/Theme';
 import {WorkbenchScreen} from './workbench/WorkbenchScreen';
 
@@ -23,8 +23,6 @@ const TABS = [
   {name: 'Inspection', component: InspectionScreen, icon: 'shield-search', readOnly: true},
   {name: 'Settings', component: SettingsScreen, icon: 'cog-outline'},
 ];
-
-const useInspecting = () => useLabState((state) => Boolean(state.session.inspecting));
 
 function Route({route, navigation, children}) {
   const lab = useLab();

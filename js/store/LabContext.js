@@ -12,3 +12,6 @@ export const useReadOnly = () => Boolean(useLab()?.readOnly);
 export const useLabState = (selector) => useStore(useLab().store, selector);
 
 export const useToday = () => useLabState((state) => state.today);
+
+/** True while the phone is handed to an inspector. */
+export const useInspecting = () => useLabState((state) => Boolean(state.session.inspecting));
