@@ -12,7 +12,7 @@ const everyTest = {
 const dateTestsIn = (timeZone) => ({
   ...everyTest,
   displayName: timeZone,
-  testMatch: ['<rootDir>/test/schedules/*.test.js'],
+  testMatch: ['<rootDir>/test/schedules/!(Property).test.js'],
   testEnvironment: '<rootDir>/test/support/ZonedEnvironment.js',
   globals: {timeZone},
 });

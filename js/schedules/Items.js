@@ -4,7 +4,7 @@ import {distinct} from '../utilities/Lists';
 import {deadlines} from './Deadlines';
 import {selectDone, selectOpen} from './ScheduleQueries';
 
-const EXPIRING_DAYS = 30;
+export const EXPIRING_DAYS = 30;
 
 const SLOTS = typeOf('env_limit').fieldsByKey.slots.options;
 

@@ -62,17 +62,25 @@ export function createReminders(lab) {
     );
   }
 
+  function inTurn(work) {
+    const turn = queue.then(work);
+    queue = Promise.allSettled([turn]);
+    return turn;
+  }
+
+  /** Brings the phone's reminders into line with the schedules. It never rejects: the next change tries again. */
+  const update = () => inTurn(() => lab.read(setAll)).catch(() => {});
+
   return {
     isAllowed: () => notifier.isAllowed().catch(() => false),
 
     // A lab restored on a new phone has not been asked yet, and iOS lists no switch for an app that never asked.
     allow: async () => ((await notifier.requestPermission()) ? lab.refresh() : notifier.openSettings()),
 
-    /** Brings the phone's reminders into line with the schedules. It never rejects: the next change tries again. */
-    update() {
-      queue = queue.then(() => lab.read(setAll)).catch(() => {});
-      return queue;
-    },
+    update,
+
+    /** Runs `work` with all of the phone's places free, and then sets the real reminders again. */
+    borrow: (work) => inTurn(() => notifier.cancelAll().then(work)).finally(update),
   };
 }
 

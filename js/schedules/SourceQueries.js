@@ -5,19 +5,20 @@ import {groupBy} from '../utilities/Lists';
 // What planners ask of the records. Each asks once for many sources, since an import brings thousands.
 
 /**
- * For each `{id, value}`, the newest record of a type that links to that id and, given a value, has it under `key`.
- * Answers come in the same order, as `{day, occurredAt, seq, values}` or undefined.
+ * For each `{id, value, since}`, the newest record of a type that links to that id and, given a value, has it under
+ * `key`. The search need go no further back than the day `since`. Answers
+ * come in the same order, as `{day, occurredAt, seq, values}` or undefined.
  */
 export async function latestLinked({sql}, type, wanted, key = null) {
   const rows = await sql(
     `SELECT asked.key AS position, day, occurred_at AS occurredAt, seq, data FROM json_each(?) AS asked
     CROSS JOIN record ON seq = (
       SELECT seq FROM link CROSS JOIN record AS linking USING (seq)
-      WHERE target_id = asked.value ->> 0 AND link.type = ?
+      WHERE target_id = asked.value ->> 0 AND link.type = ? AND link.occurred_at >= asked.value ->> 2
         AND (asked.value ->> 1 IS NULL OR linking.data ->> ? = asked.value ->> 1)
       ORDER BY link.occurred_at DESC, link.seq DESC LIMIT 1
     )`,
-    [JSON.stringify(wanted.map(({id, value}) => [id, value])), type, key],
+    [JSON.stringify(wanted.map(({id, value, since}) => [id, value, since ? addDays(since, -1) : ''])), type, key],
   );
   const found = new Map(rows.map(({position, data, ...row}) => [position, {...row, values: JSON.parse(data)}]));
   return wanted.map((_, position) => found.get(position));

@@ -1,29 +1,52 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {PickerSheet} from '../controls/PickerSheet';
+import {EmptyState} from '../controls/EmptyState';
+import {ItemCard} from '../controls/ItemCard';
+import {SearchBox} from '../controls/SearchBox';
+import {Sheet} from '../controls/Sheet';
 import {wording} from '../locale/Locale';
 import {categoryOf, typesOf} from '../records/Definitions';
 import {useGo} from '../shell/Go';
-import {distinct} from '../utilities/Lists';
+import {joinParts, matchesQuery} from '../utilities/Text';
 
-// What the bench logs without having been asked comes first.
+// What the bench logs without having been asked.
 const USUAL = [
   'critical_value',
-  'specimen_nc',
+  'specimen_nc.rejected',
+  'environment',
   'equipment_event.fault',
-  'nonconformity',
   'reagent.lot',
-  'work_log',
-  'handover',
+  'nonconformity',
 ];
+const SHIFT_NOTES = ['work_log', 'handover'];
 
-function optionOf({id, noun, kind}) {
-  return {value: id, label: wording(noun), detail: kind && wording(categoryOf(id).title)};
-}
+const wordsOf = ({id, noun}) => ({title: wording(noun), subtitle: wording(categoryOf(id).title)});
 
 /** Every kind of record, two taps from the Workbench. */
 export function AddSheet({onClose}) {
   const {t} = useTranslation();
   const go = useGo();
-  const options = distinct(typesOf([...USUAL, 'any'])).map(optionOf);
-  return <PickerSheet visible title={t('workbench.add')} options={options} onChange={go.add} onClose={onClose} />;
+  const [query, setQuery] = useState('');
+  const types = typesOf([query ? 'any' : USUAL, SHIFT_NOTES]).filter((type) =>
+    matchesQuery(joinParts(...Object.values(wordsOf(type))), query),
+  );
+
+  function add(type) {
+    onClose();
+    go.add(type.id);
+  }
+
+  return (
+    <Sheet
+      visible
+      tall
+      title={t('workbench.add')}
+      onClose={onClose}
+      top={<SearchBox value={query} onChangeText={setQuery} placeholder={t('workbench.findKind')} />}>
+      {types.map((type) => (
+        <ItemCard key={type.id} icon={type.icon} {...wordsOf(type)} onPress={() => add(type)} />
+      ))}
+      {types.length === 0 && <EmptyState compact icon="magnify" message={t('controls.noMatch', {query})} />}
+    </Sheet>
+  );
 }

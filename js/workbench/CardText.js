@@ -2,6 +2,7 @@ import {formatDay, formatShortDay, formatTime} from '../locale/Formats';
 import {t} from '../locale/Locale';
 import {typeOf} from '../records/Definitions';
 import {nameOf, textOf} from '../records/Describe';
+import {EXPIRING_DAYS} from '../schedules/Items';
 import {slotNameOf, subjectNameOf, titleOf} from '../schedules/ItemText';
 import {daysBetween, earliest, latest} from '../utilities/Dates';
 import {distinct} from '../utilities/Lists';
@@ -57,7 +58,12 @@ function stateText(items, today) {
   return {
     due: {tone: 'todo', label: t('workbench.pending')},
     overdue: {tone: 'problem', label: t('workbench.days', {count}), caption: dated},
-    upcoming: {tone: 'todo', label: t('workbench.days', {count}), caption: dated},
+    upcoming: {
+      tone: count > EXPIRING_DAYS ? 'neutral' : 'todo',
+      icon: 'clock-outline',
+      label: t('workbench.days', {count}),
+      caption: dated,
+    },
     done: {
       tone: 'done',
       label: t('common.done'),
@@ -68,13 +74,13 @@ function stateText(items, today) {
 
 /** What a card shows for a group of like items. */
 export function cardOf(items, today) {
-  const {tone, label, caption} = stateText(items, today);
+  const {caption, ...chip} = stateText(items, today);
   const [{type, status}] = items;
   return {
     ...namingText(items),
     caption,
     icon: typeOf(type).icon,
-    chip: {tone, label},
-    tone: status === 'upcoming' ? undefined : tone,
+    chip,
+    tone: status === 'upcoming' ? undefined : chip.tone,
   };
 }

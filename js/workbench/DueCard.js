@@ -1,5 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ItemCard} from '../controls/ItemCard';
+import {entryOf} from '../schedules/Entry';
+import {deadlineOf} from '../schedules/Items';
 import {titleOf} from '../schedules/ItemText';
 import {useGo} from '../shell/Go';
 import {useOpenItems} from '../shell/OpenItem';
@@ -35,11 +37,21 @@ export function DueCard({list, items}) {
     }
   }
 
-  const isLapsedCycle = !isStack && item.sourceType === 'record_cycle' && item.status === 'overdue';
-  const changeCycle = {
-    icon: 'calendar-edit',
-    label: t('workbench.changeCycle'),
-    onPress: () => go.to('Cycle', {type: item.type}),
-  };
-  return <ItemCard {...card} chevron={isStack} action={isLapsedCycle ? changeCycle : undefined} onPress={open} />;
+  // An item that asks for a new record may be overdue only because its subject is mistyped or no longer applies.
+  function wayOut() {
+    if (item.sourceType === 'record_cycle') {
+      return {
+        icon: 'calendar-edit',
+        label: t('workbench.changeCycle'),
+        onPress: () => go.to('Cycle', {type: item.type}),
+      };
+    }
+    if (deadlineOf(item) && entryOf(item).add) {
+      return {icon: 'calendar-edit', label: t('workbench.changeDate'), onPress: () => go.edit(item.record)};
+    }
+  }
+
+  return (
+    <ItemCard {...card} chevron={isStack} action={!isStack && item.status === 'overdue' && wayOut()} onPress={open} />
+  );
 }

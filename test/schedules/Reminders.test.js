@@ -102,6 +102,14 @@ test('a reminder that fails never fails a save, nor the other reminders', async 
   expect(await times()).toEqual(nineOn('2027-02-26', '2027-03-05'));
 });
 
+test('reminders are back after their places were borrowed, even by work that failed', async () => {
+  await addBalance(lab, {lastCalibDate: '2025-03-13'});
+  const before = await reminders();
+  expect(await lab.reminders.borrow(lab.device.notifier.pendingIds)).toEqual([]);
+  await expect(lab.reminders.borrow(() => Promise.reject(new Error('Refused')))).rejects.toThrow('Refused');
+  expect(lab.device.notifier.scheduled()).toEqual(before);
+});
+
 test('Acceptance 11: with notifications denied everything is still due, and reminders start once allowed', async () => {
   await lab.device.notifier.setAllowed(false);
   await addBalance(lab, {lastCalibDate: '2025-03-06'});

@@ -13,13 +13,15 @@ export const readings = {
 
   async plan(scope, ids) {
     const limits = (await scope.records.getMany(ids, {bare: true})).filter((limit) => !isInactive(limit));
-    const slots = limits.flatMap((limit) => slotsOf(limit.values).map((slot) => ({limit, slot})));
-    const wanted = slots.map(({limit, slot}) => ({id: limit.id, value: slot || null}));
+    const slots = limits.flatMap((limit) =>
+      slotsOf(limit.values).map((slot) => ({limit, slot, since: slotSince(limit, slot)})),
+    );
+    const wanted = slots.map(({limit, slot, since}) => ({id: limit.id, value: slot || null, since}));
     const lastReadings = await latestLinked(scope, type, wanted, 'slot');
     const cycle = await readCycle(scope, type);
-    return slots.map(({limit, slot}, index) => {
+    return slots.map(({limit, slot, since}, index) => {
       const done = lastReadings[index];
-      const next = latest(slotSince(limit, slot), done && addDays(done.day, 1));
+      const next = latest(since, done && addDays(done.day, 1));
       const dueDate = firstOpenDay(next, cycle.pausesOf(limit.id), limit);
       return {track: limit.id, sourceType: 'reading', part: slot, type, record: limit, dueDate, done};
     });

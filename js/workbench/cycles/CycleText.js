@@ -1,7 +1,7 @@
 import {t, wording} from '../../locale/Locale';
-import {typeOf} from '../../records/Definitions';
+import {categoryOf, typeOf} from '../../records/Definitions';
 
-export const cycleTitleOf = (type) => wording(typeOf(type).title);
+export const cycleTitleOf = (type) => wording((typeOf(type).cycleDays ? typeOf(type) : categoryOf(type)).title);
 
 export const lengthTextOf = ({type, days}) =>
   days ? t('workbench.cycles.every', {count: days}) : t(`workbench.cycles.setBy.${typeOf(type).category}`);
