@@ -18,7 +18,7 @@ export const versionInForceOn = async (scope, documentId, day) =>
 
 // Acknowledgements are looked up by their unique keys, so those of earlier versions are never touched.
 async function currentReading(scope, operatorIds) {
-  const versions = await scope.records.find({of: 'document_version', state: 'published'});
+  const versions = await scope.records.find({of: 'document_version', state: 'published', bare: true});
   const keys = versions.flatMap((version) => operatorIds.map((id) => readKey(version, id)));
   return {versions, readIds: await holdersOfKeys(scope, READ.id, keys)};
 }
@@ -28,9 +28,11 @@ export async function unreadVersions(scope, operatorId) {
   const staff = (await selectOperators(scope)).filter(({id, active}) => active && id === (operatorId ?? id));
   const ids = staff.map(({id}) => id);
   const {versions, readIds} = await currentReading(scope, ids);
-  return versions
+  const unread = versions
     .map((version) => ({version, operators: staff.filter(({id}) => !readIds.has(readKey(version, id)))}))
     .filter(({operators}) => operators.length > 0);
+  await scope.records.link(unread.map(({version}) => version));
+  return unread;
 }
 
 /** `[{version, readAt}]`: the versions in force that an operator has read, the latest read first. */

@@ -1,5 +1,6 @@
 import {selectAttachments} from '../records/AttachmentQueries';
 import {storeAttachments} from '../records/Attachments';
+import {writeAudit} from '../records/AuditQueries';
 import {RuleError} from '../utilities/Errors';
 import {distinct} from '../utilities/Lists';
 import {versionsOf} from './DocumentQueries';
@@ -22,7 +23,10 @@ async function copyFiles(scope, from, to) {
   const held = await selectAttachments(scope, to.id);
   const wanted = await selectAttachments(scope, from.id);
   const alreadyHeld = (file) => held.find(({path}) => path === file.path) ?? file;
-  await storeAttachments(scope, to.id, wanted.map(alreadyHeld));
+  const diff = await storeAttachments(scope, to.id, wanted.map(alreadyHeld));
+  if (diff) {
+    await writeAudit(scope, {entity: to.type, entityId: to.id, action: 'state_change', diff});
+  }
 }
 
 async function followFirstDraft(scope, document) {

@@ -24,10 +24,10 @@ function VersionPage({detail}) {
     <LabScreen title={document.values.code} subtitle={version.values.title} footer={main}>
       <VersionNotices {...detail} />
       {versions[0] !== version && isOpen(versions[0]) && <VersionRow version={versions[0]} tone="todo" />}
-      <VersionCard version={version} />
       {files.map((file) => (
         <AttachmentCard key={file.id} attachment={file} />
       ))}
+      <VersionCard version={version} />
       {further && <ButtonRow>{further}</ButtonRow>}
       <ReadersBoard readers={readers} />
       <ReviewsBoard reviews={reviews} />

@@ -1,7 +1,7 @@
 import {t} from '../locale/Locale';
-import {typeOf} from '../records/Definitions';
 import {readFields} from '../records/FieldReaders';
 import {selectOperators} from '../records/OperatorQueries';
+import {refuseProblems} from '../records/RecordWriter';
 import {RuleError} from '../utilities/Errors';
 import {versionsOf} from './DocumentQueries';
 import {requireAllowed} from './Lifecycle';
@@ -61,7 +61,7 @@ const steps = {
 export const SIGNED_ACTIONS = Object.keys(steps);
 
 /** Takes one step of a document's lifecycle, signed by the scope's operator at the scope's time. */
-export async function sign(scope, action, documentId, typedReason) {
+export async function sign(scope, action, documentId, reason) {
   const versions = await versionsOf(scope, documentId);
   if (versions.length === 0) {
     throw new RuleError('errors.recordGone');
@@ -70,12 +70,8 @@ export async function sign(scope, action, documentId, typedReason) {
     throw new RuleError('problems.operatorGone');
   }
   const version = requireAllowed(action, versions, scope.operatorId);
-  const {values, problems} = readFields([typeOf(version.type).fieldsByKey.note], {note: typedReason});
-  if (problems.note) {
-    throw new RuleError(problems.note.key, problems.note.params);
-  }
-  if (!values.note && NEEDS_REASON.includes(action)) {
-    throw new RuleError('errors.reasonNeeded');
-  }
-  await steps[action](scope, version, {versions, reason: values.note});
+  const field = {key: 'reason', type: 'text', multiline: true, required: NEEDS_REASON.includes(action)};
+  const {values, problems} = readFields([field], {reason});
+  refuseProblems(problems);
+  await steps[action](scope, version, {versions, reason: values.reason});
 }

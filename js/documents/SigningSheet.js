@@ -30,7 +30,8 @@ export function SigningSheet({action, versions, danger, onSigned, onClose}) {
   const version = targetOf(action, versions);
   const other = versions.find((one) => one !== version && one.values.state !== 'obsolete');
   const refusal = refusalOf(action, versions, operatorId);
-  const problem = refusal ?? failure;
+  const reasonProblem = failure?.problems?.reason;
+  const problem = refusal ?? (!reasonProblem && failure);
   const needsReason = NEEDS_REASON.includes(action);
   const addReviewer = {label: t('documents.signing.addReviewer'), onPress: () => go.to('Operator')};
 
@@ -78,6 +79,7 @@ export function SigningSheet({action, versions, danger, onSigned, onClose}) {
             required={needsReason}
             multiline
             value={reason}
+            error={reasonProblem && errorText(reasonProblem)}
             onChangeText={clearingFailure(setReason)}
           />
         )}

@@ -70,7 +70,7 @@ test('a return needs a reason, keeps it, and undoes the approval', async () => {
   await lab.documents.submit(id);
   await lab.documents.approve(id, by(jun));
 
-  await expect(lab.documents.returnToDraft(id, by(jun, '  '))).rejects.toMatchObject({key: 'errors.reasonNeeded'});
+  expect(await problemsOf(lab.documents.returnToDraft(id, by(jun, '  ')))).toEqual({reason: 'problems.required'});
   await lab.documents.returnToDraft(id, by(jun, 'No units in section 6'));
 
   const {version} = await lab.documents.detail(id);
@@ -101,6 +101,11 @@ test('a first draft is published with the code, title, note and file of its last
   expect(version.values).toMatchObject({reference: 'SOP-015 v1', title: 'Sample reception', note: 'For the new desk'});
   expect(document.values).toMatchObject({title: 'Sample reception', note: 'For the new desk'});
   expect([await fileNames(lab, version.id), await fileNames(lab, id)]).toEqual([['final.pdf'], ['final.pdf']]);
+  expect((await lab.history.ofRecord(version.id)).flatMap(({changes}) => changes)).toContainEqual({
+    label: 'Attachments',
+    from: 'first try.pdf',
+    to: 'final.pdf',
+  });
 });
 
 test('a document is evidence under its tags only while a version is in force', async () => {

@@ -95,3 +95,10 @@ test('a review stays due while a revision is open, and ends when the document is
   await lab.documents.obsolete(id, {reason: 'Test withdrawn'});
   expect(await lab.schedules.open()).toEqual([]);
 });
+
+test('a coming review is listed as expiring', async () => {
+  const {lab, id} = await labWithDocument(IN_FORCE);
+  await moveClock(lab, '2026-12-20');
+
+  expect(await lab.schedules.expiring()).toMatchObject([{sourceId: id, dueDate: '2027-01-06'}]);
+});
