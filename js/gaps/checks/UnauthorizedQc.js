@@ -4,8 +4,10 @@ import {mayPerform, standingOn} from '../../people/Standing';
 import {nameOf, textOf} from '../../records/Describe';
 import {startOfMonth} from '../../utilities/Dates';
 import {distinct, groupBy} from '../../utilities/Lists';
-import {joinParts} from '../../utilities/Text';
+import {joinParts, shorten} from '../../utilities/Text';
 import {pastGap, qcReview} from '../PastGap';
+
+const LONGEST_LIST = 60;
 
 /** Gives `(person, testOrDevice) => (day) => boolean`. With no test or device to go by, any test's will do. */
 async function readAuthorizations(scope, period) {
@@ -25,22 +27,41 @@ async function readAuthorizations(scope, period) {
   };
 }
 
-export async function unauthorizedQc(scope, {period, explained, qcWork}) {
+async function unauthorizedRuns(scope, period, qcWork) {
   const authorizationOf = await readAuthorizations(scope, period);
   const workIdOf = ({test, device}) => test ?? device;
   const works = await scope.records.getMany(distinct(qcWork.map(workIdOf).filter(Boolean)), {bare: true});
-  const findings = [];
-  for (const runs of groupBy(qcWork, (run) => `${run.signer} ${workIdOf(run)} ${startOfMonth(run.day)}`).values()) {
+  return [...groupBy(qcWork, (run) => `${run.signer} ${workIdOf(run)}`).values()].flatMap((runs) => {
     const work = works.find(({id}) => id === workIdOf(runs[0]));
     const isAuthorizedOn = authorizationOf(runs[0].signer, work);
-    const gaps = runs.filter(({day, device}) => !isAuthorizedOn(day) && !explained.isQcReviewed(day, device));
-    const open = gaps.filter(({day}) => !gaps.some((run) => explained.isRaised(run.id, day)));
+    return runs.filter((run) => !isAuthorizedOn(run.day)).map((run) => ({...run, work}));
+  });
+}
+
+/** One finding for each person and month. */
+export async function unauthorizedQc(scope, {period, explained, qcWork}) {
+  const runs = (await unauthorizedRuns(scope, period, qcWork)).filter(
+    ({day, device}) => !explained.isQcReviewed(day, device),
+  );
+  const findings = [];
+  for (const gaps of groupBy(runs, (run) => `${run.signer} ${startOfMonth(run.day)}`).values()) {
+    const raised = gaps.filter((run) => explained.isRaised(run.id));
+    const open = gaps.filter(({day}) => !raised.some((run) => explained.isRaised(run.id, day)));
     if (open.length > 0) {
-      const {id, day, device} = open.at(-1);
-      const record = await scope.records.get(id);
-      const about = joinParts(textOf(record, 'operatorId'), nameOf(work ?? record));
-      const gap = {clause: '6.2.3', title: t('gaps.unauthorizedQc'), source: 'iqc', review: qcReview(day, device)};
-      findings.push(pastGap(scope, {...gap, about, record, days: open.map((run) => run.day)}));
+      const record = await scope.records.get(open.at(-1).id);
+      const works = distinct(open.map((run) => run.work ?? record)).map(nameOf);
+      const devices = distinct(open.map((run) => run.device));
+      findings.push(
+        pastGap(scope, {
+          clause: '6.2.3',
+          title: t('gaps.unauthorizedQc'),
+          about: joinParts(textOf(record, 'operatorId'), shorten(works.join(', '), LONGEST_LIST)),
+          days: open.map((run) => run.day),
+          record,
+          source: 'iqc',
+          review: qcReview(record.day, devices.length === 1 ? devices[0] : null),
+        }),
+      );
     }
   }
   return findings;
