@@ -46,7 +46,7 @@ const takeSnapshot = ({database, device: {clock, files, preferences}}, job) =>
         createdAt: clock.now().toISOString(),
         schemaVersion: SCHEMA_VERSION,
         settings: await settleSettings(scope, preferences),
-        summary: {...(await summarise(scope)), missing: missing.length},
+        summary: {...(await summarise(scope)), attachments: entries.length, missing: missing.length},
         files: [{path: DATABASE_ENTRY, size: await files.size(SNAPSHOT)}, ...entries],
       },
     };

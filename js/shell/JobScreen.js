@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {Banner} from '../controls/Banner';
-import {Button} from '../controls/Button';
 import {EmptyState} from '../controls/EmptyState';
 import {percentOf} from '../controls/Progress';
 import {Ring} from '../controls/Ring';
@@ -26,9 +25,7 @@ export function JobScreen({job: {progress, error, cancel}, stages, title, ...scr
   const label = t(`${stages}.${stage}`);
   const isLastStep = fraction === undefined;
   return (
-    <Screen
-      title={title}
-      footer={<Button kind="outlined" label={t('common.cancel')} disabled={isLastStep} onPress={cancel} />}>
+    <Screen title={title}>
       <View style={styles.middle}>
         {isLastStep ? (
           <ActivityIndicator size="large" color={colors.outline} aria-label={label} />
@@ -37,7 +34,12 @@ export function JobScreen({job: {progress, error, cancel}, stages, title, ...scr
             <Text variant="figure">{t('jobs.percent', {percent: percentOf(fraction)})}</Text>
           </Ring>
         )}
-        <EmptyState title={label} message={t('jobs.keepOpen')} />
+        {/* In the footer, Cancel would take the second half of the double tap that began the job. */}
+        <EmptyState
+          title={label}
+          message={t('jobs.keepOpen')}
+          action={!isLastStep && {kind: 'outlined', label: t('common.cancel'), onPress: cancel}}
+        />
       </View>
     </Screen>
   );
