@@ -1,1 +1,15 @@
-export const reportsScreens = {};
+import {DeviceExport, ListExport, MonthExport, QcExport, TrailExport} from './Exports';
+import {exportButtonFor} from './ExportSheet';
+import {PackCard, PackScreen} from './pack/PackScreen';
+
+export const reportsScreens = {
+  editors: {EvidencePack: PackScreen},
+  parts: [
+    {slot: 'list.actions', Part: exportButtonFor(ListExport)},
+    {slot: 'chart.actions', for: 'qc', Part: exportButtonFor(QcExport)},
+    {slot: 'chart.actions', for: 'environment', Part: exportButtonFor(MonthExport)},
+    {slot: 'device.actions', Part: exportButtonFor(DeviceExport)},
+    {slot: 'trail.actions', Part: exportButtonFor(TrailExport)},
+    {slot: 'settings.assessment', Part: PackCard},
+  ],
+};

@@ -1,1 +1,3 @@
-export const reportsSubject = {};
+import {createReports} from './Reports';
+
+export const reportsSubject = {services: {reports: createReports}};

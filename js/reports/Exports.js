@@ -1,0 +1,77 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../controls/Banner';
+import {Choices} from '../controls/Choices';
+import {Field} from '../controls/Field';
+import {formatDay, formatMonth, formatPeriod} from '../locale/Formats';
+import {typeOf} from '../records/Definitions';
+import {nameOf} from '../records/Describe';
+import {armsOf} from '../records/RecordQueries';
+import {useSteadyLabQuery} from '../store/LabQuery';
+import {ExportSheet} from './ExportSheet';
+import {MOST_PDF_ROWS} from './Paging';
+import {PeriodField} from './PeriodField';
+import {historyFilter} from './sheets/DeviceSheet';
+
+const ICONS = {pdf: 'file-pdf-box', csv: 'file-table-outline'};
+
+export function ListExport({title, filter: shown, onClose}) {
+  const {t} = useTranslation();
+  const [period, setPeriod] = useState(shown.period ?? {});
+  const [format, setFormat] = useState('pdf');
+  const list = {title, filter: {...shown, period}};
+  const count = useSteadyLabQuery((lab) => lab.reports.sizeOfList(list.filter), [list.filter]);
+  const isLong = count > MOST_PDF_ROWS;
+  const size = isLong && shown.query?.trim() ? 'reports.list.moreThan' : 'common.records';
+  const refusal = count === 0 ? 'empty' : isLong && format === 'pdf' && 'tooLong';
+  const formats = Object.keys(ICONS).map((value) => ({value, label: t(`reports.formats.${value}`)}));
+  return (
+    <ExportSheet
+      icon={ICONS[format]}
+      title={title}
+      subtitle={count === undefined ? t('controls.loading') : t(size, {count, most: MOST_PDF_ROWS})}
+      refusal={refusal && t(`reports.list.${refusal}`, {most: MOST_PDF_ROWS})}
+      make={(reports, job) => (format === 'pdf' ? reports.pdf('list', list) : reports.csv(list, job))}
+      onClose={onClose}>
+      <PeriodField value={period} onChange={setPeriod} />
+      <Field label={t('reports.format')}>
+        <Choices label={t('reports.format')} options={formats} value={format} onChange={setFormat} />
+      </Field>
+      {armsOf(shown).some((arm) => typeOf(arm.type).private) && <Banner message={t('reports.list.private')} />}
+    </ExportSheet>
+  );
+}
+
+export function DeviceExport({record, onClose}) {
+  const {t} = useTranslation();
+  const [period, setPeriod] = useState({});
+  const count = useSteadyLabQuery((lab) => lab.reports.sizeOfList(historyFilter(record.id, period)), [period]);
+  return (
+    <ExportSheet
+      title={t('reports.device.title', {name: nameOf(record)})}
+      subtitle={t('reports.device.hint')}
+      refusal={count > MOST_PDF_ROWS && t('reports.tooLongForPdf', {most: MOST_PDF_ROWS})}
+      make={(reports) => reports.pdf('device', {deviceId: record.id, period})}
+      onClose={onClose}>
+      <PeriodField value={period} onChange={setPeriod} />
+    </ExportSheet>
+  );
+}
+
+export function QcExport({seriesId, period, onClose}) {
+  const {t} = useTranslation();
+  const make = (reports) => reports.pdf('qc', {seriesId, period});
+  return <ExportSheet title={t('reports.qc.offer')} subtitle={formatPeriod(period)} make={make} onClose={onClose} />;
+}
+
+export function MonthExport({limitId, month, onClose}) {
+  const {t} = useTranslation();
+  const make = (reports) => reports.pdf('month', {limitId, month});
+  return <ExportSheet title={t('reports.month.offer')} subtitle={formatMonth(month)} make={make} onClose={onClose} />;
+}
+
+export function TrailExport({testId, day, onClose}) {
+  const {t} = useTranslation();
+  const make = (reports) => reports.pdf('trail', {testId, day});
+  return <ExportSheet title={t('reports.trail.offer')} subtitle={formatDay(day)} make={make} onClose={onClose} />;
+}

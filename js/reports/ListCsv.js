@@ -1,0 +1,82 @@
+import {strToU8} from 'fflate';
+import {formatTime} from '../locale/Formats';
+import {t, wording} from '../locale/Locale';
+import {clauseNumber} from '../records/Clauses';
+import {typeOf} from '../records/Definitions';
+import {chipOf, isEnteredLate, nounOf, textOf, unitOf} from '../records/Describe';
+import {armsOf} from '../records/RecordQueries';
+import {CSV_BOM, csvLines} from '../utilities/Csv';
+import {dayOf} from '../utilities/Dates';
+import {beginStage} from '../utilities/Jobs';
+import {distinct} from '../utilities/Lists';
+import {eachBatch} from './Paging';
+
+// Every spreadsheet reads `2026-03-05 07:30` the same way, whatever its region.
+const sheetTime = (instant) => instant && `${dayOf(instant)} ${formatTime(instant)}`;
+
+// A number stays a number, so its unit goes in the heading or in a column of its own.
+// The section sign keeps clause 7.2 from becoming a date.
+function columnsOfField(field) {
+  const {key, type, unit} = field;
+  const label = wording(field.label);
+  const stored = ({values}) => values[key];
+  if (unit?.field) {
+    return [
+      [label, stored],
+      [t('reports.columns.unitOf', {label}), (record) => stored(record) && unitOf(field, record)],
+    ];
+  }
+  const readers = {
+    number: stored,
+    date: stored,
+    datetime: (record) => sheetTime(stored(record)),
+    select: field.options === 'clauses' && ((record) => [stored(record) ?? []].flat().map(clauseNumber).join(', ')),
+  };
+  return [[unit ? `${label} (${unitOf(field)})` : label, readers[type] || ((record) => textOf(record, key))]];
+}
+
+const columnsOfType = (type) =>
+  type.private ? [] : type.fields.filter((field) => !field.hidden).flatMap(columnsOfField);
+
+const unlessWithheld = (read) => (record) => (record.withheld ? '' : read(record));
+
+const LEADING = {
+  date: (record) => (record.withheld ? record.day : sheetTime(record.occurredAt)),
+  kind: nounOf,
+  recordState: (record) => chipOf(record)?.label,
+};
+
+const TRAILING = {
+  signer: (record) => textOf(record, 'operatorId'),
+  late: unlessWithheld((record) => (isEnteredLate(record) ? record.createdDay : '')),
+  changed: unlessWithheld((record) => sheetTime(record.updatedAt)),
+};
+
+/** The headings for these types, and a record's row under them. Types share a column where their labels agree. */
+function layOut(typeIds) {
+  const readers = new Map(typeIds.map((id) => [id, new Map(columnsOfType(typeOf(id)))]));
+  const labels = distinct([...readers.values()].flatMap((own) => [...own.keys()]));
+  const headingsOf = (columns) => Object.keys(columns).map((key) => t(`reports.columns.${key}`));
+  const cells = new Map(
+    [...readers].map(([id, own]) => [
+      id,
+      [...Object.values(LEADING), ...labels.map((label) => own.get(label)), ...Object.values(TRAILING)],
+    ]),
+  );
+  return {
+    headings: [...headingsOf(LEADING), ...labels, ...headingsOf(TRAILING)],
+    rowOf: (record) => cells.get(record.type).map((read) => read?.(record)),
+  };
+}
+
+/** Writes what a filter finds to `path`, a batch at a time, so that a list of any length fits in memory. */
+export async function writeListCsv(lab, filter, path, job) {
+  const append = (text) => lab.device.files.append(path, strToU8(text));
+  const {headings, rowOf} = layOut(armsOf(filter).map((arm) => arm.type));
+  const advance = beginStage(job, 'writing', (await lab.records.count(filter)) || 1);
+  await append(CSV_BOM + csvLines([headings]));
+  await eachBatch(lab, filter, async (records) => {
+    await append(csvLines(records.map(rowOf)));
+    advance(records.length);
+  });
+}

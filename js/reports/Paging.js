@@ -1,0 +1,34 @@
+import {RuleError} from '../utilities/Errors';
+
+const BATCH = 500;
+
+// Android gives a PDF 30 seconds. This many rows make about 50 pages.
+export const MOST_PDF_ROWS = 1000;
+
+/** Hands `visit` everything that a filter finds, oldest first, a batch at a time. */
+export async function eachBatch(lab, filter, visit) {
+  let cursor;
+  do {
+    const {records, next} = await lab.records.page({...filter, oldestFirst: true, limit: BATCH}, cursor);
+    await visit(records);
+    cursor = next;
+  } while (cursor);
+}
+
+/** How many records a filter finds. A search is counted only until it is known to be too long for a PDF. */
+export const sizeOfList = async ({records}, filter) =>
+  filter.query?.trim()
+    ? (await records.page({...filter, limit: MOST_PDF_ROWS + 1, bare: true})).records.length
+    : records.count(filter);
+
+export function requirePrintable(rowCount) {
+  if (rowCount > MOST_PDF_ROWS) {
+    throw new RuleError('reports.tooLongForPdf', {most: MOST_PDF_ROWS});
+  }
+}
+
+/** `{records, correction}` for a PDF, oldest first. A list that is too long is refused before it is read. */
+export async function printableList(lab, filter) {
+  requirePrintable(await sizeOfList(lab, filter));
+  return lab.records.page({...filter, oldestFirst: true, limit: MOST_PDF_ROWS});
+}

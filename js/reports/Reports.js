@@ -1,0 +1,72 @@
+import {t} from '../locale/Locale';
+import {RuleError} from '../utilities/Errors';
+import {discard, inTurn} from '../utilities/Jobs';
+import {outgoingPath} from '../utilities/Sharing';
+import {safeFileName} from '../utilities/Text';
+import {writeListCsv} from './ListCsv';
+import {planPack} from './pack/Plan';
+import {writePack} from './pack/WritePack';
+import {renderPage} from './page/Page';
+import {sizeOfList} from './Paging';
+import {deviceSheet} from './sheets/DeviceSheet';
+import {listSheet} from './sheets/ListSheet';
+import {monthSheet} from './sheets/MonthSheet';
+import {qcSheet} from './sheets/QcSheet';
+import {trailSheet} from './sheets/TrailSheet';
+
+const SHEETS = {list: listSheet, device: deviceSheet, month: monthSheet, qc: qcSheet, trail: trailSheet};
+
+// A pack can be gigabytes, so each replaces the last.
+const PACK_FOLDER = 'cache/pack';
+
+/** `lab.reports`. What it makes is a `{path, mime}` in cache/, which `send` hands to the user. */
+export function createReports(lab) {
+  const {device} = lab;
+  const dated = (title) => `${lab.store.getState().today} ${title}`;
+
+  // Reading as the inspector is what keeps deleted records and private detail out of every export.
+  function source() {
+    if (lab.store.getState().session.inspecting) {
+      throw new RuleError('reports.handedOver');
+    }
+    return lab.inspector;
+  }
+
+  async function makeFile(path, mime, write) {
+    try {
+      return {...(await write()), path, mime, size: await device.files.size(path)};
+    } catch (error) {
+      await discard(device.files, path);
+      throw error;
+    }
+  }
+
+  const plan = async (choice) => source().read((scope) => planPack(scope, choice));
+
+  return {
+    sizeOfList: (filter) => sizeOfList(lab.inspector, filter),
+    planPack: plan,
+
+    csv({title, filter}, job) {
+      const path = outgoingPath(device, dated(title), 'csv');
+      return makeFile(path, 'text/csv', () => writeListCsv(source(), filter, path, job));
+    },
+
+    /** Prints one of the SHEETS. Gives null when a print dialog took the page, which leaves nothing to send. */
+    async pdf(sheet, params) {
+      const page = await SHEETS[sheet](source(), params);
+      const path = outgoingPath(device, dated(page.title), 'pdf');
+      return (await device.printer.toPdf(renderPage(lab, page), path)) ? {path, mime: 'application/pdf'} : null;
+    },
+
+    pack: (choice, job) =>
+      inTurn(device, async () => {
+        const path = `${PACK_FOLDER}/${safeFileName(dated(t('reports.pack.title')), 'zip')}`;
+        await device.files.remove(PACK_FOLDER);
+        return makeFile(path, 'application/zip', async () => writePack(source(), await plan(choice), path, job));
+      }),
+
+    /** `how` is 'share' or 'save'. Resolves to false when the user cancels. */
+    send: ({path, mime}, how) => device.sharer[how](path, mime),
+  };
+}

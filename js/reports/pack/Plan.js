@@ -1,0 +1,101 @@
+import {highestFirst} from '../../documents/Versions';
+import {clauseIds, isUnderClause} from '../../records/Clauses';
+import {typeOf} from '../../records/Definitions';
+import {selectHeaps} from '../../records/Evidence';
+import {distinct, groupBy, sum} from '../../utilities/Lists';
+import {selectFilesOfTypes} from './PackQueries';
+import {isStanding, standingIds} from './Standing';
+
+const VERSION = 'document_version';
+
+// Once compressed.
+const BYTES_PER_ROW = 40;
+const BYTES_PER_SECTION = 3000;
+
+async function planSection(scope, arm, period) {
+  const type = typeOf(arm.type);
+  if (isStanding(type)) {
+    // A document's own day is only when it was typed in, which can be long after it came into force.
+    const filter = {arms: [arm], period: type.id === 'document' ? {} : {to: period.to}};
+    const ids = await standingIds(scope, type, filter, period.from);
+    return {type, count: ids.size, filter, ids};
+  }
+  const filter = {arms: [arm], period};
+  return {type, count: await scope.records.count(filter), filter};
+}
+
+/** `[{id, sections}]`. A section is one type's records under a clause; clauses with the same records share it. */
+async function planClauses(scope, chosen, period) {
+  const heaps = await selectHeaps(scope);
+  const heapsOfType = groupBy(heaps, (heap) => heap.type);
+  const planned = {};
+  const clauses = [];
+  for (const id of clauseIds.filter((clause) => chosen.some((ancestor) => isUnderClause(clause, ancestor)))) {
+    const sections = [];
+    const own = heaps.filter((heap) => heap.clauses.includes(id));
+    for (const [type, some] of groupBy(own, (heap) => heap.type)) {
+      const shelves = some.length < heapsOfType.get(type).length ? some.flatMap((heap) => heap.shelves) : undefined;
+      sections.push((planned[JSON.stringify([type, shelves])] ??= await planSection(scope, {type, shelves}, period)));
+    }
+    clauses.push({id, sections: sections.filter((section) => section.count > 0)});
+  }
+  return clauses;
+}
+
+/** The versions of the pack's documents, which hold their files, except those that were obsolete before the period. */
+async function planVersions(scope, sections, {from}) {
+  const versions = await scope.records.find({of: VERSION});
+  const isWanted = ({values}) => !(values.obsoletedOn < from) && sections.some(({ids}) => ids?.has(values.document));
+  return versions.filter(isWanted).sort(highestFirst);
+}
+
+function holdsOwner({ids, filter: {arms, period}}, {ownerId, type, shelf, day}) {
+  const isInArm = arms[0].type === type && (arms[0].shelves?.includes(shelf) ?? true);
+  return isInArm && (ids?.has(ownerId) ?? !(day < period.from || day > period.to));
+}
+
+async function planFiles(scope, sections, versions) {
+  const types = distinct(sections.filter(({type}) => !type.private).map(({type}) => type.id));
+  const versionIds = new Set(versions.map(({id}) => id));
+  return (await selectFilesOfTypes(scope, [VERSION, ...types])).filter(
+    (file) => versionIds.has(file.ownerId) || sections.some((section) => holdsOwner(section, file)),
+  );
+}
+
+// A record that is evidence for several clauses can be in several sections.
+async function countDistinct(scope, sections) {
+  let count = 0;
+  for (const [type, own] of groupBy(sections, (section) => section.type.id)) {
+    const lists = own.map(({filter}) => filter.arms[0].shelves);
+    const arms = [{type, shelves: lists.every(Boolean) ? distinct(lists.flat()) : undefined}];
+    if (own[0].ids) {
+      count += new Set(own.flatMap(({ids}) => [...ids])).size;
+    } else {
+      count += own.length === 1 ? own[0].count : await scope.records.count({...own[0].filter, arms});
+    }
+  }
+  return count;
+}
+
+/** What a pack for some clauses and a period would hold, found without reading the logs themselves. */
+export async function planPack(scope, {clauses: chosen, period}) {
+  const clauses = await planClauses(scope, chosen, period);
+  const sections = distinct(clauses.flatMap((clause) => clause.sections));
+  const versions = await planVersions(scope, sections, period);
+  const files = await planFiles(scope, sections, versions);
+  const sizes = [...new Map(files.map((file) => [file.path, file.size])).values()];
+  const rowCount = sum(sections.map((section) => section.count));
+  return {
+    chosen,
+    period,
+    clauses,
+    sections,
+    versionsOf: groupBy(versions, (version) => version.values.document),
+    filesOf: groupBy(files, (file) => file.ownerId),
+    recordCount: await countDistinct(scope, sections),
+    rowCount,
+    fileCount: sizes.length,
+    fileBytes: sum(sizes),
+    bytes: sum(sizes) + rowCount * BYTES_PER_ROW + sections.length * BYTES_PER_SECTION,
+  };
+}

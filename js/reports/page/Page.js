@@ -1,0 +1,86 @@
+import Mustache from 'mustache';
+import {formatDay, formatInstant, formatPeriod} from '../../locale/Formats';
+import {i18n, t} from '../../locale/Locale';
+import {STYLE} from './Style';
+
+// Mustache looks a missing name up in the enclosing section, so no two levels here share a name.
+const LINK = '<a href="{{href}}"><bdi>{{caption}}</bdi></a>';
+
+const CELL = [
+  '{{#text}}<bdi>{{.}}</bdi> {{/text}}',
+  '{{#chip}}<mark class="{{tone}}">{{label}}</mark>{{/chip}}',
+  '{{#pairs}}<span><i>{{label}}</i> <bdi>{{value}}</bdi></span> {{/pairs}}',
+  `{{#links}}${LINK}{{/links}}`,
+  '{{#asides}}{{#.}}<small><bdi>{{.}}</bdi></small>{{/.}}{{/asides}}',
+].join('');
+
+const NAVIGATION = `{{#ways.length}}<nav>{{#ways}}${LINK} {{/ways}}</nav>{{/ways.length}}`;
+
+const TEMPLATE = `<!DOCTYPE html>
+<html lang="{{language}}">
+<head>
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'; img-src data:">
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>{{title}}</title>
+<style>{{{style}}}</style>
+</head>
+<body>
+<header>
+<p class="department"><bdi>{{department}}</bdi></p>
+<h1><bdi>{{title}}</bdi></h1>
+{{#lines}}<p><bdi>{{.}}</bdi></p>{{/lines}}
+</header>
+<main>
+${NAVIGATION}
+{{#blocks}}
+<section>
+{{#heading}}<h2>{{.}}</h2>{{/heading}}
+{{{svg}}}
+{{#facts.length}}<dl>{{#facts}}<div><dt>{{label}}</dt><dd><bdi>{{value}}</bdi></dd></div>{{/facts}}</dl>{{/facts.length}}
+{{#notes}}{{#.}}<p>{{.}}</p>{{/.}}{{/notes}}
+{{#rows.length}}
+<table>
+<thead><tr>{{#columns}}<th style="width:{{width}}%">{{label}}</th>{{/columns}}</tr></thead>
+<tbody>
+{{#rows}}<tr>{{#.}}<td>${CELL}</td>{{/.}}</tr>
+{{/rows}}
+</tbody>
+</table>
+{{/rows.length}}
+{{^rows}}{{#empty}}<p><i>{{.}}</i></p>{{/empty}}{{/rows}}
+</section>
+{{/blocks}}
+${NAVIGATION}
+</main>
+<footer>{{disclaimer}}</footer>
+</body>
+</html>`;
+
+/** A table's columns, from the percentage of the page that each takes: `{date: 20, record: 80}`. */
+export const columnsOf = (widths) =>
+  Object.entries(widths).map(([key, width]) => ({label: t(`reports.columns.${key}`), width}));
+
+/**
+ * The frame of every report. A block is any of `{heading, svg, facts, notes, columns, rows, empty}`, a row is a list
+ * of cells, and a cell is any of `{text, chip, pairs, links, asides}`. `ways` link to other pages. Only `svg` is markup.
+ */
+export function renderPage(lab, {title, subtitle, period, ways, blocks}) {
+  const {settings, operator} = lab.store.getState();
+  return Mustache.render(TEMPLATE, {
+    language: i18n.language,
+    style: STYLE,
+    department: settings.department,
+    title,
+    lines: [
+      subtitle,
+      t('reports.period', {
+        period: period.from && period.from === period.to ? formatDay(period.from) : formatPeriod(period),
+      }),
+      t('reports.madeBy', {name: operator.name, when: formatInstant(lab.device.clock.now())}),
+    ].filter(Boolean),
+    ways,
+    blocks,
+    disclaimer: t('common.disclaimer'),
+  });
+}

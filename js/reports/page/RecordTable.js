@@ -1,0 +1,58 @@
+import {formatDay, formatInstant, formatTime} from '../../locale/Formats';
+import {t, wording} from '../../locale/Locale';
+import {typeOf} from '../../records/Definitions';
+import {chipOf, isEnteredLate, nounOf, textOf} from '../../records/Describe';
+import {joinParts} from '../../utilities/Text';
+import {columnsOf} from './Page';
+
+/** `[{label, value}]` for a record's filled fields, except those that its name or its chip already say. */
+export function detailsOf(record) {
+  const {fields, name} = typeOf(record.type);
+  const state = chipOf(record)?.label;
+  const details = [];
+  for (const field of fields) {
+    const value = !field.hidden && !name.includes(field.key) && textOf(record, field.key);
+    if (value && !(field.type === 'select' && value === state)) {
+      details.push({label: wording(field.label), value});
+    }
+  }
+  return details;
+}
+
+export const dateCell = ({day, occurredAt, withheld}) => ({
+  text: formatDay(day),
+  asides: [!withheld && formatTime(occurredAt)],
+});
+
+function nameCell(record, within, isMixed) {
+  const name = joinParts(...typeOf(record.type).name.map((key) => textOf(record, key)));
+  return !name || name === within ? {text: nounOf(record)} : {text: name, asides: [isMixed && nounOf(record)]};
+}
+
+/**
+ * A block with one row for each record. A record named `within` goes by its noun instead, and `filesOf(record)` gives
+ * the `{links, asides}` that follow its details.
+ */
+export function recordTable(records, {within, filesOf} = {}) {
+  const isMixed = records.some(({type}) => type !== records[0].type);
+  const [late, changed, withheld] = ['form.enteredLater', 'reports.columns.changed', 'form.withheld.title'].map((key) =>
+    t(key),
+  );
+  const rowOf = (record) => [
+    dateCell(record),
+    nameCell(record, within, isMixed),
+    record.withheld
+      ? {asides: [withheld]}
+      : {
+          pairs: [
+            ...detailsOf(record),
+            isEnteredLate(record) && {label: late, value: formatDay(record.createdDay)},
+            record.updatedAt && {label: changed, value: formatInstant(record.updatedAt)},
+          ].filter(Boolean),
+          ...filesOf?.(record),
+        },
+    {chip: chipOf(record)},
+    {text: textOf(record, 'operatorId')},
+  ];
+  return {columns: columnsOf({date: 12, record: 20, details: 39, state: 15, signer: 14}), rows: records.map(rowOf)};
+}

@@ -1,0 +1,36 @@
+import {colors, tones} from '../../theme/Colors';
+
+const toneRules = Object.entries(tones).map(([name, {text, fill}]) => `.${name}{color:${text};background:${fill}}`);
+
+// The system's typefaces are used, since together they cover every script that can be typed on the phone.
+export const STYLE = `
+@page{size:A4;margin:12mm;@bottom-right{content:counter(page) " / " counter(pages);font:8pt sans-serif}}
+*{box-sizing:border-box;-webkit-print-color-adjust:exact;print-color-adjust:exact}
+body{margin:0;font:9pt/1.35 sans-serif;color:${colors.text};background:${colors.page};overflow-wrap:anywhere}
+@media screen{body{max-width:1100px;margin:auto;padding:24px 16px;font-size:14px}}
+header{border-bottom:2px solid ${colors.outline};padding-bottom:.6em}
+header p{margin:.15em 0}
+h1{margin:.1em 0 .2em;font-size:1.9em;line-height:1.2}
+h2{margin:1.3em 0 .4em;font-size:1.25em;break-after:avoid}
+h2,a,.department{color:${colors.primary}}
+.department{font-size:1.15em;font-weight:bold}
+section,nav{margin-top:1em}
+nav a{margin-right:1.5em}
+p{margin:.4em 0}
+i,dt,small,footer{color:${colors.muted};font-style:normal}
+bdi{white-space:pre-wrap}
+svg{display:block;break-inside:avoid}
+dl{display:flex;flex-wrap:wrap;gap:.7em 2.6em;margin:.6em 0;padding:.8em 1em;border-radius:8px;background:${colors.board}}
+dd{margin:0;font-weight:bold}
+dd bdi:empty::after{content:"–"}
+table{width:100%;border-collapse:collapse;table-layout:fixed}
+thead{display:table-header-group}
+tr,footer{break-inside:avoid}
+th,td{padding:.3em .5em;text-align:left;vertical-align:top;border-bottom:1px solid ${colors.divider}}
+th{color:${colors.primary};background:${colors.selected}}
+td small,td a{display:block;font-size:inherit}
+td span{display:inline-block;margin-right:1.1em;vertical-align:top}
+mark{display:inline-block;padding:0 .55em;border-radius:.8em;font-weight:bold}
+footer{margin-top:1.6em;font-size:.85em}
+@media print{nav{display:none}}
+${toneRules.join('')}`;

@@ -1,0 +1,33 @@
+import {t, wording} from '../../locale/Locale';
+import {categoryOf} from '../../records/Definitions';
+import {chipOf} from '../../records/Describe';
+import {detailsOf, recordTable} from '../page/RecordTable';
+import {printableList} from '../Paging';
+
+const HISTORY = ['equipment_event', 'calibration', 'maintenance'];
+
+export const historyFilter = (deviceId, period) => ({of: HISTORY, linkedTo: deviceId, period});
+
+export async function deviceSheet(lab, {deviceId, period}) {
+  const device = await lab.records.get(deviceId);
+  const {name} = device.values;
+  const {records} = await printableList(lab, historyFilter(deviceId, period));
+  return {
+    title: t('reports.device.title', {name}),
+    period,
+    blocks: [
+      {
+        heading: t('reports.device.register'),
+        facts: [{label: t('reports.columns.state'), value: chipOf(device).label}, ...detailsOf(device)],
+      },
+      ...HISTORY.map((category) => ({
+        heading: wording(categoryOf(category).title),
+        empty: t('reports.none'),
+        ...recordTable(
+          records.filter((record) => record.category === category),
+          {within: name},
+        ),
+      })),
+    ],
+  };
+}

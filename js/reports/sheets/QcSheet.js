@@ -1,0 +1,56 @@
+import {chartToSvg} from '../../charts/ChartSvg';
+import {t, wording} from '../../locale/Locale';
+import {qcChartSpec} from '../../qc/ChartSpec';
+import {distanceText, figuresOf, ruleName, ruleNames, targetText} from '../../qc/Wording';
+import {typeOf} from '../../records/Definitions';
+import {chipOf, nameOf, textOf} from '../../records/Describe';
+import {distinct} from '../../utilities/Lists';
+import {columnsOf} from '../page/Page';
+import {dateCell} from '../page/RecordTable';
+import {requirePrintable} from '../Paging';
+
+const hitRow = (result) => [
+  dateCell(result),
+  {text: textOf(result, 'value'), asides: [distanceText(result.values.z)]},
+  {text: ruleNames(result.values)},
+  {chip: chipOf(result)},
+  {text: result.values.action, asides: [textOf(result, 'patientImpact')]},
+  {text: textOf(result, 'operatorId')},
+];
+
+// A series can be edited, so these come from what its results were judged by.
+function judgedBy({series, results}) {
+  const judged = results.map((result) => result.values);
+  const targets = distinct(judged.map(({mean, sd}) => targetText(mean, sd, series.values.unit)));
+  const rules = distinct(judged.flatMap((values) => values.rules ?? [])).map(ruleName);
+  return [
+    {label: t('reports.qc.target'), value: targets.join(', ')},
+    {label: wording(typeOf(series.type).fieldsByKey.rules.label), value: rules.join(', ')},
+  ].filter(({value}) => value);
+}
+
+export async function qcSheet(lab, {seriesId, period}) {
+  const chart = await lab.qc.chart(seriesId, {period});
+  const {series, results, hits, statistics, target} = chart;
+  const rejected = results.length - statistics.n;
+  requirePrintable(hits.length);
+  return {
+    title: t('reports.qc.title', {name: nameOf(series)}),
+    subtitle: textOf(series, 'device'),
+    period,
+    blocks: [
+      {facts: judgedBy(chart)},
+      {
+        svg: chartToSvg(qcChartSpec(chart)),
+        facts: figuresOf(statistics),
+        notes: [rejected > 0 && t('qc.chart.leftOut', {count: rejected}), !target && t('qc.chart.severalTargets')],
+      },
+      {
+        heading: t('qc.chart.hits'),
+        columns: columnsOf({date: 12, result: 22, rules: 12, state: 13, action: 27, signer: 14}),
+        rows: hits.map(hitRow).reverse(),
+        empty: t(results.length > 0 ? 'qc.chart.noHits' : 'qc.chart.noResults'),
+      },
+    ],
+  };
+}
