@@ -1,1 +1,6 @@
-export const selfcheckScreens = {};
+import {SelfCheckCard, SelfCheckScreen} from './SelfCheckScreen';
+
+export const selfcheckScreens = {
+  editors: {SelfCheck: SelfCheckScreen},
+  parts: [{slot: 'settings.about', Part: SelfCheckCard}],
+};

@@ -1,1 +1,3 @@
-export const selfcheckSubject = {};
+import {createSelfCheck} from './SelfCheck';
+
+export const selfcheckSubject = {services: {selfcheck: createSelfCheck}};
