@@ -20,14 +20,17 @@ function RecordBody({record}) {
   const isJudged = typeOf(record.type).fields.some(
     (field) => (field.compute || field.derived) && textOf(record, field.key),
   );
+  const slot = (name) =>
+    !record.deletedAt && <Slot name={name} about={[record.type, record.category]} record={record} />;
   return (
     <>
       {record.deletedAt && <Banner tone="problem" title={t('form.remove.done')} message={record.deleteReason} />}
+      {slot('record.top')}
       <Card>
         <RecordFacts record={record} />
       </Card>
       <RecordAttachments record={record} />
-      {!record.deletedAt && <Slot name="record" about={[record.type, record.category]} record={record} />}
+      {slot('record')}
       <RecordHistory record={record} />
       {isJudged && <AidNote />}
     </>

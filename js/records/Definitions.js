@@ -7,12 +7,13 @@ const SIGNER = {key: 'operatorId', label: 'Signed by', type: 'operator', more: t
 
 function defineType({kinds, ...category}, kind) {
   const shared = category.fieldTemplate ?? [];
+  const own = kind?.fieldTemplate ?? [];
   const merged = {...category, ...kind};
   const fields = [
     ...shared.filter((field) => !field.last),
-    ...(kind?.fieldTemplate ?? []),
+    ...own,
     ...shared.filter((field) => field.last),
-    ...(shared.some((field) => field.dated) ? [APPLIES_FROM] : []),
+    ...([...shared, ...own].some((field) => field.dated) ? [APPLIES_FROM] : []),
     NOTE,
   ];
   const occurredAt = {
