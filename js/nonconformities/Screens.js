@@ -1,1 +1,12 @@
-export const nonconformitiesScreens = {};
+import {RaisedFromRecord, ReviewActions} from './LinkedBoards';
+import {ProgressCard} from './ProgressCard';
+import {CloseScreen, CorrectiveActionScreen} from './StepScreens';
+
+export const nonconformitiesScreens = {
+  editors: {CorrectiveAction: CorrectiveActionScreen, CloseNonconformity: CloseScreen},
+  parts: [
+    {slot: 'record.top', for: 'nonconformity', Part: ProgressCard},
+    {slot: 'record', for: 'management_review.review', Part: ReviewActions},
+    {slot: 'record', Part: RaisedFromRecord},
+  ],
+};

@@ -1,0 +1,41 @@
+import {expectedEntries} from '../schedules/Expected';
+import {monthOf} from '../utilities/Dates';
+
+export const AUDITS = ['audit.internal', 'audit.external'];
+
+const LOGGED_AS = {
+  environment: 'environment',
+  maintenance: 'maintenance.performed',
+  safety: 'safety',
+  critical_value: 'critical_value',
+  specimen_nc: 'specimen_nc',
+};
+
+export async function countOpenFindings({records}, {id, values}) {
+  const open = await records.count({of: 'nonconformity', linkedTo: id, where: {closedOn: null}});
+  return open > 0 || values.performedOn ? {openFindings: String(open)} : {};
+}
+
+async function missedReadings(scope, period) {
+  let missed = 0;
+  for (const limit of await scope.records.find({of: 'env_limit', bare: true})) {
+    const expected = await expectedEntries(scope, limit, period);
+    missed += expected.filter(({day, entered}) => !entered && day < scope.today).length;
+  }
+  return missed;
+}
+
+/** A record review keeps the counts that its signer saw, until it is made to be about another log or month. */
+export async function countReviewedLog(scope, {values: {log, month}}, previous) {
+  if (previous && previous.values.log === log && previous.values.month === month) {
+    return {};
+  }
+  if (!LOGGED_AS[log] || !month) {
+    return {entries: null, gaps: null};
+  }
+  const period = monthOf(month);
+  return {
+    entries: String(await scope.records.count({of: LOGGED_AS[log], period})),
+    gaps: log === 'environment' ? String(await missedReadings(scope, period)) : null,
+  };
+}
