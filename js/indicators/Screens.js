@@ -1,1 +1,29 @@
-export const indicatorsScreens = {};
+import {useTranslation} from 'react-i18next';
+import {LinkCard} from '../shell/LinkCard';
+import {EqaScreen} from './EqaScreen';
+import {IndicatorsScreen} from './IndicatorsScreen';
+import {IndicatorResults, IndicatorTrend, ObjectiveIndicators} from './RecordParts';
+import {DEFINITION} from './Targets';
+
+function TrendsLink() {
+  const {t} = useTranslation();
+  return <LinkCard to="Indicators" icon="chart-line" title={t('indicators.title')} subtitle={t('indicators.hint')} />;
+}
+
+function EqaLink() {
+  const {t} = useTranslation();
+  return <LinkCard to="Eqa" icon="chart-line" title={t('indicators.eqa.title')} subtitle={t('indicators.eqa.hint')} />;
+}
+
+export const indicatorsScreens = {
+  views: {Indicators: IndicatorsScreen, Eqa: EqaScreen},
+  parts: [
+    {slot: 'list', for: 'indicator', Part: TrendsLink},
+    {slot: 'clause', for: ['5.5', '8.8', '8.8.2'], Part: TrendsLink},
+    {slot: 'list', for: 'eqa', Part: EqaLink},
+    {slot: 'clause', for: ['7.3.7', '7.3.7.3'], Part: EqaLink},
+    {slot: 'record.top', for: DEFINITION, Part: IndicatorTrend},
+    {slot: 'record', for: DEFINITION, Part: IndicatorResults},
+    {slot: 'record', for: 'indicator.objective', Part: ObjectiveIndicators},
+  ],
+};

@@ -1,1 +1,10 @@
-export const indicatorsSubject = {};
+import {judgeNotification} from './CriticalValues';
+import {checkDefinition, checkMeasurement, DEFINITION, judgeMeasurement, MEASUREMENT} from './Targets';
+
+export const indicatorsSubject = {
+  rules: [
+    {for: DEFINITION, check: checkDefinition},
+    {for: MEASUREMENT, derive: judgeMeasurement, check: checkMeasurement},
+    {for: 'critical_value', derive: judgeNotification},
+  ],
+};

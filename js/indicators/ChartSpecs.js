@@ -1,0 +1,45 @@
+import moment from 'moment';
+import {t} from '../locale/Locale';
+import {stateOf} from '../records/Values';
+import {distinct} from '../utilities/Lists';
+import {dayOfRound} from './EqaRounds';
+
+const HEIGHT = 190;
+
+const tickAt = (day, x) => ({x, label: moment(day).format('MMM ’YY')});
+
+const pointOf = (record, key, x) => ({
+  id: record?.id,
+  x,
+  y: record?.values[key] ?? null,
+  tone: record && stateOf(record)?.tone,
+});
+
+/** Months without a result show as gaps, from the first result on. */
+export function trendSpec(indicator, trend) {
+  const {target} = indicator.values;
+  const first = trend.findIndex(({result}) => result);
+  const earlier = distinct(trend.map(({result}) => result?.values.target ?? target)).filter((y) => y !== target);
+  return {
+    height: HEIGHT,
+    xTicks: trend.map(({month}, x) => tickAt(month, x)),
+    lines: [
+      {y: Number(target), rightLabel: t('indicators.target'), tone: 'done', dashed: true},
+      ...earlier
+        .slice(-2)
+        .map((y) => ({y: Number(y), rightLabel: t('indicators.earlierTarget'), tone: 'neutral', dashed: true})),
+    ],
+    points: trend.map(({result}, x) => pointOf(result, 'value', x)),
+    gaps: trend.flatMap(({result}, x) => (!result && x > first ? [x] : [])),
+  };
+}
+
+export function scoreSpec(rounds) {
+  const lowest = Math.min(...rounds.map(({values}) => Number(values.scorePct ?? 100)));
+  return {
+    height: HEIGHT,
+    yDomain: [Math.max(0, Math.min(lowest - 10, 60)), 100],
+    xTicks: rounds.map((round, x) => tickAt(dayOfRound(round), x)),
+    points: rounds.map((round, x) => pointOf(round, 'scorePct', x)),
+  };
+}

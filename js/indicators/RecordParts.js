@@ -1,0 +1,47 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Tabs} from '../controls/Tabs';
+import {RecordBoard} from '../form/RecordBoard';
+import {nameOf} from '../records/Describe';
+import {isInactive} from '../records/Values';
+import {useSteadyLabQuery} from '../store/LabQuery';
+import {DEFINITION, MEASUREMENT} from './Targets';
+import {TrendCard} from './TrendCard';
+import {trendOf} from './Trends';
+
+const SPANS_IN_YEARS = [1, 2, 5];
+
+export function IndicatorTrend({record}) {
+  const {t} = useTranslation();
+  const [years, setYears] = useState(1);
+  const trend = useSteadyLabQuery(
+    (lab) => lab.read((scope) => trendOf(scope, record, years * 12)),
+    [years, record.values.endedOn],
+  );
+  const spans = SPANS_IN_YEARS.map((count) => ({value: count, label: t('indicators.years', {count})}));
+  return (
+    <>
+      <Tabs options={spans} value={years} onChange={setYears} />
+      {trend && <TrendCard indicator={record} trend={trend} />}
+    </>
+  );
+}
+
+export function IndicatorResults({record}) {
+  const {t} = useTranslation();
+  const add = {label: t('indicators.addResult'), type: MEASUREMENT, prefill: {indicator: record.id}};
+  return (
+    <RecordBoard
+      title={t('indicators.results')}
+      filter={{of: MEASUREMENT, subject: record.id}}
+      within={nameOf(record)}
+      emptyText={t('indicators.noResults')}
+      add={isInactive(record) ? undefined : add}
+    />
+  );
+}
+
+export function ObjectiveIndicators({record}) {
+  const {t} = useTranslation();
+  return <RecordBoard title={t('indicators.measuredBy')} filter={{of: DEFINITION, linkedTo: record.id}} />;
+}
