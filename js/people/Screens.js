@@ -1,1 +1,42 @@
-export const peopleScreens = {};
+import {useTranslation} from 'react-i18next';
+import {LinkCard} from '../shell/LinkCard';
+import {AUTHORIZATION} from './Authorizations';
+import {MatrixScreen} from './matrix/MatrixScreen';
+import {PeopleScreen} from './PeopleScreen';
+import {PersonScreen} from './person/PersonScreen';
+import {AuthorizationButtons, CautionBanners, NextAssessmentSuggestion, PersonLink} from './RecordParts';
+
+const CATEGORIES = ['personnel', 'training', 'competency'];
+
+function PeopleLink() {
+  const {t} = useTranslation();
+  return <LinkCard to="People" icon="account-multiple-outline" title={t('people.title')} subtitle={t('people.hint')} />;
+}
+
+function MatrixLink() {
+  const {t} = useTranslation();
+  return (
+    <LinkCard
+      to="StaffMatrix"
+      icon="table-account"
+      title={t('people.matrix.title')}
+      subtitle={t('people.matrix.subtitle')}
+    />
+  );
+}
+
+export const peopleScreens = {
+  views: {People: PeopleScreen, Person: PersonScreen, StaffMatrix: MatrixScreen},
+  parts: [
+    {slot: 'list', for: CATEGORIES, Part: PeopleLink},
+    {slot: 'list', for: ['personnel', 'competency'], Part: MatrixLink},
+    {slot: 'clause', for: ['6.2', '6.2.1', '6.2.2', '6.2.3', '6.2.4', '6.2.5'], Part: PeopleLink},
+    {slot: 'clause', for: ['6.2', '6.2.2', '6.2.3', 'A.4'], Part: MatrixLink},
+    {slot: 'form.assessor', for: 'competency', Part: CautionBanners},
+    {slot: 'form.grantedBy', for: 'competency', Part: CautionBanners},
+    {slot: 'form.nextDue', for: 'competency', Part: NextAssessmentSuggestion},
+    {slot: 'record.top', for: 'competency', Part: CautionBanners},
+    {slot: 'record', for: AUTHORIZATION, edits: true, Part: AuthorizationButtons},
+    {slot: 'record', for: CATEGORIES, Part: PersonLink},
+  ],
+};

@@ -1,4 +1,5 @@
 import {selectAudit} from '../records/AuditQueries';
+import {selectOperators} from '../records/OperatorQueries';
 import {dayOf} from '../utilities/Dates';
 
 // Someone deactivated or reactivated on a past day was active for part of it.
@@ -18,4 +19,15 @@ function hadLeftBy(profiles, day) {
 export async function isOnStaffOn(scope, operator, day) {
   const profiles = await scope.records.find({of: 'personnel.profile', subject: operator.id, bare: true});
   return !hadLeftBy(profiles, day) && Boolean(await wasActiveOn(scope, operator, day));
+}
+
+/** `[{operator, profile, isOnStaff}]` for every operator, by name. */
+export async function listStaff(scope) {
+  const profiles = await scope.records.latestPerSubject('personnel.profile', {bare: true});
+  const staff = [];
+  for (const operator of await selectOperators(scope)) {
+    const profile = profiles.find(({subject}) => subject === operator.id);
+    staff.push({operator, profile, isOnStaff: await isOnStaffOn(scope, operator, scope.today)});
+  }
+  return staff;
 }

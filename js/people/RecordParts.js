@@ -1,0 +1,73 @@
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../controls/Banner';
+import {Button} from '../controls/Button';
+import {ButtonRow} from '../controls/ButtonRow';
+import {useFeedback} from '../controls/Feedback';
+import {formatDay} from '../locale/Formats';
+import {useGo} from '../shell/Go';
+import {LinkCard} from '../shell/LinkCard';
+import {useLab, useToday} from '../store/LabContext';
+import {addMonths} from '../utilities/Dates';
+import {cautionsOf} from './Cautions';
+
+export function CautionBanners({record}) {
+  const {t} = useTranslation();
+  return cautionsOf(record).map((key) => <Banner key={key} tone="warning" message={t(key)} />);
+}
+
+export function NextAssessmentSuggestion({record, form}) {
+  const {t} = useTranslation();
+  const months = record.values.occasion === 'initial' ? 6 : 12;
+  const day = addMonths(record.day, months);
+  return (
+    !record.values.nextDue && (
+      <Button
+        kind="text"
+        icon="calendar-plus"
+        label={t('people.suggestNext', {months, day: formatDay(day)})}
+        onPress={() => form.change('nextDue', day)}
+      />
+    )
+  );
+}
+
+export function AuthorizationButtons({record}) {
+  const {t} = useTranslation();
+  const lab = useLab();
+  const go = useGo();
+  const today = useToday();
+  const {attempt, confirm, toast} = useFeedback();
+  const {person, activity, test, device, scope, standing} = record.values;
+
+  async function revoke() {
+    const question = {
+      title: t('people.revoke.question', {name: record.links.person.name}),
+      message: t('people.revoke.message'),
+      confirmLabel: t('people.revoke.button'),
+      danger: true,
+    };
+    if (await confirm(question)) {
+      await lab.records.update(record.id, {revokedOn: today});
+      toast(t('people.revoke.done'));
+    }
+  }
+
+  return (
+    ['in_force', 'lapsed'].includes(standing) && (
+      <ButtonRow>
+        <Button kind="outlined" danger label={t('people.revoke.button')} onPress={() => attempt(revoke)} />
+        <Button
+          kind="outlined"
+          label={t('people.renew')}
+          onPress={() => go.add(record.type, {person, activity, test, device, scope})}
+        />
+      </ButtonRow>
+    )
+  );
+}
+
+export function PersonLink({record}) {
+  const {t} = useTranslation();
+  const {id, name} = record.links.person;
+  return <LinkCard to="Person" params={{id}} icon="account-outline" title={name} subtitle={t('people.pageHint')} />;
+}

@@ -1,0 +1,100 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Chip} from '../../controls/Chip';
+import {Dropdown} from '../../controls/Dropdown';
+import {EmptyState} from '../../controls/EmptyState';
+import {useMeasuredWidth} from '../../controls/MeasuredWidth';
+import {PagedList} from '../../form/PagedList';
+import {wording} from '../../locale/Locale';
+import {typeOf} from '../../records/Definitions';
+import {optionLabel} from '../../records/Describe';
+import {LabScreen} from '../../shell/LabScreen';
+import {useSteadyLabQuery} from '../../store/LabQuery';
+import {space} from '../../theme/Theme';
+import {AUTHORIZATION} from '../Authorizations';
+import {staffMatrix, STATUS_TONES} from '../Coverage';
+import {statusChip} from '../StatusChip';
+import {MatrixRow} from './MatrixRow';
+import {StaffHeader, StaffPager} from './StaffHeader';
+
+const ACTIVITY = typeOf(AUTHORIZATION).fieldsByKey.activity;
+const COLUMN_WIDTH = 56;
+
+/** As many of `total` columns as fit, `from` one `to` another. */
+function useColumns(total) {
+  const {fontScale} = useWindowDimensions();
+  const [width, onLayout] = useMeasuredWidth();
+  const [wanted, setWanted] = useState(0);
+  const count = Math.min(total, Math.floor(width / (COLUMN_WIDTH * Math.max(1, fontScale))));
+  const from = Math.max(0, Math.min(wanted, total - count));
+  return {from, to: from + count, total, onLayout, onTurn: (step) => setWanted(from + step * count)};
+}
+
+function Legend() {
+  return (
+    <View style={styles.legend}>
+      {Object.keys(STATUS_TONES).map((status) => (
+        <Chip key={status} {...statusChip(status)} />
+      ))}
+    </View>
+  );
+}
+
+/** Route `StaffMatrix`. */
+export function MatrixScreen() {
+  const {t} = useTranslation();
+  const [by, setBy] = useState('test');
+  const [activity, setActivity] = useState('perform_test');
+  const {staff = [], rows} =
+    useSteadyLabQuery((lab) => lab.read((scope) => staffMatrix(scope, {by, activity})), [by, activity]) ?? {};
+  const {onLayout, ...columns} = useColumns(staff.length);
+  const inView = (items) => items.slice(columns.from, columns.to);
+  const drawRow = (row) => <MatrixRow {...row} staff={inView(staff)} cells={inView(row.cells)} />;
+
+  return (
+    <LabScreen
+      title={t('people.matrix.title')}
+      subtitle={t('people.matrix.subtitle')}
+      scroll={false}
+      footer={columns.to > 0 && inView(staff).length < staff.length && <StaffPager {...columns} />}
+      top={
+        <>
+          <View style={styles.choices}>
+            <Dropdown
+              label={wording(ACTIVITY.label)}
+              options={ACTIVITY.options.map((value) => ({value, label: optionLabel(ACTIVITY, value)}))}
+              value={activity}
+              onChange={setActivity}
+            />
+            <Dropdown
+              label={t('people.matrix.rows')}
+              options={['test', 'device', 'scope'].map((value) => ({value, label: t(`people.matrix.by.${value}`)}))}
+              value={by}
+              onChange={setBy}
+            />
+          </View>
+          <StaffHeader staff={rows?.length > 0 ? inView(staff) : []} onLayout={onLayout} />
+        </>
+      }>
+      <PagedList
+        pages={{items: rows, listKey: by}}
+        keyOf={({id}) => id}
+        header={rows?.length > 0 && <Legend />}
+        drawItem={drawRow}
+        empty={
+          <EmptyState
+            icon="table-account"
+            title={t('people.matrix.empty')}
+            message={t(`people.matrix.emptyHint.${by}`)}
+          />
+        }
+      />
+    </LabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
+  legend: {flexDirection: 'row', flexWrap: 'wrap', gap: space.xs},
+});

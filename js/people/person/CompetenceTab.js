@@ -1,0 +1,61 @@
+import {useTranslation} from 'react-i18next';
+import {Board} from '../../controls/Board';
+import {EmptyState} from '../../controls/EmptyState';
+import {RecordCard} from '../../form/RecordCard';
+import {formatDay} from '../../locale/Formats';
+import {textOf} from '../../records/Describe';
+import {useGo} from '../../shell/Go';
+import {useReadOnly} from '../../store/LabContext';
+import {useLabQuery} from '../../store/LabQuery';
+import {joinParts} from '../../utilities/Text';
+import {AUTHORIZATION} from '../Authorizations';
+import {grantsToday} from '../Coverage';
+import {statusChip} from '../StatusChip';
+import {PersonBoard} from './PersonBoard';
+
+const URGENT_FIRST = ['lapsed', 'expiring', 'authorized', 'none'];
+
+function GrantCard({authorization, status}) {
+  const {t} = useTranslation();
+  const until = textOf(authorization, 'revokedOn') || textOf(authorization, 'validUntil');
+  return (
+    <RecordCard
+      record={authorization}
+      title={joinParts(...['test', 'device', 'scope'].map((key) => textOf(authorization, key)))}
+      subtitle={textOf(authorization, 'activity')}
+      caption={t(until ? 'people.authorizations.period' : 'people.authorizations.since', {
+        from: formatDay(authorization.day),
+        until,
+      })}
+      {...(status !== 'none' && {chip: statusChip(status)})}
+    />
+  );
+}
+
+export function CompetenceTab({person}) {
+  const {t} = useTranslation();
+  const go = useGo();
+  const readOnly = useReadOnly();
+  const grants = useLabQuery(
+    (lab) => lab.read((scope) => grantsToday(scope, ({values}) => values.person === person.id)),
+    [person.id],
+  );
+  const add = {
+    icon: 'plus',
+    label: t('people.authorizations.add'),
+    onPress: () => go.add(AUTHORIZATION, {person: person.id}),
+  };
+  return (
+    grants && (
+      <>
+        <Board title={t('people.authorizations.title')} action={!readOnly && add}>
+          {URGENT_FIRST.flatMap((status) => grants.filter((grant) => grant.status === status)).map((grant) => (
+            <GrantCard key={grant.authorization.id} {...grant} />
+          ))}
+          {grants.length === 0 && <EmptyState compact icon="tray" message={t('people.authorizations.empty')} />}
+        </Board>
+        <PersonBoard person={person} of="competency.assessment" name="assessments" />
+      </>
+    )
+  );
+}

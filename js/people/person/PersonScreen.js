@@ -1,0 +1,34 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Tabs} from '../../controls/Tabs';
+import {roleOf} from '../../records/Operators';
+import {LabScreen} from '../../shell/LabScreen';
+import {useLabState} from '../../store/LabContext';
+import {useLabQuery} from '../../store/LabQuery';
+import {CompetenceTab} from './CompetenceTab';
+import {DocumentsTab} from './DocumentsTab';
+import {PersonBoard} from './PersonBoard';
+import {ProfileTab} from './ProfileTab';
+
+const TrainingTab = ({person}) => <PersonBoard person={person} of="training" name="training" most={20} />;
+
+const TABS = {competence: CompetenceTab, training: TrainingTab, documents: DocumentsTab, profile: ProfileTab};
+
+/** Route `Person`: `{id}` of an operator. */
+export function PersonScreen({route}) {
+  const {id} = route.params;
+  const {t} = useTranslation();
+  const person = useLabState((state) => state.operators.find((operator) => operator.id === id));
+  const profiles = useLabQuery((lab) => lab.records.find({of: 'personnel.profile', subject: id, limit: 1}), [id]);
+  const [tab, setTab] = useState('competence');
+  const Tab = TABS[tab];
+  const tabs = Object.keys(TABS).map((value) => ({value, label: t(`people.tabs.${value}`)}));
+  return (
+    <LabScreen
+      title={person.name}
+      subtitle={profiles?.[0]?.values.jobTitle ?? roleOf(person)}
+      top={<Tabs options={tabs} value={tab} onChange={setTab} />}>
+      {profiles && <Tab person={person} profile={profiles[0]} />}
+    </LabScreen>
+  );
+}
