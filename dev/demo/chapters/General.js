@@ -66,7 +66,7 @@ function* routineEntries({day, daysAgo, at, chance, staff, tests}) {
   }
 }
 
-async function enter({lab}, entries) {
+export async function enter({lab}, entries) {
   if (entries.length > 0) {
     await lab.write(async (scope) => {
       for (const [type, input] of entries) {
