@@ -1,5 +1,5 @@
 import {LIST} from '../store/Sql';
-import {addDays} from '../utilities/Dates';
+import {addDays, earliest, latest} from '../utilities/Dates';
 import {typeOf, typesOf} from './Definitions';
 
 const COLUMNS = `seq, id, type, record.occurred_at, day, subject, operator_id, created_at, created_day, updated_at,
@@ -55,6 +55,10 @@ const valueIs = ([key, wanted]) => ['data -> ? IS ?', key, wanted === null ? nul
 
 function conditionsOf(type, filter) {
   const {linkedTo, batchId, subject, shelves, state, period, before, after, where = {}, span, terms = []} = filter;
+  // SQLite bounds an index search by one term each way, so it is given the tightest.
+  // A local day lies within a day of the same UTC day.
+  const first = latest(period?.from && addDays(period.from, -1), after?.occurredAt, span?.first);
+  const last = earliest(period?.to && addDays(period.to, 2), before?.occurredAt, span?.last);
   return [
     ['type = ? AND deleted_at IS NULL', type],
     linkedTo && ['target_id = ?', linkedTo],
@@ -62,12 +66,12 @@ function conditionsOf(type, filter) {
     subject !== undefined && oneOf('subject IS NOT NULL AND subject', subject),
     shelves && oneOf("shelf != '' AND shelf", shelves),
     state && oneOf('state IS NOT NULL AND state', state),
-    // A local day lies within a day of the same UTC day, which lets the index bound the search.
-    period?.from && ['occurred_at >= ? AND day >= ?', addDays(period.from, -1), period.from],
-    period?.to && ['occurred_at < ? AND day <= ?', addDays(period.to, 2), period.to],
+    first && ['occurred_at >= ?', first],
+    last && ['occurred_at <= ?', last],
+    period?.from && ['day >= ?', period.from],
+    period?.to && ['day <= ?', period.to],
     before && ['(occurred_at, seq) < (?, ?)', before.occurredAt, before.seq ?? Number.MAX_SAFE_INTEGER],
     after && ['(occurred_at, seq) > (?, ?)', after.occurredAt, after.seq ?? Number.MAX_SAFE_INTEGER],
-    span && ['occurred_at BETWEEN ? AND ?', span.first, span.last],
     ...Object.entries(where).map(valueIs),
     ...terms.map((spellings) => [`(${spellings.map(() => 'instr(search, ?)').join(' OR ')})`, ...spellings]),
   ].filter(Boolean);
