@@ -9,7 +9,7 @@ import {Sheet} from '../controls/Sheet';
 import {Text} from '../controls/Text';
 import {errorText} from '../locale/Locale';
 import {useJob} from '../shell/JobState';
-import {LabContext, useLab, useLabState} from '../store/LabContext';
+import {LabContext, useInspecting, useLab} from '../store/LabContext';
 import {SendButtons} from './SendButtons';
 
 /** Makes a header's button that opens `Export`. An inspector who holds the phone is offered none. */
@@ -17,7 +17,7 @@ export const exportButtonFor = (Export) =>
   function ExportButton(props) {
     const {t} = useTranslation();
     const [isOpen, setOpen] = useState(false);
-    const isHandedOver = useLabState((state) => state.session.inspecting);
+    const isHandedOver = useInspecting();
     return isHandedOver ? null : (
       <>
         <IconButton icon="export-variant" label={t('reports.export')} onPress={() => setOpen(true)} />

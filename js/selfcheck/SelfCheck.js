@@ -1,4 +1,4 @@
-import {version} from '../../package.json';
+import release from '../../package.json';
 import {errorText, t} from '../locale/Locale';
 import {discard, inTurn} from '../utilities/Jobs';
 import {checkDatabase, checkRecords} from './checks/DatabaseCheck';
@@ -54,7 +54,7 @@ export function validationOf(results) {
     subject: 'new_system',
     casesChecked: String(results.filter((result) => result.outcome !== 'unconfirmed').length),
     ...(outcome !== 'unconfirmed' && {outcome}),
-    note: [t('selfcheck.noteTitle', {version}), ...lines].join('\n'),
+    note: [t('selfcheck.noteTitle', {version: release.version}), ...lines].join('\n'),
   };
 }
 
