@@ -8,6 +8,7 @@ import {
   goHome,
   openCategory,
   openTab,
+  pick,
   save,
   setUpLab,
   shown,
@@ -108,7 +109,7 @@ test('a shift is handed over and its work logged', async ({page, phone}) => {
   await goHome(page, 'Workbench');
   for (const notes of ['Quiet morning', 'Wash solution is low']) {
     await tap(page, 'Hand over');
-    await choose(page, 'Handed over to', 'Jun Tan');
+    await pick(page, 'Handed over to', 'Jun Tan');
     await type(page, 'Handover notes', notes);
     await save(page);
   }
@@ -133,7 +134,7 @@ test('a cycle is changed, paused, resumed and ended', async ({page, phone}) => {
   await startAt(page, phone, '10:00');
   await tap(page, 'Add a record');
   await page.getByRole('searchbox').fill('disinfection');
-  await page.getByRole('radio', {name: /^Disinfection/}).click();
+  await card(page, 'Disinfection').click();
   await type(page, 'Area', 'Bnech 1');
   await choose(page, 'Method', 'Autoclave');
   await save(page);

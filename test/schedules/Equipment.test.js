@@ -118,7 +118,7 @@ describe('a device’s status', () => {
 
   test('QC waits while it is out of service, and what its return asks for is due that day', async () => {
     const analyser = await addBalance(lab);
-    const series = await addSample(lab, 'qc_series', {device: analyser.id});
+    const series = await addSample(lab, 'qc_series', {device: analyser.id, closedDays: ['thu']});
     await calibrate(lab, analyser);
     await runQc(lab, series);
     await addEvent(lab, 'fault', analyser, {takenOutOfService: true});

@@ -10,11 +10,13 @@ const type = 'iqc.quantitative';
 
 const seriesOfDevice = (event, scope) => everyId(scope, {of: 'qc_series', linkedTo: event.values.device});
 
-function nextRun(series, last, events) {
+// What a return to service asks for is due that day, even if the lab is usually closed or the cycle is paused.
+function nextRun(series, last, events, pauses) {
   const {cycleDays} = series.values;
-  const byCycle = cycleDays && (last ? addDays(last.day, Number(cycleDays)) : series.day);
-  const next = earliest(byCycle, unmetRequest(events, 'needsQc', last)?.day);
-  return next && latest(next, series.day);
+  const outages = pausesOfDevice(events);
+  const request = unmetRequest(events, 'needsQc', last ?? series);
+  const byCycle = cycleDays && latest(series.day, last && addDays(last.day, Number(cycleDays)));
+  return earliest(firstOpenDay(byCycle, [...pauses, ...outages], series), firstOpenDay(request?.day, outages));
 }
 
 export const qcRuns = {
@@ -35,8 +37,7 @@ export const qcRuns = {
     const cycle = await readCycle(scope, type);
     return inUse.flatMap((series, index) => {
       const [done, events] = [lastResults[index], eventsOf(series.values.device)];
-      const pauses = [...cycle.pausesOf(series.id), ...pausesOfDevice(events)];
-      const dueDate = firstOpenDay(nextRun(series, done, events), pauses, series);
+      const dueDate = nextRun(series, done, events, cycle.pausesOf(series.id));
       const isRetired = events.some((event) => event.kind === 'retirement');
       return isRetired ? [] : {track: series.id, sourceType: 'qc', type, record: series, dueDate, done};
     });
