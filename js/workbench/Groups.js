@@ -28,8 +28,14 @@ function grouped(items, isTogether) {
 /** A card for each thing to do, in the items' order. */
 export const tasksOf = (items) => grouped(items, ([item]) => isBatched(item));
 
-/** The same, with several tasks of one kind stacked on one card. */
-export const stacksOf = (items) => grouped(items, (group) => isBatched(group[0]) || group.length >= FEWEST_STACKED);
+const stacksOf = (items) => grouped(items, (group) => isBatched(group[0]) || group.length >= FEWEST_STACKED);
+
+/** A board's cards. Beyond `most`, like tasks are stacked and the rest left out, but never the morning's own work. */
+export function cardsOf(items, most) {
+  const tasks = tasksOf(items);
+  const isShown = ([item], index) => index < most || (!isDone(item) && MORNING_ORDER.includes(item.type));
+  return tasks.length > most ? stacksOf(items).filter(isShown) : tasks;
+}
 
 const rankOf = ({type}) => (MORNING_ORDER.includes(type) ? MORNING_ORDER.indexOf(type) : MORNING_ORDER.length);
 

@@ -30,7 +30,7 @@ function TodayBoard({items}) {
     <DueBoard
       list="today"
       items={items}
-      most={6}
+      most={5}
       firstStep={!hasLimits && firstStep}
       aside={total > 0 && t('controls.doneOf', {done, total})}
       progress={total > 0 && done / total}
