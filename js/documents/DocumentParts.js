@@ -7,6 +7,7 @@ import {ItemCard} from '../controls/ItemCard';
 import {RecordBoard} from '../form/RecordBoard';
 import {useGo} from '../shell/Go';
 import {useLab, useLabState} from '../store/LabContext';
+import {useLabQuery} from '../store/LabQuery';
 import {readFileName} from './FileNames';
 import {contentOf, OPEN_STATES} from './Versions';
 
@@ -64,22 +65,15 @@ export function ListShortcuts() {
   const {t} = useTranslation();
   const go = useGo();
   const hasDocuments = useLabState((state) => state.counts.document > 0);
+  const inProgress = useLabQuery((lab) => lab.records.count(IN_PROGRESS));
   const openInProgress = () => go.to('Records', {title: t('documents.inProgress.title'), filter: IN_PROGRESS});
   return (
     hasDocuments && (
       <ButtonRow>
-        <Button
-          kind="text"
-          icon="book-open-variant-outline"
-          label={t('documents.reading.title')}
-          onPress={() => go.to('UnreadDocuments')}
-        />
-        <Button
-          kind="text"
-          icon="file-document-edit-outline"
-          label={t('documents.inProgress.short')}
-          onPress={openInProgress}
-        />
+        <Button kind="text" label={t('documents.reading.title')} onPress={() => go.to('UnreadDocuments')} />
+        {inProgress > 0 && (
+          <Button kind="text" label={t('documents.inProgress.short', {total: inProgress})} onPress={openInProgress} />
+        )}
       </ButtonRow>
     )
   );

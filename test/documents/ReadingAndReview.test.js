@@ -96,9 +96,15 @@ test('a review stays due while a revision is open, and ends when the document is
   expect(await lab.schedules.open()).toEqual([]);
 });
 
-test('a coming review is listed as expiring', async () => {
+test('a coming review is listed as expiring and sets its reminders', async () => {
   const {lab, id} = await labWithDocument(IN_FORCE);
+  await lab.device.notifier.requestPermission();
   await moveClock(lab, '2026-12-20');
+  await lab.reminders.update();
 
   expect(await lab.schedules.expiring()).toMatchObject([{sourceId: id, dueDate: '2027-01-06'}]);
+  const reminders = await lab.device.notifier.scheduled();
+  expect(reminders.map(({fireAt, body}) => [new Date(fireAt).toISOString(), body])).toEqual(
+    ['2026-12-30', '2027-01-06'].map((day) => [at(day, '09:00'), expect.stringContaining('SOP-014')]),
+  );
 });
