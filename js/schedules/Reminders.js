@@ -17,11 +17,7 @@ async function noteIds(lab, rows, digests) {
   );
   async function store(scope) {
     for (const [id, ofReminder] of stale) {
-      await storeNotificationIds(
-        scope,
-        id,
-        ofReminder.map((row) => row.id),
-      );
+      await storeNotificationIds(scope, id, ofReminder);
     }
   }
   if (stale.size > 0) {

@@ -46,9 +46,9 @@ export async function replaceTracks({sql}, planner, tracks, plans) {
   );
 }
 
-export const storeNotificationIds = ({sql}, notificationId, itemIds) =>
+export const storeNotificationIds = ({sql}, notificationId, rows) =>
   sql(
     `UPDATE schedule INDEXED BY schedule_by_due SET notification_id = ?
-    WHERE due_date IS NOT NULL AND ${ID} IN ${LIST}`,
-    [notificationId, listOf(itemIds)],
+    WHERE due_date IS NOT NULL AND due_date IN ${LIST} AND ${ID} IN ${LIST}`,
+    [notificationId, listOf(rows.map((row) => row.dueDate)), listOf(rows.map((row) => row.id))],
   );
