@@ -84,8 +84,17 @@ describe('loggers', () => {
     expect(readingsIn('Temperature log, by date', 'Date,Temp', '2026-01-13 08:00,4')).toHaveLength(1);
   });
 
-  test('a fridge called F is not in °F', () => {
-    expect(readingsIn('Time,Fridge F temperature', '2026-01-13 08:00,4')[0].temperature).toBe('4');
+  test('an F that may be a name or a scale is asked about', () => {
+    expect(refusalOf('environment', csv('Time,Probe F', '2026-01-13 08:00,4'))).toContain('“Probe F” are in °C or °F');
+  });
+
+  test.each([
+    ['initials', 'Checked by (F. Smith)', 'Time,Temp,Initials', '2026-01-13 08:05,4,F'],
+    ['a percentage of CO2', 'Time,Temp,CO2 %', '2026-01-13 08:05,4,5'],
+    ['a running time', 'Run time,Date,Temp', '00:05:00,2026-01-13 08:05,4'],
+    ['the date of calibration', 'Calibration date,Reading time,Temp', '2025-05-05,2026-01-13 08:05,4'],
+  ])('a reading is not changed by %s beside it', (_, ...lines) => {
+    expect(readingsIn(...lines)).toEqual([{readAt: local('2026-01-13T08:05'), temperature: '4'}]);
   });
 
   test('three heading rows are read as one, and spelt times are preferred to coarse serials', () => {
@@ -140,6 +149,11 @@ describe('equipment lists', () => {
     const {rows, rejected} = readFile('equipment', bytes);
     expect(rows.map(({calibIntervalDays}) => calibIntervalDays)).toEqual(['365', '182', '90', '365']);
     expect(rejected).toEqual({6: expect.stringContaining('whole number')});
+  });
+
+  test('a serial number that a spreadsheet rounded is rejected', () => {
+    const {rejected} = readFile('equipment', csv('Asset no,Name,Serial', 'A1,Balance,1.23457E+11'));
+    expect(rejected).toEqual({2: expect.stringContaining('last digits')});
   });
 
   test('a due date is not taken for the last calibration', () => {

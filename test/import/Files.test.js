@@ -175,6 +175,7 @@ describe('limits', () => {
     ['an empty workbook', asWorkbook([]), 'is empty'],
     ['headings alone', csv('Asset no,Name'), 'no rows under the headings'],
     ['a list with no names', csv('Asset no,Model', 'A1,X'), 'column that holds “Name”'],
+    ['a very wide file', csv('a,'.repeat(501)), 'more than 500 columns'],
     ['a PDF', csv('%PDF-1.7', '1 0 obj'), 'not a spreadsheet'],
     ['a web page', csv('<!doctype html>', '<html></html>'), 'not a spreadsheet'],
     ['a picture', latin1('\x89PNG\r\n\x1a\n\0\0\0\rIHDR\0\0\0\x01'), 'not a spreadsheet'],

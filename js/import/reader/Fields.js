@@ -22,12 +22,14 @@ const location = {
   headings: named('location|place', 'room|area|fridge|freezer|storage unit', 'section|department'),
 };
 const note = {key: 'note', kind: 'text', headings: named('(note|comment|remark)s?')};
-const time = {key: 'time', kind: 'time', headings: [/\b(time|hour)\b/]};
+const time = {key: 'time', kind: 'time', headings: named('time( of day| done)?')};
 
 // Loggers pad their headings with serial numbers and channels, so theirs are matched by the words that they hold.
 const NOT_A_READING =
-  'dew|dewpt|dewpoint|alarm|limit|set|setpoint|target|range|bulb|heat index|batt|battery|units?|status|abs|absolute';
+  'dew|dewpt|dewpoint|alarm|limit|set|setpoint|target|range|bulb|heat index|batt|battery|units?|status|abs|absolute|co2|o2|level|signal|memory';
+const ANOTHER_TIME = 'elapsed|duration|due|start|stop|(calibrat|expir|export|review|download|upload)[a-z]*';
 const holding = (words, unless) => new RegExp(`^(?!.*\\b(${unless})\\b).*(${words})`);
+const timing = (...words) => words.map((word) => holding(word, ANOTHER_TIME));
 const measuring = (...words) => words.map((word) => holding(word, `${NOT_A_READING}|min|minimum|max|maximum`));
 const extreme = (key, word) => ({
   key,
@@ -80,9 +82,9 @@ export const FIELDS = {
       key: 'readAt',
       kind: 'instant',
       required: true,
-      headings: [/date ?(and )?time|time ?stamp|read at/, /\bdate\b/, /\b(time|day)\b/],
+      headings: timing('date ?(and )?time|time ?stamp|read at', '\\bdate\\b', '\\b(time|day)\\b'),
     },
-    {...time, neverBlank: true},
+    {...time, neverBlank: true, headings: timing('\\b(time|hour)\\b')},
     {
       key: 'temperature',
       kind: 'temperature',
@@ -90,6 +92,7 @@ export const FIELDS = {
         '\\bc(elsius)?\\b.*temp|temp.*\\bc(elsius)?\\b',
         '\\btemp|celsius|thermocouple',
         'fahrenheit|\\b[cf]$',
+        '^(current|actual)( reading)?$',
       ),
     },
     {key: 'humidity', kind: 'percent', headings: measuring('\\bhum|\\br ?h\\b', '%')},

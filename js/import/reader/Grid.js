@@ -1,3 +1,5 @@
+import {checkColumns} from './Limits';
+
 const NOT_PLAIN = /[^ -~]/;
 const INVISIBLE = /[^\t\n -\uffff]|[\u200b\u200e\u200f\ufeff]/g;
 
@@ -19,6 +21,7 @@ export function filledRows(worksheet, textOf) {
   worksheet['!data']?.forEach((row, index) => {
     const cells = Array.from(row, (cell) => (cell ? tidy(textOf(cell)) : ''));
     if (cells.some(Boolean)) {
+      checkColumns(filledWidth(cells));
       rows.push({number: index + 1, cells});
     }
   });

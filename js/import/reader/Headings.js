@@ -62,7 +62,10 @@ export function findHeading(rows, type) {
 function continuesHeadings({cells}, headings, type) {
   const filled = cells.filter(Boolean);
   const fitting = cells.filter((cell, index) => cell && (cell === headings[index] || UNIT.test(wordsOf(cell))));
-  return !filled.some(isValue) && (type === 'environment' ? fitting.length > 0 : fitting.length === filled.length);
+  return (
+    !filled.some(isValue) &&
+    (type === 'environment' ? fitting.length > 0 : fitting.length === filled.length && filled.length < headings.length)
+  );
 }
 
 /** A sheet split at its heading row into `{titles, headings, rows, date1904}`. Headings repeated on later pages are left out. */

@@ -2,6 +2,7 @@ import {RuleError} from '../../utilities/Errors';
 
 export const MAX_ROWS = 5000;
 export const MAX_MEGABYTES = 20;
+const MAX_COLUMNS = 500;
 
 /** How far down a sheet its headings are looked for. */
 export const MAX_LEADING_ROWS = 100;
@@ -15,6 +16,12 @@ export function checkSize(bytes, key = 'import.refused.tooLarge') {
 export function checkDataRows(count) {
   if (count > MAX_ROWS) {
     throw new RuleError('import.refused.tooManyRows', {limit: MAX_ROWS});
+  }
+}
+
+export function checkColumns(count) {
+  if (count > MAX_COLUMNS) {
+    throw new RuleError('import.refused.tooManyColumns', {limit: MAX_COLUMNS});
   }
 }
 

@@ -5,12 +5,14 @@ import {DATE_ORDERS, fittingSpellings} from './DateColumns';
 import {FIELDS} from './Fields';
 import {bestOf, shortened} from './Grid';
 import {cellsOf, columnLetter, findHeading, matchHeadings, tableOf} from './Headings';
-import {unitNamedIn, UNITS} from './ValueCells';
+import {unitNamedIn} from './ValueCells';
 
 // A mapping is `{type, sheet, headingRow, table, columns}`. `columns` gives, for each field that is read,
 // `{index, spelling, offset, unit}`: its column, and how that column is written.
 
 const SAMPLE_CELLS = 20;
+const SCALE_ALONE = /^((\W|deg ?)?[cf]|celsius|fahrenheit)$/i;
+
 const isDate = ({kind}) => kind === 'day' || kind === 'instant';
 const isSpeltDate = (text) => /\D.*\D/.test(text) && spellingOf(text) !== undefined;
 const isTime = (text) => !isSpeltDate(text) && /^\d{4}$|^\d\d?\D/.test(text) && !readTime(text).problem;
@@ -26,16 +28,13 @@ export function zoneOf(table, index) {
   return name && offsetOf(name) !== undefined ? {name, offset: offsetOf(name)} : undefined;
 }
 
-function unitOf({titles, headings, rows}, index, kind) {
-  const places = [headings[index]];
-  if (kind === 'temperature') {
-    const isUnitColumn = (column) => column === index + 1 || /unit|scale/i.test(headings[column]);
-    const unitCell = rows[0]?.cells.find(
-      (cell, column) => isUnitColumn(column) && /^(\W?[cf]|celsius|fahrenheit)$/i.test(cell),
-    );
-    places.push(unitCell ?? '', ['', ...titles.flatMap(({cells}) => cells), ...headings].join());
-  }
-  return places.map((text) => unitNamedIn(text, kind)).find(Boolean) ?? UNITS[kind][0];
+/** Undefined when the user must say, as under "Probe F". */
+function scaleOf({titles, headings, rows}, index) {
+  const isUnitColumn = (column) => /unit|scale/i.test(headings[column]) || (column === index + 1 && !headings[column]);
+  const unitCell = rows[0]?.cells.find((cell, column) => isUnitColumn(column) && SCALE_ALONE.test(cell)) ?? '';
+  const around = [...titles.flatMap(({cells}) => cells), ...headings].join();
+  const named = [headings[index], unitCell, around].map((text) => unitNamedIn(text, 'temperature')).find(Boolean);
+  return named ?? (/\bf\b/i.test(headings[index]) ? undefined : 'celsius');
 }
 
 function describeColumn(table, field, index) {
@@ -48,8 +47,11 @@ function describeColumn(table, field, index) {
   if ((field.kind === 'instant' || field.kind === 'time') && /^utc$/i.test(zoneOf(table, index)?.name)) {
     column.offset = 0;
   }
-  if (field.kind in UNITS) {
-    column.unit = unitOf(table, index, field.kind);
+  if (field.kind === 'temperature') {
+    column.unit = scaleOf(table, index);
+  }
+  if (field.kind === 'interval') {
+    column.unit = unitNamedIn(table.headings[index], 'interval') ?? 'days';
   }
   return column;
 }
@@ -80,7 +82,8 @@ function withTimesBySight(table, named) {
   const readAt = saysMore ? spelt : named.readAt;
   const next = readAt + 1;
   const timeFollows = !holdsClock(readAt) && isFree(next) && holdsClock(next) && mostly(table, next, isTime);
-  return {...named, readAt, time: named.time ?? (timeFollows ? next : undefined)};
+  const hasOwnTimes = mostly(table, readAt, (text) => /[1-9]\d?:|:\d?[1-9]/.test(text.replace(/12:00(:00)? AM/i, '')));
+  return {...named, readAt, time: hasOwnTimes ? undefined : (named.time ?? (timeFollows ? next : undefined))};
 }
 
 function proposeIndexes(table, type) {
@@ -124,6 +127,8 @@ export const withReading = (mapping, key, reading) => ({
 /** Whether a column's dates are of the shape 03/04/26, whose order the user can choose. */
 export const hasDateOrder = (column) => 'spelling' in column && [undefined, ...DATE_ORDERS].includes(column.spelling);
 
+export const needsAnswer = (column) => ['spelling', 'unit'].some((key) => key in column && !column[key]);
+
 export const fieldLabel = (key) => t(`import.fields.${key}`);
 
 /** A column as messages name it: by its heading, or else by its letter. */
@@ -143,12 +148,10 @@ export function obstacleIn(mapping) {
   if (type === 'environment' && !columns.temperature && !columns.humidity) {
     return new RuleError('import.refused.readingNeeded');
   }
-  const undecided = Object.values(columns).find((column) => hasDateOrder(column) && !column.spelling);
+  const undecided = Object.values(columns).find(needsAnswer);
   if (undecided) {
     const {index} = undecided;
-    return new RuleError('import.refused.dateOrderNeeded', {
-      column: columnName(table, index),
-      value: cellsOf(table, index, 1)[0],
-    });
+    const key = hasDateOrder(undecided) ? 'import.refused.dateOrderNeeded' : 'import.refused.scaleNeeded';
+    return new RuleError(key, {column: columnName(table, index), value: cellsOf(table, index, 1)[0]});
   }
 }

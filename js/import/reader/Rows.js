@@ -7,6 +7,7 @@ import {columnName, fieldLabel, obstacleIn} from './Mapping';
 import {readInterval, readOutcome, readPercent, readTemperature, readYesNo} from './ValueCells';
 
 const SPREADSHEET_ERROR = /^#(N\/A|[A-Z/\d]+[!?]|#+)$/;
+const ROUNDED_CODE = /^\d[.,]\d+E\+\d\d$/;
 const STANDS_FOR_BLANK = /^([-–—/]+|n\/?a|none|not (applicable|needed|required))$/i;
 
 const READERS = {
@@ -31,6 +32,9 @@ export function readCell({columns, table}, {key, kind, required, neverBlank}, te
   }
   if (text.includes('\ufffd')) {
     return {problem: 'import.problems.undecodable'};
+  }
+  if (kind === 'text' && ROUNDED_CODE.test(text)) {
+    return {problem: 'import.problems.roundedCode'};
   }
   return SPREADSHEET_ERROR.test(text)
     ? {problem: 'import.problems.errorCell'}

@@ -32,6 +32,16 @@ function decode(bytes, length = FIRST_PART_BYTES) {
   return length >= bytes.length ? text : decode(bytes, length * 2);
 }
 
+// A spreadsheet that was formatted to its last row is saved with a million rows of bare separators.
+function withoutEmptyTail(text) {
+  let end = text.length;
+  while (end > 0 && ',;\t\r\n'.includes(text[end - 1])) {
+    end--;
+  }
+  const lineEnd = text.indexOf('\n', end);
+  return lineEnd < 0 ? text : text.slice(0, lineEnd);
+}
+
 /** Undoes the two ways in which a CSV keeps a spreadsheet from interpreting text: `="007"` and `'=text`. */
 function textOf({v: text}) {
   return text[0] === '=' || text[0] === "'" ? text.replace(/^="(.*)"$|^'(?=[=+\-@])/, '$1') : text;
@@ -84,7 +94,7 @@ function checkQuotes(worksheet, text) {
 export function readTextFile(bytes, type) {
   const decoded = decode(bytes);
   const [sepLine = '', declared] = /^"?sep=([\t;|,])"?(?:\r\n?|\n)/i.exec(decoded) ?? [];
-  const text = decoded.slice(sepLine.length);
+  const text = withoutEmptyTail(decoded.slice(sepLine.length));
   const worksheet = parse(text, declared ?? findSeparator(text, type));
   checkQuotes(worksheet, text);
   return {name: '', hidden: false, date1904: false, rows: filledRows(worksheet, textOf)};

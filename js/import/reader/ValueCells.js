@@ -16,15 +16,13 @@ const DAYS_IN = {days: 1, weeks: 7, months: 365 / 12, years: 365};
 export const UNITS = {temperature: ['celsius', 'fahrenheit'], interval: Object.keys(DAYS_IN)};
 
 // A lone letter is a scale only where it cannot be a name, as in "Fridge F". A Latin-1 degree sign arrives as U+FFFD.
+const BEFORE_SCALE = String.raw`[°º˚\ufffd] ?|(deg(rees?)?|temp(erature)?|units?|scale)( in)?[\W_]*`;
 const scaleNames = (letter, names) =>
-  new RegExp(
-    `(^|[°º˚\ufffd([]|(deg(rees?)?|temp(erature)?|units?|scale)( in)?[\\W_]*) ?${letter}(?![a-z\\d-])|${names}`,
-    'i',
-  );
+  new RegExp(`(${BEFORE_SCALE})${letter}(?![a-z\\d-])|(^|[([])o?${letter}($|[)\\]])| o${letter}$|${names}`, 'i');
 
 const UNIT_NAMES = {
   celsius: scaleNames('c', '℃|celsius|centigrade'),
-  fahrenheit: scaleNames('f', '℉|\\(of\\)|fahrenheit'),
+  fahrenheit: scaleNames('f', '℉|fahrenheit'),
   days: /\bd\b|days?\b/i,
   weeks: /(wk|week)s?\b/i,
   months: /(\bmo|mth|month)s?\b/i,
@@ -46,7 +44,7 @@ export function readDecimal(text, options) {
 
 /** In °C. A scale written in the cell outranks the column's. */
 export function readTemperature(text, unit) {
-  const written = /\s*(?:[°º˚]?\s?([cf])|[℃℉°])$/i.exec(text);
+  const written = /(?:[°º˚]? ?[cf]|[℃℉°])$/i.exec(text);
   const number = readDecimal(written ? text.slice(0, written.index) : text);
   const scale = (written && unitNamedIn(written[0].trim(), 'temperature')) || unit;
   if (number.problem || scale === 'celsius') {
@@ -55,7 +53,7 @@ export function readTemperature(text, unit) {
   return readDecimal(Big(number.value).minus(32).times(5).div(9).toFixed(3));
 }
 
-export const readPercent = (text) => readDecimal(text.replace(/\s*%\s*(rh)?$/i, ''));
+export const readPercent = (text) => readDecimal(text.replace(/% ?(rh)?$/i, ''));
 
 const NAMED_INTERVALS = [
   [/^daily$/, '1 day'],
@@ -69,7 +67,7 @@ const NAMED_INTERVALS = [
 /** In whole days, rounded down so that nothing falls due late. */
 export function readInterval(cell, columnUnit) {
   const text = (/[a-z]$/i.test(cell) && NAMED_INTERVALS.find(([name]) => name.test(wordsOf(cell)))?.[1]) || cell;
-  const written = /\s*[a-z]+\.?$/i.exec(text);
+  const written = /[a-z]{1,6}\.?$/i.exec(text);
   const unit = written ? unitNamedIn(written[0], 'interval') : columnUnit;
   if (!unit) {
     return problem('notANumber');

@@ -7,7 +7,7 @@ import {formatDay, formatInstant} from '../../locale/Formats';
 import {isoText, readDate} from '../reader/DateCells';
 import {DATE_ORDERS, instantOf} from '../reader/DateColumns';
 import {cellsOf} from '../reader/Headings';
-import {fieldLabel, hasDateOrder, withColumn, withReading, zoneOf} from '../reader/Mapping';
+import {fieldLabel, hasDateOrder, needsAnswer, withColumn, withReading, zoneOf} from '../reader/Mapping';
 import {readCell} from '../reader/Rows';
 import {UNITS} from '../reader/ValueCells';
 import {OptionField} from './OptionField';
@@ -57,7 +57,7 @@ function Reading({mapping, field, onChange}) {
   return (
     <>
       {hasDateOrder(column) && <DateOrder table={table} column={column} onChange={onChange} />}
-      {column.unit && (
+      {field.kind in UNITS && (
         <Choices
           label={t('import.mapping.unit')}
           options={UNITS[field.kind].map((value) => ({value, label: t(`import.units.${value}`)}))}
@@ -91,10 +91,10 @@ function Reading({mapping, field, onChange}) {
 export function ColumnCard({mapping, field, options, onChange}) {
   const {t} = useTranslation();
   const column = mapping.columns[field.key];
-  const needsAnswer = column ? hasDateOrder(column) && !column.spelling : field.required;
+  const isOpen = column ? needsAnswer(column) : field.required;
   const choose = (index) => onChange(withColumn(mapping, field, index));
   return (
-    <Card tone={needsAnswer ? 'todo' : undefined} label={fieldLabel(field.key)}>
+    <Card tone={isOpen ? 'todo' : undefined} label={fieldLabel(field.key)}>
       <OptionField
         label={fieldLabel(field.key)}
         required={field.required}
