@@ -10,6 +10,9 @@ const CONTROLS = {
   bedside: {test: 'bedside', level: 'Low', lot: 'GM-5520', targetMean: 55, targetSd: 4, places: 0, cycleDays: 7},
 };
 
+// The lab tried the app on glucose first, and moved its other controls across later.
+const PILOTED = ['glucose1', 'glucose2'];
+const ROLL_OUT = 100;
 const LOT_CHANGE = 150;
 const NEW_LOTS = {glucose1: {lot: '45871', targetMean: 100}, glucose2: {lot: '45872', targetMean: 290}};
 
@@ -66,25 +69,33 @@ const reviewLastMonth = ({lab, devices, staff, at}) =>
     })),
   );
 
+async function addControls({lab, tests, qcSeries}, names) {
+  for (const name of names) {
+    const {test, places, ...target} = CONTROLS[name];
+    const {id, values} = tests[test];
+    const assay = {analyte: values.name, unit: values.unit, device: values.device, test: id};
+    qcSeries[name] = await lab.records.add('qc_series', {...assay, ...target});
+  }
+}
+
 export const qcChapter = {
-  async begin(story) {
-    Object.assign(story, {qcSeries: {}, qcRecent: {}});
-    for (const [name, {test, places, ...target}] of Object.entries(CONTROLS)) {
-      const {id, values} = story.tests[test];
-      const assay = {analyte: values.name, unit: values.unit, device: values.device, test: id};
-      story.qcSeries[name] = await story.lab.records.add('qc_series', {...assay, ...target});
-    }
-  },
+  begin: (story) => addControls(Object.assign(story, {qcSeries: {}, qcRecent: {}}), PILOTED),
 
   async eachDay(story) {
     const {lab, staff, chance, day, daysAgo} = story;
     if (daysAgo === LOT_CHANGE) {
       await changeLots(story);
     }
+    if (daysAgo === ROLL_OUT) {
+      await addControls(
+        story,
+        Object.keys(CONTROLS).filter((name) => !PILOTED.includes(name)),
+      );
+    }
     const operatorId = chance.pick([staff.jun, staff.rita, staff.omar]).id;
     const isDue = (name) =>
       (daysAgo - 1) % (CONTROLS[name].cycleDays ?? 1) === 0 && !(daysAgo === 0 && PENDING_TODAY.includes(name));
-    const results = Object.keys(CONTROLS)
+    const results = Object.keys(story.qcSeries)
       .filter(isDue)
       .flatMap((name) => runControl(story, name));
     await lab.records.addMany(
