@@ -2,7 +2,6 @@ import {useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {AidNote} from '../../controls/AidNote';
 import {Banner} from '../../controls/Banner';
-import {Keypad} from '../../controls/Keypad';
 import {errorText} from '../../locale/Locale';
 import {typeOf} from '../../records/Definitions';
 import {useSteadyLabQuery} from '../../store/LabQuery';
@@ -11,13 +10,14 @@ import {LastSaved} from './LastSaved';
 import {NoteChoice} from './NoteChoice';
 import {Readout} from './Readout';
 
-/** One step of a KeypadScreen. The keys stay put while the judgement and the note come and go above them. */
-export function KeypadEntry({type, noteKey, Verdict, step, value, note, failure, isOver, lastSaved, onChange}) {
+/** One step of a KeypadScreen. Its child, the keypad, stays put while the judgement and the note come and go above them. */
+export function KeypadEntry({type, noteKey, Verdict, step, isSettled, lastSaved, onNote, children, ...typed}) {
+  const {value, note, failure} = typed;
   const scrollRef = useRef(null);
   const preview = useSteadyLabQuery(
     async (lab) => ({...(await lab.records.preview(type, {...step.input, value})), step}),
     [step.input, value],
-    isOver,
+    isSettled,
   );
   const {record, problems = {}} = preview?.step === step ? preview : {};
   const {value: unfinished, [noteKey]: needsNote, ...refusals} = problems;
@@ -43,17 +43,13 @@ export function KeypadEntry({type, noteKey, Verdict, step, value, note, failure,
             field={typeOf(type).fieldsByKey[noteKey]}
             value={note}
             isMissed={Boolean(failure?.problems)}
-            onChange={(chosen) => onChange({note: chosen})}
+            onChange={onNote}
           />
         )}
         {failure && !failure.problems && !refusal && <Banner tone="problem" message={errorText(failure)} />}
         {lastSaved && !needsNote && <LastSaved id={lastSaved.id} />}
       </ScrollView>
-      {!refusal && (
-        <View style={styles.keys}>
-          <Keypad value={value} onChange={(next) => onChange({value: next})} />
-        </View>
-      )}
+      {!refusal && <View style={styles.keys}>{children}</View>}
     </>
   );
 }
