@@ -1,5 +1,4 @@
 import {formatShortDay} from '../locale/Formats';
-import {t} from '../locale/Locale';
 import {stateOf} from '../records/Values';
 import {daysBetween, daysOf} from '../utilities/Dates';
 import {distinct} from '../utilities/Lists';
@@ -9,13 +8,7 @@ import {hourOf, USUAL_HOURS} from './Slots';
 const NOON = 12;
 const DAYS_PER_TICK = 7;
 
-const limitLine = (y, name) => ({
-  y,
-  label: y,
-  rightLabel: t(`environment.chart.${name}`),
-  tone: 'problem',
-  dashed: true,
-});
+const limitLine = (y) => ({y, label: y, tone: 'problem', dashed: true});
 
 /** A month of readings between their limits. A missed reading is a cross on the axis and a break in the trace. */
 export function environmentChartSpec({period, readings, ranges, missed}, markedId) {
@@ -34,7 +27,7 @@ export function environmentChartSpec({period, readings, ranges, missed}, markedI
     xTicks: days
       .filter((_, n) => n % DAYS_PER_TICK === 0)
       .map((day) => ({x: xOf(day, NOON), label: formatShortDay(day)})),
-    lines: ['min', 'max'].flatMap((end) => distinct(ranges.map((range) => range[end])).map((y) => limitLine(y, end))),
+    lines: distinct(ranges.flatMap(({min, max}) => [min, max])).map(limitLine),
     bands: ranges.map(({min, max}) => ({from: min, to: max})),
     points: [...points, ...gaps.map((x) => ({x, y: null}))],
     gaps,

@@ -5,10 +5,12 @@ import {useLabState} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
 import {rangeText} from './Wording';
 
+const useHasLimits = () => useLabState((state) => state.counts.env_limit > 0);
+
 /** Leads to the chart of a limit, to a reading's month on it or, with no record, to the first chart. */
 export function ChartLink({record}) {
   const {t} = useTranslation();
-  const hasLimits = useLabState((state) => state.counts.env_limit > 0);
+  const hasLimits = useHasLimits();
   const limit = record?.values.limit;
   return (
     hasLimits && (
@@ -25,14 +27,15 @@ export function ChartLink({record}) {
 
 export function RoundLink() {
   const {t} = useTranslation();
+  const hasLimits = useHasLimits();
   const count = useLabQuery((lab) => lab.environment.pending())?.now.length;
   return (
-    count > 0 && (
+    hasLimits && (
       <LinkCard
         icon="dialpad"
-        tone="todo"
+        tone={count > 0 ? 'todo' : undefined}
         title={t('environment.round.title')}
-        subtitle={t('environment.round.pending', {count})}
+        subtitle={count === undefined ? t('controls.loading') : t('environment.round.pending', {count})}
         to="Round"
       />
     )

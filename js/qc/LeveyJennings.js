@@ -13,7 +13,7 @@ import {chipOf, nameOf} from '../records/Describe';
 import {joinParts} from '../utilities/Text';
 import {qcChartSpec} from './ChartSpec';
 import {RuleHits, useRuleHits} from './RuleHits';
-import {distanceText, figuresOf, ruleNames} from './Wording';
+import {distanceText, figuresOf} from './Wording';
 
 /** The chart, its figures and its rule hits. Tapping a point or a hit marks the results behind its verdict. */
 export function LeveyJennings({chart, resultId, onPickHit}) {
@@ -31,7 +31,7 @@ export function LeveyJennings({chart, resultId, onPickHit}) {
     return (
       <ItemCard
         key={result.id}
-        title={joinParts(ruleNames(result.values), amountOf(result))}
+        title={joinParts(result.values.ruleHits, amountOf(result))}
         subtitle={distanceText(result.values.z)}
         caption={formatInstant(result.occurredAt)}
         chip={chip}

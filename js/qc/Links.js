@@ -3,17 +3,16 @@ import {useTranslation} from 'react-i18next';
 import {ItemCard} from '../controls/ItemCard';
 import {PickerSheet} from '../controls/PickerSheet';
 import {textOf} from '../records/Describe';
-import {isInactive} from '../records/Values';
 import {useGo} from '../shell/Go';
 import {LinkCard} from '../shell/LinkCard';
-import {useLabState} from '../store/LabContext';
-import {useLabQuery} from '../store/LabQuery';
-import {groupBy} from '../utilities/Lists';
+import {useLab, useLabState} from '../store/LabContext';
+
+const useHasSeries = () => useLabState((state) => state.counts.qc_series > 0);
 
 /** Leads to the chart of a series, to a result's place on it or, with no record, to the first chart. */
 export function ChartLink({record}) {
   const {t} = useTranslation();
-  const hasSeries = useLabState((state) => state.counts.qc_series > 0);
+  const hasSeries = useHasSeries();
   const series = record?.values.series;
   return (
     hasSeries && (
@@ -32,32 +31,31 @@ export function ChartLink({record}) {
 export function RunLink() {
   const {t} = useTranslation();
   const go = useGo();
-  const [isPicking, setPicking] = useState(false);
-  const all = useLabQuery((lab) => lab.qc.series()) ?? [];
-  const inUse = all.filter((series) => ![series, series.links.device].some((one) => one && isInactive(one)));
-  const runs = [...groupBy(inUse, (series) => series.values.device).values()];
-  const start = (index) => go.to('QcRun', {seriesIds: runs[index].map(({id}) => id)});
-  const options = runs.map((run, value) => ({
+  const lab = useLab();
+  const hasSeries = useHasSeries();
+  const [choices, setChoices] = useState(null);
+  const start = (run) => go.to('QcRun', {seriesIds: run.map(({id}) => id)});
+
+  async function choose() {
+    const runs = await lab.qc.runs();
+    return runs.length > 1 ? setChoices(runs) : start(runs.flat());
+  }
+
+  const optionOf = (run, value) => ({
     value,
     label: textOf(run[0], 'device') || t('qc.run.noInstrument'),
     detail: t('qc.run.controls', {count: run.length}),
-  }));
+  });
   return (
-    runs.length > 0 && (
+    hasSeries && (
       <>
-        <ItemCard
-          chevron
-          icon="dialpad"
-          title={t('qc.run.enter')}
-          subtitle={t('qc.run.hint')}
-          onPress={() => (runs.length > 1 ? setPicking(true) : start(0))}
-        />
+        <ItemCard chevron icon="dialpad" title={t('qc.run.enter')} subtitle={t('qc.run.hint')} onPress={choose} />
         <PickerSheet
-          visible={isPicking}
+          visible={Boolean(choices)}
           title={t('qc.run.instrument')}
-          options={options}
-          onChange={start}
-          onClose={() => setPicking(false)}
+          options={choices?.map(optionOf)}
+          onChange={(index) => start(choices[index])}
+          onClose={() => setChoices(null)}
         />
       </>
     )

@@ -7,13 +7,13 @@ import {chipOf, textOf} from '../records/Describe';
 import {useGo} from '../shell/Go';
 import {joinParts} from '../utilities/Text';
 import {RESULT} from './Neighbours';
-import {distanceText, ruleNames, targetText} from './Wording';
+import {distanceText, targetText} from './Wording';
 
 function Verdict({record}) {
   const {tone, label} = chipOf(record);
   return (
     <>
-      <Chip tone={tone} label={joinParts(label, ruleNames(record.values))} />
+      <Chip tone={tone} label={joinParts(label, record.values.ruleHits)} />
       <Text variant="caption" muted>
         {distanceText(record.values.z)}
       </Text>
@@ -48,7 +48,7 @@ export function QcRunScreen({route}) {
       Verdict={Verdict}
       loadSteps={async (lab) => (await lab.qc.planRun(route.params.seriesIds)).map(stepOf)}
       save={(lab, input) => lab.qc.saveInRun(input)}
-      empty={<EmptyState icon="target" title={t('qc.gone')} />}
+      empty={<EmptyState icon="target" title={t('qc.noneInUse')} message={t('qc.noneInUseHint')} />}
     />
   );
 }

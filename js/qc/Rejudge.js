@@ -2,6 +2,7 @@ import {t} from '../locale/Locale';
 import {groupBy} from '../utilities/Lists';
 import {judgeAmongNeighbours, otherLevels, resultsOf} from './Neighbours';
 import {REACH} from './Westgard';
+import {ruleNames} from './Wording';
 
 const BEARING_KEYS = ['series', 'value', 'mean', 'sd', 'runId', 'problemCorrected'];
 
@@ -28,7 +29,8 @@ async function storeVerdicts(scope, results) {
   for (const [index, {violations, accepted}] of verdicts.entries()) {
     const {id, values} = results[index];
     if (String(violations) !== String(values.violations ?? [])) {
-      await scope.amend(id, {violations, accepted}, {reason: t('qc.judgedAgain')});
+      const ruleHits = ruleNames({violations, accepted});
+      await scope.amend(id, {violations, accepted, ruleHits}, {reason: t('qc.judgedAgain')});
     }
   }
 }

@@ -1,6 +1,7 @@
 import {Banner} from '../controls/Banner';
-import {stateOf} from '../records/Values';
+import {chipOf} from '../records/Describe';
 import {useSteadyLabQuery} from '../store/LabQuery';
+import {joinParts} from '../utilities/Text';
 import {ruleName} from './Wording';
 
 /** A result's named rule hits, each with the results behind it and its sentence. */
@@ -13,5 +14,10 @@ export function useRuleHits(result) {
 /** Why a saved or previewed result has its verdict. */
 export const RuleHits = ({record}) =>
   useRuleHits(record).map(({rule, sentence}) => (
-    <Banner key={rule} tone={stateOf(record).tone} title={ruleName(rule)} message={sentence} />
+    <Banner
+      key={rule}
+      tone={chipOf(record).tone}
+      title={joinParts(chipOf(record).label, ruleName(rule))}
+      message={sentence}
+    />
   ));

@@ -3,6 +3,7 @@ import {judgeAmongNeighbours, RESULT} from './Neighbours';
 import {rejudge} from './Rejudge';
 import {assayOf} from './Series';
 import {zOf} from './Westgard';
+import {ruleNames} from './Wording';
 
 const hasChangedAssay = (result, previous) =>
   previous && assayOf(previous.links.series) !== assayOf(result.links.series);
@@ -15,7 +16,7 @@ export const resultRules = {
   async derive(scope, result, previous) {
     const target = yardstickOf(result, 'series');
     if (!target || !result.values.value) {
-      return {z: null, violations: null, accepted: null};
+      return {z: null, violations: null, accepted: null, ruleHits: null};
     }
     const values = {
       ...result.values,
@@ -23,6 +24,6 @@ export const resultRules = {
       ...(hasChangedAssay(result, previous) && {runId: null}),
     };
     const [{violations, accepted}] = await judgeAmongNeighbours(scope, [{...result, values}]);
-    return {...values, z: zOf(values), violations, accepted};
+    return {...values, z: zOf(values), violations, accepted, ruleHits: ruleNames({violations, accepted})};
   },
 };

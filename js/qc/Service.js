@@ -1,4 +1,6 @@
+import {isInactive} from '../records/Values';
 import {addDays, earliest} from '../utilities/Dates';
+import {groupBy} from '../utilities/Lists';
 import {qcChartData} from './ChartData';
 import {judgeAmongNeighbours, otherLevels, RESULT, resultsOf} from './Neighbours';
 import {assayOf, sortSeries} from './Series';
@@ -9,6 +11,13 @@ export const RESULTS_FOR_TARGET = 20;
 const MOST_OBSERVED = 200;
 const CHART_DAYS = 30;
 const DAYS_AFTER_RESULT = 7;
+
+const everySeries = async ({records}) => sortSeries(await records.find({of: 'qc_series'}));
+
+async function runsInUse(scope) {
+  const isInUse = (series) => ![series, series.links.device].some((record) => record && isInactive(record));
+  return [...groupBy((await everySeries(scope)).filter(isInUse), (series) => series.values.device).values()];
+}
 
 async function planRun(scope, seriesIds) {
   const runIds = {};
@@ -54,7 +63,10 @@ async function usualPeriod(scope, seriesId, resultId) {
 
 /** `lab.qc` */
 export const createQc = (lab) => ({
-  series: () => lab.read(async ({records}) => sortSeries(await records.find({of: 'qc_series'}))),
+  series: () => lab.read(everySeries),
+
+  /** The series in use, in one list for each instrument. */
+  runs: () => lab.read(runsInUse),
 
   /** `[{series, runId}]` in the order of entry. The levels of one analyte on one instrument share a `runId`. */
   planRun: (seriesIds) => lab.read((scope) => planRun(scope, seriesIds)),

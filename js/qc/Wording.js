@@ -1,14 +1,13 @@
 import {t} from '../locale/Locale';
 import {typeOf} from '../records/Definitions';
 import {optionLabel} from '../records/Describe';
-import {RESULT} from './Neighbours';
 import {WARNING_RULE} from './Westgard';
 
 /** The rules worth naming: beside a rejection, the warning goes without saying. */
 export const namedRules = ({violations = [], accepted}) =>
   violations.filter((rule) => accepted || rule !== WARNING_RULE);
 
-export const ruleName = (rule) => optionLabel(typeOf(RESULT).fieldsByKey.violations, rule);
+export const ruleName = (rule) => optionLabel(typeOf('qc_series').fieldsByKey.rules, rule);
 
 /** "1-3s, 2-2s" */
 export const ruleNames = (values) => namedRules(values).map(ruleName).join(', ');

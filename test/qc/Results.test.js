@@ -21,7 +21,7 @@ test('Acceptance 6: 107 against 100 ± 2 is a 1_3s rejection that needs a note a
 
   const result = await addResult(lab, series, '107', {action});
 
-  expect(result.values).toMatchObject({z: '3.5', violations: ['1_2s', '1_3s'], accepted: false});
+  expect(result.values).toMatchObject({z: '3.5', violations: ['1_2s', '1_3s'], ruleHits: '1-3s', accepted: false});
   expect(qcChartSpec(await lab.qc.chart(series.id)).points).toMatchObject([{id: result.id, y: '3.5', tone: 'problem'}]);
   expect(await lab.qc.explain(result)).toMatchObject([
     {rule: '1_3s', sentence: '107 is 3.5 SD above the mean, beyond the 3 SD limit.'},
