@@ -3,6 +3,7 @@ import {wording} from '../locale/Locale';
 import {dayOf} from '../utilities/Dates';
 import {RuleError} from '../utilities/Errors';
 import {joinParts} from '../utilities/Text';
+import {isSame} from './AuditQueries';
 import {keepPeriods} from './Dated';
 import {typesOf} from './Definitions';
 import {textOf} from './Describe';
@@ -32,7 +33,15 @@ export function compute(type, record) {
 
 function readEntry(scope, type, input, keptValues, previous) {
   const {values: read, problems} = readFields(type.inputFields, input, scope);
-  const {occurredAt = previous?.occurredAt ?? scope.now, operatorId = scope.operatorId, ...values} = read;
+  // A value that was saved stays good when the clock is put back, or when a later release narrows its field.
+  for (const key of previous ? Object.keys(problems) : []) {
+    if (!isBlank(input[key]) && isSame(input[key], valueOf(previous, key))) {
+      read[key] = input[key];
+      delete problems[key];
+    }
+  }
+  const usual = previous || {occurredAt: scope.now, operatorId: scope.operatorId};
+  const {occurredAt = usual.occurredAt, operatorId = usual.operatorId, ...values} = read;
   const record = {
     ...previous,
     type: type.id,
@@ -46,6 +55,9 @@ function readEntry(scope, type, input, keptValues, previous) {
   return {record, problems};
 }
 
+const areUnchanged = (keys, record, previous) =>
+  Boolean(previous) && keys.every((key) => valueOf(record, key) === valueOf(previous, key));
+
 function linkProblem(type, field, record, previous) {
   const target = record.links[field.key];
   if (field.type === 'operator') {
@@ -56,17 +68,18 @@ function linkProblem(type, field, record, previous) {
   if (!isAnother || !(field.to === 'any' || typesOf(field.to).some(({id}) => id === target.type))) {
     return problem('linkGone');
   }
-  if (field.within && target.values[field.within] !== record.values[field.within]) {
+  const isElsewhere = field.within && target.values[field.within] !== record.values[field.within];
+  if (isElsewhere && !areUnchanged([field.key, field.within], record, previous)) {
     return problem('linkElsewhere', {other: wording(type.fieldsByKey[field.within].label)});
   }
 }
 
 const boundOf = (field) => field.notBefore ?? field.notAfter ?? field.atMost;
 
-function orderProblem(type, field, record) {
+function orderProblem(type, field, record, previous) {
   const other = type.fieldsByKey[boundOf(field)];
   const pair = [field, other].map(({key}) => valueOf(record, key));
-  if (pair.some(isBlank)) {
+  if (pair.some(isBlank) || areUnchanged([field.key, other.key], record, previous)) {
     return undefined;
   }
   const params = {other: wording(other.label)};
@@ -86,7 +99,7 @@ function fieldProblem(type, field, record, previous) {
   if (field.type === 'link' || field.type === 'operator') {
     return linkProblem(type, field, record, previous);
   }
-  return boundOf(field) && orderProblem(type, field, record);
+  return boundOf(field) && orderProblem(type, field, record, previous);
 }
 
 async function applyRules(scope, type, {record, problems}, previous) {

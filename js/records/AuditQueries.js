@@ -1,7 +1,9 @@
+export const isSame = (one, other) => JSON.stringify(one) === JSON.stringify(other);
+
 /** `{key: [old, new]}` for each value that differs. */
 export function diffOf(before, after) {
   const pairs = Object.keys({...before, ...after}).map((key) => [key, [before[key] ?? null, after[key] ?? null]]);
-  return Object.fromEntries(pairs.filter(([, [old, current]]) => JSON.stringify(old) !== JSON.stringify(current)));
+  return Object.fromEntries(pairs.filter(([, pair]) => !isSame(...pair)));
 }
 
 export const writeAudit = ({sql, operatorId, now}, {entity, entityId = entity, action, diff = {}, reason = null}) =>

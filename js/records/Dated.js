@@ -1,3 +1,5 @@
+import {diffOf, isSame} from './AuditQueries';
+
 // A type's `dated` fields, such as a limit or a QC target, remember what they were and from which day.
 // `values.periods` is `[{from, ...values}]`, oldest first. The first period also covers all earlier days.
 
@@ -12,13 +14,24 @@ export const APPLIES_FROM = {
 
 const datedKeys = (type) => type.fields.filter((field) => field.dated).map((field) => field.key);
 
+/** Gives the changed values their day, and leaves the others' as they were. A day alone back-dates the latest change. */
 export function keepPeriods(type, record, today) {
-  const {appliesFrom, periods = [], ...values} = record.values;
-  const pick = (source) => Object.fromEntries(datedKeys(type).map((key) => [key, source[key] ?? null]));
-  const isChanged = periods.length === 0 || JSON.stringify(pick(values)) !== JSON.stringify(pick(periods.at(-1)));
-  const from = periods.length === 0 ? record.day : (appliesFrom ?? today);
-  const renewed = [...periods.filter((period) => period.from < from), {from, ...pick(values)}];
-  record.values = {...values, periods: isChanged || appliesFrom ? renewed : periods};
+  const {appliesFrom, periods: kept, ...values} = record.values;
+  const pick = (source, keys = datedKeys(type)) => Object.fromEntries(keys.map((key) => [key, source[key] ?? null]));
+  const periods = kept ?? [{from: record.day, ...pick(values)}];
+  const candidates = periods.slice(appliesFrom ? 0 : -1).reverse();
+  const replaced = candidates.find((period) => !isSame(pick(period), pick(values)));
+  record.values = {...values, periods};
+  if (replaced) {
+    const from = appliesFrom ?? today;
+    const changes = pick(values, Object.keys(diffOf(pick(replaced), pick(values))));
+    const since = [{from, ...pick(valuesOn(record, from))}, ...periods.filter((period) => period.from > from)];
+    const all = [
+      ...periods.filter((period) => period.from < from),
+      ...since.map((period) => ({...period, ...changes})),
+    ];
+    record.values.periods = all.filter((period, index) => index === 0 || !isSame(pick(period), pick(all[index - 1])));
+  }
 }
 
 /** A record's values, with its dated ones as they were on that day. A blank one is null. */
