@@ -2,24 +2,21 @@ import {createStore} from 'zustand/vanilla';
 import {dayOf} from '../utilities/Dates';
 import {selectOperators} from './OperatorQueries';
 import {countsByCategory} from './RecordQueries';
-import {settleSettings} from './Settings';
+import {settleSettings, stagedSettings} from './Settings';
 
 function currentOperator({operators, session}) {
   const active = operators.filter((operator) => operator.active);
   return active.find(({id}) => id === session.operatorId) ?? active[0];
 }
 
+const readShared = async (scope) => ({operators: await selectOperators(scope), counts: await countsByCategory(scope)});
+
 /**
  * What all three views share: `{settings, session, operators, operator, counts, today, revision}`. History stays in
  * SQLite, and the screen in view reads its part again whenever `revision` moves.
  */
 export async function openLabStore({clock, preferences}, database) {
-  const load = () =>
-    database.exclusive(async (sql) => ({
-      settings: await settleSettings({sql}, preferences),
-      operators: await selectOperators({sql}),
-      counts: await countsByCategory({sql}),
-    }));
+  const load = async (sql) => ({settings: await settleSettings({sql}, preferences), ...(await readShared({sql}))});
 
   const store = createStore(() => ({revision: 0}));
   const publish = (changes) =>
@@ -29,21 +26,32 @@ export async function openLabStore({clock, preferences}, database) {
       today: dayOf(clock.now()),
       revision: state.revision + 1,
     }));
-  publish({...(await load()), session: {...JSON.parse(await preferences.get('session'))}});
+  publish({...(await database.exclusive(load)), session: {...JSON.parse(await preferences.get('session'))}});
 
   return {
     store,
 
-    // It follows a commit, so it never rejects: a save reported as failed would be entered twice.
-    refresh: () => load().then(publish, () => publish({})),
+    refresh: () => database.exclusive((sql) => load(sql).then(publish, () => publish({}))),
+
+    /**
+     * The last step of a write. The store is read inside the transaction and set before anyone else has a turn, so it
+     * never lags behind the database, and nothing can fail once the write has committed.
+     */
+    async publishOnCommit(scope) {
+      const staged = await stagedSettings(scope);
+      const shared = {settings: staged ?? scope.settings, ...(await readShared(scope))};
+      scope.onCommit(async () => publish(shared));
+      scope.onCommit(async () => staged && settleSettings(scope, preferences));
+    },
 
     /** What belongs to this phone and not to the lab: who is signing, and whether an inspector holds it. */
     session: {
-      async update(changes) {
-        const session = {...store.getState().session, ...changes};
-        await preferences.set('session', JSON.stringify(session));
-        publish({session});
-      },
+      update: (changes) =>
+        database.exclusive(async () => {
+          const session = {...store.getState().session, ...changes};
+          await preferences.set('session', JSON.stringify(session));
+          publish({session});
+        }),
     },
   };
 }

@@ -54,6 +54,13 @@ export async function saveOperator(scope, input) {
 
 /** `lab.operators` */
 export const createOperators = (lab) => ({
-  save: (input) => lab.write((scope) => saveOperator(scope, input)),
+  async save(input) {
+    const saved = await lab.write((scope) => saveOperator(scope, input));
+    if (!saved.active) {
+      // Whoever has taken over goes on signing, even if this operator comes back.
+      await Promise.allSettled([lab.operators.switchTo(lab.store.getState().operator.id)]);
+    }
+    return saved;
+  },
   switchTo: (operatorId) => lab.session.update({operatorId}),
 });

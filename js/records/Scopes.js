@@ -19,7 +19,7 @@ export function indexRules(ruleSets) {
 }
 
 /** `read(work)` and `write(work)`, which hand `work` a scope: everything that a rule or a query needs. */
-export function createScopes({device, database, store, rules, refresh, readOnly}) {
+export function createScopes({device, database, store, rules, publishOnCommit, readOnly}) {
   function openScope(sql, operatorId) {
     const now = device.clock.now();
     const {settings, operator} = store.getState();
@@ -38,7 +38,7 @@ export function createScopes({device, database, store, rules, refresh, readOnly}
     return scope;
   }
 
-  async function commit(sql, work, operatorId) {
+  async function commit(sql, work, {operatorId, quiet} = {}) {
     const [ifCommitted, ifFailed] = [[], []];
     const scope = openScope(sql, operatorId);
     Object.assign(scope, createRecordWriter(scope), {
@@ -47,7 +47,13 @@ export function createScopes({device, database, store, rules, refresh, readOnly}
     });
     let tidying = ifFailed;
     try {
-      const result = await inTransaction(sql, () => work(scope));
+      const result = await inTransaction(sql, async () => {
+        const done = await work(scope);
+        if (!quiet) {
+          await publishOnCommit(scope);
+        }
+        return done;
+      });
       tidying = ifCommitted;
       return result;
     } finally {
@@ -59,15 +65,11 @@ export function createScopes({device, database, store, rules, refresh, readOnly}
     read: async (work) => work(openScope(database.sql)),
 
     /** One transaction, signed by `operatorId` or the current operator. A `quiet` one refreshes no view. */
-    async write(work, {operatorId, quiet} = {}) {
+    async write(work, options) {
       if (readOnly) {
         throw new RuleError('errors.readOnly');
       }
-      const result = await database.exclusive((sql) => commit(sql, work, operatorId));
-      if (!quiet) {
-        await refresh();
-      }
-      return result;
+      return database.exclusive((sql) => commit(sql, work, options));
     },
   };
 }

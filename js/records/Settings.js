@@ -37,11 +37,14 @@ export const FIRST_RUN_FIELDS = [SETTING_FIELDS[0], OPERATOR_FIELDS[0]];
 // database first, with its audit row or its restored records, and moved across afterwards or at the next launch.
 const PENDING = 'pendingSettings';
 
-export const stageSettings = (scope, settings) => writeMeta(scope, PENDING, settings);
+export const stageSettings = (scope, settings) =>
+  writeMeta(scope, PENDING, {...defaultsOf(SETTING_FIELDS), ...settings});
+
+export const stagedSettings = (scope) => readMeta(scope, PENDING);
 
 /** The settings in force. The caller has the database to itself. */
 export async function settleSettings(scope, preferences) {
-  const pending = await readMeta(scope, PENDING);
+  const pending = await stagedSettings(scope);
   if (pending) {
     await preferences
       .set('settings', JSON.stringify(pending))
@@ -78,8 +81,7 @@ export const createSettings = (lab) => ({
       await saveSettings({...scope, operatorId: first.id}, {department});
       return first;
     });
-    await Promise.allSettled([lab.device.notifier.requestPermission()]);
-    await lab.operators.switchTo(operator.id);
+    await Promise.allSettled([lab.device.notifier.requestPermission(), lab.operators.switchTo(operator.id)]);
     return operator;
   },
 });

@@ -11,7 +11,10 @@ function explain(error) {
   if (/database or disk is full/.test(error.message)) {
     throw new DeviceError('storageFull', error);
   }
-  throw /disk I\/O error/.test(error.message) ? new DeviceError('storageFailed', error) : error;
+  // With no room for its journal, SQLite says that it cannot open the database.
+  throw /disk I\/O error|unable to open database file/.test(error.message)
+    ? new DeviceError('storageFailed', error)
+    : error;
 }
 
 /** Runs `work` between BEGIN and COMMIT. The caller has the connection to itself. */
