@@ -15,6 +15,12 @@ async function requireFile(files, {path, name}) {
   }
 }
 
+async function removeUnlessStored(scope, localPath) {
+  if (!(await isStoredFile(scope, localPath))) {
+    await scope.device.files.remove(`${await attachmentFolder(scope)}/${localPath}`);
+  }
+}
+
 async function storeFile(scope, ownerId, file) {
   const {files} = scope.device;
   const localPath = nameIn(file.path);
@@ -22,7 +28,9 @@ async function storeFile(scope, ownerId, file) {
   if (!(await isStoredFile(scope, localPath))) {
     const target = `${await attachmentFolder(scope)}/${localPath}`;
     await requireFile(files, file);
-    scope.onFailure(() => files.remove(target));
+    scope.onFailure(() => removeUnlessStored(scope, localPath));
+    // An earlier try may have failed to clear away its copy.
+    await files.remove(target);
     await files.copy(file.path, target);
     scope.onCommit(() => files.remove(file.path));
   }
@@ -47,11 +55,8 @@ export async function storeAttachments(scope, ownerId, wanted) {
 /** Clears what a killed app left behind: copies that were never committed, and waiting files with no draft. */
 export async function sweepFiles(scope) {
   const {files} = scope.device;
-  const folder = await attachmentFolder(scope);
   for (const name of await files.list(WAITING)) {
-    if (!(await isStoredFile(scope, name))) {
-      await files.remove(`${folder}/${name}`);
-    }
+    await removeUnlessStored(scope, name);
     if (!(await isInDraft(scope, name))) {
       await files.remove(`${WAITING}/${name}`);
     }

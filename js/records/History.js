@@ -45,10 +45,10 @@ export const createHistory = (lab) => ({
       return Promise.all(rows.map((row) => describeEntry(scope, row, record)));
     }),
 
-  /** A page of the whole audit log. Its entries also have a `noun`, a `name` and, for a record, its `recordId`. */
+  /** A page of the whole audit log, which inspectors are not given. Entries also have `noun`, `name` and `recordId`. */
   page: (action, beforeSeq) =>
     lab.read(async (scope) => {
-      const rows = await selectAudit(scope, {action, beforeSeq, limit: PAGE_SIZE});
+      const rows = scope.readOnly ? [] : await selectAudit(scope, {action, beforeSeq, limit: PAGE_SIZE});
       const ids = rows.map((row) => row.entityId);
       const records = await scope.records.link(await scope.records.getMany(ids, {deleted: true, bare: true}));
       const operators = await selectOperators(scope);

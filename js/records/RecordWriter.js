@@ -4,6 +4,8 @@ import {assess, compute, setValues} from './Assess';
 import {storeAttachments} from './Attachments';
 import {diffOf, writeAudit} from './AuditQueries';
 import {typeOf} from './Definitions';
+import {removeDrafts} from './Drafts';
+import {readFields} from './FieldReaders';
 import {insertRecords, markDeleted, updateRecord} from './RecordRows';
 import {planRemoval} from './Removal';
 import {inputOf} from './Values';
@@ -30,6 +32,14 @@ export async function editableRecord(scope, id) {
     await guard(scope, record);
   }
   return record;
+}
+
+function readReason(reason) {
+  const {values, problems} = readFields([{key: 'reason', type: 'text', multiline: true}], {reason});
+  if (!values.reason) {
+    throw new RuleError(problems.reason?.key ?? 'errors.reasonNeeded', problems.reason?.params);
+  }
+  return values.reason;
 }
 
 const factsOf = ({values, occurredAt, operatorId}) => ({...values, occurredAt, operatorId});
@@ -105,14 +115,16 @@ export function createRecordWriter(scope) {
     return replace(before, after, {action: 'state_change', reason});
   }
 
-  async function removeMany(ids, reason) {
-    if (!reason?.trim()) {
-      throw new RuleError('errors.reasonNeeded');
-    }
+  async function removeMany(ids, typedReason) {
+    const reason = readReason(typedReason);
     const records = await planRemoval(scope, ids);
     for (const ofType of groupBy(records, (record) => record.type).values()) {
-      await markDeleted(scope, ofType, reason.trim());
+      await markDeleted(scope, ofType, reason);
     }
+    await removeDrafts(
+      scope,
+      records.map((record) => record.id),
+    );
     await announce(records.map((before) => ({before})));
   }
 

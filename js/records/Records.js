@@ -1,7 +1,7 @@
 import {distinct} from '../utilities/Lists';
 import {assess} from './Assess';
 import {typeOf} from './Definitions';
-import {removeDraft} from './Drafts';
+import {removeDrafts} from './Drafts';
 import {defaultsOf} from './FieldReaders';
 import {editableRecord, storedRecord} from './RecordWriter';
 import {planRemoval} from './Removal';
@@ -71,7 +71,7 @@ export function createRecords(lab) {
     /** Saves a form, and drops its draft in the same transaction. Gives the saved records. */
     saveForm: ({type, id, draftKey}, input) =>
       lab.write(async (scope) => {
-        await removeDraft(scope, draftKey);
+        await removeDrafts(scope, [draftKey]);
         return id ? [await scope.update(id, input)] : scope.addMany(type, spread(typeOf(type), input));
       }),
 

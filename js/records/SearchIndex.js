@@ -1,5 +1,6 @@
 import {wording} from '../locale/Locale';
 import {insertRows, LIST} from '../store/Sql';
+import {distinct} from '../utilities/Lists';
 import {fold} from '../utilities/Text';
 import {typeOf} from './Definitions';
 import {textOf} from './Describe';
@@ -39,7 +40,7 @@ function linkedName(target) {
 export function searchTextOf(record) {
   const type = typeOf(record.type);
   const labels = [type.kind && type.title, stateOf(record)?.label].filter(Boolean).map(wording);
-  const names = Object.values(record.links).filter(Boolean).map(linkedName);
+  const names = distinct(Object.values(record.links)).filter(Boolean).map(linkedName);
   return `${tidy([...labels, ...ownWords(record, type.fields)])} ${names.join(' ')}`;
 }
 
@@ -74,7 +75,13 @@ export async function followRename(scope, before, after) {
   }
   const linking = 'seq IN (SELECT seq FROM link WHERE target_id = ?)';
   const [where, params] = after.type ? [linking, [after.id]] : [`${linking} OR operator_id = ?`, [after.id, after.id]];
-  await scope.sql(`UPDATE record SET search = replace(search, ?, ?) WHERE ${where}`, [oldName, search, ...params]);
+  // Only once, since the record may also name another thing of the same name.
+  await scope.sql(
+    `UPDATE record
+    SET search = substr(search, 1, instr(search, ?1) - 1) || ?2 || substr(search, instr(search, ?1) + length(?1))
+    WHERE instr(search, ?1) AND (${where})`,
+    [oldName, search, ...params],
+  );
   const spans = await scope.sql(
     `SELECT type, min(occurred_at) AS first, max(occurred_at) AS last FROM record WHERE ${where} GROUP BY type`,
     params,
