@@ -27,10 +27,16 @@ function showEvidence(go, {device}, {condition, record}) {
     : go.to('Equipment', {id: device.id, tab: condition === 'calibration' ? condition : undefined});
 }
 
+function runQc(go, {device, seriesIds}, {record}) {
+  if (seriesIds.length > 0 && record?.kind !== 'qualitative') {
+    return go.to('QcRun', {seriesIds});
+  }
+  return go.add('iqc', {device: device.id, type: record?.type ?? 'iqc.qualitative', analyte: record?.values.analyte});
+}
+
 const REMEDIES = {
   calibration: showEvidence,
-  qc: (go, {device, seriesIds}) =>
-    seriesIds.length > 0 ? go.to('QcRun', {seriesIds}) : go.add('iqc.qualitative', {device: device.id}),
+  qc: runQc,
   operator: (go, {device}) => go.add('competency.authorization', {device: device.id, activity: 'perform_test'}),
   sop: (go, {device}, {record}) => (record ? go.open(record) : go.edit(device)),
 };

@@ -5,6 +5,8 @@ import {stateOf} from '../records/Values';
 import {daysBetween} from '../utilities/Dates';
 import {distinct} from '../utilities/Lists';
 
+const MOST_NAMED = 2;
+
 // A cell is `{isMet, finding, params, record}`: the key of its words, what fills them in, and the record behind it.
 const met = (finding, params, record) => ({isMet: true, finding, params, record});
 const unmet = (finding, params, record) => ({isMet: false, finding, params, record});
@@ -39,7 +41,8 @@ function operator({authorizations}) {
     return unmet(authorizations.length > 0 ? 'lapsed' : 'none', {}, authorizations[0]);
   }
   const names = distinct(current.map((authorization) => textOf(authorization, 'person')));
-  return met('authorized', {names: names.join(', ')}, current[0]);
+  const params = {names: names.slice(0, MOST_NAMED).join(', '), count: names.slice(MOST_NAMED).length};
+  return met('authorized', params, current[0]);
 }
 
 function sop({device: {links}}) {

@@ -1,6 +1,7 @@
 import {latestAuthorizations} from '../people/Authorizations';
 import {mayPerform} from '../people/Standing';
 import {isInactive} from '../records/Values';
+import {addDays, earliest, latest} from '../utilities/Dates';
 import {judgeReadiness} from './Readiness';
 
 const newestFirst = (a, b) => new Date(b.occurredAt) - new Date(a.occurredAt) || b.seq - a.seq;
@@ -12,8 +13,18 @@ function latestQcOf(device, latestResults) {
     .filter(({links: {series}}, index) => index === 0 || !series || !isInactive(series));
 }
 
+/** Control lots pile up over the years. Of the ended ones, only the last and those of this cycle can matter. */
+async function recentSeries({records, today}, device) {
+  const series = await records.find({of: 'qc_series', linkedTo: device.id, bare: true});
+  const since = earliest(
+    addDays(today, -device.values.qcCycleDays),
+    latest(...series.map(({values}) => values.endedOn)),
+  );
+  return series.filter((one) => !isInactive(one) || one.values.endedOn >= since);
+}
+
 async function rowOf(scope, device, qualitative, granted) {
-  const series = await scope.records.find({of: 'qc_series', linkedTo: device.id, bare: true});
+  const series = await recentSeries(scope, device);
   const quantitative = await Promise.all(
     series.map(({id}) => scope.records.latest({of: 'iqc.quantitative', subject: id})),
   );
@@ -33,6 +44,9 @@ export async function readinessRows(scope) {
     where: {isPoct: true},
     oldestFirst: true,
   });
+  if (devices.length === 0) {
+    return [];
+  }
   const qualitative = await scope.records.latestPerSubject('iqc.qualitative');
   const granted = await latestAuthorizations(scope, scope.today);
   return Promise.all(devices.map((device) => rowOf(scope, device, qualitative, granted)));

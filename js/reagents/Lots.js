@@ -1,11 +1,10 @@
 import {formatDay} from '../locale/Formats';
-import {setValues} from '../records/Assess';
 
 /** A lot is good through its use-by day. */
 const isExpiredOn = ({values}, day) => values.useBy < day;
 
 /** A decision is signed and dated when it is made, unless its signer or day was typed with it. */
-function decisionOf(scope, {values, day, operatorId}, previous) {
+function signDecision(scope, {values, day, operatorId}, previous) {
   const accepted = values.accepted ?? 'pending';
   if (accepted === 'pending') {
     return {accepted, acceptedBy: null, acceptedOn: null};
@@ -20,12 +19,6 @@ function decisionOf(scope, {values, day, operatorId}, previous) {
     return typed ?? (isNewDecision ? usual[key] : kept);
   }
   return {acceptedBy: signed('acceptedBy'), acceptedOn: signed('acceptedOn')};
-}
-
-// The signer is linked here, since links are filled in before values are derived.
-async function signDecision(scope, lot, previous) {
-  setValues(lot, decisionOf(scope, lot, previous));
-  await scope.records.link([lot]);
 }
 
 // A lot that was accepted in time stays accepted, and editable, after it expires.

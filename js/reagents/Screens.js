@@ -3,5 +3,5 @@ import {LotStepScreen} from './LotStepScreen';
 
 export const reagentsScreens = {
   editors: {LotStep: LotStepScreen},
-  parts: [{slot: 'record', for: 'reagent.lot', Part: LotLife}],
+  parts: [{slot: 'record.top', for: 'reagent.lot', Part: LotLife}],
 };

@@ -18,7 +18,7 @@ const SET_UP = {
   pipette: {pin: pinAt(78, 21), every: 180, last: 189, isSentOut: true},
   osmometer: {pin: pinAt(35, 93), every: 180, last: 75},
   bloodGas: {pin: pinAt(40, 135), every: 90, last: 41},
-  meter: {pin: pinAt(59, 135), every: 180, last: 66},
+  meter: {pin: pinAt(59, 135), every: 180, last: 182},
 };
 
 const PLANS = [

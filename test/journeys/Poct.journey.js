@@ -1,0 +1,56 @@
+import {expect, test} from './support/Journey';
+import {addDevice, button, card, choose, goBack, goHome, pick, save, setUpLab, shown, tap, type} from './support/Steps';
+
+test('a POCT device goes from not ready to ready, one condition at a time', async ({page, phone}) => {
+  const setDate = async (label, day) => {
+    await card(page, label).click();
+    await phone.pickDate(day);
+  };
+  await page.clock.install({time: new Date(2026, 2, 5, 10)});
+  await setUpLab(page, phone);
+  await addDevice(page, {assetNo: 'EQ-41', name: 'Glucose meter'}, async () => {
+    await type(page, 'Calibration interval', '30');
+    await setDate('Last calibrated', '2026-01-01');
+    await choose(page, 'Point-of-care (POCT) device', 'Yes');
+  });
+  await card(page, 'Glucose meter').click();
+  await card(page, 'POCT readiness, Not ready').click();
+
+  await card(page, 'Calibration, Overdue since 31 Jan 2026').click();
+  await tap(page, 'Log calibration');
+  await choose(page, 'Outcome', 'Pass');
+  await save(page);
+  await goBack(page);
+
+  await card(page, 'QC, No QC has been run').click();
+  await type(page, 'Analyte', 'Glucose');
+  await choose(page, 'Outcome', 'As expected');
+  await save(page);
+
+  await card(page, 'Operator, Nobody is authorized').click();
+  await pick(page, 'Staff member', 'Maya Okafor');
+  await pick(page, 'Granted by', 'Maya Okafor');
+  await save(page);
+  await expect(card(page, 'Operator, Maya Okafor')).toBeVisible();
+  await expect(shown(page, '0 of 1 device ready')).toBeVisible();
+
+  await card(page, 'SOP, The register names no SOP').click();
+  await card(page, 'SOP').click();
+  await tap(page, 'Add new');
+  await choose(page, 'Already in force', 'Yes');
+  await type(page, 'Document code', 'SOP-041');
+  await type(page, 'Title', 'Bedside glucose');
+  await choose(page, 'Type', 'SOP');
+  await type(page, 'Version', '2');
+  await setDate('In force since', '2026-01-06');
+  await save(page);
+  await save(page);
+  await expect(shown(page, '1 of 1 device ready')).toBeVisible();
+
+  await goHome(page, 'Inspection');
+  await page.getByRole('button', {name: 'POCT readiness'}).click();
+  await expect(shown(page, '1 of 1 device ready')).toBeVisible();
+  await card(page, 'Calibration, Next due 4 Apr 2026').click();
+  await expect(shown(page, 'Calibrations')).toBeVisible();
+  await expect(button(page, 'Log calibration')).toBeHidden();
+});
