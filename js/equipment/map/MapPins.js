@@ -11,7 +11,7 @@ import {Pin, PIN_SIZE} from './Pin';
 import {pinAtPoint, pointOfPin} from './Viewport';
 
 const NAME_WIDTH = 160;
-const ZOOM_FOR_NAMES = 2;
+const ZOOM_FOR_NAMES = 1.5;
 
 /** Follows a place on the plan, and keeps its own size at any zoom. */
 function Anchor({stage, view, pin, device, isChosen, children}) {
