@@ -4,12 +4,26 @@ import {shareCsv} from '../utilities/Sharing';
 import {previewImport} from './Preview';
 import {checkSize} from './reader/Limits';
 import {proposeMapping} from './reader/Mapping';
-import {openSheets} from './reader/SheetFile';
+import {checkStart, openSheets} from './reader/SheetFile';
 import {rejectedRows, templateRows} from './SharedSheets';
 import {limitsByPlace, TARGETS} from './Targets';
 
+const READ_BYTES = 1024 * 1024;
 const RECORDS_PER_STEP = 1000;
 const IMPORTS_LISTED = 50;
+
+async function readWhole({files}, path) {
+  const size = await files.size(path);
+  checkSize(size);
+  const bytes = new Uint8Array(size);
+  for (let position = 0; position < size; position += READ_BYTES) {
+    bytes.set(await files.read(path, position, READ_BYTES), position);
+    if (position === 0 && size > READ_BYTES) {
+      checkStart(bytes.subarray(0, READ_BYTES));
+    }
+  }
+  return bytes;
+}
 
 function inputsOf({entries, excursions}, notes) {
   const noted = new Map(
@@ -54,9 +68,8 @@ async function undo(scope, batch, reason) {
 export function createImports(lab) {
   return {
     /** A picked file's `sheets`, and the `mapping` proposed for them. */
-    async open(type, {path, size}) {
-      checkSize(size);
-      const sheets = openSheets(await lab.device.files.read(path, 0, size), type);
+    async open(type, {path}) {
+      const sheets = openSheets(await readWhole(lab.device, path), type);
       return {sheets, mapping: proposeMapping(sheets, type)};
     },
 

@@ -29,6 +29,15 @@ const everyFiveMinutes = (values) =>
     ...values.map((value, n) => `${new Date(Date.UTC(2026, 0, 13, 0, n * 5)).toISOString()},${value}`),
   );
 
+test('a picked file is read to its end, or refused, whatever its size', async () => {
+  const lab = await openTestLab();
+  const open = (...lines) => previewOf(lab, 'equipment', csv(...lines));
+  const {rows} = await open('Asset no,Name,Manual', `A1,Fridge,${'x'.repeat(9e6)}`, 'A2,Freezer,');
+  expect(rows.map(({values}) => values.name)).toEqual(['Fridge', 'Freezer']);
+  await expect(open('')).rejects.toMatchObject({key: 'import.refused.empty'});
+  await expect(open('A1,Fridge\n'.repeat(200000))).rejects.toMatchObject({key: 'import.refused.tooManyRows'});
+});
+
 describe('equipment', () => {
   test('nothing is written until the import is confirmed, and duplicates and blanks are rejected by row', async () => {
     const lab = await openTestLab();

@@ -1,3 +1,4 @@
+import {distinct} from '../../utilities/Lists';
 import {DAY_MS, readDate, readTime, spellingOf} from './DateCells';
 import {bestOf} from './Grid';
 
@@ -8,7 +9,7 @@ const HOUR_MS = 3600000;
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'];
 
 function fittingOrders(texts) {
-  const days = [...new Set(texts.map((text) => text.replace(/,? +\d\d?:.*/, '')))];
+  const days = distinct(texts.map((text) => text.replace(/,? +\d\d?:.*/, '')));
   const [dmy, mdy, ymd] = DATE_ORDERS.map((order) => days.map((day) => readDate(day, order).value?.wall));
   const readsMore = (walls, others) => walls.some((wall, index) => wall !== undefined && others[index] === undefined);
   const spanOf = (walls) => Math.max(...walls.filter(Number.isFinite)) - Math.min(...walls.filter(Number.isFinite));
@@ -28,7 +29,7 @@ function fittingOrders(texts) {
 export function fittingSpellings(texts) {
   const spellings = texts.map(spellingOf);
   const commonest = bestOf(
-    [...new Set(['iso', ...spellings.filter(Boolean)])],
+    distinct(['iso', ...spellings.filter(Boolean)]),
     (name) => spellings.filter((spelling) => spelling === name).length,
   );
   return commonest === 'dmy' ? fittingOrders(texts.filter((_, index) => spellings[index] === 'dmy')) : [commonest];

@@ -1,18 +1,21 @@
 import {RuleError} from '../../utilities/Errors';
 import {checkSize} from './Limits';
-import {readTextFile} from './TextFile';
+import {decode, readTextFile} from './TextFile';
 import {readOldWorkbook, readWorkbook} from './Workbook';
 
-const ZIP = [0x50, 0x4b, 0x03, 0x04];
-const COMPOUND_FILE = [0xd0, 0xcf, 0x11, 0xe0];
+const WORKBOOKS = [
+  {signature: [0x50, 0x4b, 0x03, 0x04], read: readWorkbook},
+  {signature: [0xd0, 0xcf, 0x11, 0xe0], read: readOldWorkbook},
+];
 
-const startsWith = (bytes, signature) => signature.every((byte, index) => bytes[index] === byte);
+const workbookReaderFor = (bytes) =>
+  WORKBOOKS.find(({signature}) => signature.every((byte, index) => bytes[index] === byte))?.read;
 
-function sheetsIn(bytes, type) {
-  if (startsWith(bytes, ZIP)) {
-    return readWorkbook(bytes);
+/** Refuses a CSV whose first bytes already hold too many rows, before the rest is fetched. */
+export function checkStart(bytes) {
+  if (!workbookReaderFor(bytes)) {
+    decode(bytes);
   }
-  return startsWith(bytes, COMPOUND_FILE) ? readOldWorkbook(bytes) : [readTextFile(bytes, type)];
 }
 
 /**
@@ -21,7 +24,8 @@ function sheetsIn(bytes, type) {
  */
 export function openSheets(bytes, type) {
   checkSize(bytes.length);
-  const sheets = sheetsIn(bytes, type).filter(({rows}) => rows.length > 0);
+  const all = workbookReaderFor(bytes)?.(bytes) ?? [readTextFile(bytes, type)];
+  const sheets = all.filter(({rows}) => rows.length > 0);
   if (sheets.length === 0) {
     throw new RuleError('import.refused.empty');
   }

@@ -25,7 +25,7 @@ function checkIsText(text) {
 }
 
 // Decoded in growing parts, so that a long file is refused without being read to its end.
-function decode(bytes, length = FIRST_PART_BYTES) {
+export function decode(bytes, length = FIRST_PART_BYTES) {
   const text = legacyHookDecode(bytes.subarray(0, length));
   checkIsText(text);
   checkFilledRows(countFilledLines(text));

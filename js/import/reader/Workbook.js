@@ -1,6 +1,7 @@
 import {strFromU8, Unzip, UnzipInflate, unzipSync} from 'fflate';
 import {read, SSF, utils} from 'xlsx';
 import {RuleError} from '../../utilities/Errors';
+import {sum} from '../../utilities/Lists';
 import {serialText} from './DateCells';
 import {filledRows, filledWidth} from './Grid';
 import {checkFilledRows, checkSize, MAX_ROWS} from './Limits';
@@ -123,7 +124,7 @@ export const readWorkbook = (bytes) =>
     if (worksheets.length === 0) {
       throw new RuleError('import.refused.notASheet');
     }
-    const unpackedBytes = parts.reduce((total, {originalSize}) => total + originalSize, 0);
+    const unpackedBytes = sum(parts.map(({originalSize}) => originalSize));
     checkSize(unpackedBytes, 'import.refused.unpacksTooLarge');
     worksheets
       .filter(({originalSize}) => originalSize > LARGE_SHEET_BYTES)

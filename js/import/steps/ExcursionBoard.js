@@ -13,7 +13,8 @@ function ExcursionCard({entries, note, onPress}) {
   const {t} = useTranslation();
   const range = (...ends) => (distinct(ends).length > 1 ? t('import.range', {from: ends[0], to: ends[1]}) : ends[0]);
   const records = entries.map(({record}) => record);
-  const {location, min, max, unit} = records[0].links.limit.values;
+  const {location, unit} = records[0].links.limit.values;
+  const {limitMin, limitMax} = records[0].values;
   const seen = records.flatMap(({values}) => [values.value, values.minSeen, values.maxSeen]).filter(Boolean);
   return (
     <ItemCard
@@ -21,7 +22,7 @@ function ExcursionCard({entries, note, onPress}) {
       title={joinParts(location, `${range(Math.min(...seen), Math.max(...seen))} ${unit}`)}
       subtitle={joinParts(
         range(formatInstant(records[0].occurredAt), formatInstant(records.at(-1).occurredAt)),
-        t('import.excursions.outside', {count: records.length, limits: `${range(min, max)} ${unit}`}),
+        t('import.excursions.outside', {count: records.length, limits: `${range(limitMin, limitMax)} ${unit}`}),
       )}
       caption={note && `“${note}”`}
       chip={
