@@ -59,12 +59,12 @@ export function BackupScreen() {
       subtitle={t('backup.make.hint')}
       onBack={go.back}
       footer={<Button icon="lock-outline" label={t('backup.make.start')} onPress={make} />}>
-      <ItemCard icon="shield-lock-outline" title={status.age} subtitle={status.unsaved} chip={status.chip} />
+      <Banner tone="warning" title={t('backup.make.noRecovery')} message={t('backup.make.writeItDown')} />
       <Board title={t('backup.make.choose')}>
         <TextField {...fieldProps('passphrase')} help={t('backup.make.help', {count: MIN_CHARACTERS})} />
         <TextField {...fieldProps('repeated')} onSubmitEditing={make} />
       </Board>
-      <Banner tone="warning" title={t('backup.make.noRecovery')} message={t('backup.make.writeItDown')} />
+      <ItemCard icon="shield-lock-outline" title={status.age} subtitle={status.unsaved} chip={status.chip} />
     </JobScreen>
   );
 }
