@@ -5,7 +5,7 @@ import {formatDay} from '../locale/Formats';
 import {wording} from '../locale/Locale';
 import {typeOf} from '../records/Definitions';
 import {chipOf, isEnteredLate, textOf} from '../records/Describe';
-import {holds} from '../records/Values';
+import {isShown} from '../records/Values';
 import {useGo} from '../shell/Go';
 
 /** A field as a row for Facts. A value that is the record's state is drawn as its chip. */
@@ -22,9 +22,7 @@ export function RecordFacts({record, omit = []}) {
   const go = useGo();
   const chip = chipOf(record);
   const facts = typeOf(record.type)
-    .allFields.filter(
-      (field) => !field.hidden && textOf(record, field.key) && (!field.shownWhen || holds(field.shownWhen, record)),
-    )
+    .allFields.filter((field) => isShown(field, record) && textOf(record, field.key))
     .map((field) => {
       const target = field.type === 'link' && record.links[field.key];
       return {

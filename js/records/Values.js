@@ -26,6 +26,8 @@ export function holds(condition, record) {
   return condition.in ? [value].flat().some((one) => condition.in.includes(one)) : !isBlank(value);
 }
 
+export const isShown = (field, record) => !field.hidden && (!field.shownWhen || holds(field.shownWhen, record));
+
 export const isRequired = (field, record) =>
   Boolean(field.required || (field.requiredWhen && holds(field.requiredWhen, record)));
 

@@ -60,7 +60,7 @@ export function ExportSheet({icon = 'file-pdf-box', title, subtitle, refusal, ma
       {progress && <Progress fraction={progress.fraction} />}
       <LabContext value={lab}>{children}</LabContext>
       {refusal ? (
-        <Banner tone="todo" message={refusal} />
+        <Banner tone="warning" message={refusal} />
       ) : (
         <Text variant="caption" muted>
           {t('reports.notEncrypted')}

@@ -97,7 +97,7 @@ test('a PDF says whose it is, what it covers, who made it and when, and how the 
   expect(wordsOf(html)).toMatch(/^Clinical Chemistry List 1 record .* Status: Out of range · Search: “engineer”/);
   expect(wordsOf(html)).toContain('Period: 1 Mar 2026 to 31 Mar 2026 Made by Maya Okafor on 6 Mar 2026, 08:15');
   expect(wordsOf(html)).toContain('It is not a medical device');
-  expect(tableRows(html)).toEqual([expect.stringMatching(/9\.5 °C .* Last changed 6 Mar 2026, 08:15 Out of range/)]);
+  expect(tableRows(html)).toEqual([expect.stringMatching(/9\.5 °C .* Last changed: 6 Mar 2026, 08:15 Out of range/)]);
 });
 
 test('users’ text is only text in a PDF', async () => {
@@ -108,7 +108,7 @@ test('users’ text is only text in a PDF', async () => {
 
   expect(html).not.toContain('<script');
   expect(html).toMatch(/<head>\s*<meta http-equiv="Content-Security-Policy" content="default-src 'none';/);
-  expect(tableRows(html)[0]).toContain(`${HOSTILE} Asset number {{title}}`);
+  expect(tableRows(html)[0]).toContain(`${HOSTILE} Asset number: {{title}}`);
 });
 
 test('a PDF takes 1,000 records, and refuses one more before printing anything', async () => {

@@ -67,7 +67,7 @@ function clauseRows(plan, {id, sections}, firstPages) {
   const parent = parentClause(id);
   const isListed = parent && (!parentClause(parent) || plan.chosen.includes(id));
   const isCovered = plan.clauses.some((other) => other.sections.length > 0 && isUnderClause(other.id, id));
-  return isListed ? [[...heads, {asides: [!isCovered && t('reports.none')]}, {}]] : [];
+  return isListed ? [[...heads, {asides: [t(isCovered ? 'reports.pack.below' : 'reports.none')]}, {}]] : [];
 }
 
 /** Lists every second-level or chosen clause, and those below them that have evidence. */

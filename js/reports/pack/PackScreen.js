@@ -45,7 +45,7 @@ function ClausesField({value, onChange}) {
         multiple
         visible={isOpen}
         title={t('reports.pack.clauses')}
-        options={clauseIds.map((id) => ({value: id, label: clauseNumber(id), detail: fullClauseTitle(id)}))}
+        options={clauseIds.map((id) => ({value: id, label: `${clauseNumber(id)} ${fullClauseTitle(id)}`}))}
         value={value}
         onChange={(ids) => onChange(clauseIds.filter((id) => ids.includes(id)))}
         onClose={() => setOpen(false)}
@@ -104,7 +104,7 @@ export function PackScreen() {
       <ClausesField value={clauses} onChange={setClauses} />
       <PeriodField value={period} onChange={setPeriod} help={period.from && t('reports.pack.carried')} />
       {refusal ? (
-        <Banner tone="todo" message={errorText(refusal)} />
+        <Banner tone="problem" message={errorText(refusal)} />
       ) : (
         <ItemCard
           icon={ICON}

@@ -1,6 +1,7 @@
 import Mustache from 'mustache';
 import {formatDay, formatInstant, formatPeriod} from '../../locale/Formats';
 import {i18n, t} from '../../locale/Locale';
+import {shorten} from '../../utilities/Text';
 import {STYLE} from './Style';
 
 // Mustache looks a missing name up in the enclosing section, so no two levels here share a name.
@@ -9,7 +10,7 @@ const LINK = '<a href="{{href}}"><bdi>{{caption}}</bdi></a>';
 const CELL = [
   '{{#text}}<bdi>{{.}}</bdi> {{/text}}',
   '{{#chip}}<mark class="{{tone}}">{{label}}</mark>{{/chip}}',
-  '{{#pairs}}<span><i>{{label}}</i> <bdi>{{value}}</bdi></span> {{/pairs}}',
+  '{{#pairs}}<span><i>{{label}}:</i> <bdi>{{value}}</bdi></span> {{/pairs}}',
   `{{#links}}${LINK}{{/links}}`,
   '{{#asides}}{{#.}}<small><bdi>{{.}}</bdi></small>{{/.}}{{/asides}}',
 ].join('');
@@ -23,7 +24,7 @@ const TEMPLATE = `<!DOCTYPE html>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>{{title}}</title>
-<style>{{{style}}}</style>
+<style>{{{style}}} @page{@bottom-left{content:"{{runningTitle}}";font:8pt sans-serif} }</style>
 </head>
 <body>
 <header>
@@ -57,6 +58,10 @@ ${NAVIGATION}
 </body>
 </html>`;
 
+const LONGEST_RUNNING_TITLE = 90;
+
+const cssText = (text) => Array.from(text, (character) => `\\${character.codePointAt(0).toString(16)}`).join('');
+
 /** A table's columns, from the percentage of the page that each takes: `{date: 20, record: 80}`. */
 export const columnsOf = (widths) =>
   Object.entries(widths).map(([key, width]) => ({label: t(`reports.columns.${key}`), width}));
@@ -70,6 +75,7 @@ export function renderPage(lab, {title, subtitle, period, ways, blocks}) {
   return Mustache.render(TEMPLATE, {
     language: i18n.language,
     style: STYLE,
+    runningTitle: cssText(shorten(title, LONGEST_RUNNING_TITLE)),
     department: settings.department,
     title,
     lines: [

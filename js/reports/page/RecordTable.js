@@ -2,8 +2,12 @@ import {formatDay, formatInstant, formatTime} from '../../locale/Formats';
 import {t, wording} from '../../locale/Locale';
 import {typeOf} from '../../records/Definitions';
 import {chipOf, isEnteredLate, nounOf, textOf} from '../../records/Describe';
+import {isShown} from '../../records/Values';
 import {joinParts} from '../../utilities/Text';
 import {columnsOf} from './Page';
+
+// A yes or no that only a new record's form asks, such as "Already in force", is no fact about the record today.
+export const isExported = (field) => !field.hidden && !(field.newOnly && field.type === 'bool');
 
 /** `[{label, value}]` for a record's filled fields, except those that its name or its chip already say. */
 export function detailsOf(record) {
@@ -11,7 +15,7 @@ export function detailsOf(record) {
   const state = chipOf(record)?.label;
   const details = [];
   for (const field of fields) {
-    const value = !field.hidden && !name.includes(field.key) && textOf(record, field.key);
+    const value = isExported(field) && isShown(field, record) && !name.includes(field.key) && textOf(record, field.key);
     if (value && !(field.type === 'select' && value === state)) {
       details.push({label: wording(field.label), value});
     }

@@ -46,11 +46,11 @@ function slotCell(readings, isMissed, unit) {
   return {text: lines.join('\n'), chip: readings.map(chipOf).find(({tone}) => tone === 'problem') ?? missed};
 }
 
-/** The grid of a paper log: a row for each day, and a column for each time of day. */
-function dayGrid({limit, period, readings, missed}) {
+/** The grid of a paper log: a row for each day so far, and a column for each time of day. */
+function dayGrid({limit, period, readings, missed}, today) {
   const taken = groupBy(readings, ({day, values}) => day + (values.slot ?? ''));
   const gaps = new Set(missed.map(({day, slot}) => day + slot));
-  const days = daysOf(period);
+  const days = daysOf(period).filter((day) => day <= today);
   const slots = [...SLOTS.options, ''].filter((slot) =>
     days.some((day) => taken.has(day + slot) || gaps.has(day + slot)),
   );
@@ -105,7 +105,7 @@ export async function monthSheet(lab, {limitId, month}) {
     period,
     blocks: [
       {svg: chartToSvg({...environmentChartSpec(chart), height: CHART_HEIGHT}), facts: figuresOf(chart)},
-      dayGrid(chart),
+      dayGrid(chart, lab.store.getState().today),
       readings.length > 0 && {
         heading: t('environment.chart.excursions'),
         columns: columnsOf({date: 24, furthest: 20, action: 40, signer: 16}),
