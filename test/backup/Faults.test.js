@@ -1,6 +1,6 @@
 import {createRescue} from '../../js/backup/Backups';
 import {openLab} from '../../js/Lab';
-import {DeviceError} from '../../js/utilities/Errors';
+import {atEachStep, withFault} from '../faults/Injection';
 import {
   chemistryLab,
   contentsOf,
@@ -12,61 +12,6 @@ import {
   pickBackup,
   rememberKeys,
 } from './Labs';
-
-const STEPS = {
-  files: ['size', 'list', 'read', 'append', 'move', 'remove', 'freeSpace'],
-  preferences: ['get', 'set'],
-  connection: ['execute', 'attach', 'detach', 'close'],
-};
-
-/**
- * The same phone, on which `during(work)` meets a fault at its nth file, preference or database step. After an
- * 'error' the next step works. After a 'kill' no step ever ends. Gives how the work ended.
- */
-function withFault(phone, kind, nth) {
-  let steps = -Infinity;
-  let onKill;
-  const guarded =
-    (call) =>
-    async (...input) => {
-      steps += 1;
-      if (kind === 'kill' && steps >= nth) {
-        onKill('killed');
-        await new Promise(() => {});
-      }
-      if (steps === nth) {
-        throw new DeviceError('storageFailed');
-      }
-      return call(...input);
-    };
-  const guard = (service, names) => ({
-    ...service,
-    ...Object.fromEntries(names.map((name) => [name, guarded(service[name])])),
-  });
-
-  return {
-    device: {
-      ...phone,
-      files: guard(phone.files, STEPS.files),
-      preferences: guard(phone.preferences, STEPS.preferences),
-      database: {open: guarded(async (path) => guard(await phone.database.open(path), STEPS.connection))},
-    },
-    async during(work) {
-      steps = 0;
-      const killed = new Promise((resolve) => (onKill = resolve));
-      const outcome = await Promise.race([
-        killed,
-        work().then(
-          () => 'restored',
-          () => 'refused',
-        ),
-      ]);
-      const wasReached = steps >= nth;
-      steps = wasReached ? steps : -Infinity;
-      return wasReached ? outcome : 'unharmed';
-    },
-  };
-}
 
 let bytes;
 let restored;
@@ -85,16 +30,6 @@ async function haematologyPhone() {
   return {phone: lab.device, before};
 }
 
-/** Tries step 1, 2, 3 and so on, until the work ends before its fault. Gives the results, without repetitions. */
-async function atEachStep(attempt) {
-  const results = [];
-  for (let nth = 1; results.at(-1) !== 'unharmed'; nth++) {
-    results.push(await attempt(nth));
-  }
-  expect(results.length).toBeGreaterThan(40);
-  return [...new Set(results)];
-}
-
 async function launchAfresh(phone) {
   await phone.database.closeAll();
   return openLab(phone);
@@ -105,11 +40,11 @@ const sideOf = (lab) => (lab.store.getState().settings.department === 'Haematolo
 test('an error at any step of a restore leaves all of the old data or all of the new, and says which', async () => {
   const results = await atEachStep(async (nth) => {
     const {phone, before} = await haematologyPhone();
-    const {device, during} = withFault(phone, 'error', nth);
+    const {device, during} = withFault(phone, 'error');
     const lab = await openLab(device);
     const source = await pickBackup(phone, bytes);
 
-    const outcome = await during(() => lab.backups.restore(source));
+    const outcome = await during(() => lab.backups.restore(source), nth);
 
     await lab.refresh();
     expect(await contentsOf(lab)).toEqual(outcome === 'refused' ? before : restored);
@@ -122,17 +57,17 @@ test('an error at any step of a restore leaves all of the old data or all of the
     return outcome;
   });
 
-  expect(results.sort()).toEqual(['refused', 'restored', 'unharmed']);
+  expect(results.sort()).toEqual(['done', 'refused', 'unharmed']);
 });
 
 test('a kill at any step of a restore leaves all of the old data or all of the new, and nothing else', async () => {
   const results = await atEachStep(async (nth) => {
     const {phone, before} = await haematologyPhone();
-    const {device, during} = withFault(phone, 'kill', nth);
+    const {device, during} = withFault(phone, 'kill');
     const doomed = await openLab(device);
     const source = await pickBackup(phone, bytes);
 
-    const outcome = await during(() => doomed.backups.restore(source));
+    const outcome = await during(() => doomed.backups.restore(source), nth);
 
     const lab = await launchAfresh(phone);
     await expectContents(lab, sideOf(lab) === 'old' ? before : restored);
@@ -153,13 +88,13 @@ test.each(['error', 'kill'])('an unreadable database and its files survive a res
     await files.overwrite('data/lab.sqlite-journal', journal);
     const paths = await files.pathsUnder('data');
     const kept = await Promise.all(paths.map(files.readAll));
-    const {device, during} = withFault(phone, kind, nth);
+    const {device, during} = withFault(phone, kind);
     const source = await pickBackup(phone, bytes);
 
     const outcome = await during(async () => {
       await createRescue(device).restore(source);
       await (await openLab(device)).close();
-    });
+    }, nth);
 
     const lab = await launchAfresh(phone).catch(() => null);
     if (lab) {

@@ -1,0 +1,139 @@
+import {newVersionOf} from '../../js/documents/Versions';
+import {by, IN_FORCE, SOP} from '../documents/DocumentLab';
+import {addSample, sampleInput} from '../support/Samples';
+import {at, pickFile} from '../support/TestLab';
+import {commitImport, previewLines} from './Importing';
+
+const adding = (type, given = () => ({})) => ({
+  prepare: async (lab, made) => sampleInput(lab, type, await given(made, lab)),
+  write: (lab, made, input) => lab.records.saveForm({type, draftKey: type}, input),
+});
+
+const signing = (action, {document = 'a document', operator = 'first run', reason} = {}) => ({
+  write: (lab, made) => lab.documents[action](made[document].id, by(made[operator], reason)),
+});
+
+const importing = (type, ...lines) => ({
+  prepare: (lab) => previewLines(lab, type, ...lines),
+  write: (lab, made, preview) => commitImport(lab, preview),
+});
+
+const withFile = async (lab, input) => ({...input, attachments: [await pickFile(lab)]});
+const onDevice = (input) => (made) => ({...input, device: made['a device'].id});
+const revising = adding('document_version', (made, lab) => withFile(lab, newVersionOf(made['a document'])));
+const onBackups = (input) => () => ({...input, recordType: 'info_system.backup'});
+const planning = {
+  prepare: (lab) => pickFile(lab, {name: 'plan.png', mime: 'image/png'}),
+  write: (lab, made, picture) => lab.map.setPlan(picture),
+};
+
+const JUN = {operator: 'an operator'};
+const MISTAKE = {reason: 'A mistake'};
+const TODAY = '2026-03-05';
+
+/**
+ * One of each kind of write, in an order in which a new lab could make them. `made` holds what the earlier ones gave,
+ * by name. `prepare` meets no fault, and gives the write its input.
+ */
+export const WRITES = {
+  'first run': {write: (lab) => lab.settings.setUp({department: 'Clinical Chemistry', name: 'Maya Okafor'})},
+  settings: {write: (lab) => lab.settings.update({leadDays: 14})},
+  'an operator': {write: (lab) => lab.operators.save({name: 'Jun Tan'})},
+  'a device': adding('equipment', () => ({assetNo: 'EQ-1', calibIntervalDays: 90, maintIntervalDays: 7})),
+  'a draft': {write: (lab) => lab.drafts.keep('calibration', {outcome: 'pass'})},
+  'a record with attachments': adding('calibration', async (made, lab) =>
+    onDevice({attachments: [await pickFile(lab), await pickFile(lab, {bytes: 'label'})]})(made),
+  ),
+  'a discarded draft': {
+    prepare: (lab) => lab.drafts.keep('risk', {title: 'Flood'}),
+    write: (lab) => lab.drafts.discard('risk'),
+  },
+  'an edit': {write: (lab, made) => lab.records.update(made['a device'].id, {name: 'Cobas', calibIntervalDays: 30})},
+  'an edit of attachments': {
+    prepare: (lab) => withFile(lab, {}),
+    write: (lab, made, changes) => lab.records.update(made['a record with attachments'].id, changes),
+  },
+  'a renamed operator': {write: (lab, made) => lab.operators.save({...made['first run'], name: 'Maya Lindqvist'})},
+  'a deletion': {write: (lab, made) => lab.records.remove(made['a record with attachments'].id, MISTAKE.reason)},
+
+  'a floor plan': planning,
+  'another floor plan': planning,
+  'a pin': {write: (lab, made) => lab.map.pin(made['a device'].id, {x: 0.2, y: 0.7})},
+  'a pin taken out': {write: (lab, made) => lab.map.unpin(made['a device'].id)},
+
+  'a document': adding('document', (made, lab) => withFile(lab, SOP)),
+  submitting: signing('submit'),
+  approving: signing('approve', JUN),
+  publishing: signing('publish'),
+  acknowledging: signing('acknowledge', JUN),
+  reviewing: signing('review'),
+  'a revision': revising,
+  'returning to draft': {...signing('returnToDraft', MISTAKE), prepare: signing('submit').write},
+  'taking over': signing('takeOver', JUN),
+  discarding: signing('discard', {...JUN, ...MISTAKE}),
+  superseding: {
+    ...signing('publish'),
+    async prepare(lab, made) {
+      await revising.write(lab, made, await revising.prepare(lab, made));
+      await signing('submit').write(lab, made);
+      await signing('approve', JUN).write(lab, made);
+    },
+  },
+  'making obsolete': signing('obsolete', MISTAKE),
+  'a document in force': adding('document', () => ({...IN_FORCE, code: 'SOP-015'})),
+  retracting: signing('retract', {document: 'a document in force', ...MISTAKE}),
+
+  'a back-dated QC result': adding('iqc.quantitative', async (made, lab) => {
+    const result = {series: (await addSample(lab, 'qc_series')).id, value: '105'};
+    await lab.records.add('iqc.quantitative', result);
+    return {...result, occurredAt: at('2026-03-04')};
+  }),
+  'a QC run that rejects both levels': {
+    async prepare(lab) {
+      const level = () => addSample(lab, 'qc_series', {analyte: 'Glucose', rules: ['2_2s_run']});
+      const run = await lab.qc.planRun([(await level()).id, (await level()).id]);
+      const [first, second] = run.map(({series, runId}) => ({series: series.id, runId, value: '105'}));
+      await lab.qc.saveInRun(first);
+      return {...second, action: 'Recalibrated'};
+    },
+    write: (lab, made, result) => lab.qc.saveInRun(result),
+  },
+  'a limit': adding('env_limit', () => ({location: 'Fridge 1', slots: ['morning', 'evening']})),
+  'a round’s reading': adding('environment', (made) => ({limit: made['a limit'].id, slot: 'morning'})),
+
+  'a cycle’s first record': adding('info_system.backup', () => ({system: 'LIS'})),
+  'a cycle’s length': adding('cycle.length', onBackups({days: 14})),
+  'a pause': adding('cycle.pause', onBackups()),
+  'a pause’s end': {write: (lab, made) => lab.records.update(made['a pause'].id, {resumesOn: TODAY})},
+  'a cycle’s end': adding('cycle.end', onBackups({source: 'info_system.backup:lis'})),
+
+  'a nonconformity': adding('nonconformity', (made) => ({
+    sourceRecord: made['a round’s reading'].id,
+    immediateAction: 'Moved the stock',
+    patientImpact: 'none',
+  })),
+  'its action': {
+    write: (lab, made) =>
+      lab.nonconformities.recordAction(made['a nonconformity'].id, {
+        rootCause: 'A worn seal',
+        correctiveAction: 'Replaced it',
+        actionDoneOn: TODAY,
+      }),
+  },
+  'its closing': {write: (lab, made) => lab.nonconformities.close(made['a nonconformity'].id, {effective: 'yes'})},
+
+  'an import of equipment': importing('equipment', 'Asset no,Name', 'EQ-2,Balance', 'EQ-3,Mixer'),
+  'an import of maintenance': importing('maintenance', 'Asset no,Date,Work', 'EQ-1,2026-03-02,Oiled'),
+  'an import of readings': importing(
+    'environment',
+    'Location,Date,Temperature',
+    'Fridge 1,2026-03-03 08:00,4',
+    'Fridge 1,2026-03-04 08:00,5',
+  ),
+  'an import undone': {write: (lab, made) => lab.imports.undo(made['an import of readings'], MISTAKE.reason)},
+
+  'a fault': adding('equipment_event.fault', onDevice({takenOutOfService: true})),
+  'a return to service': adding('equipment_event.return_to_service', onDevice({needsCalibration: true})),
+  'a retirement': adding('equipment_event.retirement', onDevice()),
+  'a deactivated operator': {write: (lab, made) => lab.operators.save({id: made['first run'].id, active: false})},
+};
