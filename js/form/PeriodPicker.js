@@ -8,7 +8,7 @@ import {LabContext, useLab, useToday} from '../store/LabContext';
 import {addDays, addMonths, lastDays, monthOf} from '../utilities/Dates';
 import {FieldInput} from './inputs/FieldInput';
 
-const presetsOn = (today) => ({
+export const presetsOn = (today) => ({
   all: {},
   days30: lastDays(today, 30),
   days90: lastDays(today, 90),

@@ -31,6 +31,7 @@ export function ExportSheet({icon = 'file-pdf-box', title, subtitle, refusal, ma
   const {t} = useTranslation();
   const lab = useLab();
   const {progress, error, run, cancel} = useJob();
+  const notice = refusal || (error && errorText(error));
 
   async function send(how) {
     const isDone = await run(async (job) => {
@@ -48,7 +49,7 @@ export function ExportSheet({icon = 'file-pdf-box', title, subtitle, refusal, ma
       visible
       title={t('reports.export')}
       onClose={onClose}
-      top={error && <Banner tone="problem" message={errorText(error)} />}
+      top={notice && <Banner tone={refusal ? 'warning' : 'problem'} message={notice} />}
       footer={
         progress ? (
           <Button kind="outlined" label={t('common.cancel')} onPress={cancel} />
@@ -59,13 +60,9 @@ export function ExportSheet({icon = 'file-pdf-box', title, subtitle, refusal, ma
       <ItemCard icon={icon} title={title} subtitle={subtitle} />
       {progress && <Progress fraction={progress.fraction} />}
       <LabContext value={lab}>{children}</LabContext>
-      {refusal ? (
-        <Banner tone="warning" message={refusal} />
-      ) : (
-        <Text variant="caption" muted>
-          {t('reports.notEncrypted')}
-        </Text>
-      )}
+      <Text variant="caption" muted>
+        {t('reports.notEncrypted')}
+      </Text>
     </Sheet>
   );
 }

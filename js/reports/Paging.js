@@ -1,3 +1,4 @@
+import {withDatesInForce} from '../equipment/LastDone';
 import {RuleError} from '../utilities/Errors';
 
 const BATCH = 500;
@@ -5,11 +6,21 @@ const BATCH = 500;
 // Android gives a PDF 30 seconds. This many rows make about 50 pages.
 export const MOST_PDF_ROWS = 1000;
 
+const readPage = (lab, filter, cursor) =>
+  lab.read(async (scope) => {
+    const page = await scope.records.page({...filter, oldestFirst: true}, cursor);
+    const records = [];
+    for (const record of page.records) {
+      records.push(record.type === 'equipment' ? await withDatesInForce(scope, record) : record);
+    }
+    return {...page, records};
+  });
+
 /** Hands `visit` everything that a filter finds, oldest first, a batch at a time. */
 export async function eachBatch(lab, filter, visit) {
   let cursor;
   do {
-    const {records, next} = await lab.records.page({...filter, oldestFirst: true, limit: BATCH}, cursor);
+    const {records, next} = await readPage(lab, {...filter, limit: BATCH}, cursor);
     await visit(records);
     cursor = next;
   } while (cursor);
@@ -30,5 +41,5 @@ export function requirePrintable(rowCount) {
 /** `{records, correction}` for a PDF, oldest first. A list that is too long is refused before it is read. */
 export async function printableList(lab, filter) {
   requirePrintable(await sizeOfList(lab, filter));
-  return lab.records.page({...filter, oldestFirst: true, limit: MOST_PDF_ROWS});
+  return readPage(lab, {...filter, limit: MOST_PDF_ROWS});
 }

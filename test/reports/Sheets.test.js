@@ -3,7 +3,7 @@ import {qcChartSpec} from '../../js/qc/ChartSpec';
 import {addSample} from '../support/Samples';
 import {at, moveClock, openTestLab} from '../support/TestLab';
 import {HOSTILE, tableRows, wordsOf} from './Reading';
-import {addFridge, logReadings, MARCH, printed} from './ReportLab';
+import {addFridge, exportedCsv, logReadings, MARCH, printed} from './ReportLab';
 
 test('a month’s sheet has a row for each day, with its gaps, excursions and review', async () => {
   const lab = await openTestLab({today: '2026-02-01', time: '18:00'});
@@ -96,4 +96,15 @@ test('a vertical audit prints every line of the screen, the missing links too', 
   expect(tableRows(html)).toEqual(
     expect.arrayContaining([expect.stringMatching(/Missing$/), expect.stringContaining(HOSTILE)]),
   );
+});
+
+test('a device is exported with its latest passed calibration, not the date typed when it was registered', async () => {
+  const lab = await openTestLab();
+  const {id} = await addSample(lab, 'equipment', {lastCalibDate: '2025-03-01'});
+  await addSample(lab, 'calibration.calibration', {device: id, outcome: 'pass'});
+  const filter = {of: 'equipment', period: {}};
+
+  expect(await exportedCsv(lab, filter)).toMatchObject([{'Last calibrated': '2026-03-05'}]);
+  expect(wordsOf(await printed(lab, 'list', {title: 'Register', filter}))).toContain('Last calibrated: 5 Mar 2026');
+  expect(wordsOf(await printed(lab, 'device', {deviceId: id, period: {}}))).toContain('Last calibrated: 5 Mar 2026');
 });

@@ -5,6 +5,7 @@ import {Button} from '../../controls/Button';
 import {ItemCard} from '../../controls/ItemCard';
 import {PickerField} from '../../controls/PickerField';
 import {PickerSheet} from '../../controls/PickerSheet';
+import {presetsOn} from '../../form/PeriodPicker';
 import {formatBytes, formatPeriod} from '../../locale/Formats';
 import {errorText} from '../../locale/Locale';
 import {childClauses, clauseIds, clauseNumber, fullClauseTitle} from '../../records/Clauses';
@@ -14,7 +15,6 @@ import {useJob} from '../../shell/JobState';
 import {LinkCard} from '../../shell/LinkCard';
 import {useLab, useToday} from '../../store/LabContext';
 import {useLabQuery} from '../../store/LabQuery';
-import {addDays, addMonths} from '../../utilities/Dates';
 import {joinParts, shorten} from '../../utilities/Text';
 import {PeriodField} from '../PeriodField';
 import {SendButtons} from '../SendButtons';
@@ -86,7 +86,7 @@ export function PackScreen() {
   const job = useJob();
   const today = useToday();
   const [clauses, setClauses] = useState([]);
-  const [period, setPeriod] = useState({from: addDays(addMonths(today, -12), 1), to: today});
+  const [period, setPeriod] = useState(presetsOn(today).months12);
   const [pack, setPack] = useState();
 
   const choice = {clauses: clauses.length > 0 ? clauses : childClauses(), period};

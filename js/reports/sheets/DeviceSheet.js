@@ -1,3 +1,4 @@
+import {withDatesInForce} from '../../equipment/LastDone';
 import {t, wording} from '../../locale/Locale';
 import {categoryOf} from '../../records/Definitions';
 import {chipOf} from '../../records/Describe';
@@ -9,7 +10,7 @@ const HISTORY = ['equipment_event', 'calibration', 'maintenance'];
 export const historyFilter = (deviceId, period) => ({of: HISTORY, linkedTo: deviceId, period});
 
 export async function deviceSheet(lab, {deviceId, period}) {
-  const device = await lab.records.get(deviceId);
+  const device = await lab.read(async (scope) => withDatesInForce(scope, await scope.records.get(deviceId)));
   const {name} = device.values;
   const {records} = await printableList(lab, historyFilter(deviceId, period));
   return {
