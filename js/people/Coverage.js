@@ -11,14 +11,15 @@ import {covers} from './Standing';
 /** From best to worst. */
 export const STATUS_TONES = {authorized: 'done', expiring: 'todo', lapsed: 'problem', none: 'neutral'};
 
-function statusOf({values: {standing, validUntil}}, today) {
+function statusOf({values: {standing, validUntil}, links: {test, device}}, today) {
   if (standing === 'in_force') {
     return validUntil <= addDays(today, EXPIRING_DAYS) ? 'expiring' : 'authorized';
   }
-  return standing === 'lapsed' ? 'lapsed' : 'none';
+  const isWorkOver = [test, device].filter(Boolean).some(isInactive);
+  return standing === 'lapsed' && !isWorkOver ? 'lapsed' : 'none';
 }
 
-/** `[{authorization, status}]` for the latest authorizations that are wanted, those in the best order first. */
+/** `[{authorization, status}]` for the latest authorizations that are wanted, the best status first. */
 export async function grantsToday(scope, isWanted) {
   const authorizations = await latestAuthorizations(scope, scope.today, isWanted);
   const byStatus = groupBy(authorizations, (authorization) => statusOf(authorization, scope.today));

@@ -1,6 +1,6 @@
 // Whether an authorization held on a day, and what it covers.
 
-/** `in_force`, or why not: `revoked`, `replaced` by a later one for the same work, `lapsed`, or the person had `left`. */
+/** `in_force`, or why not: `revoked`, `replaced` by a later one for the same work, the person had `left`, or `lapsed`. */
 export function standingOn({values: {revokedOn, validUntil}}, day, {isReplaced, isOnStaff}) {
   if (revokedOn <= day) {
     return 'revoked';
@@ -8,10 +8,10 @@ export function standingOn({values: {revokedOn, validUntil}}, day, {isReplaced, 
   if (isReplaced) {
     return 'replaced';
   }
-  if (validUntil < day) {
-    return 'lapsed';
+  if (!isOnStaff) {
+    return 'left';
   }
-  return isOnStaff ? 'in_force' : 'left';
+  return validUntil < day ? 'lapsed' : 'in_force';
 }
 
 /** One for a device alone covers every test on it. One for a test alone covers that test's device. */

@@ -1,6 +1,6 @@
 import {authorizationsOn} from '../../js/people/Authorizations';
 import {cautionsOf} from '../../js/people/Cautions';
-import {staffMatrix} from '../../js/people/Coverage';
+import {staffMatrix, staffWithGrants} from '../../js/people/Coverage';
 import {chipOf} from '../../js/records/Describe';
 import {addSample} from '../support/Samples';
 import {at, currentOperator, moveClock, openTestLab, problemsOf} from '../support/TestLab';
@@ -143,6 +143,16 @@ test('the matrix leaves out former staff and withdrawn tests', async () => {
   await lab.records.update(potassium.id, {withdrawnOn: '2026-03-05'});
 
   expect(await matrixOf('test')).toEqual([['Maya Okafor'], ['Glucose', 'none']]);
+});
+
+test('a lapse stops counting against a person once the test is withdrawn', async () => {
+  const statusOfJun = async () => (await lab.read(staffWithGrants))[0].grants[0].status;
+  await authorize({validUntil: '2026-03-31'});
+  await moveClock(lab, '2026-04-01');
+  expect(await statusOfJun()).toBe('lapsed');
+
+  await lab.records.update(glucose.id, {withdrawnOn: '2026-04-01'});
+  expect(await statusOfJun()).toBe('none');
 });
 
 test('assessing or authorizing oneself is saved, with a caution', async () => {
