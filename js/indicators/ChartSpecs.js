@@ -8,6 +8,8 @@ const HEIGHT = 190;
 
 const tickAt = (day, x) => ({x, label: moment(day).format('MMM ’YY')});
 
+const lineAt = (y, name, tone) => ({y: Number(y), label: y, rightLabel: t(`indicators.${name}`), tone, dashed: true});
+
 const pointOf = (record, key, x) => ({
   id: record?.id,
   x,
@@ -23,12 +25,7 @@ export function trendSpec(indicator, trend) {
   return {
     height: HEIGHT,
     xTicks: trend.map(({month}, x) => tickAt(month, x)),
-    lines: [
-      {y: Number(target), rightLabel: t('indicators.target'), tone: 'done', dashed: true},
-      ...earlier
-        .slice(-2)
-        .map((y) => ({y: Number(y), rightLabel: t('indicators.earlierTarget'), tone: 'neutral', dashed: true})),
-    ],
+    lines: [lineAt(target, 'target', 'done'), ...earlier.slice(-2).map((y) => lineAt(y, 'earlierTarget', 'neutral'))],
     points: trend.map(({result}, x) => pointOf(result, 'value', x)),
     gaps: trend.flatMap(({result}, x) => (!result && x > first ? [x] : [])),
   };

@@ -14,10 +14,10 @@ export function CorrectiveActionScreen({route}) {
   if (!record) {
     return null;
   }
-  const {number, rootCause, correctiveAction, checkDue} = record.values;
+  const {rootCause, correctiveAction, checkDue} = record.values;
   return (
     <FieldsScreen
-      title={t('nonconformities.action.title', {number})}
+      title={t('nonconformities.action.title')}
       fields={ACTION_FIELDS}
       initialValues={{rootCause, correctiveAction, actionDoneOn: today, checkDue: checkDue >= today ? checkDue : null}}
       onSave={(answers) => nonconformities.recordAction(id, answers)}
