@@ -1,0 +1,58 @@
+import {expect, test} from './support/Journey';
+import {
+  addDevice,
+  button,
+  card,
+  choose,
+  goBack,
+  goHome,
+  openCategory,
+  openTab,
+  pick,
+  save,
+  setUpLab,
+  shown,
+  tap,
+} from './support/Steps';
+
+test('the matrix grants an authorization, with a caution, and follows its revocation', async ({page, phone}) => {
+  await setUpLab(page, phone);
+  await addDevice(page, {assetNo: 'EQ-1', name: 'Glucose meter'});
+  await openCategory(page, 'Competency and authorization');
+  await card(page, 'Staff matrix').click();
+  await pick(page, 'Rows', 'By equipment');
+
+  await tap(page, 'Maya Okafor, Glucose meter, None');
+  await pick(page, 'Granted by', 'Maya Okafor');
+  await expect(shown(page, 'This person grants their own authorization')).toBeVisible();
+  await save(page);
+
+  await tap(page, 'Maya Okafor, Glucose meter, Authorized');
+  await tap(page, 'Revoke');
+  await button(page.getByRole('dialog'), 'Revoke').click();
+  await expect(shown(page, 'Revoked on')).toBeVisible();
+  await goBack(page);
+  await expect(button(page, 'Maya Okafor, Glucose meter, None')).toBeVisible();
+});
+
+test('a person’s page shows an inspector no health record and no way to add', async ({page, phone}) => {
+  async function openProfile() {
+    await card(page, 'People').click();
+    await card(page, 'Maya Okafor').click();
+    await openTab(page, 'Profile');
+    await expect(shown(page, 'No declarations are recorded.')).toBeVisible();
+  }
+  await setUpLab(page, phone);
+  await openCategory(page, 'Staff profiles and health');
+  await openProfile();
+  await tap(page, 'Add health check');
+  await choose(page, 'Type of check', 'TB screen');
+  await save(page);
+  await expect(shown(page, 'TB screen')).toBeVisible();
+
+  await goHome(page, 'Inspection');
+  await card(page, '6.2').click();
+  await openProfile();
+  await expect(shown(page, /Health|TB screen/)).toBeHidden();
+  await expect(card(page, 'Add')).toHaveCount(0);
+});
