@@ -57,6 +57,7 @@ export const recordTables = [
     word TEXT NOT NULL,
     first_at TEXT NOT NULL,
     last_at TEXT NOT NULL,
+    seqs TEXT,
     PRIMARY KEY (type, word)
   ) WITHOUT ROWID`,
 

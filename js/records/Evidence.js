@@ -6,8 +6,8 @@ import {clausesOfShelf} from './Filing';
 
 // What `filing.by` leads to from a shelf: the shelf itself, or a value of the record that it names.
 function filingValueSql(type) {
-  const follow = (id, key) => `(SELECT trim(data -> '${key}', '"') FROM record WHERE id = ${id})`;
-  return type.filing.by.split('.').slice(1).reduce(follow, 'tally.shelf');
+  const key = type.filing.by.split('.').slice(1).pop();
+  return key ? `(SELECT trim(data -> '${key}', '"') FROM record WHERE id = tally.shelf)` : 'shelf';
 }
 
 const FILING_VALUE = `CASE type ${allTypes

@@ -39,6 +39,9 @@ function sourceOf(filter) {
   if (filter.linkedTo) {
     return 'link CROSS JOIN record USING (seq, type, occurred_at)';
   }
+  if (filter.seqs) {
+    return 'record NOT INDEXED';
+  }
   const narrowest = [
     ['batchId', 'batch'],
     ['subject', 'subject'],
@@ -61,6 +64,7 @@ function conditionsOf(type, filter) {
   const last = earliest(period?.to && addDays(period.to, 2), before?.occurredAt, span?.last);
   return [
     ['type = ? AND deleted_at IS NULL', type],
+    filter.seqs && [`seq IN ${LIST}`, filter.seqs],
     linkedTo && ['target_id = ?', linkedTo],
     batchId && ['batch_id = ?', batchId],
     subject !== undefined && oneOf('subject IS NOT NULL AND subject', subject),

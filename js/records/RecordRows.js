@@ -1,6 +1,6 @@
 import {insertRows, LIST} from '../store/Sql';
 import {typeOf} from './Definitions';
-import {shelfOf} from './Filing';
+import {shelfOf, shelvesMovedBy} from './Filing';
 import {followRename, noteWords, searchTextOf} from './SearchIndex';
 import {keyOf, stateOf} from './Values';
 
@@ -35,15 +35,19 @@ async function changeLinks({sql}, statement, records) {
   }
 }
 
+// Wholly random ids would have an import rewrite nearly every page of the two indexes that hold them.
+const neighbouringIds = (id) => (index) => id.slice(0, -5) + index.toString(16).padStart(5, '0');
+
 /** Stores new records of one type, each with the audit row of its creation, and gives them their ids. */
 export async function insertRecords(scope, type, records, batchId = null) {
   const {sql, now, today} = scope;
   const [{last}] = await sql('SELECT coalesce(max(seq), 0) AS last FROM record');
+  const idAt = neighbouringIds(scope.newId());
   const words = [];
   const rows = records.map((record, index) => {
-    Object.assign(record, {seq: last + index + 1, id: scope.newId(), createdAt: now, createdDay: today, batchId});
+    Object.assign(record, {seq: last + index + 1, id: idAt(index), createdAt: now, createdDay: today, batchId});
     const search = searchTextOf(record);
-    words.push({search, occurredAt: record.occurredAt});
+    words.push({search, occurredAt: record.occurredAt, seq: record.seq});
     return [record.seq, record.id, ...contentOf(type, record, search)];
   });
   await insertRows(
@@ -62,6 +66,17 @@ export async function insertRecords(scope, type, records, batchId = null) {
   await noteWords(scope, type.id, words);
 }
 
+/** Moves the records that are shelved by one of this record's values, when that has changed. */
+async function followShelf({sql}, before, after) {
+  for (const {type, shelf} of shelvesMovedBy(before, after)) {
+    await sql('UPDATE record SET shelf = ? WHERE seq IN (SELECT seq FROM link WHERE target_id = ? AND type = ?)', [
+      shelf,
+      after.id,
+      type,
+    ]);
+  }
+}
+
 export async function updateRecord(scope, before, after) {
   const search = searchTextOf(after);
   const content = contentOf(typeOf(after.type), after, search);
@@ -73,8 +88,9 @@ export async function updateRecord(scope, before, after) {
     after.seq,
   ]);
   await changeLinks(scope, ADD_LINKS, [after]);
-  await noteWords(scope, after.type, [{search, occurredAt: after.occurredAt}]);
+  await noteWords(scope, after.type, [{search, occurredAt: after.occurredAt, seq: after.seq}]);
   await followRename(scope, before, after);
+  await followShelf(scope, before, after);
 }
 
 /** Marks records of one type as deleted, each with its audit row. */

@@ -11,7 +11,7 @@ const MAX_SPELLINGS = 4;
 // A near miss of an accession, lot or asset number is another thing altogether, so those are never corrected.
 const isCorrectable = (term) => term.length >= 4 && !/\d/.test(term);
 
-/** Reads only the types, and the stretch of time, in which every term has been used. */
+/** Reads only the types, and the records or the stretch of time, in which every term has been used. */
 async function selectMatches(scope, filter, terms) {
   const spans = await Promise.all(terms.map((spellings) => spansOfWords(scope, armsOf(filter), spellings)));
   const arms = armsOf(filter).flatMap((arm) => {
@@ -21,6 +21,7 @@ async function selectMatches(scope, filter, terms) {
     }
     return {
       ...arm,
+      seqs: own.find(({seqs}) => seqs)?.seqs,
       span: {first: latest(...own.map(({first}) => first)), last: earliest(...own.map(({last}) => last))},
     };
   });

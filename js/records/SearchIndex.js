@@ -7,7 +7,11 @@ import {textOf} from './Describe';
 import {stateOf} from './Values';
 
 // A record's `search` column holds its words, folded. Each linked name stands between tabs, so that a rename can
-// replace it. The `word` table says, for each type, between which times each word has been used.
+// replace it. The `word` table says, for each type, between which times each word has been used. While a word is
+// rare, it also lists the `seqs` of the records that have held it.
+
+// About 300 records. With more than that, a page of matches turns up early in a scan.
+const LONGEST_LIST = 2000;
 
 const tidy = (parts) => fold(parts.join(' ')).replace(/\s+/g, ' ').trim();
 
@@ -44,26 +48,30 @@ export function searchTextOf(record) {
   return `${tidy([...labels, ...ownWords(record, type.fields)])} ${names.join(' ')}`;
 }
 
-/** Notes the words of some `{search, occurredAt}` as used by a type. */
+/** Notes the words of some `{search, occurredAt, seq}` as used by a type. With no `seq`, any record may hold them. */
 export function noteWords({sql}, type, entries) {
-  const spans = new Map();
-  for (const {search, occurredAt} of entries) {
+  const uses = new Map();
+  for (const {search, occurredAt, seq} of entries) {
     for (const word of search.match(/\S+/g) ?? []) {
-      const span = spans.get(word);
-      if (!span) {
-        spans.set(word, [type, word, occurredAt, occurredAt]);
-      } else if (occurredAt > span[3]) {
-        span[3] = occurredAt;
-      } else if (occurredAt < span[2]) {
-        span[2] = occurredAt;
+      const use = uses.get(word);
+      if (!use) {
+        uses.set(word, {first: occurredAt, last: occurredAt, seqs: seq ? String(seq) : null});
+        continue;
+      }
+      use.seqs &&= use.seqs.length < LONGEST_LIST ? `${use.seqs},${seq}` : null;
+      if (occurredAt > use.last) {
+        use.last = occurredAt;
+      } else if (occurredAt < use.first) {
+        use.first = occurredAt;
       }
     }
   }
   return insertRows(
     sql,
-    (values) => `INSERT INTO word (type, word, first_at, last_at) ${values} ON CONFLICT DO UPDATE
-      SET first_at = min(first_at, excluded.first_at), last_at = max(last_at, excluded.last_at)`,
-    [...spans.values()],
+    (values) => `INSERT INTO word (type, word, first_at, last_at, seqs) ${values} ON CONFLICT DO UPDATE
+      SET first_at = min(first_at, excluded.first_at), last_at = max(last_at, excluded.last_at),
+        seqs = iif(length(seqs) < ${LONGEST_LIST}, seqs || ',' || excluded.seqs, NULL)`,
+    [...uses].map(([word, {first, last, seqs}]) => [type, word, first, last, seqs]),
   );
 }
 
@@ -96,11 +104,15 @@ export async function followRename(scope, before, after) {
 
 const typesParam = (arms) => JSON.stringify(arms.map((arm) => arm.type));
 
-/** A Map from each type that has used one of these spellings to the `{first, last}` time it did. */
+/**
+ * A Map from each type that has used one of these spellings to the `{first, last}` time it did. If few records have,
+ * `seqs` lists them as JSON.
+ */
 export async function spansOfWords({sql}, arms, spellings) {
   const rows = await sql(
-    `SELECT type, min(first_at) AS first, max(last_at) AS last FROM word
-    WHERE type IN ${LIST} AND (${spellings.map(() => 'instr(word, ?)').join(' OR ')}) GROUP BY type`,
+    `SELECT type, min(first_at) AS first, max(last_at) AS last,
+      iif(count(seqs) = count(*) AND sum(length(seqs)) < ${2 * LONGEST_LIST}, '[' || group_concat(seqs) || ']', NULL) AS seqs
+    FROM word WHERE type IN ${LIST} AND (${spellings.map(() => 'instr(word, ?)').join(' OR ')}) GROUP BY type`,
     [typesParam(arms), ...spellings],
   );
   return new Map(rows.map((row) => [row.type, row]));

@@ -38,6 +38,18 @@ test.each([
   expect(await namesFor(lab, query)).toEqual(names);
 });
 
+test('a word is found in every record that holds it, as it goes from rare to common', async () => {
+  const lab = await openTestLab();
+  let total = 0;
+  for (const count of [1, 2, 300, 400, 1, 700]) {
+    await lab.records.addMany('work_log', [...Array(count).fill({text: 'Gasket changed'}), {text: 'Bench wiped'}]);
+    total += count;
+    expect(await everyPage(lab, {of: 'work_log', query: 'gaskit', limit: 250})).toHaveLength(total);
+  }
+  expect(await search(lab, 'work_log', 'wiped')).toHaveLength(6);
+  expect(await search(lab, 'work_log', 'wiped gasket')).toEqual([]);
+});
+
 test('a corrected typo is named, and a word that was edited away counts as one', async () => {
   const [lab, device] = await labWithDevices('Centrifgue');
   await lab.records.update(device.id, {name: 'Centrifuge'});
