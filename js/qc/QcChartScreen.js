@@ -26,9 +26,9 @@ export function QcChartScreen({route: {params}}) {
   const [period, setPeriod] = useState();
 
   async function load(lab) {
-    const everySeries = await lab.qc.series();
-    const shown = everySeries.find(({id}) => id === seriesId) ?? everySeries[0];
-    return {all: everySeries, chart: shown && (await lab.qc.chart(shown.id, {period, resultId}))};
+    const choices = await lab.qc.series(seriesId);
+    const shown = choices.find(({id}) => id === seriesId) ?? choices[0];
+    return {all: choices, chart: shown && (await lab.qc.chart(shown.id, {period, resultId}))};
   }
 
   const {all, chart} = useSteadyLabQuery(load, [seriesId, period]) ?? {};

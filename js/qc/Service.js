@@ -12,11 +12,20 @@ const MOST_OBSERVED = 200;
 const CHART_DAYS = 30;
 const DAYS_AFTER_RESULT = 7;
 
-const everySeries = async ({records}) => sortSeries(await records.find({of: 'qc_series'}));
+const activeSeries = ({records}) => records.find({of: 'qc_series', state: 'active'});
+
+async function seriesAround(scope, id) {
+  const {records} = scope;
+  const current = [...(await activeSeries(scope)), ...(await records.latestPerSubject('qc_series'))];
+  const shown = (id && (await records.get(id))) || sortSeries(current)[0];
+  const subject = current.filter((series) => assayOf(series) === assayOf(shown)).map((series) => series.subject);
+  const all = [...current, ...(await records.find({of: 'qc_series', subject}))];
+  return sortSeries(new Map(all.map((series) => [series.id, series])).values());
+}
 
 async function runsInUse(scope) {
-  const isInUse = (series) => ![series, series.links.device].some((record) => record && isInactive(record));
-  return [...groupBy((await everySeries(scope)).filter(isInUse), (series) => series.values.device).values()];
+  const inUse = (await activeSeries(scope)).filter(({links: {device}}) => !device || !isInactive(device));
+  return [...groupBy(sortSeries(inUse), (series) => series.values.device).values()];
 }
 
 async function planRun(scope, seriesIds) {
@@ -63,7 +72,8 @@ async function usualPeriod(scope, seriesId, resultId) {
 
 /** `lab.qc` */
 export const createQc = (lab) => ({
-  series: () => lab.read(everySeries),
+  /** Every lot of this series' analyte, or of the first analyte, and the newest and the unended lots of the others. */
+  series: (id) => lab.read((scope) => seriesAround(scope, id)),
 
   /** The series in use, in one list for each instrument. */
   runs: () => lab.read(runsInUse),
