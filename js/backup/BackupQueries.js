@@ -38,19 +38,18 @@ export const isIntact = async ({sql}) => (await sql('PRAGMA quick_check(1)'))[0]
 
 export const selectStoredTypes = async ({sql}) => (await sql('SELECT DISTINCT type FROM tally')).map(({type}) => type);
 
-/** Gives every table the rows of its namesake in an attached database of the same schema. */
+/** Gives every table the rows of its namesake in an attached database of the same schema. Foreign keys are off. */
 export async function copyTables({sql}, alias) {
   const schema = await sql(
     `SELECT type, name, sql FROM main.sqlite_schema WHERE name NOT GLOB 'sqlite_*' ORDER BY rowid`,
   );
   const [tables, triggers] = ['table', 'trigger'].map((wanted) => schema.filter(({type}) => type === wanted));
 
-  await sql('PRAGMA defer_foreign_keys = ON');
   // What the triggers keep is copied too, so they must not fire.
   for (const {name} of triggers) {
     await sql(`DROP TRIGGER main."${name}"`);
   }
-  for (const {name} of [...tables].reverse()) {
+  for (const {name} of tables) {
     await sql(`DELETE FROM main."${name}"`);
   }
   for (const {name} of tables) {

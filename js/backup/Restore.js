@@ -6,7 +6,17 @@ import {markUnwanted, ownAttachmentPaths, sweepUnwanted} from './Unwanted';
 
 const ALIAS = 'staged';
 
-const detach = (lab) => Promise.allSettled([lab.database.exclusive((_, connection) => connection.detach(ALIAS))]);
+const attach = ({database}) =>
+  database.exclusive(async (sql, connection) => {
+    await connection.attach(STAGED_DATABASE, ALIAS);
+    // With foreign keys on, SQLite empties and copies a table row by row, which is several times slower.
+    await sql('PRAGMA foreign_keys = OFF');
+  });
+
+const detach = ({database}) =>
+  database.exclusive((sql, connection) =>
+    Promise.allSettled([sql('PRAGMA foreign_keys = ON'), connection.detach(ALIAS)]),
+  );
 
 /** The one transaction. Until it commits the new attachments are the unwanted ones, and afterwards the old are. */
 async function switchOver(lab, manifest) {
@@ -14,7 +24,7 @@ async function switchOver(lab, manifest) {
   const {operator} = lab.store.getState();
   await markUnwanted(lab.database, [restoredFolder(id)]);
   await placeAttachments(lab.device.files, id);
-  await lab.database.exclusive((_, connection) => connection.attach(STAGED_DATABASE, ALIAS));
+  await attach(lab);
 
   return lab.write(async (scope) => {
     const unwanted = await ownAttachmentPaths(scope);

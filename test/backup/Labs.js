@@ -97,6 +97,7 @@ export async function leftoversOf({database, device: {files}}) {
 export async function expectContents(lab, contents) {
   expect(await contentsOf(lab)).toEqual(contents);
   expect(await leftoversOf(lab)).toEqual([]);
+  expect(await lab.database.sql('PRAGMA foreign_keys')).toEqual([{foreign_keys: 1}]);
 }
 
 const keys = new Map();

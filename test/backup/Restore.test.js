@@ -1,6 +1,8 @@
+import {buildDemoLab} from '../../dev/demo/DemoLab';
 import {openLab} from '../../js/Lab';
 import {addSample} from '../support/Samples';
-import {currentOperator, openTestLab, pickFile, relaunch, tileCount} from '../support/TestLab';
+import {createTestDevice} from '../support/TestDevice';
+import {at, currentOperator, openTestLab, pickFile, relaunch, tileCount} from '../support/TestLab';
 import {HEADER, pack, SEALED_CHUNK, unpack} from './DocumentedFormat';
 import {
   addWithFile,
@@ -161,6 +163,16 @@ test('the attachments of a database that has gone missing outlive launches and a
     expect(await leftoversOf(await relaunch(lab))).toEqual(orphans);
   }
 });
+
+test('the demo lab, with a year of every subject, comes through whole', async () => {
+  const device = createTestDevice({now: new Date(at('2026-03-05'))});
+  await buildDemoLab(device, () => {});
+  const [original, lab] = [await openLab(device), await freshInstall()];
+
+  await restore(lab, await exportBackup(original));
+
+  await expectContents(lab, await contentsOf(original));
+}, 300000);
 
 test.each([-1, 0, 1])('content that ends %i bytes from the end of a chunk is written and read whole', async (past) => {
   const lab = await openTestLab();
