@@ -10,8 +10,6 @@ export const readLastBackup = (scope) => readMeta(scope, LAST_BACKUP);
 
 export const writeLastBackup = (scope, createdAt, auditSeq) => writeMeta(scope, LAST_BACKUP, {createdAt, auditSeq});
 
-export const lastAuditSeq = async ({sql}) => (await sql('SELECT max(seq) AS seq FROM audit'))[0].seq;
-
 export const firstChangeAfter = async ({sql}, auditSeq) =>
   (await sql('SELECT at FROM audit WHERE seq > ? ORDER BY seq LIMIT 1', [auditSeq]))[0]?.at;
 

@@ -1,5 +1,6 @@
 import {formatTime} from '../locale/Formats';
 import {attachmentFolder} from '../records/AttachmentQueries';
+import {lastAuditSeq} from '../records/AuditQueries';
 import {settleSettings} from '../records/Settings';
 import {SCHEMA_VERSION} from '../store/Database';
 import {dayOf} from '../utilities/Dates';
@@ -7,7 +8,7 @@ import {RuleError} from '../utilities/Errors';
 import {beginStage, discard, requireRoom} from '../utilities/Jobs';
 import {safeFileName} from '../utilities/Text';
 import {openArchive, sizeOfFiles, writeArchive} from './Archive';
-import {databaseSize, lastAuditSeq, selectStoredFiles, summarise} from './BackupQueries';
+import {databaseSize, selectStoredFiles, summarise} from './BackupQueries';
 import {ATTACHMENTS_ENTRY, DATABASE_ENTRY} from './Manifest';
 import {damaged} from './SealedFile';
 

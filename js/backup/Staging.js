@@ -1,7 +1,7 @@
 import {formatInstant} from '../locale/Formats';
 import {t} from '../locale/Locale';
 import {switchAttachmentFolder} from '../records/AttachmentQueries';
-import {writeAudit} from '../records/AuditQueries';
+import {lastAuditSeq, writeAudit} from '../records/AuditQueries';
 import {allTypes} from '../records/Definitions';
 import {selectOperators} from '../records/OperatorQueries';
 import {operatorNamed} from '../records/Operators';
@@ -10,7 +10,7 @@ import {openDatabase, SCHEMA_VERSION} from '../store/Database';
 import {RuleError} from '../utilities/Errors';
 import {beginLastStage, beginStage, discard, requireRoom} from '../utilities/Jobs';
 import {openArchive, sizeOfFiles} from './Archive';
-import {isIntact, lastAuditSeq, removeAllDrafts, selectStoredTypes, writeLastBackup} from './BackupQueries';
+import {isIntact, removeAllDrafts, selectStoredTypes, writeLastBackup} from './BackupQueries';
 import {ATTACHMENTS_ENTRY, DATABASE_ENTRY} from './Manifest';
 import {damaged} from './SealedFile';
 import {markUnwanted} from './Unwanted';

@@ -20,4 +20,5 @@ export const worstOf = (reading) =>
 /** How far a reading lies outside its limits. The limits themselves are in range. */
 export const excessOf = (reading) => beyondLimits(worstOf(reading), reading);
 
-export const judgementOf = (reading) => (excessOf(reading).gt(0) ? 'out_of_range' : 'in_range');
+export const judgementOf = (reading) =>
+  seenIn(reading).some((seen) => beyondLimits(seen, reading).gt(0)) ? 'out_of_range' : 'in_range';

@@ -1,7 +1,9 @@
 import {t} from '../locale/Locale';
+import {assess} from '../records/Assess';
+import {typeOf} from '../records/Definitions';
 import {chunksOf} from '../utilities/Lists';
 import {shareCsv} from '../utilities/Sharing';
-import {previewImport} from './Preview';
+import {basisOf, previewImport} from './Preview';
 import {checkSize} from './reader/Limits';
 import {proposeMapping} from './reader/Mapping';
 import {checkStart, openSheets} from './reader/SheetFile';
@@ -25,27 +27,32 @@ async function readWhole({files}, path) {
   return bytes;
 }
 
-function inputsOf({entries, excursions}, notes) {
+/** The preview's entries. Those that gain a note are checked again, and so are all if the lab has changed since. */
+async function finalEntries(scope, type, {entries, excursions, basis}, notes) {
   const noted = new Map(
     excursions.flatMap((excursion, index) => excursion.entries.map((entry) => [entry, notes[index] ?? excursion.note])),
   );
-  return entries.map((entry) =>
-    noted.has(entry) && !entry.input.correctiveNote ? {...entry.input, correctiveNote: noted.get(entry)} : entry.input,
-  );
+  const inputOf = (entry) =>
+    noted.has(entry) && !entry.input.correctiveNote ? {...entry.input, correctiveNote: noted.get(entry)} : entry.input;
+  const stale = basis === (await basisOf(scope)) ? [...noted.keys()] : entries;
+  const checks = await assess(scope, typeOf(type), stale.map(inputOf));
+  const fresh = new Map(stale.map((entry, index) => [entry, checks[index]]));
+  return entries.map((entry) => fresh.get(entry) ?? entry);
 }
 
 async function commit(scope, preview, {fileName, notes = [], onProgress}) {
   const {mapping, rows, rejected} = preview;
-  const inputs = inputsOf(preview, notes);
+  const {recordType} = TARGETS[mapping.type];
+  const entries = await finalEntries(scope, recordType, preview, notes);
   const batch = await scope.add('import_batch', {
     fileName,
     importType: mapping.type,
     added: rows.length - rejected.length,
     rejected: rejected.length,
   });
-  const steps = chunksOf(inputs, RECORDS_PER_STEP);
+  const steps = chunksOf(entries, RECORDS_PER_STEP);
   for (const [index, step] of steps.entries()) {
-    await scope.addMany(TARGETS[mapping.type].recordType, step, {batchId: batch.id});
+    await scope.addAssessed(recordType, step, {batchId: batch.id});
     onProgress?.((index + 1) / steps.length);
   }
   return batch;

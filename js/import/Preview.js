@@ -1,4 +1,5 @@
 import {errorText, t} from '../locale/Locale';
+import {lastAuditSeq} from '../records/AuditQueries';
 import {distinct} from '../utilities/Lists';
 import {findExcursions, isOutOfRange} from './Excursions';
 import {readRows, reasonAbout} from './reader/Rows';
@@ -40,13 +41,17 @@ async function withoutRepeats({records}, {recordType, identity}, entries) {
   return entries.filter(({record}) => !known.has(identity(record)));
 }
 
+/** Stands for all that a check depends on. While it stays the same, checking again would give the same records. */
+export const basisOf = async (scope) => `${await lastAuditSeq(scope)} ${scope.today} ${scope.operatorId}`;
+
 /**
- * What importing would do, with nothing written: `{mapping, rows, rejected, entries, excursions}`.
- * Each entry is a record to add, as `{row, input, record}`.
+ * What importing would do, with nothing written: `{mapping, rows, rejected, entries, excursions, basis}`.
+ * Each entry is a record to add, as `{row, input, record, problems}`.
  */
 export async function previewImport(lab, mapping) {
   const target = TARGETS[mapping.type];
   const rows = readRows(mapping);
+  const basis = await lab.read(basisOf);
   const entriesOf = await target.prepare(lab, mapping);
   const all = rows
     .filter(isAccepted)
@@ -62,9 +67,9 @@ export async function previewImport(lab, mapping) {
     resolved.map(({input}) => input),
   );
   resolved.forEach((entry, index) => {
-    entry.record = checks[index].record;
+    Object.assign(entry, checks[index]);
     entry.row.outOfRange ||= isOutOfRange(entry);
-    noteProblems(mapping, entry, checks[index].problems);
+    noteProblems(mapping, entry, entry.problems);
   });
 
   const entries = await withoutRepeats(lab, target, accepted());
@@ -74,5 +79,5 @@ export async function previewImport(lab, mapping) {
   for (const row of rejected) {
     row.reasons = isAccepted(row) ? [repeat] : distinct(row.reasons);
   }
-  return {mapping, rows, rejected, entries, excursions: findExcursions(entries)};
+  return {mapping, rows, rejected, entries, excursions: findExcursions(entries), basis};
 }

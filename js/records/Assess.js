@@ -47,7 +47,7 @@ function readEntry(scope, type, input, keptValues, previous) {
     type: type.id,
     category: type.category,
     kind: type.kind,
-    values: {...keptValues, ...values},
+    values: Object.assign({}, keptValues, values),
     occurredAt,
     day: occurredAt === previous?.occurredAt ? previous.day : dayOf(occurredAt),
     operatorId,
@@ -156,7 +156,9 @@ export async function assess(scope, type, inputs, previous) {
   const keptValues = Object.fromEntries(
     Object.entries(previous?.values ?? defaults).filter(([key]) => !type.inputFields.includes(type.fieldsByKey[key])),
   );
-  const entries = inputs.map((input) => readEntry(scope, type, {...defaults, ...input}, keptValues, previous));
+  const entries = inputs.map((input) =>
+    readEntry(scope, type, Object.assign({}, defaults, input), keptValues, previous),
+  );
   await scope.records.link(entries.map((entry) => entry.record));
   for (const entry of entries) {
     await applyRules(scope, type, entry, previous);

@@ -17,6 +17,8 @@ export const writeAudit = ({sql, operatorId, now}, {entity, entityId = entity, a
     reason,
   ]);
 
+export const lastAuditSeq = async ({sql}) => (await sql('SELECT max(seq) AS seq FROM audit'))[0].seq;
+
 /** Audit rows, newest first. */
 export async function selectAudit({sql}, {entityId, action, beforeSeq = Number.MAX_SAFE_INTEGER, limit = -1}) {
   const rows = await sql(

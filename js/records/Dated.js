@@ -36,6 +36,5 @@ export function keepPeriods(type, record, today) {
 
 /** A record's values, with its dated ones as they were on that day. A blank one is null. */
 export function valuesOn({values}, day) {
-  const periods = values.periods.filter((period, index) => index === 0 || period.from <= day);
-  return {...values, ...periods.at(-1)};
+  return Object.assign({}, values, values.periods.findLast(({from}) => from <= day) ?? values.periods[0]);
 }

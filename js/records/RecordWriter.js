@@ -68,13 +68,12 @@ export function createRecordWriter(scope) {
     isAnnouncing = false;
   }
 
-  async function addMany(typeName, inputs, {batchId} = {}) {
-    const type = typeOf(typeName);
-    const entries = await assess(scope, type, inputs);
+  /** Stores what `assess` made of some inputs. The lab must not have changed since in any way that bears on them. */
+  async function addAssessed(typeName, entries, {batchId, inputs = []}) {
     entries.forEach((entry) => refuseProblems(entry.problems));
     const records = entries.map((entry) => entry.record);
     if (records.length > 0) {
-      await insertRecords(scope, type, records, batchId);
+      await insertRecords(scope, typeOf(typeName), records, batchId);
       for (const [index, {attachments}] of inputs.entries()) {
         if (attachments?.length > 0) {
           await storeAttachments(scope, records[index].id, attachments);
@@ -84,6 +83,9 @@ export function createRecordWriter(scope) {
     }
     return records;
   }
+
+  const addMany = async (typeName, inputs) =>
+    addAssessed(typeName, await assess(scope, typeOf(typeName), inputs), {inputs});
 
   async function replace(before, after, {action, reason, attachments}) {
     const diff = {
@@ -130,6 +132,7 @@ export function createRecordWriter(scope) {
 
   return {
     announce,
+    addAssessed,
     addMany,
     add: async (typeName, input) => (await addMany(typeName, [input]))[0],
     update,

@@ -55,7 +55,7 @@ async function linkChoices({records}, field, input, query) {
 /** `lab.records` */
 export function createRecords(lab) {
   const reading = (name) => (first, second) => lab.read((scope) => scope.records[name](first, second));
-  const writing = (name) => (first, second, options) => lab.write((scope) => scope[name](first, second, options));
+  const writing = (name) => (first, second) => lab.write((scope) => scope[name](first, second));
   return {
     get: reading('get'),
     find: reading('find'),

@@ -144,6 +144,20 @@ describe('readings', () => {
     ]);
   });
 
+  test('what changed between the preview and the import counts: a narrower limit, or another operator', async () => {
+    const lab = await labWithFridge();
+    const preview = await previewOf(lab, 'environment', everyFiveMinutes([4, 7]), 'Fridge 1');
+    const limit = await lab.records.latest({of: 'env_limit', oldestFirst: true});
+    await lab.records.update(limit.id, {max: 6, appliesFrom: '2026-01-01'});
+    expect(await problemsOf(commit(lab, preview))).toEqual({correctiveNote: 'problems.required'});
+
+    const jun = await lab.operators.save({name: 'Jun Tan'});
+    const second = await previewOf(lab, 'environment', everyFiveMinutes([4]), 'Fridge 1');
+    await lab.operators.switchTo(jun.id);
+    await commit(lab, second);
+    expect(await lab.records.find({of: 'environment'})).toMatchObject([{operatorId: jun.id}]);
+  });
+
   test('a full disk part of the way through leaves nothing, and the same preview imports afterwards', async () => {
     const lab = await labWithFridge();
     const preview = await previewOf(lab, 'environment', everyFiveMinutes(Array(3000).fill(5)), 'Fridge 1');
