@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 import {space} from '../theme/Theme';
 
 /** Dropdowns side by side, wrapping as they need. */
-export const FilterRow = ({children}) => <View style={styles.row}>{children}</View>;
+export const FilterRow = (props) => <View {...props} style={styles.row} />;
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},

@@ -2,6 +2,7 @@ import Big from 'big.js';
 import {formatShortDay} from '../locale/Formats';
 import {t} from '../locale/Locale';
 import {stateOf} from '../records/Values';
+import {placesOf} from './Statistics';
 
 const EDGE = 4;
 const LINE_TONES = {2: 'warning', 3: 'problem'};
@@ -11,9 +12,15 @@ const BANDS = [
   {from: 2, to: 3, tone: 'warning'},
 ];
 
+const valueAt = (multiple, {mean, sd}) =>
+  Big(sd)
+    .times(multiple)
+    .plus(mean)
+    .toFixed(Math.max(placesOf(mean), placesOf(sd)));
+
 const lineAt = (multiple, target) => ({
   y: multiple,
-  label: target && Big(target.sd).times(multiple).plus(target.mean).toFixed(),
+  label: target && valueAt(multiple, target),
   rightLabel:
     multiple === 0
       ? t('qc.figures.mean')

@@ -23,6 +23,7 @@ export function QcChartScreen({route: {params}}) {
   const readOnly = useReadOnly();
   const scrollRef = useRef(null);
   const [{seriesId, resultId}, setShown] = useState(params);
+  const [chartTop, setChartTop] = useState(0);
   const [period, setPeriod] = useState();
 
   async function load(lab) {
@@ -54,11 +55,11 @@ export function QcChartScreen({route: {params}}) {
       actions={<Slot name="chart.actions" about="qc" seriesId={series.id} period={chart.period} />}
       scrollRef={scrollRef}
       footer={!readOnly && !isInactive(series) && <Button label={t('qc.addResult')} onPress={addResult} />}>
-      <FilterRow>
+      <FilterRow onLayout={({nativeEvent: {layout}}) => setChartTop(layout.y + layout.height)}>
         <SeriesPicker all={all} chosen={series} onChange={(id) => setShown({seriesId: id})} />
         <PeriodPicker value={chart.period} onChange={setPeriod} />
       </FilterRow>
-      <LeveyJennings chart={chart} resultId={resultId} onPickHit={() => scrollRef.current.scrollTo({y: 0})} />
+      <LeveyJennings chart={chart} resultId={resultId} onPickHit={() => scrollRef.current.scrollTo({y: chartTop})} />
       <Button kind="text" icon="target" label={t('qc.chart.openTarget')} onPress={() => go.open(series)} />
       <AidNote />
     </LabScreen>

@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
+import {Chip} from '../controls/Chip';
 import {useFeedback} from '../controls/Feedback';
 import {ItemCard} from '../controls/ItemCard';
 import {Text} from '../controls/Text';
+import {chipOf} from '../records/Describe';
 import {yardstickOf} from '../records/Yardstick';
 import {useGo} from '../shell/Go';
 import {useLab} from '../store/LabContext';
@@ -20,6 +22,10 @@ export function TargetHint({record}) {
     )
   );
 }
+
+/** The verdict of a result that has no rule hit to speak for it. */
+export const CleanVerdict = ({record}) =>
+  record.values.accepted && !record.values.violations && <Chip {...chipOf(record)} />;
 
 /** What a rejected result still needs: its note, and then word that the problem is corrected. */
 export function NextStep({record}) {

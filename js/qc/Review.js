@@ -21,7 +21,7 @@ async function summarise(scope, {month, device}) {
   const lines = series
     .filter(({id}) => outcomes.has(id))
     .map((one) => lineOf(joinParts(nameOf(one), !device && textOf(one, 'device')), outcomes.get(one.id)));
-  return lines.join('\n') || t('qc.review.none');
+  return lines.join('\n\n') || t('qc.review.none');
 }
 
 /** A review keeps the figures that were signed for, unless its month or instrument is corrected. */

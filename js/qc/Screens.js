@@ -2,7 +2,7 @@ import {ChartLink, RunLink} from './Links';
 import {RESULT} from './Neighbours';
 import {QcChartScreen} from './QcChartScreen';
 import {QcRunScreen} from './QcRunScreen';
-import {NextStep, TargetHint} from './ResultParts';
+import {CleanVerdict, NextStep, TargetHint} from './ResultParts';
 import {RuleHits} from './RuleHits';
 import {NewLot, Observed} from './SeriesParts';
 
@@ -14,6 +14,7 @@ export const qcScreens = {
     {slot: 'list', for: 'iqc', Part: ChartLink},
     {slot: 'clause', for: ['7.3', '7.3.7', '7.3.7.2'], Part: ChartLink},
     {slot: 'form.value', for: RESULT, Part: TargetHint},
+    {slot: 'form.value', for: RESULT, Part: CleanVerdict},
     {slot: 'form.value', for: RESULT, Part: RuleHits},
     {slot: 'record.top', for: RESULT, Part: RuleHits},
     {slot: 'record.top', for: RESULT, edits: true, Part: NextStep},

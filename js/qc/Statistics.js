@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-const placesOf = (value) => value.split('.')[1]?.length ?? 0;
+export const placesOf = (value) => value.split('.')[1]?.length ?? 0;
 
 /** `{n, mean, sd, cv}` of decimal strings, rounded for showing. The SD is the sample's, and needs two values. */
 export function statisticsOf(values) {

@@ -2,7 +2,10 @@ import {addFridges, tapKeys} from './support/BenchSteps';
 import {expect, test} from './support/Journey';
 import {button, card, choose, goHome, leaveBy, openCategory, save, setUpLab, shown, tap, type} from './support/Steps';
 
-test.beforeEach(({page, phone}) => setUpLab(page, phone));
+test.beforeEach(async ({page, phone}) => {
+  await page.clock.install({time: new Date(2026, 2, 5, 7)});
+  await setUpLab(page, phone);
+});
 
 test('Acceptance 3: 8.5 under 2 to 8 °C is out of range, and is not saved without a note', async ({page}) => {
   await addFridges(page, ['Fridge 1']);
@@ -105,4 +108,19 @@ test('keys tapped while a slow phone is still saving go to the next reading', as
 
   await openCategory(page, 'Temperature and humidity');
   await expect(card(page, 'Fridge 2')).toContainText('4.5 °C');
+});
+
+test('the morning round leaves the afternoon pending, and it can be taken early', async ({page}) => {
+  await addFridges(page, ['Fridge 1'], ['Morning', 'Afternoon']);
+  await card(page, 'Temperature round').click();
+  await expect(shown(page, '1 of 1 · Morning')).toBeVisible();
+  await tapKeys(page, '4');
+  await leaveBy(page, 'Save and finish');
+
+  await card(page, 'Temperature round, Afternoon').click();
+  await card(page, 'Afternoon, Take this reading early').click();
+  await tapKeys(page, '5');
+  await leaveBy(page, 'Save and finish');
+
+  await expect(card(page, 'Temperature round')).toHaveText([/Done/]);
 });

@@ -113,3 +113,28 @@ test('an instrument that is out of service says so before anything is typed', as
   await tap(page, 'Open the instrument');
   await expect(page.getByRole('heading', {name: 'Analyser A'})).toBeVisible();
 });
+
+test('a back-dated result rejects the next one, which asks for its note on the Workbench', async ({page, phone}) => {
+  await addGlucoseTarget(page, LEVEL_1);
+  await openCategory(page, 'Internal quality control');
+  await card(page, 'Enter a run').click();
+  await tapKeys(page, '105');
+  await leaveBy(page, 'Save and finish');
+
+  await tap(page, 'Add');
+  await pick(page, 'QC series', 'Glucose');
+  await type(page, 'Result', '104');
+  await expect(shown(page, /^Accepted$/)).toBeVisible();
+  await type(page, 'Result', '104.5');
+  await card(page, 'Run at').click();
+  await phone.pickDate('2025-05-02T08:00');
+  await expect(shown(page, 'Warning · 1-2s')).toBeVisible();
+  await save(page);
+
+  await goHome(page, 'Workbench');
+  await card(page, 'Explain rejected QC').click();
+  await expect(shown(page, 'Two results in a row, 104.5 and 105, are more than 2 SD above the mean.')).toBeVisible();
+  await type(page, 'Action taken', 'Patient results rechecked');
+  await save(page);
+  await expect(card(page, 'Explain rejected QC')).toContainText('Done');
+});

@@ -106,7 +106,7 @@ test('a monthly review freezes the figures of its instrument’s month', async (
   for (const [day, value] of Object.entries({'04-01': '98', '04-15': '102', '04-30': '109', '05-01': '101'})) {
     await addResult(lab, series, value, {day: `2026-${day}`, action});
   }
-  const summary = 'Glucose · Level 1 · 45871: n 2, Mean 100, SD 2.83, CV 2.8%, 1 rejected';
+  const summary = 'Glucose · Level 1 · 45871\nn 2, Mean 100, SD 2.83, CV 2.8%, 1 rejected';
 
   const review = await lab.records.add('iqc.review', {device, conclusion: 'acceptable'});
   await addResult(lab, series, '100', {day: '2026-04-02'});
@@ -115,7 +115,7 @@ test('a monthly review freezes the figures of its instrument’s month', async (
   expect(review.values.summary).toBe(summary);
   expect(await summaryAfter({note: 'Discussed'})).toBe(summary);
   expect(await summaryAfter({device: null})).toMatch(
-    /^Glucose .* Analyser A: n 3, .*\nUrea .*: n 1, Mean 100, 0 rejected$/,
+    /^Glucose .* Analyser A\nn 3, .*\n\nUrea .*\nn 1, Mean 100, 0 rejected$/,
   );
   expect(await summaryAfter({month: '2026-03-01'})).toBe('No quantitative results in this month.');
 });
