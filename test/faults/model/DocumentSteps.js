@@ -1,0 +1,64 @@
+/* eslint-env jest */
+import {contentOf} from '../../../js/documents/Versions';
+import {currentOperator} from '../../support/TestLab';
+import {anyInput} from './Inputs';
+import {entriesNaming, entriesOf, forget, inForce} from './Model';
+
+/** For each step, whether this operator may take it, and what it does to the model. */
+function stepsOf(model, document, operatorId, revision) {
+  const {versions} = document;
+  const [newest, published] = [versions.at(-1), inForce(document)];
+  const [isDraft, isAuthor] = [newest.state === 'draft', newest.author === operatorId];
+  const isNamed = versions.length === 1 && entriesNaming(model, document.id).length > 0;
+  const becomes = (changes) => () => Object.assign(newest, changes);
+  const endAll = () => versions.forEach((version) => (version.state = 'obsolete'));
+  function publish() {
+    endAll();
+    newest.state = 'published';
+    Object.assign(document.input, newest.input);
+    document.files = versions.length > 1 ? [] : document.files;
+  }
+  return {
+    submit: [isDraft && isAuthor, becomes({state: 'in_review'})],
+    approve: [newest.state === 'in_review' && !isAuthor, becomes({state: 'approved'})],
+    publish: [newest.state === 'approved', publish],
+    revise: [
+      newest === published,
+      () => versions.push({state: 'draft', author: operatorId, input: revision, readers: []}),
+    ],
+    takeOver: [isDraft && !isAuthor, becomes({author: operatorId})],
+    returnToDraft: [['in_review', 'approved'].includes(newest.state), becomes({state: 'draft'})],
+    discard: [
+      isDraft && isAuthor && !isNamed,
+      () => (versions.length > 1 ? versions.pop() : forget(model, [document.id])),
+    ],
+    acknowledge: [published?.readers.includes(operatorId) === false, () => published.readers.push(operatorId)],
+    review: [Boolean(published), () => {}],
+    obsolete: [Boolean(published), endAll],
+  };
+}
+
+/** Usually the step that moves a document on, and otherwise any step, which the lab must refuse if the model does. */
+export async function documentStep(world) {
+  const {lab, model, dice} = world;
+  const document = dice.pick(entriesOf(model, 'document').slice(-3));
+  if (!document) {
+    return;
+  }
+  const revision = contentOf({values: await anyInput(world, 'document')});
+  const steps = stepsOf(model, document, currentOperator(lab).id, revision);
+  const names = Object.keys(steps);
+  const name = (!dice.oneIn(3) && names.find((one) => steps[one][0])) || dice.pick(names);
+  const [isAllowed, follow] = steps[name];
+  const taking =
+    name === 'revise'
+      ? lab.records.add('document_version', {...revision, document: document.id, changeNote: 'New limits'})
+      : lab.documents[name](document.id, {reason: 'As agreed'});
+
+  expect([name, (await Promise.allSettled([taking]))[0]]).toMatchObject([
+    name,
+    {status: isAllowed ? 'fulfilled' : 'rejected'},
+  ]);
+  await taking;
+  follow();
+}

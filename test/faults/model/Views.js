@@ -1,0 +1,102 @@
+/* eslint-env jest */
+import {clauseIds} from '../../../js/records/Clauses';
+import {categories, typeOf} from '../../../js/records/Definitions';
+import {searchTextOf} from '../../../js/records/SearchIndex';
+import {rebuildSchedules} from '../../../js/schedules/Planning';
+import {dayOf, latest} from '../../../js/utilities/Dates';
+import {tileCount} from '../../support/TestLab';
+import {clausesOf, entriesNaming, entriesOf, newestFirst} from './Model';
+import {MODELLED, REGISTERS} from './Steps';
+
+const SET_BY_RULES = {
+  document: ['approvedOutside', 'version', 'publishedOn', 'lastReviewedOn', 'note'],
+  environment: ['slot'],
+  'equipment_event.fault': ['resolvedAt'],
+  'maintenance.performed': ['stepsDone'],
+  'reagent.lot': ['accepted', 'acceptedBy', 'acceptedOn'],
+};
+
+const idsOf = (records) => records.map(({id}) => id).join('\n');
+const dayOfEntry = ({input}) => dayOf(input.occurredAt);
+
+async function pageThrough(lab, filter, cursor) {
+  const {records, next} = await lab.records.page({...filter, limit: 7, bare: true}, cursor);
+  return next ? [...records, ...(await pageThrough(lab, filter, next))] : records;
+}
+
+function expectTiles({lab, model}) {
+  const countsBy = (count) => Object.fromEntries(categories.map(({id}) => [id, count(id)]));
+  expect(countsBy((id) => tileCount(lab, id))).toEqual(countsBy((id) => entriesOf(model, id).length));
+  expect(lab.store.getState().settings.leadDays).toBe(model.leadDays);
+}
+
+async function expectRecords({lab, model}) {
+  const records = await lab.read(async (scope) =>
+    scope.records.link(await scope.records.find({of: MODELLED, bare: true})),
+  );
+  const entries = newestFirst(model.entries);
+  expect(idsOf(records)).toBe(idsOf(entries));
+
+  const differences = entries.flatMap(({type, input}, index) => {
+    const {values, occurredAt, operatorId} = records[index];
+    const stored = {...values, occurredAt, operatorId};
+    return Object.keys(input)
+      .filter((key) => key !== 'appliesFrom' && !SET_BY_RULES[type]?.includes(key))
+      .filter((key) => String(stored[key] ?? null) !== String(input[key]))
+      .map((key) => ({type, key, typed: input[key], stored: stored[key]}));
+  });
+  expect(differences).toEqual([]);
+
+  const searched = new Map((await lab.database.sql('SELECT id, search FROM record')).map(Object.values));
+  const wordsOf = (text) => text.split(/\s/).sort().join();
+  expect(records.filter((record) => wordsOf(searched.get(record.id)) !== wordsOf(searchTextOf(record)))).toEqual([]);
+}
+
+async function expectLists({lab, model, dice}) {
+  const entry = dice.pick(model.entries);
+  const [of, from] = [typeOf(entry.type).category, dayOfEntry(entry)];
+  const since = entriesOf(model, of).filter((other) => dayOfEntry(other) >= from);
+  expect(idsOf(await pageThrough(lab, {of, period: {from}}))).toBe(idsOf(newestFirst(since)));
+
+  const {id} = dice.pick([...entriesOf(model, REGISTERS), entry]);
+  expect(idsOf(await lab.records.find({of: MODELLED, linkedTo: id, bare: true}))).toBe(
+    idsOf(newestFirst(entriesNaming(model, id))),
+  );
+
+  const files = await lab.attachments.of(entry.id);
+  expect(files.map(({name}) => name).join()).toBe(entry.files.join());
+  expect(await Promise.all(files.map(({path}) => lab.device.files.size(path)))).not.toContain(null);
+}
+
+async function expectInspection({lab: {inspector}, model, dice}) {
+  const filed = new Map(clauseIds.map((id) => [id, new Set()]));
+  for (const entry of model.entries) {
+    for (const numbers of clausesOf(model, entry).map((clause) => clause.split('.'))) {
+      numbers.forEach((_, depth) => filed.get(numbers.slice(0, depth + 1).join('.')).add(entry));
+    }
+  }
+  const totals = await inspector.evidence.totals();
+  expect(clauseIds.map((id) => `${id} ${totals[id].count} ${totals[id].latestDay}`)).toEqual(
+    [...filed].map(([id, entries]) => `${id} ${entries.size} ${latest(...[...entries].map(dayOfEntry))}`),
+  );
+
+  const clause = dice.pick(clausesOf(model, dice.pick(model.entries))) ?? 'A';
+  const arms = (await inspector.evidence.sources([clause])).flatMap((source) => source.arms);
+  const records = await pageThrough(inspector, {arms});
+  expect(idsOf(records)).toBe(idsOf(newestFirst(filed.get(clause))));
+  expect(records.filter(({type}) => typeOf(type).private).flatMap(({values}) => Object.keys(values))).toEqual([]);
+}
+
+async function expectSchedules({lab}) {
+  const rows = async () =>
+    (await lab.database.sql('SELECT * FROM schedule')).map((row) => JSON.stringify({...row, notification_id: null}));
+  const stored = await rows();
+  await lab.write(rebuildSchedules, {quiet: true});
+  expect(stored).toEqual(await rows());
+}
+
+export async function expectViews(world) {
+  for (const expectView of [expectTiles, expectRecords, expectLists, expectInspection, expectSchedules]) {
+    await expectView(world);
+  }
+}
