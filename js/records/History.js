@@ -1,5 +1,7 @@
 import {t, wording} from '../locale/Locale';
+import {dayOf} from '../utilities/Dates';
 import {selectAudit} from './AuditQueries';
+import {APPLIES_FROM, firstDayChanged} from './Dated';
 import {typeOf} from './Definitions';
 import {describeValue, nameOf, nounOf, textOf} from './Describe';
 import {selectOperators} from './OperatorQueries';
@@ -14,7 +16,7 @@ const changesIn = (fields, diff, describe) =>
     .filter((field) => diff[field.key] && !field.hidden)
     .map((field) => ({label: wording(field.label), from: describe(field, 0), to: describe(field, 1)}));
 
-async function recordChanges(scope, record, diff) {
+async function recordChanges(scope, record, diff, at) {
   const sides = [0, 1].map((side) => {
     const values = Object.fromEntries(Object.entries(diff).map(([key, pair]) => [key, pair[side]]));
     const {occurredAt, operatorId} = values;
@@ -22,6 +24,10 @@ async function recordChanges(scope, record, diff) {
   });
   await scope.records.link(sides);
   const changes = changesIn(typeOf(record.type).allFields, diff, (field, side) => textOf(sides[side], field.key));
+  const appliesFrom = diff.periods?.every(Boolean) && firstDayChanged(diff.periods);
+  if (appliesFrom && appliesFrom !== dayOf(at)) {
+    changes.push({label: wording(APPLIES_FROM.label), from: '', to: describeValue(appliesFrom, APPLIES_FROM)});
+  }
   if (diff.attachments) {
     const [from, to] = diff.attachments.map((names) => names.join(', '));
     changes.push({label: t('form.attachments'), from, to});
@@ -31,7 +37,7 @@ async function recordChanges(scope, record, diff) {
 
 async function describeEntry(scope, {diff, ...entry}, record) {
   const changes = record
-    ? await recordChanges(scope, record, diff)
+    ? await recordChanges(scope, record, diff, entry.at)
     : changesIn(PLAIN_FIELDS[entry.entity] ?? [], diff, (field, side) => describeValue(diff[field.key][side], field));
   return {...entry, changes};
 }

@@ -147,6 +147,15 @@ export async function typesLinkingTo({sql}, records) {
   return rows.map((row) => row.type);
 }
 
+/** Those of these types that have a live record on a later day. */
+export async function typesUsedAfter({sql}, types, day) {
+  const rows = await sql(`SELECT DISTINCT type FROM tally WHERE type IN ${LIST} AND latest_day > ?`, [
+    JSON.stringify(types.map((type) => type.id)),
+    day,
+  ]);
+  return rows.map((row) => row.type);
+}
+
 /** The number of live records in each category. */
 export async function countsByCategory({sql}) {
   const counts = {};

@@ -1,8 +1,9 @@
 import {distinct} from '../utilities/Lists';
 import {assess} from './Assess';
-import {typeOf} from './Definitions';
+import {typeOf, typesOf} from './Definitions';
 import {removeDrafts} from './Drafts';
 import {defaultsOf} from './FieldReaders';
+import {typesUsedAfter} from './RecordQueries';
 import {editableRecord, storedRecord} from './RecordWriter';
 import {planRemoval} from './Removal';
 import {inputOf, isInactive} from './Values';
@@ -89,6 +90,10 @@ export function createRecords(lab) {
     /** These two reject with the reason, so that a screen can give it before the user has typed anything. */
     requireEditable: (id) => lab.read((scope) => editableRecord(scope, id)),
     requireRemovable: (id) => lab.read((scope) => planRemoval(scope, [id])),
+
+    /** There is such a record only if the phone's clock is wrong, or was when the record was entered. */
+    latestAfterToday: (of) =>
+      lab.read(async (scope) => scope.records.latest({of: await typesUsedAfter(scope, typesOf(of), scope.today)})),
 
     defaults: (type) => lab.read((scope) => startingInput(scope, typeOf(type))),
     recentValues: (type) => lab.read((scope) => recentValues(scope, typeOf(type))),

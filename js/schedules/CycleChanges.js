@@ -6,7 +6,9 @@ export async function readCycle(scope, type) {
   const changes = await scope.records.find({of: 'cycle', subject: type, bare: true});
   const ofKind = (kind) => changes.filter((change) => change.kind === kind);
   const pauses = ofKind('pause').map(({id, values, createdDay}) => ({id, ...values, decidedOn: createdDay}));
-  const days = ofKind('length')[0]?.values.days ?? typeOf(type).cycleDays;
+  // By order of entry, which holds even if the clock was put back.
+  const [length] = ofKind('length').sort((one, other) => other.seq - one.seq);
+  const days = length?.values.days ?? typeOf(type).cycleDays;
   return {
     days: days && Number(days),
     pauses,

@@ -11,6 +11,7 @@ import {useLab, useLabState, useToday} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
 import {joinParts} from '../utilities/Text';
 import {AddSheet} from './AddSheet';
+import {ClockBanner} from './ClockBanner';
 import {DueBoard} from './DueBoard';
 import {dueLists} from './DueLists';
 import {isDone} from './Groups';
@@ -84,6 +85,7 @@ export function WorkbenchScreen({navigation}) {
         />
       }
       fab={{label: t('workbench.add'), onPress: () => setAdding(true)}}>
+      <ClockBanner />
       <RemindersBanner />
       <Slot name="workbench.banners" />
       <Boards />

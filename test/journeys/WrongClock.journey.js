@@ -1,0 +1,25 @@
+import {expect, test} from './support/Journey';
+import {addDevice, button, card, goHome, save, setUpLab, shown, tap} from './support/Steps';
+
+test('a record entered while the clock ran a year ahead is pointed out until it is corrected', async ({
+  page,
+  phone,
+}) => {
+  await page.clock.install({time: new Date('2027-03-05T10:00')});
+  await setUpLab(page, phone);
+  await addDevice(page, {assetNo: 'EQ-7', name: 'Balance'});
+
+  await page.clock.setSystemTime(new Date('2026-03-05T11:00'));
+  await page.reload();
+  await expect(shown(page, 'A record is dated 5 Mar 2027, after today')).toBeVisible();
+
+  await tap(page, 'Open the record');
+  await tap(page, 'Edit');
+  await card(page, 'Date and time').click();
+  await phone.pickDate('2026-03-05T10:00');
+  await save(page);
+  await goHome(page, 'Workbench');
+
+  await expect(shown(page, 'Nothing is overdue')).toBeVisible();
+  await expect(button(page, 'Open the record')).toBeHidden();
+});
