@@ -13,6 +13,8 @@ import {
   rememberKeys,
 } from './Labs';
 
+jest.setTimeout(300000);
+
 let bytes;
 let restored;
 

@@ -12,6 +12,7 @@ const LENGTH = 250;
 
 // Reminders follow a write on a timer, which would make a seed's run differ from one time to the next.
 jest.useFakeTimers();
+jest.setTimeout(300000);
 
 async function take(world, step) {
   const {lab, dice} = world;

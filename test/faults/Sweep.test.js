@@ -33,7 +33,7 @@ async function rehearse(original, kind, write) {
   await copyOf(original, phone, 'data/waiting');
   function tryWrite(nth = Infinity) {
     let ids = 0;
-    phone.crypto.randomId = () => `id-${++ids}`;
+    phone.crypto.randomId = () => `${String(++ids).padStart(8, '0')}-0000-4000-8000-000000000000`;
     return during(() => write(lab), nth);
   }
   async function stateAtNextLaunch() {

@@ -30,7 +30,22 @@ function expectTiles({lab, model}) {
   expect(lab.store.getState().settings.leadDays).toBe(model.leadDays);
 }
 
-async function expectRecords({lab, model}) {
+async function expectSearch({lab, dice}, records) {
+  const texts = new Map(records.map((record) => [record, searchTextOf(record)]));
+  const stored = new Map((await lab.database.sql('SELECT id, search FROM record')).map(Object.values));
+  const wordsOf = (text) => text.match(/\S+/g).sort();
+  expect(records.filter((record) => `${wordsOf(stored.get(record.id))}` !== `${wordsOf(texts.get(record))}`)).toEqual(
+    [],
+  );
+
+  const wanted = dice.pick(records);
+  const query = dice.pick(wordsOf(texts.get(wanted)));
+  const matches = records.filter((record) => record.category === wanted.category && texts.get(record).includes(query));
+  expect(idsOf(await pageThrough(lab, {of: wanted.category, query}))).toBe(idsOf(matches));
+}
+
+async function expectRecords(world) {
+  const {lab, model} = world;
   const records = await lab.read(async (scope) =>
     scope.records.link(await scope.records.find({of: MODELLED, bare: true})),
   );
@@ -46,10 +61,7 @@ async function expectRecords({lab, model}) {
       .map((key) => ({type, key, typed: input[key], stored: stored[key]}));
   });
   expect(differences).toEqual([]);
-
-  const searched = new Map((await lab.database.sql('SELECT id, search FROM record')).map(Object.values));
-  const wordsOf = (text) => text.split(/\s/).sort().join();
-  expect(records.filter((record) => wordsOf(searched.get(record.id)) !== wordsOf(searchTextOf(record)))).toEqual([]);
+  await expectSearch(world, records);
 }
 
 async function expectLists({lab, model, dice}) {
