@@ -27,6 +27,7 @@ export const recordTables = [
     subject TEXT,
     shelf TEXT NOT NULL,
     state TEXT,
+    in_use INTEGER,
     unique_key TEXT,
     operator_id TEXT NOT NULL REFERENCES operator (id),
     created_at TEXT NOT NULL,
@@ -41,6 +42,7 @@ export const recordTables = [
   `CREATE INDEX record_by_subject ON record (type, subject, occurred_at) WHERE ${LIVE} AND subject IS NOT NULL`,
   `CREATE INDEX record_by_shelf ON record (type, shelf, occurred_at) WHERE ${LIVE} AND shelf != ''`,
   `CREATE INDEX record_by_state ON record (type, state, occurred_at) WHERE ${LIVE} AND state IS NOT NULL`,
+  `CREATE INDEX record_by_use ON record (type, occurred_at) WHERE ${LIVE} AND in_use = 1`,
   `CREATE INDEX record_by_batch ON record (batch_id) WHERE ${LIVE} AND batch_id IS NOT NULL`,
   `CREATE UNIQUE INDEX record_by_key ON record (type, unique_key) WHERE ${LIVE} AND unique_key IS NOT NULL`,
 

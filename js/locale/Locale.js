@@ -74,17 +74,20 @@ i18n.init({
   },
 });
 
-export const t = (key, params) => i18n.t(key, params);
+// i18next is slow for text that lists and exports ask for on every row.
+function remembered(translate) {
+  const texts = new Map();
+  return (key) => texts.get(key) ?? texts.set(key, translate(key)).get(key);
+}
 
-const wordings = new Map();
+const fixedText = remembered((key) => i18n.t(key));
+
+export const t = (key, params) => (params ? i18n.t(key, params) : fixedText(key));
 
 /** Text from a JSON definition. Its English wording is its key in the `definitions` namespace. */
-export function wording(english) {
-  if (!wordings.has(english)) {
-    wordings.set(english, i18n.t(english, {ns: 'definitions', keySeparator: false, nsSeparator: false}));
-  }
-  return wordings.get(english);
-}
+export const wording = remembered((english) =>
+  i18n.t(english, {ns: 'definitions', keySeparator: false, nsSeparator: false}),
+);
 
 /** What to tell the user about an error or a field's problem. */
 export const errorText = (error) =>

@@ -1,4 +1,5 @@
-import {isOnStaffOn} from './Staff';
+import {selectOperators} from '../records/OperatorQueries';
+import {onStaffOn} from './Staff';
 import {mayPerform, standingOn} from './Standing';
 
 export const AUTHORIZATION = 'competency.authorization';
@@ -11,21 +12,26 @@ const valuesOf = (standing) => ({standing, current: standing === 'in_force'});
 /** The values of an authorization that depend on today. */
 export async function standingToday(scope, record) {
   const isReplaced = (await grantedBy(scope, record))?.id !== record.id;
-  const isOnStaff = await isOnStaffOn(scope, record.links.person, scope.today);
+  const isOnStaff = (await onStaffOn(scope, [record.links.person], scope.today)).length > 0;
   return valuesOf(standingOn(record, scope.today, {isReplaced, isOnStaff}));
 }
 
-/** The latest authorization granted by that day for each person and piece of work, with its standing then. */
-export async function latestAuthorizations(scope, day, isWanted = () => true) {
-  const newest = await scope.records.link(await scope.records.latestPerSubject(AUTHORIZATION, {bare: true}));
-  const onStaff = {};
+/**
+ * The latest authorization granted by that day for each person and piece of work, with its standing then.
+ * `staffOnly` skips those of people who had left, which pile up over the years.
+ */
+export async function latestAuthorizations(scope, day, {isWanted = () => true, staffOnly} = {}) {
+  const staffIds = (await onStaffOn(scope, await selectOperators(scope), day)).map(({id}) => id);
+  const newest = await scope.records.latestPerSubject(AUTHORIZATION, {
+    bare: true,
+    ...(staffOnly && {starts: staffIds}),
+  });
   const granted = [];
-  for (const latest of newest.filter(isWanted)) {
+  for (const latest of (await scope.records.link(newest)).filter(isWanted)) {
     const record = latest.day <= day ? latest : await grantedBy(scope, latest, day);
     if (record) {
-      const {person} = latest.links;
-      onStaff[person.id] ??= await isOnStaffOn(scope, person, day);
-      Object.assign(record.values, valuesOf(standingOn(record, day, {isOnStaff: onStaff[person.id]})));
+      const isOnStaff = staffIds.includes(record.values.person);
+      Object.assign(record.values, valuesOf(standingOn(record, day, {isOnStaff})));
       granted.push(record);
     }
   }
@@ -41,5 +47,7 @@ export async function authorizationsOn(scope, day, {person, test, device} = {}) 
   const work = workId && (await scope.records.get(workId, {bare: true}));
   const isWanted = (record) =>
     (!person || record.values.person === person) && (!workId || (work && mayPerform(record, work)));
-  return (await latestAuthorizations(scope, day, isWanted)).filter((record) => record.values.current);
+  return (await latestAuthorizations(scope, day, {isWanted, staffOnly: true})).filter(
+    (record) => record.values.current,
+  );
 }

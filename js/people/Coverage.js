@@ -21,7 +21,7 @@ function statusOf({values: {standing, validUntil}, links: {test, device}}, today
 
 /** `[{authorization, status}]` for the latest authorizations that are wanted, the best status first. */
 export async function grantsToday(scope, isWanted) {
-  const authorizations = await latestAuthorizations(scope, scope.today, isWanted);
+  const authorizations = await latestAuthorizations(scope, scope.today, {isWanted});
   const byStatus = groupBy(authorizations, (authorization) => statusOf(authorization, scope.today));
   return Object.keys(STATUS_TONES).flatMap((status) =>
     (byStatus.get(status) ?? []).map((authorization) => ({authorization, status})),

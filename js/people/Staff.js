@@ -1,10 +1,10 @@
 import {selectAudit} from '../records/AuditQueries';
 import {selectOperators} from '../records/OperatorQueries';
 import {dayOf} from '../utilities/Dates';
+import {groupBy} from '../utilities/Lists';
 
 // Someone deactivated or reactivated on a past day was active for part of it.
-async function wasActiveOn(scope, operator, day) {
-  const changes = day < scope.today ? await selectAudit(scope, {entityId: operator.id}) : [];
+function wasActiveOn(operator, changes, day) {
   const next = changes.filter(({action, diff, at}) => action === 'update' && diff.active && dayOf(at) >= day).pop();
   return next ? dayOf(next.at) === day || next.diff.active[0] : operator.active;
 }
@@ -15,19 +15,27 @@ function hadLeftBy(profiles, day) {
   return (profiles.find(hasBegun) ?? profiles.at(-1))?.values.leftOn < day;
 }
 
-/** Whether an operator was active on that day and had not left. The leaving day is their last. */
-export async function isOnStaffOn(scope, operator, day) {
-  const profiles = await scope.records.find({of: 'personnel.profile', subject: operator.id, bare: true});
-  return !hadLeftBy(profiles, day) && Boolean(await wasActiveOn(scope, operator, day));
+/** Those of these operators who were active on that day and had not left. The leaving day is their last. */
+export async function onStaffOn(scope, operators, day) {
+  const ids = operators.map(({id}) => id);
+  const profiles = await scope.records.find({of: 'personnel.profile', subject: ids, bare: true});
+  const profilesOf = groupBy(profiles, (profile) => profile.subject);
+  const changesOf = groupBy(day < scope.today ? await selectAudit(scope, {entityId: ids}) : [], (row) => row.entityId);
+  return operators.filter(
+    (operator) =>
+      !hadLeftBy(profilesOf.get(operator.id) ?? [], day) &&
+      wasActiveOn(operator, changesOf.get(operator.id) ?? [], day),
+  );
 }
 
 /** `[{operator, profile, isOnStaff}]` for every operator, by name. */
 export async function listStaff(scope) {
   const profiles = await scope.records.latestPerSubject('personnel.profile', {bare: true});
-  const staff = [];
-  for (const operator of await selectOperators(scope)) {
-    const profile = profiles.find(({subject}) => subject === operator.id);
-    staff.push({operator, profile, isOnStaff: await isOnStaffOn(scope, operator, scope.today)});
-  }
-  return staff;
+  const operators = await selectOperators(scope);
+  const staff = await onStaffOn(scope, operators, scope.today);
+  return operators.map((operator) => ({
+    operator,
+    profile: profiles.find(({subject}) => subject === operator.id),
+    isOnStaff: staff.includes(operator),
+  }));
 }

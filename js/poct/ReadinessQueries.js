@@ -1,7 +1,6 @@
 import {latestAuthorizations} from '../people/Authorizations';
 import {mayPerform} from '../people/Standing';
 import {isInactive} from '../records/Values';
-import {addDays, earliest, latest} from '../utilities/Dates';
 import {judgeReadiness} from './Readiness';
 
 const newestFirst = (a, b) => new Date(b.occurredAt) - new Date(a.occurredAt) || b.seq - a.seq;
@@ -13,27 +12,24 @@ function latestQcOf(device, latestResults) {
     .filter(({links: {series}}, index) => index === 0 || !series || !isInactive(series));
 }
 
-/** Control lots pile up over the years. Of the ended ones, only the last and those of this cycle can matter. */
-async function recentSeries({records, today}, device) {
-  const series = await records.find({of: 'qc_series', linkedTo: device.id, bare: true});
-  const since = earliest(
-    addDays(today, -device.values.qcCycleDays),
-    latest(...series.map(({values}) => values.endedOn)),
-  );
-  return series.filter((one) => !isInactive(one) || one.values.endedOn >= since);
+const QUANTITATIVE = {of: 'iqc.quantitative', bare: true};
+
+async function rowOf({records, today}, device, {seriesInUse, qualitative, granted}) {
+  const seriesIds = seriesInUse.filter(({values}) => values.device === device.id).map(({id}) => id);
+  // Results are shelved by device, which finds its last one even if that lot has ended.
+  const filters = [{shelves: [device.id]}, ...seriesIds.map((subject) => ({subject}))];
+  const [last, ...ofSeries] = await Promise.all(filters.map((filter) => records.latest({...QUANTITATIVE, ...filter})));
+  const quantitative = await records.link([last, ...ofSeries.filter((one) => one?.id !== last?.id)].filter(Boolean));
+  const latestQc = latestQcOf(device, [...quantitative, ...qualitative].sort(newestFirst));
+  const authorizations = granted.filter((authorization) => mayPerform(authorization, device));
+  return {...judgeReadiness({device, latestQc, authorizations}, today), seriesIds};
 }
 
-async function rowOf(scope, device, qualitative, granted) {
-  const series = await recentSeries(scope, device);
-  const quantitative = await Promise.all(
-    series.map(({id}) => scope.records.latest({of: 'iqc.quantitative', subject: id})),
-  );
-  const latestQc = latestQcOf(device, [...quantitative.filter(Boolean), ...qualitative].sort(newestFirst));
-  const authorizations = granted.filter((authorization) => mayPerform(authorization, device));
-  return {
-    ...judgeReadiness({device, latestQc, authorizations}, scope.today),
-    seriesIds: series.filter((one) => !isInactive(one)).map(({id}) => id),
-  };
+/** Those of people who have left matter only to a device for which nobody on the staff has one. */
+async function authorizationsFor(scope, devices) {
+  const ofStaff = await latestAuthorizations(scope, scope.today, {staffOnly: true});
+  const isCovered = (device) => ofStaff.some((authorization) => mayPerform(authorization, device));
+  return devices.every(isCovered) ? ofStaff : latestAuthorizations(scope, scope.today);
 }
 
 /** One row for each POCT device that is not retired. `seriesIds` are its QC series in use. */
@@ -48,6 +44,7 @@ export async function readinessRows(scope) {
     return [];
   }
   const qualitative = await scope.records.latestPerSubject('iqc.qualitative');
-  const granted = await latestAuthorizations(scope, scope.today);
-  return Promise.all(devices.map((device) => rowOf(scope, device, qualitative, granted)));
+  const seriesInUse = await scope.records.find({of: 'qc_series', inUse: true, bare: true});
+  const granted = await authorizationsFor(scope, devices);
+  return Promise.all(devices.map((device) => rowOf(scope, device, {seriesInUse, qualitative, granted})));
 }

@@ -12,7 +12,7 @@ const MOST_OBSERVED = 200;
 const CHART_DAYS = 30;
 const DAYS_AFTER_RESULT = 7;
 
-const activeSeries = ({records}) => records.find({of: 'qc_series', state: 'active'});
+const activeSeries = ({records}) => records.find({of: 'qc_series', inUse: true});
 
 async function seriesAround(scope, id) {
   const {records} = scope;

@@ -1,3 +1,5 @@
+import {LIST} from '../store/Sql';
+
 export const isSame = (one, other) => JSON.stringify(one) === JSON.stringify(other);
 
 /** `{key: [old, new]}` for each value that differs. */
@@ -19,14 +21,14 @@ export const writeAudit = ({sql, operatorId, now}, {entity, entityId = entity, a
 
 export const lastAuditSeq = async ({sql}) => (await sql('SELECT max(seq) AS seq FROM audit'))[0].seq;
 
-/** Audit rows, newest first. */
+/** Audit rows, newest first. `entityId` may be a list. */
 export async function selectAudit({sql}, {entityId, action, beforeSeq = Number.MAX_SAFE_INTEGER, limit = -1}) {
   const rows = await sql(
     `SELECT seq, entity, entity_id AS entityId, action, at, diff, reason,
       (SELECT name FROM operator WHERE id = operator_id) AS operatorName
-    FROM audit WHERE seq < ? ${entityId ? 'AND entity_id = ?' : ''} ${action ? 'AND action = ?' : ''}
+    FROM audit ${entityId ? `INDEXED BY audit_by_entity WHERE entity_id IN ${LIST} AND` : 'WHERE'} seq < ? ${action ? 'AND action = ?' : ''}
     ORDER BY seq DESC LIMIT ?`,
-    [beforeSeq, entityId, action, limit].filter(Boolean),
+    [entityId && JSON.stringify([entityId].flat()), beforeSeq, action, limit].filter(Boolean),
   );
   return rows.map((row) => ({...row, diff: JSON.parse(row.diff ?? '{}')}));
 }

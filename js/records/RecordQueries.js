@@ -47,6 +47,7 @@ function sourceOf(filter) {
     ['subject', 'subject'],
     ['shelves', 'shelf'],
     ['state', 'state'],
+    ['inUse', 'use'],
   ].find(([key]) => filter[key] !== undefined);
   return `record INDEXED BY record_by_${narrowest?.[1] ?? 'time'}`;
 }
@@ -70,6 +71,7 @@ function conditionsOf(type, filter) {
     subject !== undefined && oneOf('subject IS NOT NULL AND subject', subject),
     shelves && oneOf("shelf != '' AND shelf", shelves),
     state && oneOf('state IS NOT NULL AND state', state),
+    filter.inUse && ['in_use = 1'],
     first && ['occurred_at >= ?', first],
     last && ['occurred_at <= ?', last],
     period?.from && ['day >= ?', period.from],
@@ -77,6 +79,7 @@ function conditionsOf(type, filter) {
     before && ['(occurred_at, seq) < (?, ?)', before.occurredAt, before.seq ?? Number.MAX_SAFE_INTEGER],
     after && ['(occurred_at, seq) > (?, ?)', after.occurredAt, after.seq ?? Number.MAX_SAFE_INTEGER],
     ...Object.entries(where).map(valueIs),
+    ...Object.entries(filter.notOver ?? {}).map(([key, day]) => ['coalesce(data ->> ? >= ?, 1)', key, day ?? null]),
     ...terms.map((spellings) => [`(${spellings.map(() => 'instr(search, ?)').join(' OR ')})`, ...spellings]),
   ].filter(Boolean);
 }
@@ -87,7 +90,7 @@ export const armsOf = (filter) => filter.arms ?? typesOf(filter.of).map((type) =
 function unionOf(filter, wrap) {
   const params = [];
   const selects = armsOf(filter).map((arm) => {
-    const narrowed = {...filter, ...arm};
+    const narrowed = {...filter, ...arm, inUse: (filter.inUse && typeOf(arm.type).inactiveWhen) || undefined};
     const conditions = conditionsOf(arm.type, narrowed);
     params.push(...conditions.flatMap((condition) => condition.slice(1)));
     return wrap(`FROM ${sourceOf(narrowed)} WHERE ${conditions.map(([text]) => text).join(' AND ')}`);
@@ -112,18 +115,18 @@ export async function countRecords({sql}, filter) {
 export const selectByIds = async ({sql}, ids) =>
   (await sql(`SELECT ${PACKED} FROM record WHERE id IN ${LIST}`, [JSON.stringify(ids)])).map(recordOf);
 
-/** The newest record of each of a type's subjects, found by hopping along the index. */
-export async function selectLatestPerSubject({sql}, type) {
-  const live = 'FROM record INDEXED BY record_by_subject WHERE type = ? AND deleted_at IS NULL';
+/** The newest record of each of a type's subjects that starts with one of these, found by hopping along the index. */
+export async function selectLatestPerSubject({sql}, type, starts = ['']) {
+  const live = 'FROM record INDEXED BY record_by_subject WHERE type = ?1 AND deleted_at IS NULL';
   const rows = await sql(
-    `WITH RECURSIVE subjects (name) AS (
-      SELECT min(subject) ${live} AND subject IS NOT NULL
-      UNION ALL SELECT (SELECT min(subject) ${live} AND subject > name) FROM subjects WHERE name IS NOT NULL
+    `WITH RECURSIVE subjects (start, name) AS (
+      SELECT value, (SELECT min(subject) ${live} AND subject >= value) FROM json_each(?2)
+      UNION ALL SELECT start, (SELECT min(subject) ${live} AND subject > name) FROM subjects WHERE instr(name, start) = 1
     )
     SELECT ${PACKED} FROM subjects
-    JOIN record ON seq = (SELECT seq ${live} AND subject = name ORDER BY occurred_at DESC, seq DESC LIMIT 1)
-    ORDER BY occurred_at DESC`,
-    [type, type, type],
+    CROSS JOIN record ON seq = (SELECT seq ${live} AND subject = name ORDER BY occurred_at DESC, seq DESC LIMIT 1)
+    WHERE instr(name, start) = 1 ORDER BY occurred_at DESC`,
+    [type, JSON.stringify(starts)],
   );
   return rows.map(recordOf);
 }

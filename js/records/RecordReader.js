@@ -84,7 +84,8 @@ export function createRecordReader(scope) {
     get: async (id, options) => (await getMany([id], options))[0],
     latest: async (filter) => (await find({...filter, limit: 1}))[0],
     count: (filter) => countRecords(scope, discreet(filter)),
-    latestPerSubject: async (type, options) => complete(await selectLatestPerSubject(scope, type), options),
+    latestPerSubject: async (type, options) =>
+      complete(await selectLatestPerSubject(scope, type, options?.starts), options),
     forget() {
       operators = undefined;
       targets = new Map();

@@ -2,11 +2,11 @@ import {insertRows, LIST} from '../store/Sql';
 import {typeOf} from './Definitions';
 import {shelfOf, shelvesMovedBy} from './Filing';
 import {followRename, noteWords, searchTextOf} from './SearchIndex';
-import {keyOf, stateOf} from './Values';
+import {isInactive, keyOf, stateOf} from './Values';
 
 // The SQL that stores records, and keeps their links and words in step.
 
-const CONTENT = 'occurred_at, day, subject, shelf, state, unique_key, operator_id, search, data';
+const CONTENT = 'occurred_at, day, subject, shelf, state, in_use, unique_key, operator_id, search, data';
 
 const contentOf = (type, record, search) => [
   record.occurredAt,
@@ -14,6 +14,7 @@ const contentOf = (type, record, search) => [
   record.subject,
   shelfOf(type, record),
   stateOf(record)?.id ?? null,
+  type.inactiveWhen ? Number(!isInactive(record)) : null,
   type.unique ? keyOf(type, type.unique, record.values) : null,
   record.operatorId,
   search,

@@ -6,7 +6,7 @@ import {defaultsOf} from './FieldReaders';
 import {typesUsedAfter} from './RecordQueries';
 import {editableRecord, storedRecord} from './RecordWriter';
 import {planRemoval} from './Removal';
-import {inputOf, isInactive} from './Values';
+import {inputOf} from './Values';
 
 const RECENT_RECORDS = 100;
 const RECENT_VALUES = 6;
@@ -42,15 +42,8 @@ async function recentValues({records}, type) {
 
 // Retired and finished things are left out until they are searched for, which a back-dated entry may need.
 async function linkChoices({records}, field, input, query) {
-  const filter = {of: field.to, query, linkedTo: input[field.within] || undefined, limit: LINK_CHOICES, bare: true};
-  const choices = [];
-  let cursor;
-  do {
-    const page = await records.page(filter, cursor);
-    choices.push(...(await records.link(page.records)).filter((record) => query?.trim() || !isInactive(record)));
-    cursor = page.next;
-  } while (cursor && choices.length < LINK_CHOICES);
-  return choices;
+  const filter = {of: field.to, query, linkedTo: input[field.within] || undefined, inUse: !query?.trim()};
+  return records.link((await records.page({...filter, limit: LINK_CHOICES, bare: true})).records);
 }
 
 /** `lab.records` */

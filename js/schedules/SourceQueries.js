@@ -63,9 +63,12 @@ export async function readEdits({sql}, records) {
 }
 
 /** The `{day, slot}` pairs in which a subject has a record. */
-export const selectEntered = ({sql}, type, subject, {from, to}) =>
-  sql(
-    `SELECT DISTINCT day, data ->> 'slot' AS slot FROM record INDEXED BY record_by_subject
+export async function selectEntered({sql}, type, subject, {from, to}) {
+  const [{pairs}] = await sql(
+    `SELECT json_group_array(DISTINCT json_object('day', day, 'slot', data -> 'slot')) AS pairs
+    FROM record INDEXED BY record_by_subject
     WHERE type = ? AND deleted_at IS NULL AND subject = ? AND occurred_at BETWEEN ? AND ?`,
     [type, subject, addDays(from, -1), addDays(to, 2)],
   );
+  return JSON.parse(pairs);
+}

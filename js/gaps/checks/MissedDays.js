@@ -3,13 +3,12 @@ import {nameOf} from '../../records/Describe';
 import {expectedEntries} from '../../schedules/Expected';
 import {startOfMonth} from '../../utilities/Dates';
 import {groupBy} from '../../utilities/Lists';
-import {inUseSince} from '../GapQueries';
 import {pastGap, qcReview, readingsReview} from '../PastGap';
 
 /** One finding for each source and month that has missed days which nothing explains. */
 async function missedByMonth(scope, type, period, isExplained, describe) {
   const findings = [];
-  for (const record of await inUseSince(scope, type, period.from)) {
+  for (const record of await scope.records.find({of: type, notOver: {endedOn: period.from}, oldestFirst: true})) {
     const expected = await expectedEntries(scope, record, period);
     const missed = expected.filter(({day, entered}) => !entered && day < scope.today && !isExplained(record, day));
     for (const [month, entries] of groupBy(missed, ({day}) => startOfMonth(day))) {

@@ -34,7 +34,8 @@ export async function verification({records}, {test, day}) {
 }
 
 export async function authorized(scope, {test, day}) {
-  const granted = await latestAuthorizations(scope, day, (authorization) => mayPerform(authorization, test));
+  const isWanted = (authorization) => mayPerform(authorization, test);
+  const granted = await latestAuthorizations(scope, day, {isWanted, staffOnly: true});
   const lines = granted
     .filter(({values}) => values.current)
     .map((record) =>

@@ -23,10 +23,8 @@ export async function controlsOf({records}, test, day) {
 
 /** The lots that the day's QC names, and the test's lots that were open on the day. */
 export async function lotsOf({records}, test, day, controls) {
-  const ofTest = await records.find({of: 'reagent.lot', linkedTo: test.id, bare: true});
-  const open = ofTest.filter(
-    ({values}) => values.openedOn <= day && !(values.finishedOn < day) && values.accepted !== 'rejected',
-  );
+  const ofTest = await records.find({of: 'reagent.lot', linkedTo: test.id, notOver: {finishedOn: day}, bare: true});
+  const open = ofTest.filter(({values}) => values.openedOn <= day && values.accepted !== 'rejected');
   const named = controls.map((result) => result.values.reagentLot).filter(Boolean);
   return records.getMany(distinct([...named, ...open.map((lot) => lot.id)]));
 }
