@@ -77,11 +77,17 @@ function createRecordingPrinter(files) {
 }
 
 /** A phone with nobody holding it: a script sets its clock, answers its dialogs and reads what left it. */
-export function createScriptedDevice({sqlite3, now = new Date(), disk = createMemoryDisk(), root = '/phone'}) {
+export function createScriptedDevice({
+  sqlite3,
+  engine = createMemoryEngine(sqlite3),
+  now = new Date(),
+  disk = createMemoryDisk(),
+  root = '/phone',
+}) {
   const clock = createStillClock(now);
   const files = createScriptedFiles({disk, root});
   return {
-    database: createDatabase({engine: createMemoryEngine(sqlite3), files, namespace: webCrypto.randomId()}),
+    database: createDatabase({engine, files, namespace: webCrypto.randomId()}),
     preferences: createPreferences(),
     // Copies, so that a fault that a test injects reaches only the app's own calls on this device.
     files: {...files},
