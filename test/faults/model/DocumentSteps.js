@@ -48,7 +48,8 @@ export async function documentStep(world) {
   const revision = contentOf({values: await anyInput(world, 'document')});
   const steps = stepsOf(model, document, currentOperator(lab).id, revision);
   const names = Object.keys(steps);
-  const name = (!dice.oneIn(3) && names.find((one) => steps[one][0])) || dice.pick(names);
+  const allowed = names.filter((one) => steps[one][0]);
+  const name = dice.pick([allowed[0], allowed[0], dice.pick(allowed), undefined]) ?? dice.pick(names);
   const [isAllowed, follow] = steps[name];
   const taking =
     name === 'revise'

@@ -4,6 +4,7 @@ import {categories, typeOf} from '../../../js/records/Definitions';
 import {searchTextOf} from '../../../js/records/SearchIndex';
 import {rebuildSchedules} from '../../../js/schedules/Planning';
 import {dayOf, latest} from '../../../js/utilities/Dates';
+import {distinct} from '../../../js/utilities/Lists';
 import {tileCount} from '../../support/TestLab';
 import {clausesOf, entriesNaming, entriesOf, newestFirst} from './Model';
 import {MODELLED, REGISTERS} from './Steps';
@@ -44,6 +45,16 @@ async function expectSearch({lab, dice}, records) {
   expect(idsOf(await pageThrough(lab, {of: wanted.category, query}))).toBe(idsOf(matches));
 }
 
+async function expectLinks({lab}, records) {
+  const rows = await lab.database.sql(
+    `SELECT id || target_id || link.occurred_at AS link FROM link JOIN record USING (seq) WHERE link.type NOT GLOB 'document_*'`,
+  );
+  const named = records.flatMap(({id, type, values, occurredAt}) =>
+    typeOf(type).linkFields.flatMap(({key}) => (values[key] ? id + values[key] + occurredAt : [])),
+  );
+  expect(rows.map(({link}) => link).sort()).toEqual(distinct(named).sort());
+}
+
 async function expectRecords(world) {
   const {lab, model} = world;
   const records = await lab.read(async (scope) =>
@@ -61,6 +72,7 @@ async function expectRecords(world) {
       .map((key) => ({type, key, typed: input[key], stored: stored[key]}));
   });
   expect(differences).toEqual([]);
+  await expectLinks(world, records);
   await expectSearch(world, records);
 }
 
