@@ -46,7 +46,7 @@ export function ClauseScreen({route}) {
     label: t(`inspection.${value}`, {total: children.length}),
   }));
   const shown = sources?.filter((source) => !category || source.category === category);
-  const filter = {arms: shown?.flatMap((source) => source.arms), period};
+  const filter = {arms: shown?.flatMap((source) => source.arms), period, carried: true};
   const listsRecords = tab === 'evidence' && sources?.length > 0;
 
   function drawContent() {
@@ -60,7 +60,7 @@ export function ClauseScreen({route}) {
       <RecordList
         filter={filter}
         mixed
-        header={<ClauseSources {...{id, sources, period, category}} onPeriod={setPeriod} onCategory={setCategory} />}
+        header={<ClauseSources {...{id, shown, filter, category}} onPeriod={setPeriod} onCategory={setCategory} />}
         empty={
           <EmptyState icon="calendar-search" title={t('inspection.noneInPeriod')} message={t('inspection.widen')} />
         }

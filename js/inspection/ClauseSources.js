@@ -1,9 +1,11 @@
 import {useTranslation} from 'react-i18next';
+import {Banner} from '../controls/Banner';
 import {Board} from '../controls/Board';
 import {ItemCard} from '../controls/ItemCard';
 import {PeriodHeading} from '../form/PeriodHeading';
 import {wording} from '../locale/Locale';
-import {categoryOf} from '../records/Definitions';
+import {isCarried} from '../records/Carried';
+import {categoryOf, typeOf} from '../records/Definitions';
 import {Slot} from '../shell/Parts';
 import {useToday} from '../store/LabContext';
 import {useSteadyLabQuery} from '../store/LabQuery';
@@ -11,12 +13,11 @@ import {sum} from '../utilities/Lists';
 import {latestText} from './ClauseCard';
 
 /** What stands above a clause's records: its categories, each of which narrows the list, and the period. */
-export function ClauseSources({id, sources, category, period, onCategory, onPeriod}) {
+export function ClauseSources({id, shown, filter, category, onCategory, onPeriod}) {
   const {t} = useTranslation();
   const today = useToday();
-  const shown = sources.filter((source) => !category || source.category === category);
-  const arms = shown.flatMap((source) => source.arms);
-  const inPeriod = useSteadyLabQuery((lab) => period.from && lab.records.count({arms, period}), [arms, period]);
+  const {arms, period} = filter;
+  const inPeriod = useSteadyLabQuery((lab) => period.from && lab.records.count(filter), [filter]);
   const count = inPeriod ?? sum(shown.map((source) => source.count));
   return (
     <>
@@ -37,6 +38,9 @@ export function ClauseSources({id, sources, category, period, onCategory, onPeri
         ))}
       </Board>
       <PeriodHeading title={t('common.records', {count})} period={period} onPeriod={onPeriod} />
+      {Boolean(period.from) && count > 0 && arms.some((arm) => isCarried(typeOf(arm.type))) && (
+        <Banner message={t('inspection.carried')} />
+      )}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import {LIST} from '../store/Sql';
 import {addDays, earliest, latest} from '../utilities/Dates';
+import {carryInto} from './Carried';
 import {typeOf, typesOf} from './Definitions';
 
 const COLUMNS = `seq, id, type, record.occurred_at, day, subject, operator_id, created_at, created_day, updated_at,
@@ -78,6 +79,7 @@ function conditionsOf(type, filter) {
     period?.to && ['day <= ?', period.to],
     before && ['(occurred_at, seq) < (?, ?)', before.occurredAt, before.seq ?? Number.MAX_SAFE_INTEGER],
     after && ['(occurred_at, seq) > (?, ?)', after.occurredAt, after.seq ?? Number.MAX_SAFE_INTEGER],
+    ...(filter.stillStood ?? []),
     ...Object.entries(where).map(valueIs),
     ...Object.entries(filter.notOver ?? {}).map(([key, day]) => ['coalesce(data ->> ? >= ?, 1)', key, day ?? null]),
     ...terms.map((spellings) => [`(${spellings.map(() => 'instr(search, ?)').join(' OR ')})`, ...spellings]),
@@ -91,7 +93,8 @@ function unionOf(filter, wrap) {
   const params = [];
   const selects = armsOf(filter).map((arm) => {
     const narrowed = {...filter, ...arm, inUse: (filter.inUse && typeOf(arm.type).inactiveWhen) || undefined};
-    const conditions = conditionsOf(arm.type, narrowed);
+    const carried = filter.carried && carryInto(typeOf(arm.type), filter.period);
+    const conditions = conditionsOf(arm.type, {...narrowed, ...carried});
     params.push(...conditions.flatMap((condition) => condition.slice(1)));
     return wrap(`FROM ${sourceOf(narrowed)} WHERE ${conditions.map(([text]) => text).join(' AND ')}`);
   });

@@ -1,10 +1,10 @@
 import {highestFirst} from '../../documents/Versions';
+import {isCarried} from '../../records/Carried';
 import {clauseIds, isUnderClause} from '../../records/Clauses';
 import {typeOf} from '../../records/Definitions';
 import {selectHeaps} from '../../records/Evidence';
 import {distinct, groupBy, sum} from '../../utilities/Lists';
 import {selectFilesOfTypes} from './PackQueries';
-import {isStanding, standingIds} from './Standing';
 
 const VERSION = 'document_version';
 
@@ -14,13 +14,11 @@ const BYTES_PER_SECTION = 3000;
 
 async function planSection(scope, arm, period) {
   const type = typeOf(arm.type);
-  if (isStanding(type)) {
-    // A document's own day is only when it was typed in, which can be long after it came into force.
-    const filter = {arms: [arm], period: type.id === 'document' ? {} : {to: period.to}};
-    const ids = await standingIds(scope, type, filter, period.from);
+  const filter = {arms: [arm], period, carried: true};
+  if (isCarried(type)) {
+    const ids = new Set((await scope.records.find({...filter, bare: true})).map(({id}) => id));
     return {type, count: ids.size, filter, ids};
   }
-  const filter = {arms: [arm], period};
   return {type, count: await scope.records.count(filter), filter};
 }
 

@@ -81,7 +81,7 @@ async function writeSection({lab, plan, shelf, addPage, advance}, section) {
   }
 
   await eachBatch(lab, section.filter, async (records) => {
-    waiting.push(...records.filter(({id}) => section.ids?.has(id) ?? true));
+    waiting.push(...records);
     // A full page waits for one more record, since only then is there a later page to link to.
     while (waiting.length > RECORDS_PER_PAGE) {
       await writePage(waiting.splice(0, RECORDS_PER_PAGE), false);
