@@ -1,7 +1,10 @@
+import Fuse from 'fuse.js';
+import benchWords from '../../json/topics.json';
 import {wording} from '../locale/Locale';
 import {clauseIds, clauseTitle, isUnderClause} from '../records/Clauses';
 import {categoryOf, typesOf} from '../records/Definitions';
-import {matchesQuery} from '../utilities/Text';
+import {distinct} from '../utilities/Lists';
+import {fold} from '../utilities/Text';
 
 // Assessors write "§7.3.7.2 g)" and "Annex A.3". The item letter is not part of the tree.
 const NUMBER = /^(?:§|annex|clause)?\s*(\d[\d.]*|a(?:\.[\d.]*)?)\s*(?:\(?[a-z]\))?$/i;
@@ -15,13 +18,36 @@ const topicsOf = (id) =>
     ])
     .map(wording);
 
-/** The clauses at or under a number, or whose heading or kinds of record mention a topic. Headings come first. */
+// "Non-conformity" and "nonconformity" are one word, and "pre-examination" also holds "examination".
+const wordsOf = (text) => fold(`${text} ${text.replace(/-/g, '')}`).split(/[^a-z\d]+/);
+
+// From the best place to find a topic to the weakest: a heading, what labs call it, and its kinds of record.
+const PLACES = [clauseTitle, (id) => wording(benchWords[id] ?? id), (id) => topicsOf(id).join(' ')];
+
+let index;
+
+function readIndex() {
+  const entries = PLACES.flatMap((textOf) => clauseIds.map((id) => ({id, words: wordsOf(textOf(id))})));
+  const vocabulary = distinct(entries.flatMap(({words}) => words));
+  return {entries, vocabulary, spelling: new Fuse(vocabulary, {threshold: 0.2})};
+}
+
+const holds = (words, start) => words.some((word) => word.startsWith(start));
+
+function findTopic(query) {
+  const {entries, vocabulary, spelling} = (index ??= readIndex());
+  const typed = fold(query)
+    .replace(/[-()]/g, '')
+    .split(/[\s,]+/);
+  const starts = typed.map((word) => (holds(vocabulary, word) ? word : (spelling.search(word)[0]?.item ?? word)));
+  return distinct(entries.filter(({words}) => starts.every((start) => holds(words, start))).map(({id}) => id));
+}
+
+/** The clauses at or under a number, or those of a topic, in which a typo is forgiven. */
 export function findClauses(query) {
   const number = NUMBER.exec(query.normalize('NFKC').replace(/,/g, '.').trim())?.[1];
   if (number) {
     return clauseIds.filter((id) => isUnderClause(id, number.toUpperCase().replace(/\.$/, '')));
   }
-  const byHeading = clauseIds.filter((id) => matchesQuery(clauseTitle(id), query));
-  const byTopic = clauseIds.filter((id) => !byHeading.includes(id) && matchesQuery(topicsOf(id).join(' '), query));
-  return [...byHeading, ...byTopic];
+  return findTopic(query);
 }

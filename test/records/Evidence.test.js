@@ -117,6 +117,11 @@ test.each([
   ['annex a.3', ['A.3']],
   ['uncertainty', ['7.3.4']],
   ['fridge', ['6.3.1', '6.3.3']],
+  ['TAT', ['7.4.1.1', '8.8.2']],
+  ['proficiency testing', ['7.3.7.3']],
+  ['non-conformance', ['8.7']],
+  ['uncertanty', ['7.3.4']],
+  ['冰箱', []],
 ])('the clause search for %s', (query, ids) => {
   expect(findClauses(query)).toEqual(ids);
 });
