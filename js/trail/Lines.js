@@ -1,7 +1,7 @@
 import {t} from '../locale/Locale';
 import {chipOf, nameOf} from '../records/Describe';
 import {readEdits} from '../schedules/SourceQueries';
-import {joinParts} from '../utilities/Text';
+import {joinParts, sameNameKey} from '../utilities/Text';
 
 export const chip = (tone, name) => ({tone, label: t(`trail.chips.${name}`)});
 
@@ -19,6 +19,14 @@ export const missing = (name, params) => ({
   title: t(`trail.missing.${name}`, params),
   chip: chip('problem', 'missing'),
 });
+
+/** Whether a record names the test or, naming none, has its analyte and no other device. */
+export function isOfTest({values}, test) {
+  const isSameDevice = !values.device || !test.values.device || values.device === test.values.device;
+  return values.test
+    ? values.test === test.id
+    : isSameDevice && sameNameKey(values.analyte) === sameNameKey(test.values.name);
+}
 
 /** A record as it read at the end of a day. A value that was filled in only later is taken to have held all along. */
 export async function asItWasOn(scope, record, day) {

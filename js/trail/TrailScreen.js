@@ -11,7 +11,7 @@ import {readFields} from '../records/FieldReaders';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
-import {useToday} from '../store/LabContext';
+import {useLabState, useToday} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
 
 const TEST = {key: 'testId', label: 'Test', type: 'link', to: 'test_menu', required: true};
@@ -51,6 +51,14 @@ export function TrailScreen() {
   const [day, setDay] = useState(today);
   const {problems} = readFields([DAY], {day}, {today});
   const isChosen = Boolean(testId) && !problems.day;
+  const hasTests = useLabState((state) => state.counts.test_menu > 0);
+  if (!hasTests) {
+    return (
+      <LabScreen title={t('trail.title')}>
+        <EmptyState icon="timeline-check-outline" title={t('trail.noTests')} message={t('trail.noTestsHint')} />
+      </LabScreen>
+    );
+  }
   return (
     <LabScreen title={t('trail.title')} actions={isChosen && <Slot name="trail.actions" testId={testId} day={day} />}>
       <Grid>

@@ -98,6 +98,23 @@ test('lots, QC, storage, maintenance, verification and EQA each lead to their re
   });
 });
 
+test('a study or a round that names no test is found by its analyte, and a round also by its device', async () => {
+  const {lab, device, test} = await glucoseBench();
+  const other = await addSample(lab, 'test_menu', {name: 'ALT'});
+  const study = await addSample(lab, 'method.verification', {analyte: 'glucose ', outcome: 'acceptable'});
+  await addSample(lab, 'method.verification', {analyte: 'Glucose', test: other.id, outcome: 'acceptable'});
+  const panel = await addSample(lab, 'eqa.round', {analyte: 'General chemistry', device: device.id});
+  await addSample(lab, 'eqa.round', {test: other.id, device: device.id});
+  expect(await linesOn(lab, test, '2026-03-02')).toMatchObject({
+    verification: [{id: study.id}],
+    nearestEqa: [{id: panel.id, detail: expect.stringContaining('same equipment')}],
+  });
+
+  await moveClock(lab, '2026-06-01');
+  const own = await addSample(lab, 'eqa.round', {analyte: 'GLUCOSE'});
+  expect((await linesOn(lab, test, '2026-03-02')).nearestEqa).toMatchObject([{id: own.id}]);
+});
+
 test('every link that has no evidence says that it is missing', async () => {
   const lab = await openTestLab();
   const lines = await linesOn(lab, await addSample(lab, 'test_menu'), '2026-03-05');

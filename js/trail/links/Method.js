@@ -4,8 +4,10 @@ import {t} from '../../locale/Locale';
 import {latestAuthorizations} from '../../people/Authorizations';
 import {mayPerform} from '../../people/Standing';
 import {nameOf, nounOf, textOf} from '../../records/Describe';
-import {daysBetween} from '../../utilities/Dates';
-import {chip, lineOf, missing} from '../Lines';
+import {addMonths, daysBetween} from '../../utilities/Dates';
+import {chip, isOfTest, lineOf, missing} from '../Lines';
+
+const EQA_REACH_MONTHS = 12;
 
 export async function procedure(scope, {test, day}) {
   const {sop} = test.links;
@@ -22,12 +24,14 @@ export async function procedure(scope, {test, day}) {
 }
 
 export async function verification({records}, {test, day}) {
-  const studies = await records.find({
-    of: ['method.verification', 'method.validation'],
-    linkedTo: test.id,
-    period: {to: day},
-  });
-  const study = studies.find(({values}) => values.outcome !== 'in_progress' && !(values.approvedOn > day));
+  const studies = {of: ['method.verification', 'method.validation'], period: {to: day}, bare: true};
+  const isFinished = ({values}) => values.outcome !== 'in_progress' && !(values.approvedOn > day);
+  const [study] = [
+    ...(await records.find({...studies, linkedTo: test.id})),
+    ...(await records.find({...studies, where: {test: null}})),
+  ]
+    .filter((record) => isOfTest(record, test) && isFinished(record))
+    .sort((one, other) => daysBetween(one.day, other.day));
   return [
     study ? lineOf(study, [nameOf(study), formatDay(study.day)], {title: nounOf(study)}) : missing('verification'),
   ];
@@ -47,18 +51,18 @@ export async function authorized(scope, {test, day}) {
   return lines.length > 0 ? lines : [missing('authorized')];
 }
 
+/** One round often covers a whole analyser, so a round on the test's device serves where none is of the test itself. */
 export async function nearestEqa({records}, {test, day}) {
-  const rounds = {of: ['eqa.round', 'eqa.alternative'], linkedTo: test.id};
+  const period = {from: addMonths(day, -EQA_REACH_MONTHS), to: addMonths(day, EQA_REACH_MONTHS)};
+  const rounds = await records.find({of: ['eqa.round', 'eqa.alternative'], period, bare: true});
   const distance = (round) => Math.abs(daysBetween(day, round.day));
-  const [nearest] = [
-    await records.latest({...rounds, period: {to: day}}),
-    await records.latest({...rounds, period: {from: day}, oldestFirst: true}),
-  ]
-    .filter(Boolean)
-    .sort((one, other) => distance(one) - distance(other));
-  return [
-    nearest
-      ? lineOf(nearest, [nearest.values.provider, nearest.values.roundNo, formatDay(nearest.day)])
-      : missing('eqa'),
-  ];
+  const nearestThat = (fits) => rounds.filter(fits).sort((one, other) => distance(one) - distance(other))[0];
+  const {device} = test.links;
+  const own = nearestThat((round) => isOfTest(round, test));
+  const round = own ?? (device && nearestThat(({values}) => !values.test && values.device === device.id));
+  if (!round) {
+    return [missing('eqa')];
+  }
+  const {provider, roundNo} = round.values;
+  return [lineOf(round, [provider, roundNo, formatDay(round.day), !own && t('trail.sameDevice')])];
 }

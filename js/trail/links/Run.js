@@ -3,22 +3,14 @@ import {t} from '../../locale/Locale';
 import {lotFaultOn} from '../../reagents/LotUse';
 import {nameOf, textOf} from '../../records/Describe';
 import {distinct} from '../../utilities/Lists';
-import {sameNameKey} from '../../utilities/Text';
-import {chip, lineOf, missing} from '../Lines';
+import {chip, isOfTest, lineOf, missing} from '../Lines';
 
 const onTheDay = (day) => ({period: {from: day, to: day}, oldestFirst: true});
 const MOST_READINGS_LISTED = 5;
 
-/** The day's QC of a test: that which names the test or, naming none, has its analyte and no other device. */
 export async function controlsOf({records}, test, day) {
-  function isOfTest({values}) {
-    const isSameDevice = !values.device || !test.values.device || values.device === test.values.device;
-    return values.test
-      ? values.test === test.id
-      : isSameDevice && sameNameKey(values.analyte) === sameNameKey(test.values.name);
-  }
   const results = await records.find({of: ['iqc.quantitative', 'iqc.qualitative'], ...onTheDay(day)});
-  return results.filter((result) => isOfTest(result.links.series ?? result));
+  return results.filter((result) => isOfTest(result.links.series ?? result, test));
 }
 
 /** The lots that the day's QC names, and the test's lots that were open on the day. */
