@@ -12,9 +12,10 @@ export async function readExplanations({records}, {from}) {
     reviews.get(startOfMonth(day))?.some((review) => review.createdDay > day && isAbout(review));
 
   return {
-    /** A nonconformity on a limit, a series or a lot covers the month up to its own date. */
+    /** A nonconformity on a limit or a series covers the month up to its own date. */
     isRaised: (id, day) =>
       raised.get(id)?.some((record) => !day || (day <= record.day && record.day < addDays(day, DAYS_COVERED))),
+    isRaisedSince: (id, day) => raised.get(id)?.some((record) => day <= record.day),
     areReadingsReviewed: (day) => isReviewed(day, ({values}) => values.log === 'environment'),
     isQcReviewed: (day, device) =>
       isReviewed(day, ({type, values}) => type === 'iqc.review' && (!values.device || values.device === device)),

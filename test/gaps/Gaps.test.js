@@ -145,6 +145,19 @@ test.each([
   expect(await gaps(lab, 'unfitLots')).toEqual([]);
 });
 
+test('one nonconformity explains a lot that was used for months after it expired, but not a later use', async () => {
+  const {lab, run} = await labWithQc();
+  const lot = await addSample(lab, 'reagent.lot', {accepted: 'accepted', expiry: '2026-03-02'});
+  const runOn = (day) => moveClock(lab, day).then(() => run('100', {reagentLot: lot.id}));
+  await runOn('2026-03-03');
+  await runOn('2026-05-03');
+
+  await fillIn(lab, (await gaps(lab, 'unfitLots'))[0].nonconformity);
+  expect(await gaps(lab, 'unfitLots')).toEqual([]);
+  await runOn('2026-05-04');
+  expect(await gaps(lab, 'unfitLots')).toHaveLength(1);
+});
+
 test('a lot that was opened is found until it is accepted', async () => {
   const lab = await openTestLab();
   const {id} = await addSample(lab, 'reagent.lot', {expiry: '2026-12-31', openedOn: '2026-03-05'});

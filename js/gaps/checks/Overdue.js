@@ -1,5 +1,5 @@
 import {formatDay} from '../../locale/Formats';
-import {t} from '../../locale/Locale';
+import {t, wording} from '../../locale/Locale';
 import {typeOf} from '../../records/Definitions';
 import {subjectNameOf, titleOf} from '../../schedules/ItemText';
 import {joinParts} from '../../utilities/Text';
@@ -18,7 +18,7 @@ const overdueCheck =
   (scope, {overdue}) =>
     overdue.filter(isWanted).map((item) => ({
       clause: clause ?? typeOf(item.type).clauseRefs[0],
-      title: t(`gaps.overdue.${name}`, {task: titleOf(item)}),
+      title: t(`gaps.overdue.${name}`, {task: titleOf(item), noun: wording(typeOf(item.type).noun)}),
       detail: joinParts(subjectNameOf(item), t('gaps.due', {day: formatDay(item.dueDate)})),
       item,
     }));

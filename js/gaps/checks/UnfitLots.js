@@ -18,7 +18,7 @@ export async function unfitLots(scope, {period, explained, qcWork}) {
   return lots.flatMap((lot) => {
     const faultOf = (use) => lotFaultOn(lot, use.day);
     const isGap = (use) => faultOf(use) === 'expired' || (faultOf(use) && !isAcceptanceTest(lot, use));
-    const gaps = usesOf.get(lot.id).filter((use) => isGap(use) && !explained.isRaised(lot.id, use.day));
+    const gaps = usesOf.get(lot.id).filter((use) => isGap(use) && !explained.isRaisedSince(lot.id, use.day));
     return [...groupBy(gaps, faultOf)].map(([fault, ofFault]) =>
       pastGap(scope, {
         clause: '6.6.3',
