@@ -1,6 +1,7 @@
 import './page/Frame';
 import {createRoot} from 'react-dom/client';
 import {App} from '../js/App';
+import {screens} from '../js/Screens';
 import {loadFonts} from './page/Fonts';
 import {Notice} from './page/Notice';
 import {createBrowserDevice} from './standins/browser/BrowserDevice';
@@ -27,7 +28,7 @@ async function start() {
     await device.preferences.set(DEMO_BUILT, 'yes');
   }
 
-  window.standIns = device;
+  Object.assign(window, {standIns: device, screens});
   root.render(<App device={device} />);
 }
 

@@ -2,7 +2,9 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {TabBar} from './controls/TabBar';
+import {TakeBack} from './inspection/HandOver';
 import {InspectionScreen} from './inspection/InspectionScreen';
 import {RegistrationScreen} from './registration/RegistrationScreen';
 import {screens} from './Screens';
@@ -29,19 +31,25 @@ function Route({route, navigation, children}) {
   const readOnly = useInspecting() || route.params?.readOnly;
   return (
     <LabContext value={readOnly ? lab.inspector : lab}>
-      <CrashGuard onBack={navigation.canGoBack() ? navigation.goBack : undefined}>{children}</CrashGuard>
+      <View testID={`route-${route.name}`} style={styles.route}>
+        <CrashGuard onBack={navigation.canGoBack() ? navigation.goBack : undefined}>{children}</CrashGuard>
+      </View>
     </LabContext>
   );
 }
 
 const drawRoute = (props) => <Route {...props} />;
 const drawTabBar = (props) => <TabBar {...props} />;
+const drawTakeBack = ({insets}) => <TakeBack insets={insets} />;
 
 function Tabs() {
   const {t} = useTranslation();
   const isInspecting = useInspecting();
   return (
-    <Tab.Navigator tabBar={drawTabBar} screenLayout={drawRoute} screenOptions={{headerShown: false}}>
+    <Tab.Navigator
+      tabBar={isInspecting ? drawTakeBack : drawTabBar}
+      screenLayout={drawRoute}
+      screenOptions={{headerShown: false}}>
       {TABS.filter((tab) => tab.readOnly || !isInspecting).map(({name, component, icon, readOnly}) => (
         <Tab.Screen
           key={name}
@@ -78,3 +86,7 @@ export function Navigation({lab}) {
     </LabContext>
   );
 }
+
+const styles = StyleSheet.create({
+  route: {flex: 1},
+});

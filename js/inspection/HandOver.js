@@ -6,7 +6,7 @@ import {ItemCard} from '../controls/ItemCard';
 import {Text} from '../controls/Text';
 import {Touchable} from '../controls/Touchable';
 import {useLab} from '../store/LabContext';
-import {colors, radius, sizes, space} from '../theme/Theme';
+import {colors, space} from '../theme/Theme';
 
 const HOLD_MS = 1500;
 
@@ -34,7 +34,8 @@ export function HandToInspector() {
   );
 }
 
-export function TakeBack() {
+/** Takes the tab bar's place while an inspector has the phone. */
+export function TakeBack({insets}) {
   const {t} = useTranslation();
   const {toast} = useFeedback();
   return (
@@ -42,9 +43,10 @@ export function TakeBack() {
       delayLongPress={HOLD_MS}
       onPress={() => toast(t('inspection.handOver.keepHolding'))}
       onLongPress={useSwitchTo(false, 'inspection.handOver.leave')}
-      style={styles.takeBack}>
-      <Icon name="gesture-tap-hold" size={20} color={colors.muted} />
-      <Text variant="caption" muted style={styles.words}>
+      filled
+      style={[styles.takeBack, {paddingBottom: insets.bottom + space.lg}]}>
+      <Icon name="gesture-tap-hold" size={20} color={colors.onPrimary} />
+      <Text variant="caption" style={styles.words}>
         {t('inspection.handOver.hold')}
       </Text>
     </Touchable>
@@ -57,8 +59,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    minHeight: sizes.target,
-    borderRadius: radius.pill,
+    padding: space.lg,
+    backgroundColor: colors.primary,
   },
-  words: {flexShrink: 1},
+  words: {flexShrink: 1, color: colors.onPrimary},
 });

@@ -8,11 +8,9 @@ import {Text} from '../controls/Text';
 import {childClauses, clauseNumber, clauseTitle, fullClauseTitle} from '../records/Clauses';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
-import {useInspecting} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
 import {ClauseCard} from './ClauseCard';
 import {findClauses} from './ClauseSearch';
-import {TakeBack} from './HandOver';
 
 function Tree({totals}) {
   const {t} = useTranslation();
@@ -53,7 +51,6 @@ export function InspectionScreen() {
       inTabs
       title={t('shell.tabs.Inspection')}
       subtitle={t('inspection.standard')}
-      footer={useInspecting() && <TakeBack />}
       top={<SearchBox value={query} onChangeText={setQuery} placeholder={t('inspection.find')} />}>
       {totals ? <Content query={query} totals={totals} /> : <Loading />}
     </LabScreen>
