@@ -2,6 +2,7 @@ import {openLab} from '../../js/Lab';
 import {addDays, atLocalTime, dayOf} from '../../js/utilities/Dates';
 import {createChance} from '../Chance';
 import {addCast} from './Cast';
+import {backupChapter} from './chapters/Backup';
 import {documentsChapter} from './chapters/Documents';
 import {environmentChapter} from './chapters/Environment';
 import {equipmentChapter} from './chapters/Equipment';
@@ -18,13 +19,14 @@ const DAYS = 365;
 const chapters = [
   documentsChapter,
   peopleChapter,
-  equipmentChapter,
   environmentChapter,
+  equipmentChapter,
   qcChapter,
   generalChapter,
   indicatorsChapter,
   nonconformitiesChapter,
   shiftsChapter,
+  backupChapter,
 ];
 
 /** Enters a year of one invented lab, up to the device's present moment, through the app's own write path. */

@@ -1,4 +1,5 @@
 import {addDays, addMonths, weekdayOf} from '../../../js/utilities/Dates';
+import {drawFloorPlan} from '../FloorPlan';
 import {occasionalEntries, openingEntries} from './GeneralEntries';
 
 const WARDS = ['Emergency', 'Intensive care', 'Ward 5', 'Ward 9', 'Renal clinic', 'Maternity'];
@@ -9,6 +10,7 @@ const CRITICALS = [
   {analyte: 'Glucose', result: '38', unit: 'mg/dL'},
   {analyte: 'Troponin I', result: '1840', unit: 'ng/L'},
 ];
+const DRILL_DAYS_AGO = 150;
 const LIS = 'Laboratory information system';
 
 function* routineEntries({day, daysAgo, at, chance, staff, tests}) {
@@ -76,7 +78,18 @@ export async function enter({lab}, entries) {
   }
 }
 
+async function holdDrill({lab}) {
+  const drill = {title: 'Mains failure drill', scenario: 'power', lessons: 'Label the UPS sockets'};
+  lab.device.files.queuePick(drawFloorPlan());
+  await lab.records.add('risk.continuity', {...drill, attachments: [await lab.attachments.pick('files')]});
+}
+
 export const generalChapter = {
   begin: (story) => enter(story, openingEntries(story, LIS, addDays(story.day, 730))),
-  eachDay: (story) => enter(story, [...routineEntries(story), ...(occasionalEntries(story, LIS)[story.daysAgo] ?? [])]),
+  async eachDay(story) {
+    await enter(story, [...routineEntries(story), ...(occasionalEntries(story, LIS)[story.daysAgo] ?? [])]);
+    if (story.daysAgo === DRILL_DAYS_AGO) {
+      await holdDrill(story);
+    }
+  },
 };

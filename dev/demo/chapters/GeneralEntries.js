@@ -51,7 +51,6 @@ export function occasionalEntries({day, at, staff, tests, providers}, system) {
         {person: staff.omar.id, route: 'skin', description: 'Splash while decapping', closedOn: day},
       ],
     ],
-    150: [['risk.continuity', {title: 'Mains failure drill', scenario: 'power', lessons: 'Label the UPS sockets'}]],
     133: [['complaint.feedback', {party: 'clinician', summary: 'Annual user survey', responses: 64, satisfiedPct: 91}]],
     120: Object.values(providers).map(({id}) => [
       'supplier.evaluation',

@@ -8,10 +8,10 @@ const DAYS_TO_OPEN = 10;
 const PRODUCTS = [
   {name: 'Glucose reagent', test: 'glucose', every: 60, last: 25, life: 240},
   {name: 'ALT reagent', test: 'alt', every: 75, last: 78, life: 90},
-  {name: 'ISE buffer', test: 'potassium', every: 90, last: 40, life: 300},
-  {name: 'Troponin I reagent', test: 'troponin', every: 45, last: 1, life: 180},
-  {name: 'Chemistry calibrator', itemType: 'calibrator', every: 120, last: 137, life: 135},
-  {name: 'Glucose test strips', itemType: 'consumable', test: 'bedside', every: 90, last: 6, life: 365},
+  {name: 'ISE buffer', test: 'potassium', every: 90, last: 40, life: 300, place: 'room'},
+  {name: 'Troponin I reagent', test: 'troponin', every: 45, last: 1, life: 180, place: 'fridge2'},
+  {name: 'Chemistry calibrator', itemType: 'calibrator', every: 120, last: 137, life: 135, place: 'freezer'},
+  {name: 'Glucose test strips', itemType: 'consumable', test: 'bedside', every: 90, last: 6, life: 365, place: 'room'},
 ];
 
 const WARM_DELIVERY = {
@@ -29,7 +29,11 @@ async function advance(scope, name, state, changes) {
   return lot && scope.update(lot.id, changes);
 }
 
-function deliveryOf({name, itemType = 'reagent', test, life}, receivedAt, {chance, providers, tests}) {
+function deliveryOf(
+  {name, itemType = 'reagent', test, life, place = 'fridge1'},
+  receivedAt,
+  {chance, providers, tests, limits},
+) {
   const lot = `${name[0]}${chance.between(10000, 99999)}`;
   return {
     name,
@@ -39,6 +43,7 @@ function deliveryOf({name, itemType = 'reagent', test, life}, receivedAt, {chanc
     expiry: addDays(receivedAt, life),
     vendor: providers.reagents.id,
     test: tests[test]?.id,
+    storage: limits[place].id,
   };
 }
 

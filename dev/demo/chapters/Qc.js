@@ -5,6 +5,7 @@ const CONTROLS = {
   glucose1: {test: 'glucose', level: 'Level 1', lot: '45102', targetMean: 98, targetSd: 2, places: 1},
   glucose2: {test: 'glucose', level: 'Level 2', lot: '45103', targetMean: 284, targetSd: 6, places: 0},
   potassium: {test: 'potassium', level: 'Level 1', lot: '62240', targetMean: 3.9, targetSd: 0.06, places: 2},
+  potassium2: {test: 'potassium', level: 'Level 2', lot: '62241', targetMean: 6.2, targetSd: 0.09, places: 2},
   troponin: {test: 'troponin', level: 'Low', lot: 'TN-7731', targetMean: 28, targetSd: 1.5, places: 1},
   ph: {test: 'ph', level: 'Level 2', lot: 'BG-0918', targetMean: 7.4, targetSd: 0.008, places: 3},
   bedside: {test: 'bedside', level: 'Low', lot: 'GM-5520', targetMean: 55, targetSd: 4, places: 0, cycleDays: 7},
@@ -25,7 +26,7 @@ const EVENTS = {
   '18 potassium': corrected(-2.5, 'instrument', 'Potassium electrode replaced and recalibrated'),
   '96 troponin': corrected(-3.3, 'reagent', 'Reagent replaced'),
 };
-const PENDING_TODAY = ['glucose1', 'glucose2', 'potassium'];
+const PENDING_TODAY = ['potassium', 'potassium2', 'troponin'];
 
 /** A control's results for the day. Only a scripted event is ever a rejection, and a repeat follows it. */
 function runControl({qcSeries, qcRecent, chance, daysAgo, day, at}, name) {
