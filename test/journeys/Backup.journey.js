@@ -6,6 +6,7 @@ import {
   goHome,
   leaveBy,
   openCategory,
+  openSetting,
   save,
   setUpLab,
   shown,
@@ -20,11 +21,6 @@ async function startBackup(page) {
   await type(page, 'Passphrase', PASSPHRASE);
   await type(page, 'Passphrase again', PASSPHRASE);
   await tap(page, 'Create backup');
-}
-
-async function openSetting(page, title) {
-  await goHome(page, 'Settings');
-  await card(page, title).click();
 }
 
 async function backUpLabWithCentrifuge(page, phone) {

@@ -5,6 +5,7 @@ import {
   button,
   card,
   choose,
+  confirmSignature,
   goBack,
   goHome,
   openCategory,
@@ -12,6 +13,7 @@ import {
   save,
   setUpLab,
   shown,
+  sign,
   tap,
   type,
 } from './support/Steps';
@@ -22,19 +24,6 @@ test.beforeEach(async ({page, phone}) => {
   await page.clock.install({time: new Date(2026, 2, 5, 10)});
   await setUpLab(page, phone);
 });
-
-async function confirmSignature(page) {
-  await tap(page, 'Sign');
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
-
-async function sign(page, action, signer) {
-  await tap(page, action);
-  if (signer) {
-    await pick(page, 'Signed by', signer);
-  }
-  await confirmSignature(page);
-}
 
 async function moveIn(page, phone, fileName, since, docType) {
   await card(page, 'Add a document already in force').click();

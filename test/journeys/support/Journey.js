@@ -1,5 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {test as base, expect} from '@playwright/test';
+import {openDemo} from './DemoCopy';
 
 const NO_PAGE_LIMIT = 4294967294;
 
@@ -18,13 +19,18 @@ function createPhone(page) {
     return event;
   }
 
+  /** Resolves once the app shows its first screen. */
+  async function open(address = '/') {
+    await page.goto(address);
+    await withDevice(() => {});
+    await page.locator('.notice').waitFor({state: 'detached'});
+    await page.getByRole('heading', {level: 1}).waitFor();
+  }
+
   return {
     sql,
-    /** Resolves once the app is running, which for `/?demo` is after the demo lab has been built. */
-    async open(address = '/') {
-      await page.goto(address);
-      await withDevice(() => {});
-    },
+    open,
+    openDemo: () => openDemo({open, withDevice}, base.info().project.outputDir),
     /** Packs the database into the smallest pages and allows no more, so a row over 512 bytes cannot fit. */
     async fillDisk() {
       await sql('PRAGMA page_size = 512');

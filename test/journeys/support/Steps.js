@@ -51,17 +51,40 @@ export async function openCategory(page, title) {
   await card(page, `${title},`).click();
 }
 
-export async function setUpLab(page, phone) {
-  await phone.open('/');
+export async function openSetting(page, title) {
+  await goHome(page, 'Settings');
+  await card(page, title).click();
+}
+
+/** Fills in First run. */
+export async function startLab(page) {
   await type(page, 'Department name', 'Clinical Chemistry');
   await type(page, 'Operator name', 'Maya Okafor');
   await tap(page, 'Get started');
   await expect(page.getByRole('tab', {name: 'Workbench'})).toBeVisible();
 }
 
+export async function setUpLab(page, phone) {
+  await phone.open('/');
+  await startLab(page);
+}
+
+export async function confirmSignature(page) {
+  await tap(page, 'Sign');
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+/** Takes a step on the open document. */
+export async function sign(page, action, signer) {
+  await tap(page, action);
+  if (signer) {
+    await pick(page, 'Signed by', signer);
+  }
+  await confirmSignature(page);
+}
+
 export async function addOperator(page, name) {
-  await goHome(page, 'Settings');
-  await card(page, 'Operators').click();
+  await openSetting(page, 'Operators');
   await tap(page, 'Add operator');
   await type(page, 'Operator name', name);
   await save(page);
