@@ -1,7 +1,15 @@
 import {useEffect, useEffectEvent, useRef} from 'react';
+import {diffOf} from '../records/AuditQueries';
+import {isBlank} from '../records/Values';
 import {useLab} from '../store/LabContext';
 
 const PAUSE_MS = 300;
+
+/** The values that differ from those a form started with, or null. */
+export function changesBetween(start, values) {
+  const changed = Object.entries(diffOf(start, values)).filter(([, pair]) => !pair.every(isBlank));
+  return changed.length > 0 ? Object.fromEntries(changed.map(([key, [, value]]) => [key, value])) : null;
+}
 
 /**
  * Keeps `draft` whenever typing pauses, and drops it when it is null. Nothing is kept while `isSaving`.

@@ -7,23 +7,16 @@ import {Choices} from '../controls/Choices';
 import {useFeedback} from '../controls/Feedback';
 import {Field} from '../controls/Field';
 import {errorText, wording} from '../locale/Locale';
-import {diffOf} from '../records/AuditQueries';
 import {typeOf, typesOf} from '../records/Definitions';
-import {isBlank} from '../records/Values';
 import {answerTicket} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {useLeaveGuard} from '../shell/LeaveGuard';
 import {useLab} from '../store/LabContext';
 import {useSteadyLabQuery} from '../store/LabQuery';
 import {AttachmentsInput} from './AttachmentsInput';
-import {useDraftKeeper} from './DraftKeeper';
+import {changesBetween, useDraftKeeper} from './DraftKeeper';
 import {FormFields} from './FormFields';
 import {submitWith} from './Submit';
-
-function changesBetween(start, values) {
-  const changed = Object.entries(diffOf(start, values)).filter(([, pair]) => !pair.every(isBlank));
-  return changed.length > 0 ? Object.fromEntries(changed.map(([key, [, value]]) => [key, value])) : null;
-}
 
 function KindChoice({kinds, form, value}) {
   const {t} = useTranslation();

@@ -1,15 +1,11 @@
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../controls/Banner';
-import {Button} from '../controls/Button';
-import {EmptyState} from '../controls/EmptyState';
-import {useFeedback} from '../controls/Feedback';
-import {formatInstant} from '../locale/Formats';
 import {errorText, wording} from '../locale/Locale';
 import {categoryOf, typeOf} from '../records/Definitions';
 import {inputOf} from '../records/Values';
 import {LabScreen} from '../shell/LabScreen';
 import {useLab} from '../store/LabContext';
+import {DraftOffer} from './DraftOffer';
 import {RecordForm} from './RecordForm';
 
 async function startingValues(lab, {type, id}) {
@@ -26,48 +22,26 @@ function draftKeyOf({key, params}, {routes}) {
   return params.id ?? `${category} ${routes.filter(isAlike).findIndex((other) => other.key === key)}`;
 }
 
-/** Route `RecordForm`: `{type, id, prefill}`. Offers an unsaved draft first, if there is one. */
+/** Route `RecordForm`: `{type, id, prefill}`. */
 export function RecordFormScreen({route, navigation}) {
-  const {t} = useTranslation();
   const lab = useLab();
-  const {attempt} = useFeedback();
   const [draftKey] = useState(() => draftKeyOf(route, navigation.getState()));
-  const [{values, draft, restored, error}, setStart] = useState({});
+  const [{values, error}, setStart] = useState({});
   const title = wording(categoryOf(route.params.type).title);
 
   useEffect(() => {
-    Promise.all([startingValues(lab, route.params), lab.drafts.get(draftKey)]).then(
-      ([starting, kept]) => setStart({values: {...starting, ...route.params.prefill}, draft: kept}),
+    startingValues(lab, route.params).then(
+      (starting) => setStart({values: {...starting, ...route.params.prefill}}),
       (failure) => setStart({error: failure}),
     );
-  }, [lab, route.params, draftKey]);
+  }, [lab, route.params]);
 
   if (!values) {
     return <LabScreen title={title}>{error && <Banner tone="problem" message={errorText(error)} />}</LabScreen>;
   }
-  if (!draft) {
-    return <RecordForm {...route.params} draftKey={draftKey} startingValues={values} restored={restored} />;
-  }
-
-  async function discard() {
-    await attempt(() => lab.drafts.discard(draftKey));
-    setStart({values});
-  }
-
   return (
-    <LabScreen
-      title={title}
-      footer={
-        <>
-          <Button kind="outlined" label={t('form.draft.discard')} onPress={discard} />
-          <Button label={t('form.draft.restore')} onPress={() => setStart({values, restored: draft.values})} />
-        </>
-      }>
-      <EmptyState
-        icon="file-restore-outline"
-        title={t('form.draft.title')}
-        message={t('form.draft.message', {when: formatInstant(draft.savedAt)})}
-      />
-    </LabScreen>
+    <DraftOffer draftKey={draftKey} title={title}>
+      {(restored) => <RecordForm {...route.params} draftKey={draftKey} startingValues={values} restored={restored} />}
+    </DraftOffer>
   );
 }

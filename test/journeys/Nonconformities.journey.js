@@ -62,6 +62,35 @@ test('an out-of-range reading leads to a closed nonconformity', async ({page, ph
   await expect(card(page, 'NC-')).toHaveAccessibleName(/^NC-\d{4}-001.*Closed/);
 });
 
+test('a half-typed corrective action survives the app being killed, and is not offered once saved', async ({
+  page,
+  phone,
+}) => {
+  const drafts = () => phone.sql('SELECT data FROM draft');
+  async function openAction() {
+    await card(page, 'NC-').click();
+    await tap(page, 'Record corrective action');
+  }
+  await setUpLab(page, phone);
+  await openCategory(page, 'Nonconformities and corrective action');
+  await tap(page, 'Add');
+  await type(page, 'What went wrong', 'Fridge too warm');
+  await save(page);
+  await openAction();
+  await type(page, 'Root cause', 'Worn door seal');
+  await expect.poll(drafts).toEqual([{data: expect.stringContaining('Worn door seal')}]);
+
+  await phone.open('/');
+  await openCategory(page, 'Nonconformities and corrective action');
+  await openAction();
+  await tap(page, 'Continue draft');
+  await type(page, 'Corrective action', 'Seal replaced');
+  await save(page);
+
+  await expect(shown(page, 'Worn door seal')).toBeVisible();
+  expect(await drafts()).toEqual([]);
+});
+
 test('an audit lists its findings, which an inspector cannot change', async ({page, phone}) => {
   await setUpLab(page, phone);
   await openCategory(page, 'Audits and record reviews');
