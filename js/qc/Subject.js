@@ -1,5 +1,6 @@
+import {seriesRules} from './Relabelling';
 import {reviewRules} from './Review';
 import {resultRules} from './Rules';
 import {createQc} from './Service';
 
-export const qcSubject = {rules: [resultRules, reviewRules], services: {qc: createQc}};
+export const qcSubject = {rules: [seriesRules, resultRules, reviewRules], services: {qc: createQc}};

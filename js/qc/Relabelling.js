@@ -1,0 +1,38 @@
+import {sameNameKey} from '../utilities/Text';
+import {RESULT} from './Neighbours';
+
+// A result shows these from its series, so changing one changes what every earlier result claims to be.
+const LABELS = ['analyte', 'level', 'lot', 'unit', 'device'];
+const LONGEST_SLIP = 2;
+
+function sharedLength(a, b) {
+  const first = a.findIndex((letter, index) => letter !== b[index]);
+  return first < 0 ? a.length : first;
+}
+
+function couldBeSlip(was, now) {
+  const start = sharedLength([...was], [...now]);
+  const rests = [was, now].map((text) => [...text].slice(start).reverse());
+  return rests.every((rest) => rest.length - sharedLength(...rests) <= LONGEST_SLIP);
+}
+
+/**
+ * Once a series has results, a label can only be filled in or have a typing mistake put right. The next lot's number
+ * can look just like such a mistake, so each correction needs a reason of its own.
+ */
+async function refuseRelabelling({records}, {id, values}, previous) {
+  const changed = LABELS.filter((key) => previous?.values[key])
+    .map((key) => ({key, was: sameNameKey(previous.values[key]), now: sameNameKey(values[key] ?? '')}))
+    .filter(({was, now}) => was !== now);
+  if (changed.length === 0 || !(await records.latest({of: RESULT, subject: id, bare: true}))) {
+    return {};
+  }
+  const replaced = changed.filter(({key, was, now}) => key === 'device' || !now || !couldBeSlip(was, now));
+  if (replaced.length > 0) {
+    return Object.fromEntries(replaced.map(({key}) => [key, {key: 'qc.relabel.refused'}]));
+  }
+  const isExplained = values.correction && values.correction !== previous.values.correction;
+  return isExplained ? {} : {correction: {key: 'qc.relabel.explain'}};
+}
+
+export const seriesRules = {for: 'qc_series', check: refuseRelabelling};
