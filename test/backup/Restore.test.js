@@ -1,4 +1,5 @@
 import {buildDemoLab} from '../../dev/demo/DemoLab';
+import {pinOf} from '../../js/equipment/map/DepartmentMap';
 import {openLab} from '../../js/Lab';
 import {addSample} from '../support/Samples';
 import {createTestDevice} from '../support/TestDevice';
@@ -66,6 +67,20 @@ test.each([
 
   const days = lab.device.notifier.scheduled().map(({fireAt}) => new Date(fireAt).toDateString());
   expect(days).toEqual(expect.arrayContaining(['Fri Mar 27 2026', 'Fri Apr 10 2026']));
+});
+
+test('the floor plan and its pins come back', async () => {
+  const original = await chemistryLab();
+  const picture = noise(4000, 4);
+  await original.map.setPlan(await pickFile(original, {name: 'plan.png', mime: 'image/png', bytes: picture}));
+  await original.map.pin((await original.map.devices())[0].id, {x: 0.25, y: 0.75});
+  const lab = await freshInstall();
+
+  await restore(lab, await exportBackup(original));
+
+  const uri = await lab.attachments.imageUri(await lab.map.plan());
+  expect(await lab.device.files.readAll(uri.replace('file:///another/phone/', ''))).toEqual(picture);
+  expect((await lab.map.devices()).map(pinOf)).toEqual([{x: 0.25, y: 0.75}]);
 });
 
 test('no draft outlives a restore, from either side', async () => {
