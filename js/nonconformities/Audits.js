@@ -1,4 +1,4 @@
-import {expectedEntries} from '../schedules/Expected';
+import {missedReadings} from '../environment/Missed';
 import {monthOf} from '../utilities/Dates';
 
 export const AUDITS = ['audit.internal', 'audit.external'];
@@ -16,13 +16,9 @@ export async function countOpenFindings({records}, {id, values}) {
   return open > 0 || values.performedOn ? {openFindings: String(open)} : {};
 }
 
-async function missedReadings(scope, period) {
-  let missed = 0;
-  for (const limit of await scope.records.find({of: 'env_limit', bare: true})) {
-    const expected = await expectedEntries(scope, limit, period);
-    missed += expected.filter(({day, entered}) => !entered && day < scope.today).length;
-  }
-  return missed;
+async function countMissed(scope, period) {
+  const limits = await scope.records.find({of: 'env_limit', bare: true});
+  return (await missedReadings(scope, limits, period)).length;
 }
 
 /** A record review keeps the counts that its signer saw, until it is made to be about another log or month. */
@@ -36,6 +32,6 @@ export async function countReviewedLog(scope, {values: {log, month}}, previous) 
   const period = monthOf(month);
   return {
     entries: String(await scope.records.count({of: LOGGED_AS[log], period})),
-    gaps: log === 'environment' ? String(await missedReadings(scope, period)) : null,
+    gaps: log === 'environment' ? String(await countMissed(scope, period)) : null,
   };
 }

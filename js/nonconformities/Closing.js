@@ -13,6 +13,11 @@ export const ACTION_FIELDS = [
 
 export const isIneffective = (values) => values.effective === 'no';
 
+/** An action found not to work makes another fall due: that day, unless a later one is given. */
+export const planFurtherAction = ({today}, {values}) => ({
+  furtherActionDue: isIneffective(values) ? (values.furtherActionDue ?? today) : null,
+});
+
 export const checkClosing = (scope, {values}) =>
   values.closedOn && isIneffective(values) ? {effective: {key: 'nonconformities.notEffective'}} : {};
 

@@ -1,10 +1,11 @@
 import {AUDITS, countOpenFindings, countReviewedLog} from './Audits';
-import {checkClosing, createNonconformities} from './Closing';
+import {checkClosing, createNonconformities, planFurtherAction} from './Closing';
 import {giveNumber, keepNumbers} from './Numbering';
 
 export const nonconformitiesSubject = {
   rules: [
-    {for: 'nonconformity', derive: giveNumber, check: checkClosing, afterWrite: keepNumbers},
+    {for: 'nonconformity', derive: giveNumber, afterWrite: keepNumbers},
+    {for: 'nonconformity', derive: planFurtherAction, check: checkClosing},
     {for: AUDITS, live: countOpenFindings},
     {for: 'audit.record_review', derive: countReviewedLog},
   ],

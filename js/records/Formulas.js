@@ -57,7 +57,7 @@ function nonconformityStatus({values}) {
   if (values.closedOn) {
     return 'closed';
   }
-  return values.actionDoneOn ? 'awaiting_check' : 'open';
+  return values.actionDoneOn && values.effective !== 'no' ? 'awaiting_check' : 'open';
 }
 
 export const formulas = {

@@ -5,7 +5,7 @@ import {deadlineOf} from './Items';
 // A second supplier or staff profile would be a duplicate, so these are renewed by changing their date.
 const RENEWED_IN_PLACE = ['supplier.provider', 'personnel.profile'];
 
-const HANDLED_ON_ITS_PAGE = ['document_review', 'reagent_expiry'];
+const HANDLED_ON_ITS_PAGE = ['document', 'reagent.lot', 'nonconformity'];
 
 // Context only: never a measured value, a date or an outcome.
 function contextOf({record}) {
@@ -24,7 +24,7 @@ export function entryOf(item) {
   const {sourceType, type, record} = item;
   const deadline = deadlineOf(item);
   const needsReturnFirst = record.values.status === 'out_of_service' && sourceType !== 'maintenance';
-  if (needsReturnFirst || HANDLED_ON_ITS_PAGE.includes(sourceType)) {
+  if (needsReturnFirst || HANDLED_ON_ITS_PAGE.includes(type)) {
     return {open: record};
   }
   const isEdit = deadline && (!deadline.renewed || RENEWED_IN_PLACE.includes(type));

@@ -110,7 +110,7 @@ describe('closing', () => {
     const refusal = {effective: 'nonconformities.notEffective'};
     const {id} = await raise({...CONTAINED, ...ACTION});
 
-    expect((await lab.nonconformities.close(id, {effective: 'no'})).values.status).toBe('awaiting_check');
+    expect((await lab.nonconformities.close(id, {effective: 'no'})).values.status).toBe('open');
     expect(await problemsOf(lab.nonconformities.close(id))).toEqual(refusal);
     expect(await problemsOf(lab.records.update(id, {closedOn: '2026-03-05'}))).toEqual(refusal);
     expect(await problemsOf(raise({...CONTAINED, ...ACTION, effective: 'no', closedOn: '2026-03-05'}))).toEqual(
@@ -121,4 +121,21 @@ describe('closing', () => {
     expect(await problemsOf(lab.nonconformities.close(id))).toEqual({effective: 'problems.required'});
     expect((await lab.nonconformities.close(id, {effective: 'yes'})).values.status).toBe('closed');
   });
+});
+
+test('an action that was not effective keeps it on the Workbench until another is recorded', async () => {
+  const due = async () => (await lab.schedules.open()).map(({part, dueDate}) => [part, dueDate]);
+  const {id} = await raise({...CONTAINED, ...ACTION, checkDue: '2026-03-12'});
+  await moveClock(lab, '2026-03-12');
+
+  await lab.nonconformities.close(id, {effective: 'no'});
+  await moveClock(lab, '2026-03-16');
+  await lab.records.update(id, {note: 'Quote requested'});
+  expect(await due()).toEqual([['furtherActionDue', '2026-03-12']]);
+
+  await lab.records.update(id, {furtherActionDue: '2026-03-31'});
+  expect(await due()).toEqual([['furtherActionDue', '2026-03-31']]);
+
+  await lab.nonconformities.recordAction(id, {...ACTION, actionDoneOn: '2026-03-16', checkDue: '2026-04-16'});
+  expect(await due()).toEqual([['checkDue', '2026-04-16']]);
 });

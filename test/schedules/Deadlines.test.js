@@ -13,8 +13,9 @@ beforeEach(async () => {
 test('every due date that can be typed makes a named item', async () => {
   const typed = allTypes.flatMap((type) => type.inputFields.filter((field) => field.due).map((field) => [type, field]));
   expect(typed.length).toBeGreaterThan(40);
-  for (const [type, {key, due}] of typed) {
-    const record = await addSample(lab, type.id, {[key]: '2026-04-01'});
+  for (const [type, {key, due, shownWhen}] of typed) {
+    const shown = shownWhen?.in && {[shownWhen.field]: shownWhen.in[0]};
+    const record = await addSample(lab, type.id, {...shown, [key]: '2026-04-01'});
     const [item] = await lab.schedules.open({sourceId: record.id});
     expect([type.id, item?.dueDate]).toEqual([type.id, '2026-04-01']);
     expect([titleOf(item), subjectNameOf(item)]).toEqual([due.title, expect.stringMatching(/\w/)]);
