@@ -5,6 +5,16 @@ import {Icon} from './Icon';
 import {Text} from './Text';
 
 export function EmptyState({icon, title, message, action, compact}) {
+  if (compact && !title && !action) {
+    return (
+      <View style={styles.line}>
+        {Boolean(icon) && <Icon name={icon} size={24} />}
+        <Text variant="caption" muted style={styles.lineText}>
+          {message}
+        </Text>
+      </View>
+    );
+  }
   return (
     <View style={[styles.empty, compact && styles.compact]}>
       {Boolean(icon) && (
@@ -34,6 +44,8 @@ export function EmptyState({icon, title, message, action, compact}) {
 const styles = StyleSheet.create({
   empty: {alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg, paddingVertical: 40},
   compact: {gap: space.xs, paddingVertical: space.md},
+  line: {flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: 11, paddingVertical: space.xs},
+  lineText: {flex: 1},
   badge: {
     width: 76,
     height: 76,

@@ -30,9 +30,10 @@ export function ItemCard({tone, onPress, label, action, ...item}) {
   );
 }
 
-function ItemContent({icon, lead, title, subtitle, caption, chip, figure, chevron}) {
+function ItemContent({thumbnail, icon, lead, title, subtitle, caption, chip, figure, chevron}) {
   return (
     <>
+      {thumbnail}
       {isGiven(icon) && <Icon name={icon} size={24} />}
       {isGiven(lead) && (
         <Text variant="label" tone="info" style={styles.lead}>

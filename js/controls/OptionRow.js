@@ -1,20 +1,22 @@
 import {StyleSheet, View} from 'react-native';
 import {colors, radius, sizes, space} from '../theme/Theme';
+import {Chip} from './Chip';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+import {spokenName} from './Wording';
 
 const marks = {
   checkbox: {on: 'checkbox-marked', off: 'checkbox-blank-outline'},
   radio: {on: 'radiobox-marked', off: 'radiobox-blank'},
 };
 
-export function OptionRow({role, label, detail, checked, onPress, style}) {
+export function OptionRow({role, label, detail, chip, checked, onPress, style}) {
   return (
     <Touchable
       role={role}
       label={label}
-      accessibilityHint={detail || undefined}
+      accessibilityHint={spokenName(detail, chip?.label) || undefined}
       aria-checked={checked}
       onPress={onPress}
       style={[styles.row, style]}>
@@ -27,6 +29,7 @@ export function OptionRow({role, label, detail, checked, onPress, style}) {
           </Text>
         )}
       </View>
+      {Boolean(chip) && <Chip {...chip} />}
     </Touchable>
   );
 }

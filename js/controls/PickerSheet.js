@@ -81,6 +81,7 @@ function OpenPicker({title, options, value, multiple, onChange, onClose, onSearc
               role={multiple ? 'checkbox' : 'radio'}
               label={option.label}
               detail={option.detail}
+              chip={option.chip}
               checked={chosen.includes(option.value)}
               onPress={() => choose(option.value)}
               style={[styles.option, !multiple && option.value === value && styles.chosen]}

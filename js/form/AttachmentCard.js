@@ -1,16 +1,14 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
-import {Card} from '../controls/Card';
 import {useFeedback} from '../controls/Feedback';
 import {Icon} from '../controls/Icon';
-import {IconButton} from '../controls/IconButton';
-import {Text} from '../controls/Text';
-import {Touchable} from '../controls/Touchable';
+import {ItemCard} from '../controls/ItemCard';
+import {spokenName} from '../controls/Wording';
 import {formatBytes} from '../locale/Formats';
 import {useGo} from '../shell/Go';
 import {useLab} from '../store/LabContext';
-import {colors, radius, space} from '../theme/Theme';
+import {colors, space} from '../theme/Theme';
 
 const isPicture = (mime) => /^image\/(jpeg|png|gif|webp)$/.test(mime);
 
@@ -40,8 +38,9 @@ export function AttachmentCard({attachment, onRemove}) {
   const open = () => (uri ? go.to('Picture', {attachment}) : attempt(() => lab.attachments.view(attachment)));
 
   return (
-    <Card style={styles.card}>
-      <Touchable label={t('form.openAttachment', {name})} onPress={open} style={styles.row}>
+    <ItemCard
+      label={spokenName(t('form.openAttachment', {name}), formatBytes(size))}
+      thumbnail={
         <View style={styles.thumbnail}>
           {uri ? (
             <Image source={{uri}} resizeMethod="resize" alt="" style={styles.thumbnail} />
@@ -49,31 +48,17 @@ export function AttachmentCard({attachment, onRemove}) {
             <Icon name={mime === 'application/pdf' ? 'file-pdf-box' : 'file-outline'} size={28} />
           )}
         </View>
-        <View style={styles.texts}>
-          <Text variant="label" numberOfLines={2}>
-            {name}
-          </Text>
-          <Text variant="caption" muted>
-            {formatBytes(size)}
-          </Text>
-        </View>
-        {!onRemove && <Icon name={uri ? 'arrow-expand' : 'open-in-new'} size={22} />}
-      </Touchable>
-      {onRemove && <IconButton icon="close" label={t('form.removeAttachment', {name})} onPress={onRemove} />}
-    </Card>
+      }
+      title={name}
+      subtitle={formatBytes(size)}
+      chevron={!onRemove}
+      action={onRemove && {icon: 'close', label: t('form.removeAttachment', {name}), onPress: onRemove}}
+      onPress={open}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0},
-  row: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    padding: space.sm,
-    borderRadius: radius.card,
-  },
   thumbnail: {
     width: 52,
     height: 52,
@@ -82,5 +67,4 @@ const styles = StyleSheet.create({
     borderRadius: space.sm,
     backgroundColor: colors.board,
   },
-  texts: {flex: 1},
 });

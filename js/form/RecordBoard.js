@@ -25,7 +25,7 @@ export function RecordBoard({title, filter, add, emptyText, mixed, within, most 
       {records.slice(0, most).map((record) => (
         <RecordCard key={record.id} record={record} mixed={mixed} within={within} />
       ))}
-      {records.length === 0 && <EmptyState compact icon="tray" message={emptyText} />}
+      {records.length === 0 && <EmptyState compact icon="text-box-outline" message={emptyText} />}
       {add && !readOnly && (
         <Button kind="text" icon="plus" label={add.label} onPress={() => go.add(add.type, add.prefill)} />
       )}

@@ -16,18 +16,22 @@ export function RecordCard({record, mixed, within, ...props}) {
   const {t} = useTranslation();
   const go = useGo();
   const name = nameOf(record) === within ? nounOf(record) : nameOf(record);
+  const {icon, register} = typeOf(record.type);
   const chip = chipOf(record);
   const showsNoun = (mixed || record.kind) && name !== nounOf(record);
   return (
     <ItemCard
-      icon={mixed ? typeOf(record.type).icon : undefined}
+      icon={mixed ? icon : undefined}
       title={name}
       subtitle={shorten(joinParts(showsNoun && nounOf(record), summaryOf(record)), 140)}
-      caption={joinParts(
-        record.withheld ? formatDay(record.day) : formatInstant(record.occurredAt),
-        textOf(record, 'operatorId'),
-        isEnteredLate(record) && t('form.enteredLater'),
-      )}
+      caption={
+        !register &&
+        joinParts(
+          record.withheld ? formatDay(record.day) : formatInstant(record.occurredAt),
+          textOf(record, 'operatorId'),
+          isEnteredLate(record) && t('form.enteredLater'),
+        )
+      }
       chip={chip}
       tone={GLOWING.find((tone) => tone === chip?.tone)}
       onPress={() => go.open(record)}

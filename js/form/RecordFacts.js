@@ -21,8 +21,9 @@ export function RecordFacts({record, omit = []}) {
   const {t} = useTranslation();
   const go = useGo();
   const chip = chipOf(record);
-  const facts = typeOf(record.type)
-    .allFields.filter((field) => isShown(field, record) && textOf(record, field.key))
+  const {register, fields, allFields} = typeOf(record.type);
+  const facts = (register ? fields : allFields)
+    .filter((field) => isShown(field, record) && textOf(record, field.key))
     .map((field) => {
       const target = field.type === 'link' && record.links[field.key];
       return {
@@ -38,7 +39,7 @@ export function RecordFacts({record, omit = []}) {
       rows={[
         hasOwnStateRow && {key: 'state', label: t('form.state'), value: <Chip {...chip} />},
         ...facts,
-        isEnteredLate(record) && {label: t('form.enteredLater'), value: late},
+        !register && isEnteredLate(record) && {label: t('form.enteredLater'), value: late},
       ].filter((row) => row && !omit.includes(row.key))}
     />
   );

@@ -18,7 +18,7 @@ import {RecordHistory} from './RecordHistory';
 function RecordBody({record}) {
   const {t} = useTranslation();
   const isJudged = typeOf(record.type).fields.some(
-    (field) => (field.compute || field.derived) && textOf(record, field.key),
+    (field) => (field.compute || field.derived) && !field.hidden && textOf(record, field.key),
   );
   const slot = (name) =>
     !record.deletedAt && <Slot name={name} about={[record.type, record.category]} record={record} />;

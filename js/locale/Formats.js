@@ -44,6 +44,10 @@ export function formatBytes(bytes) {
   return t(`common.bytes.${step}`, {size: Number(size.toFixed(size < 10 ? 1 : 0))});
 }
 
-/** "1 Jan 2027 to 7 Jan 2027", or "All time" */
-export const formatPeriod = ({from, to}) =>
-  from ? t('form.period.range', {from: formatDay(from), to: formatDay(to)}) : t('form.period.all');
+/** "1 Jan 2027 to 7 Jan 2027", "7 Jan 2027" or "All time" */
+export function formatPeriod({from, to}) {
+  if (!from) {
+    return t('form.period.all');
+  }
+  return from === to ? formatDay(from) : t('form.period.range', {from: formatDay(from), to: formatDay(to)});
+}

@@ -32,7 +32,7 @@ const describers = {
     field.multiple ? value.map((option) => optionLabel(field, option)).join(', ') : optionLabel(field, value),
   bool: (value) => t(value ? 'common.yes' : 'common.no'),
   operator: (value, field, record) => record.links[field.key]?.name ?? '',
-  link: (value, field, record) => (record.links[field.key] ? nameOf(record.links[field.key]) : ''),
+  link: (value, field, record) => (record.links[field.key] ? targetNameOf(field, record.links[field.key]) : ''),
 };
 
 export const describeValue = (value, field, record) =>
@@ -47,9 +47,18 @@ export const nounOf = (record) => wording(typeOf(record.type).noun);
 export const nameOf = (record) =>
   shorten(joinParts(...typeOf(record.type).name.map((key) => textOf(record, key))), LONGEST_NAME) || nounOf(record);
 
+/** A link's target. One that is named after what the link lies `within`, as a fault is after its device, says what it is. */
+export const targetNameOf = (field, target) =>
+  (typeOf(target.type).name.includes(field.within) && shorten(summaryOf(target), LONGEST_NAME)) || nameOf(target);
+
 // A bare date, count or "Yes" says nothing in a row, so those carry their label.
 function summaryPart(record, key) {
   const field = typeOf(record.type).fieldsByKey[key];
+  if (!field) {
+    return wording(key)
+      .replace(/\{(\w+)\}/g, (_, named) => record.values[named] ?? '')
+      .trim();
+  }
   const text = textOf(record, key);
   const isBare =
     field.type === 'bool' || (field.type === 'number' ? !field.unit : field.type === 'date' && !field.month);

@@ -43,7 +43,8 @@ async function recentValues({records}, type) {
 // Retired and finished things are left out until they are searched for, which a back-dated entry may need.
 async function linkChoices({records}, field, input, query) {
   const filter = {of: field.to, query, linkedTo: input[field.within] || undefined, inUse: !query?.trim()};
-  return records.link((await records.page({...filter, limit: LINK_CHOICES, bare: true})).records);
+  const hasLiveState = typesOf(field.to).every((type) => type.states.some((state) => state.live));
+  return records.link((await records.page({...filter, limit: LINK_CHOICES, bare: !hasLiveState})).records);
 }
 
 /** `lab.records` */

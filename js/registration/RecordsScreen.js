@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {Dropdown} from '../controls/Dropdown';
 import {EmptyState} from '../controls/EmptyState';
+import {FilterRow} from '../controls/FilterRow';
 import {SearchBox} from '../controls/SearchBox';
 import {PeriodPicker} from '../form/PeriodPicker';
 import {RecordList} from '../form/RecordList';
@@ -12,7 +12,6 @@ import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
 import {useLabState, useReadOnly} from '../store/LabContext';
-import {space} from '../theme/Theme';
 import {listFiltersOf} from './ListFilters';
 
 /** Route `Records`: `{category}` for a whole category, or `{title, filter, add: {type, prefill}}` for any other list. */
@@ -31,6 +30,7 @@ export function RecordsScreen({route: {params}}) {
   const {dropdowns, narrowing} = listFiltersOf(base, chosen);
   const filter = {...base, ...narrowing, period, query};
   const isNarrowed = Boolean(query || period.from) || Object.values(chosen).some(Boolean);
+  const hasPeriod = Boolean(period.from) || !typesOf(base.of).every((type) => type.register);
   const hasFilters = count !== 0 || isNarrowed;
 
   const adding = !readOnly && (params.add ?? (params.category && {type: params.category}));
@@ -52,12 +52,12 @@ export function RecordsScreen({route: {params}}) {
         header={
           <>
             {hasFilters && (
-              <View style={styles.filters}>
+              <FilterRow>
                 {dropdowns.map(({id, ...dropdown}) => (
                   <Dropdown key={id} {...dropdown} onChange={(value) => setChosen({...chosen, [id]: value})} />
                 ))}
-                <PeriodPicker value={period} onChange={setPeriod} />
-              </View>
+                {hasPeriod && <PeriodPicker value={period} onChange={setPeriod} />}
+              </FilterRow>
             )}
             {params.category && !query && <Slot name="list" about={params.category} />}
           </>
@@ -78,7 +78,3 @@ export function RecordsScreen({route: {params}}) {
     </LabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
-});

@@ -14,13 +14,6 @@ import {useLabQuery} from '../store/LabQuery';
 import {groupBy} from '../utilities/Lists';
 import {matchesQuery} from '../utilities/Text';
 
-function dueChip({overdue, due}, t) {
-  if (overdue > 0) {
-    return {tone: 'problem', label: t('workbench.tile.overdue', {total: overdue})};
-  }
-  return due > 0 ? {tone: 'todo', label: t('workbench.tile.due', {total: due})} : undefined;
-}
-
 function CategoryTile({category, work: {overdue = 0, due = 0, done = 0} = {}}) {
   const {t} = useTranslation();
   const go = useGo();
@@ -33,7 +26,7 @@ function CategoryTile({category, work: {overdue = 0, due = 0, done = 0} = {}}) {
       count={count}
       label={t('registration.tile', {title, total: count})}
       progress={due + done > 0 ? {done, total: due + done} : undefined}
-      chip={dueChip({overdue, due}, t)}
+      chip={overdue > 0 && {tone: 'problem', label: t('registration.overdue', {total: overdue})}}
       onPress={() => go.to('Records', {category: category.id})}
     />
   );

@@ -1,5 +1,6 @@
 import {Form} from 'react-final-form';
 import {useTranslation} from 'react-i18next';
+import {AppIcon} from '../controls/AppIcon';
 import {Banner} from '../controls/Banner';
 import {Board} from '../controls/Board';
 import {Button} from '../controls/Button';
@@ -20,6 +21,7 @@ export function FirstRunScreen() {
         <Screen
           title={t('settings.firstRun.title')}
           subtitle={t('settings.firstRun.subtitle')}
+          right={<AppIcon size={56} />}
           top={submitError && <Banner tone="problem" message={submitError} />}
           footer={<Button label={t('settings.firstRun.start')} onPress={() => form.submit()} />}>
           <Board title={t('settings.firstRun.yourLab')}>

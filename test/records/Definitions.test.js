@@ -100,7 +100,8 @@ describe.each(types)('$id', (type) => {
 
   test('names only fields that exist', () => {
     const paths = [
-      ...['name', 'summary', 'subject', 'unique'].flatMap((property) => type[property] ?? []),
+      ...['name', 'subject', 'unique'].flatMap((property) => type[property] ?? []),
+      ...(type.summary ?? []).flatMap((entry) => entry.match(/\w+(?=})/g) ?? entry),
       ...(filing ? [filing.by] : []),
       ...pluck([...fieldConditions, ...pluck(fields, 'unit')], 'field'),
       ...pluck(fields, 'atMost'),

@@ -1,6 +1,8 @@
 import moment from 'moment';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ChoiceTile} from '../../controls/ChoiceTile';
+import {FilterRow} from '../../controls/FilterRow';
 import {PickerField} from '../../controls/PickerField';
 import {describeValue} from '../../records/Describe';
 import {valueOf} from '../../records/Values';
@@ -20,6 +22,9 @@ export function DateInput({field, frame, record, value, onChange}) {
   const {DatePicker, clock} = useLab().device;
   const [picker, setPicker] = useState(null);
   const hasTime = field.type === 'datetime';
+  const present = t(hasTime ? 'form.now' : 'common.today');
+  const valueAt = (picked) =>
+    hasTime ? instantOf(picked, field.notBefore && valueOf(record, field.notBefore)) : dayOf(picked);
 
   function open() {
     const chosen = value && (hasTime ? new Date(value) : atLocalTime(value, NOON));
@@ -30,7 +35,7 @@ export function DateInput({field, frame, record, value, onChange}) {
 
   function confirm(picked) {
     close();
-    onChange(hasTime ? instantOf(picked, field.notBefore && valueOf(record, field.notBefore)) : dayOf(picked));
+    onChange(valueAt(picked));
   }
 
   return (
@@ -43,6 +48,16 @@ export function DateInput({field, frame, record, value, onChange}) {
         onPress={open}
         onClear={frame.required || (field.key === 'occurredAt' && record.id) ? undefined : () => onChange(null)}
       />
+      {frame.required && field.past && !field.month && !value && (
+        <FilterRow>
+          <ChoiceTile
+            role="button"
+            label={t('form.useValue', {value: present})}
+            text={present}
+            onPress={() => onChange(valueAt(clock.now()))}
+          />
+        </FilterRow>
+      )}
       {picker && <DatePicker {...picker} mode={field.type} onConfirm={confirm} onCancel={close} />}
     </>
   );

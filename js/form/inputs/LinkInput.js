@@ -3,7 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {PickerField} from '../../controls/PickerField';
 import {PickerSheet} from '../../controls/PickerSheet';
 import {formatDay} from '../../locale/Formats';
-import {chipOf, nameOf, nounOf, summaryOf} from '../../records/Describe';
+import {typeOf} from '../../records/Definitions';
+import {chipOf, nounOf, summaryOf, targetNameOf} from '../../records/Describe';
 import {useGo} from '../../shell/Go';
 import {useReadOnly} from '../../store/LabContext';
 import {useLabQuery, useSteadyLabQuery} from '../../store/LabQuery';
@@ -11,12 +12,21 @@ import {joinParts} from '../../utilities/Text';
 
 function optionOf(field, record) {
   const chip = chipOf(record);
+  const label = targetNameOf(field, record);
   const context = field.to === 'any' ? [nounOf(record), formatDay(record.day)] : [];
   return {
     value: record.id,
-    label: nameOf(record),
-    detail: joinParts(...context, summaryOf(record), chip?.tone !== 'done' && chip?.label),
+    label,
+    detail: joinParts(...context, summaryOf(record) === label ? formatDay(record.day) : summaryOf(record)),
+    chip: chip?.tone !== 'done' && chip,
   };
+}
+
+// What was searched for in vain is the new record's name.
+function namedAs(typed, type) {
+  const {name, fieldsByKey} = typeOf(type);
+  const key = name.includes('title') ? 'title' : name[0];
+  return typed && fieldsByKey[key]?.type === 'text' ? {[key]: typed} : {};
 }
 
 function TargetSheet({field, title, within, value, onChange, onClose}) {
@@ -25,6 +35,8 @@ function TargetSheet({field, title, within, value, onChange, onClose}) {
   const canCreate = !useReadOnly() && field.to !== 'any';
   const [query, setQuery] = useState('');
   const items = useSteadyLabQuery((lab) => lab.records.linkChoices(field, within, query), [query]);
+  const create = (typed) =>
+    go.add(field.to, {...within, ...namedAs(typed, field.to)}, (created) => onChange(created.id));
   return (
     <PickerSheet
       visible={Boolean(items)}
@@ -34,7 +46,7 @@ function TargetSheet({field, title, within, value, onChange, onClose}) {
       onChange={onChange}
       onClose={onClose}
       onSearch={setQuery}
-      onCreate={canCreate ? () => go.add(field.to, within, (created) => onChange(created.id)) : undefined}
+      onCreate={canCreate ? create : undefined}
       emptyText={t('form.nothingToLink')}
     />
   );
@@ -47,7 +59,7 @@ export function LinkInput({field, frame, record, value, onChange}) {
     <>
       <PickerField
         {...frame}
-        text={target && nameOf(target)}
+        text={target && targetNameOf(field, target)}
         onPress={() => setOpen(true)}
         onClear={frame.required ? undefined : () => onChange(null)}
       />
