@@ -32,6 +32,7 @@ export function BetweenRounds({onStartEarly}) {
               icon="clock-outline"
               title={slotNameOf(items[0])}
               subtitle={t('environment.round.takeEarly', {count: items.length})}
+              caption={items.some((item) => item.status === 'overdue') && t('environment.round.clearsOverdue')}
               onPress={() => onStartEarly(slot)}
             />
           ))}

@@ -1,5 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Text} from '../controls/Text';
+import {RepeatCard} from '../form/RepeatCard';
+import {useGo} from '../shell/Go';
 import {LinkCard} from '../shell/LinkCard';
 import {useLabState} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
@@ -52,4 +54,12 @@ export function LimitsHint({record: {values, links}}) {
       </Text>
     )
   );
+}
+
+export function Recheck({record}) {
+  const {t} = useTranslation();
+  const go = useGo();
+  const {limit} = record.links;
+  const add = () => go.add('environment', {limit: limit.id});
+  return <RepeatCard record={record} yardstick={limit} title={t('environment.round.recheck')} onPress={add} />;
 }

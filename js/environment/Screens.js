@@ -1,5 +1,5 @@
 import {EnvironmentChartScreen} from './EnvironmentChartScreen';
-import {ChartLink, LimitsHint, RoundLink} from './Parts';
+import {ChartLink, LimitsHint, Recheck, RoundLink} from './Parts';
 import {RoundScreen} from './RoundScreen';
 
 export const environmentScreens = {
@@ -10,6 +10,7 @@ export const environmentScreens = {
     {slot: 'list', for: 'environment', Part: ChartLink},
     {slot: 'clause', for: ['6.3', '6.3.1', '6.3.3'], Part: ChartLink},
     {slot: 'form.value', for: 'environment', Part: LimitsHint},
+    {slot: 'record.top', for: 'environment', edits: true, Part: Recheck},
     {slot: 'record', for: ['environment', 'env_limit'], Part: ChartLink},
   ],
 };

@@ -15,16 +15,7 @@ import {NextDue} from './DueCard';
 import {MapLocation} from './map/MapLinks';
 import {RETIREMENT} from './Status';
 
-const SHOWN_ELSEWHERE = [
-  'name',
-  'assetNo',
-  'model',
-  'statusSince',
-  'nextCalib',
-  'nextMaint',
-  'occurredAt',
-  'operatorId',
-];
+const SHOWN_ELSEWHERE = ['name', 'assetNo', 'model', 'statusSince', 'nextCalib', 'nextMaint'];
 
 function EndOfLife({device}) {
   const {t} = useTranslation();

@@ -3,6 +3,7 @@ import {NEEDS_USE} from './EntryRules';
 import {EquipmentScreen} from './EquipmentScreen';
 import {MapLink} from './map/MapLinks';
 import {MapScreen} from './map/MapScreen';
+import {OutOfServiceBoard} from './OutOfServiceBoard';
 import {ReturnFromFault, ReturnFromForm} from './ReturnToService';
 import {FAULT} from './Status';
 
@@ -10,6 +11,7 @@ export const equipmentScreens = {
   views: {Equipment: EquipmentScreen, DepartmentMap: MapScreen},
   opens: {equipment: 'Equipment', floor_plan: 'DepartmentMap'},
   parts: [
+    {slot: 'workbench.attention', Part: OutOfServiceBoard},
     {slot: 'list', for: 'equipment', Part: MapLink},
     {slot: 'clause', for: '6.4', Part: MapLink},
     {slot: 'form.plan', for: 'maintenance.performed', Part: StepTicks},

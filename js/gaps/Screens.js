@@ -11,5 +11,5 @@ function GapsLink() {
 
 export const gapsScreens = {
   editors: {Gaps: GapsScreen},
-  parts: ['workbench.boards', 'settings.assessment'].map((slot) => ({slot, Part: GapsLink})),
+  parts: ['workbench.attention', 'settings.assessment'].map((slot) => ({slot, Part: GapsLink})),
 };

@@ -3,6 +3,7 @@ import {Chip} from '../controls/Chip';
 import {useFeedback} from '../controls/Feedback';
 import {ItemCard} from '../controls/ItemCard';
 import {Text} from '../controls/Text';
+import {RepeatCard} from '../form/RepeatCard';
 import {chipOf} from '../records/Describe';
 import {yardstickOf} from '../records/Yardstick';
 import {useGo} from '../shell/Go';
@@ -48,4 +49,12 @@ export function NextStep({record}) {
       />
     )
   );
+}
+
+export function RepeatRun({record}) {
+  const {t} = useTranslation();
+  const go = useGo();
+  const {series} = record.links;
+  const run = () => go.to('QcRun', {seriesIds: [series.id]});
+  return <RepeatCard record={record} yardstick={series} title={t('qc.nextStep.repeat')} onPress={run} />;
 }

@@ -2,9 +2,9 @@ import {ChartLink, RunLink} from './Links';
 import {RESULT} from './Neighbours';
 import {QcChartScreen} from './QcChartScreen';
 import {QcRunScreen} from './QcRunScreen';
-import {CleanVerdict, NextStep, TargetHint} from './ResultParts';
+import {CleanVerdict, NextStep, RepeatRun, TargetHint} from './ResultParts';
 import {RuleHits} from './RuleHits';
-import {NewLot, Observed} from './SeriesParts';
+import {NewLevel, NewLot, Observed} from './SeriesParts';
 
 export const qcScreens = {
   views: {QcChart: QcChartScreen},
@@ -18,8 +18,10 @@ export const qcScreens = {
     {slot: 'form.value', for: RESULT, Part: RuleHits},
     {slot: 'record.top', for: RESULT, Part: RuleHits},
     {slot: 'record.top', for: RESULT, edits: true, Part: NextStep},
+    {slot: 'record.top', for: RESULT, edits: true, Part: RepeatRun},
     {slot: 'record', for: [RESULT, 'qc_series'], Part: ChartLink},
     {slot: 'record', for: 'qc_series', edits: true, Part: NewLot},
+    {slot: 'record', for: 'qc_series', edits: true, Part: NewLevel},
     {slot: 'record', for: 'qc_series', edits: true, Part: Observed},
   ],
 };

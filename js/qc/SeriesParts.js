@@ -63,3 +63,18 @@ export function NewLot({record: series}) {
     />
   );
 }
+
+export function NewLevel({record: series}) {
+  const {t} = useTranslation();
+  const go = useGo();
+  const {level, targetSd, ...shared} = setUpOf(series);
+  return (
+    <ItemCard
+      chevron
+      icon="layers-plus"
+      title={t('qc.newLevel.title')}
+      subtitle={t('qc.newLevel.hint')}
+      onPress={() => go.add('qc_series', shared)}
+    />
+  );
+}

@@ -13,6 +13,7 @@ import {joinParts, matchesQuery} from '../utilities/Text';
 const USUAL = [
   'critical_value',
   'specimen_nc.rejected',
+  'tat.specimen',
   'environment',
   'equipment_event.fault',
   'reagent.lot',
@@ -21,6 +22,10 @@ const USUAL = [
 const SHIFT_NOTES = ['work_log', 'handover'];
 
 const wordsOf = ({id, noun}) => ({title: wording(noun), subtitle: wording(categoryOf(id).title)});
+const withoutEcho = ({title, subtitle}) => ({
+  title,
+  subtitle: !subtitle.startsWith(title) && !title.startsWith(subtitle) && subtitle,
+});
 
 /** Every kind of record, two taps from the Workbench. */
 export function AddSheet({onClose}) {
@@ -44,7 +49,7 @@ export function AddSheet({onClose}) {
       onClose={onClose}
       top={<SearchBox value={query} onChangeText={setQuery} placeholder={t('workbench.findKind')} />}>
       {types.map((type) => (
-        <ItemCard key={type.id} icon={type.icon} {...wordsOf(type)} onPress={() => add(type)} />
+        <ItemCard key={type.id} icon={type.icon} {...withoutEcho(wordsOf(type))} onPress={() => add(type)} />
       ))}
       {types.length === 0 && <EmptyState compact icon="magnify" message={t('controls.noMatch', {query})} />}
     </Sheet>

@@ -1,7 +1,7 @@
 import {formatDay, formatShortDay, formatTime} from '../locale/Formats';
 import {t} from '../locale/Locale';
 import {typeOf} from '../records/Definitions';
-import {nameOf, textOf} from '../records/Describe';
+import {chipOf, nameOf, textOf} from '../records/Describe';
 import {EXPIRING_DAYS} from '../schedules/Items';
 import {slotNameOf, subjectNameOf, titleOf} from '../schedules/ItemText';
 import {daysBetween, earliest, latest} from '../utilities/Dates';
@@ -67,7 +67,11 @@ function stateText(items, today) {
     done: {
       tone: 'done',
       label: t('common.done'),
-      caption: joinParts(doneAt && formatTime(doneAt), day && t('workbench.next', {day})),
+      ...(items[0].failure && chipOf(items[0].failure)),
+      caption: joinParts(
+        doneAt && formatTime(doneAt),
+        items[0].failure ? t('workbench.notRepeated') : day && t('workbench.next', {day}),
+      ),
     },
   }[items[0].status];
 }
@@ -77,7 +81,7 @@ export function cardOf(items, today) {
   const {caption, ...chip} = stateText(items, today);
   const [{type, status}] = items;
   return {
-    ...namingText(items),
+    ...namingText(status === 'done' ? [...items].sort((a, b) => new Date(a.doneAt) - new Date(b.doneAt)) : items),
     caption,
     icon: typeOf(type).icon,
     chip,

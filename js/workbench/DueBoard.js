@@ -7,7 +7,7 @@ import {dueLists} from './DueLists';
 import {cardsOf} from './Groups';
 
 /** The first cards of a due list. */
-export function DueBoard({list, items, most, firstStep, ...board}) {
+export function DueBoard({list, items, most, ...board}) {
   const {t} = useTranslation();
   const go = useGo();
   const groups = cardsOf(items, most);
@@ -21,9 +21,7 @@ export function DueBoard({list, items, most, firstStep, ...board}) {
       {groups.map((group) => (
         <DueCard key={group[0].id} list={list} items={group} />
       ))}
-      {items.length === 0 && (
-        <EmptyState compact icon={dueLists[list].icon} message={t(`workbench.${list}.empty`)} {...firstStep} />
-      )}
+      {items.length === 0 && <EmptyState compact icon={dueLists[list].icon} message={t(`workbench.${list}.empty`)} />}
     </Board>
   );
 }

@@ -30,6 +30,8 @@ export function DueCard({list, items}) {
       go.to('DueList', {list, likeness: likenessOf(item), title: titleOf(item)});
     } else if (!isDone(item)) {
       openItems(items);
+    } else if (item.failure && items.length === 1) {
+      go.open(item.failure);
     } else if (item.record.type === item.type) {
       go.open(item.record);
     } else {

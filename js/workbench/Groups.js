@@ -14,7 +14,7 @@ export const isBatched = ({sourceType}) => sourceType === 'reading' || sourceTyp
 /** Items with the same likeness can share a card. */
 export function likenessOf(item) {
   const {device, analyte} = item.record.values;
-  return [isDone(item), titleOf(item), item.sourceType === 'qc' && (device ?? analyte)].join();
+  return [isDone(item), Boolean(item.failure), titleOf(item), item.sourceType === 'qc' && (device ?? analyte)].join();
 }
 
 function grouped(items, isTogether) {
@@ -33,14 +33,17 @@ const stacksOf = (items) => grouped(items, (group) => isBatched(group[0]) || gro
 /** A board's cards. Beyond `most`, like tasks are stacked and the rest left out, but never the morning's own work. */
 export function cardsOf(items, most) {
   const tasks = tasksOf(items);
-  const isShown = ([item], index) => index < most || (!isDone(item) && MORNING_ORDER.includes(item.type));
+  const isShown = ([item], index) =>
+    index < most || item.failure || (!isDone(item) && MORNING_ORDER.includes(item.type));
   return tasks.length > most ? stacksOf(items).filter(isShown) : tasks;
 }
 
 const rankOf = ({type}) => (MORNING_ORDER.includes(type) ? MORNING_ORDER.indexOf(type) : MORNING_ORDER.length);
 
-/** Pending work in the order of a morning, then finished work with the latest first. */
+/** Pending work in the order of a morning, then what failed, then finished work with the latest first. */
 export const inOrderOfTheDay = (items) => [
   ...items.filter((item) => !isDone(item)).sort((a, b) => rankOf(a) - rankOf(b)),
-  ...items.filter(isDone).sort((a, b) => new Date(b.doneAt) - new Date(a.doneAt)),
+  ...items
+    .filter(isDone)
+    .sort((a, b) => Boolean(b.failure) - Boolean(a.failure) || new Date(b.doneAt) - new Date(a.doneAt)),
 ];

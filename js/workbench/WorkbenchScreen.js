@@ -14,25 +14,18 @@ import {AddSheet} from './AddSheet';
 import {ClockBanner} from './ClockBanner';
 import {DueBoard} from './DueBoard';
 import {dueLists} from './DueLists';
+import {FirstSteps} from './FirstSteps';
 import {isDone} from './Groups';
 import {RemindersBanner} from './RemindersBanner';
 
 function TodayBoard({items}) {
   const {t} = useTranslation();
-  const go = useGo();
-  const hasLimits = useLabState((state) => state.counts.env_limit > 0);
   const [done, total] = [items.filter(isDone).length, items.length];
-  const firstStep = {
-    title: t('workbench.today.empty'),
-    message: t('workbench.firstStep.message'),
-    action: {label: t('workbench.firstStep.action'), onPress: () => go.add('env_limit')},
-  };
   return (
     <DueBoard
       list="today"
       items={items}
       most={5}
-      firstStep={!hasLimits && firstStep}
       aside={total > 0 && t('controls.doneOf', {done, total})}
       progress={total > 0 && done / total}
     />
@@ -51,6 +44,8 @@ function Boards() {
     <>
       <TodayBoard items={today} />
       <DueBoard list="overdue" items={overdue} most={5} />
+      <FirstSteps />
+      <Slot name="workbench.attention" />
       <DueBoard list="expiring" items={expiring} most={4} />
       <HandoverBoard />
       <WorkLogBoard />
