@@ -38,8 +38,12 @@ module.exports = ({frozen}, {mode}) => ({
   // The cache would otherwise know this library only by its version, which our patch does not change.
   snapshot: {unmanagedPaths: [library('circular-progress')]},
   devtool: frozen ? false : 'cheap-module-source-map',
-  // With the libraries in a file of their own, an edit rewrites only the app's.
-  optimization: {splitChunks: {cacheGroups: {libraries: {test: /node_modules/, chunks: /^main$/, name: 'libraries'}}}},
+  optimization: {
+    // With the libraries in a file of their own, an edit rewrites only the app's.
+    splitChunks: {cacheGroups: {libraries: {test: /node_modules/, chunks: /^main$/, name: 'libraries'}}},
+    // The minifier gives two of final-form's variables one name, which crashes every form.
+    minimize: false,
+  },
   resolve: {alias: {'react-native$': 'react-native-web'}, extensions: ['.web.js', '.js', '.json']},
   module: {rules},
   plugins: [
