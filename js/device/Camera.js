@@ -1,8 +1,10 @@
+import RNFS from 'react-native-fs';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {formatInstant} from '../locale/Formats';
 import {t} from '../locale/Locale';
 import {DeviceError} from '../utilities/Errors';
 import {clock} from './Clock';
+import {locationOf} from './Paths';
 import {extensionOf, keepPicked} from './PickedFile';
 import {hasRoomFor} from './Storage';
 
@@ -11,8 +13,25 @@ const OPTIONS = {mediaType: 'photo', maxWidth: 2400, maxHeight: 2400, quality: 0
 
 const CODES = {camera_unavailable: 'cameraUnavailable', permission: 'cameraDenied'};
 
+const JPEG_START = '/9j/';
+
+let isOpen = false;
+
+/** The library keeps one callback, so two pickers from a double tap would call it twice, which ends the app. */
+async function answerOf(launch) {
+  if (isOpen) {
+    return {didCancel: true};
+  }
+  isOpen = true;
+  try {
+    return await launch(OPTIONS);
+  } finally {
+    isOpen = false;
+  }
+}
+
 async function photoFrom(launch) {
-  const {didCancel, errorCode, errorMessage, assets} = await launch(OPTIONS);
+  const {didCancel, errorCode, errorMessage, assets} = await answerOf(launch);
   if (errorCode) {
     throw CODES[errorCode] ? new DeviceError(CODES[errorCode]) : new Error(errorMessage ?? errorCode);
   }
@@ -26,10 +45,10 @@ async function photoFrom(launch) {
   const [{uri, type}] = assets;
   // The library's own names are random ids.
   const name = t('device.photoName', {when: formatInstant(clock.now()).replace(':', '.')});
-  return keepPicked(uri, {
-    name: `${name}.${extensionOf(uri)}`,
-    mime: !type || type === 'image/jpg' ? 'image/jpeg' : type,
-  });
+  // Android turns a HEIC photo into JPEG as it scales it, but goes on calling it HEIC. iOS says image/jpg.
+  const isJpeg = !type || (await RNFS.read(locationOf(uri), 3, 0, 'base64')) === JPEG_START;
+  const [extension, mime] = isJpeg ? ['jpg', 'image/jpeg'] : [extensionOf(uri), type];
+  return keepPicked(uri, {name: `${name}.${extension}`, mime});
 }
 
 export const camera = {
