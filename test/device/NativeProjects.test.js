@@ -22,6 +22,10 @@ test.each(['cloud-backup', 'device-transfer'])("Android's %s takes none of the l
   expect(excluded).toEqual(['root', 'file', 'database', 'sharedpref', 'external']);
 });
 
+test('an Android phone set to Arabic does not mirror the keypad', () => {
+  expect(read('android/app/src/main/AndroidManifest.xml')).toContain('android:supportsRtl="false"');
+});
+
 test('iOS bundles and registers every font', () => {
   const fonts = fs.readdirSync(path.join(ROOT, 'assets/fonts')).filter((file) => file.endsWith('.ttf'));
   const registered = read('ios/Clausebook/Info.plist').match(/[\w-]+\.ttf/g);

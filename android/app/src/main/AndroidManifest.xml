@@ -1,5 +1,7 @@
-<manifest xmlns:android="http://schemas.android.com/apk/res/android">
+<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+    xmlns:tools="http://schemas.android.com/tools">
 
+    <!-- The app is in English. A right-to-left phone would mirror its keypad and misplace pins on the map. -->
     <application
       android:name=".MainApplication"
       android:label="@string/app_name"
@@ -11,7 +13,8 @@
       android:hasFragileUserData="true"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
-      android:supportsRtl="true">
+      android:supportsRtl="false"
+      tools:replace="android:supportsRtl">
       <activity
         android:name=".MainActivity"
         android:theme="@style/LaunchTheme"
