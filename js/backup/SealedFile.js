@@ -1,5 +1,6 @@
 import {strToU8} from 'fflate';
 import {RuleError} from '../utilities/Errors';
+import {plainForm} from './Passphrase';
 
 // A backup can be larger than the phone's memory, so it is sealed a chunk at a time. docs/backup.md gives the bytes.
 const SIGNATURE = strToU8('CLAUSEBK\x01');
@@ -42,7 +43,7 @@ export async function readSome(files, path, position, most) {
 /** Gives a function that makes each chunk in turn a message for `seal` or `unseal`. */
 async function chunkMessages(crypto, header, passphrase) {
   const salt = header.slice(SIGNATURE.length, -IV_BYTES);
-  const key = await crypto.deriveKey(passphrase.normalize('NFKC'), salt, ITERATIONS);
+  const key = await crypto.deriveKey(plainForm(passphrase), salt, ITERATIONS);
   let count = 0;
   return (bytes, isLast) => {
     const iv = header.slice(-IV_BYTES);

@@ -69,6 +69,7 @@ test.each([
   [`${CHINESE.length} Chinese characters`, CHINESE, CHINESE],
   ['composed accents, typed decomposed', 'contrôle qualité'.normalize('NFC'), 'contrôle qualité'.normalize('NFD')],
   ['decomposed accents, typed composed', 'contrôle qualité'.normalize('NFD'), 'contrôle qualité'.normalize('NFC')],
+  ["an iPhone's curly punctuation, typed straight", 'Maya’s “blue”—fridge', 'Maya\'s "blue"--fridge'],
   ['outer spaces', ' spaces count ', ' spaces count '],
 ])('a passphrase of %s opens its backup, and not without its last character', async (_, chosen, typed) => {
   const bytes = await exportBackup(await openTestLab(), chosen);
