@@ -1,9 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 import {space, tones} from '../theme/Theme';
+import {useAnnouncement} from './Announcement';
 import {Icon} from './Icon';
 import {Text} from './Text';
+import {spokenName} from './Wording';
 
 export function Field({label, required, error, help, children}) {
+  useAnnouncement(error && spokenName(label, error));
   return (
     <View style={styles.field}>
       {Boolean(label) && (
@@ -22,7 +25,7 @@ export function Field({label, required, error, help, children}) {
       {Boolean(error) && (
         <View style={styles.line}>
           <Icon name={tones.problem.icon} size={17} color={tones.problem.text} />
-          <Text role="alert" aria-live="polite" variant="caption" tone="problem" style={styles.text}>
+          <Text role="alert" variant="caption" tone="problem" style={styles.text}>
             {error}
           </Text>
         </View>

@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {colors, radius, sizes, space} from '../theme/Theme';
+import {useAnnouncement} from './Announcement';
 import {useBottomInset} from './BottomInset';
 import {Rise} from './Rise';
 import {Text} from './Text';
@@ -12,9 +13,9 @@ const readingTime = (text) => 2000 + 40 * text.length;
 
 export function Toast({text, onGone}) {
   const bottomInset = useBottomInset();
+  useAnnouncement(text);
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(text);
     const timer = setTimeout(onGone, readingTime(text));
     return () => clearTimeout(timer);
   }, [text, onGone]);

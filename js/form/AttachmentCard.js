@@ -43,7 +43,7 @@ export function AttachmentCard({attachment, onRemove}) {
       thumbnail={
         <View style={styles.thumbnail}>
           {uri ? (
-            <Image source={{uri}} resizeMethod="resize" alt="" style={styles.thumbnail} />
+            <Image source={{uri}} resizeMethod="resize" aria-hidden style={styles.thumbnail} />
           ) : (
             <Icon name={mime === 'application/pdf' ? 'file-pdf-box' : 'file-outline'} size={28} />
           )}

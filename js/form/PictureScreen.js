@@ -21,7 +21,9 @@ export function PictureScreen({route}) {
       subtitle={formatBytes(attachment.size)}
       scroll={false}
       footer={<Button kind="outlined" icon="magnify-plus-outline" label={t('form.zoom')} onPress={view} />}>
-      {uri && <Image source={{uri}} resizeMode="contain" aria-label={attachment.name} style={styles.picture} />}
+      {uri && (
+        <Image source={{uri}} resizeMode="contain" accessible aria-label={attachment.name} style={styles.picture} />
+      )}
     </LabScreen>
   );
 }

@@ -66,6 +66,11 @@ test('a floor plan is imported, and a pin is dropped, zoomed, opened, moved and 
   await tap(page, 'Save pin');
   await expectPinAt(page, 0.6, 0.7);
 
+  await pick(page, 'Add or move a pin', 'Balance');
+  await page.mouse.click(...(await pointAt(page, 0.1, 0.1)));
+  await tap(page, 'Back');
+  await expectPinAt(page, 0.6, 0.7);
+
   await page.reload();
   await goHome(page, 'Inspection');
   await card(page, '6.4').click();

@@ -37,7 +37,7 @@ function PlanStrip({picture, device}) {
     <View aria-hidden onLayout={onLayout} style={styles.strip}>
       <Image
         source={{uri: picture.uri}}
-        alt=""
+
         style={[styles.plan, {width, height, top: TIP_FROM_TOP - y * height}]}
       />
       <View style={[styles.pin, {left: x * width - PIN_SIZE / 2}]}>

@@ -1,5 +1,7 @@
+import {usePreventRemove} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useAnnouncement} from '../../controls/Announcement';
 import {Button} from '../../controls/Button';
 import {Chip} from '../../controls/Chip';
 import {useFeedback} from '../../controls/Feedback';
@@ -20,9 +22,10 @@ const draftFor = (device) => device && {device, pin: pinOf(device) ?? {x: 0.5, y
 
 function Legend({pinned, isPlacing}) {
   const {t} = useTranslation();
+  useAnnouncement(isPlacing && t('equipment.map.howToPlace'));
   if (isPlacing || pinned.length === 0) {
     return (
-      <Text variant="caption" muted aria-live="polite">
+      <Text variant="caption" muted>
         {t(isPlacing ? 'equipment.map.howToPlace' : 'equipment.map.noPins')}
       </Text>
     );
@@ -93,11 +96,12 @@ export function PinnedPlan({picture, devices, chosenId, onImport}) {
   const place = readOnly ? undefined : (device) => setDraft(draftFor(device));
   const move = (pin) => setDraft({...draft, pin});
   const stop = () => setDraft(null);
+  usePreventRemove(Boolean(draft), stop);
   const pinned = devices.filter((device) => pinOf(device) && device.id !== draft?.device.id);
   const OtherPin = draft ? FadedPin : FixedPin;
 
   const frame = draft
-    ? {title: nameOf(draft.device), onBack: stop, footer: <DraftButtons {...draft} onDone={stop} />}
+    ? {title: nameOf(draft.device), footer: <DraftButtons {...draft} onDone={stop} />}
     : {
         title: t('equipment.map.title'),
         actions: place && (

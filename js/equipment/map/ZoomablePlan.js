@@ -37,7 +37,7 @@ function Stage({picture, stage, view, onTap, children}) {
         <Animated.View accessible role="img" aria-label={t('equipment.map.plan')} style={[styles.plan, position]}>
           <Image
             source={{uri: picture.uri}}
-            alt=""
+            aria-hidden
             resizeMethod="resize"
             resizeMultiplier={DECODED_ZOOM}
             style={stage.plan}
