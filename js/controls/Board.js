@@ -47,6 +47,6 @@ const styles = StyleSheet.create({
   },
   head: {gap: space.sm, paddingHorizontal: space.xs, paddingVertical: 2},
   titles: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm},
-  title: {flexGrow: 1, flexShrink: 1, flexBasis: 130},
+  title: {flexGrow: 1, flexBasis: 130, maxWidth: '100%'},
   aside: {flexShrink: 1},
 });

@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
   lead: {minWidth: 28},
   // The chip drops under the texts when it would squeeze them below their basis.
   middle: {flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs},
-  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 150},
+  texts: {flexGrow: 1, flexBasis: 150, maxWidth: '100%'},
 });

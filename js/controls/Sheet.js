@@ -1,4 +1,4 @@
-import {useLayoutEffect, useState} from 'react';
+import {useLayoutEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
@@ -27,6 +27,7 @@ function OpenSheet({title, onClose, top, tall, footer, children}) {
   const frame = useSafeAreaFrame();
   const bottomInset = useBottomInset();
   const [justOpened, setJustOpened] = useState(true);
+  const body = useRef(null);
   const fullHeight = frame.height - insets.top - sizes.target;
 
   useLayoutEffect(() => {
@@ -34,6 +35,13 @@ function OpenSheet({title, onClose, top, tall, footer, children}) {
     const timer = setTimeout(() => setJustOpened(false), DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
   }, []);
+
+  // The keyboard shortens the body, whose text field comes last.
+  function keepFieldInView() {
+    if (!tall && bottomInset > insets.bottom) {
+      body.current?.scrollToEnd();
+    }
+  }
 
   return (
     <Portal>
@@ -55,7 +63,12 @@ function OpenSheet({title, onClose, top, tall, footer, children}) {
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
           {Boolean(top) && <View style={styles.top}>{top}</View>}
-          <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            ref={body}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            onLayout={keepFieldInView}
+            contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
           {Boolean(footer) && (

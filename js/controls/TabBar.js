@@ -32,8 +32,7 @@ export function TabBar({state, descriptors, navigation, insets}) {
               </View>
               <Text
                 numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={1.1}
                 style={[styles.label, focused && styles.focusedLabel]}>
                 {title}
               </Text>

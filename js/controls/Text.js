@@ -3,8 +3,13 @@ import {colors, fonts, tones} from '../theme/Theme';
 
 export function Text({variant = 'body', tone, muted, style, ...props}) {
   const color = tones[tone]?.text ?? (muted ? colors.muted : colors.text);
-  return <NativeText {...props} style={[variants[variant], {color}, style]} />;
+  return <NativeText {...props} style={[styles.text, variants[variant], {color}, style]} />;
 }
+
+const styles = StyleSheet.create({
+  // A phone's default. Without it a browser would wrap text in a row that a phone lets overflow.
+  text: {flexShrink: 0},
+});
 
 const variants = StyleSheet.create({
   title: {fontFamily: fonts.bold, fontSize: 24, lineHeight: 30},

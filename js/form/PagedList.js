@@ -1,6 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
 import {useEffect, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useBottomInset} from '../controls/BottomInset';
 import {Loading} from '../controls/Loading';
 import {listPadding} from '../controls/Screen';
 import {space} from '../theme/Theme';
@@ -10,6 +11,7 @@ const NEWEST_STAYS_ON_TOP = {disabled: true};
 /** Draws what useLabPages gives, and asks for more near the end. */
 export function PagedList({pages, keyOf, drawItem, header, empty, footer}) {
   const list = useRef(null);
+  const bottomInset = useBottomInset();
   useEffect(() => {
     list.current?.scrollToOffset({offset: 0, animated: false});
   }, [pages.listKey]);
@@ -31,7 +33,7 @@ export function PagedList({pages, keyOf, drawItem, header, empty, footer}) {
       ListFooterComponent={footer}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
-      contentContainerStyle={listPadding}
+      contentContainerStyle={{...listPadding, paddingBottom: Math.max(listPadding.paddingBottom, bottomInset)}}
     />
   );
 }

@@ -1,6 +1,7 @@
 import moment from 'moment';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {ChoiceTile} from '../../controls/ChoiceTile';
 import {FilterRow} from '../../controls/FilterRow';
 import {PickerField} from '../../controls/PickerField';
@@ -27,6 +28,7 @@ export function DateInput({field, frame, record, value, onChange}) {
     hasTime ? instantOf(picked, field.notBefore && valueOf(record, field.notBefore)) : dayOf(picked);
 
   function open() {
+    Keyboard.dismiss();
     const chosen = value && (hasTime ? new Date(value) : atLocalTime(value, NOON));
     setPicker({visible: true, value: chosen || clock.now()});
   }
