@@ -53,6 +53,7 @@ const missingGlobals = [
   'window',
 ];
 const missingProperties = [
+  {property: 'throwIfAborted'},
   {property: 'toSorted'},
   {object: 'Array', property: 'fromAsync'},
   {object: 'Map', property: 'groupBy'},
@@ -65,6 +66,16 @@ const missingSyntax = [
     '[property.name=/^(drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/]' +
     '[object.callee.property.name=/^(entries|keys|matchAll|values)$/][object.callee.object.name!="Object"]',
 ];
+
+const drawnOtherwise = {
+  'ObjectExpression:has(> Property[key.name="flexBasis"]) > Property[key.name="flexShrink"]':
+    "A phone ignores the basis of a row's only flexible child if it can shrink, so the row never wraps. Use maxWidth.",
+  'JSXElement > JSXExpressionContainer > LogicalExpression[operator="&&"][left.property.name="length"]':
+    'This can draw a bare 0, which a phone allows only in <Text>.',
+  'JSXOpeningElement[name.name="Text"] > JSXAttribute[name.name="aria-live"]': 'A phone reads this only on a <View>.',
+  'JSXAttribute[name.name="alt"][value.value=""]': 'On a phone this makes a nameless stop. Use aria-hidden.',
+  'JSXAttribute[name.name="adjustsFontSizeToFit"]': 'With a line height, iOS can shrink text that already fits.',
+};
 
 module.exports = {
   root: true,
@@ -93,7 +104,11 @@ module.exports = {
           ...missingProperties.map((property) => ({...property, message: NOT_ON_PHONE})),
           {object: 'Date', property: 'parse', message: 'Hermes reads fewer date formats than a desktop does.'},
         ],
-        'no-restricted-syntax': ['error', ...missingSyntax.map((selector) => ({selector, message: NOT_ON_PHONE}))],
+        'no-restricted-syntax': [
+          'error',
+          ...missingSyntax.map((selector) => ({selector, message: NOT_ON_PHONE})),
+          ...Object.entries(drawnOtherwise).map(([selector, message]) => ({selector, message})),
+        ],
       },
     },
     {files: ['js/backup/SealedFile.js', 'test/backup/**'], rules: {'no-bitwise': ['error', {allow: ['^', '^=']}]}},
