@@ -14,6 +14,7 @@ function NumberInput({field, frame, record, value, onChange, onFocus, onBlur}) {
       unit={unitOf(field, record)}
       integer={field.integer}
       signed={!((field.min ?? field.above) >= 0)}
+      placeholder={record.values[field.key]}
       value={String(value ?? '')}
       onChangeText={onChange}
       onFocus={onFocus}
