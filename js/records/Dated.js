@@ -39,7 +39,7 @@ export function keepPeriods(type, record, today) {
 }
 
 /** A record's values, with its dated ones as they were on that day. A blank one is null. */
-export const valuesOn = ({values}, day) => Object.assign({}, values, periodOn(values.periods, day));
+export const valuesOn = ({values}, day) => Object.assign({}, values, periodOn(values.periods ?? [], day));
 
 /** The first day on which two lists of periods differ, if they do. */
 export function firstDayChanged(lists) {

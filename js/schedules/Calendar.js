@@ -12,7 +12,7 @@ const putsOff = (pause, dueDate) => covers(pause, dueDate) || (dueDate < pause.f
 
 const isClosedOn = (source, day) => Boolean(valuesOn(source, day).closedDays?.includes(weekdayOf(day)));
 
-/** The first day from `day` on that is neither paused nor closed for a limit or series. Undefined if there is none. */
+/** The first day from `day` on that is neither paused nor closed for a limit, series or plan. Undefined if there is none. */
 export function firstOpenDay(day, pauses, source) {
   if (!day || source?.values.closedDays?.length === DAYS_IN_WEEK) {
     return undefined;

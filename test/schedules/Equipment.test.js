@@ -94,6 +94,12 @@ describe('maintenance', () => {
     expect((await lab.records.get(weekly.id)).values.nextDue).toBe('2026-03-12');
   });
 
+  test('a daily plan that is closed at weekends and done on Friday is due on Monday', async () => {
+    await moveClock(lab, '2026-03-06');
+    await perform(await addPlan(await addSample(lab, 'equipment'), {frequency: 'daily', closedDays: ['sat', 'sun']}));
+    expect(await dueDates(lab)).toEqual(['2026-03-09']);
+  });
+
   test('months clamp to the month’s end', async () => {
     await moveClock(lab, '2026-08-31');
     await perform(await addPlan(await addSample(lab, 'equipment'), {frequency: 'half_yearly'}));

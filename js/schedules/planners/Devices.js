@@ -94,7 +94,7 @@ export const maintenance = byDevice(['maintenance.performed', 'maintenance.plan'
       part,
       type,
       record,
-      dueDate: firstOpenDay(next, cycle.pausesOf(track)),
+      dueDate: firstOpenDay(next, cycle.pausesOf(track), record),
       done,
     };
   });
