@@ -9,6 +9,8 @@ import {Text} from './Text';
 import {Touchable} from './Touchable';
 import {figureText} from './Wording';
 
+const HEAD_HEIGHT = 46;
+
 // It takes a tap like the rest of the tile, but is read on its own, so that the button's name holds through the day.
 function Status({progress, chip, onPress}) {
   const {t} = useTranslation();
@@ -32,13 +34,13 @@ export function Tile({icon, title, count, label, chip, progress, onPress}) {
     <Card style={styles.tile}>
       <Touchable label={label} onPress={onPress} style={styles.summary}>
         <Text style={styles.title}>{title}</Text>
-        <View style={styles.head}>
-          <Icon name={icon} size={26} />
-          <Text variant="figure" muted={count === 0} style={styles.count}>
-            {figureText(count)}
-          </Text>
-        </View>
       </Touchable>
+      <View aria-hidden style={styles.head}>
+        <Icon name={icon} size={26} />
+        <Text variant="figure" muted={count === 0} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.count}>
+          {figureText(count)}
+        </Text>
+      </View>
       {(progress || chip) && <Status progress={progress} chip={chip} onPress={onPress} />}
     </Card>
   );
@@ -47,18 +49,25 @@ export function Tile({icon, title, count, label, chip, progress, onPress}) {
 const styles = StyleSheet.create({
   tile: {flexGrow: 1, gap: 0, minHeight: 92, padding: 0},
   status: {gap: 6, paddingHorizontal: 10, paddingBottom: space.md},
-  // Reversed, so that the title is read before the count above it.
   summary: {
     flexGrow: 1,
-    flexDirection: 'column-reverse',
-    justifyContent: 'flex-end',
-    gap: 6,
     paddingHorizontal: 10,
-    paddingVertical: space.md,
+    paddingTop: HEAD_HEIGHT,
+    paddingBottom: space.md,
     borderRadius: radius.card,
   },
-  head: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between'},
-  count: {fontSize: 20},
+  // It lies over the button, whose name gives the count in plain digits.
+  head: {
+    position: 'absolute',
+    top: space.xs,
+    left: 10,
+    right: 10,
+    height: HEAD_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  count: {flex: 1, fontSize: 20, textAlign: 'right'},
   title: {fontFamily: fonts.medium, fontSize: 14, lineHeight: 18},
   progress: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
   progressText: {flexShrink: 1},

@@ -10,10 +10,16 @@ import {holds, isBlank, isRequired} from '../records/Values';
 import {Slot} from '../shell/Parts';
 import {useLabQuery} from '../store/LabQuery';
 import {space} from '../theme/Theme';
+import {distinct} from '../utilities/Lists';
 import {FormField} from './FormField';
 import {factOf} from './RecordFacts';
 
 const isWorkedOut = (field) => Boolean(field.compute || field.derived);
+
+// A record's own time is asked before any time that is measured from it.
+function inOrderOfEvents({allFields, fieldsByKey: {occurredAt}}) {
+  return distinct(allFields.flatMap((field) => (field.notBefore === occurredAt.key ? [occurredAt, field] : field)));
+}
 
 /** A type's fields: the required and usual ones, then `children`, then the rest under "More details". */
 export function FormFields({record, problems, form, prefill, failures, scrollRef, children}) {
@@ -27,7 +33,7 @@ export function FormFields({record, problems, form, prefill, failures, scrollRef
   const isResult = (field) => !isBlank(record.values[field.key]) && field.default === undefined;
   const isRelevant = (field) => !field.shownWhen || holds(field.shownWhen, record) || problems[field.key];
   const isOffered = (field) => !field.hidden && !(record.id ? field.newOnly : field.editOnly) && isRelevant(field);
-  const fields = type.allFields.filter((field) => isOffered(field) && (!isWorkedOut(field) || isResult(field)));
+  const fields = inOrderOfEvents(type).filter((field) => isOffered(field) && (!isWorkedOut(field) || isResult(field)));
   const usual = fields.filter((field) => !field.more || isRequired(field, record) || !isBlank(prefill[field.key]));
   const more = fields.filter((field) => !usual.includes(field));
   const hasProblem = (field) => failures > 0 && problems[field.key];

@@ -19,7 +19,7 @@ export function RecordsScreen({route: {params}}) {
   const {t} = useTranslation();
   const go = useGo();
   const readOnly = useReadOnly();
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useState(params.filter?.query ?? '');
   const [period, setPeriod] = useState(params.filter?.period ?? {});
   const [chosen, setChosen] = useState({});
 

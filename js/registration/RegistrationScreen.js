@@ -9,6 +9,7 @@ import {wording} from '../locale/Locale';
 import {categories, wordsOfCategory} from '../records/Definitions';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
+import {LinkCard} from '../shell/LinkCard';
 import {useLabState} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
 import {groupBy} from '../utilities/Lists';
@@ -36,6 +37,7 @@ export function RegistrationScreen() {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
   const progress = useLabQuery((lab) => lab.schedules.progress());
+  const words = query.trim();
   const found = categories.filter((category) => matchesQuery(wordsOfCategory(category), query));
   return (
     <LabScreen
@@ -52,6 +54,14 @@ export function RegistrationScreen() {
           </Grid>
         </Board>
       ))}
+      {Boolean(words) && (
+        <LinkCard
+          icon="text-search"
+          title={t('registration.searchAll', {words})}
+          to="Records"
+          params={{title: t('registration.allRecords'), filter: {of: ['any', 'handover', 'work_log'], query: words}}}
+        />
+      )}
       {found.length === 0 && (
         <EmptyState icon="magnify" title={t('registration.noCategory')} message={t('registration.noCategoryHint')} />
       )}

@@ -1,3 +1,4 @@
+import {USUAL_HOURS} from '../environment/Slots';
 import {formatDay, formatShortDay, formatTime} from '../locale/Formats';
 import {t} from '../locale/Locale';
 import {typeOf} from '../records/Definitions';
@@ -9,10 +10,12 @@ import {distinct} from '../utilities/Lists';
 import {joinParts, shorten} from '../utilities/Text';
 
 const LONGEST_LIST = 70;
-const MOST_LISTED = 6;
+const LONGEST_EXAMPLE = 32;
 const DAYS_WITHOUT_YEAR = 180;
 
 const listed = (names) => shorten(distinct(names).filter(Boolean).join(', '), LONGEST_LIST);
+
+const asSetUp = (a, b) => (USUAL_HOURS[a.part] ?? 0) - (USUAL_HOURS[b.part] ?? 0) || a.record.seq - b.record.seq;
 
 const textsOf = (items, key) => distinct(items.map(({record}) => textOf(record, key)));
 
@@ -41,12 +44,15 @@ const taskText = (item) =>
 
 const stackText = (items) => ({
   title: t('workbench.stack', {title: titleOf(items[0]), total: items.length}),
-  subtitle: listed(items.slice(0, MOST_LISTED).map((item) => taskText(item).subtitle)),
+  subtitle: t('workbench.andMore', {
+    first: shorten(taskText(items[0]).subtitle, LONGEST_EXAMPLE),
+    more: items.length - 1,
+  }),
 });
 
 function namingText(items) {
   const batchText = {reading: roundText, qc: runText}[items[0].sourceType];
-  return batchText?.(items) ?? (items.length > 1 ? stackText(items) : taskText(items[0]));
+  return batchText?.([...items].sort(asSetUp)) ?? (items.length > 1 ? stackText(items) : taskText(items[0]));
 }
 
 function stateText(items, today) {
@@ -81,7 +87,7 @@ export function cardOf(items, today) {
   const {caption, ...chip} = stateText(items, today);
   const [{type, status}] = items;
   return {
-    ...namingText(status === 'done' ? [...items].sort((a, b) => new Date(a.doneAt) - new Date(b.doneAt)) : items),
+    ...namingText(items),
     caption,
     icon: typeOf(type).icon,
     chip,

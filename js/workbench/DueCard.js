@@ -17,12 +17,13 @@ const entriesOf = (items) => ({
 });
 
 /** A group of like items from one of the due lists. It opens their form, what was entered, or a stack's own list. */
-export function DueCard({list, items}) {
+export function DueCard({list, items, heading}) {
   const {t} = useTranslation();
   const go = useGo();
   const openItems = useOpenItems();
   const card = cardOf(items, useToday());
   const [item] = items;
+  const naming = card.title === heading && card.subtitle && {title: card.subtitle, subtitle: null};
   const isStack = items.length > 1 && !isBatched(item);
 
   function open() {
@@ -54,6 +55,12 @@ export function DueCard({list, items}) {
   }
 
   return (
-    <ItemCard {...card} chevron={isStack} action={!isStack && item.status === 'overdue' && wayOut()} onPress={open} />
+    <ItemCard
+      {...card}
+      {...naming}
+      chevron={isStack}
+      action={!isStack && item.status === 'overdue' && wayOut()}
+      onPress={open}
+    />
   );
 }

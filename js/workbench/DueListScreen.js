@@ -15,7 +15,7 @@ export function DueListScreen({route}) {
   const isWanted = (item) => !likeness || likenessOf(item) === likeness;
   const pages = useLabPages(async (lab) => ({items: tasksOf((await load(lab)).filter(isWanted))}), []);
   const listTitle = t(`workbench.${list}.title`);
-  const drawGroup = (group) => <DueCard list={list} items={group} />;
+  const drawGroup = (group) => <DueCard list={list} items={group} heading={title} />;
   return (
     <LabScreen title={title ?? listTitle} subtitle={title && listTitle} scroll={false}>
       <PagedList

@@ -71,7 +71,7 @@ export function WorkbenchScreen({navigation}) {
     <LabScreen
       inTabs
       title={t('shell.tabs.Workbench')}
-      subtitle={joinParts(department, formatWeekday(today))}
+      subtitle={joinParts(department, formatWeekday(today).replace(/ /g, '\u00a0'))}
       actions={
         <IconButton
           icon="calendar-month-outline"
