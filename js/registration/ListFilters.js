@@ -8,7 +8,7 @@ const statesOf = (types) => [
   ).values(),
 ];
 
-/** The dropdowns that narrow a list by kind, state and `filterBy` field, and the filter that the chosen ones make. */
+/** The dropdowns that narrow a list by kind, state and `filterBy` field, and the `kind` and filter that were chosen. */
 export function listFiltersOf(base, chosen) {
   const dropdowns = [];
   function offer(id, label, anyLabel, options) {
@@ -29,6 +29,11 @@ export function listFiltersOf(base, chosen) {
 
   const states = statesOf(types).map((state) => ({value: state.id, label: wording(state.label)}));
   const state = base.state ?? offer('state', t('form.state'), t('registration.anyState'), states);
+  const listed = statesOf(types).find(({id}) => id === state)?.lists ?? of;
 
-  return {dropdowns, narrowing: {of, state, ...(value && {where: {...base.where, [field.key]: value}})}};
+  return {
+    dropdowns,
+    kind: of,
+    narrowing: {of: listed, state, ...(value && {where: {...base.where, [field.key]: value}})},
+  };
 }

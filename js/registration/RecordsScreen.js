@@ -27,16 +27,14 @@ export function RecordsScreen({route: {params}}) {
   const category = categoryOf(base.of);
   const title = params.title ?? wording(category.title);
   const count = useLabState((state) => params.category && (state.counts[params.category] ?? 0));
-  const {dropdowns, narrowing} = listFiltersOf(base, chosen);
+  const {dropdowns, kind, narrowing} = listFiltersOf(base, chosen);
   const filter = {...base, ...narrowing, period, query};
   const isNarrowed = Boolean(query || period.from) || Object.values(chosen).some(Boolean);
   const hasPeriod = Boolean(period.from) || !typesOf(base.of).every((type) => type.register);
   const hasFilters = count !== 0 || isNarrowed;
 
   const adding = !readOnly && (params.add ?? (params.category && {type: params.category}));
-  const add = adding
-    ? () => go.add(adding.type === params.category ? filter.of : adding.type, adding.prefill)
-    : undefined;
+  const add = adding ? () => go.add(adding.type === params.category ? kind : adding.type, adding.prefill) : undefined;
 
   return (
     <LabScreen
