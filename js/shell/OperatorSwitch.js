@@ -18,7 +18,9 @@ export function OperatorSwitch() {
   const {attempt} = useFeedback();
   const operator = useLabState((state) => state.operator);
   const options = useOperatorOptions();
-  const [isOpen, setOpen] = useState(false);
+  // A restore can leave the phone not knowing who holds it.
+  const isKnown = useLabState((state) => state.session.operatorId === operator.id) || options.length === 1;
+  const [isOpen, setOpen] = useState(!isKnown);
   return (
     <>
       <Avatar
@@ -30,7 +32,7 @@ export function OperatorSwitch() {
         visible={isOpen}
         title={t('shell.whoIsSigning')}
         options={options}
-        value={operator.id}
+        value={isKnown ? operator.id : undefined}
         onChange={(id) => attempt(() => lab.operators.switchTo(id))}
         onClose={() => setOpen(false)}
       />

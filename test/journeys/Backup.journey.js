@@ -1,6 +1,7 @@
 import {expect, test} from './support/Journey';
 import {
   addDevice,
+  addOperator,
   button,
   card,
   goHome,
@@ -25,6 +26,7 @@ async function startBackup(page) {
 
 async function backUpLabWithCentrifuge(page, phone) {
   await setUpLab(page, phone);
+  await addOperator(page, 'Jun Tan');
   await addDevice(page, {assetNo: 'EQ-1', name: 'Centrifuge'});
   await openSetting(page, 'Back up, No backup yet');
   await startBackup(page);
@@ -50,6 +52,11 @@ async function deleteCentrifuge(page) {
   await type(page, 'Reason', 'Entered twice');
   await page.getByRole('dialog').getByRole('button', {name: 'Delete'}).click();
   await expect(row).toHaveCount(0);
+}
+
+async function sayWhoIsSigning(page) {
+  await page.getByRole('dialog', {name: 'Who is signing?'}).getByRole('radio', {name: 'Maya Okafor'}).click();
+  await expect(card(page, 'Switch operator, now Maya Okafor')).toBeVisible();
 }
 
 async function expectDevices(page, count) {
@@ -150,7 +157,7 @@ test('a new phone takes over a lab from First run', async ({page, phone}) => {
   await unlock(page, phone, file);
   await tap(page, 'Restore this backup');
 
-  await expect(page.getByRole('heading', {name: 'Workbench'})).toBeVisible();
+  await sayWhoIsSigning(page);
   await expectDevices(page, 1);
 });
 
@@ -164,7 +171,7 @@ test('a database that will not open is kept aside, and a backup takes its place'
   await tap(page, 'Restore this backup');
   await tap(page, 'Replace');
 
-  await expect(page.getByRole('heading', {name: 'Workbench'})).toBeVisible();
+  await sayWhoIsSigning(page);
   await expectDevices(page, 1);
   expect(await page.evaluate(() => window.standIns.files.list('data/unreadable'))).toHaveLength(1);
 });
@@ -189,7 +196,7 @@ test('after a week the Workbench asks for a backup, until a shared one has arriv
   await save(page);
   await leaveBy(page, 'Done');
 
-  await expect(page.getByRole('heading', {name: 'Workbench'})).toBeVisible();
+  await sayWhoIsSigning(page);
   await expect(button(page, 'Back up now')).toHaveCount(0);
   await goHome(page, 'Registration');
   await expect(card(page, 'Information systems, 1 record')).toBeVisible();
