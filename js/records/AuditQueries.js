@@ -1,4 +1,5 @@
 import {LIST} from '../store/Sql';
+import {addDays, atLocalTime} from '../utilities/Dates';
 
 export const isSame = (one, other) => JSON.stringify(one) === JSON.stringify(other);
 
@@ -22,13 +23,14 @@ export const writeAudit = ({sql, operatorId, now}, {entity, entityId = entity, a
 export const lastAuditSeq = async ({sql}) => (await sql('SELECT max(seq) AS seq FROM audit'))[0].seq;
 
 /** Audit rows, newest first. `entityId` may be a list. */
-export async function selectAudit({sql}, {entityId, action, beforeSeq = Number.MAX_SAFE_INTEGER, limit = -1}) {
+export async function selectAudit({sql}, {entityId, action, period, beforeSeq = Number.MAX_SAFE_INTEGER, limit = -1}) {
+  const bounds = period?.from ? [period.from, addDays(period.to, 1)].map((day) => atLocalTime(day).toISOString()) : [];
   const rows = await sql(
     `SELECT seq, entity, entity_id AS entityId, action, at, diff, reason,
       (SELECT name FROM operator WHERE id = operator_id) AS operatorName
     FROM audit ${entityId ? `INDEXED BY audit_by_entity WHERE entity_id IN ${LIST} AND` : 'WHERE'} seq < ? ${action ? 'AND action = ?' : ''}
-    ORDER BY seq DESC LIMIT ?`,
-    [entityId && JSON.stringify([entityId].flat()), beforeSeq, action, limit].filter(Boolean),
+    ${period?.from ? 'AND at >= ? AND at < ?' : ''} ORDER BY seq DESC LIMIT ?`,
+    [entityId && JSON.stringify([entityId].flat()), beforeSeq, action, ...bounds, limit].filter(Boolean),
   );
   return rows.map((row) => ({...row, diff: JSON.parse(row.diff ?? '{}')}));
 }

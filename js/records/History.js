@@ -51,10 +51,10 @@ export const createHistory = (lab) => ({
       return Promise.all(rows.map((row) => describeEntry(scope, row, record)));
     }),
 
-  /** A page of the whole audit log, which inspectors are not given. Entries also have `noun`, `name` and `recordId`. */
-  page: (action, beforeSeq) =>
+  /** A page of the whole audit log, which inspectors are not given. Entries also have `noun`, `name` and `record`. */
+  page: ({action, period} = {}, beforeSeq) =>
     lab.read(async (scope) => {
-      const rows = scope.readOnly ? [] : await selectAudit(scope, {action, beforeSeq, limit: PAGE_SIZE});
+      const rows = scope.readOnly ? [] : await selectAudit(scope, {action, period, beforeSeq, limit: PAGE_SIZE});
       const ids = rows.map((row) => row.entityId);
       const records = await scope.records.link(await scope.records.getMany(ids, {deleted: true, bare: true}));
       const operators = await selectOperators(scope);
@@ -63,7 +63,7 @@ export const createHistory = (lab) => ({
         const record = records.find(isSubject);
         const noun = record ? nounOf(record) : t(`settings.entities.${row.entity}`);
         const name = record ? nameOf(record) : (operators.find(isSubject)?.name ?? noun);
-        return {...(await describeEntry(scope, row, record)), noun, name, recordId: record?.id};
+        return {...(await describeEntry(scope, row, record)), noun, name, record};
       });
       return {entries: await Promise.all(entries), next: rows[PAGE_SIZE - 1]?.seq};
     }),

@@ -1,8 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Dropdown} from '../controls/Dropdown';
 import {EmptyState} from '../controls/EmptyState';
-import {Tabs} from '../controls/Tabs';
+import {FilterRow} from '../controls/FilterRow';
 import {PagedList} from '../form/PagedList';
+import {PeriodPicker} from '../form/PeriodPicker';
 import {HistoryCard} from '../form/RecordHistory';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
@@ -12,20 +14,27 @@ export function AuditLogScreen() {
   const {t} = useTranslation();
   const go = useGo();
   const [action, setAction] = useState('');
+  const [period, setPeriod] = useState({});
   const pages = useLabPages(
     async (lab, cursor) => {
-      const {entries, next} = await lab.history.page(action, cursor);
+      const {entries, next} = await lab.history.page({action, period}, cursor);
       return {items: entries, next};
     },
-    [action],
+    [action, period],
   );
-  const actions = ['create', 'update', 'delete'].map((value) => ({value, label: t(`form.history.actions.${value}`)}));
+  const actions = ['create', 'update', 'state_change', 'delete'].map((value) => ({
+    value,
+    label: t(`form.history.actions.${value}`),
+  }));
+
+  // Only the plain record view can show a deleted record.
+  const open = (record) => (record.deletedAt ? go.to('Record', {id: record.id}) : go.open(record));
 
   const drawEntry = (entry) => (
     <HistoryCard
       entry={entry}
       about={entry.name === entry.noun ? entry.noun : `${entry.noun}: ${entry.name}`}
-      onPress={entry.recordId && (() => go.to('Record', {id: entry.recordId}))}
+      onPress={entry.record && (() => open(entry.record))}
     />
   );
 
@@ -33,7 +42,17 @@ export function AuditLogScreen() {
     <LabScreen
       title={t('settings.audit.title')}
       scroll={false}
-      top={<Tabs options={[{value: '', label: t('common.all')}, ...actions]} value={action} onChange={setAction} />}>
+      top={
+        <FilterRow>
+          <Dropdown
+            label={t('settings.audit.change')}
+            options={[{value: '', label: t('settings.audit.anyChange')}, ...actions]}
+            value={action}
+            onChange={setAction}
+          />
+          <PeriodPicker value={period} onChange={setPeriod} />
+        </FilterRow>
+      }>
       <PagedList
         pages={pages}
         keyOf={(entry) => String(entry.seq)}

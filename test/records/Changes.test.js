@@ -45,7 +45,9 @@ test('a deleted record leaves counts, lists, search and Inspection, and stays in
   expect((await lab.records.page({of: 'equipment', query: 'centrifuge'})).records).toEqual([]);
   expect((await lab.evidence.totals())['6.4']).toEqual({count: 0, own: 0, latestDay: undefined});
   expect(await lab.inspector.records.get(id, {deleted: true})).toBeUndefined();
-  expect((await lab.history.page('delete')).entries).toMatchObject([{name: 'Centrifuge', reason: 'Entered twice'}]);
+  expect((await lab.history.page({action: 'delete'})).entries).toMatchObject([
+    {name: 'Centrifuge', reason: 'Entered twice'},
+  ]);
   await expect(lab.records.update(id, {name: 'Back'})).rejects.toMatchObject({key: 'errors.recordGone'});
 });
 
