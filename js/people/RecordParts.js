@@ -7,7 +7,9 @@ import {formatDay} from '../locale/Formats';
 import {useGo} from '../shell/Go';
 import {LinkCard} from '../shell/LinkCard';
 import {useLab, useToday} from '../store/LabContext';
+import {useLabQuery} from '../store/LabQuery';
 import {addMonths} from '../utilities/Dates';
+import {AUTHORIZATION} from './Authorizations';
 import {cautionsOf} from './Cautions';
 
 export function CautionBanners({record}) {
@@ -27,6 +29,20 @@ export function NextAssessmentSuggestion({record, form}) {
         label={t('people.suggestNext', {months, day: formatDay(day)})}
         onPress={() => form.change('nextDue', day)}
       />
+    )
+  );
+}
+
+export function AuthorizeButton({record: {id, values}}) {
+  const {t} = useTranslation();
+  const go = useGo();
+  const {person, test, device, scope, nextDue, outcome} = values;
+  const grants = useLabQuery((lab) => lab.records.count({of: AUTHORIZATION, linkedTo: id}), [id]);
+  const authorize = () => go.add(AUTHORIZATION, {person, test, device, scope, validUntil: nextDue, basis: id}, go.open);
+  return (
+    outcome === 'competent' &&
+    grants === 0 && (
+      <Button kind="outlined" icon="account-check-outline" label={t('people.authorize')} onPress={authorize} />
     )
   );
 }
@@ -59,7 +75,7 @@ export function AuthorizationButtons({record}) {
         <Button
           kind="outlined"
           label={t('people.renew')}
-          onPress={() => go.add(record.type, {person, activity, test, device, scope})}
+          onPress={() => go.add(record.type, {person, activity, test, device, scope}, go.open)}
         />
       </ButtonRow>
     )

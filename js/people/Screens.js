@@ -4,7 +4,13 @@ import {AUTHORIZATION} from './Authorizations';
 import {MatrixScreen} from './matrix/MatrixScreen';
 import {PeopleScreen} from './PeopleScreen';
 import {PersonScreen} from './person/PersonScreen';
-import {AuthorizationButtons, CautionBanners, NextAssessmentSuggestion, PersonLink} from './RecordParts';
+import {
+  AuthorizationButtons,
+  AuthorizeButton,
+  CautionBanners,
+  NextAssessmentSuggestion,
+  PersonLink,
+} from './RecordParts';
 
 const CATEGORIES = ['personnel', 'training', 'competency'];
 
@@ -36,6 +42,7 @@ export const peopleScreens = {
     {slot: 'form.grantedBy', for: 'competency', Part: CautionBanners},
     {slot: 'form.nextDue', for: 'competency', Part: NextAssessmentSuggestion},
     {slot: 'record.top', for: 'competency', Part: CautionBanners},
+    {slot: 'record', for: 'competency.assessment', edits: true, Part: AuthorizeButton},
     {slot: 'record', for: AUTHORIZATION, edits: true, Part: AuthorizationButtons},
     {slot: 'record', for: CATEGORIES, Part: PersonLink},
   ],

@@ -20,7 +20,6 @@ test('the matrix grants an authorization, with a caution, and follows its revoca
   await addDevice(page, {assetNo: 'EQ-1', name: 'Glucose meter'});
   await openCategory(page, 'Competency and authorization');
   await card(page, 'Staff matrix').click();
-  await pick(page, 'Rows', 'By equipment');
 
   await tap(page, 'Maya Okafor, Glucose meter, None');
   await pick(page, 'Granted by', 'Maya Okafor');
@@ -33,6 +32,43 @@ test('the matrix grants an authorization, with a caution, and follows its revoca
   await expect(shown(page, 'Revoked on')).toBeVisible();
   await goBack(page);
   await expect(button(page, 'Maya Okafor, Glucose meter, None')).toBeVisible();
+});
+
+test('an assessment leads to an authorization that lasts until the next, and is then renewed', async ({
+  page,
+  phone,
+}) => {
+  await page.clock.install({time: new Date(2026, 2, 5, 10)});
+  await setUpLab(page, phone);
+  await addDevice(page, {assetNo: 'EQ-1', name: 'Glucose meter'});
+  await openCategory(page, 'Competency and authorization');
+  await tap(page, 'Add');
+  await pick(page, 'Staff member', 'Maya Okafor');
+  await pick(page, 'Equipment', 'Glucose meter');
+  await pick(page, 'Assessor', 'Maya Okafor');
+  await choose(page, 'Occasion', 'Initial');
+  await choose(page, 'Outcome', 'Competent');
+  await tap(page, 'In 6 months: 5 Sep 2026');
+  await save(page);
+  await card(page, 'Maya Okafor').click();
+  await tap(page, 'Authorize for this work');
+  await pick(page, 'Authorized to', 'Perform tests');
+  await pick(page, 'Granted by', 'Maya Okafor');
+  await save(page);
+  await expect(button(page, 'Revoke')).toBeVisible();
+
+  await page.clock.setSystemTime(new Date(2026, 8, 6, 10));
+  await phone.open('/');
+  await openCategory(page, 'Competency and authorization');
+  await card(page, 'Staff matrix').click();
+  await tap(page, 'Maya Okafor, Glucose meter, Lapsed');
+  await tap(page, 'Renew');
+  await pick(page, 'Granted by', 'Maya Okafor');
+  await save(page);
+  await goBack(page);
+  await expect(shown(page, 'Replaced')).toBeVisible();
+  await goBack(page);
+  await expect(button(page, 'Maya Okafor, Glucose meter, Authorized')).toBeVisible();
 });
 
 test('a person’s page shows an inspector no health record and no way to add', async ({page, phone}) => {

@@ -4,12 +4,14 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Chip} from '../../controls/Chip';
 import {Dropdown} from '../../controls/Dropdown';
 import {EmptyState} from '../../controls/EmptyState';
+import {FilterRow} from '../../controls/FilterRow';
 import {useMeasuredWidth} from '../../controls/MeasuredWidth';
 import {PagedList} from '../../form/PagedList';
 import {wording} from '../../locale/Locale';
 import {typeOf} from '../../records/Definitions';
 import {optionLabel} from '../../records/Describe';
 import {LabScreen} from '../../shell/LabScreen';
+import {useLabState} from '../../store/LabContext';
 import {useSteadyLabQuery} from '../../store/LabQuery';
 import {space} from '../../theme/Theme';
 import {AUTHORIZATION} from '../Authorizations';
@@ -44,7 +46,8 @@ function Legend() {
 /** Route `StaffMatrix`. */
 export function MatrixScreen() {
   const {t} = useTranslation();
-  const [by, setBy] = useState('test');
+  const hasTests = useLabState((state) => state.counts.test_menu > 0);
+  const [by, setBy] = useState(hasTests ? 'test' : 'device');
   const [activity, setActivity] = useState('perform_test');
   const {staff = [], rows} =
     useSteadyLabQuery((lab) => lab.read((scope) => staffMatrix(scope, {by, activity})), [by, activity]) ?? {};
@@ -60,7 +63,7 @@ export function MatrixScreen() {
       footer={columns.to > 0 && inView(staff).length < staff.length && <StaffPager {...columns} />}
       top={
         <>
-          <View style={styles.choices}>
+          <FilterRow>
             <Dropdown
               label={wording(ACTIVITY.label)}
               options={ACTIVITY.options.map((value) => ({value, label: optionLabel(ACTIVITY, value)}))}
@@ -73,7 +76,7 @@ export function MatrixScreen() {
               value={by}
               onChange={setBy}
             />
-          </View>
+          </FilterRow>
           <StaffHeader staff={rows?.length > 0 ? inView(staff) : []} onLayout={onLayout} />
         </>
       }>
@@ -95,6 +98,5 @@ export function MatrixScreen() {
 }
 
 const styles = StyleSheet.create({
-  choices: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
   legend: {flexDirection: 'row', flexWrap: 'wrap', gap: space.xs},
 });
