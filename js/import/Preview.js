@@ -22,8 +22,10 @@ function noteProblems(mapping, entry, problems) {
   for (const key in problems) {
     const awaitsNote = key === 'correctiveNote' && isOutOfRange(entry) && !entry.input.correctiveNote;
     if (!awaitsNote) {
-      const cause = errorText(problems[key]);
-      entry.row.reasons.push(key === 'record' ? cause : reasonAbout(mapping, sourceKey(mapping, entry, key), cause));
+      const source = sourceKey(mapping, entry, key);
+      const needsColumn = problems[key].key === 'problems.required' && !mapping.columns[source];
+      const cause = needsColumn ? t('import.problems.needsColumn') : errorText(problems[key]);
+      entry.row.reasons.push(key === 'record' ? cause : reasonAbout(mapping, source, cause));
     }
   }
 }

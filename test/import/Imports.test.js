@@ -271,3 +271,16 @@ describe('afterwards', () => {
     );
   });
 });
+
+test('a row that needs a value for which the file has no column says which to add', async () => {
+  const lab = await openTestLab();
+  await lab.records.add('equipment', {assetNo: 'A1', name: 'Centrifuge'});
+  const [headings, row] = ['Asset no,Date,Work,Result', 'A1,2026-01-13,Checked lid,Failed'];
+
+  expect(reasonsIn(await previewOf(lab, 'maintenance', csv(headings, row)))).toEqual({
+    2: 'Action taken: This row needs it, but no column holds it. Add one with this heading.',
+  });
+  expect(reasonsIn(await previewOf(lab, 'maintenance', csv(`${headings},Action taken`, `${row},New latch`)))).toEqual(
+    {},
+  );
+});

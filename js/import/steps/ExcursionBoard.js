@@ -16,15 +16,17 @@ function ExcursionCard({entries, note, onPress}) {
   const {location, unit} = records[0].links.limit.values;
   const {limitMin, limitMax} = records[0].values;
   const seen = records.flatMap(({values}) => [values.value, values.minSeen, values.maxSeen]).filter(Boolean);
+  const measures = (...ends) => `${range(...ends)}\u00a0${unit}`;
+  const times = range(formatInstant(records[0].occurredAt), formatInstant(records.at(-1).occurredAt));
   return (
     <ItemCard
       tone={note ? 'done' : 'todo'}
-      title={joinParts(location, `${range(Math.min(...seen), Math.max(...seen))} ${unit}`)}
+      title={measures(Math.min(...seen), Math.max(...seen))}
       subtitle={joinParts(
-        range(formatInstant(records[0].occurredAt), formatInstant(records.at(-1).occurredAt)),
-        t('import.excursions.outside', {count: records.length, limits: `${range(limitMin, limitMax)} ${unit}`}),
+        location,
+        t('import.excursions.outside', {count: records.length, limits: measures(limitMin, limitMax)}),
       )}
-      caption={note && `“${note}”`}
+      caption={note ? `${times}\n“${note}”` : times}
       chip={
         note
           ? {tone: 'done', label: t('import.excursions.noted')}
