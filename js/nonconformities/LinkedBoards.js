@@ -50,3 +50,9 @@ export function ReviewActions({record}) {
     />
   );
 }
+
+export function OpenNonconformities() {
+  const {t} = useTranslation();
+  const filter = {of: 'nonconformity', state: ['open', 'awaiting_check']};
+  return <RecordBoard title={t('nonconformities.open')} filter={filter} most={3} />;
+}

@@ -1,4 +1,4 @@
-import {RaisedFromRecord, ReviewActions} from './LinkedBoards';
+import {OpenNonconformities, RaisedFromRecord, ReviewActions} from './LinkedBoards';
 import {ProgressCard} from './ProgressCard';
 import {CloseScreen, CorrectiveActionScreen} from './StepScreens';
 
@@ -8,5 +8,6 @@ export const nonconformitiesScreens = {
     {slot: 'record.top', for: 'nonconformity', Part: ProgressCard},
     {slot: 'record', for: 'management_review.review', Part: ReviewActions},
     {slot: 'record', Part: RaisedFromRecord},
+    {slot: 'workbench.boards', Part: OpenNonconformities},
   ],
 };

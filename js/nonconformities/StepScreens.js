@@ -14,10 +14,10 @@ export function CorrectiveActionScreen({route}) {
   if (!record) {
     return null;
   }
-  const {rootCause, correctiveAction, checkDue} = record.values;
+  const {number, rootCause, correctiveAction, checkDue} = record.values;
   return (
     <FieldsScreen
-      title={t('nonconformities.action.title')}
+      title={t('nonconformities.action.title', {number})}
       fields={ACTION_FIELDS}
       initialValues={{rootCause, correctiveAction, actionDoneOn: today, checkDue: checkDue >= today ? checkDue : null}}
       onSave={(answers) => nonconformities.recordAction(id, answers)}

@@ -14,6 +14,7 @@ const SET_BY_RULES = {
   environment: ['slot'],
   'equipment_event.fault': ['resolvedAt'],
   'maintenance.performed': ['stepsDone'],
+  nonconformity: ['furtherActionDue'],
   'reagent.lot': ['accepted', 'acceptedBy', 'acceptedOn'],
 };
 
