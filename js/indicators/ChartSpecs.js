@@ -5,6 +5,9 @@ import {distinct} from '../utilities/Lists';
 import {dayOfRound} from './EqaRounds';
 
 const HEIGHT = 190;
+const MOST_MONTH_TICKS = 24;
+
+const isJanuary = (month) => month.endsWith('-01-01');
 
 const tickAt = (day, x) => ({x, label: moment(day).format('MMM ’YY')});
 
@@ -24,7 +27,9 @@ export function trendSpec(indicator, trend) {
   const earlier = distinct(trend.map(({result}) => result?.values.target ?? target)).filter((y) => y !== target);
   return {
     height: HEIGHT,
-    xTicks: trend.map(({month}, x) => tickAt(month, x)),
+    xTicks: trend.flatMap(({month}, x) =>
+      trend.length <= MOST_MONTH_TICKS || isJanuary(month) ? tickAt(month, x) : [],
+    ),
     lines: [lineAt(target, 'target', 'done'), ...earlier.slice(-2).map((y) => lineAt(y, 'earlierTarget', 'neutral'))],
     points: trend.map(({result}, x) => pointOf(result, 'value', x)),
     gaps: trend.flatMap(({result}, x) => (!result && x > first ? [x] : [])),

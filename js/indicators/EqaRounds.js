@@ -7,6 +7,10 @@ const MOST_GRADED_ROUNDS = 500;
 
 export const dayOfRound = ({values, day}) => values.closingDate ?? values.submittedOn ?? day;
 
+/** A pending round is left out of the scores, which would hide a poor one. */
+export const checkRound = (scope, {values}) =>
+  values.nAcceptable && values.outcome === 'pending' ? {outcome: {key: 'indicators.problems.gradedButPending'}} : {};
+
 const inOrder = (rounds) => rounds.reverse().sort((one, other) => dayOfRound(one).localeCompare(dayOfRound(other)));
 
 const schemeOf = ({values}) => joinParts(values.analyte, values.provider);

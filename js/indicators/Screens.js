@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {LinkCard} from '../shell/LinkCard';
+import {ROUND} from './EqaRounds';
 import {EqaScreen} from './EqaScreen';
+import {EqaStepScreen, NextEqaStep} from './EqaSteps';
 import {IndicatorsScreen} from './IndicatorsScreen';
 import {IndicatorResults, IndicatorTrend, ObjectiveIndicators} from './RecordParts';
 import {DEFINITION} from './Targets';
@@ -17,11 +19,13 @@ function EqaLink() {
 
 export const indicatorsScreens = {
   views: {Indicators: IndicatorsScreen, Eqa: EqaScreen},
+  editors: {EqaStep: EqaStepScreen},
   parts: [
     {slot: 'list', for: 'indicator', Part: TrendsLink},
     {slot: 'clause', for: ['5.5', '8.8', '8.8.2'], Part: TrendsLink},
     {slot: 'list', for: 'eqa', Part: EqaLink},
     {slot: 'clause', for: ['7.3.7', '7.3.7.3'], Part: EqaLink},
+    {slot: 'record.top', for: ROUND, edits: true, Part: NextEqaStep},
     {slot: 'record.top', for: DEFINITION, Part: IndicatorTrend},
     {slot: 'record', for: DEFINITION, Part: IndicatorResults},
     {slot: 'record', for: 'indicator.objective', Part: ObjectiveIndicators},

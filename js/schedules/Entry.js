@@ -5,7 +5,7 @@ import {deadlineOf} from './Items';
 // A second supplier or staff profile would be a duplicate, so these are renewed by changing their date.
 const RENEWED_IN_PLACE = ['supplier.provider', 'personnel.profile'];
 
-const HANDLED_ON_ITS_PAGE = ['document', 'reagent.lot', 'nonconformity'];
+const HANDLED_ON_ITS_PAGE = ['document', 'reagent.lot', 'nonconformity', 'eqa.round'];
 
 // Context only: never a measured value, a date or an outcome.
 function contextOf({record}) {

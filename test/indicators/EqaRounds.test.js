@@ -1,6 +1,6 @@
 import {scoreSpec} from '../../js/indicators/ChartSpecs';
 import {eqaOverview} from '../../js/indicators/EqaRounds';
-import {openTestLab} from '../support/TestLab';
+import {openTestLab, problemsOf} from '../support/TestLab';
 
 const ROUND = {analyte: 'Chemistry', provider: 'Meridian'};
 
@@ -37,4 +37,13 @@ test('a scheme’s scores run by closing date, however its rounds were typed in'
     {y: '76.7', tone: 'problem'},
     {y: '100', tone: 'done'},
   ]);
+});
+
+test('a round with a score cannot be left pending, even when the score is zero', async () => {
+  const lab = await openTestLab();
+  const {id} = await lab.records.add('eqa.round', ROUND);
+
+  expect(await problemsOf(lab.records.update(id, {nResults: 15, nAcceptable: 0}))).toEqual({
+    outcome: 'indicators.problems.gradedButPending',
+  });
 });

@@ -38,7 +38,9 @@ test('an EQA round goes from its closing date to its score', async ({page, phone
   await expect(card(page, 'Blood gases')).toHaveAccessibleName(/19 Mar 2026.*days left/);
 
   await card(page, 'Blood gases').click();
-  await tap(page, 'Edit');
+  await tap(page, 'Mark as submitted');
+  await save(page);
+  await tap(page, 'Enter the report');
   await type(page, 'Results graded', '15');
   await type(page, 'Results acceptable', '14');
   await choose(page, 'Outcome', 'Satisfactory');
