@@ -1,9 +1,10 @@
 import {t} from '../locale/Locale';
 import {assess} from '../records/Assess';
 import {typeOf} from '../records/Definitions';
+import {RuleError} from '../utilities/Errors';
 import {chunksOf} from '../utilities/Lists';
 import {shareCsv} from '../utilities/Sharing';
-import {basisOf, previewImport} from './Preview';
+import {basisOf, previewImport, withoutRepeats} from './Preview';
 import {checkSize} from './reader/Limits';
 import {proposeMapping} from './reader/Mapping';
 import {checkStart, openSheets} from './reader/SheetFile';
@@ -28,22 +29,26 @@ async function readWhole({files}, path) {
 }
 
 /** The preview's entries. Those that gain a note are checked again, and so are all if the lab has changed since. */
-async function finalEntries(scope, type, {entries, excursions, basis}, notes) {
+async function finalEntries(scope, target, {entries, excursions, basis}, notes) {
+  const hasChanged = basis !== (await basisOf(scope));
+  if (hasChanged && (await withoutRepeats(scope, target, entries)).length < entries.length) {
+    throw new RuleError('import.refused.recordedSince');
+  }
   const noted = new Map(
     excursions.flatMap((excursion, index) => excursion.entries.map((entry) => [entry, notes[index] ?? excursion.note])),
   );
   const inputOf = (entry) =>
     noted.has(entry) && !entry.input.correctiveNote ? {...entry.input, correctiveNote: noted.get(entry)} : entry.input;
-  const stale = basis === (await basisOf(scope)) ? [...noted.keys()] : entries;
-  const checks = await assess(scope, typeOf(type), stale.map(inputOf));
+  const stale = hasChanged ? entries : [...noted.keys()];
+  const checks = await assess(scope, typeOf(target.recordType), stale.map(inputOf));
   const fresh = new Map(stale.map((entry, index) => [entry, checks[index]]));
   return entries.map((entry) => fresh.get(entry) ?? entry);
 }
 
 async function commit(scope, preview, {fileName, notes = [], onProgress}) {
   const {mapping, rows, rejected} = preview;
-  const {recordType} = TARGETS[mapping.type];
-  const entries = await finalEntries(scope, recordType, preview, notes);
+  const target = TARGETS[mapping.type];
+  const entries = await finalEntries(scope, target, preview, notes);
   const batch = await scope.add('import_batch', {
     fileName,
     importType: mapping.type,
@@ -52,7 +57,7 @@ async function commit(scope, preview, {fileName, notes = [], onProgress}) {
   });
   const steps = chunksOf(entries, RECORDS_PER_STEP);
   for (const [index, step] of steps.entries()) {
-    await scope.addAssessed(recordType, step, {batchId: batch.id});
+    await scope.addAssessed(target.recordType, step, {batchId: batch.id});
     onProgress?.((index + 1) / steps.length);
   }
   return batch;

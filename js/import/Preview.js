@@ -31,7 +31,7 @@ function noteProblems(mapping, entry, problems) {
 }
 
 /** Leaves out what the lab already has. Rows that repeat each other within the file all stay. */
-async function withoutRepeats({records}, {recordType, identity}, entries) {
+export async function withoutRepeats({records}, {recordType, identity}, entries) {
   if (!identity || entries.length === 0) {
     return entries;
   }

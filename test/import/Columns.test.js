@@ -171,3 +171,52 @@ test('a maintenance outcome is read from the usual words, and never guessed', ()
   expect(rows.map(({outcome}) => outcome)).toEqual(['done', 'partly_done', 'problem_found']);
   expect(Object.keys(rejected)).toEqual(['5', '6']);
 });
+
+describe('a value that goes on in the next column', () => {
+  const timesIn = (...lines) => readingsIn('Date,Time,AM/PM,Temp', ...lines).map(({readAt}) => readAt);
+
+  test('4:00 beside PM is in the afternoon, and a 24-hour clock is left alone', () => {
+    const expected = [local('2026-01-13T08:00'), local('2026-01-13T16:00')];
+    expect(timesIn('2026-01-13,8:00,AM,4', '2026-01-13,4:00,p.m.,5')).toEqual(expected);
+    expect(timesIn('2026-01-13,08:00,AM,4', '2026-01-13,16:00,PM,5')).toEqual(expected);
+  });
+
+  test('each row keeps its own scale', () => {
+    const rows = readingsIn('Date,Temp,Unit', '2026-01-13,4,°C', '2026-01-14,41,°F');
+    expect(rows.map(({temperature}) => temperature)).toEqual(['4', '5']);
+  });
+
+  test('12 beside Months is a year', () => {
+    const list = csv('Asset no,Name,Calibration interval,Unit', 'A1,Balance,12,Months', 'A2,Bath,,', 'A3,Meter,2,week');
+    expect(readFile('equipment', list).rows.map((row) => row.calibIntervalDays)).toEqual(['365', undefined, '14']);
+  });
+});
+
+test('a log of several fridges is not taken for one, nor a freezer’s readings for places', () => {
+  const placesIn = (...lines) => readingsIn(...lines).map(({location}) => location);
+  expect(placesIn('Date,Equipment,Temp', '2026-01-13,F1,4', '2026-01-13,F2,5')).toEqual(['F1', 'F2']);
+  expect(placesIn('Date,Sensor,Temp', '2026-01-13,S1,4', '2026-01-14,S1,5')).toEqual([undefined, undefined]);
+  expect(placesIn('Date,Fridge (°C),Freezer (°C)', '2026-01-13,4,-20')).toEqual([undefined]);
+});
+
+test.each(['Pass/Fail', 'Done?', 'Completed (Y/N)', 'OK', 'Work order status', 'Test result'])(
+  'maintenance is not logged as done against what its “%s” column says',
+  (heading) => {
+    const log = csv(`Date,Asset no,${heading}`, '2026-01-13,A1,Y', '2026-01-14,A1,Fail', '2026-01-15,A1,No');
+    const {rows, rejected} = readFile('maintenance', log);
+    expect(rows.map(({outcome}) => outcome)).toEqual(['done', 'problem_found']);
+    expect(Object.keys(rejected)).toEqual(['4']);
+  },
+);
+
+test('a “Completed” column of dates or initials is no outcome', () => {
+  const log = csv('Date,Asset no,Completed,Done', '2026-01-13,A1,2026-01-14,MO');
+  expect(readFile('maintenance', log).rows).toEqual([{assetNo: 'A1', occurredAt: local('2026-01-13T00:00')}]);
+});
+
+test('an S/N column that only numbers the rows is no serial number', () => {
+  const serialsIn = (...lines) => readFile('equipment', csv(...lines)).rows.map(({serial}) => serial);
+  expect(serialsIn('S/N,Asset no,Name,Serial no', '1,A1,Bath,X9')).toEqual(['X9']);
+  expect(serialsIn('S/N,Asset no,Name', '1,A1,Bath', '2,A2,Oven')).toEqual([undefined, undefined]);
+  expect(serialsIn('S/N,Asset no,Name', '1071,A1,Bath', '1072,A2,Oven')).toEqual(['1071', '1072']);
+});

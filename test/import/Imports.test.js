@@ -284,3 +284,12 @@ test('a row that needs a value for which the file has no column says which to ad
     {},
   );
 });
+
+test('a file that was previewed twice is imported once', async () => {
+  const lab = await labWithFridge();
+  const preview = () => previewOf(lab, 'environment', everyFiveMinutes([4, 5]), 'Fridge 1');
+  const [first, second] = [await preview(), await preview()];
+  await commit(lab, first);
+  await expect(commit(lab, second)).rejects.toMatchObject({key: 'import.refused.recordedSince'});
+  expect(tileCount(lab, 'environment')).toBe(2);
+});

@@ -54,7 +54,7 @@ export const FIELDS = {
     },
     {key: 'manufacturer', kind: 'text', headings: named('manufacturer|make|maker|brand|mfr')},
     {key: 'model', kind: 'text', headings: named(`model( ${NO}| name)?|make (and )?model`)},
-    {key: 'serial', kind: 'text', headings: named(`serial( ${NO})?|s ?n`)},
+    {key: 'serial', kind: 'text', headings: named(`serial( ${NO})?`, 's ?n')},
     {key: 'softwareVersion', kind: 'text', headings: named('(software|firmware|sw)( version)?')},
     location,
     {
@@ -109,7 +109,7 @@ export const FIELDS = {
       kind: 'instant',
       required: true,
       headings: named(
-        `date( and)?( time)?|occurred at|(${MAINTENANCE}|work) date|date (of )?(${MAINTENANCE}|done|performed|completed)|(done|performed|completed) (on|at|date)|when`,
+        `date( and)?( time)?|occurred at|(${MAINTENANCE}|work|completion) date|date (of )?(${MAINTENANCE}|done|performed|completed|completion)|(done|performed|completed) (on|at|date)|when`,
       ),
     },
     time,
@@ -122,7 +122,16 @@ export const FIELDS = {
       ),
     },
     {key: 'plan', kind: 'text', headings: named(`(${MAINTENANCE} )?plan`)},
-    {key: 'outcome', kind: 'outcome', neverBlank: true, headings: named('outcome|result', 'status')},
+    {
+      key: 'outcome',
+      kind: 'outcome',
+      neverBlank: true,
+      headings: named(
+        '([a-z]+ )?(outcome|results?)|pass (or )?fail(ed)?|p f',
+        '((work|job|task|order|wo|pm|maintenance) )*status',
+        '(done|completed?|passed|pass|ok)( y n| yes no)?',
+      ),
+    },
     {
       key: 'engineer',
       kind: 'text',

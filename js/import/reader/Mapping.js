@@ -1,17 +1,20 @@
 import {t} from '../../locale/Locale';
 import {RuleError} from '../../utilities/Errors';
+import {distinct} from '../../utilities/Lists';
 import {offsetOf, readTime, spellingOf} from './DateCells';
 import {DATE_ORDERS, fittingSpellings} from './DateColumns';
 import {FIELDS} from './Fields';
 import {bestOf, shortened} from './Grid';
 import {cellsOf, columnLetter, findHeading, matchHeadings, tableOf} from './Headings';
-import {unitNamedIn} from './ValueCells';
+import {withWholeValues} from './SplitValues';
+import {readOutcome, readYesNo, unitNamedIn} from './ValueCells';
 
 // A mapping is `{type, sheet, headingRow, table, columns}`. `columns` gives, for each field that is read,
 // `{index, spelling, offset, unit}`: its column, and how that column is written.
 
 const SAMPLE_CELLS = 20;
 const SCALE_ALONE = /^((\W|deg ?)?[cf]|celsius|fahrenheit)$/i;
+const SOURCE = /^(equipment|device|sensor|logger|asset)[ _]?(name|id|no\.?)?$/i;
 
 const isDate = ({kind}) => kind === 'day' || kind === 'instant';
 const isSpeltDate = (text) => /\D.*\D/.test(text) && spellingOf(text) !== undefined;
@@ -56,8 +59,18 @@ function describeColumn(table, field, index) {
   return column;
 }
 
-function suits(table, {kind, neverBlank}, index) {
-  if (neverBlank && cellsOf(table, index, 1).length === 0) {
+const isAnswer = (text) => !readOutcome(text).problem || !readYesNo(text).problem;
+
+/** By field, whether a column only has its heading: "S/N" may count the rows, and "Done" say when or by whom. */
+const LOOKALIKES = {
+  serial: (heading, cells) => cells.length > 1 && cells.every((cell, row) => Number(cell) === row + 1),
+  location: (heading) => unitNamedIn(heading, 'temperature'),
+  outcome: (heading, cells) => /^(done|completed?)$/i.test(heading) && !cells.some(isAnswer),
+};
+
+function suits(table, {key, kind, neverBlank}, index) {
+  const cells = cellsOf(table, index, SAMPLE_CELLS);
+  if ((neverBlank && cells.length === 0) || LOOKALIKES[key]?.(table.headings[index], cells)) {
     return false;
   }
   if (kind === 'time') {
@@ -86,14 +99,22 @@ function withTimesBySight(table, named) {
   return {...named, readAt, time: hasOwnTimes ? undefined : (named.time ?? (timeFollows ? next : undefined))};
 }
 
+/** Readings from several sensors would otherwise all go to the one place that is picked. */
+function withPlacesBySight(table, named) {
+  const source = table.headings.findIndex(
+    (heading, index) => SOURCE.test(heading) && distinct(cellsOf(table, index)).length > 1,
+  );
+  return source < 0 || Object.values(named).includes(source) ? named : {location: source, ...named};
+}
+
 function proposeIndexes(table, type) {
   const named = matchHeadings(table.headings, type, (field, index) => suits(table, field, index));
-  return type === 'environment' ? withTimesBySight(table, named) : named;
+  return type === 'environment' ? withPlacesBySight(table, withTimesBySight(table, named)) : named;
 }
 
 /** Proposes the columns of a sheet, and its heading row unless that is given. */
 export function mapSheet(sheet, type, headingRow = findHeading(sheet.rows, type).number) {
-  const table = tableOf(sheet, headingRow, type);
+  const table = withWholeValues(tableOf(sheet, headingRow, type));
   const indexes = proposeIndexes(table, type);
   const found = FIELDS[type].filter(({key}) => indexes[key] !== undefined);
   const columns = Object.fromEntries(

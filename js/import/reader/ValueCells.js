@@ -76,8 +76,10 @@ export function readInterval(cell, columnUnit) {
   return count.problem ? count : {value: String(Math.floor(count.value * DAYS_IN[unit]))};
 }
 
+const answerOf = (text) => (/^[✓✔√]/.test(text) ? 'yes' : wordsOf(text));
+
 export function readYesNo(text) {
-  const word = /^[✓✔√]/.test(text) ? 'yes' : wordsOf(text);
+  const word = answerOf(text);
   if (/^(y|yes|true|1|poct)$/.test(word)) {
     return {value: true};
   }
@@ -85,13 +87,13 @@ export function readYesNo(text) {
 }
 
 const OUTCOMES = {
-  done: /^(done|completed?|ok|okay|pass|passed|yes|satisfactory)$/,
+  done: /^(done|completed?|ok|okay|pass|passed|y|yes|true|satisfactory)$/,
   partly_done: /^(partial|(partly|partially)( done| completed?)?|incomplete)$/,
   problem_found: /^((problem|fault)( found)?|faulty|fail|failed)$/,
 };
 
 export function readOutcome(text) {
-  const words = wordsOf(text);
+  const words = answerOf(text);
   const value = Object.keys(OUTCOMES).find((outcome) => OUTCOMES[outcome].test(words));
   return value ? {value} : problem('notAnOutcome');
 }
