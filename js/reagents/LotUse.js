@@ -1,7 +1,10 @@
+export const wasAcceptedOn = ({values: {accepted, acceptedOn, wasAcceptedFrom, wasAcceptedTo}}, day) =>
+  (accepted === 'accepted' && acceptedOn <= day) || (wasAcceptedFrom <= day && day <= wasAcceptedTo);
+
 /** Why a lot was not fit for use on a day, if it was not: `expired` or `notAccepted`. */
-export function lotFaultOn({values: {useBy, accepted, acceptedOn}}, day) {
-  if (useBy < day) {
+export function lotFaultOn(lot, day) {
+  if (lot.values.useBy < day) {
     return 'expired';
   }
-  return accepted !== 'accepted' || acceptedOn > day ? 'notAccepted' : undefined;
+  return wasAcceptedOn(lot, day) ? undefined : 'notAccepted';
 }

@@ -21,6 +21,18 @@ function signDecision(scope, {values, day, operatorId}, previous) {
   return {acceptedBy: signed('acceptedBy'), acceptedOn: signed('acceptedOn')};
 }
 
+/** A later decision, as after a recall, changes nothing about the days on which the lot stood accepted. */
+function keepAcceptedDays({today}, {values}, previous) {
+  const {accepted, acceptedOn} = previous?.values ?? {};
+  const wasAcceptedTo = values.acceptedOn ?? today;
+  if (accepted === 'accepted' && values.accepted !== accepted && acceptedOn < wasAcceptedTo) {
+    return {
+      wasAcceptedFrom: previous.values.wasAcceptedTo >= acceptedOn ? values.wasAcceptedFrom : acceptedOn,
+      wasAcceptedTo,
+    };
+  }
+}
+
 // A lot that was accepted in time stays accepted, and editable, after it expires.
 function checkAcceptance(scope, lot, previous) {
   const {accepted, acceptedOn, expiry, useBy} = lot.values;
@@ -30,9 +42,7 @@ function checkAcceptance(scope, lot, previous) {
     : {};
 }
 
-export const lotRules = {
-  for: 'reagent.lot',
-  derive: signDecision,
-  check: checkAcceptance,
-  live: (scope, lot) => ({expired: isExpiredOn(lot, scope.today)}),
-};
+export const lotRules = [
+  {for: 'reagent.lot', derive: signDecision, check: checkAcceptance},
+  {for: 'reagent.lot', derive: keepAcceptedDays, live: (scope, lot) => ({expired: isExpiredOn(lot, scope.today)})},
+];

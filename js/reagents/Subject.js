@@ -1,3 +1,3 @@
 import {lotRules} from './Lots';
 
-export const reagentsSubject = {rules: [lotRules]};
+export const reagentsSubject = {rules: lotRules};

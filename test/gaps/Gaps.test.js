@@ -202,3 +202,18 @@ test('the next assessment is the nearest one that is still to come', async () =>
   }
   expect((await lab.gaps.nextAssessment()).values.plannedFor).toBe('2026-04-16');
 });
+
+test('rejecting a lot makes no gap of the days on which it was accepted', async () => {
+  const lab = await openTestLab();
+  const {id} = await addSample(lab, 'reagent.lot', {expiry: '2026-12-31', accepted: 'accepted'});
+  const runControl = () => addSample(lab, 'iqc.qualitative', {reagentLot: id});
+  await runControl();
+  await moveClock(lab, '2026-03-09');
+  await runControl();
+  await lab.records.update(id, {accepted: 'rejected', acceptNote: 'Recalled'});
+  expect(await gaps(lab, 'unfitLots')).toEqual([]);
+
+  await moveClock(lab, '2026-03-10');
+  await runControl();
+  expect(await gaps(lab, 'unfitLots')).toHaveLength(1);
+});

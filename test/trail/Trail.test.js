@@ -120,3 +120,19 @@ test('every link that has no evidence says that it is missing', async () => {
   const lines = await linesOn(lab, await addSample(lab, 'test_menu'), '2026-03-05');
   expect(Object.values(lines)).toMatchObject(Array(8).fill([{chip: 'Missing', id: undefined}]));
 });
+
+test('a lot that was rejected later shows as it stood on the day', async () => {
+  const {lab, test} = await glucoseBench();
+  const inUse = {test: test.id, expiry: '2026-12-31', accepted: 'accepted', openedOn: '2026-03-02'};
+  const {id} = await addSample(lab, 'reagent.lot', inUse);
+  await moveClock(lab, '2026-03-10');
+  await lab.records.update(id, {accepted: 'rejected', acceptNote: 'Recalled'});
+  await moveClock(lab, '2026-03-11');
+
+  const lotOn = async (day) =>
+    Object.values(await linesOn(lab, test, day))
+      .flat()
+      .find((line) => line.id === id);
+  expect(await lotOn('2026-03-05')).toMatchObject({chip: 'Accepted'});
+  expect(await lotOn('2026-03-11')).toBeUndefined();
+});

@@ -1,6 +1,6 @@
 import {formatTime} from '../../locale/Formats';
 import {t} from '../../locale/Locale';
-import {lotFaultOn} from '../../reagents/LotUse';
+import {lotFaultOn, wasAcceptedOn} from '../../reagents/LotUse';
 import {nameOf, textOf} from '../../records/Describe';
 import {distinct} from '../../utilities/Lists';
 import {chip, isOfTest, lineOf, missing} from '../Lines';
@@ -16,7 +16,9 @@ export async function controlsOf({records}, test, day) {
 /** The lots that the day's QC names, and the test's lots that were open on the day. */
 export async function lotsOf({records}, test, day, controls) {
   const ofTest = await records.find({of: 'reagent.lot', linkedTo: test.id, notOver: {finishedOn: day}, bare: true});
-  const open = ofTest.filter(({values}) => values.openedOn <= day && values.accepted !== 'rejected');
+  const open = ofTest.filter(
+    (lot) => lot.values.openedOn <= day && (lot.values.accepted !== 'rejected' || wasAcceptedOn(lot, day)),
+  );
   const named = controls.map((result) => result.values.reagentLot).filter(Boolean);
   return records.getMany(distinct([...named, ...open.map((lot) => lot.id)]));
 }
