@@ -1,7 +1,11 @@
+import {typeOf} from '../records/Definitions';
 import {isInactive} from '../records/Values';
 
 // The links that say what an item is about. Others, such as an action's owner, never silence it.
 export const ABOUT_KEYS = ['device', 'test', 'indicator', 'provider', 'person'];
+
+/** What the whole lab has only one of is about no test or device, whichever its last record named. */
+export const aboutKeysOf = ({type}) => (typeOf(type).subject?.length === 0 ? [] : ABOUT_KEYS);
 
 async function hasGone(scope, key, target) {
   if (key !== 'person') {
@@ -12,7 +16,7 @@ async function hasGone(scope, key, target) {
 }
 
 /** Whether a record, or what it names under these keys, is retired, withdrawn, ended or gone from the lab. */
-export async function isDormant(scope, record, keys = ABOUT_KEYS) {
+export async function isDormant(scope, record, keys = aboutKeysOf(record)) {
   const named = keys.filter((key) => record.values[key]);
   if (named.length > 0) {
     await scope.records.link([record]);

@@ -1,5 +1,5 @@
 import {typeOf} from '../records/Definitions';
-import {ABOUT_KEYS} from './Dormancy';
+import {aboutKeysOf} from './Dormancy';
 import {deadlineOf} from './Items';
 
 // A second supplier or staff profile would be a duplicate, so these are renewed by changing their date.
@@ -8,14 +8,17 @@ const RENEWED_IN_PLACE = ['supplier.provider', 'personnel.profile'];
 const HANDLED_ON_ITS_PAGE = ['document', 'reagent.lot', 'nonconformity', 'eqa.round'];
 
 // Context only: never a measured value, a date or an outcome.
-function contextOf({record}) {
+function contextOf({type, record}) {
   if (record.type === 'equipment') {
     return {device: record.id};
   }
   if (record.type === 'maintenance.plan') {
     return {device: record.values.device, plan: record.id};
   }
-  const keys = [...typeOf(record.type).subject, ...ABOUT_KEYS].filter((key) => key in record.values);
+  if (typeOf(type).cycleFromSetUp && record.type !== type) {
+    return {[typeOf(type).subject[0]]: record.id};
+  }
+  const keys = [...typeOf(record.type).subject, ...aboutKeysOf(record)].filter((key) => key in record.values);
   return Object.fromEntries(keys.map((key) => [key, record.values[key]]));
 }
 

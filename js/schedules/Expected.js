@@ -4,6 +4,7 @@ import {groupBy} from '../utilities/Lists';
 import {isWorkingDay, pausesOfDevice, slotsOf} from './Calendar';
 import {readCycle} from './CycleChanges';
 import {readEvents} from './DeviceEvents';
+import {ENTRY_TYPES} from './Resuming';
 import {selectEntered} from './SourceQueries';
 
 const expectedReadings = (limit, workingDays, entered) =>
@@ -39,7 +40,7 @@ export async function expectedEntries(scope, source, {from, to}) {
   if (period.from > period.to) {
     return [];
   }
-  const type = source.type === 'env_limit' ? 'environment' : 'iqc.quantitative';
+  const type = ENTRY_TYPES[source.type];
   const entered = groupBy(await selectEntered(scope, type, source.id, period), (entry) => entry.day);
   const pauses = (await readCycle(scope, type)).pausesOf(source.id);
   const isWorking = (day) => isWorkingDay(source, pauses, day);

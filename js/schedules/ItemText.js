@@ -16,10 +16,10 @@ export function titleOf(item) {
   return t(`schedules.tasks.${item.sourceType}`);
 }
 
-function namingKeys({sourceType, record}) {
+function namingKeys({sourceType, type, record}) {
   const {name, subject = []} = typeOf(record.type);
   if (sourceType === 'record_cycle') {
-    return subject;
+    return record.type === type ? subject : name;
   }
   return record.type === 'equipment' ? [...name, 'assetNo'] : distinct([...name, ...subject]);
 }

@@ -2,6 +2,7 @@ import {cycleOverview} from './CycleOverview';
 import {expiringItems, openItems, overdueItems, progressByCategory, todaysItems} from './Items';
 import {followChanges} from './Planning';
 import {createReminders, startReminders} from './Reminders';
+import {resumingRules} from './Resuming';
 import {selectOpen} from './ScheduleQueries';
 
 const nextDate = (rows, isWanted) => rows.find(isWanted)?.dueDate;
@@ -23,6 +24,7 @@ export const schedulesSubject = {
   rules: [
     {afterWrite: followChanges},
     {for: 'operator', afterWrite: followChanges},
+    resumingRules,
     {for: 'equipment', live: nextOfDevice},
     {for: 'maintenance.plan', live: nextOfPlan},
   ],

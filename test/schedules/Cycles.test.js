@@ -1,4 +1,5 @@
 import {entryOf} from '../../js/schedules/Entry';
+import {subjectNameOf} from '../../js/schedules/ItemText';
 import {addSample} from '../support/Samples';
 import {moveClock, openTestLab} from '../support/TestLab';
 import {backUp, changeCycle, dueDates} from './Bench';
@@ -90,4 +91,30 @@ test('an ended indicator is no longer asked for', async () => {
   expect(await dueDates(lab)).toEqual(['2026-04-24']);
   await lab.records.update(values.indicator, {endedOn: '2026-03-25'});
   expect(await dueDates(lab)).toEqual([]);
+});
+
+test.each([
+  ['indicator.definition', 'indicator.measurement', 'indicator', '2026-04-24', '2026-04-25', {endedOn: '2026-03-26'}],
+  ['supplier.provider', 'supplier.evaluation', 'provider', '2027-03-25', '2027-03-26', {approval: 'removed'}],
+])('a new %s starts the cycle of its %s', async (setUp, type, key, firstDue, nextDue, ending) => {
+  const {id} = await addSample(lab, setUp, {name: 'Courier'});
+  const [item] = await lab.schedules.open();
+  expect(item).toMatchObject({type, dueDate: firstDue, doneOn: null});
+  expect([subjectNameOf(item), entryOf(item)]).toEqual(['Courier', {add: type, prefill: {[key]: id}}]);
+
+  await moveClock(lab, '2026-03-26');
+  const entry = await addSample(lab, type, {[key]: id});
+  expect(await dueDates(lab)).toEqual([nextDue]);
+  await lab.records.remove(entry.id, 'Entered by mistake');
+  expect(await dueDates(lab)).toEqual([firstDue]);
+  await lab.records.update(id, ending);
+  expect(await dueDates(lab)).toEqual([]);
+});
+
+test('a cycle of the whole lab outlives the test that its last record named', async () => {
+  const test = await addSample(lab, 'test_menu');
+  await addSample(lab, 'tat.summary', {test: test.id});
+  await lab.records.update(test.id, {withdrawnOn: '2026-03-25'});
+  const [item] = await lab.schedules.open();
+  expect([item?.dueDate, item && entryOf(item).prefill]).toEqual(['2026-04-24', {}]);
 });

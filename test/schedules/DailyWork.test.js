@@ -105,3 +105,19 @@ describe('QC', () => {
     expect(await lab.schedules.open({sourceType: 'record_due'})).toEqual([]);
   });
 });
+
+test.each([
+  ['env_limit', read],
+  ['qc_series', runQc],
+])('an ended %s that is taken up again missed nothing in between', async (type, enter) => {
+  const source = await addSample(lab, type);
+  await enter(lab, source);
+  await moveClock(lab, '2026-03-02');
+  await lab.records.update(source.id, {endedOn: '2026-03-02'});
+  await moveClock(lab, '2026-03-09');
+  await lab.records.update(source.id, {endedOn: null});
+  expect(await dueDates(lab)).toEqual(['2026-03-09']);
+
+  await moveClock(lab, '2026-03-10');
+  expect(await missedBy(source)).toEqual(['9']);
+});

@@ -1,9 +1,10 @@
-import {allTypes} from '../../records/Definitions';
+import {allTypes, typeOf} from '../../records/Definitions';
 import {addDays, latest} from '../../utilities/Dates';
+import {distinct} from '../../utilities/Lists';
 import {firstOpenDay} from '../Calendar';
 import {readCycle} from '../CycleChanges';
 import {isDormant} from '../Dormancy';
-import {bySubject, filterOfTrack} from './Tracks';
+import {bySubject, filterOfTrack, subjectTrack} from './Tracks';
 
 // An audit counts from the day it was performed, which a planned one has not had.
 async function lastAudit(scope, filter) {
@@ -14,11 +15,30 @@ async function lastAudit(scope, filter) {
 
 async function lastLogged(scope, filter) {
   const record = await scope.records.latest(filter);
-  return {record, done: record};
+  const awaitsFirst = !record && typeOf(filter.of).cycleFromSetUp;
+  return {record: awaitsFirst ? await scope.records.get(filter.subject, {bare: true}) : record, done: record};
 }
 
+const logged = bySubject(allTypes.filter((type) => type.cycleDays));
+
+/** The types, such as a supplier, that start a cycle by being set up, each with the track of such a record. */
+const setUps = allTypes
+  .filter((type) => type.cycleFromSetUp)
+  .map(({id, subject, fieldsByKey}) => [
+    fieldsByKey[subject[0]].to,
+    (setUp) => subjectTrack({type: id, subject: setUp.id}),
+  ]);
+
 export const cycles = {
-  ...bySubject(allTypes.filter((type) => type.cycleDays)),
+  tracksOf: {...logged.tracksOf, ...Object.fromEntries(setUps)},
+
+  async everyTrack(scope) {
+    const tracks = await logged.everyTrack(scope);
+    for (const [of, trackOf] of setUps) {
+      tracks.push(...(await scope.records.find({of, bare: true})).map(trackOf));
+    }
+    return distinct(tracks);
+  },
 
   async plan(scope, tracks) {
     const cycleOf = {};
@@ -29,7 +49,7 @@ export const cycles = {
       const cycle = (cycleOf[type] ??= await readCycle(scope, type));
       const {record, done} = await (type === 'audit.internal' ? lastAudit : lastLogged)(scope, filter);
       if (record && !cycle.hasEnded(track, record) && !(await isDormant(scope, record))) {
-        const dueDate = firstOpenDay(addDays(done.day, cycle.days), cycle.pausesOf(track));
+        const dueDate = firstOpenDay(addDays((done ?? record).day, cycle.days), cycle.pausesOf(track));
         plans.push({track, sourceType: 'record_cycle', type, record, dueDate, done});
       }
     }

@@ -4,7 +4,7 @@ export const ownId = (record) => record.id;
 
 export const everyId = async (scope, filter) => (await scope.records.find({...filter, bare: true})).map(ownId);
 
-const subjectTrack = (record) => `${record.type}:${record.subject}`;
+export const subjectTrack = (record) => `${record.type}:${record.subject}`;
 
 /** The filter that finds the records of a subject's track. */
 export function filterOfTrack(track) {
