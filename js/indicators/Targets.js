@@ -22,7 +22,11 @@ export function judgeMeasurement(scope, record, previous) {
 }
 
 export function checkMeasurement(scope, {values, links}) {
-  const isOverAll = links.indicator?.values.unit === 'percent' && Number(values.numerator) > Number(values.denominator);
+  const unit = links.indicator?.values.unit;
+  if (unit && unit !== 'minutes' && values.numerator?.includes('.')) {
+    return {numerator: {key: 'problems.notWhole'}};
+  }
+  const isOverAll = unit === 'percent' && Number(values.numerator) > Number(values.denominator);
   return isOverAll ? {numerator: {key: 'indicators.problems.moreThanTotal'}} : {};
 }
 

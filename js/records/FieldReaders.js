@@ -19,8 +19,8 @@ function readText(typed, field) {
   return value.length > max ? refuse('tooLong', {max}) : {value};
 }
 
-function readBoundedNumber(typed, {integer, min, max, above}) {
-  const {value, problem: key} = readNumber(typed, {integer});
+function readBoundedNumber(typed, {integer, large, min, max, above}) {
+  const {value, problem: key} = readNumber(typed, {integer, large});
   if (key) {
     return {problem: {key}};
   }

@@ -13,7 +13,7 @@ const PLAIN_FIELDS = {operator: OPERATOR_FIELDS, settings: SETTING_FIELDS};
 
 const changesIn = (fields, diff, describe) =>
   fields
-    .filter((field) => diff[field.key] && !field.hidden)
+    .filter((field) => diff[field.key] && (!field.hidden || field.reported))
     .map((field) => ({label: wording(field.label), from: describe(field, 0), to: describe(field, 1)}));
 
 async function recordChanges(scope, record, diff, at) {

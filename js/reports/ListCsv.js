@@ -5,12 +5,11 @@ import {clauseNumber} from '../records/Clauses';
 import {typeOf} from '../records/Definitions';
 import {chipOf, isEnteredLate, nounOf, textOf, unitOf} from '../records/Describe';
 import {armsOf} from '../records/RecordQueries';
-import {isShown} from '../records/Values';
 import {CSV_BOM, csvLines} from '../utilities/Csv';
 import {dayOf} from '../utilities/Dates';
 import {beginStage} from '../utilities/Jobs';
 import {distinct} from '../utilities/Lists';
-import {isExported} from './page/RecordTable';
+import {isExported, isExportedFor} from './page/RecordTable';
 import {eachBatch} from './Paging';
 
 // Every spreadsheet reads `2026-03-05 07:30` the same way, whatever its region.
@@ -38,7 +37,7 @@ function columnsOfField(field) {
 }
 
 const shownColumnsOf = (field) =>
-  columnsOfField(field).map(([label, read]) => [label, (record) => (isShown(field, record) ? read(record) : '')]);
+  columnsOfField(field).map(([label, read]) => [label, (record) => (isExportedFor(field, record) ? read(record) : '')]);
 
 const columnsOfType = (type) => (type.private ? [] : type.fields.filter(isExported).flatMap(shownColumnsOf));
 

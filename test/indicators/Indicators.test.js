@@ -76,3 +76,10 @@ test('a trend runs by month, marks a miss, and leaves a gap for a deleted result
   expect(gaps).toEqual([10]);
   expect(lines).toMatchObject([{y: 2}]);
 });
+
+test('minutes can have decimals, and a count cannot', async () => {
+  const median = await define({name: 'Median turnaround', unit: 'minutes', target: '45'});
+  expect((await measure('2026-01', '42,5', null, median)).values).toMatchObject({value: '42.5', met: true});
+  expect(await problemsOf(measure('2026-02', '1,440', null, median))).toEqual({numerator: 'problems.notWhole'});
+  expect(await problemsOf(measure('2026-02', '1.5', '100'))).toEqual({numerator: 'problems.notWhole'});
+});

@@ -161,3 +161,17 @@ test('nothing is exported while an inspector holds the phone', async () => {
     await expect(attempt()).rejects.toMatchObject({key: 'reports.handedOver'});
   }
 });
+
+test('the steps ticked in maintenance are exported, and a change to them is in the history', async () => {
+  const lab = await openTestLab();
+  const plan = await addSample(lab, 'maintenance.plan', {steps: 'Clean probe\nChange filter'});
+  const work = {device: plan.values.device, plan: plan.id, outcome: 'partly_done', stepsDone: '1. Clean probe'};
+  const {id} = await addSample(lab, 'maintenance.performed', work);
+  await lab.records.update(id, {stepsDone: '2. Change filter'});
+
+  const [edit] = await lab.inspector.history.ofRecord(id);
+  expect(edit.changes).toEqual([{label: 'Steps ticked', from: '1. Clean probe', to: '2. Change filter'}]);
+  const filter = {of: 'maintenance.performed', period: {}};
+  expect(await exportedCsv(lab, filter)).toMatchObject([{'Steps ticked': '2. Change filter'}]);
+  expect(wordsOf(await printedList(lab, filter))).toContain('2. Change filter');
+});

@@ -7,7 +7,9 @@ import {joinParts} from '../../utilities/Text';
 import {columnsOf} from './Page';
 
 // A yes or no that only a new record's form asks, such as "Already in force", is no fact about the record today.
-export const isExported = (field) => !field.hidden && !(field.newOnly && field.type === 'bool');
+export const isExported = (field) => field.reported || !(field.hidden || (field.newOnly && field.type === 'bool'));
+
+export const isExportedFor = (field, record) => field.reported || (isExported(field) && isShown(field, record));
 
 /** `[{label, value}]` for a record's filled fields, except those that its name or its chip already say. */
 export function detailsOf(record) {
@@ -15,7 +17,7 @@ export function detailsOf(record) {
   const state = chipOf(record)?.label;
   const details = [];
   for (const field of fields) {
-    const value = isExported(field) && isShown(field, record) && !name.includes(field.key) && textOf(record, field.key);
+    const value = isExportedFor(field, record) && !name.includes(field.key) && textOf(record, field.key);
     if (value && !(field.type === 'select' && value === state)) {
       details.push({label: wording(field.label), value});
     }
