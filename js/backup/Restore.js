@@ -1,3 +1,5 @@
+import {lastNumbers, skipNumbers} from '../nonconformities/Numbering';
+import {selectOperators} from '../records/OperatorQueries';
 import {rebuildSchedules} from '../schedules/Planning';
 import {discard} from '../utilities/Jobs';
 import {copyTables, databaseSize} from './BackupQueries';
@@ -21,14 +23,21 @@ const detach = ({database}) =>
 /** The one transaction. Until it commits the new attachments are the unwanted ones, and afterwards the old are. */
 async function switchOver(lab, manifest) {
   const id = lab.device.crypto.randomId();
-  const {operator} = lab.store.getState();
+  const {operator, operators} = lab.store.getState();
   await markUnwanted(lab.database, [restoredFolder(id)]);
   await placeAttachments(lab.device.files, id);
   await attach(lab);
 
   return lab.write(async (scope) => {
     const unwanted = await ownAttachmentPaths(scope);
+    const usedNumbers = await lastNumbers(scope);
     await copyTables(scope, ALIAS);
+    const isSameLab = (await selectOperators(scope)).some((restored) =>
+      operators.some((own) => own.id === restored.id),
+    );
+    if (isSameLab) {
+      await skipNumbers(scope, usedNumbers);
+    }
     await rebuildSchedules(scope);
     return adopt(scope, {manifest, id, unwanted, operator});
   });

@@ -216,3 +216,16 @@ test('a phone that reads fewer bytes than it was asked for loses none', async ()
 
   await expectContents(lab, contents);
 });
+
+test('going back to an earlier backup frees no nonconformity number, and another lab’s backup skips none', async () => {
+  const raise = async (lab) => (await addSample(lab, 'nonconformity')).values.number;
+  const [lab, other] = [await chemistryLab(), await haematologyLab()];
+  await raise(lab);
+  const bytes = await exportBackup(lab);
+  for (const each of [lab, other]) {
+    await raise(each);
+    await raise(each);
+    await restore(each, bytes);
+  }
+  expect([await raise(lab), await raise(other)]).toEqual(['NC-2026-004', 'NC-2026-002']);
+});
