@@ -53,7 +53,7 @@ test('figures that cannot be right are refused', async () => {
   await measure('2026-01', '10', '1000');
 
   expect(await problemsOf(measure('2026-01', '11', '1000'))).toEqual({month: 'problems.duplicate'});
-  expect(await problemsOf(measure('2026-02', '1,000', '90000'))).toEqual({numerator: 'problems.notWhole'});
+  expect(await problemsOf(measure('2026-02', '1,000', '90000'))).toEqual({numerator: 'problems.maybeThousands'});
   expect(await problemsOf(measure('2026-02', '1000', '10'))).toMatchObject({
     numerator: 'indicators.problems.moreThanTotal',
   });
@@ -80,6 +80,6 @@ test('a trend runs by month, marks a miss, and leaves a gap for a deleted result
 test('minutes can have decimals, and a count cannot', async () => {
   const median = await define({name: 'Median turnaround', unit: 'minutes', target: '45'});
   expect((await measure('2026-01', '42,5', null, median)).values).toMatchObject({value: '42.5', met: true});
-  expect(await problemsOf(measure('2026-02', '1,440', null, median))).toEqual({numerator: 'problems.notWhole'});
+  expect(await problemsOf(measure('2026-02', '1,440', null, median))).toEqual({numerator: 'problems.maybeThousands'});
   expect(await problemsOf(measure('2026-02', '1.5', '100'))).toEqual({numerator: 'problems.notWhole'});
 });

@@ -98,3 +98,21 @@ test('training for several attendees saves one record each', async () => {
   expect(saved.map((record) => record.values.person)).toEqual(person);
   expect(tileCount(lab, 'training')).toBe(2);
 });
+
+test.each([
+  ['safety.chemical', 'quantity'],
+  ['reagent.lot', 'quantity'],
+  ['tat.summary', 'medianMin'],
+  ['tat.summary', 'p90Min'],
+])('in %s, a %s of 1,000 never becomes 1', async (type, key) => {
+  const lab = await openTestLab();
+  const read = async (typed) => {
+    const {record, problems} = await lab.records.preview(type, {[key]: typed});
+    return problems[key]?.key ?? record.values[key];
+  };
+  expect([await read('1,000'), await read('0,125'), await read('1.2550')]).toEqual([
+    'problems.maybeThousands',
+    '0.125',
+    '1.255',
+  ]);
+});

@@ -1,4 +1,5 @@
 /* eslint-env jest */
+import {t} from '../../../js/locale/Locale';
 import {clauseIds} from '../../../js/records/Clauses';
 import {categories, typeOf} from '../../../js/records/Definitions';
 import {searchTextOf} from '../../../js/records/SearchIndex';
@@ -58,8 +59,9 @@ async function expectLinks({lab}, records) {
 
 async function expectRecords(world) {
   const {lab, model} = world;
+  const wasTyped = ({values}) => values.reason !== t('schedules.outOfUse');
   const records = await lab.read(async (scope) =>
-    scope.records.link(await scope.records.find({of: MODELLED, bare: true})),
+    scope.records.link((await scope.records.find({of: MODELLED, bare: true})).filter(wasTyped)),
   );
   const entries = newestFirst(model.entries);
   expect(idsOf(records)).toBe(idsOf(entries));
