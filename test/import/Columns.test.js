@@ -181,6 +181,11 @@ describe('a value that goes on in the next column', () => {
     expect(timesIn('2026-01-13,08:00,AM,4', '2026-01-13,16:00,PM,5')).toEqual(expected);
   });
 
+  test.each(['Initials', 'Shift'])('a PM under %s changes no time', (heading) => {
+    const [{readAt}] = readingsIn(`Date,Time,${heading},Temp`, '2026-01-13,11:30,PM,4');
+    expect(readAt).toBe(local('2026-01-13T11:30'));
+  });
+
   test('each row keeps its own scale', () => {
     const rows = readingsIn('Date,Temp,Unit', '2026-01-13,4,°C', '2026-01-14,41,°F');
     expect(rows.map(({temperature}) => temperature)).toEqual(['4', '5']);
@@ -209,8 +214,8 @@ test.each(['Pass/Fail', 'Done?', 'Completed (Y/N)', 'OK', 'Work order status', '
   },
 );
 
-test('a “Completed” column of dates or initials is no outcome', () => {
-  const log = csv('Date,Asset no,Completed,Done', '2026-01-13,A1,2026-01-14,MO');
+test('an expected result, or when and by whom work was done, is no outcome', () => {
+  const log = csv('Date,Asset no,Completed,Done,Expected result', '2026-01-13,A1,2026-01-14,MO,Pass');
   expect(readFile('maintenance', log).rows).toEqual([{assetNo: 'A1', occurredAt: local('2026-01-13T00:00')}]);
 });
 

@@ -127,7 +127,7 @@ export const FIELDS = {
       kind: 'outcome',
       neverBlank: true,
       headings: named(
-        '([a-z]+ )?(outcome|results?)|pass (or )?fail(ed)?|p f',
+        '((test|check|actual|final|overall|service|maintenance|pm) )?(outcome|results?)|pass (or )?fail(ed)?|p f',
         '((work|job|task|order|wo|pm|maintenance) )*status',
         '(done|completed?|passed|pass|ok)( y n| yes no)?',
       ),

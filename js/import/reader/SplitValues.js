@@ -1,30 +1,33 @@
 import {distinct} from '../../utilities/Lists';
-
-const SAMPLE_ROWS = 20;
-const NUMBER = /^[-+]?[\d.,]+$/;
-
-// One scale for a whole column is that column's unit, which the user can change.
-const isMixedScale = (heading, pairs) =>
-  /unit|scale|^$/i.test(heading) && distinct(pairs.map(([, scale]) => scale)).length > 1;
-
-// Beside a 24-hour clock, AM and PM only name a shift.
-const isOn12Hours = (heading, pairs) => !pairs.some(([time]) => /(^|[ T])(00?|1[3-9]|2\d):/.test(time));
+import {cellsOf} from './Headings';
 
 const SPLITS = [
-  {start: /:\d\d$/, ending: /^[ap]\.? ?m\.?$/i, onlyIf: isOn12Hours},
-  {start: NUMBER, ending: /^(day|week|month|year)s?$/i},
-  {start: NUMBER, ending: /^([°º˚]?[cf]|[℃℉])$/i, onlyIf: isMixedScale},
+  {
+    heading: /^(a\.?m\W*(or )?p\.?m\W*)?$/i,
+    ending: /^[ap]\.? ?m\.?$/i,
+    // Beside a 24-hour clock, AM and PM only name a shift.
+    applies: (times) =>
+      times.some((time) => /:\d\d$/.test(time)) && !times.some((time) => /(^|[ T])(00?|1[3-9]|2\d):/.test(time)),
+  },
+  {
+    heading: /unit|period|^$/i,
+    ending: /^(day|week|month|year)s?$/i,
+    applies: (counts) => counts.some(Number),
+  },
+  {
+    heading: /unit|scale/i,
+    ending: /^([°º˚]?[cf]|[℃℉])$/i,
+    // One scale for a whole column is that column's unit, which the user can change.
+    applies: (readings, scales) => readings.some(parseFloat) && distinct(scales).length > 1,
+  },
 ];
 
-function endsColumnBefore({headings, rows}, index) {
-  const pairOf = ({cells}) => cells.slice(index - 1, index + 1);
-  const filled = rows.filter(({cells}) => cells[index] && cells[index - 1]);
-  const sample = filled.slice(0, SAMPLE_ROWS).map(pairOf);
-  return SPLITS.some(
-    ({start, ending, onlyIf}) =>
-      sample.filter(([left, right]) => start.test(left) && ending.test(right)).length > sample.length / 2 &&
-      (!onlyIf || onlyIf(headings[index], filled.map(pairOf))),
-  );
+function endsColumnBefore(table, index) {
+  return SPLITS.filter(({heading}) => heading.test(table.headings[index])).some(({ending, applies}) => {
+    const endings = cellsOf(table, index);
+    const isUsual = endings.filter((cell) => ending.test(cell)).length > endings.length / 2;
+    return isUsual && applies(cellsOf(table, index - 1), endings);
+  });
 }
 
 /** A table in which values that go on in the next column, such as 4:00 and PM or 12 and Months, are put together. */
