@@ -1,11 +1,25 @@
 import {sum} from '../utilities/Lists';
 import {decodeManifest, encodeManifest} from './Manifest';
-import {createSealedFile, damaged, gather, openSealedFile, readSome, sealedSize} from './SealedFile';
+import {createSealedFile, damaged, gather, openSealedFile, readingAhead, readSome, sealedSize} from './SealedFile';
 
 // The content of a backup: its manifest's length, the manifest, and then the files that it lists, end to end.
 const LENGTH_BYTES = 4;
 
 export const sizeOfFiles = (entries) => sum(entries.map(({size}) => size));
+
+/** Gives `read()`: the next bytes of these files, end to end, or nothing after the last. */
+function readInTurn(files, entries, sourceOf) {
+  let [index, position] = [0, 0];
+  return async () => {
+    while (position === entries[index]?.size) {
+      [index, position] = [index + 1, 0];
+    }
+    const entry = entries[index];
+    const bytes = entry && (await readSome(files, sourceOf(entry.path), position, entry.size - position));
+    position += bytes?.length ?? 0;
+    return bytes;
+  };
+}
 
 /** Packs the manifest's files, each from `sourceOf(its path)`. `advance(bytes)` hears of every step. */
 export async function writeArchive(device, {path, passphrase, manifest, sourceOf}, advance) {
@@ -17,13 +31,10 @@ export async function writeArchive(device, {path, passphrase, manifest, sourceOf
   const write = await createSealedFile(device, path, passphrase, contentSize);
   await write(length);
   await write(text);
-  for (const entry of manifest.files) {
-    for (let position = 0; position < entry.size;) {
-      const bytes = await readSome(device.files, sourceOf(entry.path), position, entry.size - position);
-      await write(bytes);
-      position += bytes.length;
-      advance(bytes.length);
-    }
+  const read = readingAhead(readInTurn(device.files, manifest.files, sourceOf));
+  for (let bytes = await read(); bytes; bytes = await read()) {
+    await write(bytes);
+    advance(bytes.length);
   }
 }
 

@@ -40,6 +40,18 @@ export async function readSome(files, path, position, most) {
   return bytes;
 }
 
+/** Stands in for `read`, and keeps one call ahead, so that the disk works while the last bytes are being used. */
+export function readingAhead(read) {
+  let coming;
+  return async () => {
+    const result = await (coming ?? read());
+    coming = read();
+    // Its failure is reported if its turn comes.
+    coming.catch(() => {});
+    return result;
+  };
+}
+
 /** Gives a function that makes each chunk in turn a message for `seal` or `unseal`. */
 async function chunkMessages(crypto, header, passphrase) {
   const salt = header.slice(SIGNATURE.length, -IV_BYTES);
@@ -93,11 +105,11 @@ export async function openSealedFile({files, crypto}, path, passphrase) {
   }
   const nextMessage = await chunkMessages(crypto, header, passphrase);
 
+  const readMessage = readingAhead(async () => nextMessage(await readOn(CHUNK_BYTES + TAG_BYTES), position === size));
   let unread = new Uint8Array();
   async function next(most) {
     if (unread.length === 0) {
-      const sealed = await readOn(CHUNK_BYTES + TAG_BYTES);
-      unread = await crypto.unseal(nextMessage(sealed, position === size));
+      unread = await crypto.unseal(await readMessage());
       if (!unread?.length) {
         throw damaged();
       }
