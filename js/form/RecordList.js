@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Text} from '../controls/Text';
 import {useReadOnly} from '../store/LabContext';
@@ -6,10 +7,15 @@ import {PagedList} from './PagedList';
 import {RecordCard} from './RecordCard';
 import {SwipeRow} from './SwipeRow';
 
+// The list is drawn again at each key typed and each time it is left, and swipeable rows are costly.
+const Row = memo(function RecordRow(props) {
+  // Without its key, a row that is swiped open would be reused for another record.
+  return useReadOnly() ? <RecordCard {...props} /> : <SwipeRow key={props.record.id} {...props} />;
+});
+
 /** Every record that a filter finds, newest first. */
 export function RecordList({filter, mixed, header, empty}) {
   const {t} = useTranslation();
-  const readOnly = useReadOnly();
   const pages = useLabPages(
     async (lab, cursor) => {
       const {records, ...page} = await lab.records.page(filter, cursor);
@@ -18,19 +24,11 @@ export function RecordList({filter, mixed, header, empty}) {
     [filter],
   );
 
-  // Without its key, a row that is swiped open would be reused for another record.
-  const drawRecord = (record) =>
-    readOnly ? (
-      <RecordCard record={record} mixed={mixed} />
-    ) : (
-      <SwipeRow key={record.id} record={record} mixed={mixed} />
-    );
-
   return (
     <PagedList
       pages={pages}
       keyOf={(record) => record.id}
-      drawItem={drawRecord}
+      drawItem={(record) => <Row record={record} mixed={mixed} />}
       empty={empty}
       header={
         <>
