@@ -24,11 +24,13 @@ export function RecordList({filter, mixed, header, empty}) {
     [filter],
   );
 
+  const drawRecord = (record) => <Row record={record} mixed={mixed} />;
+
   return (
     <PagedList
       pages={pages}
       keyOf={(record) => record.id}
-      drawItem={(record) => <Row record={record} mixed={mixed} />}
+      drawItem={drawRecord}
       empty={empty}
       header={
         <>
