@@ -1,13 +1,17 @@
 import {useRoute} from '@react-navigation/native';
+import {useRef} from 'react';
 import {Form} from 'react-final-form';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {Banner} from '../controls/Banner';
 import {Button} from '../controls/Button';
 import {useFeedback} from '../controls/Feedback';
 import {LabScreen} from '../shell/LabScreen';
 import {useLeaveGuard} from '../shell/LeaveGuard';
+import {space} from '../theme/Theme';
 import {changesBetween, useDraftKeeper} from './DraftKeeper';
 import {DraftOffer} from './DraftOffer';
+import {useFieldScroll} from './FieldScroll';
 import {FormField} from './FormField';
 import {submitWith} from './Submit';
 
@@ -16,9 +20,14 @@ function Fields({title, fields, draftKey, form, changes, isSaving, submitError})
   const {toast} = useFeedback();
   const draft = useDraftKeeper(draftKey, changes, isSaving);
   const leave = useLeaveGuard(Boolean(changes), draft.discard);
+  const scrollRef = useRef(null);
+  const {listProps, rowProps, scrollTo} = useFieldScroll(scrollRef);
 
   async function save() {
-    if (!(await form.submit())) {
+    const problems = await form.submit();
+    if (problems) {
+      scrollTo(fields.find(({key}) => problems[key])?.key);
+    } else {
       await draft.discard();
       toast(t('common.saved'));
       leave();
@@ -28,11 +37,16 @@ function Fields({title, fields, draftKey, form, changes, isSaving, submitError})
   return (
     <LabScreen
       title={title}
+      scrollRef={scrollRef}
       top={submitError && <Banner tone="problem" message={submitError} />}
       footer={<Button label={t('common.save')} onPress={save} />}>
-      {fields.map((field) => (
-        <FormField key={field.key} field={field} />
-      ))}
+      <View {...listProps} style={styles.fields}>
+        {fields.map((field) => (
+          <View key={field.key} {...rowProps(field.key)}>
+            <FormField field={field} />
+          </View>
+        ))}
+      </View>
     </LabScreen>
   );
 }
@@ -65,3 +79,7 @@ export function FieldsScreen({title, fields, initialValues = {}, onSave}) {
     </DraftOffer>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: {gap: space.lg},
+});

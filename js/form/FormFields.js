@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AidNote} from '../controls/AidNote';
@@ -11,6 +11,7 @@ import {Slot} from '../shell/Parts';
 import {useLabQuery} from '../store/LabQuery';
 import {space} from '../theme/Theme';
 import {distinct} from '../utilities/Lists';
+import {useFieldScroll} from './FieldScroll';
 import {FormField} from './FormField';
 import {factOf} from './RecordFacts';
 
@@ -27,8 +28,7 @@ export function FormFields({record, problems, form, prefill, failures, scrollRef
   const type = typeOf(record.type);
   const recent = useLabQuery((lab) => lab.records.recentValues(type.id), [type.id]);
   const [isMoreOpen, setMoreOpen] = useState(Boolean(record.id));
-  const page = useRef(null);
-  const rows = useRef({});
+  const {listProps, rowProps, scrollTo} = useFieldScroll(scrollRef);
 
   const isResult = (field) => !isBlank(record.values[field.key]) && field.default === undefined;
   const isRelevant = (field) => !field.shownWhen || holds(field.shownWhen, record) || problems[field.key];
@@ -42,19 +42,12 @@ export function FormFields({record, problems, form, prefill, failures, scrollRef
   }
 
   const showFirstProblem = useEffectEvent(() => {
-    const row = rows.current[[...usual, ...more].find(hasProblem)?.key];
-    row?.measureLayout(page.current, (x, y) => scrollRef.current?.scrollTo({y}));
+    scrollTo([...usual, ...more].find(hasProblem)?.key);
   });
   useEffect(() => showFirstProblem(), [failures]);
 
   const drawRow = (field) => (
-    <View
-      key={field.key}
-      collapsable={false}
-      style={styles.row}
-      ref={(view) => {
-        rows.current[field.key] = view;
-      }}>
+    <View key={field.key} style={styles.row} {...rowProps(field.key)}>
       {isWorkedOut(field) ? (
         <Card style={styles.result}>
           <Facts rows={[factOf(record, field)]} />
@@ -68,7 +61,7 @@ export function FormFields({record, problems, form, prefill, failures, scrollRef
 
   // One keyed list, so that a field keeps its focus when it becomes required and moves up.
   return (
-    <View ref={page} collapsable={false} style={styles.fields}>
+    <View {...listProps} style={styles.fields}>
       {[
         ...usual.map(drawRow),
         <View key="attachments">{children}</View>,
