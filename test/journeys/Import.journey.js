@@ -27,7 +27,7 @@ async function openImport(page, what) {
 
 async function expectTile(page, title, count) {
   await goHome(page, 'Registration');
-  await expect(card(page, `${title},`).getByText(String(count), {exact: true})).toBeVisible();
+  await expect(card(page, `${title}, ${count} record`)).toBeVisible();
 }
 
 test.use({timezoneId: 'Europe/Berlin'});
@@ -89,7 +89,7 @@ test('a logger file takes its place, date order and one note for an excursion, a
   await tap(page, 'Preview');
   await tap(page, 'Import 4 rows');
   await expect(page.getByRole('alert')).toContainText('needs a corrective action');
-  await card(page, 'Fridge 1 · 9 °C').click();
+  await card(page, '9 °C, Fridge 1').click();
   await type(page, 'What was done', 'Door found ajar');
   await tap(page, 'Save');
   await tap(page, 'Import 4 rows');
