@@ -50,6 +50,22 @@ export const oneOffs = {
   },
 };
 
+// A failed or unfinished attempt renews nothing, unless it sets a date of its own.
+const isOnlyAnAttempt = (record) =>
+  ['problem', 'todo'].includes(stateOf(record)?.tone) && !renewalsOf(record.type).some(({dateOf}) => dateOf(record));
+
+async function lastTwoRenewals({records}, track) {
+  const found = [];
+  let before;
+  do {
+    before = await records.latest({...filterOfTrack(track), before});
+    if (before && !isOnlyAnAttempt(before)) {
+      found.push(before);
+    }
+  } while (before && found.length < 2);
+  return found;
+}
+
 /** Deadlines that are met by a newer record about the same subject. */
 export const renewals = {
   ...bySubject(allTypes.filter((type) => renewalsOf(type.id).length > 0)),
@@ -57,7 +73,7 @@ export const renewals = {
   async plan(scope, tracks) {
     const plans = [];
     for (const track of tracks) {
-      const [record, earlier] = await scope.records.find({...filterOfTrack(track), limit: 2});
+      const [record, earlier] = await lastTwoRenewals(scope, track);
       if (record && !(await isDormant(scope, record))) {
         const renewing = (deadline) => (earlier && deadline.dateOf(earlier) ? record : undefined);
         plans.push(...renewalsOf(record.type).flatMap((one) => planOf(track, record, one, renewing(one))));
