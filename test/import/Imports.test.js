@@ -293,3 +293,24 @@ test('a file that was previewed twice is imported once', async () => {
   await expect(commit(lab, second)).rejects.toMatchObject({key: 'import.refused.recordedSince'});
   expect(tileCount(lab, 'environment')).toBe(2);
 });
+
+test('a device that the list calls retired is not registered as in use', async () => {
+  const lab = await openTestLab();
+  const file = csv('Asset no,Name,Status', 'EQ-1,Balance,In use', 'EQ-2,Old centrifuge,Retired', 'EQ-3,Pipette,');
+
+  const preview = await previewOf(lab, 'equipment', file);
+  await commit(lab, preview);
+
+  expect(reasonsIn(preview)).toEqual({3: expect.stringMatching(/^Status: “Retired” does not say that it is in use/)});
+  expect(await valuesOf(lab, 'equipment')).toMatchObject([{assetNo: 'EQ-1'}, {assetNo: 'EQ-3'}]);
+});
+
+test.each(['AM/PM', 'Shift', 'Time'])('a log whose %s column has no clock fills both rounds', async (heading) => {
+  const lab = await openTestLab();
+  const slots = ['morning', 'afternoon'];
+  await lab.records.add('env_limit', {location: 'Fridge 1', parameter: 'temperature', min: 2, max: 8, slots});
+
+  await importFile(lab, 'environment', csv(`Date,${heading},Temp`, '2026-01-13,AM,4', '2026-01-13,PM,4'), 'Fridge 1');
+
+  expect((await valuesOf(lab, 'environment')).map(({slot}) => slot)).toEqual(slots);
+});

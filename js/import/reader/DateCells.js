@@ -15,6 +15,12 @@ const SERIAL = /^\d{1,7}(?:[.,]\d+)?$/;
 const TIME = /^(\d\d?(?=[:h])|\d\d)[:h.]?(\d\d)(?:[:.]?(\d\d(?:[.,]\d+)?))? ?(?:([ap])\.? ?m\.?)? ?(.*)$/i;
 const ZONE = /^(?:Z|UTC|GMT|(?:UTC|GMT)? ?([+-])(0?\d|1[0-4])(?::?([0-5]\d))?)$/i;
 
+// A paper log often has no clock, only its morning and afternoon rounds.
+const HALF_DAYS = [
+  [/^(a\.?m\.?|morning)$/i, '08:30'],
+  [/^(p\.?m\.?|afternoon)$/i, '15:30'],
+];
+
 const shape = (date) => new RegExp(`^${date}(?:(?:T|,? +(?:at |- )?)(.+))?$`, 'i');
 const NUMERIC = shape(String.raw`(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)`);
 
@@ -48,7 +54,8 @@ export function offsetOf(zone) {
 
 /** A time of day as `{value: {sinceMidnight, offset}}`, rounded to the second, or `{problem}`. */
 export function readTime(text) {
-  const found = TIME.exec(halfWidth(text).replace(/^(\d\d?)(?= ?[ap]\.?m)/i, '$1:00'));
+  const clock = HALF_DAYS.find(([name]) => name.test(text))?.[1] ?? text;
+  const found = TIME.exec(halfWidth(clock).replace(/^(\d\d?)(?= ?[ap]\.?m)/i, '$1:00'));
   if (!found) {
     return problem('notATime');
   }

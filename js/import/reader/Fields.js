@@ -73,6 +73,11 @@ export const FIELDS = {
     {key: 'lastCalibDate', kind: 'day', headings: lastDone(CALIBRATION)},
     {key: 'maintIntervalDays', kind: 'interval', headings: named(`${MAINTENANCE} ${EVERY}`)},
     {key: 'lastMaintDate', kind: 'day', headings: lastDone(MAINTENANCE)},
+    {
+      key: 'status',
+      kind: 'inUse',
+      headings: named(`(${THING} |current |operational )?(status|state)`, 'in (use|service)|active'),
+    },
     {key: 'isPoct', kind: 'yesNo', headings: named('(is )?(poct|point of care)( device)?')},
     {key: 'qcCycleDays', kind: 'interval', headings: named(`qc ${EVERY}`)},
     note,
@@ -84,7 +89,7 @@ export const FIELDS = {
       required: true,
       headings: timing('date ?(and )?time|time ?stamp|read at', '\\bdate\\b', '\\b(time|day)\\b'),
     },
-    {...time, neverBlank: true, headings: timing('\\b(time|hour)\\b')},
+    {...time, neverBlank: true, headings: timing('\\b(time|hour)\\b', '^(a ?m (or )?p ?m|shift|session)$')},
     {
       key: 'temperature',
       kind: 'temperature',

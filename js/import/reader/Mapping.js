@@ -18,7 +18,7 @@ const SOURCE = /^(equipment|device|sensor|logger|asset)[ _]?(name|id|no\.?)?$/i;
 
 const isDate = ({kind}) => kind === 'day' || kind === 'instant';
 const isSpeltDate = (text) => /\D.*\D/.test(text) && spellingOf(text) !== undefined;
-const isTime = (text) => !isSpeltDate(text) && /^\d{4}$|^\d\d?\D/.test(text) && !readTime(text).problem;
+const isTime = (text) => !isSpeltDate(text) && /^\d{4}$|^\d{0,2}\D/.test(text) && !readTime(text).problem;
 
 function mostly(table, index, test) {
   const cells = cellsOf(table, index, SAMPLE_CELLS);

@@ -4,7 +4,7 @@ import {instantOf, readDateIn, readTimeIn, secondPassOf, withTime} from './DateC
 import {FIELDS} from './Fields';
 import {filledWidth, shortened} from './Grid';
 import {columnName, fieldLabel, obstacleIn} from './Mapping';
-import {readInterval, readOutcome, readPercent, readTemperature, readYesNo} from './ValueCells';
+import {readInterval, readOutcome, readPercent, readTemperature, readYesNo, requireInUse} from './ValueCells';
 
 const SPREADSHEET_ERROR = /^#(N\/A|[A-Z/\d]+[!?]|#+)$/;
 const ROUNDED_CODE = /^\d[.,]\d+E\+\d\d$/;
@@ -19,6 +19,7 @@ const READERS = {
   percent: readPercent,
   yesNo: readYesNo,
   outcome: readOutcome,
+  inUse: requireInUse,
   day(text, column, date1904) {
     const date = readDateIn(column, text, date1904);
     return date.problem ? date : {value: isoText({wall: date.value.wall})};

@@ -86,6 +86,12 @@ export function readYesNo(text) {
   return /^(n|no|false|0)$/.test(word) ? {value: false} : problem('notYesOrNo');
 }
 
+const IN_USE =
+  /^(in (use|service|operation)|active|operational|working|functional|available|current|calibrated|good|ok|y|yes|true)$/;
+
+/** A device joins the register in use. Leaving service is a signed event, which an import cannot make up. */
+export const requireInUse = (text) => (IN_USE.test(answerOf(text)) ? {} : problem('notInUse'));
+
 const OUTCOMES = {
   done: /^(done|completed?|ok|okay|pass|passed|y|yes|true|satisfactory)$/,
   partly_done: /^(partial|(partly|partially)( done| completed?)?|incomplete)$/,
