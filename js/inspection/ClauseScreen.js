@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../controls/EmptyState';
 import {Loading} from '../controls/Loading';
+import {SearchBox} from '../controls/SearchBox';
 import {Tabs} from '../controls/Tabs';
 import {RecordList} from '../form/RecordList';
 import {childClauses, clauseNumber, fullClauseTitle} from '../records/Clauses';
@@ -11,6 +12,8 @@ import {Slot} from '../shell/Parts';
 import {useLabQuery} from '../store/LabQuery';
 import {ClauseCard, filedAbove} from './ClauseCard';
 import {ClauseSources} from './ClauseSources';
+
+const FEW_RECORDS = 5;
 
 function NoEvidence({id, totals}) {
   const {t} = useTranslation();
@@ -37,6 +40,7 @@ export function ClauseScreen({route}) {
   const [tab, setTab] = useState('evidence');
   const [period, setPeriod] = useState({});
   const [category, setCategory] = useState(null);
+  const [query, setQuery] = useState('');
   const [totals, sources] =
     useLabQuery((lab) => Promise.all([lab.evidence.totals(), lab.evidence.sources([id])]), [id]) ?? [];
 
@@ -46,7 +50,7 @@ export function ClauseScreen({route}) {
     label: t(`inspection.${value}`, {total: children.length}),
   }));
   const shown = sources?.filter((source) => !category || source.category === category);
-  const filter = {arms: shown?.flatMap((source) => source.arms), period, carried: true};
+  const filter = {arms: shown?.flatMap((source) => source.arms), period, carried: true, query: query.trim()};
   const listsRecords = tab === 'evidence' && sources?.length > 0;
 
   function drawContent() {
@@ -59,10 +63,14 @@ export function ClauseScreen({route}) {
     return listsRecords ? (
       <RecordList
         filter={filter}
-        mixed
+        mixed={shown.length > 1}
         header={<ClauseSources {...{id, shown, filter, category}} onPeriod={setPeriod} onCategory={setCategory} />}
         empty={
-          <EmptyState icon="calendar-search" title={t('inspection.noneInPeriod')} message={t('inspection.widen')} />
+          filter.query ? (
+            <EmptyState icon="magnify" title={t('registration.noMatch')} message={t('registration.noMatchHint')} />
+          ) : (
+            <EmptyState icon="calendar-search" title={t('inspection.noneInPeriod')} message={t('inspection.widen')} />
+          )
         }
       />
     ) : (
@@ -80,7 +88,14 @@ export function ClauseScreen({route}) {
         )
       }
       scroll={!listsRecords}
-      top={children.length > 0 && <Tabs options={tabs} value={tab} onChange={setTab} />}>
+      top={
+        <>
+          {children.length > 0 && <Tabs options={tabs} value={tab} onChange={setTab} />}
+          {listsRecords && (totals[id].count > FEW_RECORDS || Boolean(query)) && (
+            <SearchBox value={query} onChangeText={setQuery} placeholder={t('registration.search')} />
+          )}
+        </>
+      }>
       {drawContent()}
     </LabScreen>
   );

@@ -12,32 +12,43 @@ import {useSteadyLabQuery} from '../store/LabQuery';
 import {sum} from '../utilities/Lists';
 import {latestText} from './ClauseCard';
 
+function Categories({shown, category, onCategory}) {
+  const {t} = useTranslation();
+  const today = useToday();
+  return (
+    <Board
+      title={t('inspection.categories')}
+      action={category ? {label: t('inspection.showAll'), onPress: () => onCategory(null)} : undefined}>
+      {shown.map((source) => (
+        <ItemCard
+          key={source.category}
+          icon={categoryOf(source.category).icon}
+          title={wording(categoryOf(source.category).title)}
+          subtitle={latestText(source.latestDay, today)}
+          figure={source.count}
+          chevron={shown.length > 1}
+          onPress={shown.length > 1 ? () => onCategory(source.category) : undefined}
+        />
+      ))}
+    </Board>
+  );
+}
+
 /** What stands above a clause's records: its categories, each of which narrows the list, and the period. */
 export function ClauseSources({id, shown, filter, category, onCategory, onPeriod}) {
   const {t} = useTranslation();
-  const today = useToday();
-  const {arms, period} = filter;
-  const inPeriod = useSteadyLabQuery((lab) => period.from && lab.records.count(filter), [filter]);
+  const {arms, period, query} = filter;
+  const inPeriod = useSteadyLabQuery((lab) => period.from && lab.records.count(filter), [filter], query);
   const count = inPeriod ?? sum(shown.map((source) => source.count));
   return (
     <>
-      <Slot name="clause" about={id} />
-      <Board
-        title={t('inspection.categories')}
-        action={category ? {label: t('inspection.showAll'), onPress: () => onCategory(null)} : undefined}>
-        {shown.map((source) => (
-          <ItemCard
-            key={source.category}
-            icon={categoryOf(source.category).icon}
-            title={wording(categoryOf(source.category).title)}
-            subtitle={latestText(source.latestDay, today)}
-            figure={source.count}
-            chevron={shown.length > 1}
-            onPress={shown.length > 1 ? () => onCategory(source.category) : undefined}
-          />
-        ))}
-      </Board>
-      <PeriodHeading title={t('common.records', {count})} period={period} onPeriod={onPeriod} />
+      {!query && <Slot name="clause" about={id} />}
+      {(!query || category) && <Categories shown={shown} category={category} onCategory={onCategory} />}
+      <PeriodHeading
+        title={t(query ? 'inspection.matching' : 'common.records', {count})}
+        period={period}
+        onPeriod={onPeriod}
+      />
       {Boolean(period.from) && count > 0 && arms.some((arm) => isCarried(typeOf(arm.type))) && (
         <Banner message={t('inspection.carried')} />
       )}
