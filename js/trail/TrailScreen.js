@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AidNote} from '../controls/AidNote';
+import {Banner} from '../controls/Banner';
 import {Board} from '../controls/Board';
 import {EmptyState} from '../controls/EmptyState';
 import {Grid} from '../controls/Grid';
@@ -18,13 +19,18 @@ const TEST = {key: 'testId', label: 'Test', type: 'link', to: 'test_menu', requi
 const DAY = {key: 'day', label: 'Day', type: 'date', past: true, required: true};
 
 function Trail({testId, day}) {
+  const {t} = useTranslation();
   const go = useGo();
   const trail = useLabQuery((lab) => lab.trail.on(testId, day), [testId, day]);
   if (!trail) {
     return <Loading />;
   }
+  const doubtful = trail.sections.filter(({lines}) => lines.some(({chip}) => chip?.tone === 'problem'));
   return (
     <>
+      {doubtful.length > 0 && (
+        <Banner tone="warning" title={t('trail.doubtful')} message={doubtful.map(({title}) => title).join(', ')} />
+      )}
       {trail.sections.map((section) => (
         <Board key={section.id} title={section.title}>
           {section.lines.map(({title, detail, chip, record}, index) => (

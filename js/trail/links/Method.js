@@ -32,9 +32,7 @@ export async function verification({records}, {test, day}) {
   ]
     .filter((record) => isOfTest(record, test) && isFinished(record))
     .sort((one, other) => daysBetween(one.day, other.day));
-  return [
-    study ? lineOf(study, [nameOf(study), formatDay(study.day)], {title: nounOf(study)}) : missing('verification'),
-  ];
+  return [study ? lineOf(study, [nounOf(study), formatDay(study.day)]) : missing('verification')];
 }
 
 export async function authorized(scope, {test, day}) {
