@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../theme/Theme';
 import {IconButton} from './IconButton';
+import {useNarrow} from './Narrow';
 import {Text} from './Text';
 
 // The header never scrolls away, so its growth is bounded to leave room for the page.
@@ -9,6 +10,7 @@ const MAX_SCALE = {title: 1.2, subtitle: 1.5};
 
 export function Header({title, subtitle, onBack, right, large}) {
   const {t} = useTranslation();
+  const smallTitle = useNarrow() ? styles.narrowTitle : styles.smallTitle;
   return (
     <View style={[styles.header, onBack && styles.withBack]}>
       {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
@@ -19,7 +21,7 @@ export function Header({title, subtitle, onBack, right, large}) {
           variant="title"
           numberOfLines={3}
           maxFontSizeMultiplier={MAX_SCALE.title}
-          style={!large && styles.smallTitle}>
+          style={!large && smallTitle}>
           {title}
         </Text>
         {Boolean(subtitle) && (
@@ -47,5 +49,6 @@ const styles = StyleSheet.create({
   withBack: {paddingLeft: space.xs},
   titles: {flex: 1},
   smallTitle: {fontSize: 19, lineHeight: 24},
+  narrowTitle: {fontSize: 17, lineHeight: 22},
   right: {flexDirection: 'row', alignItems: 'center', maxWidth: '55%'},
 });

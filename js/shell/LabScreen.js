@@ -1,14 +1,26 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Chip} from '../controls/Chip';
+import {Icon} from '../controls/Icon';
+import {useNarrow} from '../controls/Narrow';
 import {Screen} from '../controls/Screen';
 import {useReadOnly} from '../store/LabContext';
 import {useGo} from './Go';
 import {OperatorSwitch} from './OperatorSwitch';
 
+function ReadOnlyMark({hasRoom}) {
+  const {t} = useTranslation();
+  return useNarrow() && !hasRoom ? (
+    <View accessible role="img" aria-label={t('common.readOnly')}>
+      <Icon name="lock-outline" size={20} />
+    </View>
+  ) : (
+    <Chip tone="info" icon="lock-outline" label={t('common.readOnly')} />
+  );
+}
+
 /** A Screen with a way back and, in its header, any `actions` and then who is signing or that nobody can. */
 export function LabScreen({actions, ...props}) {
-  const {t} = useTranslation();
   const go = useGo();
   const readOnly = useReadOnly();
   return (
@@ -17,9 +29,7 @@ export function LabScreen({actions, ...props}) {
       right={
         <View style={styles.right}>
           {actions}
-          <View>
-            {readOnly ? <Chip tone="info" icon="lock-outline" label={t('common.readOnly')} /> : <OperatorSwitch />}
-          </View>
+          <View>{readOnly ? <ReadOnlyMark hasRoom={props.inTabs} /> : <OperatorSwitch />}</View>
         </View>
       }
       {...props}

@@ -109,7 +109,7 @@ export function PackScreen() {
         <ItemCard
           icon={ICON}
           title={plan ? packSummary(plan) : t('controls.loading')}
-          subtitle={t('reports.pack.size', {size: plan ? formatBytes(plan.bytes) : '…'})}
+          subtitle={plan && t('reports.pack.size', {size: formatBytes(plan.bytes)})}
           caption={t('reports.pack.leftOut')}
         />
       )}
