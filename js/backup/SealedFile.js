@@ -69,7 +69,17 @@ async function chunkMessages(crypto, header, passphrase) {
 export async function createSealedFile({files, crypto}, path, passphrase, contentSize) {
   const header = Uint8Array.of(...SIGNATURE, ...crypto.randomBytes(SALT_BYTES + IV_BYTES));
   const nextMessage = await chunkMessages(crypto, header, passphrase);
-  await files.append(path, header);
+
+  // Each chunk is sealed while the one before is written. Neither may still be running when a failure is reported.
+  let unwritten = header;
+  async function seal(bytes, isLast) {
+    const steps = [files.append(path, unwritten), crypto.seal(nextMessage(bytes, isLast))];
+    await Promise.allSettled(steps);
+    [, unwritten] = await Promise.all(steps);
+    if (isLast) {
+      await files.append(path, unwritten);
+    }
+  }
 
   const chunk = new Uint8Array(CHUNK_BYTES);
   let written = 0;
@@ -82,7 +92,7 @@ export async function createSealedFile({files, crypto}, path, passphrase, conten
       written += part.length;
       const isLast = written === contentSize;
       if (isLast || written % CHUNK_BYTES === 0) {
-        await files.append(path, await crypto.seal(nextMessage(chunk.subarray(0, start + part.length), isLast)));
+        await seal(chunk.subarray(0, start + part.length), isLast);
       }
     }
   };
