@@ -1,5 +1,6 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../controls/IconButton';
 import {Loading} from '../controls/Loading';
 import {formatWeekday} from '../locale/Formats';
@@ -9,6 +10,7 @@ import {Slot} from '../shell/Parts';
 import {HandoverBoard, WorkLogBoard} from '../shifts/ShiftBoards';
 import {useLab, useLabState, useToday} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
+import {space} from '../theme/Theme';
 import {joinParts} from '../utilities/Text';
 import {AddSheet} from './AddSheet';
 import {ClockBanner} from './ClockBanner';
@@ -41,16 +43,20 @@ function Boards() {
   }
   const [today, overdue, expiring] = lists;
   return (
-    <>
-      <TodayBoard items={today} />
-      <DueBoard list="overdue" items={overdue} most={5} />
-      <FirstSteps />
-      <Slot name="workbench.attention" />
-      <DueBoard list="expiring" items={expiring} most={4} />
-      <HandoverBoard />
-      <WorkLogBoard />
-      <Slot name="workbench.boards" />
-    </>
+    <View style={styles.columns}>
+      <View style={styles.column}>
+        <TodayBoard items={today} />
+        <DueBoard list="overdue" items={overdue} most={5} />
+      </View>
+      <View style={styles.column}>
+        <FirstSteps />
+        <Slot name="workbench.attention" />
+        <DueBoard list="expiring" items={expiring} most={4} />
+        <HandoverBoard />
+        <WorkLogBoard />
+        <Slot name="workbench.boards" />
+      </View>
+    </View>
   );
 }
 
@@ -88,3 +94,8 @@ export function WorkbenchScreen({navigation}) {
     </LabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: {flexDirection: 'row', flexWrap: 'wrap', gap: space.md},
+  column: {flexGrow: 1, flexBasis: 340, maxWidth: '100%', gap: space.md},
+});
