@@ -32,8 +32,6 @@ export const selectStoredFiles = ({sql}) =>
 export const databaseSize = async ({sql}) =>
   (await sql('SELECT page_count * page_size AS bytes FROM pragma_page_count, pragma_page_size'))[0].bytes;
 
-export const isIntact = async ({sql}) => (await sql('PRAGMA quick_check(1)'))[0].quick_check === 'ok';
-
 export const selectStoredTypes = async ({sql}) => (await sql('SELECT DISTINCT type FROM tally')).map(({type}) => type);
 
 /** Gives every table the rows of its namesake in an attached database of the same schema. Foreign keys are off. */

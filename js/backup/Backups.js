@@ -1,5 +1,5 @@
-import {refuseProblems} from '../records/RecordWriter';
 import {dayOf, daysBetween} from '../utilities/Dates';
+import {refuseProblems} from '../utilities/Errors';
 import {discard, inTurn} from '../utilities/Jobs';
 import {firstChangeAfter, readLastBackup, summarise, writeLastBackup} from './BackupQueries';
 import {makeBackup} from './MakeBackup';

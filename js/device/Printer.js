@@ -1,5 +1,6 @@
 import {generatePDF} from 'react-native-html-to-pdf';
 import {RuleError} from '../utilities/Errors';
+import {createQueue} from '../utilities/Queue';
 import {crypto} from './Crypto';
 import {moveInto} from './Storage';
 
@@ -19,16 +20,14 @@ function generate(html) {
   });
 }
 
-let lastJob;
+// The library converts one page at a time.
+const enqueue = createQueue();
 
-/** The library converts one page at a time, so each job waits for the one before. */
-function toPdf(html, path) {
-  lastJob = Promise.allSettled([lastJob]).then(async () => {
+const toPdf = (html, path) =>
+  enqueue(async () => {
     const {filePath} = await generate(html);
     await moveInto(path, filePath);
     return true;
   });
-  return lastJob;
-}
 
 export const printer = {toPdf};

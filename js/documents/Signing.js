@@ -1,8 +1,7 @@
 import {t} from '../locale/Locale';
 import {readFields} from '../records/FieldReaders';
 import {selectOperators} from '../records/OperatorQueries';
-import {refuseProblems} from '../records/RecordWriter';
-import {RuleError} from '../utilities/Errors';
+import {refuseProblems, RuleError} from '../utilities/Errors';
 import {versionsOf} from './DocumentQueries';
 import {requireAllowed} from './Lifecycle';
 

@@ -1,23 +1,13 @@
 import {valuesOn} from '../records/Dated';
 import {monthOf} from '../utilities/Dates';
-import {excessOf} from './Judgement';
+import {runsOf} from '../utilities/Lists';
+import {excessOf, isOutOfRange} from './Judgement';
 import {missedReadings} from './Missed';
-
-const isOut = (reading) => reading?.values.judgement === 'out_of_range';
 
 const furtherOut = (a, b) => (excessOf(b.values).gt(excessOf(a.values)) ? b : a);
 
-function excursionsIn(readings) {
-  const stretches = [];
-  readings.forEach((reading, index) => {
-    if (isOut(reading) && isOut(readings[index - 1])) {
-      stretches.at(-1).push(reading);
-    } else if (isOut(reading)) {
-      stretches.push([reading]);
-    }
-  });
-  return stretches.map((stretch) => ({readings: stretch, worst: stretch.reduce(furtherOut)}));
-}
+const excursionsIn = (readings) =>
+  runsOf(readings, isOutOfRange).map((run) => ({readings: run, worst: run.reduce(furtherOut)}));
 
 function rangesOf(readings) {
   const ranges = new Map(readings.map(({values}) => [`${values.limitMin} ${values.limitMax}`, values]));

@@ -1,7 +1,10 @@
 import Big from 'big.js';
 
 /** A reading's value, and the lowest and highest that its thermometer remembered. */
-export const seenIn = ({value, minSeen, maxSeen}) => [value, minSeen, maxSeen].filter(Boolean);
+const seenIn = ({value, minSeen, maxSeen}) => [value, minSeen, maxSeen].filter(Boolean);
+
+/** All that these readings saw, lowest first. */
+export const seenAcross = (readings) => readings.flatMap(({values}) => seenIn(values)).sort((a, b) => a - b);
 
 function beyondLimits(seen, {limitMin, limitMax}) {
   const value = Big(seen);
@@ -22,3 +25,5 @@ export const excessOf = (reading) => beyondLimits(worstOf(reading), reading);
 
 export const judgementOf = (reading) =>
   seenIn(reading).some((seen) => beyondLimits(seen, reading).gt(0)) ? 'out_of_range' : 'in_range';
+
+export const isOutOfRange = ({values}) => values.judgement === 'out_of_range';

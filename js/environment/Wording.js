@@ -1,13 +1,13 @@
 import {t} from '../locale/Locale';
 import {sum} from '../utilities/Lists';
-import {seenIn} from './Judgement';
+import {seenAcross} from './Judgement';
 
 /** "2 to 8 °C" */
 export const rangeText = (min, max, unit) => t('environment.range', {min, max, unit});
 
 /** `[{label, value}]` that sum up a month's chart. */
 export function figuresOf({readings, excursions, missed}) {
-  const seen = readings.flatMap(({values}) => seenIn(values)).sort((a, b) => a - b);
+  const seen = seenAcross(readings);
   const figures = {
     readings: readings.length,
     lowest: seen[0],

@@ -1,3 +1,4 @@
+import {bothSidesOf} from '../records/Changes';
 import {RuleError} from '../utilities/Errors';
 import {distinct} from '../utilities/Lists';
 import {FAULT, RETIREMENT, RETURN, statusAfter, statusEvent} from './Status';
@@ -19,7 +20,7 @@ async function resolveFaults(scope, deviceId, formerReturnTimes) {
 }
 
 async function followEvents(scope, changes) {
-  const events = changes.flatMap(({before, after}) => [before, after]).filter(Boolean);
+  const events = bothSidesOf(changes);
   const formerReturnTimes = changes.map(({before}) => before?.type === RETURN && before.occurredAt);
   for (const deviceId of distinct(events.map((event) => event.values.device))) {
     if (await scope.records.get(deviceId, {bare: true})) {

@@ -1,5 +1,5 @@
 import {useEffect, useEffectEvent, useRef} from 'react';
-import {diffOf} from '../records/AuditQueries';
+import {diffOf} from '../records/Changes';
 import {isBlank} from '../records/Values';
 import {useLab} from '../store/LabContext';
 

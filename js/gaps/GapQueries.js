@@ -1,4 +1,4 @@
-import {addDays} from '../utilities/Dates';
+import {instantBoundsOf} from '../utilities/Dates';
 
 const LONG_AGO = '1950-01-01';
 const LIVE_OF_TYPE = 'FROM record INDEXED BY record_by_time WHERE type = ? AND deleted_at IS NULL';
@@ -27,7 +27,7 @@ export async function selectQcWork({sql, today}, {from = LONG_AGO, to = today}) 
       SELECT id, min(seq), day, signer, test, coalesce(series_device, own_device) AS device, lot
       FROM result LEFT JOIN series USING (subject) GROUP BY day, signer, test, device, lot
     )`,
-    [addDays(from, -1), addDays(to, 2), from, to],
+    [...instantBoundsOf({from, to}), from, to],
   );
   return JSON.parse(work);
 }

@@ -1,7 +1,8 @@
+import {isOutOfRange} from '../environment/Judgement';
 import {errorText, t} from '../locale/Locale';
 import {lastAuditSeq} from '../records/AuditQueries';
 import {distinct} from '../utilities/Lists';
-import {findExcursions, isOutOfRange} from './Excursions';
+import {findExcursions} from './Excursions';
 import {readRows, reasonAbout} from './reader/Rows';
 import {TARGETS} from './Targets';
 
@@ -20,7 +21,7 @@ function sourceKey({type}, {valueKey}, key) {
 
 function noteProblems(mapping, entry, problems) {
   for (const key in problems) {
-    const awaitsNote = key === 'correctiveNote' && isOutOfRange(entry) && !entry.input.correctiveNote;
+    const awaitsNote = key === 'correctiveNote' && isOutOfRange(entry.record) && !entry.input.correctiveNote;
     if (!awaitsNote) {
       const source = sourceKey(mapping, entry, key);
       const needsColumn = problems[key].key === 'problems.required' && !mapping.columns[source];
@@ -70,7 +71,7 @@ export async function previewImport(lab, mapping) {
   );
   resolved.forEach((entry, index) => {
     Object.assign(entry, checks[index]);
-    entry.row.outOfRange ||= isOutOfRange(entry);
+    entry.row.outOfRange ||= isOutOfRange(entry.record);
     noteProblems(mapping, entry, entry.problems);
   });
 

@@ -1,5 +1,5 @@
-import {addDays, dayOf} from '../utilities/Dates';
 import moment from 'moment';
+import {addDays, dayOf} from '../utilities/Dates';
 import {t} from './Locale';
 
 const MONTHS = moment.monthsShort();

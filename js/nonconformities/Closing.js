@@ -1,6 +1,6 @@
 import {typeOf} from '../records/Definitions';
 import {readFields} from '../records/FieldReaders';
-import {refuseProblems} from '../records/RecordWriter';
+import {refuseProblems} from '../utilities/Errors';
 
 const {fieldsByKey} = typeOf('nonconformity');
 

@@ -1,9 +1,8 @@
 import {latestAuthorizations} from '../people/Authorizations';
 import {mayPerform} from '../people/Standing';
+import {inTimeOrder} from '../records/Order';
 import {isInactive} from '../records/Values';
 import {judgeReadiness} from './Readiness';
-
-const newestFirst = (a, b) => new Date(b.occurredAt) - new Date(a.occurredAt) || b.seq - a.seq;
 
 /** Newest first: the device's last result of any kind, and the last of each series and qualitative test in use. */
 function latestQcOf(device, latestResults) {
@@ -20,7 +19,7 @@ async function rowOf({records, today}, device, {seriesInUse, qualitative, grante
   const filters = [{shelves: [device.id]}, ...seriesIds.map((subject) => ({subject}))];
   const [last, ...ofSeries] = await Promise.all(filters.map((filter) => records.latest({...QUANTITATIVE, ...filter})));
   const quantitative = await records.link([last, ...ofSeries.filter((one) => one?.id !== last?.id)].filter(Boolean));
-  const latestQc = latestQcOf(device, [...quantitative, ...qualitative].sort(newestFirst));
+  const latestQc = latestQcOf(device, [...quantitative, ...qualitative].sort(inTimeOrder).reverse());
   const authorizations = granted.filter((authorization) => mayPerform(authorization, device));
   return {...judgeReadiness({device, latestQc, authorizations}, today), seriesIds};
 }

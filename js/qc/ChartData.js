@@ -1,6 +1,6 @@
 import {valuesOn} from '../records/Dated';
 import {distinct} from '../utilities/Lists';
-import {resultsOf} from './Neighbours';
+import {resultsOf} from './Results';
 import {statisticsOf} from './Statistics';
 
 /**

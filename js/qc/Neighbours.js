@@ -1,11 +1,6 @@
 import {addDays} from '../utilities/Dates';
+import {RESULT, resultsOf} from './Results';
 import {bearsOnRun, judgeResults, REACH} from './Westgard';
-
-export const RESULT = 'iqc.quantitative';
-
-/** A series' results, without their links. */
-export const resultsOf = ({records}, seriesId, filter) =>
-  records.find({of: RESULT, subject: seriesId, bare: true, ...filter});
 
 const forRules = ({values}, runId) => ({...values, seriesId: values.series, rules: values.rules ?? [], runId});
 

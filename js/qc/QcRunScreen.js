@@ -6,7 +6,7 @@ import {KeypadScreen} from '../form/keypad/KeypadScreen';
 import {chipOf, textOf} from '../records/Describe';
 import {useGo} from '../shell/Go';
 import {joinParts} from '../utilities/Text';
-import {RESULT} from './Neighbours';
+import {RESULT} from './Results';
 import {distanceText, targetText} from './Wording';
 
 function Verdict({record}) {

@@ -1,6 +1,8 @@
 import {t} from '../locale/Locale';
+import {inTimeOrder} from '../records/Order';
 import {groupBy} from '../utilities/Lists';
-import {judgeAmongNeighbours, otherLevels, resultsOf} from './Neighbours';
+import {judgeAmongNeighbours, otherLevels} from './Neighbours';
+import {resultsOf} from './Results';
 import {REACH} from './Westgard';
 import {ruleNames} from './Wording';
 
@@ -9,11 +11,9 @@ const BEARING_KEYS = ['series', 'value', 'mean', 'sd', 'runId', 'problemCorrecte
 const bearsOnOthers = ({before, after}) =>
   before?.occurredAt !== after?.occurredAt || BEARING_KEYS.some((key) => before.values[key] !== after.values[key]);
 
-const inRunOrder = (a, b) => (a.occurredAt === b.occurredAt ? a.seq - b.seq : a.occurredAt < b.occurredAt ? -1 : 1);
-
 /** A series' results from the first changed place up to the last one whose verdict the changes can reach. */
 async function reachedBy(scope, changed) {
-  const places = [...changed].sort(inRunOrder);
+  const places = [...changed].sort(inTimeOrder);
   const [first, last] = [places[0], places.at(-1)];
   const find = (filter) => resultsOf(scope, first.values.series, {oldestFirst: true, ...filter});
   const fromFirst = {...first, seq: first.seq - 1};

@@ -1,5 +1,5 @@
 import {sameNameKey} from '../utilities/Text';
-import {RESULT} from './Neighbours';
+import {RESULT} from './Results';
 
 // A result shows these from its series, so changing one changes what every earlier result claims to be.
 const LABELS = ['analyte', 'level', 'lot', 'unit', 'device'];

@@ -1,6 +1,6 @@
 import {LIST} from '../store/Sql';
-import {addDays} from '../utilities/Dates';
-import {RESULT} from './Neighbours';
+import {instantBoundsOf} from '../utilities/Dates';
+import {RESULT} from './Results';
 
 /** A Map from each of these series that has results in the period to `{accepted: values, rejected: count}`. */
 export async function selectOutcomes({sql}, seriesIds, {from, to}) {
@@ -12,7 +12,7 @@ export async function selectOutcomes({sql}, seriesIds, {from, to}) {
     WHERE type = ? AND deleted_at IS NULL AND subject IS NOT NULL AND subject IN ${LIST}
       AND occurred_at BETWEEN ? AND ? AND day BETWEEN ? AND ?
     GROUP BY subject`,
-    [RESULT, JSON.stringify(seriesIds), addDays(from, -1), addDays(to, 2), from, to],
+    [RESULT, JSON.stringify(seriesIds), ...instantBoundsOf({from, to}), from, to],
   );
   return new Map(rows.map(({subject, accepted, rejected}) => [subject, {accepted: JSON.parse(accepted), rejected}]));
 }

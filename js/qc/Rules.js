@@ -1,6 +1,7 @@
 import {refuseAfterEnd, staysPut, yardstickOf} from '../records/Yardstick';
-import {judgeAmongNeighbours, RESULT} from './Neighbours';
+import {judgeAmongNeighbours} from './Neighbours';
 import {rejudge} from './Rejudge';
+import {RESULT} from './Results';
 import {assayOf} from './Series';
 import {zOf} from './Westgard';
 import {ruleNames} from './Wording';

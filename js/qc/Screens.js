@@ -1,8 +1,8 @@
 import {ChartLink, RunLink} from './Links';
-import {RESULT} from './Neighbours';
 import {QcChartScreen} from './QcChartScreen';
 import {QcRunScreen} from './QcRunScreen';
 import {CleanVerdict, NextStep, RepeatRun, TargetHint} from './ResultParts';
+import {RESULT} from './Results';
 import {RuleHits} from './RuleHits';
 import {NewLevel, NewLot, Observed} from './SeriesParts';
 

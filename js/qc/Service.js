@@ -1,8 +1,9 @@
 import {isInactive} from '../records/Values';
-import {addDays, earliest} from '../utilities/Dates';
+import {addDays, earliest, lastDays} from '../utilities/Dates';
 import {groupBy} from '../utilities/Lists';
 import {qcChartData} from './ChartData';
-import {judgeAmongNeighbours, otherLevels, RESULT, resultsOf} from './Neighbours';
+import {judgeAmongNeighbours, otherLevels} from './Neighbours';
+import {RESULT, resultsOf} from './Results';
 import {assayOf, sortSeries} from './Series';
 import {statisticsOf} from './Statistics';
 import {hitSentence, namedRules} from './Wording';
@@ -65,9 +66,8 @@ async function observe(scope, {id, values}) {
 async function usualPeriod(scope, seriesId, resultId) {
   const wanted = resultId && (await scope.records.get(resultId, {bare: true}));
   const [result] = wanted ? [wanted] : await resultsOf(scope, seriesId, {limit: 1});
-  const endingOn = (to) => ({from: addDays(to, 1 - CHART_DAYS), to});
-  const isOlder = result?.day < endingOn(scope.today).from;
-  return endingOn(earliest(scope.today, isOlder && addDays(result.day, DAYS_AFTER_RESULT)));
+  const isOlder = result?.day < lastDays(scope.today, CHART_DAYS).from;
+  return lastDays(earliest(scope.today, isOlder && addDays(result.day, DAYS_AFTER_RESULT)), CHART_DAYS);
 }
 
 /** `lab.qc` */

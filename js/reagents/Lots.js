@@ -1,7 +1,5 @@
 import {formatDay} from '../locale/Formats';
-
-/** A lot is good through its use-by day. */
-const isExpiredOn = ({values}, day) => values.useBy < day;
+import {isExpiredOn} from './LotUse';
 
 /** A decision is signed and dated when it is made, unless its signer or day was typed with it. */
 function signDecision(scope, {values, day, operatorId}, previous) {

@@ -3,7 +3,7 @@ import {wording} from '../locale/Locale';
 import {dayOf} from '../utilities/Dates';
 import {RuleError} from '../utilities/Errors';
 import {joinParts} from '../utilities/Text';
-import {isSame} from './AuditQueries';
+import {isSame} from './Changes';
 import {keepPeriods} from './Dated';
 import {typesOf} from './Definitions';
 import {textOf} from './Describe';

@@ -1,13 +1,6 @@
 import {LIST} from '../store/Sql';
-import {addDays, atLocalTime} from '../utilities/Dates';
-
-export const isSame = (one, other) => JSON.stringify(one) === JSON.stringify(other);
-
-/** `{key: [old, new]}` for each value that differs. */
-export function diffOf(before, after) {
-  const pairs = Object.keys({...before, ...after}).map((key) => [key, [before[key] ?? null, after[key] ?? null]]);
-  return Object.fromEntries(pairs.filter(([, pair]) => !isSame(...pair)));
-}
+import {addDays, atLocalTime, dayOf} from '../utilities/Dates';
+import {groupBy} from '../utilities/Lists';
 
 export const writeAudit = ({sql, operatorId, now}, {entity, entityId = entity, action, diff = {}, reason = null}) =>
   sql('INSERT INTO audit (entity, entity_id, action, operator_id, at, diff, reason) VALUES (?, ?, ?, ?, ?, ?, ?)', [
@@ -33,4 +26,20 @@ export async function selectAudit({sql}, {entityId, action, period, beforeSeq = 
     [entityId && JSON.stringify([entityId].flat()), beforeSeq, action, ...bounds, limit].filter(Boolean),
   );
   return rows.map((row) => ({...row, diff: JSON.parse(row.diff ?? '{}')}));
+}
+
+/** Gives `editsOf(record)` for these records: `[{day, occurredAt, diff}]`, newest first. */
+export async function readEdits({sql}, records) {
+  const ids = records.filter((record) => record.updatedAt).map((record) => record.id);
+  const rows =
+    ids.length > 0
+      ? await sql(
+          `SELECT entity_id, at, diff FROM audit INDEXED BY audit_by_entity
+          WHERE entity_id IN ${LIST} AND diff IS NOT NULL ORDER BY seq DESC`,
+          [JSON.stringify(ids)],
+        )
+      : [];
+  const byRecord = groupBy(rows, (row) => row.entity_id);
+  return ({id}) =>
+    (byRecord.get(id) ?? []).map(({at, diff}) => ({day: dayOf(at), occurredAt: at, diff: JSON.parse(diff)}));
 }

@@ -1,5 +1,5 @@
 import {earliest} from '../utilities/Dates';
-import {diffOf, isSame} from './AuditQueries';
+import {diffOf, isSame} from './Changes';
 
 // A type's `dated` fields, such as a limit or a QC target, remember what they were and from which day.
 // `values.periods` is `[{from, ...values}]`, oldest first. The first period also covers all earlier days.

@@ -1,10 +1,10 @@
-import {RuleError} from '../utilities/Errors';
+import {refuseProblems, RuleError} from '../utilities/Errors';
 import {sameNameKey} from '../utilities/Text';
-import {diffOf, writeAudit} from './AuditQueries';
+import {writeAudit} from './AuditQueries';
+import {diffOf} from './Changes';
 import {optionLabel} from './Describe';
 import {defaultsOf, problem, readFields} from './FieldReaders';
 import {selectOperators, storeOperator} from './OperatorQueries';
-import {refuseProblems} from './RecordWriter';
 import {followRename} from './SearchIndex';
 
 export const OPERATOR_FIELDS = [

@@ -1,5 +1,5 @@
 import {LIST} from '../store/Sql';
-import {addDays, earliest, latest} from '../utilities/Dates';
+import {earliest, instantBoundsOf, latest} from '../utilities/Dates';
 import {carryInto} from './Carried';
 import {typeOf, typesOf} from './Definitions';
 
@@ -60,10 +60,10 @@ const valueIs = ([key, wanted]) => ['data -> ? IS ?', key, wanted === null ? nul
 
 function conditionsOf(type, filter) {
   const {linkedTo, batchId, subject, shelves, state, period, before, after, where = {}, span, terms = []} = filter;
+  const [start, end] = instantBoundsOf({...period});
   // SQLite bounds an index search by one term each way, so it is given the tightest.
-  // A local day lies within a day of the same UTC day.
-  const first = latest(period?.from && addDays(period.from, -1), after?.occurredAt, span?.first);
-  const last = earliest(period?.to && addDays(period.to, 2), before?.occurredAt, span?.last);
+  const first = latest(start, after?.occurredAt, span?.first);
+  const last = earliest(end, before?.occurredAt, span?.last);
   return [
     ['type = ? AND deleted_at IS NULL', type],
     filter.seqs && [`seq IN ${LIST}`, filter.seqs],
@@ -142,15 +142,6 @@ export async function holdersOfKeys({sql}, type, keys) {
     [type, JSON.stringify(keys)],
   );
   return new Map(rows.map((row) => [row.unique_key, row.id]));
-}
-
-/** The types of the live records that link to any of these, leaving out these records themselves. */
-export async function typesLinkingTo({sql}, records) {
-  const rows = await sql(
-    `SELECT DISTINCT type FROM link WHERE target_id IN ${LIST} AND seq NOT IN ${LIST}`,
-    ['id', 'seq'].map((key) => JSON.stringify(records.map((record) => record[key]))),
-  );
-  return rows.map((row) => row.type);
 }
 
 /** Those of these types that have a live record on a later day. */

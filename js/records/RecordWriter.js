@@ -1,20 +1,15 @@
-import {RuleError, ValidationError} from '../utilities/Errors';
+import {refuseProblems, RuleError} from '../utilities/Errors';
 import {groupBy} from '../utilities/Lists';
 import {assess, compute, setValues} from './Assess';
 import {storeAttachments} from './Attachments';
-import {diffOf, writeAudit} from './AuditQueries';
+import {writeAudit} from './AuditQueries';
+import {diffOf} from './Changes';
 import {typeOf} from './Definitions';
 import {removeDrafts} from './Drafts';
 import {readFields} from './FieldReaders';
 import {insertRecords, markDeleted, updateRecord} from './RecordRows';
 import {planRemoval} from './Removal';
 import {inputOf} from './Values';
-
-export function refuseProblems(problems) {
-  if (Object.keys(problems).length > 0) {
-    throw problems.record ?? new ValidationError(problems);
-  }
-}
 
 /** A live record as stored, with its links and without the values that are worked out on reading. */
 export async function storedRecord(scope, id) {

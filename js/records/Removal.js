@@ -1,7 +1,7 @@
 import {t, wording} from '../locale/Locale';
 import {RuleError} from '../utilities/Errors';
 import {categoryOf, typeOf} from './Definitions';
-import {typesLinkingTo} from './RecordQueries';
+import {typesLinkingTo} from './LinkQueries';
 
 async function withOwned(scope, owners) {
   const owned = [];

@@ -1,8 +1,9 @@
 import {readMeta, removeMeta, writeMeta} from '../store/Meta';
-import {diffOf, writeAudit} from './AuditQueries';
+import {refuseProblems} from '../utilities/Errors';
+import {writeAudit} from './AuditQueries';
+import {diffOf} from './Changes';
 import {defaultsOf, readFields} from './FieldReaders';
 import {OPERATOR_FIELDS, operatorNamed, saveOperator} from './Operators';
-import {refuseProblems} from './RecordWriter';
 
 export const SETTING_FIELDS = [
   {key: 'department', label: 'Department name', type: 'text', required: true},

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import {bothSidesOf} from '../records/Changes';
 import {earliest} from '../utilities/Dates';
 import {groupBy} from '../utilities/Lists';
 
@@ -27,7 +28,7 @@ async function deriveBalance(scope, entry) {
 }
 
 async function carryForward(scope, changes) {
-  const touched = changes.flatMap(({before, after}) => [before, after]).filter(Boolean);
+  const touched = bothSidesOf(changes);
   for (const [subject, entries] of groupBy(touched, (entry) => entry.subject)) {
     const start = {occurredAt: earliest(...entries.map((entry) => entry.occurredAt)), seq: 0};
     let balance = await balanceBefore(scope, {...start, subject});

@@ -1,5 +1,5 @@
 import {typeOf} from '../records/Definitions';
-import {isAfter} from './SourceQueries';
+import {isAfter} from '../records/Order';
 
 /** What the lab has made of a type's cycle: its length, and the pauses and end of each source. */
 export async function readCycle(scope, type) {

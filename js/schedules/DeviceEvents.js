@@ -1,4 +1,5 @@
-import {isAfter, linkedRecords} from './SourceQueries';
+import {linkedRecords} from '../records/LinkQueries';
+import {isAfter} from '../records/Order';
 
 export const EVENT_TYPES = ['fault', 'return_to_service', 'retirement'].map((kind) => `equipment_event.${kind}`);
 

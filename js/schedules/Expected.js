@@ -4,8 +4,8 @@ import {groupBy} from '../utilities/Lists';
 import {isWorkingDay, pausesOfDevice, slotsOf} from './Calendar';
 import {readCycle} from './CycleChanges';
 import {readEvents} from './DeviceEvents';
+import {selectEntered} from './ExpectedQueries';
 import {ENTRY_TYPES} from './Resuming';
-import {selectEntered} from './SourceQueries';
 
 const expectedReadings = (limit, workingDays, entered) =>
   workingDays.flatMap((day) =>
@@ -31,10 +31,7 @@ function expectedRuns(series, days, isWorking, entered, lastDay) {
   return runs;
 }
 
-/**
- * The days and slots of a period, up to today, in which a limit or a QC series expected an entry: `[{day, slot, entered}]`.
- * One that was not entered is missed once its day has passed.
- */
+/** `[{day, slot, entered}]`: when, in a period and up to today, a limit or a QC series expected an entry. */
 export async function expectedEntries(scope, source, {from, to}) {
   const period = {from: latest(from, source.day), to: earliest(to, scope.today, source.values.endedOn)};
   if (period.from > period.to) {
@@ -57,3 +54,7 @@ export async function expectedEntries(scope, source, {from, to}) {
   });
   return expectedRuns(source, daysOf(period), isWorking, entered, before?.day);
 }
+
+/** Those that were not entered. Today's can still be, so they are not missed. */
+export const missedEntries = async (scope, source, period) =>
+  (await expectedEntries(scope, source, period)).filter(({day, entered}) => !entered && day < scope.today);

@@ -1,6 +1,6 @@
 import {typeOf} from '../records/Definitions';
 import {addDays} from '../utilities/Dates';
-import {distinct} from '../utilities/Lists';
+import {ascending, distinct} from '../utilities/Lists';
 import {deadlines} from './Deadlines';
 import {selectDone, selectOpen} from './ScheduleQueries';
 
@@ -15,10 +15,8 @@ function statusOf({dueDate}, today) {
   return dueDate < today ? 'overdue' : 'upcoming';
 }
 
-const compare = (a, b) => Number(a > b) - Number(a < b);
-
 const inOrder = (a, b) =>
-  compare(a.dueDate, b.dueDate) || a.record.seq - b.record.seq || SLOTS.indexOf(a.part) - SLOTS.indexOf(b.part);
+  ascending(a.dueDate, b.dueDate) || a.record.seq - b.record.seq || SLOTS.indexOf(a.part) - SLOTS.indexOf(b.part);
 
 /**
  * Rows of the schedule as items, oldest first: `{id, sourceType, sourceId, part, type, record, dueDate, status, doneOn,

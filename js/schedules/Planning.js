@@ -1,3 +1,4 @@
+import {bothSidesOf} from '../records/Changes';
 import {allTypes} from '../records/Definitions';
 import {chunksOf, distinct} from '../utilities/Lists';
 import {ABOUT_KEYS, switchedBy} from './Dormancy';
@@ -39,7 +40,7 @@ async function replanAll(scope, chosen) {
 
 /** Works out again the tracks on which these changes to records or operators bear. */
 export async function followChanges(scope, changes) {
-  const records = changes.flatMap(({before, after}) => [before, after]).filter(Boolean);
+  const records = bothSidesOf(changes);
   if (records[0].category === 'cycle') {
     return replanAll(scope, pausablePlanners);
   }

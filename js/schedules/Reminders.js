@@ -1,4 +1,5 @@
 import {groupBy} from '../utilities/Lists';
+import {createQueue} from '../utilities/Queue';
 import {digestsOf, wordDigests} from './Digests';
 import {selectOpen, storeNotificationIds} from './ScheduleQueries';
 
@@ -31,7 +32,7 @@ export function createReminders(lab) {
 
   // What this launch has set. The phone also lists reminders from before it, whose alarms may be dead.
   const armed = new Map();
-  let queue = Promise.resolve();
+  const enqueue = createQueue();
 
   async function arm(reminders) {
     const pending = await notifier.pendingIds();
@@ -58,14 +59,8 @@ export function createReminders(lab) {
     );
   }
 
-  function inTurn(work) {
-    const turn = queue.then(work);
-    queue = Promise.allSettled([turn]);
-    return turn;
-  }
-
   /** Brings the phone's reminders into line with the schedules. It never rejects: the next change tries again. */
-  const update = () => inTurn(() => lab.read(setAll)).catch(() => {});
+  const update = () => enqueue(() => lab.read(setAll)).catch(() => {});
 
   return {
     isAllowed: () => notifier.isAllowed().catch(() => false),
@@ -76,7 +71,7 @@ export function createReminders(lab) {
     update,
 
     /** Runs `work` with all of the phone's places free, and then sets the real reminders again. */
-    borrow: (work) => inTurn(() => notifier.cancelAll().then(work)).finally(update),
+    borrow: (work) => enqueue(() => notifier.cancelAll().then(work)).finally(update),
   };
 }
 

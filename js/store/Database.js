@@ -1,10 +1,9 @@
 import {migrations} from '../../database/Migrations';
 import {DeviceError, RuleError} from '../utilities/Errors';
+import {createQueue} from '../utilities/Queue';
 
 export const DATABASE_PATH = 'data/lab.sqlite';
 export const SCHEMA_VERSION = migrations.length;
-
-const ignore = () => {};
 
 // The phone's SQLite errors carry no code, only its text.
 function explain(error) {
@@ -26,7 +25,7 @@ export async function inTransaction(sql, work) {
     return result;
   } catch (error) {
     // After a full disk SQLite has already rolled back, and says so with an error of its own.
-    await sql('ROLLBACK').catch(ignore);
+    await sql('ROLLBACK').catch(() => {});
     throw error;
   }
 }
@@ -62,15 +61,13 @@ export async function openDatabase(device, path = DATABASE_PATH) {
     throw error;
   }
 
-  let queue = Promise.resolve();
-  function exclusive(work) {
-    const turn = queue.then(() => work(run, connection));
-    queue = turn.then(ignore, ignore);
-    return turn;
-  }
+  const enqueue = createQueue();
+  const exclusive = (work) => enqueue(() => work(run, connection));
   return {
     exclusive,
     sql: (statement, params) => exclusive(() => run(statement, params)),
     close: () => exclusive(() => connection.close()),
   };
 }
+
+export const isIntact = async ({sql}) => (await sql('PRAGMA quick_check(1)'))[0].quick_check === 'ok';

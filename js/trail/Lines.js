@@ -1,6 +1,6 @@
 import {t} from '../locale/Locale';
+import {readEdits} from '../records/AuditQueries';
 import {chipOf, nameOf} from '../records/Describe';
-import {readEdits} from '../schedules/SourceQueries';
 import {joinParts, sameNameKey} from '../utilities/Text';
 
 export const chip = (tone, name) => ({tone, label: t(`trail.chips.${name}`)});

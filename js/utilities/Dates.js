@@ -29,8 +29,11 @@ export const startOfMonth = (day) => `${day.slice(0, 7)}-01`;
 /** The period `{from, to}` of the month that holds the day. */
 export const monthOf = (day) => ({from: startOfMonth(day), to: addDays(addMonths(startOfMonth(day), 1), -1)});
 
-/** The period of that many days which ends today. */
-export const lastDays = (today, count) => ({from: addDays(today, 1 - count), to: today});
+/** The period of that many days which ends on that day. */
+export const lastDays = (to, count) => ({from: addDays(to, 1 - count), to});
+
+/** Text that sorts before, and after, every instant of a period. A local day lies within a day of the same UTC day. */
+export const instantBoundsOf = ({from, to}) => [from && addDays(from, -1), to && addDays(to, 2)];
 
 export const daysOf = ({from, to}) => Array.from({length: daysBetween(from, to) + 1}, (_, n) => addDays(from, n));
 

@@ -29,3 +29,9 @@ export class DeviceError extends Error {
     this.key = `errors.${code}`;
   }
 }
+
+export function refuseProblems(problems) {
+  if (Object.keys(problems).length > 0) {
+    throw problems.record ?? new ValidationError(problems);
+  }
+}

@@ -1,5 +1,6 @@
 import {formatBytes} from '../locale/Formats';
-import {RuleError} from '../utilities/Errors';
+import {RuleError} from './Errors';
+import {createQueue} from './Queue';
 
 // A job is `{signal, onProgress}`: an AbortSignal, and a function that is given `{stage, fraction}`.
 
@@ -42,13 +43,14 @@ export async function requireRoom(files, bytes) {
   }
 }
 
-const lastTurns = new WeakMap();
+const queues = new WeakMap();
 
 /** Jobs share their working folders, so each waits until the last on that device has cleared up after itself. */
 export function inTurn(device, work) {
-  const turn = Promise.allSettled([lastTurns.get(device)]).then(work);
-  lastTurns.set(device, turn);
-  return turn;
+  if (!queues.has(device)) {
+    queues.set(device, createQueue());
+  }
+  return queues.get(device)(work);
 }
 
 /** For clearing up, which is tried again at the next launch and must not change how a job ended. */

@@ -18,3 +18,20 @@ export function groupBy(items, keyOf) {
 
 export const chunksOf = (items, size) =>
   Array.from({length: Math.ceil(items.length / size)}, (_, n) => items.slice(n * size, (n + 1) * size));
+
+/** For sorting days or instants. */
+export const ascending = (one, other) => Number(one > other) - Number(one < other);
+
+/** Each unbroken run of the items that pass a test. */
+export function runsOf(items, isWanted) {
+  const runs = [];
+  items.forEach((item, index) => {
+    if (isWanted(item)) {
+      if (index === 0 || !isWanted(items[index - 1])) {
+        runs.push([]);
+      }
+      runs.at(-1).push(item);
+    }
+  });
+  return runs;
+}

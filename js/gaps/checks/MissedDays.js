@@ -1,6 +1,6 @@
 import {t} from '../../locale/Locale';
 import {nameOf} from '../../records/Describe';
-import {expectedEntries} from '../../schedules/Expected';
+import {missedEntries} from '../../schedules/Expected';
 import {startOfMonth} from '../../utilities/Dates';
 import {groupBy} from '../../utilities/Lists';
 import {pastGap, qcReview, readingsReview} from '../PastGap';
@@ -9,8 +9,7 @@ import {pastGap, qcReview, readingsReview} from '../PastGap';
 async function missedByMonth(scope, type, period, isExplained, describe) {
   const findings = [];
   for (const record of await scope.records.find({of: type, notOver: {endedOn: period.from}, oldestFirst: true})) {
-    const expected = await expectedEntries(scope, record, period);
-    const missed = expected.filter(({day, entered}) => !entered && day < scope.today && !isExplained(record, day));
+    const missed = (await missedEntries(scope, record, period)).filter(({day}) => !isExplained(record, day));
     for (const [month, entries] of groupBy(missed, ({day}) => startOfMonth(day))) {
       const days = entries.map(({day}) => day);
       findings.push(pastGap(scope, {about: nameOf(record), record, days, ...describe(record, month, days.length)}));

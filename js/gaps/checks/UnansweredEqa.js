@@ -1,7 +1,7 @@
 import {formatDay} from '../../locale/Formats';
 import {t} from '../../locale/Locale';
 import {nameOf} from '../../records/Describe';
-import {latestLinked} from '../../schedules/SourceQueries';
+import {latestLinked} from '../../records/LinkQueries';
 import {joinParts} from '../../utilities/Text';
 
 export async function unansweredEqa(scope) {

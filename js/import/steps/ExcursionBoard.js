@@ -3,6 +3,7 @@ import {Board} from '../../controls/Board';
 import {useFeedback} from '../../controls/Feedback';
 import {ItemCard} from '../../controls/ItemCard';
 import {Text} from '../../controls/Text';
+import {seenAcross} from '../../environment/Judgement';
 import {formatInstant} from '../../locale/Formats';
 import {distinct} from '../../utilities/Lists';
 import {joinParts} from '../../utilities/Text';
@@ -15,13 +16,13 @@ function ExcursionCard({entries, note, onPress}) {
   const records = entries.map(({record}) => record);
   const {location, unit} = records[0].links.limit.values;
   const {limitMin, limitMax} = records[0].values;
-  const seen = records.flatMap(({values}) => [values.value, values.minSeen, values.maxSeen]).filter(Boolean);
+  const seen = seenAcross(records);
   const measures = (...ends) => `${range(...ends)}\u00a0${unit}`;
   const times = range(formatInstant(records[0].occurredAt), formatInstant(records.at(-1).occurredAt));
   return (
     <ItemCard
       tone={note ? 'done' : 'todo'}
-      title={measures(Math.min(...seen), Math.max(...seen))}
+      title={measures(seen[0], seen.at(-1))}
       subtitle={joinParts(
         location,
         t('import.excursions.outside', {count: records.length, limits: measures(limitMin, limitMax)}),

@@ -2,7 +2,7 @@ import {highestFirst} from '../../documents/Versions';
 import {isCarried} from '../../records/Carried';
 import {clauseIds, isUnderClause} from '../../records/Clauses';
 import {typeOf} from '../../records/Definitions';
-import {selectHeaps} from '../../records/Evidence';
+import {selectHeaps} from '../../records/EvidenceQueries';
 import {distinct, groupBy, sum} from '../../utilities/Lists';
 import {selectFilesOfTypes} from './PackQueries';
 

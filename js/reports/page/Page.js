@@ -1,5 +1,5 @@
 import Mustache from 'mustache';
-import {formatDay, formatInstant, formatPeriod} from '../../locale/Formats';
+import {formatInstant, formatPeriod} from '../../locale/Formats';
 import {i18n, t} from '../../locale/Locale';
 import {shorten} from '../../utilities/Text';
 import {STYLE} from './Style';
@@ -80,9 +80,7 @@ export function renderPage(lab, {title, subtitle, period, ways, blocks}) {
     title,
     lines: [
       subtitle,
-      t('reports.period', {
-        period: period.from && period.from === period.to ? formatDay(period.from) : formatPeriod(period),
-      }),
+      t('reports.period', {period: formatPeriod(period)}),
       t('reports.madeBy', {name: operator.name, when: formatInstant(lab.device.clock.now())}),
     ].filter(Boolean),
     ways,

@@ -1,6 +1,6 @@
 import {chartToSvg} from '../../charts/ChartSvg';
 import {environmentChartSpec} from '../../environment/ChartSpec';
-import {seenIn, worstOf} from '../../environment/Judgement';
+import {seenAcross, worstOf} from '../../environment/Judgement';
 import {figuresOf, rangeText} from '../../environment/Wording';
 import {formatDay, formatInstant, formatMonth, formatTime, formatWeekday} from '../../locale/Formats';
 import {t, wording} from '../../locale/Locale';
@@ -24,7 +24,7 @@ const MOST_LISTED = 4;
 const signersOf = (readings) => distinct(readings.map((reading) => textOf(reading, 'operatorId'))).join(', ');
 
 function spanOf(readings, unit) {
-  const seen = readings.flatMap(({values}) => seenIn(values)).sort((a, b) => a - b);
+  const seen = seenAcross(readings);
   return seen.length > 1 && rangeText(seen[0], seen.at(-1), unit);
 }
 

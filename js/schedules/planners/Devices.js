@@ -1,19 +1,12 @@
+import {readEdits} from '../../records/AuditQueries';
+import {latestLinked, linkedRecords} from '../../records/LinkQueries';
 import {isInactive} from '../../records/Values';
-import {addDays, addMonths, earliest, latest} from '../../utilities/Dates';
+import {earliest, latest} from '../../utilities/Dates';
 import {firstOpenDay} from '../Calendar';
 import {readCycle} from '../CycleChanges';
 import {readEvents, unmetRequest} from '../DeviceEvents';
-import {latestLinked, linkedRecords, readEdits} from '../SourceQueries';
+import {afterFrequency, afterInterval} from '../Intervals';
 import {everyId, ownId} from './Tracks';
-
-export const AFTER_ONE = {
-  daily: (day) => addDays(day, 1),
-  weekly: (day) => addDays(day, 7),
-  monthly: (day) => addMonths(day, 1),
-  quarterly: (day) => addMonths(day, 3),
-  half_yearly: (day) => addMonths(day, 6),
-  yearly: (day) => addMonths(day, 12),
-};
 
 /** A planner with one track for each device that is not retired. It also hears of records of the `heard` types. */
 const byDevice = (heard, planDevices) => ({
@@ -37,12 +30,12 @@ const latestWithOutcome = (scope, type, targets, value) =>
   );
 
 // An interval with nothing to count from falls due on the day it was set.
-function afterInterval(device, key, lastDay, edits) {
+function dueByInterval(device, key, lastDay, edits) {
   const days = device.values[key];
   if (!days) {
     return undefined;
   }
-  return lastDay ? addDays(lastDay, Number(days)) : (edits.find((edit) => edit.diff[key])?.day ?? device.createdDay);
+  return lastDay ? afterInterval(lastDay, days) : (edits.find((edit) => edit.diff[key])?.day ?? device.createdDay);
 }
 
 export const calibrations = byDevice(
@@ -56,7 +49,7 @@ export const calibrations = byDevice(
       const [done, events] = [passes[index], eventsOf(device.id)];
       const lastDay = latest(device.values.lastCalibDate, done?.day);
       const dueDate = earliest(
-        afterInterval(device, 'calibIntervalDays', lastDay, editsOf(device)),
+        dueByInterval(device, 'calibIntervalDays', lastDay, editsOf(device)),
         done?.day === lastDay && done?.values.validUntil,
         unmetRequest(events, 'needsCalibration', done)?.day,
       );
@@ -79,11 +72,11 @@ export const maintenance = byDevice(['maintenance.performed', 'maintenance.plan'
   const ofPlan = ({id, values, day}, done) => ({
     track: values.device,
     part: id,
-    next: done ? AFTER_ONE[values.frequency](done.day) : (values.firstDue ?? day),
+    next: done ? afterFrequency(done.day, values.frequency) : (values.firstDue ?? day),
   });
   const ofDevice = (device, done) => ({
     track: device.id,
-    next: afterInterval(device, 'maintIntervalDays', latest(device.values.lastMaintDate, done?.day), editsOf(device)),
+    next: dueByInterval(device, 'maintIntervalDays', latest(device.values.lastMaintDate, done?.day), editsOf(device)),
   });
   return sources.map((record, index) => {
     const done = lastDone[index];

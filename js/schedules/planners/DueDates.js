@@ -1,8 +1,8 @@
+import {readEdits} from '../../records/AuditQueries';
 import {allTypes, typeOf} from '../../records/Definitions';
 import {stateOf} from '../../records/Values';
 import {deadlines, meetingEdit} from '../Deadlines';
 import {ABOUT_KEYS, isDormant} from '../Dormancy';
-import {readEdits} from '../SourceQueries';
 import {bySubject, everyId, filterOfTrack} from './Tracks';
 
 const SOURCE_TYPES = {document: 'document_review', 'reagent.lot': 'reagent_expiry'};

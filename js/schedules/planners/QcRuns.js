@@ -1,9 +1,9 @@
+import {latestLinked} from '../../records/LinkQueries';
 import {isInactive} from '../../records/Values';
 import {addDays, earliest, latest} from '../../utilities/Dates';
 import {firstOpenDay, pausesOfDevice} from '../Calendar';
 import {readCycle} from '../CycleChanges';
 import {EVENT_TYPES, readEvents, unmetRequest} from '../DeviceEvents';
-import {latestLinked} from '../SourceQueries';
 import {everyId, ownId} from './Tracks';
 
 const type = 'iqc.quantitative';

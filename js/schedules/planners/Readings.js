@@ -1,8 +1,8 @@
+import {latestLinked} from '../../records/LinkQueries';
 import {isInactive} from '../../records/Values';
 import {addDays, latest} from '../../utilities/Dates';
 import {firstOpenDay, slotSince, slotsOf} from '../Calendar';
 import {readCycle} from '../CycleChanges';
-import {latestLinked} from '../SourceQueries';
 import {everyId, ownId} from './Tracks';
 
 const type = 'environment';

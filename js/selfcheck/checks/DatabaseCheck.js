@@ -1,4 +1,4 @@
-import {openDatabase} from '../../store/Database';
+import {isIntact, openDatabase} from '../../store/Database';
 import {readMeta, writeMeta} from '../../store/Meta';
 import {insist, SAMPLE_TEXT, SCRATCH} from './Expect';
 
@@ -35,6 +35,5 @@ export async function checkDatabase({device}) {
 }
 
 export async function checkRecords(lab) {
-  const [{quick_check: verdict}] = await lab.read(({sql}) => sql('PRAGMA quick_check(1)'));
-  insist(verdict === 'ok', 'damaged');
+  insist(await lab.read(isIntact), 'damaged');
 }

@@ -2,7 +2,7 @@ import {statusAfter, statusEvent} from '../../equipment/Status';
 import {formatDay, formatInstant, formatTime} from '../../locale/Formats';
 import {t} from '../../locale/Locale';
 import {chipOf, nameOf, nounOf, textOf} from '../../records/Describe';
-import {AFTER_ONE} from '../../schedules/planners/Devices';
+import {afterFrequency, afterInterval} from '../../schedules/Intervals';
 import {addDays, atLocalTime, earliest, latest} from '../../utilities/Dates';
 import {asItWasOn, chip, lineOf, missing} from '../Lines';
 
@@ -27,8 +27,6 @@ function upkeepLine(record, title, {lastDay, dueDay, day}) {
   const details = [t('trail.lastDone', {day: formatDay(lastDay)}), dueDay && t('trail.due', {day: formatDay(dueDay)})];
   return lineOf(record, details, {title, chip: dueDay < day ? chip('problem', 'overdue') : chip('done', 'inDate')});
 }
-
-const afterInterval = (lastDay, days) => days && addDays(lastDay, Number(days));
 
 async function calibrationLines({records}, device, day) {
   const {calibIntervalDays, lastCalibDate} = device.values;
@@ -55,7 +53,7 @@ async function maintenanceLines(scope, device, day) {
     const {title, frequency, firstDue, endedOn} = (await asItWasOn(scope, plan, day)).values;
     const done = await lastDone(plan);
     if (!(endedOn < day) && (done || !(firstDue > day))) {
-      const days = done && {lastDay: done.day, dueDay: AFTER_ONE[frequency](done.day), day};
+      const days = done && {lastDay: done.day, dueDay: afterFrequency(done.day, frequency), day};
       lines.push(done ? upkeepLine(done, title, days) : missing('plan', {name: textOf(plan, 'title')}));
     }
   }

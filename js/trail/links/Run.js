@@ -1,3 +1,4 @@
+import {isOutOfRange} from '../../environment/Judgement';
 import {formatTime} from '../../locale/Formats';
 import {t} from '../../locale/Locale';
 import {lotFaultOn, wasAcceptedOn} from '../../reagents/LotUse';
@@ -46,7 +47,7 @@ async function readingLines({records}, limit, day) {
   if (readings.length <= MOST_READINGS_LISTED) {
     return readings.length > 0 ? readings.map(entryLine) : [missing('reading', {name: nameOf(limit)})];
   }
-  const outside = readings.filter(({values}) => values.judgement === 'out_of_range');
+  const outside = readings.filter(isOutOfRange);
   return [
     lineOf(outside[0] ?? readings[0], [t('trail.manyReadings', {total: readings.length, outside: outside.length})]),
   ];

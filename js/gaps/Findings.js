@@ -1,0 +1,56 @@
+import {clauseIds} from '../records/Clauses';
+import {overdueItems} from '../schedules/Items';
+import {emptyClauses} from './checks/EmptyClauses';
+import {missedQc, missedReadings} from './checks/MissedDays';
+import {
+  lapsedCompetence,
+  lateActions,
+  overdueCalibrations,
+  overdueDocuments,
+  overdueMaintenance,
+  overdueReviews,
+} from './checks/Overdue';
+import {rejectedQc} from './checks/RejectedQc';
+import {unansweredEqa} from './checks/UnansweredEqa';
+import {unauthorizedQc} from './checks/UnauthorizedQc';
+import {unfitLots} from './checks/UnfitLots';
+import {unreadDocuments} from './checks/UnreadDocuments';
+import {readExplanations} from './Explained';
+import {selectQcWork} from './GapQueries';
+
+// A check gives findings: `{clause, title, detail}` and what it opens, which is a `record`, a due `item` or a `form`.
+const CHECKS = {
+  emptyClauses,
+  overdueCalibrations,
+  overdueMaintenance,
+  overdueDocuments,
+  overdueReviews,
+  rejectedQc,
+  unansweredEqa,
+  missedReadings,
+  missedQc,
+  unfitLots,
+  lapsedCompetence,
+  unauthorizedQc,
+  unreadDocuments,
+  lateActions,
+};
+
+const secondLevel = (clause) => clause.split('.').slice(0, 2).join('.');
+
+/** What is wrong today, and what went wrong in the period and is not yet explained, in the order of the clauses. */
+export async function findGaps(scope, period) {
+  const shared = {
+    period,
+    overdue: await overdueItems(scope),
+    explained: await readExplanations(scope, period),
+    qcWork: await selectQcWork(scope, period),
+  };
+  const findings = [];
+  for (const [check, find] of Object.entries(CHECKS)) {
+    findings.push(
+      (await find(scope, shared)).map((finding) => ({...finding, check, clause: secondLevel(finding.clause)})),
+    );
+  }
+  return findings.flat().sort((one, other) => clauseIds.indexOf(one.clause) - clauseIds.indexOf(other.clause));
+}
