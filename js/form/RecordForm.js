@@ -39,6 +39,7 @@ function KindChoice({kinds, form, value}) {
 function FormPage({form, values, submitting, submitSucceeded, submitError, saved, ...entry}) {
   const {id, prefill = {}, ticket, draftKey, startingValues} = entry;
   const {t} = useTranslation();
+  const {records} = useLab();
   const {toast, confirm} = useFeedback();
   const scrollRef = useRef(null);
   const [failures, setFailures] = useState(0);
@@ -52,8 +53,12 @@ function FormPage({form, values, submitting, submitSucceeded, submitError, saved
   const draft = useDraftKeeper(draftKey, id ? changes : changes && values, isSaving);
   const leave = useLeaveGuard(Boolean(changes), draft.discard);
 
+  // Judged afresh: after a quick tap on Save, the preview may still be that of the unfinished form.
+  const isComplete = async () =>
+    Object.keys((await records.preview(type.id, form.getState().values)).problems).length === 0;
+
   async function save() {
-    const question = !id && type.confirm && Object.keys(preview.problems).length === 0;
+    const question = !id && type.confirm && (await isComplete());
     const title = wording(type.noun);
     if (
       question &&
