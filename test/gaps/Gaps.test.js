@@ -24,16 +24,21 @@ async function labWithQc() {
 
 test('a new lab lacks evidence everywhere; following each finding leaves a well-run lab with none', async () => {
   const lab = await openTestLab();
-  expect(await gaps(lab, 'emptyClauses')).toHaveLength(35);
+  const empty = await gaps(lab, 'emptyClauses');
+  expect(empty).toHaveLength(35);
+  expect(Object.fromEntries(empty.map(({clause, form}) => [clause, form.type]))).toMatchObject({
+    6.3: 'environment',
+    6.6: 'reagent.lot',
+  });
 
-  for (const {form} of await gaps(lab, 'emptyClauses')) {
+  for (const {form} of empty) {
     const record = await fillIn(lab, form, IN_FORCE);
     if (record.type === 'document') {
       await lab.documents.acknowledge(record.id, {});
     }
   }
   const device = (await addSample(lab, 'equipment', {calibIntervalDays: 30, lastCalibDate: '2026-03-01'})).id;
-  const [series, limit] = [await addSample(lab, 'qc_series', {device}), await addSample(lab, 'env_limit')];
+  const [series, limit] = [await addSample(lab, 'qc_series', {device}), await lab.records.latest({of: 'env_limit'})];
   const lot = await addSample(lab, 'reagent.lot', {accepted: 'accepted', expiry: '2026-12-31', openedOn: '2026-03-05'});
   await authorize(lab, {device});
   for (const day of ['2026-03-05', '2026-03-06', '2026-03-07']) {

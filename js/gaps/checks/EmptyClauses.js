@@ -3,10 +3,22 @@ import {childClauses, isUnderClause} from '../../records/Clauses';
 import {typeOf, typesOf} from '../../records/Definitions';
 import {clauseTotals} from '../../records/Evidence';
 
+// Where the first kind of record that would do is not the one that an assessor expects.
+const USUAL_EVIDENCE = {
+  5.5: 'indicator.objective',
+  6.3: 'environment',
+  6.6: 'reagent.lot',
+  6.8: 'supplier.provider',
+  7.3: 'method.verification',
+  7.5: 'nonconformity',
+  7.8: 'risk.continuity',
+  8.8: 'indicator.definition',
+};
+
 /** A form whose record would be evidence for the clause. A tagged document always is. */
 function formFor(clause) {
   const reaches = (clauses) => clauses.some((id) => isUnderClause(id, clause));
-  const direct = typesOf('any').find((type) => reaches(type.clauseRefs));
+  const direct = typesOf(USUAL_EVIDENCE[clause] ?? 'any').find((type) => reaches(type.clauseRefs));
   if (direct) {
     return {type: direct.id};
   }
