@@ -1,4 +1,5 @@
 import {t, wording} from '../../locale/Locale';
+import {isCarried} from '../../records/Carried';
 import {categoryOf, typeOf} from '../../records/Definitions';
 import {optionLabel} from '../../records/Describe';
 import {armsOf} from '../../records/RecordQueries';
@@ -22,6 +23,7 @@ function narrowingOf(title, filter, correction) {
     ...options,
     ...states.map((state) => t('reports.list.state', {state: wording(state.label)})),
     query && t('reports.list.search', {query}),
+    filter.carried && filter.period.from && types.some(isCarried) && t('inspection.carried'),
   ]).filter((words) => words !== title);
 }
 
