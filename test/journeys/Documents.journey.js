@@ -6,6 +6,7 @@ import {
   card,
   choose,
   confirmSignature,
+  draftDocument,
   goBack,
   goHome,
   openCategory,
@@ -37,13 +38,7 @@ async function moveIn(page, phone, fileName, since, docType) {
 }
 
 test('Acceptance 4: the author cannot approve, and a different reviewer is required', async ({page}) => {
-  await openCategory(page, 'Controlled documents');
-  await tap(page, 'Add');
-  await type(page, 'Document code', 'SOP-014');
-  await type(page, 'Title', 'Sample receipt');
-  await choose(page, 'Type', 'SOP');
-  await save(page);
-  await card(page, 'SOP-014').click();
+  await draftDocument(page);
   await sign(page, 'Submit for review');
   await expect(button(page, 'Edit')).toBeHidden();
 

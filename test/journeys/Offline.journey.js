@@ -6,11 +6,11 @@ import {
   addOperator,
   card,
   choose,
+  draftDocument,
   goHome,
   leaveBy,
   openCategory,
   openSetting,
-  save,
   shown,
   sign,
   startLab,
@@ -53,13 +53,7 @@ const FEATURES = {
 
   async 'a document from draft to published'(page, phone) {
     await addOperator(page, 'Jun Tan');
-    await openCategory(page, 'Controlled documents');
-    await tap(page, 'Add');
-    await type(page, 'Document code', 'SOP-014');
-    await type(page, 'Title', 'Sample receipt');
-    await choose(page, 'Type', 'SOP');
-    await save(page);
-    await card(page, 'SOP-014').click();
+    await draftDocument(page);
     await sign(page, 'Submit for review');
     await sign(page, 'Approve', 'Jun Tan');
     await sign(page, 'Publish');

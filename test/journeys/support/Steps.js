@@ -69,6 +69,17 @@ export async function setUpLab(page, phone) {
   await startLab(page);
 }
 
+/** Ends on the page of a new draft, SOP-014. */
+export async function draftDocument(page) {
+  await openCategory(page, 'Controlled documents');
+  await tap(page, 'Add');
+  await type(page, 'Document code', 'SOP-014');
+  await type(page, 'Title', 'Sample receipt');
+  await choose(page, 'Type', 'SOP');
+  await save(page);
+  await card(page, 'SOP-014').click();
+}
+
 export async function confirmSignature(page) {
   await tap(page, 'Sign');
   await expect(page.getByRole('dialog')).toBeHidden();
