@@ -1,5 +1,4 @@
-import crc32 from 'crc-32';
-import {zlibSync} from 'fflate';
+import {pngOf} from './Png';
 
 // The demo lab's floor plan: a PNG, drawn on a grid of 100 by 140 units.
 
@@ -136,32 +135,10 @@ function draw() {
   return pixels;
 }
 
-const bytesOf = (text) => new TextEncoder().encode(text);
-
-function uint32(number) {
-  const bytes = new Uint8Array(4);
-  new DataView(bytes.buffer).setUint32(0, number);
-  return bytes;
-}
-
-function chunk(name, data) {
-  const body = [...bytesOf(name), ...data];
-  return [...uint32(data.length), ...body, ...uint32(crc32.buf(body))];
-}
-
-const SIGNATURE = [137, 80, 78, 71, 13, 10, 26, 10];
-const EIGHT_BIT_PALETTE = [8, 3, 0, 0, 0];
-
 export const drawFloorPlan = () => ({
   name: 'floor-plan.png',
   mime: 'image/png',
-  bytes: Uint8Array.from([
-    ...SIGNATURE,
-    ...chunk('IHDR', [...uint32(WIDTH), ...uint32(HEIGHT), ...EIGHT_BIT_PALETTE]),
-    ...chunk('PLTE', Object.values(INKS).flat()),
-    ...chunk('IDAT', zlibSync(draw())),
-    ...chunk('IEND', []),
-  ]),
+  bytes: pngOf({width: WIDTH, height: HEIGHT, palette: Object.values(INKS), lines: draw()}),
 });
 
 /** The pin for a point of the plan's grid. */

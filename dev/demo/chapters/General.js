@@ -1,4 +1,5 @@
 import {addDays, addMonths, weekdayOf} from '../../../js/utilities/Dates';
+import {enter} from '../Enter';
 import {drawFloorPlan} from '../FloorPlan';
 import {occasionalEntries, openingEntries} from './GeneralEntries';
 
@@ -65,16 +66,6 @@ function* routineEntries({day, daysAgo, at, chance, staff, tests}) {
       arrivalTempC: chance.between(4, 7),
     };
     yield ['specimen_handling.transport', {origin: 'Riverside clinic', acceptable: true, ...trip, operatorId}];
-  }
-}
-
-export async function enter({lab}, entries) {
-  if (entries.length > 0) {
-    await lab.write(async (scope) => {
-      for (const [type, input] of entries) {
-        await scope.add(type, input);
-      }
-    });
   }
 }
 

@@ -1,5 +1,5 @@
 import {addDays, addMonths} from '../../../js/utilities/Dates';
-import {enter} from './General';
+import {enter} from '../Enter';
 
 const JOBS = {
   maya: 'Quality manager',
