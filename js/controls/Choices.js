@@ -1,7 +1,6 @@
-import {StyleSheet, View} from 'react-native';
-import {space} from '../theme/Theme';
 import {ChoiceTile} from './ChoiceTile';
 import {chosenValues, toggled} from './Selection';
+import {TileRow} from './TileRow';
 
 /** With `clearable`, tapping the chosen tile again gives `onChange(null)`. */
 export function Choices({label, options, value, onChange, multiple, clearable}) {
@@ -16,7 +15,7 @@ export function Choices({label, options, value, onChange, multiple, clearable}) 
   }
 
   return (
-    <View role={multiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.choices}>
+    <TileRow role={multiple ? 'group' : 'radiogroup'} aria-label={label}>
       {options.map((option) => (
         <ChoiceTile
           key={String(option.value)}
@@ -28,10 +27,6 @@ export function Choices({label, options, value, onChange, multiple, clearable}) 
           onPress={() => choose(option.value)}
         />
       ))}
-    </View>
+    </TileRow>
   );
 }
-
-const styles = StyleSheet.create({
-  choices: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
-});

@@ -32,7 +32,7 @@ export function Tabs({options, value, onChange}) {
             aria-selected={option.value === value}
             chosen={option.value === value}
             text={option.label}
-            icon={option.icon}
+
             onPress={() => onChange(option.value)}
             onLayout={({nativeEvent: {layout}}) =>
               setCentres((known) => ({...known, [option.value]: layout.x + layout.width / 2}))

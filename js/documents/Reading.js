@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {Board} from '../controls/Board';
 import {Dropdown} from '../controls/Dropdown';
 import {EmptyState} from '../controls/EmptyState';
 import {ItemCard} from '../controls/ItemCard';
+import {TileRow} from '../controls/TileRow';
 import {PagedList} from '../form/PagedList';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
@@ -69,14 +69,14 @@ export function UnreadDocumentsScreen({route}) {
         keyOf={({version}) => version.id}
         drawItem={drawVersion}
         header={
-          <View style={styles.filter}>
+          <TileRow>
             <Dropdown
               label={t('documents.reading.person')}
               options={people}
               value={operatorId ?? ''}
               onChange={(id) => setOperatorId(id || undefined)}
             />
-          </View>
+          </TileRow>
         }
         empty={
           <EmptyState
@@ -89,7 +89,3 @@ export function UnreadDocumentsScreen({route}) {
     </LabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  filter: {flexDirection: 'row'},
-});

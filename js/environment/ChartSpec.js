@@ -1,11 +1,10 @@
 import {formatShortDay} from '../locale/Formats';
 import {stateOf} from '../records/Values';
-import {daysBetween, daysOf} from '../utilities/Dates';
+import {daysBetween, daysOf, NOON} from '../utilities/Dates';
 import {distinct} from '../utilities/Lists';
 import {worstOf} from './Judgement';
 import {hourOf, USUAL_HOURS} from './Slots';
 
-const NOON = 12;
 const DAYS_PER_TICK = 7;
 
 const limitLine = (y) => ({y, label: y, tone: 'problem', dashed: true});

@@ -1,13 +1,10 @@
-import {useTranslation} from 'react-i18next';
-import {Button} from '../controls/Button';
 import {ButtonRow} from '../controls/ButtonRow';
 import {Card} from '../controls/Card';
-import {useRecordActions} from '../form/RecordActions';
+import {DeleteButton} from '../form/RecordActions';
 import {RecordAttachments} from '../form/RecordAttachments';
 import {RecordFacts} from '../form/RecordFacts';
 import {RecordHistory} from '../form/RecordHistory';
 import {isInactive} from '../records/Values';
-import {useGo} from '../shell/Go';
 import {Slot} from '../shell/Parts';
 import {useReadOnly} from '../store/LabContext';
 import {EntryButton} from './DeviceButtons';
@@ -17,22 +14,12 @@ import {RETIREMENT} from './Status';
 
 const SHOWN_ELSEWHERE = ['name', 'assetNo', 'model', 'statusSince', 'nextCalib', 'nextMaint'];
 
-function EndOfLife({device}) {
-  const {t} = useTranslation();
-  const go = useGo();
-  const {remove} = useRecordActions();
-  return (
-    <ButtonRow>
-      <EntryButton kind="outlined" device={device} type={RETIREMENT} />
-      <Button
-        kind="outlined"
-        danger
-        label={t('common.delete')}
-        onPress={async () => (await remove(device)) && go.back()}
-      />
-    </ButtonRow>
-  );
-}
+const EndOfLife = ({device}) => (
+  <ButtonRow>
+    <EntryButton kind="outlined" device={device} type={RETIREMENT} />
+    <DeleteButton record={device} />
+  </ButtonRow>
+);
 
 export function OverviewTab({device}) {
   const readOnly = useReadOnly();

@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {ChoiceTile} from '../controls/ChoiceTile';
 import {useFeedback} from '../controls/Feedback';
 import {Field} from '../controls/Field';
+import {TileRow} from '../controls/TileRow';
 import {useLab} from '../store/LabContext';
-import {space} from '../theme/Theme';
 import {AttachmentCard} from './AttachmentCard';
 
 const SOURCES = {camera: 'camera-outline', photos: 'image-outline', files: 'paperclip'};
@@ -32,7 +31,7 @@ export function AttachmentsInput({attachments, onChange, beforePicking}) {
           onRemove={() => onChange(attachments.filter((other) => other !== attachment))}
         />
       ))}
-      <View style={styles.sources}>
+      <TileRow>
         {Object.entries(SOURCES).map(([source, icon]) => (
           <ChoiceTile
             key={source}
@@ -42,11 +41,7 @@ export function AttachmentsInput({attachments, onChange, beforePicking}) {
             onPress={() => pick(source)}
           />
         ))}
-      </View>
+      </TileRow>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  sources: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
-});

@@ -38,19 +38,28 @@ export function useRecordActions() {
   return {edit, remove};
 }
 
+/** Deletes the record whose page this is, and leaves the page. */
+export function DeleteButton({record}) {
+  const {t} = useTranslation();
+  const go = useGo();
+  const {remove} = useRecordActions();
+  return (
+    <Button
+      kind="outlined"
+      danger
+      label={t('common.delete')}
+      onPress={async () => (await remove(record)) && go.back()}
+    />
+  );
+}
+
 /** The footer of an opened record. */
 export function RecordButtons({record}) {
   const {t} = useTranslation();
-  const go = useGo();
-  const {edit, remove} = useRecordActions();
+  const {edit} = useRecordActions();
   return (
     <>
-      <Button
-        kind="outlined"
-        danger
-        label={t('common.delete')}
-        onPress={async () => (await remove(record)) && go.back()}
-      />
+      <DeleteButton record={record} />
       <Button label={t('common.edit')} onPress={() => edit(record)} />
     </>
   );

@@ -11,7 +11,7 @@ import {RecordCard} from './RecordCard';
  * The newest few records of a filter, with a way to the rest. `add` is `{label, type, prefill}`.
  * With no `emptyText`, a board that would be empty is left out.
  */
-export function RecordBoard({title, filter, add, emptyText, mixed, within, most = 5}) {
+export function RecordBoard({title, filter, add, emptyText, within, most = 5}) {
   const {t} = useTranslation();
   const go = useGo();
   const readOnly = useReadOnly();
@@ -23,7 +23,7 @@ export function RecordBoard({title, filter, add, emptyText, mixed, within, most 
   return (
     <Board title={title} action={records.length > most ? seeAll : undefined}>
       {records.slice(0, most).map((record) => (
-        <RecordCard key={record.id} record={record} mixed={mixed} within={within} />
+        <RecordCard key={record.id} record={record} within={within} />
       ))}
       {records.length === 0 && <EmptyState compact icon="text-box-outline" message={emptyText} />}
       {add && !readOnly && (

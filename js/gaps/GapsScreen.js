@@ -7,7 +7,7 @@ import {ItemCard} from '../controls/ItemCard';
 import {Text} from '../controls/Text';
 import {PagedList} from '../form/PagedList';
 import {PeriodHeading} from '../form/PeriodHeading';
-import {clauseNumber, fullClauseTitle} from '../records/Clauses';
+import {clauseHeading} from '../records/Clauses';
 import {nameOf, textOf} from '../records/Describe';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
@@ -45,7 +45,7 @@ const drawRow = ({finding, key, startsClause}) => (
   <>
     {startsClause && (
       <Text role="heading" aria-level={2} variant="label" tone="info" style={styles.clause}>
-        {`${clauseNumber(finding.clause)} ${fullClauseTitle(finding.clause)}`}
+        {clauseHeading(finding.clause)}
       </Text>
     )}
     <FindingCard key={key} finding={finding} />

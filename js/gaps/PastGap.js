@@ -1,10 +1,8 @@
 import {formatDay, formatShortDay} from '../locale/Formats';
 import {t} from '../locale/Locale';
-import {atLocalTime, earliest, startOfMonth} from '../utilities/Dates';
+import {atLocalTime, earliest, NOON, startOfMonth} from '../utilities/Dates';
 import {distinct} from '../utilities/Lists';
 import {joinParts} from '../utilities/Text';
-
-const NOON = 12;
 
 export const readingsReview = (day) => ({
   type: 'audit.record_review',

@@ -5,7 +5,7 @@ import {Loading} from '../controls/Loading';
 import {SearchBox} from '../controls/SearchBox';
 import {Tabs} from '../controls/Tabs';
 import {RecordList} from '../form/RecordList';
-import {childClauses, clauseNumber, fullClauseTitle} from '../records/Clauses';
+import {childClauses, clauseHeading, clauseNumber, fullClauseTitle} from '../records/Clauses';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
@@ -82,11 +82,7 @@ export function ClauseScreen({route}) {
     <LabScreen
       title={clauseNumber(id)}
       subtitle={fullClauseTitle(id)}
-      actions={
-        listsRecords && (
-          <Slot name="list.actions" title={`${clauseNumber(id)} ${fullClauseTitle(id)}`} filter={filter} />
-        )
-      }
+      actions={listsRecords && <Slot name="list.actions" title={clauseHeading(id)} filter={filter} />}
       scroll={!listsRecords}
       top={
         <>

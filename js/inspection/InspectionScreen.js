@@ -5,7 +5,7 @@ import {EmptyState} from '../controls/EmptyState';
 import {Loading} from '../controls/Loading';
 import {SearchBox} from '../controls/SearchBox';
 import {Text} from '../controls/Text';
-import {childClauses, clauseNumber, clauseTitle, fullClauseTitle} from '../records/Clauses';
+import {childClauses, clauseHeading, fullClauseTitle} from '../records/Clauses';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
 import {useLabQuery} from '../store/LabQuery';
@@ -18,7 +18,7 @@ function Tree({totals}) {
     <>
       <Slot name="inspection" />
       {childClauses().map((section) => (
-        <Board key={section} title={`${clauseNumber(section)} ${clauseTitle(section)}`}>
+        <Board key={section} title={clauseHeading(section)}>
           <Slot name="clause" about={section} />
           {childClauses(section).map((id) => (
             <ClauseCard key={id} id={id} totals={totals} />

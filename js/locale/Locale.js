@@ -6,6 +6,7 @@ import deviceText from './en/device.json';
 import documentsText from './en/documents.json';
 import environmentText from './en/environment.json';
 import equipmentText from './en/equipment.json';
+import errorsText from './en/errors.json';
 import formText from './en/form.json';
 import gapsText from './en/gaps.json';
 import importText from './en/import.json';
@@ -16,6 +17,7 @@ import keypadText from './en/keypad.json';
 import nonconformitiesText from './en/nonconformities.json';
 import peopleText from './en/people.json';
 import poctText from './en/poct.json';
+import problemsText from './en/problems.json';
 import qcText from './en/qc.json';
 import reagentsText from './en/reagents.json';
 import registrationText from './en/registration.json';
@@ -27,8 +29,6 @@ import shellText from './en/shell.json';
 import shiftsText from './en/shifts.json';
 import trailText from './en/trail.json';
 import workbenchText from './en/workbench.json';
-import errorsText from './en/errors.json';
-import problemsText from './en/problems.json';
 
 export const i18n = i18next.createInstance();
 
@@ -46,6 +46,7 @@ i18n.init({
         documents: documentsText,
         environment: environmentText,
         equipment: equipmentText,
+        errors: errorsText,
         form: formText,
         gaps: gapsText,
         import: importText,
@@ -56,6 +57,7 @@ i18n.init({
         nonconformities: nonconformitiesText,
         people: peopleText,
         poct: poctText,
+        problems: problemsText,
         qc: qcText,
         reagents: reagentsText,
         registration: registrationText,
@@ -67,8 +69,6 @@ i18n.init({
         shifts: shiftsText,
         trail: trailText,
         workbench: workbenchText,
-        errors: errorsText,
-        problems: problemsText,
       },
     },
   },

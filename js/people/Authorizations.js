@@ -38,16 +38,9 @@ export async function latestAuthorizations(scope, day, {isWanted = () => true, s
   return scope.records.link(granted);
 }
 
-/**
- * The authorizations that were in force on a day, whatever has happened since.
- * `person` is an operator's id. Given the id of a `test` or a `device`, only those to perform tests with it.
- */
-export async function authorizationsOn(scope, day, {person, test, device} = {}) {
-  const workId = test ?? device;
-  const work = workId && (await scope.records.get(workId, {bare: true}));
-  const isWanted = (record) =>
-    (!person || record.values.person === person) && (!workId || (work && mayPerform(record, work)));
-  return (await latestAuthorizations(scope, day, {isWanted, staffOnly: true})).filter(
-    (record) => record.values.current,
-  );
+/** The authorizations in force on a day, whatever has happened since. Given a test or a device, those to perform it. */
+export async function authorizationsOn(scope, day, testOrDevice) {
+  const isWanted = (record) => !testOrDevice || mayPerform(record, testOrDevice);
+  const granted = await latestAuthorizations(scope, day, {isWanted, staffOnly: true});
+  return granted.filter((record) => record.values.current);
 }

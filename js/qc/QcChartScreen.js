@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {AidNote} from '../controls/AidNote';
 import {Button} from '../controls/Button';
 import {EmptyState} from '../controls/EmptyState';
-import {FilterRow} from '../controls/FilterRow';
 import {Loading} from '../controls/Loading';
+import {TileRow} from '../controls/TileRow';
 import {PeriodPicker} from '../form/PeriodPicker';
 import {isInactive} from '../records/Values';
 import {useGo} from '../shell/Go';
@@ -55,10 +55,10 @@ export function QcChartScreen({route: {params}}) {
       actions={<Slot name="chart.actions" about="qc" seriesId={series.id} period={chart.period} />}
       scrollRef={scrollRef}
       footer={!readOnly && !isInactive(series) && <Button label={t('qc.addResult')} onPress={addResult} />}>
-      <FilterRow onLayout={({nativeEvent: {layout}}) => setChartTop(layout.y + layout.height)}>
+      <TileRow onLayout={({nativeEvent: {layout}}) => setChartTop(layout.y + layout.height)}>
         <SeriesPicker all={all} chosen={series} onChange={(id) => setShown({seriesId: id})} />
         <PeriodPicker value={chart.period} onChange={setPeriod} />
-      </FilterRow>
+      </TileRow>
       <LeveyJennings chart={chart} resultId={resultId} onPickHit={() => scrollRef.current.scrollTo({y: chartTop})} />
       <Button kind="text" icon="target" label={t('qc.chart.openTarget')} onPress={() => go.open(series)} />
       <AidNote />

@@ -21,3 +21,6 @@ export const fullClauseTitle = (id) =>
 
 /** "§6.4" or "Annex A.3" */
 export const clauseNumber = (id) => t(id.startsWith('A') ? 'common.annex' : 'common.section', {id});
+
+/** "§6.4 Equipment" */
+export const clauseHeading = (id) => `${clauseNumber(id)} ${fullClauseTitle(id)}`;

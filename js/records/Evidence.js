@@ -21,6 +21,14 @@ export async function clauseTotals(scope) {
   return Object.fromEntries([...byClause].map(([id, heaps]) => [id, {...totalOf(heaps), own: ownCount(id, heaps)}]));
 }
 
+/** `{count, latestDay, arm}` for each type that has wanted heaps. The arm of a filter finds their records. */
+export const wantedByType = (heaps, isWanted) =>
+  [...groupBy(heaps, (heap) => heap.type)].flatMap(([type, ofType]) => {
+    const wanted = ofType.filter(isWanted);
+    const shelves = wanted.length < ofType.length ? wanted.flatMap((heap) => heap.shelves) : undefined;
+    return wanted.length > 0 ? {...totalOf(wanted), arm: {type, shelves}} : [];
+  });
+
 /** `lab.evidence`: records by ISO 15189 clause. A clause counts its own and its descendants', each record once. */
 export const createEvidence = (lab) => ({
   totals: () => lab.read(clauseTotals),
@@ -29,11 +37,7 @@ export const createEvidence = (lab) => ({
   sources: (ids) =>
     lab.read(async (scope) => {
       const isWanted = (heap) => heap.clauses.some((clause) => ids.some((id) => isUnderClause(clause, id)));
-      const parts = [...groupBy(await selectHeaps(scope), (heap) => heap.type)].flatMap(([type, heaps]) => {
-        const wanted = heaps.filter(isWanted);
-        const shelves = wanted.length < heaps.length ? wanted.flatMap((heap) => heap.shelves) : undefined;
-        return wanted.length > 0 ? {...totalOf(wanted), arm: {type, shelves}} : [];
-      });
+      const parts = wantedByType(await selectHeaps(scope), isWanted);
       return [...groupBy(parts, ({arm}) => typeOf(arm.type).category)]
         .map(([category, own]) => ({category, ...totalOf(own), arms: own.map(({arm}) => arm)}))
         .sort((one, other) => other.count - one.count);

@@ -1,8 +1,5 @@
 import Big from 'big.js';
-import {addDays, earliest} from '../utilities/Dates';
-
-const MINUTE_MS = 60 * 1000;
-const HOUR_MS = 60 * MINUTE_MS;
+import {addDays, earliest, HOUR_MS, MINUTE_MS} from '../utilities/Dates';
 
 // A term is a function of the record. It gives undefined when it has no answer, and so does any term built on it.
 const from = (terms, combine) => (record) => {

@@ -1,7 +1,8 @@
 import {insertRows, LIST} from '../store/Sql';
 import {typeOf} from './Definitions';
 import {shelfOf, shelvesMovedBy} from './Filing';
-import {followRename, noteWords, searchTextOf} from './SearchIndex';
+import {followRename, noteWords} from './SearchIndex';
+import {searchTextOf} from './SearchText';
 import {isInactive, keyOf, stateOf} from './Values';
 
 // The SQL that stores records, and keeps their links and words in step.

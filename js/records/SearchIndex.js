@@ -1,52 +1,11 @@
-import {wording} from '../locale/Locale';
 import {insertRows, LIST} from '../store/Sql';
-import {distinct} from '../utilities/Lists';
-import {fold} from '../utilities/Text';
-import {typeOf} from './Definitions';
-import {textOf} from './Describe';
-import {stateOf} from './Values';
+import {linkedName} from './SearchText';
 
-// A record's `search` column holds its words, folded. Each linked name stands between tabs, so that a rename can
-// replace it. The `word` table says, for each type, between which times each word has been used. While a word is
-// rare, it also lists the `seqs` of the records that have held it.
+// The `word` table says, for each type, between which times each word has been used. While a word is rare, it also
+// lists the `seqs` of the records that have held it.
 
 // About 300 records. With more than that, a page of matches turns up early in a scan.
 const LONGEST_LIST = 2000;
-
-const tidy = (parts) => fold(parts.join(' ')).replace(/\s+/g, ' ').trim();
-
-function ownWords(record, fields) {
-  const words = [];
-  for (const {key, type, hidden, derived} of fields) {
-    if (record.values[key] !== undefined && !hidden && derived !== 'live') {
-      if (type === 'select') {
-        words.push(textOf(record, key));
-      } else if (type === 'text' || type === 'number') {
-        words.push(record.values[key]);
-      }
-    }
-  }
-  return words;
-}
-
-const linkedNames = new WeakMap();
-
-/** How an operator or a record appears in the search text of the records that link to it. */
-function linkedName(target) {
-  if (!linkedNames.has(target)) {
-    const type = target.type && typeOf(target.type);
-    const nameFields = type && (type.private ? [] : type.name.map((key) => type.fieldsByKey[key]));
-    linkedNames.set(target, `\t${tidy(type ? ownWords(target, nameFields) : [target.name])}\t`);
-  }
-  return linkedNames.get(target);
-}
-
-export function searchTextOf(record) {
-  const type = typeOf(record.type);
-  const labels = [type.kind && type.title, stateOf(record)?.label].filter(Boolean).map(wording);
-  const names = distinct(Object.values(record.links)).filter(Boolean).map(linkedName);
-  return `${tidy([...labels, ...ownWords(record, type.fields)])} ${names.join(' ')}`;
-}
 
 /** Notes the words of some `{search, occurredAt, seq}` as used by a type. With no `seq`, any record may hold them. */
 export function noteWords({sql}, type, entries) {

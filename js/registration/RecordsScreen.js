@@ -2,8 +2,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Dropdown} from '../controls/Dropdown';
 import {EmptyState} from '../controls/EmptyState';
-import {FilterRow} from '../controls/FilterRow';
 import {SearchBox} from '../controls/SearchBox';
+import {TileRow} from '../controls/TileRow';
 import {PeriodPicker} from '../form/PeriodPicker';
 import {RecordList} from '../form/RecordList';
 import {wording} from '../locale/Locale';
@@ -50,12 +50,12 @@ export function RecordsScreen({route: {params}}) {
         header={
           <>
             {hasFilters && (
-              <FilterRow>
+              <TileRow>
                 {dropdowns.map(({id, ...dropdown}) => (
                   <Dropdown key={id} {...dropdown} onChange={(value) => setChosen({...chosen, [id]: value})} />
                 ))}
                 {hasPeriod && <PeriodPicker value={period} onChange={setPeriod} />}
-              </FilterRow>
+              </TileRow>
             )}
             {params.category && !query && <Slot name="list" about={params.category} />}
           </>

@@ -38,7 +38,7 @@ export async function itemsOf(scope, rows) {
 /** The filter is `{sourceType, sourceId, type, from, to}`. The first three may be lists. */
 export const openItems = async (scope, filter = {}) => itemsOf(scope, await selectOpen(scope, filter));
 
-export const overdueItems = (scope, filter) => openItems(scope, {...filter, to: addDays(scope.today, -1)});
+export const overdueItems = (scope) => openItems(scope, {to: addDays(scope.today, -1)});
 
 // Something done this morning can be due again, as QC is after a repair.
 const selectDoneToday = async (scope) =>

@@ -31,7 +31,7 @@ export const schedulesSubject = {
   services: {
     schedules: (lab) => ({
       open: (filter) => lab.read((scope) => openItems(scope, filter)),
-      overdue: (filter) => lab.read((scope) => overdueItems(scope, filter)),
+      overdue: () => lab.read(overdueItems),
       today: () => lab.read(todaysItems),
       expiring: () => lab.read(expiringItems),
       progress: () => lab.read(progressByCategory),

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Dropdown} from '../controls/Dropdown';
 import {EmptyState} from '../controls/EmptyState';
-import {FilterRow} from '../controls/FilterRow';
+import {TileRow} from '../controls/TileRow';
 import {PagedList} from '../form/PagedList';
 import {PeriodPicker} from '../form/PeriodPicker';
 import {HistoryCard} from '../form/RecordHistory';
@@ -43,7 +43,7 @@ export function AuditLogScreen() {
       title={t('settings.audit.title')}
       scroll={false}
       top={
-        <FilterRow>
+        <TileRow>
           <Dropdown
             label={t('settings.audit.change')}
             options={[{value: '', label: t('settings.audit.anyChange')}, ...actions]}
@@ -51,7 +51,7 @@ export function AuditLogScreen() {
             onChange={setAction}
           />
           <PeriodPicker value={period} onChange={setPeriod} />
-        </FilterRow>
+        </TileRow>
       }>
       <PagedList
         pages={pages}

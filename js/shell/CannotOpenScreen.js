@@ -16,7 +16,7 @@ export function CannotOpenScreen({device, error, onRetry}) {
         message={t('shell.cannotOpen.kept')}
       />
       <Banner tone="problem" title={t('shell.cannotOpen.why')} message={error.key ? errorText(error) : error.message} />
-      <Slot name="cannotOpen" device={device} error={error} onRestored={onRetry} />
+      <Slot name="cannotOpen" device={device} onRestored={onRetry} />
     </Screen>
   );
 }

@@ -1,16 +1,11 @@
 import {entryOf} from '../schedules/Entry';
-import {useReadOnly} from '../store/LabContext';
 import {useGo} from './Go';
 
 /** Gives `open(items)`, which leads to where a due item is cleared. Readings, and QC levels, are entered together. */
 export function useOpenItems() {
   const go = useGo();
-  const readOnly = useReadOnly();
   return (items) => {
     const [item] = items;
-    if (readOnly) {
-      return go.open(item.record);
-    }
     if (item.sourceType === 'reading') {
       return go.to('Round');
     }

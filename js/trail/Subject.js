@@ -1,23 +1,4 @@
-import {t} from '../locale/Locale';
-import {storedRecord} from '../records/RecordWriter';
-import {asItWasOn} from './Lines';
-import {equipment} from './links/Device';
-import {authorized, nearestEqa, procedure, verification} from './links/Method';
-import {controlsOf, lotsOf, qualityControl, reagents, storage} from './links/Run';
-
-const LINKS = {procedure, verification, authorized, equipment, reagents, qualityControl, storage, nearestEqa};
-
-/** The vertical audit: what held for a test on a day, as `sections` of `{title, detail, chip, record}` lines. */
-async function trailOn(scope, testId, day) {
-  const test = await asItWasOn(scope, await storedRecord(scope, testId), day);
-  const controls = await controlsOf(scope, test, day);
-  const run = {test, day, controls, lots: await lotsOf(scope, test, day, controls)};
-  const sections = [];
-  for (const [id, linesOf] of Object.entries(LINKS)) {
-    sections.push({id, title: t(`trail.sections.${id}`), lines: await linesOf(scope, run)});
-  }
-  return {test, day, sections};
-}
+import {trailOn} from './Trail';
 
 export const trailSubject = {
   services: {trail: (lab) => ({on: (testId, day) => lab.read((scope) => trailOn(scope, testId, day))})},

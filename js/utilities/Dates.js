@@ -3,7 +3,10 @@ import moment from 'moment';
 // A day is `YYYY-MM-DD` and never passes through a time zone. An instant is a UTC ISO string.
 // The functions that run over many records use Date, which is far quicker than moment on a phone.
 
-const DAY_MS = 86400000;
+export const MINUTE_MS = 60000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+export const NOON = 12;
 const pad = (number, width = 2) => String(number).padStart(width, '0');
 const partsOf = (day) => [Number(day.slice(0, 4)), day.slice(5, 7) - 1, Number(day.slice(8, 10))];
 const utcMidnight = (day) => Date.UTC(...partsOf(day));

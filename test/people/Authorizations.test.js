@@ -115,9 +115,9 @@ test('one for a device covers its tests, one for a test covers its device, and o
   const forDevice = await authorize({person: maya.id, test: null, device: analyser.id});
   const toRelease = await authorize({test: potassium.id, activity: 'release_results'});
 
-  expect(await heldOn('2026-03-05', {test: potassium.id})).toEqual([forDevice.id]);
-  expect(await heldOn('2026-03-05', {device: analyser.id, person: jun.id})).toEqual([forTest.id]);
-  expect((await heldOn('2026-03-05', {person: jun.id})).sort()).toEqual([forTest.id, toRelease.id].sort());
+  expect(await heldOn('2026-03-05', potassium)).toEqual([forDevice.id]);
+  expect((await heldOn('2026-03-05', analyser)).sort()).toEqual([forTest.id, forDevice.id].sort());
+  expect((await heldOn('2026-03-05')).sort()).toEqual([forTest.id, forDevice.id, toRelease.id].sort());
 });
 
 test('the matrix shows authorized, expiring, lapsed or none', async () => {

@@ -1,9 +1,7 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Choices} from '../../controls/Choices';
 import {Field} from '../../controls/Field';
-import {PickerField} from '../../controls/PickerField';
-import {PickerSheet} from '../../controls/PickerSheet';
+import {OptionField} from '../../controls/OptionField';
 import {fullClauseTitle} from '../../records/Clauses';
 import {optionLabel} from '../../records/Describe';
 import {optionsOf} from '../../records/FieldReaders';
@@ -20,22 +18,9 @@ function Tiles({frame, ...choice}) {
   );
 }
 
-function Picked({frame, placeholder, ...choice}) {
-  const [isOpen, setOpen] = useState(false);
-  const chosen = choice.options.filter((option) => [choice.value].flat().includes(option.value));
-  return (
-    <>
-      <PickerField
-        {...frame}
-        text={chosen.map((option) => option.label).join(', ')}
-        placeholder={placeholder}
-        onPress={() => setOpen(true)}
-        onClear={frame.required ? undefined : () => choice.onChange(null)}
-      />
-      <PickerSheet visible={isOpen} title={frame.label} onClose={() => setOpen(false)} {...choice} />
-    </>
-  );
-}
+const Picked = ({frame, ...choice}) => (
+  <OptionField {...frame} {...choice} onClear={frame.required ? undefined : () => choice.onChange(null)} />
+);
 
 export function SelectInput({field, frame, value, onChange}) {
   const options = optionsOf(field).map((option) => ({

@@ -3,14 +3,12 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {ChoiceTile} from '../../controls/ChoiceTile';
-import {FilterRow} from '../../controls/FilterRow';
 import {PickerField} from '../../controls/PickerField';
+import {TileRow} from '../../controls/TileRow';
 import {describeValue} from '../../records/Describe';
 import {valueOf} from '../../records/Values';
 import {useLab} from '../../store/LabContext';
-import {atLocalTime, dayOf} from '../../utilities/Dates';
-
-const NOON = 12;
+import {atLocalTime, dayOf, NOON} from '../../utilities/Dates';
 
 // A picker shows no seconds, so the minute in which the earlier time falls means that very time.
 function instantOf(picked, earlier) {
@@ -51,14 +49,14 @@ export function DateInput({field, frame, record, value, onChange}) {
         onClear={frame.required || (field.key === 'occurredAt' && record.id) ? undefined : () => onChange(null)}
       />
       {frame.required && field.past && !field.month && !value && (
-        <FilterRow>
+        <TileRow>
           <ChoiceTile
             role="button"
             label={t('form.useValue', {value: present})}
             text={present}
             onPress={() => onChange(valueAt(clock.now()))}
           />
-        </FilterRow>
+        </TileRow>
       )}
       {picker && <DatePicker {...picker} mode={field.type} onConfirm={confirm} onCancel={close} />}
     </>

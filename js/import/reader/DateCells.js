@@ -1,9 +1,9 @@
 import moment from 'moment';
+import {DAY_MS} from '../../utilities/Dates';
 
 // A wall time is what a clock showed, in milliseconds as if that clock were on UTC.
 // A cell is read to `{wall, timed, offset}`: whether it gave a time of day, and its zone in minutes if it gave one.
 
-export const DAY_MS = 86400000;
 const FIRST_WALL = Date.UTC(1950, 0, 1);
 const END_WALL = Date.UTC(2101, 0, 1);
 const SERIAL_OF_1970 = 25569;

@@ -1,9 +1,7 @@
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../utilities/Dates';
 import {distinct} from '../../utilities/Lists';
-import {DAY_MS, readDate, readTime, spellingOf} from './DateCells';
+import {readDate, readTime, spellingOf} from './DateCells';
 import {bestOf} from './Grid';
-
-const MINUTE_MS = 60000;
-const HOUR_MS = 3600000;
 
 /** The spellings that share one shape, such as 03/04/26. */
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'];

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../controls/Card';
 import {Choices} from '../../controls/Choices';
 import {Field} from '../../controls/Field';
+import {OptionField} from '../../controls/OptionField';
 import {Text} from '../../controls/Text';
 import {formatDay, formatInstant} from '../../locale/Formats';
 import {isoText, readDate} from '../reader/DateCells';
@@ -10,7 +11,6 @@ import {cellsOf} from '../reader/Headings';
 import {fieldLabel, hasDateOrder, needsAnswer, withColumn, withReading, zoneOf} from '../reader/Mapping';
 import {readCell} from '../reader/Rows';
 import {UNITS} from '../reader/ValueCells';
-import {OptionField} from './OptionField';
 import {valueText} from './ValueText';
 
 const EXAMPLE_CELLS = 20;

@@ -4,10 +4,10 @@ import {Board} from '../../controls/Board';
 import {Button} from '../../controls/Button';
 import {ButtonRow} from '../../controls/ButtonRow';
 import {Card} from '../../controls/Card';
+import {OptionField} from '../../controls/OptionField';
 import {useGo} from '../../shell/Go';
 import {joinParts, sameNameKey} from '../../utilities/Text';
 import {withColumn} from '../reader/Mapping';
-import {OptionField} from './OptionField';
 
 const chosenPlace = (places, {place = ''}) => places.find(({name}) => sameNameKey(name) === sameNameKey(place));
 

@@ -2,10 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {Board} from '../../controls/Board';
 import {Card} from '../../controls/Card';
 import {useFeedback} from '../../controls/Feedback';
+import {OptionField} from '../../controls/OptionField';
 import {joinParts} from '../../utilities/Text';
 import {MAX_LEADING_ROWS} from '../reader/Limits';
 import {mapSheet} from '../reader/Mapping';
-import {OptionField} from './OptionField';
 import {sampleText} from './ValueText';
 
 /** The sheet and the heading row. Changing either proposes the columns afresh. */

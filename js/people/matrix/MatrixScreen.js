@@ -4,8 +4,8 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Chip} from '../../controls/Chip';
 import {Dropdown} from '../../controls/Dropdown';
 import {EmptyState} from '../../controls/EmptyState';
-import {FilterRow} from '../../controls/FilterRow';
 import {useMeasuredWidth} from '../../controls/MeasuredWidth';
+import {TileRow} from '../../controls/TileRow';
 import {PagedList} from '../../form/PagedList';
 import {wording} from '../../locale/Locale';
 import {typeOf} from '../../records/Definitions';
@@ -63,7 +63,7 @@ export function MatrixScreen() {
       footer={columns.to > 0 && inView(staff).length < staff.length && <StaffPager {...columns} />}
       top={
         <>
-          <FilterRow>
+          <TileRow>
             <Dropdown
               label={wording(ACTIVITY.label)}
               options={ACTIVITY.options.map((value) => ({value, label: optionLabel(ACTIVITY, value)}))}
@@ -76,7 +76,7 @@ export function MatrixScreen() {
               value={by}
               onChange={setBy}
             />
-          </FilterRow>
+          </TileRow>
           <StaffHeader staff={rows?.length > 0 ? inView(staff) : []} onLayout={onLayout} />
         </>
       }>

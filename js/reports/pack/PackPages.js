@@ -1,6 +1,6 @@
 import {formatCount, formatPeriod} from '../../locale/Formats';
 import {t, wording} from '../../locale/Locale';
-import {clauseNumber, clauseTitle, fullClauseTitle, isUnderClause, parentClause} from '../../records/Clauses';
+import {clauseHeading, clauseNumber, fullClauseTitle, isUnderClause, parentClause} from '../../records/Clauses';
 import {categoryOf} from '../../records/Definitions';
 import {distinct, groupBy} from '../../utilities/Lists';
 import {joinParts} from '../../utilities/Text';
@@ -73,7 +73,7 @@ function clauseRows(plan, {id, sections}, firstPages) {
 /** Lists every second-level or chosen clause, and those below them that have evidence. */
 export function indexPage(plan, {firstPages, fileCount, missing}) {
   const chapters = [...groupBy(plan.clauses, ({id}) => id.split('.')[0])].map(([id, clauses]) => ({
-    heading: `${clauseNumber(id)} ${clauseTitle(id)}`,
+    heading: clauseHeading(id),
     columns: columnsOf({clause: 14, topic: 34, evidence: 40, records: 12}),
     rows: clauses.flatMap((clause) => clauseRows(plan, clause, firstPages)),
   }));

@@ -3,12 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '../../controls/Banner';
 import {Button} from '../../controls/Button';
 import {ItemCard} from '../../controls/ItemCard';
-import {PickerField} from '../../controls/PickerField';
-import {PickerSheet} from '../../controls/PickerSheet';
+import {OptionField} from '../../controls/OptionField';
 import {presetsOn} from '../../form/PeriodPicker';
 import {formatBytes, formatPeriod} from '../../locale/Formats';
 import {errorText} from '../../locale/Locale';
-import {childClauses, clauseIds, clauseNumber, fullClauseTitle} from '../../records/Clauses';
+import {childClauses, clauseHeading, clauseIds, clauseNumber} from '../../records/Clauses';
 import {useGo} from '../../shell/Go';
 import {JobScreen} from '../../shell/JobScreen';
 import {useJob} from '../../shell/JobState';
@@ -31,26 +30,17 @@ export function PackCard() {
 
 function ClausesField({value, onChange}) {
   const {t} = useTranslation();
-  const [isOpen, setOpen] = useState(false);
   return (
-    <>
-      <PickerField
-        label={t('reports.pack.clauses')}
-        text={value.map(clauseNumber).join(', ') || t('reports.pack.allClauses')}
-        help={t('reports.pack.clausesHelp')}
-        onPress={() => setOpen(true)}
-        onClear={value.length > 0 && (() => onChange([]))}
-      />
-      <PickerSheet
-        multiple
-        visible={isOpen}
-        title={t('reports.pack.clauses')}
-        options={clauseIds.map((id) => ({value: id, label: `${clauseNumber(id)} ${fullClauseTitle(id)}`}))}
-        value={value}
-        onChange={(ids) => onChange(clauseIds.filter((id) => ids.includes(id)))}
-        onClose={() => setOpen(false)}
-      />
-    </>
+    <OptionField
+      multiple
+      label={t('reports.pack.clauses')}
+      text={value.map(clauseNumber).join(', ') || t('reports.pack.allClauses')}
+      help={t('reports.pack.clausesHelp')}
+      options={clauseIds.map((id) => ({value: id, label: clauseHeading(id)}))}
+      value={value}
+      onChange={(ids) => onChange(clauseIds.filter((id) => ids.includes(id)))}
+      onClear={value.length > 0 && (() => onChange([]))}
+    />
   );
 }
 

@@ -2,6 +2,7 @@ import {highestFirst} from '../../documents/Versions';
 import {isCarried} from '../../records/Carried';
 import {clauseIds, isUnderClause} from '../../records/Clauses';
 import {typeOf} from '../../records/Definitions';
+import {wantedByType} from '../../records/Evidence';
 import {selectHeaps} from '../../records/EvidenceQueries';
 import {distinct, groupBy, sum} from '../../utilities/Lists';
 import {selectFilesOfTypes} from './PackQueries';
@@ -25,15 +26,12 @@ async function planSection(scope, arm, period) {
 /** `[{id, sections}]`. A section is one type's records under a clause; clauses with the same records share it. */
 async function planClauses(scope, chosen, period) {
   const heaps = await selectHeaps(scope);
-  const heapsOfType = groupBy(heaps, (heap) => heap.type);
   const planned = {};
   const clauses = [];
   for (const id of clauseIds.filter((clause) => chosen.some((ancestor) => isUnderClause(clause, ancestor)))) {
     const sections = [];
-    const own = heaps.filter((heap) => heap.clauses.includes(id));
-    for (const [type, some] of groupBy(own, (heap) => heap.type)) {
-      const shelves = some.length < heapsOfType.get(type).length ? some.flatMap((heap) => heap.shelves) : undefined;
-      sections.push((planned[JSON.stringify([type, shelves])] ??= await planSection(scope, {type, shelves}, period)));
+    for (const {arm} of wantedByType(heaps, (heap) => heap.clauses.includes(id))) {
+      sections.push((planned[JSON.stringify(arm)] ??= await planSection(scope, arm, period)));
     }
     clauses.push({id, sections: sections.filter((section) => section.count > 0)});
   }

@@ -1,8 +1,7 @@
 import {versionInForceOn} from '../../documents/DocumentQueries';
 import {formatDay} from '../../locale/Formats';
 import {t} from '../../locale/Locale';
-import {latestAuthorizations} from '../../people/Authorizations';
-import {mayPerform} from '../../people/Standing';
+import {authorizationsOn} from '../../people/Authorizations';
 import {nameOf, nounOf, textOf} from '../../records/Describe';
 import {addMonths, daysBetween} from '../../utilities/Dates';
 import {chip, isOfTest, lineOf, missing} from '../Lines';
@@ -36,16 +35,12 @@ export async function verification({records}, {test, day}) {
 }
 
 export async function authorized(scope, {test, day}) {
-  const isWanted = (authorization) => mayPerform(authorization, test);
-  const granted = await latestAuthorizations(scope, day, {isWanted, staffOnly: true});
-  const lines = granted
-    .filter(({values}) => values.current)
-    .map((record) =>
-      lineOf(record, [t('trail.since', {day: formatDay(record.day)})], {
-        title: textOf(record, 'person'),
-        chip: chip('done', 'authorized'),
-      }),
-    );
+  const lines = (await authorizationsOn(scope, day, test)).map((record) =>
+    lineOf(record, [t('trail.since', {day: formatDay(record.day)})], {
+      title: textOf(record, 'person'),
+      chip: chip('done', 'authorized'),
+    }),
+  );
   return lines.length > 0 ? lines : [missing('authorized')];
 }
 

@@ -2,7 +2,7 @@
 import {t} from '../../../js/locale/Locale';
 import {clauseIds} from '../../../js/records/Clauses';
 import {categories, typeOf} from '../../../js/records/Definitions';
-import {searchTextOf} from '../../../js/records/SearchIndex';
+import {searchTextOf} from '../../../js/records/SearchText';
 import {rebuildSchedules} from '../../../js/schedules/Planning';
 import {dayOf, latest} from '../../../js/utilities/Dates';
 import {distinct} from '../../../js/utilities/Lists';
