@@ -19,12 +19,13 @@ export const sealedSize = (contentSize) =>
 
 /** Exactly `length` bytes, from a `next(most, offset)` that may give fewer at a time. */
 export async function gather(next, length) {
-  const bytes = new Uint8Array(length);
+  let bytes = new Uint8Array();
   for (let offset = 0; offset < length;) {
     const part = await next(length - offset, offset);
     if (part.length === length) {
       return part;
     }
+    bytes = offset === 0 ? new Uint8Array(length) : bytes;
     bytes.set(part, offset);
     offset += part.length;
   }
