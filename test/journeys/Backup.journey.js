@@ -1,9 +1,11 @@
+import {startBackup, unlock} from './support/BackupSteps';
 import {expect, test} from './support/Journey';
 import {
   addDevice,
   addOperator,
   button,
   card,
+  expectTile,
   goHome,
   leaveBy,
   openCategory,
@@ -15,14 +17,7 @@ import {
   type,
 } from './support/Steps';
 
-const PASSPHRASE = 'correct horse battery';
 const DAMAGED = 'Passphrase incorrect or file damaged';
-
-async function startBackup(page) {
-  await type(page, 'Passphrase', PASSPHRASE);
-  await type(page, 'Passphrase again', PASSPHRASE);
-  await tap(page, 'Create backup');
-}
 
 async function backUpLabWithCentrifuge(page, phone) {
   await setUpLab(page, phone);
@@ -33,12 +28,6 @@ async function backUpLabWithCentrifuge(page, phone) {
   const file = await phone.catchShared(() => tap(page, 'Save to files'));
   await leaveBy(page, 'Done');
   return {...file, mime: 'application/octet-stream'};
-}
-
-async function unlock(page, phone, file, {passphrase = PASSPHRASE, action = 'Open backup'} = {}) {
-  await phone.chooseFile(file, () => tap(page, /^Choose (another )?file$/));
-  await type(page, 'Passphrase', passphrase);
-  await tap(page, action);
 }
 
 async function deleteCentrifuge(page) {
@@ -52,11 +41,6 @@ async function deleteCentrifuge(page) {
   await type(page, 'Reason', 'Entered twice');
   await page.getByRole('dialog').getByRole('button', {name: 'Delete'}).click();
   await expect(row).toHaveCount(0);
-}
-
-async function expectDevices(page, count) {
-  await goHome(page, 'Registration');
-  await expect(card(page, `Equipment register, ${count} record`)).toBeVisible();
 }
 
 /** Relaunches with the database gone or, when `garbled`, overwritten past its header. */
@@ -87,7 +71,7 @@ test('Acceptance 9: a deleted record is back after a restore', async ({page, pho
   await tap(page, 'Replace');
 
   await expect(card(page, 'Restore a backup')).toBeVisible();
-  await expectDevices(page, 1);
+  await expectTile(page, 'Equipment register', 1);
   await page.reload();
   await openCategory(page, 'Equipment register');
   await expect(card(page, 'Centrifuge')).toBeVisible();
@@ -106,7 +90,7 @@ test('Acceptance 10: a wrong passphrase gives an error and changes nothing', asy
 
   await expect(shown(page, DAMAGED)).toBeVisible();
   await expect(button(page, 'Restore this backup')).toHaveCount(0);
-  await expectDevices(page, 2);
+  await expectTile(page, 'Equipment register', 2);
   expect(await rows()).toEqual(before);
 });
 
@@ -141,7 +125,7 @@ test('checking a backup tells a damaged copy from a sound one', async ({page, ph
   await unlock(page, phone, file, {action: 'Check backup'});
 
   await expect(shown(page, 'This backup can be restored')).toBeVisible();
-  await expectDevices(page, 2);
+  await expectTile(page, 'Equipment register', 2);
 });
 
 test('a new phone takes over a lab from First run, and asks who is signing', async ({page, phone}) => {
@@ -155,7 +139,7 @@ test('a new phone takes over a lab from First run, and asks who is signing', asy
 
   await page.getByRole('dialog', {name: 'Who is signing?'}).getByRole('radio', {name: 'Maya Okafor'}).click();
   await expect(card(page, 'Switch operator, now Maya Okafor')).toBeVisible();
-  await expectDevices(page, 1);
+  await expectTile(page, 'Equipment register', 1);
 });
 
 test('a database that will not open is kept aside, and a backup takes its place', async ({page, phone}) => {
@@ -169,7 +153,7 @@ test('a database that will not open is kept aside, and a backup takes its place'
   await tap(page, 'Replace');
 
   await expect(page.getByRole('heading', {name: 'Workbench'})).toBeVisible();
-  await expectDevices(page, 1);
+  await expectTile(page, 'Equipment register', 1);
   expect(await page.evaluate(() => window.standIns.files.list('data/unreadable'))).toHaveLength(1);
 });
 

@@ -12,6 +12,7 @@ import {
   openCategory,
   pick,
   save,
+  setDate,
   setUpLab,
   shown,
   sign,
@@ -32,8 +33,7 @@ async function moveIn(page, phone, fileName, since, docType) {
   if (docType) {
     await choose(page, 'Type', docType);
   }
-  await card(page, 'In force since').click();
-  await phone.pickDate(since);
+  await setDate(page, 'In force since', since);
   await save(page);
 }
 

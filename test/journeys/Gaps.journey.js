@@ -1,6 +1,6 @@
 import {addFridges} from './support/BenchSteps';
 import {expect, test} from './support/Journey';
-import {card, pick, save, setUpLab, shown, type} from './support/Steps';
+import {card, pick, save, setDate, setUpLab, shown, type} from './support/Steps';
 
 test('the gap finder counts down to an assessment, and a finding that is mended is gone', async ({page, phone}) => {
   const heading = (name) => page.getByRole('heading', {name});
@@ -14,8 +14,7 @@ test('the gap finder counts down to an assessment, and a finding that is mended 
 
   await card(page, 'No assessment is planned').click();
   await page.getByRole('textbox').first().fill('National Accreditation Service');
-  await card(page, 'Planned for').click();
-  await phone.pickDate('2026-04-16');
+  await setDate(page, 'Planned for', '2026-04-16');
   await save(page);
   await expect(card(page, 'Assessment in 42 days')).toBeVisible();
 

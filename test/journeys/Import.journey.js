@@ -4,8 +4,9 @@ import {
   button,
   card,
   choose,
-  goHome,
+  expectTile,
   openCategory,
+  openSetting,
   pick,
   save,
   setUpLab,
@@ -20,14 +21,8 @@ const chooseFile = (page, phone, name, lines) =>
   phone.chooseFile({name, mime: 'text/csv', bytes: lines.join('\r\n')}, () => tap(page, 'Choose a file'));
 
 async function openImport(page, what) {
-  await goHome(page, 'Settings');
-  await card(page, 'Import spreadsheets').click();
+  await openSetting(page, 'Import spreadsheets');
   await choose(page, 'What does the file hold?', what);
-}
-
-async function expectTile(page, title, count) {
-  await goHome(page, 'Registration');
-  await expect(card(page, `${title}, ${count} record`)).toBeVisible();
 }
 
 test.use({timezoneId: 'Europe/Berlin'});

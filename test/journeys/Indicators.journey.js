@@ -1,5 +1,5 @@
 import {expect, test} from './support/Journey';
-import {card, choose, goBack, openCategory, save, setUpLab, shown, tap, type} from './support/Steps';
+import {card, choose, goBack, openCategory, save, setDate, setUpLab, shown, tap, type} from './support/Steps';
 
 test('a missed target needs an action, and shows on the indicator’s trend', async ({page, phone}) => {
   await setUpLab(page, phone);
@@ -32,8 +32,7 @@ test('an EQA round goes from its closing date to its score', async ({page, phone
   await tap(page, 'Add round');
   await type(page, 'Analyte or panel', 'Blood gases');
   await type(page, 'Scheme provider', 'Meridian');
-  await card(page, 'Closing date').click();
-  await phone.pickDate('2026-03-19');
+  await setDate(page, 'Closing date', '2026-03-19');
   await save(page);
   await expect(card(page, 'Blood gases')).toHaveAccessibleName(/19 Mar 2026.*days left/);
 

@@ -1,7 +1,19 @@
 import {addDays, dayOf} from '../../js/utilities/Dates';
 import clauses from '../../json/clauses.json';
 import {expect, test} from './support/Journey';
-import {addDevice, button, card, goBack, goHome, pick, setUpLab, shown, tap} from './support/Steps';
+import {
+  addDevice,
+  button,
+  card,
+  goBack,
+  goHome,
+  openSetting,
+  pick,
+  setDate,
+  setUpLab,
+  shown,
+  tap,
+} from './support/Steps';
 import {routesOf, TOUR, walk} from './support/Tour';
 
 const EDIT_VERBS =
@@ -67,8 +79,7 @@ test('a handed-over phone shows only Inspection and no export, until a long pres
   }
 
   await phone.openDemo();
-  await goHome(page, 'Settings');
-  await card(page, 'Hand to inspector').click();
+  await openSetting(page, 'Hand to inspector');
   await tap(page, 'Hand over');
   await expect(bar).toBeVisible();
 
@@ -114,8 +125,7 @@ test('each line of a vertical audit opens its evidence, as it stood on that day'
   await expect(card(page, 'SOP-021, version 3')).toBeVisible();
   await expect(shown(page, 'Missing')).toBeHidden();
 
-  await card(page, 'Day').click();
-  await phone.pickDate(addDays(dayOf(new Date()), -200));
+  await setDate(page, 'Day', addDays(dayOf(new Date()), -200));
   for (const [line, evidence] of Object.entries({
     'SOP-021, version 2': 'Obsolete. Do not use.',
     Calibration: 'Manufacturer’s calibrators',

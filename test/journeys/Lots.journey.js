@@ -1,5 +1,5 @@
 import {expect, test} from './support/Journey';
-import {button, card, choose, goBack, openCategory, save, setUpLab, shown, tap, type} from './support/Steps';
+import {button, card, choose, goBack, openCategory, save, setDate, setUpLab, shown, tap, type} from './support/Steps';
 
 async function receiveLot(page, phone, expiry) {
   await page.clock.install({time: new Date(2027, 0, 7, 10)});
@@ -8,8 +8,7 @@ async function receiveLot(page, phone, expiry) {
   await tap(page, 'Add');
   await type(page, 'Name', 'ALT reagent');
   await type(page, 'Lot number', '24K118');
-  await card(page, 'Expiry date').click();
-  await phone.pickDate(expiry);
+  await setDate(page, 'Expiry date', expiry);
   await save(page);
 }
 

@@ -8,6 +8,7 @@ import {
   openCategory,
   pick,
   save,
+  setDate,
   setUpLab,
   shown,
   tap,
@@ -125,8 +126,7 @@ test('a management review lists its actions', async ({page, phone}) => {
   await tap(page, 'Add action');
   await type(page, 'Action', 'Fit fridge alarms');
   await pick(page, 'Owner', 'Maya Okafor');
-  await card(page, 'Due on').click();
-  await phone.pickDate('2040-01-31');
+  await setDate(page, 'Due on', '2040-01-31');
   await save(page);
 
   await expect(card(page, 'Fit fridge alarms')).toHaveAccessibleName(/31 Jan 2040.*Open/);

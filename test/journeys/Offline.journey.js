@@ -1,4 +1,5 @@
 import {drawFloorPlan} from '../../dev/demo/FloorPlan';
+import {startBackup, unlock} from './support/BackupSteps';
 import {addFridges, addGlucoseTarget, tapKeys} from './support/BenchSteps';
 import {expect, test} from './support/Journey';
 import {
@@ -15,10 +16,7 @@ import {
   sign,
   startLab,
   tap,
-  type,
 } from './support/Steps';
-
-const PASSPHRASE = 'correct horse battery';
 
 const FEATURES = {
   async 'a record with a photo'(page, phone) {
@@ -81,15 +79,11 @@ const FEATURES = {
 
   async 'a backup and its restore'(page, phone) {
     await openSetting(page, 'Back up');
-    await type(page, 'Passphrase', PASSPHRASE);
-    await type(page, 'Passphrase again', PASSPHRASE);
-    await tap(page, 'Create backup');
+    await startBackup(page);
     const backup = await phone.catchShared(() => tap(page, 'Save to files'));
     await leaveBy(page, 'Done');
     await openSetting(page, 'Restore a backup');
-    await phone.chooseFile({...backup, mime: 'application/octet-stream'}, () => tap(page, 'Choose file'));
-    await type(page, 'Passphrase', PASSPHRASE);
-    await tap(page, 'Open backup');
+    await unlock(page, phone, {...backup, mime: 'application/octet-stream'});
     await tap(page, 'Restore this backup');
     await tap(page, 'Replace');
     await expect(shown(page, 'Backup restored')).toBeVisible();

@@ -1,16 +1,26 @@
 import {expect, test} from './support/Journey';
-import {addDevice, button, card, choose, goBack, goHome, pick, save, setUpLab, shown, tap, type} from './support/Steps';
+import {
+  addDevice,
+  button,
+  card,
+  choose,
+  goBack,
+  goHome,
+  pick,
+  save,
+  setDate,
+  setUpLab,
+  shown,
+  tap,
+  type,
+} from './support/Steps';
 
 test('a POCT device goes from not ready to ready, one condition at a time', async ({page, phone}) => {
-  const setDate = async (label, day) => {
-    await card(page, label).click();
-    await phone.pickDate(day);
-  };
   await page.clock.install({time: new Date(2026, 2, 5, 10)});
   await setUpLab(page, phone);
   await addDevice(page, {assetNo: 'EQ-41', name: 'Glucose meter'}, async () => {
     await type(page, 'Calibration interval', '30');
-    await setDate('Last calibrated', '2026-01-01');
+    await setDate(page, 'Last calibrated', '2026-01-01');
     await choose(page, 'Point-of-care (POCT) device', 'Yes');
   });
   await card(page, 'Glucose meter').click();
@@ -42,7 +52,7 @@ test('a POCT device goes from not ready to ready, one condition at a time', asyn
   await type(page, 'Title', 'Bedside glucose');
   await choose(page, 'Type', 'SOP');
   await type(page, 'Version', '2');
-  await setDate('In force since', '2026-01-06');
+  await setDate(page, 'In force since', '2026-01-06');
   await save(page);
   await save(page);
   await expect(shown(page, '1 of 1 device ready')).toBeVisible();

@@ -11,6 +11,7 @@ import {
   openCategory,
   pick,
   save,
+  setDate,
   setUpLab,
   shown,
   tap,
@@ -114,7 +115,7 @@ test('an instrument that is out of service says so before anything is typed', as
   await expect(page.getByRole('heading', {name: 'Analyser A'})).toBeVisible();
 });
 
-test('a back-dated result rejects the next one, which asks for its note on the Workbench', async ({page, phone}) => {
+test('a back-dated result rejects the next one, which asks for its note on the Workbench', async ({page}) => {
   await addGlucoseTarget(page, LEVEL_1);
   await openCategory(page, 'Internal quality control');
   await card(page, 'Enter a run').click();
@@ -126,8 +127,7 @@ test('a back-dated result rejects the next one, which asks for its note on the W
   await type(page, 'Result', '104');
   await expect(shown(page, /^Accepted$/)).toBeVisible();
   await type(page, 'Result', '104.5');
-  await card(page, 'Run at').click();
-  await phone.pickDate('2025-05-02T08:00');
+  await setDate(page, 'Run at', '2025-05-02T08:00');
   await expect(shown(page, 'Warning · 1-2s')).toBeVisible();
   await save(page);
 

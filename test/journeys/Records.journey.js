@@ -9,6 +9,7 @@ import {
   goBack,
   goHome,
   openCategory,
+  openSetting,
   pick,
   save,
   setUpLab,
@@ -145,8 +146,7 @@ test('search forgives a typo, and a swiped row is deleted with a reason', async 
   await page.getByRole('dialog').getByRole('button', {name: 'Delete'}).click();
   await expect(shown(page, 'No records match')).toBeVisible();
 
-  await goHome(page, 'Settings');
-  await card(page, 'Audit log').click();
+  await openSetting(page, 'Audit log');
   await expect(button(page, /^Deleted.*Centrifuge.*Reason: Entered twice/)).toBeVisible();
 });
 

@@ -11,6 +11,7 @@ import {
   choose,
   goHome,
   openCategory,
+  openSetting,
   pick,
   save,
   setUpLab,
@@ -47,8 +48,7 @@ test('every report prints to PDF with users’ text as typed, and a list’s hea
   }
 
   await phone.openDemo();
-  await goHome(page, 'Settings');
-  await card(page, 'Department').click();
+  await openSetting(page, 'Department');
   await type(page, 'Department name', HOSTILE);
   await save(page);
 
@@ -96,8 +96,7 @@ test('a record leaves as a CSV and in an evidence pack, which opens offline with
   const certificate = {name: '证书 #1 (100%).txt', mime: 'text/plain', bytes: 'Calibrated and found good'};
   await setUpLab(page, phone);
   await context.setOffline(true);
-  await goHome(page, 'Settings');
-  await card(page, 'Evidence pack').click();
+  await openSetting(page, 'Evidence pack');
   await expect(shown(page, 'These clauses have no records in this period')).toBeVisible();
   await expect(button(page, 'Make pack')).toBeDisabled();
 
@@ -112,8 +111,7 @@ test('a record leaves as a CSV and in an evidence pack, which opens offline with
   expect(csvRows(csv.bytes)).toMatchObject([{'Asset number': "'=1+1", Name: HOSTILE}]);
   await expect(exportSheet(page)).toBeHidden();
 
-  await goHome(page, 'Settings');
-  await card(page, 'Evidence pack').click();
+  await openSetting(page, 'Evidence pack');
   await expect(shown(page, 'The pack is not encrypted')).toBeVisible();
   await card(page, 'Clauses').click();
   await page.getByRole('checkbox', {name: '§6.4 Equipment'}).click();

@@ -1,10 +1,9 @@
 import {expect, test} from './support/Journey';
-import {card, choose, goHome, save, setUpLab, shown, tap} from './support/Steps';
+import {choose, openSetting, save, setUpLab, shown, tap} from './support/Steps';
 
 test('the phone is checked, and the result is logged as a system validation', async ({page, phone}) => {
   await setUpLab(page, phone);
-  await goHome(page, 'Settings');
-  await card(page, 'Check this phone').click();
+  await openSetting(page, 'Check this phone');
 
   const trialPage = await phone.catchOpened(() => tap(page, 'Run the checks'));
   await expect(trialPage.getByText('冰箱')).toBeVisible();

@@ -10,6 +10,7 @@ import {
   openTab,
   pick,
   save,
+  setDate,
   setUpLab,
   shown,
   tap,
@@ -25,11 +26,10 @@ async function startAt(page, phone, time) {
 
 const board = (page, title) => page.getByRole('heading', {name: title, exact: true}).locator('../../..');
 
-async function addBalance(page, phone, lastCalibrated) {
+async function addBalance(page, lastCalibrated) {
   await addDevice(page, {assetNo: 'EQ-7', name: 'Balance'}, async () => {
     await type(page, 'Calibration interval', '365');
-    await card(page, 'Last calibrat').click();
-    await phone.pickDate(lastCalibrated);
+    await setDate(page, 'Last calibrat', lastCalibrated);
   });
   await goHome(page, 'Workbench');
 }
@@ -52,7 +52,7 @@ test('Acceptance 7: an overdue calibration is logged from the Workbench and gets
   phone,
 }) => {
   await startAt(page, phone, '10:00');
-  await addBalance(page, phone, '2025-03-04');
+  await addBalance(page, '2025-03-04');
   await card(board(page, 'Overdue'), 'Calibration, Balance · EQ-7, Due 4 Mar, 1 day').click();
   await expect(card(page, 'Equipment, Balance')).toBeVisible();
   await choose(page, 'Outcome', 'Pass');
@@ -70,7 +70,7 @@ test('Acceptance 11: denied notifications show a banner and change nothing else'
   await phone.denyNotifications();
   await phone.open('/');
   await expect(shown(page, 'Reminders are off')).toBeVisible();
-  await addBalance(page, phone, '2025-03-20');
+  await addBalance(page, '2025-03-20');
   await expect(card(board(page, 'Expiring in 30 days'), 'Calibration, Balance')).toContainText('15 days');
   expect(await phone.reminders()).toEqual([]);
 
@@ -93,7 +93,7 @@ test('tapping a reminder opens the Workbench', async ({page, phone}) => {
 
 test('what was due becomes overdue at midnight with the app open', async ({page, phone}) => {
   await startAt(page, phone, '23:30');
-  await addBalance(page, phone, '2025-03-05');
+  await addBalance(page, '2025-03-05');
   await expect(card(board(page, 'Today'), 'Calibration, Balance')).toContainText('Pending');
 
   await page.clock.fastForward('30:00');

@@ -1,5 +1,5 @@
 import {expect, test} from './support/Journey';
-import {addDevice, button, card, goHome, save, setUpLab, shown, tap} from './support/Steps';
+import {addDevice, button, goHome, save, setDate, setUpLab, shown, tap} from './support/Steps';
 
 test('a record entered while the clock ran a year ahead is pointed out until it is corrected', async ({
   page,
@@ -15,8 +15,7 @@ test('a record entered while the clock ran a year ahead is pointed out until it 
 
   await tap(page, 'Open the record');
   await tap(page, 'Edit');
-  await card(page, 'Date and time').click();
-  await phone.pickDate('2026-03-05T10:00');
+  await setDate(page, 'Date and time', '2026-03-05T10:00');
   await save(page);
   await goHome(page, 'Workbench');
 

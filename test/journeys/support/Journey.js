@@ -61,12 +61,6 @@ function createPhone(page) {
       await tab.waitForLoadState();
       return tab;
     },
-    /** Answers the open date picker with `2026-03-05` or `2026-03-05T09:30`. */
-    async pickDate(value) {
-      const dialog = page.getByRole('dialog', {name: 'Choose a day'});
-      await dialog.getByLabel('Date').fill(value);
-      await dialog.getByRole('button', {name: 'OK'}).click();
-    },
   };
 }
 

@@ -28,6 +28,14 @@ export async function pick(page, label, option) {
   await page.getByRole('dialog').getByRole('radio', {name: option}).click();
 }
 
+/** Gives a date field `2026-03-05` or `2026-03-05T09:30`. */
+export async function setDate(page, label, value) {
+  await card(page, label).click();
+  const dialog = page.getByRole('dialog', {name: 'Choose a day'});
+  await dialog.getByLabel('Date').fill(value);
+  await dialog.getByRole('button', {name: 'OK'}).click();
+}
+
 /** Does something that leaves the screen, and waits until it has gone. */
 export async function leaveBy(page, name) {
   const control = await button(page, name).elementHandle();
@@ -114,4 +122,9 @@ export async function addDevice(page, {assetNo, name}, fillMore) {
   await type(page, 'Name', name);
   await fillMore?.();
   await save(page);
+}
+
+export async function expectTile(page, title, count) {
+  await goHome(page, 'Registration');
+  await expect(card(page, `${title}, ${count} record`)).toBeVisible();
 }
