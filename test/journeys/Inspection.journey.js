@@ -18,11 +18,9 @@ import {routesOf, TOUR, walk} from './support/Tour';
 
 const EDIT_VERBS =
   `Accept Acknowledge Add Approve Camera Change Delete Edit Enter Files Finish Import Log Mark Move Obsolete
-  Photos Pin Publish Raise Record Reject Remove Renew Replace Report Retire Return Reviewed Revise Revoke Save Sign Start
+  Photos Pin Publish Raise Record Reject Remove Renew Replace Report Retire Return Reviewed Revise Revoke Save Say Sign Start
   Submit Use`.split(/\s+/);
-
-// A card's name has a comma after its title, which tells "Report events, 2" from "Report a fault".
-const EDIT_CONTROLS = new RegExp(`^(${EDIT_VERBS.join('|')})\\b[^,]*$|^(Close non|Open lot|Reviewed,)|Switch operator`);
+const EDIT_CONTROLS = new RegExp(`^(${EDIT_VERBS.join('|')})\\b|^(Close non|Open lot)|Switch operator`);
 
 const leadsToReport = (stop) =>
   routesOf(stop).some((route) => ['Trail', 'EnvironmentChart', 'Equipment', 'QcChart'].includes(route));
