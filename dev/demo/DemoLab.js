@@ -14,6 +14,7 @@ import {qcChapter} from './chapters/Qc';
 import {shiftsChapter} from './chapters/Shifts';
 
 const DAYS = 365;
+const SEED = 15189;
 
 // A chapter has `begin(story)`, run on the eve of the year, and `eachDay(story)`, run at the end of each of its days.
 const chapters = [
@@ -33,7 +34,7 @@ const chapters = [
 export async function buildDemoLab(device, onProgress) {
   const present = device.clock.now();
   const lab = await openLab(device);
-  const story = {lab, chance: createChance(15189)};
+  const story = {lab, chance: createChance(SEED)};
 
   function turnTo(daysAgo) {
     const day = addDays(dayOf(present), -daysAgo);
@@ -43,16 +44,21 @@ export async function buildDemoLab(device, onProgress) {
     Object.assign(story, {day, daysAgo, at});
   }
 
+  // Each chapter draws its own numbers, so that one that follows the calendar cannot change another's results.
+  const chances = new Map(chapters.map((chapter) => [chapter, createChance(SEED)]));
+  async function tell(part) {
+    for (const chapter of chapters) {
+      story.chance = chances.get(chapter);
+      await chapter[part]?.(story);
+    }
+  }
+
   turnTo(DAYS + 1);
   await addCast(story);
-  for (const chapter of chapters) {
-    await chapter.begin?.(story);
-  }
+  await tell('begin');
   for (let daysAgo = DAYS; daysAgo >= 0; daysAgo--) {
     turnTo(daysAgo);
-    for (const chapter of chapters) {
-      await chapter.eachDay?.(story);
-    }
+    await tell('eachDay');
     await onProgress(1 - daysAgo / DAYS);
   }
   await lab.operators.switchTo(story.staff.maya.id);
