@@ -17,7 +17,7 @@ export const readingRules = {
   check: refuseAfterEnd('limit', 'environment.limitEnded'),
 
   derive(scope, reading, previous) {
-    const limit = yardstickOf(reading, 'limit');
+    const limit = yardstickOf(reading, 'limit', scope.today);
     if (!limit) {
       return {limitMin: null, limitMax: null, judgement: null};
     }

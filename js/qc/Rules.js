@@ -15,7 +15,7 @@ export const resultRules = {
   afterWrite: rejudge,
 
   async derive(scope, result, previous) {
-    const target = yardstickOf(result, 'series');
+    const target = yardstickOf(result, 'series', scope.today);
     if (!target || !result.values.value) {
       return {z: null, violations: null, accepted: null, ruleHits: null};
     }

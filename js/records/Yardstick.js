@@ -4,8 +4,12 @@ import {valuesOn} from './Dated';
 // A yardstick is the dated record that an entry is judged by: a reading's limit or a result's QC series.
 // `key` is the entry's link to it.
 
-/** The yardstick's values on the entry's own day. */
-export const yardstickOf = ({links, day}, key) => (links[key]?.values.periods ? valuesOn(links[key], day) : undefined);
+/** The yardstick's values on the entry's own day. Today's are its present ones, even if a wrong clock dated them later. */
+export function yardstickOf({links, day}, key, today) {
+  if (links[key]?.values.periods) {
+    return valuesOn(links[key], day === today ? links[key].values.periods.at(-1).from : day);
+  }
+}
 
 /** Whether an edit leaves an entry on the same yardstick and day, so that it keeps what it was judged by. */
 export const staysPut = (entry, previous, key) =>
