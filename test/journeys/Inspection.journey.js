@@ -1,4 +1,3 @@
-import {addDays, dayOf} from '../../js/utilities/Dates';
 import clauses from '../../json/clauses.json';
 import {expect, test} from './support/Journey';
 import {
@@ -123,7 +122,7 @@ test('each line of a vertical audit opens its evidence, as it stood on that day'
   await expect(card(page, 'SOP-021, version 3')).toBeVisible();
   await expect(shown(page, 'Missing')).toBeHidden();
 
-  await setDate(page, 'Day', addDays(dayOf(new Date()), -200));
+  await setDate(page, 'Day', '2026-06-21');
   for (const [line, evidence] of Object.entries({
     'SOP-021, version 2': 'Obsolete. Do not use.',
     Calibration: 'Manufacturer’s calibrators',

@@ -2,6 +2,7 @@ import {readFile} from 'node:fs/promises';
 import {test as base, expect} from '@playwright/test';
 import {openDemo} from './DemoCopy';
 
+const DEMO_TIME = new Date(2027, 0, 7, 20);
 const NO_PAGE_LIMIT = 4294967294;
 
 /** What a person does to the phone around the app, through the stand-ins that dev/index.js exposes. */
@@ -30,7 +31,10 @@ function createPhone(page) {
   return {
     sql,
     open,
-    openDemo: () => openDemo({open, withDevice}, base.info().project.outputDir),
+    async openDemo() {
+      await page.clock.install({time: DEMO_TIME});
+      await openDemo({open, withDevice}, base.info().project.outputDir);
+    },
     /** Packs the database into the smallest pages and allows no more, so a row over 512 bytes cannot fit. */
     async fillDisk() {
       await sql('PRAGMA page_size = 512');
