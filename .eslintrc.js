@@ -1,7 +1,7 @@
 // Folders of js/, from the top down. The files directly in js/ sit above them all.
 const LAYERS = [
   ['workbench', 'registration', 'inspection', 'settings'],
-  ['import', 'backup', 'reports', 'gaps', 'poct', 'trail', 'selfcheck'],
+  ['import', 'backup', 'reports', 'gaps', 'poct', 'verticalAudit', 'selfcheck'],
   [
     'documents',
     'equipment',

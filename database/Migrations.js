@@ -1,5 +1,6 @@
 import {recordTables} from './001-first-schema/Records';
 import {scheduleTables} from './001-first-schema/Schedules';
+import {filingKeys} from './002-FilingKeys';
 
 /** Each migration is a list of single statements. A database's `user_version` is how many it has had. */
-export const migrations = [[...recordTables, ...scheduleTables]];
+export const migrations = [[...recordTables, ...scheduleTables], filingKeys];

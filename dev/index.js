@@ -3,8 +3,17 @@ import {createRoot} from 'react-dom/client';
 import {App} from '../js/App';
 import {screens} from '../js/Screens';
 import {loadFonts} from './page/Fonts';
-import {Notice} from './page/Notice';
 import {createBrowserDevice} from './standins/browser/BrowserDevice';
+
+function Notice({title, text, progress}) {
+  return (
+    <main className="notice">
+      <h1>{title}</h1>
+      <p>{text}</p>
+      {progress !== undefined && <progress aria-label={title} value={progress} />}
+    </main>
+  );
+}
 
 const DEMO_BUILT = 'demo.built';
 

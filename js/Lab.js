@@ -1,14 +1,14 @@
-import {createAttachments, sweepFiles} from './records/Attachments';
+import {subjects} from './Features';
+import {createAttachments, sweepFiles} from './records/attachments/Attachments';
 import {createDrafts} from './records/Drafts';
-import {createEvidence} from './records/Evidence';
-import {createHistory} from './records/History';
+import {createEvidence} from './records/evidence/Evidence';
+import {createHistory} from './records/history/History';
 import {openLabStore} from './records/LabStore';
-import {createOperators} from './records/Operators';
+import {createOperators} from './records/operators/Operators';
 import {createRecords} from './records/Records';
 import {createScopes, indexRules} from './records/Scopes';
 import {createSettings} from './records/Settings';
 import {openDatabase} from './store/Database';
-import {subjects} from './Subjects';
 
 const services = [
   ['records', createRecords],

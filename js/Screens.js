@@ -16,7 +16,7 @@ import {registrationScreens} from './registration/Screens';
 import {reportsScreens} from './reports/Screens';
 import {selfcheckScreens} from './selfcheck/Screens';
 import {settingsScreens} from './settings/Screens';
-import {trailScreens} from './trail/Screens';
+import {verticalAuditScreens} from './verticalAudit/Screens';
 import {workbenchScreens} from './workbench/Screens';
 
 // Parts appear in a slot in this order.
@@ -39,7 +39,7 @@ const features = [
   backupScreens,
   reportsScreens,
   gapsScreens,
-  trailScreens,
+  verticalAuditScreens,
   selfcheckScreens,
 ];
 

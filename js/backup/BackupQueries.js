@@ -1,5 +1,5 @@
-import {categories} from '../records/Definitions';
-import {countsByCategory} from '../records/RecordQueries';
+import {categories} from '../records/definitions/Definitions';
+import {countsByCategory} from '../records/reading/RecordQueries';
 import {readMeta, writeMeta} from '../store/Meta';
 import {sum} from '../utilities/Lists';
 

@@ -23,7 +23,7 @@ export async function rescueFromBackup(device, source, job) {
     const manifest = await stageBackup(device, source, () => 0, job);
     const now = clock.now().toISOString();
     await withStagedDatabase(device, ({sql}) =>
-      inTransaction(sql, () => adopt({sql, now}, {manifest, id, unwanted: []})),
+      inTransaction(sql, () => adopt({sql, now}, {manifest, id, toDelete: []})),
     );
     await files.move(STAGED_DATABASE, `${READY}/${id}`);
     await moveIfThere(files, DATABASE_PATH, keptAside(id));

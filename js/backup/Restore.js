@@ -1,10 +1,10 @@
 import {lastNumbers, skipNumbers} from '../nonconformities/Numbering';
-import {selectOperators} from '../records/OperatorQueries';
+import {selectOperators} from '../records/operators/OperatorQueries';
 import {rebuildSchedules} from '../schedules/Planning';
 import {discard} from '../utilities/Jobs';
 import {copyTables, databaseSize} from './BackupQueries';
+import {ownAttachmentPaths, runPendingDeletions, setPendingDeletions} from './PendingDeletions';
 import {adopt, placeAttachments, restoredFolder, stageBackup, STAGED_DATABASE, STAGING} from './Staging';
-import {markUnwanted, ownAttachmentPaths, sweepUnwanted} from './Unwanted';
 
 const ALIAS = 'staged';
 
@@ -20,16 +20,16 @@ const detach = ({database}) =>
     Promise.allSettled([sql('PRAGMA foreign_keys = ON'), connection.detach(ALIAS)]),
   );
 
-/** The one transaction. Until it commits the new attachments are the unwanted ones, and afterwards the old are. */
+/** The one transaction. Until it commits the new attachments are the ones to delete, and afterwards the old are. */
 async function switchOver(lab, manifest) {
   const id = lab.device.crypto.randomId();
   const {operator, operators} = lab.store.getState();
-  await markUnwanted(lab.database, [restoredFolder(id)]);
+  await setPendingDeletions(lab.database, [restoredFolder(id)]);
   await placeAttachments(lab.device.files, id);
   await attach(lab);
 
   return lab.write(async (scope) => {
-    const unwanted = await ownAttachmentPaths(scope);
+    const toDelete = await ownAttachmentPaths(scope);
     const usedNumbers = await lastNumbers(scope);
     await copyTables(scope, ALIAS);
     const isSameLab = (await selectOperators(scope)).some((restored) =>
@@ -39,7 +39,7 @@ async function switchOver(lab, manifest) {
       await skipNumbers(scope, usedNumbers);
     }
     await rebuildSchedules(scope);
-    return adopt(scope, {manifest, id, unwanted, operator});
+    return adopt(scope, {manifest, id, toDelete, operator});
   });
 }
 
@@ -47,7 +47,7 @@ async function switchOver(lab, manifest) {
 export async function restoreBackup(lab, source, job) {
   // The last restore may have failed to clear up.
   await detach(lab);
-  await sweepUnwanted(lab);
+  await runPendingDeletions(lab);
   try {
     // SQLite keeps the old pages in its journal while it writes the new.
     const journal = await lab.read(databaseSize);
@@ -56,6 +56,6 @@ export async function restoreBackup(lab, source, job) {
     await Promise.allSettled([lab.operators.switchTo(signer?.id)]);
   } finally {
     await detach(lab);
-    await Promise.allSettled([discard(lab.device.files, STAGING), sweepUnwanted(lab)]);
+    await Promise.allSettled([discard(lab.device.files, STAGING), runPendingDeletions(lab)]);
   }
 }

@@ -1,6 +1,6 @@
 import {BackupScreen} from './BackupScreen';
 import {CheckScreen} from './CheckScreen';
-import {BackupDueBanner, FirstRunCard, RescueCard, SettingsCards} from './Entrances';
+import {BackupDueBanner, FirstRunCard, RescueCard, SettingsCards} from './EntryPoints';
 import {RestoreScreen} from './RestoreScreen';
 
 export const backupScreens = {

@@ -1,10 +1,10 @@
 import {formatInstant} from '../locale/Formats';
 import {t} from '../locale/Locale';
-import {switchAttachmentFolder} from '../records/AttachmentQueries';
-import {lastAuditSeq, writeAudit} from '../records/AuditQueries';
-import {allTypes} from '../records/Definitions';
-import {selectOperators} from '../records/OperatorQueries';
-import {operatorNamed} from '../records/Operators';
+import {switchAttachmentFolder} from '../records/attachments/AttachmentQueries';
+import {allTypes} from '../records/definitions/Definitions';
+import {lastAuditSeq, writeAudit} from '../records/history/AuditQueries';
+import {selectOperators} from '../records/operators/OperatorQueries';
+import {operatorNamed} from '../records/operators/Operators';
 import {stageSettings} from '../records/Settings';
 import {isIntact, openDatabase, SCHEMA_VERSION} from '../store/Database';
 import {RuleError} from '../utilities/Errors';
@@ -12,8 +12,8 @@ import {beginLastStage, beginStage, discard, requireRoom} from '../utilities/Job
 import {openArchive, sizeOfFiles} from './Archive';
 import {removeAllDrafts, selectStoredTypes, writeLastBackup} from './BackupQueries';
 import {ATTACHMENTS_ENTRY, DATABASE_ENTRY} from './Manifest';
+import {setPendingDeletions} from './PendingDeletions';
 import {damaged} from './SealedFile';
-import {markUnwanted} from './Unwanted';
 
 // Not in cache/, which a phone that is short of space may empty at any moment.
 export const STAGING = 'data/staging';
@@ -95,7 +95,7 @@ export async function placeAttachments(files, id) {
  * In a transaction on a backup's rows, makes them this phone's. Gives the restored operator who is the `operator`
  * at work, if there is one. If not, the audit row is signed by nobody, rather than by someone who was not there.
  */
-export async function adopt(scope, {manifest: {createdAt, settings}, id, unwanted, operator}) {
+export async function adopt(scope, {manifest: {createdAt, settings}, id, toDelete, operator}) {
   const operators = await selectOperators(scope);
   const signer = operators.find((each) => each.id === operator?.id) ?? operatorNamed(operators, operator?.name);
   const words = operator && !signer ? 'backup.audit.restoredBy' : 'backup.audit.restored';
@@ -104,7 +104,7 @@ export async function adopt(scope, {manifest: {createdAt, settings}, id, unwante
   await removeAllDrafts(scope);
   await stageSettings(scope, {...settings, setUp: true});
   await switchAttachmentFolder(scope, restoredFolder(id));
-  await markUnwanted(scope, unwanted);
+  await setPendingDeletions(scope, toDelete);
   await writeAudit({...scope, operatorId: signer?.id ?? ''}, {entity: 'backup', action: 'restore', reason});
   await writeLastBackup(scope, createdAt, await lastAuditSeq(scope));
   return signer;

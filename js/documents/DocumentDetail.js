@@ -1,5 +1,5 @@
-import {selectAttachments} from '../records/AttachmentQueries';
-import {selectOperators} from '../records/OperatorQueries';
+import {selectAttachments} from '../records/attachments/AttachmentQueries';
+import {selectOperators} from '../records/operators/OperatorQueries';
 import {versionsOf} from './DocumentQueries';
 import {isOpen, standingVersion} from './Versions';
 

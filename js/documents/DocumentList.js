@@ -1,5 +1,5 @@
 import {t} from '../locale/Locale';
-import {textOf} from '../records/Describe';
+import {textOf} from '../records/definitions/Describe';
 import {groupBy} from '../utilities/Lists';
 import {joinParts} from '../utilities/Text';
 import {unreadVersions} from './DocumentQueries';

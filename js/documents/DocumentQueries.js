@@ -1,7 +1,7 @@
-import {typeOf} from '../records/Definitions';
-import {selectOperators} from '../records/OperatorQueries';
-import {holdersOfKeys} from '../records/RecordQueries';
-import {keyOf} from '../records/Values';
+import {typeOf} from '../records/definitions/Definitions';
+import {keyOf} from '../records/definitions/Values';
+import {selectOperators} from '../records/operators/OperatorQueries';
+import {holdersOfKeys} from '../records/reading/RecordQueries';
 import {highestFirst, wasInForceOn} from './Versions';
 
 const READ = typeOf('document_read');
@@ -18,7 +18,7 @@ export const versionInForceOn = async (scope, documentId, day) =>
 
 // Acknowledgements are looked up by their unique keys, so those of earlier versions are never touched.
 async function currentReading(scope, operatorIds) {
-  const versions = await scope.records.find({of: 'document_version', state: 'published', bare: true});
+  const versions = await scope.records.find({of: 'document_version', state: 'published', withoutLinks: true});
   const keys = versions.flatMap((version) => operatorIds.map((id) => readKey(version, id)));
   return {versions, readIds: await holdersOfKeys(scope, READ.id, keys)};
 }

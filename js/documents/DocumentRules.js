@@ -1,6 +1,6 @@
-import {selectAttachments} from '../records/AttachmentQueries';
-import {storeAttachments} from '../records/Attachments';
-import {writeAudit} from '../records/AuditQueries';
+import {selectAttachments} from '../records/attachments/AttachmentQueries';
+import {storeAttachments} from '../records/attachments/Attachments';
+import {writeAudit} from '../records/history/AuditQueries';
 import {RuleError} from '../utilities/Errors';
 import {distinct} from '../utilities/Lists';
 import {versionsOf} from './DocumentQueries';
@@ -8,10 +8,10 @@ import {requireAllowed} from './Lifecycle';
 import {
   consequencesOf,
   contentOf,
+  newVersionOf,
   numberAfter,
   readVersion,
   referenceOf,
-  newVersionOf,
   standingOf,
   standingVersion,
 } from './Versions';

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Board} from '../controls/Board';
 import {ItemCard} from '../controls/ItemCard';
 import {formatInstant} from '../locale/Formats';
-import {textOf} from '../records/Describe';
+import {textOf} from '../records/definitions/Describe';
 import {joinParts} from '../utilities/Text';
 
 export function ReadersBoard({readers}) {

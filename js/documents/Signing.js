@@ -1,6 +1,6 @@
 import {t} from '../locale/Locale';
-import {readFields} from '../records/FieldReaders';
-import {selectOperators} from '../records/OperatorQueries';
+import {readFields} from '../records/definitions/FieldReaders';
+import {selectOperators} from '../records/operators/OperatorQueries';
 import {refuseProblems, RuleError} from '../utilities/Errors';
 import {versionsOf} from './DocumentQueries';
 import {requireAllowed} from './Lifecycle';
@@ -49,7 +49,7 @@ const steps = {
 
   // Without this, one slip in typing up an existing document would use up its code for good.
   async retract(scope, {id, values}, {reason}) {
-    if (await scope.records.latest({of: ['document_read', 'document_review'], linkedTo: id, bare: true})) {
+    if (await scope.records.latest({of: ['document_read', 'document_review'], linkedTo: id, withoutLinks: true})) {
       throw new RuleError('documents.refused.signedSince');
     }
     await scope.amend(id, {state: 'draft', author: scope.operatorId}, {reason});

@@ -3,7 +3,7 @@ import {Board} from '../controls/Board';
 import {EmptyState} from '../controls/EmptyState';
 import {ItemCard} from '../controls/ItemCard';
 import {Text} from '../controls/Text';
-import {nameOf} from '../records/Describe';
+import {nameOf} from '../records/definitions/Describe';
 import {slotNameOf} from '../schedules/ItemText';
 import {useGo} from '../shell/Go';
 import {useLabQuery} from '../store/LabQuery';

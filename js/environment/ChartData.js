@@ -1,4 +1,4 @@
-import {valuesOn} from '../records/Dated';
+import {valuesOn} from '../records/history/EffectiveDated';
 import {monthOf} from '../utilities/Dates';
 import {runsOf} from '../utilities/Lists';
 import {excessOf, isOutOfRange} from './Judgement';
@@ -31,7 +31,7 @@ export async function environmentChartData(scope, limitId, month) {
     subject: limitId,
     period,
     oldestFirst: true,
-    bare: true,
+    withoutLinks: true,
   });
   return {
     limit,

@@ -1,5 +1,5 @@
 import {formatShortDay} from '../locale/Formats';
-import {stateOf} from '../records/Values';
+import {stateOf} from '../records/definitions/Values';
 import {daysBetween, daysOf, NOON} from '../utilities/Dates';
 import {distinct} from '../utilities/Lists';
 import {worstOf} from './Judgement';

@@ -5,8 +5,8 @@ import {Button} from '../controls/Button';
 import {Dropdown} from '../controls/Dropdown';
 import {EmptyState} from '../controls/EmptyState';
 import {Loading} from '../controls/Loading';
-import {chipOf, nameOf} from '../records/Describe';
-import {isInactive} from '../records/Values';
+import {chipOf, nameOf} from '../records/definitions/Describe';
+import {isInactive} from '../records/definitions/Values';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
@@ -38,7 +38,12 @@ export function EnvironmentChartScreen({route: {params}}) {
     if (!shown) {
       return {limits: all};
     }
-    const oldest = await lab.records.latest({of: 'environment', subject: shown.id, oldestFirst: true, bare: true});
+    const oldest = await lab.records.latest({
+      of: 'environment',
+      subject: shown.id,
+      oldestFirst: true,
+      withoutLinks: true,
+    });
     return {
       limits: all,
       since: earliest(shown.day, oldest?.day),

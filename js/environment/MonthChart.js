@@ -9,7 +9,7 @@ import {ItemCard} from '../controls/ItemCard';
 import {LongBoard} from '../controls/LongBoard';
 import {RecordCard} from '../form/RecordCard';
 import {formatInstant, formatMonth, formatWeekday} from '../locale/Formats';
-import {nameOf, optionLabel, textOf} from '../records/Describe';
+import {nameOf, optionLabel, textOf} from '../records/definitions/Describe';
 import {joinParts} from '../utilities/Text';
 import {environmentChartSpec} from './ChartSpec';
 import {worstOf} from './Judgement';

@@ -61,5 +61,5 @@ export function Recheck({record}) {
   const go = useGo();
   const {limit} = record.links;
   const add = () => go.add('environment', {limit: limit.id});
-  return <RepeatCard record={record} yardstick={limit} title={t('environment.round.recheck')} onPress={add} />;
+  return <RepeatCard record={record} limits={limit} title={t('environment.round.recheck')} onPress={add} />;
 }

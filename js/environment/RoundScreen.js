@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chip} from '../controls/Chip';
 import {KeypadScreen} from '../form/keypad/KeypadScreen';
-import {chipOf, textOf} from '../records/Describe';
+import {chipOf, textOf} from '../records/definitions/Describe';
 import {slotNameOf} from '../schedules/ItemText';
 import {BetweenRounds} from './BetweenRounds';
 import {excessOf} from './Judgement';

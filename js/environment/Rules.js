@@ -1,8 +1,8 @@
-import {refuseAfterEnd, staysPut, yardstickOf} from '../records/Yardstick';
+import {acceptanceLimitsOf, keepsOriginalLimits, refuseAfterEnd} from '../records/history/AcceptanceLimits';
 import {judgementOf} from './Judgement';
 import {slotAt} from './Slots';
 
-const slotByTime = (reading) => slotAt(yardstickOf(reading, 'limit').slots, reading.occurredAt);
+const slotByTime = (reading) => slotAt(acceptanceLimitsOf(reading, 'limit').slots, reading.occurredAt);
 
 // A slot that came from the time follows the time when that is corrected. One that somebody chose stays.
 function slotOf(reading, previous) {
@@ -17,11 +17,13 @@ export const readingRules = {
   check: refuseAfterEnd('limit', 'environment.limitEnded'),
 
   derive(scope, reading, previous) {
-    const limit = yardstickOf(reading, 'limit', scope.today);
+    const limit = acceptanceLimitsOf(reading, 'limit', scope.today);
     if (!limit) {
       return {limitMin: null, limitMax: null, judgement: null};
     }
-    const {limitMin = limit.min, limitMax = limit.max} = staysPut(reading, previous, 'limit') ? previous.values : {};
+    const {limitMin = limit.min, limitMax = limit.max} = keepsOriginalLimits(reading, previous, 'limit')
+      ? previous.values
+      : {};
     const judgement = reading.values.value && judgementOf({...reading.values, limitMin, limitMax});
     return {limitMin, limitMax, judgement, slot: slotOf(reading, previous)};
   },
@@ -32,7 +34,7 @@ export const limitRules = {
 
   async check({records}, {id, values}, previous) {
     const isRelabelled = previous && previous.values.parameter !== values.parameter;
-    if (isRelabelled && (await records.latest({of: 'environment', subject: id, bare: true}))) {
+    if (isRelabelled && (await records.latest({of: 'environment', subject: id, withoutLinks: true}))) {
       return {parameter: {key: 'environment.parameterFixed'}};
     }
     if (values.min && values.min === values.max) {

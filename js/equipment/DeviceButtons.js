@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '../controls/Button';
-import {typeOf} from '../records/Definitions';
+import {typeOf} from '../records/definitions/Definitions';
 import {useGo} from '../shell/Go';
 import {useReadOnly} from '../store/LabContext';
 import {allows} from './EntryRules';

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {ItemCard} from '../controls/ItemCard';
 import {formatDay} from '../locale/Formats';
-import {wording} from '../locale/Locale';
-import {typeOf} from '../records/Definitions';
+import {translateDefinition} from '../locale/Locale';
+import {typeOf} from '../records/definitions/Definitions';
 import {useToday} from '../store/LabContext';
 
 const ICONS = {nextCalib: typeOf('calibration').icon, nextMaint: typeOf('maintenance').icon};
@@ -18,7 +18,7 @@ export function DueCard({day, ...item}) {
 /** A device's `nextCalib` or `nextMaint`, if it has one. */
 export function NextDue({device, field, caption}) {
   const day = device.values[field];
-  const title = wording(typeOf(device.type).fieldsByKey[field].label);
+  const title = translateDefinition(typeOf(device.type).fieldsByKey[field].label);
   return (
     Boolean(day) && <DueCard day={day} icon={ICONS[field]} title={title} subtitle={formatDay(day)} caption={caption} />
   );

@@ -1,4 +1,4 @@
-import {nameOf} from '../records/Describe';
+import {nameOf} from '../records/definitions/Describe';
 import {RuleError} from '../utilities/Errors';
 import {FAULT, RETIREMENT, RETURN, statusAt} from './Status';
 

@@ -5,7 +5,7 @@ import {Loading} from '../controls/Loading';
 import {Tabs} from '../controls/Tabs';
 import {RecordScreen} from '../form/RecordScreen';
 import {formatInstant} from '../locale/Formats';
-import {chipOf, nameOf} from '../records/Describe';
+import {chipOf, nameOf} from '../records/definitions/Describe';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
 import {useReadOnly} from '../store/LabContext';

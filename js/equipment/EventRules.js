@@ -1,4 +1,4 @@
-import {bothSidesOf} from '../records/Changes';
+import {bothSidesOf} from '../records/writing/Changes';
 import {RuleError} from '../utilities/Errors';
 import {distinct} from '../utilities/Lists';
 import {FAULT, RETIREMENT, RETURN, statusAfter, statusEvent} from './Status';
@@ -9,7 +9,12 @@ const resolves = (event, fault) =>
 
 // A time that someone typed on the fault stays. One that came from a return follows that return.
 async function resolveFaults(scope, deviceId, formerReturnTimes) {
-  const events = await scope.records.find({of: [FAULT, RETURN], subject: deviceId, oldestFirst: true, bare: true});
+  const events = await scope.records.find({
+    of: [FAULT, RETURN],
+    subject: deviceId,
+    oldestFirst: true,
+    withoutLinks: true,
+  });
   for (const [index, event] of events.entries()) {
     const {resolvedAt} = event.values;
     if (event.type === FAULT && (!resolvedAt || formerReturnTimes.includes(resolvedAt))) {
@@ -23,7 +28,7 @@ async function followEvents(scope, changes) {
   const events = bothSidesOf(changes);
   const formerReturnTimes = changes.map(({before}) => before?.type === RETURN && before.occurredAt);
   for (const deviceId of distinct(events.map((event) => event.values.device))) {
-    if (await scope.records.get(deviceId, {bare: true})) {
+    if (await scope.records.get(deviceId, {withoutLinks: true})) {
       const event = await statusEvent(scope, deviceId);
       await scope.amend(deviceId, {status: statusAfter(event), statusSince: event?.occurredAt});
       await resolveFaults(scope, deviceId, formerReturnTimes);
@@ -47,7 +52,8 @@ function keepRetired(scope, record, previous) {
 /** Records of `dependentType` must share this record's device, so it cannot move once one of them names it. */
 const staysWithDevice = (dependentType) => async (scope, record, previous) => {
   const hasMoved = previous && record.values.device !== previous.values.device;
-  const dependent = hasMoved && (await scope.records.latest({of: dependentType, linkedTo: record.id, bare: true}));
+  const dependent =
+    hasMoved && (await scope.records.latest({of: dependentType, linkedTo: record.id, withoutLinks: true}));
   return dependent ? {device: {key: 'equipment.problems.namedElsewhere'}} : {};
 };
 

@@ -9,7 +9,10 @@ const MOVED_BY = {
 export async function withDatesInForce({records}, device) {
   const values = {...device.values};
   for (const [key, filter] of Object.entries(MOVED_BY)) {
-    values[key] = latest(values[key], (await records.latest({...filter, linkedTo: device.id, bare: true}))?.day);
+    values[key] = latest(
+      values[key],
+      (await records.latest({...filter, linkedTo: device.id, withoutLinks: true}))?.day,
+    );
   }
   return {...device, values};
 }

@@ -4,7 +4,7 @@ import {DeleteButton} from '../form/RecordActions';
 import {RecordAttachments} from '../form/RecordAttachments';
 import {RecordFacts} from '../form/RecordFacts';
 import {RecordHistory} from '../form/RecordHistory';
-import {isInactive} from '../records/Values';
+import {isInactive} from '../records/definitions/Values';
 import {Slot} from '../shell/Parts';
 import {useReadOnly} from '../store/LabContext';
 import {EntryButton} from './DeviceButtons';

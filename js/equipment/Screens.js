@@ -1,11 +1,20 @@
+import {useTranslation} from 'react-i18next';
+import {RecordBoard} from '../form/RecordBoard';
 import {StepsDone, StepTicks} from './Checklist';
 import {NEEDS_USE} from './EntryRules';
 import {EquipmentScreen} from './EquipmentScreen';
 import {MapLink} from './map/MapLinks';
 import {MapScreen} from './map/MapScreen';
-import {OutOfServiceBoard} from './OutOfServiceBoard';
 import {ReturnFromFault, ReturnFromForm} from './ReturnToService';
 import {FAULT} from './Status';
+
+const STOPPED = {of: 'equipment', state: 'out_of_service'};
+
+/** A stopped device's QC leaves the Workbench, so the Workbench says why. */
+function OutOfServiceBoard() {
+  const {t} = useTranslation();
+  return <RecordBoard title={t('equipment.stopped')} filter={STOPPED} most={3} />;
+}
 
 export const equipmentScreens = {
   views: {Equipment: EquipmentScreen, DepartmentMap: MapScreen},

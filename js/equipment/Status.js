@@ -9,7 +9,7 @@ export const statusAfter = (event) => STATUS_AFTER[event?.type] ?? 'in_use';
 
 /** The event that gave a device the status it had at an instant or, with no instant, has now. There may be none. */
 export async function statusEvent({records}, deviceId, instant) {
-  const filter = {subject: deviceId, before: instant && {occurredAt: instant}, bare: true};
+  const filter = {subject: deviceId, before: instant && {occurredAt: instant}, withoutLinks: true};
   return (await records.latest({...filter, of: RETIREMENT})) ?? records.latest({...filter, arms: STOPS_AND_RETURNS});
 }
 

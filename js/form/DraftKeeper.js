@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent, useRef} from 'react';
-import {diffOf} from '../records/Changes';
-import {isBlank} from '../records/Values';
+import {isBlank} from '../records/definitions/Values';
+import {diffOf} from '../records/writing/Changes';
 import {useLab} from '../store/LabContext';
 
 const PAUSE_MS = 300;

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '../controls/Button';
 import {useFeedback} from '../controls/Feedback';
-import {nameOf} from '../records/Describe';
+import {nameOf} from '../records/definitions/Describe';
 import {useGo} from '../shell/Go';
 import {useLab} from '../store/LabContext';
 

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {ItemCard} from '../controls/ItemCard';
 import {formatDay, formatInstant} from '../locale/Formats';
-import {typeOf} from '../records/Definitions';
-import {chipOf, isEnteredLate, nameOf, nounOf, summaryOf, textOf} from '../records/Describe';
+import {typeOf} from '../records/definitions/Definitions';
+import {chipOf, isEnteredLate, nameOf, nounOf, summaryOf, textOf} from '../records/definitions/Describe';
 import {useGo} from '../shell/Go';
 import {joinParts, shorten} from '../utilities/Text';
 

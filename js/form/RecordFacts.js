@@ -2,10 +2,10 @@ import {useTranslation} from 'react-i18next';
 import {Chip} from '../controls/Chip';
 import {Facts} from '../controls/Facts';
 import {formatDay} from '../locale/Formats';
-import {wording} from '../locale/Locale';
-import {typeOf} from '../records/Definitions';
-import {chipOf, isEnteredLate, textOf} from '../records/Describe';
-import {isShown} from '../records/Values';
+import {translateDefinition} from '../locale/Locale';
+import {typeOf} from '../records/definitions/Definitions';
+import {chipOf, isEnteredLate, textOf} from '../records/definitions/Describe';
+import {isShown} from '../records/definitions/Values';
 import {useGo} from '../shell/Go';
 
 /** A field as a row for Facts. A value that is the record's state is drawn as its chip. */
@@ -13,7 +13,7 @@ export function factOf(record, field) {
   const chip = chipOf(record);
   const text = textOf(record, field.key);
   const isState = field.type === 'select' && text === chip?.label;
-  return {label: wording(field.label), value: isState ? <Chip {...chip} /> : text, isState};
+  return {label: translateDefinition(field.label), value: isState ? <Chip {...chip} /> : text, isState};
 }
 
 /** A record's filled fields, except the keys in `omit`. Links open their records. */

@@ -6,8 +6,8 @@ import {Button} from '../controls/Button';
 import {Choices} from '../controls/Choices';
 import {useFeedback} from '../controls/Feedback';
 import {Field} from '../controls/Field';
-import {errorText, wording} from '../locale/Locale';
-import {typeOf, typesOf} from '../records/Definitions';
+import {errorText, translateDefinition} from '../locale/Locale';
+import {typeOf, typesOf} from '../records/definitions/Definitions';
 import {answerTicket} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {useLeaveGuard} from '../shell/LeaveGuard';
@@ -28,7 +28,7 @@ function KindChoice({kinds, form, value}) {
     form.batch(() => Object.entries(merged).forEach(([key, chosen]) => form.change(key, chosen)));
   }
 
-  const options = kinds.map((kind) => ({value: kind.id, label: wording(kind.title)}));
+  const options = kinds.map((kind) => ({value: kind.id, label: translateDefinition(kind.title)}));
   return (
     <Field label={t('form.kind')}>
       <Choices label={t('form.kind')} options={options} value={value} onChange={choose} />
@@ -59,10 +59,15 @@ function FormPage({form, values, submitting, submitSucceeded, submitError, saved
 
   async function save() {
     const question = !id && type.confirm && (await isComplete());
-    const title = wording(type.noun);
+    const title = translateDefinition(type.noun);
     if (
       question &&
-      !(await confirm({title, message: wording(type.confirm), confirmLabel: t('form.confirm'), danger: true}))
+      !(await confirm({
+        title,
+        message: translateDefinition(type.confirm),
+        confirmLabel: t('form.confirm'),
+        danger: true,
+      }))
     ) {
       return;
     }
@@ -82,7 +87,7 @@ function FormPage({form, values, submitting, submitSucceeded, submitError, saved
   const alert = refusal ? errorText(refusal) : submitError;
   return (
     <LabScreen
-      title={wording(type.noun)}
+      title={translateDefinition(type.noun)}
       subtitle={t(id ? 'form.editing' : 'form.adding')}
       scrollRef={scrollRef}
       top={alert && <Banner tone="problem" message={alert} />}

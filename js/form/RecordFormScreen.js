@@ -1,8 +1,8 @@
 import {useEffect, useState} from 'react';
 import {Banner} from '../controls/Banner';
-import {errorText, wording} from '../locale/Locale';
-import {categoryOf, typeOf} from '../records/Definitions';
-import {inputOf} from '../records/Values';
+import {errorText, translateDefinition} from '../locale/Locale';
+import {categoryOf, typeOf} from '../records/definitions/Definitions';
+import {inputOf} from '../records/definitions/Values';
 import {LabScreen} from '../shell/LabScreen';
 import {useLab} from '../store/LabContext';
 import {DraftOffer} from './DraftOffer';
@@ -27,7 +27,7 @@ export function RecordFormScreen({route, navigation}) {
   const lab = useLab();
   const [draftKey] = useState(() => draftKeyOf(route, navigation.getState()));
   const [{values, error}, setStart] = useState({});
-  const title = wording(categoryOf(route.params.type).title);
+  const title = translateDefinition(categoryOf(route.params.type).title);
 
   useEffect(() => {
     startingValues(lab, route.params).then(

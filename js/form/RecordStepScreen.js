@@ -1,5 +1,5 @@
-import {typeOf} from '../records/Definitions';
-import {isRequired} from '../records/Values';
+import {typeOf} from '../records/definitions/Definitions';
+import {isRequired} from '../records/definitions/Values';
 import {LabScreen} from '../shell/LabScreen';
 import {useLab, useToday} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';

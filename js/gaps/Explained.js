@@ -5,7 +5,7 @@ const DAYS_COVERED = 31;
 
 /** What can close a gap in the past: a nonconformity, or that month's review, signed once the gap was there. */
 export async function readExplanations({records}, {from}) {
-  const since = (of) => records.find({of, period: {from}, bare: true});
+  const since = (of) => records.find({of, period: {from}, withoutLinks: true});
   const raised = groupBy(await since('nonconformity'), (record) => record.values.sourceRecord);
   const reviews = groupBy(await since(['audit.record_review', 'iqc.review']), (record) => record.values.month);
   const isReviewed = (day, isAbout) =>

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ItemCard} from '../controls/ItemCard';
 import {Sheet} from '../controls/Sheet';
 import {Text} from '../controls/Text';
-import {nameOf} from '../records/Describe';
+import {nameOf} from '../records/definitions/Describe';
 import {useGo} from '../shell/Go';
 import {useOpenItems} from '../shell/OpenItem';
 

@@ -1,4 +1,4 @@
-import {clauseIds} from '../records/Clauses';
+import {clauseIds} from '../records/evidence/Clauses';
 import {overdueItems} from '../schedules/Items';
 import {emptyClauses} from './checks/EmptyClauses';
 import {missedQc, missedReadings} from './checks/MissedDays';

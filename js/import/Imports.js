@@ -1,6 +1,6 @@
 import {t} from '../locale/Locale';
-import {assess} from '../records/Assess';
-import {typeOf} from '../records/Definitions';
+import {typeOf} from '../records/definitions/Definitions';
+import {assess} from '../records/writing/Assess';
 import {RuleError} from '../utilities/Errors';
 import {chunksOf} from '../utilities/Lists';
 import {shareCsv} from '../utilities/Sharing';
@@ -67,7 +67,7 @@ async function undo(scope, batch, reason) {
   const records = await scope.records.find({
     of: TARGETS[batch.values.importType].recordType,
     batchId: batch.id,
-    bare: true,
+    withoutLinks: true,
   });
   await scope.removeMany(
     records.map(({id}) => id),

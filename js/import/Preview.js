@@ -1,6 +1,6 @@
 import {isOutOfRange} from '../environment/Judgement';
 import {errorText, t} from '../locale/Locale';
-import {lastAuditSeq} from '../records/AuditQueries';
+import {lastAuditSeq} from '../records/history/AuditQueries';
 import {distinct} from '../utilities/Lists';
 import {findExcursions} from './Excursions';
 import {readRows, reasonAbout} from './reader/Rows';
@@ -39,7 +39,7 @@ export async function withoutRepeats({records}, {recordType, identity}, entries)
   const days = distinct(entries.map(({record}) => record.day)).sort();
   const limits = distinct(entries.map(({input}) => input.limit));
   const period = {from: days[0], to: days.at(-1)};
-  const existing = await records.find({of: recordType, period, subject: limits[0] && limits, bare: true});
+  const existing = await records.find({of: recordType, period, subject: limits[0] && limits, withoutLinks: true});
   const known = new Set(existing.map(identity));
   return entries.filter(({record}) => !known.has(identity(record)));
 }

@@ -1,4 +1,4 @@
-import {ImportButton, ImportLink} from './Entrances';
+import {ImportButton, ImportLink} from './EntryPoints';
 import {ImportScreen} from './ImportScreen';
 import {IMPORT_TYPES} from './reader/Fields';
 

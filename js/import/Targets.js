@@ -6,7 +6,7 @@ const unknown = (key, name, params) => ({key, cause: t(`import.problems.${name}`
 
 /** A Map from the key of each monitored place's name to its limits. */
 export async function limitsByPlace({records}) {
-  const limits = await records.find({of: 'env_limit', bare: true, oldestFirst: true});
+  const limits = await records.find({of: 'env_limit', withoutLinks: true, oldestFirst: true});
   return groupBy(limits, ({values}) => sameNameKey(values.location));
 }
 
@@ -29,7 +29,9 @@ async function readingInputs(scope, {place}) {
 
 async function maintenanceInputs({records}) {
   const idsBy = async (of, keyOf) =>
-    new Map((await records.find({of, bare: true, oldestFirst: true})).map(({id, values}) => [keyOf(values), id]));
+    new Map(
+      (await records.find({of, withoutLinks: true, oldestFirst: true})).map(({id, values}) => [keyOf(values), id]),
+    );
   const devices = await idsBy('equipment', ({assetNo}) => sameNameKey(assetNo));
   const plans = await idsBy('maintenance.plan', ({device, title}) => device + sameNameKey(title));
   return ({assetNo, plan: title, outcome = 'done', ...values}) => {

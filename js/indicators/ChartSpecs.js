@@ -1,6 +1,6 @@
 import moment from 'moment';
 import {t} from '../locale/Locale';
-import {stateOf} from '../records/Values';
+import {stateOf} from '../records/definitions/Values';
 import {distinct} from '../utilities/Lists';
 import {dayOfRound} from './EqaRounds';
 

@@ -10,7 +10,7 @@ import {EmptyState} from '../controls/EmptyState';
 import {Loading} from '../controls/Loading';
 import {RecordCard} from '../form/RecordCard';
 import {formatDay} from '../locale/Formats';
-import {textOf} from '../records/Describe';
+import {textOf} from '../records/definitions/Describe';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {useReadOnly, useToday} from '../store/LabContext';

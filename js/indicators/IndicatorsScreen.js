@@ -4,7 +4,7 @@ import {Board} from '../controls/Board';
 import {EmptyState} from '../controls/EmptyState';
 import {ItemCard} from '../controls/ItemCard';
 import {Loading} from '../controls/Loading';
-import {chipOf, nameOf, summaryOf, textOf} from '../records/Describe';
+import {chipOf, nameOf, summaryOf, textOf} from '../records/definitions/Describe';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {useReadOnly} from '../store/LabContext';

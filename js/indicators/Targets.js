@@ -1,5 +1,5 @@
-import {valuesOn} from '../records/Dated';
-import {indicatorResult} from '../records/Formulas';
+import {indicatorResult} from '../records/definitions/Formulas';
+import {valuesOn} from '../records/history/EffectiveDated';
 import {monthOf} from '../utilities/Dates';
 
 export const DEFINITION = 'indicator.definition';

@@ -1,6 +1,6 @@
-import {typeOf} from '../records/Definitions';
-import {holdersOfKeys} from '../records/RecordQueries';
-import {keyOf} from '../records/Values';
+import {typeOf} from '../records/definitions/Definitions';
+import {keyOf} from '../records/definitions/Values';
+import {holdersOfKeys} from '../records/reading/RecordQueries';
 import {addMonths, startOfMonth} from '../utilities/Dates';
 import {DEFINITION, MEASUREMENT} from './Targets';
 

@@ -8,6 +8,6 @@ export async function targetFromTest({records}, {values, links}, previous) {
   if (was.test === values.test && was.priority === values.priority) {
     return undefined;
   }
-  const inherited = was.test && targetOf(await records.get(was.test, {bare: true}), was);
+  const inherited = was.test && targetOf(await records.get(was.test, {withoutLinks: true}), was);
   return values.targetMin && values.targetMin !== inherited ? undefined : {targetMin: targetOf(links.test, values)};
 }

@@ -1,7 +1,7 @@
 import {ItemCard} from '../controls/ItemCard';
 import {formatRecentDay} from '../locale/Formats';
 import {t} from '../locale/Locale';
-import {clauseNumber, clauseTitle, parentClause} from '../records/Clauses';
+import {clauseNumber, clauseTitle, parentClause} from '../records/evidence/Clauses';
 import {useGo} from '../shell/Go';
 import {useToday} from '../store/LabContext';
 

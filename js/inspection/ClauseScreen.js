@@ -5,7 +5,7 @@ import {Loading} from '../controls/Loading';
 import {SearchBox} from '../controls/SearchBox';
 import {Tabs} from '../controls/Tabs';
 import {RecordList} from '../form/RecordList';
-import {childClauses, clauseHeading, clauseNumber, fullClauseTitle} from '../records/Clauses';
+import {childClauses, clauseHeading, clauseNumber, fullClauseTitle} from '../records/evidence/Clauses';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
@@ -50,7 +50,7 @@ export function ClauseScreen({route}) {
     label: t(`inspection.${value}`, {total: children.length}),
   }));
   const shown = sources?.filter((source) => !category || source.category === category);
-  const filter = {arms: shown?.flatMap((source) => source.arms), period, carried: true, query: query.trim()};
+  const filter = {arms: shown?.flatMap((source) => source.arms), period, inForce: true, query: query.trim()};
   const listsRecords = tab === 'evidence' && sources?.length > 0;
 
   function drawContent() {

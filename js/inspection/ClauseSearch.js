@@ -1,8 +1,8 @@
 import Fuse from 'fuse.js';
 import benchWords from '../../json/topics.json';
-import {wording} from '../locale/Locale';
-import {clauseIds, clauseTitle, isUnderClause} from '../records/Clauses';
-import {categoryOf, typesOf} from '../records/Definitions';
+import {translateDefinition} from '../locale/Locale';
+import {categoryOf, typesOf} from '../records/definitions/Definitions';
+import {clauseIds, clauseTitle, isUnderClause} from '../records/evidence/Clauses';
 import {distinct} from '../utilities/Lists';
 import {fold} from '../utilities/Text';
 
@@ -16,13 +16,13 @@ const topicsOf = (id) =>
       type.noun,
       ...(categoryOf(type.id).clauseRefs?.includes(id) ? [categoryOf(type.id).title, type.hint] : []),
     ])
-    .map(wording);
+    .map(translateDefinition);
 
 // "Non-conformity" and "nonconformity" are one word, and "pre-examination" also holds "examination".
 const wordsOf = (text) => fold(`${text} ${text.replace(/-/g, '')}`).split(/[^a-z\d]+/);
 
 // From the best place to find a topic to the weakest: a heading, what labs call it, and its kinds of record.
-const PLACES = [clauseTitle, (id) => wording(benchWords[id] ?? id), (id) => topicsOf(id).join(' ')];
+const PLACES = [clauseTitle, (id) => translateDefinition(benchWords[id] ?? id), (id) => topicsOf(id).join(' ')];
 
 let index;
 

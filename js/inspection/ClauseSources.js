@@ -3,9 +3,9 @@ import {Banner} from '../controls/Banner';
 import {Board} from '../controls/Board';
 import {ItemCard} from '../controls/ItemCard';
 import {PeriodHeading} from '../form/PeriodHeading';
-import {wording} from '../locale/Locale';
-import {isCarried} from '../records/Carried';
-import {categoryOf, typeOf} from '../records/Definitions';
+import {translateDefinition} from '../locale/Locale';
+import {categoryOf, typeOf} from '../records/definitions/Definitions';
+import {staysInForce} from '../records/evidence/InForceDuring';
 import {Slot} from '../shell/Parts';
 import {useToday} from '../store/LabContext';
 import {useSteadyLabQuery} from '../store/LabQuery';
@@ -23,7 +23,7 @@ function Categories({shown, category, onCategory}) {
         <ItemCard
           key={source.category}
           icon={categoryOf(source.category).icon}
-          title={wording(categoryOf(source.category).title)}
+          title={translateDefinition(categoryOf(source.category).title)}
           subtitle={latestText(source.latestDay, today)}
           figure={source.count}
           chevron={shown.length > 1}
@@ -49,8 +49,8 @@ export function ClauseSources({id, shown, filter, category, onCategory, onPeriod
         period={period}
         onPeriod={onPeriod}
       />
-      {Boolean(period.from) && count > 0 && arms.some((arm) => isCarried(typeOf(arm.type))) && (
-        <Banner message={t('inspection.carried')} />
+      {Boolean(period.from) && count > 0 && arms.some((arm) => staysInForce(typeOf(arm.type))) && (
+        <Banner message={t('inspection.inForce')} />
       )}
     </>
   );

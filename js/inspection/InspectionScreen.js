@@ -5,7 +5,7 @@ import {EmptyState} from '../controls/EmptyState';
 import {Loading} from '../controls/Loading';
 import {SearchBox} from '../controls/SearchBox';
 import {Text} from '../controls/Text';
-import {childClauses, clauseHeading, fullClauseTitle} from '../records/Clauses';
+import {childClauses, clauseHeading, fullClauseTitle} from '../records/evidence/Clauses';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
 import {useLabQuery} from '../store/LabQuery';

@@ -27,7 +27,7 @@ import selfcheckText from './en/selfcheck.json';
 import settingsText from './en/settings.json';
 import shellText from './en/shell.json';
 import shiftsText from './en/shifts.json';
-import trailText from './en/trail.json';
+import verticalAuditText from './en/verticalAudit.json';
 import workbenchText from './en/workbench.json';
 
 export const i18n = i18next.createInstance();
@@ -67,7 +67,7 @@ i18n.init({
         settings: settingsText,
         shell: shellText,
         shifts: shiftsText,
-        trail: trailText,
+        verticalAudit: verticalAuditText,
         workbench: workbenchText,
       },
     },
@@ -85,7 +85,7 @@ const fixedText = remembered((key) => i18n.t(key));
 export const t = (key, params) => (params ? i18n.t(key, params) : fixedText(key));
 
 /** Text from a JSON definition. Its English wording is its key in the `definitions` namespace. */
-export const wording = remembered((english) =>
+export const translateDefinition = remembered((english) =>
   i18n.t(english, {ns: 'definitions', keySeparator: false, nsSeparator: false}),
 );
 

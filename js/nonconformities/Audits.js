@@ -17,7 +17,7 @@ export async function countOpenFindings({records}, {id, values}) {
 }
 
 async function countMissed(scope, period) {
-  const limits = await scope.records.find({of: 'env_limit', bare: true});
+  const limits = await scope.records.find({of: 'env_limit', withoutLinks: true});
   return (await missedReadings(scope, limits, period)).length;
 }
 

@@ -1,5 +1,5 @@
-import {typeOf} from '../records/Definitions';
-import {readFields} from '../records/FieldReaders';
+import {typeOf} from '../records/definitions/Definitions';
+import {readFields} from '../records/definitions/FieldReaders';
 import {refuseProblems} from '../utilities/Errors';
 
 const {fieldsByKey} = typeOf('nonconformity');

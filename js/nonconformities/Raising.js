@@ -1,7 +1,7 @@
 import {formatDay} from '../locale/Formats';
 import {t} from '../locale/Locale';
-import {categoryOf, typeOf} from '../records/Definitions';
-import {chipOf, nameOf, nounOf, summaryOf} from '../records/Describe';
+import {categoryOf, typeOf} from '../records/definitions/Definitions';
+import {chipOf, nameOf, nounOf, summaryOf} from '../records/definitions/Describe';
 import {joinParts} from '../utilities/Text';
 
 // By type, category or stage, whichever is found first.

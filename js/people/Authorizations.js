@@ -1,11 +1,11 @@
-import {selectOperators} from '../records/OperatorQueries';
+import {selectOperators} from '../records/operators/OperatorQueries';
 import {onStaffOn} from './Staff';
 import {mayPerform, standingOn} from './Standing';
 
 export const AUTHORIZATION = 'competency.authorization';
 
 const grantedBy = ({records}, {subject}, day) =>
-  records.latest({of: AUTHORIZATION, subject, period: {to: day}, bare: true});
+  records.latest({of: AUTHORIZATION, subject, period: {to: day}, withoutLinks: true});
 
 const valuesOf = (standing) => ({standing, current: standing === 'in_force'});
 
@@ -23,7 +23,7 @@ export async function standingToday(scope, record) {
 export async function latestAuthorizations(scope, day, {isWanted = () => true, staffOnly} = {}) {
   const staffIds = (await onStaffOn(scope, await selectOperators(scope), day)).map(({id}) => id);
   const newest = await scope.records.latestPerSubject(AUTHORIZATION, {
-    bare: true,
+    withoutLinks: true,
     ...(staffOnly && {starts: staffIds}),
   });
   const granted = [];

@@ -1,5 +1,5 @@
-import {nameOf} from '../records/Describe';
-import {isInactive} from '../records/Values';
+import {nameOf} from '../records/definitions/Describe';
+import {isInactive} from '../records/definitions/Values';
 import {EXPIRING_DAYS} from '../schedules/Items';
 import {addDays} from '../utilities/Dates';
 import {groupBy} from '../utilities/Lists';
@@ -39,7 +39,7 @@ export async function staffWithGrants(scope) {
 const REGISTERS = {test: 'test_menu', device: 'equipment'};
 
 async function registeredWork(scope, by, grants) {
-  const records = await scope.records.link(await scope.records.find({of: REGISTERS[by], bare: true}));
+  const records = await scope.records.link(await scope.records.find({of: REGISTERS[by], withoutLinks: true}));
   return records
     .filter((record) => !isInactive(record))
     .map((record) => ({

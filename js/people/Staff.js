@@ -1,5 +1,5 @@
-import {selectAudit} from '../records/AuditQueries';
-import {selectOperators} from '../records/OperatorQueries';
+import {selectAudit} from '../records/history/AuditQueries';
+import {selectOperators} from '../records/operators/OperatorQueries';
 import {dayOf} from '../utilities/Dates';
 import {groupBy} from '../utilities/Lists';
 
@@ -18,7 +18,7 @@ function hadLeftBy(profiles, day) {
 /** Those of these operators who were active on that day and had not left. The leaving day is their last. */
 export async function onStaffOn(scope, operators, day) {
   const ids = operators.map(({id}) => id);
-  const profiles = await scope.records.find({of: 'personnel.profile', subject: ids, bare: true});
+  const profiles = await scope.records.find({of: 'personnel.profile', subject: ids, withoutLinks: true});
   const profilesOf = groupBy(profiles, (profile) => profile.subject);
   const changesOf = groupBy(day < scope.today ? await selectAudit(scope, {entityId: ids}) : [], (row) => row.entityId);
   return operators.filter(
@@ -30,7 +30,7 @@ export async function onStaffOn(scope, operators, day) {
 
 /** `[{operator, profile, isOnStaff}]` for every operator, by name. */
 export async function listStaff(scope) {
-  const profiles = await scope.records.latestPerSubject('personnel.profile', {bare: true});
+  const profiles = await scope.records.latestPerSubject('personnel.profile', {withoutLinks: true});
   const operators = await selectOperators(scope);
   const staff = await onStaffOn(scope, operators, scope.today);
   return operators.map((operator) => ({

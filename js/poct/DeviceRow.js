@@ -7,10 +7,11 @@ import {Icon} from '../controls/Icon';
 import {Text} from '../controls/Text';
 import {spokenName} from '../controls/Wording';
 import {t} from '../locale/Locale';
-import {nameOf} from '../records/Describe';
+import {nameOf} from '../records/definitions/Describe';
 import {useGo} from '../shell/Go';
 import {useReadOnly} from '../store/LabContext';
-import {space, tones} from '../theme/Theme';
+import {tones} from '../theme/Colors';
+import {space} from '../theme/Theme';
 import {joinParts} from '../utilities/Text';
 import {reasonOf} from './Readiness';
 

@@ -1,7 +1,7 @@
 import {formatDay} from '../locale/Formats';
 import {t} from '../locale/Locale';
-import {nameOf, textOf} from '../records/Describe';
-import {stateOf} from '../records/Values';
+import {nameOf, textOf} from '../records/definitions/Describe';
+import {stateOf} from '../records/definitions/Values';
 import {daysBetween} from '../utilities/Dates';
 import {distinct} from '../utilities/Lists';
 

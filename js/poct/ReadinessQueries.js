@@ -1,7 +1,7 @@
 import {latestAuthorizations} from '../people/Authorizations';
 import {mayPerform} from '../people/Standing';
-import {inTimeOrder} from '../records/Order';
-import {isInactive} from '../records/Values';
+import {isInactive} from '../records/definitions/Values';
+import {inTimeOrder} from '../records/reading/Order';
 import {judgeReadiness} from './Readiness';
 
 /** Newest first: the device's last result of any kind, and the last of each series and qualitative test in use. */
@@ -11,12 +11,12 @@ function latestQcOf(device, latestResults) {
     .filter(({links: {series}}, index) => index === 0 || !series || !isInactive(series));
 }
 
-const QUANTITATIVE = {of: 'iqc.quantitative', bare: true};
+const QUANTITATIVE = {of: 'iqc.quantitative', withoutLinks: true};
 
 async function rowOf({records, today}, device, {seriesInUse, qualitative, granted}) {
   const seriesIds = seriesInUse.filter(({values}) => values.device === device.id).map(({id}) => id);
-  // Results are shelved by device, which finds its last one even if that lot has ended.
-  const filters = [{shelves: [device.id]}, ...seriesIds.map((subject) => ({subject}))];
+  // Results are filed by device, which finds its last one even if that lot has ended.
+  const filters = [{filingKeys: [device.id]}, ...seriesIds.map((subject) => ({subject}))];
   const [last, ...ofSeries] = await Promise.all(filters.map((filter) => records.latest({...QUANTITATIVE, ...filter})));
   const quantitative = await records.link([last, ...ofSeries.filter((one) => one?.id !== last?.id)].filter(Boolean));
   const latestQc = latestQcOf(device, [...quantitative, ...qualitative].sort(inTimeOrder).reverse());
@@ -43,7 +43,7 @@ export async function readinessRows(scope) {
     return [];
   }
   const qualitative = await scope.records.latestPerSubject('iqc.qualitative');
-  const seriesInUse = await scope.records.find({of: 'qc_series', inUse: true, bare: true});
+  const seriesInUse = await scope.records.find({of: 'qc_series', inUse: true, withoutLinks: true});
   const granted = await authorizationsFor(scope, devices);
   return Promise.all(devices.map((device) => rowOf(scope, device, {seriesInUse, qualitative, granted})));
 }

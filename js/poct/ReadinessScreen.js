@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {AidNote} from '../controls/AidNote';
 import {EmptyState} from '../controls/EmptyState';
 import {Loading} from '../controls/Loading';
-import {clauseNumber} from '../records/Clauses';
+import {clauseNumber} from '../records/evidence/Clauses';
 import {LabScreen} from '../shell/LabScreen';
 import {DeviceRow} from './DeviceRow';
 import {ReadinessSummary, useReadiness} from './ReadinessSummary';

@@ -1,4 +1,4 @@
-import {valuesOn} from '../records/Dated';
+import {valuesOn} from '../records/history/EffectiveDated';
 import {distinct} from '../utilities/Lists';
 import {resultsOf} from './Results';
 import {statisticsOf} from './Statistics';

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import {formatShortDay} from '../locale/Formats';
 import {t} from '../locale/Locale';
-import {stateOf} from '../records/Values';
+import {stateOf} from '../records/definitions/Values';
 import {placesOf} from './Statistics';
 
 const EDGE = 4;

@@ -9,7 +9,7 @@ import {ItemCard} from '../controls/ItemCard';
 import {LongBoard} from '../controls/LongBoard';
 import {RecordCard} from '../form/RecordCard';
 import {formatInstant} from '../locale/Formats';
-import {chipOf, nameOf} from '../records/Describe';
+import {chipOf, nameOf} from '../records/definitions/Describe';
 import {joinParts} from '../utilities/Text';
 import {qcChartSpec} from './ChartSpec';
 import {RuleHits, useRuleHits} from './RuleHits';

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ItemCard} from '../controls/ItemCard';
 import {PickerSheet} from '../controls/PickerSheet';
-import {textOf} from '../records/Describe';
+import {textOf} from '../records/definitions/Describe';
 import {useGo} from '../shell/Go';
 import {LinkCard} from '../shell/LinkCard';
 import {useLab, useLabState} from '../store/LabContext';

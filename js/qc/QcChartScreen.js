@@ -6,7 +6,7 @@ import {EmptyState} from '../controls/EmptyState';
 import {Loading} from '../controls/Loading';
 import {TileRow} from '../controls/TileRow';
 import {PeriodPicker} from '../form/PeriodPicker';
-import {isInactive} from '../records/Values';
+import {isInactive} from '../records/definitions/Values';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';

@@ -3,7 +3,7 @@ import {Chip} from '../controls/Chip';
 import {EmptyState} from '../controls/EmptyState';
 import {Text} from '../controls/Text';
 import {KeypadScreen} from '../form/keypad/KeypadScreen';
-import {chipOf, textOf} from '../records/Describe';
+import {chipOf, textOf} from '../records/definitions/Describe';
 import {useGo} from '../shell/Go';
 import {joinParts} from '../utilities/Text';
 import {RESULT} from './Results';

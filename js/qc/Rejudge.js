@@ -1,5 +1,5 @@
 import {t} from '../locale/Locale';
-import {inTimeOrder} from '../records/Order';
+import {inTimeOrder} from '../records/reading/Order';
 import {groupBy} from '../utilities/Lists';
 import {judgeAmongNeighbours, otherLevels} from './Neighbours';
 import {resultsOf} from './Results';

@@ -24,7 +24,7 @@ async function refuseRelabelling({records}, {id, values}, previous) {
   const changed = LABELS.filter((key) => previous?.values[key])
     .map((key) => ({key, was: sameNameKey(previous.values[key]), now: sameNameKey(values[key] ?? '')}))
     .filter(({was, now}) => was !== now);
-  if (changed.length === 0 || !(await records.latest({of: RESULT, subject: id, bare: true}))) {
+  if (changed.length === 0 || !(await records.latest({of: RESULT, subject: id, withoutLinks: true}))) {
     return {};
   }
   const replaced = changed.filter(({key, was, now}) => key === 'device' || !now || !couldBeSlip(was, now));

@@ -4,8 +4,8 @@ import {useFeedback} from '../controls/Feedback';
 import {ItemCard} from '../controls/ItemCard';
 import {Text} from '../controls/Text';
 import {RepeatCard} from '../form/RepeatCard';
-import {chipOf} from '../records/Describe';
-import {yardstickOf} from '../records/Yardstick';
+import {chipOf} from '../records/definitions/Describe';
+import {acceptanceLimitsOf} from '../records/history/AcceptanceLimits';
 import {useGo} from '../shell/Go';
 import {useLab} from '../store/LabContext';
 import {targetText} from './Wording';
@@ -13,7 +13,7 @@ import {targetText} from './Wording';
 /** Under a result's value on its form. */
 export function TargetHint({record}) {
   const {t} = useTranslation();
-  const series = yardstickOf(record, 'series');
+  const series = acceptanceLimitsOf(record, 'series');
   const {mean = series?.targetMean, sd = series?.targetSd} = record.values;
   return (
     series && (
@@ -56,5 +56,5 @@ export function RepeatRun({record}) {
   const go = useGo();
   const {series} = record.links;
   const run = () => go.to('QcRun', {seriesIds: [series.id]});
-  return <RepeatCard record={record} yardstick={series} title={t('qc.nextStep.repeat')} onPress={run} />;
+  return <RepeatCard record={record} limits={series} title={t('qc.nextStep.repeat')} onPress={run} />;
 }

@@ -2,4 +2,4 @@ export const RESULT = 'iqc.quantitative';
 
 /** A series' results, without their links. */
 export const resultsOf = ({records}, seriesId, filter) =>
-  records.find({of: RESULT, subject: seriesId, bare: true, ...filter});
+  records.find({of: RESULT, subject: seriesId, withoutLinks: true, ...filter});

@@ -1,11 +1,27 @@
 import {t} from '../locale/Locale';
-import {nameOf, textOf} from '../records/Describe';
-import {monthOf} from '../utilities/Dates';
+import {nameOf, textOf} from '../records/definitions/Describe';
+import {LIST} from '../store/Sql';
+import {instantBoundsOf, monthOf} from '../utilities/Dates';
 import {joinParts} from '../utilities/Text';
-import {selectOutcomes} from './ResultQueries';
+import {RESULT} from './Results';
 import {sortSeries} from './Series';
 import {statisticsOf} from './Statistics';
 import {figuresOf} from './Wording';
+
+/** A Map from each of these series that has results in the period to `{accepted: values, rejected: count}`. */
+async function selectOutcomes({sql}, seriesIds, {from, to}) {
+  const rows = await sql(
+    `SELECT subject,
+      json_group_array(data ->> 'value') FILTER (WHERE state != 'rejected') AS accepted,
+      count(*) FILTER (WHERE state = 'rejected') AS rejected
+    FROM record INDEXED BY record_by_subject
+    WHERE type = ? AND deleted_at IS NULL AND subject IS NOT NULL AND subject IN ${LIST}
+      AND occurred_at BETWEEN ? AND ? AND day BETWEEN ? AND ?
+    GROUP BY subject`,
+    [RESULT, JSON.stringify(seriesIds), ...instantBoundsOf({from, to}), from, to],
+  );
+  return new Map(rows.map(({subject, accepted, rejected}) => [subject, {accepted: JSON.parse(accepted), rejected}]));
+}
 
 function lineOf(name, {accepted, rejected}) {
   const figures = figuresOf(statisticsOf(accepted))

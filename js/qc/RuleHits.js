@@ -1,5 +1,5 @@
 import {Banner} from '../controls/Banner';
-import {chipOf} from '../records/Describe';
+import {chipOf} from '../records/definitions/Describe';
 import {useSteadyLabQuery} from '../store/LabQuery';
 import {joinParts} from '../utilities/Text';
 import {ruleName} from './Wording';

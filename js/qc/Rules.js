@@ -1,4 +1,4 @@
-import {refuseAfterEnd, staysPut, yardstickOf} from '../records/Yardstick';
+import {acceptanceLimitsOf, keepsOriginalLimits, refuseAfterEnd} from '../records/history/AcceptanceLimits';
 import {judgeAmongNeighbours} from './Neighbours';
 import {rejudge} from './Rejudge';
 import {RESULT} from './Results';
@@ -15,13 +15,17 @@ export const resultRules = {
   afterWrite: rejudge,
 
   async derive(scope, result, previous) {
-    const target = yardstickOf(result, 'series', scope.today);
+    const target = acceptanceLimitsOf(result, 'series', scope.today);
     if (!target || !result.values.value) {
       return {z: null, violations: null, accepted: null, ruleHits: null};
     }
     const values = {
       ...result.values,
-      ...(!staysPut(result, previous, 'series') && {mean: target.targetMean, sd: target.targetSd, rules: target.rules}),
+      ...(!keepsOriginalLimits(result, previous, 'series') && {
+        mean: target.targetMean,
+        sd: target.targetSd,
+        rules: target.rules,
+      }),
       ...(hasChangedAssay(result, previous) && {runId: null}),
     };
     const [{violations, accepted}] = await judgeAmongNeighbours(scope, [{...result, values}]);

@@ -1,4 +1,4 @@
-import {inputOf} from '../records/Values';
+import {inputOf} from '../records/definitions/Values';
 import {sameNameKey} from '../utilities/Text';
 
 const byName = new Intl.Collator('en', {numeric: true, sensitivity: 'base'}).compare;

@@ -5,7 +5,7 @@ import {Button} from '../controls/Button';
 import {Card} from '../controls/Card';
 import {useFeedback} from '../controls/Feedback';
 import {ItemCard} from '../controls/ItemCard';
-import {isInactive} from '../records/Values';
+import {isInactive} from '../records/definitions/Values';
 import {useGo} from '../shell/Go';
 import {useLab, useToday} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';

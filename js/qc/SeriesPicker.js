@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Dropdown} from '../controls/Dropdown';
-import {chipOf, textOf} from '../records/Describe';
+import {chipOf, textOf} from '../records/definitions/Describe';
 import {groupBy} from '../utilities/Lists';
 import {sameNameKey} from '../utilities/Text';
 import {assayOf} from './Series';

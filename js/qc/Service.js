@@ -1,4 +1,4 @@
-import {isInactive} from '../records/Values';
+import {isInactive} from '../records/definitions/Values';
 import {addDays, earliest, lastDays} from '../utilities/Dates';
 import {groupBy} from '../utilities/Lists';
 import {qcChartData} from './ChartData';
@@ -64,7 +64,7 @@ async function observe(scope, {id, values}) {
 }
 
 async function usualPeriod(scope, seriesId, resultId) {
-  const wanted = resultId && (await scope.records.get(resultId, {bare: true}));
+  const wanted = resultId && (await scope.records.get(resultId, {withoutLinks: true}));
   const [result] = wanted ? [wanted] : await resultsOf(scope, seriesId, {limit: 1});
   const isOlder = result?.day < lastDays(scope.today, CHART_DAYS).from;
   return lastDays(earliest(scope.today, isOlder && addDays(result.day, DAYS_AFTER_RESULT)), CHART_DAYS);

@@ -1,6 +1,6 @@
 import {t} from '../locale/Locale';
-import {typeOf} from '../records/Definitions';
-import {optionLabel} from '../records/Describe';
+import {typeOf} from '../records/definitions/Definitions';
+import {optionLabel} from '../records/definitions/Describe';
 import {WARNING_RULE} from './Westgard';
 
 /** The rules worth naming: beside a rejection, the warning goes without saying. */

@@ -5,7 +5,7 @@ import {ButtonRow} from '../controls/ButtonRow';
 import {Card} from '../controls/Card';
 import {Steps} from '../controls/Steps';
 import {formatDay} from '../locale/Formats';
-import {isInactive} from '../records/Values';
+import {isInactive} from '../records/definitions/Values';
 import {useGo} from '../shell/Go';
 import {useReadOnly} from '../store/LabContext';
 import {nextSteps, stageOf, STAGES} from './LotSteps';

@@ -1,5 +1,15 @@
+import {useTranslation} from 'react-i18next';
+import {RecordStepScreen} from '../form/RecordStepScreen';
 import {LotLife} from './LotLife';
-import {LotStepScreen} from './LotStepScreen';
+import {LOT_STEPS} from './LotSteps';
+
+/** Route `LotStep`: `{id, step}`. */
+function LotStepScreen({route}) {
+  const {id, step} = route.params;
+  const {t} = useTranslation();
+  const titleOf = ({lot}) => t('reagents.stepTitle', {step: t(`reagents.steps.${step}`), lot});
+  return <RecordStepScreen id={id} step={LOT_STEPS[step]} titleOf={titleOf} />;
+}
 
 export const reagentsScreens = {
   editors: {LotStep: LotStepScreen},

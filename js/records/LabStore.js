@@ -1,7 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 import {dayOf} from '../utilities/Dates';
-import {selectOperators} from './OperatorQueries';
-import {countsByCategory} from './RecordQueries';
+import {selectOperators} from './operators/OperatorQueries';
+import {countsByCategory} from './reading/RecordQueries';
 import {settleSettings, stagedSettings} from './Settings';
 
 function currentOperator({operators, session}) {

@@ -1,12 +1,12 @@
 import {distinct} from '../utilities/Lists';
-import {assess} from './Assess';
-import {typeOf, typesOf} from './Definitions';
+import {typeOf, typesOf} from './definitions/Definitions';
+import {defaultsOf} from './definitions/FieldReaders';
+import {inputOf} from './definitions/Values';
 import {removeDrafts} from './Drafts';
-import {defaultsOf} from './FieldReaders';
-import {typesUsedAfter} from './RecordQueries';
-import {editableRecord, storedRecord} from './RecordWriter';
-import {planRemoval} from './Removal';
-import {inputOf} from './Values';
+import {typesUsedAfter} from './reading/RecordQueries';
+import {assess} from './writing/Assess';
+import {editableRecord, storedRecord} from './writing/RecordWriter';
+import {planRemoval} from './writing/Removal';
 
 const RECENT_RECORDS = 100;
 const RECENT_VALUES = 6;
@@ -27,12 +27,13 @@ function startingInput(scope, {inputFields}) {
 
 async function recentValues({records}, type) {
   const fields = type.fields.filter((field) => field.recent);
-  const recent = fields.length > 0 ? await records.find({of: type.category, limit: RECENT_RECORDS, bare: true}) : [];
+  const recent =
+    fields.length > 0 ? await records.find({of: type.category, limit: RECENT_RECORDS, withoutLinks: true}) : [];
   const valuesIn = (rows, key) => distinct(rows.map((record) => record.values[key]).filter(Boolean));
   const byKey = {};
   for (const {key} of fields) {
     const isCycleSubject = type.cycleDays && type.subject?.includes(key);
-    const inUse = isCycleSubject ? await records.latestPerSubject(type.id, {bare: true}) : [];
+    const inUse = isCycleSubject ? await records.latestPerSubject(type.id, {withoutLinks: true}) : [];
     const isAlike = (other) => other.fieldsByKey[key]?.recent && (other === type || !other.private);
     const alike = recent.filter((record) => isAlike(typeOf(record.type)));
     byKey[key] = distinct([...valuesIn(inUse, key), ...valuesIn(alike, key).slice(0, RECENT_VALUES)]);
@@ -44,7 +45,7 @@ async function recentValues({records}, type) {
 async function linkChoices({records}, field, input, query) {
   const filter = {of: field.to, query, linkedTo: input[field.within] || undefined, inUse: !query?.trim()};
   const hasLiveState = typesOf(field.to).every((type) => type.states.some((state) => state.live));
-  return records.link((await records.page({...filter, limit: LINK_CHOICES, bare: !hasLiveState})).records);
+  return records.link((await records.page({...filter, limit: LINK_CHOICES, withoutLinks: !hasLiveState})).records);
 }
 
 /** `lab.records` */

@@ -1,9 +1,9 @@
 import {inTransaction} from '../store/Database';
 import {dayOf} from '../utilities/Dates';
 import {RuleError} from '../utilities/Errors';
-import {allTypes, typesOf} from './Definitions';
-import {createRecordReader} from './RecordReader';
-import {createRecordWriter} from './RecordWriter';
+import {allTypes, typesOf} from './definitions/Definitions';
+import {createRecordReader} from './reading/RecordReader';
+import {createRecordWriter} from './writing/RecordWriter';
 
 /** Gives `rules(hook, type)`: the subjects' functions of that name for that type. */
 export function indexRules(ruleSets) {

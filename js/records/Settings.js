@@ -1,9 +1,9 @@
 import {readMeta, removeMeta, writeMeta} from '../store/Meta';
 import {refuseProblems} from '../utilities/Errors';
-import {writeAudit} from './AuditQueries';
-import {diffOf} from './Changes';
-import {defaultsOf, readFields} from './FieldReaders';
-import {OPERATOR_FIELDS, operatorNamed, saveOperator} from './Operators';
+import {defaultsOf, readFields} from './definitions/FieldReaders';
+import {writeAudit} from './history/AuditQueries';
+import {OPERATOR_FIELDS, operatorNamed, saveOperator} from './operators/Operators';
+import {diffOf} from './writing/Changes';
 
 export const SETTING_FIELDS = [
   {key: 'department', label: 'Department name', type: 'text', required: true},

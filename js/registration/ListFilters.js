@@ -1,6 +1,6 @@
-import {t, wording} from '../locale/Locale';
-import {typesOf} from '../records/Definitions';
-import {optionLabel} from '../records/Describe';
+import {t, translateDefinition} from '../locale/Locale';
+import {typesOf} from '../records/definitions/Definitions';
+import {optionLabel} from '../records/definitions/Describe';
 
 const statesOf = (types) => [
   ...new Map(
@@ -19,15 +19,15 @@ export function listFiltersOf(base, chosen) {
     return value;
   }
 
-  const kinds = typesOf(base.of).map((type) => ({value: type.id, label: wording(type.title)}));
+  const kinds = typesOf(base.of).map((type) => ({value: type.id, label: translateDefinition(type.title)}));
   const of = offer('kind', t('form.kind'), t('registration.anyKind'), kinds) ?? base.of;
   const types = typesOf(of);
 
   const field = types[0].fieldsByKey[types[0].filterBy];
   const values = field?.options.map((option) => ({value: option, label: optionLabel(field, option)}));
-  const value = field && offer('field', wording(field.label), t('registration.anyType'), values);
+  const value = field && offer('field', translateDefinition(field.label), t('registration.anyType'), values);
 
-  const states = statesOf(types).map((state) => ({value: state.id, label: wording(state.label)}));
+  const states = statesOf(types).map((state) => ({value: state.id, label: translateDefinition(state.label)}));
   const state = base.state ?? offer('state', t('form.state'), t('registration.anyState'), states);
   const listed = statesOf(types).find(({id}) => id === state)?.lists ?? of;
 

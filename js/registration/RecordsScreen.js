@@ -6,8 +6,8 @@ import {SearchBox} from '../controls/SearchBox';
 import {TileRow} from '../controls/TileRow';
 import {PeriodPicker} from '../form/PeriodPicker';
 import {RecordList} from '../form/RecordList';
-import {wording} from '../locale/Locale';
-import {categoryOf, typesOf} from '../records/Definitions';
+import {translateDefinition} from '../locale/Locale';
+import {categoryOf, typesOf} from '../records/definitions/Definitions';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
@@ -25,7 +25,7 @@ export function RecordsScreen({route: {params}}) {
 
   const base = params.filter ?? {of: params.category};
   const category = categoryOf(base.of);
-  const title = params.title ?? wording(category.title);
+  const title = params.title ?? translateDefinition(category.title);
   const count = useLabState((state) => params.category && (state.counts[params.category] ?? 0));
   const {dropdowns, kind, narrowing} = listFiltersOf(base, chosen);
   const filter = {...base, ...narrowing, period, query};
@@ -67,7 +67,7 @@ export function RecordsScreen({route: {params}}) {
             <EmptyState
               icon={category.icon}
               title={t('registration.empty')}
-              message={add && wording(category.hint)}
+              message={add && translateDefinition(category.hint)}
               action={add && {label: t('registration.addFirst'), onPress: add}}
             />
           )

@@ -5,8 +5,8 @@ import {EmptyState} from '../controls/EmptyState';
 import {Grid} from '../controls/Grid';
 import {SearchBox} from '../controls/SearchBox';
 import {Tile} from '../controls/Tile';
-import {wording} from '../locale/Locale';
-import {categories, wordsOfCategory} from '../records/Definitions';
+import {translateDefinition} from '../locale/Locale';
+import {categories, wordsOfCategory} from '../records/definitions/Definitions';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {LinkCard} from '../shell/LinkCard';
@@ -19,7 +19,7 @@ function CategoryTile({category, work: {overdue = 0, due = 0, done = 0} = {}}) {
   const {t} = useTranslation();
   const go = useGo();
   const count = useLabState((state) => state.counts[category.id] ?? 0);
-  const title = wording(category.title);
+  const title = translateDefinition(category.title);
   return (
     <Tile
       icon={category.icon}

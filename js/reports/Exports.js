@@ -4,9 +4,9 @@ import {Banner} from '../controls/Banner';
 import {Choices} from '../controls/Choices';
 import {Field} from '../controls/Field';
 import {formatDay, formatMonth, formatPeriod} from '../locale/Formats';
-import {typeOf} from '../records/Definitions';
-import {nameOf} from '../records/Describe';
-import {armsOf} from '../records/RecordQueries';
+import {typeOf} from '../records/definitions/Definitions';
+import {nameOf} from '../records/definitions/Describe';
+import {armsOf} from '../records/reading/RecordQueries';
 import {useSteadyLabQuery} from '../store/LabQuery';
 import {ExportSheet} from './ExportSheet';
 import {MOST_PDF_ROWS} from './Paging';
@@ -70,8 +70,10 @@ export function MonthExport({limitId, month, onClose}) {
   return <ExportSheet title={t('reports.month.offer')} subtitle={formatMonth(month)} make={make} onClose={onClose} />;
 }
 
-export function TrailExport({testId, day, onClose}) {
+export function VerticalAuditExport({testId, day, onClose}) {
   const {t} = useTranslation();
-  const make = (reports) => reports.pdf('trail', {testId, day});
-  return <ExportSheet title={t('reports.trail.offer')} subtitle={formatDay(day)} make={make} onClose={onClose} />;
+  const make = (reports) => reports.pdf('verticalAudit', {testId, day});
+  return (
+    <ExportSheet title={t('reports.verticalAudit.offer')} subtitle={formatDay(day)} make={make} onClose={onClose} />
+  );
 }

@@ -1,10 +1,10 @@
 import {strToU8} from 'fflate';
 import {formatTime} from '../locale/Formats';
-import {t, wording} from '../locale/Locale';
-import {clauseNumber} from '../records/Clauses';
-import {typeOf} from '../records/Definitions';
-import {chipOf, isEnteredLate, nounOf, textOf, unitOf} from '../records/Describe';
-import {armsOf} from '../records/RecordQueries';
+import {t, translateDefinition} from '../locale/Locale';
+import {typeOf} from '../records/definitions/Definitions';
+import {chipOf, isEnteredLate, nounOf, textOf, unitOf} from '../records/definitions/Describe';
+import {clauseNumber} from '../records/evidence/Clauses';
+import {armsOf} from '../records/reading/RecordQueries';
 import {CSV_BOM, csvLines} from '../utilities/Csv';
 import {dayOf} from '../utilities/Dates';
 import {beginStage} from '../utilities/Jobs';
@@ -19,7 +19,7 @@ const sheetTime = (instant) => instant && `${dayOf(instant)} ${formatTime(instan
 // The section sign keeps clause 7.2 from becoming a date.
 function columnsOfField(field) {
   const {key, type, unit} = field;
-  const label = wording(field.label);
+  const label = translateDefinition(field.label);
   const stored = ({values}) => values[key];
   if (unit?.field) {
     return [

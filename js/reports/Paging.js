@@ -29,7 +29,7 @@ export async function eachBatch(lab, filter, visit) {
 /** How many records a filter finds. A search is counted only until it is known to be too long for a PDF. */
 export const sizeOfList = async ({records}, filter) =>
   filter.query?.trim()
-    ? (await records.page({...filter, limit: MOST_PDF_ROWS + 1, bare: true})).records.length
+    ? (await records.page({...filter, limit: MOST_PDF_ROWS + 1, withoutLinks: true})).records.length
     : records.count(filter);
 
 export function requirePrintable(rowCount) {

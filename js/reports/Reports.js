@@ -12,9 +12,15 @@ import {deviceSheet} from './sheets/DeviceSheet';
 import {listSheet} from './sheets/ListSheet';
 import {monthSheet} from './sheets/MonthSheet';
 import {qcSheet} from './sheets/QcSheet';
-import {trailSheet} from './sheets/TrailSheet';
+import {verticalAuditSheet} from './sheets/VerticalAuditSheet';
 
-const SHEETS = {list: listSheet, device: deviceSheet, month: monthSheet, qc: qcSheet, trail: trailSheet};
+const SHEETS = {
+  list: listSheet,
+  device: deviceSheet,
+  month: monthSheet,
+  qc: qcSheet,
+  verticalAudit: verticalAuditSheet,
+};
 
 // A pack can be gigabytes, so each replaces the last.
 const PACK_FOLDER = 'cache/pack';

@@ -1,4 +1,4 @@
-import {DeviceExport, ListExport, MonthExport, QcExport, TrailExport} from './Exports';
+import {DeviceExport, ListExport, MonthExport, QcExport, VerticalAuditExport} from './Exports';
 import {exportButtonFor} from './ExportSheet';
 import {PackCard, PackScreen} from './pack/PackScreen';
 
@@ -9,7 +9,7 @@ export const reportsScreens = {
     {slot: 'chart.actions', for: 'qc', Part: exportButtonFor(QcExport)},
     {slot: 'chart.actions', for: 'environment', Part: exportButtonFor(MonthExport)},
     {slot: 'device.actions', Part: exportButtonFor(DeviceExport)},
-    {slot: 'trail.actions', Part: exportButtonFor(TrailExport)},
+    {slot: 'verticalAudit.actions', Part: exportButtonFor(VerticalAuditExport)},
     {slot: 'settings.assessment', Part: PackCard},
   ],
 };

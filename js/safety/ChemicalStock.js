@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import {bothSidesOf} from '../records/Changes';
+import {bothSidesOf} from '../records/writing/Changes';
 import {earliest} from '../utilities/Dates';
 import {groupBy} from '../utilities/Lists';
 
@@ -18,7 +18,13 @@ const balanceAfter = (balance, {values}) => STOCK_AFTER[values.movement](Big(bal
 
 async function balanceBefore({records}, entry) {
   // An entry that is being moved to a later time is still stored at its earlier one.
-  const earlier = await records.find({of: CHEMICAL, subject: entry.subject, before: entry, limit: 2, bare: true});
+  const earlier = await records.find({
+    of: CHEMICAL,
+    subject: entry.subject,
+    before: entry,
+    limit: 2,
+    withoutLinks: true,
+  });
   return earlier.find(({id}) => id !== entry.id)?.values.balance ?? '0';
 }
 
@@ -37,7 +43,7 @@ async function carryForward(scope, changes) {
       subject,
       after: start,
       oldestFirst: true,
-      bare: true,
+      withoutLinks: true,
     })) {
       balance = balanceAfter(balance, entry);
       if (balance !== entry.values.balance) {

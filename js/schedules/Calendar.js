@@ -1,4 +1,4 @@
-import {valuesOn} from '../records/Dated';
+import {valuesOn} from '../records/history/EffectiveDated';
 import {addDays, latest, weekdayOf} from '../utilities/Dates';
 
 // On which days an entry is expected. A pause is `{from, resumesOn, decidedOn}`, and has no end while `resumesOn` is blank.

@@ -1,9 +1,9 @@
-import {typeOf} from '../records/Definitions';
-import {isAfter} from '../records/Order';
+import {typeOf} from '../records/definitions/Definitions';
+import {isAfter} from '../records/reading/Order';
 
 /** What the lab has made of a type's cycle: its length, and the pauses and end of each source. */
 export async function readCycle(scope, type) {
-  const changes = await scope.records.find({of: 'cycle', subject: type, bare: true});
+  const changes = await scope.records.find({of: 'cycle', subject: type, withoutLinks: true});
   const ofKind = (kind) => changes.filter((change) => change.kind === kind);
   const pauses = ofKind('pause').map(({id, values, createdDay}) => ({id, ...values, decidedOn: createdDay}));
   // By order of entry, which holds even if the clock was put back.

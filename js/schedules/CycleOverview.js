@@ -1,5 +1,5 @@
-import {allTypes} from '../records/Definitions';
-import {nameOf} from '../records/Describe';
+import {allTypes} from '../records/definitions/Definitions';
+import {nameOf} from '../records/definitions/Describe';
 import {earliest} from '../utilities/Dates';
 import {groupBy} from '../utilities/Lists';
 import {covers} from './Calendar';

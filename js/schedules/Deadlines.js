@@ -1,5 +1,5 @@
-import {allTypes} from '../records/Definitions';
-import {isBlank} from '../records/Values';
+import {allTypes} from '../records/definitions/Definitions';
+import {isBlank} from '../records/definitions/Values';
 import {latest} from '../utilities/Dates';
 
 // A deadline is a date that one record carries: `{key, title, expiry, renewed, dateOf(record)}`, with no date once met.

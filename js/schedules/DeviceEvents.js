@@ -1,5 +1,5 @@
-import {linkedRecords} from '../records/LinkQueries';
-import {isAfter} from '../records/Order';
+import {linkedRecords} from '../records/reading/LinkQueries';
+import {isAfter} from '../records/reading/Order';
 
 export const EVENT_TYPES = ['fault', 'return_to_service', 'retirement'].map((kind) => `equipment_event.${kind}`);
 

@@ -1,6 +1,6 @@
 import {formatShortDay} from '../locale/Formats';
 import {t} from '../locale/Locale';
-import {typeOf} from '../records/Definitions';
+import {typeOf} from '../records/definitions/Definitions';
 import {addDays, atLocalTime} from '../utilities/Dates';
 import {groupBy} from '../utilities/Lists';
 import {itemsOf} from './Items';

@@ -1,5 +1,5 @@
-import {typeOf} from '../records/Definitions';
-import {isInactive} from '../records/Values';
+import {typeOf} from '../records/definitions/Definitions';
+import {isInactive} from '../records/definitions/Values';
 
 // The links that say what an item is about. Others, such as an action's owner, never silence it.
 export const ABOUT_KEYS = ['device', 'test', 'indicator', 'provider', 'person'];
@@ -11,7 +11,7 @@ async function hasGone(scope, key, target) {
   if (key !== 'person') {
     return isInactive(target);
   }
-  const profile = await scope.records.latest({of: 'personnel.profile', subject: target.id, bare: true});
+  const profile = await scope.records.latest({of: 'personnel.profile', subject: target.id, withoutLinks: true});
   return !target.active || Boolean(profile && isInactive(profile));
 }
 

@@ -1,4 +1,4 @@
-import {typeOf} from '../records/Definitions';
+import {typeOf} from '../records/definitions/Definitions';
 import {aboutKeysOf} from './Dormancy';
 import {deadlineOf} from './Items';
 

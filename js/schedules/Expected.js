@@ -1,4 +1,4 @@
-import {valuesOn} from '../records/Dated';
+import {valuesOn} from '../records/history/EffectiveDated';
 import {addDays, daysOf, earliest, latest} from '../utilities/Dates';
 import {groupBy} from '../utilities/Lists';
 import {isWorkingDay, pausesOfDevice, slotsOf} from './Calendar';
@@ -50,7 +50,7 @@ export async function expectedEntries(scope, source, {from, to}) {
     of: type,
     subject: source.id,
     period: {to: addDays(period.from, -1)},
-    bare: true,
+    withoutLinks: true,
   });
   return expectedRuns(source, daysOf(period), isWorking, entered, before?.day);
 }

@@ -1,6 +1,6 @@
-import {t, wording} from '../locale/Locale';
-import {typeOf} from '../records/Definitions';
-import {nameOf, optionLabel, textOf} from '../records/Describe';
+import {t, translateDefinition} from '../locale/Locale';
+import {typeOf} from '../records/definitions/Definitions';
+import {nameOf, optionLabel, textOf} from '../records/definitions/Describe';
 import {distinct} from '../utilities/Lists';
 import {joinParts, shorten} from '../utilities/Text';
 import {deadlineOf} from './Items';
@@ -11,7 +11,7 @@ const LONGEST_NAME = 80;
 export function titleOf(item) {
   const deadline = deadlineOf(item);
   if (deadline || item.sourceType === 'record_cycle') {
-    return wording(deadline?.title ?? typeOf(item.type).noun);
+    return translateDefinition(deadline?.title ?? typeOf(item.type).noun);
   }
   return t(`schedules.tasks.${item.sourceType}`);
 }

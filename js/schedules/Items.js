@@ -1,4 +1,4 @@
-import {typeOf} from '../records/Definitions';
+import {typeOf} from '../records/definitions/Definitions';
 import {addDays} from '../utilities/Dates';
 import {ascending, distinct} from '../utilities/Lists';
 import {deadlines} from './Deadlines';
@@ -24,7 +24,7 @@ const inOrder = (a, b) =>
  * a deadline's key.
  */
 export async function itemsOf(scope, rows) {
-  const found = await scope.records.getMany(distinct(rows.map((row) => row.recordId)), {bare: true});
+  const found = await scope.records.getMany(distinct(rows.map((row) => row.recordId)), {withoutLinks: true});
   const records = new Map((await scope.records.link(found)).map((record) => [record.id, record]));
   return (
     rows

@@ -1,5 +1,5 @@
-import {bothSidesOf} from '../records/Changes';
-import {allTypes} from '../records/Definitions';
+import {allTypes} from '../records/definitions/Definitions';
+import {bothSidesOf} from '../records/writing/Changes';
 import {chunksOf, distinct} from '../utilities/Lists';
 import {ABOUT_KEYS, switchedBy} from './Dormancy';
 import {cycles} from './planners/Cycles';
@@ -45,7 +45,7 @@ export async function followChanges(scope, changes) {
     return replanAll(scope, pausablePlanners);
   }
   for (const id of distinct(changes.flatMap(switchedBy))) {
-    records.push(...(await scope.records.find({of: silenceableTypes, linkedTo: id, bare: true})));
+    records.push(...(await scope.records.find({of: silenceableTypes, linkedTo: id, withoutLinks: true})));
   }
   for (const [name, {tracksOf}] of Object.entries(planners)) {
     const tracks = await Promise.all(

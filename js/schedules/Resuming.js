@@ -1,5 +1,5 @@
 import {t} from '../locale/Locale';
-import {nameOf} from '../records/Describe';
+import {nameOf} from '../records/definitions/Describe';
 
 /** What is entered for a limit, and for a QC series. */
 export const ENTRY_TYPES = {env_limit: 'environment', qc_series: 'iqc.quantitative'};

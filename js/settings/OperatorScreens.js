@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {Text} from '../controls/Text';
 import {FieldsScreen} from '../form/FieldsScreen';
-import {defaultsOf} from '../records/FieldReaders';
-import {OPERATOR_FIELDS, roleOf} from '../records/Operators';
+import {defaultsOf} from '../records/definitions/FieldReaders';
+import {OPERATOR_FIELDS, roleOf} from '../records/operators/Operators';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {LinkCard} from '../shell/LinkCard';

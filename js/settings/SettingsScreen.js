@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {Board} from '../controls/Board';
 import {ItemCard} from '../controls/ItemCard';
-import {wording} from '../locale/Locale';
-import {categoryOf} from '../records/Definitions';
+import {translateDefinition} from '../locale/Locale';
+import {categoryOf} from '../records/definitions/Definitions';
 import {LabScreen} from '../shell/LabScreen';
 import {LinkCard} from '../shell/LinkCard';
 import {Slot} from '../shell/Parts';
@@ -15,7 +15,7 @@ function RegisterCard({category}) {
   return (
     <LinkCard
       icon={icon}
-      title={wording(title)}
+      title={translateDefinition(title)}
       subtitle={t('settings.setUp', {count})}
       to="Records"
       params={{category}}

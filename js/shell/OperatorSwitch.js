@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Avatar} from '../controls/Avatar';
 import {useFeedback} from '../controls/Feedback';
 import {PickerSheet} from '../controls/PickerSheet';
-import {roleOf} from '../records/Operators';
+import {roleOf} from '../records/operators/Operators';
 import {useLab, useLabState} from '../store/LabContext';
 
 /** The active operators, and any that are already chosen, as a picker's options. */

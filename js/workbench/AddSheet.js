@@ -4,8 +4,8 @@ import {EmptyState} from '../controls/EmptyState';
 import {ItemCard} from '../controls/ItemCard';
 import {SearchBox} from '../controls/SearchBox';
 import {Sheet} from '../controls/Sheet';
-import {wording} from '../locale/Locale';
-import {categoryOf, typesOf} from '../records/Definitions';
+import {translateDefinition} from '../locale/Locale';
+import {categoryOf, typesOf} from '../records/definitions/Definitions';
 import {useGo} from '../shell/Go';
 import {joinParts, matchesQuery} from '../utilities/Text';
 
@@ -21,7 +21,10 @@ const USUAL = [
 ];
 const SHIFT_NOTES = ['work_log', 'handover'];
 
-const wordsOf = ({id, noun}) => ({title: wording(noun), subtitle: wording(categoryOf(id).title)});
+const wordsOf = ({id, noun}) => ({
+  title: translateDefinition(noun),
+  subtitle: translateDefinition(categoryOf(id).title),
+});
 const withoutEcho = ({title, subtitle}) => ({
   title,
   subtitle: !subtitle.startsWith(title) && !title.startsWith(subtitle) && subtitle,

@@ -1,8 +1,8 @@
 import {USUAL_HOURS} from '../environment/Slots';
 import {formatDay, formatShortDay, formatTime} from '../locale/Formats';
 import {t} from '../locale/Locale';
-import {typeOf} from '../records/Definitions';
-import {chipOf, nameOf, textOf} from '../records/Describe';
+import {typeOf} from '../records/definitions/Definitions';
+import {chipOf, nameOf, textOf} from '../records/definitions/Describe';
 import {EXPIRING_DAYS} from '../schedules/Items';
 import {slotNameOf, subjectNameOf, titleOf} from '../schedules/ItemText';
 import {daysBetween, earliest, latest} from '../utilities/Dates';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../controls/Banner';
 import {formatDay} from '../locale/Formats';
-import {categories} from '../records/Definitions';
+import {categories} from '../records/definitions/Definitions';
 import {useGo} from '../shell/Go';
 import {useLabQuery} from '../store/LabQuery';
 

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Board} from '../controls/Board';
 import {useFeedback} from '../controls/Feedback';
-import {categoryOf} from '../records/Definitions';
+import {categoryOf} from '../records/definitions/Definitions';
 import {LinkCard} from '../shell/LinkCard';
 import {useLab, useLabState} from '../store/LabContext';
 

@@ -2,7 +2,7 @@
 import {createHash} from 'node:crypto';
 import {openLab} from '../../js/Lab';
 import {errorText} from '../../js/locale/Locale';
-import {attachmentFolder} from '../../js/records/AttachmentQueries';
+import {attachmentFolder} from '../../js/records/attachments/AttachmentQueries';
 import {addSample} from '../support/Samples';
 import {createTestDevice} from '../support/TestDevice';
 import {at, openTestLab, pickFile} from '../support/TestLab';

@@ -1,4 +1,4 @@
-import {chipOf, nameOf} from '../../js/records/Describe';
+import {chipOf, nameOf} from '../../js/records/definitions/Describe';
 import {listFiltersOf} from '../../js/registration/ListFilters';
 import {moveClock} from '../support/TestLab';
 import {IN_FORCE, labWithDocument} from './DocumentLab';

@@ -1,4 +1,4 @@
-import {textOf} from '../../js/records/Describe';
+import {textOf} from '../../js/records/definitions/Describe';
 import {at, moveClock, openTestLab, problemsOf} from '../support/TestLab';
 import {addLimit, addReading} from './Fridge';
 

@@ -1,6 +1,6 @@
 /** @jest-environment <rootDir>/test/faults/TravellingEnvironment.js */
-import {valuesOn} from '../../js/records/Dated';
-import {inputOf} from '../../js/records/Values';
+import {inputOf} from '../../js/records/definitions/Values';
+import {valuesOn} from '../../js/records/history/EffectiveDated';
 import {addSample} from '../support/Samples';
 import {at, currentOperator, moveClock, openTestLab, problemsOf} from '../support/TestLab';
 

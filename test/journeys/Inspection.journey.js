@@ -22,7 +22,7 @@ const EDIT_VERBS =
 const EDIT_CONTROLS = new RegExp(`^(${EDIT_VERBS.join('|')})\\b|^(Close non|Open lot)|Switch operator`);
 
 const leadsToReport = (stop) =>
-  routesOf(stop).some((route) => ['Trail', 'EnvironmentChart', 'Equipment', 'QcChart'].includes(route));
+  routesOf(stop).some((route) => ['VerticalAudit', 'EnvironmentChart', 'Equipment', 'QcChart'].includes(route));
 
 const rowsWritten = (phone) => phone.sql('SELECT total_changes()');
 

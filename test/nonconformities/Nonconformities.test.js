@@ -1,5 +1,5 @@
 import {hasFailed, raisedFrom} from '../../js/nonconformities/Raising';
-import {textOf} from '../../js/records/Describe';
+import {textOf} from '../../js/records/definitions/Describe';
 import {addSample} from '../support/Samples';
 import {at, currentOperator, moveClock, openTestLab, problemsOf, relaunch} from '../support/TestLab';
 

@@ -1,7 +1,7 @@
 import {authorizationsOn} from '../../js/people/Authorizations';
 import {cautionsOf} from '../../js/people/Cautions';
 import {staffMatrix, staffWithGrants} from '../../js/people/Coverage';
-import {chipOf} from '../../js/records/Describe';
+import {chipOf} from '../../js/records/definitions/Describe';
 import {addSample} from '../support/Samples';
 import {at, currentOperator, moveClock, openTestLab, problemsOf} from '../support/TestLab';
 

@@ -45,7 +45,9 @@ test('results entered in any order, with edits and deletions, have the verdicts 
         await lab.records.removeMany(ids.splice(which % ids.length, remove), 'Entered in error');
       }
 
-      const stored = (await lab.records.find({of: 'iqc', oldestFirst: true, bare: true})).map(({values}) => values);
+      const stored = (await lab.records.find({of: 'iqc', oldestFirst: true, withoutLinks: true})).map(
+        ({values}) => values,
+      );
       const onePass = judgeResults(stored.map((values) => ({...values, seriesId: values.series})));
       const verdictOf = ({violations = [], accepted}) => `${accepted} ${violations}`;
       expect(stored.map(verdictOf)).toEqual(onePass.map(verdictOf));

@@ -1,5 +1,5 @@
-import {typeOf} from '../../js/records/Definitions';
-import {nameOf} from '../../js/records/Describe';
+import {typeOf} from '../../js/records/definitions/Definitions';
+import {nameOf} from '../../js/records/definitions/Describe';
 import {openTestLab} from '../support/TestLab';
 
 const ENDED = '2026-03-05';

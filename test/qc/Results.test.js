@@ -1,5 +1,5 @@
 import {qcChartSpec} from '../../js/qc/ChartSpec';
-import {chipOf} from '../../js/records/Describe';
+import {chipOf} from '../../js/records/definitions/Describe';
 import {addSample} from '../support/Samples';
 import {at, moveClock, openTestLab, problemsOf} from '../support/TestLab';
 import {addResult, addSeries, EVERY_RULE, hitsOn} from './QcLab';

@@ -1,4 +1,4 @@
-import {chipOf} from '../../js/records/Describe';
+import {chipOf} from '../../js/records/definitions/Describe';
 import {at, currentOperator, moveClock, openTestLab, problemsOf} from '../support/TestLab';
 
 const REFUSED = {accepted: 'reagents.expiredRefusal'};

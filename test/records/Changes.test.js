@@ -1,6 +1,6 @@
 import {errorText} from '../../js/locale/Locale';
-import {valuesOn} from '../../js/records/Dated';
-import {isEnteredLate} from '../../js/records/Describe';
+import {isEnteredLate} from '../../js/records/definitions/Describe';
+import {valuesOn} from '../../js/records/history/EffectiveDated';
 import {addSample} from '../support/Samples';
 import {at, currentOperator, moveClock, openTestLab, problemsOf, tileCount} from '../support/TestLab';
 

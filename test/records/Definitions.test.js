@@ -1,7 +1,7 @@
 import glyphs from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
-import {categoryDefinitions, supportingDefinitions} from '../../js/records/Categories';
-import {conditions} from '../../js/records/Conditions';
-import {formulas} from '../../js/records/Formulas';
+import {categoryDefinitions, supportingDefinitions} from '../../js/records/definitions/Categories';
+import {conditions} from '../../js/records/definitions/Conditions';
+import {formulas} from '../../js/records/definitions/Formulas';
 import clauses from '../../json/clauses.json';
 
 const FIELD_TYPES = ['text', 'number', 'date', 'datetime', 'select', 'bool', 'operator', 'link'];

@@ -1,4 +1,4 @@
-import {typesOf} from '../../js/records/Definitions';
+import {typesOf} from '../../js/records/definitions/Definitions';
 import {sampleInput} from '../support/Samples';
 import {openTestLab, problemsOf, tileCount} from '../support/TestLab';
 

@@ -1,5 +1,5 @@
 import {findClauses} from '../../js/inspection/ClauseSearch';
-import {nameOf} from '../../js/records/Describe';
+import {nameOf} from '../../js/records/definitions/Describe';
 import {addSample} from '../support/Samples';
 import {at, currentOperator, openTestLab, pickFile} from '../support/TestLab';
 

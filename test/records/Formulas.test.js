@@ -1,5 +1,5 @@
-import {conditions} from '../../js/records/Conditions';
-import {formulas, indicatorResult} from '../../js/records/Formulas';
+import {conditions} from '../../js/records/definitions/Conditions';
+import {formulas, indicatorResult} from '../../js/records/definitions/Formulas';
 
 const at = (time) => `2026-03-05T${time}.000Z`;
 const aRecord = (values, links = {}) => ({values, links, occurredAt: at('10:00:00'), day: '2026-03-05'});

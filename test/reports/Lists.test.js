@@ -1,5 +1,5 @@
 import {errorText} from '../../js/locale/Locale';
-import {categories} from '../../js/records/Definitions';
+import {categories} from '../../js/records/definitions/Definitions';
 import {addSample} from '../support/Samples';
 import {at, moveClock, openTestLab} from '../support/TestLab';
 import {HOSTILE, tableRows, wordsOf} from './Reading';

@@ -1,7 +1,7 @@
 import {crc32} from 'node:zlib';
 import {strFromU8, zipSync} from 'fflate';
 import {errorText} from '../../js/locale/Locale';
-import {childClauses} from '../../js/records/Clauses';
+import {childClauses} from '../../js/records/evidence/Clauses';
 import {IN_FORCE, labWithDocument} from '../documents/DocumentLab';
 import {addSample} from '../support/Samples';
 import {at, currentOperator, moveClock, openTestLab, pickFile} from '../support/TestLab';

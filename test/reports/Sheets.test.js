@@ -88,9 +88,9 @@ test('a vertical audit prints every line of the screen, the missing links too', 
   const device = await addSample(lab, 'equipment', {name: HOSTILE});
   const {id} = await addSample(lab, 'test_menu', {name: 'Glucose', device: device.id});
 
-  const html = await printed(lab, 'trail', {testId: id, day: '2026-03-05'});
+  const html = await printed(lab, 'verticalAudit', {testId: id, day: '2026-03-05'});
 
-  const lines = (await lab.trail.on(id, '2026-03-05')).sections.flatMap((section) => section.lines);
+  const lines = (await lab.verticalAudit.on(id, '2026-03-05')).sections.flatMap((section) => section.lines);
   expect(wordsOf(html)).toContain('Vertical audit: Glucose Period: 5 Mar 2026 Made by');
   expect(tableRows(html)).toEqual(lines.map(({title}) => expect.stringContaining(title)));
   expect(tableRows(html)).toEqual(

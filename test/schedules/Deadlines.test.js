@@ -1,4 +1,4 @@
-import {allTypes} from '../../js/records/Definitions';
+import {allTypes} from '../../js/records/definitions/Definitions';
 import {entryOf} from '../../js/schedules/Entry';
 import {subjectNameOf, titleOf} from '../../js/schedules/ItemText';
 import {addSample} from '../support/Samples';

@@ -89,7 +89,7 @@ const step = fc.record({
 
 async function play(lab, {action, type, dice}) {
   const {today, operators} = lab.store.getState();
-  const records = await lab.records.find({of: Object.keys(RECIPES), bare: true});
+  const records = await lab.records.find({of: Object.keys(RECIPES), withoutLinks: true});
   const pick = (...options) => options[dice.next().value % options.length];
   const one = (wanted) =>
     pick(...(wanted === 'operator' ? operators : records.filter((record) => record.type === wanted)))?.id;

@@ -1,5 +1,5 @@
-import {typeOf} from '../../js/records/Definitions';
-import {optionsOf} from '../../js/records/FieldReaders';
+import {typeOf} from '../../js/records/definitions/Definitions';
+import {optionsOf} from '../../js/records/definitions/FieldReaders';
 
 const BETTER = {
   env_limit: {min: '2', max: '8'},

@@ -25,7 +25,7 @@ const WARM_DELIVERY = {
 const WARM_DELIVERY_DAYS_AGO = 101;
 
 async function advance(scope, name, state, changes) {
-  const lot = await scope.records.latest({of: LOT, state, where: {name}, oldestFirst: true, bare: true});
+  const lot = await scope.records.latest({of: LOT, state, where: {name}, oldestFirst: true, withoutLinks: true});
   return lot && scope.update(lot.id, changes);
 }
 

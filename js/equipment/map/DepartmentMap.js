@@ -1,8 +1,8 @@
 import {t} from '../../locale/Locale';
-import {selectAttachments} from '../../records/AttachmentQueries';
+import {selectAttachments} from '../../records/attachments/AttachmentQueries';
 import {RuleError} from '../../utilities/Errors';
 
-const PLAN = {of: 'floor_plan', bare: true};
+const PLAN = {of: 'floor_plan', withoutLinks: true};
 
 const asFraction = (share) => Math.min(1, Math.max(0, share)).toFixed(4);
 
@@ -32,7 +32,7 @@ export const createDepartmentMap = (lab) => ({
 
   /** The equipment that can stand on the map. */
   devices: () =>
-    lab.records.find({of: 'equipment', state: ['in_use', 'out_of_service'], oldestFirst: true, bare: true}),
+    lab.records.find({of: 'equipment', state: ['in_use', 'out_of_service'], oldestFirst: true, withoutLinks: true}),
 
   pin: (deviceId, {x, y}) =>
     lab.write((scope) =>

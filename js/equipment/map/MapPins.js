@@ -5,8 +5,9 @@ import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {Text} from '../../controls/Text';
 import {Touchable} from '../../controls/Touchable';
 import {spokenName} from '../../controls/Wording';
-import {chipOf, nameOf} from '../../records/Describe';
-import {colors, radius, space} from '../../theme/Theme';
+import {chipOf, nameOf} from '../../records/definitions/Describe';
+import {colors} from '../../theme/Colors';
+import {radius, space} from '../../theme/Theme';
 import {Pin, PIN_SIZE} from './Pin';
 import {pinAtPoint, pointOfPin} from './Viewport';
 

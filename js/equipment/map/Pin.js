@@ -1,8 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {Icon} from '../../controls/Icon';
-import {chipOf} from '../../records/Describe';
-import {colors, sizes, tones} from '../../theme/Theme';
+import {chipOf} from '../../records/definitions/Describe';
+import {colors, tones} from '../../theme/Colors';
+import {sizes} from '../../theme/Theme';
 
 export const PIN_SIZE = sizes.target;
 

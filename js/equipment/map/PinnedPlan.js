@@ -8,7 +8,7 @@ import {useFeedback} from '../../controls/Feedback';
 import {IconButton} from '../../controls/IconButton';
 import {PickerSheet} from '../../controls/PickerSheet';
 import {Text} from '../../controls/Text';
-import {chipOf, nameOf} from '../../records/Describe';
+import {chipOf, nameOf} from '../../records/definitions/Describe';
 import {useGo} from '../../shell/Go';
 import {LabScreen} from '../../shell/LabScreen';
 import {useLab, useReadOnly} from '../../store/LabContext';

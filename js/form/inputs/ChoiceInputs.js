@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {Choices} from '../../controls/Choices';
 import {Field} from '../../controls/Field';
 import {OptionField} from '../../controls/OptionField';
-import {fullClauseTitle} from '../../records/Clauses';
-import {optionLabel} from '../../records/Describe';
-import {optionsOf} from '../../records/FieldReaders';
+import {optionLabel} from '../../records/definitions/Describe';
+import {optionsOf} from '../../records/definitions/FieldReaders';
+import {fullClauseTitle} from '../../records/evidence/Clauses';
 import {useOperatorOptions} from '../../shell/OperatorSwitch';
 
 const MOST_TILES = 6;

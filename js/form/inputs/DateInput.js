@@ -5,8 +5,8 @@ import {Keyboard} from 'react-native';
 import {ChoiceTile} from '../../controls/ChoiceTile';
 import {PickerField} from '../../controls/PickerField';
 import {TileRow} from '../../controls/TileRow';
-import {describeValue} from '../../records/Describe';
-import {valueOf} from '../../records/Values';
+import {describeValue} from '../../records/definitions/Describe';
+import {valueOf} from '../../records/definitions/Values';
 import {useLab} from '../../store/LabContext';
 import {atLocalTime, dayOf, NOON} from '../../utilities/Dates';
 

@@ -1,7 +1,7 @@
 import {NumberField} from '../../controls/NumberField';
-import {errorText, wording} from '../../locale/Locale';
-import {unitOf} from '../../records/Describe';
-import {isRequired} from '../../records/Values';
+import {errorText, translateDefinition} from '../../locale/Locale';
+import {unitOf} from '../../records/definitions/Describe';
+import {isRequired} from '../../records/definitions/Values';
 import {BoolInput, OperatorInput, SelectInput} from './ChoiceInputs';
 import {DateInput} from './DateInput';
 import {LinkInput} from './LinkInput';
@@ -40,10 +40,10 @@ const NO_RECORD = {values: {}, links: {}};
 export function FieldInput({field, problem, record = NO_RECORD, ...props}) {
   const Input = INPUTS[field.type];
   const frame = {
-    label: wording(field.label),
+    label: translateDefinition(field.label),
     required: isRequired(field, record),
     error: problem && errorText(problem),
-    help: field.help && wording(field.help),
+    help: field.help && translateDefinition(field.help),
   };
   return <Input field={field} frame={frame} record={record} {...props} />;
 }

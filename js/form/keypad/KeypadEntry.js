@@ -1,14 +1,35 @@
 import {useEffect, useRef} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {useTranslation} from 'react-i18next';
 import {AidNote} from '../../controls/AidNote';
 import {Banner} from '../../controls/Banner';
+import {ItemCard} from '../../controls/ItemCard';
 import {errorText} from '../../locale/Locale';
-import {typeOf} from '../../records/Definitions';
+import {typeOf} from '../../records/definitions/Definitions';
+import {chipOf, nameOf, textOf} from '../../records/definitions/Describe';
+import {useGo} from '../../shell/Go';
 import {useSteadyLabQuery} from '../../store/LabQuery';
 import {space} from '../../theme/Theme';
-import {LastSaved} from './LastSaved';
 import {NoteChoice} from './NoteChoice';
 import {Readout} from './Readout';
+
+/** The entry before this one, so that a slip of the thumb is seen and can be put right. */
+function LastSaved({id}) {
+  const {t} = useTranslation();
+  const go = useGo();
+  const record = useSteadyLabQuery((lab) => lab.records.get(id), [id]);
+  return (
+    record && (
+      <ItemCard
+        chevron
+        title={t('keypad.lastSaved', {value: textOf(record, 'value')})}
+        subtitle={nameOf(record)}
+        chip={chipOf(record)}
+        onPress={() => go.open(record)}
+      />
+    )
+  );
+}
 
 /** One step of a KeypadScreen. Its child, the keypad, stays put while the judgement and the note come and go above them. */
 export function KeypadEntry({type, noteKey, Verdict, step, isSettled, lastSaved, onNote, children, ...typed}) {

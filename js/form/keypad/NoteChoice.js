@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Choices} from '../../controls/Choices';
 import {useFeedback} from '../../controls/Feedback';
 import {Field} from '../../controls/Field';
-import {wording} from '../../locale/Locale';
+import {translateDefinition} from '../../locale/Locale';
 import {shorten} from '../../utilities/Text';
 
 const OWN_WORDS = '';
@@ -12,8 +12,8 @@ const LONGEST_TILE = 60;
 export function NoteChoice({field, value, isMissed, onChange}) {
   const {t} = useTranslation();
   const {ask} = useFeedback();
-  const label = wording(field.label);
-  const suggestions = field.suggestions.map(wording);
+  const label = translateDefinition(field.label);
+  const suggestions = field.suggestions.map(translateDefinition);
   const own = suggestions.includes(value) ? null : value;
 
   async function choose(chosen) {

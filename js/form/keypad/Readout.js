@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../controls/Card';
 import {Text} from '../../controls/Text';
-import {stateOf} from '../../records/Values';
+import {stateOf} from '../../records/definitions/Values';
 import {space} from '../../theme/Theme';
 
 const LONG_VALUE = 6;

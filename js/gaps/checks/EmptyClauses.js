@@ -1,7 +1,7 @@
-import {t, wording} from '../../locale/Locale';
-import {childClauses, isUnderClause} from '../../records/Clauses';
-import {typeOf, typesOf} from '../../records/Definitions';
-import {clauseTotals} from '../../records/Evidence';
+import {t, translateDefinition} from '../../locale/Locale';
+import {typeOf, typesOf} from '../../records/definitions/Definitions';
+import {childClauses, isUnderClause} from '../../records/evidence/Clauses';
+import {clauseTotals} from '../../records/evidence/Evidence';
 
 // Where the first kind of record that would do is not the one that an assessor expects.
 const USUAL_EVIDENCE = {
@@ -42,7 +42,7 @@ export async function emptyClauses(scope) {
         clause,
         form,
         title: t('gaps.noEvidence'),
-        detail: t('gaps.addOne', {noun: wording(typeOf(form.type).noun)}),
+        detail: t('gaps.addOne', {noun: translateDefinition(typeOf(form.type).noun)}),
       };
     });
 }

@@ -1,5 +1,5 @@
 import {t} from '../../locale/Locale';
-import {nameOf} from '../../records/Describe';
+import {nameOf} from '../../records/definitions/Describe';
 import {missedEntries} from '../../schedules/Expected';
 import {startOfMonth} from '../../utilities/Dates';
 import {groupBy} from '../../utilities/Lists';

@@ -1,6 +1,6 @@
 import {formatDay} from '../../locale/Formats';
-import {t, wording} from '../../locale/Locale';
-import {typeOf} from '../../records/Definitions';
+import {t, translateDefinition} from '../../locale/Locale';
+import {typeOf} from '../../records/definitions/Definitions';
 import {subjectNameOf, titleOf} from '../../schedules/ItemText';
 import {joinParts} from '../../utilities/Text';
 
@@ -18,7 +18,7 @@ const overdueCheck =
   (scope, {overdue}) =>
     overdue.filter(isWanted).map((item) => ({
       clause: clause ?? typeOf(item.type).clauseRefs[0],
-      title: t(`gaps.overdue.${name}`, {task: titleOf(item), noun: wording(typeOf(item.type).noun)}),
+      title: t(`gaps.overdue.${name}`, {task: titleOf(item), noun: translateDefinition(typeOf(item.type).noun)}),
       detail: joinParts(subjectNameOf(item), t('gaps.due', {day: formatDay(item.dueDate)})),
       item,
     }));

@@ -1,15 +1,15 @@
 import {formatDay} from '../../locale/Formats';
 import {t} from '../../locale/Locale';
-import {nameOf} from '../../records/Describe';
+import {nameOf} from '../../records/definitions/Describe';
 import {groupBy} from '../../utilities/Lists';
 import {joinParts, sameNameKey} from '../../utilities/Text';
 
 async function lastRejections({records}, period) {
   const of = 'iqc.quantitative';
-  const rejected = await records.find({of, state: 'rejected', period, bare: true});
+  const rejected = await records.find({of, state: 'rejected', period, withoutLinks: true});
   const last = [];
   for (const [subject, [result]] of groupBy(rejected, (record) => record.subject)) {
-    if (!(await records.latest({of, subject, after: result, where: {accepted: true}, bare: true}))) {
+    if (!(await records.latest({of, subject, after: result, where: {accepted: true}, withoutLinks: true}))) {
       last.push(result);
     }
   }
@@ -24,9 +24,9 @@ async function lastFailedControls({records}, period) {
     state: ['not_as_expected', 'invalid'],
     period,
     oldestFirst: true,
-    bare: true,
+    withoutLinks: true,
   });
-  const since = first ? await records.find({of, period: {from: first.day}, bare: true}) : [];
+  const since = first ? await records.find({of, period: {from: first.day}, withoutLinks: true}) : [];
   return [...groupBy(since, controlOf).values()]
     .map(([last]) => last)
     .filter(({values}) => values.outcome !== 'as_expected');

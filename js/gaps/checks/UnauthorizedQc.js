@@ -1,7 +1,7 @@
 import {t} from '../../locale/Locale';
 import {AUTHORIZATION, latestAuthorizations} from '../../people/Authorizations';
 import {mayPerform, standingOn} from '../../people/Standing';
-import {nameOf, textOf} from '../../records/Describe';
+import {nameOf, textOf} from '../../records/definitions/Describe';
 import {startOfMonth} from '../../utilities/Dates';
 import {distinct, groupBy} from '../../utilities/Lists';
 import {joinParts, shorten} from '../../utilities/Text';
@@ -13,7 +13,7 @@ const LONGEST_LIST = 60;
 async function readAuthorizations(scope, period) {
   const earlier = period.from ? await latestAuthorizations(scope, period.from) : [];
   const newestFirst = [
-    ...(await scope.records.link(await scope.records.find({of: AUTHORIZATION, period, bare: true}))),
+    ...(await scope.records.link(await scope.records.find({of: AUTHORIZATION, period, withoutLinks: true}))),
     ...earlier,
   ];
   const byPerson = groupBy(newestFirst, (record) => record.values.person);
@@ -30,7 +30,7 @@ async function readAuthorizations(scope, period) {
 async function unauthorizedRuns(scope, period, qcWork) {
   const authorizationOf = await readAuthorizations(scope, period);
   const workIdOf = ({test, device}) => test ?? device;
-  const works = await scope.records.getMany(distinct(qcWork.map(workIdOf).filter(Boolean)), {bare: true});
+  const works = await scope.records.getMany(distinct(qcWork.map(workIdOf).filter(Boolean)), {withoutLinks: true});
   return [...groupBy(qcWork, (run) => `${run.signer} ${workIdOf(run)}`).values()].flatMap((runs) => {
     const work = works.find(({id}) => id === workIdOf(runs[0]));
     const isAuthorizedOn = authorizationOf(runs[0].signer, work);

@@ -1,6 +1,6 @@
 import {t} from '../../locale/Locale';
 import {lotFaultOn} from '../../reagents/LotUse';
-import {nameOf} from '../../records/Describe';
+import {nameOf} from '../../records/definitions/Describe';
 import {distinct, groupBy} from '../../utilities/Lists';
 import {lotOpenings} from '../GapQueries';
 import {pastGap} from '../PastGap';
@@ -14,7 +14,7 @@ function isAcceptanceTest({values: {accepted, acceptedOn, acceptBasis}}, use) {
 export async function unfitLots(scope, {period, explained, qcWork}) {
   const uses = [...qcWork.filter((work) => work.lot), ...(await lotOpenings(scope, period))];
   const usesOf = groupBy(uses, (use) => use.lot);
-  const lots = await scope.records.getMany(distinct(uses.map((use) => use.lot)), {bare: true});
+  const lots = await scope.records.getMany(distinct(uses.map((use) => use.lot)), {withoutLinks: true});
   return lots.flatMap((lot) => {
     const faultOf = (use) => lotFaultOn(lot, use.day);
     const isGap = (use) => faultOf(use) === 'expired' || (faultOf(use) && !isAcceptanceTest(lot, use));

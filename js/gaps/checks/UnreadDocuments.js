@@ -1,6 +1,6 @@
 import {unreadVersions} from '../../documents/DocumentQueries';
 import {t} from '../../locale/Locale';
-import {nameOf} from '../../records/Describe';
+import {nameOf} from '../../records/definitions/Describe';
 import {shorten} from '../../utilities/Text';
 
 const LONGEST_LIST = 120;

@@ -3,7 +3,7 @@ import {Board} from '../../controls/Board';
 import {EmptyState} from '../../controls/EmptyState';
 import {ItemCard} from '../../controls/ItemCard';
 import {formatInstant} from '../../locale/Formats';
-import {categoryOf} from '../../records/Definitions';
+import {categoryOf} from '../../records/definitions/Definitions';
 import {useLabQuery} from '../../store/LabQuery';
 import {joinParts} from '../../utilities/Text';
 import {useUndo} from './Undo';

@@ -9,7 +9,7 @@ import {ChoiceTile} from '../../controls/ChoiceTile';
 import {useFeedback} from '../../controls/Feedback';
 import {Text} from '../../controls/Text';
 import {errorText} from '../../locale/Locale';
-import {categoryOf} from '../../records/Definitions';
+import {categoryOf} from '../../records/definitions/Definitions';
 import {LabScreen} from '../../shell/LabScreen';
 import {useLab} from '../../store/LabContext';
 import {space} from '../../theme/Theme';

@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '../../controls/Banner';
 import {Button} from '../../controls/Button';
 import {useFeedback} from '../../controls/Feedback';
-import {wording} from '../../locale/Locale';
-import {categoryOf} from '../../records/Definitions';
+import {translateDefinition} from '../../locale/Locale';
+import {categoryOf} from '../../records/definitions/Definitions';
 import {LabScreen} from '../../shell/LabScreen';
 import {LinkCard} from '../../shell/LinkCard';
 import {useLab} from '../../store/LabContext';
@@ -40,7 +40,7 @@ export function SummaryStep({fileName, preview, batch, onDone}) {
       />
       <LinkCard
         icon={icon}
-        title={wording(title)}
+        title={translateDefinition(title)}
         subtitle={t('import.summary.records', {count: entries.length})}
         to="Records"
         params={{category: mapping.type}}

@@ -7,9 +7,9 @@ import {EmptyState} from '../../controls/EmptyState';
 import {useMeasuredWidth} from '../../controls/MeasuredWidth';
 import {TileRow} from '../../controls/TileRow';
 import {PagedList} from '../../form/PagedList';
-import {wording} from '../../locale/Locale';
-import {typeOf} from '../../records/Definitions';
-import {optionLabel} from '../../records/Describe';
+import {translateDefinition} from '../../locale/Locale';
+import {typeOf} from '../../records/definitions/Definitions';
+import {optionLabel} from '../../records/definitions/Describe';
 import {LabScreen} from '../../shell/LabScreen';
 import {useLabState} from '../../store/LabContext';
 import {useSteadyLabQuery} from '../../store/LabQuery';
@@ -65,7 +65,7 @@ export function MatrixScreen() {
         <>
           <TileRow>
             <Dropdown
-              label={wording(ACTIVITY.label)}
+              label={translateDefinition(ACTIVITY.label)}
               options={ACTIVITY.options.map((value) => ({value, label: optionLabel(ACTIVITY, value)}))}
               value={activity}
               onChange={setActivity}

@@ -3,7 +3,7 @@ import {Board} from '../../controls/Board';
 import {EmptyState} from '../../controls/EmptyState';
 import {RecordCard} from '../../form/RecordCard';
 import {formatDay} from '../../locale/Formats';
-import {textOf} from '../../records/Describe';
+import {textOf} from '../../records/definitions/Describe';
 import {useGo} from '../../shell/Go';
 import {useReadOnly} from '../../store/LabContext';
 import {useLabQuery} from '../../store/LabQuery';

@@ -4,7 +4,7 @@ import {EmptyState} from '../../controls/EmptyState';
 import {ItemCard} from '../../controls/ItemCard';
 import {documentsReadBy, unreadVersions} from '../../documents/DocumentQueries';
 import {formatInstant} from '../../locale/Formats';
-import {nameOf} from '../../records/Describe';
+import {nameOf} from '../../records/definitions/Describe';
 import {useGo} from '../../shell/Go';
 import {LinkCard} from '../../shell/LinkCard';
 import {useLabQuery} from '../../store/LabQuery';

@@ -1,7 +1,13 @@
 import {formatCount, formatPeriod} from '../../locale/Formats';
-import {t, wording} from '../../locale/Locale';
-import {clauseHeading, clauseNumber, fullClauseTitle, isUnderClause, parentClause} from '../../records/Clauses';
-import {categoryOf} from '../../records/Definitions';
+import {t, translateDefinition} from '../../locale/Locale';
+import {categoryOf} from '../../records/definitions/Definitions';
+import {
+  clauseHeading,
+  clauseNumber,
+  fullClauseTitle,
+  isUnderClause,
+  parentClause,
+} from '../../records/evidence/Clauses';
 import {distinct, groupBy} from '../../utilities/Lists';
 import {joinParts} from '../../utilities/Text';
 import {columnsOf} from '../page/Page';
@@ -10,7 +16,7 @@ import {recordTable} from '../page/RecordTable';
 export const INDEX = 'index.html';
 export const RECORDS_FOLDER = 'records';
 
-const titleOf = ({type}) => distinct([categoryOf(type.id).title, type.title].map(wording)).join(': ');
+const titleOf = ({type}) => distinct([categoryOf(type.id).title, type.title].map(translateDefinition)).join(': ');
 
 const toIndex = () => ({href: `../${INDEX}`, caption: t('reports.pack.toIndex')});
 
@@ -26,7 +32,7 @@ function sectionFrame({clauses, period}, section, subtitle) {
 export function recordsPage(plan, section, {number, isLast, records, filesOf}) {
   const isOnly = number === 1 && isLast;
   const way = (target, key) => ({href: pageName(plan, section, target), caption: t(`reports.pack.${key}`)});
-  const isCarried = records.some(({day}) => day < plan.period.from);
+  const staysInForce = records.some(({day}) => day < plan.period.from);
   return {
     ...sectionFrame(plan, section, !isOnly && t('reports.pack.page', {number})),
     ways: [
@@ -35,7 +41,7 @@ export function recordsPage(plan, section, {number, isLast, records, filesOf}) {
       number > 1 && way(number - 1, 'earlier'),
       !isLast && way(number + 1, 'later'),
     ].filter(Boolean),
-    blocks: [{notes: [isCarried && t('reports.pack.carried')], ...recordTable(records, {filesOf})}],
+    blocks: [{notes: [staysInForce && t('reports.pack.inForce')], ...recordTable(records, {filesOf})}],
   };
 }
 

@@ -7,7 +7,7 @@ import {OptionField} from '../../controls/OptionField';
 import {presetsOn} from '../../form/PeriodPicker';
 import {formatBytes, formatPeriod} from '../../locale/Formats';
 import {errorText} from '../../locale/Locale';
-import {childClauses, clauseHeading, clauseIds, clauseNumber} from '../../records/Clauses';
+import {childClauses, clauseHeading, clauseIds, clauseNumber} from '../../records/evidence/Clauses';
 import {useGo} from '../../shell/Go';
 import {JobScreen} from '../../shell/JobScreen';
 import {useJob} from '../../shell/JobState';
@@ -92,7 +92,7 @@ export function PackScreen() {
   ) : (
     <JobScreen {...frame} footer={<Button label={t('reports.pack.make')} disabled={Boolean(refusal)} onPress={make} />}>
       <ClausesField value={clauses} onChange={setClauses} />
-      <PeriodField value={period} onChange={setPeriod} help={period.from && t('reports.pack.carried')} />
+      <PeriodField value={period} onChange={setPeriod} help={period.from && t('reports.pack.inForce')} />
       {refusal ? (
         <Banner tone="problem" message={errorText(refusal)} />
       ) : (

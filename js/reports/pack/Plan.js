@@ -1,11 +1,21 @@
 import {highestFirst} from '../../documents/Versions';
-import {isCarried} from '../../records/Carried';
-import {clauseIds, isUnderClause} from '../../records/Clauses';
-import {typeOf} from '../../records/Definitions';
-import {wantedByType} from '../../records/Evidence';
-import {selectHeaps} from '../../records/EvidenceQueries';
+import {attachmentFolder} from '../../records/attachments/AttachmentQueries';
+import {typeOf} from '../../records/definitions/Definitions';
+import {clauseIds, isUnderClause} from '../../records/evidence/Clauses';
+import {wantedByType} from '../../records/evidence/Evidence';
+import {selectEvidenceGroups} from '../../records/evidence/EvidenceGroups';
+import {staysInForce} from '../../records/evidence/InForceDuring';
+import {LIST} from '../../store/Sql';
 import {distinct, groupBy, sum} from '../../utilities/Lists';
-import {selectFilesOfTypes} from './PackQueries';
+
+/** The attachments of every live record of these types: `{ownerId, type, filingKey, day, name, size, path}`. */
+const selectFilesOfTypes = async (scope, types) =>
+  scope.sql(
+    `SELECT owner_id AS ownerId, type, filing_key AS filingKey, day, file_name AS name, size_bytes AS size, ? || '/' || local_path AS path
+    FROM attachment CROSS JOIN record ON record.id = owner_id
+    WHERE removed_at IS NULL AND deleted_at IS NULL AND type IN ${LIST} ORDER BY attachment.rowid`,
+    [await attachmentFolder(scope), JSON.stringify(types)],
+  );
 
 const VERSION = 'document_version';
 
@@ -15,9 +25,9 @@ const BYTES_PER_SECTION = 3000;
 
 async function planSection(scope, arm, period) {
   const type = typeOf(arm.type);
-  const filter = {arms: [arm], period, carried: true};
-  if (isCarried(type)) {
-    const ids = new Set((await scope.records.find({...filter, bare: true})).map(({id}) => id));
+  const filter = {arms: [arm], period, inForce: true};
+  if (staysInForce(type)) {
+    const ids = new Set((await scope.records.find({...filter, withoutLinks: true})).map(({id}) => id));
     return {type, count: ids.size, filter, ids};
   }
   return {type, count: await scope.records.count(filter), filter};
@@ -25,12 +35,12 @@ async function planSection(scope, arm, period) {
 
 /** `[{id, sections}]`. A section is one type's records under a clause; clauses with the same records share it. */
 async function planClauses(scope, chosen, period) {
-  const heaps = await selectHeaps(scope);
+  const groups = await selectEvidenceGroups(scope);
   const planned = {};
   const clauses = [];
   for (const id of clauseIds.filter((clause) => chosen.some((ancestor) => isUnderClause(clause, ancestor)))) {
     const sections = [];
-    for (const {arm} of wantedByType(heaps, (heap) => heap.clauses.includes(id))) {
+    for (const {arm} of wantedByType(groups, (group) => group.clauses.includes(id))) {
       sections.push((planned[JSON.stringify(arm)] ??= await planSection(scope, arm, period)));
     }
     clauses.push({id, sections: sections.filter((section) => section.count > 0)});
@@ -45,8 +55,8 @@ async function planVersions(scope, sections, {from}) {
   return versions.filter(isWanted).sort(highestFirst);
 }
 
-function holdsOwner({ids, filter: {arms, period}}, {ownerId, type, shelf, day}) {
-  const isInArm = arms[0].type === type && (arms[0].shelves?.includes(shelf) ?? true);
+function holdsOwner({ids, filter: {arms, period}}, {ownerId, type, filingKey, day}) {
+  const isInArm = arms[0].type === type && (arms[0].filingKeys?.includes(filingKey) ?? true);
   return isInArm && (ids?.has(ownerId) ?? !(day < period.from || day > period.to));
 }
 
@@ -62,8 +72,8 @@ async function planFiles(scope, sections, versions) {
 async function countDistinct(scope, sections) {
   let count = 0;
   for (const [type, own] of groupBy(sections, (section) => section.type.id)) {
-    const lists = own.map(({filter}) => filter.arms[0].shelves);
-    const arms = [{type, shelves: lists.every(Boolean) ? distinct(lists.flat()) : undefined}];
+    const lists = own.map(({filter}) => filter.arms[0].filingKeys);
+    const arms = [{type, filingKeys: lists.every(Boolean) ? distinct(lists.flat()) : undefined}];
     if (own[0].ids) {
       count += new Set(own.flatMap(({ids}) => [...ids])).size;
     } else {

@@ -27,7 +27,7 @@ export function packRefusal({recordCount, fileCount, bytes}) {
 }
 
 /** Copies each file in once, however many records share it, and says how a record's row links to its files. */
-function createFileShelf({files}, plan, zip, advance) {
+function createFilePacker({files}, plan, zip, advance) {
   const hrefs = new Map();
   const missing = [];
 
@@ -65,17 +65,17 @@ function createFileShelf({files}, plan, zip, advance) {
 }
 
 /** Writes a section's pages, and gives the name of the one that the index leads to. */
-async function writeSection({lab, plan, shelf, addPage, advance}, section) {
+async function writeSection({lab, plan, packer, addPage, advance}, section) {
   const spans = [];
   const waiting = [];
 
   async function writePage(own, isLast) {
     const number = spans.push({from: own[0].day, to: own.at(-1).day});
     const records = own.flatMap((record) => [record, ...(plan.versionsOf.get(record.id) ?? [])]);
-    await shelf.take(records);
+    await packer.take(records);
     await addPage(
       `${RECORDS_FOLDER}/${pageName(plan, section, number)}`,
-      recordsPage(plan, section, {number, isLast, records, filesOf: shelf.filesOf}),
+      recordsPage(plan, section, {number, isLast, records, filesOf: packer.filesOf}),
     );
     advance(own.length * ROW_WORK);
   }
@@ -107,17 +107,17 @@ export async function writePack(lab, plan, path, job) {
 
   const advance = beginStage(job, 'writing', plan.rowCount * ROW_WORK + plan.fileBytes);
   const zip = openZipFile(device, path);
-  const shelf = createFileShelf(device, plan, zip, advance);
+  const packer = createFilePacker(device, plan, zip, advance);
   const addPage = (name, page) => zip.addText(name, renderPage(lab, page));
 
   const firstPages = new Map();
   for (const section of plan.sections) {
-    firstPages.set(section, await writeSection({lab, plan, shelf, addPage, advance}, section));
+    firstPages.set(section, await writeSection({lab, plan, packer, addPage, advance}, section));
   }
   const made = {
     recordCount: plan.recordCount,
-    fileCount: plan.fileCount - shelf.missing.length,
-    missing: shelf.missing,
+    fileCount: plan.fileCount - packer.missing.length,
+    missing: packer.missing,
   };
   await addPage(INDEX, indexPage(plan, {...made, firstPages}));
   await zip.close();

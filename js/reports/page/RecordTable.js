@@ -1,8 +1,8 @@
 import {formatDay, formatInstant, formatTime} from '../../locale/Formats';
-import {t, wording} from '../../locale/Locale';
-import {typeOf} from '../../records/Definitions';
-import {chipOf, isEnteredLate, nounOf, textOf} from '../../records/Describe';
-import {isShown} from '../../records/Values';
+import {t, translateDefinition} from '../../locale/Locale';
+import {typeOf} from '../../records/definitions/Definitions';
+import {chipOf, isEnteredLate, nounOf, textOf} from '../../records/definitions/Describe';
+import {isShown} from '../../records/definitions/Values';
 import {joinParts} from '../../utilities/Text';
 import {columnsOf} from './Page';
 
@@ -19,7 +19,7 @@ export function detailsOf(record) {
   for (const field of fields) {
     const value = isExportedFor(field, record) && !name.includes(field.key) && textOf(record, field.key);
     if (value && !(field.type === 'select' && value === state)) {
-      details.push({label: wording(field.label), value});
+      details.push({label: translateDefinition(field.label), value});
     }
   }
   return details;

@@ -1,7 +1,7 @@
 import {withDatesInForce} from '../../equipment/LastDone';
-import {t, wording} from '../../locale/Locale';
-import {categoryOf} from '../../records/Definitions';
-import {chipOf} from '../../records/Describe';
+import {t, translateDefinition} from '../../locale/Locale';
+import {categoryOf} from '../../records/definitions/Definitions';
+import {chipOf} from '../../records/definitions/Describe';
 import {detailsOf, recordTable} from '../page/RecordTable';
 import {printableList} from '../Paging';
 
@@ -22,7 +22,7 @@ export async function deviceSheet(lab, {deviceId, period}) {
         facts: [{label: t('reports.columns.state'), value: chipOf(device).label}, ...detailsOf(device)],
       },
       ...HISTORY.map((category) => ({
-        heading: wording(categoryOf(category).title),
+        heading: translateDefinition(categoryOf(category).title),
         empty: t('reports.none'),
         ...recordTable(
           records.filter((record) => record.category === category),

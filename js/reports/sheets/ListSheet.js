@@ -1,8 +1,8 @@
-import {t, wording} from '../../locale/Locale';
-import {isCarried} from '../../records/Carried';
-import {categoryOf, typeOf} from '../../records/Definitions';
-import {optionLabel} from '../../records/Describe';
-import {armsOf} from '../../records/RecordQueries';
+import {t, translateDefinition} from '../../locale/Locale';
+import {categoryOf, typeOf} from '../../records/definitions/Definitions';
+import {optionLabel} from '../../records/definitions/Describe';
+import {staysInForce} from '../../records/evidence/InForceDuring';
+import {armsOf} from '../../records/reading/RecordQueries';
 import {distinct} from '../../utilities/Lists';
 import {joinParts} from '../../utilities/Text';
 import {recordTable} from '../page/RecordTable';
@@ -19,11 +19,11 @@ function narrowingOf(title, filter, correction) {
     .map((type) => optionLabel(type.fieldsByKey[type.filterBy], filter.where[type.filterBy]));
   const query = correction ?? filter.query?.trim();
   return distinct([
-    only && wording(only.title),
+    only && translateDefinition(only.title),
     ...options,
-    ...states.map((state) => t('reports.list.state', {state: wording(state.label)})),
+    ...states.map((state) => t('reports.list.state', {state: translateDefinition(state.label)})),
     query && t('reports.list.search', {query}),
-    filter.carried && filter.period.from && types.some(isCarried) && t('inspection.carried'),
+    filter.inForce && filter.period.from && types.some(staysInForce) && t('inspection.inForce'),
   ]).filter((words) => words !== title);
 }
 

@@ -3,9 +3,9 @@ import {environmentChartSpec} from '../../environment/ChartSpec';
 import {seenAcross, worstOf} from '../../environment/Judgement';
 import {figuresOf, rangeText} from '../../environment/Wording';
 import {formatDay, formatInstant, formatMonth, formatTime, formatWeekday} from '../../locale/Formats';
-import {t, wording} from '../../locale/Locale';
-import {typeOf} from '../../records/Definitions';
-import {chipOf, isEnteredLate, optionLabel, textOf} from '../../records/Describe';
+import {t, translateDefinition} from '../../locale/Locale';
+import {typeOf} from '../../records/definitions/Definitions';
+import {chipOf, isEnteredLate, optionLabel, textOf} from '../../records/definitions/Describe';
 import {daysOf} from '../../utilities/Dates';
 import {distinct, groupBy} from '../../utilities/Lists';
 import {joinParts} from '../../utilities/Text';
@@ -112,7 +112,7 @@ export async function monthSheet(lab, {limitId, month}) {
         rows: excursions.map((excursion) => excursionRow(excursion, unit)),
         empty: t('environment.chart.noExcursions'),
       },
-      {heading: wording(REVIEW.title), ...recordTable(reviews), empty: t('reports.month.notReviewed')},
+      {heading: translateDefinition(REVIEW.title), ...recordTable(reviews), empty: t('reports.month.notReviewed')},
     ].filter(Boolean),
   };
 }

@@ -1,9 +1,9 @@
 import {chartToSvg} from '../../charts/ChartSvg';
-import {t, wording} from '../../locale/Locale';
+import {t, translateDefinition} from '../../locale/Locale';
 import {qcChartSpec} from '../../qc/ChartSpec';
 import {distanceText, figuresOf, ruleName, ruleNames, targetText} from '../../qc/Wording';
-import {typeOf} from '../../records/Definitions';
-import {chipOf, nameOf, textOf} from '../../records/Describe';
+import {typeOf} from '../../records/definitions/Definitions';
+import {chipOf, nameOf, textOf} from '../../records/definitions/Describe';
 import {distinct} from '../../utilities/Lists';
 import {columnsOf} from '../page/Page';
 import {dateCell} from '../page/RecordTable';
@@ -25,7 +25,7 @@ function judgedBy({series, results}) {
   const rules = distinct(judged.flatMap((values) => values.rules ?? [])).map(ruleName);
   return [
     {label: t('reports.qc.target'), value: targets.join(', ')},
-    {label: wording(typeOf(series.type).fieldsByKey.rules.label), value: rules.join(', ')},
+    {label: translateDefinition(typeOf(series.type).fieldsByKey.rules.label), value: rules.join(', ')},
   ].filter(({value}) => value);
 }
 

@@ -1,4 +1,4 @@
-import {allTypes, typeOf} from '../../records/Definitions';
+import {allTypes, typeOf} from '../../records/definitions/Definitions';
 import {addDays, latest} from '../../utilities/Dates';
 import {distinct} from '../../utilities/Lists';
 import {firstOpenDay} from '../Calendar';
@@ -16,7 +16,7 @@ async function lastAudit(scope, filter) {
 async function lastLogged(scope, filter) {
   const record = await scope.records.latest(filter);
   const awaitsFirst = !record && typeOf(filter.of).cycleFromSetUp;
-  return {record: awaitsFirst ? await scope.records.get(filter.subject, {bare: true}) : record, done: record};
+  return {record: awaitsFirst ? await scope.records.get(filter.subject, {withoutLinks: true}) : record, done: record};
 }
 
 const logged = bySubject(allTypes.filter((type) => type.cycleDays));
@@ -35,7 +35,7 @@ export const cycles = {
   async everyTrack(scope) {
     const tracks = await logged.everyTrack(scope);
     for (const [of, trackOf] of setUps) {
-      tracks.push(...(await scope.records.find({of, bare: true})).map(trackOf));
+      tracks.push(...(await scope.records.find({of, withoutLinks: true})).map(trackOf));
     }
     return distinct(tracks);
   },

@@ -1,6 +1,6 @@
-import {readEdits} from '../../records/AuditQueries';
-import {latestLinked, linkedRecords} from '../../records/LinkQueries';
-import {isInactive} from '../../records/Values';
+import {isInactive} from '../../records/definitions/Values';
+import {readEdits} from '../../records/history/AuditQueries';
+import {latestLinked, linkedRecords} from '../../records/reading/LinkQueries';
 import {earliest, latest} from '../../utilities/Dates';
 import {firstOpenDay} from '../Calendar';
 import {readCycle} from '../CycleChanges';
@@ -13,7 +13,7 @@ const byDevice = (heard, planDevices) => ({
   tracksOf: {equipment: ownId, ...Object.fromEntries(heard.map((type) => [type, (record) => record.values.device]))},
   everyTrack: (scope) => everyId(scope, {of: 'equipment'}),
   async plan(scope, ids) {
-    const devices = await scope.records.getMany(ids, {bare: true});
+    const devices = await scope.records.getMany(ids, {withoutLinks: true});
     return planDevices(
       scope,
       devices.filter((device) => !isInactive(device)),
@@ -102,7 +102,7 @@ export const returnChecks = byDevice(
     const plans = [];
     for (const device of devices) {
       const request = eventsOf(device.id).findLast((event) => event.values.needsQc);
-      const ofDevice = {linkedTo: device.id, bare: true};
+      const ofDevice = {linkedTo: device.id, withoutLinks: true};
       const series = request && (await scope.records.find({of: 'qc_series', ...ofDevice}));
       if (series?.every(({values}) => values.endedOn < request.day)) {
         const done = await scope.records.latest({of: type, ...ofDevice, after: request, oldestFirst: true});

@@ -1,6 +1,6 @@
-import {readEdits} from '../../records/AuditQueries';
-import {allTypes, typeOf} from '../../records/Definitions';
-import {stateOf} from '../../records/Values';
+import {allTypes, typeOf} from '../../records/definitions/Definitions';
+import {stateOf} from '../../records/definitions/Values';
+import {readEdits} from '../../records/history/AuditQueries';
 import {deadlines, meetingEdit} from '../Deadlines';
 import {ABOUT_KEYS, isDormant} from '../Dormancy';
 import {bySubject, everyId, filterOfTrack} from './Tracks';
@@ -33,7 +33,7 @@ export const oneOffs = {
   everyTrack: (scope) => everyId(scope, {arms}),
 
   async plan(scope, ids) {
-    const records = await scope.records.getMany(ids, {bare: true});
+    const records = await scope.records.getMany(ids, {withoutLinks: true});
     const editsOf = await readEdits(scope, records);
     const plans = [];
     for (const record of records) {

@@ -1,5 +1,5 @@
-import {latestLinked} from '../../records/LinkQueries';
-import {isInactive} from '../../records/Values';
+import {isInactive} from '../../records/definitions/Values';
+import {latestLinked} from '../../records/reading/LinkQueries';
 import {addDays, earliest, latest} from '../../utilities/Dates';
 import {firstOpenDay, pausesOfDevice} from '../Calendar';
 import {readCycle} from '../CycleChanges';
@@ -28,7 +28,7 @@ export const qcRuns = {
   everyTrack: (scope) => everyId(scope, {of: 'qc_series'}),
 
   async plan(scope, ids) {
-    const inUse = (await scope.records.getMany(ids, {bare: true})).filter((series) => !isInactive(series));
+    const inUse = (await scope.records.getMany(ids, {withoutLinks: true})).filter((series) => !isInactive(series));
     const lastResults = await latestLinked(scope, type, inUse);
     const eventsOf = await readEvents(
       scope,

@@ -1,5 +1,5 @@
-import {latestLinked} from '../../records/LinkQueries';
-import {isInactive} from '../../records/Values';
+import {isInactive} from '../../records/definitions/Values';
+import {latestLinked} from '../../records/reading/LinkQueries';
 import {addDays, latest} from '../../utilities/Dates';
 import {firstOpenDay, slotSince, slotsOf} from '../Calendar';
 import {readCycle} from '../CycleChanges';
@@ -12,7 +12,7 @@ export const readings = {
   everyTrack: (scope) => everyId(scope, {of: 'env_limit'}),
 
   async plan(scope, ids) {
-    const limits = (await scope.records.getMany(ids, {bare: true})).filter((limit) => !isInactive(limit));
+    const limits = (await scope.records.getMany(ids, {withoutLinks: true})).filter((limit) => !isInactive(limit));
     const slots = limits.flatMap((limit) =>
       slotsOf(limit.values).map((slot) => ({limit, slot, since: slotSince(limit, slot)})),
     );

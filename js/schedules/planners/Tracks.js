@@ -2,14 +2,14 @@
 
 export const ownId = (record) => record.id;
 
-export const everyId = async (scope, filter) => (await scope.records.find({...filter, bare: true})).map(ownId);
+export const everyId = async (scope, filter) => (await scope.records.find({...filter, withoutLinks: true})).map(ownId);
 
 export const subjectTrack = (record) => `${record.type}:${record.subject}`;
 
 /** The filter that finds the records of a subject's track. */
 export function filterOfTrack(track) {
   const colon = track.indexOf(':');
-  return {of: track.slice(0, colon), subject: track.slice(colon + 1), bare: true};
+  return {of: track.slice(0, colon), subject: track.slice(colon + 1), withoutLinks: true};
 }
 
 /** The parts of a planner that has one track for each subject of these types. */
@@ -18,7 +18,7 @@ export const bySubject = (types) => ({
   async everyTrack(scope) {
     const tracks = [];
     for (const type of types) {
-      tracks.push(...(await scope.records.latestPerSubject(type.id, {bare: true})).map(subjectTrack));
+      tracks.push(...(await scope.records.latestPerSubject(type.id, {withoutLinks: true})).map(subjectTrack));
     }
     return tracks;
   },

@@ -4,7 +4,7 @@ import {Button} from '../../controls/Button';
 import {EmptyState} from '../../controls/EmptyState';
 import {IconButton} from '../../controls/IconButton';
 import {PagedList} from '../../form/PagedList';
-import {typeOf} from '../../records/Definitions';
+import {typeOf} from '../../records/definitions/Definitions';
 import {useGo} from '../../shell/Go';
 import {LabScreen} from '../../shell/LabScreen';
 import {useLabPages} from '../../store/LabQuery';

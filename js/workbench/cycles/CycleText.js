@@ -1,7 +1,8 @@
-import {t, wording} from '../../locale/Locale';
-import {categoryOf, typeOf} from '../../records/Definitions';
+import {t, translateDefinition} from '../../locale/Locale';
+import {categoryOf, typeOf} from '../../records/definitions/Definitions';
 
-export const cycleTitleOf = (type) => wording((typeOf(type).cycleDays ? typeOf(type) : categoryOf(type)).title);
+export const cycleTitleOf = (type) =>
+  translateDefinition((typeOf(type).cycleDays ? typeOf(type) : categoryOf(type)).title);
 
 export const lengthTextOf = ({type, days}) =>
   days ? t('workbench.cycles.every', {count: days}) : t(`workbench.cycles.setBy.${typeOf(type).category}`);

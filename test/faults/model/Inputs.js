@@ -1,5 +1,5 @@
-import {typeOf} from '../../../js/records/Definitions';
-import {optionsOf} from '../../../js/records/FieldReaders';
+import {typeOf} from '../../../js/records/definitions/Definitions';
+import {optionsOf} from '../../../js/records/definitions/FieldReaders';
 import {addDays, startOfMonth} from '../../../js/utilities/Dates';
 import {at} from '../../support/TestLab';
 import {entriesOf} from './Model';

@@ -1,4 +1,4 @@
-import {typeOf, typesOf} from '../../../js/records/Definitions';
+import {typeOf, typesOf} from '../../../js/records/definitions/Definitions';
 
 // What the lab should hold, kept from what was typed: `{entries, imports, leadDays}`. An entry is
 // `{id, type, input, files}`, in the order of entry. A document's also has `versions`, each `{state, author, input}`.

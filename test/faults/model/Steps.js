@@ -1,5 +1,5 @@
 /* eslint-env jest */
-import {typesOf} from '../../../js/records/Definitions';
+import {typesOf} from '../../../js/records/definitions/Definitions';
 import {addDays} from '../../../js/utilities/Dates';
 import {exportBackup, restore} from '../../backup/Labs';
 import {moveClock, pickFile, relaunch} from '../../support/TestLab';
@@ -42,7 +42,7 @@ async function edit(world) {
 async function annotate(world) {
   const {records} = world.lab;
   const entry = anyEntry(world);
-  const {values, day} = await records.get(entry.id, {bare: true});
+  const {values, day} = await records.get(entry.id, {withoutLinks: true});
   const isAwaitingAction = values.accepted === false && !values.action;
   if (!entry.versions && !isAwaitingAction) {
     entry.input.note = world.dice.pick(WORDS);

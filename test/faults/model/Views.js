@@ -1,8 +1,8 @@
 /* eslint-env jest */
 import {t} from '../../../js/locale/Locale';
-import {clauseIds} from '../../../js/records/Clauses';
-import {categories, typeOf} from '../../../js/records/Definitions';
-import {searchTextOf} from '../../../js/records/SearchText';
+import {categories, typeOf} from '../../../js/records/definitions/Definitions';
+import {clauseIds} from '../../../js/records/evidence/Clauses';
+import {searchTextOf} from '../../../js/records/search/SearchText';
 import {rebuildSchedules} from '../../../js/schedules/Planning';
 import {dayOf, latest} from '../../../js/utilities/Dates';
 import {distinct} from '../../../js/utilities/Lists';
@@ -23,7 +23,7 @@ const idsOf = (records) => records.map(({id}) => id).join('\n');
 const dayOfEntry = ({input}) => dayOf(input.occurredAt);
 
 async function pageThrough(lab, filter, cursor) {
-  const {records, next} = await lab.records.page({...filter, limit: 7, bare: true}, cursor);
+  const {records, next} = await lab.records.page({...filter, limit: 7, withoutLinks: true}, cursor);
   return next ? [...records, ...(await pageThrough(lab, filter, next))] : records;
 }
 
@@ -61,7 +61,7 @@ async function expectRecords(world) {
   const {lab, model} = world;
   const wasTyped = ({values}) => values.reason !== t('schedules.outOfUse');
   const records = await lab.read(async (scope) =>
-    scope.records.link((await scope.records.find({of: MODELLED, bare: true})).filter(wasTyped)),
+    scope.records.link((await scope.records.find({of: MODELLED, withoutLinks: true})).filter(wasTyped)),
   );
   const entries = newestFirst(model.entries);
   expect(idsOf(records)).toBe(idsOf(entries));
@@ -86,7 +86,7 @@ async function expectLists({lab, model, dice}) {
   expect(idsOf(await pageThrough(lab, {of, period: {from}}))).toBe(idsOf(newestFirst(since)));
 
   const {id} = dice.pick([...entriesOf(model, REGISTERS), entry]);
-  expect(idsOf(await lab.records.find({of: MODELLED, linkedTo: id, bare: true}))).toBe(
+  expect(idsOf(await lab.records.find({of: MODELLED, linkedTo: id, withoutLinks: true}))).toBe(
     idsOf(newestFirst(entriesNaming(model, id))),
   );
 

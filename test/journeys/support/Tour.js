@@ -72,7 +72,7 @@ export const TOUR = {
 
   Inspection: home(
     'Inspection',
-    screen('Trail', 'Vertical audit', choice('Test', /^Glucose/, screen('Record', 'Glucose reagent'))),
+    screen('VerticalAudit', 'Vertical audit', choice('Test', /^Glucose/, screen('Record', 'Glucose reagent'))),
     screen('Clause', '5.5,', screen('Indicators', 'Indicator trends', screen('Record', /Target: at most/))),
     screen(
       'Clause',

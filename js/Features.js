@@ -1,0 +1,38 @@
+import {backupFeature} from './backup/Feature';
+import {documentsFeature} from './documents/Feature';
+import {environmentFeature} from './environment/Feature';
+import {equipmentFeature} from './equipment/Feature';
+import {gapsFeature} from './gaps/Feature';
+import {importFeature} from './import/Feature';
+import {indicatorsFeature} from './indicators/Feature';
+import {nonconformitiesFeature} from './nonconformities/Feature';
+import {peopleFeature} from './people/Feature';
+import {poctFeature} from './poct/Feature';
+import {qcFeature} from './qc/Feature';
+import {reagentsFeature} from './reagents/Feature';
+import {reportsFeature} from './reports/Feature';
+import {safetyFeature} from './safety/Feature';
+import {schedulesFeature} from './schedules/Feature';
+import {selfcheckFeature} from './selfcheck/Feature';
+import {verticalAuditFeature} from './verticalAudit/Feature';
+
+/** What plugs into the lab. Schedules come last, so that they see what the other subjects' rules have done. */
+export const subjects = [
+  environmentFeature,
+  equipmentFeature,
+  reagentsFeature,
+  safetyFeature,
+  documentsFeature,
+  peopleFeature,
+  nonconformitiesFeature,
+  qcFeature,
+  indicatorsFeature,
+  poctFeature,
+  importFeature,
+  backupFeature,
+  reportsFeature,
+  gapsFeature,
+  verticalAuditFeature,
+  selfcheckFeature,
+  schedulesFeature,
+];

@@ -1,0 +1,34 @@
+import {t} from '../locale/Locale';
+import {shareCsv} from '../utilities/Sharing';
+import {documentDetail} from './DocumentDetail';
+import {documentListRows} from './DocumentList';
+import {unreadVersions} from './DocumentQueries';
+import {documentRules, versionRules} from './DocumentRules';
+import {readRules, reviewRules} from './SignatureRules';
+import {sign, SIGNED_ACTIONS} from './Signing';
+
+/** `lab.documents`. Each signed action is `action(documentId, {operatorId, reason})`. */
+function createDocuments(lab) {
+  const signing =
+    (action) =>
+    (documentId, {operatorId, reason} = {}) =>
+      lab.write((scope) => sign(scope, action, documentId, reason), {operatorId});
+  return {
+    ...Object.fromEntries(SIGNED_ACTIONS.map((action) => [action, signing(action)])),
+    detail: (id) => lab.read((scope) => documentDetail(scope, id)),
+    unread: (operatorId) => lab.read((scope) => unreadVersions(scope, operatorId)),
+
+    /** Sends the controlled-document list through the share sheet. Resolves to false when the user cancels. */
+    shareList: async () =>
+      shareCsv(
+        lab.device,
+        t('documents.list.fileName', {day: lab.store.getState().today}),
+        await lab.read(documentListRows),
+      ),
+  };
+}
+
+export const documentsFeature = {
+  rules: [documentRules, versionRules, readRules, reviewRules],
+  services: {documents: createDocuments},
+};

@@ -1,0 +1,20 @@
+import {checkRound, ROUND} from './EqaRounds';
+import {checkDefinition, checkMeasurement, DEFINITION, judgeMeasurement, MEASUREMENT} from './Targets';
+import {targetFromTest} from './Turnaround';
+
+/** A critical value keeps the limit that was set when it was first saved. It is judged in the whole minutes shown. */
+function judgeNotification({settings}, {values}) {
+  const {status, minutesToNotify, limitMinutes = String(settings.criticalMinutes)} = values;
+  const isJudged = status === 'notified' && minutesToNotify !== undefined;
+  return {limitMinutes, onTime: isJudged ? Number(minutesToNotify) <= Number(limitMinutes) : null};
+}
+
+export const indicatorsFeature = {
+  rules: [
+    {for: DEFINITION, check: checkDefinition},
+    {for: MEASUREMENT, derive: judgeMeasurement, check: checkMeasurement},
+    {for: ROUND, check: checkRound},
+    {for: 'critical_value', derive: judgeNotification},
+    {for: 'tat', derive: targetFromTest},
+  ],
+};

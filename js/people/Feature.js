@@ -1,0 +1,5 @@
+import {AUTHORIZATION, standingToday} from './Authorizations';
+
+export const peopleFeature = {
+  rules: [{for: AUTHORIZATION, live: standingToday}],
+};

@@ -1,5 +1,0 @@
-import {AUTHORIZATION, standingToday} from './Authorizations';
-
-export const peopleSubject = {
-  rules: [{for: AUTHORIZATION, live: standingToday}],
-};

@@ -1,3 +1,0 @@
-import {readinessRows} from './ReadinessQueries';
-
-export const poctSubject = {services: {poct: (lab) => ({readiness: () => lab.read(readinessRows)})}};

@@ -1,6 +1,0 @@
-import {seriesRules} from './Relabelling';
-import {reviewRules} from './Review';
-import {resultRules} from './Rules';
-import {createQc} from './Service';
-
-export const qcSubject = {rules: [seriesRules, resultRules, reviewRules], services: {qc: createQc}};

@@ -1,0 +1,3 @@
+import {lotRules} from './Lots';
+
+export const reagentsFeature = {rules: lotRules};

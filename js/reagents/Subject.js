@@ -1,3 +1,0 @@
-import {lotRules} from './Lots';
-
-export const reagentsSubject = {rules: lotRules};

@@ -1,0 +1,28 @@
+import {readMeta, writeMeta} from '../../store/Meta';
+
+// A row holds only its file's name. The folder is named once, so that a restore can switch folders as it commits.
+const FOLDER = 'attachmentFolder';
+
+export const attachmentFolder = async (scope) => (await readMeta(scope, FOLDER)) ?? 'data/attachments';
+
+export const switchAttachmentFolder = (scope, folder) => writeMeta(scope, FOLDER, folder);
+
+/** A record's attachments, each `{id, name, mime, size, path}`. */
+export const selectAttachments = async (scope, ownerId) =>
+  scope.sql(
+    `SELECT id, file_name AS name, mime, size_bytes AS size, ? || '/' || local_path AS path
+    FROM attachment WHERE owner_id = ? AND removed_at IS NULL ORDER BY rowid`,
+    [await attachmentFolder(scope), ownerId],
+  );
+
+export const isStoredFile = async ({sql}, localPath) =>
+  (await sql('SELECT 1 FROM attachment WHERE local_path = ? LIMIT 1', [localPath])).length > 0;
+
+export const insertAttachment = ({sql, newId, now}, ownerId, {name, mime, size}, localPath) =>
+  sql(
+    `INSERT INTO attachment (id, owner_id, file_name, mime, local_path, size_bytes, added_at)
+    VALUES (?, ?, ?, ?, ?, ?, ?)`,
+    [newId(), ownerId, name, mime, localPath, size, now],
+  );
+
+export const markRemoved = ({sql, now}, id) => sql('UPDATE attachment SET removed_at = ? WHERE id = ?', [now, id]);

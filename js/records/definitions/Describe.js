@@ -1,0 +1,79 @@
+import {formatDay, formatInstant, formatMonth} from '../../locale/Formats';
+import {t, translateDefinition} from '../../locale/Locale';
+import {joinParts, shorten} from '../../utilities/Text';
+import {typeOf} from './Definitions';
+import {isBlank, stateOf, valueAt, valueOf} from './Values';
+
+// A record in the lab's words. Rows, record views, search, history and reports all read from here.
+
+const LONGEST_NAME = 100;
+
+export function optionLabel(field, option) {
+  if (field.options === 'clauses') {
+    return option;
+  }
+  return translateDefinition(
+    field.optionLabels?.[option] ?? option[0].toUpperCase() + option.slice(1).replace(/_/g, ' '),
+  );
+}
+
+export const unitOf = ({unit}, record) =>
+  unit?.field ? valueAt(record, unit.field) : unit && translateDefinition(unit);
+
+function describeNumber(value, {unit}, record) {
+  const isOneOf = String(value) === '1' && typeof unit === 'string';
+  const unitText = unitOf({unit: isOneOf ? unit.replace(/s$/, '') : unit}, record);
+  return unitText ? `${value} ${unitText}` : String(value);
+}
+
+const describers = {
+  text: (value) => String(value),
+  number: describeNumber,
+  date: (value, field) => (field.month ? formatMonth(value) : formatDay(value)),
+  datetime: formatInstant,
+  select: (value, field) =>
+    field.multiple ? value.map((option) => optionLabel(field, option)).join(', ') : optionLabel(field, value),
+  bool: (value) => t(value ? 'common.yes' : 'common.no'),
+  operator: (value, field, record) => record.links[field.key]?.name ?? '',
+  link: (value, field, record) => (record.links[field.key] ? targetNameOf(field, record.links[field.key]) : ''),
+};
+
+export const describeValue = (value, field, record) =>
+  isBlank(value) ? '' : describers[field.type](value, field, record);
+
+/** One of a record's values as text; empty when blank. */
+export const textOf = (record, key) =>
+  describeValue(valueOf(record, key), typeOf(record.type).fieldsByKey[key], record);
+
+export const nounOf = (record) => translateDefinition(typeOf(record.type).noun);
+
+export const nameOf = (record) =>
+  shorten(joinParts(...typeOf(record.type).name.map((key) => textOf(record, key))), LONGEST_NAME) || nounOf(record);
+
+/** A link's target. One that is named after what the link lies `within`, as a fault is after its device, says what it is. */
+export const targetNameOf = (field, target) =>
+  (typeOf(target.type).name.includes(field.within) && shorten(summaryOf(target), LONGEST_NAME)) || nameOf(target);
+
+// A bare date, count or "Yes" says nothing in a row, so those carry their label.
+function summaryPart(record, key) {
+  const field = typeOf(record.type).fieldsByKey[key];
+  if (!field) {
+    return translateDefinition(key)
+      .replace(/\{(\w+)\}/g, (_, named) => record.values[named] ?? '')
+      .trim();
+  }
+  const text = textOf(record, key);
+  const isBare =
+    field.type === 'bool' || (field.type === 'number' ? !field.unit : field.type === 'date' && !field.month);
+  return text && isBare ? `${translateDefinition(field.label)}: ${text}` : text;
+}
+
+export const summaryOf = (record) => joinParts(...typeOf(record.type).summary.map((key) => summaryPart(record, key)));
+
+/** The `{tone, label}` of the record's state. */
+export function chipOf(record) {
+  const state = stateOf(record);
+  return state && {tone: state.tone, label: translateDefinition(state.label)};
+}
+
+export const isEnteredLate = (record) => record.createdDay > record.day;

@@ -1,0 +1,99 @@
+import Big from 'big.js';
+import {addMonths, isDay, startOfMonth} from '../../utilities/Dates';
+import {readNumber} from '../../utilities/Numbers';
+import {clauseIds} from '../evidence/Clauses';
+import {isBlank} from './Values';
+
+const MAX_LINE = 500;
+const MAX_PARAGRAPH = 20000;
+
+export const problem = (name, params) => ({key: `problems.${name}`, params});
+const refuse = (name, params) => ({problem: problem(name, params)});
+
+export const optionsOf = (field) => (field.options === 'clauses' ? clauseIds : field.options);
+
+function readText(typed, field) {
+  const max = field.multiline ? MAX_PARAGRAPH : MAX_LINE;
+  // The phone's SQLite cuts text at a NUL.
+  const value = String(typed).replaceAll('\0', '').trim();
+  return value.length > max ? refuse('tooLong', {max}) : {value};
+}
+
+function readBoundedNumber(typed, {integer, large, min, max, above}) {
+  const {value, problem: key} = readNumber(typed, {integer, large});
+  if (key) {
+    return {problem: {key}};
+  }
+  if (min !== undefined && Big(value).lt(min)) {
+    return refuse('belowMin', {min});
+  }
+  if (above !== undefined && Big(value).lte(above)) {
+    return refuse('notAbove', {min: above});
+  }
+  return max !== undefined && Big(value).gt(max) ? refuse('aboveMax', {max}) : {value};
+}
+
+function withinCalendar(value, field, present) {
+  if (!value || value < '1950' || value >= '2101') {
+    return refuse('notADate');
+  }
+  return field.past && value > present ? refuse('inFuture') : {value};
+}
+
+function readChoice(typed, field) {
+  const options = optionsOf(field);
+  const chosen = field.multiple ? [typed].flat() : [typed];
+  if (!chosen.every((option) => options.includes(option))) {
+    return refuse('notAnOption');
+  }
+  return {value: field.multiple ? options.filter((option) => chosen.includes(option)) : typed};
+}
+
+const readers = {
+  text: readText,
+  number: readBoundedNumber,
+  date: (typed, field, {today}) =>
+    withinCalendar(isDay(typed) && (field.month ? startOfMonth(typed) : typed), field, today),
+  datetime: (typed, field, {now}) => withinCalendar(new Date(typed).toJSON(), field, now),
+  select: readChoice,
+  bool: (typed) => (typeof typed === 'boolean' ? {value: typed} : refuse('notAnOption')),
+  operator: readText,
+  link: readText,
+};
+
+/** Reads what was typed for each field into its stored form. Gives `{values, problems}`, with blanks left out. */
+export function readFields(fields, input, scope) {
+  const values = {};
+  const problems = {};
+  for (const field of fields) {
+    const typed = input[field.key];
+    if (!isBlank(typeof typed === 'string' ? typed.trim() : typed)) {
+      const read = readers[field.type](typed, field, scope);
+      if (read.problem) {
+        problems[field.key] = read.problem;
+      } else if (!isBlank(read.value)) {
+        values[field.key] = read.value;
+      }
+    }
+    if (field.required && values[field.key] === undefined) {
+      problems[field.key] ??= problem('required');
+    }
+  }
+  return {values, problems};
+}
+
+const namedDefaults = new Map([
+  ['today', ({today}) => today],
+  ['now', ({now}) => now],
+  ['thisYear', ({today}) => today.slice(0, 4)],
+  ['lastMonth', ({today}) => addMonths(startOfMonth(today), -1)],
+  ['me', ({operatorId}) => operatorId],
+]);
+
+/** What a new record's fields start with. */
+export const defaultsOf = (fields, scope) =>
+  Object.fromEntries(
+    fields
+      .filter((field) => field.default !== undefined)
+      .map((field) => [field.key, namedDefaults.get(field.default)?.(scope) ?? field.default]),
+  );

@@ -1,0 +1,55 @@
+import {sameNameKey} from '../../utilities/Text';
+import {conditions} from './Conditions';
+import {typeOf} from './Definitions';
+
+export const isBlank = (value) => value === undefined || value === null || value.length === 0;
+
+/** A field's value. `occurredAt` and `operatorId` sit on the record itself. */
+export const valueOf = (record, key) =>
+  key === 'occurredAt' || key === 'operatorId' ? record[key] : record.values[key];
+
+/** The value at a path that may follow links, such as `series.device.isPoct`. */
+export function valueAt(record, path) {
+  const dot = path.indexOf('.');
+  if (dot < 0) {
+    return valueOf(record, path);
+  }
+  const linked = record.links[path.slice(0, dot)];
+  return linked && valueAt(linked, path.slice(dot + 1));
+}
+
+export function holds(condition, record) {
+  if (typeof condition === 'string') {
+    return Boolean(conditions[condition](record));
+  }
+  const value = valueAt(record, condition.field);
+  return condition.in ? [value].flat().some((one) => condition.in.includes(one)) : !isBlank(value);
+}
+
+export const isShown = (field, record) => !field.hidden && (!field.shownWhen || holds(field.shownWhen, record));
+
+export const isRequired = (field, record) =>
+  Boolean(field.required || (field.requiredWhen && holds(field.requiredWhen, record)));
+
+/** The record's `{id, label, tone}`, if its type has states and one of them holds. */
+export const stateOf = (record) =>
+  record.withheld ? undefined : typeOf(record.type).states.find((state) => !state.when || holds(state.when, record));
+
+export function isInactive(record) {
+  const {inactiveWhen} = typeOf(record.type);
+  return Boolean(inactiveWhen) && holds(inactiveWhen, record);
+}
+
+/** One key for some of a record's values, in which text ignores case and outer spaces. */
+export const keyOf = (type, keys, values) =>
+  keys.map((key) => (type.fieldsByKey[key].type === 'text' ? sameNameKey(values[key] ?? '') : values[key])).join('|');
+
+/** What a record of this type with these values is about. A subject of one link is that link's id. */
+export function subjectOf(typeId, values) {
+  const type = typeOf(typeId);
+  return type.subject ? keyOf(type, type.subject, values) : null;
+}
+
+/** What was entered for a record, in the shape that adding and editing take. */
+export const inputOf = (record) =>
+  Object.fromEntries(typeOf(record.type).inputFields.map(({key}) => [key, valueOf(record, key) ?? null]));

@@ -1,0 +1,45 @@
+import {latest} from '../../utilities/Dates';
+import {distinct, groupBy, sum} from '../../utilities/Lists';
+import {typeOf} from '../definitions/Definitions';
+import {clauseIds, isUnderClause, parentClause} from './Clauses';
+import {selectEvidenceGroups} from './EvidenceGroups';
+
+const totalOf = (groups) => ({
+  count: sum(groups.map((group) => group.count)),
+  latestDay: latest(...groups.map((group) => group.latestDay)),
+});
+
+const withAncestors = (id) => (id ? [id, ...withAncestors(parentClause(id))] : []);
+
+/** `{count, latestDay, own}` for every clause id. `own` counts those filed on that very clause. */
+export async function clauseTotals(scope) {
+  const byClause = new Map(clauseIds.map((id) => [id, []]));
+  for (const group of await selectEvidenceGroups(scope)) {
+    distinct(group.clauses.flatMap(withAncestors)).forEach((id) => byClause.get(id).push(group));
+  }
+  const ownCount = (id, groups) => totalOf(groups.filter((group) => group.clauses.includes(id))).count;
+  return Object.fromEntries([...byClause].map(([id, groups]) => [id, {...totalOf(groups), own: ownCount(id, groups)}]));
+}
+
+/** `{count, latestDay, arm}` for each type that has wanted groups. The arm of a filter finds their records. */
+export const wantedByType = (groups, isWanted) =>
+  [...groupBy(groups, (group) => group.type)].flatMap(([type, ofType]) => {
+    const wanted = ofType.filter(isWanted);
+    const filingKeys = wanted.length < ofType.length ? wanted.flatMap((group) => group.filingKeys) : undefined;
+    return wanted.length > 0 ? {...totalOf(wanted), arm: {type, filingKeys}} : [];
+  });
+
+/** `lab.evidence`: records by ISO 15189 clause. A clause counts its own and its descendants', each record once. */
+export const createEvidence = (lab) => ({
+  totals: () => lab.read(clauseTotals),
+
+  /** The categories with evidence for any of these clauses: `{category, count, latestDay, arms}`. `arms` is a filter. */
+  sources: (ids) =>
+    lab.read(async (scope) => {
+      const isWanted = (group) => group.clauses.some((clause) => ids.some((id) => isUnderClause(clause, id)));
+      const parts = wantedByType(await selectEvidenceGroups(scope), isWanted);
+      return [...groupBy(parts, ({arm}) => typeOf(arm.type).category)]
+        .map(([category, own]) => ({category, ...totalOf(own), arms: own.map(({arm}) => arm)}))
+        .sort((one, other) => other.count - one.count);
+    }),
+});

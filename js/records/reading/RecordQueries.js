@@ -1,0 +1,164 @@
+import {LIST} from '../../store/Sql';
+import {earliest, instantBoundsOf, latest} from '../../utilities/Dates';
+import {typeOf, typesOf} from '../definitions/Definitions';
+import {inForceDuring} from '../evidence/InForceDuring';
+
+const COLUMNS = `seq, id, type, record.occurred_at, day, subject, operator_id, created_at, created_day, updated_at,
+  deleted_at, delete_reason, batch_id`;
+
+// One text column per row crosses from SQLite to JavaScript several times faster than fourteen do.
+const PACKED = `'[' || json_array(${COLUMNS}) || ',' || data || ']' AS packed`;
+
+function recordOf({packed}) {
+  const [columns, values] = JSON.parse(packed);
+  const [seq, id, type, occurredAt, day, subject, operatorId, createdAt, createdDay, ...rest] = columns;
+  const [updatedAt, deletedAt, deleteReason, batchId] = rest;
+  const {category, kind} = typeOf(type);
+  return {
+    seq,
+    id,
+    type,
+    category,
+    kind,
+    values,
+    links: {},
+    occurredAt,
+    day,
+    subject,
+    operatorId,
+    createdAt,
+    createdDay,
+    updatedAt,
+    deletedAt,
+    deleteReason,
+    batchId,
+  };
+}
+
+// The index is named, so that no query quietly becomes a scan of history.
+function sourceOf(filter) {
+  if (filter.linkedTo) {
+    return 'link CROSS JOIN record USING (seq, type, occurred_at)';
+  }
+  if (filter.seqs) {
+    return 'record NOT INDEXED';
+  }
+  const narrowest = [
+    ['batchId', 'batch'],
+    ['subject', 'subject'],
+    ['filingKeys', 'filing'],
+    ['state', 'state'],
+    ['inUse', 'use'],
+  ].find(([key]) => filter[key] !== undefined);
+  return `record INDEXED BY record_by_${narrowest?.[1] ?? 'time'}`;
+}
+
+const oneOf = (column, wanted) =>
+  Array.isArray(wanted) ? [`${column} IN ${LIST}`, JSON.stringify(wanted)] : [`${column} = ?`, wanted];
+
+const valueIs = ([key, wanted]) => ['data -> ? IS ?', key, wanted === null ? null : JSON.stringify(wanted)];
+
+function conditionsOf(type, filter) {
+  const {linkedTo, batchId, subject, filingKeys, state, period, before, after, where = {}, span, terms = []} = filter;
+  const [start, end] = instantBoundsOf({...period});
+  // SQLite bounds an index search by one term each way, so it is given the tightest.
+  const first = latest(start, after?.occurredAt, span?.first);
+  const last = earliest(end, before?.occurredAt, span?.last);
+  return [
+    ['type = ? AND deleted_at IS NULL', type],
+    filter.seqs && [`seq IN ${LIST}`, filter.seqs],
+    linkedTo && ['target_id = ?', linkedTo],
+    batchId && ['batch_id = ?', batchId],
+    subject !== undefined && oneOf('subject IS NOT NULL AND subject', subject),
+    filingKeys && oneOf("filing_key != '' AND filing_key", filingKeys),
+    state && oneOf('state IS NOT NULL AND state', state),
+    filter.inUse && ['in_use = 1'],
+    first && ['occurred_at >= ?', first],
+    last && ['occurred_at <= ?', last],
+    period?.from && ['day >= ?', period.from],
+    period?.to && ['day <= ?', period.to],
+    before && ['(occurred_at, seq) < (?, ?)', before.occurredAt, before.seq ?? Number.MAX_SAFE_INTEGER],
+    after && ['(occurred_at, seq) > (?, ?)', after.occurredAt, after.seq ?? Number.MAX_SAFE_INTEGER],
+    ...(filter.stillStood ?? []),
+    ...Object.entries(where).map(valueIs),
+    ...Object.entries(filter.notOver ?? {}).map(([key, day]) => ['coalesce(data ->> ? >= ?, 1)', key, day ?? null]),
+    ...terms.map((spellings) => [`(${spellings.map(() => 'instr(search, ?)').join(' OR ')})`, ...spellings]),
+  ].filter(Boolean);
+}
+
+/** One arm per type: `{type}` and any filters of its own. */
+export const armsOf = (filter) => filter.arms ?? typesOf(filter.of).map((type) => ({type: type.id}));
+
+function unionOf(filter, wrap) {
+  const params = [];
+  const selects = armsOf(filter).map((arm) => {
+    const narrowed = {...filter, ...arm, inUse: (filter.inUse && typeOf(arm.type).inactiveWhen) || undefined};
+    const inForce = filter.inForce && inForceDuring(typeOf(arm.type), filter.period);
+    const conditions = conditionsOf(arm.type, {...narrowed, ...inForce});
+    params.push(...conditions.flatMap((condition) => condition.slice(1)));
+    return wrap(`FROM ${sourceOf(narrowed)} WHERE ${conditions.map(([text]) => text).join(' AND ')}`);
+  });
+  return {union: selects.join(' UNION ALL '), params};
+}
+
+export async function selectRecords({sql}, filter) {
+  const direction = filter.oldestFirst ? 'ASC' : 'DESC';
+  const order = `ORDER BY occurred_at ${direction}, seq ${direction} LIMIT ${Number(filter.limit ?? -1)}`;
+  const {union, params} = unionOf(filter, (from) => `SELECT * FROM (SELECT seq, occurred_at ${from} ${order})`);
+  const statement = `SELECT ${PACKED} FROM (${union} ${order}) CROSS JOIN record USING (seq, occurred_at) ${order}`;
+  return union ? (await sql(statement, params)).map(recordOf) : [];
+}
+
+export async function countRecords({sql}, filter) {
+  const {union, params} = unionOf(filter, (from) => `SELECT count(*) AS count ${from}`);
+  return union ? (await sql(`SELECT sum(count) AS count FROM (${union})`, params))[0].count : 0;
+}
+
+/** Deleted records too. */
+export const selectByIds = async ({sql}, ids) =>
+  (await sql(`SELECT ${PACKED} FROM record WHERE id IN ${LIST}`, [JSON.stringify(ids)])).map(recordOf);
+
+/** The newest record of each of a type's subjects that starts with one of these, found by hopping along the index. */
+export async function selectLatestPerSubject({sql}, type, starts = ['']) {
+  const live = 'FROM record INDEXED BY record_by_subject WHERE type = ?1 AND deleted_at IS NULL';
+  const rows = await sql(
+    `WITH RECURSIVE subjects (start, name) AS (
+      SELECT value, (SELECT min(subject) ${live} AND subject >= value) FROM json_each(?2)
+      UNION ALL SELECT start, (SELECT min(subject) ${live} AND subject > name) FROM subjects WHERE instr(name, start) = 1
+    )
+    SELECT ${PACKED} FROM subjects
+    CROSS JOIN record ON seq = (SELECT seq ${live} AND subject = name ORDER BY occurred_at DESC, seq DESC LIMIT 1)
+    WHERE instr(name, start) = 1 ORDER BY occurred_at DESC`,
+    [type, JSON.stringify(starts)],
+  );
+  return rows.map(recordOf);
+}
+
+/** A Map from each of these unique keys that is taken to the id of the live record that has it. */
+export async function holdersOfKeys({sql}, type, keys) {
+  const rows = await sql(
+    `SELECT unique_key, id FROM record INDEXED BY record_by_key
+    WHERE type = ? AND deleted_at IS NULL AND unique_key IS NOT NULL AND unique_key IN ${LIST}`,
+    [type, JSON.stringify(keys)],
+  );
+  return new Map(rows.map((row) => [row.unique_key, row.id]));
+}
+
+/** Those of these types that have a live record on a later day. */
+export async function typesUsedAfter({sql}, types, day) {
+  const rows = await sql(`SELECT DISTINCT type FROM tally WHERE type IN ${LIST} AND latest_day > ?`, [
+    JSON.stringify(types.map((type) => type.id)),
+    day,
+  ]);
+  return rows.map((row) => row.type);
+}
+
+/** The number of live records in each category. */
+export async function countsByCategory({sql}) {
+  const counts = {};
+  for (const {type, count} of await sql('SELECT type, sum(count) AS count FROM tally GROUP BY type')) {
+    const {category} = typeOf(type);
+    counts[category] = (counts[category] ?? 0) + count;
+  }
+  return counts;
+}

@@ -1,0 +1,99 @@
+import {distinct} from '../../utilities/Lists';
+import {typeOf} from '../definitions/Definitions';
+import {valueOf} from '../definitions/Values';
+import {selectOperators} from '../operators/OperatorQueries';
+import {searchRecords} from '../search/Search';
+import {armsOf, countRecords, selectByIds, selectLatestPerSubject, selectRecords} from './RecordQueries';
+
+const PAGE_SIZE = 40;
+const REVEALING_FILTERS = ['linkedTo', 'subject', 'state', 'where', 'query'];
+
+/** `scope.records`: how everything reads records. Linked records are fetched once for each scope. */
+export function createRecordReader(scope) {
+  let operators;
+  let targets = new Map();
+
+  const isWithheld = (type) => scope.readOnly && typeOf(type).private;
+
+  const withhold = (record) =>
+    isWithheld(record.type) ? {...record, values: {}, subject: null, operatorId: null, withheld: true} : record;
+
+  // Finding a private record by a person, a word or a state would give that detail away.
+  const discreet = (filter) =>
+    REVEALING_FILTERS.some((key) => filter[key])
+      ? {...filter, arms: armsOf(filter).filter((arm) => !isWithheld(arm.type))}
+      : filter;
+
+  /** Fills in `record.links`: the operator or record behind each id, with its own links. */
+  async function link(records) {
+    operators ??= new Map((await selectOperators(scope)).map((operator) => [operator.id, operator]));
+    const known = new Map(targets);
+    const unlinked = [];
+    for (let wave = records; wave.length > 0;) {
+      unlinked.push(wave);
+      const missing = distinct(wave.flatMap(linkedIds)).filter((id) => !known.has(id));
+      wave = missing.length > 0 ? (await selectByIds(scope, missing)).map(withhold) : [];
+      wave.forEach((target) => known.set(target.id, target));
+    }
+    for (const record of unlinked.flat()) {
+      record.links = {};
+      for (const {key, type} of typeOf(record.type).linkFields) {
+        record.links[key] = (type === 'link' ? known : operators).get(valueOf(record, key));
+      }
+    }
+    targets = known;
+    return records;
+  }
+
+  async function complete(rows, {withoutLinks} = {}) {
+    const records = rows.map(withhold);
+    if (withoutLinks || records.length === 0) {
+      return records;
+    }
+    for (const record of await link(records)) {
+      for (const live of record.withheld ? [] : scope.rules('live', record.type)) {
+        Object.assign(record.values, await live(scope, record));
+      }
+    }
+    return records;
+  }
+
+  const find = async (filter) => complete(await selectRecords(scope, discreet(filter)), filter);
+
+  async function getMany(ids, {deleted, withoutLinks} = {}) {
+    const rows = await selectByIds(scope, ids);
+    return complete(deleted && !scope.readOnly ? rows : rows.filter((row) => !row.deletedAt), {withoutLinks});
+  }
+
+  /** One screenful: `{records, next, correction}`. Pass `next` back as the cursor for more. */
+  async function page(filter, cursor) {
+    const paged = {limit: PAGE_SIZE, ...discreet(filter), ...cursor};
+    const {rows, terms, correction} = filter.query?.trim()
+      ? await searchRecords(scope, paged)
+      : {rows: await selectRecords(scope, paged)};
+    const {occurredAt, seq} = rows[paged.limit - 1] ?? {};
+    const next = seq && {[filter.oldestFirst ? 'after' : 'before']: {occurredAt, seq}, terms};
+    return {records: await complete(rows, filter), next, correction};
+  }
+
+  return {
+    link,
+    find,
+    page,
+    getMany,
+    get: async (id, options) => (await getMany([id], options))[0],
+    latest: async (filter) => (await find({...filter, limit: 1}))[0],
+    count: (filter) => countRecords(scope, discreet(filter)),
+    latestPerSubject: async (type, options) =>
+      complete(await selectLatestPerSubject(scope, type, options?.starts), options),
+    forget() {
+      operators = undefined;
+      targets = new Map();
+    },
+  };
+}
+
+const linkedIds = (record) =>
+  typeOf(record.type)
+    .linkFields.map((field) => field.type === 'link' && record.values[field.key])
+    .filter(Boolean);

@@ -1,0 +1,88 @@
+import {insertRows, LIST} from '../../store/Sql';
+import {linkedName} from './SearchText';
+
+// The `word` table says, for each type, between which times each word has been used. While a word is rare, it also
+// lists the `seqs` of the records that have held it.
+
+// About 300 records. With more than that, a page of matches turns up early in a scan.
+const LONGEST_LIST = 2000;
+
+/** Notes the words of some `{search, occurredAt, seq}` as used by a type. With no `seq`, any record may hold them. */
+export function noteWords({sql}, type, entries) {
+  const uses = new Map();
+  for (const {search, occurredAt, seq} of entries) {
+    for (const word of search.match(/\S+/g) ?? []) {
+      const use = uses.get(word);
+      if (!use) {
+        uses.set(word, {first: occurredAt, last: occurredAt, seqs: seq ? String(seq) : null});
+        continue;
+      }
+      use.seqs &&= use.seqs.length < LONGEST_LIST ? `${use.seqs},${seq}` : null;
+      if (occurredAt > use.last) {
+        use.last = occurredAt;
+      } else if (occurredAt < use.first) {
+        use.first = occurredAt;
+      }
+    }
+  }
+  return insertRows(
+    sql,
+    (values) => `INSERT INTO word (type, word, first_at, last_at, seqs) ${values} ON CONFLICT DO UPDATE
+      SET first_at = min(first_at, excluded.first_at), last_at = max(last_at, excluded.last_at),
+        seqs = iif(length(seqs) < ${LONGEST_LIST}, seqs || ',' || excluded.seqs, NULL)`,
+    [...uses].map(([word, {first, last, seqs}]) => [type, word, first, last, seqs]),
+  );
+}
+
+/** Makes the records that name an operator or a record findable by its new name. */
+export async function followRename(scope, before, after) {
+  const [oldName, search] = [linkedName(before), linkedName(after)];
+  if (oldName === search) {
+    return;
+  }
+  const linking = 'seq IN (SELECT seq FROM link WHERE target_id = ?)';
+  const [where, params] = after.type ? [linking, [after.id]] : [`${linking} OR operator_id = ?`, [after.id, after.id]];
+  // Only once, since the record may also name another thing of the same name.
+  await scope.sql(
+    `UPDATE record
+    SET search = substr(search, 1, instr(search, ?1) - 1) || ?2 || substr(search, instr(search, ?1) + length(?1))
+    WHERE instr(search, ?1) AND (${where})`,
+    [oldName, search, ...params],
+  );
+  const spans = await scope.sql(
+    `SELECT type, min(occurred_at) AS first, max(occurred_at) AS last FROM record WHERE ${where} GROUP BY type`,
+    params,
+  );
+  for (const {type, first, last} of spans) {
+    await noteWords(scope, type, [
+      {search, occurredAt: first},
+      {search, occurredAt: last},
+    ]);
+  }
+}
+
+const typesParam = (arms) => JSON.stringify(arms.map((arm) => arm.type));
+
+/**
+ * A Map from each type that has used one of these spellings to the `{first, last}` time it did. If few records have,
+ * `seqs` lists them as JSON.
+ */
+export async function spansOfWords({sql}, arms, spellings) {
+  const rows = await sql(
+    `SELECT type, min(first_at) AS first, max(last_at) AS last,
+      iif(count(seqs) = count(*) AND sum(length(seqs)) < ${2 * LONGEST_LIST}, '[' || group_concat(seqs) || ']', NULL) AS seqs
+    FROM word WHERE type IN ${LIST} AND (${spellings.map(() => 'instr(word, ?)').join(' OR ')}) GROUP BY type`,
+    [typesParam(arms), ...spellings],
+  );
+  return new Map(rows.map((row) => [row.type, row]));
+}
+
+/** The words that the term could be a misspelling of. */
+export async function wordsLike({sql}, arms, term) {
+  const [{words}] = await sql(
+    `SELECT json_group_array(DISTINCT word) AS words FROM word
+    WHERE type IN ${LIST} AND length(word) >= ? AND word NOT GLOB '*[0-9]*'`,
+    [typesParam(arms), term.length - 1],
+  );
+  return JSON.parse(words);
+}

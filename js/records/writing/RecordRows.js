@@ -1,0 +1,112 @@
+import {insertRows, LIST} from '../../store/Sql';
+import {typeOf} from '../definitions/Definitions';
+import {isInactive, keyOf, stateOf} from '../definitions/Values';
+import {filingKeyOf, filingKeysMovedBy} from '../evidence/Filing';
+import {followRename, noteWords} from '../search/SearchIndex';
+import {searchTextOf} from '../search/SearchText';
+
+// The SQL that stores records, and keeps their links and words in step.
+
+const CONTENT = 'occurred_at, day, subject, filing_key, state, in_use, unique_key, operator_id, search, data';
+
+const contentOf = (type, record, search) => [
+  record.occurredAt,
+  record.day,
+  record.subject,
+  filingKeyOf(type, record),
+  stateOf(record)?.id ?? null,
+  type.inactiveWhen ? Number(!isInactive(record)) : null,
+  type.unique ? keyOf(type, type.unique, record.values) : null,
+  record.operatorId,
+  search,
+  JSON.stringify(record.values),
+];
+
+const LINKS_OF_ROWS = `SELECT data ->> field.value, record.type, occurred_at, seq FROM record, json_each(?) AS field
+  WHERE seq IN ${LIST} AND data ->> field.value IS NOT NULL`;
+
+const ADD_LINKS = `INSERT OR IGNORE INTO link (target_id, type, occurred_at, seq) ${LINKS_OF_ROWS}`;
+const DROP_LINKS = `DELETE FROM link WHERE (target_id, type, occurred_at, seq) IN (${LINKS_OF_ROWS})`;
+
+async function changeLinks({sql}, statement, records) {
+  const keys = typeOf(records[0].type)
+    .linkFields.map((field) => field.key)
+    .filter((key) => records.some((record) => record.values[key]));
+  if (keys.length > 0) {
+    await sql(statement, [JSON.stringify(keys), JSON.stringify(records.map((record) => record.seq))]);
+  }
+}
+
+// Wholly random ids would have an import rewrite nearly every page of the two indexes that hold them.
+const neighbouringIds = (id) => (index) => id.slice(0, -5) + index.toString(16).padStart(5, '0');
+
+/** Stores new records of one type, each with the audit row of its creation, and gives them their ids. */
+export async function insertRecords(scope, type, records, batchId = null) {
+  const {sql, now, today} = scope;
+  const [{last}] = await sql('SELECT coalesce(max(seq), 0) AS last FROM record');
+  const idAt = neighbouringIds(scope.newId());
+  const words = [];
+  const rows = records.map((record, index) => {
+    Object.assign(record, {seq: last + index + 1, id: idAt(index), createdAt: now, createdDay: today, batchId});
+    const search = searchTextOf(record);
+    words.push({search, occurredAt: record.occurredAt, seq: record.seq});
+    return [record.seq, record.id, ...contentOf(type, record, search)];
+  });
+  await insertRows(
+    sql,
+    (values) => `INSERT INTO record (created_at, created_day, batch_id, type, seq, id, ${CONTENT})
+      SELECT ?, ?, ?, ?, * FROM (${values})`,
+    rows,
+    [now, today, batchId, type.id],
+  );
+  await sql(
+    `INSERT INTO audit (entity, entity_id, action, operator_id, at)
+    SELECT type, id, 'create', ?, created_at FROM record WHERE seq > ?`,
+    [scope.operatorId, last],
+  );
+  await changeLinks(scope, ADD_LINKS, records);
+  await noteWords(scope, type.id, words);
+}
+
+/** Moves the records that are filed by one of this record's values, when that has changed. */
+async function followFilingKey({sql}, before, after) {
+  for (const {type, filingKey} of filingKeysMovedBy(before, after)) {
+    await sql('UPDATE record SET filing_key = ? WHERE seq IN (SELECT seq FROM link WHERE target_id = ? AND type = ?)', [
+      filingKey,
+      after.id,
+      type,
+    ]);
+  }
+}
+
+export async function updateRecord(scope, before, after) {
+  const search = searchTextOf(after);
+  const content = contentOf(typeOf(after.type), after, search);
+  after.updatedAt = scope.now;
+  await changeLinks(scope, DROP_LINKS, [before]);
+  await scope.sql(`UPDATE record SET (updated_at, ${CONTENT}) = (?, ${content.map(() => '?')}) WHERE seq = ?`, [
+    scope.now,
+    ...content,
+    after.seq,
+  ]);
+  await changeLinks(scope, ADD_LINKS, [after]);
+  await noteWords(scope, after.type, [{search, occurredAt: after.occurredAt, seq: after.seq}]);
+  await followRename(scope, before, after);
+  await followFilingKey(scope, before, after);
+}
+
+/** Marks records of one type as deleted, each with its audit row. */
+export async function markDeleted(scope, records, reason) {
+  const seqs = JSON.stringify(records.map((record) => record.seq));
+  await changeLinks(scope, DROP_LINKS, records);
+  await scope.sql(`UPDATE record SET deleted_at = ?, delete_reason = ? WHERE seq IN ${LIST}`, [
+    scope.now,
+    reason,
+    seqs,
+  ]);
+  await scope.sql(
+    `INSERT INTO audit (entity, entity_id, action, operator_id, at, reason)
+    SELECT type, id, 'delete', ?, deleted_at, delete_reason FROM record WHERE seq IN ${LIST}`,
+    [scope.operatorId, seqs],
+  );
+}

@@ -1,0 +1,138 @@
+import {refuseProblems, RuleError} from '../../utilities/Errors';
+import {groupBy} from '../../utilities/Lists';
+import {storeAttachments} from '../attachments/Attachments';
+import {typeOf} from '../definitions/Definitions';
+import {readFields} from '../definitions/FieldReaders';
+import {inputOf} from '../definitions/Values';
+import {removeDrafts} from '../Drafts';
+import {writeAudit} from '../history/AuditQueries';
+import {assess, compute, setValues} from './Assess';
+import {diffOf} from './Changes';
+import {insertRecords, markDeleted, updateRecord} from './RecordRows';
+import {planRemoval} from './Removal';
+
+/** A live record as stored, with its links and without the values that are worked out on reading. */
+export async function storedRecord(scope, id) {
+  const record = await scope.records.get(id, {withoutLinks: true});
+  if (!record) {
+    throw new RuleError('errors.recordGone');
+  }
+  await scope.records.link([record]);
+  return record;
+}
+
+export async function editableRecord(scope, id) {
+  const record = await storedRecord(scope, id);
+  for (const guard of scope.rules('guardEdit', record.type)) {
+    await guard(scope, record);
+  }
+  return record;
+}
+
+function readReason(reason) {
+  const {values, problems} = readFields([{key: 'reason', type: 'text', multiline: true}], {reason});
+  if (!values.reason) {
+    throw new RuleError(problems.reason?.key ?? 'errors.reasonNeeded', problems.reason?.params);
+  }
+  return values.reason;
+}
+
+const factsOf = ({values, occurredAt, operatorId}) => ({...values, occurredAt, operatorId});
+
+/** The one write path: what a write's scope can do to records. */
+export function createRecordWriter(scope) {
+  const unheard = [];
+  let isAnnouncing = false;
+
+  /** Tells the subjects what changed. What they change in turn is announced next, until nothing more changes. */
+  async function announce(changes) {
+    scope.records.forget();
+    unheard.push(changes);
+    if (isAnnouncing) {
+      return;
+    }
+    isAnnouncing = true;
+    while (unheard.length > 0) {
+      const byType = groupBy(unheard.splice(0).flat(), ({before, after}) => (after ?? before).type ?? 'operator');
+      for (const [type, ofType] of byType) {
+        for (const afterWrite of scope.rules('afterWrite', type)) {
+          await afterWrite(scope, ofType);
+        }
+      }
+    }
+    isAnnouncing = false;
+  }
+
+  /** Stores what `assess` made of some inputs. The lab must not have changed since in any way that bears on them. */
+  async function addAssessed(typeName, entries, {batchId, inputs = []}) {
+    entries.forEach((entry) => refuseProblems(entry.problems));
+    const records = entries.map((entry) => entry.record);
+    if (records.length > 0) {
+      await insertRecords(scope, typeOf(typeName), records, batchId);
+      for (const [index, {attachments}] of inputs.entries()) {
+        if (attachments?.length > 0) {
+          await storeAttachments(scope, records[index].id, attachments);
+        }
+      }
+      await announce(records.map((after) => ({after})));
+    }
+    return records;
+  }
+
+  const addMany = async (typeName, inputs) =>
+    addAssessed(typeName, await assess(scope, typeOf(typeName), inputs), {inputs});
+
+  async function replace(before, after, {action, reason, attachments}) {
+    const diff = {
+      ...diffOf(factsOf(before), factsOf(after)),
+      ...(attachments && (await storeAttachments(scope, after.id, attachments))),
+    };
+    if (Object.keys(diff).length > 0) {
+      await updateRecord(scope, before, after);
+      await writeAudit(scope, {entity: after.type, entityId: after.id, action, diff, reason});
+      await announce([{before, after}]);
+    }
+    return after;
+  }
+
+  async function update(id, changes) {
+    const before = await editableRecord(scope, id);
+    const [{record, problems}] = await assess(scope, typeOf(before.type), [{...inputOf(before), ...changes}], before);
+    refuseProblems(problems);
+    return replace(before, record, {action: 'update', attachments: changes.attachments});
+  }
+
+  /** For a subject's own rules: sets values as given, past guards and checks, and audits it as a change of state. */
+  async function amend(id, values, {reason} = {}) {
+    const before = await storedRecord(scope, id);
+    const after = {...before, values: {...before.values}};
+    setValues(after, values);
+    await scope.records.link([after]);
+    compute(typeOf(after.type), after);
+    return replace(before, after, {action: 'state_change', reason});
+  }
+
+  async function removeMany(ids, typedReason) {
+    const reason = readReason(typedReason);
+    const records = await planRemoval(scope, ids);
+    for (const ofType of groupBy(records, (record) => record.type).values()) {
+      await markDeleted(scope, ofType, reason);
+    }
+    await removeDrafts(
+      scope,
+      records.map((record) => record.id),
+    );
+    await announce(records.map((before) => ({before})));
+  }
+
+  return {
+    announce,
+    addAssessed,
+    addMany,
+    add: async (typeName, input) => (await addMany(typeName, [input]))[0],
+    update,
+    amend,
+    removeMany,
+    remove: (id, reason) => removeMany([id], reason),
+  };
+}

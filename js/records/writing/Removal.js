@@ -1,0 +1,38 @@
+import {t, translateDefinition} from '../../locale/Locale';
+import {RuleError} from '../../utilities/Errors';
+import {categoryOf, typeOf} from '../definitions/Definitions';
+import {typesLinkingTo} from '../reading/LinkQueries';
+
+async function withOwned(scope, owners) {
+  const owned = [];
+  for (const type of owners.length > 0 ? await typesLinkingTo(scope, owners) : []) {
+    const ownerField = typeOf(type).fields.find((field) => field.owner);
+    for (const {id} of ownerField ? owners : []) {
+      owned.push(...(await scope.records.find({of: type, linkedTo: id, where: {[ownerField.key]: id}})));
+    }
+  }
+  return owned.length > 0 ? [...owners, ...(await withOwned(scope, owned))] : owners;
+}
+
+/** The records that deleting these would remove: themselves and those they own. Throws if anything stands in the way. */
+export async function planRemoval(scope, ids) {
+  const chosen = await scope.records.link(await scope.records.getMany(ids, {withoutLinks: true}));
+  if (chosen.length < ids.length) {
+    throw new RuleError('errors.recordGone');
+  }
+  for (const record of chosen) {
+    for (const guard of scope.rules('guardRemove', record.type)) {
+      await guard(scope, record);
+    }
+  }
+  const records = [...new Map((await withOwned(scope, chosen)).map((record) => [record.id, record])).values()];
+  const [dependentType] = await typesLinkingTo(scope, records);
+  if (dependentType) {
+    const {insteadOfDeleting} = typeOf(chosen[0].type);
+    throw new RuleError('errors.dependedOn', {
+      category: translateDefinition(categoryOf(dependentType).title),
+      wayOut: insteadOfDeleting ? translateDefinition(insteadOfDeleting) : t('errors.unlinkFirst'),
+    });
+  }
+  return records;
+}

@@ -1,0 +1,3 @@
+import {createReports} from './Reports';
+
+export const reportsFeature = {services: {reports: createReports}};

@@ -1,3 +1,0 @@
-import {createReports} from './Reports';
-
-export const reportsSubject = {services: {reports: createReports}};

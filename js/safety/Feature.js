@@ -1,0 +1,3 @@
+import {chemicalRules} from './ChemicalStock';
+
+export const safetyFeature = {rules: [chemicalRules]};

@@ -1,3 +1,0 @@
-import {chemicalRules} from './ChemicalStock';
-
-export const safetySubject = {rules: [chemicalRules]};

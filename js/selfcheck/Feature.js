@@ -1,0 +1,3 @@
+import {createSelfCheck} from './SelfCheck';
+
+export const selfcheckFeature = {services: {selfcheck: createSelfCheck}};

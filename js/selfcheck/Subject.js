@@ -1,3 +1,0 @@
-import {createSelfCheck} from './SelfCheck';
-
-export const selfcheckSubject = {services: {selfcheck: createSelfCheck}};

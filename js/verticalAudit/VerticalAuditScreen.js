@@ -1,0 +1,95 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AidNote} from '../controls/AidNote';
+import {Banner} from '../controls/Banner';
+import {Board} from '../controls/Board';
+import {EmptyState} from '../controls/EmptyState';
+import {Grid} from '../controls/Grid';
+import {ItemCard} from '../controls/ItemCard';
+import {Loading} from '../controls/Loading';
+import {FieldInput} from '../form/inputs/FieldInput';
+import {readFields} from '../records/definitions/FieldReaders';
+import {useGo} from '../shell/Go';
+import {LabScreen} from '../shell/LabScreen';
+import {Slot} from '../shell/Parts';
+import {useLabState, useToday} from '../store/LabContext';
+import {useLabQuery} from '../store/LabQuery';
+
+const TEST = {key: 'testId', label: 'Test', type: 'link', to: 'test_menu', required: true};
+const DAY = {key: 'day', label: 'Day', type: 'date', past: true, required: true};
+
+function VerticalAudit({testId, day}) {
+  const {t} = useTranslation();
+  const go = useGo();
+  const audit = useLabQuery((lab) => lab.verticalAudit.on(testId, day), [testId, day]);
+  if (!audit) {
+    return <Loading />;
+  }
+  const doubtful = audit.sections.filter(({lines}) => lines.some(({chip}) => chip?.tone === 'problem'));
+  return (
+    <>
+      {doubtful.length > 0 && (
+        <Banner
+          tone="warning"
+          title={t('verticalAudit.doubtful')}
+          message={doubtful.map(({title}) => title).join(', ')}
+        />
+      )}
+      {audit.sections.map((section) => (
+        <Board key={section.id} title={section.title}>
+          {section.lines.map(({title, detail, chip, record}, index) => (
+            <ItemCard
+              key={index}
+              title={title}
+              subtitle={detail}
+              chip={chip}
+              tone={chip?.tone === 'problem' ? 'problem' : undefined}
+              onPress={record && (() => go.open(record))}
+            />
+          ))}
+        </Board>
+      ))}
+      <AidNote />
+    </>
+  );
+}
+
+export function VerticalAuditScreen() {
+  const {t} = useTranslation();
+  const today = useToday();
+  const [testId, setTestId] = useState(null);
+  const [day, setDay] = useState(today);
+  const {problems} = readFields([DAY], {day}, {today});
+  const isChosen = Boolean(testId) && !problems.day;
+  const hasTests = useLabState((state) => state.counts.test_menu > 0);
+  if (!hasTests) {
+    return (
+      <LabScreen title={t('verticalAudit.title')}>
+        <EmptyState
+          icon="timeline-check-outline"
+          title={t('verticalAudit.noTests')}
+          message={t('verticalAudit.noTestsHint')}
+        />
+      </LabScreen>
+    );
+  }
+  return (
+    <LabScreen
+      title={t('verticalAudit.title')}
+      actions={isChosen && <Slot name="verticalAudit.actions" testId={testId} day={day} />}>
+      <Grid>
+        <FieldInput field={TEST} value={testId} onChange={setTestId} />
+        <FieldInput field={DAY} value={day} problem={problems.day} onChange={setDay} />
+      </Grid>
+      {isChosen ? (
+        <VerticalAudit testId={testId} day={day} />
+      ) : (
+        <EmptyState
+          icon="timeline-check-outline"
+          title={t('verticalAudit.choose')}
+          message={t('verticalAudit.chooseHint')}
+        />
+      )}
+    </LabScreen>
+  );
+}
