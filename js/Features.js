@@ -1,4 +1,5 @@
 import {backupFeature} from './backup/Feature';
+import {checkFeature} from './Contract';
 import {documentsFeature} from './documents/Feature';
 import {environmentFeature} from './environment/Feature';
 import {equipmentFeature} from './equipment/Feature';
@@ -16,8 +17,8 @@ import {schedulesFeature} from './schedules/Feature';
 import {selfcheckFeature} from './selfcheck/Feature';
 import {verticalAuditFeature} from './verticalAudit/Feature';
 
-/** What plugs into the lab. Schedules come last, so that they see what the other subjects' rules have done. */
-export const subjects = [
+/** What plugs into the lab. Schedules come last, so that they see what the other features' rules have done. */
+export const features = [
   environmentFeature,
   equipmentFeature,
   reagentsFeature,
@@ -36,3 +37,5 @@ export const subjects = [
   selfcheckFeature,
   schedulesFeature,
 ];
+
+features.forEach(checkFeature);

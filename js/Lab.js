@@ -1,4 +1,4 @@
-import {subjects} from './Features';
+import {features} from './Features';
 import {createAttachments, sweepFiles} from './records/attachments/Attachments';
 import {createDrafts} from './records/Drafts';
 import {createEvidence} from './records/evidence/Evidence';
@@ -8,6 +8,7 @@ import {createOperators} from './records/operators/Operators';
 import {createRecords} from './records/Records';
 import {createScopes, indexRules} from './records/Scopes';
 import {createSettings} from './records/Settings';
+import {collectPlanners} from './schedules/Planning';
 import {openDatabase} from './store/Database';
 
 const services = [
@@ -18,14 +19,15 @@ const services = [
   ['history', createHistory],
   ['operators', createOperators],
   ['settings', createSettings],
-  ...subjects.flatMap((subject) => Object.entries(subject.services ?? {})),
+  ...features.flatMap((feature) => Object.entries(feature.services ?? {})),
 ];
 
-const rules = indexRules(subjects.flatMap((subject) => subject.rules ?? []));
+const rules = indexRules(features.flatMap((feature) => feature.rules ?? []));
+const planners = collectPlanners(features);
 
 function assemble(parts, readOnly) {
   const {device, store, session, refresh} = parts;
-  const lab = {device, store, session, refresh, readOnly, ...createScopes({...parts, rules, readOnly})};
+  const lab = {device, store, session, refresh, readOnly, ...createScopes({...parts, rules, planners, readOnly})};
   for (const [name, create] of services) {
     lab[name] = create(lab);
   }
@@ -39,8 +41,8 @@ function assemble(parts, readOnly) {
 export async function openLab(device) {
   // Tidying up is tried again at the next launch, and must never keep a lab from its records.
   await Promise.allSettled([device.files.remove('cache/')]);
-  for (const subject of subjects) {
-    await subject.beforeOpen?.(device);
+  for (const feature of features) {
+    await feature.beforeOpen?.(device);
   }
   const database = await openDatabase(device);
   try {
@@ -50,8 +52,8 @@ export async function openLab(device) {
 
     await Promise.allSettled([lab.read(sweepFiles)]);
     const stops = [];
-    for (const subject of subjects) {
-      stops.push(await subject.start?.(lab));
+    for (const feature of features) {
+      stops.push(await feature.start?.(lab));
     }
     lab.close = async () => {
       await Promise.all(stops.map((stop) => stop?.()));

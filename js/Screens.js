@@ -1,4 +1,5 @@
 import {backupScreens} from './backup/Screens';
+import {checkScreens} from './Contract';
 import {documentsScreens} from './documents/Screens';
 import {environmentScreens} from './environment/Screens';
 import {equipmentScreens} from './equipment/Screens';
@@ -12,10 +13,12 @@ import {peopleScreens} from './people/Screens';
 import {poctScreens} from './poct/Screens';
 import {qcScreens} from './qc/Screens';
 import {reagentsScreens} from './reagents/Screens';
+import {typesOf} from './records/definitions/Definitions';
 import {registrationScreens} from './registration/Screens';
 import {reportsScreens} from './reports/Screens';
 import {selfcheckScreens} from './selfcheck/Screens';
 import {settingsScreens} from './settings/Screens';
+import {shiftsScreens} from './shifts/Screens';
 import {verticalAuditScreens} from './verticalAudit/Screens';
 import {workbenchScreens} from './workbench/Screens';
 
@@ -26,6 +29,7 @@ const features = [
   inspectionScreens,
   settingsScreens,
   workbenchScreens,
+  shiftsScreens,
   environmentScreens,
   equipmentScreens,
   reagentsScreens,
@@ -43,7 +47,11 @@ const features = [
   selfcheckScreens,
 ];
 
+features.forEach(checkScreens);
+
 const merged = (name) => Object.assign({}, ...features.map((feature) => feature[name]));
+
+const ranked = (ranks) => typesOf(Object.keys(ranks).sort((one, other) => ranks[one] - ranks[other])).map(({id}) => id);
 
 /** Every feature's screens, and the parts that features add to each other's. */
 export const screens = {
@@ -51,4 +59,6 @@ export const screens = {
   editors: merged('editors'),
   opens: merged('opens'),
   parts: features.flatMap((feature) => feature.parts ?? []),
+  quickAdd: ranked(merged('quickAdd')),
+  firstSteps: ranked(merged('firstSteps')),
 };

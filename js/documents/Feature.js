@@ -1,4 +1,5 @@
 import {t} from '../locale/Locale';
+import {latest} from '../utilities/Dates';
 import {shareCsv} from '../utilities/Sharing';
 import {documentDetail} from './DocumentDetail';
 import {documentListRows} from './DocumentList';
@@ -30,5 +31,14 @@ function createDocuments(lab) {
 
 export const documentsFeature = {
   rules: [documentRules, versionRules, readRules, reviewRules],
+  deadlines: [
+    {
+      for: 'document',
+      key: 'nextReviewDue',
+      sourceType: 'document_review',
+      clearedBy: 'open',
+      isReviewed: (was, date, {values}, day) => latest(values.publishedOn, values.lastReviewedOn) === day,
+    },
+  ],
   services: {documents: createDocuments},
 };

@@ -13,4 +13,5 @@ export const documentsScreens = {
     {slot: 'workbench.boards', Part: InProgressBoard},
     {slot: 'settings.assessment', Part: ExportListCard},
   ],
+  firstSteps: {document: 40},
 };

@@ -4,10 +4,10 @@ import {EmptyState} from '../controls/EmptyState';
 import {ItemCard} from '../controls/ItemCard';
 import {Text} from '../controls/Text';
 import {nameOf} from '../records/definitions/Describe';
-import {slotNameOf} from '../schedules/ItemText';
 import {useGo} from '../shell/Go';
 import {useLabQuery} from '../store/LabQuery';
 import {groupBy} from '../utilities/Lists';
+import {slotNameOf} from './Slots';
 
 /** With nothing to read at this time of day: the rounds still to come, and the readings whose time went by. */
 export function BetweenRounds({onStartEarly}) {

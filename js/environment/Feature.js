@@ -1,9 +1,12 @@
+import {pauseTimeOutOfUse} from '../schedules/Resuming';
 import {environmentChartData} from './ChartData';
+import {readings} from './Planner';
 import {pendingReadings} from './Round';
 import {limitRules, readingRules} from './Rules';
 
 export const environmentFeature = {
-  rules: [readingRules, limitRules],
+  rules: [readingRules, limitRules, {for: 'env_limit', afterWrite: pauseTimeOutOfUse('environment')}],
+  planners: {readings},
   services: {
     environment: (lab) => ({
       pending: () => lab.read(pendingReadings),

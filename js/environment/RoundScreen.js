@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {Chip} from '../controls/Chip';
 import {KeypadScreen} from '../form/keypad/KeypadScreen';
 import {chipOf, textOf} from '../records/definitions/Describe';
-import {slotNameOf} from '../schedules/ItemText';
 import {BetweenRounds} from './BetweenRounds';
 import {excessOf} from './Judgement';
+import {slotNameOf} from './Slots';
 import {rangeText} from './Wording';
 
 function Verdict({record}) {

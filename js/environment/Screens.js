@@ -13,4 +13,6 @@ export const environmentScreens = {
     {slot: 'record.top', for: 'environment', edits: true, Part: Recheck},
     {slot: 'record', for: ['environment', 'env_limit'], Part: ChartLink},
   ],
+  quickAdd: {environment: 40},
+  firstSteps: {env_limit: 10},
 };

@@ -1,9 +1,33 @@
+import {selectOpen} from '../schedules/ScheduleQueries';
 import {entryRules} from './EntryRules';
 import {eventRules} from './EventRules';
 import {createDepartmentMap} from './map/DepartmentMap';
+import {calibrations, maintenance, returnChecks} from './Planners';
 import {stepRules} from './PlanSteps';
 
+const nextDate = (rows, isWanted) => rows.find(isWanted)?.dueDate;
+
+async function nextOfDevice(scope, device) {
+  const rows = await selectOpen(scope, {sourceId: device.id});
+  return {
+    nextCalib: nextDate(rows, (row) => row.sourceType === 'calibration'),
+    nextMaint: nextDate(rows, (row) => row.sourceType === 'maintenance'),
+  };
+}
+
+async function nextOfPlan(scope, plan) {
+  const rows = await selectOpen(scope, {sourceId: plan.values.device});
+  return {nextDue: nextDate(rows, (row) => row.part === plan.id)};
+}
+
 export const equipmentFeature = {
-  rules: [...eventRules, ...entryRules, ...stepRules],
+  rules: [
+    ...eventRules,
+    ...entryRules,
+    ...stepRules,
+    {for: 'equipment', live: nextOfDevice},
+    {for: 'maintenance.plan', live: nextOfPlan},
+  ],
+  planners: {maintenance, calibrations, returnChecks},
   services: {map: createDepartmentMap},
 };

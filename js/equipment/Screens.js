@@ -29,4 +29,6 @@ export const equipmentScreens = {
     {slot: 'form.device', for: NEEDS_USE, Part: ReturnFromForm},
     {slot: 'form.series', for: NEEDS_USE, Part: ReturnFromForm},
   ],
+  quickAdd: {[FAULT]: 50},
+  firstSteps: {equipment: 20},
 };

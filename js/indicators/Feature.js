@@ -17,4 +17,14 @@ export const indicatorsFeature = {
     {for: 'critical_value', derive: judgeNotification},
     {for: 'tat', derive: targetFromTest},
   ],
+  deadlines: [
+    {for: ROUND, key: 'closingDate', clearedBy: 'open'},
+    {
+      for: 'critical_value',
+      key: 'status',
+      title: 'Notify critical value',
+      morningRank: 1,
+      dateOf: ({values, day}) => (values.status === 'not_reached' ? day : undefined),
+    },
+  ],
 };

@@ -30,4 +30,5 @@ export const indicatorsScreens = {
     {slot: 'record', for: DEFINITION, Part: IndicatorResults},
     {slot: 'record', for: 'indicator.objective', Part: ObjectiveIndicators},
   ],
+  quickAdd: {critical_value: 10, 'tat.specimen': 30},
 };

@@ -1,5 +1,5 @@
 import {missedReadings} from '../environment/Missed';
-import {monthOf} from '../utilities/Dates';
+import {latest, monthOf} from '../utilities/Dates';
 
 export const AUDITS = ['audit.internal', 'audit.external'];
 
@@ -34,4 +34,11 @@ export async function countReviewedLog(scope, {values: {log, month}}, previous) 
     entries: String(await scope.records.count({of: LOGGED_AS[log], period})),
     gaps: log === 'environment' ? String(await countMissed(scope, period)) : null,
   };
+}
+
+/** An audit's cycle counts from the day it was performed, which a planned one has not had. */
+export async function lastPerformed({records}, filter) {
+  const audits = await records.find(filter);
+  const day = latest(...audits.map((audit) => audit.values.performedOn));
+  return {record: day && audits.find((audit) => audit.values.performedOn === day), done: {day}};
 }

@@ -1,4 +1,4 @@
-import {AUDITS, countOpenFindings, countReviewedLog} from './Audits';
+import {AUDITS, countOpenFindings, countReviewedLog, lastPerformed} from './Audits';
 import {checkClosing, createNonconformities, planFurtherAction} from './Closing';
 import {giveNumber, keepNumbers} from './Numbering';
 
@@ -7,7 +7,13 @@ export const nonconformitiesFeature = {
     {for: 'nonconformity', derive: giveNumber, afterWrite: keepNumbers},
     {for: 'nonconformity', derive: planFurtherAction, check: checkClosing},
     {for: AUDITS, live: countOpenFindings},
+    {for: 'audit.internal', lastInCycle: lastPerformed},
     {for: 'audit.record_review', derive: countReviewedLog},
   ],
+  deadlines: ['actionDue', 'checkDue', 'furtherActionDue'].map((key) => ({
+    for: 'nonconformity',
+    key,
+    clearedBy: 'open',
+  })),
   services: {nonconformities: createNonconformities},
 };

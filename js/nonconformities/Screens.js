@@ -10,4 +10,5 @@ export const nonconformitiesScreens = {
     {slot: 'record', Part: RaisedFromRecord},
     {slot: 'workbench.boards', Part: OpenNonconformities},
   ],
+  quickAdd: {'specimen_nc.rejected': 20, nonconformity: 70},
 };

@@ -1,5 +1,10 @@
 import {AUTHORIZATION, standingToday} from './Authorizations';
+import {hasLeft} from './Staff';
 
 export const peopleFeature = {
-  rules: [{for: AUTHORIZATION, live: standingToday}],
+  rules: [
+    {for: AUTHORIZATION, live: standingToday},
+    {for: 'operator', hasGone: hasLeft},
+    {for: 'personnel.profile', switches: ({values}) => values.person},
+  ],
 };

@@ -1,3 +1,4 @@
+import {isInactive} from '../records/definitions/Values';
 import {selectAudit} from '../records/history/AuditQueries';
 import {selectOperators} from '../records/operators/OperatorQueries';
 import {dayOf} from '../utilities/Dates';
@@ -38,4 +39,9 @@ export async function listStaff(scope) {
     profile: profiles.find(({subject}) => subject === operator.id),
     isOnStaff: staff.includes(operator),
   }));
+}
+
+export async function hasLeft({records}, {id}) {
+  const profile = await records.latest({of: 'personnel.profile', subject: id, withoutLinks: true});
+  return Boolean(profile && isInactive(profile));
 }

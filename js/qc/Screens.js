@@ -24,4 +24,5 @@ export const qcScreens = {
     {slot: 'record', for: 'qc_series', edits: true, Part: NewLevel},
     {slot: 'record', for: 'qc_series', edits: true, Part: Observed},
   ],
+  firstSteps: {qc_series: 30},
 };

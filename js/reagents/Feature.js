@@ -1,3 +1,6 @@
 import {lotRules} from './Lots';
 
-export const reagentsFeature = {rules: lotRules};
+export const reagentsFeature = {
+  rules: lotRules,
+  deadlines: [{for: 'reagent.lot', key: 'useBy', sourceType: 'reagent_expiry', clearedBy: 'open'}],
+};

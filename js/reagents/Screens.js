@@ -14,4 +14,5 @@ function LotStepScreen({route}) {
 export const reagentsScreens = {
   editors: {LotStep: LotStepScreen},
   parts: [{slot: 'record.top', for: 'reagent.lot', Part: LotLife}],
+  quickAdd: {'reagent.lot': 60},
 };

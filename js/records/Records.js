@@ -1,5 +1,5 @@
 import {distinct} from '../utilities/Lists';
-import {typeOf, typesOf} from './definitions/Definitions';
+import {allTypes, typeOf, typesOf} from './definitions/Definitions';
 import {defaultsOf} from './definitions/FieldReaders';
 import {inputOf} from './definitions/Values';
 import {removeDrafts} from './Drafts';
@@ -48,6 +48,10 @@ async function linkChoices({records}, field, input, query) {
   return records.link((await records.page({...filter, limit: LINK_CHOICES, withoutLinks: !hasLiveState})).records);
 }
 
+// A record that is guarded against edits, as a signed document is, cannot have its date put right.
+const correctableTypes = ({rules}) =>
+  allTypes.filter(({id, stage, register}) => (stage || register) && rules('guardEdit', id).length === 0);
+
 /** `lab.records` */
 export function createRecords(lab) {
   const reading = (name) => (first, second) => lab.read((scope) => scope.records[name](first, second));
@@ -87,8 +91,10 @@ export function createRecords(lab) {
     requireRemovable: (id) => lab.read((scope) => planRemoval(scope, [id])),
 
     /** There is such a record only if the phone's clock is wrong, or was when the record was entered. */
-    latestAfterToday: (of) =>
-      lab.read(async (scope) => scope.records.latest({of: await typesUsedAfter(scope, typesOf(of), scope.today)})),
+    latestAfterToday: () =>
+      lab.read(async (scope) =>
+        scope.records.latest({of: await typesUsedAfter(scope, correctableTypes(scope), scope.today)}),
+      ),
 
     defaults: (type) => lab.read((scope) => startingInput(scope, typeOf(type))),
     recentValues: (type) => lab.read((scope) => recentValues(scope, typeOf(type))),

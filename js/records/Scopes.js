@@ -19,7 +19,7 @@ export function indexRules(ruleSets) {
 }
 
 /** `read(work)` and `write(work)`, which hand `work` a scope: everything that a rule or a query needs. */
-export function createScopes({device, database, store, rules, publishOnCommit, readOnly}) {
+export function createScopes({device, database, store, rules, planners, publishOnCommit, readOnly}) {
   function openScope(sql, operatorId) {
     const now = device.clock.now();
     const {settings, operator} = store.getState();
@@ -27,6 +27,7 @@ export function createScopes({device, database, store, rules, publishOnCommit, r
       sql,
       device,
       rules,
+      planners,
       readOnly,
       settings,
       now: now.toISOString(),

@@ -1,5 +1,5 @@
 import {valuesOn} from '../records/history/EffectiveDated';
-import {addDays, latest, weekdayOf} from '../utilities/Dates';
+import {addDays, weekdayOf} from '../utilities/Dates';
 
 // On which days an entry is expected. A pause is `{from, resumesOn, decidedOn}`, and has no end while `resumesOn` is blank.
 
@@ -30,27 +30,3 @@ export const isWorkingDay = (source, pauses, day) =>
   covers({from: source.day, resumesOn: source.values.endedOn}, day) &&
   !isClosedOn(source, day) &&
   !pauses.some((pause) => covers(pause, day));
-
-/** A limit that is read once a day has one slot, with no name. */
-export const slotsOf = ({slots}) => (slots?.length > 0 ? slots : ['']);
-
-/** The day since which a limit has had this slot without a break. */
-export function slotSince(limit, slot) {
-  const {periods} = limit.values;
-  const lastWithout = periods.findLastIndex((period) => !slotsOf(period).includes(slot));
-  return latest(limit.day, lastWithout >= 0 && periods[lastWithout + 1].from);
-}
-
-/** A device's events, oldest first, as the pauses during which it could not be used. */
-export function pausesOfDevice(events) {
-  const pauses = [];
-  for (const {kind, day, values} of events) {
-    const open = pauses.find((pause) => !pause.resumesOn);
-    if (open && kind === 'return_to_service') {
-      open.resumesOn = day;
-    } else if (!open && (kind === 'retirement' || values.takenOutOfService)) {
-      pauses.push({from: day, decidedOn: day});
-    }
-  }
-  return pauses;
-}

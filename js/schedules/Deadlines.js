@@ -1,45 +1,58 @@
-import {allTypes} from '../records/definitions/Definitions';
+import {translateDefinition} from '../locale/Locale';
+import {allTypes, typeOf} from '../records/definitions/Definitions';
+import {nameOf} from '../records/definitions/Describe';
 import {isBlank} from '../records/definitions/Values';
-import {latest} from '../utilities/Dates';
+import {distinct} from '../utilities/Lists';
+import {contextOf, textsOf} from './Tasks';
 
-// A deadline is a date that one record carries: `{key, title, expiry, renewed, dateOf(record)}`, with no date once met.
+/*
+ * A deadline is a date that one record carries: `{key, title, expiry, renewed, dateOf(record)}`, with no date once met.
+ * Each `due` field is one. A feature's `deadlines` add others, or give one of those a `sourceType`, a `morningRank`,
+ * the `state` that a record must be in, `clearedBy` (`open` or `edit`) or `isReviewed`.
+ */
 
 const ofField = ({key, due}) => ({
   key,
   ...due,
   dateOf: ({values}) => ((due.until ?? []).every((closing) => isBlank(values[closing])) ? values[key] : undefined),
+  // A review is done by moving its date on. Any other date that moves has only been put off.
+  isReviewed: (was, date) => key === 'reviewDue' && date > was,
 });
 
-const ON_THE_DAY = {
-  critical_value: {
-    key: 'status',
-    title: 'Notify critical value',
-    dateOf: ({values, day}) => (values.status === 'not_reached' ? day : undefined),
-  },
-  'iqc.quantitative': {
-    key: 'action',
-    title: 'Explain rejected QC',
-    state: 'rejected',
-    dateOf: ({values, day}) => (values.accepted === false && isBlank(values.action) ? day : undefined),
-  },
-};
+function namesOf({record}) {
+  const {name, subject = []} = typeOf(record.type);
+  const texts = textsOf(record, distinct([...name, ...subject]));
+  return texts.some(Boolean) ? texts : [nameOf(record)];
+}
+
+// A second record of one thing in a register would be a duplicate, so that is renewed by changing its date.
+const taskOf = (
+  {register},
+  {title, expiry, renewed, morningRank, clearedBy = renewed && !register ? 'add' : 'edit'},
+) => ({
+  title: () => translateDefinition(title),
+  names: namesOf,
+  entry: ([{record}]) => (clearedBy === 'add' ? {add: record.type, prefill: contextOf(record)} : {[clearedBy]: record}),
+  morningRank,
+  expires: expiry,
+  isDeadline: true,
+});
 
 /** A Map from each type to its deadlines. */
-export const deadlines = new Map(
-  allTypes.map(({id, fields}) => [
-    id,
-    fields
-      .filter((field) => field.due)
-      .map(ofField)
-      .concat(ON_THE_DAY[id] ?? []),
-  ]),
-);
-
-// A review is done by moving its date on. Any other date that moves has only been put off.
-const IS_REVIEWED = {
-  reviewDue: (was, date) => date > was,
-  nextReviewDue: (was, date, {values}, day) => latest(values.publishedOn, values.lastReviewedOn) === day,
-};
+export function indexDeadlines(ofFeatures) {
+  const index = new Map(allTypes.map(({id, fields}) => [id, fields.filter((field) => field.due).map(ofField)]));
+  for (const {for: type, ...given} of ofFeatures) {
+    const own = index.get(typeOf(type).id);
+    const ofItsField = own.find(({key}) => key === given.key);
+    index.set(type, [...own.filter((other) => other !== ofItsField), {...ofItsField, ...given}]);
+  }
+  return new Map(
+    [...index].map(([type, own]) => [
+      type,
+      own.map((deadline) => ({...deadline, task: taskOf(typeOf(type), deadline)})),
+    ]),
+  );
+}
 
 /** The latest of a record's edits, which come newest first, that met the deadline. */
 export function meetingEdit(deadline, record, edits) {
@@ -49,7 +62,7 @@ export function meetingEdit(deadline, record, edits) {
     const before = {...after, values: {...after.values, ...Object.fromEntries(undone)}};
     const [was, date] = [before, after].map((version) => deadline.dateOf(version) ?? undefined);
     if (was !== date) {
-      return was && (!date || IS_REVIEWED[deadline.key]?.(was, date, after, edit.day)) ? edit : undefined;
+      return was && (!date || deadline.isReviewed?.(was, date, after, edit.day)) ? edit : undefined;
     }
     after = before;
   }

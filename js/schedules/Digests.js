@@ -4,7 +4,7 @@ import {typeOf} from '../records/definitions/Definitions';
 import {addDays, atLocalTime} from '../utilities/Dates';
 import {groupBy} from '../utilities/Lists';
 import {itemsOf} from './Items';
-import {subjectNameOf, titleOf} from './ItemText';
+import {subjectNameOf, titleOf} from './Tasks';
 
 const HOUR = 9;
 

@@ -1,12 +1,10 @@
 import {typeOf} from '../records/definitions/Definitions';
 import {addDays} from '../utilities/Dates';
 import {ascending, distinct} from '../utilities/Lists';
-import {deadlines} from './Deadlines';
 import {selectDone, selectOpen} from './ScheduleQueries';
+import {partRank} from './Tasks';
 
 export const EXPIRING_DAYS = 30;
-
-const SLOTS = typeOf('env_limit').fieldsByKey.slots.options;
 
 function statusOf({dueDate}, today) {
   if (dueDate === today) {
@@ -15,11 +13,10 @@ function statusOf({dueDate}, today) {
   return dueDate < today ? 'overdue' : 'upcoming';
 }
 
-const inOrder = (a, b) =>
-  ascending(a.dueDate, b.dueDate) || a.record.seq - b.record.seq || SLOTS.indexOf(a.part) - SLOTS.indexOf(b.part);
+const inOrder = (a, b) => ascending(a.dueDate, b.dueDate) || a.record.seq - b.record.seq || partRank(a) - partRank(b);
 
 /**
- * Rows of the schedule as items, oldest first: `{id, sourceType, sourceId, part, type, record, dueDate, status, doneOn,
+ * Rows of the schedule as items, oldest first: `{id, sourceType, sourceId, part, type, record, task, dueDate, status, doneOn,
  * doneAt, notificationId}`. `type` is what has to be entered, `record` what it is for, and `part` a slot, a plan's id or
  * a deadline's key.
  */
@@ -28,7 +25,12 @@ export async function itemsOf(scope, rows) {
   const records = new Map((await scope.records.link(found)).map((record) => [record.id, record]));
   return (
     rows
-      .map(({recordId, ...row}) => ({...row, record: records.get(recordId), status: statusOf(row, scope.today)}))
+      .map(({recordId, ...row}) => ({
+        ...row,
+        record: records.get(recordId),
+
+        status: statusOf(row, scope.today),
+      }))
       // A deletion can commit between the two reads.
       .filter((item) => item.record)
       .sort(inOrder)
@@ -62,12 +64,10 @@ export async function progressByCategory(scope) {
   return progress;
 }
 
-export const deadlineOf = (item) => deadlines.get(item.type).find((deadline) => deadline.key === item.part);
-
 export async function expiringItems(scope) {
   const rows = await selectOpen(scope, {from: addDays(scope.today, 1), to: addDays(scope.today, EXPIRING_DAYS)});
   return itemsOf(
     scope,
-    rows.filter((row) => row.sourceType === 'calibration' || deadlineOf(row)?.expiry),
+    rows.filter((row) => row.task.expires),
   );
 }

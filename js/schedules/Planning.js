@@ -1,12 +1,10 @@
 import {allTypes} from '../records/definitions/Definitions';
 import {bothSidesOf} from '../records/writing/Changes';
 import {chunksOf, distinct} from '../utilities/Lists';
+import {cyclePlanner} from './CyclePlanner';
+import {oneOffPlanner, renewalPlanner} from './DeadlinePlanners';
+import {indexDeadlines} from './Deadlines';
 import {ABOUT_KEYS, switchedBy} from './Dormancy';
-import {cycles} from './planners/Cycles';
-import {calibrations, maintenance, returnChecks} from './planners/Devices';
-import {oneOffs, renewals} from './planners/DueDates';
-import {qcRuns} from './planners/QcRuns';
-import {readings} from './planners/Readings';
 import {clearSchedules, replaceTracks} from './ScheduleQueries';
 
 /*
@@ -15,26 +13,39 @@ import {clearSchedules, replaceTracks} from './ScheduleQueries';
  *   tracksOf[type](record, scope)  the track or tracks that a record of that type bears on
  *   everyTrack(scope)
  *   plan(scope, tracks)            their rows, worked out afresh
+ *   taskOf(row)                    how a row is worded and cleared: see Tasks.js
+ *   cycles                         the types whose cycles it plans, which the lab can pause
  */
-export const pausablePlanners = {readings, qcRuns, maintenance, cycles};
-const planners = {...pausablePlanners, calibrations, returnChecks, oneOffs, renewals};
 
 const TRACKS_AT_ONCE = 1000;
 
-const silenceableTypes = allTypes
-  .filter(({id}) => [cycles, oneOffs, renewals].some((planner) => planner.tracksOf[id]))
-  .filter(({linkFields}) => linkFields.some((field) => ABOUT_KEYS.includes(field.key)))
-  .map(({id}) => id);
+/** `scope.planners`: the features' own, and those that serve any definition's cycle and deadlines. */
+export function collectPlanners(features) {
+  const deadlines = indexDeadlines(features.flatMap((feature) => feature.deadlines ?? []));
+  return Object.assign({}, ...features.map((feature) => feature.planners), {
+    cycles: cyclePlanner,
+    oneOffs: oneOffPlanner(deadlines),
+    renewals: renewalPlanner(deadlines),
+  });
+}
+
+export const pausablePlanners = ({planners}) => Object.keys(planners).filter((name) => planners[name].cycles);
+
+const silenceableTypes = ({planners: {cycles, oneOffs, renewals}}) =>
+  allTypes
+    .filter(({id}) => [cycles, oneOffs, renewals].some((planner) => planner.tracksOf[id]))
+    .filter(({linkFields}) => linkFields.some((field) => ABOUT_KEYS.includes(field.key)))
+    .map(({id}) => id);
 
 async function replan(scope, name, tracks) {
   for (const chunk of chunksOf(tracks, TRACKS_AT_ONCE)) {
-    await replaceTracks(scope, name, chunk, await planners[name].plan(scope, chunk));
+    await replaceTracks(scope, name, chunk, await scope.planners[name].plan(scope, chunk));
   }
 }
 
-async function replanAll(scope, chosen) {
-  for (const [name, planner] of Object.entries(chosen)) {
-    await replan(scope, name, await planner.everyTrack(scope));
+async function replanAll(scope, names) {
+  for (const name of names) {
+    await replan(scope, name, await scope.planners[name].everyTrack(scope));
   }
 }
 
@@ -42,12 +53,12 @@ async function replanAll(scope, chosen) {
 export async function followChanges(scope, changes) {
   const records = bothSidesOf(changes);
   if (records[0].category === 'cycle') {
-    return replanAll(scope, pausablePlanners);
+    return replanAll(scope, pausablePlanners(scope));
   }
-  for (const id of distinct(changes.flatMap(switchedBy))) {
-    records.push(...(await scope.records.find({of: silenceableTypes, linkedTo: id, withoutLinks: true})));
+  for (const id of distinct(changes.flatMap((change) => switchedBy(scope, change)))) {
+    records.push(...(await scope.records.find({of: silenceableTypes(scope), linkedTo: id, withoutLinks: true})));
   }
-  for (const [name, {tracksOf}] of Object.entries(planners)) {
+  for (const [name, {tracksOf}] of Object.entries(scope.planners)) {
     const tracks = await Promise.all(
       records.filter((record) => tracksOf[record.type]).map((record) => tracksOf[record.type](record, scope)),
     );
@@ -57,5 +68,5 @@ export async function followChanges(scope, changes) {
 
 export async function rebuildSchedules(scope) {
   await clearSchedules(scope);
-  await replanAll(scope, planners);
+  await replanAll(scope, Object.keys(scope.planners));
 }

@@ -1,15 +1,15 @@
 import {t} from '../locale/Locale';
 import {nameOf} from '../records/definitions/Describe';
 
-/** What is entered for a limit, and for a QC series. */
-export const ENTRY_TYPES = {env_limit: 'environment', qc_series: 'iqc.quantitative'};
-
-/** Clearing an end date would make missed days of the time since, so that time becomes a pause. */
-async function pauseTimeOutOfUse(scope, changes) {
+/**
+ * An `afterWrite` for something with an end date, for which `recordType` is entered. Clearing that date would make
+ * missed days of the time since, so that time becomes a pause.
+ */
+export const pauseTimeOutOfUse = (recordType) => async (scope, changes) => {
   for (const {before, after} of changes) {
     if (before?.values.endedOn < scope.today && after && !after.values.endedOn) {
       await scope.add('cycle.pause', {
-        recordType: ENTRY_TYPES[after.type],
+        recordType,
         source: after.id,
         cycleName: nameOf(after),
         from: before.values.endedOn,
@@ -18,6 +18,4 @@ async function pauseTimeOutOfUse(scope, changes) {
       });
     }
   }
-}
-
-export const resumingRules = {for: Object.keys(ENTRY_TYPES), afterWrite: pauseTimeOutOfUse};
+};

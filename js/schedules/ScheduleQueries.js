@@ -2,13 +2,18 @@ import {insertRows, LIST} from '../store/Sql';
 
 const ID = "planner || ' ' || track || ' ' || source_type || ' ' || part";
 
-const COLUMNS = `${ID} AS id, source_type AS sourceType,
+const COLUMNS = `${ID} AS id, planner, source_type AS sourceType,
   source_id AS sourceId, part, type, record_id AS recordId, due_date AS dueDate, done_on AS doneOn, done_at AS doneAt,
   notification_id AS notificationId`;
 
 const listOf = (wanted) => JSON.stringify([wanted].flat());
 
-export function selectOpen({sql}, {sourceType, sourceId, type, from, to}) {
+async function selectRows({sql, planners}, clauses, params) {
+  const rows = await sql(`SELECT ${COLUMNS} FROM schedule ${clauses}`, params);
+  return rows.map((row) => ({...row, task: planners[row.planner].taskOf(row)}));
+}
+
+export function selectOpen(scope, {sourceType, sourceId, type, from, to}) {
   const conditions = [
     sourceId && [`source_id IN ${LIST}`, listOf(sourceId)],
     sourceType && [`source_type IN ${LIST}`, listOf(sourceType)],
@@ -16,19 +21,18 @@ export function selectOpen({sql}, {sourceType, sourceId, type, from, to}) {
     from && ['due_date >= ?', from],
     to && ['due_date <= ?', to],
   ].filter(Boolean);
-  return sql(
-    `SELECT ${COLUMNS} FROM schedule INDEXED BY schedule_by_${sourceId ? 'source' : 'due'}
+  return selectRows(
+    scope,
+    `INDEXED BY schedule_by_${sourceId ? 'source' : 'due'}
     WHERE ${['due_date IS NOT NULL', ...conditions.map(([text]) => text)].join(' AND ')} ORDER BY due_date`,
     conditions.map(([, param]) => param),
   );
 }
 
-export const selectDone = ({sql}, day) =>
-  sql(`SELECT ${COLUMNS} FROM schedule INDEXED BY schedule_by_done WHERE done_on = ?`, [day]);
+export const selectDone = (scope, day) => selectRows(scope, `INDEXED BY schedule_by_done WHERE done_on = ?`, [day]);
 
 /** Every row of these planners, whether it has an open date or is paused. */
-export const selectPlanned = ({sql}, planners) =>
-  sql(`SELECT ${COLUMNS} FROM schedule WHERE planner IN ${LIST}`, [listOf(planners)]);
+export const selectPlanned = (scope, planners) => selectRows(scope, `WHERE planner IN ${LIST}`, [listOf(planners)]);
 
 export const clearSchedules = ({sql}) => sql('DELETE FROM schedule');
 

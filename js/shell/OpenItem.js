@@ -1,21 +1,21 @@
-import {entryOf} from '../schedules/Entry';
 import {useGo} from './Go';
 
-/** Gives `open(items)`, which leads to where a due item is cleared. Readings, and QC levels, are entered together. */
-export function useOpenItems() {
+/** Gives `follow(entry)`, which leads to where something is cleared or mended. */
+export function useEntry() {
   const go = useGo();
-  return (items) => {
-    const [item] = items;
-    if (item.sourceType === 'reading') {
-      return go.to('Round');
+  return ({route, params, open, edit, add, prefill}) => {
+    if (route) {
+      return go.to(route, params);
     }
-    if (item.sourceType === 'qc') {
-      return go.to('QcRun', {seriesIds: items.map(({sourceId}) => sourceId)});
-    }
-    const {open, edit, add, prefill} = entryOf(item);
     if (open) {
       return go.open(open);
     }
-    return edit ? go.edit(edit) : go.add(add, prefill);
+    return edit ? go.edit(edit, prefill) : go.add(add, prefill);
   };
+}
+
+/** Gives `open(items)`, for a due item or for several that are entered together. */
+export function useOpenItems() {
+  const follow = useEntry();
+  return (items) => follow(items[0].task.entry(items));
 }

@@ -37,3 +37,8 @@ export function shorten(text, most) {
         .join('')}…`
     : line;
 }
+
+const LONGEST_LIST = 70;
+
+/** The different filled texts, on one short line. */
+export const listOf = (texts) => shorten([...new Set(texts)].filter(Boolean).join(', '), LONGEST_LIST);

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../controls/EmptyState';
 import {ItemCard} from '../controls/ItemCard';
@@ -7,19 +7,9 @@ import {Sheet} from '../controls/Sheet';
 import {translateDefinition} from '../locale/Locale';
 import {categoryOf, typesOf} from '../records/definitions/Definitions';
 import {useGo} from '../shell/Go';
+import {ScreensContext} from '../shell/Parts';
+import {distinct} from '../utilities/Lists';
 import {joinParts, matchesQuery} from '../utilities/Text';
-
-// What the bench logs without having been asked.
-const USUAL = [
-  'critical_value',
-  'specimen_nc.rejected',
-  'tat.specimen',
-  'environment',
-  'equipment_event.fault',
-  'reagent.lot',
-  'nonconformity',
-];
-const SHIFT_NOTES = ['work_log', 'handover'];
 
 const wordsOf = ({id, noun}) => ({
   title: translateDefinition(noun),
@@ -35,7 +25,8 @@ export function AddSheet({onClose}) {
   const {t} = useTranslation();
   const go = useGo();
   const [query, setQuery] = useState('');
-  const types = typesOf([query ? 'any' : USUAL, SHIFT_NOTES]).filter((type) =>
+  const {quickAdd} = useContext(ScreensContext);
+  const types = distinct(typesOf([query ? 'any' : [], quickAdd])).filter((type) =>
     matchesQuery(joinParts(...Object.values(wordsOf(type))), query),
   );
 

@@ -1,59 +1,31 @@
-import {USUAL_HOURS} from '../environment/Slots';
 import {formatDay, formatShortDay, formatTime} from '../locale/Formats';
 import {t} from '../locale/Locale';
 import {typeOf} from '../records/definitions/Definitions';
-import {chipOf, nameOf, textOf} from '../records/definitions/Describe';
+import {chipOf} from '../records/definitions/Describe';
 import {EXPIRING_DAYS} from '../schedules/Items';
-import {slotNameOf, subjectNameOf, titleOf} from '../schedules/ItemText';
+import {partRank, subjectNameOf, titleOf} from '../schedules/Tasks';
 import {daysBetween, earliest, latest} from '../utilities/Dates';
 import {distinct} from '../utilities/Lists';
 import {joinParts, shorten} from '../utilities/Text';
+import {isBatched} from './Groups';
 
-const LONGEST_LIST = 70;
 const LONGEST_EXAMPLE = 32;
 const DAYS_WITHOUT_YEAR = 180;
 
-const listed = (names) => shorten(distinct(names).filter(Boolean).join(', '), LONGEST_LIST);
+const asSetUp = (a, b) => partRank(a) - partRank(b) || a.record.seq - b.record.seq;
 
-const asSetUp = (a, b) => (USUAL_HOURS[a.part] ?? 0) - (USUAL_HOURS[b.part] ?? 0) || a.record.seq - b.record.seq;
-
-const textsOf = (items, key) => distinct(items.map(({record}) => textOf(record, key)));
-
-function roundText(items) {
-  const places = textsOf(items, 'location');
-  const where = places.length > 2 ? t('workbench.places', {total: places.length}) : listed(places);
-  return {title: titleOf(items[0]), subtitle: joinParts(listed(items.map(slotNameOf)), where)};
-}
-
-function runText(items) {
-  const analytes = textsOf(items, 'analyte');
-  const [device] = textsOf(items, 'device');
-  return {
-    title: joinParts(titleOf(items[0]), device || analytes[0]),
-    subtitle: joinParts(
-      device && listed(analytes),
-      analytes.length > 1 ? t('workbench.levels', {total: items.length}) : listed(textsOf(items, 'level')),
-    ),
-  };
-}
-
-const taskText = (item) =>
-  item.record.type === 'maintenance.plan'
-    ? {title: nameOf(item.record), subtitle: textOf(item.record, 'device')}
-    : {title: titleOf(item), subtitle: subjectNameOf(item)};
+const taskText = (items) =>
+  items[0].task.card?.([...items].sort(asSetUp)) || {title: titleOf(items[0]), subtitle: subjectNameOf(items[0])};
 
 const stackText = (items) => ({
   title: t('workbench.stack', {title: titleOf(items[0]), total: items.length}),
   subtitle: t('workbench.andMore', {
-    first: shorten(taskText(items[0]).subtitle, LONGEST_EXAMPLE),
+    first: shorten(taskText([items[0]]).subtitle, LONGEST_EXAMPLE),
     more: items.length - 1,
   }),
 });
 
-function namingText(items) {
-  const batchText = {reading: roundText, qc: runText}[items[0].sourceType];
-  return batchText?.([...items].sort(asSetUp)) ?? (items.length > 1 ? stackText(items) : taskText(items[0]));
-}
+const namingText = (items) => (items.length > 1 && !isBatched(items[0]) ? stackText(items) : taskText(items));
 
 function stateText(items, today) {
   const dueDate = earliest(...distinct(items.map((item) => item.dueDate)));

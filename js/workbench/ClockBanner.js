@@ -1,17 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../controls/Banner';
 import {formatDay} from '../locale/Formats';
-import {categories} from '../records/definitions/Definitions';
 import {useGo} from '../shell/Go';
 import {useLabQuery} from '../store/LabQuery';
-
-// Once a document is signed, its date cannot be changed.
-const CORRECTABLE = [...categories.map(({id}) => id).filter((id) => id !== 'document'), 'env_limit', 'qc_series'];
 
 export function ClockBanner() {
   const {t} = useTranslation();
   const go = useGo();
-  const record = useLabQuery((lab) => lab.records.latestAfterToday(CORRECTABLE));
+  const record = useLabQuery((lab) => lab.records.latestAfterToday());
   return (
     record && (
       <Banner

@@ -1,8 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {ItemCard} from '../controls/ItemCard';
-import {entryOf} from '../schedules/Entry';
-import {deadlineOf} from '../schedules/Items';
-import {titleOf} from '../schedules/ItemText';
+import {entryOf, titleOf} from '../schedules/Tasks';
 import {useGo} from '../shell/Go';
 import {useOpenItems} from '../shell/OpenItem';
 import {useToday} from '../store/LabContext';
@@ -49,7 +47,7 @@ export function DueCard({list, items, heading}) {
         onPress: () => go.to('Cycle', {type: item.type}),
       };
     }
-    if (deadlineOf(item) && entryOf(item).add) {
+    if (item.task.isDeadline && entryOf(item).add) {
       return {icon: 'calendar-edit', label: t('workbench.changeDate'), onPress: () => go.edit(item.record)};
     }
   }

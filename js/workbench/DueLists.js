@@ -2,11 +2,12 @@ import {addDays} from '../utilities/Dates';
 import {distinct} from '../utilities/Lists';
 import {inOrderOfTheDay, isDone} from './Groups';
 
-const FAILED_STATES = {environment: 'out_of_range', 'iqc.quantitative': 'rejected'};
-
-async function standingFailures({records, today}) {
+async function standingFailures({records, today}, items) {
+  const failedStates = new Map(
+    items.filter(({task}) => task.failedState).map(({type, task}) => [type, task.failedState]),
+  );
   const standing = [];
-  for (const [of, state] of Object.entries(FAILED_STATES)) {
+  for (const [of, state] of failedStates) {
     const failed = await records.find({of, state, period: {from: today, to: today}, withoutLinks: true});
     for (const subject of distinct(failed.map((entry) => entry.subject))) {
       const last = await records.latest({of, subject, withoutLinks: true});
@@ -18,7 +19,7 @@ async function standingFailures({records, today}) {
 
 /** Gives a done item its `failure`: today's rejected result or excursion, until a repeat has followed it. */
 async function withFailures(scope, items) {
-  const failures = await standingFailures(scope);
+  const failures = await standingFailures(scope, items);
   const failureOf = ({sourceId, part}) =>
     failures.find(({subject, values}) => subject === sourceId && (!part || part === values.slot));
   return items.map((item) => (isDone(item) ? {...item, failure: failureOf(item)} : item));

@@ -1,23 +1,24 @@
+import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Board} from '../controls/Board';
 import {useFeedback} from '../controls/Feedback';
 import {categoryOf} from '../records/definitions/Definitions';
 import {LinkCard} from '../shell/LinkCard';
+import {ScreensContext} from '../shell/Parts';
 import {useLab, useLabState} from '../store/LabContext';
-
-const REGISTERS = ['env_limit', 'equipment', 'qc_series', 'document'];
 
 /** What a new lab has to set up before anything falls due. It goes once every step is begun, or it is hidden. */
 export function FirstSteps() {
   const {t} = useTranslation();
   const lab = useLab();
   const {attempt} = useFeedback();
+  const {firstSteps} = useContext(ScreensContext);
   const counts = useLabState((state) => state.counts);
   const colleagues = useLabState((state) => state.operators.length - 1);
   const isHidden = useLabState((state) => state.session.hidesFirstSteps);
 
   const steps = [
-    ...REGISTERS.map((id) => ({
+    ...firstSteps.map((id) => ({
       id,
       count: counts[id],
       icon: categoryOf(id).icon,

@@ -1,21 +1,19 @@
-import {titleOf} from '../schedules/ItemText';
+import {titleOf} from '../schedules/Tasks';
 import {groupBy} from '../utilities/Lists';
 
 // Each card stands for a group of items.
 
 const FEWEST_STACKED = 4;
-const MORNING_ORDER = ['critical_value', 'environment', 'maintenance.performed', 'iqc.quantitative'];
+const AFTER_MORNING = 100;
 
 export const isDone = (item) => item.status === 'done';
 
 /** Readings are entered in one round, and a device's QC levels in one run. */
-export const isBatched = ({sourceType}) => sourceType === 'reading' || sourceType === 'qc';
+export const isBatched = ({task}) => Boolean(task.batchOf);
 
 /** Items with the same likeness can share a card. */
-export function likenessOf(item) {
-  const {device, analyte} = item.record.values;
-  return [isDone(item), Boolean(item.failure), titleOf(item), item.sourceType === 'qc' && (device ?? analyte)].join();
-}
+export const likenessOf = (item) =>
+  [isDone(item), Boolean(item.failure), titleOf(item), item.task.batchOf?.(item)].join();
 
 function grouped(items, isTogether) {
   const alike = groupBy(items, likenessOf);
@@ -33,12 +31,11 @@ const stacksOf = (items) => grouped(items, (group) => isBatched(group[0]) || gro
 /** A board's cards. Beyond `most`, like tasks are stacked and the rest left out, but never the morning's own work. */
 export function cardsOf(items, most) {
   const tasks = tasksOf(items);
-  const isShown = ([item], index) =>
-    index < most || item.failure || (!isDone(item) && MORNING_ORDER.includes(item.type));
+  const isShown = ([item], index) => index < most || item.failure || (!isDone(item) && item.task.morningRank);
   return tasks.length > most ? stacksOf(items).filter(isShown) : tasks;
 }
 
-const rankOf = ({type}) => (MORNING_ORDER.includes(type) ? MORNING_ORDER.indexOf(type) : MORNING_ORDER.length);
+const rankOf = ({task}) => task.morningRank ?? AFTER_MORNING;
 
 /** Pending work in the order of a morning, then what failed, then finished work with the latest first. */
 export const inOrderOfTheDay = (items) => [

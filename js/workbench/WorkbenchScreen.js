@@ -7,7 +7,6 @@ import {formatWeekday} from '../locale/Formats';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
-import {HandoverBoard, WorkLogBoard} from '../shifts/ShiftBoards';
 import {useLab, useLabState, useToday} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
 import {space} from '../theme/Theme';
@@ -52,8 +51,7 @@ function Boards() {
         <FirstSteps />
         <Slot name="workbench.attention" />
         <DueBoard list="expiring" items={expiring} most={4} />
-        <HandoverBoard />
-        <WorkLogBoard />
+
         <Slot name="workbench.boards" />
       </View>
     </View>

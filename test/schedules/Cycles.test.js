@@ -1,5 +1,4 @@
-import {entryOf} from '../../js/schedules/Entry';
-import {subjectNameOf} from '../../js/schedules/ItemText';
+import {entryOf, subjectNameOf} from '../../js/schedules/Tasks';
 import {addSample} from '../support/Samples';
 import {moveClock, openTestLab} from '../support/TestLab';
 import {backUp, changeCycle, dueDates} from './Bench';

@@ -1,4 +1,5 @@
-import {expectedEntries} from '../../js/schedules/Expected';
+import {expectedReadings} from '../../js/environment/Missed';
+import {expectedRuns} from '../../js/qc/Expected';
 import {addSample} from '../support/Samples';
 import {at, moveClock, openTestLab} from '../support/TestLab';
 import {addEvent, addFridge, changeCycle, dueDates, read, runQc} from './Bench';
@@ -12,10 +13,14 @@ beforeEach(async () => {
 /** "3" for a missed day of March, "3 morning" for a slot. */
 const missedBy = (source) =>
   lab.read(async (scope) => {
-    const expected = await expectedEntries(scope, await scope.records.get(source.id), {
-      from: '2026-02-01',
-      to: '2026-03-31',
-    });
+    const expected = await (source.type === 'env_limit' ? expectedReadings : expectedRuns)(
+      scope,
+      await scope.records.get(source.id),
+      {
+        from: '2026-02-01',
+        to: '2026-03-31',
+      },
+    );
     return expected
       .filter(({day, entered}) => !entered && day < scope.today)
       .map(({day, slot}) => `${Number(day.slice(8))} ${slot}`.trim());

@@ -1,6 +1,5 @@
 import {allTypes} from '../../js/records/definitions/Definitions';
-import {entryOf} from '../../js/schedules/Entry';
-import {subjectNameOf, titleOf} from '../../js/schedules/ItemText';
+import {entryOf, subjectNameOf, titleOf} from '../../js/schedules/Tasks';
 import {addSample} from '../support/Samples';
 import {currentOperator, moveClock, openTestLab} from '../support/TestLab';
 import {dueDates} from './Bench';

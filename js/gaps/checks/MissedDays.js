@@ -1,15 +1,21 @@
+import {expectedReadings} from '../../environment/Missed';
 import {t} from '../../locale/Locale';
+import {expectedRuns} from '../../qc/Expected';
 import {nameOf} from '../../records/definitions/Describe';
-import {missedEntries} from '../../schedules/Expected';
+import {isMissed} from '../../schedules/Expected';
 import {startOfMonth} from '../../utilities/Dates';
 import {groupBy} from '../../utilities/Lists';
 import {pastGap, qcReview, readingsReview} from '../PastGap';
+
+const EXPECTED = {env_limit: expectedReadings, qc_series: expectedRuns};
 
 /** One finding for each source and month that has missed days which nothing explains. */
 async function missedByMonth(scope, type, period, isExplained, describe) {
   const findings = [];
   for (const record of await scope.records.find({of: type, notOver: {endedOn: period.from}, oldestFirst: true})) {
-    const missed = (await missedEntries(scope, record, period)).filter(({day}) => !isExplained(record, day));
+    const missed = (await EXPECTED[type](scope, record, period)).filter(
+      (entry) => isMissed(entry, scope.today) && !isExplained(record, entry.day),
+    );
     for (const [month, entries] of groupBy(missed, ({day}) => startOfMonth(day))) {
       const days = entries.map(({day}) => day);
       findings.push(pastGap(scope, {about: nameOf(record), record, days, ...describe(record, month, days.length)}));

@@ -1,7 +1,7 @@
 import {formatDay} from '../../locale/Formats';
 import {t, translateDefinition} from '../../locale/Locale';
 import {typeOf} from '../../records/definitions/Definitions';
-import {subjectNameOf, titleOf} from '../../schedules/ItemText';
+import {subjectNameOf, titleOf} from '../../schedules/Tasks';
 import {joinParts} from '../../utilities/Text';
 
 const REVIEW_CYCLES = [

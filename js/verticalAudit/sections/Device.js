@@ -1,8 +1,8 @@
+import {afterFrequency, afterInterval} from '../../equipment/Intervals';
 import {statusAfter, statusEvent} from '../../equipment/Status';
 import {formatDay, formatInstant, formatTime} from '../../locale/Formats';
 import {t} from '../../locale/Locale';
 import {chipOf, nameOf, nounOf, textOf} from '../../records/definitions/Describe';
-import {afterFrequency, afterInterval} from '../../schedules/Intervals';
 import {addDays, atLocalTime, earliest, latest} from '../../utilities/Dates';
 import {asItWasOn, chip, lineOf, missing} from '../Lines';
 

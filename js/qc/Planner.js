@@ -1,10 +1,14 @@
-import {isInactive} from '../../records/definitions/Values';
-import {latestLinked} from '../../records/reading/LinkQueries';
-import {addDays, earliest, latest} from '../../utilities/Dates';
-import {firstOpenDay, pausesOfDevice} from '../Calendar';
-import {readCycle} from '../CycleChanges';
-import {EVENT_TYPES, readEvents, unmetRequest} from '../DeviceEvents';
-import {everyId, ownId} from './Tracks';
+import {EVENT_TYPES, pausesOfDevice, readEvents, unmetRequest} from '../equipment/DeviceEvents';
+import {t} from '../locale/Locale';
+import {nameOf, textOf} from '../records/definitions/Describe';
+import {isInactive} from '../records/definitions/Values';
+import {latestLinked} from '../records/reading/LinkQueries';
+import {firstOpenDay} from '../schedules/Calendar';
+import {readCycle} from '../schedules/CycleChanges';
+import {everyId, ownId} from '../schedules/Tracks';
+import {addDays, earliest, latest} from '../utilities/Dates';
+import {distinct} from '../utilities/Lists';
+import {joinParts, listOf} from '../utilities/Text';
 
 const type = 'iqc.quantitative';
 
@@ -19,7 +23,28 @@ function nextRun(series, last, events, pauses) {
   return earliest(firstOpenDay(byCycle, [...pauses, ...outages], series), firstOpenDay(request?.day, outages));
 }
 
+const title = () => t('schedules.tasks.qc');
+
+function card(items) {
+  const each = (key) => distinct(items.map(({record}) => textOf(record, key)));
+  const [analytes, [device]] = [each('analyte'), each('device')];
+  const levels = analytes.length > 1 ? t('workbench.levels', {total: items.length}) : listOf(each('level'));
+  return {title: joinParts(title(), device || analytes[0]), subtitle: joinParts(device && listOf(analytes), levels)};
+}
+
+const task = {
+  title,
+  names: ({record}) => [nameOf(record), textOf(record, 'device')],
+  entry: (items) => ({route: 'QcRun', params: {seriesIds: items.map(({sourceId}) => sourceId)}}),
+  card,
+  batchOf: ({record: {values}}) => values.device ?? values.analyte,
+  morningRank: 4,
+  failedState: 'rejected',
+};
+
 export const qcRuns = {
+  taskOf: () => task,
+  cycles: [type],
   tracksOf: {
     qc_series: ownId,
     [type]: (result) => result.values.series,

@@ -1,15 +1,33 @@
-import {isInactive} from '../../records/definitions/Values';
-import {readEdits} from '../../records/history/AuditQueries';
-import {latestLinked, linkedRecords} from '../../records/reading/LinkQueries';
-import {earliest, latest} from '../../utilities/Dates';
-import {firstOpenDay} from '../Calendar';
-import {readCycle} from '../CycleChanges';
-import {readEvents, unmetRequest} from '../DeviceEvents';
-import {afterFrequency, afterInterval} from '../Intervals';
-import {everyId, ownId} from './Tracks';
+import {t} from '../locale/Locale';
+import {nameOf, textOf} from '../records/definitions/Describe';
+import {isInactive} from '../records/definitions/Values';
+import {readEdits} from '../records/history/AuditQueries';
+import {latestLinked, linkedRecords} from '../records/reading/LinkQueries';
+import {firstOpenDay} from '../schedules/Calendar';
+import {readCycle} from '../schedules/CycleChanges';
+import {everyId, ownId} from '../schedules/Tracks';
+import {earliest, latest} from '../utilities/Dates';
+import {readEvents, unmetRequest} from './DeviceEvents';
+import {afterFrequency, afterInterval} from './Intervals';
+
+const isPlan = ({record}) => record.type === 'maintenance.plan';
+
+const taskOf = ({sourceType}) => ({
+  title: () => t(`schedules.tasks.${sourceType}`),
+  names: (item) => [nameOf(item.record), textOf(item.record, isPlan(item) ? 'device' : 'assetNo')],
+  entry: ([{type, sourceId, part, record}]) =>
+    record.values.status === 'out_of_service' && sourceType !== 'maintenance'
+      ? {open: record}
+      : {add: type, prefill: {device: sourceId, ...(part && {plan: part})}},
+  card: ([item]) => isPlan(item) && {title: nameOf(item.record), subtitle: textOf(item.record, 'device')},
+  morningRank: sourceType === 'maintenance' ? 3 : undefined,
+  expires: sourceType === 'calibration',
+});
 
 /** A planner with one track for each device that is not retired. It also hears of records of the `heard` types. */
-const byDevice = (heard, planDevices) => ({
+const byDevice = (heard, planDevices, cycles) => ({
+  taskOf,
+  cycles,
   tracksOf: {equipment: ownId, ...Object.fromEntries(heard.map((type) => [type, (record) => record.values.device]))},
   everyTrack: (scope) => everyId(scope, {of: 'equipment'}),
   async plan(scope, ids) {
@@ -58,40 +76,44 @@ export const calibrations = byDevice(
   },
 );
 
-export const maintenance = byDevice(['maintenance.performed', 'maintenance.plan'], async (scope, devices) => {
-  const type = 'maintenance.performed';
-  const plansOf = await linkedRecords(scope, ['maintenance.plan'], devices.map(ownId), 'device');
-  const sources = devices.flatMap((device) => {
-    const plans = (plansOf.get(device.id) ?? []).filter((plan) => !isInactive(plan));
-    return plans.length === 0 && device.values.maintIntervalDays ? device : plans;
-  });
-  const lastDone = await latestWithOutcome(scope, type, sources, 'done');
-  const editsOf = await readEdits(scope, sources);
-  const cycle = await readCycle(scope, type);
+export const maintenance = byDevice(
+  ['maintenance.performed', 'maintenance.plan'],
+  async (scope, devices) => {
+    const type = 'maintenance.performed';
+    const plansOf = await linkedRecords(scope, ['maintenance.plan'], devices.map(ownId), 'device');
+    const sources = devices.flatMap((device) => {
+      const plans = (plansOf.get(device.id) ?? []).filter((plan) => !isInactive(plan));
+      return plans.length === 0 && device.values.maintIntervalDays ? device : plans;
+    });
+    const lastDone = await latestWithOutcome(scope, type, sources, 'done');
+    const editsOf = await readEdits(scope, sources);
+    const cycle = await readCycle(scope, type);
 
-  const ofPlan = ({id, values, day}, done) => ({
-    track: values.device,
-    part: id,
-    next: done ? afterFrequency(done.day, values.frequency) : (values.firstDue ?? day),
-  });
-  const ofDevice = (device, done) => ({
-    track: device.id,
-    next: dueByInterval(device, 'maintIntervalDays', latest(device.values.lastMaintDate, done?.day), editsOf(device)),
-  });
-  return sources.map((record, index) => {
-    const done = lastDone[index];
-    const {track, part, next} = (record.type === 'equipment' ? ofDevice : ofPlan)(record, done);
-    return {
-      track,
-      sourceType: 'maintenance',
-      part,
-      type,
-      record,
-      dueDate: firstOpenDay(next, cycle.pausesOf(track), record),
-      done,
-    };
-  });
-});
+    const ofPlan = ({id, values, day}, done) => ({
+      track: values.device,
+      part: id,
+      next: done ? afterFrequency(done.day, values.frequency) : (values.firstDue ?? day),
+    });
+    const ofDevice = (device, done) => ({
+      track: device.id,
+      next: dueByInterval(device, 'maintIntervalDays', latest(device.values.lastMaintDate, done?.day), editsOf(device)),
+    });
+    return sources.map((record, index) => {
+      const done = lastDone[index];
+      const {track, part, next} = (record.type === 'equipment' ? ofDevice : ofPlan)(record, done);
+      return {
+        track,
+        sourceType: 'maintenance',
+        part,
+        type,
+        record,
+        dueDate: firstOpenDay(next, cycle.pausesOf(track), record),
+        done,
+      };
+    });
+  },
+  ['maintenance.performed'],
+);
 
 // The QC that a return to service asks for falls to the device's series. This covers a device that has none.
 export const returnChecks = byDevice(

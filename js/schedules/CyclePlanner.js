@@ -1,17 +1,12 @@
-import {allTypes, typeOf} from '../../records/definitions/Definitions';
-import {addDays, latest} from '../../utilities/Dates';
-import {distinct} from '../../utilities/Lists';
-import {firstOpenDay} from '../Calendar';
-import {readCycle} from '../CycleChanges';
-import {isDormant} from '../Dormancy';
+import {translateDefinition} from '../locale/Locale';
+import {allTypes, typeOf} from '../records/definitions/Definitions';
+import {addDays} from '../utilities/Dates';
+import {distinct} from '../utilities/Lists';
+import {firstOpenDay} from './Calendar';
+import {readCycle} from './CycleChanges';
+import {isDormant} from './Dormancy';
+import {contextOf, textsOf} from './Tasks';
 import {bySubject, filterOfTrack, subjectTrack} from './Tracks';
-
-// An audit counts from the day it was performed, which a planned one has not had.
-async function lastAudit(scope, filter) {
-  const audits = await scope.records.find(filter);
-  const day = latest(...audits.map((audit) => audit.values.performedOn));
-  return {record: day && audits.find((audit) => audit.values.performedOn === day), done: {day}};
-}
 
 async function lastLogged(scope, filter) {
   const record = await scope.records.latest(filter);
@@ -19,7 +14,8 @@ async function lastLogged(scope, filter) {
   return {record: awaitsFirst ? await scope.records.get(filter.subject, {withoutLinks: true}) : record, done: record};
 }
 
-const logged = bySubject(allTypes.filter((type) => type.cycleDays));
+const types = allTypes.filter((type) => type.cycleDays);
+const logged = bySubject(types);
 
 /** The types, such as a supplier, that start a cycle by being set up, each with the track of such a record. */
 const setUps = allTypes
@@ -29,7 +25,20 @@ const setUps = allTypes
     (setUp) => subjectTrack({type: id, subject: setUp.id}),
   ]);
 
-export const cycles = {
+const isFirst = ({record, type}) => record.type !== type;
+
+const task = {
+  title: ({type}) => translateDefinition(typeOf(type).noun),
+  names: (item) => textsOf(item.record, typeOf(item.record.type)[isFirst(item) ? 'name' : 'subject']),
+  entry: ([item]) => ({
+    add: item.type,
+    prefill: isFirst(item) ? {[typeOf(item.type).subject[0]]: item.record.id} : contextOf(item.record),
+  }),
+};
+
+export const cyclePlanner = {
+  taskOf: () => task,
+  cycles: types.map(({id}) => id),
   tracksOf: {...logged.tracksOf, ...Object.fromEntries(setUps)},
 
   async everyTrack(scope) {
@@ -47,7 +56,7 @@ export const cycles = {
       const filter = filterOfTrack(track);
       const type = filter.of;
       const cycle = (cycleOf[type] ??= await readCycle(scope, type));
-      const {record, done} = await (type === 'audit.internal' ? lastAudit : lastLogged)(scope, filter);
+      const {record, done} = await (scope.rules('lastInCycle', type)[0] ?? lastLogged)(scope, filter);
       if (record && !cycle.hasEnded(track, record) && !(await isDormant(scope, record))) {
         const dueDate = firstOpenDay(addDays((done ?? record).day, cycle.days), cycle.pausesOf(track));
         plans.push({track, sourceType: 'record_cycle', type, record, dueDate, done});

@@ -1,0 +1,91 @@
+import {allTypes, typeOf} from '../records/definitions/Definitions';
+import {stateOf} from '../records/definitions/Values';
+import {readEdits} from '../records/history/AuditQueries';
+import {meetingEdit} from './Deadlines';
+import {ABOUT_KEYS, isDormant} from './Dormancy';
+import {bySubject, everyId, filterOfTrack} from './Tracks';
+
+function planOf(track, record, {key, sourceType = 'record_due', dateOf}, done) {
+  const dueDate = dateOf(record);
+  return dueDate || done
+    ? {track, sourceType, sourceId: record.id, part: key, type: record.type, record, dueDate, done}
+    : [];
+}
+
+const taskAmong = (deadlinesOf) => (row) => deadlinesOf(row.type).find(({key}) => key === row.part).task;
+
+const isInState = (record, state) => !state || stateOf(record)?.id === state;
+
+/** Plans the deadlines that are met by editing the record that carries them. */
+export function oneOffPlanner(deadlines) {
+  const deadlinesOf = (type) => deadlines.get(type).filter((deadline) => !deadline.renewed);
+  // One arm of a record filter for each type. Of its many QC results, a lab need only look at the rejected ones.
+  const arms = allTypes.flatMap(({id}) =>
+    deadlinesOf(id)
+      .slice(0, 1)
+      .map(({state}) => ({type: id, state})),
+  );
+
+  return {
+    taskOf: taskAmong(deadlinesOf),
+    tracksOf: Object.fromEntries(
+      arms.map(({type, state}) => [type, (record) => isInState(record, state) && record.id]),
+    ),
+    everyTrack: (scope) => everyId(scope, {arms}),
+
+    async plan(scope, ids) {
+      const records = await scope.records.getMany(ids, {withoutLinks: true});
+      const editsOf = await readEdits(scope, records);
+      const plans = [];
+      for (const record of records) {
+        // A send-out's result is still owed once its test is withdrawn, so only a record's subject can silence it.
+        const subjectKeys = ABOUT_KEYS.filter((key) => typeOf(record.type).subject?.includes(key));
+        if (!(await isDormant(scope, record, subjectKeys))) {
+          const applying = deadlinesOf(record.type).filter(({state}) => isInState(record, state));
+          plans.push(
+            ...applying.flatMap((one) => planOf(record.id, record, one, meetingEdit(one, record, editsOf(record)))),
+          );
+        }
+      }
+      return plans;
+    },
+  };
+}
+
+async function lastTwoRenewals({records}, filter, deadlines) {
+  // A failed or unfinished attempt renews nothing, unless it sets a date of its own.
+  const isOnlyAnAttempt = (record) =>
+    ['problem', 'todo'].includes(stateOf(record)?.tone) && !deadlines.some(({dateOf}) => dateOf(record));
+  const found = [];
+  let before;
+  do {
+    before = await records.latest({...filter, before});
+    if (before && !isOnlyAnAttempt(before)) {
+      found.push(before);
+    }
+  } while (before && found.length < 2);
+  return found;
+}
+
+/** Plans the deadlines that are met by a newer record about the same subject. */
+export function renewalPlanner(deadlines) {
+  const deadlinesOf = (type) => deadlines.get(type).filter((deadline) => deadline.renewed);
+
+  return {
+    taskOf: taskAmong(deadlinesOf),
+    ...bySubject(allTypes.filter((type) => deadlinesOf(type.id).length > 0)),
+
+    async plan(scope, tracks) {
+      const plans = [];
+      for (const track of tracks) {
+        const filter = filterOfTrack(track);
+        const [record, earlier] = await lastTwoRenewals(scope, filter, deadlinesOf(filter.of));
+        if (record && !(await isDormant(scope, record))) {
+          const renewing = (deadline) => (earlier && deadline.dateOf(earlier) ? record : undefined);
+          plans.push(...deadlinesOf(record.type).flatMap((one) => planOf(track, record, one, renewing(one))));
+        }
+      }
+      return plans;
+    },
+  };
+}

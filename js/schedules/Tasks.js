@@ -1,0 +1,37 @@
+import {typeOf} from '../records/definitions/Definitions';
+import {textOf} from '../records/definitions/Describe';
+import {joinParts, shorten} from '../utilities/Text';
+import {aboutKeysOf} from './Dormancy';
+
+const LONGEST_NAME = 80;
+
+/*
+ * An item's `task` comes from its planner, and says how that kind of work is worded and cleared:
+ *   title(item)        what has to be done
+ *   names(item)        the texts that say what it has to be done for
+ *   entry(items)       how it is cleared: `{open: record}`, `{edit: record}`, `{add: type, prefill}` or `{route, params}`
+ * and, where it differs from the usual:
+ *   card(items)        the `{title, subtitle}` of its card
+ *   batchOf(item)      items for which this is the same are entered together
+ *   partRank(part)     the order of one record's items
+ *   morningRank        its place in the morning's work, which a full board never leaves out
+ *   failedState        the state in which today's entry stays red until it is repeated
+ *   expires            it is listed as expiring
+ */
+
+export const titleOf = (item) => item.task.title(item);
+
+/** "Balance · EQ-7". Empty for a cycle that the lab has only one of. */
+export const subjectNameOf = (item) => shorten(joinParts(...item.task.names(item)), LONGEST_NAME);
+
+export const entryOf = (item) => item.task.entry([item]);
+
+export const partRank = ({task, part}) => task.partRank?.(part) ?? 0;
+
+export const textsOf = (record, keys) => keys.map((key) => textOf(record, key));
+
+/** What the next record about the same subject starts with: never a measured value, a date or an outcome. */
+export function contextOf(record) {
+  const keys = [...typeOf(record.type).subject, ...aboutKeysOf(record)].filter((key) => key in record.values);
+  return Object.fromEntries(keys.map((key) => [key, record.values[key]]));
+}
