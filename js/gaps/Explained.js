@@ -8,16 +8,17 @@ export async function readExplanations({records}, {from}) {
   const since = (of) => records.find({of, period: {from}, withoutLinks: true});
   const raised = groupBy(await since('nonconformity'), (record) => record.values.sourceRecord);
   const reviews = groupBy(await since(['audit.record_review', 'iqc.review']), (record) => record.values.month);
-  const isReviewed = (day, isAbout) =>
-    reviews.get(startOfMonth(day))?.some((review) => review.createdDay > day && isAbout(review));
 
   return {
     /** A nonconformity on a limit or a series covers the month up to its own date. */
     isRaised: (id, day) =>
       raised.get(id)?.some((record) => !day || (day <= record.day && record.day < addDays(day, DAYS_COVERED))),
     isRaisedSince: (id, day) => raised.get(id)?.some((record) => day <= record.day),
-    areReadingsReviewed: (day) => isReviewed(day, ({values}) => values.log === 'environment'),
-    isQcReviewed: (day, device) =>
-      isReviewed(day, ({type, values}) => type === 'iqc.review' && (!values.device || values.device === device)),
+    /** `log` is `environment`, `maintenance` or `qc`. */
+    isReviewed: ({log, day, device}) =>
+      (reviews.get(startOfMonth(day)) ?? []).some(
+        ({createdDay, values}) =>
+          createdDay > day && (values.log ?? 'qc') === log && (!values.device || values.device === device),
+      ),
   };
 }

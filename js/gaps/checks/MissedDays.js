@@ -29,7 +29,8 @@ export const missedReadings = (scope, {period, explained}) =>
     scope,
     'env_limit',
     period,
-    (limit, day) => explained.areReadingsReviewed(day) || explained.isRaised(limit.id, day),
+    (limit, day) =>
+      explained.isReviewed({log: 'environment', day, device: limit.values.device}) || explained.isRaised(limit.id, day),
     (limit, month, count) => ({
       clause: '6.3',
       title: t('gaps.missedReadings', {count}),
@@ -43,7 +44,8 @@ export const missedQc = (scope, {period, explained}) =>
     scope,
     'qc_series',
     period,
-    (series, day) => explained.isQcReviewed(day, series.values.device) || explained.isRaised(series.id, day),
+    (series, day) =>
+      explained.isReviewed({log: 'qc', day, device: series.values.device}) || explained.isRaised(series.id, day),
     (series, month, count) => ({
       clause: '7.3.7.2',
       title: t('gaps.missedQc', {count}),

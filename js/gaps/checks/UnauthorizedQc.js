@@ -41,7 +41,7 @@ async function unauthorizedRuns(scope, period, qcWork) {
 /** One finding for each person and month. */
 export async function unauthorizedQc(scope, {period, explained, qcWork}) {
   const runs = (await unauthorizedRuns(scope, period, qcWork)).filter(
-    ({day, device}) => !explained.isQcReviewed(day, device),
+    ({day, device}) => !explained.isReviewed({log: 'qc', day, device}),
   );
   const findings = [];
   for (const gaps of groupBy(runs, (run) => `${run.signer} ${startOfMonth(run.day)}`).values()) {
