@@ -37,8 +37,8 @@ async function migrate(sql) {
   }
   if (version < SCHEMA_VERSION) {
     await inTransaction(sql, async () => {
-      for (const statement of migrations.slice(version).flat()) {
-        await sql(statement);
+      for (const step of migrations.slice(version).flat()) {
+        await (typeof step === 'function' ? step({sql}) : sql(step));
       }
       await sql(`PRAGMA user_version = ${SCHEMA_VERSION}`);
     });
