@@ -1,32 +1,66 @@
 import Big from 'big.js';
 
 const DECIMAL = /^([+-]?)\s*(\d*)(?:[.,](\d*))?$/;
+const GROUPED = /^[+-]?\s*[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
+const ONE_GROUP = /^[+-]?\s*[1-9]\d{0,2}[.,]\d{3}$/;
 const MAX_DIGITS = 15;
 
-/**
- * Reads a number as people type it: a point or a comma is the decimal mark, and there is no thousands mark.
- * Gives `{value}`, a decimal string, or `{problem}`, the key of a sentence.
- */
-export function readNumber(typed, {integer = false, large = false} = {}) {
-  const text = Number.isFinite(typed) ? Big(typed).toFixed() : String(typed);
-  const plain = text
+const TEMPERATURE = {min: -273.15, max: 500};
+
+/** What can be measured in a lab at all, by quantity or by unit. */
+export const PHYSICAL_BOUNDS = {temperature: TEMPERATURE, '°C': TEMPERATURE, humidity: {min: 0, max: 100}};
+
+const plainText = (typed) =>
+  (Number.isFinite(typed) ? Big(typed).toFixed() : String(typed))
     .replace(/[\uff0b-\uff19]/g, (fullWidth) => fullWidth.normalize('NFKC'))
     .replace(/[\u2212\u2013]/, '-')
     .trim();
-  const [, sign, whole = '', fraction = ''] = DECIMAL.exec(plain) ?? [];
+
+/** The `{key, params}` of the sentence for a value outside its bounds. */
+export function boundsProblem(value, {min, max, above}) {
+  if (min !== undefined && Big(value).lt(min)) {
+    return {key: 'problems.belowMin', params: {min}};
+  }
+  if (above !== undefined && Big(value).lte(above)) {
+    return {key: 'problems.notAbove', params: {min: above}};
+  }
+  return max !== undefined && Big(value).gt(max) ? {key: 'problems.aboveMax', params: {max}} : undefined;
+}
+
+/**
+ * Reads a number as people type it. Gives `{value}`, a decimal string, or `{problem}`, the key of a sentence. `comma`
+ * says how to take one that could be either mark, as in 3,000: `decimal` or `thousands`.
+ */
+export function readNumber(typed, {integer = false, comma = 'decimal'} = {}) {
+  const text = plainText(typed);
+  const isGrouped = GROUPED.test(text) && (comma === 'thousands' || !ONE_GROUP.test(text));
+  const [, sign, whole = '', fraction = ''] = DECIMAL.exec(isGrouped ? text.replaceAll(',', '') : text) ?? [];
   if (whole + fraction === '') {
     return {problem: 'problems.notANumber'};
   }
   if (whole.length > MAX_DIGITS) {
     return {problem: 'problems.numberTooLong'};
   }
-  // Three decimals on a count are a thousands mark: 1,000 must not become 1.
+  // Three decimals on a count are a thousands mark: 1.000 must not become 1.
   if (integer && (Number(fraction) !== 0 || fraction.length === 3)) {
     return {problem: 'problems.notWhole'};
   }
-  if (large && fraction.length === 3 && Number(whole) > 0) {
-    return {problem: 'problems.maybeThousands'};
-  }
   const size = Big(`${whole || 0}.${fraction || 0}`).toFixed();
   return {value: sign === '-' && size !== '0' ? `-${size}` : size};
+}
+
+/**
+ * What a number's comma is, if it has one: `decimal`, `thousands`, or `either` when neither its place nor the field's
+ * `{integer, min, max, above}` settles that.
+ */
+export function commaIn(typed, field = {}) {
+  const text = plainText(typed);
+  if (!GROUPED.test(text)) {
+    return text.includes(',') && DECIMAL.test(text) ? 'decimal' : undefined;
+  }
+  if (field.integer || !ONE_GROUP.test(text)) {
+    return 'thousands';
+  }
+  const fitting = ['decimal', 'thousands'].filter((comma) => !boundsProblem(readNumber(text, {comma}).value, field));
+  return fitting.length > 1 ? 'either' : (fitting[0] ?? 'decimal');
 }

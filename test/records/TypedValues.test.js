@@ -11,18 +11,20 @@ test.each([
   ['-0.0', '0'],
   ['４．５', '4.5'],
   ['7,870', '7.87'],
+  ['1,234.5', '1234.5'],
+  ['1,234,567', '1234567'],
   [0.0000001, '0.0000001'],
 ])('the number %j is read as %s', (typed, value) => {
   expect(readNumber(typed)).toEqual({value});
 });
 
-test.each(['4.5.1', '1,234.5', '1 000', '1e3', '4²', '-', '.', 'four', NaN, Infinity])('%p is no number', (typed) => {
+test.each(['4.5.1', '1.234,5', '1 000', '1e3', '4²', '-', '.', 'four', NaN, Infinity])('%p is no number', (typed) => {
   expect(readNumber(typed)).toEqual({problem: 'problems.notANumber'});
 });
 
 test.each([
-  ['12,500', 'problems.notWhole'],
-  ['1,000', 'problems.notWhole'],
+  ['12,500', 'problems.aboveMax'],
+  ['1,5', 'problems.notWhole'],
   ['1.000', 'problems.notWhole'],
   ['1.5', 'problems.notWhole'],
   ['0', 'problems.belowMin'],

@@ -1,6 +1,5 @@
-import Big from 'big.js';
 import {addMonths, isDay, startOfMonth} from '../../utilities/Dates';
-import {readNumber} from '../../utilities/Numbers';
+import {boundsProblem, commaIn, readNumber} from '../../utilities/Numbers';
 import {clauseIds} from '../evidence/Clauses';
 import {isBlank} from './Values';
 
@@ -19,18 +18,27 @@ function readText(typed, field) {
   return value.length > max ? refuse('tooLong', {max}) : {value};
 }
 
-function readBoundedNumber(typed, {integer, large, min, max, above}) {
-  const {value, problem: key} = readNumber(typed, {integer, large});
-  if (key) {
-    return {problem: {key}};
+/** One tap that answers a problem: it puts `value` in the problem's own field, or in the one named `field`. */
+export const offer = (name, params, value, field) => ({...problem(`offers.${name}`, params), value, field});
+
+// Offered as numbers, not text, so that neither reading is questioned again.
+function askWhichReading(typed) {
+  const offers = ['thousands', 'decimal'].map((comma) => {
+    const {value} = readNumber(typed, {comma});
+    return offer('reading', {value}, Number(value));
+  });
+  return {problem: {...problem('maybeThousands'), offers}};
+}
+
+function readBoundedNumber(typed, field) {
+  // Many write a count of a thousand as 1.000. In a measured value, a point is always a decimal mark.
+  const marked = field.large && typeof typed === 'string' ? typed.replace('.', ',') : typed;
+  if (commaIn(marked, field) === 'either') {
+    return askWhichReading(marked);
   }
-  if (min !== undefined && Big(value).lt(min)) {
-    return refuse('belowMin', {min});
-  }
-  if (above !== undefined && Big(value).lte(above)) {
-    return refuse('notAbove', {min: above});
-  }
-  return max !== undefined && Big(value).gt(max) ? refuse('aboveMax', {max}) : {value};
+  const {value, problem: key} = readNumber(typed, {integer: field.integer, comma: commaIn(typed, field)});
+  const found = key ? {key} : boundsProblem(value, field);
+  return found ? {problem: found} : {value};
 }
 
 function withinCalendar(value, field, present) {
