@@ -1,6 +1,7 @@
 import {recordTables} from './001-first-schema/Records';
 import {scheduleTables} from './001-first-schema/Schedules';
 import {filingKeys} from './002-FilingKeys';
+import {datedPeriods} from './003-Periods';
 
 /** Each migration is a list of single statements. A database's `user_version` is how many it has had. */
-export const migrations = [[...recordTables, ...scheduleTables], filingKeys];
+export const migrations = [[...recordTables, ...scheduleTables], filingKeys, datedPeriods];

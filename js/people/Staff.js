@@ -1,14 +1,7 @@
 import {isInactive} from '../records/definitions/Values';
-import {selectAudit} from '../records/history/AuditQueries';
+import {wasActiveOn} from '../records/history/EffectiveDated';
 import {selectOperators} from '../records/operators/OperatorQueries';
-import {dayOf} from '../utilities/Dates';
 import {groupBy} from '../utilities/Lists';
-
-// Someone deactivated or reactivated on a past day was active for part of it.
-function wasActiveOn(operator, changes, day) {
-  const next = changes.filter(({action, diff, at}) => action === 'update' && diff.active && dayOf(at) >= day).pop();
-  return next ? dayOf(next.at) === day || next.diff.active[0] : operator.active;
-}
 
 // Someone who returns gets a second profile, so the first still tells of the time between.
 function hadLeftBy(profiles, day) {
@@ -21,11 +14,10 @@ export async function onStaffOn(scope, operators, day) {
   const ids = operators.map(({id}) => id);
   const profiles = await scope.records.find({of: 'personnel.profile', subject: ids, withoutLinks: true});
   const profilesOf = groupBy(profiles, (profile) => profile.subject);
-  const changesOf = groupBy(day < scope.today ? await selectAudit(scope, {entityId: ids}) : [], (row) => row.entityId);
   return operators.filter(
     (operator) =>
       !hadLeftBy(profilesOf.get(operator.id) ?? [], day) &&
-      wasActiveOn(operator, changesOf.get(operator.id) ?? [], day),
+      (day < scope.today ? wasActiveOn(operator, day) : operator.active),
   );
 }
 

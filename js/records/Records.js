@@ -55,7 +55,7 @@ const correctableTypes = ({rules}) =>
 /** `lab.records` */
 export function createRecords(lab) {
   const reading = (name) => (first, second) => lab.read((scope) => scope.records[name](first, second));
-  const writing = (name) => (first, second) => lab.write((scope) => scope[name](first, second));
+  const writing = (name) => (first, second, options) => lab.write((scope) => scope[name](first, second, options));
   return {
     get: reading('get'),
     find: reading('find'),

@@ -52,7 +52,7 @@ test('a word is found in every record that holds it, as it goes from rare to com
 
 test('a corrected typo is named, and a word that was edited away counts as one', async () => {
   const [lab, device] = await labWithDevices('Centrifgue');
-  await lab.records.update(device.id, {name: 'Centrifuge'});
+  await lab.records.update(device.id, {name: 'Centrifuge'}, {reason: 'Typing mistake'});
   expect(await lab.records.page({of: 'equipment', query: 'centrifgue'})).toMatchObject({
     correction: 'centrifuge',
     records: [{id: device.id}],
@@ -63,7 +63,7 @@ test('records are found by the present names of their device and their signer', 
   const [lab, device] = await labWithDevices('Balance');
   await addSample(lab, 'calibration.verification', {device: device.id});
 
-  await lab.records.update(device.id, {name: 'Osmometer'});
+  await lab.records.update(device.id, {name: 'Osmometer'}, {reason: 'Typing mistake'});
   await lab.operators.save({id: currentOperator(lab).id, name: 'Maya Lindqvist'});
 
   expect(await search(lab, 'calibration', 'osmometer lindqvist')).toHaveLength(1);

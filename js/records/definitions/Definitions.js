@@ -1,5 +1,4 @@
 import {translateDefinition} from '../../locale/Locale';
-import {APPLIES_FROM} from '../history/EffectiveDated';
 import {categoryDefinitions, supportingDefinitions} from './Categories';
 
 const NOTE = {key: 'note', label: 'Note', type: 'text', multiline: true, more: true};
@@ -9,13 +8,7 @@ function defineType({kinds, ...category}, kind) {
   const shared = category.fieldTemplate ?? [];
   const own = kind?.fieldTemplate ?? [];
   const merged = {...category, ...kind};
-  const fields = [
-    ...shared.filter((field) => !field.last),
-    ...own,
-    ...shared.filter((field) => field.last),
-    ...([...shared, ...own].some((field) => field.dated) ? [APPLIES_FROM] : []),
-    NOTE,
-  ];
+  const fields = [...shared.filter((field) => !field.last), ...own, ...shared.filter((field) => field.last), NOTE];
   const occurredAt = {
     key: 'occurredAt',
     label: merged.occurredLabel ?? 'Date and time',
@@ -38,6 +31,7 @@ function defineType({kinds, ...category}, kind) {
     allFields,
     fieldsByKey: Object.fromEntries(allFields.map((field) => [field.key, field])),
     inputFields: allFields.filter((field) => !field.compute && !field.derived),
+    datedKeys: fields.filter((field) => field.dated).map((field) => field.key),
     linkFields: allFields.filter((field) => field.type === 'link' || field.type === 'operator'),
   };
 }

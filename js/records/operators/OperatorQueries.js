@@ -1,11 +1,12 @@
 export async function selectOperators({sql}) {
-  const rows = await sql('SELECT id, name, role, active FROM operator ORDER BY name COLLATE NOCASE');
-  return rows.map(({id, name, role, active}) => ({id, name, role, active: active === 1}));
+  const rows = await sql('SELECT id, name, role, active, periods FROM operator ORDER BY name COLLATE NOCASE');
+  return rows.map((row) => ({...row, active: row.active === 1, periods: JSON.parse(row.periods)}));
 }
 
-export const storeOperator = ({sql}, {id, name, role, active}) =>
+export const storeOperator = ({sql}, {id, name, role, active, periods}) =>
   sql(
-    `INSERT INTO operator (id, name, role, active) VALUES (?, ?, ?, ?)
-    ON CONFLICT DO UPDATE SET name = excluded.name, role = excluded.role, active = excluded.active`,
-    [id, name, role, Number(active)],
+    `INSERT INTO operator (id, name, role, active, periods) VALUES (?, ?, ?, ?, ?)
+    ON CONFLICT DO UPDATE
+    SET name = excluded.name, role = excluded.role, active = excluded.active, periods = excluded.periods`,
+    [id, name, role, Number(active), JSON.stringify(periods)],
   );

@@ -1,8 +1,10 @@
+import {addDays} from '../../utilities/Dates';
 import {refuseProblems, RuleError} from '../../utilities/Errors';
 import {sameNameKey} from '../../utilities/Text';
 import {optionLabel} from '../definitions/Describe';
 import {defaultsOf, problem, readFields} from '../definitions/FieldReaders';
 import {writeAudit} from '../history/AuditQueries';
+import {changeFrom} from '../history/EffectiveDated';
 import {followRename} from '../search/SearchIndex';
 import {diffOf} from '../writing/Changes';
 import {selectOperators, storeOperator} from './OperatorQueries';
@@ -26,6 +28,16 @@ export const roleOf = (operator) => optionLabel({}, operator.role);
 export const operatorNamed = (operators, name) =>
   operators.find((operator) => sameNameKey(operator.name) === sameNameKey(name ?? ''));
 
+// Someone who is deactivated was still active for part of that day.
+function activePeriods(before, active, today) {
+  if (!before) {
+    return [{from: today, active}];
+  }
+  return active === before.active
+    ? before.periods
+    : changeFrom(before.periods, {active}, active ? today : addDays(today, 1));
+}
+
 /** Adds an operator or, given an `id`, changes one. */
 export async function saveOperator(scope, input) {
   const operators = await selectOperators(scope);
@@ -40,8 +52,12 @@ export async function saveOperator(scope, input) {
     throw new RuleError('errors.lastOperator');
   }
 
-  const after = {id: before?.id ?? scope.newId(), ...values};
-  const diff = diffOf(before ?? {}, after);
+  const after = {
+    id: before?.id ?? scope.newId(),
+    ...values,
+    periods: activePeriods(before, values.active, scope.today),
+  };
+  const {periods, ...diff} = diffOf(before ?? {}, after);
   if (Object.keys(diff).length > 0) {
     const author = {...scope, operatorId: scope.operatorId ?? after.id};
     await storeOperator(scope, after);

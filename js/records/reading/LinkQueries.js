@@ -1,6 +1,7 @@
 import {LIST} from '../../store/Sql';
 import {addDays} from '../../utilities/Dates';
 import {groupBy} from '../../utilities/Lists';
+import {allTypes, typeOf, typesOf} from '../definitions/Definitions';
 import {inTimeOrder} from './Order';
 
 // Each query asks once for many records, since an import brings thousands.
@@ -41,6 +42,20 @@ export async function typesLinkingTo({sql}, records) {
   const rows = await sql(
     `SELECT DISTINCT type FROM link WHERE target_id IN ${LIST} AND seq NOT IN ${LIST}`,
     ['id', 'seq'].map((key) => JSON.stringify(records.map((record) => record[key]))),
+  );
+  return rows.map((row) => row.type);
+}
+
+/** The types of the live records that linked to any of these in an earlier period, leaving out these themselves. */
+export async function typesOnceLinkingTo({sql}, records) {
+  const targets = new Set(records.map((record) => typeOf(record.type)));
+  const couldLink = ({dated, to}) => dated && to && typesOf(to).some((type) => targets.has(type));
+  const types = allTypes.filter((type) => type.linkFields.some(couldLink));
+  const rows = await sql(
+    `SELECT DISTINCT record.type FROM record INDEXED BY record_by_time, json_tree(data, '$.periods')
+    WHERE record.type IN ${LIST} AND deleted_at IS NULL AND json_array_length(data, '$.periods') > 1
+      AND atom IN ${LIST} AND record.id NOT IN ${LIST}`,
+    [types, records, records].map((list) => JSON.stringify(list.map(({id}) => id))),
   );
   return rows.map((row) => row.type);
 }

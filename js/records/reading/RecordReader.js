@@ -1,6 +1,8 @@
 import {distinct} from '../../utilities/Lists';
 import {typeOf} from '../definitions/Definitions';
 import {valueOf} from '../definitions/Values';
+import {dayToldBy, lookBackAmong} from '../history/AsItWas';
+import {everyValuesOf} from '../history/EffectiveDated';
 import {selectOperators} from '../operators/OperatorQueries';
 import {searchRecords} from '../search/Search';
 import {armsOf, countRecords, selectByIds, selectLatestPerSubject, selectRecords} from './RecordQueries';
@@ -12,6 +14,7 @@ const REVEALING_FILTERS = ['linkedTo', 'subject', 'state', 'where', 'query'];
 export function createRecordReader(scope) {
   let operators;
   let targets = new Map();
+  let hasPast = false;
 
   const isWithheld = (type) => scope.readOnly && typeOf(type).private;
 
@@ -24,8 +27,11 @@ export function createRecordReader(scope) {
       ? {...filter, arms: armsOf(filter).filter((arm) => !isWithheld(arm.type))}
       : filter;
 
-  /** Fills in `record.links`: the operator or record behind each id, with its own links. */
-  async function link(records) {
+  /**
+   * Fills in `record.links`: the operator or record behind each id, with its own links. An entry's are as they were on
+   * its day. Given a `day`, the records' own values go back to that day too.
+   */
+  async function link(records, day) {
     operators ??= new Map((await selectOperators(scope)).map((operator) => [operator.id, operator]));
     const known = new Map(targets);
     const unlinked = [];
@@ -40,6 +46,15 @@ export function createRecordReader(scope) {
       for (const {key, type} of typeOf(record.type).linkFields) {
         record.links[key] = (type === 'link' ? known : operators).get(valueOf(record, key));
       }
+    }
+    hasPast ||= unlinked.flat().some(({values}) => values.periods?.length > 1);
+    if (hasPast) {
+      const {recordOn, linksOn} = lookBackAmong(known);
+      for (const record of unlinked.flat()) {
+        const told = dayToldBy(record);
+        record.links = told < scope.today ? linksOn(record, told) : record.links;
+      }
+      records.forEach((record) => day && Object.assign(record, recordOn(record, day)));
     }
     targets = known;
     return records;
@@ -93,7 +108,14 @@ export function createRecordReader(scope) {
   };
 }
 
-const linkedIds = (record) =>
-  typeOf(record.type)
-    .linkFields.map((field) => field.type === 'link' && record.values[field.key])
-    .filter(Boolean);
+function linkedIds(record) {
+  const ids = [];
+  for (const values of everyValuesOf(record)) {
+    for (const {key, type} of typeOf(record.type).linkFields) {
+      if (type === 'link' && values[key]) {
+        ids.push(values[key]);
+      }
+    }
+  }
+  return ids;
+}

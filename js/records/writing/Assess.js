@@ -8,7 +8,6 @@ import {textOf} from '../definitions/Describe';
 import {defaultsOf, problem, readFields} from '../definitions/FieldReaders';
 import {formulas} from '../definitions/Formulas';
 import {isBlank, isRequired, keyOf, subjectOf, valueOf} from '../definitions/Values';
-import {keepPeriods} from '../history/EffectiveDated';
 import {holdersOfKeys} from '../reading/RecordQueries';
 import {isSame} from './Changes';
 
@@ -104,9 +103,6 @@ function fieldProblem(type, field, record, previous) {
 
 async function applyRules(scope, type, {record, problems}, previous) {
   compute(type, record);
-  if (type.fieldsByKey.appliesFrom) {
-    keepPeriods(type, record, scope.today);
-  }
   for (const derive of scope.rules('derive', type.id)) {
     const derived = (await derive(scope, record, previous)) ?? {};
     setValues(record, derived);

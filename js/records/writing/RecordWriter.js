@@ -6,6 +6,7 @@ import {readFields} from '../definitions/FieldReaders';
 import {inputOf} from '../definitions/Values';
 import {removeDrafts} from '../Drafts';
 import {writeAudit} from '../history/AuditQueries';
+import {APPLIES_FROM, keepPeriods} from '../history/EffectiveDated';
 import {assess, compute, setValues} from './Assess';
 import {diffOf} from './Changes';
 import {insertRecords, markDeleted, updateRecord} from './RecordRows';
@@ -68,6 +69,7 @@ export function createRecordWriter(scope) {
     entries.forEach((entry) => refuseProblems(entry.problems));
     const records = entries.map((entry) => entry.record);
     if (records.length > 0) {
+      records.forEach((record) => keepPeriods(typeOf(typeName), record));
       await insertRecords(scope, typeOf(typeName), records, batchId);
       for (const [index, {attachments}] of inputs.entries()) {
         if (attachments?.length > 0) {
@@ -82,7 +84,8 @@ export function createRecordWriter(scope) {
   const addMany = async (typeName, inputs) =>
     addAssessed(typeName, await assess(scope, typeOf(typeName), inputs), {inputs});
 
-  async function replace(before, after, {action, reason, attachments}) {
+  async function replace(before, after, {action, reason, attachments, dating}) {
+    keepPeriods(typeOf(after.type), after, before, {from: scope.today, ...dating});
     const diff = {
       ...diffOf(factsOf(before), factsOf(after)),
       ...(attachments && (await storeAttachments(scope, after.id, attachments))),
@@ -95,11 +98,15 @@ export function createRecordWriter(scope) {
     return after;
   }
 
-  async function update(id, changes) {
+  /** What a register says changes from today, or from `changes.appliesFrom`. Given only a reason, it is corrected. */
+  async function update(id, changes, {reason} = {}) {
     const before = await editableRecord(scope, id);
     const [{record, problems}] = await assess(scope, typeOf(before.type), [{...inputOf(before), ...changes}], before);
-    refuseProblems(problems);
-    return replace(before, record, {action: 'update', attachments: changes.attachments});
+    const day = readFields([APPLIES_FROM], changes, scope);
+    refuseProblems({...problems, ...day.problems});
+    const {appliesFrom} = day.values;
+    const dating = appliesFrom ? {from: appliesFrom, backDates: true} : {corrects: Boolean(reason)};
+    return replace(before, record, {action: 'update', reason, attachments: changes.attachments, dating});
   }
 
   /** For a subject's own rules: sets values as given, past guards and checks, and audits it as a change of state. */

@@ -1,7 +1,7 @@
 import {t, translateDefinition} from '../../locale/Locale';
 import {RuleError} from '../../utilities/Errors';
 import {categoryOf, typeOf} from '../definitions/Definitions';
-import {typesLinkingTo} from '../reading/LinkQueries';
+import {typesLinkingTo, typesOnceLinkingTo} from '../reading/LinkQueries';
 
 async function withOwned(scope, owners) {
   const owned = [];
@@ -26,7 +26,7 @@ export async function planRemoval(scope, ids) {
     }
   }
   const records = [...new Map((await withOwned(scope, chosen)).map((record) => [record.id, record])).values()];
-  const [dependentType] = await typesLinkingTo(scope, records);
+  const [dependentType] = [...(await typesLinkingTo(scope, records)), ...(await typesOnceLinkingTo(scope, records))];
   if (dependentType) {
     const {insteadOfDeleting} = typeOf(chosen[0].type);
     throw new RuleError('errors.dependedOn', {

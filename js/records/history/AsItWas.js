@@ -1,0 +1,63 @@
+import {typeOf} from '../definitions/Definitions';
+import {periodOn} from './EffectiveDated';
+
+// A register tells of the present, unless it is asked about a day. An entry tells of its own day, and so does
+// everything that it links to.
+
+const isRegister = (type) => Boolean(type.register || type.inactiveWhen);
+
+/** The day that an entry tells of. A month's result tells of that month's end. */
+export function dayToldBy({type, day, values}) {
+  if (!isRegister(typeOf(type))) {
+    return values.month?.slice(0, 7) < day.slice(0, 7) ? `${values.month.slice(0, 7)}-31` : day;
+  }
+}
+
+function valuesIn({from, ...period}, present) {
+  return Object.fromEntries(Object.entries({...present, ...period}).filter(([, value]) => value !== null));
+}
+
+/**
+ * Gives `{recordOn, linksOn}`, each a function of a record and a day. `known` maps ids to every record that is or was
+ * linked to, with its present links. Whatever has not changed since the day is given back itself, uncopied.
+ */
+export function lookBackAmong(known) {
+  const seen = new Map();
+
+  function targetOn(id, day) {
+    const target = known.get(id);
+    if (!target || !isRegister(typeOf(target.type))) {
+      return target;
+    }
+    if (!seen.has(day + id)) {
+      // Set first, so that records that link to each other do not go round for ever.
+      seen.set(day + id, target).set(day + id, recordOn(target, day));
+    }
+    return seen.get(day + id);
+  }
+
+  function linksOn({type, values, links}, day) {
+    let then = links;
+    for (const field of typeOf(type).linkFields) {
+      const target = field.type === 'link' ? targetOn(values[field.key], day) : links[field.key];
+      then = target === links[field.key] ? then : {...then, [field.key]: target};
+    }
+    return then;
+  }
+
+  function recordOn(record, day) {
+    const {periods = []} = record.values;
+    const then = periods.length > 1 ? {...record, values: valuesIn(periodOn(periods, day), record.values)} : record;
+    const links = linksOn(then, day);
+    return links === record.links ? then : {...then, links};
+  }
+
+  return {recordOn, linksOn};
+}
+
+/** Copies of some records, in the same order, with their values and links as they were at the end of a day. */
+export const recordsOn = (scope, records, day) =>
+  scope.records.link(
+    records.map((record) => ({...record})),
+    day,
+  );
