@@ -8,6 +8,7 @@ import {Navigation} from './Navigation';
 import {screens} from './Screens';
 import {CannotOpenScreen} from './shell/CannotOpenScreen';
 import {CrashGuard} from './shell/CrashGuard';
+import {JobScreen} from './shell/JobScreen';
 import {ScreensContext} from './shell/Parts';
 
 // Android can remount the app while the last lab is still closing, and two may not hold the database at once.
@@ -15,10 +16,12 @@ let lastClosed = Promise.resolve();
 
 function OpenedLab({device}) {
   const [attempt, setAttempt] = useState(0);
-  const [{lab, error}, setOutcome] = useState({});
+  const [{lab, error, progress}, setOutcome] = useState({});
 
   useEffect(() => {
-    const opening = lastClosed.then(() => openLab(device));
+    // A small lab is done in one step, and is shown no progress.
+    const onProgress = (next) => next.fraction > 0 && setOutcome({progress: next});
+    const opening = lastClosed.then(() => openLab(device, {onProgress}));
     opening.then(
       (opened) => setOutcome({lab: opened}),
       (failure) => setOutcome({error: failure}),
@@ -31,6 +34,9 @@ function OpenedLab({device}) {
 
   if (error) {
     return <CannotOpenScreen device={device} error={error} onRetry={() => setAttempt(attempt + 1)} />;
+  }
+  if (progress) {
+    return <JobScreen job={{progress}} stages="jobs.opening" title={i18n.t('common.appName')} />;
   }
   return lab ? <Navigation lab={lab} /> : <Loading />;
 }

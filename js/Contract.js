@@ -3,7 +3,7 @@ import {clauseIds} from './records/evidence/Clauses';
 
 // What a feature may plug in. Any other name is a slip that would quietly do nothing, so it stops the app at start-up.
 
-const FEATURE = ['rules', 'services', 'planners', 'deadlines', 'beforeOpen', 'start'];
+const FEATURE = ['rules', 'services', 'planners', 'deadlines', 'beforeOpen', 'reindex', 'start'];
 const RULE = [
   'for',
   'derive',

@@ -8,6 +8,7 @@ import {createOperators} from './records/operators/Operators';
 import {createRecords} from './records/Records';
 import {createScopes, indexRules} from './records/Scopes';
 import {createSettings} from './records/Settings';
+import {isReindexDue, reindexFeatures, reindexRecords} from './records/writing/Reindex';
 import {collectPlanners} from './schedules/Planning';
 import {openDatabase} from './store/Database';
 
@@ -36,9 +37,10 @@ function assemble(parts, readOnly) {
 
 /**
  * Opens the lab on a device: the one door to its data for screens, importers, tests and benchmarks.
- * `lab.inspector` is the same lab, except that it refuses every write and withholds private detail.
+ * `lab.inspector` is the same lab, except that it refuses every write and withholds private detail. `job` hears of
+ * the progress of a reindex, which the first launch after an update may need.
  */
-export async function openLab(device) {
+export async function openLab(device, job) {
   // Tidying up is tried again at the next launch, and must never keep a lab from its records.
   await Promise.allSettled([device.files.remove('cache/')]);
   for (const feature of features) {
@@ -46,9 +48,14 @@ export async function openLab(device) {
   }
   const database = await openDatabase(device);
   try {
+    await database.exclusive((sql) => reindexRecords({sql}, job));
     const parts = {device, database, ...(await openLabStore(device, database))};
     const lab = Object.assign(assemble(parts, false), {database, inspector: assemble(parts, true)});
     lab.inspector.inspector = lab.inspector;
+    lab.reindexFeatures = (scope) => reindexFeatures(scope, features);
+    if (await isReindexDue(database)) {
+      await lab.write(lab.reindexFeatures, {quiet: true});
+    }
 
     await Promise.allSettled([lab.read(sweepFiles)]);
     const stops = [];

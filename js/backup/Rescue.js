@@ -1,3 +1,4 @@
+import {leaveToFeatures} from '../records/writing/Reindex';
 import {DATABASE_PATH, inTransaction} from '../store/Database';
 import {discard} from '../utilities/Jobs';
 import {adopt, placeAttachments, stageBackup, STAGED_DATABASE, STAGING, withStagedDatabase} from './Staging';
@@ -23,7 +24,10 @@ export async function rescueFromBackup(device, source, job) {
     const manifest = await stageBackup(device, source, () => 0, job);
     const now = clock.now().toISOString();
     await withStagedDatabase(device, ({sql}) =>
-      inTransaction(sql, () => adopt({sql, now}, {manifest, id, toDelete: []})),
+      inTransaction(sql, async () => {
+        await adopt({sql, now}, {manifest, id, toDelete: []});
+        await leaveToFeatures({sql});
+      }),
     );
     await files.move(STAGED_DATABASE, `${READY}/${id}`);
     await moveIfThere(files, DATABASE_PATH, keptAside(id));

@@ -1,6 +1,5 @@
 import {lastNumbers, skipNumbers} from '../nonconformities/Numbering';
 import {selectOperators} from '../records/operators/OperatorQueries';
-import {rebuildSchedules} from '../schedules/Planning';
 import {discard} from '../utilities/Jobs';
 import {copyTables, databaseSize} from './BackupQueries';
 import {ownAttachmentPaths, runPendingDeletions, setPendingDeletions} from './PendingDeletions';
@@ -38,7 +37,7 @@ async function switchOver(lab, manifest) {
     if (isSameLab) {
       await skipNumbers(scope, usedNumbers);
     }
-    await rebuildSchedules(scope);
+    await lab.reindexFeatures(scope);
     return adopt(scope, {manifest, id, toDelete, operator});
   });
 }

@@ -6,6 +6,7 @@ import {lastAuditSeq, writeAudit} from '../records/history/AuditQueries';
 import {selectOperators} from '../records/operators/OperatorQueries';
 import {operatorNamed} from '../records/operators/Operators';
 import {stageSettings} from '../records/Settings';
+import {reindexRecords} from '../records/writing/Reindex';
 import {isIntact, openDatabase, SCHEMA_VERSION} from '../store/Database';
 import {RuleError} from '../utilities/Errors';
 import {beginLastStage, beginStage, discard, requireRoom} from '../utilities/Jobs';
@@ -68,6 +69,7 @@ export async function stageBackup(device, source, roomFor, job) {
   const {files} = archive.manifest;
   await requireRoom(device.files, sizeOfFiles(files) + roomFor(files[0].size));
   await stage(device, archive, stagedPath, job);
+  await withStagedDatabase(device, (scope) => reindexRecords(scope, job));
   beginLastStage(job, 'replacing');
   return archive.manifest;
 }

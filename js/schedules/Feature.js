@@ -1,6 +1,6 @@
 import {cycleOverview} from './CycleOverview';
 import {expiringItems, openItems, overdueItems, progressByCategory, todaysItems} from './Items';
-import {followChanges} from './Planning';
+import {followChanges, rebuildSchedules} from './Planning';
 import {createReminders, startReminders} from './Reminders';
 
 export const schedulesFeature = {
@@ -16,5 +16,6 @@ export const schedulesFeature = {
     }),
     reminders: createReminders,
   },
+  reindex: rebuildSchedules,
   start: startReminders,
 };

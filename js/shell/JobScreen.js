@@ -7,7 +7,7 @@ import {Ring} from '../controls/Ring';
 import {Screen} from '../controls/Screen';
 import {Text} from '../controls/Text';
 import {errorText} from '../locale/Locale';
-import {colors} from '../theme/Theme';
+import {colors} from '../theme/Colors';
 
 /**
  * A Screen that shows its job's progress in place of its content, and a failure above it.
@@ -38,7 +38,7 @@ export function JobScreen({job: {progress, error, cancel}, stages, title, ...scr
         <EmptyState
           title={label}
           message={t('jobs.keepOpen')}
-          action={!isLastStep && {kind: 'outlined', label: t('common.cancel'), onPress: cancel}}
+          action={!isLastStep && cancel && {kind: 'outlined', label: t('common.cancel'), onPress: cancel}}
         />
       </View>
     </Screen>

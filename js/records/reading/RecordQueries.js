@@ -58,8 +58,11 @@ const oneOf = (column, wanted) =>
 
 const valueIs = ([key, wanted]) => ['data -> ? IS ?', key, wanted === null ? null : JSON.stringify(wanted)];
 
+const holdsAll = (terms) =>
+  terms.map((spellings) => `(${spellings.map(() => 'instr(search, ?)').join(' OR ')})`).join(' AND ');
+
 function conditionsOf(type, filter) {
-  const {linkedTo, batchId, subject, filingKeys, state, period, before, after, where = {}, span, terms = []} = filter;
+  const {linkedTo, batchId, subject, filingKeys, state, period, before, after, where = {}, span, terms} = filter;
   const [start, end] = instantBoundsOf({...period});
   // SQLite bounds an index search by one term each way, so it is given the tightest.
   const first = latest(start, after?.occurredAt, span?.first);
@@ -82,7 +85,8 @@ function conditionsOf(type, filter) {
     ...(filter.stillStood ?? []),
     ...Object.entries(where).map(valueIs),
     ...Object.entries(filter.notOver ?? {}).map(([key, day]) => ['coalesce(data ->> ? >= ?, 1)', key, day ?? null]),
-    ...terms.map((spellings) => [`(${spellings.map(() => 'instr(search, ?)').join(' OR ')})`, ...spellings]),
+    terms && [holdsAll(terms), ...terms.flat()],
+    filter.notTerms && [`NOT (${holdsAll(filter.notTerms)})`, ...filter.notTerms.flat()],
   ].filter(Boolean);
 }
 
@@ -118,6 +122,14 @@ export async function countRecords({sql}, filter) {
 export const selectByIds = async ({sql}, ids) =>
   (await sql(`SELECT ${PACKED} FROM record WHERE id IN ${LIST}`, [JSON.stringify(ids)])).map(recordOf);
 
+export const lastSeq = async ({sql}) => (await sql('SELECT coalesce(max(seq), 0) AS last FROM record'))[0].last;
+
+/** The next live records of any type, in the order in which they were entered. */
+export const selectFollowing = async ({sql}, seq, limit) =>
+  (
+    await sql(`SELECT ${PACKED} FROM record WHERE seq > ? AND deleted_at IS NULL ORDER BY seq LIMIT ?`, [seq, limit])
+  ).map(recordOf);
+
 /** The newest record of each of a type's subjects that starts with one of these, found by hopping along the index. */
 export async function selectLatestPerSubject({sql}, type, starts = ['']) {
   const live = 'FROM record INDEXED BY record_by_subject WHERE type = ?1 AND deleted_at IS NULL';
@@ -134,14 +146,18 @@ export async function selectLatestPerSubject({sql}, type, starts = ['']) {
   return rows.map(recordOf);
 }
 
-/** A Map from each of these unique keys that is taken to the id of the live record that has it. */
+/** Follows a unique key that an earlier record also has, and is followed by the record's `seq`. */
+export const TWIN_MARK = '\u001f';
+
+/** A Map from each of these unique keys that is taken to the id of a live record that has it. */
 export async function holdersOfKeys({sql}, type, keys) {
   const rows = await sql(
-    `SELECT unique_key, id FROM record INDEXED BY record_by_key
-    WHERE type = ? AND deleted_at IS NULL AND unique_key IS NOT NULL AND unique_key IN ${LIST}`,
-    [type, JSON.stringify(keys)],
+    `SELECT wanted.value AS key, record.id FROM json_each(?) AS wanted CROSS JOIN record INDEXED BY record_by_key
+    WHERE record.type = ? AND deleted_at IS NULL AND unique_key IS NOT NULL
+      AND unique_key BETWEEN wanted.value AND wanted.value || ?`,
+    [JSON.stringify(keys), type, `${TWIN_MARK}~`],
   );
-  return new Map(rows.map((row) => [row.unique_key, row.id]));
+  return new Map(rows.map((row) => [row.key, row.id]));
 }
 
 /** Those of these types that have a live record on a later day. */

@@ -159,7 +159,8 @@ export async function assess(scope, type, inputs, previous) {
   for (const entry of entries) {
     await applyRules(scope, type, entry, previous);
   }
-  if (type.unique) {
+  // Records from before their type had its unique key may share one, and stay editable.
+  if (type.unique && !areUnchanged(type.unique, entries[0]?.record, previous)) {
     await markDuplicates(scope, type, entries);
   }
   return entries;

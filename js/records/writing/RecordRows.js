@@ -1,26 +1,33 @@
 import {insertRows, LIST} from '../../store/Sql';
 import {typeOf} from '../definitions/Definitions';
-import {isInactive, keyOf, stateOf} from '../definitions/Values';
+import {isInactive, keyOf, stateOf, subjectOf} from '../definitions/Values';
 import {filingKeyOf, filingKeysMovedBy} from '../evidence/Filing';
+import {holdersOfKeys, lastSeq, TWIN_MARK} from '../reading/RecordQueries';
 import {followRename, noteWords} from '../search/SearchIndex';
 import {searchTextOf} from '../search/SearchText';
 
 // The SQL that stores records, and keeps their links and words in step.
 
-const CONTENT = 'occurred_at, day, subject, filing_key, state, in_use, unique_key, operator_id, search, data';
+const DERIVED = 'subject, filing_key, state, in_use, search';
+const CONTENT = `${DERIVED}, occurred_at, day, operator_id, data`;
 
-const contentOf = (type, record, search) => [
-  record.occurredAt,
-  record.day,
+const derivedOf = (type, record, search) => [
   record.subject,
   filingKeyOf(type, record),
   stateOf(record)?.id ?? null,
   type.inactiveWhen ? Number(!isInactive(record)) : null,
-  type.unique ? keyOf(type, type.unique, record.values) : null,
-  record.operatorId,
   search,
+];
+
+const contentOf = (type, record, search) => [
+  ...derivedOf(type, record, search),
+  record.occurredAt,
+  record.day,
+  record.operatorId,
   JSON.stringify(record.values),
 ];
+
+const uniqueKeyOf = (type, {values}) => (type.unique ? keyOf(type, type.unique, values) : null);
 
 const LINKS_OF_ROWS = `SELECT data ->> field.value, record.type, occurred_at, seq FROM record, json_each(?) AS field
   WHERE seq IN ${LIST} AND data ->> field.value IS NOT NULL`;
@@ -43,18 +50,18 @@ const neighbouringIds = (id) => (index) => id.slice(0, -5) + index.toString(16).
 /** Stores new records of one type, each with the audit row of its creation, and gives them their ids. */
 export async function insertRecords(scope, type, records, batchId = null) {
   const {sql, now, today} = scope;
-  const [{last}] = await sql('SELECT coalesce(max(seq), 0) AS last FROM record');
+  const last = await lastSeq(scope);
   const idAt = neighbouringIds(scope.newId());
   const words = [];
   const rows = records.map((record, index) => {
     Object.assign(record, {seq: last + index + 1, id: idAt(index), createdAt: now, createdDay: today, batchId});
     const search = searchTextOf(record);
     words.push({search, occurredAt: record.occurredAt, seq: record.seq});
-    return [record.seq, record.id, ...contentOf(type, record, search)];
+    return [record.seq, record.id, uniqueKeyOf(type, record), ...contentOf(type, record, search)];
   });
   await insertRows(
     sql,
-    (values) => `INSERT INTO record (created_at, created_day, batch_id, type, seq, id, ${CONTENT})
+    (values) => `INSERT INTO record (created_at, created_day, batch_id, type, seq, id, unique_key, ${CONTENT})
       SELECT ?, ?, ?, ?, * FROM (${values})`,
     rows,
     [now, today, batchId, type.id],
@@ -81,7 +88,8 @@ async function followFilingKey({sql}, before, after) {
 
 export async function updateRecord(scope, before, after) {
   const search = searchTextOf(after);
-  const content = contentOf(typeOf(after.type), after, search);
+  const type = typeOf(after.type);
+  const content = contentOf(type, after, search);
   after.updatedAt = scope.now;
   await changeLinks(scope, DROP_LINKS, [before]);
   await scope.sql(`UPDATE record SET (updated_at, ${CONTENT}) = (?, ${content.map(() => '?')}) WHERE seq = ?`, [
@@ -89,6 +97,9 @@ export async function updateRecord(scope, before, after) {
     ...content,
     after.seq,
   ]);
+  if (uniqueKeyOf(type, after) !== uniqueKeyOf(type, before)) {
+    await scope.sql('UPDATE record SET unique_key = ? WHERE seq = ?', [uniqueKeyOf(type, after), after.seq]);
+  }
   await changeLinks(scope, ADD_LINKS, [after]);
   await noteWords(scope, after.type, [{search, occurredAt: after.occurredAt, seq: after.seq}]);
   await followRename(scope, before, after);
@@ -108,5 +119,61 @@ export async function markDeleted(scope, records, reason) {
     `INSERT INTO audit (entity, entity_id, action, operator_id, at, reason)
     SELECT type, id, 'delete', ?, deleted_at, delete_reason FROM record WHERE seq IN ${LIST}`,
     [scope.operatorId, seqs],
+  );
+}
+
+export async function clearIndexes({sql}) {
+  await sql('DELETE FROM link');
+  await sql('DELETE FROM word');
+  await sql('UPDATE record SET unique_key = NULL WHERE deleted_at IS NULL AND unique_key IS NOT NULL');
+}
+
+// Records saved before their type had its unique key may share one. Each after the first holds it as a twin.
+async function storeKeys(scope, type, records) {
+  const keys = records.map((record) => uniqueKeyOf(type, record));
+  const taken = new Set((await holdersOfKeys(scope, type.id, keys)).keys());
+  const rows = records.map(({seq}, index) => {
+    const key = taken.has(keys[index]) ? keys[index] + TWIN_MARK + seq : keys[index];
+    taken.add(key);
+    return [seq, key];
+  });
+  await insertRows(
+    scope.sql,
+    (values) => `UPDATE record SET unique_key = column2 FROM (${values}) WHERE seq = column1`,
+    rows,
+  );
+}
+
+/** After `clearIndexes`, stores what today's definitions make of some linked records of one type. */
+export async function indexAgain(scope, type, records) {
+  const words = [];
+  const rows = records.map((record) => {
+    record.subject = subjectOf(type.id, record.values);
+    const search = searchTextOf(record);
+    words.push({search, occurredAt: record.occurredAt, seq: record.seq});
+    return [record.seq, ...derivedOf(type, record, search)];
+  });
+  const anew = rows[0].slice(1).map((_, index) => `column${index + 2}`);
+  await insertRows(
+    scope.sql,
+    (values) => `UPDATE record SET (${DERIVED}) = (${anew}) FROM (${values})
+      WHERE seq = column1 AND (${DERIVED}) IS NOT (${anew})`,
+    rows,
+  );
+  if (type.unique) {
+    await storeKeys(scope, type, records);
+  }
+  await changeLinks(scope, ADD_LINKS, records);
+  await noteWords(scope, type.id, words);
+}
+
+/** Row by row, since GROUP BY would sort every record in memory. */
+export async function recount({sql}) {
+  await sql('DELETE FROM tally');
+  await sql(
+    `INSERT INTO tally (type, filing_key, count, latest_day)
+    SELECT type, filing_key, deleted_at IS NULL, iif(deleted_at IS NULL, day, NULL) FROM record WHERE true
+    ON CONFLICT DO UPDATE SET count = count + excluded.count,
+      latest_day = coalesce(max(latest_day, excluded.latest_day), latest_day, excluded.latest_day)`,
   );
 }
