@@ -21,18 +21,18 @@ const root = createRoot(document.getElementById('app'));
 const showNotice = (props) => root.render(<Notice {...props} />);
 
 async function start() {
-  const isDemo = new URLSearchParams(location.search).has('demo');
+  const demo = new URLSearchParams(location.search).get('demo');
+  const isDemo = demo !== null;
+  const isLarge = demo === 'large';
+  const storage = ['clausebook', isDemo && 'demo', isLarge && 'large'].filter(Boolean).join('-');
   const onBlocked = () =>
     showNotice({title: 'Clausebook is open in another tab', text: 'Close that tab and the app opens here.'});
-  const [device] = await Promise.all([
-    createBrowserDevice({storage: isDemo ? 'clausebook-demo' : 'clausebook', onBlocked}),
-    loadFonts(),
-  ]);
+  const [device] = await Promise.all([createBrowserDevice({storage, onBlocked}), loadFonts()]);
 
   if (isDemo && !(await device.preferences.get(DEMO_BUILT))) {
     const {installDemo} = await import('./page/InstallDemo');
-    await installDemo(device, (progress) =>
-      showNotice({title: 'Setting up the demo lab', text: 'Entering a year of records. This happens once.', progress}),
+    await installDemo(device, isLarge, (progress) =>
+      showNotice({title: 'Setting up the demo lab', text: 'Entering its records. This happens once.', progress}),
     );
     await device.preferences.set(DEMO_BUILT, 'yes');
   }

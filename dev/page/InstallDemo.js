@@ -1,5 +1,6 @@
 import loadSqlite from '@sqlite.org/sqlite-wasm';
 import {buildDemoLab} from '../demo/DemoLab';
+import {buildReferenceLab} from '../demo/reference/ReferenceLab';
 import {createScriptedDevice} from '../standins/ScriptedDevice';
 
 // Unlike a timer, a message is not slowed in a background tab or stopped by a journey's clock.
@@ -11,11 +12,11 @@ function letPagePaint() {
   });
 }
 
-/** Builds the demo lab in memory, where thousands of transactions are quick, then copies it to `device`. */
-export async function installDemo(device, showProgress) {
+/** Builds a demo lab in memory, where thousands of transactions are quick, then copies it to `device`. */
+export async function installDemo(device, isLarge, showProgress) {
   showProgress(0);
   const draft = createScriptedDevice({sqlite3: await loadSqlite()});
-  await buildDemoLab(draft, (fraction) => {
+  await (isLarge ? buildReferenceLab : buildDemoLab)(draft, (fraction) => {
     showProgress(fraction);
     return letPagePaint();
   });

@@ -1,8 +1,9 @@
 import {readFile} from 'node:fs/promises';
 import {test as base, expect} from '@playwright/test';
-import {openDemo} from './DemoCopy';
+import {openDemo, openReferenceLab} from './DemoCopy';
 
 const DEMO_TIME = new Date(2027, 0, 7, 20);
+const REFERENCE_TIME = new Date(2027, 0, 7, 8, 30);
 const NO_PAGE_LIMIT = 4294967294;
 
 /** What a person does to the phone around the app, through the stand-ins that dev/index.js exposes. */
@@ -34,6 +35,10 @@ function createPhone(page) {
     async openDemo() {
       await page.clock.install({time: DEMO_TIME});
       await openDemo({open, withDevice}, base.info().project.outputDir);
+    },
+    async openReferenceLab() {
+      await page.clock.install({time: REFERENCE_TIME});
+      await openReferenceLab({open, withDevice});
     },
     /** Packs the database into the smallest pages and allows no more, so a row over 512 bytes cannot fit. */
     async fillDisk() {

@@ -1,0 +1,11 @@
+import moment from 'moment';
+import {tellStory} from '../Story';
+import {addRegisters} from './Registers';
+import {routineChapter} from './Routine';
+
+/** A department of five sections, with its daily work from the start of last month. */
+export function buildReferenceLab(device, onProgress) {
+  const now = moment(device.clock.now());
+  const days = now.diff(now.clone().subtract(1, 'month').startOf('month'), 'days') - 1;
+  return tellStory(device, {days, cast: addRegisters, chapters: [routineChapter]}, onProgress);
+}

@@ -1,0 +1,155 @@
+import {saveOperator} from '../../../js/records/operators/Operators';
+import {addDays, addMonths} from '../../../js/utilities/Dates';
+import {pdfOf} from '../Pdf';
+import {SOPS} from './catalogue/Documents';
+import {DEVICES, FRIDGES, METERS, PLANS} from './catalogue/Equipment';
+import {NURSES, nursesOf, POCT, QUALITY_MANAGER, STAFF, teamOf} from './catalogue/Staff';
+import {LOTS, SERIES, TESTS} from './catalogue/Tests';
+import {CALIBRATED_DAYS_AGO, ENDS_IN_DAYS} from './Mishaps';
+
+const DEPARTMENT = 'Laboratory Medicine';
+const REVIEW_MONTHS = 24;
+const SOPS_WITH_FILES = ['Glucose', 'Full blood count', 'Bedside glucose'];
+
+/** Adds a record for each row of a catalogue, and gives them by the row's `key`. */
+async function register({lab}, type, rows, key, inputOf) {
+  const inputs = rows.map((row, index) => ({...row, ...inputOf?.(row, index)}));
+  const records = await lab.write((scope) => scope.addMany(type, inputs), {quiet: true});
+  return key ? Object.fromEntries(rows.map((row, index) => [row[key], records[index]])) : records;
+}
+
+const fromToday = ({day, daysAgo}, days) => addDays(day, daysAgo + days);
+
+async function addStaff({lab}) {
+  const manager = await lab.settings.setUp({department: DEPARTMENT, name: QUALITY_MANAGER});
+  return lab.write(async (scope) => {
+    const staff = {};
+    for (const {name, role} of [...STAFF, ...NURSES]) {
+      staff[name] = await saveOperator(scope, {id: name === QUALITY_MANAGER ? manager.id : undefined, name, role});
+    }
+    return staff;
+  });
+}
+
+async function addSops(story) {
+  const {lab, staff} = story;
+  const files = {};
+  for (const {code, title, version} of SOPS.filter(({test}) => SOPS_WITH_FILES.includes(test))) {
+    const bytes = pdfOf(`${code} ${title}`, [`Version ${version}`, DEPARTMENT, 'An invented document. Not for use.']);
+    lab.device.files.queuePick({name: `${code} v${version}.pdf`, mime: 'application/pdf', bytes});
+    files[code] = [await lab.attachments.pick('files')];
+  }
+  return register(story, 'document', SOPS, 'code', ({code, clause, section}, index) => ({
+    docType: 'SOP',
+    clauseRefs: [clause],
+    approvedOutside: true,
+    publishedOn: addMonths(fromToday(story, ENDS_IN_DAYS[code] ?? 20 + ((index * 37) % 600)), -REVIEW_MONTHS),
+    reviewIntervalMonths: REVIEW_MONTHS,
+    owner: staff[section ? teamOf(section)[0] : QUALITY_MANAGER].id,
+    attachments: files[code],
+  }));
+}
+
+/** Who may do what: each team its section's devices and manual tests, and each nurse their ward's meters. */
+function grants() {
+  const work = new Map(
+    TESTS.map(({section, assetNo, name}) => [assetNo ?? name, assetNo ? {section, assetNo} : {section, test: name}]),
+  );
+  return [
+    ...[...work.values()].flatMap((one) => teamOf(one.section).map((name) => ({...one, name}))),
+    ...METERS.flatMap(({assetNo, location}) => nursesOf(location).map((name) => ({section: POCT, assetNo, name}))),
+  ];
+}
+
+async function addPersonnelFiles(story) {
+  const {staff, devices, tests, chance, day} = story;
+  const everyone = Object.keys(staff);
+  await register(story, 'personnel.profile', [...STAFF, ...NURSES], null, ({name, ward}) => ({
+    person: staff[name].id,
+    qualification: ward ? 'BSc Nursing' : 'BSc Medical Laboratory Science',
+    licenceNo: `${ward ? 'RN' : 'MLS'}-${chance.between(20000, 89999)}`,
+    licenceExpiry: fromToday(story, chance.between(60, 700)),
+    startedOn: addDays(day, -chance.between(200, 3000)),
+  }));
+
+  const rows = grants();
+  const about = ({name, assetNo, test}) => ({
+    person: staff[name].id,
+    device: devices[assetNo]?.id,
+    test: tests[test]?.id,
+  });
+  const seniorTo = ({name, section}) => staff[teamOf(section)[0] === name ? QUALITY_MANAGER : teamOf(section)[0]].id;
+  const endOf = ({name}) => fromToday(story, ENDS_IN_DAYS[name] ?? 45 + everyone.indexOf(name) * 4);
+  const assessments = await register(story, 'competency.assessment', rows, null, (row) => ({
+    ...about(row),
+    assessor: seniorTo(row),
+    occasion: 'annual',
+    outcome: 'competent',
+    observedTesting: true,
+    reviewedRecords: true,
+    nextDue: endOf(row),
+  }));
+  await register(story, 'competency.authorization', rows, null, (row, index) => ({
+    ...about(row),
+    activity: 'perform_test',
+    grantedBy: seniorTo(row),
+    basis: assessments[index].id,
+    validUntil: endOf(row),
+  }));
+}
+
+/**
+ * Enters the catalogue. The story gets `staff` and `tests` by name, `devices` by asset number, `limits` by location
+ * and `lots` by test, with `series` and `plans` in the catalogue's order.
+ */
+export async function addRegisters(story) {
+  const {lab, day, chance} = story;
+  story.staff = await addStaff(story);
+  const vendor = await lab.records.add('supplier.provider', {
+    name: 'Northgate Diagnostics',
+    providerType: 'goods',
+    supplies: 'Reagents, calibrators and controls',
+    approval: 'approved',
+  });
+  const sops = await addSops(story);
+  const sopFor = (key, name) => sops[SOPS.find((sop) => sop[key] === name).code].id;
+
+  const devices = await register(
+    story,
+    'equipment',
+    DEVICES,
+    'assetNo',
+    ({assetNo, name, calibIntervalDays: every}) => ({
+      serial: `SN${chance.between(100000, 999999)}`,
+      inServiceOn: addDays(day, -chance.between(400, 2000)),
+      lastCalibDate: every && fromToday(story, -(CALIBRATED_DAYS_AGO[assetNo] ?? chance.between(65, every - 10))),
+      sop: sopFor('deviceName', name),
+    }),
+  );
+  const on = ({assetNo}) => ({device: devices[assetNo]?.id});
+  const tests = await register(story, 'test_menu', TESTS, 'name', (test) => ({
+    ...on(test),
+    sop: sopFor('test', test.name),
+    accredited: true,
+    ...(!test.name.endsWith('culture') && {tatRoutineMin: 240, tatUrgentMin: 60}),
+  }));
+  const limits = await register(story, 'env_limit', FRIDGES, 'location');
+  const lots = await register(story, 'reagent.lot', LOTS, 'test', ({name, test, storage}) => ({
+    itemType: 'reagent',
+    test: tests[test].id,
+    storage: limits[storage].id,
+    vendor: vendor.id,
+    receivedAt: addDays(day, -chance.between(5, 30)),
+    expiry: fromToday(story, ENDS_IN_DAYS[name] ?? chance.between(40, 400)),
+    accepted: 'accepted',
+    acceptBasis: 'qc',
+    openedOn: day,
+  }));
+  const series = await register(story, 'qc_series', SERIES, null, (row) => ({...on(row), test: tests[row.test].id}));
+  const plans = await register(story, 'maintenance.plan', PLANS, null, (plan, index) => ({
+    ...on(plan),
+    firstDue: addDays(day, {daily: 0, weekly: index % 7}[plan.frequency] ?? index),
+  }));
+  Object.assign(story, {devices, tests, limits, lots, series, plans});
+  await addPersonnelFiles(story);
+}

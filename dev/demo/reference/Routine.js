@@ -1,0 +1,108 @@
+import {stepsOf} from '../../../js/equipment/PlanSteps';
+import {daysBetween} from '../../../js/utilities/Dates';
+import {DEVICES, FRIDGES, PLANS} from './catalogue/Equipment';
+import {nursesOf, SECTIONS, teamOf} from './catalogue/Staff';
+import {PANELS, SERIES, TESTS} from './catalogue/Tests';
+import {ENDS_IN_DAYS, FAILED_PANELS, NEGLECTED_METERS, READINGS, REJECTIONS} from './Mishaps';
+
+const ROUND_HOURS = {morning: 9, afternoon: 15};
+const PLAN_DAYS = {daily: 1, weekly: 7, monthly: 28, quarterly: 89, half_yearly: 180, yearly: 364};
+const DEVICE = Object.fromEntries(DEVICES.map((device) => [device.assetNo, device]));
+
+/** Signs an entry for whichever of `names` is on duty. Gives nothing if its time is still to come. */
+function signed({staff, daysAgo, at, hasCome}, names, [hour, minute], entry) {
+  const allowed = names.filter((name) => !(ENDS_IN_DAYS[name] < -daysAgo));
+  const operatorId = staff[allowed[daysAgo % allowed.length]].id;
+  return hasCome(hour, minute) ? [{...entry, operatorId, occurredAt: at(hour, minute)}] : [];
+}
+
+function readings(story) {
+  const {limits, chance, daysAgo} = story;
+  return FRIDGES.flatMap(({location, section, slots, min, max}, stop) =>
+    slots.flatMap((slot) => {
+      const mishap = READINGS[`${daysAgo} ${location} ${slot}`];
+      const value = (min + ((max - min) * chance.between(35, 65)) / 100).toFixed(1);
+      const reading = {limit: limits[location].id, slot, value, ...mishap};
+      return mishap === null ? [] : signed(story, teamOf(section), [ROUND_HOURS[slot], stop], reading);
+    }),
+  );
+}
+
+// Within 2 SD, and every third day close to the mean on alternate sides, so that no Westgard rule fires.
+function soundZ({chance, daysAgo}, index) {
+  const z = Math.max(-1.8, Math.min(1.8, chance.normal(0, 0.85)));
+  const turn = (daysAgo + index) % 6;
+  return turn % 3 === 0 ? (turn === 0 ? 1 : -1) * (0.2 + Math.abs(z) / 3) : z;
+}
+
+function results(story) {
+  const {series, lots, day, daysAgo} = story;
+  return SERIES.flatMap(({assetNo, analyte, test, level, targetMean, targetSd}, index) => {
+    const {isPoct, location, section} = DEVICE[assetNo];
+    const [hour, minute] = isPoct ? [6, DEVICES.indexOf(DEVICE[assetNo]) * 3] : [9, 20];
+    const places = Math.max(0, 1 - Math.floor(Math.log10(targetSd)));
+    const run = (repeat, {z = soundZ(story, index), ...handling} = {}) =>
+      signed(story, isPoct ? nursesOf(location) : teamOf(section), [hour, minute + repeat * 25], {
+        ...handling,
+        series: series[index].id,
+        value: (targetMean + z * targetSd).toFixed(places),
+        reagentLot: lots[test].id,
+        runId: `${day} ${assetNo} ${analyte} ${repeat}`,
+      });
+    const rejection = REJECTIONS[`${daysAgo} ${assetNo} ${analyte} ${level}`];
+    const repeat = rejection?.problemCorrected ? run(1, {z: -rejection.z / 10}) : [];
+    return daysAgo < NEGLECTED_METERS[assetNo] ? [] : [...run(0, rejection), ...repeat];
+  });
+}
+
+function panels(story) {
+  const {devices, daysAgo} = story;
+  return PANELS.filter(({every}, index) => (daysAgo + index) % every === 0).flatMap(
+    ({analyte, test, assetNo, controlLot}) =>
+      ['positive', 'negative'].flatMap((control) => {
+        const team = teamOf(TESTS.find(({name}) => name === test).section);
+        const passed = {analyte, control, controlLot, device: devices[assetNo]?.id, outcome: 'as_expected'};
+        const failure = FAILED_PANELS[`${daysAgo} ${analyte} ${control}`];
+        return [
+          ...(failure ? signed(story, team, [9, 10], {...passed, ...failure}) : []),
+          ...signed(story, team, [9, 30], passed),
+        ];
+      }),
+  );
+}
+
+const maintenance = (story) =>
+  story.plans.flatMap((plan, index) => {
+    const {device, firstDue, frequency} = plan.values;
+    const age = daysBetween(firstDue, story.day);
+    const work = {device, plan: plan.id, stepsDone: stepsOf(plan), outcome: 'done'};
+    const isDue = age >= 0 && age % PLAN_DAYS[frequency] === 0;
+    return isDue
+      ? signed(story, teamOf(DEVICE[PLANS[index].assetNo].section), [frequency === 'daily' ? 7 : 14, index], work)
+      : [];
+  });
+
+const disinfection = (story) =>
+  SECTIONS.flatMap((section) =>
+    signed(story, teamOf(section), [16, 30], {area: `${section} benches`, method: 'wipe', agent: '70% ethanol'}),
+  );
+
+const ROUTINE = {
+  environment: readings,
+  'iqc.quantitative': results,
+  'iqc.qualitative': panels,
+  'maintenance.performed': maintenance,
+  'safety.disinfection': disinfection,
+};
+
+const enterDay = (story) =>
+  story.lab.write(
+    async (scope) => {
+      for (const [type, entriesOf] of Object.entries(ROUTINE)) {
+        await scope.addMany(type, entriesOf(story));
+      }
+    },
+    {quiet: true},
+  );
+
+export const routineChapter = {begin: enterDay, eachDay: enterDay};
