@@ -2,6 +2,7 @@ import {recordTables} from './001-first-schema/Records';
 import {scheduleTables} from './001-first-schema/Schedules';
 import {filingKeys} from './002-FilingKeys';
 import {datedPeriods} from './003-Periods';
+import {draftPlaces} from './004-DraftPlaces';
 
 /** Each migration is a list of single statements. A database's `user_version` is how many it has had. */
-export const migrations = [[...recordTables, ...scheduleTables], filingKeys, datedPeriods];
+export const migrations = [[...recordTables, ...scheduleTables], filingKeys, datedPeriods, draftPlaces];

@@ -8,7 +8,8 @@ import {Sheet} from './Sheet';
 import {Text} from './Text';
 import {TextField} from './TextField';
 
-export function ConfirmDialog({title, message, confirmLabel, cancelLabel, danger, busy, onAnswer, children}) {
+export function ConfirmDialog({title, message, danger, busy, onAnswer, children, ...labels}) {
+  const {confirmLabel, cancelLabel, otherLabel} = labels;
   const {t} = useTranslation();
 
   function decline() {
@@ -25,6 +26,7 @@ export function ConfirmDialog({title, message, confirmLabel, cancelLabel, danger
       footer={
         <>
           <Button kind="outlined" label={cancelLabel ?? t('common.cancel')} disabled={busy} onPress={decline} />
+          {Boolean(otherLabel) && <Button kind="outlined" label={otherLabel} onPress={() => onAnswer('other')} />}
           <Button label={confirmLabel ?? t('controls.ok')} danger={danger} busy={busy} onPress={() => onAnswer(true)} />
         </>
       }>

@@ -6,7 +6,8 @@ const FeedbackContext = createContext(null);
 
 /**
  * - `toast(text)`
- * - `confirm({title, message, confirmLabel, cancelLabel, danger})` resolves to true or false.
+ * - `confirm({title, message, confirmLabel, cancelLabel, danger})` resolves to true or false. With an `otherLabel` it has
+ *   a third button, which gives `'other'`.
  * - `ask({title, message, label, confirmLabel, danger, initial, onSubmit})` resolves to the text, or null if cancelled.
  * - `attempt(work)` resolves to the work's result, or shows its error and resolves to undefined.
  */

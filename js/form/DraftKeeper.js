@@ -1,3 +1,4 @@
+import {useRoute} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {isBlank} from '../records/definitions/Values';
 import {diffOf} from '../records/writing/Changes';
@@ -11,28 +12,51 @@ export function changesBetween(start, values) {
   return changed.length > 0 ? Object.fromEntries(changed.map(([key, [, value]]) => [key, value])) : null;
 }
 
+const openKeys = new Set();
+
+/** Whether a draft's form is open, as it is under one that creates a link's target. */
+export const isBeingTyped = (key) => openKeys.has(key);
+
 /**
  * Keeps `draft` whenever typing pauses, and drops it when it is null. Nothing is kept while `isSaving`.
- * A draft that cannot be written is not reported: saving the form will say why.
+ * A draft that cannot be written is reported only by `keep`: saving the form will say why.
  */
-export function useDraftKeeper(key, draft, isSaving) {
+export function useDraftKeeper(key, draft, isSaving, title) {
   const {drafts} = useLab();
+  const {name, params: {type, id, step, prefill} = {}} = useRoute();
   const timer = useRef(null);
-  const isKept = useRef(false);
+  const keptText = useRef(JSON.stringify(null));
   const text = JSON.stringify(draft);
 
-  function store(values) {
+  // What is kept already is not written again, so it stays its author's when someone else takes the phone.
+  async function keep() {
     clearTimeout(timer.current);
-    isKept.current = Boolean(values);
-    return Promise.allSettled([values ? drafts.keep(key, values) : drafts.discard(key)]);
+    if (text !== keptText.current) {
+      const place = {route: name, params: {type, id, step, prefill}, title};
+      await (draft ? drafts.keep(key, draft, place) : drafts.discard(key));
+      keptText.current = text;
+    }
   }
 
-  const onPause = useEffectEvent(() => (draft || isKept.current) && store(draft));
+  function discard() {
+    clearTimeout(timer.current);
+    return Promise.allSettled([drafts.discard(key)]);
+  }
+
+  const keepNow = () => Promise.allSettled([keep()]);
+  const onPause = useEffectEvent(keepNow);
 
   useEffect(() => {
     timer.current = isSaving ? null : setTimeout(() => onPause(), PAUSE_MS);
     return () => clearTimeout(timer.current);
   }, [text, isSaving]);
 
-  return {keepNow: () => store(draft), discard: () => store(null)};
+  useEffect(() => {
+    openKeys.add(key);
+    return () => {
+      openKeys.delete(key);
+    };
+  }, [key]);
+
+  return {keep, keepNow, discard};
 }

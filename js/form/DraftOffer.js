@@ -1,38 +1,56 @@
+import {useRoute} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../controls/Banner';
 import {Button} from '../controls/Button';
 import {EmptyState} from '../controls/EmptyState';
 import {useFeedback} from '../controls/Feedback';
-import {formatInstant} from '../locale/Formats';
+import {ItemCard} from '../controls/ItemCard';
 import {errorText} from '../locale/Locale';
 import {LabScreen} from '../shell/LabScreen';
-import {useLab} from '../store/LabContext';
+import {useLab, useLabState} from '../store/LabContext';
+import {isBeingTyped} from './DraftKeeper';
+import {cardOfDraft} from './DraftText';
 
-/** Offers a form's unsaved draft, if it has one. Then draws `children(values)`, with none unless it was taken up. */
-export function DraftOffer({draftKey, title, children}) {
+async function offerAt(drafts, route, params) {
+  if (params.draftKey) {
+    return {isSettled: true, draft: await drafts.get(params.draftKey)};
+  }
+  const draft = (await drafts.at({route, params})).find(({key}) => !isBeingTyped(key));
+  return {isSettled: !draft, draft};
+}
+
+/**
+ * Offers the operator's unsaved draft of this form, unless the route's `draftKey` has chosen one. Then draws
+ * `children(draftKey, values)`, with no values unless a draft was taken up.
+ */
+export function DraftOffer({title, children}) {
   const {t} = useTranslation();
   const {drafts} = useLab();
   const {attempt} = useFeedback();
+  const {key, name, params} = useRoute();
+  const operatorId = useLabState((state) => state.operator.id);
   const [{isSettled, draft, error}, setOffer] = useState({});
 
   useEffect(() => {
-    drafts.get(draftKey).then(
-      (kept) => setOffer({isSettled: !kept, draft: kept}),
-      (failure) => setOffer({error: failure}),
-    );
-  }, [drafts, draftKey]);
+    if (!isSettled) {
+      offerAt(drafts, name, params ?? {}).then(setOffer, (failure) => setOffer({error: failure}));
+    }
+  }, [drafts, name, params, operatorId, isSettled]);
 
   if (isSettled) {
-    return children(draft?.values);
+    return children(draft?.key ?? key, draft?.values);
   }
   if (!draft) {
     return <LabScreen title={title}>{error && <Banner tone="problem" message={errorText(error)} />}</LabScreen>;
   }
 
+  const startAfresh = () => setOffer({isSettled: true});
+  const takeUp = () => setOffer({isSettled: true, draft});
+
   async function discard() {
-    await attempt(() => drafts.discard(draftKey));
-    setOffer({isSettled: true});
+    await attempt(() => drafts.discard(draft.key));
+    startAfresh();
   }
 
   return (
@@ -41,14 +59,12 @@ export function DraftOffer({draftKey, title, children}) {
       footer={
         <>
           <Button kind="outlined" label={t('form.draft.discard')} onPress={discard} />
-          <Button label={t('form.draft.restore')} onPress={() => setOffer({isSettled: true, draft})} />
+          <Button label={t('form.draft.restore')} onPress={takeUp} />
         </>
       }>
-      <EmptyState
-        icon="file-restore-outline"
-        title={t('form.draft.title')}
-        message={t('form.draft.message', {when: formatInstant(draft.savedAt)})}
-      />
+      <EmptyState icon="file-restore-outline" title={t('form.draft.title')} message={t('form.draft.message')} />
+      <ItemCard {...cardOfDraft(draft)} chevron onPress={takeUp} />
+      {!params?.id && <Button kind="text" icon="plus" label={t('form.draft.another')} onPress={startAfresh} />}
     </LabScreen>
   );
 }

@@ -1,4 +1,3 @@
-import {useRoute} from '@react-navigation/native';
 import {useRef} from 'react';
 import {Form} from 'react-final-form';
 import {useTranslation} from 'react-i18next';
@@ -18,8 +17,8 @@ import {submitWith} from './Submit';
 function Fields({title, fields, draftKey, form, changes, isSaving, submitError}) {
   const {t} = useTranslation();
   const {toast} = useFeedback();
-  const draft = useDraftKeeper(draftKey, changes, isSaving);
-  const leave = useLeaveGuard(Boolean(changes), draft.discard);
+  const draft = useDraftKeeper(draftKey, changes, isSaving, title);
+  const leave = useLeaveGuard(Boolean(changes), draft);
   const scrollRef = useRef(null);
   const {listProps, rowProps, scrollTo} = useFieldScroll(scrollRef);
 
@@ -53,16 +52,13 @@ function Fields({title, fields, draftKey, form, changes, isSaving, submitError})
 
 /** A short form: for one step in a record's life, or for something that is not a record, such as an operator. */
 export function FieldsScreen({title, fields, initialValues = {}, onSave}) {
-  const {name, params = {}} = useRoute();
-  const draftKey = [name, params.id, params.step].join(' ');
-
   // A draft may hold an answer that has since been given elsewhere, and is no longer asked for.
   const stillAsked = (restored) =>
     Object.fromEntries(fields.filter(({key}) => key in restored).map(({key}) => [key, restored[key]]));
 
   return (
-    <DraftOffer draftKey={draftKey} title={title}>
-      {(restored = {}) => (
+    <DraftOffer title={title}>
+      {(draftKey, restored = {}) => (
         <Form
           initialValues={{...initialValues, ...stillAsked(restored)}}
           keepDirtyOnReinitialize

@@ -51,7 +51,7 @@ function FormPage({form, values, submitting, submitSucceeded, submitError, saved
   // An edit's draft holds only what was changed, so that it cannot undo what happened to the record since.
   const changes = changesBetween(startingValues, values);
   const draft = useDraftKeeper(draftKey, id ? changes : changes && values, isSaving);
-  const leave = useLeaveGuard(Boolean(changes), draft.discard);
+  const leave = useLeaveGuard(Boolean(changes), draft);
 
   // Judged afresh: after a quick tap on Save, the preview may still be that of the unfinished form.
   const isComplete = async () =>

@@ -15,17 +15,9 @@ async function startingValues(lab, {type, id}) {
   return {...(await lab.records.defaults(type)), type: typeOf(type).id};
 }
 
-// A form that was opened from another of the same category, to create a link's target, keeps a draft of its own.
-function draftKeyOf({key, params}, {routes}) {
-  const {category} = typeOf(params.type);
-  const isAlike = (other) => other.name === 'RecordForm' && typeOf(other.params.type).category === category;
-  return params.id ?? `${category} ${routes.filter(isAlike).findIndex((other) => other.key === key)}`;
-}
-
-/** Route `RecordForm`: `{type, id, prefill}`. */
-export function RecordFormScreen({route, navigation}) {
+/** Route `RecordForm`: `{type, id, prefill, draftKey}`. */
+export function RecordFormScreen({route}) {
   const lab = useLab();
-  const [draftKey] = useState(() => draftKeyOf(route, navigation.getState()));
   const [{values, error}, setStart] = useState({});
   const title = translateDefinition(categoryOf(route.params.type).title);
 
@@ -40,8 +32,10 @@ export function RecordFormScreen({route, navigation}) {
     return <LabScreen title={title}>{error && <Banner tone="problem" message={errorText(error)} />}</LabScreen>;
   }
   return (
-    <DraftOffer draftKey={draftKey} title={title}>
-      {(restored) => <RecordForm {...route.params} draftKey={draftKey} startingValues={values} restored={restored} />}
+    <DraftOffer title={title}>
+      {(draftKey, restored) => (
+        <RecordForm {...route.params} draftKey={draftKey} startingValues={values} restored={restored} />
+      )}
     </DraftOffer>
   );
 }

@@ -1,3 +1,4 @@
+import {DraftsBoard} from './DraftsBoard';
 import {PictureScreen} from './PictureScreen';
 import {RecordFormScreen} from './RecordFormScreen';
 import {RecordScreen} from './RecordScreen';
@@ -5,4 +6,5 @@ import {RecordScreen} from './RecordScreen';
 export const formScreens = {
   views: {Record: RecordScreen, Picture: PictureScreen},
   editors: {RecordForm: RecordFormScreen},
+  parts: [{slot: 'workbench.attention', edits: true, Part: DraftsBoard}],
 };

@@ -3,29 +3,36 @@ import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFeedback} from '../controls/Feedback';
 
-/** Asks before a screen with unsaved entries is left. Gives a function that leaves without asking. */
-export function useLeaveGuard(hasChanges, onDiscard, words = 'shell.leave') {
+/**
+ * Asks before a screen with unsaved entries is left, and offers to keep its `draft`, if it has one.
+ * Gives a function that leaves without asking.
+ */
+export function useLeaveGuard(hasChanges, draft, words = 'shell.leave') {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {confirm} = useFeedback();
+  const {attempt, confirm} = useFeedback();
   const isReleased = useRef(false);
 
-  async function agreesToDiscard() {
-    const agrees = await confirm({
+  async function agreesToLeave() {
+    const answer = await confirm({
       title: t(`${words}.title`),
-      message: t(`${words}.message`),
+      message: t(draft ? 'form.draft.leaving' : `${words}.message`),
       confirmLabel: t(`${words}.discard`),
       cancelLabel: t(`${words}.stay`),
+      otherLabel: draft && t('form.draft.keep'),
       danger: true,
     });
-    if (agrees) {
-      await onDiscard?.();
+    if (answer === 'other') {
+      return attempt(() => draft.keep().then(() => true));
     }
-    return agrees;
+    if (answer) {
+      await draft?.discard();
+    }
+    return answer;
   }
 
   usePreventRemove(hasChanges, async ({data}) => {
-    if (isReleased.current || (await agreesToDiscard())) {
+    if (isReleased.current || (await agreesToLeave())) {
       navigation.dispatch(data.action);
     }
   });

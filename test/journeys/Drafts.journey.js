@@ -1,0 +1,75 @@
+import {expect, test} from './support/Journey';
+import {
+  addOperator,
+  card,
+  choose,
+  goHome,
+  leaveBy,
+  openCategory,
+  save,
+  setDate,
+  setUpLab,
+  shown,
+  switchOperator,
+  tap,
+  type,
+} from './support/Steps';
+
+const pdf = (name) => ({name, mime: 'application/pdf', bytes: '%PDF-1.4'});
+
+async function moveIn(page, phone, fileName) {
+  await openCategory(page, 'Controlled documents');
+  await card(page, 'Add a document already in force').click();
+  await phone.chooseFile(pdf(fileName), () => card(page, 'Start from its file').click());
+  await expect(shown(page, 'File attached')).toBeVisible();
+  await choose(page, 'Type', 'SOP');
+  await setDate(page, 'In force since', '2026-01-06');
+  await save(page);
+}
+
+async function revise(page, code) {
+  await openCategory(page, 'Controlled documents');
+  await card(page, code).click();
+  await tap(page, 'Revise');
+}
+
+test('a kept revision stays with its document and its author, and its new file replaces the old', async ({
+  page,
+  phone,
+}) => {
+  await setUpLab(page, phone);
+  await addOperator(page, 'Jun Tan');
+  await moveIn(page, phone, 'SOP-001 Receipt v3.pdf');
+  await moveIn(page, phone, 'SOP-002 Storage v1.pdf');
+
+  await revise(page, 'SOP-001');
+  await type(page, 'What changed', 'New limits');
+  await tap(page, 'Back');
+  //SHOT leave
+  await leaveBy(page, 'Keep draft');
+  await expect(page.getByRole('textbox', {name: 'What changed'})).toBeHidden();
+
+  await revise(page, 'SOP-002');
+  await expect(page.getByRole('textbox', {name: 'What changed'})).toHaveValue('');
+  await revise(page, 'SOP-001');
+  await expect(card(page, 'Document version')).toContainText('SOP-001 · Receipt');
+  //SHOT offer
+
+  await goHome(page, 'Workbench');
+  await expect(shown(page, 'Your unsaved drafts')).toBeVisible();
+  await switchOperator(page, 'Jun Tan');
+  await expect(shown(page, 'Your unsaved drafts')).toBeHidden();
+  await switchOperator(page, 'Maya Okafor');
+  //SHOT board Your unsaved drafts
+  await card(page, 'Document version').click();
+  await expect(page.getByRole('textbox', {name: 'What changed'})).toHaveValue('New limits');
+
+  await phone.chooseFile(pdf('Receipt v4.pdf'), () => tap(page, 'Files'));
+  await expect(shown(page, '“SOP-001 Receipt v3.pdf” is replaced.')).toBeVisible();
+  //SHOT replaced Keep it as well
+  await save(page);
+  await card(page, 'SOP-001 v4').click();
+  await expect(shown(page, 'Receipt v4.pdf')).toBeVisible();
+  await expect(shown(page, 'Receipt v3.pdf')).toBeHidden();
+  expect(await phone.sql('SELECT 1 FROM draft')).toEqual([]);
+});
