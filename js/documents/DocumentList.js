@@ -26,9 +26,9 @@ const COLUMNS = {
   nextReviewDue: ({document}) => document.values.nextReviewDue,
   interval: ({document}) => document.values.reviewIntervalMonths,
   author: signer('author'),
-  reviewer: signer('reviewer'),
-  approver: ({standing}) =>
-    standing.values.approvedOutside ? t('documents.approvedOutside') : textOf(standing, 'approver'),
+  reviewer: ({standing}) =>
+    standing.values.approvedOutside ? t('documents.approvedOutside') : textOf(standing, 'reviewer'),
+  approver: signer('approver'),
   obsoletedOn: ({standing}) => standing.values.obsoletedOn,
   revision: ({revision}) =>
     revision && joinParts(t('documents.version', {version: revision.values.version}), textOf(revision, 'state')),

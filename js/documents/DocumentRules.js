@@ -1,6 +1,6 @@
 import {selectAttachments} from '../records/attachments/AttachmentQueries';
 import {storeAttachments} from '../records/attachments/Attachments';
-import {writeAudit} from '../records/history/AuditQueries';
+import {readEdits, writeAudit} from '../records/history/AuditQueries';
 import {RuleError} from '../utilities/Errors';
 import {distinct} from '../utilities/Lists';
 import {versionsOf} from './DocumentQueries';
@@ -92,6 +92,11 @@ const guardRevision = (action) => async (scope, version) => {
 
 const documentOf = ({links}) => (links.document?.type === 'document' ? links.document : undefined);
 
+async function formerAuthorsOf(scope, version) {
+  const editsOf = await readEdits(scope, [version]);
+  return {formerAuthors: editsOf(version).flatMap(({diff}) => diff.author?.[0] ?? [])};
+}
+
 export const versionRules = {
   for: 'document_version',
 
@@ -115,6 +120,8 @@ export const versionRules = {
       requireAllowed('revise', await versionsOf(scope, record.values.document), record.operatorId);
     }
   },
+
+  live: (scope, version) => version.values.state === 'in_review' && formerAuthorsOf(scope, version),
 
   guardEdit: guardRevision('edit'),
   guardRemove: guardRevision('discard'),

@@ -20,12 +20,13 @@ export const targetOf = (action, versions) =>
 /** Why this operator cannot do this to a document with these versions. Undefined if they can. */
 export function refusalOf(action, versions, operatorId) {
   const version = targetOf(action, versions);
-  const {state, author, approvedOutside} = version.values;
+  const {state, author, formerAuthors, approvedOutside} = version.values;
   const reasons = {
     [`state.${state}`]: !actionsOf(version).includes(action),
     authorOnly: AUTHOR_ONLY.includes(action) && operatorId !== author,
     alreadyAuthor: action === 'takeOver' && operatorId === author,
     reviewerMustDiffer: action === 'approve' && operatorId === author,
+    formerAuthor: action === 'approve' && formerAuthors?.includes(operatorId),
     revisionOpen: action === 'revise' && isOpen(versions[0]),
     signedSince: action === 'retract' && (!approvedOutside || versions.length > 1),
   };

@@ -87,7 +87,9 @@ export function SigningSheet({action, versions, danger, onSigned, onClose}) {
           <Banner
             tone="problem"
             message={errorText(problem)}
-            action={refusal && signers.length === 1 && action === 'approve' && addReviewer}
+            action={
+              action === 'approve' && signers.every(({value}) => refusalOf(action, versions, value)) && addReviewer
+            }
           />
         )}
       </Sheet>

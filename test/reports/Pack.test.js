@@ -124,7 +124,7 @@ test('a document from before the period is in it, with the file of each version 
 
   expect(rowsUnder('Controlled documents')).toEqual([
     expect.stringMatching(/SOP-014 .* Published/),
-    expect.stringMatching(/v6 .* Reviewer: Jun Tan .* sop\.pdf Published/),
+    expect.stringMatching(/v6 .* Reviewed and approved by: Jun Tan .* sop\.pdf Published/),
     expect.stringMatching(/v5 .* sop\.pdf Obsolete/),
   ]);
   const files = Object.keys(entries).filter((name) => name.startsWith('files/'));

@@ -9,6 +9,7 @@ function stepsOf(model, document, operatorId, revision) {
   const {versions} = document;
   const [newest, published] = [versions.at(-1), inForce(document)];
   const [isDraft, isAuthor] = [newest.state === 'draft', newest.author === operatorId];
+  const writers = [newest.author, ...(newest.writers ?? [])];
   const isNamed = versions.length === 1 && entriesNaming(model, document.id).length > 0;
   const becomes = (changes) => () => Object.assign(newest, changes);
   const endAll = () => versions.forEach((version) => (version.state = 'obsolete'));
@@ -20,13 +21,13 @@ function stepsOf(model, document, operatorId, revision) {
   }
   return {
     submit: [isDraft && isAuthor, becomes({state: 'in_review'})],
-    approve: [newest.state === 'in_review' && !isAuthor, becomes({state: 'approved'})],
+    approve: [newest.state === 'in_review' && !writers.includes(operatorId), becomes({state: 'approved'})],
     publish: [newest.state === 'approved', publish],
     revise: [
       newest === published,
       () => versions.push({state: 'draft', author: operatorId, input: revision, readers: []}),
     ],
-    takeOver: [isDraft && !isAuthor, becomes({author: operatorId})],
+    takeOver: [isDraft && !isAuthor, becomes({author: operatorId, writers})],
     returnToDraft: [['in_review', 'approved'].includes(newest.state), becomes({state: 'draft'})],
     discard: [
       isDraft && isAuthor && !isNamed,
