@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {Banner} from '../controls/Banner';
 import {ChoiceTile} from '../controls/ChoiceTile';
 import {useFeedback} from '../controls/Feedback';
 import {Field} from '../controls/Field';
@@ -8,17 +9,20 @@ import {AttachmentCard} from './AttachmentCard';
 
 const SOURCES = {camera: 'camera-outline', photos: 'image-outline', files: 'paperclip'};
 
-export function AttachmentsInput({attachments, onChange, beforePicking}) {
+/** A picked file takes the place of the `inherited` ones, each of which can then be kept on purpose. */
+export function AttachmentsInput({attachments, inherited = [], onChange, beforePicking}) {
   const {t} = useTranslation();
   const lab = useLab();
   const {attempt} = useFeedback();
+  const own = attachments.filter((file) => !inherited.some(({id}) => id === file.id));
+  const replaced = own.length > 0 ? inherited.filter((file) => !attachments.some(({path}) => path === file.path)) : [];
 
   async function pick(source) {
     // Android may kill the app while the camera is open.
     await beforePicking?.();
     const picked = await attempt(() => lab.attachments.pick(source));
     if (picked) {
-      onChange([...attachments, picked]);
+      onChange([...own, picked]);
     }
   }
 
@@ -29,6 +33,14 @@ export function AttachmentsInput({attachments, onChange, beforePicking}) {
           key={attachment.path}
           attachment={attachment}
           onRemove={() => onChange(attachments.filter((other) => other !== attachment))}
+        />
+      ))}
+      {replaced.map(({id, ...file}) => (
+        <Banner
+          key={id}
+          tone="neutral"
+          message={t('form.replacedFile', {name: file.name})}
+          action={{label: t('form.keepFile'), onPress: () => onChange([...attachments, file])}}
         />
       ))}
       <TileRow>

@@ -98,6 +98,7 @@ function FormPage({form, values, submitting, submitSucceeded, submitError, saved
           <AttachmentsInput
             attachments={values.attachments ?? []}
             onChange={(attachments) => form.change('attachments', attachments)}
+            inherited={entry.inherited}
             beforePicking={draft.keepNow}
           />
         </FormFields>

@@ -2,9 +2,10 @@ import {DraftsBoard} from './DraftsBoard';
 import {PictureScreen} from './PictureScreen';
 import {RecordFormScreen} from './RecordFormScreen';
 import {RecordScreen} from './RecordScreen';
+import {sameTermParts} from './SameTerm';
 
 export const formScreens = {
   views: {Record: RecordScreen, Picture: PictureScreen},
   editors: {RecordForm: RecordFormScreen},
-  parts: [{slot: 'workbench.attention', edits: true, Part: DraftsBoard}],
+  parts: [{slot: 'workbench.attention', edits: true, Part: DraftsBoard}, ...sameTermParts],
 };
