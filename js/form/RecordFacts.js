@@ -5,8 +5,8 @@ import {formatDay} from '../locale/Formats';
 import {translateDefinition} from '../locale/Locale';
 import {typeOf} from '../records/definitions/Definitions';
 import {chipOf, isEnteredLate, textOf} from '../records/definitions/Describe';
-import {isShown} from '../records/definitions/Values';
 import {useGo} from '../shell/Go';
+import {factFieldsOf} from './FactRows';
 
 /** A field as a row for Facts. A value that is the record's state is drawn as its chip. */
 export function factOf(record, field) {
@@ -21,17 +21,15 @@ export function RecordFacts({record, omit = []}) {
   const {t} = useTranslation();
   const go = useGo();
   const chip = chipOf(record);
-  const {register, fields, allFields} = typeOf(record.type);
-  const facts = (register ? fields : allFields)
-    .filter((field) => isShown(field, record) && textOf(record, field.key))
-    .map((field) => {
-      const target = field.type === 'link' && record.links[field.key];
-      return {
-        ...factOf(record, field),
-        key: field.key,
-        onPress: target && !target.deletedAt ? () => go.open(target) : undefined,
-      };
-    });
+  const {register} = typeOf(record.type);
+  const facts = factFieldsOf(record).map((field) => {
+    const target = field.type === 'link' && record.links[field.key];
+    return {
+      ...factOf(record, field),
+      key: field.key,
+      onPress: target && !target.deletedAt ? () => go.open(target) : undefined,
+    };
+  });
   const hasOwnStateRow = chip && !facts.some((fact) => fact.isState);
   const late = <Chip tone="neutral" icon="clock-edit-outline" label={formatDay(record.createdDay)} />;
   return (
