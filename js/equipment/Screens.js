@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {RecordBoard} from '../form/RecordBoard';
 import {StepsDone, StepTicks} from './Checklist';
+import {DuePlans} from './DuePlans';
 import {NEEDS_USE} from './EntryRules';
 import {EquipmentScreen} from './EquipmentScreen';
 import {MapLink} from './map/MapLinks';
@@ -23,6 +24,7 @@ export const equipmentScreens = {
     {slot: 'workbench.attention', Part: OutOfServiceBoard},
     {slot: 'list', for: 'equipment', Part: MapLink},
     {slot: 'clause', for: '6.4', Part: MapLink},
+    {slot: 'form.plan', for: 'maintenance.performed', Part: DuePlans},
     {slot: 'form.plan', for: 'maintenance.performed', Part: StepTicks},
     {slot: 'record', for: 'maintenance.performed', Part: StepsDone},
     {slot: 'record', for: FAULT, edits: true, Part: ReturnFromFault},
