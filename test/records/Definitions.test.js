@@ -27,7 +27,13 @@ const repeated = (names) => names.filter((name, index) => names.indexOf(name) !=
 const clausesOf = (type) => [...(type.clauseRefs ?? []), ...Object.values(type.filing?.clauses ?? {}).flat()];
 const choicesOf = (field) => (field.type === 'bool' ? [true, false] : field.options);
 const conditionsOf = ({evidenceWhen, inactiveWhen, states = [], fieldTemplate}) =>
-  [evidenceWhen, inactiveWhen, ...pluck(states, 'when'), ...pluck(fieldTemplate, 'requiredWhen')].filter(Boolean);
+  [
+    evidenceWhen,
+    inactiveWhen,
+    ...pluck(states, 'when'),
+    ...pluck(fieldTemplate, 'requiredWhen'),
+    ...pluck(fieldTemplate, 'inheritedWhen'),
+  ].filter(Boolean);
 
 function fieldAt(type, path) {
   const [key, ...rest] = path.split('.');

@@ -50,6 +50,9 @@ export function subjectOf(typeId, values) {
   return type.subject ? keyOf(type, type.subject, values) : null;
 }
 
+const enteredValue = (record, {key, inheritedWhen}) =>
+  inheritedWhen && holds(inheritedWhen, record) ? null : (valueOf(record, key) ?? null);
+
 /** What was entered for a record, in the shape that adding and editing take. */
 export const inputOf = (record) =>
-  Object.fromEntries(typeOf(record.type).inputFields.map(({key}) => [key, valueOf(record, key) ?? null]));
+  Object.fromEntries(typeOf(record.type).inputFields.map((field) => [field.key, enteredValue(record, field)]));
