@@ -22,7 +22,11 @@ const SOURCES = {
   post: 'bench',
 };
 
-export const hasFailed = (record) => Boolean(categoryOf(record.type).stage) && chipOf(record)?.tone === 'problem';
+// A complaint, an incident or a fault starts out as a problem, and has still happened once it is dealt with.
+const beganAsProblem = (record) => typeOf(record.type).states.some(({when, tone}) => !when && tone === 'problem');
+
+export const hasFailed = (record) =>
+  Boolean(categoryOf(record.type).stage) && (chipOf(record)?.tone === 'problem' || beganAsProblem(record));
 
 function accountOf(record) {
   const when = {noun: nounOf(record), day: formatDay(record.day)};

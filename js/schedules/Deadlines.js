@@ -11,10 +11,14 @@ import {contextOf, textsOf} from './Tasks';
  * the `state` that a record must be in, `clearedBy` (`open` or `edit`) or `isReviewed`.
  */
 
+// What is `owed` cannot wait for someone to give it a date.
+const dueDateOf = ({values, day}, key, {owed}) => values[key] ?? (owed ? day : undefined);
+
 const ofField = ({key, due}) => ({
   key,
   ...due,
-  dateOf: ({values}) => ((due.until ?? []).every((closing) => isBlank(values[closing])) ? values[key] : undefined),
+  dateOf: (record) =>
+    (due.until ?? []).every((closing) => isBlank(record.values[closing])) ? dueDateOf(record, key, due) : undefined,
   // A review is done by moving its date on. Any other date that moves has only been put off.
   isReviewed: (was, date) => key === 'reviewDue' && date > was,
 });
