@@ -8,6 +8,7 @@ import {useFeedback} from '../controls/Feedback';
 import {Field} from '../controls/Field';
 import {errorText, translateDefinition} from '../locale/Locale';
 import {typeOf, typesOf} from '../records/definitions/Definitions';
+import {holds} from '../records/definitions/Values';
 import {answerTicket} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {useLeaveGuard} from '../shell/LeaveGuard';
@@ -54,11 +55,13 @@ function FormPage({form, values, submitting, submitSucceeded, submitError, saved
   const leave = useLeaveGuard(Boolean(changes), draft);
 
   // Judged afresh: after a quick tap on Save, the preview may still be that of the unfinished form.
-  const isComplete = async () =>
-    Object.keys((await records.preview(type.id, form.getState().values)).problems).length === 0;
+  async function needsConfirming() {
+    const {record, problems} = await records.preview(type.id, form.getState().values, id);
+    return Object.keys(problems).length === 0 && (type.confirmWhen ? holds(type.confirmWhen, record) : !id);
+  }
 
   async function save() {
-    const question = !id && type.confirm && (await isComplete());
+    const question = type.confirm && (await needsConfirming());
     const title = translateDefinition(type.noun);
     if (
       question &&

@@ -9,8 +9,9 @@ const ATTEMPTS_LOOKED_PAST = 10;
 /** A failed or unfinished attempt renews nothing, unless it sets a date of its own. */
 export const isAttempt = (state) => !state?.live && ['problem', 'todo'].includes(state?.tone);
 
-/** The dates that a newer record of this type takes over. A register's are renewed by changing them. */
-export const renewedFieldsOf = (type) => type.inputFields.filter((field) => field.due?.renewed && !type.register);
+/** The dates whose term a newer record takes over. A register's are renewed by changing them. */
+export const renewedFieldsOf = (type) =>
+  type.inputFields.filter((field) => field.due?.renewed && !field.due.ownTerm && !type.register);
 
 const startOf = (field, record) => record.values[field.notBefore] ?? record.day;
 

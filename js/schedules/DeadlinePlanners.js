@@ -1,6 +1,7 @@
 import {allTypes, typeOf} from '../records/definitions/Definitions';
 import {stateOf} from '../records/definitions/Values';
 import {readEdits} from '../records/history/AuditQueries';
+import {isAttempt} from '../records/Renewals';
 import {meetingEdit} from './Deadlines';
 import {ABOUT_KEYS, isDormant} from './Dormancy';
 import {bySubject, everyId, filterOfTrack} from './Tracks';
@@ -53,9 +54,7 @@ export function oneOffPlanner(deadlines) {
 }
 
 async function lastTwoRenewals({records}, filter, deadlines) {
-  // A failed or unfinished attempt renews nothing, unless it sets a date of its own.
-  const isOnlyAnAttempt = (record) =>
-    ['problem', 'todo'].includes(stateOf(record)?.tone) && !deadlines.some(({dateOf}) => dateOf(record));
+  const isOnlyAnAttempt = (record) => isAttempt(stateOf(record)) && !deadlines.some(({dateOf}) => dateOf(record));
   const found = [];
   let before;
   do {
