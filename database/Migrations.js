@@ -3,6 +3,7 @@ import {scheduleTables} from './001-first-schema/Schedules';
 import {filingKeys} from './002-FilingKeys';
 import {datedPeriods} from './003-Periods';
 import {draftPlaces} from './004-DraftPlaces';
+import {auditLog} from './005-AuditLog';
 
 /** Each migration is a list of single statements. A database's `user_version` is how many it has had. */
-export const migrations = [[...recordTables, ...scheduleTables], filingKeys, datedPeriods, draftPlaces];
+export const migrations = [[...recordTables, ...scheduleTables], filingKeys, datedPeriods, draftPlaces, auditLog];

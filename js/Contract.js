@@ -21,6 +21,7 @@ const DEADLINE = ['for', 'key', 'title', 'dateOf', 'state', 'sourceType', 'clear
 const SCREENS = ['views', 'editors', 'opens', 'parts', 'quickAdd', 'firstSteps'];
 const PART = ['slot', 'for', 'edits', 'Part'];
 const SLOTS = [
+  'auditLog.actions',
   'cannotOpen',
   'chart.actions',
   'clause',

@@ -5,6 +5,7 @@ import {createEvidence} from './records/evidence/Evidence';
 import {createHistory} from './records/history/History';
 import {openLabStore} from './records/LabStore';
 import {createOperators} from './records/operators/Operators';
+import {readOnlyParts} from './records/ReadOnly';
 import {createRecords} from './records/Records';
 import {createScopes, indexRules} from './records/Scopes';
 import {createSettings} from './records/Settings';
@@ -50,7 +51,7 @@ export async function openLab(device, job) {
   try {
     await database.exclusive((sql) => reindexRecords({sql}, job));
     const parts = {device, database, ...(await openLabStore(device, database))};
-    const lab = Object.assign(assemble(parts, false), {database, inspector: assemble(parts, true)});
+    const lab = Object.assign(assemble(parts, false), {database, inspector: assemble(readOnlyParts(parts), true)});
     lab.inspector.inspector = lab.inspector;
     lab.reindexFeatures = (scope) => reindexFeatures(scope, features);
     if (await isReindexDue(database)) {

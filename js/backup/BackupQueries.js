@@ -34,6 +34,15 @@ export const databaseSize = async ({sql}) =>
 
 export const selectStoredTypes = async ({sql}) => (await sql('SELECT DISTINCT type FROM tally')).map(({type}) => type);
 
+/** How many of this phone's audit entries an attached database lacks. */
+export async function countEntriesNotIn({sql}, alias) {
+  const [{count}] = await sql(
+    `SELECT count(*) AS count FROM main.audit AS own LEFT JOIN ${alias}.audit AS other USING (seq)
+    WHERE (own.entity_id, own.action, own.at, own.diff) IS NOT (other.entity_id, other.action, other.at, other.diff)`,
+  );
+  return count;
+}
+
 /** Gives every table the rows of its namesake in an attached database of the same schema. Foreign keys are off. */
 export async function copyTables({sql}, alias) {
   const schema = await sql(
@@ -41,7 +50,7 @@ export async function copyTables({sql}, alias) {
   );
   const [tables, triggers] = ['table', 'trigger'].map((wanted) => schema.filter(({type}) => type === wanted));
 
-  // What the triggers keep is copied too, so they must not fire.
+  // What the triggers keep or guard is copied too, so they must not fire.
   for (const {name} of triggers) {
     await sql(`DROP TRIGGER main."${name}"`);
   }

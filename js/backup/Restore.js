@@ -1,7 +1,7 @@
 import {lastNumbers, skipNumbers} from '../nonconformities/Numbering';
 import {selectOperators} from '../records/operators/OperatorQueries';
 import {discard} from '../utilities/Jobs';
-import {copyTables, databaseSize} from './BackupQueries';
+import {copyTables, countEntriesNotIn, databaseSize} from './BackupQueries';
 import {ownAttachmentPaths, runPendingDeletions, setPendingDeletions} from './PendingDeletions';
 import {adopt, placeAttachments, restoredFolder, stageBackup, STAGED_DATABASE, STAGING} from './Staging';
 
@@ -30,6 +30,7 @@ async function switchOver(lab, manifest) {
   return lab.write(async (scope) => {
     const toDelete = await ownAttachmentPaths(scope);
     const usedNumbers = await lastNumbers(scope);
+    const replaced = await countEntriesNotIn(scope, ALIAS);
     await copyTables(scope, ALIAS);
     const isSameLab = (await selectOperators(scope)).some((restored) =>
       operators.some((own) => own.id === restored.id),
@@ -38,7 +39,7 @@ async function switchOver(lab, manifest) {
       await skipNumbers(scope, usedNumbers);
     }
     await lab.reindexFeatures(scope);
-    return adopt(scope, {manifest, id, toDelete, operator});
+    return adopt(scope, {manifest, id, toDelete, operator, replaced});
   });
 }
 

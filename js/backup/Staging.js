@@ -97,17 +97,20 @@ export async function placeAttachments(files, id) {
  * In a transaction on a backup's rows, makes them this phone's. Gives the restored operator who is the `operator`
  * at work, if there is one. If not, the audit row is signed by nobody, rather than by someone who was not there.
  */
-export async function adopt(scope, {manifest: {createdAt, settings}, id, toDelete, operator}) {
+export async function adopt(scope, {manifest: {createdAt, settings}, id, toDelete, operator, replaced}) {
   const operators = await selectOperators(scope);
   const signer = operators.find((each) => each.id === operator?.id) ?? operatorNamed(operators, operator?.name);
   const words = operator && !signer ? 'backup.audit.restoredBy' : 'backup.audit.restored';
   const reason = t(words, {when: formatInstant(createdAt), name: operator?.name});
+  const operatorId = signer?.id ?? '';
+  // The entries of a lab that would not open cannot be counted.
+  const diff = replaced === undefined ? {} : {replaced: [null, replaced]};
 
   await removeAllDrafts(scope);
   await stageSettings(scope, {...settings, setUp: true});
   await switchAttachmentFolder(scope, restoredFolder(id));
   await setPendingDeletions(scope, toDelete);
-  await writeAudit({...scope, operatorId: signer?.id ?? ''}, {entity: 'backup', action: 'restore', reason});
+  await writeAudit({...scope, operatorId, holderId: operatorId}, {entity: 'backup', action: 'restore', diff, reason});
   await writeLastBackup(scope, createdAt, await lastAuditSeq(scope));
   return signer;
 }

@@ -1,16 +1,21 @@
 import {selectAttachments} from '../records/attachments/AttachmentQueries';
+import {textOf} from '../records/definitions/Describe';
 import {selectOperators} from '../records/operators/OperatorQueries';
 import {versionsOf} from './DocumentQueries';
 import {isOpen, standingVersion} from './Versions';
 
-/** `[{operator, readAt}]`: the active operators who have yet to read a version in force, then all who have read it. */
+/** `[{operator, readAt, signature}]`: the active operators who have yet to read a version in force, then all who have read it. */
 async function readersOf(scope, version) {
   const reads = await scope.records.find({of: 'document_read', linkedTo: version.id});
   const expected = version.values.state === 'published' ? await selectOperators(scope) : [];
   const unread = expected.filter(({id, active}) => active && !reads.some((read) => read.operatorId === id));
   return [
     ...unread.map((operator) => ({operator})),
-    ...reads.map((read) => ({operator: read.links.reader, readAt: read.occurredAt})),
+    ...reads.map((read) => ({
+      operator: read.links.reader,
+      readAt: read.occurredAt,
+      signature: textOf(read, 'operatorId'),
+    })),
   ];
 }
 

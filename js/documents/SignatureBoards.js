@@ -11,11 +11,11 @@ export function ReadersBoard({readers}) {
   return (
     readers.length > 0 && (
       <Board title={t('documents.reading.readBy')} aside={t('documents.reading.tally', {read, total: readers.length})}>
-        {readers.map(({operator, readAt}) => (
+        {readers.map(({operator, readAt, signature}) => (
           <ItemCard
             key={operator.id}
             icon="account-outline"
-            title={operator.name}
+            title={signature ?? operator.name}
             subtitle={readAt && formatInstant(readAt)}
             tone={readAt ? undefined : 'todo'}
             chip={

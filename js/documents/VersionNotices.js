@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../controls/Banner';
+import {textOf} from '../records/definitions/Describe';
 import {isOpen} from './Versions';
 
 /** What must be known before a version is used or signed. */
@@ -14,7 +15,7 @@ export function VersionNotices({version, files, keptFiles}) {
       {state === 'draft' && returnReason && (
         <Banner
           tone="todo"
-          title={t('documents.notices.returned', {name: version.links.returnedBy.name})}
+          title={t('documents.notices.returned', {name: textOf(version, 'returnedBy')})}
           message={returnReason}
         />
       )}

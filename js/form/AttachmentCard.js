@@ -8,7 +8,8 @@ import {spokenName} from '../controls/Wording';
 import {formatBytes} from '../locale/Formats';
 import {useGo} from '../shell/Go';
 import {useLab} from '../store/LabContext';
-import {colors, space} from '../theme/Theme';
+import {colors} from '../theme/Colors';
+import {space} from '../theme/Theme';
 
 const isPicture = (mime) => /^image\/(jpeg|png|gif|webp)$/.test(mime);
 
@@ -28,7 +29,7 @@ export function useImageUri({path, mime} = {}) {
 }
 
 /** A picture opens full screen, and any other file in the system's viewer. */
-export function AttachmentCard({attachment, onRemove}) {
+export function AttachmentCard({attachment, chip, onRemove}) {
   const {t} = useTranslation();
   const lab = useLab();
   const go = useGo();
@@ -51,6 +52,7 @@ export function AttachmentCard({attachment, onRemove}) {
       }
       title={name}
       subtitle={formatBytes(size)}
+      chip={chip}
       chevron={!onRemove}
       action={onRemove && {icon: 'close', label: t('form.removeAttachment', {name}), onPress: onRemove}}
       onPress={open}

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ItemCard} from '../controls/ItemCard';
 import {formatDay, formatInstant} from '../locale/Formats';
 import {typeOf} from '../records/definitions/Definitions';
-import {chipOf, isEnteredLate, nameOf, nounOf, summaryOf, textOf} from '../records/definitions/Describe';
+import {chipOf, clockMarkOf, isEnteredLate, nameOf, nounOf, summaryOf, textOf} from '../records/definitions/Describe';
 import {useGo} from '../shell/Go';
 import {joinParts, shorten} from '../utilities/Text';
 
@@ -30,6 +30,7 @@ export function RecordCard({record, mixed, within, ...props}) {
           record.withheld ? formatDay(record.day) : formatInstant(record.occurredAt),
           textOf(record, 'operatorId'),
           isEnteredLate(record) && t('form.enteredLater'),
+          clockMarkOf(record),
         )
       }
       chip={chip}

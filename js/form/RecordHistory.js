@@ -1,43 +1,80 @@
+import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Board} from '../controls/Board';
 import {ItemCard} from '../controls/ItemCard';
-import {formatInstant} from '../locale/Formats';
+import {formatDay, formatInstant} from '../locale/Formats';
+import {typeOf} from '../records/definitions/Definitions';
+import {summaryOf} from '../records/definitions/Describe';
+import {
+  aboutOf,
+  actionOf,
+  authorOf,
+  changeLinesOf,
+  clockNoteOf,
+  firstValueLinesOf,
+  reasonOf,
+} from '../records/history/EntryText';
+import {useGo} from '../shell/Go';
 import {useLabQuery} from '../store/LabQuery';
-import {joinParts} from '../utilities/Text';
+import {dayOf} from '../utilities/Dates';
+import {joinParts, shorten} from '../utilities/Text';
+import {AttachmentCard} from './AttachmentCard';
 
 const ICONS = {
   create: 'plus-circle-outline',
-  update: 'history',
   state_change: 'swap-horizontal',
   delete: 'delete-outline',
+  sign: 'file-sign',
+  withdraw: 'undo-variant',
+  restore: 'backup-restore',
+  clock_confirmed: 'clock-check-outline',
 };
 
-/** One audit entry: what was done, by whom and when, with each old and new value. */
-export function HistoryCard({entry, about, onPress}) {
+/** One audit entry: what was done, by whom and when, with each old and new value, after any `lines`. */
+function HistoryCard({entry, about, lines = [], onPress}) {
   const {t} = useTranslation();
-  const blank = t('form.history.blank');
-  const lines = entry.changes.map(({label, from, to}) =>
-    t(from ? 'form.history.changed' : 'form.history.set', {label, from, to: to || blank}),
-  );
+  const isMarked = entry.clockBehind && !entry.isClockConfirmed;
   return (
     <ItemCard
       icon={ICONS[entry.action] ?? 'history'}
-      title={joinParts(t(`form.history.actions.${entry.action}`), about)}
-      subtitle={joinParts(entry.operatorName, formatInstant(entry.at))}
-      caption={[...lines, entry.reason && t('form.history.reason', {reason: entry.reason})].filter(Boolean).join('\n')}
+      title={joinParts(actionOf(entry), about)}
+      subtitle={joinParts(authorOf(entry), entry.withheld ? formatDay(dayOf(entry.at)) : formatInstant(entry.at))}
+      caption={[...lines, ...changeLinesOf(entry), reasonOf(entry), clockNoteOf(entry)].filter(Boolean).join('\n')}
+      chip={isMarked && {tone: 'warning', icon: 'clock-alert-outline', label: t('history.clock.mark')}}
       onPress={onPress}
     />
   );
 }
 
+/** An entry among those of other records. It names its own, and opens it. */
+export function LogCard({entry}) {
+  const {t} = useTranslation();
+  const go = useGo();
+  const {record, at, withheld} = entry;
+  const isOfAnotherDay = record && !withheld && !typeOf(record.type).register && record.day !== dayOf(at);
+  const lines = [
+    isOfAnotherDay && t('history.dated', {when: formatInstant(record.occurredAt)}),
+    record && !withheld && !record.updatedAt && shorten(summaryOf(record), 140),
+  ];
+  // Only the plain record view can show a deleted record.
+  const open = () => (record.deletedAt ? go.to('Record', {id: record.id}) : go.open(record));
+  return <HistoryCard entry={entry} about={aboutOf(entry)} lines={lines} onPress={record && open} />;
+}
+
 export function RecordHistory({record}) {
   const {t} = useTranslation();
   const entries = useLabQuery((lab) => lab.history.ofRecord(record.id), [record.id]);
+  const removed = {tone: 'neutral', icon: 'paperclip-off', label: t('history.removed')};
   return (
     entries?.length > 0 && (
       <Board title={t('form.history.title')}>
         {entries.map((entry) => (
-          <HistoryCard key={entry.seq} entry={entry} />
+          <Fragment key={entry.seq}>
+            <HistoryCard entry={entry} lines={record.updatedAt ? firstValueLinesOf(entry) : []} />
+            {entry.removedFiles?.map((file) => (
+              <AttachmentCard key={file.id} attachment={file} chip={removed} />
+            ))}
+          </Fragment>
         ))}
       </Board>
     )

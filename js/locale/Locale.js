@@ -9,6 +9,7 @@ import equipmentText from './en/equipment.json';
 import errorsText from './en/errors.json';
 import formText from './en/form.json';
 import gapsText from './en/gaps.json';
+import historyText from './en/history.json';
 import importText from './en/import.json';
 import indicatorsText from './en/indicators.json';
 import inspectionText from './en/inspection.json';
@@ -49,6 +50,7 @@ i18n.init({
         errors: errorsText,
         form: formText,
         gaps: gapsText,
+        history: historyText,
         import: importText,
         indicators: indicatorsText,
         inspection: inspectionText,

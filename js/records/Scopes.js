@@ -1,8 +1,8 @@
 import {inTransaction} from '../store/Database';
 import {dayOf} from '../utilities/Dates';
-import {RuleError} from '../utilities/Errors';
 import {allTypes, typesOf} from './definitions/Definitions';
 import {createRecordReader} from './reading/RecordReader';
+import {refuseWrite} from './ReadOnly';
 import {createRecordWriter} from './writing/RecordWriter';
 
 /** Gives `rules(hook, type)`: the subjects' functions of that name for that type. */
@@ -33,6 +33,7 @@ export function createScopes({device, database, store, rules, planners, publishO
       now: now.toISOString(),
       today: dayOf(now),
       operatorId: operatorId ?? operator?.id,
+      holderId: operator?.id,
       newId: () => device.crypto.randomId(),
     };
     scope.records = createRecordReader(scope);
@@ -66,11 +67,6 @@ export function createScopes({device, database, store, rules, planners, publishO
     read: async (work) => work(openScope(database.sql)),
 
     /** One transaction, signed by `operatorId` or the current operator. A `quiet` one refreshes no view. */
-    async write(work, options) {
-      if (readOnly) {
-        throw new RuleError('errors.readOnly');
-      }
-      return database.exclusive((sql) => commit(sql, work, options));
-    },
+    write: readOnly ? refuseWrite : async (work, options) => database.exclusive((sql) => commit(sql, work, options)),
   };
 }

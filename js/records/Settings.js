@@ -79,7 +79,7 @@ export const createSettings = (lab) => ({
     const known = operatorNamed(lab.store.getState().operators, name);
     const operator = await lab.write(async (scope) => {
       const first = await saveOperator(scope, {...known, name, active: true});
-      await saveSettings({...scope, operatorId: first.id}, {department});
+      await saveSettings({...scope, operatorId: first.id, holderId: first.id}, {department});
       return first;
     });
     await Promise.allSettled([lab.device.notifier.requestPermission(), lab.operators.switchTo(operator.id)]);

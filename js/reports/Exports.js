@@ -7,13 +7,43 @@ import {formatDay, formatMonth, formatPeriod} from '../locale/Formats';
 import {typeOf} from '../records/definitions/Definitions';
 import {nameOf} from '../records/definitions/Describe';
 import {armsOf} from '../records/reading/RecordQueries';
+import {useLab} from '../store/LabContext';
 import {useSteadyLabQuery} from '../store/LabQuery';
+import {narrowingOfLog} from './AuditLog';
 import {ExportSheet} from './ExportSheet';
 import {MOST_PDF_ROWS} from './Paging';
 import {PeriodField} from './PeriodField';
 import {historyFilter} from './sheets/DeviceSheet';
 
 const ICONS = {pdf: 'file-pdf-box', csv: 'file-table-outline'};
+
+function FormatField({value, onChange}) {
+  const {t} = useTranslation();
+  const formats = Object.keys(ICONS).map((format) => ({value: format, label: t(`reports.formats.${format}`)}));
+  return (
+    <Field label={t('reports.format')}>
+      <Choices label={t('reports.format')} options={formats} value={value} onChange={onChange} />
+    </Field>
+  );
+}
+
+export function AuditLogExport({filter, onClose}) {
+  const {t} = useTranslation();
+  const lab = useLab();
+  const [period, setPeriod] = useState(filter.period);
+  const [format, setFormat] = useState('csv');
+  return (
+    <ExportSheet
+      icon={ICONS[format]}
+      title={t('settings.audit.title')}
+      subtitle={narrowingOfLog(lab, filter) || t('settings.audit.hint')}
+      make={(reports, job) => reports.auditLog(format, {...filter, period}, job)}
+      onClose={onClose}>
+      <PeriodField value={period} onChange={setPeriod} />
+      <FormatField value={format} onChange={setFormat} />
+    </ExportSheet>
+  );
+}
 
 export function ListExport({title, filter: shown, onClose}) {
   const {t} = useTranslation();
@@ -24,7 +54,6 @@ export function ListExport({title, filter: shown, onClose}) {
   const isLong = count > MOST_PDF_ROWS;
   const size = isLong && shown.query?.trim() ? 'reports.list.moreThan' : 'common.records';
   const refusal = count === 0 ? 'empty' : isLong && format === 'pdf' && 'tooLong';
-  const formats = Object.keys(ICONS).map((value) => ({value, label: t(`reports.formats.${value}`)}));
   return (
     <ExportSheet
       icon={ICONS[format]}
@@ -34,9 +63,7 @@ export function ListExport({title, filter: shown, onClose}) {
       make={(reports, job) => (format === 'pdf' ? reports.pdf('list', list) : reports.csv(list, job))}
       onClose={onClose}>
       <PeriodField value={period} onChange={setPeriod} />
-      <Field label={t('reports.format')}>
-        <Choices label={t('reports.format')} options={formats} value={format} onChange={setFormat} />
-      </Field>
+      <FormatField value={format} onChange={setFormat} />
       {armsOf(shown).some((arm) => typeOf(arm.type).private) && <Banner message={t('reports.list.private')} />}
     </ExportSheet>
   );

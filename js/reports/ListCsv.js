@@ -2,18 +2,19 @@ import {strToU8} from 'fflate';
 import {formatTime} from '../locale/Formats';
 import {t, translateDefinition} from '../locale/Locale';
 import {typeOf} from '../records/definitions/Definitions';
-import {chipOf, isEnteredLate, nounOf, textOf, unitOf} from '../records/definitions/Describe';
+import {chipOf, clockMarkOf, isEnteredLate, nounOf, textOf, unitOf} from '../records/definitions/Describe';
 import {clauseNumber} from '../records/evidence/Clauses';
 import {armsOf} from '../records/reading/RecordQueries';
 import {CSV_BOM, csvLines} from '../utilities/Csv';
 import {dayOf} from '../utilities/Dates';
 import {beginStage} from '../utilities/Jobs';
 import {distinct} from '../utilities/Lists';
+import {joinParts} from '../utilities/Text';
 import {isExported, isExportedFor} from './page/RecordTable';
 import {eachBatch} from './Paging';
 
 // Every spreadsheet reads `2026-03-05 07:30` the same way, whatever its region.
-const sheetTime = (instant) => instant && `${dayOf(instant)} ${formatTime(instant)}`;
+export const sheetTime = (instant) => instant && `${dayOf(instant)} ${formatTime(instant)}`;
 
 // A number stays a number, so its unit goes in the heading or in a column of its own.
 // The section sign keeps clause 7.2 from becoming a date.
@@ -51,7 +52,7 @@ const LEADING = {
 
 const TRAILING = {
   signer: (record) => textOf(record, 'operatorId'),
-  late: unlessWithheld((record) => (isEnteredLate(record) ? record.createdDay : '')),
+  late: unlessWithheld((record) => joinParts(isEnteredLate(record) && record.createdDay, clockMarkOf(record))),
   changed: unlessWithheld((record) => sheetTime(record.updatedAt)),
 };
 
@@ -72,14 +73,19 @@ function layOut(typeIds) {
   };
 }
 
+/** Begins a CSV file. Gives `append(rows)`. */
+export async function startCsv({files}, path, headings) {
+  await files.append(path, strToU8(CSV_BOM + csvLines([headings])));
+  return (rows) => files.append(path, strToU8(csvLines(rows)));
+}
+
 /** Writes what a filter finds to `path`, a batch at a time, so that a list of any length fits in memory. */
 export async function writeListCsv(lab, filter, path, job) {
-  const append = (text) => lab.device.files.append(path, strToU8(text));
   const {headings, rowOf} = layOut(armsOf(filter).map((arm) => arm.type));
   const advance = beginStage(job, 'writing', (await lab.records.count(filter)) || 1);
-  await append(CSV_BOM + csvLines([headings]));
+  const append = await startCsv(lab.device, path, headings);
   await eachBatch(lab, filter, async (records) => {
-    await append(csvLines(records.map(rowOf)));
+    await append(records.map(rowOf));
     advance(records.length);
   });
 }

@@ -3,6 +3,7 @@ import {RuleError} from '../utilities/Errors';
 import {discard, inTurn} from '../utilities/Jobs';
 import {outgoingPath} from '../utilities/Sharing';
 import {safeFileName} from '../utilities/Text';
+import {auditSheet, writeAuditCsv} from './AuditLog';
 import {writeListCsv} from './ListCsv';
 import {planPack} from './pack/Plan';
 import {writePack} from './pack/WritePack';
@@ -30,11 +31,15 @@ export function createReports(lab) {
   const {device} = lab;
   const dated = (title) => `${lab.store.getState().today} ${title}`;
 
-  // Reading as the inspector is what keeps deleted records and private detail out of every export.
-  function source() {
+  function requireOwnPhone() {
     if (lab.store.getState().session.inspecting) {
       throw new RuleError('reports.handedOver');
     }
+  }
+
+  // Reading as the inspector is what keeps deleted records and private detail out of every export.
+  function source() {
+    requireOwnPhone();
     return lab.inspector;
   }
 
@@ -45,6 +50,12 @@ export function createReports(lab) {
       await discard(device.files, path);
       throw error;
     }
+  }
+
+  /** Gives null when a print dialog took the page, which leaves nothing to send. */
+  async function print(page) {
+    const path = outgoingPath(device, dated(page.title), 'pdf');
+    return (await device.printer.toPdf(renderPage(lab, page), path)) ? {path, mime: 'application/pdf'} : null;
   }
 
   const plan = async (choice) => source().read((scope) => planPack(scope, choice));
@@ -58,11 +69,17 @@ export function createReports(lab) {
       return makeFile(path, 'text/csv', () => writeListCsv(source(), filter, path, job));
     },
 
-    /** Prints one of the SHEETS. Gives null when a print dialog took the page, which leaves nothing to send. */
-    async pdf(sheet, params) {
-      const page = await SHEETS[sheet](source(), params);
-      const path = outgoingPath(device, dated(page.title), 'pdf');
-      return (await device.printer.toPdf(renderPage(lab, page), path)) ? {path, mime: 'application/pdf'} : null;
+    /** Prints one of the SHEETS. */
+    pdf: async (sheet, params) => print(await SHEETS[sheet](source(), params)),
+
+    /** The audit log as 'pdf' or 'csv'. The lab's own copy lists its deletions, and Inspection's does not. */
+    async auditLog(format, filter, job) {
+      requireOwnPhone();
+      if (format === 'pdf') {
+        return print(await auditSheet(lab, filter));
+      }
+      const path = outgoingPath(device, dated(t('settings.audit.title')), 'csv');
+      return makeFile(path, 'text/csv', () => writeAuditCsv(lab, filter, path, job));
     },
 
     pack: (choice, job) =>

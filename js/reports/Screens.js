@@ -1,4 +1,4 @@
-import {DeviceExport, ListExport, MonthExport, QcExport, VerticalAuditExport} from './Exports';
+import {AuditLogExport, DeviceExport, ListExport, MonthExport, QcExport, VerticalAuditExport} from './Exports';
 import {exportButtonFor} from './ExportSheet';
 import {PackCard, PackScreen} from './pack/PackScreen';
 
@@ -6,6 +6,7 @@ export const reportsScreens = {
   editors: {EvidencePack: PackScreen},
   parts: [
     {slot: 'list.actions', Part: exportButtonFor(ListExport)},
+    {slot: 'auditLog.actions', Part: exportButtonFor(AuditLogExport)},
     {slot: 'chart.actions', for: 'qc', Part: exportButtonFor(QcExport)},
     {slot: 'chart.actions', for: 'environment', Part: exportButtonFor(MonthExport)},
     {slot: 'device.actions', Part: exportButtonFor(DeviceExport)},

@@ -2,62 +2,76 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Dropdown} from '../controls/Dropdown';
 import {EmptyState} from '../controls/EmptyState';
+import {ItemCard} from '../controls/ItemCard';
+import {SearchBox} from '../controls/SearchBox';
 import {TileRow} from '../controls/TileRow';
 import {PagedList} from '../form/PagedList';
 import {PeriodPicker} from '../form/PeriodPicker';
-import {HistoryCard} from '../form/RecordHistory';
+import {LogCard} from '../form/RecordHistory';
+import {logChoicesOf} from '../records/history/LogFilters';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
+import {Slot} from '../shell/Parts';
+import {useLabState, useReadOnly} from '../store/LabContext';
 import {useLabPages} from '../store/LabQuery';
+
+const drawEntry = (entry) => <LogCard entry={entry} />;
+
+/** The way in from Inspection. */
+export function AuditLogCard() {
+  const {t} = useTranslation();
+  const go = useGo();
+  return (
+    <ItemCard
+      icon="history"
+      title={t('settings.audit.title')}
+      subtitle={t('history.log.inspectionHint')}
+      chevron
+      onPress={() => go.to('AuditLog')}
+    />
+  );
+}
 
 export function AuditLogScreen() {
   const {t} = useTranslation();
-  const go = useGo();
-  const [action, setAction] = useState('');
-  const [period, setPeriod] = useState({});
+  const readOnly = useReadOnly();
+  const operators = useLabState((state) => state.operators);
+  const [filter, setFilter] = useState({operatorId: '', category: '', action: '', period: {}, query: ''});
+  const setter = (key) => (value) => setFilter((now) => ({...now, [key]: value}));
   const pages = useLabPages(
     async (lab, cursor) => {
-      const {entries, next} = await lab.history.page({action, period}, cursor);
+      const {entries, next} = await lab.history.page(filter, cursor);
       return {items: entries, next};
     },
-    [action, period],
-  );
-  const actions = ['create', 'update', 'state_change', 'delete'].map((value) => ({
-    value,
-    label: t(`form.history.actions.${value}`),
-  }));
-
-  // Only the plain record view can show a deleted record.
-  const open = (record) => (record.deletedAt ? go.to('Record', {id: record.id}) : go.open(record));
-
-  const drawEntry = (entry) => (
-    <HistoryCard
-      entry={entry}
-      about={entry.name === entry.noun ? entry.noun : `${entry.noun}: ${entry.name}`}
-      onPress={entry.record && (() => open(entry.record))}
-    />
+    [filter],
   );
 
   return (
     <LabScreen
       title={t('settings.audit.title')}
+      subtitle={readOnly ? t('history.log.withoutDeleted') : undefined}
+      actions={<Slot name="auditLog.actions" filter={filter} />}
       scroll={false}
-      top={
-        <TileRow>
-          <Dropdown
-            label={t('settings.audit.change')}
-            options={[{value: '', label: t('settings.audit.anyChange')}, ...actions]}
-            value={action}
-            onChange={setAction}
-          />
-          <PeriodPicker value={period} onChange={setPeriod} />
-        </TileRow>
-      }>
+      top={<SearchBox value={filter.query} onChangeText={setter('query')} placeholder={t('history.log.search')} />}>
       <PagedList
         pages={pages}
         keyOf={(entry) => String(entry.seq)}
         drawItem={drawEntry}
-        empty={<EmptyState icon="history" title={t('settings.audit.empty')} message={t('settings.audit.emptyHint')} />}
+        header={
+          <TileRow>
+            {Object.entries(logChoicesOf(operators)).map(([key, options]) => (
+              <Dropdown
+                key={key}
+                label={t(`history.log.filters.${key}.label`)}
+                options={[{value: '', label: t(`history.log.filters.${key}.any`)}, ...options]}
+                value={filter[key]}
+                onChange={setter(key)}
+              />
+            ))}
+            <PeriodPicker value={filter.period} onChange={setter('period')} />
+          </TileRow>
+        }
+        empty={<EmptyState icon="history" title={t('settings.audit.empty')} message={t('registration.noMatchHint')} />}
       />
     </LabScreen>
   );

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {FieldsScreen} from '../form/FieldsScreen';
 import {SETTING_FIELDS} from '../records/Settings';
 import {useLab, useLabState} from '../store/LabContext';
-import {AuditLogScreen} from './AuditLogScreen';
+import {AuditLogCard, AuditLogScreen} from './AuditLogScreen';
 import {OperatorScreen, OperatorsScreen} from './OperatorScreens';
 
 function DepartmentScreen() {
@@ -20,10 +20,11 @@ function DepartmentScreen() {
 }
 
 export const settingsScreens = {
+  views: {AuditLog: AuditLogScreen},
   editors: {
     Department: DepartmentScreen,
     Operators: OperatorsScreen,
     Operator: OperatorScreen,
-    AuditLog: AuditLogScreen,
   },
+  parts: [{slot: 'clause', for: '8.4', Part: AuditLogCard}],
 };

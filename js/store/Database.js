@@ -55,6 +55,8 @@ export async function openDatabase(device, path = DATABASE_PATH) {
   try {
     await run('PRAGMA foreign_keys = ON');
     await run('PRAGMA temp_store = MEMORY');
+    // Without this, INSERT OR REPLACE would delete an audit row behind its trigger's back.
+    await run('PRAGMA recursive_triggers = ON');
     await migrate(run);
   } catch (error) {
     await connection.close();

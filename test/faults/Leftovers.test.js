@@ -72,6 +72,8 @@ test('an inspector’s lab gives out no health detail through the audit log or a
   await lab.records.update(id, {note: 'Hepatitis B'});
   await lab.drafts.keep(id, {note: 'Hepatitis C'});
 
-  expect((await lab.inspector.history.page()).entries).toEqual([]);
+  const {entries} = await lab.inspector.history.page({category: 'personnel'});
+  expect(entries).toHaveLength(2);
+  expect(JSON.stringify(entries)).not.toMatch(/Hepatitis|Maya/);
   expect(await lab.inspector.drafts.get(id)).toBeUndefined();
 });

@@ -4,6 +4,7 @@ import {EmptyState} from '../../controls/EmptyState';
 import {ItemCard} from '../../controls/ItemCard';
 import {formatInstant} from '../../locale/Formats';
 import {categoryOf} from '../../records/definitions/Definitions';
+import {textOf} from '../../records/definitions/Describe';
 import {useLabQuery} from '../../store/LabQuery';
 import {joinParts} from '../../utilities/Text';
 import {useUndo} from './Undo';
@@ -19,7 +20,7 @@ function ImportCard({batch}) {
       subtitle={
         undoReason ? `“${undoReason}”` : t('import.history.counts', {added: Number(added), rejected: Number(rejected)})
       }
-      caption={joinParts(formatInstant(batch.occurredAt), batch.links.operatorId.name)}
+      caption={joinParts(formatInstant(batch.occurredAt), textOf(batch, 'operatorId'))}
       chip={undoReason && {tone: 'neutral', icon: 'undo', label: t('import.history.undone')}}
       action={
         !undoReason && {icon: 'undo', label: t('import.undo.named', {file: fileName}), onPress: () => undo(batch)}

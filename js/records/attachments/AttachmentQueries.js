@@ -1,4 +1,5 @@
 import {readMeta, writeMeta} from '../../store/Meta';
+import {LIST} from '../../store/Sql';
 
 // A row holds only its file's name. The folder is named once, so that a restore can switch folders as it commits.
 const FOLDER = 'attachmentFolder';
@@ -7,12 +8,21 @@ export const attachmentFolder = async (scope) => (await readMeta(scope, FOLDER))
 
 export const switchAttachmentFolder = (scope, folder) => writeMeta(scope, FOLDER, folder);
 
+const COLUMNS = `id, file_name AS name, mime, size_bytes AS size, ? || '/' || local_path AS path`;
+
 /** A record's attachments, each `{id, name, mime, size, path}`. */
 export const selectAttachments = async (scope, ownerId) =>
+  scope.sql(`SELECT ${COLUMNS} FROM attachment WHERE owner_id = ? AND removed_at IS NULL ORDER BY rowid`, [
+    await attachmentFolder(scope),
+    ownerId,
+  ]);
+
+/** What edits have taken off these records, each also with its `ownerId` and `removedAt`. */
+export const selectRemovedAttachments = async (scope, ownerIds) =>
   scope.sql(
-    `SELECT id, file_name AS name, mime, size_bytes AS size, ? || '/' || local_path AS path
-    FROM attachment WHERE owner_id = ? AND removed_at IS NULL ORDER BY rowid`,
-    [await attachmentFolder(scope), ownerId],
+    `SELECT ${COLUMNS}, owner_id AS ownerId, removed_at AS removedAt
+    FROM attachment WHERE owner_id IN ${LIST} AND removed_at IS NOT NULL ORDER BY rowid`,
+    [await attachmentFolder(scope), JSON.stringify(ownerIds)],
   );
 
 export const isStoredFile = async ({sql}, localPath) =>

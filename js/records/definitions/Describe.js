@@ -26,6 +26,10 @@ function describeNumber(value, {unit}, record) {
   return unitText ? `${value} ${unitText}` : String(value);
 }
 
+/** An operator under the name that they had then, with the present one beside it if that differs. */
+export const nameThen = ({name}, formerName = name) =>
+  formerName === name ? name : t('history.formerName', {formerName, name});
+
 const describers = {
   text: (value) => String(value),
   number: describeNumber,
@@ -34,7 +38,7 @@ const describers = {
   select: (value, field) =>
     field.multiple ? value.map((option) => optionLabel(field, option)).join(', ') : optionLabel(field, value),
   bool: (value) => t(value ? 'common.yes' : 'common.no'),
-  operator: (value, field, record) => record.links[field.key]?.name ?? '',
+  operator: (value, {key}, {links, formerNames}) => (links[key] ? nameThen(links[key], formerNames?.[key]) : ''),
   link: (value, field, record) => (record.links[field.key] ? targetNameOf(field, record.links[field.key]) : ''),
 };
 
@@ -77,3 +81,5 @@ export function chipOf(record) {
 }
 
 export const isEnteredLate = (record) => record.createdDay > record.day;
+
+export const clockMarkOf = (record) => record.clockBehind && t('history.clock.mark');

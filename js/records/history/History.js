@@ -1,74 +1,51 @@
-import {t, translateDefinition} from '../../locale/Locale';
-import {dayOf} from '../../utilities/Dates';
-import {typeOf} from '../definitions/Definitions';
-import {describeValue, nameOf, nounOf, textOf} from '../definitions/Describe';
-import {selectOperators} from '../operators/OperatorQueries';
-import {OPERATOR_FIELDS} from '../operators/Operators';
-import {SETTING_FIELDS} from '../Settings';
-import {selectAudit} from './AuditQueries';
-import {APPLIES_FROM, firstDayChanged} from './EffectiveDated';
+import {RuleError} from '../../utilities/Errors';
+import {readReason} from '../writing/RecordWriter';
+import {selectAudit, writeAudit} from './AuditQueries';
+import {readClockBehind} from './Clock';
+import {describeEntries} from './Entries';
+import {selectLog} from './LogQueries';
 
 const PAGE_SIZE = 40;
-const PLAIN_FIELDS = {operator: OPERATOR_FIELDS, settings: SETTING_FIELDS};
 
-const changesIn = (fields, diff, describe) =>
-  fields
-    .filter((field) => diff[field.key] && (!field.hidden || field.reported))
-    .map((field) => ({label: translateDefinition(field.label), from: describe(field, 0), to: describe(field, 1)}));
-
-async function recordChanges(scope, record, diff, at) {
-  const sides = [0, 1].map((side) => {
-    const values = Object.fromEntries(Object.entries(diff).map(([key, pair]) => [key, pair[side]]));
-    const {occurredAt, operatorId} = values;
-    return {...record, occurredAt, operatorId, values: {...record.values, ...values}};
-  });
-  await scope.records.link(sides);
-  const changes = changesIn(typeOf(record.type).allFields, diff, (field, side) => textOf(sides[side], field.key));
-  const appliesFrom = diff.periods?.every(Boolean) && firstDayChanged(diff.periods);
-  if (appliesFrom && appliesFrom !== dayOf(at)) {
-    changes.push({
-      label: translateDefinition(APPLIES_FROM.label),
-      from: '',
-      to: describeValue(appliesFrom, APPLIES_FROM),
-    });
+async function readPage(scope, {limit = PAGE_SIZE, ...filter}, beforeSeq) {
+  const rows = await selectLog(scope, {...filter, beforeSeq, limit});
+  // Finding a withheld entry by a person or a word would give that detail away.
+  const isRevealing = filter.operatorId || filter.query?.trim();
+  const entries = (await describeEntries(scope, rows)).filter(
+    (entry) => !(entry.withheld && isRevealing) || (entry.operatorName && !filter.query?.trim()),
+  );
+  const next = rows[limit - 1]?.seq;
+  if (next && entries.length < limit / 2) {
+    const more = await readPage(scope, {...filter, limit}, next);
+    return {entries: [...entries, ...more.entries], next: more.next};
   }
-  if (diff.attachments) {
-    const [from, to] = diff.attachments.map((names) => names.join(', '));
-    changes.push({label: t('form.attachments'), from, to});
-  }
-  return changes;
+  return {entries, next};
 }
 
-async function describeEntry(scope, {diff, ...entry}, record) {
-  const changes = record
-    ? await recordChanges(scope, record, diff, entry.at)
-    : changesIn(PLAIN_FIELDS[entry.entity] ?? [], diff, (field, side) => describeValue(diff[field.key][side], field));
-  return {...entry, changes};
+async function confirmClock(scope, reason) {
+  const wrongTime = await readClockBehind(scope);
+  if (!wrongTime) {
+    throw new RuleError('history.clock.caughtUp');
+  }
+  const diff = {wrongTime: [null, wrongTime]};
+  await writeAudit(scope, {entity: 'clock', action: 'clock_confirmed', diff, reason: readReason(reason)});
+  await scope.sql('UPDATE record SET clock_behind = NULL WHERE clock_behind = ?', [wrongTime]);
 }
 
-/** `lab.history`. An entry is `{action, at, operatorName, reason, changes: [{label, from, to}]}`, newest first. */
+/** `lab.history`. Entries are those of `describeEntries`, newest first. */
 export const createHistory = (lab) => ({
   ofRecord: (id) =>
     lab.read(async (scope) => {
-      const record = await scope.records.get(id, {deleted: true});
-      const rows = record && !record.withheld ? await selectAudit(scope, {entityId: id}) : [];
-      return Promise.all(rows.map((row) => describeEntry(scope, row, record)));
+      const record = await scope.records.get(id, {deleted: true, withoutLinks: true});
+      return record && !record.withheld ? describeEntries(scope, await selectAudit(scope, {entityId: id})) : [];
     }),
 
-  /** A page of the whole audit log, which inspectors are not given. Entries also have `noun`, `name` and `record`. */
-  page: ({action, period} = {}, beforeSeq) =>
-    lab.read(async (scope) => {
-      const rows = scope.readOnly ? [] : await selectAudit(scope, {action, period, beforeSeq, limit: PAGE_SIZE});
-      const ids = rows.map((row) => row.entityId);
-      const records = await scope.records.link(await scope.records.getMany(ids, {deleted: true, withoutLinks: true}));
-      const operators = await selectOperators(scope);
-      const entries = rows.map(async (row) => {
-        const isSubject = ({id}) => id === row.entityId;
-        const record = records.find(isSubject);
-        const noun = record ? nounOf(record) : t(`settings.entities.${row.entity}`);
-        const name = record ? nameOf(record) : (operators.find(isSubject)?.name ?? noun);
-        return {...(await describeEntry(scope, row, record)), noun, name, record};
-      });
-      return {entries: await Promise.all(entries), next: rows[PAGE_SIZE - 1]?.seq};
-    }),
+  /** `{entries, next}` for a filter `{action, category, operatorId, period, query, limit}`. Pass `next` back for more. */
+  page: (filter = {}, beforeSeq) => lab.read((scope) => readPage(scope, filter, beforeSeq)),
+
+  /** The time of an earlier entry that the phone's clock is behind, or null. */
+  clockBehind: () => lab.read(readClockBehind),
+
+  /** Says that the time of that earlier entry was the wrong one. */
+  confirmClock: (reason) => lab.write((scope) => confirmClock(scope, reason)),
 });

@@ -4,15 +4,15 @@ import {typeOf, typesOf} from '../definitions/Definitions';
 import {inForceDuring} from '../evidence/InForceDuring';
 
 const COLUMNS = `seq, id, type, record.occurred_at, day, subject, operator_id, created_at, created_day, updated_at,
-  deleted_at, delete_reason, batch_id`;
+  deleted_at, delete_reason, batch_id, clock_behind`;
 
-// One text column per row crosses from SQLite to JavaScript several times faster than fourteen do.
+// One text column per row crosses from SQLite to JavaScript several times faster than many do.
 const PACKED = `'[' || json_array(${COLUMNS}) || ',' || data || ']' AS packed`;
 
 function recordOf({packed}) {
   const [columns, values] = JSON.parse(packed);
   const [seq, id, type, occurredAt, day, subject, operatorId, createdAt, createdDay, ...rest] = columns;
-  const [updatedAt, deletedAt, deleteReason, batchId] = rest;
+  const [updatedAt, deletedAt, deleteReason, batchId, clockBehind] = rest;
   const {category, kind} = typeOf(type);
   return {
     seq,
@@ -32,6 +32,7 @@ function recordOf({packed}) {
     deletedAt,
     deleteReason,
     batchId,
+    clockBehind,
   };
 }
 

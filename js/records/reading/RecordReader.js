@@ -3,6 +3,7 @@ import {typeOf} from '../definitions/Definitions';
 import {valueOf} from '../definitions/Values';
 import {dayToldBy, lookBackAmong} from '../history/AsItWas';
 import {everyValuesOf} from '../history/EffectiveDated';
+import {findFormerNames, readRenames} from '../history/FormerNames';
 import {selectOperators} from '../operators/OperatorQueries';
 import {searchRecords} from '../search/Search';
 import {armsOf, countRecords, selectByIds, selectLatestPerSubject, selectRecords} from './RecordQueries';
@@ -13,6 +14,7 @@ const REVEALING_FILTERS = ['linkedTo', 'subject', 'state', 'where', 'query'];
 /** `scope.records`: how everything reads records. Linked records are fetched once for each scope. */
 export function createRecordReader(scope) {
   let operators;
+  let renames;
   let targets = new Map();
   let hasPast = false;
 
@@ -47,6 +49,8 @@ export function createRecordReader(scope) {
         record.links[key] = (type === 'link' ? known : operators).get(valueOf(record, key));
       }
     }
+    renames ??= await readRenames(scope);
+    await findFormerNames(scope, renames, unlinked.flat());
     hasPast ||= unlinked.flat().some(({values}) => values.periods?.length > 1);
     if (hasPast) {
       const {recordOn, linksOn} = lookBackAmong(known);
@@ -103,6 +107,7 @@ export function createRecordReader(scope) {
       complete(await selectLatestPerSubject(scope, type, options?.starts), options),
     forget() {
       operators = undefined;
+      renames = undefined;
       targets = new Map();
     },
   };

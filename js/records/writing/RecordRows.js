@@ -2,6 +2,8 @@ import {insertRows, LIST} from '../../store/Sql';
 import {typeOf} from '../definitions/Definitions';
 import {isInactive, keyOf, stateOf, subjectOf} from '../definitions/Values';
 import {filingKeyOf, filingKeysMovedBy} from '../evidence/Filing';
+import {auditCreations, auditDeletions} from '../history/AuditQueries';
+import {behindParam, CLOCK_BEHIND} from '../history/Clock';
 import {holdersOfKeys, lastSeq, TWIN_MARK} from '../reading/RecordQueries';
 import {followRename, noteWords} from '../search/SearchIndex';
 import {searchTextOf} from '../search/SearchText';
@@ -61,16 +63,14 @@ export async function insertRecords(scope, type, records, batchId = null) {
   });
   await insertRows(
     sql,
-    (values) => `INSERT INTO record (created_at, created_day, batch_id, type, seq, id, unique_key, ${CONTENT})
-      SELECT ?, ?, ?, ?, * FROM (${values})`,
+    (
+      values,
+    ) => `INSERT INTO record (clock_behind, created_at, created_day, batch_id, type, seq, id, unique_key, ${CONTENT})
+      SELECT ${CLOCK_BEHIND}, ?, ?, ?, ?, * FROM (${values})`,
     rows,
-    [now, today, batchId, type.id],
+    [behindParam(now), now, today, batchId, type.id],
   );
-  await sql(
-    `INSERT INTO audit (entity, entity_id, action, operator_id, at)
-    SELECT type, id, 'create', ?, created_at FROM record WHERE seq > ?`,
-    [scope.operatorId, last],
-  );
+  await auditCreations(scope, last, type.signOff?.signer);
   await changeLinks(scope, ADD_LINKS, records);
   await noteWords(scope, type.id, words);
 }
@@ -115,11 +115,7 @@ export async function markDeleted(scope, records, reason) {
     reason,
     seqs,
   ]);
-  await scope.sql(
-    `INSERT INTO audit (entity, entity_id, action, operator_id, at, reason)
-    SELECT type, id, 'delete', ?, deleted_at, delete_reason FROM record WHERE seq IN ${LIST}`,
-    [scope.operatorId, seqs],
-  );
+  await auditDeletions(scope, records);
 }
 
 export async function clearIndexes({sql}) {

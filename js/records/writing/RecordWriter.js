@@ -30,7 +30,7 @@ export async function editableRecord(scope, id) {
   return record;
 }
 
-function readReason(reason) {
+export function readReason(reason) {
   const {values, problems} = readFields([{key: 'reason', type: 'text', multiline: true}], {reason});
   if (!values.reason) {
     throw new RuleError(problems.reason?.key ?? 'errors.reasonNeeded', problems.reason?.params);
@@ -93,7 +93,7 @@ export function createRecordWriter(scope) {
     if (Object.keys(diff).length > 0) {
       await updateRecord(scope, before, after);
       await writeAudit(scope, {entity: after.type, entityId: after.id, action, diff, reason});
-      await announce([{before, after}]);
+      await announce([{before, after, diff}]);
     }
     return after;
   }
@@ -139,6 +139,7 @@ export function createRecordWriter(scope) {
     add: async (typeName, input) => (await addMany(typeName, [input]))[0],
     update,
     amend,
+    replace,
     removeMany,
     remove: (id, reason) => removeMany([id], reason),
   };

@@ -1,7 +1,7 @@
 import {formatDay, formatInstant, formatTime} from '../../locale/Formats';
 import {t, translateDefinition} from '../../locale/Locale';
 import {typeOf} from '../../records/definitions/Definitions';
-import {chipOf, isEnteredLate, nounOf, textOf} from '../../records/definitions/Describe';
+import {chipOf, clockMarkOf, isEnteredLate, nounOf, textOf} from '../../records/definitions/Describe';
 import {isShown} from '../../records/definitions/Values';
 import {joinParts} from '../../utilities/Text';
 import {columnsOf} from './Page';
@@ -58,7 +58,7 @@ export function recordTable(records, {within, filesOf} = {}) {
           ...filesOf?.(record),
         },
     {chip: chipOf(record)},
-    {text: textOf(record, 'operatorId')},
+    {text: textOf(record, 'operatorId'), asides: [clockMarkOf(record)]},
   ];
   return {columns: columnsOf({date: 12, record: 20, details: 39, state: 15, signer: 14}), rows: records.map(rowOf)};
 }

@@ -5,7 +5,7 @@ import {figuresOf, rangeText} from '../../environment/Wording';
 import {formatDay, formatInstant, formatMonth, formatTime, formatWeekday} from '../../locale/Formats';
 import {t, translateDefinition} from '../../locale/Locale';
 import {typeOf} from '../../records/definitions/Definitions';
-import {chipOf, isEnteredLate, optionLabel, textOf} from '../../records/definitions/Describe';
+import {chipOf, clockMarkOf, isEnteredLate, optionLabel, textOf} from '../../records/definitions/Describe';
 import {daysOf} from '../../utilities/Dates';
 import {distinct, groupBy} from '../../utilities/Lists';
 import {joinParts} from '../../utilities/Text';
@@ -35,6 +35,7 @@ const readingLine = (reading, unit) =>
     formatTime(reading.occurredAt),
     signersOf([reading]),
     isEnteredLate(reading) && t('reports.month.entered', {day: formatDay(reading.createdDay)}),
+    clockMarkOf(reading),
   );
 
 function slotCell(readings, isMissed, unit) {

@@ -1,0 +1,17 @@
+import {t, translateDefinition} from '../../locale/Locale';
+import {distinct} from '../../utilities/Lists';
+import {allTypes, categoryOf} from '../definitions/Definitions';
+import {PLAIN_ENTITIES} from './LogQueries';
+
+/** The `[{value, label}]` by which the audit log can be narrowed, under each key of its filter. */
+export const logChoicesOf = (operators) => ({
+  operatorId: operators.map(({id, name}) => ({value: id, label: name})),
+  category: [
+    ...distinct(allTypes.map(({id}) => categoryOf(id))).map(({id, title}) => ({
+      value: id,
+      label: translateDefinition(title),
+    })),
+    ...PLAIN_ENTITIES.map((value) => ({value, label: t(`settings.entities.${value}`)})),
+  ].sort((one, other) => one.label.localeCompare(other.label)),
+  action: Object.entries(t('form.history.actions', {returnObjects: true})).map(([value, label]) => ({value, label})),
+});
