@@ -11,6 +11,7 @@ const RULE = [
   'live',
   'guardEdit',
   'guardRemove',
+  'signatures',
   'afterWrite',
   'lastInCycle',
   'hasGone',

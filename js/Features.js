@@ -11,6 +11,8 @@ import {peopleFeature} from './people/Feature';
 import {poctFeature} from './poct/Feature';
 import {qcFeature} from './qc/Feature';
 import {reagentsFeature} from './reagents/Feature';
+import {pinsFeature} from './records/pins/Pins';
+import {privacyFeature} from './records/reading/Showing';
 import {reportsFeature} from './reports/Feature';
 import {safetyFeature} from './safety/Feature';
 import {schedulesFeature} from './schedules/Feature';
@@ -19,6 +21,8 @@ import {verticalAuditFeature} from './verticalAudit/Feature';
 
 /** What plugs into the lab. Schedules come last, so that they see what the other features' rules have done. */
 export const features = [
+  privacyFeature,
+  pinsFeature,
   environmentFeature,
   equipmentFeature,
   reagentsFeature,

@@ -5,6 +5,7 @@ import {createEvidence} from './records/evidence/Evidence';
 import {createHistory} from './records/history/History';
 import {openLabStore} from './records/LabStore';
 import {createOperators} from './records/operators/Operators';
+import {behindPins} from './records/pins/PinGate';
 import {readOnlyParts} from './records/ReadOnly';
 import {createRecords} from './records/Records';
 import {createScopes, indexRules} from './records/Scopes';
@@ -27,9 +28,9 @@ const services = [
 const rules = indexRules(features.flatMap((feature) => feature.rules ?? []));
 const planners = collectPlanners(features);
 
-function assemble(parts, readOnly) {
-  const {device, store, session, refresh} = parts;
-  const lab = {device, store, session, refresh, readOnly, ...createScopes({...parts, rules, planners, readOnly})};
+function assemble(parts, access) {
+  const {device, store, session, refresh, readOnly = false} = parts;
+  const lab = {device, store, session, refresh, readOnly, ...access};
   for (const [name, create] of services) {
     lab[name] = create(lab);
   }
@@ -51,7 +52,10 @@ export async function openLab(device, job) {
   try {
     await database.exclusive((sql) => reindexRecords({sql}, job));
     const parts = {device, database, ...(await openLabStore(device, database))};
-    const lab = Object.assign(assemble(parts, false), {database, inspector: assemble(readOnlyParts(parts), true)});
+    const access = behindPins(parts, createScopes({...parts, rules, planners, readOnly: false}));
+    const limited = {...readOnlyParts({...parts, session: access.session}), readOnly: true};
+    const inspector = assemble(limited, createScopes({...limited, rules, planners}));
+    const lab = Object.assign(assemble(parts, access), {database, inspector});
     lab.inspector.inspector = lab.inspector;
     lab.reindexFeatures = (scope) => reindexFeatures(scope, features);
     if (await isReindexDue(database)) {

@@ -9,6 +9,7 @@ import {InspectionScreen} from './inspection/InspectionScreen';
 import {RegistrationScreen} from './registration/RegistrationScreen';
 import {screens} from './Screens';
 import {FirstRunScreen} from './settings/FirstRunScreen';
+import {usePinPrompts} from './settings/pins/PinPrompt';
 import {SettingsScreen} from './settings/SettingsScreen';
 import {CrashGuard} from './shell/CrashGuard';
 import {useFreshDay} from './shell/FreshDay';
@@ -80,6 +81,7 @@ function Routes() {
 
 export function Navigation({lab}) {
   useFreshDay(lab);
+  usePinPrompts(lab);
   return (
     <LabContext value={lab}>
       <Routes />

@@ -17,6 +17,7 @@ import {typesOf} from './records/definitions/Definitions';
 import {registrationScreens} from './registration/Screens';
 import {reportsScreens} from './reports/Screens';
 import {selfcheckScreens} from './selfcheck/Screens';
+import {pinsScreens} from './settings/pins/Screens';
 import {settingsScreens} from './settings/Screens';
 import {shiftsScreens} from './shifts/Screens';
 import {verticalAuditScreens} from './verticalAudit/Screens';
@@ -28,6 +29,7 @@ const features = [
   registrationScreens,
   inspectionScreens,
   settingsScreens,
+  pinsScreens,
   workbenchScreens,
   shiftsScreens,
   environmentScreens,

@@ -1,5 +1,6 @@
 import {lastNumbers, skipNumbers} from '../nonconformities/Numbering';
 import {selectOperators} from '../records/operators/OperatorQueries';
+import {keepingPins} from '../records/pins/PinQueries';
 import {discard} from '../utilities/Jobs';
 import {copyTables, countEntriesNotIn, databaseSize} from './BackupQueries';
 import {ownAttachmentPaths, runPendingDeletions, setPendingDeletions} from './PendingDeletions';
@@ -31,7 +32,7 @@ async function switchOver(lab, manifest) {
     const toDelete = await ownAttachmentPaths(scope);
     const usedNumbers = await lastNumbers(scope);
     const replaced = await countEntriesNotIn(scope, ALIAS);
-    await copyTables(scope, ALIAS);
+    await keepingPins(scope, () => copyTables(scope, ALIAS));
     const isSameLab = (await selectOperators(scope)).some((restored) =>
       operators.some((own) => own.id === restored.id),
     );

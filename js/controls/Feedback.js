@@ -9,7 +9,8 @@ const FeedbackContext = createContext(null);
  * - `confirm({title, message, confirmLabel, cancelLabel, danger})` resolves to true or false. With an `otherLabel` it has
  *   a third button, which gives `'other'`.
  * - `ask({title, message, label, confirmLabel, danger, initial, onSubmit})` resolves to the text, or null if cancelled.
- * - `attempt(work)` resolves to the work's result, or shows its error and resolves to undefined.
+ * - `open(Dialog, props)` resolves to what the dialog passes to `onAnswer`.
+ * - `attempt(work)` resolves to the work's result, or to undefined after showing any error but the user's own refusal.
  */
 export const useFeedback = () => useContext(FeedbackContext);
 
@@ -33,13 +34,16 @@ export function FeedbackProvider({children}) {
 
     return {
       toast: (text) => setNotice({id: ++lastId, text}),
+      open,
       confirm: (question) => open(ConfirmDialog, question),
       ask: (question) => open(AskDialog, question),
       async attempt(work) {
         try {
           return await work();
         } catch (error) {
-          open(ErrorDialog, {error});
+          if (!error.wasDeclined) {
+            open(ErrorDialog, {error});
+          }
           return undefined;
         }
       },

@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
-import {colors, radius, sizes, space} from '../theme/Theme';
+import {colors} from '../theme/Colors';
+import {radius, sizes, space} from '../theme/Theme';
 import {Icon} from './Icon';
 import {afterKey} from './KeypadKeys';
 import {Text} from './Text';
@@ -16,18 +17,21 @@ const ROWS = [
 const SYMBOLS = {sign: '±', point: '.', clear: 'C'};
 const SHORT_SCREEN = 720;
 
-export function Keypad({value, onChange}) {
+/** Rows of keys. In a row that is short of some, the first is wider. */
+export function Keys({rows, onKey}) {
   const {t} = useTranslation();
   const short = useSafeAreaFrame().height < SHORT_SCREEN;
+  const columns = rows[0].length;
+  const widthOf = (span) => ({width: `${(100 * span) / columns}%`});
   return (
     <View role="group" aria-label={t('controls.keypad')} style={styles.keypad}>
-      {ROWS.map((keys) => (
+      {rows.map((keys) => (
         <View key={keys[0]} style={styles.row}>
-          {keys.map((key) => (
-            <View key={key} style={[styles.cell, key === '0' && styles.wide]}>
+          {keys.map((key, index) => (
+            <View key={key} style={[styles.cell, widthOf(index === 0 ? 1 + columns - keys.length : 1)]}>
               <Touchable
                 label={/\d/.test(key) ? key : t(`controls.keys.${key}`)}
-                onPress={() => onChange(afterKey(value, key))}
+                onPress={() => onKey(key)}
                 style={[styles.key, short && styles.shortKey]}>
                 {key === 'back' ? (
                   <Icon name="backspace-outline" size={24} color={colors.text} />
@@ -45,11 +49,14 @@ export function Keypad({value, onChange}) {
   );
 }
 
+export function Keypad({value, onChange}) {
+  return <Keys rows={ROWS} onKey={(key) => onChange(afterKey(value, key))} />;
+}
+
 const styles = StyleSheet.create({
   keypad: {margin: -space.xs},
   row: {flexDirection: 'row'},
-  cell: {width: '25%', padding: space.xs},
-  wide: {width: '75%'},
+  cell: {padding: space.xs},
   key: {
     height: 60,
     alignItems: 'center',

@@ -1,1 +1,3 @@
-export const clock = {now: () => new Date()};
+/* global performance */
+
+export const clock = {now: () => new Date(), uptime: () => performance.now()};

@@ -123,6 +123,14 @@ export const versionRules = {
 
   live: (scope, version) => version.values.state === 'in_review' && formerAuthorsOf(scope, version),
 
+  signatures: ({values}) => ({
+    author: values.submittedAt,
+    reviewer: values.approvedAt,
+    approver: values.publishedAt,
+    returnedBy: values.returnReason,
+    obsoletedBy: values.obsoletedAt,
+  }),
+
   guardEdit: guardRevision('edit'),
   guardRemove: guardRevision('discard'),
 

@@ -9,6 +9,7 @@ function refuseChange() {
 /** A signature on the version in force: given in person and now, and never changed. */
 const signatureRules = (type, action) => ({
   for: type,
+  signatures: ({occurredAt}) => ({operatorId: occurredAt}),
   guardEdit: refuseChange,
   guardRemove: refuseChange,
   check(scope, {operatorId, occurredAt, links}) {

@@ -72,5 +72,6 @@ export async function sign(scope, action, documentId, reason) {
   const field = {key: 'reason', type: 'text', multiline: true, required: NEEDS_REASON.includes(action)};
   const {values, problems} = readFields([field], {reason});
   refuseProblems(problems);
+  scope.requirePin(scope.operatorId, 'sign');
   await steps[action](scope, version, {versions, reason: values.reason});
 }

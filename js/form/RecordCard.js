@@ -23,7 +23,10 @@ export function RecordCard({record, mixed, within, ...props}) {
     <ItemCard
       icon={mixed ? icon : undefined}
       title={name}
-      subtitle={shorten(joinParts(showsNoun && nounOf(record), summaryOf(record)), 140)}
+      subtitle={shorten(
+        joinParts(showsNoun && nounOf(record), record.withheld ? t('privacy.covered') : summaryOf(record)),
+        140,
+      )}
       caption={
         !register &&
         joinParts(

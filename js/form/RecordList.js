@@ -1,6 +1,8 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Text} from '../controls/Text';
+import {leavesOutCovered} from '../records/reading/Privacy';
+import {armsOf} from '../records/reading/RecordQueries';
 import {useReadOnly} from '../store/LabContext';
 import {useLabPages} from '../store/LabQuery';
 import {PagedList} from './PagedList';
@@ -35,6 +37,11 @@ export function RecordList({filter, mixed, header, empty}) {
       header={
         <>
           {header}
+          {!mixed && armsOf(filter).some((arm) => leavesOutCovered(filter, arm)) && (
+            <Text variant="caption" muted>
+              {t('privacy.leftOut')}
+            </Text>
+          )}
           {pages.correction && pages.items.length > 0 && (
             <Text muted>{t('form.corrected', {query: pages.correction})}</Text>
           )}

@@ -10,6 +10,7 @@ import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
 import {useReadOnly} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
+import {Cover} from './Cover';
 import {RecordButtons} from './RecordActions';
 import {RecordAttachments} from './RecordAttachments';
 import {RecordFacts} from './RecordFacts';
@@ -40,7 +41,6 @@ function RecordBody({record}) {
 /** Route `Record`: `{id}`. */
 export function RecordScreen({route}) {
   const {id} = route.params;
-  const {t} = useTranslation();
   const readOnly = useReadOnly();
   const record = useLabQuery((lab) => lab.records.get(id, {deleted: true}), [id]);
   if (!record) {
@@ -54,12 +54,8 @@ export function RecordScreen({route}) {
     <LabScreen
       title={nameOf(record)}
       subtitle={nameOf(record) === nounOf(record) ? formatDay(record.day) : nounOf(record)}
-      footer={!readOnly && !record.deletedAt && <RecordButtons record={record} />}>
-      {record.withheld ? (
-        <Banner tone="info" title={t('form.withheld.title')} message={t('form.withheld.message')} />
-      ) : (
-        <RecordBody record={record} />
-      )}
+      footer={!readOnly && !record.deletedAt && !record.withheld && <RecordButtons record={record} />}>
+      {record.withheld ? <Cover onShow={(privacy) => privacy.show(id)} /> : <RecordBody record={record} />}
     </LabScreen>
   );
 }

@@ -17,7 +17,9 @@ import jobsText from './en/jobs.json';
 import keypadText from './en/keypad.json';
 import nonconformitiesText from './en/nonconformities.json';
 import peopleText from './en/people.json';
+import pinsText from './en/pins.json';
 import poctText from './en/poct.json';
+import privacyText from './en/privacy.json';
 import problemsText from './en/problems.json';
 import qcText from './en/qc.json';
 import reagentsText from './en/reagents.json';
@@ -58,7 +60,9 @@ i18n.init({
         keypad: keypadText,
         nonconformities: nonconformitiesText,
         people: peopleText,
+        pins: pinsText,
         poct: poctText,
+        privacy: privacyText,
         problems: problemsText,
         qc: qcText,
         reagents: reagentsText,

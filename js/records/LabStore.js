@@ -1,6 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 import {dayOf} from '../utilities/Dates';
 import {selectOperators} from './operators/OperatorQueries';
+import {selectPins} from './pins/PinQueries';
 import {countsByCategory} from './reading/RecordQueries';
 import {settleSettings, stagedSettings} from './Settings';
 
@@ -9,11 +10,15 @@ function currentOperator({operators, session}) {
   return active.find(({id}) => id === session.operatorId) ?? active[0];
 }
 
-const readShared = async (scope) => ({operators: await selectOperators(scope), counts: await countsByCategory(scope)});
+const readShared = async (scope) => ({
+  operators: await selectOperators(scope),
+  pins: await selectPins(scope),
+  counts: await countsByCategory(scope),
+});
 
 /**
- * What all three views share: `{settings, session, operators, operator, counts, today, revision}`. History stays in
- * SQLite, and the screen in view reads its part again whenever `revision` moves.
+ * What all three views share: `{settings, session, operators, operator, pins, counts, today, revision}`. History stays
+ * in SQLite, and the screen in view reads its part again whenever `revision` moves.
  */
 export async function openLabStore({clock, preferences}, database) {
   const load = async (sql) => ({settings: await settleSettings({sql}, preferences), ...(await readShared({sql}))});

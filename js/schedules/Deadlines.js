@@ -29,6 +29,8 @@ function namesOf({record}) {
   return texts.some(Boolean) ? texts : [nameOf(record)];
 }
 
+const entryFor = (record, way) => (way === 'add' ? {add: record.type, prefill: contextOf(record)} : {[way]: record});
+
 // A second record of one thing in a register would be a duplicate, so that is renewed by changing its date.
 const taskOf = (
   {register},
@@ -36,7 +38,7 @@ const taskOf = (
 ) => ({
   title: () => translateDefinition(title),
   names: namesOf,
-  entry: ([{record}]) => (clearedBy === 'add' ? {add: record.type, prefill: contextOf(record)} : {[clearedBy]: record}),
+  entry: ([{record}]) => entryFor(record, record.withheld ? 'open' : clearedBy),
   morningRank,
   expires: expiry,
   isDeadline: true,

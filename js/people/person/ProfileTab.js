@@ -5,6 +5,7 @@ import {EmptyState} from '../../controls/EmptyState';
 import {RecordFacts} from '../../form/RecordFacts';
 import {useGo} from '../../shell/Go';
 import {useReadOnly} from '../../store/LabContext';
+import {HealthBoard} from './HealthBoard';
 import {PersonBoard} from './PersonBoard';
 
 export function ProfileTab({person, profile}) {
@@ -30,7 +31,7 @@ export function ProfileTab({person, profile}) {
       </Board>
       <PersonBoard person={person} of="personnel.appointment" name="appointments" />
       <PersonBoard person={person} of="personnel.declaration" name="declarations" />
-      {!readOnly && <PersonBoard person={person} of="personnel.health" name="health" />}
+      {!readOnly && <HealthBoard person={person} />}
     </>
   );
 }

@@ -30,6 +30,11 @@ function describeNumber(value, {unit}, record) {
 export const nameThen = ({name}, formerName = name) =>
   formerName === name ? name : t('history.formerName', {formerName, name});
 
+function describeOperator(value, {key}, {values, links, formerNames}) {
+  const name = links[key] ? nameThen(links[key], formerNames?.[key]) : '';
+  return values.confirmedByPin?.includes(key) ? t('pins.confirmed', {name}) : name;
+}
+
 const describers = {
   text: (value) => String(value),
   number: describeNumber,
@@ -38,7 +43,7 @@ const describers = {
   select: (value, field) =>
     field.multiple ? value.map((option) => optionLabel(field, option)).join(', ') : optionLabel(field, value),
   bool: (value) => t(value ? 'common.yes' : 'common.no'),
-  operator: (value, {key}, {links, formerNames}) => (links[key] ? nameThen(links[key], formerNames?.[key]) : ''),
+  operator: describeOperator,
   link: (value, field, record) => (record.links[field.key] ? targetNameOf(field, record.links[field.key]) : ''),
 };
 

@@ -84,6 +84,7 @@ function conditionsOf(type, filter) {
     before && ['(occurred_at, seq) < (?, ?)', before.occurredAt, before.seq ?? Number.MAX_SAFE_INTEGER],
     after && ['(occurred_at, seq) > (?, ?)', after.occurredAt, after.seq ?? Number.MAX_SAFE_INTEGER],
     ...(filter.stillStood ?? []),
+    filter.only,
     ...Object.entries(where).map(valueIs),
     ...Object.entries(filter.notOver ?? {}).map(([key, day]) => ['coalesce(data ->> ? >= ?, 1)', key, day ?? null]),
     terms && [holdsAll(terms), ...terms.flat()],

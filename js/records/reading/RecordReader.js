@@ -6,10 +6,10 @@ import {everyValuesOf} from '../history/EffectiveDated';
 import {findFormerNames, readRenames} from '../history/FormerNames';
 import {selectOperators} from '../operators/OperatorQueries';
 import {searchRecords} from '../search/Search';
-import {armsOf, countRecords, selectByIds, selectLatestPerSubject, selectRecords} from './RecordQueries';
+import {cover, discreet} from './Privacy';
+import {countRecords, selectByIds, selectLatestPerSubject, selectRecords} from './RecordQueries';
 
 const PAGE_SIZE = 40;
-const REVEALING_FILTERS = ['linkedTo', 'subject', 'state', 'where', 'query'];
 
 /** `scope.records`: how everything reads records. Linked records are fetched once for each scope. */
 export function createRecordReader(scope) {
@@ -17,17 +17,6 @@ export function createRecordReader(scope) {
   let renames;
   let targets = new Map();
   let hasPast = false;
-
-  const isWithheld = (type) => scope.readOnly && typeOf(type).private;
-
-  const withhold = (record) =>
-    isWithheld(record.type) ? {...record, values: {}, subject: null, operatorId: null, withheld: true} : record;
-
-  // Finding a private record by a person, a word or a state would give that detail away.
-  const discreet = (filter) =>
-    REVEALING_FILTERS.some((key) => filter[key])
-      ? {...filter, arms: armsOf(filter).filter((arm) => !isWithheld(arm.type))}
-      : filter;
 
   /**
    * Fills in `record.links`: the operator or record behind each id, with its own links. An entry's are as they were on
@@ -40,7 +29,7 @@ export function createRecordReader(scope) {
     for (let wave = records; wave.length > 0;) {
       unlinked.push(wave);
       const missing = distinct(wave.flatMap(linkedIds)).filter((id) => !known.has(id));
-      wave = missing.length > 0 ? (await selectByIds(scope, missing)).map(withhold) : [];
+      wave = missing.length > 0 ? await cover(scope, await selectByIds(scope, missing)) : [];
       wave.forEach((target) => known.set(target.id, target));
     }
     for (const record of unlinked.flat()) {
@@ -65,7 +54,7 @@ export function createRecordReader(scope) {
   }
 
   async function complete(rows, {withoutLinks} = {}) {
-    const records = rows.map(withhold);
+    const records = await cover(scope, rows);
     if (withoutLinks || records.length === 0) {
       return records;
     }
@@ -77,7 +66,7 @@ export function createRecordReader(scope) {
     return records;
   }
 
-  const find = async (filter) => complete(await selectRecords(scope, discreet(filter)), filter);
+  const find = async (filter) => complete(await selectRecords(scope, discreet(scope, filter)), filter);
 
   async function getMany(ids, {deleted, withoutLinks} = {}) {
     const rows = await selectByIds(scope, ids);
@@ -86,7 +75,7 @@ export function createRecordReader(scope) {
 
   /** One screenful: `{records, next, correction}`. Pass `next` back as the cursor for more. */
   async function page(filter, cursor) {
-    const paged = {limit: PAGE_SIZE, ...discreet(filter), ...cursor};
+    const paged = {limit: PAGE_SIZE, ...discreet(scope, filter), ...cursor};
     const {rows, terms, correction} = filter.query?.trim()
       ? await searchRecords(scope, paged)
       : {rows: await selectRecords(scope, paged)};
@@ -102,7 +91,7 @@ export function createRecordReader(scope) {
     getMany,
     get: async (id, options) => (await getMany([id], options))[0],
     latest: async (filter) => (await find({...filter, limit: 1}))[0],
-    count: (filter) => countRecords(scope, discreet(filter)),
+    count: (filter) => countRecords(scope, discreet(scope, filter)),
     latestPerSubject: async (type, options) =>
       complete(await selectLatestPerSubject(scope, type, options?.starts), options),
     forget() {

@@ -7,6 +7,7 @@ import {inputOf} from '../definitions/Values';
 import {removeDrafts} from '../Drafts';
 import {writeAudit} from '../history/AuditQueries';
 import {APPLIES_FROM, keepPeriods} from '../history/EffectiveDated';
+import {confirmSignatures} from '../pins/Signatures';
 import {assess, compute, setValues} from './Assess';
 import {diffOf} from './Changes';
 import {insertRecords, markDeleted, updateRecord} from './RecordRows';
@@ -70,6 +71,7 @@ export function createRecordWriter(scope) {
     const records = entries.map((entry) => entry.record);
     if (records.length > 0) {
       records.forEach((record) => keepPeriods(typeOf(typeName), record));
+      records.forEach((record) => confirmSignatures(scope, undefined, record));
       await insertRecords(scope, typeOf(typeName), records, batchId);
       for (const [index, {attachments}] of inputs.entries()) {
         if (attachments?.length > 0) {
@@ -85,6 +87,7 @@ export function createRecordWriter(scope) {
     addAssessed(typeName, await assess(scope, typeOf(typeName), inputs), {inputs});
 
   async function replace(before, after, {action, reason, attachments, dating}) {
+    confirmSignatures(scope, before, after);
     keepPeriods(typeOf(after.type), after, before, {from: scope.today, ...dating});
     const diff = {
       ...diffOf(factsOf(before), factsOf(after)),
