@@ -11,9 +11,11 @@ const MOST_PARTS = 3;
 
 // What it is for, then what was typed. Anyone may be looking at the phone, so a private draft gives only its kind.
 function aboutOf(record, prefill = record.values) {
-  const {name, fields, private: isPrivate} = typeOf(record.type);
+  const {name, fields, fieldsByKey, private: isPrivate} = typeOf(record.type);
   const firstText = fields.filter((field) => field.type === 'text' && field.required).slice(0, 1);
-  const keys = isPrivate ? [] : [...targetKeysOf(record.type, prefill), ...name, ...firstText.map(({key}) => key)];
+  const isTelling = ({type, hidden}) => type === 'link' || !(hidden || type === 'select');
+  const targets = targetKeysOf(record.type, prefill).filter((key) => isTelling(fieldsByKey[key]));
+  const keys = isPrivate ? [] : [...targets, ...name, ...firstText.map(({key}) => key)];
   const texts = distinct(keys.map((key) => textOf(record, key))).filter(Boolean);
   const telling = texts.filter((text) => !texts.some((other) => other.endsWith(` ${text}`)));
   return joinParts(...telling.slice(0, MOST_PARTS).map((text) => shorten(text, LONGEST_PART)));

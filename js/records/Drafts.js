@@ -51,8 +51,9 @@ async function withRecords(scope, drafts) {
 /** The keys of the values that say what a form was opened for: an audit, a device, a person, an area or a month. */
 export function targetKeysOf(typeId, prefill = {}) {
   const {fields, linkFields, subject = []} = typeOf(typeId);
+  const isChosen = (field) => linkFields.includes(field) || (field.type === 'select' && !field.multiple);
   return fields
-    .filter((field) => linkFields.includes(field) || subject.includes(field.key) || field.month)
+    .filter((field) => isChosen(field) || subject.includes(field.key) || field.month || field.hidden)
     .map(({key}) => key)
     .filter((key) => !isBlank(prefill[key]));
 }
@@ -68,7 +69,7 @@ function belongsAt({route, params}, draft) {
   const keys = [params, place.params].flatMap(({prefill}) => targetKeysOf(values.type, prefill));
   return (
     typesOf(params.type).includes(typeOf(values.type)) &&
-    keys.every((key) => [values[key]].flat().includes(params.prefill?.[key]))
+    keys.every((key) => [values[key], place.params.prefill?.[key] ?? []].flat().includes(params.prefill?.[key]))
   );
 }
 
@@ -88,7 +89,7 @@ export function createDrafts(lab) {
     /** Those that were begun in this form, for the same target. */
     at: (place) => select((draft) => belongsAt(place, draft)),
 
-    keep: (key, values, place = {}) =>
+    keep: (key, values, place = {params: {}}) =>
       lab.write(
         ({sql, now, operatorId}) =>
           sql('INSERT OR REPLACE INTO draft (key, data, place, operator_id, saved_at) VALUES (?, ?, ?, ?, ?)', [

@@ -45,7 +45,6 @@ test('a kept revision stays with its document and its author, and its new file r
   await revise(page, 'SOP-001');
   await type(page, 'What changed', 'New limits');
   await tap(page, 'Back');
-  //SHOT leave
   await leaveBy(page, 'Keep draft');
   await expect(page.getByRole('textbox', {name: 'What changed'})).toBeHidden();
 
@@ -53,20 +52,17 @@ test('a kept revision stays with its document and its author, and its new file r
   await expect(page.getByRole('textbox', {name: 'What changed'})).toHaveValue('');
   await revise(page, 'SOP-001');
   await expect(card(page, 'Document version')).toContainText('SOP-001 · Receipt');
-  //SHOT offer
 
   await goHome(page, 'Workbench');
   await expect(shown(page, 'Your unsaved drafts')).toBeVisible();
   await switchOperator(page, 'Jun Tan');
   await expect(shown(page, 'Your unsaved drafts')).toBeHidden();
   await switchOperator(page, 'Maya Okafor');
-  //SHOT board Your unsaved drafts
   await card(page, 'Document version').click();
   await expect(page.getByRole('textbox', {name: 'What changed'})).toHaveValue('New limits');
 
   await phone.chooseFile(pdf('Receipt v4.pdf'), () => tap(page, 'Files'));
   await expect(shown(page, '“SOP-001 Receipt v3.pdf” is replaced.')).toBeVisible();
-  //SHOT replaced Keep it as well
   await save(page);
   await card(page, 'SOP-001 v4').click();
   await expect(shown(page, 'Receipt v4.pdf')).toBeVisible();

@@ -36,6 +36,17 @@ test('a draft of one kind or area is not offered for another', async () => {
   expect(await keysAt(lab, form('safety'))).toEqual(['waste']);
 });
 
+test('a pause of one subject’s cycle, or a morning reading, is not offered for another', async () => {
+  const lab = await openTestLab();
+  const pause = (source) => form('cycle.pause', {recordType: 'safety.waste', source, cycleName: source});
+  const reading = (slot) => form('environment', {slot});
+  await begin(lab, 'pause', pause('bench'));
+  await begin(lab, 'reading', reading('morning'));
+
+  const places = [pause('bench'), pause('store'), reading('morning'), reading('evening')];
+  expect(await Promise.all(places.map((place) => keysAt(lab, place)))).toEqual([['pause'], [], ['reading'], []]);
+});
+
 test('a draft is its author’s alone, and a private one is listed by its kind', async () => {
   const lab = await openTestLab();
   const [maya, jun] = [currentOperator(lab), await lab.operators.save({name: 'Jun Tan'})];
