@@ -8,7 +8,9 @@ import {spokenName} from '../../controls/Wording';
 import {chipOf, nameOf} from '../../records/definitions/Describe';
 import {colors} from '../../theme/Colors';
 import {radius, space} from '../../theme/Theme';
-import {Pin, PIN_SIZE} from './Pin';
+import {pinOf} from './DepartmentMap';
+import {Pin} from './Pin';
+import {PIN_SIZE, pinTouched} from './PinShape';
 import {pinAtPoint, pointOfPin} from './Viewport';
 
 const NAME_WIDTH = 160;
@@ -22,7 +24,7 @@ function Anchor({stage, view, pin, device, isChosen, children}) {
   });
   const naming = useAnimatedStyle(() => ({opacity: isChosen || view.get().zoom >= ZOOM_FOR_NAMES ? 1 : 0}));
   return (
-    <Animated.View style={[styles.anchor, isChosen && styles.inFront, position]}>
+    <Animated.View style={[styles.anchor, position]}>
       {children}
       <Animated.View aria-hidden style={[styles.nameHolder, naming]}>
         <Text variant="caption" numberOfLines={1} style={styles.name}>
@@ -33,14 +35,30 @@ function Anchor({stage, view, pin, device, isChosen, children}) {
   );
 }
 
-export function FixedPin({onPress, onLongPress, ...anchor}) {
-  const {device} = anchor;
+/** `onPress` and `onLongPress` are given whichever of the `pinned` devices the touch was meant for. */
+export function FixedPin({pinned, onPress, onLongPress, ...anchor}) {
+  const {stage, view, pin, device} = anchor;
+  const meant = useRef(null);
+
+  // A press by a keyboard or a screen reader has no place, and means this very pin.
+  function aim({nativeEvent: {locationX, locationY}}) {
+    const tip = pointOfPin(stage, view.get(), pin);
+    const point = {x: tip.x - PIN_SIZE / 2 + locationX, y: tip.y - PIN_SIZE + locationY};
+    meant.current = Number.isNaN(point.x) ? null : pinned[pinTouched(stage, view.get(), pinned.map(pinOf), point)];
+  }
+
+  function follow(action) {
+    action(meant.current ?? device);
+    meant.current = null;
+  }
+
   return (
     <Anchor {...anchor}>
       <Touchable
         label={spokenName(nameOf(device), chipOf(device).label)}
-        onPress={onPress}
-        onLongPress={onLongPress}
+        onPressIn={aim}
+        onPress={() => follow(onPress)}
+        onLongPress={onLongPress && (() => follow(onLongPress))}
         style={styles.target}>
         <Pin device={device} />
       </Touchable>
@@ -82,7 +100,6 @@ export function MovablePin({onMove, ...anchor}) {
 
 const styles = StyleSheet.create({
   anchor: {position: 'absolute', width: PIN_SIZE, height: PIN_SIZE, alignItems: 'center'},
-  inFront: {zIndex: 1},
   target: {borderRadius: radius.card},
   faded: {opacity: 0.35},
   nameHolder: {position: 'absolute', top: PIN_SIZE, width: NAME_WIDTH, alignItems: 'center', pointerEvents: 'none'},

@@ -3,11 +3,8 @@ import Svg, {Path} from 'react-native-svg';
 import {Icon} from '../../controls/Icon';
 import {chipOf} from '../../records/definitions/Describe';
 import {colors, tones} from '../../theme/Colors';
-import {sizes} from '../../theme/Theme';
+import {OUTLINE, PIN_SIZE} from './PinShape';
 
-export const PIN_SIZE = sizes.target;
-
-const OUTLINE = 'M24 47C21 41 10 33 10 23a14 14 0 0 1 28 0c0 10-11 18-14 24z';
 const MARKS = {in_use: 'check-bold', out_of_service: 'exclamation-thick'};
 
 /** A device's status as a map pin, whose tip is the middle of its lower edge. */
@@ -25,6 +22,6 @@ export function Pin({device}) {
 }
 
 const styles = StyleSheet.create({
-  pin: {width: PIN_SIZE, height: PIN_SIZE, alignItems: 'center', justifyContent: 'center'},
+  pin: {width: PIN_SIZE, height: PIN_SIZE, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none'},
   mark: {position: 'absolute'},
 });

@@ -97,7 +97,9 @@ export function PinnedPlan({picture, devices, chosenId, onImport}) {
   const move = (pin) => setDraft({...draft, pin});
   const stop = () => setDraft(null);
   usePreventRemove(Boolean(draft), stop);
-  const pinned = devices.filter((device) => pinOf(device) && device.id !== draft?.device.id);
+  const pinned = devices
+    .filter((device) => pinOf(device) && device.id !== draft?.device.id)
+    .sort((one, other) => (one.id === chosenId) - (other.id === chosenId));
   const OtherPin = draft ? FadedPin : FixedPin;
 
   const frame = draft
@@ -124,8 +126,9 @@ export function PinnedPlan({picture, devices, chosenId, onImport}) {
                 device={device}
                 pin={pinOf(device)}
                 isChosen={!draft && device.id === chosenId}
-                onPress={() => go.open(device)}
-                onLongPress={place && (() => place(device))}
+                pinned={pinned}
+                onPress={go.open}
+                onLongPress={place}
               />
             ))}
             {draft && <MovablePin {...viewport} {...draft} onMove={move} />}
