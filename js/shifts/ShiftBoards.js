@@ -12,6 +12,7 @@ import {useGo} from '../shell/Go';
 import {useLabState, useToday} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
 import {joinParts, shorten} from '../utilities/Text';
+import {latestHandover} from './Handovers';
 
 const MOST_ENTRIES = 20;
 const LONGEST_ENTRY = 200;
@@ -42,7 +43,7 @@ function ShiftBoard({type, aside, records, drawText}) {
 export function HandoverBoard() {
   const {t} = useTranslation();
   const today = useToday();
-  const records = useLabQuery((lab) => lab.records.find({of: 'handover', limit: 1}));
+  const records = useLabQuery(async (lab) => [await lab.read(latestHandover)].filter(Boolean));
   const latest = records?.[0];
 
   function drawText(handover) {
@@ -55,7 +56,9 @@ export function HandoverBoard() {
     );
   }
 
-  const when = latest && joinParts(formatRecentDay(latest.day, today), formatTime(latest.occurredAt));
+  const shift = latest?.values.shiftDate;
+  const when =
+    latest && joinParts(formatRecentDay(shift, today), latest.day === shift && formatTime(latest.occurredAt));
   return <ShiftBoard type="handover" aside={when} records={records} drawText={drawText} />;
 }
 
