@@ -5,6 +5,15 @@ import {datedPeriods} from './003-Periods';
 import {draftPlaces} from './004-DraftPlaces';
 import {auditLog} from './005-AuditLog';
 import {pins} from './006-Pins';
+import {dailyWork} from './007-DailyWork';
 
 /** Each migration is a list of single statements. A database's `user_version` is how many it has had. */
-export const migrations = [[...recordTables, ...scheduleTables], filingKeys, datedPeriods, draftPlaces, auditLog, pins];
+export const migrations = [
+  [...recordTables, ...scheduleTables],
+  filingKeys,
+  datedPeriods,
+  draftPlaces,
+  auditLog,
+  pins,
+  dailyWork,
+];

@@ -13,17 +13,17 @@ import {slotNameOf} from './Slots';
 export function BetweenRounds({onStartEarly}) {
   const {t} = useTranslation();
   const go = useGo();
-  const {later = [], passed = []} = useLabQuery((lab) => lab.environment.pending()) ?? {};
+  const {later = [], passed = [], tonight = []} = useLabQuery((lab) => lab.environment.pending()) ?? {};
   return (
     <>
       <EmptyState
-        compact={later.length + passed.length > 0}
+        compact={later.length + tonight.length + passed.length > 0}
         icon="thermometer-check"
         title={t('environment.round.nothingNow')}
         message={t('environment.round.recheckHint')}
         action={{label: t('environment.round.recheck'), onPress: () => go.add('environment')}}
       />
-      {later.length > 0 && (
+      {later.length + tonight.length > 0 && (
         <Board title={t('environment.round.later')}>
           {[...groupBy(later, (item) => item.part)].map(([slot, items]) => (
             <ItemCard
@@ -36,6 +36,13 @@ export function BetweenRounds({onStartEarly}) {
               onPress={() => onStartEarly(slot)}
             />
           ))}
+          {tonight.length > 0 && (
+            <ItemCard
+              icon="weather-night"
+              title={slotNameOf(tonight[0])}
+              subtitle={t('environment.round.tonight', {count: tonight.length})}
+            />
+          )}
         </Board>
       )}
       {passed.length > 0 && (

@@ -1,8 +1,9 @@
 import {valuesOn} from '../records/history/EffectiveDated';
-import {monthOf} from '../utilities/Dates';
+import {addDays, monthOf, startOfMonth} from '../utilities/Dates';
 import {runsOf} from '../utilities/Lists';
 import {excessOf, isOutOfRange} from './Judgement';
 import {missedReadings} from './Missed';
+import {countedDayOf} from './Slots';
 
 const furtherOut = (a, b) => (excessOf(b.values).gt(excessOf(a.values)) ? b : a);
 
@@ -26,13 +27,14 @@ export async function environmentChartData(scope, limitId, month) {
   }
   const period = monthOf(month);
   const {min, max} = valuesOn(limit, period.to);
-  const readings = await scope.records.find({
+  const nearby = await scope.records.find({
     of: 'environment',
     subject: limitId,
-    period,
+    period: {...period, to: addDays(period.to, 1)},
     oldestFirst: true,
     withoutLinks: true,
   });
+  const readings = nearby.filter((reading) => startOfMonth(countedDayOf(reading)) === period.from);
   return {
     limit,
     period,

@@ -1,9 +1,9 @@
 import {formatShortDay} from '../locale/Formats';
 import {stateOf} from '../records/definitions/Values';
-import {daysBetween, daysOf, NOON} from '../utilities/Dates';
+import {daysBetween, daysOf, hourOf, NOON} from '../utilities/Dates';
 import {distinct} from '../utilities/Lists';
 import {worstOf} from './Judgement';
-import {hourOf, USUAL_HOURS} from './Slots';
+import {USUAL_HOURS} from './Slots';
 
 const DAYS_PER_TICK = 7;
 
@@ -16,7 +16,8 @@ export function environmentChartSpec({period, readings, ranges, missed}, markedI
   const gaps = missed.map(({day, slot}) => xOf(day, USUAL_HOURS[slot] ?? NOON));
   const points = readings.map((reading) => ({
     id: reading.id,
-    x: xOf(reading.day, hourOf(reading.occurredAt)),
+    // The month's last night can be read after its last midnight.
+    x: Math.min(days.length, xOf(reading.day, hourOf(reading.occurredAt))),
     y: worstOf(reading.values),
     tone: stateOf(reading).tone,
     marked: reading.id === markedId,

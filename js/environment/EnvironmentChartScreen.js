@@ -15,6 +15,7 @@ import {useSteadyLabQuery} from '../store/LabQuery';
 import {earliest, startOfMonth} from '../utilities/Dates';
 import {MonthChart} from './MonthChart';
 import {MonthStepper} from './MonthStepper';
+import {countedDayOf} from './Slots';
 import {rangeText} from './Wording';
 
 const optionOf = (limit) => ({
@@ -46,7 +47,7 @@ export function EnvironmentChartScreen({route: {params}}) {
     });
     return {
       limits: all,
-      since: earliest(shown.day, oldest?.day),
+      since: earliest(shown.day, oldest && countedDayOf(oldest)),
       chart: await lab.environment.chart(shown.id, month ?? shown.values.endedOn ?? today),
     };
   }

@@ -5,6 +5,7 @@ import {useGo} from '../shell/Go';
 import {LinkCard} from '../shell/LinkCard';
 import {useLabState} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
+import {countedDayOf} from './Slots';
 import {rangeText} from './Wording';
 
 const useHasLimits = () => useLabState((state) => state.counts.env_limit > 0);
@@ -21,7 +22,7 @@ export function ChartLink({record}) {
         title={t('environment.chart.title')}
         subtitle={t('environment.chart.hint')}
         to="EnvironmentChart"
-        params={limit ? {limitId: limit, month: record.day} : {limitId: record?.id}}
+        params={limit ? {limitId: limit, month: countedDayOf(record)} : {limitId: record?.id}}
       />
     )
   );

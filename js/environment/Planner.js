@@ -8,7 +8,7 @@ import {everyId, ownId} from '../schedules/Tracks';
 import {addDays, latest} from '../utilities/Dates';
 import {distinct} from '../utilities/Lists';
 import {joinParts, listOf} from '../utilities/Text';
-import {slotNameOf, slotSince, slotsOf, USUAL_HOURS} from './Slots';
+import {cameTooLate, countedDayOf, nightEndOf, slotNameOf, slotSince, slotsOf, USUAL_HOURS} from './Slots';
 
 const type = 'environment';
 
@@ -46,10 +46,13 @@ export const readings = {
     const lastReadings = await latestLinked(scope, type, wanted, 'slot');
     const cycle = await readCycle(scope, type);
     return slots.map(({limit, slot, since}, index) => {
-      const done = lastReadings[index];
-      const next = latest(since, done && addDays(done.day, 1));
-      const dueDate = firstOpenDay(next, cycle.pausesOf(limit.id), limit);
-      return {track: limit.id, sourceType: 'reading', part: slot, type, record: limit, dueDate, done};
+      const last = lastReadings[index];
+      const done = last && {...last, day: countedDayOf(last)};
+      const next = latest(cameTooLate(limit, slot, since) ? addDays(since, 1) : since, done && addDays(done.day, 1));
+      const pauses = cycle.pausesOf(limit.id);
+      const dueDate = firstOpenDay(next, pauses, limit);
+      const daily = {pauses, source: limit, endsAt: slot === 'night' ? nightEndOf(limit.values.slots) : undefined};
+      return {track: limit.id, sourceType: 'reading', part: slot, type, record: limit, dueDate, done, daily};
     });
   },
 };

@@ -3,8 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {Chip} from '../controls/Chip';
 import {KeypadScreen} from '../form/keypad/KeypadScreen';
 import {chipOf, textOf} from '../records/definitions/Describe';
+import {useToday} from '../store/LabContext';
 import {BetweenRounds} from './BetweenRounds';
 import {excessOf} from './Judgement';
+import {slotInRound} from './Round';
 import {slotNameOf} from './Slots';
 import {rangeText} from './Wording';
 
@@ -16,38 +18,43 @@ function Verdict({record}) {
   return <Chip tone={chip.tone} label={excess.gt(0) ? outBy : chip.label} />;
 }
 
-function stepOf(item) {
+function stepOf(item, early) {
   const {location, min, max, unit} = item.record.values;
   return {
     name: location,
     detail: textOf(item.record, 'parameter'),
-    occasion: slotNameOf(item),
     expected: rangeText(min, max, unit),
     unit,
-    input: {limit: item.record.id, slot: item.part},
+    input: {limit: item.record.id},
+    at(instant) {
+      const slot = slotInRound(item.record, instant, early);
+      return {occasion: slotNameOf({part: slot}), input: {limit: item.record.id, slot}};
+    },
   };
 }
 
 /** Route `Round`: every reading that is pending at this time of day. */
 export function RoundScreen() {
   const {t} = useTranslation();
-  const [earlySlot, setEarlySlot] = useState();
+  const day = useToday();
+  const [early, setEarly] = useState();
 
   async function loadSteps(lab) {
     const {now, later} = await lab.environment.pending();
-    return [...now, ...later.filter((item) => item.part === earlySlot)].map(stepOf);
+    const takenEarly = later.filter((item) => item.part === early?.slot);
+    return [...now.map((item) => stepOf(item)), ...takenEarly.map((item) => stepOf(item, early))];
   }
 
   return (
     <KeypadScreen
-      key={earlySlot}
+      key={early?.slot}
       title={t('environment.round.title')}
       type="environment"
       noteKey="correctiveNote"
       Verdict={Verdict}
       loadSteps={loadSteps}
       save={(lab, input) => lab.records.add('environment', input)}
-      empty={<BetweenRounds onStartEarly={setEarlySlot} />}
+      empty={<BetweenRounds onStartEarly={(slot) => setEarly({slot, day})} />}
     />
   );
 }

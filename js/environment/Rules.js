@@ -1,6 +1,6 @@
 import {acceptanceLimitsOf, keepsOriginalLimits, refuseAfterEnd} from '../records/history/AcceptanceLimits';
 import {judgementOf} from './Judgement';
-import {slotAt} from './Slots';
+import {lateSlotsAfter, slotAt} from './Slots';
 
 const slotByTime = (reading) => slotAt(acceptanceLimitsOf(reading, 'limit').slots, reading.occurredAt);
 
@@ -31,6 +31,8 @@ export const readingRules = {
 
 export const limitRules = {
   for: 'env_limit',
+
+  derive: (scope, limit, previous) => previous && {lateSlots: lateSlotsAfter(scope, limit, previous)},
 
   async check({records}, {id, values}, previous) {
     const isRelabelled = previous && previous.values.parameter !== values.parameter;

@@ -7,10 +7,11 @@ export async function readCycle(scope, type) {
   const ofKind = (kind) => changes.filter((change) => change.kind === kind);
   const pauses = ofKind('pause').map(({id, values, createdDay}) => ({id, ...values, decidedOn: createdDay}));
   // By order of entry, which holds even if the clock was put back.
-  const [length] = ofKind('length').sort((one, other) => other.seq - one.seq);
-  const days = length?.values.days ?? typeOf(type).cycleDays;
+  const lengths = ofKind('length').sort((one, other) => other.seq - one.seq);
+  const daysOf = (length) => (length ? Number(length.values.days) : typeOf(type).cycleDays);
   return {
-    days: days && Number(days),
+    days: daysOf(lengths[0]),
+    daysOn: (day) => daysOf(lengths.find((length) => length.day <= day)),
     pauses,
     pausesOf: (sourceId) => pauses.filter(({source}) => !source || source === sourceId),
 

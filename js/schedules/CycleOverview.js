@@ -10,7 +10,7 @@ import {subjectNameOf} from './Tasks';
 
 function sourceNameOf(item) {
   const source = [item.record, ...Object.values(item.record.links)].find((record) => record?.id === item.sourceId);
-  return source ? nameOf(source) : subjectNameOf(item);
+  return source ? nameOf(source) : subjectNameOf({...item, part: ''});
 }
 
 /** Every cycle as `{type, days, isPaused, pauses, sources}`, with the pauses that have not yet ended. */

@@ -1,3 +1,4 @@
+import {formatMonth} from '../locale/Formats';
 import {translateDefinition} from '../locale/Locale';
 import {allTypes, typeOf} from '../records/definitions/Definitions';
 import {addDays} from '../utilities/Dates';
@@ -5,13 +6,35 @@ import {distinct} from '../utilities/Lists';
 import {firstOpenDay} from './Calendar';
 import {readCycle} from './CycleChanges';
 import {isDormant} from './Dormancy';
+import {isMonthly, owedMonths} from './Months';
 import {contextOf, textsOf} from './Tasks';
 import {bySubject, filterOfTrack, subjectTrack} from './Tracks';
 
+const setUpOf = ({records}, {of, subject}) => typeOf(of).cycleFromSetUp && records.get(subject, {withoutLinks: true});
+
 async function lastLogged(scope, filter) {
-  const record = await scope.records.latest(filter);
-  const awaitsFirst = !record && typeOf(filter.of).cycleFromSetUp;
-  return {record: awaitsFirst ? await scope.records.get(filter.subject, {withoutLinks: true}) : record, done: record};
+  const done = await scope.records.latest(filter);
+  return {record: done ?? (await setUpOf(scope, filter)), done};
+}
+
+/** `[{record, dueDate, done, part}]`, before any pause. */
+async function owedOn(scope, track, cycle) {
+  const filter = filterOfTrack(track);
+  const {record, done} = await (scope.rules('lastInCycle', filter.of)[0] ?? lastLogged)(scope, filter);
+  if (!record || cycle.hasEnded(track, record) || (await isDormant(scope, record))) {
+    return [];
+  }
+  if (!done || !isMonthly(typeOf(filter.of), cycle)) {
+    return [{record, done, dueDate: addDays((done ?? record).day, cycle.days)}];
+  }
+  const isOfThisRun = (one) => one && !cycle.hasEnded(track, one);
+  const [setUp] = [await setUpOf(scope, filter)].filter(isOfThisRun);
+  const owed = owedMonths((await scope.records.find(filter)).filter(isOfThisRun), setUp, cycle, cycle.pausesOf(track));
+  return owed.map(({month, ...plan}, index) => ({
+    ...plan,
+    part: month,
+    ...(index === owed.length - 1 && {record, done}),
+  }));
 }
 
 const types = allTypes.filter((type) => type.cycleDays);
@@ -29,10 +52,16 @@ const isFirst = ({record, type}) => record.type !== type;
 
 const task = {
   title: ({type}) => translateDefinition(typeOf(type).noun),
-  names: (item) => textsOf(item.record, typeOf(item.record.type)[isFirst(item) ? 'name' : 'subject']),
+  names: (item) => [
+    ...textsOf(item.record, typeOf(item.record.type)[isFirst(item) ? 'name' : 'subject']),
+    item.part && formatMonth(item.part),
+  ],
   entry: ([item]) => ({
     add: item.type,
-    prefill: isFirst(item) ? {[typeOf(item.type).subject[0]]: item.record.id} : contextOf(item.record),
+    prefill: {
+      ...(isFirst(item) ? {[typeOf(item.type).subject[0]]: item.record.id} : contextOf(item.record)),
+      ...(item.part && {month: item.part}),
+    },
   }),
 };
 
@@ -53,13 +82,12 @@ export const cyclePlanner = {
     const cycleOf = {};
     const plans = [];
     for (const track of tracks) {
-      const filter = filterOfTrack(track);
-      const type = filter.of;
+      const type = filterOfTrack(track).of;
       const cycle = (cycleOf[type] ??= await readCycle(scope, type));
-      const {record, done} = await (scope.rules('lastInCycle', type)[0] ?? lastLogged)(scope, filter);
-      if (record && !cycle.hasEnded(track, record) && !(await isDormant(scope, record))) {
-        const dueDate = firstOpenDay(addDays((done ?? record).day, cycle.days), cycle.pausesOf(track));
-        plans.push({track, sourceType: 'record_cycle', type, record, dueDate, done});
+      const pauses = cycle.pausesOf(track);
+      const shared = {track, sourceType: 'record_cycle', type, daily: cycle.days === 1 && {pauses}};
+      for (const owed of await owedOn(scope, track, cycle)) {
+        plans.push({...shared, ...owed, dueDate: firstOpenDay(owed.dueDate, pauses)});
       }
     }
     return plans;

@@ -1,44 +1,60 @@
 import {formatShortDay} from '../locale/Formats';
 import {t} from '../locale/Locale';
 import {typeOf} from '../records/definitions/Definitions';
-import {addDays, atLocalTime} from '../utilities/Dates';
-import {groupBy} from '../utilities/Lists';
+import {addDays, atLocalTime, daysOf} from '../utilities/Dates';
+import {ascending, distinct, groupBy} from '../utilities/Lists';
+import {scheduleAt} from './DailyWork';
 import {itemsOf} from './Items';
-import {subjectNameOf, titleOf} from './Tasks';
+import {morningRankOf, subjectNameOf, titleOf} from './Tasks';
 
 const HOUR = 9;
 
 // Android keeps no more than 50 reminders, so each day has one, which names everything.
 const MOST_DAYS = 50;
+// Daily work leaves the other places to dates that lie further off.
+const DAYS_OF_DAILY_WORK = 30;
 const MOST_NAMED = 3;
 
-/** The nearest days that have a reminder still to come, each as `{id, fireAt, due, coming}` with its schedule rows. */
-export function digestsOf(rows, {now, settings: {leadDays}}) {
+/**
+ * The nearest days that have a reminder still to come, each as `{id, fireAt, due, coming, overdue}` with its schedule
+ * rows, as they will stand if nothing is entered until then.
+ */
+export function digestsOf(openRows, {now, today, settings: {leadDays}}) {
+  // In an order that entering the day's work does not alter, so that the later days' reminders need no setting again.
+  const rows = [...openRows].sort((a, b) => ascending(a.id, b.id));
   const dueOn = groupBy(rows, (row) => row.dueDate);
-  const days = new Set([...dueOn.keys()].flatMap((day) => [day, addDays(day, -leadDays)]));
+  const days = new Set([
+    ...[...dueOn.keys()].flatMap((day) => [day, addDays(day, -leadDays)]),
+    ...daysOf({from: today, to: addDays(today, DAYS_OF_DAILY_WORK)}),
+  ]);
 
   // On the day that a weekly task was done, nobody needs telling that it is due in a week.
   const comingOn = (day) =>
     (leadDays > 0 && dueOn.get(addDays(day, leadDays))?.filter((row) => row.doneOn !== day)) || [];
-  return [...days]
-    .sort()
-    .map((day) => ({
-      id: `due-${day}`,
-      fireAt: atLocalTime(day, HOUR).getTime(),
-      due: dueOn.get(day) ?? [],
-      coming: comingOn(day),
-    }))
-    .filter(({fireAt, due, coming}) => fireAt > new Date(now) && due.length + coming.length > 0)
-    .slice(0, MOST_DAYS);
+
+  const digests = [];
+  for (const day of [...days].sort()) {
+    const time = atLocalTime(day, HOUR);
+    if (time > new Date(now) && digests.length < MOST_DAYS) {
+      const {dueDay, isOverdue} = scheduleAt(time);
+      const [due, coming] = [rows.filter(dueDay), comingOn(day)];
+      if (due.length + coming.length > 0) {
+        digests.push({id: `due-${day}`, fireAt: time.getTime(), due, coming, overdue: rows.filter(isOverdue)});
+      }
+    }
+  }
+  return digests;
 }
 
 // A notification shows on the lock screen, so a private record's subject is never named.
-const tasksOf = (rows) =>
-  [...groupBy(rows, titleOf)].map(([title, alike]) => ({
-    title,
-    count: alike.length,
-    named: alike.filter((row) => !typeOf(row.type).private).slice(0, MOST_NAMED),
-  }));
+const tasksOf = (rows, titles) =>
+  [...groupBy(rows, (row) => titles.get(row))]
+    .sort(([, [one]], [, [other]]) => morningRankOf(one) - morningRankOf(other))
+    .map(([title, alike]) => ({
+      title,
+      count: alike.length,
+      named: alike.filter((row) => !typeOf(row.type).private).slice(0, MOST_NAMED),
+    }));
 
 function lineOf({title, count, named}, namesById) {
   const names = named.map(({id}) => namesById.get(id)).filter(Boolean);
@@ -55,6 +71,9 @@ function lineOf({title, count, named}, namesById) {
 
 /** Digests as the notifier takes them: `{id, fireAt, title, body}`. */
 export async function wordDigests(scope, digests) {
+  const titles = new Map(
+    distinct(digests.flatMap(({due, coming}) => [...due, ...coming])).map((row) => [row, titleOf(row)]),
+  );
   const sectionsOf = (digest) =>
     ['due', 'coming']
       .filter((name) => digest[name].length > 0)
@@ -63,19 +82,24 @@ export async function wordDigests(scope, digests) {
           total: digest[name].length,
           day: formatShortDay(digest[name][0].dueDate),
         }),
-        tasks: tasksOf(digest[name]),
+        tasks: tasksOf(digest[name], titles),
       }));
   const sections = digests.map(sectionsOf);
   const named = await itemsOf(
     scope,
-    sections.flat().flatMap(({tasks}) => tasks.flatMap((task) => task.named)),
+    distinct(sections.flat().flatMap(({tasks}) => tasks.flatMap((task) => task.named))),
   );
   const namesById = new Map(named.map((item) => [item.id, subjectNameOf(item)]));
 
-  return digests.map(({id, fireAt}, index) => {
+  return digests.map(({id, fireAt, overdue}, index) => {
     const parts = sections[index];
     const linesOf = ({heading, tasks}) =>
       [parts.length > 1 ? heading : [], tasks.map((task) => lineOf(task, namesById))].flat();
-    return {id, fireAt, title: parts.map((part) => part.heading).join(', '), body: parts.flatMap(linesOf).join('\n')};
+    const late = overdue.length > 0 ? t('schedules.reminder.overdue', {total: overdue.length}) : [];
+    const title = parts
+      .map((part) => part.heading)
+      .concat(late)
+      .join(', ');
+    return {id, fireAt, title, body: parts.flatMap(linesOf).join('\n')};
   });
 }

@@ -2,12 +2,15 @@ import {daysOf, earliest, instantBoundsOf, latest} from '../utilities/Dates';
 import {groupBy} from '../utilities/Lists';
 import {readCycle} from './CycleChanges';
 
-/** The `{day, slot}` pairs in which a subject has a record. */
+/** Each `{day, slot}` in which a subject has a record, with the `times` of its first and last. */
 async function selectEntered({sql}, type, subject, period) {
   const [{pairs}] = await sql(
-    `SELECT json_group_array(DISTINCT json_object('day', day, 'slot', data -> 'slot')) AS pairs
-    FROM record INDEXED BY record_by_subject
-    WHERE type = ? AND deleted_at IS NULL AND subject = ? AND occurred_at BETWEEN ? AND ?`,
+    `SELECT json_group_array(json(pair)) AS pairs FROM (
+      SELECT json_object('day', day, 'slot', data ->> 'slot', 'times', json_array(min(occurred_at), max(occurred_at))) AS pair
+      FROM record INDEXED BY record_by_subject
+      WHERE type = ? AND deleted_at IS NULL AND subject = ? AND occurred_at BETWEEN ? AND ?
+      GROUP BY day, data ->> 'slot'
+    )`,
     [type, subject, ...instantBoundsOf(period)],
   );
   return JSON.parse(pairs);

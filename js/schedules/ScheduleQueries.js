@@ -4,13 +4,13 @@ const ID = "planner || ' ' || track || ' ' || source_type || ' ' || part";
 
 const COLUMNS = `${ID} AS id, planner, source_type AS sourceType,
   source_id AS sourceId, part, type, record_id AS recordId, due_date AS dueDate, done_on AS doneOn, done_at AS doneAt,
-  notification_id AS notificationId`;
+  notification_id AS notificationId, daily`;
 
 const listOf = (wanted) => JSON.stringify([wanted].flat());
 
 async function selectRows({sql, planners}, clauses, params) {
   const rows = await sql(`SELECT ${COLUMNS} FROM schedule ${clauses}`, params);
-  return rows.map((row) => ({...row, task: planners[row.planner].taskOf(row)}));
+  return rows.map((row) => ({...row, daily: JSON.parse(row.daily), task: planners[row.planner].taskOf(row)}));
 }
 
 export function selectOpen(scope, {sourceType, sourceId, type, from, to}) {
@@ -29,23 +29,34 @@ export function selectOpen(scope, {sourceType, sourceId, type, from, to}) {
   );
 }
 
-export const selectDone = (scope, day) => selectRows(scope, `INDEXED BY schedule_by_done WHERE done_on = ?`, [day]);
+export const selectDone = (scope, {from, to}) =>
+  selectRows(scope, `INDEXED BY schedule_by_done WHERE done_on BETWEEN ? AND ?`, [from, to]);
 
 /** Every row of these planners, whether it has an open date or is paused. */
 export const selectPlanned = (scope, planners) => selectRows(scope, `WHERE planner IN ${LIST}`, [listOf(planners)]);
 
 export const clearSchedules = ({sql}) => sql('DELETE FROM schedule');
 
-/** A plan is `{track, sourceType, sourceId, part, type, record, dueDate, done}`, and `done` is `{day, occurredAt}`. */
+const dailyText = ({pauses, source, endsAt}, dueDate) =>
+  JSON.stringify({
+    closedDays: source?.values.closedDays,
+    pauses: pauses.filter(({resumesOn}) => !(resumesOn <= dueDate)).map(({from, resumesOn}) => ({from, resumesOn})),
+    endsAt,
+  });
+
+/**
+ * A plan is `{track, sourceType, sourceId, part, type, record, dueDate, done, daily}`, and `done` is `{day, occurredAt}`.
+ * Work that is owed every day has `daily: {pauses, source, endsAt}`, whose `source` holds the `closedDays`.
+ */
 export async function replaceTracks({sql}, planner, tracks, plans) {
   await sql(`DELETE FROM schedule WHERE planner = ? AND track IN ${LIST}`, [planner, listOf(tracks)]);
   await insertRows(
     sql,
     (values) => `INSERT INTO schedule
-      (planner, track, source_type, source_id, part, type, record_id, due_date, done_on, done_at) ${values}`,
-    plans.map(({track, sourceType, sourceId = track, part = '', type, record, dueDate = null, done}) => [
+      (planner, track, source_type, source_id, part, type, record_id, due_date, done_on, done_at, daily) ${values}`,
+    plans.map(({track, sourceType, sourceId = track, part = '', type, record, dueDate = null, done, daily}) => [
       ...[planner, track, sourceType, sourceId, part, type, record.id],
-      ...[dueDate, done?.day ?? null, done?.occurredAt ?? null],
+      ...[dueDate, done?.day ?? null, done?.occurredAt ?? null, daily ? dailyText(daily, dueDate) : null],
     ]),
   );
 }

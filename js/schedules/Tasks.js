@@ -4,6 +4,7 @@ import {joinParts, shorten} from '../utilities/Text';
 import {aboutKeysOf} from './Dormancy';
 
 const LONGEST_NAME = 80;
+const AFTER_MORNING = 100;
 
 /*
  * An item's `task` comes from its planner, and says how that kind of work is worded and cleared:
@@ -25,6 +26,8 @@ export const titleOf = (item) => item.task.title(item);
 export const subjectNameOf = (item) => shorten(joinParts(...item.task.names(item)), LONGEST_NAME);
 
 export const entryOf = (item) => item.task.entry([item]);
+
+export const morningRankOf = ({task}) => task.morningRank ?? AFTER_MORNING;
 
 export const partRank = ({task, part}) => task.partRank?.(part) ?? 0;
 

@@ -1,20 +1,25 @@
 import {useEffect} from 'react';
 import {AppState} from 'react-native';
-import {addDays, atLocalTime, dayOf} from '../utilities/Dates';
+import {dayOf, MINUTE_MS} from '../utilities/Dates';
 
-// A long timer stands still while a phone sleeps and ignores a changed clock, so the day is also looked at each minute.
-const LONGEST_WAIT_MS = 60000;
+// A long timer stands still while a phone sleeps and ignores a changed clock, so the time is also looked at each minute.
+const LONGEST_WAIT_MS = MINUTE_MS;
+// Days and rounds end on a quarter of an hour in every time zone.
+const QUARTER_MS = 15 * MINUTE_MS;
 
-/** Refreshes every view on return to the foreground and at local midnight. */
+/** Refreshes every view on return to the foreground, and whenever a day or a round may have ended. */
 export function useFreshDay(lab) {
   useEffect(() => {
+    const quarterOf = (time) => Math.floor(time / QUARTER_MS);
+    let quarter = quarterOf(lab.device.clock.now());
     let timer;
     function watchDay() {
       const now = lab.device.clock.now();
-      if (dayOf(now) !== lab.store.getState().today) {
+      if (quarterOf(now) !== quarter || dayOf(now) !== lab.store.getState().today) {
+        quarter = quarterOf(now);
         lab.refresh();
       }
-      timer = setTimeout(watchDay, Math.min(LONGEST_WAIT_MS, atLocalTime(addDays(dayOf(now), 1)) - now));
+      timer = setTimeout(watchDay, Math.min(LONGEST_WAIT_MS, QUARTER_MS - (now % QUARTER_MS)));
     }
     watchDay();
     const foreground = AppState.addEventListener('change', (state) => state === 'active' && lab.refresh());

@@ -17,6 +17,12 @@ export function dayOf(instant) {
   return `${pad(date.getFullYear(), 4)}-${pad(date.getMonth() + 1)}-${pad(date.getDate())}`;
 }
 
+/** The local time of day, in hours. */
+export function hourOf(instant) {
+  const time = new Date(instant);
+  return time.getHours() + time.getMinutes() / 60;
+}
+
 /** The Date at which local clocks show that time on that day. */
 export const atLocalTime = (day, hour = 0, minute = 0) => new Date(...partsOf(day), hour, minute);
 

@@ -1,4 +1,4 @@
-import {addDays} from '../utilities/Dates';
+import {addDays, earliest} from '../utilities/Dates';
 import {distinct} from '../utilities/Lists';
 import {inOrderOfTheDay, isDone} from './Groups';
 
@@ -6,9 +6,10 @@ async function standingFailures({records, today}, items) {
   const failedStates = new Map(
     items.filter(({task}) => task.failedState).map(({type, task}) => [type, task.failedState]),
   );
+  const period = {from: earliest(today, ...distinct(items.filter(isDone).map((item) => item.doneOn))), to: today};
   const standing = [];
   for (const [of, state] of failedStates) {
-    const failed = await records.find({of, state, period: {from: today, to: today}, withoutLinks: true});
+    const failed = await records.find({of, state, period, withoutLinks: true});
     for (const subject of distinct(failed.map((entry) => entry.subject))) {
       const last = await records.latest({of, subject, withoutLinks: true});
       standing.push(...failed.filter(({id}) => id === last?.id));

@@ -1,10 +1,9 @@
-import {titleOf} from '../schedules/Tasks';
+import {morningRankOf, titleOf} from '../schedules/Tasks';
 import {groupBy} from '../utilities/Lists';
 
 // Each card stands for a group of items.
 
 const FEWEST_STACKED = 4;
-const AFTER_MORNING = 100;
 
 export const isDone = (item) => item.status === 'done';
 
@@ -35,11 +34,9 @@ export function cardsOf(items, most) {
   return tasks.length > most ? stacksOf(items).filter(isShown) : tasks;
 }
 
-const rankOf = ({task}) => task.morningRank ?? AFTER_MORNING;
-
 /** Pending work in the order of a morning, then what failed, then finished work with the latest first. */
 export const inOrderOfTheDay = (items) => [
-  ...items.filter((item) => !isDone(item)).sort((a, b) => rankOf(a) - rankOf(b)),
+  ...items.filter((item) => !isDone(item)).sort((a, b) => morningRankOf(a) - morningRankOf(b)),
   ...items
     .filter(isDone)
     .sort((a, b) => Boolean(b.failure) - Boolean(a.failure) || new Date(b.doneAt) - new Date(a.doneAt)),

@@ -115,5 +115,5 @@ test('a cycle of the whole lab outlives the test that its last record named', as
   await addSample(lab, 'tat.summary', {test: test.id});
   await lab.records.update(test.id, {withdrawnOn: '2026-03-25'});
   const [item] = await lab.schedules.open();
-  expect([item?.dueDate, item && entryOf(item).prefill]).toEqual(['2026-04-24', {}]);
+  expect([item?.dueDate, item && entryOf(item).prefill]).toEqual(['2026-04-24', {month: '2026-03-01'}]);
 });

@@ -1,6 +1,6 @@
 import {stepsOf} from '../../../js/equipment/PlanSteps';
 import {daysBetween} from '../../../js/utilities/Dates';
-import {DEVICES, FRIDGES, PLANS} from './catalogue/Equipment';
+import {DEVICES, FRIDGES, METERS, PLANS} from './catalogue/Equipment';
 import {nursesOf, SECTIONS, teamOf} from './catalogue/Staff';
 import {PANELS, SERIES, TESTS} from './catalogue/Tests';
 import {ENDS_IN_DAYS, FAILED_PANELS, NEGLECTED_METERS, READINGS, REJECTIONS} from './Mishaps';
@@ -39,7 +39,7 @@ function results(story) {
   const {series, lots, day, daysAgo} = story;
   return SERIES.flatMap(({assetNo, analyte, test, level, targetMean, targetSd}, index) => {
     const {isPoct, location, section} = DEVICE[assetNo];
-    const [hour, minute] = isPoct ? [6, DEVICES.indexOf(DEVICE[assetNo]) * 3] : [9, 20];
+    const [hour, minute] = isPoct ? [6, METERS.indexOf(DEVICE[assetNo]) * 3] : [9, 20];
     const places = Math.max(0, 1 - Math.floor(Math.log10(targetSd)));
     const run = (repeat, {z = soundZ(story, index), ...handling} = {}) =>
       signed(story, isPoct ? nursesOf(location) : teamOf(section), [hour, minute + repeat * 25], {

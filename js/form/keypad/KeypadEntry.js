@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import {AidNote} from '../../controls/AidNote';
@@ -12,6 +12,9 @@ import {useSteadyLabQuery} from '../../store/LabQuery';
 import {space} from '../../theme/Theme';
 import {NoteChoice} from './NoteChoice';
 import {Readout} from './Readout';
+
+// The height of a full readout with the choice of notes below it.
+const ROOM_FOR_BOTH = 380;
 
 /** The entry before this one, so that a slip of the thumb is seen and can be put right. */
 function LastSaved({id}) {
@@ -35,6 +38,8 @@ function LastSaved({id}) {
 export function KeypadEntry({type, noteKey, Verdict, step, isSettled, lastSaved, onNote, children, ...typed}) {
   const {value, note, failure} = typed;
   const scrollRef = useRef(null);
+  const [isCramped, setCramped] = useState(false);
+  const measure = ({nativeEvent: {layout}}) => setCramped(layout.height < ROOM_FOR_BOTH);
   const preview = useSteadyLabQuery(
     async (lab) => ({...(await lab.records.preview(type, {...step.input, value})), step}),
     [step.input, value],
@@ -45,20 +50,17 @@ export function KeypadEntry({type, noteKey, Verdict, step, isSettled, lastSaved,
   const [refusal] = Object.values(refusals);
 
   useEffect(() => {
-    if (failure) {
-      scrollRef.current.scrollToEnd();
-    } else {
-      scrollRef.current.scrollTo({y: 0});
-    }
+    scrollRef.current.scrollTo({y: 0});
   }, [failure, step, value]);
 
   return (
     <>
-      <ScrollView ref={scrollRef} tabIndex={0} contentContainerStyle={styles.page}>
-        <Readout step={step} value={value} record={record} isRefused={Boolean(refusal)}>
+      <ScrollView ref={scrollRef} tabIndex={0} onLayout={measure} contentContainerStyle={styles.page}>
+        <Readout step={step} value={value} record={record} isRefused={Boolean(refusal)} compact={isCramped}>
           {record && !unfinished && <Verdict record={record} />}
         </Readout>
-        {refusal ? <Banner tone="problem" message={errorText(refusal)} action={step.wayOut} /> : <AidNote />}
+        {refusal && <Banner tone="problem" message={errorText(refusal)} action={step.wayOut} />}
+        {failure && !failure.problems && !refusal && <Banner tone="problem" message={errorText(failure)} />}
         {needsNote && !refusal && (
           <NoteChoice
             field={typeOf(type).fieldsByKey[noteKey]}
@@ -67,7 +69,7 @@ export function KeypadEntry({type, noteKey, Verdict, step, isSettled, lastSaved,
             onChange={onNote}
           />
         )}
-        {failure && !failure.problems && !refusal && <Banner tone="problem" message={errorText(failure)} />}
+        {!refusal && <AidNote />}
         {lastSaved && !needsNote && <LastSaved id={lastSaved.id} />}
       </ScrollView>
       {!refusal && <View style={styles.keys}>{children}</View>}

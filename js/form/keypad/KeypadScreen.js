@@ -9,6 +9,7 @@ import {KeypadWalk} from './KeypadWalk';
  *
  * - `loadSteps(lab)` gives `[{name, detail, occasion, expected, unit, input, wayOut}]`. The typed number joins `input` as
  *   `value`. `wayOut` is a button for when the entry is refused. With no steps, `empty` is drawn.
+ * - A screen can lie open for hours, so a step whose `{occasion, input}` depend on the time gives them from `at(instant)`.
  * - `noteKey` is the field that a bad value requires, and `Verdict` draws the judgement of a previewed `record`.
  */
 export function KeypadScreen({loadSteps, empty, ...walk}) {

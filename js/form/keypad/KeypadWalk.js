@@ -43,6 +43,7 @@ export function KeypadWalk({title, steps, save, ...entry}) {
   const change = (one, changes) =>
     setTyped((all) => new Map(all).set(one, {...all.get(one), failure: null, ...changes}));
   const {value, note} = typedFor(step);
+  const stepNow = () => step.at?.(lab.device.clock.now()) ?? step;
   const leave = useLeaveGuard(left.some((one) => typedFor(one).value));
 
   // Keys tapped during a save belong to the next value. Dropping them would turn a quick 4.5 into 5.
@@ -63,7 +64,7 @@ export function KeypadWalk({title, steps, save, ...entry}) {
   async function saveStep() {
     setProgress({left, saved, isSaving: true});
     try {
-      const input = {...step.input, value};
+      const input = {...stepNow().input, value};
       const {problems} = await lab.records.preview(entry.type, input);
       moveOn([...saved, await save(lab, {...input, [entry.noteKey]: problems[entry.noteKey] && note})]);
     } catch (failure) {
@@ -78,7 +79,10 @@ export function KeypadWalk({title, steps, save, ...entry}) {
   return (
     <LabScreen
       title={title}
-      subtitle={joinParts(t('keypad.position', {at: steps.length - later.length, of: steps.length}), step.occasion)}
+      subtitle={joinParts(
+        t('keypad.position', {at: steps.length - later.length, of: steps.length}),
+        stepNow().occasion,
+      )}
       actions={later.length > 0 && <StepPicker steps={left} onPick={jumpTo} />}
       scroll={false}
       footer={

@@ -26,9 +26,11 @@ export function NoteChoice({field, value, isMissed, onChange}) {
     ...suggestions.map((suggestion) => ({value: suggestion, label: suggestion})),
     {value: OWN_WORDS, label: own ? shorten(own, LONGEST_TILE) : t('keypad.other'), icon: 'pencil-outline'},
   ];
+  // The reminder takes the label's place, since below the choices it could be off the screen.
   return (
-    <Field label={t('keypad.required', {label})} error={isMissed && t('keypad.noteNeeded')}>
+    <>
+      <Field label={!isMissed && t('keypad.required', {label})} error={isMissed && t('keypad.noteNeeded')} />
       <Choices label={label} options={options} value={own ? OWN_WORDS : value} onChange={choose} />
-    </Field>
+    </>
   );
 }

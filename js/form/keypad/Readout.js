@@ -8,13 +8,13 @@ import {space} from '../../theme/Theme';
 const LONG_VALUE = 6;
 
 /** What is being entered, the number so far in the colour of its judgement, and the judgement itself. */
-export function Readout({step, value, record, isRefused, children}) {
+export function Readout({step, value, record, isRefused, compact, children}) {
   const {t} = useTranslation();
   const tone = record && stateOf(record)?.tone;
   return (
     <Card tone={tone}>
       <View style={styles.head}>
-        <View style={styles.names} aria-live="polite">
+        <View style={[styles.names, compact && styles.inLine]} aria-live="polite">
           <Text variant="heading">{step.name}</Text>
           {Boolean(step.detail) && (
             <Text variant="caption" muted>
@@ -25,14 +25,14 @@ export function Readout({step, value, record, isRefused, children}) {
         <Text muted>{step.expected}</Text>
       </View>
       {!isRefused && (
-        <View style={styles.entry} aria-live="polite">
+        <View style={[styles.entry, compact && styles.head]} aria-live="polite">
           <View style={styles.figure}>
             <Text
               variant="figure"
               tone={tone}
               muted={!value}
               maxFontSizeMultiplier={1}
-              style={[styles.value, value.length > LONG_VALUE && styles.longValue]}>
+              style={[styles.value, value.length > LONG_VALUE && styles.longValue, compact && styles.compactValue]}>
               {value.replace('-', '−') || '_'}
             </Text>
             <Text variant="heading" tone={tone} muted style={styles.names}>
@@ -55,9 +55,11 @@ export function Readout({step, value, record, isRefused, children}) {
 const styles = StyleSheet.create({
   head: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.md},
   names: {flexShrink: 1},
+  inLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm},
   entry: {alignItems: 'center'},
   figure: {flexDirection: 'row', alignItems: 'baseline', gap: space.sm, maxWidth: '100%'},
   value: {fontSize: 54, lineHeight: 66},
   longValue: {fontSize: 32},
+  compactValue: {fontSize: 32, lineHeight: 38},
   verdict: {minHeight: 26, alignItems: 'center', justifyContent: 'center', gap: space.xs},
 });

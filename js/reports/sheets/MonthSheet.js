@@ -1,6 +1,7 @@
 import {chartToSvg} from '../../charts/ChartSvg';
 import {environmentChartSpec} from '../../environment/ChartSpec';
 import {seenAcross, worstOf} from '../../environment/Judgement';
+import {countedDayOf} from '../../environment/Slots';
 import {figuresOf, rangeText} from '../../environment/Wording';
 import {formatDay, formatInstant, formatMonth, formatTime, formatWeekday} from '../../locale/Formats';
 import {t, translateDefinition} from '../../locale/Locale';
@@ -49,7 +50,7 @@ function slotCell(readings, isMissed, unit) {
 
 /** The grid of a paper log: a row for each day so far, and a column for each time of day. */
 function dayGrid({limit, period, readings, missed}, today) {
-  const taken = groupBy(readings, ({day, values}) => day + (values.slot ?? ''));
+  const taken = groupBy(readings, (reading) => countedDayOf(reading) + (reading.values.slot ?? ''));
   const gaps = new Set(missed.map(({day, slot}) => day + slot));
   const days = daysOf(period).filter((day) => day <= today);
   const slots = [...SLOTS.options, ''].filter((slot) =>
