@@ -6,6 +6,7 @@ import {draftPlaces} from './004-DraftPlaces';
 import {auditLog} from './005-AuditLog';
 import {pins} from './006-Pins';
 import {dailyWork} from './007-DailyWork';
+import {chemicalStock} from './008-ChemicalStock';
 
 /** Each migration is a list of single statements. A database's `user_version` is how many it has had. */
 export const migrations = [
@@ -16,4 +17,5 @@ export const migrations = [
   auditLog,
   pins,
   dailyWork,
+  chemicalStock,
 ];

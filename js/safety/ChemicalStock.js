@@ -1,22 +1,13 @@
-import Big from 'big.js';
 import {bothSidesOf} from '../records/writing/Changes';
 import {earliest} from '../utilities/Dates';
 import {groupBy} from '../utilities/Lists';
+import {readUnit, stockAfter} from './Stock';
 
 // Each entry stores the stock that it leaves, so that a new entry needs only the one before it.
 
 const CHEMICAL = 'safety.chemical';
 
-const STOCK_AFTER = {
-  received: (stock, quantity) => stock.plus(quantity),
-  used: (stock, quantity) => stock.minus(quantity),
-  disposed: (stock, quantity) => stock.minus(quantity),
-  stock_count: (stock, quantity) => Big(quantity),
-};
-
-const balanceAfter = (balance, {values}) => STOCK_AFTER[values.movement](Big(balance), values.quantity).toFixed();
-
-async function balanceBefore({records}, entry) {
+async function stockBefore({records}, entry) {
   // An entry that is being moved to a later time is still stored at its earlier one.
   const earlier = await records.find({
     of: CHEMICAL,
@@ -25,19 +16,19 @@ async function balanceBefore({records}, entry) {
     limit: 2,
     withoutLinks: true,
   });
-  return earlier.find(({id}) => id !== entry.id)?.values.balance ?? '0';
+  return earlier.find(({id}) => id !== entry.id)?.values;
 }
 
-async function deriveBalance(scope, entry) {
+async function deriveStock(scope, entry) {
   const {movement, quantity} = entry.values;
-  return {balance: movement && quantity && balanceAfter(await balanceBefore(scope, entry), entry)};
+  return movement && quantity ? stockAfter(await stockBefore(scope, entry), entry.values) : {balance: null};
 }
 
 async function carryForward(scope, changes) {
   const touched = bothSidesOf(changes);
   for (const [subject, entries] of groupBy(touched, (entry) => entry.subject)) {
     const start = {occurredAt: earliest(...entries.map((entry) => entry.occurredAt)), seq: 0};
-    let balance = await balanceBefore(scope, {...start, subject});
+    let stock = await stockBefore(scope, {...start, subject});
     for (const entry of await scope.records.find({
       of: CHEMICAL,
       subject,
@@ -45,12 +36,16 @@ async function carryForward(scope, changes) {
       oldestFirst: true,
       withoutLinks: true,
     })) {
-      balance = balanceAfter(balance, entry);
-      if (balance !== entry.values.balance) {
-        await scope.amend(entry.id, {balance});
+      stock = stockAfter(stock, entry.values);
+      if (stock.balance !== entry.values.balance || stock.balanceUnit !== entry.values.balanceUnit) {
+        await scope.amend(entry.id, stock);
       }
     }
   }
 }
 
-export const chemicalRules = {for: CHEMICAL, derive: deriveBalance, afterWrite: carryForward};
+// The measure comes first, since it is part of the subject by which the stock is found.
+export const chemicalRules = [
+  {for: CHEMICAL, derive: (scope, {values}) => ({measure: readUnit(values.unit).measure})},
+  {for: CHEMICAL, derive: deriveStock, afterWrite: carryForward},
+];

@@ -1,3 +1,3 @@
 import {chemicalRules} from './ChemicalStock';
 
-export const safetyFeature = {rules: [chemicalRules]};
+export const safetyFeature = {rules: chemicalRules};

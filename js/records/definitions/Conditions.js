@@ -12,6 +12,7 @@ export const conditions = {
   manyReportsLate: ({values}) => isOverTarget(values, 'p90Min') || values.nLate * 10 > Number(values.nReports),
   mostReportsLate: ({values}) => isOverTarget(values, 'medianMin') || values.nLate * 2 > Number(values.nReports),
   namesNoTestOrDevice: ({values}) => !values.test && !values.device,
+  stockBelowZero: ({values}) => Number(values.balance) < 0,
   targetIsTheTests: (record) => record.values.targetMin === targetOfTest(record),
   turnaroundJudged: ({values}) => values.nLate ?? (values.targetMin && (values.medianMin ?? values.p90Min)),
 };
