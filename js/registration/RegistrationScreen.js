@@ -6,14 +6,14 @@ import {Grid} from '../controls/Grid';
 import {SearchBox} from '../controls/SearchBox';
 import {Tile} from '../controls/Tile';
 import {translateDefinition} from '../locale/Locale';
-import {categories, wordsOfCategory} from '../records/definitions/Definitions';
+import {categories} from '../records/definitions/Definitions';
+import {findCategories} from '../records/search/TypeSearch';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {LinkCard} from '../shell/LinkCard';
 import {useLabState} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
 import {groupBy} from '../utilities/Lists';
-import {matchesQuery} from '../utilities/Text';
 
 function CategoryTile({category, work: {overdue = 0, due = 0, done = 0} = {}}) {
   const {t} = useTranslation();
@@ -38,7 +38,7 @@ export function RegistrationScreen() {
   const [query, setQuery] = useState('');
   const progress = useLabQuery((lab) => lab.schedules.progress());
   const words = query.trim();
-  const found = categories.filter((category) => matchesQuery(wordsOfCategory(category), query));
+  const found = findCategories(query);
   return (
     <LabScreen
       inTabs

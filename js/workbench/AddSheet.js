@@ -6,10 +6,10 @@ import {SearchBox} from '../controls/SearchBox';
 import {Sheet} from '../controls/Sheet';
 import {translateDefinition} from '../locale/Locale';
 import {categoryOf, typesOf} from '../records/definitions/Definitions';
+import {findTypes} from '../records/search/TypeSearch';
 import {useGo} from '../shell/Go';
 import {ScreensContext} from '../shell/Parts';
 import {distinct} from '../utilities/Lists';
-import {joinParts, matchesQuery} from '../utilities/Text';
 
 const wordsOf = ({id, noun}) => ({
   title: translateDefinition(noun),
@@ -26,9 +26,7 @@ export function AddSheet({onClose}) {
   const go = useGo();
   const [query, setQuery] = useState('');
   const {quickAdd} = useContext(ScreensContext);
-  const types = distinct(typesOf([query ? 'any' : [], quickAdd])).filter((type) =>
-    matchesQuery(joinParts(...Object.values(wordsOf(type))), query),
-  );
+  const types = query.trim() ? findTypes(query, typesOf(['any', quickAdd])) : distinct(typesOf(quickAdd));
 
   function add(type) {
     onClose();

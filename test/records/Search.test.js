@@ -88,3 +88,66 @@ test('pages and search cover all history, newest first, each record once', async
   expect(await numbersIn({query: 'hemolysed'})).toEqual(newestFirst.filter((_, index) => index % 2));
   expect(await numbersIn({period: {from: '2025-01-01', to: '2025-01-01'}})).toEqual(newestFirst.slice(-7));
 });
+
+describe('a number or a letter that tells things apart', () => {
+  const SPECIMENS = [
+    {ward: 'Ward 5', accessionNo: 'A-1001'},
+    {ward: 'Ward B', accessionNo: 'A-1002'},
+    {ward: 'Ward 2', accessionNo: 'A-10012', note: 'Bed 5.'},
+    {ward: 'Ward 15', accessionNo: 'A-1004'},
+    {ward: 'Ward 9', accessionNo: 'A-1075'},
+  ];
+
+  test.each([
+    ['Ward 5', ['Ward 5', 'Ward 2']],
+    ['ward5', ['Ward 5', 'Ward 2']],
+    ['wardd 5', ['Ward 5', 'Ward 2']],
+    ['bed 5', ['Ward 2']],
+    ['Ward 7', []],
+    ['ward 1', ['Ward 15']],
+    ['Ward B', ['Ward B', 'Ward 2']],
+    ['A-1001', ['Ward 5', 'Ward 2']],
+    ['1075', ['Ward 9']],
+    ['75', ['Ward 9']],
+  ])('%s finds %j', async (query, wards) => {
+    const lab = await openTestLab();
+    await lab.records.addMany(
+      'specimen_nc.rejected',
+      SPECIMENS.map((specimen) => ({...specimen, reason: 'clotted'})),
+    );
+    expect((await search(lab, 'any', query)).map(({values}) => values.ward)).toEqual(wards);
+  });
+
+  test('pages give the closest matches first and each once, while a log stays in order of time', async () => {
+    const lab = await openTestLab();
+    const texts = Array.from({length: 21}, (_, index) => ['Rack 205', '205 in the rack', 'Rack 1205'][index % 3]);
+    const added = await lab.records.addMany(
+      'work_log',
+      texts.map((text) => ({text})),
+    );
+    const idsIn = async (filter) =>
+      (await everyPage(lab, {of: 'work_log', query: 'rack 205', ...filter})).map(({id}) => id);
+    const ids = added.map(({id}) => id);
+    const closestFirst = [0, 1, 2].flatMap((way) => ids.filter((_, index) => index % 3 === way).reverse());
+
+    for (const limit of [3, 7, 40]) {
+      expect(await idsIn({limit})).toEqual(closestFirst);
+      expect(await idsIn({limit, oldestFirst: true})).toEqual(ids);
+    }
+  });
+});
+
+test.each([
+  ['4.5 kg', ['4.5', '14.5']],
+  ['4,5 KG', ['4.5', '14.5']],
+  ['4.50 kg', ['4.5', '14.5']],
+  ['4.5kg', ['4.5']],
+  ['4.5 °C', ['a reading']],
+  ['4.5°c', ['a reading']],
+])('an amount is found with its unit: %s', async (query, found) => {
+  const lab = await openTestLab();
+  await addSample(lab, 'safety.waste', {weightKg: '4.5'});
+  await addSample(lab, 'safety.waste', {weightKg: '14.5'});
+  await addSample(lab, 'environment', {value: '4.5'});
+  expect((await search(lab, 'any', query)).map(({values}) => values.weightKg ?? 'a reading')).toEqual(found);
+});

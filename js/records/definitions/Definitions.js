@@ -1,4 +1,3 @@
-import {translateDefinition} from '../../locale/Locale';
 import {categoryDefinitions, supportingDefinitions} from './Categories';
 
 const NOTE = {key: 'note', label: 'Note', type: 'text', multiline: true, more: true};
@@ -68,7 +67,3 @@ export function typesOf(name) {
 export const typeOf = (name) => typesOf(name)[0];
 
 export const categoryOf = (name) => categoriesById.get(typeOf(name).category);
-
-/** The words by which someone might look for a category: its title, its kinds and what belongs in it. */
-export const wordsOfCategory = ({title, hint, types}) =>
-  [title, hint, ...types.map((type) => type.noun)].map(translateDefinition).join(' ');

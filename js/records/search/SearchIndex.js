@@ -1,5 +1,6 @@
 import {insertRows, LIST} from '../../store/Sql';
 import {linkedName} from './SearchText';
+import {TAG_START} from './Tags';
 
 // The `word` table says, for each type, between which times each word has been used. While a word is rare, it also
 // lists the `seqs` of the records that have held it.
@@ -68,11 +69,15 @@ const typesParam = (arms) => JSON.stringify(arms.map((arm) => arm.type));
  * `seqs` lists them as JSON.
  */
 export async function spansOfWords({sql}, arms, spellings) {
+  // A marked tag starts its word, so the table's key finds it.
+  const [source, ...params] = spellings.every((spelling) => spelling.startsWith(TAG_START))
+    ? [`${LIST} CROSS JOIN word WHERE word BETWEEN value AND value || char(1114111)`, JSON.stringify(spellings)]
+    : [`word WHERE (${spellings.map(() => 'instr(word, ?)').join(' OR ')})`, ...spellings];
   const rows = await sql(
     `SELECT type, min(first_at) AS first, max(last_at) AS last,
       iif(count(seqs) = count(*) AND sum(length(seqs)) < ${2 * LONGEST_LIST}, '[' || group_concat(seqs) || ']', NULL) AS seqs
-    FROM word WHERE type IN ${LIST} AND (${spellings.map(() => 'instr(word, ?)').join(' OR ')}) GROUP BY type`,
-    [typesParam(arms), ...spellings],
+    FROM ${source} AND type IN ${LIST} GROUP BY type`,
+    [...params, typesParam(arms)],
   );
   return new Map(rows.map((row) => [row.type, row]));
 }
@@ -81,7 +86,7 @@ export async function spansOfWords({sql}, arms, spellings) {
 export async function wordsLike({sql}, arms, term) {
   const [{words}] = await sql(
     `SELECT json_group_array(DISTINCT word) AS words FROM word
-    WHERE type IN ${LIST} AND length(word) >= ? AND word NOT GLOB '*[0-9]*'`,
+    WHERE type IN ${LIST} AND length(word) >= ? AND word NOT GLOB '*[0-9${TAG_START}]*'`,
     [typesParam(arms), term.length - 1],
   );
   return JSON.parse(words);

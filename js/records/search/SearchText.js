@@ -1,34 +1,50 @@
 import {translateDefinition} from '../../locale/Locale';
-import {distinct} from '../../utilities/Lists';
-import {fold} from '../../utilities/Text';
-import {typeOf} from '../definitions/Definitions';
-import {textOf} from '../definitions/Describe';
+import {distinct, groupBy} from '../../utilities/Lists';
+import {allTypes, typeOf} from '../definitions/Definitions';
+import {describeValue} from '../definitions/Describe';
+import {typedColumnsOf} from '../definitions/Tables';
 import {isBlank, stateOf} from '../definitions/Values';
 import {everyValuesOf} from '../history/EffectiveDated';
+import {withTagsMarked} from './Tags';
 
 // A record's `search` column holds its words, folded. Each linked name stands between tabs, so that a rename can
 // replace it.
 
-const tidy = (parts) => fold(parts.join(' ')).replace(/\s+/g, ' ').trim();
+const tidy = (parts) => parts.map(withTagsMarked).join(' ');
 
-function ownWords(record, fields) {
+function ownWords(values, fields) {
   const words = [];
-  for (const {key, type, hidden, derived} of fields) {
-    if (!isBlank(record.values[key]) && !hidden && derived !== 'live') {
+  for (const field of fields) {
+    const {key, type, unit, hidden, derived} = field;
+    if (!isBlank(values[key]) && !hidden && derived !== 'live') {
       if (type === 'select') {
-        words.push(textOf(record, key));
+        words.push(describeValue(values[key], field));
+      } else if (type === 'table') {
+        words.push(...distinct(values[key].flatMap((row) => ownWords(row, typedColumnsOf(field)))));
       } else if (type === 'text' || type === 'number') {
-        words.push(record.values[key]);
+        words.push(typeof unit === 'string' ? `${values[key]} ${translateDefinition(unit)}` : String(values[key]));
       }
     }
   }
   return words;
 }
 
+// A reading takes its unit from its limit. That unit is kept with the limit's name, so that it follows a change.
+const unitsLent = groupBy(
+  allTypes.flatMap(({fields, fieldsByKey}) =>
+    fields.flatMap(({unit}) => {
+      const [link, key] = unit?.field?.split('.') ?? [];
+      return key ? {lender: fieldsByKey[link].to, key} : [];
+    }),
+  ),
+  ({lender}) => lender,
+);
+
 /** Every name that a record has had, oldest first. */
-function namesOf(record, type) {
-  const fields = type.name.map((key) => type.fieldsByKey[key]);
-  return distinct(everyValuesOf(record).map((values) => ownWords({...record, values}, fields).join(' ')));
+function namesOf(record, {id, name, fieldsByKey}) {
+  const units = (unitsLent.get(id) ?? []).map(({key}) => ({key, type: 'text'}));
+  const fields = [...name.map((key) => fieldsByKey[key]), ...units];
+  return distinct(everyValuesOf(record).flatMap((values) => ownWords(values, fields)));
 }
 
 const linkedNames = new WeakMap();
@@ -48,5 +64,5 @@ export function searchTextOf(record) {
   const labels = [type.kind && type.title, stateOf(record)?.label].filter(Boolean).map(translateDefinition);
   const names = distinct(Object.values(record.links)).filter(Boolean).map(linkedName);
   const ownNames = record.values.periods?.length > 1 ? namesOf(record, type) : [];
-  return `${tidy([...labels, ...ownWords(record, type.fields), ...ownNames])} ${names.join(' ')}`;
+  return `${tidy([...labels, ...ownWords(record.values, type.fields), ...ownNames])} ${names.join(' ')}`;
 }

@@ -42,9 +42,12 @@ async function expectSearch({lab, dice}, records) {
   );
 
   const wanted = dice.pick(records);
-  const query = dice.pick(wordsOf(texts.get(wanted)));
-  const matches = records.filter((record) => record.category === wanted.category && texts.get(record).includes(query));
-  expect(idsOf(await pageThrough(lab, {of: wanted.category, query}))).toBe(idsOf(matches));
+  const word = dice.pick(wordsOf(texts.get(wanted)));
+  const [, query = word] = /^‹(.+)›/.exec(word) ?? /^["(]*(.*\d.*?)["),.:]*$/.exec(word) ?? [];
+  const held = /^\d\d?$/.test(query) ? `‹${query}›` : query;
+  const matches = records.filter((record) => record.category === wanted.category && texts.get(record).includes(held));
+  const wholeFirst = distinct([...matches.filter((record) => texts.get(record).includes(`‹${query}›`)), ...matches]);
+  expect(idsOf(await pageThrough(lab, {of: wanted.category, query}))).toBe(idsOf(wholeFirst));
 }
 
 async function expectLinks({lab}, records) {
