@@ -13,6 +13,8 @@ const RULE = [
   'guardRemove',
   'signatures',
   'afterWrite',
+  'stepKeys',
+  'editions',
   'lastInCycle',
   'hasGone',
   'switches',

@@ -5,6 +5,7 @@ import {documentDetail} from './DocumentDetail';
 import {documentListRows} from './DocumentList';
 import {unreadVersions} from './DocumentQueries';
 import {documentRules, versionRules} from './DocumentRules';
+import {editionRules} from './Editions';
 import {readRules, reviewRules} from './SignatureRules';
 import {sign, SIGNED_ACTIONS} from './Signing';
 
@@ -30,7 +31,7 @@ function createDocuments(lab) {
 }
 
 export const documentsFeature = {
-  rules: [documentRules, versionRules, readRules, reviewRules],
+  rules: [documentRules, versionRules, editionRules, readRules, reviewRules],
   deadlines: [
     {
       for: 'document',

@@ -5,14 +5,20 @@ import {Dropdown} from '../controls/Dropdown';
 import {Sheet} from '../controls/Sheet';
 import {formatPeriod} from '../locale/Formats';
 import {LabContext, useLab, useToday} from '../store/LabContext';
-import {addDays, addMonths, lastDays, monthOf} from '../utilities/Dates';
+import {addDays, addMonths, lastDays, monthOf, startOfMonth} from '../utilities/Dates';
 import {FieldInput} from './inputs/FieldInput';
+
+function quarterBefore(day) {
+  const start = addMonths(startOfMonth(day), -((Number(day.slice(5, 7)) - 1) % 3));
+  return {from: addMonths(start, -3), to: addDays(start, -1)};
+}
 
 export const presetsOn = (today) => ({
   all: {},
   days30: lastDays(today, 30),
   days90: lastDays(today, 90),
   lastMonth: monthOf(addMonths(today, -1)),
+  lastQuarter: quarterBefore(today),
   months12: {from: addDays(addMonths(today, -12), 1), to: today},
 });
 

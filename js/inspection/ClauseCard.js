@@ -4,6 +4,7 @@ import {t} from '../locale/Locale';
 import {clauseNumber, clauseTitle, parentClause} from '../records/evidence/Clauses';
 import {useGo} from '../shell/Go';
 import {useToday} from '../store/LabContext';
+import {useChosenPeriod} from './ChosenPeriod';
 
 export const latestText = (latestDay, today) => t('inspection.latest', {day: formatRecentDay(latestDay, today)});
 
@@ -16,9 +17,12 @@ export function filedAbove(id, totals) {
 export function ClauseCard({id, totals, title = clauseTitle(id)}) {
   const go = useGo();
   const today = useToday();
+  const [period] = useChosenPeriod();
   const {count, latestDay} = totals[id];
   const above = filedAbove(id, totals);
-  const none = above ? t('inspection.seeParent', {clause: clauseNumber(above)}) : t('inspection.noEvidence');
+  const none = above
+    ? t('inspection.seeParent', {clause: clauseNumber(above)})
+    : t(period.from ? 'inspection.noneInPeriod' : 'inspection.noEvidence');
   return (
     <ItemCard
       lead={id}

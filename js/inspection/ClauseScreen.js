@@ -4,12 +4,14 @@ import {EmptyState} from '../controls/EmptyState';
 import {Loading} from '../controls/Loading';
 import {SearchBox} from '../controls/SearchBox';
 import {Tabs} from '../controls/Tabs';
+import {PeriodHeading} from '../form/PeriodHeading';
 import {RecordList} from '../form/RecordList';
 import {childClauses, clauseHeading, clauseNumber, fullClauseTitle} from '../records/evidence/Clauses';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
-import {useLabQuery} from '../store/LabQuery';
+import {useSteadyLabQuery} from '../store/LabQuery';
+import {useChosenPeriod} from './ChosenPeriod';
 import {ClauseCard, filedAbove} from './ClauseCard';
 import {ClauseSources} from './ClauseSources';
 
@@ -38,11 +40,15 @@ export function ClauseScreen({route}) {
   const {id} = route.params;
   const {t} = useTranslation();
   const [tab, setTab] = useState('evidence');
-  const [period, setPeriod] = useState({});
+  const [period, setPeriod] = useChosenPeriod();
   const [category, setCategory] = useState(null);
   const [query, setQuery] = useState('');
+  const counted = tab === 'subclauses' ? period : {};
   const [totals, sources] =
-    useLabQuery((lab) => Promise.all([lab.evidence.totals(), lab.evidence.sources([id])]), [id]) ?? [];
+    useSteadyLabQuery(
+      ({evidence}) => Promise.all([evidence.totals(counted), evidence.sources([id], period)]),
+      [id, period, counted],
+    ) ?? [];
 
   const children = childClauses(id);
   const tabs = ['evidence', 'subclauses'].map((value) => ({
@@ -58,7 +64,14 @@ export function ClauseScreen({route}) {
       return <Loading />;
     }
     if (tab === 'subclauses') {
-      return children.map((child) => <ClauseCard key={child} id={child} totals={totals} />);
+      return (
+        <>
+          <PeriodHeading title={t('inspection.byClause')} period={period} onPeriod={setPeriod} />
+          {children.map((child) => (
+            <ClauseCard key={child} id={child} totals={totals} />
+          ))}
+        </>
+      );
     }
     return listsRecords ? (
       <RecordList
@@ -69,7 +82,11 @@ export function ClauseScreen({route}) {
           filter.query ? (
             <EmptyState icon="magnify" title={t('registration.noMatch')} message={t('registration.noMatchHint')} />
           ) : (
-            <EmptyState icon="calendar-search" title={t('inspection.noneInPeriod')} message={t('inspection.widen')} />
+            <EmptyState
+              icon="calendar-search"
+              title={t(period.from ? 'inspection.noneInPeriod' : 'inspection.noneInForce')}
+              message={t(period.from ? 'inspection.widen' : 'inspection.choosePeriod')}
+            />
           )
         }
       />

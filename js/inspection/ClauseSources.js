@@ -8,7 +8,6 @@ import {categoryOf, typeOf} from '../records/definitions/Definitions';
 import {staysInForce} from '../records/evidence/InForceDuring';
 import {Slot} from '../shell/Parts';
 import {useToday} from '../store/LabContext';
-import {useSteadyLabQuery} from '../store/LabQuery';
 import {sum} from '../utilities/Lists';
 import {latestText} from './ClauseCard';
 
@@ -38,12 +37,14 @@ function Categories({shown, category, onCategory}) {
 export function ClauseSources({id, shown, filter, category, onCategory, onPeriod}) {
   const {t} = useTranslation();
   const {arms, period, query} = filter;
-  const inPeriod = useSteadyLabQuery((lab) => period.from && lab.records.count(filter), [filter], query);
-  const count = inPeriod ?? sum(shown.map((source) => source.count));
+  const filled = shown.filter((source) => category || source.count > 0);
+  const count = sum(shown.map((source) => source.count));
   return (
     <>
       {!query && <Slot name="clause" about={id} />}
-      {(!query || category) && <Categories shown={shown} category={category} onCategory={onCategory} />}
+      {(!query || category) && filled.length > 0 && (
+        <Categories shown={filled} category={category} onCategory={onCategory} />
+      )}
       <PeriodHeading
         title={t(query ? 'inspection.matching' : 'common.records', {count})}
         period={period}

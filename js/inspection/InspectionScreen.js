@@ -5,18 +5,21 @@ import {EmptyState} from '../controls/EmptyState';
 import {Loading} from '../controls/Loading';
 import {SearchBox} from '../controls/SearchBox';
 import {Text} from '../controls/Text';
+import {PeriodHeading} from '../form/PeriodHeading';
 import {childClauses, clauseHeading, fullClauseTitle} from '../records/evidence/Clauses';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
-import {useLabQuery} from '../store/LabQuery';
+import {useSteadyLabQuery} from '../store/LabQuery';
+import {useChosenPeriod} from './ChosenPeriod';
 import {ClauseCard} from './ClauseCard';
 import {findClauses} from './ClauseSearch';
 
-function Tree({totals}) {
+function Tree({totals, heading}) {
   const {t} = useTranslation();
   return (
     <>
       <Slot name="inspection" />
+      {heading}
       {childClauses().map((section) => (
         <Board key={section} title={clauseHeading(section)}>
           <Slot name="clause" about={section} />
@@ -32,19 +35,28 @@ function Tree({totals}) {
   );
 }
 
-function Found({query, totals}) {
+function Found({query, totals, heading}) {
   const {t} = useTranslation();
   const ids = findClauses(query);
   if (ids.length === 0) {
     return <EmptyState icon="magnify" title={t('inspection.noClause')} message={t('inspection.noClauseHint')} />;
   }
-  return ids.map((id) => <ClauseCard key={id} id={id} title={fullClauseTitle(id)} totals={totals} />);
+  return (
+    <>
+      {heading}
+      {ids.map((id) => (
+        <ClauseCard key={id} id={id} title={fullClauseTitle(id)} totals={totals} />
+      ))}
+    </>
+  );
 }
 
 export function InspectionScreen() {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
-  const totals = useLabQuery((lab) => lab.evidence.totals());
+  const [period, setPeriod] = useChosenPeriod();
+  const totals = useSteadyLabQuery((lab) => lab.evidence.totals(period), [period]);
+  const heading = <PeriodHeading title={t('inspection.byClause')} period={period} onPeriod={setPeriod} />;
   const Content = query.trim() ? Found : Tree;
   return (
     <LabScreen
@@ -52,7 +64,7 @@ export function InspectionScreen() {
       title={t('shell.tabs.Inspection')}
       subtitle={t('inspection.standard')}
       top={<SearchBox value={query} onChangeText={setQuery} placeholder={t('inspection.find')} />}>
-      {totals ? <Content query={query} totals={totals} /> : <Loading />}
+      {totals ? <Content query={query} totals={totals} heading={heading} /> : <Loading />}
     </LabScreen>
   );
 }

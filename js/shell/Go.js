@@ -28,7 +28,7 @@ export function useGo() {
     return {
       to,
       back: () => navigation.isFocused() && navigation.goBack(),
-      open: (record) => to(opens[record.type] ?? 'Record', {id: record.id}),
+      open: (record) => to(opens[record.type] ?? 'Record', {id: record.editionId ?? record.id}),
       edit: (record, prefill) => to('RecordForm', {type: record.type, id: record.id, prefill}),
 
       /** Opens a new record's form. `onSaved(record)` is called once the form has closed. */

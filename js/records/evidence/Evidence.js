@@ -12,32 +12,38 @@ const totalOf = (groups) => ({
 const withAncestors = (id) => (id ? [id, ...withAncestors(parentClause(id))] : []);
 
 /** `{count, latestDay, own}` for every clause id. `own` counts those filed on that very clause. */
-export async function clauseTotals(scope) {
+export async function clauseTotals(scope, period) {
   const byClause = new Map(clauseIds.map((id) => [id, []]));
-  for (const group of await selectEvidenceGroups(scope)) {
+  for (const group of await selectEvidenceGroups(scope, period?.from && period)) {
     distinct(group.clauses.flatMap(withAncestors)).forEach((id) => byClause.get(id).push(group));
   }
   const ownCount = (id, groups) => totalOf(groups.filter((group) => group.clauses.includes(id))).count;
   return Object.fromEntries([...byClause].map(([id, groups]) => [id, {...totalOf(groups), own: ownCount(id, groups)}]));
 }
 
-/** `{count, latestDay, arm}` for each type that has wanted groups. The arm of a filter finds their records. */
-export const wantedByType = (groups, isWanted) =>
+/** `{count, latestDay, arm}` for each type that has groups under these clauses. The arm of a filter finds their records. */
+export const wantedByType = (groups, clauses) =>
   [...groupBy(groups, (group) => group.type)].flatMap(([type, ofType]) => {
-    const wanted = ofType.filter(isWanted);
+    const wanted = ofType.filter((group) => group.clauses.some((clause) => clauses.includes(clause)));
+    const isWhole = typeOf(type).clauseRefs.some((clause) => clauses.includes(clause));
+    const hasEditions = ofType.some((group) => group.filingKeys.length === 0);
     const filingKeys = wanted.length < ofType.length ? wanted.flatMap((group) => group.filingKeys) : undefined;
-    return wanted.length > 0 ? {...totalOf(wanted), arm: {type, filingKeys}} : [];
+    const arm = {type, filingKeys, clauses: hasEditions && !isWhole ? clauses : undefined};
+    return wanted.length > 0 ? {...totalOf(wanted), arm} : [];
   });
 
 /** `lab.evidence`: records by ISO 15189 clause. A clause counts its own and its descendants', each record once. */
 export const createEvidence = (lab) => ({
-  totals: () => lab.read(clauseTotals),
+  totals: (period) => lab.read((scope) => clauseTotals(scope, period)),
 
-  /** The categories with evidence for any of these clauses: `{category, count, latestDay, arms}`. `arms` is a filter. */
-  sources: (ids) =>
+  /**
+   * The categories that have ever had evidence for any of these clauses: `{category, count, latestDay, arms}`. The
+   * count is the period's. `arms` is a filter, and serves for any period.
+   */
+  sources: (ids, period = {}) =>
     lab.read(async (scope) => {
-      const isWanted = (group) => group.clauses.some((clause) => ids.some((id) => isUnderClause(clause, id)));
-      const parts = wantedByType(await selectEvidenceGroups(scope), isWanted);
+      const clauses = clauseIds.filter((clause) => ids.some((id) => isUnderClause(clause, id)));
+      const parts = wantedByType(await selectEvidenceGroups(scope, period), clauses);
       return [...groupBy(parts, ({arm}) => typeOf(arm.type).category)]
         .map(([category, own]) => ({category, ...totalOf(own), arms: own.map(({arm}) => arm)}))
         .sort((one, other) => other.count - one.count);

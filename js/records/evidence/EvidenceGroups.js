@@ -1,5 +1,9 @@
+import {dayOf, earliest} from '../../utilities/Dates';
+import {distinct, groupBy} from '../../utilities/Lists';
 import {allTypes, typeOf} from '../definitions/Definitions';
+import {countByArm} from '../reading/RecordQueries';
 import {clausesOfFilingKey} from './Filing';
+import {editionsOf, inForceDuring} from './InForceDuring';
 
 // What `filing.by` leads to from a filing key: the filing key itself, or a value of the record that it names.
 function filingValueSql(type) {
@@ -12,8 +16,7 @@ const FILING_VALUE = `CASE type ${allTypes
   .map((type) => `WHEN '${type.id}' THEN ${filingValueSql(type)}`)
   .join(' ')} ELSE filing_key END`;
 
-/** Groups of records that share a type and their clauses: `{type, filingKeys, clauses, count, latestDay}`. */
-export async function selectEvidenceGroups({sql}) {
+async function presentGroups({sql}) {
   const rows = await sql(
     `SELECT type, ${FILING_VALUE} AS value, json_group_array(filing_key) AS filingKeys, sum(count) AS count,
       max(latest_day) AS latestDay
@@ -23,4 +26,51 @@ export async function selectEvidenceGroups({sql}) {
     const filingKeys = JSON.parse(row.filingKeys);
     return {type, filingKeys, count, latestDay, clauses: clausesOfFilingKey(typeOf(type), filingKeys[0], value)};
   });
+}
+
+/** A group for each record that has editions. It counts in a period alone, under the clauses that stood then. */
+function groupsOfEditions(type, editions, period) {
+  const groupOf = (own, count) => ({
+    type,
+    filingKeys: [],
+    clauses: distinct(own.flatMap(({clauses}) => clauses)),
+    count,
+    latestDay: count > 0 ? own[0].since : undefined,
+  });
+  const stood = period.from ? editions.filter((edition) => edition.stoodDuring(period)) : [];
+  return [groupOf(editions, 0), ...[...groupBy(stood, ({ownerId}) => ownerId).values()].map((own) => groupOf(own, 1))];
+}
+
+async function countedDuring(scope, groups, period) {
+  const arms = groups.map(({type, filingKeys}) => ({type, filingKeys: filingKeys[0] ? filingKeys : undefined}));
+  const counts = await countByArm(scope, await inForceDuring(scope, {arms, period}));
+  return counts.map(({count, latestAt}, index) => ({
+    ...groups[index],
+    count,
+    latestDay: latestAt ? earliest(dayOf(latestAt), period.to) : undefined,
+  }));
+}
+
+/**
+ * Groups of records that share a type and their clauses: `{type, filingKeys, clauses, count, latestDay}`. Given a
+ * period, even an empty one, they are counted in it, and there is a group for all that any other period could hold.
+ */
+export async function selectEvidenceGroups(scope, period) {
+  const present = await presentGroups(scope);
+  if (!period) {
+    return present;
+  }
+  const [plain, withEditions] = [[], []];
+  for (const [type, groups] of groupBy(present, (group) => group.type)) {
+    const editions = await editionsOf(scope, type);
+    if (editions) {
+      withEditions.push(
+        ...groups.map((group) => (period.from ? {...group, count: 0, latestDay: undefined} : group)),
+        ...groupsOfEditions(type, editions, period),
+      );
+    } else {
+      plain.push(...groups);
+    }
+  }
+  return [...(period.from ? await countedDuring(scope, plain, period) : plain), ...withEditions];
 }

@@ -1,6 +1,9 @@
-import {atLocalTime} from '../../utilities/Dates';
+import {LIST} from '../../store/Sql';
+import {typeOf} from '../definitions/Definitions';
+import {armsOf} from '../reading/RecordQueries';
 
-// A manual published two years ago is still evidence for this year, and so are a device and an authorization.
+// A manual published two years ago is still evidence for this year, and so are a device and an authorization. What a
+// period holds follows from each thing's own first and last days.
 
 const isRenewed = (type) => type.fields.some((field) => field.due?.renewed);
 
@@ -12,18 +15,76 @@ const NOT_RENEWED_BEFORE = `NOT EXISTS (
     AND (renewal.occurred_at, renewal.seq) > (record.occurred_at, record.seq) AND renewal.day < ?
 )`;
 
-/** What a filter with `inForce` becomes for one type: a period with no start, and conditions in its place. */
-export function inForceDuring(type, {from, to} = {}) {
-  if (!from || !staysInForce(type)) {
-    return {};
+const SINCE_VALUE_HELD = `data ->> ('$.periods[' || (
+  SELECT coalesce(max(key) + 1, 0) FROM json_each(data, '$.periods') WHERE coalesce(value ->> ?, '') NOT IN ${LIST}
+) || '].from')`;
+
+const firstFilled = (keys) => `coalesce(${[...keys.map((key) => `data ->> '${key}'`), 'day']}, NULL)`;
+
+/** The SQL, and its parameters, for the last day of a record that is no longer in use. */
+function lastDayOf({inactiveWhen, endsOn = [inactiveWhen.field], datedKeys}) {
+  return datedKeys.includes(inactiveWhen.field)
+    ? [SINCE_VALUE_HELD, inactiveWhen.field, JSON.stringify(inactiveWhen.in)]
+    : [firstFilled(endsOn)];
+}
+
+function conditionsDuring(type, {from, to}) {
+  const firstDay = firstFilled(type.startsOn ?? []);
+  const [lastDay, ...params] = type.inactiveWhen ? lastDayOf(type) : [];
+  return [
+    to && [`${firstDay} <= ?`, to],
+    lastDay && [`(in_use IS NOT 0 OR ${lastDay} >= ?)`, ...params, from],
+    [`(${firstDay} >= ? OR coalesce(data ->> 'validUntil' >= ?, 1))`, from, from],
+    isRenewed(type) && [NOT_RENEWED_BEFORE, from],
+  ];
+}
+
+const editionsRead = new WeakMap();
+
+/**
+ * For a type that is in force edition by edition, as a document is, what its `editions` rule gives: `[{id, ownerId,
+ * clauses, since, stoodDuring(period), ownerValues()}]`, the newest first. Undefined for any other type.
+ */
+export function editionsOf(scope, type) {
+  const [readEditions] = scope.rules('editions', type);
+  const read = editionsRead.get(scope) ?? editionsRead.set(scope, {}).get(scope);
+  return (read[type] ??= readEditions?.(scope));
+}
+
+/** Those that stood in a period under one of an arm's `clauses`, if it names any. */
+export async function editionsDuring(scope, {type, clauses}, period) {
+  const isWanted = (edition) => !clauses || edition.clauses.some((clause) => clauses.includes(clause));
+  return (await editionsOf(scope, type))?.filter((edition) => isWanted(edition) && edition.stoodDuring(period));
+}
+
+/**
+ * What a filter with `inForce` becomes: each arm that stays in force has conditions in place of its period, and
+ * `editions` maps records to the newest of their editions that stood then.
+ */
+export async function inForceDuring(scope, filter) {
+  const {period = {}, withoutDrafts} = filter;
+  const [arms, editions] = [[], new Map()];
+  for (const arm of armsOf(filter)) {
+    const type = typeOf(arm.type);
+    const stood = (period.from || withoutDrafts) && (await editionsDuring(scope, arm, period));
+    if (stood) {
+      stood.reverse().forEach((edition) => editions.set(edition.ownerId, edition));
+      arms.push({type: type.id, period: {}, stillStood: [[`id IN ${LIST}`, JSON.stringify([...editions.keys()])]]});
+    } else {
+      arms.push(
+        period.from && staysInForce(type) ? {...arm, period: {}, stillStood: conditionsDuring(type, period)} : arm,
+      );
+    }
   }
-  return {
-    // A document's own day is only when it was typed in, which can be long after it came into force.
-    period: type.id === 'document' ? {} : {to},
-    stillStood: [
-      ['(in_use IS NOT 0 OR day >= ? OR coalesce(updated_at, created_at) >= ?)', from, atLocalTime(from).toISOString()],
-      ["(day >= ? OR coalesce(data ->> 'validUntil' >= ?, 1))", from, from],
-      isRenewed(type) && [NOT_RENEWED_BEFORE, from],
-    ],
-  };
+  return {...filter, arms, editions};
+}
+
+/** Makes the registers that such a filter found say what they said at the end of its period. */
+export async function showAsTheyStood(scope, records, {editions, period}) {
+  for (const record of records.filter(({id}) => editions.has(id))) {
+    const {id, ownerValues} = editions.get(record.id);
+    Object.assign(record, {editionId: id, values: {...record.values, ...ownerValues()}});
+  }
+  const registers = records.filter(({editionId, values}) => editionId || values.periods);
+  await scope.records.link(registers, period?.to < scope.today ? period.to : undefined);
 }

@@ -59,7 +59,9 @@ export const valuesOn = ({values}, day) => Object.assign({}, values, periodOn(va
 
 /** The record's values in each of its periods, oldest first. */
 export const everyValuesOf = ({values}) =>
-  values.periods?.length > 1 ? values.periods.map((period) => ({...values, ...period})) : [values];
+  values.periods?.length > 1
+    ? [...values.periods.slice(0, -1).map((period) => ({...values, ...period})), values]
+    : [values];
 
 /** Whether an operator was active for any part of a day. */
 export const wasActiveOn = ({periods}, day) => periodOn(periods, day).active;

@@ -1,7 +1,6 @@
 import {LIST} from '../../store/Sql';
-import {earliest, instantBoundsOf, latest} from '../../utilities/Dates';
+import {addDays, earliest, instantBoundsOf, latest} from '../../utilities/Dates';
 import {typeOf, typesOf} from '../definitions/Definitions';
-import {inForceDuring} from '../evidence/InForceDuring';
 
 const COLUMNS = `seq, id, type, record.occurred_at, day, subject, operator_id, created_at, created_day, updated_at,
   deleted_at, delete_reason, batch_id, clock_behind`;
@@ -79,8 +78,9 @@ function conditionsOf(type, filter) {
     filter.inUse && ['in_use = 1'],
     first && ['occurred_at >= ?', first],
     last && ['occurred_at <= ?', last],
-    period?.from && ['day >= ?', period.from],
-    period?.to && ['day <= ?', period.to],
+    // Well inside a period the index alone answers, and the row is not read.
+    period?.from && ['(occurred_at >= ? OR day >= ?)', addDays(period.from, 1), period.from],
+    period?.to && ['(occurred_at < ? OR day <= ?)', period.to, period.to],
     before && ['(occurred_at, seq) < (?, ?)', before.occurredAt, before.seq ?? Number.MAX_SAFE_INTEGER],
     after && ['(occurred_at, seq) > (?, ?)', after.occurredAt, after.seq ?? Number.MAX_SAFE_INTEGER],
     ...(filter.stillStood ?? []),
@@ -99,8 +99,7 @@ function unionOf(filter, wrap) {
   const params = [];
   const selects = armsOf(filter).map((arm) => {
     const narrowed = {...filter, ...arm, inUse: (filter.inUse && typeOf(arm.type).inactiveWhen) || undefined};
-    const inForce = filter.inForce && inForceDuring(typeOf(arm.type), filter.period);
-    const conditions = conditionsOf(arm.type, {...narrowed, ...inForce});
+    const conditions = conditionsOf(arm.type, narrowed);
     params.push(...conditions.flatMap((condition) => condition.slice(1)));
     return wrap(`FROM ${sourceOf(narrowed)} WHERE ${conditions.map(([text]) => text).join(' AND ')}`);
   });
@@ -118,6 +117,12 @@ export async function selectRecords({sql}, filter) {
 export async function countRecords({sql}, filter) {
   const {union, params} = unionOf(filter, (from) => `SELECT count(*) AS count ${from}`);
   return union ? (await sql(`SELECT sum(count) AS count FROM (${union})`, params))[0].count : 0;
+}
+
+/** `{count, latestAt}` for each of a filter's arms. */
+export async function countByArm({sql}, filter) {
+  const {union, params} = unionOf(filter, (from) => `SELECT count(*) AS count, max(occurred_at) AS latestAt ${from}`);
+  return union ? sql(union, params) : [];
 }
 
 /** Deleted records too. */

@@ -1,6 +1,7 @@
 import {distinct} from '../../utilities/Lists';
 import {typeOf} from '../definitions/Definitions';
 import {valueOf} from '../definitions/Values';
+import {inForceDuring, showAsTheyStood} from '../evidence/InForceDuring';
 import {dayToldBy, lookBackAmong} from '../history/AsItWas';
 import {everyValuesOf} from '../history/EffectiveDated';
 import {findFormerNames, readRenames} from '../history/FormerNames';
@@ -53,7 +54,7 @@ export function createRecordReader(scope) {
     return records;
   }
 
-  async function complete(rows, {withoutLinks} = {}) {
+  async function complete(rows, {withoutLinks, editions, period} = {}) {
     const records = await cover(scope, rows);
     if (withoutLinks || records.length === 0) {
       return records;
@@ -63,10 +64,18 @@ export function createRecordReader(scope) {
         Object.assign(record.values, await live(scope, record));
       }
     }
+    if (editions) {
+      await showAsTheyStood(scope, records, {editions, period});
+    }
     return records;
   }
 
-  const find = async (filter) => complete(await selectRecords(scope, discreet(scope, filter)), filter);
+  const prepare = async (filter) => discreet(scope, filter.inForce ? await inForceDuring(scope, filter) : filter);
+
+  async function find(filter) {
+    const prepared = await prepare(filter);
+    return complete(await selectRecords(scope, prepared), prepared);
+  }
 
   async function getMany(ids, {deleted, withoutLinks} = {}) {
     const rows = await selectByIds(scope, ids);
@@ -75,13 +84,13 @@ export function createRecordReader(scope) {
 
   /** One screenful: `{records, next, correction}`. Pass `next` back as the cursor for more. */
   async function page(filter, cursor) {
-    const paged = {limit: PAGE_SIZE, ...discreet(scope, filter), ...cursor};
+    const paged = {limit: PAGE_SIZE, ...(await prepare(filter)), ...cursor};
     const {rows, terms, correction} = filter.query?.trim()
       ? await searchRecords(scope, paged)
       : {rows: await selectRecords(scope, paged)};
     const {occurredAt, seq} = rows[paged.limit - 1] ?? {};
     const next = seq && {[filter.oldestFirst ? 'after' : 'before']: {occurredAt, seq}, terms};
-    return {records: await complete(rows, filter), next, correction};
+    return {records: await complete(rows, paged), next, correction};
   }
 
   return {
@@ -91,7 +100,7 @@ export function createRecordReader(scope) {
     getMany,
     get: async (id, options) => (await getMany([id], options))[0],
     latest: async (filter) => (await find({...filter, limit: 1}))[0],
-    count: (filter) => countRecords(scope, discreet(scope, filter)),
+    count: async (filter) => countRecords(scope, await prepare(filter)),
     latestPerSubject: async (type, options) =>
       complete(await selectLatestPerSubject(scope, type, options?.starts), options),
     forget() {

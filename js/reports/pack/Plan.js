@@ -1,10 +1,9 @@
-import {highestFirst} from '../../documents/Versions';
 import {attachmentFolder} from '../../records/attachments/AttachmentQueries';
 import {typeOf} from '../../records/definitions/Definitions';
 import {clauseIds, isUnderClause} from '../../records/evidence/Clauses';
 import {wantedByType} from '../../records/evidence/Evidence';
 import {selectEvidenceGroups} from '../../records/evidence/EvidenceGroups';
-import {staysInForce} from '../../records/evidence/InForceDuring';
+import {editionsDuring, staysInForce} from '../../records/evidence/InForceDuring';
 import {LIST} from '../../store/Sql';
 import {distinct, groupBy, sum} from '../../utilities/Lists';
 
@@ -25,7 +24,7 @@ const BYTES_PER_SECTION = 3000;
 
 async function planSection(scope, arm, period) {
   const type = typeOf(arm.type);
-  const filter = {arms: [arm], period, inForce: true};
+  const filter = {arms: [arm], period, inForce: true, withoutDrafts: true};
   if (staysInForce(type)) {
     const ids = new Set((await scope.records.find({...filter, withoutLinks: true})).map(({id}) => id));
     return {type, count: ids.size, filter, ids};
@@ -35,12 +34,12 @@ async function planSection(scope, arm, period) {
 
 /** `[{id, sections}]`. A section is one type's records under a clause; clauses with the same records share it. */
 async function planClauses(scope, chosen, period) {
-  const groups = await selectEvidenceGroups(scope);
+  const groups = await selectEvidenceGroups(scope, period);
   const planned = {};
   const clauses = [];
   for (const id of clauseIds.filter((clause) => chosen.some((ancestor) => isUnderClause(clause, ancestor)))) {
     const sections = [];
-    for (const {arm} of wantedByType(groups, (group) => group.clauses.includes(id))) {
+    for (const {arm} of wantedByType(groups, [id])) {
       sections.push((planned[JSON.stringify(arm)] ??= await planSection(scope, arm, period)));
     }
     clauses.push({id, sections: sections.filter((section) => section.count > 0)});
@@ -48,16 +47,22 @@ async function planClauses(scope, chosen, period) {
   return clauses;
 }
 
-/** The versions of the pack's documents, which hold their files, except those that were obsolete before the period. */
-async function planVersions(scope, sections, {from}) {
-  const versions = await scope.records.find({of: VERSION});
-  const isWanted = ({values}) => !(values.obsoletedOn < from) && sections.some(({ids}) => ids?.has(values.document));
-  return versions.filter(isWanted).sort(highestFirst);
+/** Gives each section of documents the `versionsOf` them that stood under its clause in the period. Returns them all. */
+async function planVersions(scope, sections) {
+  const stood = await Promise.all(sections.map(({filter}) => editionsDuring(scope, filter.arms[0], filter.period)));
+  const ids = distinct(stood.flatMap((editions = []) => editions.map(({id}) => id)));
+  const versions = new Map((await scope.records.getMany(ids)).map((version) => [version.id, version]));
+  stood.forEach((editions = [], index) => {
+    const own = editions.map(({id}) => versions.get(id));
+    sections[index].versionsOf = groupBy(own, (version) => version.values.document);
+  });
+  return [...versions.values()];
 }
 
-function holdsOwner({ids, filter: {arms, period}}, {ownerId, type, filingKey, day}) {
+// A document's own files are today's. Its versions hold those of the period.
+function holdsOwner({ids, versionsOf, filter: {arms, period}}, {ownerId, type, filingKey, day}) {
   const isInArm = arms[0].type === type && (arms[0].filingKeys?.includes(filingKey) ?? true);
-  return isInArm && (ids?.has(ownerId) ?? !(day < period.from || day > period.to));
+  return isInArm && !versionsOf.has(ownerId) && (ids?.has(ownerId) ?? !(day < period.from || day > period.to));
 }
 
 async function planFiles(scope, sections, versions) {
@@ -87,7 +92,7 @@ async function countDistinct(scope, sections) {
 export async function planPack(scope, {clauses: chosen, period}) {
   const clauses = await planClauses(scope, chosen, period);
   const sections = distinct(clauses.flatMap((clause) => clause.sections));
-  const versions = await planVersions(scope, sections, period);
+  const versions = await planVersions(scope, sections);
   const files = await planFiles(scope, sections, versions);
   const sizes = [...new Map(files.map((file) => [file.path, file.size])).values()];
   const rowCount = sum(sections.map((section) => section.count));
@@ -96,7 +101,6 @@ export async function planPack(scope, {clauses: chosen, period}) {
     period,
     clauses,
     sections,
-    versionsOf: groupBy(versions, (version) => version.values.document),
     filesOf: groupBy(files, (file) => file.ownerId),
     recordCount: await countDistinct(scope, sections),
     rowCount,
