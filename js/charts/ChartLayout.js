@@ -1,4 +1,5 @@
 import {line as lineThrough} from 'd3-shape';
+import {t} from '../locale/Locale';
 import {colors, tones} from '../theme/Colors';
 import {frameOf, GUTTER, hasValue, sideOf} from './ChartFrame';
 import {FONT_SIZE, LINE_HEIGHT, shortened, spreadDown, thinnedAcross} from './ChartLabels';
@@ -16,12 +17,15 @@ const diamond = ({x, y}) => `${moveTo(x, y)}m0,-7l7,7l-7,7l-7,-7z`;
 
 const cross = ({x, y}) => `${moveTo(x, y)}m-3,-3l6,6m0,-6l-6,6`;
 
+const asterisk = ({x, y}) => `${moveTo(x, y)}m0,-4v8m-3.5,-6l7,4m0,-4l-7,4`;
+
 /** Points out of the plot, up for `side` 1 and down for -1. */
 const arrow = ({x, y, side}) =>
   `${moveTo(x, y)}m0,${-7 * side}v${-9 * side}m-4,${4 * side}l4,${-4 * side}l4,${4 * side}`;
 
 const TICK_DROP = 24;
 const RING_RADIUS = 9;
+const ASTERISK_OFFSET = 8;
 
 /**
  * A chart as a flat list of SVG primitives, `{tag, text, ...attributes}`, from back to front.
@@ -31,7 +35,7 @@ const RING_RADIUS = 9;
  * - `xTicks`: `[{x, label}]`
  * - `lines`: `[{y, label, rightLabel, tone, dashed}]`
  * - `bands`: `[{from, to, tone}]`
- * - `points`: `[{id, x, y, tone, marked}]`; a point with no `y` breaks the trace
+ * - `points`: `[{id, x, y, tone, marked, corrected}]`; a point with no `y` breaks the trace
  * - `gaps`: `[x]`, drawn as crosses on the axis
  */
 export function layOutChart(spec) {
@@ -51,6 +55,7 @@ export function layOutChart(spec) {
     ...tickLabels(xTicks, width, frame),
     stroked(crosses, colors.muted),
     ...seriesOf(points, frame),
+    ...correctionsOf(points, frame),
   ].filter(({tag, d}) => tag !== 'path' || d);
 }
 
@@ -115,6 +120,20 @@ function tickLabels(xTicks, width, {bottom, xScale}) {
     .filter(({x}) => sideOf(xScale, x) === 0)
     .map(({x, label}) => ({x: xScale(x), text: String(label)}));
   return thinnedAcross(labels, width).map((label) => written({...label, y: bottom + TICK_DROP}, 'middle'));
+}
+
+/** An asterisk beside each corrected point and, above the plot, what that means. */
+function correctionsOf(points, {left, top, xScale, yScale}) {
+  const places = points
+    .filter((point) => point.corrected && hasValue(point))
+    .map(({x, y}) => ({x: xScale(x) + ASTERISK_OFFSET, y: yScale(y) - ASTERISK_OFFSET}));
+  const key = {x: left + ASTERISK_OFFSET / 2, y: top / 2};
+  return places.length > 0
+    ? [
+        stroked([key, ...places].map(asterisk), colors.text),
+        written({...key, x: key.x + ASTERISK_OFFSET, text: t('corrections.corrected')}, 'start'),
+      ]
+    : [];
 }
 
 function seriesOf(points, {left, right, xScale, yScale}) {

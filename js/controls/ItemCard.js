@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import {colors, radius, space} from '../theme/Theme';
+import {colors} from '../theme/Colors';
+import {radius, space} from '../theme/Theme';
 import {Card} from './Card';
 import {Chip} from './Chip';
 import {Icon} from './Icon';
@@ -9,13 +10,13 @@ import {Touchable} from './Touchable';
 import {figureText, isGiven, nameShowing} from './Wording';
 
 export function ItemCard({tone, onPress, label, action, ...item}) {
-  const {lead, title, subtitle, caption, chip, figure} = item;
+  const {lead, title, subtitle, caption, note, chip, figure} = item;
   const rowStyle = [styles.row, action && styles.beforeAction];
   return (
     <Card tone={tone} label={onPress ? undefined : label} style={styles.card}>
       {onPress ? (
         <Touchable
-          label={nameShowing(label, lead, title, subtitle, caption, chip?.label, figureText(figure))}
+          label={nameShowing(label, lead, title, subtitle, caption, note, chip?.label, figureText(figure))}
           onPress={onPress}
           style={rowStyle}>
           <ItemContent {...item} />
@@ -30,7 +31,7 @@ export function ItemCard({tone, onPress, label, action, ...item}) {
   );
 }
 
-function ItemContent({thumbnail, icon, lead, title, subtitle, caption, chip, figure, chevron}) {
+function ItemContent({thumbnail, icon, lead, title, subtitle, caption, note, chip, figure, chevron}) {
   return (
     <>
       {thumbnail}
@@ -43,7 +44,7 @@ function ItemContent({thumbnail, icon, lead, title, subtitle, caption, chip, fig
       <View style={styles.middle}>
         <View style={styles.texts}>
           <Text variant="label">{title}</Text>
-          {[subtitle, caption].filter(isGiven).map((line, index) => (
+          {[subtitle, caption, note].filter(isGiven).map((line, index) => (
             <Text key={index} variant="caption" muted>
               {line}
             </Text>

@@ -1,3 +1,4 @@
+import {recordsOn} from '../records/history/AsItWas';
 import {valuesOn} from '../records/history/EffectiveDated';
 import {addDays, monthOf, startOfMonth} from '../utilities/Dates';
 import {runsOf} from '../utilities/Lists';
@@ -35,8 +36,9 @@ export async function environmentChartData(scope, limitId, month) {
     withoutLinks: true,
   });
   const readings = nearby.filter((reading) => startOfMonth(countedDayOf(reading)) === period.from);
+  const [limitThen] = await recordsOn(scope, [limit], period.to);
   return {
-    limit,
+    limit: limitThen,
     period,
     readings,
     ranges: readings.length > 0 ? rangesOf(readings) : [{min, max}],

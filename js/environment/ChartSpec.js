@@ -1,4 +1,5 @@
 import {formatShortDay} from '../locale/Formats';
+import {hasCorrectedPoint} from '../records/definitions/Corrected';
 import {stateOf} from '../records/definitions/Values';
 import {daysBetween, daysOf, hourOf, NOON} from '../utilities/Dates';
 import {distinct} from '../utilities/Lists';
@@ -20,6 +21,7 @@ export function environmentChartSpec({period, readings, ranges, missed}, markedI
     x: Math.min(days.length, xOf(reading.day, hourOf(reading.occurredAt))),
     y: worstOf(reading.values),
     tone: stateOf(reading).tone,
+    corrected: hasCorrectedPoint(reading),
     marked: reading.id === markedId,
   }));
   return {

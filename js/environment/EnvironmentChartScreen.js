@@ -76,7 +76,7 @@ export function EnvironmentChartScreen({route: {params}}) {
       footer={!readOnly && !isInactive(limit) && <Button label={t('environment.addReading')} onPress={addReading} />}>
       <Dropdown
         label={t('environment.chart.location')}
-        options={limits.map(optionOf)}
+        options={limits.map((one) => optionOf(one.id === limit.id ? limit : one))}
         value={limit.id}
         onChange={setLimitId}
       />

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ItemCard} from '../controls/ItemCard';
 import {formatDay, formatInstant} from '../locale/Formats';
+import {correctionNoteOf} from '../records/definitions/Corrected';
 import {typeOf} from '../records/definitions/Definitions';
 import {chipOf, clockMarkOf, isEnteredLate, nameOf, nounOf, summaryOf, textOf} from '../records/definitions/Describe';
 import {useGo} from '../shell/Go';
@@ -36,6 +37,7 @@ export function RecordCard({record, mixed, within, ...props}) {
           clockMarkOf(record),
         )
       }
+      note={correctionNoteOf(record)}
       chip={chip}
       tone={GLOWING.find((tone) => tone === chip?.tone)}
       onPress={() => go.open(record)}

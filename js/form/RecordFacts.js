@@ -3,6 +3,7 @@ import {Chip} from '../controls/Chip';
 import {Facts} from '../controls/Facts';
 import {formatDay} from '../locale/Formats';
 import {translateDefinition} from '../locale/Locale';
+import {markIfCorrected} from '../records/definitions/Corrected';
 import {typeOf} from '../records/definitions/Definitions';
 import {chipOf, isEnteredLate, textOf} from '../records/definitions/Describe';
 import {useGo} from '../shell/Go';
@@ -13,7 +14,11 @@ export function factOf(record, field) {
   const chip = chipOf(record);
   const text = textOf(record, field.key);
   const isState = field.type === 'select' && text === chip?.label;
-  return {label: translateDefinition(field.label), value: isState ? <Chip {...chip} /> : text, isState};
+  return {
+    label: markIfCorrected(translateDefinition(field.label), record, field.key),
+    value: isState ? <Chip {...chip} /> : text,
+    isState,
+  };
 }
 
 /** A record's filled fields, except the keys in `omit`. Links open their records. */

@@ -1,5 +1,6 @@
 import moment from 'moment';
 import {t} from '../locale/Locale';
+import {hasCorrectedPoint} from '../records/definitions/Corrected';
 import {stateOf} from '../records/definitions/Values';
 import {distinct} from '../utilities/Lists';
 import {dayOfRound} from './EqaRounds';
@@ -18,6 +19,7 @@ const pointOf = (record, key, x) => ({
   x,
   y: record?.values[key] ?? null,
   tone: record && stateOf(record)?.tone,
+  corrected: record && hasCorrectedPoint(record),
 });
 
 /** Months without a result show as gaps, from the first result on. */

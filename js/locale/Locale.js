@@ -2,6 +2,7 @@ import i18next from 'i18next';
 import backupText from './en/backup.json';
 import commonText from './en/common.json';
 import controlsText from './en/controls.json';
+import correctionsText from './en/corrections.json';
 import deviceText from './en/device.json';
 import documentsText from './en/documents.json';
 import environmentText from './en/environment.json';
@@ -45,6 +46,7 @@ i18n.init({
         backup: backupText,
         common: commonText,
         controls: controlsText,
+        corrections: correctionsText,
         device: deviceText,
         documents: documentsText,
         environment: environmentText,

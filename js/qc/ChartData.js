@@ -1,4 +1,6 @@
+import {recordsOn} from '../records/history/AsItWas';
 import {valuesOn} from '../records/history/EffectiveDated';
+import {earliest} from '../utilities/Dates';
 import {distinct} from '../utilities/Lists';
 import {resultsOf} from './Results';
 import {statisticsOf} from './Statistics';
@@ -16,8 +18,9 @@ export async function qcChartData(scope, seriesId, period) {
   const judged = results.map((result) => result.values);
   const {targetMean, targetSd} = valuesOn(series, period.to ?? scope.today);
   const [{mean, sd} = {mean: targetMean, sd: targetSd}] = judged;
+  const [seriesThen] = await recordsOn(scope, [series], earliest(period.to, series.values.endedOn, scope.today));
   return {
-    series,
+    series: seriesThen,
     period,
     results,
     hits: await scope.records.link(results.filter(({values}) => values.violations).reverse()),

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import {formatShortDay} from '../locale/Formats';
 import {t} from '../locale/Locale';
+import {hasCorrectedPoint} from '../records/definitions/Corrected';
 import {stateOf} from '../records/definitions/Values';
 import {placesOf} from './Statistics';
 
@@ -41,6 +42,7 @@ export const qcChartSpec = ({results, target}, markedIds = []) => ({
     x,
     y: result.values.z,
     tone: stateOf(result).tone,
+    corrected: hasCorrectedPoint(result),
     marked: markedIds.includes(result.id),
   })),
 });

@@ -9,6 +9,7 @@ import {ItemCard} from '../controls/ItemCard';
 import {LongBoard} from '../controls/LongBoard';
 import {RecordCard} from '../form/RecordCard';
 import {formatInstant} from '../locale/Formats';
+import {correctionNoteOf} from '../records/definitions/Corrected';
 import {chipOf, nameOf} from '../records/definitions/Describe';
 import {joinParts} from '../utilities/Text';
 import {qcChartSpec} from './ChartSpec';
@@ -34,6 +35,7 @@ export function LeveyJennings({chart, resultId, onPickHit}) {
         title={joinParts(result.values.ruleHits, amountOf(result))}
         subtitle={distanceText(result.values.z)}
         caption={formatInstant(result.occurredAt)}
+        note={correctionNoteOf(result)}
         chip={chip}
         tone={result === picked ? 'info' : chip.tone}
         onPress={() => {

@@ -1,6 +1,7 @@
 import {strToU8} from 'fflate';
 import {formatTime} from '../locale/Formats';
 import {t, translateDefinition} from '../locale/Locale';
+import {correctedLabelsOf} from '../records/definitions/Corrected';
 import {typeOf} from '../records/definitions/Definitions';
 import {chipOf, clockMarkOf, isEnteredLate, nounOf, textOf, unitOf} from '../records/definitions/Describe';
 import {clauseNumber} from '../records/evidence/Clauses';
@@ -53,6 +54,7 @@ const LEADING = {
 const TRAILING = {
   signer: (record) => textOf(record, 'operatorId'),
   late: unlessWithheld((record) => joinParts(isEnteredLate(record) && record.createdDay, clockMarkOf(record))),
+  corrected: correctedLabelsOf,
   changed: unlessWithheld((record) => sheetTime(record.updatedAt)),
 };
 

@@ -1,5 +1,6 @@
 import {formatDay, formatInstant, formatTime} from '../../locale/Formats';
 import {t, translateDefinition} from '../../locale/Locale';
+import {correctedLabelsOf, markIfCorrected} from '../../records/definitions/Corrected';
 import {typeOf} from '../../records/definitions/Definitions';
 import {chipOf, clockMarkOf, isEnteredLate, nounOf, textOf} from '../../records/definitions/Describe';
 import {isShown} from '../../records/definitions/Values';
@@ -19,7 +20,7 @@ export function detailsOf(record) {
   for (const field of fields) {
     const value = isExportedFor(field, record) && !name.includes(field.key) && textOf(record, field.key);
     if (value && !(field.type === 'select' && value === state)) {
-      details.push({label: translateDefinition(field.label), value});
+      details.push({label: markIfCorrected(translateDefinition(field.label), record, field.key), value});
     }
   }
   return details;
@@ -53,6 +54,7 @@ export function recordTable(records, {within, filesOf} = {}) {
           pairs: [
             ...detailsOf(record),
             isEnteredLate(record) && {label: late, value: formatDay(record.createdDay)},
+            record.corrected && {label: t('corrections.corrected'), value: correctedLabelsOf(record)},
             record.updatedAt && {label: changed, value: formatInstant(record.updatedAt)},
           ].filter(Boolean),
           ...filesOf?.(record),

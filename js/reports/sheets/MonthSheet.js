@@ -5,6 +5,7 @@ import {countedDayOf} from '../../environment/Slots';
 import {figuresOf, rangeText} from '../../environment/Wording';
 import {formatDay, formatInstant, formatMonth, formatTime, formatWeekday} from '../../locale/Formats';
 import {t, translateDefinition} from '../../locale/Locale';
+import {correctionNoteOf} from '../../records/definitions/Corrected';
 import {typeOf} from '../../records/definitions/Definitions';
 import {chipOf, clockMarkOf, isEnteredLate, optionLabel, textOf} from '../../records/definitions/Describe';
 import {daysOf} from '../../utilities/Dates';
@@ -35,14 +36,23 @@ const readingLine = (reading, unit) =>
     spanOf([reading], unit),
     formatTime(reading.occurredAt),
     signersOf([reading]),
+    correctionNoteOf(reading),
     isEnteredLate(reading) && t('reports.month.entered', {day: formatDay(reading.createdDay)}),
     clockMarkOf(reading),
   );
 
 function slotCell(readings, isMissed, unit) {
+  const count = readings.filter(({corrected}) => corrected).length;
   const lines =
     readings.length > MOST_LISTED
-      ? [joinParts(spanOf(readings, unit), t('reports.month.readings', {count: readings.length}), signersOf(readings))]
+      ? [
+          joinParts(
+            spanOf(readings, unit),
+            t('reports.month.readings', {count: readings.length}),
+            count > 0 && t('reports.month.corrected', {count}),
+            signersOf(readings),
+          ),
+        ]
       : readings.map((reading) => readingLine(reading, unit));
   const missed = isMissed && {tone: 'todo', label: t('environment.figures.missed')};
   return {text: lines.join('\n'), chip: readings.map(chipOf).find(({tone}) => tone === 'problem') ?? missed};
@@ -78,7 +88,7 @@ function excursionRow({readings, worst}, unit) {
     {text: t('environment.chart.stretch', {count: readings.length, from, to})},
     {
       text: `${worstOf(worst.values)} ${unit}`,
-      asides: [t('environment.limits', {range: rangeText(limitMin, limitMax, unit)})],
+      asides: [t('environment.limits', {range: rangeText(limitMin, limitMax, unit)}), correctionNoteOf(worst)],
     },
     {text: distinct(readings.map(({values}) => values.correctiveNote)).join('\n')},
     {text: signersOf(readings)},

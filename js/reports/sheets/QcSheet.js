@@ -2,6 +2,7 @@ import {chartToSvg} from '../../charts/ChartSvg';
 import {t, translateDefinition} from '../../locale/Locale';
 import {qcChartSpec} from '../../qc/ChartSpec';
 import {distanceText, figuresOf, ruleName, ruleNames, targetText} from '../../qc/Wording';
+import {correctionNoteOf} from '../../records/definitions/Corrected';
 import {typeOf} from '../../records/definitions/Definitions';
 import {chipOf, nameOf, textOf} from '../../records/definitions/Describe';
 import {distinct} from '../../utilities/Lists';
@@ -9,9 +10,11 @@ import {columnsOf} from '../page/Page';
 import {dateCell} from '../page/RecordTable';
 import {requirePrintable} from '../Paging';
 
-const hitRow = (result) => [
+const COLUMNS = {date: 12, result: 22, rules: 12, state: 13, action: 27, signer: 14};
+
+const resultRow = (result) => [
   dateCell(result),
-  {text: textOf(result, 'value'), asides: [distanceText(result.values.z)]},
+  {text: textOf(result, 'value'), asides: [distanceText(result.values.z), correctionNoteOf(result)]},
   {text: ruleNames(result.values)},
   {chip: chipOf(result)},
   {text: result.values.action, asides: [textOf(result, 'patientImpact')]},
@@ -33,7 +36,8 @@ export async function qcSheet(lab, {seriesId, period}) {
   const chart = await lab.qc.chart(seriesId, {period});
   const {series, results, hits, statistics, target} = chart;
   const rejected = results.length - statistics.n;
-  requirePrintable(hits.length);
+  const corrected = await lab.read(({records}) => records.link(results.filter((result) => result.corrected)));
+  requirePrintable(hits.length + corrected.length);
   return {
     title: t('reports.qc.title', {name: nameOf(series)}),
     subtitle: textOf(series, 'device'),
@@ -47,10 +51,15 @@ export async function qcSheet(lab, {seriesId, period}) {
       },
       {
         heading: t('qc.chart.hits'),
-        columns: columnsOf({date: 12, result: 22, rules: 12, state: 13, action: 27, signer: 14}),
-        rows: hits.map(hitRow).reverse(),
+        columns: columnsOf(COLUMNS),
+        rows: hits.map(resultRow).reverse(),
         empty: t(results.length > 0 ? 'qc.chart.noHits' : 'qc.chart.noResults'),
       },
-    ],
+      corrected.length > 0 && {
+        heading: t('reports.qc.corrected'),
+        columns: columnsOf(COLUMNS),
+        rows: corrected.map(resultRow),
+      },
+    ].filter(Boolean),
   };
 }
