@@ -61,20 +61,23 @@ export function createFiles({disk, root, dialogs}) {
     await disk.append(locate(path), bytes);
   }
 
+  async function choose(options) {
+    const picked = [];
+    for (const {name, mime, bytes} of await dialogs.choose(options)) {
+      const extension = /\.([a-z0-9]+)$/.exec(name.toLowerCase())?.[1] ?? 'bin';
+      const path = `cache/picked/${crypto.randomUUID()}.${extension}`;
+      await append(path, bytes);
+      picked.push({path, name, mime: mime || 'application/octet-stream', size: bytes.length});
+    }
+    return picked;
+  }
+
   return {
     size,
     list,
     append,
-    async pick({imagesOnly = false} = {}) {
-      const file = await dialogs.choose({imagesOnly});
-      if (!file) {
-        return null;
-      }
-      const extension = /\.([a-z0-9]+)$/.exec(file.name.toLowerCase())?.[1] ?? 'bin';
-      const path = `cache/picked/${crypto.randomUUID()}.${extension}`;
-      await append(path, file.bytes);
-      return {path, name: file.name, mime: file.mime || 'application/octet-stream', size: file.bytes.length};
-    },
+    pick: async ({imagesOnly = false} = {}) => (await choose({imagesOnly}))[0] ?? null,
+    pickMany: () => choose({multiple: true}),
     async read(path, position, length) {
       // A length of 0 reads nothing on Android and everything on iOS.
       if (!(position >= 0 && length > 0 && length <= MAX_READ)) {

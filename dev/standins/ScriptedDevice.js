@@ -32,7 +32,9 @@ function createScriptedFiles({disk, root}) {
       if (next instanceof Error) {
         throw next;
       }
-      return typeof next?.bytes === 'string' ? {...next, bytes: encode(next.bytes)} : next;
+      return [next ?? []]
+        .flat()
+        .map((file) => (typeof file.bytes === 'string' ? {...file, bytes: encode(file.bytes)} : file));
     },
     view(file) {
       viewed.push(file);

@@ -4,23 +4,21 @@ import {RuleError} from '../utilities/Errors';
 import {extensionOf, keepPicked} from './PickedFile';
 import {storageError} from './Storage';
 
-/** What was chosen in a system file dialog, or null when it was cancelled or a double tap asked for it twice. */
-export async function answerOf(dialog) {
+/** What was chosen in a system file dialog: nothing when it was cancelled or a double tap asked for it twice. */
+async function answersOf(dialog) {
   try {
-    return (await dialog)[0];
+    return await dialog;
   } catch (error) {
     if ([errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS].includes(error.code)) {
-      return null;
+      return [];
     }
     throw error;
   }
 }
 
-export async function pickFile({imagesOnly = false} = {}) {
-  const chosen = await answerOf(pick({type: imagesOnly ? types.images : types.allFiles}));
-  if (!chosen) {
-    return null;
-  }
+export const answerOf = async (dialog) => (await answersOf(dialog))[0] ?? null;
+
+async function keepChosen(chosen, imagesOnly) {
   const name = chosen.name ?? t('device.unnamedFile');
   // Some Android file managers ignore the filter.
   if (imagesOnly && !chosen.hasRequestedType) {
@@ -37,4 +35,17 @@ export async function pickFile({imagesOnly = false} = {}) {
       : await storageError(new Error(copy.copyError), chosen.size ?? 0);
   }
   return keepPicked(copy.localUri, {name, mime: chosen.type ?? 'application/octet-stream'});
+}
+
+export async function pickFile({imagesOnly = false} = {}) {
+  const chosen = await answerOf(pick({type: imagesOnly ? types.images : types.allFiles}));
+  return chosen && keepChosen(chosen, imagesOnly);
+}
+
+export async function pickFiles() {
+  const picked = [];
+  for (const chosen of await answersOf(pick({type: types.allFiles, allowMultiSelection: true}))) {
+    picked.push(await keepChosen(chosen));
+  }
+  return picked;
 }

@@ -2,7 +2,7 @@ import {errorCodes, viewDocument} from '@react-native-documents/viewer';
 import RNFS from 'react-native-fs';
 import {fromByteArray, toByteArray} from 'react-native-quick-base64';
 import {DeviceError} from '../utilities/Errors';
-import {pickFile} from './FilePicker';
+import {pickFile, pickFiles} from './FilePicker';
 import {locate, uriOf} from './Paths';
 import {freeSpace, moveInto, refuseExisting, removeAt, sizeAt, writeTo} from './Storage';
 
@@ -65,6 +65,7 @@ async function view(path, {name, mime}) {
 
 export const files = {
   pick: pickFile,
+  pickMany: pickFiles,
   size: async (path) => sizeAt(locate(path)),
   list,
   read,

@@ -5,7 +5,8 @@ import {addMonths, latest} from '../utilities/Dates';
 
 const CONTENT = ['title', 'docType', 'reviewIntervalMonths', 'clauseRefs', 'owner', 'section', 'paperCopies'];
 const STANDING = ['version', 'state', 'approvedOutside', 'publishedOn', 'lastReviewedOn', 'note'];
-const TYPED_VERSION = /^(?:v|ver|version|rev|revision|issue|ed|edition)?\.?\s*0*(\d{1,6}(?:[.,]\d{1,4}){0,2})$/i;
+const TYPED_VERSION =
+  /^(?:v|ver|version|rev|revision|issue|ed|edition)?\.?\s*(?:0*(\d{1,6}(?:[.,]\d{1,4}){0,2}[a-z]?)|(a?[a-z](?:[/.-]?\d{1,3})?))$/i;
 
 const valuesOf = ({values}, keys) => Object.fromEntries(keys.map((key) => [key, values[key]]));
 
@@ -14,14 +15,31 @@ export const contentOf = (record) => valuesOf(record, CONTENT);
 
 export const standingOf = (record) => valuesOf(record, STANDING);
 
-/** "3" for "v3", "Rev. 03" and the like. Undefined for what is no version number. */
-export const readVersion = (typed) => TYPED_VERSION.exec(typed.normalize('NFKC'))?.[1].replaceAll(',', '.');
+/** "3" for "v3" or "Rev. 03", and "B" for "rev b". Undefined for what is no version. */
+export function readVersion(typed) {
+  const [, numbered, lettered] = TYPED_VERSION.exec(typed.normalize('NFKC')) ?? [];
+  return numbered?.replaceAll(',', '.').toLowerCase() ?? lettered?.toUpperCase();
+}
 
-const wholeNumberOf = ({values}) => parseInt(values.version, 10);
+function lettersAfter(letters) {
+  const [start, last] = [letters.slice(0, -1), letters.at(-1)];
+  if (last === 'Z') {
+    return `${lettersAfter(start)}A`;
+  }
+  return last ? start + String.fromCharCode(last.charCodeAt(0) + 1) : 'A';
+}
 
-export const numberAfter = (version) => String(wholeNumberOf(version) + 1);
+/** 2.1a is followed by 3, B by C, and A/0 by A/1. */
+export function numberAfter({values: {version}}) {
+  if (/^\d/.test(version)) {
+    return String(parseInt(version, 10) + 1);
+  }
+  const raised = (count) => String(Number(count) + 1).padStart(count.length, '0');
+  return /\d$/.test(version) ? version.replace(/\d+$/, raised) : lettersAfter(version);
+}
 
-export const highestFirst = (one, other) => wholeNumberOf(other) - wholeNumberOf(one);
+/** A document's versions are written one after another, however they are numbered. */
+export const highestFirst = (one, other) => other.seq - one.seq;
 
 export const referenceOf = (document, version) => t('documents.reference', {code: document.values.code, version});
 

@@ -42,6 +42,18 @@ test.each(['OPERATION_CANCELED', 'ASYNC_OP_IN_PROGRESS'])('%s picks nothing', as
   pick.mockRejectedValueOnce({code});
 
   expect(await files.pick()).toBeNull();
+  pick.mockRejectedValueOnce({code});
+  expect(await files.pickMany()).toEqual([]);
+});
+
+test('each of many files picked at once gets a copy of its own', async () => {
+  pick.mockResolvedValueOnce(['A.pdf', 'B.pdf'].map((name) => ({uri: `content://${name}`, name, size: 4})));
+
+  const picked = await files.pickMany();
+
+  expect(pick).toHaveBeenLastCalledWith(expect.objectContaining({allowMultiSelection: true}));
+  expect(picked.map(({name, path}) => `${name} ${textInCache(path)}`)).toEqual(['A.pdf scan', 'B.pdf scan']);
+  expect(picked[0].path).not.toBe(picked[1].path);
 });
 
 test('a dialog that cannot open is not mistaken for a cancel', async () => {

@@ -32,6 +32,10 @@ test.each([
   ['0', '0', '1'],
   ['2,1', '2.1', '3'],
   ['Version 2.10', '2.10', '3'],
+  ['Rev B', 'B', 'C'],
+  ['z', 'Z', 'AA'],
+  ['A/0', 'A/0', 'A/1'],
+  ['2.1a', '2.1a', '3'],
 ])('"%s" is version %s, and is followed by %s', async (version, read, next) => {
   const {states, revise} = await labWithDocument({...IN_FORCE, version});
   await revise();
@@ -41,7 +45,7 @@ test.each([
 
 test.each([
   [{version: ''}, {version: 'problems.required'}],
-  [{version: 'Rev B'}, {version: 'documents.refused.notAVersion'}],
+  [{version: 'Final'}, {version: 'documents.refused.notAVersion'}],
   [{publishedOn: null}, {publishedOn: 'problems.required'}],
   [{publishedOn: '2026-03-06'}, {publishedOn: 'problems.inFuture'}],
   [{lastReviewedOn: '2026-01-05'}, {lastReviewedOn: 'problems.beforeField'}],
@@ -84,6 +88,13 @@ test.each([
   ['QP 4.2 - Complaints (version 2.1).pdf', {code: 'QP 4.2', title: 'Complaints', version: '2.1'}],
   ['sop-014-v3.pdf', {code: 'SOP-014', version: '3'}],
   ['QM001 v6 质量手册.pdf', {code: 'QM001', title: '质量手册', version: '6'}],
+  ['MIC_SOP_007_v1_2 Urine culture.pdf', {code: 'MIC-SOP-007', title: 'Urine culture', version: '1.2'}],
+  ['CHEM.GEN.004 v2.0 Pipettes.pdf', {code: 'CHEM.GEN.004', title: 'Pipettes', version: '2.0'}],
+  ['QM-01_Quality Manual_Ed3.docx', {code: 'QM-01', title: 'Quality Manual', version: '3'}],
+  ['SOP 12 - Gram stain (2).pdf', {code: 'SOP 12', title: 'Gram stain'}],
+  ['SOP-9 Blood film Rev B.pdf', {code: 'SOP-9', title: 'Blood film', version: 'B'}],
+  ['SOP-9_v2_2026-01-05.pdf', {code: 'SOP-9', title: '2026-01-05', version: '2'}],
+  ['Factor V Leiden.pdf', {title: 'Factor V Leiden'}],
   ['HIV 1 and 2 screen.pdf', {title: 'HIV 1 and 2 screen'}],
   ['Vitamin B12.pdf', {title: 'Vitamin B12'}],
 ])('the file name %s fills in the form', (name, filled) => {

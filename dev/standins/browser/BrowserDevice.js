@@ -7,7 +7,7 @@ import {createNotifier} from '../Notifier';
 import {createPreferences} from '../Preferences';
 import {createSharer} from '../Sharer';
 import {DatePicker} from './DatePicker';
-import {chooseFile, downloadFile, printPage, viewFile} from './Dialogs';
+import {chooseFiles, downloadFile, printPage, viewFile} from './Dialogs';
 import {openStoredMap} from './StoredMap';
 import {startWorkerEngine} from './WorkerEngine';
 
@@ -23,7 +23,7 @@ function createBrowserFiles(entries) {
   return createFiles({
     disk: createMemoryDisk(entries),
     root: '',
-    dialogs: {choose: chooseFile, view: viewFile, imageUri},
+    dialogs: {choose: chooseFiles, view: viewFile, imageUri},
   });
 }
 

@@ -8,10 +8,11 @@ function openTab(address) {
   return tab;
 }
 
-export async function chooseFile({imagesOnly}) {
+export async function chooseFiles({imagesOnly, multiple = false}) {
   const input = Object.assign(document.createElement('input'), {
     type: 'file',
     accept: imagesOnly ? 'image/*' : '',
+    multiple,
     hidden: true,
   });
   document.body.append(input);
@@ -20,8 +21,8 @@ export async function chooseFile({imagesOnly}) {
     input.click();
   });
   input.remove();
-  const [file] = input.files;
-  return file ? {name: file.name, mime: file.type, bytes: new Uint8Array(await file.arrayBuffer())} : null;
+  const read = async (file) => ({name: file.name, mime: file.type, bytes: new Uint8Array(await file.arrayBuffer())});
+  return Promise.all([...input.files].map(read));
 }
 
 export function viewFile({bytes, mime}) {

@@ -53,12 +53,11 @@ function createPhone(page) {
     },
     denyNotifications: () => withDevice(({notifier}) => notifier.setAllowed(false)),
     reminders: () => withDevice(({notifier}) => notifier.scheduled()),
-    /** Answers the picker or camera that `action` opens with a path, or with `{name, mime, bytes}`. */
+    /** Answers the picker or camera that `action` opens with a path, or with one or more `{name, mime, bytes}`. */
     async chooseFile(file, action) {
       const chooser = await during(action, 'filechooser');
-      await chooser.setFiles(
-        typeof file === 'string' ? file : {name: file.name, mimeType: file.mime, buffer: Buffer.from(file.bytes)},
-      );
+      const payloadOf = ({name, mime, bytes}) => ({name, mimeType: mime, buffer: Buffer.from(bytes)});
+      await chooser.setFiles(typeof file === 'string' ? file : [file].flat().map(payloadOf));
     },
     async catchShared(action) {
       const download = await during(action, 'download');
