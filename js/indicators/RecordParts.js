@@ -1,10 +1,8 @@
-import {useField} from 'react-final-form';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../controls/Banner';
 import {Tabs} from '../controls/Tabs';
 import {RecordBoard} from '../form/RecordBoard';
-import {nameOf, textOf} from '../records/definitions/Describe';
+import {nameOf} from '../records/definitions/Describe';
 import {isInactive} from '../records/definitions/Values';
 import {useSteadyLabQuery} from '../store/LabQuery';
 import {DEFINITION, MEASUREMENT} from './Targets';
@@ -46,12 +44,4 @@ export function IndicatorResults({record}) {
 export function ObjectiveIndicators({record}) {
   const {t} = useTranslation();
   return <RecordBoard title={t('indicators.measuredBy')} filter={{of: DEFINITION, linkedTo: record.id}} />;
-}
-
-/** Says which target a blank one stands for. */
-export function InheritedTarget({record}) {
-  const {t} = useTranslation();
-  const {input} = useField('targetMin');
-  const target = textOf(record, 'targetMin');
-  return !input.value && Boolean(target) && <Banner tone="neutral" message={t('indicators.testsTarget', {target})} />;
 }

@@ -4,7 +4,7 @@ import {ROUND} from './EqaRounds';
 import {EqaScreen} from './EqaScreen';
 import {EqaStepScreen, NextEqaStep} from './EqaSteps';
 import {IndicatorsScreen} from './IndicatorsScreen';
-import {IndicatorResults, IndicatorTrend, InheritedTarget, ObjectiveIndicators} from './RecordParts';
+import {IndicatorResults, IndicatorTrend, ObjectiveIndicators} from './RecordParts';
 import {DEFINITION} from './Targets';
 
 function TrendsLink() {
@@ -25,7 +25,6 @@ export const indicatorsScreens = {
     {slot: 'clause', for: ['5.5', '8.8', '8.8.2'], Part: TrendsLink},
     {slot: 'list', for: 'eqa', Part: EqaLink},
     {slot: 'clause', for: ['7.3.7', '7.3.7.3'], Part: EqaLink},
-    {slot: 'form.targetMin', for: 'tat', Part: InheritedTarget},
     {slot: 'record.top', for: ROUND, edits: true, Part: NextEqaStep},
     {slot: 'record.top', for: DEFINITION, Part: IndicatorTrend},
     {slot: 'record', for: DEFINITION, Part: IndicatorResults},
