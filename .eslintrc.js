@@ -13,6 +13,7 @@ const LAYERS = [
     'nonconformities',
     'safety',
     'shifts',
+    'exclusions',
   ],
   ['form', 'shell'],
   ['records', 'schedules', 'store'],

@@ -3,6 +3,7 @@ import {checkFeature} from './Contract';
 import {documentsFeature} from './documents/Feature';
 import {environmentFeature} from './environment/Feature';
 import {equipmentFeature} from './equipment/Feature';
+import {exclusionsFeature} from './exclusions/Feature';
 import {gapsFeature} from './gaps/Feature';
 import {importFeature} from './import/Feature';
 import {indicatorsFeature} from './indicators/Feature';
@@ -37,6 +38,7 @@ export const features = [
   backupFeature,
   reportsFeature,
   gapsFeature,
+  exclusionsFeature,
   verticalAuditFeature,
   selfcheckFeature,
   schedulesFeature,

@@ -3,6 +3,7 @@ import {checkScreens} from './Contract';
 import {documentsScreens} from './documents/Screens';
 import {environmentScreens} from './environment/Screens';
 import {equipmentScreens} from './equipment/Screens';
+import {exclusionsScreens} from './exclusions/Screens';
 import {formScreens} from './form/Screens';
 import {gapsScreens} from './gaps/Screens';
 import {importScreens} from './import/Screens';
@@ -46,6 +47,7 @@ const features = [
   reportsScreens,
   gapsScreens,
   verticalAuditScreens,
+  exclusionsScreens,
   selfcheckScreens,
 ];
 

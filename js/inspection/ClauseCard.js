@@ -1,10 +1,14 @@
 import {ItemCard} from '../controls/ItemCard';
+import {exclusionText} from '../exclusions/Wording';
 import {formatRecentDay} from '../locale/Formats';
 import {t} from '../locale/Locale';
 import {clauseNumber, clauseTitle, parentClause} from '../records/evidence/Clauses';
 import {useGo} from '../shell/Go';
 import {useToday} from '../store/LabContext';
+import {shorten} from '../utilities/Text';
 import {useChosenPeriod} from './ChosenPeriod';
+
+const LONGEST_REASON = 120;
 
 export const latestText = (latestDay, today) => t('inspection.latest', {day: formatRecentDay(latestDay, today)});
 
@@ -18,7 +22,7 @@ export function ClauseCard({id, totals, title = clauseTitle(id)}) {
   const go = useGo();
   const today = useToday();
   const [period] = useChosenPeriod();
-  const {count, latestDay} = totals[id];
+  const {count, latestDay, exclusion} = totals[id];
   const above = filedAbove(id, totals);
   const none = above
     ? t('inspection.seeParent', {clause: clauseNumber(above)})
@@ -27,8 +31,9 @@ export function ClauseCard({id, totals, title = clauseTitle(id)}) {
     <ItemCard
       lead={id}
       title={title}
-      subtitle={count > 0 ? latestText(latestDay, today) : none}
-      figure={count}
+      subtitle={count > 0 ? latestText(latestDay, today) : !exclusion && none}
+      caption={exclusion && shorten(exclusionText(exclusion), LONGEST_REASON)}
+      figure={(count > 0 || !exclusion) && count}
       chevron
       onPress={() => go.to('Clause', {id})}
     />

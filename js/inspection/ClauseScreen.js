@@ -1,9 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Banner} from '../controls/Banner';
 import {EmptyState} from '../controls/EmptyState';
 import {Loading} from '../controls/Loading';
 import {SearchBox} from '../controls/SearchBox';
 import {Tabs} from '../controls/Tabs';
+import {exclusionSignature} from '../exclusions/Wording';
 import {PeriodHeading} from '../form/PeriodHeading';
 import {RecordList} from '../form/RecordList';
 import {childClauses, clauseHeading, clauseNumber, fullClauseTitle} from '../records/evidence/Clauses';
@@ -17,7 +19,13 @@ import {ClauseSources} from './ClauseSources';
 
 const FEW_RECORDS = 5;
 
-function NoEvidence({id, totals}) {
+function NotApplicable({exclusion}) {
+  const {t} = useTranslation();
+  const message = `${exclusion.values.justification}\n${exclusionSignature(exclusion)}`;
+  return <Banner tone="neutral" title={t('inspection.exclusion.title')} message={message} />;
+}
+
+function NoEvidence({id, totals, notice}) {
   const {t} = useTranslation();
   const go = useGo();
   const above = filedAbove(id, totals);
@@ -25,12 +33,14 @@ function NoEvidence({id, totals}) {
   return (
     <>
       <Slot name="clause" about={id} />
-      <EmptyState
-        icon="folder-search-outline"
-        title={t(above ? 'inspection.noneOfItsOwn' : 'inspection.noEvidence')}
-        message={t(above ? 'inspection.filedAbove' : 'inspection.noEvidenceHint', {clause})}
-        action={above && {label: t('inspection.seeParent', {clause}), onPress: () => go.to('Clause', {id: above})}}
-      />
+      {notice || (
+        <EmptyState
+          icon="folder-search-outline"
+          title={t(above ? 'inspection.noneOfItsOwn' : 'inspection.noEvidence')}
+          message={t(above ? 'inspection.filedAbove' : 'inspection.noEvidenceHint', {clause})}
+          action={above && {label: t('inspection.seeParent', {clause}), onPress: () => go.to('Clause', {id: above})}}
+        />
+      )}
     </>
   );
 }
@@ -73,11 +83,18 @@ export function ClauseScreen({route}) {
         </>
       );
     }
+    const {exclusion} = totals[id];
+    const notice = exclusion && <NotApplicable exclusion={exclusion} />;
     return listsRecords ? (
       <RecordList
         filter={filter}
         mixed={shown.length > 1}
-        header={<ClauseSources {...{id, shown, filter, category}} onPeriod={setPeriod} onCategory={setCategory} />}
+        header={
+          <>
+            {notice}
+            <ClauseSources {...{id, shown, filter, category}} onPeriod={setPeriod} onCategory={setCategory} />
+          </>
+        }
         empty={
           filter.query ? (
             <EmptyState icon="magnify" title={t('registration.noMatch')} message={t('registration.noMatchHint')} />
@@ -91,7 +108,7 @@ export function ClauseScreen({route}) {
         }
       />
     ) : (
-      <NoEvidence id={id} totals={totals} />
+      <NoEvidence id={id} totals={totals} notice={notice} />
     );
   }
 

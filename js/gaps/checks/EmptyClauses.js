@@ -1,7 +1,10 @@
 import {t, translateDefinition} from '../../locale/Locale';
 import {typeOf, typesOf} from '../../records/definitions/Definitions';
-import {childClauses, isUnderClause} from '../../records/evidence/Clauses';
+import {childClauses, clauseNumber, isUnderClause} from '../../records/evidence/Clauses';
 import {clauseTotals} from '../../records/evidence/Evidence';
+import {EXCLUSION, isExcluded} from '../../records/evidence/Exclusions';
+
+const POCT_ANNEX = 'A';
 
 // Where the first kind of record that would do is not the one that an assessor expects.
 const USUAL_EVIDENCE = {
@@ -33,14 +36,22 @@ function formFor(clause) {
 
 export async function emptyClauses(scope) {
   const totals = await clauseTotals(scope);
+  const hasPoct = await scope.records.latest({of: 'equipment', inUse: true, where: {isPoct: true}, withoutLinks: true});
   return childClauses()
+    .filter((section) => section !== POCT_ANNEX || hasPoct)
     .flatMap((section) => childClauses(section))
-    .filter((clause) => totals[clause].count === 0)
+    .filter((clause) => totals[clause].count === 0 && !isExcluded(clause, (id) => totals[id].exclusion))
     .map((clause) => {
       const form = formFor(clause);
       return {
         clause,
         form,
+        aside: {
+          icon: typeOf(EXCLUSION).icon,
+          label: t('inspection.exclusion.mark', {clause: clauseNumber(clause)}),
+          add: EXCLUSION,
+          prefill: {clause},
+        },
         title: t('gaps.noEvidence'),
         detail: t('gaps.addOne', {noun: translateDefinition(typeOf(form.type).noun)}),
       };

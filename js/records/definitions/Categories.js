@@ -28,6 +28,7 @@ import supplier from '../../../json/categories/supplier.json';
 import tat from '../../../json/categories/tat.json';
 import testMenu from '../../../json/categories/test_menu.json';
 import training from '../../../json/categories/training.json';
+import clauseExclusion from '../../../json/supporting/clause_exclusion.json';
 import cycle from '../../../json/supporting/cycle.json';
 import documentRead from '../../../json/supporting/document_read.json';
 import documentReview from '../../../json/supporting/document_review.json';
@@ -78,6 +79,7 @@ export const supportingDefinitions = [
   documentRead,
   documentReview,
   cycle,
+  clauseExclusion,
   importBatch,
   envLimit,
   floorPlan,

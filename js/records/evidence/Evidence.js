@@ -3,6 +3,7 @@ import {distinct, groupBy, sum} from '../../utilities/Lists';
 import {typeOf} from '../definitions/Definitions';
 import {clauseIds, isUnderClause, parentClause} from './Clauses';
 import {selectEvidenceGroups} from './EvidenceGroups';
+import {readExclusions} from './Exclusions';
 
 const totalOf = (groups) => ({
   count: sum(groups.map((group) => group.count)),
@@ -11,14 +12,20 @@ const totalOf = (groups) => ({
 
 const withAncestors = (id) => (id ? [id, ...withAncestors(parentClause(id))] : []);
 
-/** `{count, latestDay, own}` for every clause id. `own` counts those filed on that very clause. */
+/** `{count, latestDay, own, exclusion}` for every clause id. `own` counts those filed on that very clause. */
 export async function clauseTotals(scope, period) {
   const byClause = new Map(clauseIds.map((id) => [id, []]));
   for (const group of await selectEvidenceGroups(scope, period?.from && period)) {
     distinct(group.clauses.flatMap(withAncestors)).forEach((id) => byClause.get(id).push(group));
   }
+  const exclusionOf = await readExclusions(scope, period);
   const ownCount = (id, groups) => totalOf(groups.filter((group) => group.clauses.includes(id))).count;
-  return Object.fromEntries([...byClause].map(([id, groups]) => [id, {...totalOf(groups), own: ownCount(id, groups)}]));
+  return Object.fromEntries(
+    [...byClause].map(([id, groups]) => [
+      id,
+      {...totalOf(groups), own: ownCount(id, groups), exclusion: exclusionOf(id)},
+    ]),
+  );
 }
 
 /** `{count, latestDay, arm}` for each type that has groups under these clauses. The arm of a filter finds their records. */

@@ -1,3 +1,4 @@
+import {exclusionSignature, exclusionText} from '../../exclusions/Wording';
 import {formatCount, formatPeriod} from '../../locale/Formats';
 import {t, translateDefinition} from '../../locale/Locale';
 import {categoryOf} from '../../records/definitions/Definitions';
@@ -61,22 +62,24 @@ export function contentsPage(plan, section, spans) {
 export const packSummary = ({recordCount, fileCount}) =>
   joinParts(t('common.records', {count: recordCount}), t('reports.pack.files', {count: fileCount}));
 
-function clauseRows(plan, {id, sections}, firstPages) {
-  const heads = [{text: clauseNumber(id)}, {text: fullClauseTitle(id)}];
-  if (sections.length > 0) {
-    return sections.map((section, index) => [
-      ...(index === 0 ? heads : [{}, {}]),
-      {links: [{href: `${RECORDS_FOLDER}/${firstPages.get(section)}`, caption: titleOf(section)}]},
-      {text: formatCount(section.count)},
-    ]);
-  }
+function clauseRows(plan, {id, sections, exclusion}, firstPages) {
   const parent = parentClause(id);
-  const isListed = parent && (!parentClause(parent) || plan.chosen.includes(id));
+  const isListed = parent && (!parentClause(parent) || plan.chosen.includes(id) || exclusion?.values.clause === id);
   const isCovered = plan.clauses.some((other) => other.sections.length > 0 && isUnderClause(other.id, id));
-  return isListed ? [[...heads, {asides: [t(isCovered ? 'reports.pack.below' : 'reports.none')]}, {}]] : [];
+  const rows = sections.map((section) => [
+    {links: [{href: `${RECORDS_FOLDER}/${firstPages.get(section)}`, caption: titleOf(section)}]},
+    {text: formatCount(section.count)},
+  ]);
+  if (isListed && exclusion) {
+    rows.unshift([{text: exclusionText(exclusion), asides: [exclusionSignature(exclusion)]}, {}]);
+  } else if (isListed && rows.length === 0) {
+    rows.push([{asides: [t(isCovered ? 'reports.pack.below' : 'reports.none')]}, {}]);
+  }
+  const heads = [{text: clauseNumber(id)}, {text: fullClauseTitle(id)}];
+  return rows.map((cells, index) => [...(index === 0 ? heads : [{}, {}]), ...cells]);
 }
 
-/** Lists every second-level or chosen clause, and those below them that have evidence. */
+/** Lists every second-level or chosen clause, and those below them that have evidence or do not apply. */
 export function indexPage(plan, {firstPages, fileCount, missing}) {
   const chapters = [...groupBy(plan.clauses, ({id}) => id.split('.')[0])].map(([id, clauses]) => ({
     heading: clauseHeading(id),

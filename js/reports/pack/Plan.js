@@ -3,6 +3,7 @@ import {typeOf} from '../../records/definitions/Definitions';
 import {clauseIds, isUnderClause} from '../../records/evidence/Clauses';
 import {wantedByType} from '../../records/evidence/Evidence';
 import {selectEvidenceGroups} from '../../records/evidence/EvidenceGroups';
+import {readExclusions} from '../../records/evidence/Exclusions';
 import {editionsDuring, staysInForce} from '../../records/evidence/InForceDuring';
 import {LIST} from '../../store/Sql';
 import {distinct, groupBy, sum} from '../../utilities/Lists';
@@ -32,9 +33,10 @@ async function planSection(scope, arm, period) {
   return {type, count: await scope.records.count(filter), filter};
 }
 
-/** `[{id, sections}]`. A section is one type's records under a clause; clauses with the same records share it. */
+/** `[{id, exclusion, sections}]`. A section is one type's records under a clause; clauses with the same records share it. */
 async function planClauses(scope, chosen, period) {
   const groups = await selectEvidenceGroups(scope, period);
+  const exclusionOf = await readExclusions(scope, period);
   const planned = {};
   const clauses = [];
   for (const id of clauseIds.filter((clause) => chosen.some((ancestor) => isUnderClause(clause, ancestor)))) {
@@ -42,7 +44,7 @@ async function planClauses(scope, chosen, period) {
     for (const {arm} of wantedByType(groups, [id])) {
       sections.push((planned[JSON.stringify(arm)] ??= await planSection(scope, arm, period)));
     }
-    clauses.push({id, sections: sections.filter((section) => section.count > 0)});
+    clauses.push({id, exclusion: exclusionOf(id), sections: sections.filter((section) => section.count > 0)});
   }
   return clauses;
 }
