@@ -1,6 +1,8 @@
 import {typeOf} from '../records/definitions/Definitions';
 import {readFields} from '../records/definitions/FieldReaders';
+import {areUnchanged} from '../records/definitions/Values';
 import {refuseProblems} from '../utilities/Errors';
+import {sameNameKey} from '../utilities/Text';
 
 const {fieldsByKey} = typeOf('nonconformity');
 
@@ -13,13 +15,42 @@ export const ACTION_FIELDS = [
 
 export const isIneffective = (values) => values.effective === 'no';
 
-/** An action found not to work makes another fall due: that day, unless a later one is given. */
-export const planFurtherAction = ({today}, {values}) => ({
-  furtherActionDue: isIneffective(values) ? (values.furtherActionDue ?? today) : null,
-});
+const isRepeatOfFailed = ({values}, previous) =>
+  Boolean(previous && values.correctiveAction) &&
+  isIneffective(previous.values) &&
+  !isIneffective(values) &&
+  sameNameKey(values.correctiveAction) === sameNameKey(previous.values.correctiveAction ?? '');
 
-export const checkClosing = (scope, {values}) =>
-  values.closedOn && isIneffective(values) ? {effective: {key: 'nonconformities.notEffective'}} : {};
+/** Reopening withdraws the finding on which it was closed. History keeps it. */
+export function withdrawCheck({today}, {values}, previous) {
+  const isReopened = previous?.values.closedOn && !values.closedOn;
+  return isReopened && !isIneffective(values)
+    ? {effective: null, verifiedBy: null, checkDue: null, furtherActionDue: values.furtherActionDue ?? today}
+    : {};
+}
+
+/** A failed action, or a reopening, makes another fall due until it is recorded: that day, unless a later one is given. */
+export function planFurtherAction({today}, record, previous) {
+  const {values} = record;
+  if (isIneffective(values)) {
+    return {furtherActionDue: values.furtherActionDue ?? today, repeatReason: null};
+  }
+  const owed = previous?.values.furtherActionDue;
+  const isAnswered = owed && (isIneffective(previous.values) || !areUnchanged(['actionDoneOn'], record, previous));
+  return !previous || values.closedOn || isAnswered ? {furtherActionDue: null} : {};
+}
+
+const refusal = (name) => ({key: `nonconformities.${name}`, acrossFields: true});
+
+export function checkClosing(scope, record, previous) {
+  const {closedOn, effective, actionDoneOn, repeatReason} = record.values;
+  const isAsSaved = areUnchanged(['closedOn', 'effective', 'actionDoneOn'], record, previous);
+  return {
+    ...(closedOn && effective === 'no' && {effective: refusal('notEffective')}),
+    ...(effective === 'yes' && !actionDoneOn && !isAsSaved && {actionDoneOn: refusal('actionNotDone')}),
+    ...(isRepeatOfFailed(record, previous) && !repeatReason && {repeatReason: refusal('sameAction')}),
+  };
+}
 
 /** `lab.nonconformities` */
 export const createNonconformities = (lab) => ({
@@ -33,7 +64,7 @@ export const createNonconformities = (lab) => ({
   recordAction: (id, answers) =>
     lab.write((scope) => {
       refuseProblems(readFields(ACTION_FIELDS, answers, scope).problems);
-      return scope.update(id, {...answers, effective: null, verifiedBy: null});
+      return scope.update(id, {...answers, effective: null, furtherActionDue: null});
     }),
 
   /** Saves the answers and closes it today. If they say that the action was not effective, it stays open. */

@@ -1,10 +1,11 @@
 import {AUDITS, countOpenFindings, countReviewedLog, lastPerformed} from './Audits';
-import {checkClosing, createNonconformities, planFurtherAction} from './Closing';
+import {checkClosing, createNonconformities, planFurtherAction, withdrawCheck} from './Closing';
 import {giveNumber, keepNumbers} from './Numbering';
 
 export const nonconformitiesFeature = {
   rules: [
     {for: 'nonconformity', derive: giveNumber, afterWrite: keepNumbers},
+    {for: 'nonconformity', derive: withdrawCheck},
     {for: 'nonconformity', derive: planFurtherAction, check: checkClosing},
     {for: AUDITS, live: countOpenFindings},
     {for: 'audit.internal', lastInCycle: lastPerformed},

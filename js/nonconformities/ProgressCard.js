@@ -17,7 +17,7 @@ function NextSteps({record: {id, values}}) {
   const {nonconformities} = useLab();
   const go = useGo();
   const {attempt, confirm, toast} = useFeedback();
-  const needsAction = !values.actionDoneOn || isIneffective(values);
+  const needsAction = values.status === 'open';
 
   async function close() {
     const missing = await nonconformities.missingToClose(id);
@@ -37,8 +37,12 @@ function NextSteps({record: {id, values}}) {
 
   return (
     <>
-      {needsAction && (
-        <Button label={t('nonconformities.action.button')} onPress={() => go.to('CorrectiveAction', {id})} />
+      {(needsAction || Boolean(values.effective)) && (
+        <Button
+          kind={needsAction ? 'filled' : 'outlined'}
+          label={t(`nonconformities.action.${needsAction ? 'button' : 'further'}`)}
+          onPress={() => go.to('CorrectiveAction', {id})}
+        />
       )}
       {!isIneffective(values) && (
         <Button
@@ -61,7 +65,9 @@ export function ProgressCard({record}) {
         labels={STATUS.options.map((option) => optionLabel(STATUS, option))}
         reached={STATUS.options.indexOf(values.status)}
       />
-      {isIneffective(values) && <Banner tone="warning" message={t('nonconformities.notEffective')} />}
+      {Boolean(values.furtherActionDue) && (
+        <Banner tone="warning" message={t(`nonconformities.${isIneffective(values) ? 'notEffective' : 'reopened'}`)} />
+      )}
       {!readOnly && !values.closedOn && <NextSteps record={record} />}
     </Card>
   );

@@ -17,6 +17,7 @@ export function CorrectiveActionScreen({route}) {
   const {number, rootCause, correctiveAction, checkDue} = record.values;
   return (
     <FieldsScreen
+      type="nonconformity"
       title={t('nonconformities.action.title', {number})}
       fields={ACTION_FIELDS}
       initialValues={{rootCause, correctiveAction, actionDoneOn: today, checkDue: checkDue >= today ? checkDue : null}}
@@ -32,6 +33,7 @@ export function CloseScreen({route}) {
   const {nonconformities} = useLab();
   return (
     <FieldsScreen
+      type="nonconformity"
       title={t('nonconformities.close.title', {number})}
       fields={missing.map(requiredField)}
       onSave={(answers) => nonconformities.close(id, answers)}

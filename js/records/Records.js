@@ -3,6 +3,7 @@ import {allTypes, typeOf, typesOf} from './definitions/Definitions';
 import {defaultsOf} from './definitions/FieldReaders';
 import {inputOf} from './definitions/Values';
 import {removeDrafts} from './Drafts';
+import {findLookAlike} from './reading/LookAlikes';
 import {typesUsedAfter} from './reading/RecordQueries';
 import {assess} from './writing/Assess';
 import {editableRecord, storedRecord} from './writing/RecordWriter';
@@ -52,6 +53,12 @@ async function linkChoices({records}, field, input, query) {
 const correctableTypes = ({rules}) =>
   allTypes.filter(({id, stage, register}) => (stage || register) && rules('guardEdit', id).length === 0);
 
+async function preview(scope, type, input, id) {
+  const previous = id && (await storedRecord(scope, id));
+  const whole = previous ? {...inputOf(previous), ...input} : spread(typeOf(type), input)[0];
+  return (await assess(scope, typeOf(type), [whole], previous))[0];
+}
+
 /** `lab.records` */
 export function createRecords(lab) {
   const reading = (name) => (first, second) => lab.read((scope) => scope.records[name](first, second));
@@ -79,11 +86,13 @@ export function createRecords(lab) {
     checkMany: (type, inputs) => lab.read((scope) => assess(scope, typeOf(type), inputs)),
 
     /** `{record, problems}` for a new record or, given an id, an edit, with nothing written. */
-    preview: (type, input, id) =>
+    preview: (type, input, id) => lab.read((scope) => preview(scope, type, input, id)),
+
+    /** The saved record that a new one, or an edit, seems to repeat. A form points to it, and saving is not refused. */
+    lookAlike: (type, input, id) =>
       lab.read(async (scope) => {
-        const previous = id && (await storedRecord(scope, id));
-        const whole = previous ? {...inputOf(previous), ...input} : spread(typeOf(type), input)[0];
-        return (await assess(scope, typeOf(type), [whole], previous))[0];
+        const entry = typeOf(type).lookAlikes && (await preview(scope, type, input, id));
+        return entry && findLookAlike(scope, entry.record, id && (await storedRecord(scope, id)));
       }),
 
     /** These two reject with the reason, so that a screen can give it before the user has typed anything. */

@@ -7,7 +7,7 @@ test('an audit counts its findings until they are closed or deleted', async () =
   const audit = await addSample(lab, 'audit.internal', {performedOn: '2026-03-05'});
   const openFindings = async () => (await lab.records.get(audit.id)).values.openFindings;
   const open = await addSample(lab, 'nonconformity', raisedFrom(audit));
-  await addSample(lab, 'nonconformity', {...raisedFrom(audit), closedOn: '2026-03-05'});
+  await addSample(lab, 'nonconformity', {...raisedFrom(audit), actionDoneOn: '2026-03-05', closedOn: '2026-03-05'});
   await addSample(lab, 'nonconformity');
 
   expect(open.values.source).toBe('internal_audit');

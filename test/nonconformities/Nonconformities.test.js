@@ -96,10 +96,11 @@ describe('closing', () => {
     expect(acted.values.status).toBe('awaiting_check');
     expect(await dueDates()).toEqual(['2026-04-05']);
 
+    await moveClock(lab, '2026-04-05');
     const closed = await lab.nonconformities.close(id, {effective: 'yes'});
     expect(closed.values).toMatchObject({
       status: 'closed',
-      closedOn: '2026-03-05',
+      closedOn: '2026-04-05',
       verifiedBy: currentOperator(lab).id,
     });
     expect(await dueDates()).toEqual([]);

@@ -5,7 +5,7 @@ import {formulas} from '../../js/records/definitions/Formulas';
 import clauses from '../../json/clauses.json';
 
 const FIELD_TYPES = ['text', 'number', 'date', 'datetime', 'select', 'bool', 'operator', 'link'];
-const RESERVED_KEYS = ['kind', 'occurredAt', 'operatorId', 'note'];
+const RESERVED_KEYS = ['kind', 'occurredAt', 'operatorId', 'note', 'exceptionReason'];
 const TONES = ['done', 'todo', 'warning', 'problem', 'neutral'];
 
 const clauseIds = clauses.map(({id}) => id);
@@ -26,11 +26,13 @@ const unknown = (names, known) => names.filter((name) => !known.includes(name));
 const repeated = (names) => names.filter((name, index) => names.indexOf(name) !== index);
 const clausesOf = (type) => [...(type.clauseRefs ?? []), ...Object.values(type.filing?.clauses ?? {}).flat()];
 const choicesOf = (field) => (field.type === 'bool' ? [true, false] : field.options);
-const conditionsOf = ({evidenceWhen, inactiveWhen, states = [], fieldTemplate}) =>
+const conditionsOf = ({evidenceWhen, passWhen, contradictions = [], inactiveWhen, states = [], fieldTemplate}) =>
   [
     evidenceWhen,
     inactiveWhen,
-    ...pluck(states, 'when'),
+    passWhen,
+    ...pluck([...states, ...contradictions], 'when'),
+    ...pluck(fieldTemplate, 'appliesWhen'),
     ...pluck(fieldTemplate, 'requiredWhen'),
     ...pluck(fieldTemplate, 'inheritedWhen'),
   ].filter(Boolean);
@@ -106,11 +108,13 @@ describe.each(types)('$id', (type) => {
 
   test('names only fields that exist', () => {
     const paths = [
-      ...['name', 'subject', 'unique'].flatMap((property) => type[property] ?? []),
+      ...['name', 'subject', 'unique', 'ownDate'].flatMap((property) => type[property] ?? []),
       ...(type.summary ?? []).flatMap((entry) => entry.match(/\w+(?=})/g) ?? entry),
       ...(filing ? [filing.by] : []),
       ...pluck([...fieldConditions, ...pluck(fields, 'unit')], 'field'),
       ...pluck(fields, 'atMost'),
+      ...pluck(fields, 'measures'),
+      ...['same', 'butNot'].flatMap((keys) => pluck(type.lookAlikes ?? [], keys)),
       ...unknown(pluck(fields, 'notBefore'), ['occurredAt']),
       ...pluck(pluck(fields, 'due'), 'until'),
       ...fields.filter((field) => field.within).flatMap(({key, within}) => [within, `${key}.${within}`]),

@@ -5,6 +5,16 @@ export const targetOfTest = ({values, links}) => links.test?.values[TARGET_KEYS[
 
 const isOverTarget = (values, key) => Number(values[key]) > Number(values.targetMin);
 
+import Big from 'big.js';
+import {addDays} from '../../utilities/Dates';
+
+const EQA_PASS_PERCENT = 80;
+const EQA_ACTION_Z = 3;
+const MOST_OUTSIDE_PERCENT = 10;
+const CHECK_EARLY_DAYS = 7;
+
+const exceeds = (value, limit) => Boolean(value && limit) && Big(value).abs().gt(limit);
+
 export const conditions = {
   closingAfterHalt: ({values}) => Boolean(values.closedOn && values.workHalted),
   hasRuleHits: ({values}) => values.violations?.length > 0,
@@ -15,4 +25,14 @@ export const conditions = {
   stockBelowZero: ({values}) => Number(values.balance) < 0,
   targetIsTheTests: (record) => record.values.targetMin === targetOfTest(record),
   turnaroundJudged: ({values}) => values.nLate ?? (values.targetMin && (values.medianMin ?? values.p90Min)),
+
+  cvOverClaim: ({values}) => [values.withinLabCv, values.repeatabilityCv].some((cv) => exceeds(cv, values.claimedCv)),
+  differenceOverAllowed: ({values}) => exceeds(values.differencePct, values.allowedPct),
+  uncertaintyOverAllowed: ({values}) => exceeds(values.expandedPct, values.allowedPct),
+  tooManyOutsideInterval: ({values}) => exceeds(values.outsidePct, MOST_OUTSIDE_PERCENT),
+  lowEqaScore: ({values}) => Number(values.scorePct) < EQA_PASS_PERCENT,
+  // A score under 100% already counts the outlier, and is judged as a score.
+  eqaActionSignal: ({values}) => Math.abs(values.worstZ) >= EQA_ACTION_Z && !(Number(values.scorePct) < 100),
+  effectiveBeforeCheck: ({values}) =>
+    values.effective === 'yes' && addDays(values.closedOn, CHECK_EARLY_DAYS) < values.checkDue,
 };

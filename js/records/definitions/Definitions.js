@@ -3,11 +3,27 @@ import {categoryDefinitions, supportingDefinitions} from './Categories';
 const NOTE = {key: 'note', label: 'Note', type: 'text', multiline: true, more: true};
 const SIGNER = {key: 'operatorId', label: 'Signed by', type: 'operator', more: true};
 
+export const EXCEPTION_REASON = {
+  key: 'exceptionReason',
+  label: 'Reason for the exception',
+  type: 'text',
+  multiline: true,
+  shownWhen: 'isException',
+};
+
+const withExceptionReason = ({passWhen, contradictions}, fields) =>
+  fields.flatMap((field) => (contradictions && field.key === passWhen.field ? [field, EXCEPTION_REASON] : field));
+
 function defineType({kinds, ...category}, kind) {
   const shared = category.fieldTemplate ?? [];
   const own = kind?.fieldTemplate ?? [];
   const merged = {...category, ...kind};
-  const fields = [...shared.filter((field) => !field.last), ...own, ...shared.filter((field) => field.last), NOTE];
+  const fields = withExceptionReason(merged, [
+    ...shared.filter((field) => !field.last),
+    ...own,
+    ...shared.filter((field) => field.last),
+    NOTE,
+  ]);
   const occurredAt = {
     key: 'occurredAt',
     label: merged.occurredLabel ?? 'Date and time',

@@ -2,7 +2,7 @@ import {formatDay, formatInstant, formatMonth} from '../../locale/Formats';
 import {t, translateDefinition} from '../../locale/Locale';
 import {joinParts, shorten} from '../../utilities/Text';
 import {typeOf} from './Definitions';
-import {isBlank, stateOf, valueAt, valueOf} from './Values';
+import {contradictionsOf, holds, isBlank, stateOf, valueAt, valueOf} from './Values';
 
 // A record in the lab's words. Rows, record views, search, history and reports all read from here.
 
@@ -71,7 +71,7 @@ function summaryPart(record, key) {
       .replace(/\{(\w+)\}/g, (_, named) => record.values[named] ?? '')
       .trim();
   }
-  const text = textOf(record, key);
+  const text = !field.shownWhen || holds(field.shownWhen, record) ? textOf(record, key) : '';
   const isBare =
     field.type === 'bool' || (field.type === 'number' ? !field.unit : field.type === 'date' && !field.month);
   return text && isBare ? `${translateDefinition(field.label)}: ${text}` : text;
@@ -82,8 +82,15 @@ export const summaryOf = (record) => joinParts(...typeOf(record.type).summary.ma
 /** The `{tone, label}` of the record's state. */
 export function chipOf(record) {
   const state = stateOf(record);
-  return state && {tone: state.tone, label: translateDefinition(state.label)};
+  const label = state && translateDefinition(state.label);
+  return state && {tone: state.tone, label: state.byException ? t('form.exception.chip', {label}) : label};
 }
+
+/** What a record was passed against, in sentences. Empty unless it is an exception. */
+export const contradictionText = (record) =>
+  contradictionsOf(record)
+    .map(({label}) => translateDefinition(label))
+    .join(' ');
 
 export const isEnteredLate = (record) => record.createdDay > record.day;
 

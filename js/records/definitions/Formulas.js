@@ -54,7 +54,7 @@ function nonconformityStatus({values}) {
   if (values.closedOn) {
     return 'closed';
   }
-  return values.actionDoneOn && values.effective !== 'no' ? 'awaiting_check' : 'open';
+  return values.actionDoneOn && values.effective !== 'no' && !values.furtherActionDue ? 'awaiting_check' : 'open';
 }
 
 export const formulas = {

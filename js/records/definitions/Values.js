@@ -18,9 +18,22 @@ export function valueAt(record, path) {
   return linked && valueAt(linked, path.slice(dot + 1));
 }
 
+export const areUnchanged = (keys, record, previous) =>
+  Boolean(previous) && keys.every((key) => valueOf(record, key) === valueOf(previous, key));
+
+/** Those of its type's `contradictions` against which a record was passed. */
+export function contradictionsOf(record) {
+  const {passWhen, contradictions} = typeOf(record.type);
+  return contradictions && holds(passWhen, record) ? contradictions.filter(({when}) => holds(when, record)) : [];
+}
+
+export const isException = (record) => contradictionsOf(record).length > 0;
+
+const namedConditions = {...conditions, isException};
+
 export function holds(condition, record) {
   if (typeof condition === 'string') {
-    return Boolean(conditions[condition](record));
+    return Boolean(namedConditions[condition](record));
   }
   const value = valueAt(record, condition.field);
   return condition.in ? [value].flat().some((one) => condition.in.includes(one)) : !isBlank(value);
@@ -31,9 +44,13 @@ export const isShown = (field, record) => !field.hidden && (!field.shownWhen || 
 export const isRequired = (field, record) =>
   Boolean(field.required || (field.requiredWhen && holds(field.requiredWhen, record)));
 
-/** The record's `{id, label, tone}`, if its type has states and one of them holds. */
-export const stateOf = (record) =>
-  record.withheld ? undefined : typeOf(record.type).states.find((state) => !state.when || holds(state.when, record));
+export const applies = (field, record) => !field.appliesWhen || holds(field.appliesWhen, record);
+
+/** The record's `{id, label, tone}`, if one of its type's states holds. A pass against its figures is never green. */
+export function stateOf(record) {
+  const state = record.withheld ? undefined : typeOf(record.type).states.find(({when}) => !when || holds(when, record));
+  return state?.tone === 'done' && isException(record) ? {...state, tone: 'warning', byException: true} : state;
+}
 
 export function isInactive(record) {
   const {inactiveWhen} = typeOf(record.type);

@@ -1,15 +1,14 @@
-import Big from 'big.js';
-import {translateDefinition} from '../../locale/Locale';
 import {dayOf} from '../../utilities/Dates';
 import {RuleError} from '../../utilities/Errors';
+import {PHYSICAL_BOUNDS} from '../../utilities/Numbers';
 import {joinParts} from '../../utilities/Text';
-import {typesOf} from '../definitions/Definitions';
 import {textOf} from '../definitions/Describe';
 import {defaultsOf, problem, readFields} from '../definitions/FieldReaders';
 import {formulas} from '../definitions/Formulas';
-import {isBlank, isRequired, keyOf, subjectOf, valueOf} from '../definitions/Values';
+import {applies, areUnchanged, isBlank, keyOf, subjectOf, valueAt, valueOf} from '../definitions/Values';
 import {holdersOfKeys} from '../reading/RecordQueries';
 import {isSame} from './Changes';
+import {fieldProblem, settleException} from './FieldProblems';
 
 export function setValues(record, values) {
   for (const key in values) {
@@ -30,15 +29,46 @@ export function compute(type, record) {
   record.subject = subjectOf(type.id, record.values);
 }
 
-function readEntry(scope, type, input, keptValues, previous) {
-  const {values: read, problems} = readFields(type.inputFields, input, scope);
+function readTyped(scope, fields, input, previous) {
+  const {values, problems} = readFields(fields, input, scope);
   // A value that was saved stays good when the clock is put back, or when a later release narrows its field.
   for (const key of previous ? Object.keys(problems) : []) {
     if (!isBlank(input[key]) && isSame(input[key], valueOf(previous, key))) {
-      read[key] = input[key];
+      values[key] = input[key];
       delete problems[key];
     }
   }
+  return {values, problems};
+}
+
+/** A number's physical bounds follow from what it `measures`, which may be known only through the record's links. */
+function readMeasurements(scope, type, {record, problems}, input, previous) {
+  for (const field of type.inputFields.filter(({key, measures, required}) => measures && (required || key in input))) {
+    const quantity = valueAt(record, field.measures);
+    const isAsBefore = previous && quantity === valueAt(previous, field.measures);
+    const read = readTyped(scope, [{...PHYSICAL_BOUNDS[quantity], ...field}], input, isAsBefore && previous);
+    Object.assign(record.values, read.values);
+    Object.assign(problems, read.problems);
+  }
+}
+
+/** What an earlier release saved where it did not apply stays until someone clears it. */
+function dropInapplicable(type, {record, problems}, previous) {
+  for (const field of type.inputFields.filter((one) => !applies(one, record))) {
+    if (!previous || applies(field, previous) || isBlank(previous.values[field.key])) {
+      delete record.values[field.key];
+      delete problems[field.key];
+    }
+  }
+}
+
+function readEntry(scope, type, input, keptValues, previous) {
+  const {values: read, problems} = readTyped(
+    scope,
+    type.inputFields.filter((field) => !field.measures),
+    input,
+    previous,
+  );
   const usual = previous || {occurredAt: scope.now, operatorId: scope.operatorId};
   const {occurredAt = usual.occurredAt, operatorId = usual.operatorId, ...values} = read;
   const record = {
@@ -54,54 +84,8 @@ function readEntry(scope, type, input, keptValues, previous) {
   return {record, problems};
 }
 
-const areUnchanged = (keys, record, previous) =>
-  Boolean(previous) && keys.every((key) => valueOf(record, key) === valueOf(previous, key));
-
-function linkProblem(type, field, record, previous) {
-  const target = record.links[field.key];
-  if (field.type === 'operator') {
-    const isNewSignature = field.key === 'operatorId' && record.operatorId !== previous?.operatorId;
-    return !target || (isNewSignature && !target.active) ? problem('operatorGone') : undefined;
-  }
-  const isAnother = target && !target.deletedAt && target.id !== record.id;
-  if (!isAnother || !(field.to === 'any' || typesOf(field.to).some(({id}) => id === target.type))) {
-    return problem('linkGone');
-  }
-  const isElsewhere = field.within && target.values[field.within] !== record.values[field.within];
-  if (isElsewhere && !areUnchanged([field.key, field.within], record, previous)) {
-    return problem('linkElsewhere', {other: translateDefinition(type.fieldsByKey[field.within].label)});
-  }
-}
-
-const boundOf = (field) => field.notBefore ?? field.notAfter ?? field.atMost;
-
-function orderProblem(type, field, record, previous) {
-  const other = type.fieldsByKey[boundOf(field)];
-  const pair = [field, other].map(({key}) => valueOf(record, key));
-  if (pair.some(isBlank) || areUnchanged([field.key, other.key], record, previous)) {
-    return undefined;
-  }
-  const params = {other: translateDefinition(other.label)};
-  const [value, bound] = pair.map((time) => (field.type !== other.type && time.includes('T') ? dayOf(time) : time));
-  if (field.atMost) {
-    return Big(value).gt(bound) && problem('aboveField', params);
-  }
-  return field.notBefore
-    ? value < bound && problem('beforeField', params)
-    : value > bound && problem('afterField', params);
-}
-
-function fieldProblem(type, field, record, previous) {
-  if (isBlank(valueOf(record, field.key))) {
-    return isRequired(field, record) ? problem('required') : undefined;
-  }
-  if (field.type === 'link' || field.type === 'operator') {
-    return linkProblem(type, field, record, previous);
-  }
-  return boundOf(field) && orderProblem(type, field, record, previous);
-}
-
 async function applyRules(scope, type, {record, problems}, previous) {
+  const typedKeys = Object.keys(record.values);
   compute(type, record);
   for (const derive of scope.rules('derive', type.id)) {
     const derived = (await derive(scope, record, previous)) ?? {};
@@ -112,10 +96,13 @@ async function applyRules(scope, type, {record, problems}, previous) {
     compute(type, record);
   }
   for (const field of type.inputFields) {
-    const found = problems[field.key] ?? fieldProblem(type, field, record, previous);
+    const found = problems[field.key] ?? fieldProblem(type, field, record, previous, typedKeys.includes(field.key));
     if (found) {
       problems[field.key] = found;
     }
+  }
+  if (type.contradictions) {
+    settleException({record, problems}, previous);
   }
   for (const check of scope.rules('check', type.id)) {
     try {
@@ -156,7 +143,9 @@ export async function assess(scope, type, inputs, previous) {
     readEntry(scope, type, Object.assign({}, defaults, input), keptValues, previous),
   );
   await scope.records.link(entries.map((entry) => entry.record));
-  for (const entry of entries) {
+  for (const [index, entry] of entries.entries()) {
+    readMeasurements(scope, type, entry, inputs[index] ?? {}, previous);
+    dropInapplicable(type, entry, previous);
     await applyRules(scope, type, entry, previous);
   }
   // Records from before their type had its unique key may share one, and stay editable.

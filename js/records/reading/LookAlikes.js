@@ -1,0 +1,37 @@
+import {typeOf} from '../definitions/Definitions';
+import {areUnchanged, keyOf} from '../definitions/Values';
+
+const MOST_CANDIDATES = 200;
+
+/** A filter that an index answers, and that finds every record which could have the same values under these keys. */
+function candidatesFor(type, keys, {values, subject}) {
+  if (type.subject?.length > 0 && type.subject.every((key) => keys.includes(key))) {
+    return {subject};
+  }
+  const filled = keys.filter((key) => values[key]).map((key) => type.fieldsByKey[key]);
+  const valuesOf = (isWanted) => filled.filter(isWanted).map(({key}) => values[key]);
+  return {
+    query: valuesOf((field) => field.type === 'text').join(' '),
+    linkedTo: valuesOf((field) => type.linkFields.includes(field))[0],
+    period: {from: valuesOf((field) => field.month)[0]},
+    where: Object.fromEntries(filled.filter((field) => field.type !== 'text').map(({key}) => [key, values[key]])),
+  };
+}
+
+/** The saved record that this one seems to repeat, by its type's `lookAlikes`. An edit is asked only if it makes it so. */
+export async function findLookAlike({records}, record, previous) {
+  const type = typeOf(record.type);
+  for (const {same, butNot = []} of type.lookAlikes ?? []) {
+    const isFilled = [same[0], ...butNot].every((key) => record.values[key]);
+    if (isFilled && !areUnchanged([...same, ...butNot], record, previous)) {
+      const agrees = (keys, other) => keyOf(type, keys, other.values) === keyOf(type, keys, record.values);
+      const filter = {of: type.id, ...candidatesFor(type, same, record), limit: MOST_CANDIDATES, withoutLinks: true};
+      const found = (await records.page(filter)).records.find(
+        (other) => other.id !== record.id && agrees(same, other) && !butNot.some((key) => agrees([key], other)),
+      );
+      if (found) {
+        return records.get(found.id);
+      }
+    }
+  }
+}
