@@ -7,6 +7,7 @@ import {generalChapter} from './chapters/General';
 import {indicatorsChapter} from './chapters/Indicators';
 import {nonconformitiesChapter} from './chapters/Nonconformities';
 import {peopleChapter} from './chapters/People';
+import {pinsChapter} from './chapters/Pins';
 import {qcChapter} from './chapters/Qc';
 import {shiftsChapter} from './chapters/Shifts';
 import {tellStory} from './Story';
@@ -22,6 +23,7 @@ const chapters = [
   nonconformitiesChapter,
   shiftsChapter,
   backupChapter,
+  pinsChapter,
 ];
 
 /** A year of one small lab. */

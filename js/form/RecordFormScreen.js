@@ -1,18 +1,18 @@
 import {useEffect, useState} from 'react';
 import {Banner} from '../controls/Banner';
 import {errorText, translateDefinition} from '../locale/Locale';
-import {categoryOf} from '../records/definitions/Definitions';
+import {categoryOf, typeOf} from '../records/definitions/Definitions';
 import {LabScreen} from '../shell/LabScreen';
 import {useLab} from '../store/LabContext';
+import {useLabQuery} from '../store/LabQuery';
+import {Cover} from './Cover';
 import {DraftOffer} from './DraftOffer';
 import {RecordForm} from './RecordForm';
 import {startOfForm} from './StartingValues';
 
-/** Route `RecordForm`: `{type, id, prefill, draftKey}`. */
-export function RecordFormScreen({route}) {
+function StartedForm({route, title}) {
   const lab = useLab();
   const [{values, inherited, error}, setStart] = useState({});
-  const title = translateDefinition(categoryOf(route.params.type).title);
 
   useEffect(() => {
     startOfForm(lab, route.params).then(setStart, (failure) => setStart({error: failure}));
@@ -28,4 +28,22 @@ export function RecordFormScreen({route}) {
       )}
     </DraftOffer>
   );
+}
+
+// The operator can change while the form is open.
+function PrivateEdit({route, title}) {
+  const {id} = route.params;
+  const record = useLabQuery((lab) => lab.records.get(id, {deleted: true, withoutLinks: true}), [id]);
+  return record && !record.withheld ? (
+    <StartedForm route={route} title={title} />
+  ) : (
+    <LabScreen title={title}>{record && <Cover onShow={(privacy) => privacy.show(id)} />}</LabScreen>
+  );
+}
+
+/** Route `RecordForm`: `{type, id, prefill, draftKey}`. */
+export function RecordFormScreen({route}) {
+  const {type, id} = route.params;
+  const Form = id && typeOf(type).private ? PrivateEdit : StartedForm;
+  return <Form route={route} title={translateDefinition(categoryOf(type).title)} />;
 }

@@ -68,7 +68,7 @@ export async function writeAuditCsv(lab, filter, path, job) {
 
 /** Without these words, a printed selection would pass for the whole log. */
 export function narrowingOfLog(lab, filter) {
-  const chosen = Object.entries(logChoicesOf(lab.store.getState().operators)).map(
+  const chosen = Object.entries(logChoicesOf(lab.store.getState())).map(
     ([key, options]) => options.find(({value}) => value === filter[key])?.label,
   );
   const query = filter.query?.trim();

@@ -36,6 +36,7 @@ export function AuditLogScreen() {
   const {t} = useTranslation();
   const readOnly = useReadOnly();
   const operators = useLabState((state) => state.operators);
+  const pins = useLabState((state) => state.pins);
   const [filter, setFilter] = useState({operatorId: '', category: '', action: '', period: {}, query: ''});
   const setter = (key) => (value) => setFilter((now) => ({...now, [key]: value}));
   const pages = useLabPages(
@@ -59,7 +60,7 @@ export function AuditLogScreen() {
         drawItem={drawEntry}
         header={
           <TileRow>
-            {Object.entries(logChoicesOf(operators)).map(([key, options]) => (
+            {Object.entries(logChoicesOf({operators, pins})).map(([key, options]) => (
               <Dropdown
                 key={key}
                 label={t(`history.log.filters.${key}.label`)}

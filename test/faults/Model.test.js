@@ -1,8 +1,10 @@
 import {RuleError} from '../../js/utilities/Errors';
 import {rememberKeys} from '../backup/Labs';
+import {knowing} from '../pins/PinLab';
 import {openTestLab} from '../support/TestLab';
 import {expectAudited, readFacts} from './model/AuditTrail';
 import {createDice} from './model/Dice';
+import {expectPins, PIN} from './model/PinSteps';
 import {add, backUp, REGISTERS, STEPS} from './model/Steps';
 import {expectViews} from './model/Views';
 
@@ -16,7 +18,7 @@ jest.setTimeout(300000);
 
 async function take(world, step) {
   const {lab, dice} = world;
-  await lab.operators.switchTo(dice.pick(lab.store.getState().operators.filter(({active}) => active)).id);
+  await knowing(lab, PIN).operators.switchTo(dice.pick(lab.store.getState().operators.filter(({active}) => active)).id);
   const before = await readFacts(world.lab);
   const [{reason: refusal}] = await Promise.allSettled([step(world)]);
   if (refusal && !(refusal instanceof RuleError)) {
@@ -31,13 +33,19 @@ async function take(world, step) {
     await expectAudited(world.lab, before, after);
   }
   await expectViews(world);
+  expectPins(world);
   return refusal ? 'refused' : step.name;
 }
 
 test.each(SEEDS)(
   'after each random step, every view and the audit log agree with a plain model (seed %i)',
   async (seed) => {
-    const world = {lab: await openTestLab(), model: {entries: [], imports: [], leadDays: 7}, dice: createDice(seed)};
+    const world = {
+      lab: await openTestLab(),
+      model: {entries: [], imports: [], leadDays: 7},
+      holders: new Set(),
+      dice: createDice(seed),
+    };
     rememberKeys(world.lab.device);
     await world.lab.operators.save({name: 'Jun Tan'});
     for (const type of REGISTERS) {

@@ -1,5 +1,5 @@
 import {openLab} from '../../js/Lab';
-import {contentsOf, leftoversOf} from '../backup/Labs';
+import {contentsOf, leftoversOf, rememberKeys} from '../backup/Labs';
 import {createTestDevice} from '../support/TestDevice';
 import {at} from '../support/TestLab';
 import {atEachStep, withFault} from './Injection';
@@ -20,20 +20,22 @@ async function copyOf({files, preferences}, phone = emptyPhone(), folder = 'data
 
 /** The lab's tables, attachments and settings, and what its views are showing. */
 async function stateOf(lab) {
-  const {counts, operators, operator} = lab.store.getState();
+  const {counts, operators, operator, pins} = lab.store.getState();
   const meta = await lab.database.sql(`SELECT * FROM meta WHERE key != 'pendingSettings'`);
-  return JSON.stringify({...(await contentsOf(lab)), meta, counts, operators, operator}, null, 1);
+  return JSON.stringify({...(await contentsOf(lab)), meta, counts, operators, operator, pins}, null, 1);
 }
 
 /** A copy of the phone with the form still open. Each try of the write is given the same ids, so tries compare. */
 async function rehearse(original, kind, write) {
   const phone = await copyOf(original);
+  rememberKeys(phone);
   const {device, during} = withFault(phone, kind);
   const lab = await openLab(device);
   await copyOf(original, phone, 'data/waiting');
   function tryWrite(nth = Infinity) {
     let ids = 0;
     phone.crypto.randomId = () => `${String(++ids).padStart(8, '0')}-0000-4000-8000-000000000000`;
+    phone.crypto.randomBytes = (count) => new Uint8Array(count);
     return during(() => write(lab), nth);
   }
   async function stateAtNextLaunch() {

@@ -1,5 +1,6 @@
 import {newVersionOf} from '../../js/documents/Versions';
 import {by, IN_FORCE, SOP} from '../documents/DocumentLab';
+import {knowing} from '../pins/PinLab';
 import {addSample, sampleInput} from '../support/Samples';
 import {at, pickFile} from '../support/TestLab';
 import {commitImport, previewLines} from './Importing';
@@ -26,6 +27,13 @@ const planning = {
   prepare: (lab) => pickFile(lab, {name: 'plan.png', mime: 'image/png'}),
   write: (lab, made, picture) => lab.map.setPlan(picture),
 };
+
+const PIN = '2468';
+const switchingTo = (name) => (lab, made) => knowing(lab, PIN).operators.switchTo(made[name].id);
+const tryWrongPin = (lab) =>
+  knowing(lab, '1111')
+    .pins.remove()
+    .catch((error) => error.key === 'pins.refused.wrong' || Promise.reject(error));
 
 const JUN = {operator: 'an operator'};
 const MISTAKE = {reason: 'A mistake'};
@@ -135,5 +143,25 @@ export const WRITES = {
   'a fault': adding('equipment_event.fault', onDevice({takenOutOfService: true})),
   'a return to service': adding('equipment_event.return_to_service', onDevice({needsCalibration: true})),
   'a retirement': adding('equipment_event.retirement', onDevice()),
-  'a deactivated operator': {write: (lab, made) => lab.operators.save({id: made['first run'].id, active: false})},
+
+  'a health check': adding('personnel.health'),
+  'a PIN': {prepare: switchingTo('an operator'), write: (lab) => lab.pins.set(PIN)},
+  'showing covered details': {write: (lab, made) => knowing(lab, PIN).privacy.show(made['a health check'].id)},
+  'a wrong PIN': {write: tryWrongPin},
+  'a signature confirmed by PIN': {
+    prepare: (lab) => addSample(knowing(lab, PIN), 'document', {...SOP, code: 'SOP-016'}),
+    write: (lab, made, {id}) => knowing(lab, PIN).documents.submit(id),
+  },
+  'a colleague’s PIN': {prepare: switchingTo('first run'), write: (lab) => lab.pins.set(PIN)},
+  'a wait for want of a witness': {
+    write: (lab, made) => lab.pins.beginWaitAlone(made['first run'].id, 'Forgotten'),
+  },
+  'a cleared PIN': {write: (lab, made) => knowing(lab, PIN).pins.clear(made['first run'].id, 'Forgotten')},
+  'its notice read': {write: (lab) => lab.pins.markClearingRead()},
+  'a removed PIN': {prepare: switchingTo('an operator'), write: (lab) => knowing(lab, PIN).pins.remove()},
+
+  'a deactivated operator': {
+    prepare: switchingTo('first run'),
+    write: (lab, made) => lab.operators.save({id: made['first run'].id, active: false}),
+  },
 };

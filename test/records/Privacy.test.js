@@ -185,8 +185,10 @@ test('a phone left idle in a PIN holder’s name does not open their records', a
   const {lab, jun, health, isCovered} = await coveredLab();
   await lab.operators.switchTo(jun.id);
   await lab.pins.set('2468');
-  expect(await isCovered(health)).toBe(false);
+  await lab.drafts.keep('a form', {type: HEALTH, note: 'Hepatitis'});
+  const seen = async () => [await isCovered(health), (await lab.drafts.list()).length];
+  expect(await seen()).toEqual([false, 1]);
   lab.device.clock.advance(15 * MINUTE);
-  expect(await isCovered(health)).toBe(true);
+  expect(await seen()).toEqual([true, 0]);
   await expect(lab.privacy.show(health.id)).rejects.toMatchObject({key: 'pins.refused.needed'});
 });

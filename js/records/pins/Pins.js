@@ -45,7 +45,7 @@ function createClearing(lab) {
       await storeClearing(scope, operatorId, {at: scope.now, reason, witnessId, isAlone});
       await audit(scope, operatorId, isAlone ? 'pin_cleared_alone' : 'pin_cleared', reason);
       if (witnessId) {
-        await audit({...scope, operatorId: witnessId, holderId: witnessId}, operatorId, 'pin_witnessed');
+        await audit({...scope, operatorId: witnessId}, operatorId, 'pin_witnessed');
       }
       scope.onCommit(() => aloneSince.delete(operatorId));
     }),

@@ -2,11 +2,12 @@
 import {typesOf} from '../../../js/records/definitions/Definitions';
 import {addDays} from '../../../js/utilities/Dates';
 import {exportBackup, restore} from '../../backup/Labs';
-import {moveClock, pickFile, relaunch} from '../../support/TestLab';
+import {currentOperator, moveClock, pickFile, relaunch} from '../../support/TestLab';
 import {commitImport, previewLines} from '../Importing';
 import {documentStep} from './DocumentSteps';
 import {anyInput, recentTime, WORDS} from './Inputs';
 import {entriesNaming, entriesOf, forget} from './Model';
+import {changePin, PRIVATE, showCovered} from './PinSteps';
 
 // A step acts on the lab first, so that a refusal leaves the model as it was.
 
@@ -25,11 +26,24 @@ export async function add(world, type = world.dice.pick(typesOf(anyKind(world)))
   const {id} = await world.lab.records.add(type, {...input, attachments});
   const standing = input.approvedOutside ? {state: 'published'} : {state: 'draft', author: input.operatorId};
   const versions = type === 'document' ? [{...standing, input, readers: []}] : undefined;
-  world.model.entries.push({id, type, input, files: namesOf(attachments), versions});
+  world.model.entries.push({
+    id,
+    type,
+    input,
+    files: namesOf(attachments),
+    versions,
+    enteredBy: currentOperator(world.lab).id,
+  });
+}
+
+/** A record that the current operator may read, since a covered one can be neither edited nor deleted. */
+async function anyOpenEntry(world) {
+  const entry = anyEntry(world);
+  return (await world.lab.records.get(entry.id, {withoutLinks: true})).withheld ? anyOpenEntry(world) : entry;
 }
 
 async function edit(world) {
-  const entry = anyEntry(world);
+  const entry = await anyOpenEntry(world);
   const changes = await anyInput(world, entry.type, entry.id);
   const kept = (await world.lab.attachments.of(entry.id)).filter(() => !world.dice.oneIn(3));
   const attachments = [...kept, ...(await anyFiles(world))];
@@ -41,7 +55,7 @@ async function edit(world) {
 /** Whatever has happened since, a record takes a note and nothing else about it changes. */
 async function annotate(world) {
   const {records} = world.lab;
-  const entry = anyEntry(world);
+  const entry = await anyOpenEntry(world);
   const {values, day} = await records.get(entry.id, {withoutLinks: true});
   const isAwaitingAction = values.accepted === false && !values.action;
   if (!entry.versions && !isAwaitingAction) {
@@ -59,7 +73,7 @@ function forgetUnnamed(model, ids) {
 }
 
 async function remove(world) {
-  const {id} = anyEntry(world);
+  const {id} = await anyOpenEntry(world);
   await world.lab.records.remove(id, 'A mistake');
   forgetUnnamed(world.model, [id]);
 }
@@ -140,6 +154,11 @@ async function restoreBackup(world) {
   world.model = structuredClone(world.backup.model);
 }
 
+async function addAndShowPrivate(world) {
+  await add(world, world.dice.pick(PRIVATE));
+  await showCovered(world);
+}
+
 const times = (count, step) => Array(count).fill(step);
 
 /** Each step as many times as it is likely. */
@@ -152,6 +171,8 @@ export const STEPS = [
   times(5, jumpClock),
   times(4, importSheet),
   times(3, changeOperator),
+  times(3, changePin),
+  times(3, addAndShowPrivate),
   times(2, undoImport),
   times(2, restart),
   times(2, backUp),

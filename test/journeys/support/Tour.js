@@ -125,6 +125,7 @@ export const TOUR = {
     screen('Department', 'Department'),
     screen('Operators', 'Operators', screen('Operator', 'Jun Tan')),
     screen('Records', 'QC targets', screen('Record', 'Potassium')),
+    screen('Pin', 'Personal PIN', sheet('Set a PIN')),
     screen('Cycles', 'Record cycles', screen('Cycle', 'Disinfection')),
     screen('Import', 'Import spreadsheets'),
     screen('Backup', 'Back up'),
