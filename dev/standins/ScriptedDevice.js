@@ -12,13 +12,16 @@ const encode = (text) => new TextEncoder().encode(text);
 
 function createStillClock(start) {
   let time = new Date(start).getTime();
+  let uptime = 0;
   return {
     now: () => new Date(time),
+    uptime: () => uptime,
     set(instant) {
       time = new Date(instant).getTime();
     },
     advance(milliseconds) {
       time += milliseconds;
+      uptime += milliseconds;
     },
   };
 }

@@ -77,7 +77,9 @@ function belongsAt({route, params}, draft) {
 export function createDrafts(lab) {
   const select = (isWanted) =>
     lab.read(async (scope) => {
-      const drafts = (await ownDrafts(scope)).filter(isWanted);
+      // While the operator's PIN is due, someone else may have the phone.
+      const isOpen = ({values}) => scope.viewer?.operatorId || !(values.type && typeOf(values.type).private);
+      const drafts = (await ownDrafts(scope)).filter(isWanted).filter(isOpen);
       return drafts.length > 0 ? withRecords(scope, drafts) : [];
     });
 

@@ -29,6 +29,8 @@ export async function itemsOf(scope, rows) {
       .map(({recordId, ...row}) => ({
         ...row,
         record: records.get(recordId),
+        // A row's own id spells out its subject.
+        ...(records.get(recordId)?.withheld && {id: `${recordId} ${row.part}`}),
         status: statusOf(row),
       }))
       // A deletion can commit between the two reads.

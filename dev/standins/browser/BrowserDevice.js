@@ -37,7 +37,7 @@ export async function createBrowserDevice({storage, onBlocked}) {
     openStoredMap(`${storage}-permissions`),
   ]);
   const files = createBrowserFiles(entries);
-  const clock = {now: () => new Date()};
+  const clock = {now: () => new Date(), uptime: () => performance.now()};
   return {
     database: createDatabase({engine, files, namespace: storage}),
     preferences: createPreferences(preferences),

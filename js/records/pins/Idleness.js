@@ -2,7 +2,7 @@ const IDLE_MS = 15 * 60 * 1000;
 
 // The time of day can be set back, and uptime can stand still while a phone sleeps, so both are asked.
 
-export const momentOf = (clock) => [clock.now().getTime(), clock.uptime?.() ?? 0];
+export const momentOf = (clock) => [clock.now().getTime(), clock.uptime()];
 
 /** Whether too little time has passed since a moment for the phone to have changed hands unnoticed. */
 export const isRecent = (clock, moment) =>

@@ -20,7 +20,7 @@ function createClearing(lab) {
 
   const waitAlone = (operatorId) =>
     aloneSince.has(operatorId)
-      ? Math.max(0, aloneSince.get(operatorId) + MINUTES_WITHOUT_WITNESS * 60 * 1000 - (clock.uptime?.() ?? 0))
+      ? Math.max(0, aloneSince.get(operatorId) + MINUTES_WITHOUT_WITNESS * 60 * 1000 - clock.uptime())
       : undefined;
 
   const forForgetful = (work) => (operatorId, typedReason) =>
@@ -53,7 +53,7 @@ function createClearing(lab) {
     /** `beginWaitAlone(operatorId, reason)`: the last resort, after which `clear` needs no witness. */
     beginWaitAlone: forForgetful(async (scope, operatorId, reason) => {
       await audit(scope, operatorId, 'pin_clear_asked', reason);
-      scope.onCommit(() => aloneSince.set(operatorId, clock.uptime?.() ?? 0));
+      scope.onCommit(() => aloneSince.set(operatorId, clock.uptime()));
     }),
 
     /** The milliseconds left of that wait, if it has begun. */

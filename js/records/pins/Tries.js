@@ -17,11 +17,11 @@ const waitAfter = (wrongTries) =>
  * was closed, so a wait begins again at launch.
  */
 export function createTries({clock, crypto}, {read, write}) {
-  const launchedAt = clock.uptime?.() ?? 0;
+  const launchedAt = clock.uptime();
   const lastWrongAt = new Map();
 
   const waitLeft = (operatorId, {wrongTries}) =>
-    Math.max(0, (lastWrongAt.get(operatorId) ?? launchedAt) + waitAfter(wrongTries) - (clock.uptime?.() ?? 0));
+    Math.max(0, (lastWrongAt.get(operatorId) ?? launchedAt) + waitAfter(wrongTries) - clock.uptime());
 
   async function countTry(scope, operatorId, pin) {
     const secret = await selectSecret(scope, operatorId);
@@ -37,7 +37,7 @@ export function createTries({clock, crypto}, {read, write}) {
     if (waitAfter(secret.wrongTries + 1) > 0) {
       await writeAudit(scope, {entity: 'operator', entityId: operatorId, action: 'pin_wait'});
     }
-    scope.onCommit(() => lastWrongAt.set(operatorId, clock.uptime?.() ?? 0));
+    scope.onCommit(() => lastWrongAt.set(operatorId, clock.uptime()));
     return false;
   }
 

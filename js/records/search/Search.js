@@ -42,7 +42,9 @@ async function nearestSpellings(scope, arms, term) {
   if (isInUse) {
     return [term];
   }
-  const words = (await wordsLike(scope, arms, term)).filter((word) => !word.includes(term));
+  // A type's words come from all of its records, so one that has covered records suggests none.
+  const whollyOpen = arms.filter((arm) => !arm.only);
+  const words = (await wordsLike(scope, whollyOpen, term)).filter((word) => !word.includes(term));
   const found = new Fuse(words, {includeScore: true, threshold: 0.4}).search(term, {limit: MAX_SPELLINGS});
   const best = found.filter(({score}) => score === found[0].score).map(({item}) => item);
   return best.length > 0 ? best : [term];

@@ -8,6 +8,7 @@ import {dayOf, latest} from '../../../js/utilities/Dates';
 import {distinct} from '../../../js/utilities/Lists';
 import {tileCount} from '../../support/TestLab';
 import {clausesOf, entriesNaming, entriesOf, newestFirst} from './Model';
+import {PRIVATE} from './PinSteps';
 import {MODELLED, REGISTERS} from './Steps';
 
 const SET_BY_RULES = {
@@ -27,6 +28,9 @@ async function pageThrough(lab, filter, cursor) {
   return next ? [...records, ...(await pageThrough(lab, filter, next))] : records;
 }
 
+const coveredIds = async (lab) =>
+  (await lab.records.find({of: PRIVATE, withoutLinks: true})).filter((record) => record.withheld).map(({id}) => id);
+
 function expectTiles({lab, model}) {
   const countsBy = (count) => Object.fromEntries(categories.map(({id}) => [id, count(id)]));
   expect(countsBy((id) => tileCount(lab, id))).toEqual(countsBy((id) => entriesOf(model, id).length));
@@ -45,7 +49,10 @@ async function expectSearch({lab, dice}, records) {
   const word = dice.pick(wordsOf(texts.get(wanted)));
   const [, query = word] = /^‹(.+)›/.exec(word) ?? /^["(]*(.*\d.*?)["),.:]*$/.exec(word) ?? [];
   const held = /^\d\d?$/.test(query) ? `‹${query}›` : query;
-  const matches = records.filter((record) => record.category === wanted.category && texts.get(record).includes(held));
+  const covered = await coveredIds(lab);
+  const matches = records.filter(
+    (record) => record.category === wanted.category && !covered.includes(record.id) && texts.get(record).includes(held),
+  );
   const wholeFirst = distinct([...matches.filter((record) => texts.get(record).includes(`‹${query}›`)), ...matches]);
   expect(idsOf(await pageThrough(lab, {of: wanted.category, query}))).toBe(idsOf(wholeFirst));
 }
@@ -63,8 +70,11 @@ async function expectLinks({lab}, records) {
 async function expectRecords(world) {
   const {lab, model} = world;
   const wasTyped = ({values}) => values.reason !== t('schedules.outOfUse');
-  const records = await lab.read(async (scope) =>
-    scope.records.link((await scope.records.find({of: MODELLED, withoutLinks: true})).filter(wasTyped)),
+  // Nothing is covered in a write.
+  const records = await lab.write(
+    async (scope) =>
+      scope.records.link((await scope.records.find({of: MODELLED, withoutLinks: true})).filter(wasTyped)),
+    {quiet: true},
   );
   const entries = newestFirst(model.entries);
   expect(idsOf(records)).toBe(idsOf(entries));
@@ -94,7 +104,7 @@ async function expectLists({lab, model, dice}) {
   );
 
   const files = await lab.attachments.of(entry.id);
-  expect(files.map(({name}) => name).join()).toBe(entry.files.join());
+  expect(files.map(({name}) => name).join()).toBe((await coveredIds(lab)).includes(entry.id) ? '' : entry.files.join());
   expect(await Promise.all(files.map(({path}) => lab.device.files.size(path)))).not.toContain(null);
 }
 
