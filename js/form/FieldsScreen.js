@@ -1,10 +1,11 @@
-import {useRef} from 'react';
+import {useEffect, useEffectEvent, useRef} from 'react';
 import {Form} from 'react-final-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Banner} from '../controls/Banner';
 import {Button} from '../controls/Button';
 import {useFeedback} from '../controls/Feedback';
+import {typeOf} from '../records/definitions/Definitions';
 import {LabScreen} from '../shell/LabScreen';
 import {useLeaveGuard} from '../shell/LeaveGuard';
 import {space} from '../theme/Theme';
@@ -14,7 +15,7 @@ import {useFieldScroll} from './FieldScroll';
 import {FormField} from './FormField';
 import {submitWith} from './Submit';
 
-function Fields({title, fields, draftKey, form, changes, isSaving, submitError}) {
+function Fields({title, fields, draftKey, form, changes, isSaving, submitError, submitErrors}) {
   const {t} = useTranslation();
   const {toast} = useFeedback();
   const draft = useDraftKeeper(draftKey, changes, isSaving, title);
@@ -22,11 +23,11 @@ function Fields({title, fields, draftKey, form, changes, isSaving, submitError})
   const scrollRef = useRef(null);
   const {listProps, rowProps, scrollTo} = useFieldScroll(scrollRef);
 
+  const showFirstProblem = useEffectEvent(() => scrollTo(fields.find(({key}) => submitErrors?.[key])?.key));
+  useEffect(() => showFirstProblem(), [submitErrors]);
+
   async function save() {
-    const problems = await form.submit();
-    if (problems) {
-      scrollTo(fields.find(({key}) => problems[key])?.key);
-    } else {
+    if (!(await form.submit())) {
       await draft.discard();
       toast(t('common.saved'));
       leave();
@@ -50,8 +51,16 @@ function Fields({title, fields, draftKey, form, changes, isSaving, submitError})
   );
 }
 
-/** A short form: for one step in a record's life, or for something that is not a record, such as an operator. */
-export function FieldsScreen({title, fields, initialValues = {}, onSave}) {
+function withFollowUps(fields, type, values, problems = {}) {
+  const isAsked = ({key}) => (problems[key] || key in values) && !fields.some((field) => field.key === key);
+  return [...fields, ...(type ? typeOf(type).inputFields.filter(isAsked) : [])];
+}
+
+/**
+ * A short form: for one step in a record's life, or for something that is not a record, such as an operator. Given the
+ * record's `type`, it also asks for any other field that a refused save names, such as a reason.
+ */
+export function FieldsScreen({title, type, fields, initialValues = {}, onSave}) {
   // A draft may hold an answer that has since been given elsewhere, and is no longer asked for.
   const stillAsked = (restored) =>
     Object.fromEntries(fields.filter(({key}) => key in restored).map(({key}) => [key, restored[key]]));
@@ -63,9 +72,10 @@ export function FieldsScreen({title, fields, initialValues = {}, onSave}) {
           initialValues={{...initialValues, ...stillAsked(restored)}}
           keepDirtyOnReinitialize
           onSubmit={submitWith(onSave)}>
-          {({form, values, submitting, submitSucceeded, submitError}) => (
+          {({form, values, submitting, submitSucceeded, submitError, submitErrors}) => (
             <Fields
-              {...{title, fields, draftKey, form, submitError}}
+              {...{title, draftKey, form, submitError, submitErrors}}
+              fields={withFollowUps(fields, type, values, submitErrors)}
               changes={changesBetween(initialValues, values)}
               isSaving={submitting || submitSucceeded}
             />

@@ -1,4 +1,4 @@
-import {useField} from 'react-final-form';
+import {useField, useForm} from 'react-final-form';
 import {FieldInput} from './inputs/FieldInput';
 
 // A cleared field must stay null or empty, or it would get its default back.
@@ -6,18 +6,21 @@ const asGiven = (value) => value;
 
 /**
  * A FieldInput bound to the surrounding form. Its problem shows once a save has been tried, or once the user has moved
- * on from something they typed.
+ * on from something they typed. One that runs `acrossFields` shows at once, and lapses when any of them changes.
  */
 export function FormField({field, problems, ...props}) {
   const {input, meta} = useField(field.key, {parse: asGiven, format: asGiven, allowNull: true});
-  const isSettled = meta.submitFailed || (Boolean(input.value?.length) && !meta.active);
-  const problem = problems ? problems[field.key] : !meta.dirtySinceLastSubmit && meta.submitError;
+  const form = useForm();
+  const {dirtySinceLastSubmit} = meta.submitError?.acrossFields ? form.getState() : meta;
+  const problem = problems ? problems[field.key] : !dirtySinceLastSubmit && meta.submitError;
+  const isSettled = meta.submitFailed || problem?.acrossFields || (Boolean(input.value?.length) && !meta.active);
   return (
     <FieldInput
       field={field}
       value={input.value}
       problem={(isSettled && problem) || undefined}
       onChange={input.onChange}
+      onChangeOther={form.change}
       onFocus={() => input.onFocus()}
       onBlur={() => input.onBlur()}
       {...props}

@@ -6,13 +6,14 @@ import {Button} from '../controls/Button';
 import {Card} from '../controls/Card';
 import {Facts} from '../controls/Facts';
 import {typeOf} from '../records/definitions/Definitions';
-import {holds, isBlank, isRequired} from '../records/definitions/Values';
+import {applies, holds, isBlank, isRequired} from '../records/definitions/Values';
 import {Slot} from '../shell/Parts';
 import {useLabQuery} from '../store/LabQuery';
 import {space} from '../theme/Theme';
 import {distinct} from '../utilities/Lists';
 import {useFieldScroll} from './FieldScroll';
 import {FormField} from './FormField';
+import {LookAlikeNotice} from './LookAlike';
 import {factOf} from './RecordFacts';
 
 const isWorkedOut = (field) => Boolean(field.compute || field.derived);
@@ -30,11 +31,20 @@ export function FormFields({record, problems, form, prefill, failures, scrollRef
   const [isMoreOpen, setMoreOpen] = useState(Boolean(record.id));
   const {listProps, rowProps, scrollTo} = useFieldScroll(scrollRef);
 
-  const isResult = (field) => !isBlank(record.values[field.key]) && field.default === undefined;
-  const isRelevant = (field) => !field.shownWhen || holds(field.shownWhen, record) || problems[field.key];
+  const isFilled = ({key}) => !isBlank(record.values[key]);
+  const isRelevant = (field) =>
+    (field.shownWhen ? holds(field.shownWhen, record) : applies(field, record) || isFilled(field)) ||
+    problems[field.key];
+  const isResult = (field) => isFilled(field) && field.default === undefined;
   const isOffered = (field) => !field.hidden && !(record.id ? field.newOnly : field.editOnly) && isRelevant(field);
   const fields = inOrderOfEvents(type).filter((field) => isOffered(field) && (!isWorkedOut(field) || isResult(field)));
-  const usual = fields.filter((field) => !field.more || isRequired(field, record) || !isBlank(prefill[field.key]));
+  // Nothing that was entered here is saved out of sight, such as the action for a failure that has become a pass.
+  const {values, initialValues} = form.getState();
+  const staysInView = ({key, default: usually}) =>
+    !isMoreOpen && usually === undefined && key in values && values[key] !== initialValues[key];
+  const usual = fields.filter(
+    (field) => !field.more || staysInView(field) || isRequired(field, record) || !isBlank(prefill[field.key]),
+  );
   const more = fields.filter((field) => !usual.includes(field));
   const hasProblem = (field) => failures > 0 && problems[field.key];
   if (!isMoreOpen && more.some(hasProblem)) {
@@ -55,6 +65,7 @@ export function FormFields({record, problems, form, prefill, failures, scrollRef
       ) : (
         <FormField field={field} record={record} problems={problems} recent={recent?.[field.key]} />
       )}
+      {field.key === type.lookAlikes?.[0].same[0] && <LookAlikeNotice record={record} />}
       <Slot name={`form.${field.key}`} about={[type.id, type.category]} record={record} form={form} />
     </View>
   );

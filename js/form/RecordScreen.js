@@ -5,7 +5,8 @@ import {Card} from '../controls/Card';
 import {Loading} from '../controls/Loading';
 import {formatDay} from '../locale/Formats';
 import {typeOf} from '../records/definitions/Definitions';
-import {nameOf, nounOf, textOf} from '../records/definitions/Describe';
+import {contradictionText, nameOf, nounOf, textOf} from '../records/definitions/Describe';
+import {isException} from '../records/definitions/Values';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
 import {useReadOnly} from '../store/LabContext';
@@ -26,6 +27,13 @@ function RecordBody({record}) {
   return (
     <>
       {record.deletedAt && <Banner tone="problem" title={t('form.remove.done')} message={record.deleteReason} />}
+      {isException(record) && (
+        <Banner
+          tone="warning"
+          title={t('form.exception.title')}
+          message={`${contradictionText(record)} ${record.values.exceptionReason ? '' : t('form.exception.noReason')}`.trim()}
+        />
+      )}
       {slot('record.top')}
       <Card>
         <RecordFacts record={record} />

@@ -21,6 +21,7 @@ const NOTHING_TO_CONTRADICT = [
   'method.validation',
   'safety.disinfection',
   'specimen_handling.transport',
+  'test_menu',
   'training',
 ];
 

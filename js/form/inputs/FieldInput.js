@@ -1,10 +1,13 @@
+import {StyleSheet, View} from 'react-native';
 import {NumberField} from '../../controls/NumberField';
 import {errorText, translateDefinition} from '../../locale/Locale';
 import {unitOf} from '../../records/definitions/Describe';
 import {isRequired} from '../../records/definitions/Values';
+import {space} from '../../theme/Theme';
 import {BoolInput, OperatorInput, SelectInput} from './ChoiceInputs';
 import {DateInput} from './DateInput';
 import {LinkInput} from './LinkInput';
+import {Offers} from './Offers';
 import {TextInput} from './TextInput';
 
 function NumberInput({field, frame, record, value, onChange, onFocus, onBlur}) {
@@ -37,7 +40,7 @@ const INPUTS = {
 const NO_RECORD = {values: {}, links: {}};
 
 /** The control for any field definition. `record` supplies units and conditions that depend on other fields. */
-export function FieldInput({field, problem, record = NO_RECORD, ...props}) {
+export function FieldInput({field, problem, record = NO_RECORD, onChangeOther, ...props}) {
   const Input = INPUTS[field.type];
   const frame = {
     label: translateDefinition(field.label),
@@ -45,5 +48,15 @@ export function FieldInput({field, problem, record = NO_RECORD, ...props}) {
     error: problem && errorText(problem),
     help: field.help && translateDefinition(field.help),
   };
-  return <Input field={field} frame={frame} record={record} {...props} />;
+  const take = (offer) => (offer.field ? onChangeOther(offer.field, offer.value) : props.onChange(offer.value));
+  return (
+    <View style={styles.field}>
+      <Input field={field} frame={frame} record={record} {...props} />
+      <Offers problem={problem} onTake={take} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  field: {gap: space.sm},
+});

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {AidNote} from '../../controls/AidNote';
 import {Banner} from '../../controls/Banner';
 import {ItemCard} from '../../controls/ItemCard';
+import {Text} from '../../controls/Text';
 import {errorText} from '../../locale/Locale';
 import {typeOf} from '../../records/definitions/Definitions';
 import {chipOf, nameOf, textOf} from '../../records/definitions/Describe';
@@ -41,11 +42,11 @@ export function KeypadEntry({type, noteKey, Verdict, step, isSettled, lastSaved,
   const [isCramped, setCramped] = useState(false);
   const measure = ({nativeEvent: {layout}}) => setCramped(layout.height < ROOM_FOR_BOTH);
   const preview = useSteadyLabQuery(
-    async (lab) => ({...(await lab.records.preview(type, {...step.input, value})), step}),
+    async (lab) => ({...(await lab.records.preview(type, {...step.input, value})), step, isNumber: /\d/.test(value)}),
     [step.input, value],
     isSettled,
   );
-  const {record, problems = {}} = preview?.step === step ? preview : {};
+  const {record, problems = {}, isNumber} = preview?.step === step ? preview : {};
   const {value: unfinished, [noteKey]: needsNote, ...refusals} = problems;
   const [refusal] = Object.values(refusals);
 
@@ -58,6 +59,11 @@ export function KeypadEntry({type, noteKey, Verdict, step, isSettled, lastSaved,
       <ScrollView ref={scrollRef} tabIndex={0} onLayout={measure} contentContainerStyle={styles.page}>
         <Readout step={step} value={value} record={record} isRefused={Boolean(refusal)} compact={isCramped}>
           {record && !unfinished && <Verdict record={record} />}
+          {isNumber && unfinished && (
+            <Text role="alert" tone="problem">
+              {errorText(unfinished)}
+            </Text>
+          )}
         </Readout>
         {refusal && <Banner tone="problem" message={errorText(refusal)} action={step.wayOut} />}
         {failure && !failure.problems && !refusal && <Banner tone="problem" message={errorText(failure)} />}
