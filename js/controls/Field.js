@@ -1,15 +1,19 @@
+import {useContext} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {space, tones} from '../theme/Theme';
+import {tones} from '../theme/Colors';
+import {space} from '../theme/Theme';
 import {useAnnouncement} from './Announcement';
 import {Icon} from './Icon';
+import {InCell} from './TableGrid';
 import {Text} from './Text';
 import {spokenName} from './Wording';
 
 export function Field({label, required, error, help, children}) {
+  const inCell = useContext(InCell);
   useAnnouncement(error && spokenName(label, error));
   return (
     <View style={styles.field}>
-      {Boolean(label) && (
+      {Boolean(label) && !inCell && (
         <View style={styles.line}>
           <Text variant="label" style={styles.text}>
             {label}
@@ -23,14 +27,14 @@ export function Field({label, required, error, help, children}) {
       )}
       {children}
       {Boolean(error) && (
-        <View style={styles.line}>
+        <View style={[styles.line, inCell && styles.stacked]}>
           <Icon name={tones.problem.icon} size={17} color={tones.problem.text} />
           <Text role="alert" variant="caption" tone="problem" style={styles.text}>
             {error}
           </Text>
         </View>
       )}
-      {Boolean(help) && (
+      {Boolean(help) && !inCell && (
         <Text variant="caption" muted style={styles.help}>
           {help}
         </Text>
@@ -42,6 +46,7 @@ export function Field({label, required, error, help, children}) {
 const styles = StyleSheet.create({
   field: {gap: 6},
   line: {flexDirection: 'row', gap: space.xs, paddingHorizontal: space.xs},
+  stacked: {flexDirection: 'column', gap: 0},
   text: {flexShrink: 1},
   help: {paddingHorizontal: space.xs},
 });

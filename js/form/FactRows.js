@@ -36,6 +36,8 @@ function repeatsState(record, field) {
 /** The fields that a record's view lists beside its state. */
 export function factFieldsOf(record) {
   const {register, fields, allFields} = typeOf(record.type);
-  const filled = (register ? fields : allFields).filter((field) => isShown(field, record) && textOf(record, field.key));
+  const filled = (register ? fields : allFields).filter(
+    (field) => field.type !== 'table' && isShown(field, record) && textOf(record, field.key),
+  );
   return inOrderOfTime(record, chipOf(record) ? filled.filter((field) => !repeatsState(record, field)) : filled);
 }

@@ -31,6 +31,7 @@ import selfcheckText from './en/selfcheck.json';
 import settingsText from './en/settings.json';
 import shellText from './en/shell.json';
 import shiftsText from './en/shifts.json';
+import tableText from './en/table.json';
 import verticalAuditText from './en/verticalAudit.json';
 import workbenchText from './en/workbench.json';
 
@@ -75,6 +76,7 @@ i18n.init({
         settings: settingsText,
         shell: shellText,
         shifts: shiftsText,
+        table: tableText,
         verticalAudit: verticalAuditText,
         workbench: workbenchText,
       },

@@ -3,7 +3,17 @@ import {formatTime} from '../locale/Formats';
 import {t, translateDefinition} from '../locale/Locale';
 import {correctedLabelsOf} from '../records/definitions/Corrected';
 import {typeOf} from '../records/definitions/Definitions';
-import {chipOf, clockMarkOf, isEnteredLate, nounOf, textOf, unitOf} from '../records/definitions/Describe';
+import {
+  chipOf,
+  clockMarkOf,
+  describeValue,
+  isEnteredLate,
+  nounOf,
+  textOf,
+  unitOf,
+} from '../records/definitions/Describe';
+import {rowAsRecord} from '../records/definitions/DescribeTable';
+import {tableLengthsOf} from '../records/definitions/Tables';
 import {clauseNumber} from '../records/evidence/Clauses';
 import {armsOf} from '../records/reading/RecordQueries';
 import {CSV_BOM, csvLines} from '../utilities/Csv';
@@ -35,11 +45,32 @@ function columnsOfField(field) {
     datetime: (record) => sheetTime(stored(record)),
     select: field.options === 'clauses' && ((record) => [stored(record) ?? []].flat().map(clauseNumber).join(', ')),
   };
-  return [[unit ? `${label} (${unitOf(field)})` : label, readers[type] || ((record) => textOf(record, key))]];
+  return [
+    [
+      unit ? `${label} (${unitOf(field)})` : label,
+      readers[type] || ((record) => describeValue(stored(record), field, record)),
+    ],
+  ];
+}
+
+// A record takes as many lines as its longest table has rows, and these columns are read from the row of each `line`.
+function columnsOfTable(field) {
+  const inRow = (read) => (record, line) => {
+    const row = record.values[field.key]?.[line];
+    return row && read(rowAsRecord(field, row, record), line);
+  };
+  const columns = [
+    [t('table.rowNumber'), (row, line) => line + 1],
+    ...field.columns.filter(isExported).flatMap(columnsOfField),
+  ];
+  return columns.map(([label, read]) => [`${translateDefinition(field.label)}: ${label}`, inRow(read)]);
 }
 
 const shownColumnsOf = (field) =>
-  columnsOfField(field).map(([label, read]) => [label, (record) => (isExportedFor(field, record) ? read(record) : '')]);
+  (field.type === 'table' ? columnsOfTable : columnsOfField)(field).map(([label, read]) => [
+    label,
+    (record, line) => (isExportedFor(field, record) ? read(record, line) : ''),
+  ]);
 
 const columnsOfType = (type) => (type.private ? [] : type.fields.filter(isExported).flatMap(shownColumnsOf));
 
@@ -58,7 +89,7 @@ const TRAILING = {
   changed: unlessWithheld((record) => sheetTime(record.updatedAt)),
 };
 
-/** The headings for these types, and a record's row under them. Types share a column where their labels agree. */
+/** The headings for these types, and a record's lines under them. Types share a column where their labels agree. */
 function layOut(typeIds) {
   const readers = new Map(typeIds.map((id) => [id, new Map(columnsOfType(typeOf(id)))]));
   const labels = distinct([...readers.values()].flatMap((own) => [...own.keys()]));
@@ -71,7 +102,10 @@ function layOut(typeIds) {
   );
   return {
     headings: [...headingsOf(LEADING), ...labels, ...headingsOf(TRAILING)],
-    rowOf: (record) => cells.get(record.type).map((read) => read?.(record)),
+    linesOf: (record) =>
+      Array.from({length: Math.max(1, ...tableLengthsOf(record))}, (_, line) =>
+        cells.get(record.type).map((read) => read?.(record, line)),
+      ),
   };
 }
 
@@ -83,11 +117,11 @@ export async function startCsv({files}, path, headings) {
 
 /** Writes what a filter finds to `path`, a batch at a time, so that a list of any length fits in memory. */
 export async function writeListCsv(lab, filter, path, job) {
-  const {headings, rowOf} = layOut(armsOf(filter).map((arm) => arm.type));
+  const {headings, linesOf} = layOut(armsOf(filter).map((arm) => arm.type));
   const advance = beginStage(job, 'writing', (await lab.records.count(filter)) || 1);
   const append = await startCsv(lab.device, path, headings);
   await eachBatch(lab, filter, async (records) => {
-    await append(records.map(rowOf));
+    await append(records.flatMap(linesOf));
     advance(records.length);
   });
 }

@@ -1,10 +1,13 @@
 import {withDatesInForce} from '../equipment/LastDone';
+import {tableLengthsOf} from '../records/definitions/Tables';
 import {RuleError} from '../utilities/Errors';
+import {sum} from '../utilities/Lists';
 
 const BATCH = 500;
 
 // Android gives a PDF 30 seconds. This many rows make about 50 pages.
 export const MOST_PDF_ROWS = 1000;
+const TABLE_ROWS_PER_ROW = 2;
 
 const readPage = (lab, filter, cursor) =>
   lab.read(async (scope) => {
@@ -41,5 +44,9 @@ export function requirePrintable(rowCount) {
 /** `{records, correction}` for a PDF, oldest first. A list that is too long is refused before it is read. */
 export async function printableList(lab, filter) {
   requirePrintable(await sizeOfList(lab, filter));
-  return readPage(lab, {...filter, limit: MOST_PDF_ROWS});
+  const page = await readPage(lab, {...filter, limit: MOST_PDF_ROWS});
+  if (page.records.length + sum(page.records.flatMap(tableLengthsOf)) / TABLE_ROWS_PER_ROW > MOST_PDF_ROWS) {
+    throw new RuleError('reports.tablesTooLongForPdf');
+  }
+  return page;
 }

@@ -1,26 +1,42 @@
+import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Choices} from '../../controls/Choices';
 import {Field} from '../../controls/Field';
 import {OptionField} from '../../controls/OptionField';
+import {InCell} from '../../controls/TableGrid';
 import {optionLabel} from '../../records/definitions/Describe';
 import {optionsOf} from '../../records/definitions/FieldReaders';
+import {isBlank} from '../../records/definitions/Values';
 import {fullClauseTitle} from '../../records/evidence/Clauses';
 import {useOperatorOptions} from '../../shell/OperatorSwitch';
 
 const MOST_TILES = 6;
 const MOST_TICKED_TILES = 8;
 
-function Tiles({frame, ...choice}) {
+// A grid's cell has no room for a button that clears it, so that is one more option.
+function Picked({frame, options, ...choice}) {
+  const {t} = useTranslation();
+  const inCell = useContext(InCell);
+  const none = inCell && !frame.required && !isBlank(choice.value) ? [{value: null, label: t('controls.clear')}] : [];
   return (
+    <OptionField
+      {...frame}
+      {...choice}
+      options={[...options, ...none]}
+      onClear={frame.required || inCell ? undefined : () => choice.onChange(null)}
+    />
+  );
+}
+
+function Tiles({frame, ...choice}) {
+  return useContext(InCell) ? (
+    <Picked frame={frame} {...choice} />
+  ) : (
     <Field {...frame}>
       <Choices label={frame.label} clearable={!frame.required} {...choice} />
     </Field>
   );
 }
-
-const Picked = ({frame, ...choice}) => (
-  <OptionField {...frame} {...choice} onClear={frame.required ? undefined : () => choice.onChange(null)} />
-);
 
 export function SelectInput({field, frame, value, onChange}) {
   const options = optionsOf(field).map((option) => ({

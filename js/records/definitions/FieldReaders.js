@@ -1,6 +1,7 @@
 import {addMonths, isDay, startOfMonth} from '../../utilities/Dates';
 import {boundsProblem, commaIn, readNumber} from '../../utilities/Numbers';
 import {clauseIds} from '../evidence/Clauses';
+import {readTable} from './Tables';
 import {isBlank} from './Values';
 
 const MAX_LINE = 500;
@@ -67,6 +68,7 @@ const readers = {
   bool: (typed) => (typeof typed === 'boolean' ? {value: typed} : refuse('notAnOption')),
   operator: readText,
   link: readText,
+  table: (typed, field, scope) => readTable(typed, field, (columns, row) => readFields(columns, row, scope)),
 };
 
 /** Reads what was typed for each field into its stored form. Gives `{values, problems}`, with blanks left out. */

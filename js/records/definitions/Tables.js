@@ -1,4 +1,5 @@
 import {joinParts} from '../../utilities/Text';
+import {typeOf} from './Definitions';
 import {formulas} from './Formulas';
 import {isBlank, isRequired, keyOf} from './Values';
 
@@ -7,6 +8,12 @@ import {isBlank, isRequired, keyOf} from './Values';
 const MOST_ROWS = 500;
 
 export const mostRowsOf = (field) => field.maxRows ?? MOST_ROWS;
+
+/** The table fields in which a record has rows. */
+export const filledTablesOf = ({type, values}) =>
+  typeOf(type).fields.filter((field) => field.type === 'table' && values[field.key]);
+
+export const tableLengthsOf = (record) => filledTablesOf(record).map(({key}) => record.values[key].length);
 
 export const typedColumnsOf = ({columns}) => columns.filter((column) => !column.compute && !column.derived);
 

@@ -10,6 +10,7 @@ import {SETTING_FIELDS} from '../Settings';
 import {selectAudit} from './AuditQueries';
 import {APPLIES_FROM, firstDayChanged} from './EffectiveDated';
 import {formerNameAt, readRenames, setFormerNames} from './FormerNames';
+import {tableChanges} from './TableChanges';
 import {versionsOf} from './Versions';
 
 const PLAIN_FIELDS = {
@@ -21,16 +22,28 @@ const PLAIN_FIELDS = {
 
 const isReported = (field) => !field.hidden || field.reported;
 
-const changesIn = (fields, diff, describe) =>
-  fields
-    .filter((field) => diff[field.key] && isReported(field))
-    .map((field) => ({label: translateDefinition(field.label), from: describe(field, 0), to: describe(field, 1)}));
+const changedFields = (fields, diff) => fields.filter((field) => diff[field.key] && isReported(field));
+
+const changeOf = (field, [from, to]) => ({label: translateDefinition(field.label), from, to});
 
 const plainChanges = ({entity, diff}) =>
-  changesIn(PLAIN_FIELDS[entity] ?? [], diff, (field, side) => describeValue(diff[field.key][side], field));
+  changedFields(PLAIN_FIELDS[entity] ?? [], diff).map((field) =>
+    changeOf(
+      field,
+      diff[field.key].map((value) => describeValue(value, field)),
+    ),
+  );
 
 function recordChanges({row: {diff, at}, before, after}) {
-  const changes = changesIn(typeOf(after.type).allFields, diff, ({key}, side) => textOf([before, after][side], key));
+  const sides = [before, after];
+  const changes = changedFields(typeOf(after.type).allFields, diff).flatMap((field) =>
+    field.type === 'table'
+      ? tableChanges(field, sides)
+      : changeOf(
+          field,
+          sides.map((side) => textOf(side, field.key)),
+        ),
+  );
   const appliesFrom = diff.periods?.every(Boolean) && firstDayChanged(diff.periods);
   if (appliesFrom && appliesFrom !== dayOf(at)) {
     changes.push({

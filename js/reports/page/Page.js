@@ -15,6 +15,10 @@ const CELL = [
   '{{#asides}}{{#.}}<small><bdi>{{.}}</bdi></small>{{/.}}{{/asides}}',
 ].join('');
 
+const INNER_TABLE = `<table><caption>{{tableTitle}}</caption>
+<thead><tr>{{#headings}}<th>{{.}}</th>{{/headings}}</tr></thead>
+<tbody>{{#innerRows}}<tr>{{#.}}<td>${CELL}</td>{{/.}}</tr>{{/innerRows}}</tbody></table>`;
+
 const NAVIGATION = `{{#ways.length}}<nav>{{#ways}}${LINK} {{/ways}}</nav>{{/ways.length}}`;
 
 const TEMPLATE = `<!DOCTYPE html>
@@ -44,7 +48,7 @@ ${NAVIGATION}
 <table>
 <thead><tr>{{#columns}}<th style="width:{{width}}%">{{label}}</th>{{/columns}}</tr></thead>
 <tbody>
-{{#rows}}<tr>{{#.}}<td>${CELL}</td>{{/.}}</tr>
+{{#rows}}<tr>{{#.}}<td{{#span}} colspan="{{.}}"{{/span}}>${CELL}{{#inner}}${INNER_TABLE}{{/inner}}</td>{{/.}}</tr>
 {{/rows}}
 </tbody>
 </table>
@@ -68,7 +72,8 @@ export const columnsOf = (widths) =>
 
 /**
  * The frame of every report. A block is any of `{heading, svg, facts, notes, columns, rows, empty}`, a row is a list
- * of cells, and a cell is any of `{text, chip, pairs, links, asides}`. `ways` link to other pages. Only `svg` is markup.
+ * of cells, and a cell is any of `{text, chip, pairs, links, asides}`, or an `inner` table that may `span` columns.
+ * `ways` link to other pages. Only `svg` is markup.
  */
 export function renderPage(lab, {title, subtitle, period, ways, blocks}) {
   const {settings, operator} = lab.store.getState();

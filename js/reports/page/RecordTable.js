@@ -3,6 +3,8 @@ import {t, translateDefinition} from '../../locale/Locale';
 import {correctedLabelsOf, markIfCorrected} from '../../records/definitions/Corrected';
 import {typeOf} from '../../records/definitions/Definitions';
 import {chipOf, clockMarkOf, isEnteredLate, nounOf, textOf} from '../../records/definitions/Describe';
+import {cellsOf, filledColumnsOf} from '../../records/definitions/DescribeTable';
+import {filledTablesOf} from '../../records/definitions/Tables';
 import {isShown} from '../../records/definitions/Values';
 import {joinParts} from '../../utilities/Text';
 import {columnsOf} from './Page';
@@ -18,7 +20,8 @@ export function detailsOf(record) {
   const state = chipOf(record)?.label;
   const details = [];
   for (const field of fields) {
-    const value = isExportedFor(field, record) && !name.includes(field.key) && textOf(record, field.key);
+    const value =
+      field.type !== 'table' && isExportedFor(field, record) && !name.includes(field.key) && textOf(record, field.key);
     if (value && !(field.type === 'select' && value === state)) {
       details.push({label: markIfCorrected(translateDefinition(field.label), record, field.key), value});
     }
@@ -36,8 +39,26 @@ function nameCell(record, within, isMixed) {
   return !name || name === within ? {text: nounOf(record)} : {text: name, asides: [isMixed && nounOf(record)]};
 }
 
+function innerTable(field, record) {
+  const rows = record.values[field.key];
+  const columns = filledColumnsOf(field, rows);
+  return {
+    tableTitle: translateDefinition(field.label),
+    headings: columns.map(({label}) => translateDefinition(label)),
+    innerRows: rows.map((row) =>
+      cellsOf(columns, row, record).map(({text, tone}) => (tone ? {chip: {tone, label: text}} : {text})),
+    ),
+  };
+}
+
+const tableRowsOf = (record, span) =>
+  filledTablesOf(record)
+    .filter((field) => isExportedFor(field, record))
+    .map((field) => [{span, inner: innerTable(field, record)}]);
+
 /**
- * A block with one row for each record. A record named `within` goes by its noun instead, and `filesOf(record)` gives
+ * A block with one row for each record, and its tables under it.
+ * A record named `within` goes by its noun instead, and `filesOf(record)` gives
  * the `{links, asides}` that follow its details.
  */
 export function recordTable(records, {within, filesOf} = {}) {
@@ -62,5 +83,6 @@ export function recordTable(records, {within, filesOf} = {}) {
     {chip: chipOf(record)},
     {text: textOf(record, 'operatorId'), asides: [clockMarkOf(record)]},
   ];
-  return {columns: columnsOf({date: 12, record: 20, details: 39, state: 15, signer: 14}), rows: records.map(rowOf)};
+  const columns = columnsOf({date: 12, record: 20, details: 39, state: 15, signer: 14});
+  return {columns, rows: records.flatMap((record) => [rowOf(record), ...tableRowsOf(record, columns.length)])};
 }

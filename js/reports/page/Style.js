@@ -28,6 +28,11 @@ thead{display:table-header-group}
 tr,footer{break-inside:avoid}
 th,td{padding:.3em .5em;text-align:left;vertical-align:top;border-bottom:1px solid ${colors.divider}}
 th{color:${colors.primary};background:${colors.selected}}
+tr:has(table){break-inside:auto;break-before:avoid}
+td table{table-layout:auto;margin-bottom:.6em}
+td th{background:${colors.board};overflow-wrap:normal}
+td td mark{white-space:nowrap}
+caption{padding:.2em .5em;text-align:left;font-weight:bold}
 td small,td a{display:block;font-size:inherit}
 td span{display:inline-block;margin-right:1.1em;vertical-align:top}
 mark{display:inline-block;padding:0 .55em;border-radius:.8em;font-weight:bold}

@@ -1,5 +1,6 @@
 import {typeOf} from '../../../js/records/definitions/Definitions';
 import {optionsOf} from '../../../js/records/definitions/FieldReaders';
+import {typedColumnsOf} from '../../../js/records/definitions/Tables';
 import {addDays, startOfMonth} from '../../../js/utilities/Dates';
 import {at} from '../../support/TestLab';
 import {entriesOf} from './Model';
@@ -38,6 +39,7 @@ function anyValue(world, field) {
       const chosen = [dice.pick(optionsOf(field)), dice.pick(optionsOf(field))];
       return field.multiple ? optionsOf(field).filter((option) => chosen.includes(option)) : chosen[0];
     },
+    table: () => [Object.fromEntries(typedColumnsOf(field).map((column) => [column.key, anyValue(world, column)]))],
     bool: () => dice.oneIn(2),
     operator: () => dice.pick(operators).id,
     link: () => dice.pick(entriesOf(model, field.to))?.id ?? null,

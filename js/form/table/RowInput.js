@@ -1,0 +1,103 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Card} from '../../controls/Card';
+import {Grid} from '../../controls/Grid';
+import {IconButton} from '../../controls/IconButton';
+import {GridLine} from '../../controls/TableGrid';
+import {Text} from '../../controls/Text';
+import {cellsOf, filledColumnsOf, rowAsRecord} from '../../records/definitions/DescribeTable';
+import {space} from '../../theme/Theme';
+import {runsOf} from '../../utilities/Lists';
+
+const isShort = ({type, multiline}) => type === 'number' || (type === 'text' && !multiline);
+
+function WorkedOut({field, values, record}) {
+  const cells = cellsOf(
+    filledColumnsOf(field, [values]).filter((column) => column.compute),
+    values,
+    record,
+  );
+  return (
+    cells.length > 0 && (
+      <View style={styles.workedOut}>
+        {cells.map(({key, label, text, tone}) => (
+          <Text key={key} variant="caption" muted tone={tone}>{`${label}: ${text}`}</Text>
+        ))}
+      </View>
+    )
+  );
+}
+
+/**
+ * The controls for one row: a line of the grid if given its `widths`, and otherwise a card. `Input` draws a cell as it
+ * would any field. `typed` is the row as entered, and `values` is what was read and worked out from that.
+ */
+export function RowInput({
+  Input,
+  field,
+  columns,
+  widths,
+  index,
+  typed,
+  values,
+  problems,
+  record,
+  isSettled,
+  onChange,
+  onRemove,
+}) {
+  const {t} = useTranslation();
+  const [typingIn, setTypingIn] = useState();
+  const number = index + 1;
+  const title = t('table.row', {number});
+  const own = rowAsRecord(field, values, record);
+  const remove = <IconButton icon="delete-outline" label={t('table.remove', {number})} onPress={onRemove} />;
+  const workedOut = <WorkedOut field={field} values={values} record={record} />;
+
+  const drawCell = (column) => (
+    <Input
+      key={column.key}
+      field={column}
+      record={own}
+      value={typed[column.key]}
+      problem={isSettled || typingIn !== column.key ? problems[column.key] : undefined}
+      onChange={(value) => onChange({[column.key]: value})}
+      onFocus={() => setTypingIn(column.key)}
+      onBlur={() => setTypingIn(undefined)}
+    />
+  );
+
+  if (widths) {
+    return (
+      <View role="group" aria-label={title} style={styles.line}>
+        <GridLine widths={widths} cells={[...columns.map(drawCell), remove]} />
+        {workedOut}
+      </View>
+    );
+  }
+
+  const sideBySide = runsOf(columns, isShort);
+  return (
+    <Card label={title} style={styles.card}>
+      <View style={styles.head}>
+        <Text variant="heading" tone="info">
+          {title}
+        </Text>
+        {remove}
+      </View>
+      {columns.map((column) => {
+        const run = sideBySide.find(([first]) => first === column);
+        return isShort(column) ? run && <Grid key={column.key}>{run.map(drawCell)}</Grid> : drawCell(column);
+      })}
+      {workedOut}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {gap: space.xs},
+  card: {paddingTop: 0},
+  head: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingLeft: space.xs},
+  workedOut: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, paddingHorizontal: space.xs},
+});
