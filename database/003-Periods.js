@@ -3,7 +3,7 @@ import {distinct, groupBy} from '../js/utilities/Lists';
 
 // What a register said on an earlier day used to be read from the audit log. This turns those edits into periods.
 
-const NEWLY_DATED = {
+export const NEWLY_DATED = {
   equipment: [
     'assetNo',
     'name',
@@ -102,4 +102,15 @@ async function dateOperators({sql}) {
   }
 }
 
-export const datedPeriods = ['ALTER TABLE operator ADD COLUMN periods TEXT', dateOperators, dateRegisters];
+// A QC series used to keep the reason for a correction in a field of its own.
+const REASONS_OF_SERIES = [
+  `UPDATE audit SET reason = diff ->> '$.correction[1]' WHERE action = 'update' AND entity = 'qc_series' AND reason IS NULL`,
+  `UPDATE record SET data = json_remove(data, '$.correction') WHERE type = 'qc_series' AND deleted_at IS NULL`,
+];
+
+export const datedPeriods = [
+  ...REASONS_OF_SERIES,
+  'ALTER TABLE operator ADD COLUMN periods TEXT',
+  dateOperators,
+  dateRegisters,
+];

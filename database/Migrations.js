@@ -7,6 +7,7 @@ import {auditLog} from './005-AuditLog';
 import {pins} from './006-Pins';
 import {dailyWork} from './007-DailyWork';
 import {chemicalStock} from './008-ChemicalStock';
+import {corrections} from './009-Corrections';
 
 /** Each migration is a list of single statements. A database's `user_version` is how many it has had. */
 export const migrations = [
@@ -18,4 +19,5 @@ export const migrations = [
   pins,
   dailyWork,
   chemicalStock,
+  corrections,
 ];

@@ -1,4 +1,5 @@
 import {t} from '../locale/Locale';
+import {everyKeyOf} from '../records/writing/Corrections';
 import {latest} from '../utilities/Dates';
 import {shareCsv} from '../utilities/Sharing';
 import {documentDetail} from './DocumentDetail';
@@ -30,8 +31,11 @@ function createDocuments(lab) {
   };
 }
 
+// Only a draft can be edited, and writing a draft corrects nothing.
+const draftRules = {for: ['document', 'document_version'], stepKeys: everyKeyOf};
+
 export const documentsFeature = {
-  rules: [documentRules, versionRules, editionRules, readRules, reviewRules],
+  rules: [documentRules, versionRules, editionRules, draftRules, readRules, reviewRules],
   deadlines: [
     {
       for: 'document',

@@ -1,3 +1,4 @@
+import {everyKeyOf} from '../records/writing/Corrections';
 import {selectOpen} from '../schedules/ScheduleQueries';
 import {entryRules} from './EntryRules';
 import {eventRules} from './EventRules';
@@ -25,6 +26,7 @@ export const equipmentFeature = {
     ...eventRules,
     ...entryRules,
     ...stepRules,
+    {for: 'floor_plan', stepKeys: everyKeyOf},
     {for: 'equipment', live: nextOfDevice},
     {for: 'maintenance.plan', live: nextOfPlan},
   ],

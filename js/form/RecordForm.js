@@ -16,6 +16,7 @@ import {useLab} from '../store/LabContext';
 import {useSteadyLabQuery} from '../store/LabQuery';
 import {AttachmentsInput} from './AttachmentsInput';
 import {changesBetween, useDraftKeeper} from './DraftKeeper';
+import {useEditQuestion} from './EditQuestion';
 import {FormFields} from './FormFields';
 import {submitWith} from './Submit';
 
@@ -37,11 +38,12 @@ function KindChoice({kinds, form, value}) {
   );
 }
 
-function FormPage({form, values, submitting, submitSucceeded, submitError, saved, ...entry}) {
+function FormPage({form, values, submitting, submitSucceeded, submitError, saved, answer, ...entry}) {
   const {id, prefill = {}, ticket, draftKey, startingValues} = entry;
   const {t} = useTranslation();
   const {records} = useLab();
   const {toast, confirm} = useFeedback();
+  const {askAbout, sheet} = useEditQuestion();
   const scrollRef = useRef(null);
   const [failures, setFailures] = useState(0);
   const type = typeOf(values.type);
@@ -77,6 +79,10 @@ function FormPage({form, values, submitting, submitSucceeded, submitError, saved
     if (saved.current) {
       return;
     }
+    answer.current = id ? await askAbout(id, form.getState().values) : {};
+    if (!answer.current) {
+      return;
+    }
     if (await form.submit()) {
       setFailures(failures + 1);
     } else if (saved.current) {
@@ -106,6 +112,7 @@ function FormPage({form, values, submitting, submitSucceeded, submitError, saved
           />
         </FormFields>
       )}
+      {sheet}
     </LabScreen>
   );
 }
@@ -114,16 +121,17 @@ function FormPage({form, values, submitting, submitSucceeded, submitError, saved
 export function RecordForm({restored, ...entry}) {
   const lab = useLab();
   const saved = useRef(null);
+  const answer = useRef(null);
   const [initialValues] = useState(entry.id || !restored ? {...entry.startingValues, ...restored} : restored);
 
   async function store({type, ...input}) {
-    saved.current = await lab.records.saveForm({type, id: entry.id, draftKey: entry.draftKey}, input);
+    saved.current = await lab.records.saveForm({type, id: entry.id, draftKey: entry.draftKey}, input, answer.current);
   }
 
   return (
     <Form initialValues={initialValues} onSubmit={submitWith(store)}>
       {({form, values, submitting, submitSucceeded, submitError}) => (
-        <FormPage {...entry} {...{form, values, submitting, submitSucceeded, submitError, saved}} />
+        <FormPage {...entry} {...{form, values, submitting, submitSucceeded, submitError, saved, answer}} />
       )}
     </Form>
   );

@@ -3,11 +3,13 @@ import {isRequired} from '../records/definitions/Values';
 import {LabScreen} from '../shell/LabScreen';
 import {useLab, useToday} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
+import {useEditQuestion} from './EditQuestion';
 import {FieldsScreen} from './FieldsScreen';
 
 /** Edits only the few `keys` that one step in a record's life changes. They start from `valuesOn(today)`. */
 export function RecordStepScreen({id, step: {keys, valuesOn}, titleOf}) {
   const {records} = useLab();
+  const {askAbout, sheet} = useEditQuestion();
   const today = useToday();
   const record = useLabQuery((lab) => lab.records.get(id), [id]);
   if (!record) {
@@ -16,11 +18,14 @@ export function RecordStepScreen({id, step: {keys, valuesOn}, titleOf}) {
   const values = {...record.values, ...valuesOn(today)};
   const fields = keys.map((key) => typeOf(record.type).fieldsByKey[key]);
   return (
-    <FieldsScreen
-      title={titleOf(values)}
-      fields={fields.map((field) => ({...field, required: isRequired(field, {values})}))}
-      initialValues={Object.fromEntries(keys.map((key) => [key, values[key] ?? null]))}
-      onSave={(changes) => records.update(id, changes)}
-    />
+    <>
+      <FieldsScreen
+        title={titleOf(values)}
+        fields={fields.map((field) => ({...field, required: isRequired(field, {values})}))}
+        initialValues={Object.fromEntries(keys.map((key) => [key, values[key] ?? null]))}
+        onSave={async (changes) => records.update(id, changes, {...(await askAbout(id, changes))})}
+      />
+      {sheet}
+    </>
   );
 }

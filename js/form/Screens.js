@@ -1,4 +1,5 @@
 import {DraftsBoard} from './DraftsBoard';
+import {EarlierValues} from './EarlierValues';
 import {PictureScreen} from './PictureScreen';
 import {RecordFormScreen} from './RecordFormScreen';
 import {RecordScreen} from './RecordScreen';
@@ -7,5 +8,9 @@ import {sameTermParts} from './SameTerm';
 export const formScreens = {
   views: {Record: RecordScreen, Picture: PictureScreen},
   editors: {RecordForm: RecordFormScreen},
-  parts: [{slot: 'workbench.attention', edits: true, Part: DraftsBoard}, ...sameTermParts],
+  parts: [
+    {slot: 'record', Part: EarlierValues},
+    {slot: 'workbench.attention', edits: true, Part: DraftsBoard},
+    ...sameTermParts,
+  ],
 };

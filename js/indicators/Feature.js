@@ -9,12 +9,16 @@ function judgeNotification({settings}, {values}) {
   return {limitMinutes, onTime: isJudged ? Number(minutesToNotify) <= Number(limitMinutes) : null};
 }
 
+// Until someone is reached, each further try replaces the details of the last.
+const furtherTryKeys = ({values}) =>
+  values.status === 'not_reached' && ['status', 'attempts', 'recipient', 'channel', 'escalatedTo', 'readBack'];
+
 export const indicatorsFeature = {
   rules: [
     {for: DEFINITION, check: checkDefinition},
     {for: MEASUREMENT, derive: judgeMeasurement, check: checkMeasurement},
     {for: ROUND, check: checkRound},
-    {for: 'critical_value', derive: judgeNotification},
+    {for: 'critical_value', derive: judgeNotification, stepKeys: furtherTryKeys},
     {for: 'tat', derive: targetFromTest},
   ],
   deadlines: [

@@ -52,6 +52,15 @@ export function checkClosing(scope, record, previous) {
   };
 }
 
+/** Recording an action that was owed replaces what was planned, and a check or a closing replaces the last finding. */
+export function actionKeys({values: was}, {values: now}) {
+  const isFirstAction = !was.actionDoneOn && now.actionDoneOn;
+  const isFurtherAction = was.furtherActionDue && !now.furtherActionDue && !now.effective;
+  const isChecked = (!was.effective && now.effective) || (!was.closedOn && now.closedOn);
+  const finding = ['effective', 'verifiedBy', 'furtherActionDue', 'repeatReason'];
+  return isFirstAction || isFurtherAction ? [...ACTION_FIELDS.map(({key}) => key), ...finding] : isChecked && finding;
+}
+
 /** `lab.nonconformities` */
 export const createNonconformities = (lab) => ({
   /** The keys of the fields that stand between a nonconformity and its closing. */

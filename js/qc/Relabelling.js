@@ -16,10 +16,7 @@ function couldBeSlip(was, now) {
   return rests.every((rest) => rest.length - sharedLength(...rests) <= LONGEST_SLIP);
 }
 
-/**
- * Once a series has results, a label can only be filled in or have a typing mistake put right. The next lot's number
- * can look just like such a mistake, so each correction needs a reason of its own.
- */
+/** Once a series has results, a label can only be filled in or have a typing mistake put right. */
 async function refuseRelabelling({records}, {id, values}, previous) {
   const changed = LABELS.filter((key) => previous?.values[key])
     .map((key) => ({key, was: sameNameKey(previous.values[key]), now: sameNameKey(values[key] ?? '')}))
@@ -28,11 +25,7 @@ async function refuseRelabelling({records}, {id, values}, previous) {
     return {};
   }
   const replaced = changed.filter(({key, was, now}) => key === 'device' || !now || !couldBeSlip(was, now));
-  if (replaced.length > 0) {
-    return Object.fromEntries(replaced.map(({key}) => [key, {key: 'qc.relabel.refused'}]));
-  }
-  const isExplained = values.correction && values.correction !== previous.values.correction;
-  return isExplained ? {} : {correction: {key: 'qc.relabel.explain'}};
+  return Object.fromEntries(replaced.map(({key}) => [key, {key: 'qc.relabel.refused'}]));
 }
 
 export const seriesRules = {for: 'qc_series', check: refuseRelabelling};

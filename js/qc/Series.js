@@ -19,6 +19,6 @@ export const sortSeries = (series) =>
 
 /** What a new lot's form starts with. The mean belongs to the material, so it is never carried over. */
 export function setUpOf(series) {
-  const {lot, targetMean, endedOn, correction, note, occurredAt, operatorId, ...setUp} = inputOf(series);
+  const {lot, targetMean, endedOn, note, occurredAt, operatorId, ...setUp} = inputOf(series);
   return setUp;
 }

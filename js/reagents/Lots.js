@@ -40,7 +40,12 @@ function checkAcceptance(scope, lot, previous) {
     : {};
 }
 
+// A lot in use can still be rejected, as after a recall. Each decision has a note, a signer and a day of its own.
+const decisionKeys = ({values: was}, {values: now}) =>
+  was.accepted !== now.accepted &&
+  (was.accepted === 'pending' || now.accepted === 'rejected') && ['accepted', 'acceptNote', 'acceptedBy', 'acceptedOn'];
+
 export const lotRules = [
-  {for: 'reagent.lot', derive: signDecision, check: checkAcceptance},
+  {for: 'reagent.lot', derive: signDecision, check: checkAcceptance, stepKeys: decisionKeys},
   {for: 'reagent.lot', derive: keepAcceptedDays, live: (scope, lot) => ({expired: isExpiredOn(lot, scope.today)})},
 ];

@@ -1,3 +1,4 @@
+import {refuseProblems} from '../utilities/Errors';
 import {distinct} from '../utilities/Lists';
 import {allTypes, typeOf, typesOf} from './definitions/Definitions';
 import {defaultsOf} from './definitions/FieldReaders';
@@ -6,7 +7,8 @@ import {removeDrafts} from './Drafts';
 import {findLookAlike} from './reading/LookAlikes';
 import {typesUsedAfter} from './reading/RecordQueries';
 import {assess} from './writing/Assess';
-import {editableRecord, storedRecord} from './writing/RecordWriter';
+import {questionAbout} from './writing/Corrections';
+import {assessEdit, editableRecord, storedRecord} from './writing/RecordWriter';
 import {planRemoval} from './writing/Removal';
 
 const RECENT_RECORDS = 100;
@@ -76,10 +78,10 @@ export function createRecords(lab) {
     removeMany: writing('removeMany'),
 
     /** Saves a form, and drops its draft in the same transaction. Gives the saved records. */
-    saveForm: ({type, id, draftKey}, input) =>
+    saveForm: ({type, id, draftKey}, input, options) =>
       lab.write(async (scope) => {
         await removeDrafts(scope, [draftKey]);
-        return id ? [await scope.update(id, input)] : scope.addMany(type, spread(typeOf(type), input));
+        return id ? [await scope.update(id, input, options)] : scope.addMany(type, spread(typeOf(type), input));
       }),
 
     /** `[{record, problems}]` for new records, with nothing written. */
@@ -93,6 +95,14 @@ export function createRecords(lab) {
       lab.read(async (scope) => {
         const entry = typeOf(type).lookAlikes && (await preview(scope, type, input, id));
         return entry && findLookAlike(scope, entry.record, id && (await storedRecord(scope, id)));
+      }),
+
+    /** `{question}` if the user must say more before an edit is saved, or else `{answer}`: the options for `update`. */
+    questionAbout: (id, changes) =>
+      lab.read(async (scope) => {
+        const {problems, ...edit} = await assessEdit(scope, id, changes);
+        refuseProblems(problems);
+        return questionAbout(scope, edit);
       }),
 
     /** These two reject with the reason, so that a screen can give it before the user has typed anything. */

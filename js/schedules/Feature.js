@@ -2,9 +2,10 @@ import {cycleOverview} from './CycleOverview';
 import {expiringItems, openItems, overdueItems, progressByCategory, todaysItems} from './Items';
 import {followChanges, rebuildSchedules} from './Planning';
 import {createReminders, startReminders} from './Reminders';
+import {pauseRules} from './Resuming';
 
 export const schedulesFeature = {
-  rules: [{afterWrite: followChanges}, {for: 'operator', afterWrite: followChanges}],
+  rules: [pauseRules, {afterWrite: followChanges}, {for: 'operator', afterWrite: followChanges}],
   services: {
     schedules: (lab) => ({
       open: (filter) => lab.read((scope) => openItems(scope, filter)),

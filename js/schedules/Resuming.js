@@ -19,3 +19,9 @@ export const pauseTimeOutOfUse = (recordType) => async (scope, changes) => {
     }
   }
 };
+
+/** A pause that is not over can be ended or prolonged, since that alters no day gone by. */
+export const pauseRules = {
+  for: 'cycle.pause',
+  stepKeys: (before, after, today) => [before, after].every(({values}) => !(values.resumesOn < today)) && ['resumesOn'],
+};

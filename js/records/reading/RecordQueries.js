@@ -3,7 +3,7 @@ import {addDays, earliest, instantBoundsOf, latest} from '../../utilities/Dates'
 import {typeOf, typesOf} from '../definitions/Definitions';
 
 const COLUMNS = `seq, id, type, record.occurred_at, day, subject, operator_id, created_at, created_day, updated_at,
-  deleted_at, delete_reason, batch_id, clock_behind`;
+  json(corrected), deleted_at, delete_reason, batch_id, clock_behind`;
 
 // One text column per row crosses from SQLite to JavaScript several times faster than many do.
 const PACKED = `'[' || json_array(${COLUMNS}) || ',' || data || ']' AS packed`;
@@ -11,7 +11,7 @@ const PACKED = `'[' || json_array(${COLUMNS}) || ',' || data || ']' AS packed`;
 function recordOf({packed}) {
   const [columns, values] = JSON.parse(packed);
   const [seq, id, type, occurredAt, day, subject, operatorId, createdAt, createdDay, ...rest] = columns;
-  const [updatedAt, deletedAt, deleteReason, batchId, clockBehind] = rest;
+  const [updatedAt, corrected, deletedAt, deleteReason, batchId, clockBehind] = rest;
   const {category, kind} = typeOf(type);
   return {
     seq,
@@ -28,6 +28,7 @@ function recordOf({packed}) {
     createdAt,
     createdDay,
     updatedAt,
+    corrected,
     deletedAt,
     deleteReason,
     batchId,

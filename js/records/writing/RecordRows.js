@@ -92,11 +92,10 @@ export async function updateRecord(scope, before, after) {
   const content = contentOf(type, after, search);
   after.updatedAt = scope.now;
   await changeLinks(scope, DROP_LINKS, [before]);
-  await scope.sql(`UPDATE record SET (updated_at, ${CONTENT}) = (?, ${content.map(() => '?')}) WHERE seq = ?`, [
-    scope.now,
-    ...content,
-    after.seq,
-  ]);
+  await scope.sql(
+    `UPDATE record SET (updated_at, corrected, ${CONTENT}) = (?, ?, ${content.map(() => '?')}) WHERE seq = ?`,
+    [scope.now, after.corrected ? JSON.stringify(after.corrected) : null, ...content, after.seq],
+  );
   if (uniqueKeyOf(type, after) !== uniqueKeyOf(type, before)) {
     await scope.sql('UPDATE record SET unique_key = ? WHERE seq = ?', [uniqueKeyOf(type, after), after.seq]);
   }

@@ -1,5 +1,5 @@
 import {refuseProblems, RuleError} from '../../utilities/Errors';
-import {groupBy} from '../../utilities/Lists';
+import {distinct, groupBy} from '../../utilities/Lists';
 import {storeAttachments} from '../attachments/Attachments';
 import {typeOf} from '../definitions/Definitions';
 import {readFields} from '../definitions/FieldReaders';
@@ -10,6 +10,7 @@ import {APPLIES_FROM, keepPeriods} from '../history/EffectiveDated';
 import {confirmSignatures} from '../pins/Signatures';
 import {assess, compute, setValues} from './Assess';
 import {diffOf} from './Changes';
+import {weighEdit} from './Corrections';
 import {insertRecords, markDeleted, updateRecord} from './RecordRows';
 import {planRemoval} from './Removal';
 
@@ -29,6 +30,13 @@ export async function editableRecord(scope, id) {
     await guard(scope, record);
   }
   return record;
+}
+
+/** `{before, after, changes, problems}`, with nothing written. */
+export async function assessEdit(scope, id, changes) {
+  const before = await editableRecord(scope, id);
+  const [{record, problems}] = await assess(scope, typeOf(before.type), [{...inputOf(before), ...changes}], before);
+  return {before, after: record, changes, problems};
 }
 
 export function readReason(reason) {
@@ -101,15 +109,25 @@ export function createRecordWriter(scope) {
     return after;
   }
 
-  /** What a register says changes from today, or from `changes.appliesFrom`. Given only a reason, it is corrected. */
-  async function update(id, changes, {reason} = {}) {
-    const before = await editableRecord(scope, id);
-    const [{record, problems}] = await assess(scope, typeOf(before.type), [{...inputOf(before), ...changes}], before);
-    const day = readFields([APPLIES_FROM], changes, scope);
+  /**
+   * Changing or clearing a saved value takes a `reason`. What a register says changes from today, or from the day
+   * `appliesFrom`, which may also be among the changes. With a reason or `corrects`, and no day, it is corrected.
+   */
+  async function update(id, changes, options = {}) {
+    const {problems, ...edit} = await assessEdit(scope, id, changes);
+    const day = readFields([APPLIES_FROM], {appliesFrom: options.appliesFrom ?? changes.appliesFrom}, scope);
     refuseProblems({...problems, ...day.problems});
     const {appliesFrom} = day.values;
-    const dating = appliesFrom ? {from: appliesFrom, backDates: true} : {corrects: Boolean(reason)};
-    return replace(before, record, {action: 'update', reason, attachments: changes.attachments, dating});
+    const hasReason = Boolean(options.reason?.trim());
+    const corrects = !appliesFrom && (hasReason || options.corrects);
+    const {corrected, needsReason} = await weighEdit(scope, edit, corrects);
+    const reason = hasReason || needsReason ? readReason(options.reason) : undefined;
+    const {before, after} = edit;
+    if (reason && corrected.length > 0) {
+      after.corrected = distinct([...(before.corrected ?? []), ...corrected]);
+    }
+    const dating = appliesFrom ? {from: appliesFrom, backDates: true} : {corrects};
+    return replace(before, after, {action: 'update', reason, attachments: changes.attachments, dating});
   }
 
   /** For a subject's own rules: sets values as given, past guards and checks, and audits it as a change of state. */
