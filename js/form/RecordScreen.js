@@ -16,11 +16,15 @@ import {RecordButtons} from './RecordActions';
 import {RecordAttachments} from './RecordAttachments';
 import {RecordFacts} from './RecordFacts';
 import {RecordHistory} from './RecordHistory';
+import {RecordTables} from './table/TableView';
 
 function RecordBody({record}) {
   const {t} = useTranslation();
   const isJudged = typeOf(record.type).fields.some(
-    (field) => (field.compute || field.derived) && !field.hidden && textOf(record, field.key),
+    (field) =>
+      (field.compute || field.derived || field.columns?.some(({compute}) => compute)) &&
+      !field.hidden &&
+      textOf(record, field.key),
   );
   const slot = (name) =>
     !record.deletedAt && <Slot name={name} about={[record.type, record.category]} record={record} />;
@@ -38,6 +42,7 @@ function RecordBody({record}) {
       <Card>
         <RecordFacts record={record} />
       </Card>
+      <RecordTables record={record} />
       <RecordAttachments record={record} />
       {slot('record')}
       <RecordHistory record={record} />

@@ -4,6 +4,7 @@ import {errorText, translateDefinition} from '../../locale/Locale';
 import {unitOf} from '../../records/definitions/Describe';
 import {isRequired} from '../../records/definitions/Values';
 import {space} from '../../theme/Theme';
+import {TableInput} from '../table/TableInput';
 import {BoolInput, OperatorInput, SelectInput} from './ChoiceInputs';
 import {DateInput} from './DateInput';
 import {LinkInput} from './LinkInput';
@@ -35,6 +36,7 @@ const INPUTS = {
   bool: BoolInput,
   operator: OperatorInput,
   link: LinkInput,
+  table: (props) => <TableInput {...props} Input={FieldInput} />,
 };
 
 const NO_RECORD = {values: {}, links: {}};

@@ -43,6 +43,7 @@ const describers = {
   select: (value, field) =>
     field.multiple ? value.map((option) => optionLabel(field, option)).join(', ') : optionLabel(field, value),
   bool: (value) => t(value ? 'common.yes' : 'common.no'),
+  table: (rows) => t('table.rows', {count: rows.length}),
   operator: describeOperator,
   link: (value, field, record) => (record.links[field.key] ? targetNameOf(field, record.links[field.key]) : ''),
 };
