@@ -14,21 +14,29 @@ const ROWS = [
   ['7', '8', '9', 'point'],
   ['0', 'clear'],
 ];
+// One row fewer, to leave room for what the value asks for.
+const SHORT_ROWS = [
+  ['1', '2', '3', 'clear', 'back'],
+  ['4', '5', '6', 'sign', 'point'],
+  ['7', '8', '9', '0'],
+];
 const SYMBOLS = {sign: '±', point: '.', clear: 'C'};
 const SHORT_SCREEN = 720;
 
-/** Rows of keys. In a row that is short of some, the first is wider. */
+const useShortScreen = () => useSafeAreaFrame().height < SHORT_SCREEN;
+
+/** Rows of keys. In a row that is short of some, the zero is wider. */
 export function Keys({rows, onKey}) {
   const {t} = useTranslation();
-  const short = useSafeAreaFrame().height < SHORT_SCREEN;
+  const short = useShortScreen();
   const columns = rows[0].length;
   const widthOf = (span) => ({width: `${(100 * span) / columns}%`});
   return (
     <View role="group" aria-label={t('controls.keypad')} style={styles.keypad}>
       {rows.map((keys) => (
         <View key={keys[0]} style={styles.row}>
-          {keys.map((key, index) => (
-            <View key={key} style={[styles.cell, widthOf(index === 0 ? 1 + columns - keys.length : 1)]}>
+          {keys.map((key) => (
+            <View key={key} style={[styles.cell, widthOf(key === '0' ? 1 + columns - keys.length : 1)]}>
               <Touchable
                 label={/\d/.test(key) ? key : t(`controls.keys.${key}`)}
                 onPress={() => onKey(key)}
@@ -50,7 +58,8 @@ export function Keys({rows, onKey}) {
 }
 
 export function Keypad({value, onChange}) {
-  return <Keys rows={ROWS} onKey={(key) => onChange(afterKey(value, key))} />;
+  const rows = useShortScreen() ? SHORT_ROWS : ROWS;
+  return <Keys rows={rows} onKey={(key) => onChange(afterKey(value, key))} />;
 }
 
 const styles = StyleSheet.create({
