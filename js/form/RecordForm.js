@@ -18,6 +18,7 @@ import {AttachmentsInput} from './AttachmentsInput';
 import {changesBetween, useDraftKeeper} from './DraftKeeper';
 import {useEditQuestion} from './EditQuestion';
 import {FormFields} from './FormFields';
+import {useLookAlikeQuestion} from './LookAlike';
 import {submitWith} from './Submit';
 
 function KindChoice({kinds, form, value}) {
@@ -44,6 +45,7 @@ function FormPage({form, values, submitting, submitSucceeded, submitError, saved
   const {records} = useLab();
   const {toast, confirm} = useFeedback();
   const {askAbout, sheet} = useEditQuestion();
+  const isMeant = useLookAlikeQuestion();
   const scrollRef = useRef(null);
   const [failures, setFailures] = useState(0);
   const type = typeOf(values.type);
@@ -57,26 +59,30 @@ function FormPage({form, values, submitting, submitSucceeded, submitError, saved
   const leave = useLeaveGuard(Boolean(changes), draft);
 
   // Judged afresh: after a quick tap on Save, the preview may still be that of the unfinished form.
-  async function needsConfirming() {
-    const {record, problems} = await records.preview(type.id, form.getState().values, id);
-    return Object.keys(problems).length === 0 && (type.confirmWhen ? holds(type.confirmWhen, record) : !id);
-  }
-
-  async function save() {
-    const question = type.confirm && (await needsConfirming());
-    const title = translateDefinition(type.noun);
-    if (
-      question &&
-      !(await confirm({
-        title,
+  // Nothing is asked about an entry that is going to be refused.
+  async function isConfirmed() {
+    const entered = form.getState().values;
+    const {record, problems} = await records.preview(type.id, entered, id);
+    if (Object.keys(problems).length > 0) {
+      return true;
+    }
+    if (!(await isMeant(entered, id))) {
+      return false;
+    }
+    const isAsked = type.confirm && (type.confirmWhen ? holds(type.confirmWhen, record) : !id);
+    return (
+      !isAsked ||
+      confirm({
+        title: translateDefinition(type.noun),
         message: translateDefinition(type.confirm),
         confirmLabel: t('form.confirm'),
         danger: true,
-      }))
-    ) {
-      return;
-    }
-    if (saved.current) {
+      })
+    );
+  }
+
+  async function save() {
+    if (!(await isConfirmed()) || saved.current) {
       return;
     }
     answer.current = id ? await askAbout(id, form.getState().values) : {};

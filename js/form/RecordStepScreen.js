@@ -20,6 +20,7 @@ export function RecordStepScreen({id, step: {keys, valuesOn}, titleOf}) {
   return (
     <>
       <FieldsScreen
+        type={record.type}
         title={titleOf(values)}
         fields={fields.map((field) => ({...field, required: isRequired(field, {values})}))}
         initialValues={Object.fromEntries(keys.map((key) => [key, values[key] ?? null]))}

@@ -137,6 +137,11 @@ test('an action that was not effective keeps it on the Workbench until another i
   await lab.records.update(id, {furtherActionDue: '2026-03-31'});
   expect(await due()).toEqual([['furtherActionDue', '2026-03-31']]);
 
-  await lab.nonconformities.recordAction(id, {...ACTION, actionDoneOn: '2026-03-16', checkDue: '2026-04-16'});
+  await lab.nonconformities.recordAction(id, {
+    ...ACTION,
+    correctiveAction: 'Fridge replaced',
+    actionDoneOn: '2026-03-16',
+    checkDue: '2026-04-16',
+  });
   expect(await due()).toEqual([['checkDue', '2026-04-16']]);
 });
