@@ -5,7 +5,10 @@ import {useGo} from '../shell/Go';
 
 const STEPS = {
   submit: {keys: ['submittedOn', 'testedBy'], valuesOn: (today) => ({submittedOn: today})},
-  report: {keys: ['nResults', 'nAcceptable', 'outcome', 'action', 'patientImpact'], valuesOn: () => ({outcome: null})},
+  report: {
+    keys: ['results', 'nResults', 'nAcceptable', 'outcome', 'action', 'patientImpact'],
+    valuesOn: () => ({outcome: null}),
+  },
 };
 
 export function NextEqaStep({record: {id, values}}) {

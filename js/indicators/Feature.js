@@ -1,3 +1,4 @@
+import {checkCounts, countResults} from './EqaResults';
 import {checkRound, ROUND} from './EqaRounds';
 import {checkDefinition, checkMeasurement, DEFINITION, judgeMeasurement, MEASUREMENT} from './Targets';
 import {targetFromTest} from './Turnaround';
@@ -18,6 +19,7 @@ export const indicatorsFeature = {
     {for: DEFINITION, check: checkDefinition},
     {for: MEASUREMENT, derive: judgeMeasurement, check: checkMeasurement},
     {for: ROUND, check: checkRound},
+    {for: ROUND, derive: countResults, check: checkCounts},
     {for: 'critical_value', derive: judgeNotification, stepKeys: furtherTryKeys},
     {for: 'tat', derive: targetFromTest},
   ],

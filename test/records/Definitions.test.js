@@ -4,7 +4,8 @@ import {conditions} from '../../js/records/definitions/Conditions';
 import {formulas} from '../../js/records/definitions/Formulas';
 import clauses from '../../json/clauses.json';
 
-const FIELD_TYPES = ['text', 'number', 'date', 'datetime', 'select', 'bool', 'operator', 'link'];
+const COLUMN_TYPES = ['text', 'number', 'date', 'datetime', 'select', 'bool'];
+const FIELD_TYPES = [...COLUMN_TYPES, 'operator', 'link', 'table'];
 const RESERVED_KEYS = ['kind', 'occurredAt', 'operatorId', 'note', 'exceptionReason'];
 const TONES = ['done', 'todo', 'warning', 'problem', 'neutral'];
 
@@ -76,9 +77,25 @@ test('every second-level clause but A.1 has a source of evidence', () => {
 test('the definitions name every formula and condition, and no other', () => {
   const named = types.flatMap(conditionsOf).filter((condition) => typeof condition === 'string');
 
-  expect(new Set(pluck(pluck(types, 'fieldTemplate'), 'compute'))).toEqual(new Set(Object.keys(formulas)));
+  expect(
+    new Set(
+      pluck(
+        pluck(types, 'fieldTemplate').flatMap((field) => field.columns ?? field),
+        'compute',
+      ),
+    ),
+  ).toEqual(new Set(Object.keys(formulas)));
   expect(new Set(named)).toEqual(new Set(Object.keys(conditions)));
 });
+
+test.each(pluck(types, 'fieldTemplate').filter(({type}) => type === 'table'))(
+  'the table $key is well formed',
+  ({columns, name = [], unique = []}) => {
+    expect(unknown(pluck(columns, 'type'), COLUMN_TYPES)).toEqual([]);
+    expect([...repeated(pluck(columns, 'key')), ...repeated(pluck(columns, 'label'))]).toEqual([]);
+    expect(unknown([...name, ...unique], pluck(columns, 'key'))).toEqual([]);
+  },
+);
 
 test('health checks and exposures are private', () => {
   expect(types.filter((type) => type.private).map(({id}) => id)).toEqual(['personnel.health', 'incident.exposure']);

@@ -38,6 +38,11 @@ const standardUncertainty = either(
 );
 const expandedUncertainty = product(standardUncertainty, () => Big(2));
 const meanDifference = difference(number('meanCompared'), number('meanReference'));
+const bias = difference(number('result'), number('target'));
+const relativeBias = percent(
+  bias,
+  from([number('target')], (target) => target.abs()),
+);
 const endOfOpenLife = daysAfter(field('openedOn'), 'openLifeDays');
 const reportsOnTime = difference(number('nReports'), number('nLate'));
 
@@ -75,6 +80,13 @@ export const formulas = {
   scorePercent: rounded(percent(number('nAcceptable'), number('nResults')), 1),
   differencePercent: rounded(percent(meanDifference, number('meanReference')), 2),
   onTimePercent: rounded(percent(reportsOnTime, number('nReports')), 2),
+  bias: exact(bias),
+  biasPercent: rounded(relativeBias, 2),
+  sdIndex: rounded(
+    from([bias, number('sd')], (amount, sd) => amount.div(sd)),
+    2,
+  ),
+  biasWithinAllowed: within(relativeBias, number('allowedPct')),
   checkError: exact(checkError),
   withinTolerance: within(checkError, number('tolerance')),
   riskScore: exact(product(number('likelihood'), number('severity'))),
