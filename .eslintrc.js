@@ -1,7 +1,7 @@
 // Folders of js/, from the top down. The files directly in js/ sit above them all.
 const LAYERS = [
   ['workbench', 'registration', 'inspection', 'settings'],
-  ['import', 'backup', 'reports', 'gaps', 'poct', 'verticalAudit', 'selfcheck'],
+  ['backup', 'reports', 'gaps', 'poct', 'verticalAudit', 'selfcheck'],
   [
     'documents',
     'equipment',
@@ -15,6 +15,7 @@ const LAYERS = [
     'shifts',
     'exclusions',
   ],
+  ['import'],
   ['form', 'shell'],
   ['records', 'schedules', 'store'],
   ['controls', 'charts'],

@@ -3,7 +3,7 @@ import {clauseIds} from './records/evidence/Clauses';
 
 // What a feature may plug in. Any other name is a slip that would quietly do nothing, so it stops the app at start-up.
 
-const FEATURE = ['rules', 'services', 'planners', 'deadlines', 'beforeOpen', 'reindex', 'start'];
+const FEATURE = ['rules', 'services', 'planners', 'deadlines', 'importers', 'beforeOpen', 'reindex', 'start'];
 const RULE = [
   'for',
   'derive',
@@ -30,6 +30,10 @@ const SLOTS = [
   'clause',
   'device.actions',
   'firstRun',
+  'import.mapping',
+  'import.preview',
+  'import.start',
+  'import.summary',
   'inspection',
   'list',
   'list.actions',

@@ -32,7 +32,7 @@ function assemble(parts, access) {
   const {device, store, session, refresh, readOnly = false} = parts;
   const lab = {device, store, session, refresh, readOnly, ...access};
   for (const [name, create] of services) {
-    lab[name] = create(lab);
+    lab[name] = create(lab, features);
   }
   return lab;
 }

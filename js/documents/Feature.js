@@ -7,6 +7,7 @@ import {documentListRows} from './DocumentList';
 import {unreadVersions} from './DocumentQueries';
 import {documentRules, versionRules} from './DocumentRules';
 import {editionRules} from './Editions';
+import {documentImporters} from './import/Importers';
 import {readRules, reviewRules} from './SignatureRules';
 import {sign, SIGNED_ACTIONS} from './Signing';
 
@@ -36,6 +37,7 @@ const draftRules = {for: ['document', 'document_version'], stepKeys: everyKeyOf}
 
 export const documentsFeature = {
   rules: [documentRules, versionRules, editionRules, draftRules, readRules, reviewRules],
+  importers: documentImporters,
   deadlines: [
     {
       for: 'document',

@@ -1,11 +1,13 @@
 import {pauseTimeOutOfUse} from '../schedules/Resuming';
 import {environmentChartData} from './ChartData';
+import {environmentImporters} from './import/Importers';
 import {readings} from './Planner';
 import {pendingReadings} from './Round';
 import {limitRules, readingRules} from './Rules';
 
 export const environmentFeature = {
   rules: [readingRules, limitRules, {for: 'env_limit', afterWrite: pauseTimeOutOfUse('environment')}],
+  importers: environmentImporters,
   planners: {readings},
   services: {
     environment: (lab) => ({

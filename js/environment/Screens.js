@@ -1,4 +1,6 @@
 import {EnvironmentChartScreen} from './EnvironmentChartScreen';
+import {ExcursionBoard} from './import/ExcursionBoard';
+import {PlaceBoard} from './import/PlaceBoard';
 import {ChartLink, LimitsHint, Recheck, RoundLink} from './Parts';
 import {RoundScreen} from './RoundScreen';
 
@@ -10,6 +12,8 @@ export const environmentScreens = {
     {slot: 'list', for: 'environment', Part: ChartLink},
     {slot: 'clause', for: ['6.3', '6.3.1', '6.3.3'], Part: ChartLink},
     {slot: 'form.value', for: 'environment', Part: LimitsHint},
+    {slot: 'import.mapping', for: 'environment', Part: PlaceBoard},
+    {slot: 'import.preview', for: 'environment', Part: ExcursionBoard},
     {slot: 'record.top', for: 'environment', edits: true, Part: Recheck},
     {slot: 'record', for: ['environment', 'env_limit'], Part: ChartLink},
   ],

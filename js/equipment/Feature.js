@@ -2,6 +2,7 @@ import {everyKeyOf} from '../records/writing/Corrections';
 import {selectOpen} from '../schedules/ScheduleQueries';
 import {entryRules} from './EntryRules';
 import {eventRules} from './EventRules';
+import {equipmentImporters} from './Importers';
 import {createDepartmentMap} from './map/DepartmentMap';
 import {calibrations, maintenance, returnChecks} from './Planners';
 import {stepRules} from './PlanSteps';
@@ -30,6 +31,7 @@ export const equipmentFeature = {
     {for: 'equipment', live: nextOfDevice},
     {for: 'maintenance.plan', live: nextOfPlan},
   ],
+  importers: equipmentImporters,
   planners: {maintenance, calibrations, returnChecks},
   services: {map: createDepartmentMap},
 };

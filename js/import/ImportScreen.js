@@ -1,31 +1,61 @@
 import {useState} from 'react';
+import {typeOf} from '../records/definitions/Definitions';
+import {useLab} from '../store/LabContext';
+import {withGiven} from './reader/Mapping';
 import {MappingStep} from './steps/MappingStep';
 import {PreviewStep} from './steps/PreviewStep';
 import {StartStep} from './steps/StartStep';
+import {runStep} from './steps/StepWork';
 import {SummaryStep} from './steps/SummaryStep';
 
-/** The steps share one route, since a whole file is too much to pass as its parameters. */
-export function ImportScreen({route}) {
-  const [type, setType] = useState(route.params?.type ?? 'equipment');
+/**
+ * Route `Import`: `{type, given, inOrder}`. `given` has values for every row, and `inOrder` leads on to a new lab's next
+ * register. The steps share one route, since a whole file is too much to pass as its parameters.
+ */
+export function ImportScreen({route: {params = {}}}) {
+  const {imports} = useLab();
+  const [type, setType] = useState(typeOf(params.type ?? 'equipment').id);
   const [job, setJob] = useState({});
   const change = (changes) => setJob((current) => ({...current, ...changes}));
-  const restart = () => setJob({});
+
+  function restart(nextType = type) {
+    setType(nextType);
+    setJob({});
+  }
+
+  async function jobFor(opened, fileName) {
+    const mapping = withGiven(opened.mapping, params.given);
+    const isSettled = opened.isRemembered && !(await imports.obstacleIn(mapping));
+    return {...opened, fileName, mapping, preview: isSettled ? await imports.preview(mapping) : undefined};
+  }
+
+  const preview = async (mapping) => change({mapping, preview: await runStep(() => imports.preview(mapping))});
 
   if (job.batch) {
-    return <SummaryStep {...job} onDone={restart} />;
+    const openKind = async (kind) =>
+      setJob(await runStep(async () => jobFor(await imports.map(kind, job.sheets), job.fileName)));
+    return <SummaryStep {...job} inOrder={params.inOrder} onDone={restart} onOtherKind={openKind} />;
   }
   if (job.preview) {
-    return <PreviewStep {...job} onBack={() => change({preview: undefined})} onImported={(batch) => change({batch})} />;
-  }
-  if (job.mapping) {
     return (
-      <MappingStep
+      <PreviewStep
         {...job}
-        onBack={restart}
-        onChange={(mapping) => change({mapping})}
-        onPreviewed={(preview) => change({preview})}
+        onChange={preview}
+        onBack={(mapping) => change({mapping, preview: undefined, isRemembered: false})}
+        onImported={(batch) => change({batch})}
       />
     );
   }
-  return <StartStep type={type} onChangeType={setType} onOpened={setJob} />;
+  if (job.mapping) {
+    return <MappingStep {...job} onBack={restart} onChange={(mapping) => change({mapping})} onDone={preview} />;
+  }
+  return (
+    <StartStep
+      type={type}
+      isForCategory={Boolean(params.type)}
+      onChangeType={setType}
+      jobFor={jobFor}
+      onOpened={setJob}
+    />
+  );
 }

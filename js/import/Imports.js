@@ -1,18 +1,16 @@
 import {t} from '../locale/Locale';
-import {typeOf} from '../records/definitions/Definitions';
-import {assess} from '../records/writing/Assess';
-import {RuleError} from '../utilities/Errors';
-import {chunksOf} from '../utilities/Lists';
 import {shareCsv} from '../utilities/Sharing';
-import {basisOf, previewImport, withoutRepeats} from './Preview';
+import {commitImport, undoImport} from './Batches';
+import {canImport, collectImporters, importTitleOf} from './Importers';
+import {recallLayout} from './Layouts';
+import {previewImport} from './Preview';
 import {checkSize} from './reader/Limits';
-import {proposeMapping} from './reader/Mapping';
+import {obstacleIn} from './reader/Mapping';
+import {proposeMapping} from './reader/Proposal';
 import {checkStart, openSheets} from './reader/SheetFile';
 import {rejectedRows, templateRows} from './SharedSheets';
-import {limitsByPlace, TARGETS} from './Targets';
 
 const READ_BYTES = 1024 * 1024;
-const RECORDS_PER_STEP = 1000;
 const IMPORTS_LISTED = 50;
 
 async function readWhole({files}, path) {
@@ -28,77 +26,39 @@ async function readWhole({files}, path) {
   return bytes;
 }
 
-/** The preview's entries. Those that gain a note are checked again, and so are all if the lab has changed since. */
-async function finalEntries(scope, target, {entries, excursions, basis}, notes) {
-  const hasChanged = basis !== (await basisOf(scope));
-  if (hasChanged && (await withoutRepeats(scope, target, entries)).length < entries.length) {
-    throw new RuleError('import.refused.recordedSince');
+/** `lab.imports`. Where a function takes a `type`, a format of one's own will do too: it is read, and adds no records. */
+export function createImports(lab, features) {
+  const importerOf = collectImporters(features);
+  const formatFor = (type) => (typeof type === 'string' ? importerOf(type) : type);
+
+  async function map(type, sheets) {
+    const format = formatFor(type);
+    const earlier = await lab.read((scope) => recallLayout(scope, sheets, format));
+    const mapping = earlier ?? proposeMapping(sheets, format);
+    const {rows, otherKinds} = mapping.table;
+    const onlyKind = rows.length === 0 && otherKinds?.find(({id}) => canImport(id));
+    return onlyKind ? map(onlyKind.id, sheets) : {sheets, mapping, isRemembered: Boolean(earlier)};
   }
-  const noted = new Map(
-    excursions.flatMap((excursion, index) => excursion.entries.map((entry) => [entry, notes[index] ?? excursion.note])),
-  );
-  const inputOf = (entry) =>
-    noted.has(entry) && !entry.input.correctiveNote ? {...entry.input, correctiveNote: noted.get(entry)} : entry.input;
-  const stale = hasChanged ? entries : [...noted.keys()];
-  const checks = await assess(scope, typeOf(target.recordType), stale.map(inputOf));
-  const fresh = new Map(stale.map((entry, index) => [entry, checks[index]]));
-  return entries.map((entry) => fresh.get(entry) ?? entry);
-}
 
-async function commit(scope, preview, {fileName, notes = [], onProgress}) {
-  const {mapping, rows, rejected} = preview;
-  const target = TARGETS[mapping.type];
-  const entries = await finalEntries(scope, target, preview, notes);
-  const batch = await scope.add('import_batch', {
-    fileName,
-    importType: mapping.type,
-    added: rows.length - rejected.length,
-    rejected: rejected.length,
-  });
-  const steps = chunksOf(entries, RECORDS_PER_STEP);
-  for (const [index, step] of steps.entries()) {
-    await scope.addAssessed(target.recordType, step, {batchId: batch.id});
-    onProgress?.((index + 1) / steps.length);
-  }
-  return batch;
-}
-
-async function undo(scope, batch, reason) {
-  const records = await scope.records.find({
-    of: TARGETS[batch.values.importType].recordType,
-    batchId: batch.id,
-    withoutLinks: true,
-  });
-  await scope.removeMany(
-    records.map(({id}) => id),
-    reason,
-  );
-  await scope.amend(batch.id, {undoReason: reason.trim()});
-}
-
-/** `lab.imports` */
-export function createImports(lab) {
   return {
-    /** A picked file's `sheets`, and the `mapping` proposed for them. */
-    async open(type, {path}) {
-      const sheets = openSheets(await readWhole(lab.device, path), type);
-      return {sheets, mapping: proposeMapping(sheets, type)};
-    },
+    importerOf,
 
-    /** The places that have limits, as `{name, limits}`. */
-    places: async () =>
-      [...(await limitsByPlace(lab)).values()].map((limits) => ({name: limits.at(-1).values.location, limits})),
+    /** A picked file's `sheets` and their `mapping`, which `isRemembered` from an earlier file or else proposed. */
+    open: async (type, {path}) => map(type, openSheets(await readWhole(lab.device, path), formatFor(type))),
+    map,
 
-    /** For readings with no location column, the mapping also names their `place`. */
+    /** What keeps a mapping from being previewed, as `{key, params}`. */
+    obstacleIn: async (mapping) =>
+      (await lab.read((scope) => mapping.format.mappingObstacle?.(scope, mapping))) ?? obstacleIn(mapping),
     preview: (mapping) => previewImport(lab, mapping),
 
-    /** Adds a preview's records in one transaction. `notes` has the corrective note of each of its excursions. */
-    commit: (preview, options) => lab.write((scope) => commit(scope, preview, options)),
+    /** Adds a preview's records in one transaction. `options` has the `fileName`, and what was typed in the preview. */
+    commit: (preview, options) => lab.write((scope) => commitImport(scope, preview, options)),
 
-    undo: (batch, reason) => lab.write((scope) => undo(scope, batch, reason)),
+    undo: ({id, values}, reason) => lab.write((scope) => undoImport(scope, importerOf(values.importType), id, reason)),
     recent: () => lab.records.find({of: 'import_batch', limit: IMPORTS_LISTED}),
-    shareTemplate: (type) =>
-      shareCsv(lab.device, t('import.templateName', {type: t(`import.types.${type}.title`)}), templateRows(type)),
+    shareTemplate: (type, title = importTitleOf(importerOf(type).type)) =>
+      shareCsv(lab.device, t('import.templateName', {type: title}), templateRows(formatFor(type))),
     shareRejected: (preview, fileName) =>
       shareCsv(
         lab.device,

@@ -1,86 +1,113 @@
-import {isOutOfRange} from '../environment/Judgement';
 import {errorText, t} from '../locale/Locale';
 import {lastAuditSeq} from '../records/history/AuditQueries';
+import {assess} from '../records/writing/Assess';
 import {distinct} from '../utilities/Lists';
-import {findExcursions} from './Excursions';
+import {fillLinks, prepareEntries} from './Entries';
+import {CREATE, createNames} from './Names';
+import {keysInFile} from './reader/Mapping';
 import {readRows, reasonAbout} from './reader/Rows';
-import {TARGETS} from './Targets';
+import {findRepeats} from './Repeats';
 
 const isAccepted = ({reasons}) => reasons.length === 0;
 
-/** The import field from which a record's field was filled. */
-function sourceKey({type}, {valueKey}, key) {
-  const sources = {
-    value: valueKey,
-    limit: 'location',
-    device: 'assetNo',
-    occurredAt: type === 'environment' && 'readAt',
-  };
-  return sources[key] || key;
-}
-
-function noteProblems(mapping, entry, problems) {
-  for (const key in problems) {
-    const awaitsNote = key === 'correctiveNote' && isOutOfRange(entry.record) && !entry.input.correctiveNote;
-    if (!awaitsNote) {
-      const source = sourceKey(mapping, entry, key);
-      const needsColumn = problems[key].key === 'problems.required' && !mapping.columns[source];
+/** Gives the rows their records' problems. Answers the keys that some row needs, and that the file has no column for. */
+function noteProblems(mapping, entries) {
+  const {type, fieldsByKey, awaits} = mapping.format;
+  const inFile = keysInFile(mapping);
+  const lacking = new Set();
+  for (const entry of entries) {
+    const {row, problems, sources} = entry;
+    for (const key of Object.keys(problems).filter((one) => !awaits?.(entry, one))) {
+      const field = fieldsByKey[sources?.[key] ?? key] ?? type.fieldsByKey[key];
+      const needsColumn = problems[key].key === 'problems.required' && !inFile.has(field.key);
       const cause = needsColumn ? t('import.problems.needsColumn') : errorText(problems[key]);
-      entry.row.reasons.push(key === 'record' ? cause : reasonAbout(mapping, source, cause));
+      row.reasons.push(field ? reasonAbout(mapping, row, field, cause) : cause);
+      if (needsColumn && fieldsByKey[key]?.type) {
+        lacking.add(key);
+      }
     }
   }
-}
-
-/** Leaves out what the lab already has. Rows that repeat each other within the file all stay. */
-export async function withoutRepeats({records}, {recordType, identity}, entries) {
-  if (!identity || entries.length === 0) {
-    return entries;
-  }
-  const days = distinct(entries.map(({record}) => record.day)).sort();
-  const limits = distinct(entries.map(({input}) => input.limit));
-  const period = {from: days[0], to: days.at(-1)};
-  const existing = await records.find({of: recordType, period, subject: limits[0] && limits, withoutLinks: true});
-  const known = new Set(existing.map(identity));
-  return entries.filter(({record}) => !known.has(identity(record)));
+  return [...lacking];
 }
 
 /** Stands for all that a check depends on. While it stays the same, checking again would give the same records. */
 export const basisOf = async (scope) => `${await lastAuditSeq(scope)} ${scope.today} ${scope.operatorId}`;
 
-/**
- * What importing would do, with nothing written: `{mapping, rows, rejected, entries, excursions, basis}`.
- * Each entry is a record to add, as `{row, input, record, problems}`.
- */
-export async function previewImport(lab, mapping) {
-  const target = TARGETS[mapping.type];
-  const rows = readRows(mapping);
-  const basis = await lab.read(basisOf);
-  const entriesOf = await target.prepare(lab, mapping);
-  const all = rows
-    .filter(isAccepted)
-    .flatMap((row) => entriesOf(row.values).map((entry) => Object.assign(entry, {row})));
+/** Works out the records of some rows, and rejects the rows that give none. Only names to be created are written. */
+export async function planImport(scope, mapping, allRows, batchId) {
+  const {type, prepare = prepareEntries, skipsRepeats, review} = mapping.format;
+  const names = createNames(mapping);
+  const entriesOf = await prepare(scope, mapping, names, allRows);
+  const all = allRows
+    .filter((row) => isAccepted(row) && !row.skipped)
+    .flatMap((row) => entriesOf(row).map((entry) => Object.assign(entry, {row})));
   const accepted = () => all.filter(({row}) => isAccepted(row));
 
-  for (const {row, unknown} of all.filter((entry) => entry.unknown)) {
-    row.reasons.push(reasonAbout(mapping, unknown.key, unknown.cause));
-  }
-  const resolved = accepted();
-  const checks = await lab.records.checkMany(
-    target.recordType,
-    resolved.map(({input}) => input),
+  const created = await names.create(scope, batchId);
+  const settled = accepted();
+  settled.forEach(fillLinks);
+  const checks = await assess(
+    scope,
+    type,
+    settled.map(({input}) => input),
   );
-  resolved.forEach((entry, index) => {
-    Object.assign(entry, checks[index]);
-    entry.row.outOfRange ||= isOutOfRange(entry.record);
-    noteProblems(mapping, entry, entry.problems);
-  });
+  settled.forEach((entry, index) => Object.assign(entry, checks[index]));
+  const lacking = noteProblems(mapping, settled);
 
-  const entries = await withoutRepeats(lab, target, accepted());
-  const adding = new Set(entries.map(({row}) => row));
-  const rejected = rows.filter((row) => !adding.has(row));
-  const repeat = t('import.problems.repeat');
-  for (const row of rejected) {
-    row.reasons = isAccepted(row) ? [repeat] : distinct(row.reasons);
+  const sound = accepted();
+  const repeats = await findRepeats(scope, mapping, sound);
+  const entries = sound.filter((entry) => !repeats.has(entry));
+  entries.forEach(({row, record}) => (row.records ??= []).push(record));
+  for (const [{row}, why] of repeats) {
+    if (!row.records) {
+      Object.assign(row, skipsRepeats ? {skipped: 'import.skipped.repeats'} : {reasons: [t(`import.problems.${why}`)]});
+    }
   }
-  return {mapping, rows, rejected, entries, excursions: findExcursions(entries), basis};
+
+  const rows = allRows.filter((row) => !row.skipped);
+  const rejected = rows.filter((row) => !row.records);
+  rejected.forEach((row) => (row.reasons = distinct(row.reasons)));
+  const skipped = {};
+  allRows.forEach((row) => row.skipped && (skipped[row.skipped] = (skipped[row.skipped] ?? 0) + 1));
+  return {
+    mapping,
+    rows,
+    rejected,
+    skipped,
+    entries,
+    lacking,
+    questions: names.asked(),
+    created: created.filter((question) => [...question.rows].some((row) => row.records)),
+    ...(await review?.(entries, scope)),
+  };
+}
+
+/** What `work` gives in a transaction that is then rolled back. */
+async function rehearse(lab, work) {
+  const over = new Error('The rehearsal is over');
+  let result;
+  try {
+    await lab.write(async (scope) => {
+      result = await work(scope);
+      throw over;
+    });
+  } catch (error) {
+    if (error !== over) {
+      throw error;
+    }
+  }
+  return result;
+}
+
+/**
+ * What importing would do, with nothing saved: `{mapping, rows, rejected, skipped, entries, questions, created, …}`.
+ * Each entry is a record to add, as `{row, input, record, problems}`. Rows that name something to be created can only
+ * be checked beside it, so their import is rehearsed.
+ */
+export async function previewImport(lab, mapping) {
+  const rows = readRows(mapping);
+  const plan = async (scope) => ({basis: await basisOf(scope), ...(await planImport(scope, mapping, rows))});
+  const mayCreate =
+    Object.values(mapping.matches ?? {}).includes(CREATE) || mapping.format.fields.some(({creates}) => creates);
+  return mayCreate ? rehearse(lab, plan) : lab.read(plan);
 }

@@ -1,11 +1,19 @@
+import {groupBy} from '../utilities/Lists';
 import {ImportButton, ImportLink} from './EntryPoints';
+import {importableTypes} from './Importers';
 import {ImportScreen} from './ImportScreen';
-import {IMPORT_TYPES} from './reader/Fields';
+
+const buttonFor = ([category, [{id}]]) => ({
+  slot: 'list',
+  for: category,
+  edits: true,
+  Part: () => <ImportButton type={id} />,
+});
 
 export const importScreens = {
   editors: {Import: ImportScreen},
   parts: [
     {slot: 'settings.data', edits: true, Part: ImportLink},
-    ...IMPORT_TYPES.map((type) => ({slot: 'list', for: type, edits: true, Part: () => <ImportButton type={type} />})),
+    ...[...groupBy(importableTypes, ({category}) => category)].map(buttonFor),
   ],
 };

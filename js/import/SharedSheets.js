@@ -1,45 +1,57 @@
 import {t} from '../locale/Locale';
 import {isoText} from './reader/DateCells';
-import {FIELDS} from './reader/Fields';
-import {columnLetter, matchHeadings} from './reader/Headings';
-import {fieldLabel, zoneOf} from './reader/Mapping';
+import {zoneIn} from './reader/DateColumns';
+import {labelOf} from './reader/Formats';
+import {columnLetter} from './reader/Grid';
+import {matchHeadings} from './reader/HeadingWords';
+import {columnsOf} from './reader/Mapping';
 import {readCell} from './reader/Rows';
-import {UNITS} from './reader/ValueCells';
 
-function headingOf({key, kind}, unit = UNITS[kind]?.[0], zone) {
-  const detail = zone ?? (unit && t(`import.units.${unit}`));
-  return detail ? `${fieldLabel(key)} (${detail})` : fieldLabel(key);
+function withDetail(label, {cell, unit: own}, unit = cell.units?.[0], zone) {
+  const detail = zone ?? (unit ? t(`import.units.${unit}`) : typeof own === 'string' && own);
+  return detail && !label.includes(detail) ? `${label} (${detail})` : label;
 }
 
+/** The fields that a blank sheet has a column for. */
+export const templateFields = ({fields}) => fields.filter(({timeFor, fills, hidden}) => !timeFor && !fills && !hidden);
+
 /** The rows of a blank sheet to fill in. */
-export const templateRows = (type) => [
-  FIELDS[type].filter(({kind}) => kind !== 'time').map((field) => headingOf(field)),
-];
+export const templateRows = (format) => [templateFields(format).map((field) => withDetail(labelOf(field), field))];
 
 /**
  * The rejected rows with their reasons. Headings and dates are rewritten so that, once mended, the rows read the same
  * without the titles, the other rows and the choices that told how to read them the first time.
  */
 export function rejectedRows({mapping, rejected}) {
-  const {type, table, columns} = mapping;
-  const fields = table.headings.map((_, index) => FIELDS[type].find(({key}) => columns[key]?.index === index));
+  const {format, table} = mapping;
+  const byIndex = new Map(columnsOf(mapping).map((column) => [column.index, column]));
   const headings = table.headings.map((heading, index) => {
-    if (fields[index]) {
-      const {unit, offset} = columns[fields[index].key];
-      return headingOf(fields[index], unit, offset === undefined ? undefined : zoneOf(table, index).name);
+    if (byIndex.has(index)) {
+      const {key, name, unit, offset} = byIndex.get(index);
+      const field = format.fieldsByKey[key];
+      const named = name && (heading.includes(name) ? heading : `${name} ${heading}`);
+      return withDetail(named ?? labelOf(field), field, unit, offset === undefined ? undefined : zoneIn(heading).name);
     }
-    const wouldBeProposed = Object.keys(matchHeadings([heading], type)).length > 0;
+    const wouldBeProposed = Object.keys(matchHeadings([heading], format)).length > 0;
     return wouldBeProposed || !heading ? t('import.column', {letter: columnLetter(index)}) : heading;
   });
 
-  function cellOf(text, index) {
-    const {kind} = fields[index] ?? {};
-    const {value} = kind === 'day' || kind === 'instant' ? readCell(mapping, fields[index], text) : {};
-    return (kind === 'instant' && value ? isoText(value) : value) ?? text;
+  function cellOf(row, text, index) {
+    const column = byIndex.get(index);
+    if (row.name && column?.name && row.columns[column.key]?.index !== index) {
+      return '';
+    }
+    const field = format.fieldsByKey[column?.key];
+    const {value} = field?.cell.isDate ? readCell(table, field, column, text) : {};
+    return (value?.wall === undefined ? value : isoText(value)) ?? text;
   }
 
   return [
     [t('import.rejectedSheet.row'), t('import.rejectedSheet.reason'), ...headings],
-    ...rejected.map(({number, reasons, cells}) => [number, reasons.join(' '), ...cells.map(cellOf)]),
+    ...rejected.map((row) => [
+      mapping.wide ? t('import.row', {number: row.number}) : row.number,
+      row.reasons.join(' '),
+      ...row.cells.map((text, index) => cellOf(row, text, index)),
+    ]),
   ];
 }

@@ -1,4 +1,5 @@
 import {AUTHORIZATION, standingToday} from './Authorizations';
+import {peopleImporters} from './Importers';
 import {hasLeft} from './Staff';
 
 export const peopleFeature = {
@@ -7,4 +8,5 @@ export const peopleFeature = {
     {for: 'operator', hasGone: hasLeft},
     {for: 'personnel.profile', switches: ({values}) => values.person},
   ],
+  importers: peopleImporters,
 };

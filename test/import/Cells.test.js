@@ -1,9 +1,11 @@
 import Big from 'big.js';
 import fc from 'fast-check';
 import moment from 'moment';
+import {humidityCell, readTemperature} from '../../js/environment/import/Measures';
 import {readDate, readTime} from '../../js/import/reader/DateCells';
 import {fittingSpellings} from '../../js/import/reader/DateColumns';
-import {readDecimal, readInterval, readPercent, readTemperature} from '../../js/import/reader/ValueCells';
+import {durationCell} from '../../js/import/reader/Durations';
+import {readDecimal} from '../../js/import/reader/ValueCells';
 import {i18n} from '../../js/locale/Locale';
 
 const check = (...property) => fc.assert(fc.property(...property), {seed: 15189, numRuns: 2000});
@@ -35,9 +37,9 @@ test('any text gives a value or a problem that has a sentence', () => {
     expectAnswer(readTime(text), ({sinceMidnight}) => sinceMidnight >= 0 && sinceMidnight <= 86400000);
     for (const number of [
       readDecimal(text),
-      readPercent(text),
+      humidityCell.read(text),
       readTemperature(text, 'fahrenheit'),
-      readInterval(text, 'years'),
+      durationCell({unit: 'days', integer: true}).read(text, {unit: 'years'}),
     ]) {
       expectAnswer(number, (value) => /^-?\d+(\.\d+)?$/.test(value));
     }

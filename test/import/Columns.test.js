@@ -1,6 +1,5 @@
-import {FIELDS} from '../../js/import/reader/Fields';
 import {withColumn, withReading} from '../../js/import/reader/Mapping';
-import {csv, local, readFile, refusalOf} from './Sheets';
+import {csv, importerOf, local, readFile, refusalOf} from './Sheets';
 
 const calibrated = (...dates) =>
   csv('Asset no;Name;Last calibration', ...dates.map((date, n) => `A${n};Balance;${date}`));
@@ -108,7 +107,7 @@ describe('loggers', () => {
   });
 
   test('a file with no headings loses no row once its columns are chosen', () => {
-    const temperature = FIELDS.environment.find(({key}) => key === 'temperature');
+    const temperature = importerOf('environment').fieldsByKey.temperature;
     const bytes = csv('2026-01-13,08:00,4.5', '2026-01-13,09:00,−80');
     expect(readFile('environment', bytes, (mapping) => withColumn(mapping, temperature, 2)).rows).toEqual([
       {readAt: local('2026-01-13T08:00'), temperature: '4.5'},
@@ -201,7 +200,7 @@ test('a log of several fridges is not taken for one, nor a freezer’s readings 
   const placesIn = (...lines) => readingsIn(...lines).map(({location}) => location);
   expect(placesIn('Date,Equipment,Temp', '2026-01-13,F1,4', '2026-01-13,F2,5')).toEqual(['F1', 'F2']);
   expect(placesIn('Date,Sensor,Temp', '2026-01-13,S1,4', '2026-01-14,S1,5')).toEqual([undefined, undefined]);
-  expect(placesIn('Date,Fridge (°C),Freezer (°C)', '2026-01-13,4,-20')).toEqual([undefined]);
+  expect(placesIn('Date,Fridge (°C),Freezer (°C)', '2026-01-13,4,-20')).toEqual(['Fridge', 'Freezer']);
 });
 
 test.each(['Pass/Fail', 'Done?', 'Completed (Y/N)', 'OK', 'Work order status', 'Test result'])(
@@ -216,7 +215,7 @@ test.each(['Pass/Fail', 'Done?', 'Completed (Y/N)', 'OK', 'Work order status', '
 
 test('an expected result, or when and by whom work was done, is no outcome', () => {
   const log = csv('Date,Asset no,Completed,Done,Expected result', '2026-01-13,A1,2026-01-14,MO,Pass');
-  expect(readFile('maintenance', log).rows).toEqual([{assetNo: 'A1', occurredAt: local('2026-01-13T00:00')}]);
+  expect(readFile('maintenance', log).rows).toEqual([{device: 'A1', occurredAt: local('2026-01-13T00:00')}]);
 });
 
 test('an S/N column that only numbers the rows is no serial number', () => {

@@ -1,6 +1,8 @@
 import {strToU8} from 'fflate';
 import {utils, write} from 'xlsx';
-import {proposeMapping} from '../../js/import/reader/Mapping';
+import {features} from '../../js/Features';
+import {collectImporters} from '../../js/import/Importers';
+import {proposeMapping} from '../../js/import/reader/Proposal';
 import {readRows} from '../../js/import/reader/Rows';
 import {openSheets} from '../../js/import/reader/SheetFile';
 import {errorText} from '../../js/locale/Locale';
@@ -19,7 +21,9 @@ export function workbook(sheets, {date1904 = false, merges, bookType = 'xlsx'} =
 
 export const formatted = (v, z) => ({t: 'n', v, z});
 
-export const mappingOf = (type, bytes) => proposeMapping(openSheets(bytes, type), type);
+export const importerOf = collectImporters(features);
+
+export const mappingOf = (type, bytes) => proposeMapping(openSheets(bytes, importerOf(type)), importerOf(type));
 
 /** What the reader makes of a file with the mapping that it proposes, after any `change` to that. */
 export function readFile(type, bytes, change = (mapping) => mapping) {

@@ -1,5 +1,6 @@
 import moment from 'moment';
 import {DAY_MS} from '../../utilities/Dates';
+import {problem} from './ValueCells';
 
 // A wall time is what a clock showed, in milliseconds as if that clock were on UTC.
 // A cell is read to `{wall, timed, offset}`: whether it gave a time of day, and its zone in minutes if it gave one.
@@ -11,8 +12,10 @@ const DAYS_1900_TO_1904 = 1462;
 
 const MONTHS = moment.months().map((name) => name.toLowerCase());
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? +/i;
+const TIME_FIRST = /^(\d\d?:[\d:]+(?: ?[ap]\.?m\.?)?),? +(.*\d[-/., ]+\w+[-/., ]+\d+|.*[a-z] \d\d?,? \d{4})$/i;
 const SERIAL = /^\d{1,7}(?:[.,]\d+)?$/;
-const TIME = /^(\d\d?(?=[:h])|\d\d)[:h.]?(\d\d)(?:[:.]?(\d\d(?:[.,]\d+)?))? ?(?:([ap])\.? ?m\.?)? ?(.*)$/i;
+const TIME =
+  /^(\d\d?(?=[:h])|[1-9](?=\.\d\d(?!\d))|\d\d)[:h.]?(\d\d)(?:[:.]?(\d\d(?:[.,]\d+)?))? ?(?:([ap])\.? ?m\.?)? ?(.*)$/i;
 const ZONE = /^(?:Z|UTC|GMT|(?:UTC|GMT)? ?([+-])(0?\d|1[0-4])(?::?([0-5]\d))?)$/i;
 
 // A paper log often has no clock, only its morning and afternoon rounds.
@@ -41,10 +44,9 @@ const SHAPES = {
   ymd: [[NUMERIC, 1, 2, 3]],
 };
 
-const problem = (name) => ({problem: `import.problems.${name}`});
 const inRange = (wall) => wall >= FIRST_WALL && wall < END_WALL;
 const halfWidth = (text) => (/[\uff01-\uff5e\u3000]/.test(text) ? text.normalize('NFKC') : text);
-const plain = (text) => halfWidth(text).replace(WEEKDAY, '');
+const plain = (text) => halfWidth(text).replace(TIME_FIRST, '$2 $1').replace(WEEKDAY, '');
 
 /** The minutes east of UTC that "Z", "+01:00" or "GMT-8" stand for; undefined for other text. */
 export function offsetOf(zone) {
@@ -127,6 +129,18 @@ export function readDate(cell, spelling, date1904 = false) {
     }
   }
   return problem(spellingOf(text) ? 'straySpelling' : 'notADate');
+}
+
+const MONTH_SHAPES = [
+  [/^(\d{4})[-/.](\d\d?|[a-z]{3,9})$/i, 1, 2],
+  [/^(\d\d?|[a-z]{3,9})(?:[-/. ]|[.,] )(\d{4})$/i, 2, 1],
+];
+
+/** The first day of the month that 07/2027, 2027-07 or Jul 2027 names; undefined for text of another shape. */
+export function readMonth(text) {
+  const [form, year, month] = MONTH_SHAPES.find(([one]) => one.test(text)) ?? [];
+  const parts = form?.exec(text);
+  return parts && readParts(Number(parts[year]), monthOf(parts[month]), 1);
 }
 
 /** ISO text that reads back as the same value. */

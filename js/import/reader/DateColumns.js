@@ -1,7 +1,9 @@
-import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../utilities/Dates';
+import {formatDay, formatInstant} from '../../locale/Formats';
+import {DAY_MS, HOUR_MS, MINUTE_MS, monthOf} from '../../utilities/Dates';
 import {distinct} from '../../utilities/Lists';
-import {readDate, readTime, spellingOf} from './DateCells';
+import {isoText, offsetOf, readDate, readMonth, readTime, spellingOf} from './DateCells';
 import {bestOf} from './Grid';
+import {problem} from './ValueCells';
 
 /** The spellings that share one shape, such as 03/04/26. */
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'];
@@ -34,7 +36,7 @@ export function fittingSpellings(texts) {
 }
 
 /** A cell of a date column. ISO dates and serials are read whatever the column's spelling. */
-export function readDateIn({spelling, offset}, text, date1904) {
+function readDateIn({spelling, offset}, text, date1904) {
   const isIso = spelling === 'iso' || spellingOf(text) === 'iso';
   const date = readDate(text, isIso ? 'iso' : spelling, date1904);
   if (date.problem) {
@@ -44,7 +46,7 @@ export function readDateIn({spelling, offset}, text, date1904) {
   if (isIso && DATE_ORDERS.includes(spelling)) {
     const day = new Date(date.value.wall);
     if (day.getUTCDate() <= 12 && day.getUTCDate() !== day.getUTCMonth() + 1) {
-      return {problem: 'import.problems.maybeSwapped'};
+      return problem('maybeSwapped');
     }
   }
   return offset === undefined || date.value.offset !== undefined || !date.value.timed
@@ -53,9 +55,56 @@ export function readDateIn({spelling, offset}, text, date1904) {
 }
 
 /** A cell of a column that holds only the time of day. */
-export function readTimeIn({offset}, text) {
-  const time = /^\d\d?:\d\d ?-/.test(text) ? {problem: 'import.problems.notATime'} : readTime(text);
+function readTimeIn({offset}, text) {
+  const time = /^\d\d?:\d\d ?-/.test(text) ? problem('notATime') : readTime(text);
   return time.problem ? time : {value: {...time.value, offset: time.value.offset ?? offset}};
+}
+
+/** The time zone that a heading names, as `{name, offset}`. */
+export function zoneIn(heading) {
+  const [name] = /\b(?:UTC|GMT)(?: ?[+-]\d[\d:]*|\b)/i.exec(heading) ?? [];
+  return name && offsetOf(name) !== undefined ? {name, offset: offsetOf(name)} : undefined;
+}
+
+// "GMT-08:00" is how a logger describes the lab's own clock, whereas a plain "UTC" says that it keeps another.
+const describeClock = ({heading}) => (/^utc$/i.test(zoneIn(heading)?.name) ? {offset: 0} : {});
+
+function describeDates({texts}) {
+  const spellings = fittingSpellings(texts);
+  return {spelling: spellings.length === 1 ? spellings[0] : undefined};
+}
+
+export const timeCell = {hasZone: true, describe: describeClock, read: (text, column) => readTimeIn(column, text)};
+
+/** Its cells are read to wall times, which become instants once their rows' times and order are known. */
+export const instantCell = {
+  isDate: true,
+  hasZone: true,
+  describe: (column) => ({...describeDates(column), ...describeClock(column)}),
+  read: (text, column, {date1904}) => readDateIn(column, text, date1904),
+  show(value) {
+    const instant = typeof value === 'string' ? value : value.timed && instantOf(value);
+    return instant ? formatInstant(instant) : formatDay(isoText({wall: value.wall}));
+  },
+};
+
+/** A month alone is taken where it says enough: for a field that is a month, and for an end, which is its last day. */
+export function dayCell({month, due, label}) {
+  const isEnd = Boolean(due) || /expir|until/i.test(label);
+  return {
+    isDate: true,
+    describe: describeDates,
+    read(text, column, {date1904, monthColumns}) {
+      const named = (month || isEnd) && readMonth(text);
+      const date = named || readDateIn(column, text, date1904);
+      if (date.problem) {
+        return date;
+      }
+      const day = isoText({wall: date.value.wall});
+      const isMonth = named || (monthColumns?.has(column.index) && day.endsWith('-01'));
+      return {value: isEnd && isMonth ? monthOf(day).to : day};
+    },
+  };
 }
 
 export const withTime = ({wall}, {sinceMidnight, offset}) => ({

@@ -1,4 +1,9 @@
+import {utils} from 'xlsx';
+import {t} from '../../locale/Locale';
+import {joinParts} from '../../utilities/Text';
 import {checkColumns} from './Limits';
+
+export const SAMPLE_CELLS = 20;
 
 const NOT_PLAIN = /[^ -~]/;
 const INVISIBLE = /[^\t\n -\uffff]|[\u200b\u200e\u200f\ufeff]/g;
@@ -19,7 +24,7 @@ function tidy(text) {
 export function filledRows(worksheet, textOf) {
   const rows = [];
   worksheet['!data']?.forEach((row, index) => {
-    const cells = Array.from(row, (cell) => (cell ? tidy(textOf(cell)) : ''));
+    const cells = Array.from(row, (cell, column) => (cell ? tidy(textOf(cell, column)) : ''));
     if (cells.some(Boolean)) {
       checkColumns(filledWidth(cells));
       rows.push({number: index + 1, cells});
@@ -34,8 +39,34 @@ export const filledWidth = (cells) => cells.findLastIndex(Boolean) + 1;
 /** A cell's text, short enough to quote. */
 export const shortened = (text) => text.replace(/\s+/g, ' ').replace(/^(.{40}).{2,}$/u, '$1…');
 
+/** A few cells on one short line. */
+export const sampleText = (cells) => joinParts(...cells.filter(Boolean).slice(0, 3).map(shortened));
+
 /** The first item with the highest score. */
 export function bestOf(items, scoreOf) {
   const scores = items.map(scoreOf);
   return items[scores.indexOf(Math.max(...scores))];
 }
+
+export const columnLetter = (index) => utils.encode_col(index);
+
+/** The filled cells of a column, from the top. */
+export function cellsOf({rows}, index, limit = Infinity) {
+  const filled = [];
+  for (let row = 0; row < rows.length && filled.length < limit; row++) {
+    if (rows[row].cells[index]) {
+      filled.push(rows[row].cells[index]);
+    }
+  }
+  return filled;
+}
+
+/** Whether most of a column's first filled cells pass a test. */
+export function mostly(table, index, test) {
+  const cells = cellsOf(table, index, SAMPLE_CELLS);
+  return cells.filter(test).length > cells.length / 2;
+}
+
+/** A column as messages name it: by its heading, or else by its letter. */
+export const columnName = ({headings}, index) =>
+  shortened(headings[index].replace(/\ufffd(?=[CF]\b)/g, '°')) || t('import.column', {letter: columnLetter(index)});

@@ -1,52 +1,21 @@
-import {utils} from 'xlsx';
 import {spellingOf} from './DateCells';
-import {FIELDS} from './Fields';
 import {bestOf} from './Grid';
+import {matchHeadings} from './HeadingWords';
 import {checkDataRows, MAX_LEADING_ROWS} from './Limits';
 import {wordsOf} from './ValueCells';
 
-const MAX_HEADING_CHARACTERS = 200;
-const BRACKETED = /[([（][^)\]）]*[)\]）]/g;
 const UNIT =
-  /^(|(deg )?[cf]|% ?(rh)?|rh %|days?|weeks?|months?|years?|[dmy]+ [dmy]+ [dmy]+( hh.*)?|hh mm( ss)?|y n|yes no)$/;
+  /^(|(deg )?[cf]|% ?(rh)?|rh %|min|h|(minute|hour|day|week|month|year)s?|[dmy]+ [dmy]+ [dmy]+( hh.*)?|hh mm( ss)?|y n|yes no)$/;
 
-const isValue = (cell) => /^[-+]?\d[\d.,:]*$/.test(cell) || spellingOf(cell) !== undefined;
-
-// Brackets usually hold a unit or a hint, but "Calibration date (due)" is not a calibration date.
-function formsOf(heading) {
-  const spaced = heading.slice(0, MAX_HEADING_CHARACTERS).replace(/([a-z]{2})([A-Z])/g, '$1 $2');
-  return [wordsOf(spaced), wordsOf(/\b(due|next|planned)\b/i.test(spaced) ? spaced : spaced.replace(BRACKETED, ' '))];
-}
-
-/**
- * The column that each field's heading names, as `{key: index}`.
- * `suits(field, index)` can turn a column down for what it holds.
- */
-export function matchHeadings(headings, type, suits = () => true) {
-  const forms = headings.map(formsOf);
-  const matches = {};
-  for (const field of FIELDS[type]) {
-    const isFree = (index) => !Object.values(matches).includes(index) && suits(field, index);
-    const candidates = field.headings.map((pattern) =>
-      forms.findIndex(
-        ([whole, bare], index) => (pattern.test(whole) || pattern.exec(bare)?.[0] === bare) && isFree(index),
-      ),
-    );
-    const index = candidates.find((candidate) => candidate >= 0);
-    if (index !== undefined) {
-      matches[field.key] = index;
-    }
-  }
-  return matches;
-}
+const isValue = (cell) => /^([-+]?\d[\d.,:]*|[✓✔√☑✅].?|y|yes)$/i.test(cell) || spellingOf(cell) !== undefined;
 
 /** The likeliest heading row: its `number`, which is 0 when there is none, and how many fields it makes `known`. */
-export function findHeading(rows, type) {
+export function findHeading(rows, format) {
   const leading = rows.slice(0, MAX_LEADING_ROWS).map(({number, cells}) => {
     const width = cells.filter(Boolean).length;
     const values = cells.filter((cell) => cell && isValue(cell)).length;
     // A logger's name or serial number may head one column.
-    const known = values > 1 ? 0 : Object.keys(matchHeadings(cells, type)).length;
+    const known = values > 1 ? 0 : Object.keys(matchHeadings(cells, format)).length;
     return {number, known, width, values, text: cells.join('')};
   });
   const candidates = leading
@@ -59,22 +28,22 @@ export function findHeading(rows, type) {
 }
 
 // Under its headings, a sheet may have a row of units, and a logger a row of channel names too.
-function continuesHeadings({cells}, headings, type) {
+function continuesHeadings({cells}, headings, format) {
   const filled = cells.filter(Boolean);
   const fitting = cells.filter((cell, index) => cell && (cell === headings[index] || UNIT.test(wordsOf(cell))));
   return (
     !filled.some(isValue) &&
-    (type === 'environment' ? fitting.length > 0 : fitting.length === filled.length && filled.length < headings.length)
+    (format.hasChannelRows ? fitting.length > 0 : fitting.length === filled.length && filled.length < headings.length)
   );
 }
 
 /** A sheet split at its heading row into `{titles, headings, rows, date1904}`. Headings repeated on later pages are left out. */
-export function tableOf({rows, date1904}, headingRow, type) {
+export function tableOf({rows, date1904, monthColumns}, headingRow, format) {
   const start = rows.findIndex(({number}) => number === headingRow);
   const first = rows[start]?.cells ?? [];
   const headings = [...first];
   let next = start + 1;
-  for (; start >= 0 && next < rows.length && continuesHeadings(rows[next], first, type); next++) {
+  for (; start >= 0 && next < rows.length && continuesHeadings(rows[next], first, format); next++) {
     rows[next].cells.forEach((cell, index) => {
       const heading = headings[index] ?? '';
       const addition = cell === first[index] ? '' : cell.replace(/^[([]|[)\]]$/g, '');
@@ -89,18 +58,6 @@ export function tableOf({rows, date1904}, headingRow, type) {
     headings: start >= 0 ? headings : bestOf(body, ({cells}) => cells.length).cells.map(() => ''),
     rows: body,
     date1904,
+    monthColumns,
   };
-}
-
-export const columnLetter = (index) => utils.encode_col(index);
-
-/** The filled cells of a column, from the top. */
-export function cellsOf({rows}, index, limit = Infinity) {
-  const filled = [];
-  for (let row = 0; row < rows.length && filled.length < limit; row++) {
-    if (rows[row].cells[index]) {
-      filled.push(rows[row].cells[index]);
-    }
-  }
-  return filled;
 }

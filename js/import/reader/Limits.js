@@ -3,6 +3,7 @@ import {RuleError} from '../../utilities/Errors';
 export const MAX_ROWS = 5000;
 export const MAX_MEGABYTES = 20;
 const MAX_COLUMNS = 500;
+const MAX_WIDE_ENTRIES = 25000;
 
 /** How far down a sheet its headings are looked for. */
 export const MAX_LEADING_ROWS = 100;
@@ -22,6 +23,12 @@ export function checkDataRows(count) {
 export function checkColumns(count) {
   if (count > MAX_COLUMNS) {
     throw new RuleError('import.refused.tooManyColumns', {limit: MAX_COLUMNS});
+  }
+}
+
+export function checkWideEntries(count) {
+  if (count > MAX_WIDE_ENTRIES) {
+    throw new RuleError('import.refused.tooManyEntries', {limit: MAX_WIDE_ENTRIES});
   }
 }
 

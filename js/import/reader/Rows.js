@@ -1,55 +1,44 @@
 import {t} from '../../locale/Locale';
-import {isoText} from './DateCells';
-import {instantOf, readDateIn, readTimeIn, secondPassOf, withTime} from './DateColumns';
-import {FIELDS} from './Fields';
-import {filledWidth, shortened} from './Grid';
-import {columnName, fieldLabel, obstacleIn} from './Mapping';
-import {readInterval, readOutcome, readPercent, readTemperature, readYesNo, requireInUse} from './ValueCells';
+import {groupBy} from '../../utilities/Lists';
+import {sameNameKey} from '../../utilities/Text';
+import {instantCell, instantOf, secondPassOf, withTime} from './DateColumns';
+import {labelOf} from './Formats';
+import {columnName, filledWidth, shortened} from './Grid';
+import {checkWideEntries} from './Limits';
+import {obstacleIn} from './Mapping';
+import {problem, readYesNo} from './ValueCells';
 
 const SPREADSHEET_ERROR = /^#(N\/A|[A-Z/\d]+[!?]|#+)$/;
-const ROUNDED_CODE = /^\d[.,]\d+E\+\d\d$/;
 const STANDS_FOR_BLANK = /^([-–—/]+|n\/?a|none|not (applicable|needed|required))$/i;
 
-const READERS = {
-  text: (text) => ({value: text}),
-  instant: (text, column, date1904) => readDateIn(column, text, date1904),
-  time: (text, column) => readTimeIn(column, text),
-  temperature: (text, {unit}) => readTemperature(text, unit),
-  interval: (text, {unit}) => readInterval(text, unit),
-  percent: readPercent,
-  yesNo: readYesNo,
-  outcome: readOutcome,
-  inUse: requireInUse,
-  day(text, column, date1904) {
-    const date = readDateIn(column, text, date1904);
-    return date.problem ? date : {value: isoText({wall: date.value.wall})};
-  },
-};
+export const isBlankCell = ({cell}, text = '') => text === '' || (STANDS_FOR_BLANK.test(text) && !cell.isValue?.(text));
 
-/** One cell of a mapped field, as `{value}` or `{problem}`. A blank has neither. */
-export function readCell({columns, table}, {key, kind, required, neverBlank}, text = '') {
-  if (text === '' || ((required || kind !== 'text') && STANDS_FOR_BLANK.test(text))) {
-    return required || neverBlank ? {problem: 'import.problems.blank'} : {};
+/** In a matrix of dates, a tick says that there is a record, and gives no date. True, false or undefined. */
+export const tickIn = ({cell}, text) => (cell.isDate ? readYesNo(text).value : undefined);
+
+/** One cell of a field's column, as `{value}` or `{problem}`. A blank has neither. */
+export function readCell(table, field, column, text = '') {
+  if (isBlankCell(field, text)) {
+    return field.required || field.neverBlank ? problem('blank') : {};
+  }
+  if (column.name && tickIn(field, text)) {
+    return field.required && !column.hasOnlyTicks ? problem('notADate') : {};
   }
   if (text.includes('\ufffd')) {
-    return {problem: 'import.problems.undecodable'};
+    return problem('undecodable');
   }
-  if (kind === 'text' && ROUNDED_CODE.test(text)) {
-    return {problem: 'import.problems.roundedCode'};
-  }
-  return SPREADSHEET_ERROR.test(text)
-    ? {problem: 'import.problems.errorCell'}
-    : READERS[kind](text, columns[key], table.date1904);
+  return SPREADSHEET_ERROR.test(text) ? problem('errorCell') : field.cell.read(text, column, table);
 }
 
 /** A sentence about one of a row's fields, led by the name of its column. */
-export function reasonAbout({table, columns}, key, cause) {
-  return t('import.reason', {column: columns[key] ? columnName(table, columns[key].index) : fieldLabel(key), cause});
+export function reasonAbout({table}, {columns}, field, cause) {
+  const column = columns[field.key];
+  return t('import.reason', {column: column ? columnName(table, column.index) : labelOf(field), cause});
 }
 
-function reject(mapping, row, key, problem) {
-  const value = shortened(row.cells[mapping.columns[key].index] ?? '');
-  row.reasons.push(reasonAbout(mapping, key, t(problem, {value})));
+function reject(mapping, row, field, read) {
+  const value = shortened(row.cells[row.columns[field.key]?.index] ?? '');
+  row.reasons.push(reasonAbout(mapping, row, field, t(read.problem, {value, ...read.params})));
 }
 
 // An unquoted separator pushes a row's last values past the headings, or leaves it longer than the other rows.
@@ -59,10 +48,13 @@ function shiftedTest({headings, rows}) {
   return (cells) => cells.length > headings.length && (cells.length > usual || filledWidth(cells) > named);
 }
 
-/** Turns each row's date and time into an instant. In the hour that repeats in autumn, the rows' order tells which is meant. */
-function placeInTime(mapping, rows, key) {
+/** Turns each row's date and time into an instant. In the hour that repeats in autumn, a log's order tells which is meant. */
+function placeInTime(mapping, rows, field) {
+  const {key} = field;
+  const {fields, loggedPer} = mapping.format;
+  const time = mapping.columns.time && fields.find(({timeFor}) => timeFor === key);
   const dated = rows.filter(({values}) => values[key]);
-  for (const {values} of rows) {
+  for (const {values} of time ? rows : []) {
     if (values[key] && values.time) {
       values[key] = withTime(values[key], values.time);
     }
@@ -73,57 +65,77 @@ function placeInTime(mapping, rows, key) {
   }
   const latestAt = new Map();
   for (const row of dated) {
-    const {[key]: date, location} = row.values;
+    const {[key]: date, [loggedPer]: log} = row.values;
     let instant = instantOf(date);
     if (instant === undefined) {
       delete row.values[key];
-      reject(mapping, row, mapping.columns.time ? 'time' : key, 'import.problems.skippedTime');
+      reject(mapping, row, time || field, problem('skippedTime'));
       continue;
     }
-    if (mapping.type === 'environment' && date.offset === undefined && instant <= latestAt.get(location)) {
+    if (loggedPer && date.offset === undefined && instant <= latestAt.get(log)) {
       instant = secondPassOf(instant);
     }
-    latestAt.set(location, instant);
+    latestAt.set(log, instant);
     row.values[key] = new Date(instant).toISOString();
   }
 }
 
+/** What is read from each line: all of it or, in a wide sheet, a part for each name. */
+function partsOf({format, columns: shared, wide}) {
+  const partOf = (columns, more) => ({columns, fields: format.fields.filter(({key}) => columns[key]), ...more});
+  if (!wide?.length) {
+    return [partOf(shared, {isIn: () => true})];
+  }
+  const isFilled = (field, text) => !isBlankCell(field, text) && tickIn(field, text) !== false;
+  return [...groupBy(wide, ({name}) => sameNameKey(name)).values()].map((own) =>
+    partOf(
+      {...shared, ...Object.fromEntries(own.map((column) => [column.key, column]))},
+      {name: own[0].name, isIn: (cells) => own.some(({key, index}) => isFilled(format.fieldsByKey[key], cells[index]))},
+    ),
+  );
+}
+
+function readPart(mapping, {number, cells}, {name, columns, fields}) {
+  const {format, table} = mapping;
+  const row = {number, name, cells, columns, values: name ? {[format.wide.across]: name} : {}, reasons: []};
+  for (const field of fields) {
+    const read = readCell(table, field, columns[field.key], cells[columns[field.key].index]);
+    if (read.problem) {
+      reject(mapping, row, field, read);
+    } else if (field.fills) {
+      read.value?.forEach((end, index) => (row.values[field.fills[index]] ??= end));
+    } else if (read.value !== undefined) {
+      row.values[field.key] = read.value;
+    }
+  }
+  if (row.reasons.length === 0 && format.needsOneOf?.every((key) => !row.values[key])) {
+    const key = format.needsOneOf.find((one) => columns[one]) ?? format.needsOneOf[0];
+    reject(mapping, row, format.fieldsByKey[key], problem('blank'));
+  }
+  return row;
+}
+
 /**
- * Every data row as `{number, cells, values, reasons}`. A row with reasons is rejected.
- * Values are in the form in which records store them, with temperatures in °C and intervals in days.
+ * Every data row as `{number, cells, columns, values, reasons}`, with values in the form in which records store them
+ * and links as their text. A row with reasons is rejected. A line of a wide sheet gives a row for each `name` it fills.
  */
 export function readRows(mapping) {
   const obstacle = obstacleIn(mapping);
   if (obstacle) {
     throw obstacle;
   }
-  const {type, table, columns} = mapping;
-  const fields = FIELDS[type].filter(({key}) => columns[key]);
+  const {format, table, columns} = mapping;
+  const parts = partsOf(mapping);
   const isShifted = shiftedTest(table);
-
-  const rows = table.rows.map(({number, cells}) => {
-    const row = {number, cells, values: {}, reasons: []};
-    if (isShifted(cells)) {
-      row.reasons.push(t('import.problems.tooManyValues'));
-      return row;
+  const rows = [];
+  for (const line of table.rows) {
+    if (isShifted(line.cells)) {
+      rows.push({...line, columns, values: {}, reasons: [t('import.problems.tooManyValues')]});
+    } else {
+      parts.forEach((part) => part.isIn(line.cells) && rows.push(readPart(mapping, line, part)));
     }
-    for (const field of fields) {
-      const {value, problem} = readCell(mapping, field, cells[columns[field.key].index]);
-      if (problem) {
-        reject(mapping, row, field.key, problem);
-      } else if (value !== undefined) {
-        row.values[field.key] = value;
-      }
-    }
-    if (type === 'environment' && row.reasons.length === 0 && !row.values.temperature && !row.values.humidity) {
-      reject(mapping, row, columns.temperature ? 'temperature' : 'humidity', 'import.problems.blank');
-    }
-    return row;
-  });
-
-  const instantField = fields.find(({kind}) => kind === 'instant');
-  if (instantField) {
-    placeInTime(mapping, rows, instantField.key);
+    checkWideEntries(rows.length);
   }
+  format.fields.filter(({cell}) => cell === instantCell).forEach((field) => placeInTime(mapping, rows, field));
   return rows;
 }

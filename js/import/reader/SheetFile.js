@@ -22,9 +22,9 @@ export function checkStart(bytes) {
  * The filled sheets of a file, each as `{name, hidden, date1904, rows}`.
  * A row is `{number, cells}`: its number in the file, and its cells as text. Empty rows are left out.
  */
-export function openSheets(bytes, type) {
+export function openSheets(bytes, format) {
   checkSize(bytes.length);
-  const all = workbookReaderFor(bytes)?.(bytes) ?? [readTextFile(bytes, type)];
+  const all = workbookReaderFor(bytes)?.(bytes) ?? [readTextFile(bytes, format)];
   const sheets = all.filter(({rows}) => rows.length > 0);
   if (sheets.length === 0) {
     throw new RuleError('import.refused.empty');

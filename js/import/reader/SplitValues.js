@@ -1,5 +1,5 @@
 import {distinct} from '../../utilities/Lists';
-import {cellsOf} from './Headings';
+import {cellsOf} from './Grid';
 
 const SPLITS = [
   {
@@ -25,8 +25,8 @@ const SPLITS = [
 function endsColumnBefore(table, index) {
   return SPLITS.filter(({heading}) => heading.test(table.headings[index])).some(({ending, applies}) => {
     const endings = cellsOf(table, index);
-    const isUsual = endings.filter((cell) => ending.test(cell)).length > endings.length / 2;
-    return isUsual && applies(cellsOf(table, index - 1), endings);
+    const fitting = endings.filter((cell) => ending.test(cell));
+    return fitting.length > endings.length / 2 && applies(cellsOf(table, index - 1), fitting);
   });
 }
 

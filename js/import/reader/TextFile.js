@@ -66,7 +66,7 @@ function parse(text, separator, sheetRows) {
   return Sheets.Sheet1;
 }
 
-function findSeparator(text, type) {
+function findSeparator(text, format) {
   const sample = text.slice(0, SAMPLE_CHARACTERS);
   const present = SEPARATORS.filter((separator) => sample.includes(separator));
   if (present.length < 2) {
@@ -74,7 +74,7 @@ function findSeparator(text, type) {
   }
   return bestOf(present, (separator) => {
     const rows = filledRows(parse(sample, separator, MAX_LEADING_ROWS), textOf);
-    const {number, known} = findHeading(rows, type);
+    const {number, known} = findHeading(rows, format);
     const body = rows.filter((row) => row.number > number);
     const splitsMostRows = body.filter(({cells}) => cells.length > 1).length > body.length / 2;
     return (known > 1 ? 2 : 0) + (splitsMostRows ? 1 : 0);
@@ -91,11 +91,11 @@ function checkQuotes(worksheet, text) {
 }
 
 /** The one sheet of a CSV file, whatever its separator. */
-export function readTextFile(bytes, type) {
+export function readTextFile(bytes, format) {
   const decoded = decode(bytes);
   const [sepLine = '', declared] = /^"?sep=([\t;|,])"?(?:\r\n?|\n)/i.exec(decoded) ?? [];
   const text = withoutEmptyTail(decoded.slice(sepLine.length));
-  const worksheet = parse(text, declared ?? findSeparator(text, type));
+  const worksheet = parse(text, declared ?? findSeparator(text, format));
   checkQuotes(worksheet, text);
   return {name: '', hidden: false, date1904: false, rows: filledRows(worksheet, textOf)};
 }

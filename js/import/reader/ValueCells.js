@@ -1,39 +1,30 @@
 import Big from 'big.js';
-import {readNumber} from '../../utilities/Numbers';
-import {fold} from '../../utilities/Text';
+import synonyms from '../../../json/synonyms.json';
+import {optionLabel} from '../../records/definitions/Describe';
+import {optionsOf} from '../../records/definitions/FieldReaders';
+import {commaIn, readNumber} from '../../utilities/Numbers';
+import {fold, listOf} from '../../utilities/Text';
 
-const problem = (name) => ({problem: `import.problems.${name}`});
+// A kind of cell is `{read, describe, units, isValue, show}`, of which only the first is needed.
+// `read(text, column, table)` gives `{value}` or `{problem}`. `describe({table, index, heading, texts})` says how a
+// column is written, with undefined for what the user must be asked. `isValue` keeps "None" from being a blank.
+
+export const problem = (name, params) => ({problem: `import.problems.${name}`, params});
 
 /** Lower-case words with single spaces: the form in which headings and keywords are compared. */
 export const wordsOf = (text) =>
   fold(text)
-    .replace(/[^a-z\d%\u0370-\ufffc]+/g, ' ')
+    .replace(/[^a-z\d%\u0370-\u1fff\u2070-\ufffc]+/g, ' ')
     .trim();
 
-const DAYS_IN = {days: 1, weeks: 7, months: 365 / 12, years: 365};
+/** A Map from each word of these groups to the first of its group. */
+export const firstOfEach = (groups) => new Map(groups.flatMap((group) => group.map((word) => [word, group[0]])));
 
-/** The units that a column can be in. The first is the one that is stored. */
-export const UNITS = {temperature: ['celsius', 'fahrenheit'], interval: Object.keys(DAYS_IN)};
+const ROUNDED_CODE = /^\d[.,]\d+E\+\d\d$/;
 
-// A lone letter is a scale only where it cannot be a name, as in "Fridge F". A Latin-1 degree sign arrives as U+FFFD.
-const BEFORE_SCALE = String.raw`[°º˚\ufffd] ?|(deg(rees?)?|temp(erature)?|units?|scale)( in)?[\W_]*`;
-const scaleNames = (letter, names) =>
-  new RegExp(`(${BEFORE_SCALE})${letter}(?![a-z\\d-])|(^|[([])o?${letter}($|[)\\]])| o${letter}$|${names}`, 'i');
+export const nameCell = {read: (text) => (ROUNDED_CODE.test(text) ? problem('roundedCode') : {value: text})};
 
-const UNIT_NAMES = {
-  celsius: scaleNames('c', '℃|celsius|centigrade'),
-  fahrenheit: scaleNames('f', '℉|fahrenheit'),
-  days: /\bd\b|days?\b/i,
-  weeks: /(wk|week)s?\b/i,
-  months: /(\bmo|mth|month)s?\b/i,
-  years: /(\by|yr|year)s?\b/i,
-};
-
-/** The one unit of that kind that a heading, a title or a cell names, if any. */
-export function unitNamedIn(text, kind) {
-  const named = UNITS[kind].filter((unit) => UNIT_NAMES[unit].test(text));
-  return named.length === 1 ? named[0] : undefined;
-}
+export const textCell = ({required}) => ({...nameCell, isValue: () => !required});
 
 /** A decimal as a spreadsheet writes it: as it is typed, or with an exponent. */
 export function readDecimal(text, options) {
@@ -42,64 +33,90 @@ export function readDecimal(text, options) {
   return cause ? problem(cause === 'problems.notWhole' ? 'notWhole' : 'notANumber') : {value};
 }
 
-/** In °C. A scale written in the cell outranks the column's. */
-export function readTemperature(text, unit) {
-  const written = /(?:[°º˚]? ?[cf]|[℃℉°])$/i.exec(text);
-  const number = readDecimal(written ? text.slice(0, written.index) : text);
-  const scale = (written && unitNamedIn(written[0].trim(), 'temperature')) || unit;
-  if (number.problem || scale === 'celsius') {
-    return number;
-  }
-  return readDecimal(Big(number.value).minus(32).times(5).div(9).toFixed(3));
+/** What the comma of 3,000 is in a column. Its other cells, or the field's bounds, often leave only one answer. */
+export function describeCommas(texts, field) {
+  const marks = new Set(
+    texts.filter((text) => text.includes(',')).map((text) => commaIn(text.replace(/\D+$/, ''), field)),
+  );
+  const certain = ['decimal', 'thousands'].filter((mark) => marks.has(mark));
+  return marks.has('either') || marks.has('thousands') ? {comma: certain.length === 1 ? certain[0] : undefined} : {};
 }
 
-export const readPercent = (text) => readDecimal(text.replace(/% ?(rh)?$/i, ''));
-
-const NAMED_INTERVALS = [
-  [/^daily$/, '1 day'],
-  [/^weekly$/, '1 week'],
-  [/^monthly$/, '1 month'],
-  [/^quarterly$/, '3 months'],
-  [/^(half yearly|(six|6) monthly)$/, '6 months'],
-  [/^(yearly|annual|annually)$/, '1 year'],
-];
-
-/** In whole days, rounded down so that nothing falls due late. */
-export function readInterval(cell, columnUnit) {
-  const text = (/[a-z]$/i.test(cell) && NAMED_INTERVALS.find(([name]) => name.test(wordsOf(cell)))?.[1]) || cell;
-  const written = /[a-z]{1,6}\.?$/i.exec(text);
-  const unit = written ? unitNamedIn(written[0], 'interval') : columnUnit;
-  if (!unit) {
-    return problem('notANumber');
-  }
-  const count = readDecimal(text.slice(0, written?.index), {integer: true});
-  return count.problem ? count : {value: String(Math.floor(count.value * DAYS_IN[unit]))};
+export function numberCell(field) {
+  const unit = typeof field.unit === 'string' ? field.unit.toLowerCase() : '';
+  const withoutUnit = (text) => (unit && text.toLowerCase().endsWith(unit) ? text.slice(0, -unit.length) : text);
+  return {
+    read: (text, {comma}) => readDecimal(withoutUnit(text), {integer: field.integer, comma}),
+    describe: ({texts}) => describeCommas(texts, field),
+  };
 }
 
-const answerOf = (text) => (/^[✓✔√]/.test(text) ? 'yes' : wordsOf(text));
+const END = String.raw`([-+−–]? ?[\d.,]*\d) ?([°º˚]? ?[a-z%℃℉]*?)`;
+const RANGE = new RegExp(String.raw`^${END} *(to|±|\+/?-|\.\.+|[-–—~～…]) *${END}$`, 'i');
+
+function endsOf(text, comma) {
+  const [found, first, firstUnit, between, second, unit] = RANGE.exec(text) ?? [];
+  // The dash of "-25 -15" may as well be a minus sign.
+  if (!found || /^[-−–][\d.,]+ ?-\d/.test(text)) {
+    return [];
+  }
+  if (!/[±+]/.test(between)) {
+    return [first + (firstUnit || unit), second + unit];
+  }
+  const [middle, reach] = [first, second].map((end) => readDecimal(end, {comma}).value);
+  return middle && reach ? [-1, 1].map((side) => Big(reach).times(side).plus(middle) + (unit || firstUnit)) : [];
+}
+
+/** "2 to 8" or "5 ± 3" as `[low, high]`, each end being read as a cell of that kind. */
+export const rangeCell = (end) => ({
+  units: end.units,
+  describe: (column) =>
+    end.describe({...column, texts: column.texts.flatMap((text) => text.match(/\d[\d.,]*/g) ?? [])}),
+  read(text, column) {
+    const ends = endsOf(text, column.comma).map((one) => end.read(one, column).value);
+    return ends.length === 2 && ends.every(Boolean) ? {value: ends.sort((a, b) => a - b)} : problem('notARange');
+  },
+});
+
+/** A cell's words, with a tick as "yes" and a cross as "no". */
+export const answerOf = (text) => wordsOf(text.replace(/^[✓✔√☑✅].*/, 'yes').replace(/^[✗✘☐❌].*/, 'no'));
 
 export function readYesNo(text) {
   const word = answerOf(text);
-  if (/^(y|yes|true|1|poct)$/.test(word)) {
+  if (/^(y|yes|true|1)$/.test(word)) {
     return {value: true};
   }
   return /^(n|no|false|0)$/.test(word) ? {value: false} : problem('notYesOrNo');
 }
 
-const IN_USE =
-  /^(in (use|service|operation)|active|operational|working|functional|available|current|calibrated|good|ok|y|yes|true)$/;
+/** A cell that names the field, as "POCT" does, is a yes. */
+export function yesNoCell({key, label, headings = []}) {
+  const names = [key, label, ...headings].map(wordsOf);
+  return {read: (text) => (names.includes(wordsOf(text)) ? {value: true} : readYesNo(text))};
+}
 
-/** A device joins the register in use. Leaving service is a signed event, which an import cannot make up. */
-export const requireInUse = (text) => (IN_USE.test(answerOf(text)) ? {} : problem('notInUse'));
+const USUAL_OPTION = firstOfEach(synonyms.options);
 
-const OUTCOMES = {
-  done: /^(done|completed?|ok|okay|pass|passed|y|yes|true|satisfactory)$/,
-  partly_done: /^(partial|(partly|partially)( done| completed?)?|incomplete)$/,
-  problem_found: /^((problem|fault)( found)?|faulty|fail|failed)$/,
-};
+function optionKey(text) {
+  const words = answerOf(text).replace(/^annex /, '');
+  return USUAL_OPTION.get(words) ?? words;
+}
 
-export function readOutcome(text) {
-  const words = answerOf(text);
-  const value = Object.keys(OUTCOMES).find((outcome) => OUTCOMES[outcome].test(words));
-  return value ? {value} : problem('notAnOutcome');
+export function optionCell(field) {
+  const labels = optionsOf(field).map((option) => optionLabel(field, option));
+  const byKey = new Map(
+    optionsOf(field).flatMap((option, index) => [option, labels[index]].map((name) => [optionKey(name), option])),
+  );
+  const optionOf = (text) => byKey.get(optionKey(text));
+  return {
+    isValue: optionOf,
+    read(text) {
+      const parts = field.multiple ? text.split(/[,;/&\n]| and /).filter((part) => part.trim()) : [text];
+      const chosen = parts.map(optionOf);
+      if (!chosen.every(Boolean)) {
+        return problem('notAnOption', {options: listOf(labels)});
+      }
+      return {value: field.multiple ? chosen : chosen[0]};
+    },
+  };
 }

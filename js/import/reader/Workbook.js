@@ -1,16 +1,16 @@
-import {strFromU8, Unzip, UnzipInflate, unzipSync} from 'fflate';
+import {strFromU8, zipSync} from 'fflate';
 import {read, SSF, utils} from 'xlsx';
 import {RuleError} from '../../utilities/Errors';
 import {sum} from '../../utilities/Lists';
 import {serialText} from './DateCells';
 import {filledRows, filledWidth} from './Grid';
 import {checkFilledRows, checkSize, MAX_ROWS} from './Limits';
+import {unpack, zipEntries} from './Zip';
 
 const WORKSHEET = /^xl\/worksheets\/[^/]+\.xml$/i;
 const ROW_END = /<\/(?:\w+:)?row>/;
 const FILLED_CELL = /[^>]<\/(?:\w+:)?[vt]>/;
 const LARGE_SHEET_BYTES = MAX_ROWS * 200;
-const CHUNK_BYTES = 16384;
 
 const OPTIONS = {dense: true, cellNF: true, cellText: false, cellHTML: false, sheetStubs: true};
 
@@ -25,42 +25,22 @@ function refusingDamage(work) {
   }
 }
 
-function entriesOf(bytes) {
-  const entries = [];
-  unzipSync(bytes, {
-    filter(entry) {
-      entries.push(entry);
-      return false;
-    },
-  });
-  return entries;
+// xlsx parses a whole sheet before anything can be counted. This stops at the first row too many.
+function rowCounter() {
+  let count = 0;
+  return (chunk) => {
+    const wholeRows = strFromU8(chunk, true).split(ROW_END).slice(0, -1);
+    count += wholeRows.filter((row) => FILLED_CELL.test(row)).length;
+    checkFilledRows(count);
+  };
 }
 
-// xlsx unpacks and parses a whole sheet before anything can be counted. This stops at the first row too many.
-function checkLength(bytes, name) {
-  let count = 0;
-  let finished = false;
-  const unzip = new Unzip((entry) => {
-    if (entry.name === name) {
-      entry.ondata = (error, chunk, last) => {
-        finished = last || Boolean(error);
-        const wholeRows = error ? [] : strFromU8(chunk, true).split(ROW_END).slice(0, -1);
-        count += wholeRows.filter((row) => FILLED_CELL.test(row)).length;
-      };
-      entry.start();
-    }
-  });
-  unzip.register(UnzipInflate);
-  for (let start = 0; start < bytes.length && !finished; start += CHUNK_BYTES) {
-    unzip.push(bytes.subarray(start, start + CHUNK_BYTES));
-    checkFilledRows(count);
-  }
-}
+const codeOf = (format) => format.replace(/"[^"]*"|\\.|\[[^\]]*\]/g, '');
 
 /** How numbers in a format become text. A measurement keeps all its digits, however few the format shows. */
 function writerFor(format, date1904) {
   const exact = (number) => String(Number.isInteger(number) ? number : Number(number.toPrecision(15)));
-  const code = format.replace(/"[^"]*"|\\.|\[[^\]]*\]/g, '');
+  const code = codeOf(format);
   const scale = /[°º]["\\ ]*([CF])/.exec(format)?.[1];
   if (scale) {
     return (number) => `${exact(number)} °${scale}`;
@@ -71,14 +51,20 @@ function writerFor(format, date1904) {
   if (code.includes('%')) {
     return (number) => `${exact(number * 100)}%`;
   }
+  if (/^0\.0{1,15}$/.test(format)) {
+    // The zero of 8.30 or 2.0 matters in a time or a version.
+    const padded = (number) => number.toFixed(format.length - 2);
+    return (number) => (Number(padded(number)) === number ? padded(number) : exact(number));
+  }
   const showsCode = /00|["\\]/.test(format) && !/[.,]/.test(code);
   return (number) =>
     showsCode && Number.isInteger(number) && number >= 0 ? SSF.format(format, number) : exact(number);
 }
 
-function cellReader(date1904) {
+/** Notes the columns in which a date shows only its month: a spreadsheet stores a typed 07/2027 as 1 July. */
+function cellReader(date1904, monthColumns) {
   const writers = new Map();
-  return (cell) => {
+  return (cell, column) => {
     if (cell.f && (cell.t === 'z' || cell.v === undefined)) {
       return '#N/A';
     }
@@ -86,9 +72,14 @@ function cellReader(date1904) {
       return cell.t === 'e' ? utils.format_cell(cell) || '#N/A' : String(cell.v ?? '');
     }
     if (!writers.has(cell.z)) {
-      writers.set(cell.z, writerFor(cell.z ?? 'General', date1904));
+      const format = cell.z ?? 'General';
+      writers.set(cell.z, {write: writerFor(format, date1904), isMonth: /^[^dh]*y[^dh]*$/i.test(codeOf(format))});
     }
-    return writers.get(cell.z)(cell.v);
+    const {write, isMonth} = writers.get(cell.z);
+    if (isMonth) {
+      monthColumns.add(column);
+    }
+    return write(cell.v);
   };
 }
 
@@ -106,30 +97,30 @@ function fillMergedCells({'!data': data, '!merges': merges = []}) {
 function sheetsOf(bytes) {
   const {SheetNames, Sheets, Workbook} = read(bytes, {...OPTIONS});
   const date1904 = Boolean(Workbook?.WBProps?.date1904);
-  const textOf = cellReader(date1904);
   return SheetNames.map((name, index) => {
     fillMergedCells(Sheets[name]);
-    const rows = filledRows(Sheets[name], textOf);
+    const monthColumns = new Set();
+    const rows = filledRows(Sheets[name], cellReader(date1904, monthColumns));
     checkFilledRows(rows.length);
     rows.forEach(({cells}) => cells.splice(filledWidth(cells)));
-    return {name, hidden: Boolean(Workbook?.Sheets?.[index]?.Hidden), date1904, rows};
+    return {name, hidden: Boolean(Workbook?.Sheets?.[index]?.Hidden), date1904, monthColumns, rows};
   });
 }
 
-/** The sheets of an .xlsx file. */
+/**
+ * The sheets of an .xlsx file. xlsx heeds no checksum and can loop for ever on a damaged part, so it is given only
+ * parts that were unpacked and checked here.
+ */
 export const readWorkbook = (bytes) =>
   refusingDamage(() => {
-    const parts = entriesOf(bytes).filter(({name}) => /^xl\/.*\.xml$/i.test(name));
-    const worksheets = parts.filter(({name}) => WORKSHEET.test(name));
-    if (worksheets.length === 0) {
+    const parts = zipEntries(bytes).filter(({name}) => /\.(xml|rels|vml)$/i.test(name));
+    if (!parts.some(({name}) => WORKSHEET.test(name))) {
       throw new RuleError('import.refused.notASheet');
     }
-    const unpackedBytes = sum(parts.map(({originalSize}) => originalSize));
-    checkSize(unpackedBytes, 'import.refused.unpacksTooLarge');
-    worksheets
-      .filter(({originalSize}) => originalSize > LARGE_SHEET_BYTES)
-      .forEach(({name}) => checkLength(bytes, name));
-    return sheetsOf(bytes);
+    checkSize(sum(parts.map(({size}) => size)), 'import.refused.unpacksTooLarge');
+    const isLongSheet = ({name, size}) => WORKSHEET.test(name) && size > LARGE_SHEET_BYTES;
+    const sound = parts.map((part) => [part.name, unpack(part, isLongSheet(part) ? rowCounter() : undefined)]);
+    return sheetsOf(zipSync(Object.fromEntries(sound), {level: 0}));
   });
 
 /** The sheets of an .xls file. An .xlsx with a password comes in the same container. */

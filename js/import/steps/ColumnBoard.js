@@ -2,20 +2,28 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../controls/Banner';
 import {Board} from '../../controls/Board';
+import {distinct} from '../../utilities/Lists';
 import {joinParts} from '../../utilities/Text';
-import {FIELDS} from '../reader/Fields';
-import {cellsOf, columnLetter} from '../reader/Headings';
-import {columnName} from '../reader/Mapping';
+import {cellsOf, columnLetter, columnName, SAMPLE_CELLS, sampleText} from '../reader/Grid';
+import {columnsOf, keysInFile, lackingFields, openQuestionOf} from '../reader/Mapping';
 import {ColumnCard} from './ColumnCard';
-import {SAMPLE_CELLS, sampleText} from './ValueText';
+import {WideBoard} from './WideBoard';
+
+/** The fields in use, with those that need an answer first. */
+function fieldsInUse(mapping) {
+  const {format, columns, given = {}} = mapping;
+  return distinct([
+    ...lackingFields(mapping),
+    ...format.fields.filter(({key}) => given[key] !== undefined || (columns[key] && openQuestionOf(columns[key]))),
+    ...format.fields.filter(({key, required}) => required || columns[key] || key === format.needsOneOf?.[0]),
+  ]);
+}
 
 export function ColumnBoard({mapping, onChange}) {
   const {t} = useTranslation();
-  const {type, table, columns} = mapping;
-  const [shown, setShown] = useState(() =>
-    FIELDS[type].filter(({key, required}) => required || columns[key] || key === 'temperature'),
-  );
-  const hidden = FIELDS[type].length - shown.length;
+  const {format, table, columns} = mapping;
+  const [shown, setShown] = useState(() => fieldsInUse(mapping));
+  const hidden = format.fields.length - shown.length;
   const options = useMemo(
     () =>
       table.headings.map((heading, index) => ({
@@ -25,8 +33,11 @@ export function ColumnBoard({mapping, onChange}) {
       })),
     [table],
   );
-  const used = Object.values(columns).map(({index}) => index);
+  const inFile = keysInFile(mapping);
+  const used = columnsOf(mapping).map(({index}) => index);
   const leftOut = options.filter(({value, detail}) => detail && !used.includes(value));
+  const couldBeWide = format.wide && !columns[format.wide.across] && leftOut.length > 0;
+  const wide = (mapping.wide || couldBeWide) && <WideBoard mapping={mapping} options={options} onChange={onChange} />;
   return (
     <>
       <Board
@@ -35,13 +46,16 @@ export function ColumnBoard({mapping, onChange}) {
           hidden > 0 && {
             icon: 'chevron-down',
             label: t('import.mapping.moreFields', {count: hidden}),
-            onPress: () => setShown([...shown, ...FIELDS[type].filter((field) => !shown.includes(field))]),
+            onPress: () => setShown(distinct([...shown, ...format.fields])),
           }
         }>
-        {shown.map((field) => (
-          <ColumnCard key={field.key} mapping={mapping} field={field} options={options} onChange={onChange} />
-        ))}
+        {shown
+          .filter(({key}) => columns[key] || !inFile.has(key))
+          .map((field) => (
+            <ColumnCard key={field.key} mapping={mapping} field={field} options={options} onChange={onChange} />
+          ))}
       </Board>
+      {wide}
       {leftOut.length > 0 && (
         <Banner
           tone="neutral"

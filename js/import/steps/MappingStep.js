@@ -7,40 +7,36 @@ import {Button} from '../../controls/Button';
 import {useFeedback} from '../../controls/Feedback';
 import {errorText} from '../../locale/Locale';
 import {LabScreen} from '../../shell/LabScreen';
+import {Slot} from '../../shell/Parts';
 import {useLab} from '../../store/LabContext';
-import {useLabQuery} from '../../store/LabQuery';
-import {obstacleIn} from '../reader/Mapping';
 import {ColumnBoard} from './ColumnBoard';
-import {PlaceBoard, placeObstacle} from './PlaceBoard';
 import {SourceBoard} from './SourceBoard';
-import {runStep} from './StepWork';
 
-export function MappingStep({fileName, sheets, mapping, onChange, onBack, onPreviewed}) {
+/** Lets the user check how a file is read. `onDone` gets a mapping that nothing keeps from being read. */
+export function MappingStep({fileName, sheets, mapping, doneLabel, onChange, onBack, onDone}) {
   const {t} = useTranslation();
   const {imports} = useLab();
   const {attempt} = useFeedback();
-  const places = useLabQuery(imports.places) ?? [];
-  const [tried, setTried] = useState();
-  const needsPlace = mapping.type === 'environment' && !mapping.columns.location;
-  const obstacle = (needsPlace && placeObstacle(places, mapping)) || obstacleIn(mapping);
+  const [tried, setTried] = useState({});
 
-  const [isChecking, preview] = useBusyPress(async () => {
-    setTried(mapping);
-    if (!obstacle) {
-      await attempt(async () => onPreviewed(await runStep(() => imports.preview(mapping))));
-    }
-  });
+  const [isChecking, finish] = useBusyPress(() =>
+    attempt(async () => {
+      const obstacle = await imports.obstacleIn(mapping);
+      setTried({mapping, obstacle});
+      return obstacle || onDone(mapping);
+    }),
+  );
   usePreventRemove(true, () => isChecking || onBack());
 
   return (
     <LabScreen
       title={t('import.mapping.title')}
       subtitle={fileName}
-      top={tried === mapping && obstacle && <Banner tone="problem" message={errorText(obstacle)} />}
-      footer={<Button label={t('import.mapping.next')} busy={isChecking} onPress={preview} />}>
-      {needsPlace && <PlaceBoard places={places} mapping={mapping} onChange={onChange} />}
-      <SourceBoard sheets={sheets} mapping={mapping} onChange={onChange} />
+      top={tried.mapping === mapping && tried.obstacle && <Banner tone="problem" message={errorText(tried.obstacle)} />}
+      footer={<Button label={doneLabel ?? t('import.mapping.next')} busy={isChecking} onPress={finish} />}>
+      <Slot name="import.mapping" about={mapping.format.id} mapping={mapping} onChange={onChange} />
       <ColumnBoard key={`${mapping.sheet.name} ${mapping.headingRow}`} mapping={mapping} onChange={onChange} />
+      <SourceBoard sheets={sheets} mapping={mapping} onChange={onChange} />
     </LabScreen>
   );
 }

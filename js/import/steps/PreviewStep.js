@@ -6,56 +6,72 @@ import {Banner} from '../../controls/Banner';
 import {Button} from '../../controls/Button';
 import {useFeedback} from '../../controls/Feedback';
 import {Progress} from '../../controls/Progress';
+import {errorText} from '../../locale/Locale';
 import {LabScreen} from '../../shell/LabScreen';
+import {Slot} from '../../shell/Parts';
 import {useLab} from '../../store/LabContext';
-import {ExcursionBoard} from './ExcursionBoard';
+import {groupBy} from '../../utilities/Lists';
+import {withAnswer} from '../Names';
+import {NameBoard} from './NameBoard';
+import {EarlierAnswers, PreviewNotes} from './PreviewNotes';
 import {RowBoard, ROWS_SHOWN} from './RowBoard';
 import {runStep} from './StepWork';
 import {Totals} from './Totals';
 
-export function PreviewStep({fileName, preview, onBack, onImported}) {
+export function PreviewStep({fileName, preview, isRemembered, onChange, onBack, onImported}) {
   const {t} = useTranslation();
   const lab = useLab();
   const {attempt, confirm} = useFeedback();
-  const {mapping, rows, rejected, excursions} = preview;
-  const [notes, setNotes] = useState(() => excursions.map(({note}) => note));
+  const {mapping, rows, rejected, questions} = preview;
+  const {format} = mapping;
+  const [answers, setAnswers] = useState();
   const [hasTried, setTried] = useState(false);
   const [progress, setProgress] = useState();
   const isWorking = progress !== undefined;
   const toAdd = rows.length - rejected.length;
-  const unnoted = notes.filter((note) => !note).length;
-  const laterRejected = rejected.filter(({number}) => number >= rows[ROWS_SHOWN]?.number);
+  const waiting = rejected.filter(({isWaiting}) => isWaiting).length;
+  const obstacle = format.previewObstacle?.(preview, answers ?? {});
+  const laterRejected = rows.slice(ROWS_SHOWN).filter(({reasons, isWaiting}) => reasons.length > 0 && !isWaiting);
+  const [isChanging, setChanging] = useState(false);
 
-  usePreventRemove(true, async () => {
-    const hasTyped = notes.some((note, index) => note !== excursions[index].note);
-    const question = {title: t('import.preview.discardNotes'), confirmLabel: t('shell.leave.discard'), danger: true};
-    if (!isWorking && (!hasTyped || (await confirm(question)))) {
-      onBack();
+  async function change(changed) {
+    if (!isChanging) {
+      setChanging(true);
+      await attempt(() => onChange(changed));
+      setChanging(false);
     }
-  });
+  }
+
+  async function goBack(changed) {
+    const question = {title: t('import.preview.discardNotes'), confirmLabel: t('shell.leave.discard'), danger: true};
+    if (!isWorking && !isChanging && (!answers || (await confirm(question)))) {
+      onBack(changed);
+    }
+  }
+  usePreventRemove(true, () => goBack(mapping));
 
   async function commit() {
     setTried(true);
-    if (unnoted === 0) {
+    if (!obstacle) {
       setProgress(0);
-      const write = () => lab.imports.commit(preview, {fileName, notes, onProgress: setProgress});
+      const write = () => lab.imports.commit(preview, {...answers, fileName, onProgress: setProgress});
       await attempt(async () => onImported(await runStep(write)));
       setProgress(undefined);
     }
   }
 
-  const notice = hasTried && unnoted > 0 && (
-    <Banner tone="problem" message={t('import.preview.notesNeeded', {count: unnoted})} />
-  );
+  const notice = hasTried && obstacle && <Banner tone="problem" message={errorText(obstacle)} />;
   return (
     <LabScreen
       title={t('import.preview.title')}
       subtitle={fileName}
       top={isWorking ? <Progress fraction={progress} label={t('import.preview.working')} /> : notice}
       footer={
-        toAdd > 0 ? (
+        toAdd + waiting > 0 ? (
           <Button
+            disabled={toAdd === 0}
             label={isWorking ? t('import.preview.working') : t('import.preview.confirm', {count: toAdd})}
+            busy={isChanging}
             onPress={commit}
           />
         ) : (
@@ -70,19 +86,44 @@ export function PreviewStep({fileName, preview, onBack, onImported}) {
         totals={[
           {label: t('import.preview.total'), count: rows.length},
           {label: t('import.preview.toAdd'), count: toAdd, tone: 'done'},
-          {label: t('import.rowStates.rejected'), count: rejected.length, tone: 'problem'},
-        ]}
+          waiting > 0 && {label: t('import.rowStates.waiting'), count: waiting, tone: 'todo'},
+          (waiting === 0 || waiting < rejected.length) && {
+            label: t('import.rowStates.rejected'),
+            count: rejected.length - waiting,
+            tone: 'problem',
+          },
+        ].filter(Boolean)}
       />
-      <Banner
-        tone={toAdd > 0 ? 'info' : 'warning'}
-        message={t(toAdd > 0 ? 'import.preview.unsaved' : 'import.preview.nothing')}
-      />
-      {excursions.length > 0 && <ExcursionBoard excursions={excursions} notes={notes} onChange={setNotes} />}
-      <RowBoard title={t('import.preview.rows')} type={mapping.type} rows={rows} />
-      {toAdd > 0 && laterRejected.length > 0 && (
-        <RowBoard title={t('import.preview.laterRejected')} type={mapping.type} rows={laterRejected} />
+      {waiting > 0 ? (
+        <Banner tone="todo" message={t('import.preview.waiting', {count: waiting})} />
+      ) : (
+        <Banner
+          tone={toAdd > 0 ? 'info' : 'warning'}
+          message={t(toAdd > 0 ? 'import.preview.unsaved' : 'import.preview.nothing')}
+        />
       )}
-      {mapping.type === 'environment' && <AidNote />}
+      {isRemembered && <EarlierAnswers preview={preview} onBack={goBack} />}
+      {[...groupBy(questions, ({field}) => field.key)].map(([key, ofField]) => (
+        <NameBoard
+          key={key}
+          questions={ofField}
+          onAnswer={(some, answer) => change(withAnswer(mapping, some, answer))}
+        />
+      ))}
+      <PreviewNotes preview={preview} onBack={goBack} />
+      <Slot
+        name="import.preview"
+        about={format.id}
+        preview={preview}
+        answers={answers ?? {}}
+        onAnswer={(more) => setAnswers({...answers, ...more})}
+        onChange={change}
+      />
+      {rows.length > 0 && <RowBoard title={t('import.preview.rows')} format={format} rows={rows} />}
+      {toAdd > 0 && laterRejected.length > 0 && (
+        <RowBoard title={t('import.preview.laterRejected')} format={format} rows={laterRejected} />
+      )}
+      {format.isJudged && <AidNote />}
     </LabScreen>
   );
 }

@@ -4,16 +4,17 @@ import {Card} from '../../controls/Card';
 import {useFeedback} from '../../controls/Feedback';
 import {OptionField} from '../../controls/OptionField';
 import {joinParts} from '../../utilities/Text';
+import {sampleText} from '../reader/Grid';
 import {MAX_LEADING_ROWS} from '../reader/Limits';
-import {mapSheet} from '../reader/Mapping';
-import {sampleText} from './ValueText';
+import {mapSheet} from '../reader/Proposal';
 
 /** The sheet and the heading row. Changing either proposes the columns afresh. */
 export function SourceBoard({sheets, mapping, onChange}) {
   const {t} = useTranslation();
   const {attempt} = useFeedback();
-  const {type, sheet, headingRow, table, place} = mapping;
-  const remap = (chosenSheet, chosenRow) => attempt(() => onChange({...mapSheet(chosenSheet, type, chosenRow), place}));
+  const {format, sheet, headingRow, table} = mapping;
+  const remap = (chosenSheet, chosenRow) =>
+    attempt(() => onChange({...mapping, wide: undefined, ...mapSheet(chosenSheet, format, chosenRow)}));
   const rowOptions = sheet.rows
     .slice(0, MAX_LEADING_ROWS)
     .map(({number, cells}) => ({value: number, label: t('import.row', {number}), detail: sampleText(cells)}));

@@ -1,23 +1,30 @@
+import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../controls/Banner';
 import {Button} from '../../controls/Button';
 import {useFeedback} from '../../controls/Feedback';
+import {ItemCard} from '../../controls/ItemCard';
 import {translateDefinition} from '../../locale/Locale';
-import {categoryOf} from '../../records/definitions/Definitions';
+import {categoryOf, typeOf} from '../../records/definitions/Definitions';
 import {LabScreen} from '../../shell/LabScreen';
 import {LinkCard} from '../../shell/LinkCard';
+import {ScreensContext, Slot} from '../../shell/Parts';
 import {useLab} from '../../store/LabContext';
+import {canImport, importTitleOf} from '../Importers';
 import {RowBoard} from './RowBoard';
 import {Totals} from './Totals';
 import {useUndo} from './Undo';
 
-export function SummaryStep({fileName, preview, batch, onDone}) {
+export function SummaryStep({fileName, preview, batch, inOrder, onDone, onOtherKind}) {
   const {t} = useTranslation();
   const lab = useLab();
   const {attempt} = useFeedback();
   const undo = useUndo();
   const {mapping, rows, rejected, entries} = preview;
-  const {icon, title} = categoryOf(mapping.type);
+  const {format, table} = mapping;
+  const {id: category, icon, title} = categoryOf(format.id);
+  const {firstSteps} = useContext(ScreensContext);
+  const next = inOrder && firstSteps.includes(format.id) && firstSteps[firstSteps.indexOf(format.id) + 1];
   return (
     <LabScreen
       title={t('import.summary.title')}
@@ -29,7 +36,14 @@ export function SummaryStep({fileName, preview, batch, onDone}) {
             label={t('import.undo.action')}
             onPress={async () => (await undo(batch)) && onDone()}
           />
-          <Button label={t('common.done')} onPress={onDone} />
+          {next ? (
+            <Button
+              label={t('import.summary.next', {type: importTitleOf(typeOf(next))})}
+              onPress={() => onDone(next)}
+            />
+          ) : (
+            <Button label={t('common.done')} onPress={() => onDone()} />
+          )}
         </>
       }>
       <Totals
@@ -43,8 +57,21 @@ export function SummaryStep({fileName, preview, batch, onDone}) {
         title={translateDefinition(title)}
         subtitle={t('import.summary.records', {count: entries.length})}
         to="Records"
-        params={{category: mapping.type}}
+        params={{category}}
       />
+      <Slot name="import.summary" about={format.id} preview={preview} />
+      {table.otherKinds
+        ?.filter(({id}) => canImport(id))
+        .map(({id, count}) => (
+          <ItemCard
+            key={id}
+            chevron
+            icon="file-import-outline"
+            title={importTitleOf(typeOf(id))}
+            subtitle={t('import.summary.otherKind', {count})}
+            onPress={() => attempt(() => onOtherKind(id))}
+          />
+        ))}
       {rejected.length > 0 && (
         <>
           <Banner
@@ -55,7 +82,7 @@ export function SummaryStep({fileName, preview, batch, onDone}) {
               onPress: () => attempt(() => lab.imports.shareRejected(preview, fileName)),
             }}
           />
-          <RowBoard title={t('import.summary.rejected')} type={mapping.type} rows={rejected} />
+          <RowBoard title={t('import.summary.rejected')} format={format} rows={rejected} />
         </>
       )}
     </LabScreen>

@@ -3,10 +3,11 @@ import {Board} from '../../controls/Board';
 import {useFeedback} from '../../controls/Feedback';
 import {ItemCard} from '../../controls/ItemCard';
 import {Text} from '../../controls/Text';
-import {seenAcross} from '../../environment/Judgement';
 import {formatInstant} from '../../locale/Formats';
 import {distinct} from '../../utilities/Lists';
 import {joinParts} from '../../utilities/Text';
+import {seenAcross} from '../Judgement';
+import {notesFor} from './Excursions';
 
 const EXCURSIONS_SHOWN = 10;
 
@@ -39,25 +40,32 @@ function ExcursionCard({entries, note, onPress}) {
 }
 
 /** Takes one corrective note for each excursion. More are listed as the first ones get theirs. */
-export function ExcursionBoard({excursions, notes, onChange}) {
+export function ExcursionBoard({preview, answers, onAnswer}) {
   const {t} = useTranslation();
   const {ask} = useFeedback();
+  const {excursions} = preview;
+  const notes = notesFor(preview, answers);
   const waiting = notes.flatMap((note, index) => (note ? [] : [index]));
   const shown = excursions.slice(0, (waiting[0] ?? 0) + EXCURSIONS_SHOWN);
 
   async function takeNote(indexes) {
     const typed = await ask({
-      title: t('import.fields.correctiveNote'),
+      title: t('import.excursions.action'),
       message: t('import.excursions.question', {count: indexes.length}),
       label: t('import.excursions.label'),
       confirmLabel: t('common.save'),
       initial: notes[indexes[0]],
     });
     if (typed) {
-      onChange(notes.map((note, index) => (indexes.includes(index) ? typed : note)));
+      onAnswer({
+        notes: {...answers.notes, ...Object.fromEntries(indexes.map((index) => [excursions[index].id, typed]))},
+      });
     }
   }
 
+  if (excursions.length === 0) {
+    return null;
+  }
   return (
     <Board
       title={t('import.excursions.title')}

@@ -5,26 +5,19 @@ import {Button} from '../../controls/Button';
 import {ButtonRow} from '../../controls/ButtonRow';
 import {Card} from '../../controls/Card';
 import {OptionField} from '../../controls/OptionField';
+import {withColumn} from '../../import/reader/Mapping';
 import {useGo} from '../../shell/Go';
-import {joinParts, sameNameKey} from '../../utilities/Text';
-import {withColumn} from '../reader/Mapping';
+import {useLabQuery} from '../../store/LabQuery';
+import {joinParts} from '../../utilities/Text';
+import {chosenPlace, needsPlace, placeObstacle, placesOf} from './Places';
 
-const chosenPlace = (places, {place = ''}) => places.find(({name}) => sameNameKey(name) === sameNameKey(place));
-
-/** What keeps a logger's readings from being judged, as `{key, params, parameter}`. */
-export function placeObstacle(places, mapping) {
-  const place = chosenPlace(places, mapping);
-  if (!place) {
-    return {key: 'import.refused.placeNeeded'};
-  }
-  const hasLimit = (parameter) => place.limits.some(({values}) => values.parameter === parameter);
-  const parameter = ['temperature', 'humidity'].find((key) => mapping.columns[key] && !hasLimit(key));
-  return parameter && {key: `import.problems.noLimit.${parameter}`, params: {place: place.name}, parameter};
-}
-
-export function PlaceBoard({places, mapping, onChange}) {
+export function PlaceBoard({mapping, onChange}) {
   const {t} = useTranslation();
   const go = useGo();
+  const places = useLabQuery((lab) => lab.read(placesOf)) ?? [];
+  if (!needsPlace(mapping)) {
+    return null;
+  }
   const obstacle = placeObstacle(places, mapping);
   const choose = (place) => onChange({...mapping, place});
   const addLimit = (location, parameter) =>

@@ -1,0 +1,89 @@
+import {allTypes} from '../records/definitions/Definitions';
+import {selectOperators} from '../records/operators/OperatorQueries';
+import {saveOperator} from '../records/operators/Operators';
+import {typesLinkingTo} from '../records/reading/LinkQueries';
+import {assess} from '../records/writing/Assess';
+import {readReason} from '../records/writing/RecordWriter';
+import {RuleError} from '../utilities/Errors';
+import {chunksOf, distinct} from '../utilities/Lists';
+import {operatorsAddedBy} from './Directories';
+import {rememberLayout} from './Layouts';
+import {basisOf, planImport} from './Preview';
+
+// Each import is an `import_batch` record, whose id marks the records that it added.
+
+const RECORDS_PER_STEP = 1000;
+
+/** The preview's accepted rows, planned again in the lab as it now is. They must all still be accepted. */
+async function planAgain(scope, {mapping, entries}, batchId) {
+  const rows = distinct(entries.map(({row}) => row)).map((row) => ({...row, reasons: [], records: undefined}));
+  const plan = await planImport(scope, mapping, rows, batchId);
+  if (plan.rejected.length > 0 || plan.entries.length !== entries.length) {
+    throw new RuleError('import.refused.recordedSince');
+  }
+  return plan;
+}
+
+/** The entries with what was typed in the preview, which the importer's `complete` gives as a Map. */
+async function completed(scope, preview, entries, answers) {
+  const {type, complete} = preview.mapping.format;
+  const additions = complete?.(preview, answers) ?? new Map();
+  const positions = preview.entries.flatMap((entry, index) => (additions.has(entry) ? index : []));
+  const inputs = positions.map((index) => ({...entries[index].input, ...additions.get(preview.entries[index])}));
+  const checks = inputs.length > 0 ? await assess(scope, type, inputs) : [];
+  const fresh = new Map(positions.map((position, index) => [position, checks[index]]));
+  return entries.map((entry, index) => fresh.get(index) ?? entry);
+}
+
+export async function commitImport(scope, preview, {fileName, onProgress, ...answers}) {
+  const {mapping, rows, rejected} = preview;
+  const {type} = mapping.format;
+  const isCurrent = preview.created.length === 0 && preview.basis === (await basisOf(scope));
+  const batch = await scope.add('import_batch', {
+    fileName,
+    importType: type.id,
+    added: rows.length - rejected.length,
+    rejected: rejected.length,
+  });
+  const plan = isCurrent ? preview : await planAgain(scope, preview, batch.id);
+  const steps = chunksOf(await completed(scope, preview, plan.entries, answers), RECORDS_PER_STEP);
+  for (const [index, step] of steps.entries()) {
+    await scope.addAssessed(type.id, step, {batchId: batch.id});
+    onProgress?.((index + 1) / steps.length);
+  }
+  await rememberLayout(scope, mapping);
+  const operators = plan.created.filter(({field}) => field.type === 'operator').map(({value}) => value);
+  return operators.length > 0 ? scope.amend(batch.id, {operators: operators.join(' ')}) : batch;
+}
+
+async function unused(scope, things) {
+  const left = [];
+  for (const {id, seq = 0} of things) {
+    if ((await typesLinkingTo(scope, [{id, seq}])).length === 0) {
+      left.push(id);
+    }
+  }
+  return left;
+}
+
+const removeRecords = (scope, records, reason) =>
+  scope.removeMany(
+    records.map(({id}) => id),
+    reason,
+  );
+
+/** What the import created for its names goes too, unless something else has come to use it. */
+export async function undoImport(scope, {type, remove = removeRecords}, batchId, typedReason) {
+  const reason = readReason(typedReason);
+  const batch = await scope.records.get(batchId);
+  const added = (of) => scope.records.find({of, batchId, withoutLinks: true});
+  await remove(scope, await added(type.id), reason, batch);
+
+  const registers = allTypes.filter(({register}) => register).map(({id}) => id);
+  await scope.removeMany(await unused(scope, await added(registers)), reason);
+  const isTheirs = ({id}) => operatorsAddedBy([batch]).includes(id) && id !== scope.operatorId;
+  for (const id of await unused(scope, (await selectOperators(scope)).filter(isTheirs))) {
+    await saveOperator(scope, {id, active: false});
+  }
+  await scope.amend(batchId, {undoReason: reason});
+}

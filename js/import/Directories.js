@@ -1,0 +1,111 @@
+import {formatDay} from '../locale/Formats';
+import {t, translateDefinition} from '../locale/Locale';
+import {typeOf, typesOf} from '../records/definitions/Definitions';
+import {nameOf, summaryOf, targetNameOf} from '../records/definitions/Describe';
+import {selectOperators} from '../records/operators/OperatorQueries';
+import {operatorNamed, roleOf, saveOperator} from '../records/operators/Operators';
+import {assess} from '../records/writing/Assess';
+import {distinct, groupBy} from '../utilities/Lists';
+import {joinParts, sameNameKey} from '../utilities/Text';
+
+export const nameKey = (name) => sameNameKey(name).replace(/\s+/g, ' ');
+
+/**
+ * What the names in a column can stand for. Each item is `{value, label, detail, values, codes, names}`, and a code
+ * outranks a name. `more` has `unknown(name, narrow)`, the sentence for a name that is not there, and where a name is
+ * enough to make one, `create(scope, wanted, batchId)`.
+ */
+export function directoryOf(items, more) {
+  const indexBy = (listOf) =>
+    groupBy(
+      items.flatMap((item) => distinct(listOf(item).filter(Boolean).map(nameKey)).map((key) => ({key, item}))),
+      ({key}) => key,
+    );
+  const indexes = [indexBy(({codes = []}) => codes), indexBy(({label, names = []}) => [label, ...names])];
+  const fitting = (some, narrow = {}) =>
+    some.filter(({values}) => Object.keys(narrow).every((key) => values[key] === narrow[key]));
+  return {
+    ...more,
+    all: (narrow) => fitting(items, narrow),
+    named: (name, narrow) =>
+      indexes
+        .map((index) =>
+          fitting(
+            (index.get(nameKey(name)) ?? []).map(({item}) => item),
+            narrow,
+          ),
+        )
+        .find((found) => found.length > 0) ?? [],
+  };
+}
+
+/** The operators that these imports added. */
+export const operatorsAddedBy = (batches) => batches.flatMap(({values}) => values.operators?.split(' ') ?? []);
+
+// Operators are never deleted. Those of an undone import are inactive, and come back if a file names them again.
+async function operatorDirectory(scope) {
+  const operators = await selectOperators(scope);
+  const undone = operatorsAddedBy(await scope.records.find({of: 'import_batch', state: 'undone', withoutLinks: true}));
+  const items = operators
+    .filter(({id, active}) => active || !undone.includes(id))
+    .map((operator) => ({value: operator.id, label: operator.name, detail: roleOf(operator)}));
+  return directoryOf(items, {
+    noun: t('import.names.operator'),
+    unknown: (name) => t('import.problems.noOperator', {name}),
+    async create(writing, wanted) {
+      const ids = [];
+      for (const {name, values} of wanted) {
+        ids.push(
+          (await saveOperator(writing, {...values, id: operatorNamed(operators, name)?.id, name, active: true})).id,
+        );
+      }
+      return ids;
+    },
+  });
+}
+
+async function recordDirectory({records}, field) {
+  const type = typeOf(field.to);
+  const isText = (key) => type.fieldsByKey[key]?.type === 'text';
+  const codeKey = type.unique?.length === 1 ? type.unique.find(isText) : undefined;
+  const needed = type.inputFields.filter((one) => one.required && one.default === undefined);
+  const nameField = type.name.includes('title') ? 'title' : type.name.find(isText);
+  const isNameEnough = type.register && typesOf(field.to).length === 1 && needed.every(({key}) => key === nameField);
+
+  const items = (await records.link(await records.find({of: field.to, withoutLinks: true, oldestFirst: true}))).map(
+    (record) => {
+      const {id, values, day} = record;
+      const [label, code] = [targetNameOf(field, record), values[codeKey]];
+      const names = type.name.filter(isText).map((key) => values[key]);
+      return {
+        value: id,
+        label,
+        detail: joinParts(summaryOf(record), !type.register && formatDay(day)),
+        values,
+        codes: [code, code && `${values[nameField]} (${code})`],
+        names: [nameOf(record), ...names],
+      };
+    },
+  );
+
+  async function create(writing, wanted, batchId) {
+    const inputs = wanted.map(({name, values}) => ({...values, [nameField]: name}));
+    const added = await writing.addAssessed(type.id, await assess(writing, type, inputs), {batchId});
+    return added.map(({id}) => id);
+  }
+  const code = codeKey !== nameField && codeKey && translateDefinition(type.fieldsByKey[codeKey].label).toLowerCase();
+  const noun = translateDefinition(type.noun).replace(/^.(?=[a-z])/, (initial) => initial.toLowerCase());
+  return directoryOf(items, {
+    noun,
+    unknown: (name) => t(`import.problems.${code ? 'noCode' : 'noName'}`, {noun, code, name}),
+    create: nameField && isNameEnough ? create : undefined,
+    formFor: (name, narrow) => [
+      field.to,
+      {...narrow, ...(nameField && {[(/\d/.test(name) && codeKey) || nameField]: name})},
+    ],
+  });
+}
+
+/** The directory of a link or operator field. */
+export const directoryFor = (scope, field) =>
+  field.type === 'operator' ? operatorDirectory(scope) : recordDirectory(scope, field);

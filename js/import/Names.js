@@ -1,0 +1,97 @@
+import {t} from '../locale/Locale';
+import {groupBy} from '../utilities/Lists';
+import {nameKey} from './Directories';
+import {shortened} from './reader/Grid';
+import {reasonAbout} from './reader/Rows';
+
+// A name that stands for nothing, or for several things, is a question. `mapping.matches` holds the answers by the
+// question's id: one of the directory's values, or one of these.
+
+export const CREATE = 'create';
+export const SKIP = 'skip';
+export const LEAVE_BLANK = 'blank';
+
+const LONGEST_NEW_NAME = 100;
+
+export const withAnswer = (mapping, questions, answer) => ({
+  ...mapping,
+  matches: {...mapping.matches, ...Object.fromEntries(questions.map(({id}) => [id, answer]))},
+});
+
+/** The names in a cell that may hold several. A comma parts them only where the whole is not itself a name. */
+export const namesIn = (text, directory, narrow) =>
+  [/[;|\n]/, /,/]
+    .reduce(
+      (names, mark) => names.flatMap((name) => (directory.named(name, narrow).length > 0 ? name : name.split(mark))),
+      [text],
+    )
+    .map((name) => name.trim())
+    .filter(Boolean);
+
+function questionAbout(mapping, id, {field, name, directory, narrow}, row) {
+  const candidates = directory.named(name, narrow);
+  const question = {id, field, name, directory, narrow, candidates, rows: new Set()};
+  if (candidates.length === 1) {
+    return {...question, value: candidates[0].value};
+  }
+  const canCreate = Boolean(directory.create) && candidates.length === 0 && name.length <= LONGEST_NEW_NAME;
+  if (canCreate && field.creates) {
+    return {...question, answer: CREATE, values: field.creates(row.values)};
+  }
+  const given = mapping.matches?.[id];
+  const match = given && directory.all(narrow).find(({value}) => value === given);
+  const choices = [canCreate && CREATE, !field.required && !field.neverBlank && !row.name && LEAVE_BLANK, SKIP].filter(
+    Boolean,
+  );
+  const answer = match || choices.includes(given) ? given : undefined;
+  return {...question, isAsked: true, choices, answer, match, value: match?.value, values: narrow};
+}
+
+function causeOf({field, name, directory, narrow, candidates}) {
+  const short = shortened(name);
+  return candidates.length > 0
+    ? t('import.problems.ambiguous', {name: short, count: candidates.length})
+    : (field.unknown ?? directory.unknown)(short, narrow);
+}
+
+/** Settles each name once, for all the rows that hold it. */
+export function createNames(mapping) {
+  const questions = new Map();
+  return {
+    /** Gives the name's question, whose `value` is known after `create`. A row that must wait for it is rejected. */
+    settle(row, wanted) {
+      const {field, name, narrow} = wanted;
+      const id = [field.key, ...Object.values(narrow ?? {}), nameKey(name)].join('|');
+      if (!questions.has(id)) {
+        questions.set(id, questionAbout(mapping, id, wanted, row));
+      }
+      const question = questions.get(id);
+      question.rows.add(row);
+      if (question.isAsked && (question.answer ?? SKIP) === SKIP) {
+        question.reason ??= reasonAbout(mapping, row, field, causeOf(question));
+        row.reasons.push(question.reason);
+        row.isWaiting ||= !question.answer;
+      }
+      return question;
+    },
+
+    /** Makes what is to be created, once for each name, unless all of its rows are rejected. */
+    async create(scope, batchId) {
+      const isNeeded = ({answer, rows}) => answer === CREATE && [...rows].some(({reasons}) => reasons.length === 0);
+      const created = [];
+      for (const [directory, wanted] of groupBy([...questions.values()].filter(isNeeded), (one) => one.directory)) {
+        const byName = [...groupBy(wanted, ({name}) => nameKey(name)).values()];
+        const ids = await directory.create(
+          scope,
+          byName.map(([first]) => first),
+          batchId,
+        );
+        byName.forEach((alike, index) => alike.forEach((question) => (question.value = ids[index])));
+        created.push(...byName.map(([first]) => first));
+      }
+      return created;
+    },
+
+    asked: () => [...questions.values()].filter(({isAsked}) => isAsked),
+  };
+}
