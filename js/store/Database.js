@@ -25,7 +25,10 @@ export async function inTransaction(sql, work) {
     return result;
   } catch (error) {
     // After a full disk SQLite has already rolled back, and says so with an error of its own.
-    await sql('ROLLBACK').catch(() => {});
+    // A rollback that itself fails would leave refused changes in view, so it gets a second try.
+    await sql('ROLLBACK')
+      .catch(() => sql('ROLLBACK'))
+      .catch(() => {});
     throw error;
   }
 }

@@ -25,6 +25,16 @@ describe('a forgotten PIN', () => {
     expect(asked).toEqual(['witness']);
   });
 
+  test('is cleared on a phone left idle by a colleague, and not in that colleague’s name', async () => {
+    const {lab, jun} = await labWithPins();
+    lab.device.clock.advance(15 * MINUTE);
+    await lab.pins.beginWaitAlone(jun.id, 'Alone at night');
+    lab.device.clock.advance(30 * MINUTE);
+    await lab.pins.clear(jun.id, 'Alone at night');
+    expect((await lab.history.page()).entries[0]).toMatchObject({action: 'pin_cleared_alone', operatorName: 'Jun Tan'});
+    await expect(addSample(lab, 'test_menu')).rejects.toMatchObject(NEEDED);
+  });
+
   test('needs no witness when no other active operator has one, and the waiting work then goes on', async () => {
     const {lab, id, maya, jun} = await labWithPins();
     answer(lab, [maya, MAYAS]);

@@ -82,13 +82,13 @@ export function behindPins({device, store, session}, scopes) {
     withPins((requirePin) =>
       scopes.write((scope) => {
         const operatorId = currentId();
-        if (!options.quiet && forForgetful !== operatorId) {
+        if (!options.quiet && !forForgetful) {
           if (!isPresent(operatorId)) {
             requirePin(operatorId, 'idle');
           }
           scope.onCommit(() => see(operatorId));
         }
-        return work(Object.assign(scope, {requirePin, viewerOfResult: viewer(), labBefore: store.getState()}));
+        return work(Object.assign(scope, {requirePin, holdersView: viewer(), labBefore: store.getState()}));
       }, options),
     );
 

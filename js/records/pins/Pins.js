@@ -31,9 +31,11 @@ function createClearing(lab) {
         if (!hasPin(lab.store.getState(), operatorId)) {
           throw new RuleError('pins.refused.none');
         }
-        return work(scope, operatorId, values.reason);
+        // A phone that was left idle in someone's name is not in their hands.
+        const holderId = scope.holdersView.operatorId ?? operatorId;
+        return work({...scope, holderId, operatorId: holderId}, operatorId, values.reason);
       },
-      {forForgetful: operatorId},
+      {forForgetful: true},
     );
 
   return {

@@ -13,7 +13,7 @@ function stillShown({store, device}) {
 export const viewerOf = (lab, operatorId) => ({operatorId, shownIds: stillShown(lab).flatMap(({ids}) => ids)});
 
 const coveredAmong = async (scope, records) =>
-  (await cover({...scope, viewer: scope.viewer ?? scope.viewerOfResult}, records)).filter((record) => record.withheld);
+  (await cover({...scope, viewer: scope.viewer ?? scope.holdersView}, records)).filter((record) => record.withheld);
 
 async function requireShown(scope, record) {
   if ((await coveredAmong(scope, [record])).length > 0) {
