@@ -25,7 +25,15 @@ async function openAmong({sql, viewer}, ids) {
 
 const mayBeCovered = (scope, {type}) => (scope.readOnly || scope.viewer) && typeOf(type).private;
 
-const withheld = (row) => ({...row, values: {}, subject: null, operatorId: null, deleteReason: null, withheld: true});
+const withheld = (row) => ({
+  ...row,
+  values: {},
+  subject: null,
+  operatorId: null,
+  deleteReason: null,
+  corrected: null,
+  withheld: true,
+});
 
 /** These rows, with only the kind and date left of those that the scope may not read. */
 export async function cover(scope, rows) {
