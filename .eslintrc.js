@@ -17,7 +17,7 @@ const LAYERS = [
   ],
   ['import'],
   ['form', 'shell'],
-  ['records', 'schedules', 'store'],
+  ['records', 'schedules', 'signOffs', 'store'],
   ['controls', 'charts'],
   ['theme', 'locale', 'utilities'],
 ];

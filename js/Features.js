@@ -18,6 +18,7 @@ import {reportsFeature} from './reports/Feature';
 import {safetyFeature} from './safety/Feature';
 import {schedulesFeature} from './schedules/Feature';
 import {selfcheckFeature} from './selfcheck/Feature';
+import {signOffsFeature} from './signOffs/Feature';
 import {verticalAuditFeature} from './verticalAudit/Feature';
 
 /** What plugs into the lab. Schedules come last, so that they see what the other features' rules have done. */
@@ -41,6 +42,7 @@ export const features = [
   exclusionsFeature,
   verticalAuditFeature,
   selfcheckFeature,
+  signOffsFeature,
   schedulesFeature,
 ];
 

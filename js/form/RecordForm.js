@@ -8,6 +8,7 @@ import {useFeedback} from '../controls/Feedback';
 import {Field} from '../controls/Field';
 import {errorText, translateDefinition} from '../locale/Locale';
 import {typeOf, typesOf} from '../records/definitions/Definitions';
+import {isSignedOff} from '../records/definitions/SignOff';
 import {holds} from '../records/definitions/Values';
 import {answerTicket} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
@@ -19,6 +20,7 @@ import {changesBetween, useDraftKeeper} from './DraftKeeper';
 import {useEditQuestion} from './EditQuestion';
 import {FormFields} from './FormFields';
 import {useLookAlikeQuestion} from './LookAlike';
+import {SigningNotice} from './SignOffParts';
 import {submitWith} from './Submit';
 
 function KindChoice({kinds, form, value}) {
@@ -99,13 +101,14 @@ function FormPage({form, values, submitting, submitSucceeded, submitError, saved
   }
 
   const refusal = preview?.problems.record;
+  const isSigning = preview && isSignedOff(preview.record);
   const alert = refusal ? errorText(refusal) : submitError;
   return (
     <LabScreen
       title={translateDefinition(type.noun)}
       subtitle={t(id ? 'form.editing' : 'form.adding')}
       scrollRef={scrollRef}
-      top={alert && <Banner tone="problem" message={alert} />}
+      top={alert ? <Banner tone="problem" message={alert} /> : isSigning && <SigningNotice record={preview.record} />}
       footer={<Button label={t('common.save')} disabled={!preview} onPress={save} />}>
       {kinds.length > 1 && <KindChoice kinds={kinds} form={form} value={type.id} />}
       {preview && (

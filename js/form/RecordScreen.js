@@ -6,6 +6,7 @@ import {Loading} from '../controls/Loading';
 import {formatDay} from '../locale/Formats';
 import {typeOf} from '../records/definitions/Definitions';
 import {contradictionText, nameOf, nounOf, textOf} from '../records/definitions/Describe';
+import {wasEverSignedOff} from '../records/definitions/SignOff';
 import {isException} from '../records/definitions/Values';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
@@ -16,6 +17,7 @@ import {RecordButtons} from './RecordActions';
 import {RecordAttachments} from './RecordAttachments';
 import {RecordFacts} from './RecordFacts';
 import {RecordHistory} from './RecordHistory';
+import {SignOffButtons} from './SignOffParts';
 import {RecordTables} from './table/TableView';
 
 function RecordBody({record}) {
@@ -63,11 +65,12 @@ export function RecordScreen({route}) {
       </LabScreen>
     );
   }
+  const Buttons = wasEverSignedOff(record) ? SignOffButtons : RecordButtons;
   return (
     <LabScreen
       title={nameOf(record)}
       subtitle={nameOf(record) === nounOf(record) ? formatDay(record.day) : nounOf(record)}
-      footer={!readOnly && !record.deletedAt && !record.withheld && <RecordButtons record={record} />}>
+      footer={!readOnly && !record.deletedAt && !record.withheld && <Buttons record={record} />}>
       {record.withheld ? <Cover onShow={(privacy) => privacy.show(id)} /> : <RecordBody record={record} />}
     </LabScreen>
   );

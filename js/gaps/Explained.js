@@ -1,24 +1,53 @@
-import {addDays, startOfMonth} from '../utilities/Dates';
+import {isSignedOff} from '../records/definitions/SignOff';
+import {bothSidesOf} from '../records/writing/Changes';
+import {changesSinceSigning, REVIEWS, typesCoveredBy} from '../signOffs/Coverage';
+import {addDays, dayOf, startOfMonth} from '../utilities/Dates';
 import {groupBy} from '../utilities/Lists';
 
 const DAYS_COVERED = 31;
 
+const LOGGED_AS = {environment: 'environment', maintenance: 'maintenance.performed', qc: 'iqc.quantitative'};
+
+const deviceOf = ({values, links}) => values.device ?? links.series?.values.device;
+
+const isAbout = (entry, {device, source}) =>
+  (!device || (deviceOf(entry) ?? device) === device) && (!source || Object.values(entry.values).includes(source));
+
+/** A Map from each month to its standing reviews, each with the entries changed since, by day. */
+async function readReviews(scope, from) {
+  const reviews = (await scope.records.find({of: REVIEWS, period: {from}, withoutLinks: true})).filter(isSignedOff);
+  const changed = reviews.filter(({values}) => values.changedOn);
+  const changes = await changesSinceSigning(scope, changed, {seenOnly: true});
+  const summaries = reviews.map((review) => ({
+    month: review.values.month,
+    device: review.values.device,
+    types: typesCoveredBy(review),
+    signedOn: review.values.signedAt ? dayOf(review.values.signedAt) : review.createdDay,
+    changedOn: groupBy(bothSidesOf(changes.get(review.id) ?? []), ({day}) => day),
+  }));
+  return groupBy(summaries, ({month}) => month);
+}
+
 /** What can close a gap in the past: a nonconformity, or that month's review, signed once the gap was there. */
-export async function readExplanations({records}, {from}) {
-  const since = (of) => records.find({of, period: {from}, withoutLinks: true});
-  const raised = groupBy(await since('nonconformity'), (record) => record.values.sourceRecord);
-  const reviews = groupBy(await since(['audit.record_review', 'iqc.review']), (record) => record.values.month);
+export async function readExplanations(scope, {from}) {
+  const nonconformities = await scope.records.find({of: 'nonconformity', period: {from}, withoutLinks: true});
+  const raised = groupBy(nonconformities, (record) => record.values.sourceRecord);
+  const reviews = await readReviews(scope, from);
 
   return {
     /** A nonconformity on a limit or a series covers the month up to its own date. */
     isRaised: (id, day) =>
       raised.get(id)?.some((record) => !day || (day <= record.day && record.day < addDays(day, DAYS_COVERED))),
     isRaisedSince: (id, day) => raised.get(id)?.some((record) => day <= record.day),
-    /** `log` is `environment`, `maintenance` or `qc`. */
-    isReviewed: ({log, day, device}) =>
+
+    /** `log` is `environment`, `maintenance` or `qc`. `source` narrows the thing to one limit, series or plan. */
+    isReviewed: ({log, day, ...thing}) =>
       (reviews.get(startOfMonth(day)) ?? []).some(
-        ({createdDay, values}) =>
-          createdDay > day && (values.log ?? 'qc') === log && (!values.device || values.device === device),
+        ({signedOn, types, device, changedOn}) =>
+          signedOn > day &&
+          types.includes(LOGGED_AS[log]) &&
+          (!device || device === thing.device) &&
+          !changedOn.get(day)?.some((entry) => isAbout(entry, thing)),
       ),
   };
 }

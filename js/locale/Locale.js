@@ -31,6 +31,7 @@ import selfcheckText from './en/selfcheck.json';
 import settingsText from './en/settings.json';
 import shellText from './en/shell.json';
 import shiftsText from './en/shifts.json';
+import signOffsText from './en/signOffs.json';
 import tableText from './en/table.json';
 import verticalAuditText from './en/verticalAudit.json';
 import workbenchText from './en/workbench.json';
@@ -77,6 +78,7 @@ i18n.init({
         shell: shellText,
         shifts: shiftsText,
         table: tableText,
+        signOffs: signOffsText,
         verticalAudit: verticalAuditText,
         workbench: workbenchText,
       },

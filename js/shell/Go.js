@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useContext, useMemo} from 'react';
+import {isSignedOff} from '../records/definitions/SignOff';
 import {useReadOnly} from '../store/LabContext';
 import {ScreensContext} from './Parts';
 
@@ -29,7 +30,8 @@ export function useGo() {
       to,
       back: () => navigation.isFocused() && navigation.goBack(),
       open: (record) => to(opens[record.type] ?? 'Record', {id: record.editionId ?? record.id}),
-      edit: (record, prefill) => to('RecordForm', {type: record.type, id: record.id, prefill}),
+      edit: (record, prefill) =>
+        to(isSignedOff(record) ? 'FollowUp' : 'RecordForm', {type: record.type, id: record.id, prefill}),
 
       /** Opens a new record's form. `onSaved(record)` is called once the form has closed. */
       add(type, prefill, onSaved) {

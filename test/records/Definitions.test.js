@@ -27,10 +27,20 @@ const unknown = (names, known) => names.filter((name) => !known.includes(name));
 const repeated = (names) => names.filter((name, index) => names.indexOf(name) !== index);
 const clausesOf = (type) => [...(type.clauseRefs ?? []), ...Object.values(type.filing?.clauses ?? {}).flat()];
 const choicesOf = (field) => (field.type === 'bool' ? [true, false] : field.options);
-const conditionsOf = ({evidenceWhen, passWhen, contradictions = [], inactiveWhen, states = [], fieldTemplate}) =>
+const conditionsOf = ({
+  signOff,
+  evidenceWhen,
+  passWhen,
+  contradictions = [],
+  inactiveWhen,
+  states = [],
+  fieldTemplate,
+}) =>
   [
     evidenceWhen,
     inactiveWhen,
+    signOff?.when,
+    ...pluck(signOff?.covers ?? [], 'when'),
     passWhen,
     ...pluck([...states, ...contradictions], 'when'),
     ...pluck(fieldTemplate, 'appliesWhen'),

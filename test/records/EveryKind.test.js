@@ -1,10 +1,11 @@
 import {typesOf} from '../../js/records/definitions/Definitions';
+import {isSignedOff} from '../../js/records/definitions/SignOff';
 import {sampleInput} from '../support/Samples';
 import {openTestLab, problemsOf, tileCount} from '../support/TestLab';
 
 const PERFORMED = {performedOn: '2026-03-05'};
 const GIVEN = {'audit.internal': PERFORMED, 'audit.external': PERFORMED};
-const FINAL = ['equipment_event.retirement'];
+const FINAL = ['equipment_event.retirement', 'audit.internal', 'audit.external', 'audit.record_review', 'iqc.review'];
 
 async function idsUnder(lab, clause) {
   const sources = await lab.inspector.evidence.sources([clause]);
@@ -29,8 +30,12 @@ describe.each(typesOf('any').map((type) => [type.id, type]))('%s', (id, type) =>
       expect(await idsUnder(lab, clause)).toContain(record.id);
     }
 
+    if (isSignedOff(record)) {
+      await lab.signOffs.withdraw(record.id, 'To add a note');
+    }
+    const {values} = await lab.records.get(record.id);
     await lab.records.update(record.id, {note: 'Checked again'});
-    expect((await lab.records.get(record.id)).values).toMatchObject({...record.values, note: 'Checked again'});
+    expect((await lab.records.get(record.id)).values).toMatchObject({...values, note: 'Checked again'});
   });
 
   test('is refused without each of its required fields', async () => {

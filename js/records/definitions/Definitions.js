@@ -1,4 +1,5 @@
 import {categoryDefinitions, supportingDefinitions} from './Categories';
+import {signOffPartsOf} from './SignOffFields';
 
 const NOTE = {key: 'note', label: 'Note', type: 'text', multiline: true, more: true};
 const SIGNER = {key: 'operatorId', label: 'Signed by', type: 'operator', more: true};
@@ -18,10 +19,12 @@ function defineType({kinds, ...category}, kind) {
   const shared = category.fieldTemplate ?? [];
   const own = kind?.fieldTemplate ?? [];
   const merged = {...category, ...kind};
+  const signing = signOffPartsOf(merged);
   const fields = withExceptionReason(merged, [
     ...shared.filter((field) => !field.last),
     ...own,
     ...shared.filter((field) => field.last),
+    ...signing.fields,
     NOTE,
   ]);
   const occurredAt = {
@@ -35,8 +38,9 @@ function defineType({kinds, ...category}, kind) {
   return {
     name: [],
     summary: [],
-    states: [],
     ...merged,
+    signOff: signing.signOff,
+    states: [...signing.states, ...(merged.states ?? [])],
     id: kinds ? `${category.id}.${kind.id}` : category.id,
     category: category.id,
     kind: kind?.id,

@@ -34,7 +34,11 @@ const plainChanges = ({entity, diff}) =>
     ),
   );
 
-function recordChanges({row: {diff, at}, before, after}) {
+function recordChanges({row: {action, diff, at}, before, after}) {
+  // Its values only repeat who, when and why.
+  if (action === 'withdraw') {
+    return [];
+  }
   const sides = [before, after];
   const changes = changedFields(typeOf(after.type).allFields, diff).flatMap((field) =>
     field.type === 'table'

@@ -1,5 +1,6 @@
 import {distinct, groupBy} from '../../utilities/Lists';
 import {typeOf} from '../definitions/Definitions';
+import {isSigning, signerKeyOf} from '../definitions/SignOff';
 import {valueOf} from '../definitions/Values';
 import {selectAudit} from './AuditQueries';
 
@@ -39,7 +40,8 @@ export async function findFormerNames(scope, renames, records) {
   const rows = await selectAudit(scope, {entityId: distinct(affected.map(({id}) => id))});
   const rowsOf = groupBy(rows, (row) => row.entityId);
   for (const record of affected) {
-    const signs = (key) => (row) => row.action === 'create' || row.diff[key];
+    const signs = (key) => (row) =>
+      row.diff[key] || (key === signerKeyOf(record) ? isSigning(row) : row.action === 'create');
     setFormerNames(renames, record, (key) => rowsOf.get(record.id)?.find(signs(key))?.seq);
   }
 }

@@ -3,6 +3,7 @@ import {distinct, groupBy} from '../../utilities/Lists';
 import {storeAttachments} from '../attachments/Attachments';
 import {typeOf} from '../definitions/Definitions';
 import {readFields} from '../definitions/FieldReaders';
+import {signerOf} from '../definitions/SignOff';
 import {inputOf} from '../definitions/Values';
 import {removeDrafts} from '../Drafts';
 import {writeAudit} from '../history/AuditQueries';
@@ -103,7 +104,8 @@ export function createRecordWriter(scope) {
     };
     if (Object.keys(diff).length > 0) {
       await updateRecord(scope, before, after);
-      await writeAudit(scope, {entity: after.type, entityId: after.id, action, diff, reason});
+      const signerId = diff.signedAt?.[1] && signerOf(after);
+      await writeAudit(scope, {entity: after.type, entityId: after.id, action, signerId, diff, reason});
       await announce([{before, after, diff}]);
     }
     return after;

@@ -1,0 +1,137 @@
+import {allTypes, typesOf} from '../records/definitions/Definitions';
+import {isSignedOff, isSigning, signedAtOf, signOffOf} from '../records/definitions/SignOff';
+import {holds, valueAt} from '../records/definitions/Values';
+import {selectAudit} from '../records/history/AuditQueries';
+import {describeEntries} from '../records/history/Entries';
+import {versionsOf} from '../records/history/Versions';
+import {selectByIds} from '../records/reading/RecordQueries';
+import {bothSidesOf} from '../records/writing/Changes';
+import {createRecordWriter} from '../records/writing/RecordWriter';
+import {LIST} from '../store/Sql';
+import {addMonths, dayOf, earliest, instantBoundsOf, latest, monthOf, startOfMonth} from '../utilities/Dates';
+import {distinct, groupBy} from '../utilities/Lists';
+
+// A review is a sign-off that `covers` the entries of its `month`. The first change to one of them is noted on the
+// review. What the changes were is read from the audit log, and only for a review that has that note.
+
+const MOST_DESCRIBED = 200;
+
+const reviewTypes = allTypes.filter(({signOff}) => signOff?.covers.length > 0);
+
+const typesIn = (covers) => distinct(typesOf(covers.map(({of}) => of)).map(({id}) => id));
+
+export const REVIEWS = reviewTypes.map(({id}) => id);
+
+export const COVERED_TYPES = typesIn(reviewTypes.flatMap(({signOff}) => signOff.covers));
+
+const coversOf = (review) => signOffOf(review).covers.filter(({when}) => !when || holds(when, review));
+
+export const typesCoveredBy = (review) => typesIn(coversOf(review));
+
+/** Gives `(linkedEntry) => boolean`. A review that leaves a `match` field blank covers every such thing. */
+function coverageOf(review) {
+  const covers = coversOf(review);
+  const agrees = (entry, [key, path]) => !review.values[key] || review.values[key] === valueAt(entry, path);
+  return (entry) =>
+    startOfMonth(entry.day) === review.values.month &&
+    covers.some(
+      ({of, match = {}}) =>
+        (of === entry.type || of === entry.category) && Object.entries(match).every((pair) => agrees(entry, pair)),
+    );
+}
+
+/** A review that was signed within its own month waits for the month's end to take in the rest of it. */
+async function noteChanged({amend, today}, review, entries, day = today) {
+  const {month, changedOn = day, dueAgainOn} = review.values;
+  const wasSeen = entries.some(({occurredAt}) => occurredAt <= signedAtOf(review));
+  const due = earliest(dueAgainOn, wasSeen ? today : latest(today, addMonths(month, 1)));
+  if (entries.length > 0 && due !== dueAgainOn) {
+    await amend(review.id, {changedOn, dueAgainOn: due});
+  }
+}
+
+/** After a write. For today's entry it looks only at this month's reviews. */
+export async function noteChanges(scope, changes) {
+  const entries = bothSidesOf(changes);
+  const months = distinct(entries.map(({day}) => startOfMonth(day)));
+  const reviews = await scope.records.find({
+    of: REVIEWS,
+    period: {from: earliest(...months)},
+    where: months.length === 1 ? {month: months[0]} : {},
+    withoutLinks: true,
+  });
+  for (const review of reviews.filter(isSignedOff)) {
+    await noteChanged(scope, review, entries.filter(coverageOf(review)));
+  }
+}
+
+/** Entries that may have been added to a month after one record, or changed in it after one audit row. */
+async function selectTouched(scope, {types, month, recordSeq, auditSeq, until}) {
+  const {from, to} = monthOf(month);
+  const [start, end] = instantBoundsOf({from, to});
+  const rows = await scope.sql(
+    `SELECT id FROM record INDEXED BY record_by_time
+      WHERE type IN ${LIST} AND deleted_at IS NULL AND occurred_at BETWEEN ? AND ? AND seq > ?
+    UNION SELECT id FROM audit INDEXED BY audit_changes CROSS JOIN record ON id = entity_id
+      WHERE coalesce(diff, reason) IS NOT NULL AND entity IN ${LIST} AND audit.seq > ?
+        AND (day BETWEEN ? AND ? OR diff -> '$.occurredAt' IS NOT NULL)`,
+    [JSON.stringify(types), start, earliest(end, until), recordSeq, JSON.stringify(types), auditSeq, from, to],
+  );
+  return selectByIds(
+    scope,
+    rows.map(({id}) => id),
+  );
+}
+
+/**
+ * A Map from each review's id to the changes since it was signed, as `[{row, before, after}]`, newest first. With
+ * `seenOnly`, entries that happened after the signing may be left out.
+ */
+export async function changesSinceSigning(scope, reviews, {seenOnly} = {}) {
+  const rowsOf = async (records) =>
+    groupBy(await selectAudit(scope, {entityId: records.map(({id}) => id)}), (row) => row.entityId);
+  const ownRows = await rowsOf(reviews);
+  const signingOf = ({id}) => ownRows.get(id).find(isSigning).seq;
+  const changes = new Map();
+  for (const [month, ofMonth] of groupBy(reviews, ({values}) => values.month)) {
+    const entries = await selectTouched(scope, {
+      types: distinct(ofMonth.flatMap(typesCoveredBy)),
+      month,
+      recordSeq: Math.min(...ofMonth.map(({seq}) => seq)),
+      auditSeq: Math.min(...ofMonth.map(signingOf)),
+      until: seenOnly && latest(...ofMonth.map(signedAtOf)),
+    });
+    const rows = await rowsOf(entries);
+    const versions = entries.flatMap((entry) => versionsOf(entry, rows.get(entry.id)));
+    versions.sort((one, other) => other.row.seq - one.row.seq);
+    await scope.records.link(bothSidesOf(versions));
+    for (const review of ofMonth) {
+      const [covers, signing] = [coverageOf(review), signingOf(review)];
+      changes.set(
+        review.id,
+        versions.filter(({row, before, after}) => row.seq > signing && (covers(before) || covers(after))),
+      );
+    }
+  }
+  return changes;
+}
+
+export async function describeChanges(scope, id) {
+  const review = await scope.records.get(id, {withoutLinks: true});
+  const changes = review?.values.changedOn ? (await changesSinceSigning(scope, [review])).get(id) : [];
+  const shown = changes.filter(({after}) => !(scope.readOnly && after.deletedAt)).map(({row}) => row);
+  const hidden = scope.readOnly ? changes.filter(({row}) => row.action === 'delete').length : 0;
+  return {count: changes.length, hidden, entries: await describeEntries(scope, shown.slice(0, MOST_DESCRIBED))};
+}
+
+/** The first release noted no changes. Those that it let through are noted now, in nobody's name. */
+export async function noteEarlierChanges(scope) {
+  const {amend} = createRecordWriter({...scope, operatorId: '', holderId: ''});
+  const where = {signedAt: null, changedOn: null, isWithdrawn: null};
+  const reviews = await scope.records.find({of: REVIEWS, where, withoutLinks: true});
+  const changes = await changesSinceSigning(scope, reviews);
+  for (const review of reviews.filter(({id}) => changes.get(id).length > 0)) {
+    const own = changes.get(review.id);
+    await noteChanged({amend, today: scope.today}, review, bothSidesOf(own), dayOf(own.at(-1).row.at));
+  }
+}

@@ -1,0 +1,54 @@
+import {migrations} from '../../database/Migrations';
+import {openLab} from '../../js/Lab';
+import {chipOf, textOf} from '../../js/records/definitions/Describe';
+import {authorOf} from '../../js/records/history/EntryText';
+import {DATABASE_PATH} from '../../js/store/Database';
+import {newPhone} from '../backup/Labs';
+import rowsByTable from '../fixtures/first-release-history.json';
+
+// The rows that the first release wrote when Maya entered 12 °C for Jun with a photo, signed February's reviews, changed
+// the reading to 5 °C, took the photo off and was renamed.
+let lab;
+
+beforeAll(async () => {
+  const device = newPhone();
+  const {execute, close} = await device.database.open(DATABASE_PATH);
+  for (const statement of [...migrations[0], 'PRAGMA user_version = 1']) {
+    await execute(statement);
+  }
+  for (const [table, rows] of Object.entries(rowsByTable)) {
+    for (const row of rows) {
+      await execute(`INSERT INTO ${table} VALUES (${row.map(() => '?')})`, row);
+    }
+  }
+  await close();
+  lab = await openLab(device);
+});
+
+afterAll(() => lab.close());
+
+test('every audit row is kept as it was', async () => {
+  const rows = await lab.database.sql(
+    'SELECT seq, entity, entity_id, action, operator_id, at, diff, reason FROM audit',
+  );
+
+  expect(rows.slice(0, rowsByTable.audit.length).map(Object.values)).toEqual(rowsByTable.audit);
+  expect((await lab.history.page()).entries).toHaveLength(rows.length);
+});
+
+test('its history has the names of the time, the first values and the removed photo', async () => {
+  const [edit, creation] = await lab.history.ofRecord((await lab.records.latest({of: 'environment'})).id);
+
+  expect(authorOf(creation)).toBe('Entered by Maya Okafor (now Maya Berg) for Jun Tan');
+  expect(creation.firstValues).toContainEqual({label: 'Reading', value: '12 °C'});
+  expect(edit.removedFiles).toMatchObject([{name: 'display.jpg'}]);
+});
+
+test('its reviews are final, and know what was changed under them before the update', async () => {
+  const [readings, qc] = [await lab.records.latest({of: 'audit'}), await lab.records.latest({of: 'iqc'})];
+
+  expect([chipOf(readings).label, chipOf(qc).label]).toEqual(['Changed since signing', 'Acceptable']);
+  expect((await lab.signOffs.changes(readings.id)).count).toBe(1);
+  expect(textOf(qc, 'operatorId')).toBe('Maya Okafor (now Maya Berg)');
+  await expect(lab.records.update(qc.id, {note: 'Later'})).rejects.toMatchObject({key: 'signOffs.refused.final'});
+});
