@@ -4,6 +4,7 @@ import {addDays, hourOf, latest, NOON} from '../utilities/Dates';
 import {distinct} from '../utilities/Lists';
 
 export const USUAL_HOURS = {morning: 8.5, midday: 12.5, afternoon: 15.5, evening: 20, night: 24};
+const LAST_HOURS = {morning: 12, midday: 14, afternoon: 18};
 
 // Night lies at both ends of a day.
 const hoursApart = (slot, hour) => Math.min(Math.abs(USUAL_HOURS[slot] - hour), slot === 'night' ? hour : Infinity);
@@ -37,18 +38,18 @@ export function slotSince(limit, slot) {
   return latest(limit.day, lastWithout >= 0 && periods[lastWithout + 1].from);
 }
 
+const isOver = (slot, slots, instant) => hourOf(instant) >= LAST_HOURS[slot] || hasPassed(slot, slots, instant);
+
 /** Whether a slot's time had already passed on that day when the limit, or the slot, was added. */
 export const cameTooLate = (limit, slot, day) =>
   Boolean(limit.values.lateSlots?.includes(`${day} ${slot}`)) ||
-  (day === limit.day && hasPassed(slot, valuesOn(limit, day).slots, limit.occurredAt));
+  (day === limit.day && isOver(slot, valuesOn(limit, day).slots, limit.occurredAt));
 
 /** A limit's `lateSlots`, with any that this edit adds from today although their time has passed. */
 export function lateSlotsAfter({now, today}, limit, previous) {
   const yesterdays = limit.day < today ? slotsOf(valuesOn(limit, addDays(today, -1))) : [];
   const known = [...slotsOf(previous.values), ...yesterdays];
-  const late = slotsOf(limit.values).filter(
-    (slot) => !known.includes(slot) && hasPassed(slot, limit.values.slots, now),
-  );
+  const late = slotsOf(limit.values).filter((slot) => !known.includes(slot) && isOver(slot, limit.values.slots, now));
   return distinct([...(previous.values.lateSlots ?? []), ...late.map((slot) => `${today} ${slot}`)]);
 }
 

@@ -4,13 +4,14 @@ import {entryOf, titleOf} from '../schedules/Tasks';
 import {useGo} from '../shell/Go';
 import {useOpenItems} from '../shell/OpenItem';
 import {useToday} from '../store/LabContext';
+import {earliest} from '../utilities/Dates';
 import {cardOf} from './CardText';
 import {isBatched, isDone, likenessOf} from './Groups';
 
 // What was entered today for something that is logged, where the item's own record is only its device, limit or series.
-const entriesOf = (items) => ({
+const entriesOf = (items, today) => ({
   of: items[0].type,
-  period: {from: items[0].doneOn, to: items[0].doneOn},
+  period: {from: earliest(...items.map((item) => item.doneOn)), to: today},
   ...(isBatched(items[0]) ? {subject: items.map((item) => item.sourceId)} : {linkedTo: items[0].record.id}),
 });
 
@@ -19,7 +20,8 @@ export function DueCard({list, items, heading}) {
   const {t} = useTranslation();
   const go = useGo();
   const openItems = useOpenItems();
-  const card = cardOf(items, useToday());
+  const today = useToday();
+  const card = cardOf(items, today);
   const [item] = items;
   const naming = card.title === heading && card.subtitle && {title: card.subtitle, subtitle: null};
   const isStack = items.length > 1 && !isBatched(item);
@@ -34,7 +36,7 @@ export function DueCard({list, items, heading}) {
     } else if (item.record.type === item.type) {
       go.open(item.record);
     } else {
-      go.to('Records', {title: card.title, filter: entriesOf(items)});
+      go.to('Records', {title: card.title, filter: entriesOf(items, today)});
     }
   }
 

@@ -75,11 +75,11 @@ describe('a time to read that had passed when it was added', () => {
     lab = await openTestLab({today: '2026-03-05', time: '14:00'});
   });
 
-  test('is not owed by a new limit until the next day', async () => {
-    fridge = await addLimit(lab, {slots: ['morning', 'afternoon']});
-    expect([await owed(), await pending('passed')]).toEqual([['2026-03-05 afternoon', '2026-03-06 morning'], []]);
+  test.each(['afternoon', 'evening', 'night'])('is not owed by a new limit read each morning and %s', async (slot) => {
+    fridge = await addLimit(lab, {slots: ['morning', slot]});
+    expect([await owed(), await pending('passed')]).toEqual([[`2026-03-05 ${slot}`, '2026-03-06 morning'], []]);
     await moveClock(lab, '2026-03-06');
-    expect(await missed()).toEqual(['2026-03-05 afternoon']);
+    expect(await missed()).toEqual([`2026-03-05 ${slot}`]);
   });
 
   test.each([
