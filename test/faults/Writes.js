@@ -115,6 +115,9 @@ export const WRITES = {
   'a pause’s end': {write: (lab, made) => lab.records.update(made['a pause'].id, {resumesOn: TODAY})},
   'a cycle’s end': adding('cycle.end', onBackups({source: 'info_system.backup:lis'})),
 
+  'a clause not applicable': adding('clause_exclusion', () => ({clause: '6.7'})),
+  'its lifting': {write: (lab, made) => lab.records.update(made['a clause not applicable'].id, {endedOn: TODAY})},
+
   'a nonconformity': adding('nonconformity', (made) => ({
     sourceRecord: made['a round’s reading'].id,
     immediateAction: 'Moved the stock',

@@ -4,7 +4,7 @@ import {pdfOf} from '../Pdf';
 import {SOPS} from './catalogue/Documents';
 import {DEVICES, FRIDGES, METERS, PLANS} from './catalogue/Equipment';
 import {NURSES, nursesOf, POCT, QUALITY_MANAGER, STAFF, teamOf} from './catalogue/Staff';
-import {LOTS, SERIES, TESTS} from './catalogue/Tests';
+import {BEDSIDE_GLUCOSE, LOTS, SERIES, TESTS} from './catalogue/Tests';
 import {CALIBRATED_DAYS_AGO, ENDS_IN_DAYS} from './Mishaps';
 
 const DEPARTMENT = 'Laboratory Medicine';
@@ -48,6 +48,21 @@ async function addSops(story) {
     owner: staff[section ? teamOf(section)[0] : QUALITY_MANAGER].id,
     attachments: files[code],
   }));
+}
+
+/** Each team has read its own and the lab-wide SOPs, the nurses their meter's, and the manager all but a few. */
+async function addAcknowledgements(story, sops) {
+  const versions = await story.lab.records.find({of: 'document_version', withoutLinks: true});
+  const versionOf = new Map(versions.map(({id, values}) => [values.document, id]));
+  const ofMeter = SOPS.filter(({test, deviceName}) => test === BEDSIDE_GLUCOSE || deviceName === METERS[0].name);
+  const ofSection = (own) => (own ? SOPS.filter(({section = own}) => section === own) : SOPS.slice(0, -3));
+  for (const {name, section, ward} of [...STAFF, ...NURSES]) {
+    const reads = (ward ? ofMeter : ofSection(section)).map(({code}) => ({version: versionOf.get(sops[code].id)}));
+    await story.lab.write((scope) => scope.addMany('document_read', reads), {
+      operatorId: story.staff[name].id,
+      quiet: true,
+    });
+  }
 }
 
 /** Who may do what: each team its section's devices and manual tests, and each nurse their ward's meters. */
@@ -152,4 +167,5 @@ export async function addRegisters(story) {
   }));
   Object.assign(story, {devices, tests, limits, lots, series, plans});
   await addPersonnelFiles(story);
+  await addAcknowledgements(story, sops);
 }

@@ -42,7 +42,7 @@ export function SelectInput({field, frame, value, onChange}) {
   const options = optionsOf(field).map((option) => ({
     value: option,
     label: optionLabel(field, option),
-    detail: field.options === 'clauses' ? fullClauseTitle(option) : undefined,
+    detail: field.options === 'clauses' && field.multiple ? fullClauseTitle(option) : undefined,
   }));
   const Input = options.length > (field.multiple ? MOST_TICKED_TILES : MOST_TILES) ? Picked : Tiles;
   return <Input frame={frame} options={options} multiple={field.multiple} value={value} onChange={onChange} />;

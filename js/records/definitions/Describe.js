@@ -1,6 +1,7 @@
 import {formatDay, formatInstant, formatMonth} from '../../locale/Formats';
 import {t, translateDefinition} from '../../locale/Locale';
 import {joinParts, shorten} from '../../utilities/Text';
+import {clauseHeading} from '../evidence/Clauses';
 import {typeOf} from './Definitions';
 import {contradictionsOf, holds, isBlank, stateOf, valueAt, valueOf} from './Values';
 
@@ -10,7 +11,7 @@ const LONGEST_NAME = 100;
 
 export function optionLabel(field, option) {
   if (field.options === 'clauses') {
-    return option;
+    return field.multiple ? option : clauseHeading(option);
   }
   return translateDefinition(
     field.optionLabels?.[option] ?? option[0].toUpperCase() + option.slice(1).replace(/_/g, ' '),
