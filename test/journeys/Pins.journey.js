@@ -59,6 +59,22 @@ test('a PIN confirms a signature, and an entry after a pause loses nothing', asy
   await expect(card(page, 'Balance')).toBeVisible();
 });
 
+test('an inspector cannot leave inspector mode without the PIN', async ({page, phone}) => {
+  await setUpLab(page, phone);
+  await setPin(page, '0471');
+  await openSetting(page, 'Hand to inspector');
+  await tap(page, 'Hand over');
+  await button(page, /Press and hold/).hover();
+  await page.mouse.down();
+  await expect(button(page, 'Leave')).toBeVisible();
+  await page.mouse.up();
+  await tap(page, 'Leave');
+  await expect(shown(page, 'Enter it to take the phone back.')).toBeVisible();
+  await expect(page.getByRole('tab')).toHaveCount(0);
+  await enterPin(page, '0471');
+  await expect(page.getByRole('tab')).toHaveCount(4);
+});
+
 test('a forgotten PIN is cleared before a witness, and its owner is told', async ({page, phone}) => {
   await setUpLab(page, phone);
   await addOperator(page, 'Jun Tan');
