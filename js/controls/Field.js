@@ -10,10 +10,13 @@ import {spokenName} from './Wording';
 
 export function Field({label, required, error, help, children}) {
   const inCell = useContext(InCell);
-  useAnnouncement(error && spokenName(label, error));
+  useAnnouncement(!inCell && error && spokenName(label, error));
+  if (inCell) {
+    return children;
+  }
   return (
     <View style={styles.field}>
-      {Boolean(label) && !inCell && (
+      {Boolean(label) && (
         <View style={styles.line}>
           <Text variant="label" style={styles.text}>
             {label}
@@ -27,14 +30,14 @@ export function Field({label, required, error, help, children}) {
       )}
       {children}
       {Boolean(error) && (
-        <View style={[styles.line, inCell && styles.stacked]}>
+        <View style={styles.line}>
           <Icon name={tones.problem.icon} size={17} color={tones.problem.text} />
           <Text role="alert" variant="caption" tone="problem" style={styles.text}>
             {error}
           </Text>
         </View>
       )}
-      {Boolean(help) && !inCell && (
+      {Boolean(help) && (
         <Text variant="caption" muted style={styles.help}>
           {help}
         </Text>
@@ -46,7 +49,6 @@ export function Field({label, required, error, help, children}) {
 const styles = StyleSheet.create({
   field: {gap: 6},
   line: {flexDirection: 'row', gap: space.xs, paddingHorizontal: space.xs},
-  stacked: {flexDirection: 'column', gap: 0},
   text: {flexShrink: 1},
   help: {paddingHorizontal: space.xs},
 });

@@ -2,13 +2,16 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../controls/Card';
+import {Field} from '../../controls/Field';
 import {Grid} from '../../controls/Grid';
 import {IconButton} from '../../controls/IconButton';
 import {GridLine} from '../../controls/TableGrid';
 import {Text} from '../../controls/Text';
+import {errorText, translateDefinition} from '../../locale/Locale';
 import {cellsOf, filledColumnsOf, rowAsRecord} from '../../records/definitions/DescribeTable';
 import {space} from '../../theme/Theme';
 import {runsOf} from '../../utilities/Lists';
+import {Offers} from '../inputs/Offers';
 
 const isShort = ({type, multiline}) => type === 'number' || (type === 'text' && !multiline);
 
@@ -55,23 +58,34 @@ export function RowInput({
   const remove = <IconButton icon="delete-outline" label={t('table.remove', {number})} onPress={onRemove} />;
   const workedOut = <WorkedOut field={field} values={values} record={record} />;
 
+  const problemOf = ({key}) => (isSettled || typingIn !== key ? problems[key] : undefined);
+
   const drawCell = (column) => (
     <Input
       key={column.key}
       field={column}
       record={own}
       value={typed[column.key]}
-      problem={isSettled || typingIn !== column.key ? problems[column.key] : undefined}
+      problem={problemOf(column) && {...problemOf(column), ...(widths && {offers: undefined})}}
       onChange={(value) => onChange({[column.key]: value})}
       onFocus={() => setTypingIn(column.key)}
       onBlur={() => setTypingIn(undefined)}
     />
   );
 
+  // A grid's cell is too narrow for a sentence, so it is outlined and its problem stands under the line.
+  const drawProblem = (column) => (
+    <View key={column.key} style={styles.line}>
+      <Field error={`${translateDefinition(column.label)}: ${errorText(problemOf(column))}`} />
+      <Offers problem={problemOf(column)} onTake={({value}) => onChange({[column.key]: value})} />
+    </View>
+  );
+
   if (widths) {
     return (
       <View role="group" aria-label={title} style={styles.line}>
         <GridLine widths={widths} cells={[...columns.map(drawCell), remove]} />
+        {columns.filter(problemOf).map(drawProblem)}
         {workedOut}
       </View>
     );

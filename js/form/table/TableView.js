@@ -13,7 +13,17 @@ import {space} from '../../theme/Theme';
 import {useRowPages} from './RowPages';
 import {CellText, RowSummary} from './RowSummary';
 
-const LEAST_WIDTHS = {text: 72, number: 52, date: 96, datetime: 104, select: 120, bool: 62};
+const LETTER_WIDTH = 7.5;
+const CHIP_LETTERS = 3;
+
+/** Room for a column's longest word, or its longest figure or chip, since none of those may break. */
+function leastWidthOf(column, cells) {
+  const unbroken = cells.flatMap(({label, text, tone}) => [
+    ...label.split(' '),
+    ...(column.type === 'text' ? text.split(/\s/) : [text + ' '.repeat(tone ? CHIP_LETTERS : 0)]),
+  ]);
+  return unbroken.reduce((most, {length}) => Math.max(most, length), 0) * LETTER_WIDTH + space.sm;
+}
 
 function ReadLine({widths, cells}) {
   const spoken = spokenName(...cells.filter(({text}) => text).map(({label, text}) => `${label} ${text}`));
@@ -34,17 +44,23 @@ export function TableView({field, record}) {
   const {t} = useTranslation();
   const rows = record.values[field.key];
   const columns = filledColumnsOf(field, rows);
-  const widths = columns.map(({type}) => LEAST_WIDTHS[type]);
-  const [fits, onLayout] = useGridFit(widths);
   const {indexes, pager} = useRowPages(rows.length);
+  const lines = indexes.map((index) => cellsOf(columns, rows[index], record));
+  const widths = columns.map((column, at) =>
+    leastWidthOf(
+      column,
+      lines.map((cells) => cells[at]),
+    ),
+  );
+  const [fits, onLayout] = useGridFit(widths);
   return (
     <Board title={translateDefinition(field.label)} aside={t('table.rows', {count: rows.length})}>
       {pager}
       <View onLayout={onLayout} style={fits ? styles.grid : styles.cards}>
         {fits && <GridHeadings widths={widths} labels={columns.map(({label}) => translateDefinition(label))} />}
-        {indexes.map((index) =>
+        {indexes.map((index, line) =>
           fits ? (
-            <ReadLine key={index} widths={widths} cells={cellsOf(columns, rows[index], record)} />
+            <ReadLine key={index} widths={widths} cells={lines[line]} />
           ) : (
             <Card key={index}>
               <RowSummary field={field} row={rows[index]} index={index} record={record} />
