@@ -15,10 +15,10 @@ export const ACTION_FIELDS = [
 
 export const isIneffective = (values) => values.effective === 'no';
 
+// One that was reopened by mistake can simply be closed again.
 const isRepeatOfFailed = ({values}, previous) =>
-  Boolean(previous && values.correctiveAction) &&
-  isIneffective(previous.values) &&
-  !isIneffective(values) &&
+  Boolean(previous?.values.furtherActionDue && !values.furtherActionDue && values.correctiveAction) &&
+  (isIneffective(previous.values) || !values.closedOn) &&
   sameNameKey(values.correctiveAction) === sameNameKey(previous.values.correctiveAction ?? '');
 
 /** Reopening withdraws the finding on which it was closed. History keeps it. */
@@ -55,7 +55,8 @@ export function checkClosing(scope, record, previous) {
 /** Recording an action that was owed replaces what was planned, and a check or a closing replaces the last finding. */
 export function actionKeys({values: was}, {values: now}) {
   const isFirstAction = !was.actionDoneOn && now.actionDoneOn;
-  const isFurtherAction = was.furtherActionDue && !now.furtherActionDue && !now.effective;
+  const isFurtherAction =
+    !was.closedOn && (was.furtherActionDue || was.effective) && !now.furtherActionDue && !now.effective;
   const isChecked = (!was.effective && now.effective) || (!was.closedOn && now.closedOn);
   const finding = ['effective', 'verifiedBy', 'furtherActionDue', 'repeatReason'];
   return isFirstAction || isFurtherAction ? [...ACTION_FIELDS.map(({key}) => key), ...finding] : isChecked && finding;

@@ -1,5 +1,12 @@
 import {AUDITS, countOpenFindings, countReviewedLog, lastPerformed} from './Audits';
-import {actionKeys, checkClosing, createNonconformities, planFurtherAction, withdrawCheck} from './Closing';
+import {
+  actionKeys,
+  checkClosing,
+  createNonconformities,
+  isIneffective,
+  planFurtherAction,
+  withdrawCheck,
+} from './Closing';
 import {giveNumber, keepNumbers} from './Numbering';
 
 export const nonconformitiesFeature = {
@@ -11,10 +18,16 @@ export const nonconformitiesFeature = {
     {for: 'audit.internal', lastInCycle: lastPerformed},
     {for: 'audit.record_review', derive: countReviewedLog},
   ],
-  deadlines: ['actionDue', 'checkDue', 'furtherActionDue'].map((key) => ({
-    for: 'nonconformity',
-    key,
-    clearedBy: 'open',
-  })),
+  deadlines: [
+    {key: 'actionDue'},
+    {key: 'checkDue'},
+    {key: 'furtherActionDue'},
+    {
+      key: 'effective',
+      title: 'Close or take further action',
+      dateOf: ({values, day}) =>
+        values.effective && !values.closedOn && !isIneffective(values) ? (values.actionDoneOn ?? day) : undefined,
+    },
+  ].map((deadline) => ({for: 'nonconformity', clearedBy: 'open', ...deadline})),
   services: {nonconformities: createNonconformities},
 };

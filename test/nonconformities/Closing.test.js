@@ -68,6 +68,19 @@ test('a reopened one loses its finding, and is due until further action is recor
   await lab.records.update(id, {note: 'Discussed'});
   expect(await due()).toEqual([['furtherActionDue', '2026-03-20']]);
 
+  expect(await problemsOf(lab.nonconformities.recordAction(id, DONE))).toEqual({
+    repeatReason: 'nonconformities.sameAction',
+  });
   await lab.nonconformities.recordAction(id, {...DONE, correctiveAction: 'Label printer', checkDue: '2026-04-23'});
   expect(await due()).toEqual([['checkDue', '2026-04-23']]);
+});
+
+test('one that was reopened with its finding left in place is due, and takes further action', async () => {
+  const id = await raise({...DONE, effective: 'yes'});
+  await moveClock(lab, '2026-03-20');
+  expect(await due()).toEqual([['effective', '2026-03-05']]);
+
+  const further = {...DONE, correctiveAction: 'Label printer', actionDoneOn: '2026-03-20', checkDue: '2026-04-20'};
+  await lab.nonconformities.recordAction(id, further);
+  expect(await due()).toEqual([['checkDue', '2026-04-20']]);
 });

@@ -25,7 +25,7 @@ test('a lot can be accepted on its expiry day, is red on the next, and can still
 });
 
 test('an expired lot cannot be accepted on any path, but can be rejected', async () => {
-  const lot = await receive();
+  const lot = await receive({receivedAt: '2027-01-05'});
   await moveClock(lab, '2027-01-08');
   const backDated = {accepted: 'accepted', acceptedOn: '2027-01-06', occurredAt: at('2027-01-06')};
 

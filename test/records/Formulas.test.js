@@ -102,6 +102,40 @@ const workedFormulas = {
 };
 
 const workedConditions = {
+  cvOverClaim: [
+    [{withinLabCv: '2.01', claimedCv: '2'}, true],
+    [{withinLabCv: '2', repeatabilityCv: '1.5', claimedCv: '2'}, false],
+    [{withinLabCv: '9'}, false],
+  ],
+  differenceOverAllowed: [
+    [{differencePct: '-5.1', allowedPct: '5'}, true],
+    [{differencePct: '0.1', allowedPct: '0'}, true],
+    [{differencePct: '5', allowedPct: '5'}, false],
+  ],
+  uncertaintyOverAllowed: [
+    [{expandedPct: '10', allowedPct: '6'}, true],
+    [{expandedPct: '6', allowedPct: '6'}, false],
+  ],
+  tooManyOutsideInterval: [
+    [{outsidePct: '10.1'}, true],
+    [{outsidePct: '10'}, false],
+  ],
+  lowEqaScore: [
+    [{scorePct: '0'}, true],
+    [{scorePct: '80'}, false],
+    [{}, false],
+  ],
+  eqaActionSignal: [
+    [{worstZ: '-3', scorePct: '100'}, true],
+    [{worstZ: '3.4', scorePct: '93.3'}, false],
+    [{}, false],
+  ],
+  effectiveBeforeCheck: [
+    [{effective: 'yes', closedOn: '2026-03-05', checkDue: '2026-03-13'}, true],
+    [{effective: 'yes', closedOn: '2026-03-05', checkDue: '2026-03-12'}, false],
+    [{effective: 'not_needed', closedOn: '2026-03-05', checkDue: '2026-04-05'}, false],
+    [{effective: 'yes', closedOn: '2026-03-05'}, false],
+  ],
   closingAfterHalt: [
     [{workHalted: true, closedOn: '2026-03-05'}, true],
     [{workHalted: false, closedOn: '2026-03-05'}, false],

@@ -58,6 +58,14 @@ test('either reading of a count written as 1.255 can be taken', async () => {
   expect(taken.map(({record}) => record.values.quantity)).toEqual(['1255', '1.255']);
 });
 
+test('a table’s cell is asked about as a field is', async () => {
+  const read = (result) => lab.records.preview('eqa.round', {results: [{analyte: 'CK', result}]});
+  const {offers} = (await read('1,250')).problems.results.cells[0].result;
+
+  expect(offers.map(errorText)).toEqual(['Use 1250', 'Use 1.25']);
+  expect((await read(offers[0].value)).record.values.results[0].result).toBe('1250');
+});
+
 test('a reading is held to what its location measures', async () => {
   const fridge = await addSample(lab, 'env_limit');
   const room = await addSample(lab, 'env_limit', {parameter: 'humidity', min: '20', max: '80'});

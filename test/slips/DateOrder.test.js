@@ -62,11 +62,11 @@ test.each([
   ['competency.assessment', 'nextDue', 'Assessed on'],
 ])('%s with an early %s is refused, and saves once its own date is set', async (type, key, own) => {
   const assessor = (await lab.operators.save({name: 'Jun Tan'})).id;
-  const input = await sampleInput(lab, type, {assessor, [key]: LAST_YEAR});
+  const input = await sampleInput(lab, type, {assessor, receivedAt: TODAY, [key]: LAST_YEAR});
   const {problems} = await lab.records.add(type, input).catch((refusal) => refusal);
   const [offer] = problems[key].offers;
 
-  expect(errorText(problems[key])).toBe(`It cannot be before “${own}”.`);
+  expect(errorText(problems[key])).toBe(`It cannot be before “${own}”, which is 7 Jan 2027.`);
   expect(errorText(offer)).toBe(`Set “${own}” to 7 Jan 2026`);
   expect((await lab.records.add(type, {...input, [offer.field]: offer.value})).values[key]).toBe(LAST_YEAR);
 });
@@ -79,6 +79,21 @@ test.each([
   ['equipment', {receivedOn: '2026-06-01', lastCalibDate: LAST_YEAR}],
 ])('a right %s needs no more than before: %j', async (type, given) => {
   expect((await addSample(lab, type, given)).values).toMatchObject(given);
+});
+
+test('a lot opened last year, with no day of receipt given, is not taken as received today', async () => {
+  expect((await addSample(lab, 'reagent.lot', {openedOn: LAST_YEAR})).values).not.toHaveProperty('receivedAt');
+  expect((await addSample(lab, 'reagent.lot', {openedOn: TODAY})).values.receivedAt).toBe(TODAY);
+});
+
+test('a check cannot be planned for before its action, but a late action can overtake it', async () => {
+  const planned = {occurredAt: at(LAST_YEAR), checkDue: '2026-12-01'};
+  const {id} = await addSample(lab, 'nonconformity', planned);
+
+  expect(await problemsOf(addSample(lab, 'nonconformity', {...planned, actionDoneOn: TODAY}))).toEqual({
+    checkDue: 'problems.beforeField',
+  });
+  expect((await lab.records.update(id, {actionDoneOn: TODAY})).values.status).toBe('awaiting_check');
 });
 
 test('moving a record past a date that follows it is refused too', async () => {

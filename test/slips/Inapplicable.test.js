@@ -18,6 +18,15 @@ test('a critical value that was not reached keeps nothing of a notification, new
   expect(toldKeys(await lab.records.update(notified.id, {status: 'not_reached'}, {reason: 'Wrong'}))).toEqual([]);
 });
 
+test('a study that is still in progress keeps no approval', async () => {
+  const study = await addSample(lab, 'method.validation', {
+    outcome: 'in_progress',
+    approvedBy: currentOperator(lab).id,
+  });
+
+  expect(study.values).not.toHaveProperty('approvedBy');
+});
+
 test('a value that does not apply cannot stop the save', async () => {
   const {problems} = await lab.records.preview('critical_value', {status: 'not_reached', notifiedAt: at('2030-01-01')});
 
@@ -34,7 +43,6 @@ test('what was saved where it did not apply stays until it is cleared, and is le
 });
 
 test.each([
-  ['method.validation', 'approvedBy', {outcome: 'acceptable'}, {outcome: 'in_progress'}],
   ['nonconformity', 'resumedBy', {workHalted: true}, {workHalted: false}],
   ['sample_retention.stored', 'disposedBy', {disposedOn: '2026-03-05'}, {disposedOn: null}],
 ])('%s keeps %s with %j, and not with %j', async (type, key, applying, undoing) => {

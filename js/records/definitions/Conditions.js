@@ -1,12 +1,12 @@
+import Big from 'big.js';
+import {addDays} from '../../utilities/Dates';
+
 const TARGET_KEYS = {routine: 'tatRoutineMin', urgent: 'tatUrgentMin'};
 
 /** The turnaround that a record's test promises at its priority. */
 export const targetOfTest = ({values, links}) => links.test?.values[TARGET_KEYS[values.priority]];
 
 const isOverTarget = (values, key) => Number(values[key]) > Number(values.targetMin);
-
-import Big from 'big.js';
-import {addDays} from '../../utilities/Dates';
 
 const EQA_PASS_PERCENT = 80;
 const EQA_ACTION_Z = 3;
