@@ -16,7 +16,7 @@ const LAYERS = [
     'exclusions',
   ],
   ['import'],
-  ['form', 'shell'],
+  ['form', 'shell', 'standing'],
   ['records', 'schedules', 'signOffs', 'store'],
   ['controls', 'charts'],
   ['theme', 'locale', 'utilities'],

@@ -8,6 +8,7 @@ import {pins} from './006-Pins';
 import {dailyWork} from './007-DailyWork';
 import {chemicalStock} from './008-ChemicalStock';
 import {corrections} from './009-Corrections';
+import {scheduleSources} from './010-ScheduleSources';
 
 /** Each migration is a list of single statements. A database's `user_version` is how many it has had. */
 export const migrations = [
@@ -20,4 +21,5 @@ export const migrations = [
   dailyWork,
   chemicalStock,
   corrections,
+  scheduleSources,
 ];

@@ -18,9 +18,22 @@ const RULE = [
   'lastInCycle',
   'hasGone',
   'switches',
+  'standing',
+  'unfitInUse',
 ];
 const PLANNER = ['tracksOf', 'everyTrack', 'plan', 'taskOf', 'cycles'];
-const DEADLINE = ['for', 'key', 'title', 'dateOf', 'state', 'sourceType', 'clearedBy', 'isReviewed', 'morningRank'];
+const DEADLINE = [
+  'for',
+  'key',
+  'title',
+  'dateOf',
+  'state',
+  'sourceType',
+  'clearedBy',
+  'isReviewed',
+  'renewals',
+  'morningRank',
+];
 const SCREENS = ['views', 'editors', 'opens', 'parts', 'quickAdd', 'firstSteps'];
 const PART = ['slot', 'for', 'edits', 'Part'];
 const SLOTS = [

@@ -19,6 +19,7 @@ import {safetyFeature} from './safety/Feature';
 import {schedulesFeature} from './schedules/Feature';
 import {selfcheckFeature} from './selfcheck/Feature';
 import {signOffsFeature} from './signOffs/Feature';
+import {standingFeature} from './standing/Feature';
 import {verticalAuditFeature} from './verticalAudit/Feature';
 
 /** What plugs into the lab. Schedules come last, so that they see what the other features' rules have done. */
@@ -34,6 +35,7 @@ export const features = [
   nonconformitiesFeature,
   qcFeature,
   indicatorsFeature,
+  standingFeature,
   poctFeature,
   importFeature,
   backupFeature,

@@ -2,7 +2,7 @@ import {typeOf} from '../records/definitions/Definitions';
 import {keyOf} from '../records/definitions/Values';
 import {selectOperators} from '../records/operators/OperatorQueries';
 import {holdersOfKeys} from '../records/reading/RecordQueries';
-import {highestFirst, wasInForceOn} from './Versions';
+import {highestFirst} from './Versions';
 
 const READ = typeOf('document_read');
 
@@ -11,10 +11,6 @@ const readKey = (version, reader) => keyOf(READ, READ.unique, {version: version.
 /** A document's versions, highest first. */
 export const versionsOf = async ({records}, documentId) =>
   (await records.find({of: 'document_version', linkedTo: documentId})).sort(highestFirst);
-
-/** The version that was in force on a day, if any. On the day of a change it is the new one. */
-export const versionInForceOn = async (scope, documentId, day) =>
-  (await versionsOf(scope, documentId)).find((version) => wasInForceOn(version, day));
 
 // Acknowledgements are looked up by their unique keys, so those of earlier versions are never touched.
 async function currentReading(scope, operatorIds) {

@@ -6,6 +6,7 @@ import {documentDetail} from './DocumentDetail';
 import {documentListRows} from './DocumentList';
 import {unreadVersions} from './DocumentQueries';
 import {documentRules, versionRules} from './DocumentRules';
+import {documentStandingRules} from './DocumentStanding';
 import {editionRules} from './Editions';
 import {documentImporters} from './import/Importers';
 import {readRules, reviewRules} from './SignatureRules';
@@ -36,7 +37,7 @@ function createDocuments(lab) {
 const draftRules = {for: ['document', 'document_version'], stepKeys: everyKeyOf};
 
 export const documentsFeature = {
-  rules: [documentRules, versionRules, editionRules, draftRules, readRules, reviewRules],
+  rules: [documentStandingRules, documentRules, versionRules, editionRules, draftRules, readRules, reviewRules],
   importers: documentImporters,
   deadlines: [
     {

@@ -1,28 +1,33 @@
 import {linkedRecords} from '../records/reading/LinkQueries';
 import {isAfter} from '../records/reading/Order';
+import {covers} from '../schedules/Calendar';
+import {FAULT, RETIREMENT, RETURN} from './Status';
 
-export const EVENT_TYPES = ['fault', 'return_to_service', 'retirement'].map((kind) => `equipment_event.${kind}`);
+export const EVENT_TYPES = [FAULT, RETURN, RETIREMENT];
 
 /** Gives `eventsOf(deviceId)` for these devices: their faults, returns to service and retirement, oldest first. */
 export async function readEvents(scope, deviceIds) {
-  const events = await linkedRecords(scope, EVENT_TYPES, deviceIds.filter(Boolean), 'device');
+  const events = deviceIds.length > 0 ? await linkedRecords(scope, EVENT_TYPES, deviceIds, 'device') : new Map();
   return (deviceId) => events.get(deviceId) ?? [];
 }
 
-/** The first return to service that asked for something, such as `needsQc`, since that was `last` done. */
-export const unmetRequest = (events, need, last) =>
-  events.find((event) => event.values[need] && (!last || isAfter(event, last)));
+/** The first return to service by that day that asked for something, such as `needsQc`, since that was `last` done. */
+export const unmetRequest = (events, need, last, day) =>
+  events.find((event) => event.values[need] && event.day <= day && (!last || isAfter(event, last)));
 
-/** A device's events, oldest first, as the pauses during which it could not be used. */
-export function pausesOfDevice(events) {
-  const pauses = [];
-  for (const {kind, day, values} of events) {
-    const open = pauses.find((pause) => !pause.resumesOn);
-    if (open && kind === 'return_to_service') {
-      open.resumesOn = day;
-    } else if (!open && (kind === 'retirement' || values.takenOutOfService)) {
-      pauses.push({from: day, decidedOn: day});
+/** The pauses during which a device could not be used: `{from, resumesOn, cause}`. */
+export function outagesOf(events) {
+  const outages = [];
+  for (const event of events) {
+    const open = outages.find((outage) => !outage.resumesOn && outage.cause.type === FAULT);
+    if (open && event.type === RETURN) {
+      open.resumesOn = event.day;
+    } else if (event.type === RETIREMENT || (!open && event.values.takenOutOfService)) {
+      outages.push({from: event.day, cause: event});
     }
   }
-  return pauses;
+  return outages;
 }
+
+/** The fault or the retirement that kept a device out of use at the end of a day. */
+export const stoppedBy = (events, day) => outagesOf(events).findLast((outage) => covers(outage, day))?.cause;

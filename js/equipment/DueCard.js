@@ -5,7 +5,7 @@ import {translateDefinition} from '../locale/Locale';
 import {typeOf} from '../records/definitions/Definitions';
 import {useToday} from '../store/LabContext';
 
-const ICONS = {nextCalib: typeOf('calibration').icon, nextMaint: typeOf('maintenance').icon};
+const iconOf = (field) => typeOf(field === 'nextCalib' ? 'calibration' : 'maintenance').icon;
 
 /** An ItemCard that glows once its day has come. */
 export function DueCard({day, ...item}) {
@@ -15,11 +15,11 @@ export function DueCard({day, ...item}) {
   return <ItemCard {...item} {...(day <= today && {tone, chip: {tone, label: t(`equipment.due.${tone}`)}})} />;
 }
 
-/** A device's `nextCalib` or `nextMaint`, if it has one. */
+/** A device's `nextCalib`, `nextMaint` or `nextService`, if it has one. */
 export function NextDue({device, field, caption}) {
   const day = device.values[field];
   const title = translateDefinition(typeOf(device.type).fieldsByKey[field].label);
   return (
-    Boolean(day) && <DueCard day={day} icon={ICONS[field]} title={title} subtitle={formatDay(day)} caption={caption} />
+    Boolean(day) && <DueCard day={day} icon={iconOf(field)} title={title} subtitle={formatDay(day)} caption={caption} />
   );
 }

@@ -8,6 +8,7 @@ import {formatInstant} from '../locale/Formats';
 import {chipOf, nameOf} from '../records/definitions/Describe';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
+import {StandingBoard} from '../standing/ProblemCard';
 import {useReadOnly} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
 import {joinParts, shorten} from '../utilities/Text';
@@ -79,6 +80,7 @@ export function EquipmentScreen({route}) {
       top={<Tabs options={tabs} value={tab} onChange={showTab} />}
       footer={!readOnly && <DeviceButtons device={device} tab={tab} />}>
       {device.values.status !== 'in_use' && <WhyNotInUse device={device} />}
+      <StandingBoard record={device} omit={['outOfService', 'retired']} />
       <Tab device={device} />
     </LabScreen>
   );

@@ -6,6 +6,7 @@ import {equipmentImporters} from './Importers';
 import {createDepartmentMap} from './map/DepartmentMap';
 import {calibrations, maintenance, returnChecks} from './Planners';
 import {stepRules} from './PlanSteps';
+import {standingRules} from './standing/UnfitDevices';
 
 const nextDate = (rows, isWanted) => rows.find(isWanted)?.dueDate;
 
@@ -14,6 +15,7 @@ async function nextOfDevice(scope, device) {
   return {
     nextCalib: nextDate(rows, (row) => row.sourceType === 'calibration'),
     nextMaint: nextDate(rows, (row) => row.sourceType === 'maintenance'),
+    nextService: nextDate(rows, (row) => row.sourceType === 'maintenance' && !row.part),
   };
 }
 
@@ -27,6 +29,7 @@ export const equipmentFeature = {
     ...eventRules,
     ...entryRules,
     ...stepRules,
+    ...standingRules,
     {for: 'floor_plan', stepKeys: everyKeyOf},
     {for: 'equipment', live: nextOfDevice},
     {for: 'maintenance.plan', live: nextOfPlan},

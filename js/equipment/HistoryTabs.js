@@ -74,7 +74,7 @@ export function MaintenanceTab({device}) {
   return (
     plans && (
       <>
-        {plans.every(isInactive) && <NextDue device={device} field="nextMaint" caption={interval} />}
+        <NextDue device={device} field="nextService" caption={interval} />
         <Board title={t('equipment.plans.title')}>
           {[...plans.filter((plan) => !isInactive(plan)), ...plans.filter(isInactive)].map((plan) => (
             <PlanCard key={plan.id} plan={plan} />

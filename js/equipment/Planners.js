@@ -1,14 +1,20 @@
 import {t} from '../locale/Locale';
+import {RESULT} from '../qc/Results';
+import {RESULT_TYPES} from '../qc/standing/Controls';
+import {QUALITATIVE} from '../qc/standing/QualitativeControls';
 import {nameOf, textOf} from '../records/definitions/Describe';
 import {isInactive} from '../records/definitions/Values';
-import {readEdits} from '../records/history/AuditQueries';
-import {latestLinked, linkedRecords} from '../records/reading/LinkQueries';
-import {firstOpenDay} from '../schedules/Calendar';
-import {readCycle} from '../schedules/CycleChanges';
+import {isAfter} from '../records/reading/Order';
 import {everyId, ownId} from '../schedules/Tracks';
-import {earliest, latest} from '../utilities/Dates';
-import {readEvents, unmetRequest} from './DeviceEvents';
-import {afterFrequency, afterInterval} from './Intervals';
+import {flagOf} from '../standing/Flags';
+import {LAST_DAY, onlyDay} from '../standing/Problems';
+import {recallProblems} from '../standing/Recalls';
+import {EVENT_TYPES, readEvents} from './DeviceEvents';
+import {deviceOf} from './EntryRules';
+import {CALIBRATION, calibrationOn, checkProblems, CHECKS, readChecks, RECALL} from './standing/Calibration';
+import {findFirstQc} from './standing/DeviceStanding';
+import {PERFORMED, readMaintenance, routinesOn} from './standing/Maintenance';
+import {RETURN} from './Status';
 
 const isPlan = ({record}) => record.type === 'maintenance.plan';
 
@@ -24,120 +30,96 @@ const taskOf = ({sourceType}) => ({
   expires: sourceType === 'calibration',
 });
 
+const LATEST = onlyDay(LAST_DAY);
+
 /** A planner with one track for each device that is not retired. It also hears of records of the `heard` types. */
-const byDevice = (heard, planDevices, cycles) => ({
+const byDevice = (heard, planDevices) => ({
   taskOf,
-  cycles,
-  tracksOf: {equipment: ownId, ...Object.fromEntries(heard.map((type) => [type, (record) => record.values.device]))},
+  tracksOf: {
+    equipment: ownId,
+    ...Object.fromEntries(heard.map((type) => [type, (record) => record.values.device ?? deviceOf(record)?.id])),
+  },
   everyTrack: (scope) => everyId(scope, {of: 'equipment'}),
   async plan(scope, ids) {
-    const devices = await scope.records.getMany(ids, {withoutLinks: true});
-    return planDevices(
-      scope,
-      devices.filter((device) => !isInactive(device)),
-    );
+    const devices = (await scope.records.getMany(ids, {withoutLinks: true})).filter((device) => !isInactive(device));
+    return (await planDevices(scope, devices, await readEvents(scope, ids))).flat().filter(Boolean);
   },
 });
 
-const latestWithOutcome = (scope, type, targets, value) =>
-  latestLinked(
-    scope,
-    type,
-    targets.map(({id}) => ({id, value})),
-    'outcome',
-  );
+export const calibrations = byDevice(
+  [CALIBRATION, ...Object.values(CHECKS), RETURN, RECALL],
+  async (scope, devices, eventsOf) => {
+    const checksOf = await readChecks(scope, devices, LATEST);
+    return devices.map((device) => {
+      const history = {device, events: eventsOf(device.id), ...checksOf(device)};
+      const {dueOn: dueDate, done, failure, request} = calibrationOn(history, LAST_DAY);
+      const isUnfit =
+        failure || request || [checkProblems, recallProblems].some((rule) => rule(history, LAST_DAY).length > 0);
+      return [
+        (dueDate || done) && {
+          track: device.id,
+          sourceType: 'calibration',
+          type: CALIBRATION,
+          record: device,
+          dueDate,
+          done,
+        },
+        isUnfit && flagOf(device.id, device),
+      ];
+    });
+  },
+);
 
-// An interval with nothing to count from falls due on the day it was set.
-function dueByInterval(device, key, lastDay, edits) {
-  const days = device.values[key];
-  if (!days) {
-    return undefined;
-  }
-  return lastDay ? afterInterval(lastDay, days) : (edits.find((edit) => edit.diff[key])?.day ?? device.createdDay);
+const isDaily = ({values}) => values.frequency === 'daily' || values.maintIntervalDays === '1';
+
+async function planMaintenance(scope, devices, eventsOf) {
+  const maintenanceOf = await readMaintenance(scope, devices, LATEST);
+  return devices.map((device) =>
+    routinesOn({device, events: eventsOf(device.id), ...maintenanceOf(device)}, LAST_DAY).map(
+      ({source, plan, dueOn, done, waits}) => ({
+        track: device.id,
+        sourceType: 'maintenance',
+        part: plan,
+        type: PERFORMED,
+        record: source,
+        dueDate: dueOn,
+        done,
+        daily: isDaily(source) && {pauses: waits, source},
+      }),
+    ),
+  );
 }
 
-export const calibrations = byDevice(
-  ['calibration.calibration', 'equipment_event.return_to_service'],
-  async (scope, devices) => {
-    const type = 'calibration.calibration';
-    const passes = await latestWithOutcome(scope, type, devices, 'pass');
-    const eventsOf = await readEvents(scope, devices.map(ownId));
-    const editsOf = await readEdits(scope, devices);
-    return devices.flatMap((device, index) => {
-      const [done, events] = [passes[index], eventsOf(device.id)];
-      const lastDay = latest(device.values.lastCalibDate, done?.day);
-      const dueDate = earliest(
-        dueByInterval(device, 'calibIntervalDays', lastDay, editsOf(device)),
-        done?.day === lastDay && done?.values.validUntil,
-        unmetRequest(events, 'needsCalibration', done)?.day,
-      );
-      return dueDate || done ? {track: device.id, sourceType: 'calibration', type, record: device, dueDate, done} : [];
-    });
-  },
-);
+export const maintenance = {
+  ...byDevice([PERFORMED, 'maintenance.plan', ...EVENT_TYPES], planMaintenance),
+  cycles: [PERFORMED],
+};
 
-export const maintenance = byDevice(
-  ['maintenance.performed', 'maintenance.plan'],
-  async (scope, devices) => {
-    const type = 'maintenance.performed';
-    const plansOf = await linkedRecords(scope, ['maintenance.plan'], devices.map(ownId), 'device');
-    const sources = devices.flatMap((device) => {
-      const plans = (plansOf.get(device.id) ?? []).filter((plan) => !isInactive(plan));
-      return plans.length === 0 && device.values.maintIntervalDays ? device : plans;
-    });
-    const lastDone = await latestWithOutcome(scope, type, sources, 'done');
-    const editsOf = await readEdits(scope, sources);
-    const cycle = await readCycle(scope, type);
-
-    const ofPlan = ({id, values, day}, done) => ({
-      track: values.device,
-      part: id,
-      next: done ? afterFrequency(done.day, values.frequency) : (values.firstDue ?? day),
-    });
-    const ofDevice = (device, done) => ({
-      track: device.id,
-      next: dueByInterval(device, 'maintIntervalDays', latest(device.values.lastMaintDate, done?.day), editsOf(device)),
-    });
-    return sources.map((record, index) => {
-      const done = lastDone[index];
-      const {track, part, next} = (record.type === 'equipment' ? ofDevice : ofPlan)(record, done);
-      return {
-        track,
-        sourceType: 'maintenance',
-        part,
-        type,
-        record,
-        dueDate: firstOpenDay(next, cycle.pausesOf(track), record),
-        done,
-      };
-    });
-  },
-  ['maintenance.performed'],
-);
-
-// The QC that a return to service asks for falls to the device's series. This covers a device that has none.
-export const returnChecks = byDevice(
-  ['iqc.qualitative', 'qc_series', 'equipment_event.return_to_service'],
-  async (scope, devices) => {
-    const type = 'iqc.qualitative';
-    const eventsOf = await readEvents(scope, devices.map(ownId));
-    const plans = [];
-    for (const device of devices) {
-      const request = eventsOf(device.id).findLast((event) => event.values.needsQc);
-      const ofDevice = {linkedTo: device.id, withoutLinks: true};
-      const series = request && (await scope.records.find({of: 'qc_series', ...ofDevice}));
-      if (series?.every(({values}) => values.endedOn < request.day)) {
-        const done = await scope.records.latest({of: type, ...ofDevice, after: request, oldestFirst: true});
-        plans.push({
+// The QC that a return to service asks for falls to the device's series. This covers a device that had none.
+export const returnChecks = byDevice([...RESULT_TYPES, 'qc_series', RETURN], async (scope, devices, eventsOf) => {
+  const requestOf = ({id}) => eventsOf(id).findLast((event) => event.values.needsQc);
+  const repaired = devices.filter(requestOf);
+  await findFirstQc(scope, repaired.map(requestOf));
+  const waiting = repaired.filter((device) => requestOf(device).firstQc?.type !== RESULT);
+  const series =
+    waiting.length > 0
+      ? await scope.records.find({of: 'qc_series', linkedTo: waiting.map(ownId), inUse: true, withoutLinks: true})
+      : [];
+  return waiting.map((device) => {
+    const request = requestOf(device);
+    const done = request.firstQc;
+    return (
+      !series.some((one) => one.values.device === device.id && isAfter(request, one)) && [
+        {
           track: device.id,
           sourceType: 'record_due',
-          type,
+          type: QUALITATIVE,
           record: device,
           dueDate: done ? null : request.day,
           done,
-        });
-      }
-    }
-    return plans;
-  },
-);
+        },
+        !done && flagOf(device.id, device),
+      ]
+    );
+  });
+});

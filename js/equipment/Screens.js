@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {RecordBoard} from '../form/RecordBoard';
+import {StandingBoard} from '../standing/ProblemCard';
 import {StepsDone, StepTicks} from './Checklist';
 import {DuePlans} from './DuePlans';
 import {NEEDS_USE} from './EntryRules';
@@ -17,11 +18,15 @@ function OutOfServiceBoard() {
   return <RecordBoard title={t('equipment.stopped')} filter={STOPPED} most={3} />;
 }
 
+const AfterFailure = ({record: {values, links}}) =>
+  values.outcome === 'fail' && <StandingBoard record={links.device} />;
+
 export const equipmentScreens = {
   views: {Equipment: EquipmentScreen, DepartmentMap: MapScreen},
   opens: {equipment: 'Equipment', floor_plan: 'DepartmentMap'},
   parts: [
     {slot: 'workbench.attention', Part: OutOfServiceBoard},
+    {slot: 'record.top', for: 'calibration', edits: true, Part: AfterFailure},
     {slot: 'list', for: 'equipment', Part: MapLink},
     {slot: 'clause', for: '6.4', Part: MapLink},
     {slot: 'form.plan', for: 'maintenance.performed', Part: DuePlans},

@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {ItemCard} from '../controls/ItemCard';
 import {Sheet} from '../controls/Sheet';
 import {Text} from '../controls/Text';
-import {nameOf} from '../records/definitions/Describe';
+import {nounOf} from '../records/definitions/Describe';
 import {useGo} from '../shell/Go';
 import {useOpenItems} from '../shell/OpenItem';
 
 /** Opens a finding's record or the form that mends it. A gap in the past first offers the ways to explain it. */
 export function FindingCard({finding}) {
-  const {title, detail, item, form, record, review, nonconformity} = finding;
+  const {title, detail, item, form, record, review, nonconformity, aside} = finding;
   const {t} = useTranslation();
   const go = useGo();
   const openItems = useOpenItems();
@@ -46,6 +46,7 @@ export function FindingCard({finding}) {
         subtitle={detail}
         tone={form ? 'todo' : 'problem'}
         chevron
+        action={aside && {icon: aside.icon, label: aside.label, onPress: () => go.add(aside.add, aside.prefill)}}
         onPress={open}
       />
       {isChoosing && (
@@ -54,7 +55,7 @@ export function FindingCard({finding}) {
           <Text muted>{t('gaps.past.explanation')}</Text>
           {review && way('file-sign', t('gaps.past.review'), () => openForm(review))}
           {way('alert-octagon-outline', t('gaps.past.raise'), () => openForm(nonconformity))}
-          {way('open-in-app', t('gaps.past.open', {name: nameOf(record)}), () => go.open(record))}
+          {way('open-in-app', t('gaps.past.open', {name: nounOf(record)}), () => go.open(record))}
         </Sheet>
       )}
     </>

@@ -1,7 +1,7 @@
 import {clauseIds} from '../records/evidence/Clauses';
 import {overdueItems} from '../schedules/Items';
 import {emptyClauses} from './checks/EmptyClauses';
-import {missedQc, missedReadings} from './checks/MissedDays';
+import {missedMaintenance, missedQc, missedReadings} from './checks/MissedDays';
 import {
   lapsedCompetence,
   lateActions,
@@ -10,22 +10,27 @@ import {
   overdueMaintenance,
   overdueReviews,
 } from './checks/Overdue';
-import {rejectedQc} from './checks/RejectedQc';
+import {failedQcDays, rejectedQc} from './checks/RejectedQc';
 import {unansweredEqa} from './checks/UnansweredEqa';
 import {unauthorizedQc} from './checks/UnauthorizedQc';
+import {unfitDevices, unfitNow} from './checks/UnfitDevices';
 import {unfitLots} from './checks/UnfitLots';
 import {unreadDocuments} from './checks/UnreadDocuments';
 import {readExplanations} from './Explained';
-import {selectQcWork} from './GapQueries';
+import {readWorkings} from './Workings';
 
 // A check gives findings: `{clause, title, detail}` and what it opens, which is a `record`, a due `item` or a `form`.
 const CHECKS = {
   emptyClauses,
+  unfitNow,
   overdueCalibrations,
   overdueMaintenance,
+  unfitDevices,
+  missedMaintenance,
   overdueDocuments,
   overdueReviews,
   rejectedQc,
+  failedQcDays,
   unansweredEqa,
   missedReadings,
   missedQc,
@@ -44,7 +49,7 @@ export async function findGaps(scope, period) {
     period,
     overdue: await overdueItems(scope),
     explained: await readExplanations(scope, period),
-    qcWork: await selectQcWork(scope, period),
+    ...(await readWorkings(scope, period)),
   };
   const findings = [];
   for (const [check, find] of Object.entries(CHECKS)) {

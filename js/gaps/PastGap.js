@@ -1,12 +1,13 @@
 import {formatDay, formatShortDay} from '../locale/Formats';
 import {t} from '../locale/Locale';
-import {atLocalTime, earliest, NOON, startOfMonth} from '../utilities/Dates';
-import {distinct} from '../utilities/Lists';
+import {nameOf} from '../records/definitions/Describe';
+import {atLocalTime, earliest, monthOf, NOON, startOfMonth} from '../utilities/Dates';
+import {distinct, groupBy} from '../utilities/Lists';
 import {joinParts} from '../utilities/Text';
 
-export const readingsReview = (day) => ({
+export const logReview = (log, day) => ({
   type: 'audit.record_review',
-  prefill: {log: 'environment', month: startOfMonth(day)},
+  prefill: {log, month: startOfMonth(day)},
 });
 
 export const qcReview = (day, device) => ({type: 'iqc.review', prefill: {device, month: startOfMonth(day)}});
@@ -24,3 +25,20 @@ export function pastGap(scope, {clause, title, about, days, record, source, revi
   const prefill = {sourceRecord: record.id, source, occurredAt, description: `${title}: ${detail}`};
   return {clause, title, detail, record, review, nonconformity: {type: 'nonconformity', prefill}};
 }
+
+/** One finding for each month that has some of these days. `describe(month, count)` words it. */
+export const gapsByMonth = (scope, days, describe) =>
+  [...groupBy(days, startOfMonth)].map(([month, own]) => pastGap(scope, {days: own, ...describe(month, own.length)}));
+
+export const isControlExplained = (explained, {series = [], device}, day) =>
+  explained.isReviewed({log: 'qc', day, device: device?.id}) ||
+  [...series, device].some((record) => record && explained.isRaised(record.id, day));
+
+/** What all findings about one control in one month share. */
+export const controlGap = ({name, device, series, log}, month) => ({
+  clause: '7.3.7.2',
+  about: joinParts(name, device && nameOf(device)),
+  record: series?.findLast((lot, index) => index === 0 || lot.day <= monthOf(month).to) ?? device ?? log.at(-1),
+  source: 'iqc',
+  review: qcReview(month, device?.id),
+});

@@ -32,6 +32,7 @@ import settingsText from './en/settings.json';
 import shellText from './en/shell.json';
 import shiftsText from './en/shifts.json';
 import signOffsText from './en/signOffs.json';
+import standingText from './en/standing.json';
 import tableText from './en/table.json';
 import verticalAuditText from './en/verticalAudit.json';
 import workbenchText from './en/workbench.json';
@@ -79,6 +80,7 @@ i18n.init({
         shifts: shiftsText,
         table: tableText,
         signOffs: signOffsText,
+        standing: standingText,
         verticalAudit: verticalAuditText,
         workbench: workbenchText,
       },

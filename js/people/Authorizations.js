@@ -1,46 +1,114 @@
-import {selectOperators} from '../records/operators/OperatorQueries';
-import {onStaffOn} from './Staff';
-import {mayPerform, standingOn} from './Standing';
+import {nameOf, textOf} from '../records/definitions/Describe';
+import {isInactive} from '../records/definitions/Values';
+import {inTimeOrder} from '../records/reading/Order';
+import {liveTogether} from '../standing/LiveTogether';
+import {readLogs} from '../standing/Logs';
+import {LAST_DAY, onlyDay} from '../standing/Problems';
+import {distinct, groupBy} from '../utilities/Lists';
+import {joinParts} from '../utilities/Text';
+import {ASSESSMENT, AUTHORIZATION, grantStanding, isOutlasted, overridesOf} from './PersonStanding';
+import {listStaff} from './Staff';
+import {readTestMenu} from './TestMenu';
 
-export const AUTHORIZATION = 'competency.authorization';
-
-const grantedBy = ({records}, {subject}, day) =>
-  records.latest({of: AUTHORIZATION, subject, period: {to: day}, withoutLinks: true});
-
-const valuesOf = (standing) => ({standing, current: standing === 'in_force'});
-
-/** The values of an authorization that depend on today. */
-export async function standingToday(scope, record) {
-  const isReplaced = (await grantedBy(scope, record))?.id !== record.id;
-  const isOnStaff = (await onStaffOn(scope, [record.links.person], scope.today)).length > 0;
-  return valuesOf(standingOn(record, scope.today, {isReplaced, isOnStaff}));
+/** A Map from each person to their records of the period, and their last before it about each piece of work. */
+async function readByPerson(scope, type, ids, {from}) {
+  const newest = ids.length > 0 ? await scope.records.latestPerSubject(type, {starts: ids, withoutLinks: true}) : [];
+  const changed = newest.filter((record) => !(record.day <= from)).map(({subject}) => subject);
+  const logOf = await readLogs(scope, {type}, changed, {from});
+  const earlierIds = changed.flatMap((subject) => logOf(subject).slice(0, -1)).map(({id}) => id);
+  const earlier = earlierIds.length > 0 ? await scope.records.getMany(earlierIds, {withoutLinks: true}) : [];
+  return groupBy([...earlier, ...newest].sort(inTimeOrder), (record) => record.values.person);
 }
 
-/**
- * The latest authorization granted by that day for each person and piece of work, with its standing then.
- * `staffOnly` skips those of people who had left, which pile up over the years.
- */
-export async function latestAuthorizations(scope, day, {isWanted = () => true, staffOnly} = {}) {
-  const staffIds = (await onStaffOn(scope, await selectOperators(scope), day)).map(({id}) => id);
-  const newest = await scope.records.latestPerSubject(AUTHORIZATION, {
-    withoutLinks: true,
-    ...(staffOnly && {starts: staffIds}),
-  });
-  const granted = [];
-  for (const latest of (await scope.records.link(newest)).filter(isWanted)) {
-    const record = latest.day <= day ? latest : await grantedBy(scope, latest, day);
-    if (record) {
-      const isOnStaff = staffIds.includes(record.values.person);
-      Object.assign(record.values, valuesOf(standingOn(record, day, {isOnStaff})));
-      granted.push(record);
-    }
+/** What the rule needs to know of the wanted people, to answer for any day of a period. */
+export async function readPeople(scope, period, isWanted = () => true) {
+  const staff = (await listStaff(scope)).filter(isWanted);
+  const ids = staff.map(({operator}) => operator.id);
+  const [grants, assessments] = await Promise.all(
+    [AUTHORIZATION, ASSESSMENT].map((type) => readByPerson(scope, type, ids, period)),
+  );
+  const menu = await readTestMenu(scope);
+  return staff.map((person, index) => ({
+    ...person,
+    menu,
+    grants: grants.get(ids[index]) ?? [],
+    assessments: assessments.get(ids[index]) ?? [],
+  }));
+}
+
+export const isAmong =
+  (ids) =>
+  ({operator}) =>
+    ids.includes(operator.id);
+
+export const performing = (work) => ({activity: 'perform_test', ...work});
+
+export const workNameOf = (record) => joinParts(...['test', 'device', 'scope'].map((key) => textOf(record, key)));
+
+async function readHolders(scope, grants, day) {
+  const people = await readPeople(scope, onlyDay(day), isAmong(grants.map(({values}) => values.person)));
+  return grants.map((grant) => people.find(isAmong([grant.values.person])));
+}
+
+function withRemedy(problem) {
+  const {person, activity, test, device, scope} = problem.record.values;
+  return problem.reason === 'left'
+    ? problem
+    : {...problem, remedy: {add: problem.record.type, prefill: {person, activity, test, device, scope}}};
+}
+
+/** Those who hold an authorization for work in which they were last found not competent. */
+async function unfitInUse(scope) {
+  const failed = await scope.records.find({of: ASSESSMENT, state: 'not_competent', withoutLinks: true});
+  if (failed.length === 0) {
+    return [];
   }
-  return scope.records.link(granted);
+  const holders = distinct(await readHolders(scope, failed, scope.today));
+  const problems = holders.flatMap((person) =>
+    person.grants
+      .filter((grant) => grantStanding(person, grant, scope.today) === 'overridden')
+      .flatMap((grant) => overridesOf(person, grant, scope.today)),
+  );
+  const assessed = new Map(
+    problems.filter(({reason}) => reason === 'notCompetent').map((problem) => [problem.record, problem]),
+  );
+  return (await scope.records.link([...assessed.keys()]))
+    .filter((record) => !isWorkOver(record))
+    .map((record) => ({
+      thing: record,
+      about: joinParts(nameOf(record), workNameOf(record)),
+      problems: [withRemedy(assessed.get(record))],
+    }));
 }
 
-/** The authorizations in force on a day, whatever has happened since. Given a test or a device, those to perform it. */
-export async function authorizationsOn(scope, day, testOrDevice) {
-  const isWanted = (record) => !testOrDevice || mayPerform(record, testOrDevice);
-  const granted = await latestAuthorizations(scope, day, {isWanted, staffOnly: true});
-  return granted.filter((record) => record.values.current);
-}
+export const isWorkOver = ({links: {test, device}}) => [test, device].filter(Boolean).some(isInactive);
+
+export const authorizationRules = {
+  for: AUTHORIZATION,
+  unfitInUse,
+
+  async standing(scope, grant, day) {
+    const [person] = await readHolders(scope, [grant], day);
+    return overridesOf(person, grant, day).map((problem) => withRemedy({...problem, record: problem.record ?? grant}));
+  },
+
+  live: liveTogether(async (scope, grants) =>
+    (await readHolders(scope, grants, scope.today)).map((person, index) => {
+      const standing = grantStanding(person, grants[index], scope.today);
+      return {standing, current: standing === 'in_force'};
+    }),
+  ),
+};
+
+/** A person's authorizations fall due together, since one need not be renewed when others carry its work on. */
+export const authorizationRenewals = {
+  subjectOf: ({values}) => values.person,
+
+  async latestOf(scope, ids) {
+    return (await readPeople(scope, {}, isAmong(ids))).flatMap((person) =>
+      [...groupBy(person.grants, ({subject}) => subject).values()]
+        .map((renewals) => ({record: renewals.at(-1), earlier: renewals.at(-2)}))
+        .filter(({record}) => !(record.values.validUntil && isOutlasted(person, record, LAST_DAY))),
+    );
+  },
+};

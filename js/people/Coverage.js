@@ -1,78 +1,103 @@
+import {t} from '../locale/Locale';
 import {nameOf} from '../records/definitions/Describe';
-import {isInactive} from '../records/definitions/Values';
 import {EXPIRING_DAYS} from '../schedules/Items';
+import {onlyDay} from '../standing/Problems';
 import {addDays} from '../utilities/Dates';
 import {groupBy} from '../utilities/Lists';
 import {sameNameKey} from '../utilities/Text';
-import {latestAuthorizations} from './Authorizations';
-import {listStaff} from './Staff';
-import {covers} from './Standing';
+import {isWorkOver, readPeople} from './Authorizations';
+import {grantStanding, isOutlasted, latestOfEach, overridesOf, personStanding} from './PersonStanding';
 
 /** From best to worst. */
-export const STATUS_TONES = {authorized: 'done', expiring: 'todo', lapsed: 'problem', none: 'neutral'};
+export const STATUS_TONES = {
+  authorized: 'done',
+  expiring: 'todo',
+  supervised: 'warning',
+  lapsed: 'problem',
+  revoked: 'problem',
+  notCompetent: 'problem',
+  none: 'neutral',
+};
 
-function statusOf({values: {standing, validUntil}, links: {test, device}}, today) {
-  if (standing === 'in_force') {
-    return validUntil <= addDays(today, EXPIRING_DAYS) ? 'expiring' : 'authorized';
+/** A person's standing for some work, in one word. */
+export function statusOf({problems: [problem], authorization, assessment}, day) {
+  if (problem) {
+    return problem.reason in STATUS_TONES ? problem.reason : 'none';
   }
-  const isWorkOver = [test, device].filter(Boolean).some(isInactive);
-  return standing === 'lapsed' && !isWorkOver ? 'lapsed' : 'none';
+  if (assessment?.values.outcome === 'supervised_only') {
+    return 'supervised';
+  }
+  return authorization.values.validUntil <= addDays(day, EXPIRING_DAYS) ? 'expiring' : 'authorized';
 }
 
-/** `[{authorization, status}]` for the latest authorizations that are wanted, the best status first. */
-export async function grantsToday(scope, isWanted) {
-  const authorizations = await latestAuthorizations(scope, scope.today, {isWanted});
-  const byStatus = groupBy(authorizations, (authorization) => statusOf(authorization, scope.today));
-  return Object.keys(STATUS_TONES).flatMap((status) =>
-    (byStatus.get(status) ?? []).map((authorization) => ({authorization, status})),
-  );
+export const statusChip = (status) => ({tone: STATUS_TONES[status], label: t(`people.status.${status}`)});
+
+function statusOfGrant(person, authorization, today) {
+  const {standing} = authorization.values;
+  if (isWorkOver(authorization) || !['in_force', 'overridden', 'lapsed'].includes(standing)) {
+    return 'none';
+  }
+  if (standing === 'lapsed') {
+    return standing;
+  }
+  const {assessment} = personStanding(person, authorization.values, today);
+  const status = statusOf({problems: overridesOf(person, authorization, today), authorization, assessment}, today);
+  return status === 'expiring' && isOutlasted(person, authorization, today) ? 'authorized' : status;
 }
 
-const isHeldBy = (operator) => (grant) => grant.authorization.values.person === operator.id;
-
-/** Everyone on the staff list, each with their `grants`. */
-export async function staffWithGrants(scope) {
-  const grants = await grantsToday(scope);
-  return (await listStaff(scope)).map((person) => ({...person, grants: grants.filter(isHeldBy(person.operator))}));
+/** The wanted people, each with `grants`: `[{authorization, status}]` for their latest authorizations. */
+export async function staffWithGrants(scope, isWanted) {
+  const {today} = scope;
+  const people = await readPeople(scope, onlyDay(today), isWanted);
+  await scope.records.link(people.flatMap(({grants}) => grants));
+  return people.map((person) => ({
+    ...person,
+    grants: latestOfEach(person.grants, today).map((authorization) => {
+      authorization.values.standing = grantStanding(person, authorization, today);
+      return {authorization, status: statusOfGrant(person, authorization, today)};
+    }),
+  }));
 }
 
 const REGISTERS = {test: 'test_menu', device: 'equipment'};
 
-async function registeredWork(scope, by, grants) {
-  const records = await scope.records.link(await scope.records.find({of: REGISTERS[by], withoutLinks: true}));
-  return records
-    .filter((record) => !isInactive(record))
-    .map((record) => ({
-      id: record.id,
-      name: nameOf(record),
-      detail: record.values.assetNo ?? (record.links.device && nameOf(record.links.device)),
-      grants: grants.filter(({authorization}) => covers(authorization, record)),
-    }));
+async function registeredWork(scope, by) {
+  const records = await scope.records.link(
+    await scope.records.find({of: REGISTERS[by], inUse: true, withoutLinks: true}),
+  );
+  return records.map((record) => ({
+    id: record.id,
+    name: nameOf(record),
+    detail: record.values.assetNo ?? (record.links.device && nameOf(record.links.device)),
+  }));
 }
 
-function otherWork(grants) {
-  const unlinked = grants.filter(({authorization: {values}}) => !values.test && !values.device);
-  return [...groupBy(unlinked, ({authorization}) => sameNameKey(authorization.values.scope)).values()].map((alike) => {
-    const name = alike[0].authorization.values.scope;
-    return {id: name, name, grants: alike};
-  });
+function otherWork(people, activity) {
+  const scopes = people
+    .flatMap(({grants}) => grants)
+    .filter(({values}) => values.activity === activity && !values.test && !values.device)
+    .map(({values}) => values.scope);
+  return [...groupBy(scopes, sameNameKey).values()].map(([name]) => ({id: name, name}));
+}
+
+function cellOf(person, work, today) {
+  const standing = personStanding(person, work, today);
+  return {status: statusOf(standing, today), record: standing.problems[0]?.record ?? standing.authorization};
 }
 
 /**
  * Today's staff against each `test`, `device` or other `scope` of work, for one activity: `{staff, rows}`.
- * A row's `cells` follow the staff, each `{status, authorization}`. Work that nobody was ever authorized for comes last.
+ * A row's `cells` follow the staff, each `{status, record}`. Work that nobody was ever authorized for comes last.
  */
 export async function staffMatrix(scope, {by, activity}) {
-  const staff = (await listStaff(scope)).filter(({isOnStaff}) => isOnStaff).map(({operator}) => operator);
-  const all = await grantsToday(scope, ({values}) => values.activity === activity);
-  const work = by === 'scope' ? otherWork(all) : await registeredWork(scope, by, all);
-  const isUntouched = (row) => Number(row.grants.length === 0);
-  const rows = work
-    .sort((one, other) => isUntouched(one) - isUntouched(other) || one.name.localeCompare(other.name))
-    .map(({grants, ...row}) => ({
-      ...row,
-      prefill: {activity, [by]: row.id},
-      cells: staff.map((operator) => grants.find(isHeldBy(operator)) ?? {status: 'none'}),
-    }));
-  return {staff, rows};
+  const people = await readPeople(scope, onlyDay(scope.today), ({isOnStaff}) => isOnStaff);
+  const rows = (by === 'scope' ? otherWork(people, activity) : await registeredWork(scope, by)).map((row) => {
+    const prefill = {activity, [by]: row.id};
+    return {...row, prefill, cells: people.map((person) => cellOf(person, prefill, scope.today))};
+  });
+  const untouched = new Set(rows.filter(({cells}) => !cells.some((cell) => cell.record)));
+  return {
+    staff: people.map(({operator}) => operator),
+    rows: rows.sort((one, other) => untouched.has(one) - untouched.has(other) || one.name.localeCompare(other.name)),
+  };
 }

@@ -11,14 +11,16 @@ import {staffWithGrants, STATUS_TONES} from './Coverage';
 function PersonCard({operator, profile, isOnStaff, grants}) {
   const {t} = useTranslation();
   const countOf = (status) => grants.filter((grant) => grant.status === status).length;
-  const worry = isOnStaff && ['lapsed', 'expiring'].find(countOf);
+  const worry = isOnStaff && ['notCompetent', 'lapsed', 'revoked', 'supervised', 'expiring'].find(countOf);
   return (
     <LinkCard
       to="Person"
       params={{id: operator.id}}
       title={operator.name}
       subtitle={(profile && summaryOf(profile)) || roleOf(operator)}
-      caption={isOnStaff && t('people.inForce', {count: countOf('authorized') + countOf('expiring')})}
+      caption={
+        isOnStaff && t('people.inForce', {count: countOf('authorized') + countOf('expiring') + countOf('supervised')})
+      }
       chip={worry && {tone: STATUS_TONES[worry], label: t(`people.worry.${worry}`, {total: countOf(worry)})}}
     />
   );

@@ -9,8 +9,8 @@ import {LinkCard} from '../shell/LinkCard';
 import {useLab, useToday} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
 import {addMonths} from '../utilities/Dates';
-import {AUTHORIZATION} from './Authorizations';
 import {cautionsOf} from './Cautions';
+import {AUTHORIZATION} from './PersonStanding';
 
 export function CautionBanners({record}) {
   const {t} = useTranslation();
@@ -69,7 +69,7 @@ export function AuthorizationButtons({record}) {
   }
 
   return (
-    ['in_force', 'lapsed'].includes(standing) && (
+    ['in_force', 'overridden', 'lapsed'].includes(standing) && (
       <ButtonRow>
         <Button kind="outlined" danger label={t('people.revoke.button')} onPress={() => attempt(revoke)} />
         <Button

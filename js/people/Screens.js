@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {LinkCard} from '../shell/LinkCard';
-import {AUTHORIZATION} from './Authorizations';
+import {StandingBoard} from '../standing/ProblemCard';
 import {MatrixScreen} from './matrix/MatrixScreen';
 import {PeopleScreen} from './PeopleScreen';
 import {PersonScreen} from './person/PersonScreen';
+import {AUTHORIZATION} from './PersonStanding';
 import {
   AuthorizationButtons,
   AuthorizeButton,
@@ -31,6 +32,8 @@ function MatrixLink() {
   );
 }
 
+const Overrides = ({record}) => record.values.standing === 'overridden' && <StandingBoard record={record} />;
+
 export const peopleScreens = {
   views: {People: PeopleScreen, Person: PersonScreen, StaffMatrix: MatrixScreen},
   parts: [
@@ -41,6 +44,7 @@ export const peopleScreens = {
     {slot: 'form.assessor', for: 'competency', Part: CautionBanners},
     {slot: 'form.grantedBy', for: 'competency', Part: CautionBanners},
     {slot: 'form.nextDue', for: 'competency', Part: NextAssessmentSuggestion},
+    {slot: 'record.top', for: AUTHORIZATION, Part: Overrides},
     {slot: 'record.top', for: 'competency', Part: CautionBanners},
     {slot: 'record', for: 'competency.assessment', edits: true, Part: AuthorizeButton},
     {slot: 'record', for: AUTHORIZATION, edits: true, Part: AuthorizationButtons},

@@ -9,28 +9,20 @@ function hadLeftBy(profiles, day) {
   return (profiles.find(hasBegun) ?? profiles.at(-1))?.values.leftOn < day;
 }
 
-/** Those of these operators who were active on that day and had not left. The leaving day is their last. */
-export async function onStaffOn(scope, operators, day) {
-  const ids = operators.map(({id}) => id);
-  const profiles = await scope.records.find({of: 'personnel.profile', subject: ids, withoutLinks: true});
-  const profilesOf = groupBy(profiles, (profile) => profile.subject);
-  return operators.filter(
-    (operator) =>
-      !hadLeftBy(profilesOf.get(operator.id) ?? [], day) &&
-      (day < scope.today ? wasActiveOn(operator, day) : operator.active),
-  );
-}
+/** Whether someone was active on that day and had not left. The leaving day is their last. */
+export const wasOnStaff = ({operator, profiles, today}, day) =>
+  !hadLeftBy(profiles, day) && (day < today ? wasActiveOn(operator, day) : operator.active);
 
-/** `[{operator, profile, isOnStaff}]` for every operator, by name. */
+/** `[{operator, profile, profiles, isOnStaff}]` for every operator, by name. */
 export async function listStaff(scope) {
-  const profiles = await scope.records.latestPerSubject('personnel.profile', {withoutLinks: true});
-  const operators = await selectOperators(scope);
-  const staff = await onStaffOn(scope, operators, scope.today);
-  return operators.map((operator) => ({
-    operator,
-    profile: profiles.find(({subject}) => subject === operator.id),
-    isOnStaff: staff.includes(operator),
-  }));
+  const profilesOf = groupBy(
+    await scope.records.find({of: 'personnel.profile', withoutLinks: true}),
+    (profile) => profile.subject,
+  );
+  return (await selectOperators(scope)).map((operator) => {
+    const person = {operator, profiles: profilesOf.get(operator.id) ?? [], today: scope.today};
+    return {...person, profile: person.profiles[0], isOnStaff: wasOnStaff(person, scope.today)};
+  });
 }
 
 export async function hasLeft({records}, {id}) {

@@ -6,9 +6,10 @@ import {Grid} from '../controls/Grid';
 import {Icon} from '../controls/Icon';
 import {Text} from '../controls/Text';
 import {spokenName} from '../controls/Wording';
+import {CALIBRATION} from '../equipment/standing/Calibration';
 import {t} from '../locale/Locale';
 import {nameOf} from '../records/definitions/Describe';
-import {useGo} from '../shell/Go';
+import {useEntry} from '../shell/OpenItem';
 import {useReadOnly} from '../store/LabContext';
 import {tones} from '../theme/Colors';
 import {space} from '../theme/Theme';
@@ -22,37 +23,24 @@ export const readinessChip = ({isReady}) => ({
   label: t(isReady ? 'poct.ready' : 'poct.notReady'),
 });
 
-function showEvidence(go, {device}, {condition, record}) {
-  return record
-    ? go.open(record)
-    : go.to('Equipment', {id: device.id, tab: condition === 'calibration' ? condition : undefined});
-}
-
-function runQc(go, {device, seriesIds}, {record}) {
-  if (seriesIds.length > 0 && record?.kind !== 'qualitative') {
-    return go.to('QcRun', {seriesIds});
-  }
-  return go.add('iqc', {device: device.id, type: record?.type ?? 'iqc.qualitative', analyte: record?.values.analyte});
-}
-
-const REMEDIES = {
-  calibration: showEvidence,
-  qc: runQc,
-  operator: (go, {device}) => go.add('competency.authorization', {device: device.id, activity: 'perform_test'}),
-  sop: (go, {device}, {record}) => (record ? go.open(record) : go.edit(device)),
-};
+const evidenceOf = ({device}, {condition, record}) =>
+  record
+    ? {open: record}
+    : {route: 'Equipment', params: {id: device.id, tab: condition === 'calibration' ? condition : undefined}};
 
 /** A cell leads to its evidence or, when it fails outside Inspection, to where that is put right. */
 function Cell({row, cell}) {
-  const go = useGo();
-  const follow = useReadOnly() || cell.isMet ? showEvidence : REMEDIES[cell.condition];
+  const follow = useEntry();
+  const remedy = !useReadOnly() && cell.remedy;
   const tone = toneOf(cell.isMet);
-  const title = t(`poct.${cell.condition}.title`);
+  // The first condition also fails for whatever else makes the device itself unfit.
+  const isWider = cell.condition === 'calibration' && cell.problems?.some(({remedy: own}) => own?.add !== CALIBRATION);
+  const title = t(isWider ? 'poct.device' : `poct.${cell.condition}.title`);
   return (
     <Card
       tone={cell.isMet ? undefined : tone}
       label={spokenName(title, reasonOf(cell), t(cell.isMet ? 'poct.met' : 'poct.notMet'))}
-      onPress={() => follow(go, row, cell)}
+      onPress={() => follow(remedy || evidenceOf(row, cell))}
       style={styles.cell}>
       <View style={styles.condition}>
         <Icon name={tones[tone].icon} size={18} color={tones[tone].text} />

@@ -1,3 +1,3 @@
-import {readinessRows} from './ReadinessQueries';
+import {readinessRows} from './Readiness';
 
 export const poctFeature = {services: {poct: (lab) => ({readiness: () => lab.read(readinessRows)})}};

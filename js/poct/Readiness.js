@@ -1,68 +1,130 @@
+import {readDocuments, sopProblems, versionOn} from '../documents/DocumentStanding';
+import {calibrationOn} from '../equipment/standing/Calibration';
+import {deviceProblems, readDevices} from '../equipment/standing/DeviceStanding';
 import {formatDay} from '../locale/Formats';
 import {t} from '../locale/Locale';
-import {nameOf, textOf} from '../records/definitions/Describe';
-import {stateOf} from '../records/definitions/Values';
-import {daysBetween} from '../utilities/Dates';
-import {distinct} from '../utilities/Lists';
+import {performing, readPeople} from '../people/Authorizations';
+import {AUTHORIZATION, personStanding} from '../people/PersonStanding';
+import {readControls} from '../qc/standing/Controls';
+import {controlProblems, runsOn} from '../qc/standing/ControlStanding';
+import {QUALITATIVE} from '../qc/standing/QualitativeControls';
+import {inTimeOrder} from '../records/reading/Order';
+import {lastEntry} from '../standing/Logs';
+import {onlyDay, problemDate, problemTitle} from '../standing/Problems';
+import {joinParts} from '../utilities/Text';
 
 const MOST_NAMED = 2;
 
 // A cell is `{isMet, finding, params, record}`: the key of its words, what fills them in, and the record behind it.
+// One that fails by a standing has that standing's `problems` instead of words of its own.
 const met = (finding, params, record) => ({isMet: true, finding, params, record});
-const unmet = (finding, params, record) => ({isMet: false, finding, params, record});
+const lacking = (finding, remedy, record) => ({isMet: false, finding, remedy, record});
+const failing = (problems) => ({isMet: false, problems, record: problems[0].record, remedy: problems[0].remedy});
 
-function calibration({device: {values}}, today) {
-  if (values.status !== 'in_use') {
-    return unmet('outOfService');
+function calibration({history}, today) {
+  const problems = deviceProblems(history, today);
+  if (problems.length > 0) {
+    return {...failing(problems), record: undefined, remedy: undefined};
   }
-  if (!values.nextCalib) {
-    return met('notNeeded');
-  }
-  const params = {day: formatDay(values.nextCalib)};
-  return values.nextCalib < today ? unmet('overdue', params) : met('inDate', params);
+  const {dueOn} = calibrationOn(history, today);
+  return dueOn ? met('inDate', {day: formatDay(dueOn)}) : met('notNeeded');
 }
 
-function qc({device, latestQc}, today) {
-  const [last] = latestQc;
-  if (!last) {
-    return unmet('none');
+function qc({history: {device, controls}}, today) {
+  const inUse = controls.filter((control) => runsOn(control, today).length > 0);
+  const problems = inUse.flatMap((control) => controlProblems(control, today));
+  if (problems.length > 0) {
+    return failing(
+      problems.sort((one, other) => (other.reason === 'controlFailed') - (one.reason === 'controlFailed')),
+    );
   }
-  const failed = latestQc.find((result) => stateOf(result)?.tone === 'problem');
-  if (failed) {
-    return unmet('rejected', {name: nameOf(failed)}, failed);
-  }
-  const [age, cycle] = [daysBetween(last.day, today), Number(device.values.qcCycleDays)];
-  return age > cycle ? unmet('stale', {age, count: cycle}, last) : met('recent', {day: formatDay(last.day)}, last);
+  const last = inUse
+    .map(({log}) => lastEntry(log, today))
+    .filter(Boolean)
+    .sort(inTimeOrder)
+    .at(-1);
+  return last
+    ? met('recent', {day: formatDay(last.day)}, last)
+    : lacking('none', {add: 'iqc', prefill: {device: device.id, type: QUALITATIVE}});
 }
 
-function operator({authorizations}) {
-  const current = authorizations.filter(({values}) => values.current);
-  if (current.length === 0) {
-    return unmet(authorizations.length > 0 ? 'lapsed' : 'none', {}, authorizations[0]);
+function operator({history: {device}, people}, today) {
+  const work = performing({device: device.id});
+  const standings = people.map((person) => ({name: person.operator.name, ...personStanding(person, work, today)}));
+  const fit = standings.filter(({problems}) => problems.length === 0);
+  if (fit.length > 0) {
+    const names = fit.map(({name}) => name);
+    return met(
+      'authorized',
+      {names: names.slice(0, MOST_NAMED).join(', '), count: names.slice(MOST_NAMED).length},
+      fit[0].authorization,
+    );
   }
-  const names = distinct(current.map((authorization) => textOf(authorization, 'person')));
-  const params = {names: names.slice(0, MOST_NAMED).join(', '), count: names.slice(MOST_NAMED).length};
-  return met('authorized', params, current[0]);
+  const remedy = {add: AUTHORIZATION, prefill: work};
+  const problems = standings.map(({name, problems: [first]}) => ({...first, about: name})).filter(({record}) => record);
+  return problems.length > 0
+    ? {...failing(problems), remedy: problems[0].reason === 'notCompetent' ? undefined : remedy}
+    : lacking('none', remedy);
 }
 
-function sop({device: {links}}) {
-  if (!links.sop) {
-    return unmet('none');
+function sop({history: {device}, documentOf}, today) {
+  if (!device.links.sop) {
+    return lacking('none', {edit: device});
   }
-  const {code, state, version} = links.sop.values;
-  if (state === 'published') {
-    return met('published', {code, version}, links.sop);
-  }
-  return unmet(state === 'obsolete' ? 'obsolete' : 'unpublished', {code}, links.sop);
+  const document = documentOf(device.links.sop);
+  const problems = sopProblems(device, document, today);
+  return problems.length > 0
+    ? failing(problems)
+    : met(
+        'published',
+        {code: device.links.sop.values.code, version: versionOn(document, today).values.version},
+        device.links.sop,
+      );
 }
 
 const CONDITIONS = {calibration, qc, operator, sop};
 
-/** A device's row of the matrix, `{device, cells, isReady}`, from its `{device, latestQc, authorizations}`. */
-export function judgeReadiness(evidence, today) {
-  const cells = Object.entries(CONDITIONS).map(([condition, judge]) => ({condition, ...judge(evidence, today)}));
-  return {device: evidence.device, cells, isReady: cells.every((cell) => cell.isMet)};
+/** One `{device, cells, isReady}` for each POCT device that is not retired. */
+export async function readinessRows(scope) {
+  const {records, today} = scope;
+  const devices = await records.link(
+    await records.find({of: 'equipment', inUse: true, where: {isPoct: true}, oldestFirst: true, withoutLinks: true}),
+  );
+  if (devices.length === 0) {
+    return [];
+  }
+  const people = await readPeople(scope, onlyDay(today), ({isOnStaff}) => isOnStaff);
+  const documentOf = await readDocuments(
+    scope,
+    devices.flatMap(({values}) => values.sop ?? []),
+  );
+  return (
+    await readDevices(
+      scope,
+      devices,
+      onlyDay(today),
+      await readControls(
+        scope,
+        devices.map(({id}) => id),
+        onlyDay(today),
+      ),
+    )
+  ).map((history) => {
+    const cells = Object.entries(CONDITIONS).map(([condition, judge]) => ({
+      condition,
+      ...judge({history, people, documentOf}, today),
+    }));
+    return {device: history.device, cells, isReady: cells.every((cell) => cell.isMet)};
+  });
 }
 
-/** Why a cell is met or is not, in a sentence. */
-export const reasonOf = ({condition, finding, params}) => t(`poct.${condition}.${finding}`, params);
+const sentenceOf = (problem) => `${joinParts(problem.about, problemTitle(problem), problemDate(problem))}.`;
+
+/** Why a cell is met or is not. */
+export function reasonOf({condition, finding, params, problems}) {
+  if (!problems) {
+    return t(`poct.${condition}.${finding}`, params);
+  }
+  const more = problems.length - MOST_NAMED;
+  return [...problems.slice(0, MOST_NAMED).map(sentenceOf), ...(more > 0 ? [t('poct.more', {more})] : [])].join(' ');
+}

@@ -1,15 +1,22 @@
 import {isBlank} from '../records/definitions/Values';
 import {pauseTimeOutOfUse} from '../schedules/Resuming';
-import {qcRuns} from './Planner';
+import {qcRuns, qualitativeRuns} from './Planners';
 import {seriesRules} from './Relabelling';
 import {RESULT} from './Results';
 import {reviewRules} from './Review';
 import {resultRules} from './Rules';
 import {createQc} from './Service';
+import {controlRules} from './standing/Controls';
 
 export const qcFeature = {
-  rules: [seriesRules, resultRules, reviewRules, {for: 'qc_series', afterWrite: pauseTimeOutOfUse(RESULT)}],
-  planners: {qcRuns},
+  rules: [
+    controlRules,
+    seriesRules,
+    resultRules,
+    reviewRules,
+    {for: 'qc_series', afterWrite: pauseTimeOutOfUse(RESULT)},
+  ],
+  planners: {qcRuns, qualitativeRuns},
   deadlines: [
     {
       for: RESULT,

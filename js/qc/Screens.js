@@ -1,3 +1,5 @@
+import {isInactive} from '../records/definitions/Values';
+import {StandingBoard} from '../standing/ProblemCard';
 import {ChartLink, RunLink} from './Links';
 import {QcChartScreen} from './QcChartScreen';
 import {QcRunScreen} from './QcRunScreen';
@@ -5,6 +7,9 @@ import {CleanVerdict, NextStep, RepeatRun, TargetHint} from './ResultParts';
 import {RESULT} from './Results';
 import {RuleHits} from './RuleHits';
 import {NewLevel, NewLot, Observed} from './SeriesParts';
+
+const SeriesStanding = ({record}) =>
+  !isInactive(record) && <StandingBoard record={record} omit={['controlNeverRun']} />;
 
 export const qcScreens = {
   views: {QcChart: QcChartScreen},
@@ -16,6 +21,7 @@ export const qcScreens = {
     {slot: 'form.value', for: RESULT, Part: TargetHint},
     {slot: 'form.value', for: RESULT, Part: CleanVerdict},
     {slot: 'form.value', for: RESULT, Part: RuleHits},
+    {slot: 'record.top', for: 'qc_series', Part: SeriesStanding},
     {slot: 'record.top', for: RESULT, Part: RuleHits},
     {slot: 'record.top', for: RESULT, edits: true, Part: NextStep},
     {slot: 'record.top', for: RESULT, edits: true, Part: RepeatRun},

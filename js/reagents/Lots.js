@@ -1,5 +1,5 @@
 import {formatDay} from '../locale/Formats';
-import {isExpiredOn} from './LotUse';
+import {isExpiredOn} from './LotStanding';
 
 /** A decision is signed and dated when it is made, unless its signer or day was typed with it. */
 function signDecision(scope, {values, day, operatorId}, previous) {
@@ -47,5 +47,5 @@ const decisionKeys = ({values: was}, {values: now}) =>
 
 export const lotRules = [
   {for: 'reagent.lot', derive: signDecision, check: checkAcceptance, stepKeys: decisionKeys},
-  {for: 'reagent.lot', derive: keepAcceptedDays, live: (scope, lot) => ({expired: isExpiredOn(lot, scope.today)})},
+  {for: 'reagent.lot', derive: keepAcceptedDays},
 ];

@@ -1,5 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {RecordStepScreen} from '../form/RecordStepScreen';
+import {isInactive} from '../records/definitions/Values';
+import {StandingBoard} from '../standing/ProblemCard';
 import {LotLife} from './LotLife';
 import {LOT_STEPS} from './LotSteps';
 
@@ -11,8 +13,15 @@ function LotStepScreen({route}) {
   return <RecordStepScreen id={id} step={LOT_STEPS[step]} titleOf={titleOf} />;
 }
 
+// The card below it tells of expiry, and of a lot that waits unopened to be accepted.
+const LotStanding = ({record}) =>
+  !isInactive(record) && <StandingBoard record={record} omit={['expired', !record.values.openedOn && 'notAccepted']} />;
+
 export const reagentsScreens = {
   editors: {LotStep: LotStepScreen},
-  parts: [{slot: 'record.top', for: 'reagent.lot', Part: LotLife}],
+  parts: [
+    {slot: 'record.top', for: 'reagent.lot', Part: LotStanding},
+    {slot: 'record.top', for: 'reagent.lot', Part: LotLife},
+  ],
   quickAdd: {'reagent.lot': 60},
 };

@@ -12,13 +12,19 @@ const putsOff = (pause, dueDate) => covers(pause, dueDate) || (dueDate < pause.f
 
 const isClosedOn = (source, day) => Boolean(valuesOn(source, day).closedDays?.includes(weekdayOf(day)));
 
+/** The pauses that had begun by a day. A later one changes nothing about it. */
+export const begunBy = (pauses, day) => pauses.filter((pause) => pause.from <= day);
+
 /** The first day from `day` on that is neither paused nor closed for a limit, series or plan. Undefined if there is none. */
 export function firstOpenDay(day, pauses, source) {
-  if (!day || source?.values.closedDays?.length === DAYS_IN_WEEK) {
+  if (!day) {
     return undefined;
   }
   let open = day;
   while (source && isClosedOn(source, open)) {
+    if (source.values.closedDays?.length === DAYS_IN_WEEK && !(open < source.values.periods?.at(-1).from)) {
+      return undefined;
+    }
     open = addDays(open, 1);
   }
   const pause = pauses.find((one) => putsOff(one, open));
@@ -30,3 +36,6 @@ export const isWorkingDay = (source, pauses, day) =>
   covers({from: source.day, resumesOn: source.values.endedOn}, day) &&
   !isClosedOn(source, day) &&
   !pauses.some((pause) => covers(pause, day));
+
+/** Work is missed on each open day that ends with it still due. */
+export const isOwed = ({dueOn, waits}, source, day) => dueOn <= day && firstOpenDay(day, waits, source) === day;

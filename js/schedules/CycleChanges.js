@@ -16,6 +16,7 @@ export async function readCycle(scope, type) {
     pausesOf: (sourceId) => pauses.filter(({source}) => !source || source === sourceId),
 
     // Logging the subject again starts its cycle again.
-    hasEnded: (sourceId, last) => ofKind('end').some((end) => end.values.source === sourceId && isAfter(end, last)),
+    hasEnded: (sourceId, last, day) =>
+      ofKind('end').some((end) => end.values.source === sourceId && !(end.day > day) && isAfter(end, last)),
   };
 }

@@ -21,7 +21,7 @@ export async function cycleOverview(scope) {
   for (const type of Object.values(scope.planners).flatMap((planner) => planner.cycles ?? [])) {
     const {days, pauses, pausesOf} = await readCycle(scope, type);
     const bySource = groupBy(
-      items.filter((item) => item.type === type),
+      items.filter((item) => item.type === type && item.sourceType !== 'unfit'),
       (item) => item.sourceId,
     );
     overview.push({
@@ -33,6 +33,7 @@ export async function cycleOverview(scope) {
         id,
         name: sourceNameOf(ofSource[0]),
         dueDate: earliest(...ofSource.map((item) => item.dueDate)),
+        canEnd: Boolean(days || ofSource[0].task.canEnd),
         isPaused: pausesOf(id).some(isInForce),
       })),
     });

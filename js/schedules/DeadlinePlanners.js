@@ -2,9 +2,10 @@ import {allTypes, typeOf} from '../records/definitions/Definitions';
 import {stateOf} from '../records/definitions/Values';
 import {readEdits} from '../records/history/AuditQueries';
 import {isAttempt} from '../records/Renewals';
+import {groupBy} from '../utilities/Lists';
 import {meetingEdit} from './Deadlines';
 import {ABOUT_KEYS, isDormant} from './Dormancy';
-import {bySubject, everyId, filterOfTrack} from './Tracks';
+import {bySubject, everyId, filterOfTrack, subjectTrack} from './Tracks';
 
 function planOf(track, record, {key, sourceType = 'record_due', dateOf}, done) {
   const dueDate = dateOf(record);
@@ -66,22 +67,43 @@ async function lastTwoRenewals({records}, filter, deadlines) {
   return found;
 }
 
+/** How most types are renewed: each subject by itself. A deadline's own `renewals` take the place of these. */
+const bySubjectAlone = (type, deadlines) => ({
+  subjectOf: (record) => record.subject,
+
+  async latestOf(scope, subjects) {
+    const found = [];
+    for (const subject of subjects) {
+      const [record, earlier] = await lastTwoRenewals(scope, {of: type, subject, withoutLinks: true}, deadlines);
+      found.push(...(record ? [{record, earlier}] : []));
+    }
+    return found;
+  },
+});
+
 /** Plans the deadlines that are met by a newer record about the same subject. */
 export function renewalPlanner(deadlines) {
   const deadlinesOf = (type) => deadlines.get(type).filter((deadline) => deadline.renewed);
+  const renewalsOf = (type) => deadlinesOf(type)[0].renewals ?? bySubjectAlone(type, deadlinesOf(type));
+  const trackOf = (record) => subjectTrack({type: record.type, subject: renewalsOf(record.type).subjectOf(record)});
 
   return {
     taskOf: taskAmong(deadlinesOf),
-    ...bySubject(allTypes.filter((type) => deadlinesOf(type.id).length > 0)),
+    ...bySubject(
+      allTypes.filter((type) => deadlinesOf(type.id).length > 0),
+      trackOf,
+    ),
 
     async plan(scope, tracks) {
       const plans = [];
-      for (const track of tracks) {
-        const filter = filterOfTrack(track);
-        const [record, earlier] = await lastTwoRenewals(scope, filter, deadlinesOf(filter.of));
-        if (record && !(await isDormant(scope, record))) {
+      for (const [type, filters] of groupBy(tracks.map(filterOfTrack), (filter) => filter.of)) {
+        for (const {record, earlier} of await renewalsOf(type).latestOf(
+          scope,
+          filters.map(({subject}) => subject),
+        )) {
           const renewing = (deadline) => (earlier && deadline.dateOf(earlier) ? record : undefined);
-          plans.push(...deadlinesOf(record.type).flatMap((one) => planOf(track, record, one, renewing(one))));
+          const own = deadlinesOf(type).flatMap((one) => planOf(trackOf(record), record, one, renewing(one)));
+          plans.push(...(own.length > 0 && !(await isDormant(scope, record)) ? own : []));
         }
       }
       return plans;

@@ -32,7 +32,10 @@ export async function isDormant(scope, record, keys = aboutKeysOf(record)) {
 /** The ids of the records and people that a change may have silenced or woken. */
 export function switchedBy(scope, {before, after}) {
   const named = bothSidesOf([{before, after}]).flatMap((record) =>
-    scope.rules('switches', record.type).map((rule) => rule(record)),
+    scope
+      .rules('switches', record.type)
+      .flatMap((rule) => rule(record))
+      .filter(Boolean),
   );
   return before && after && isOff(before) !== isOff(after) ? [after.id, ...named] : named;
 }

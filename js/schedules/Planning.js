@@ -55,8 +55,9 @@ export async function followChanges(scope, changes) {
   if (records[0].category === 'cycle') {
     return replanAll(scope, pausablePlanners(scope));
   }
-  for (const id of distinct(changes.flatMap((change) => switchedBy(scope, change)))) {
-    records.push(...(await scope.records.find({of: silenceableTypes(scope), linkedTo: id, withoutLinks: true})));
+  const switched = distinct(changes.flatMap((change) => switchedBy(scope, change)));
+  if (switched.length > 0) {
+    records.push(...(await scope.records.find({of: silenceableTypes(scope), linkedTo: switched, withoutLinks: true})));
   }
   for (const [name, {tracksOf}] of Object.entries(scope.planners)) {
     const tracks = await Promise.all(

@@ -1,6 +1,6 @@
 import {insertRows, LIST} from '../store/Sql';
 
-const ID = "planner || ' ' || track || ' ' || source_type || ' ' || part";
+const ID = "planner || ' ' || track || ' ' || source_type || ' ' || source_id || ' ' || part";
 
 const COLUMNS = `${ID} AS id, planner, source_type AS sourceType,
   source_id AS sourceId, part, type, record_id AS recordId, due_date AS dueDate, done_on AS doneOn, done_at AS doneAt,

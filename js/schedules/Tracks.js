@@ -1,3 +1,5 @@
+import {distinct} from '../utilities/Lists';
+
 // A track is what a planner works out in one go. It is named by a record's id, or by a type and one of its subjects.
 
 export const ownId = (record) => record.id;
@@ -13,13 +15,13 @@ export function filterOfTrack(track) {
 }
 
 /** The parts of a planner that has one track for each subject of these types. */
-export const bySubject = (types) => ({
-  tracksOf: Object.fromEntries(types.map((type) => [type.id, subjectTrack])),
+export const bySubject = (types, trackOf = subjectTrack) => ({
+  tracksOf: Object.fromEntries(types.map((type) => [type.id, trackOf])),
   async everyTrack(scope) {
     const tracks = [];
     for (const type of types) {
-      tracks.push(...(await scope.records.latestPerSubject(type.id, {withoutLinks: true})).map(subjectTrack));
+      tracks.push(...(await scope.records.latestPerSubject(type.id, {withoutLinks: true})).map(trackOf));
     }
-    return tracks;
+    return distinct(tracks);
   },
 });

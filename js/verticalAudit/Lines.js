@@ -1,7 +1,7 @@
 import {t} from '../locale/Locale';
 import {chipOf, nameOf} from '../records/definitions/Describe';
-import {readEdits} from '../records/history/AuditQueries';
-import {joinParts, sameNameKey} from '../utilities/Text';
+import {problemChip, problemDate, problemTitle} from '../standing/Problems';
+import {joinParts} from '../utilities/Text';
 
 export const chip = (tone, name) => ({tone, label: t(`verticalAudit.chips.${name}`)});
 
@@ -20,20 +20,12 @@ export const missing = (name, params) => ({
   chip: chip('problem', 'missing'),
 });
 
-/** Whether a record names the test or, naming none, has its analyte and no other device. */
-export function isOfTest({values}, test) {
-  const isSameDevice = !values.device || !test.values.device || values.device === test.values.device;
-  return values.test
-    ? values.test === test.id
-    : isSameDevice && sameNameKey(values.analyte) === sameNameKey(test.values.name);
-}
-
-/** A record as it read at the end of a day. A value that was filled in only later is taken to have held all along. */
-export async function asItWasOn(scope, record, day) {
-  const laterEdits = (await readEdits(scope, [record]))(record).filter((edit) => edit.day > day);
-  const values = {...record.values};
-  for (const [key, [old]] of laterEdits.flatMap((edit) => Object.entries(edit.diff))) {
-    values[key] = old ?? values[key];
-  }
-  return (await scope.records.link([{...record, values}]))[0];
-}
+/** A line for a problem of something's standing. */
+export const problemLine = (problem, about, own) => ({
+  title: problemTitle(problem),
+  detail: joinParts(about, problemDate(problem)),
+  chip: problemChip(problem),
+  record: problem.record,
+  problem: problem.reason,
+  ...own,
+});

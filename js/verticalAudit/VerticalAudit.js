@@ -1,20 +1,48 @@
+import {deviceOf} from '../equipment/EntryRules';
+import {readDevices} from '../equipment/standing/DeviceStanding';
 import {t} from '../locale/Locale';
+import {readTestMenu} from '../people/TestMenu';
+import {readControls, RESULT_TYPES} from '../qc/standing/Controls';
+import {recordsOn} from '../records/history/AsItWas';
 import {storedRecord} from '../records/writing/RecordWriter';
-import {asItWasOn} from './Lines';
+import {onlyDay} from '../standing/Problems';
 import {equipment} from './sections/Device';
-import {authorized, nearestEqa, procedure, verification} from './sections/Method';
-import {controlsOf, lotsOf, qualityControl, reagents, storage} from './sections/Run';
+import {nearestEqa, procedure, verification} from './sections/Method';
+import {authorized} from './sections/People';
+import {lotsOf, qualityControl, reagents, storage} from './sections/Run';
 
-const LINKS = {procedure, verification, authorized, equipment, reagents, qualityControl, storage, nearestEqa};
+const SECTIONS = {procedure, verification, authorized, equipment, reagents, qualityControl, storage, nearestEqa};
+
+/** The test as it was that day, its QC `results`, the `devices` that it names or that they ran on, and its `lots`. */
+async function readRun(scope, testId, day) {
+  const {records} = scope;
+  const [test] = await recordsOn(scope, [await storedRecord(scope, testId)], day);
+  const menu = await readTestMenu(scope);
+  const isOfTest = (record) => menu.testsOf(record, day).includes(testId);
+  const ofDay = await records.link(
+    await records.find({of: RESULT_TYPES, period: onlyDay(day), oldestFirst: true, withoutLinks: true}),
+  );
+  const results = ofDay.filter((result) => isOfTest(result.links.series ?? result));
+  const devices = [
+    ...new Map(
+      [test.links.device, ...results.map(deviceOf)].filter(Boolean).map((device) => [device.id, device]),
+    ).values(),
+  ];
+  const controls = await readControls(
+    scope,
+    devices.map(({id}) => id),
+    onlyDay(day),
+  );
+  const run = {test, day, isOfTest, results, devices: await readDevices(scope, devices, onlyDay(day), controls)};
+  return {...run, lots: await lotsOf(scope, run)};
+}
 
 /** The vertical audit: what held for a test on a day, as `sections` of `{title, detail, chip, record}` lines. */
 export async function verticalAuditOn(scope, testId, day) {
-  const test = await asItWasOn(scope, await storedRecord(scope, testId), day);
-  const controls = await controlsOf(scope, test, day);
-  const run = {test, day, controls, lots: await lotsOf(scope, test, day, controls)};
+  const run = await readRun(scope, testId, day);
   const sections = [];
-  for (const [id, linesOf] of Object.entries(LINKS)) {
+  for (const [id, linesOf] of Object.entries(SECTIONS)) {
     sections.push({id, title: t(`verticalAudit.sections.${id}`), lines: await linesOf(scope, run)});
   }
-  return {test, day, sections};
+  return {test: run.test, day, sections};
 }

@@ -42,7 +42,7 @@ export function DueCard({list, items, heading}) {
 
   // An item that asks for a new record may be overdue only because its subject is mistyped or no longer applies.
   function wayOut() {
-    if (item.sourceType === 'record_cycle') {
+    if (item.sourceType === 'record_cycle' || item.task.canEnd) {
       return {
         icon: 'calendar-edit',
         label: t('workbench.changeCycle'),

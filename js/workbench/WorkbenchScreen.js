@@ -18,6 +18,7 @@ import {dueLists} from './DueLists';
 import {FirstSteps} from './FirstSteps';
 import {isDone} from './Groups';
 import {RemindersBanner} from './RemindersBanner';
+import {UnfitBoard} from './UnfitBoard';
 
 function TodayBoard({items}) {
   const {t} = useTranslation();
@@ -35,15 +36,19 @@ function TodayBoard({items}) {
 
 function Boards() {
   const lists = useLabQuery((lab) =>
-    Promise.all(['today', 'overdue', 'expiring'].map((list) => dueLists[list].load(lab))),
+    Promise.all([
+      lab.standing.unfitInUse(),
+      ...['today', 'overdue', 'expiring'].map((list) => dueLists[list].load(lab)),
+    ]),
   );
   if (!lists) {
     return <Loading />;
   }
-  const [today, overdue, expiring] = lists;
+  const [unfit, today, overdue, expiring] = lists;
   return (
     <View style={styles.columns}>
       <View style={styles.column}>
+        <UnfitBoard problems={unfit} />
         <TodayBoard items={today} />
         <DueBoard list="overdue" items={overdue} most={5} />
       </View>

@@ -1,4 +1,5 @@
-import {documentsReadBy, versionInForceOn} from '../../js/documents/DocumentQueries';
+import {documentsReadBy} from '../../js/documents/DocumentQueries';
+import {readDocuments, versionOn} from '../../js/documents/DocumentStanding';
 import {at, moveClock} from '../support/TestLab';
 import {by, IN_FORCE, labWithDocument, refusal} from './DocumentLab';
 
@@ -60,8 +61,9 @@ test('the version in force is known for any past day', async () => {
   await moveClock(lab, '2026-06-01');
   await lab.documents.obsolete(id, {reason: 'Test withdrawn'});
 
-  const days = ['2026-01-05', '2026-01-06', '2026-03-31', '2026-04-01', '2026-06-01', '2026-06-02'];
-  const versions = await lab.read((scope) => Promise.all(days.map((day) => versionInForceOn(scope, id, day))));
+  const days = ['2026-01-05', '2026-01-06', '2026-03-31', '2026-04-01', '2026-05-31', '2026-06-01'];
+  const history = (await lab.read((scope) => readDocuments(scope, [id])))({id});
+  const versions = days.map((day) => versionOn(history, day));
 
   expect(versions.map((version) => version?.values.version)).toEqual([undefined, '3', '3', '4', '4', undefined]);
 });

@@ -1,7 +1,9 @@
-import {authorizationsOn} from '../../js/people/Authorizations';
+import {performing, readPeople} from '../../js/people/Authorizations';
 import {cautionsOf} from '../../js/people/Cautions';
 import {staffMatrix, staffWithGrants} from '../../js/people/Coverage';
+import {personStanding} from '../../js/people/PersonStanding';
 import {chipOf} from '../../js/records/definitions/Describe';
+import {onlyDay} from '../../js/standing/Problems';
 import {addSample} from '../support/Samples';
 import {at, currentOperator, moveClock, openTestLab, problemsOf} from '../support/TestLab';
 
@@ -25,7 +27,11 @@ const authorize = (values) =>
     ...values,
   });
 
-const heldOn = async (day, about) => (await lab.read((scope) => authorizationsOn(scope, day, about))).map(({id}) => id);
+async function heldOn(day, work = {test: glucose.id}) {
+  const people = await lab.read((scope) => readPeople(scope, onlyDay(day)));
+  const standings = people.map((person) => personStanding(person, performing(work), day));
+  return standings.filter(({problems}) => problems.length === 0).map(({authorization}) => authorization.id);
+}
 
 async function shownAs({id}) {
   const record = await lab.records.get(id);
@@ -115,9 +121,9 @@ test('one for a device covers its tests, one for a test covers its device, and o
   const forDevice = await authorize({person: maya.id, test: null, device: analyser.id});
   const toRelease = await authorize({test: potassium.id, activity: 'release_results'});
 
-  expect(await heldOn('2026-03-05', potassium)).toEqual([forDevice.id]);
-  expect((await heldOn('2026-03-05', analyser)).sort()).toEqual([forTest.id, forDevice.id].sort());
-  expect((await heldOn('2026-03-05')).sort()).toEqual([forTest.id, forDevice.id, toRelease.id].sort());
+  expect(await heldOn('2026-03-05', {test: potassium.id})).toEqual([forDevice.id]);
+  expect((await heldOn('2026-03-05', {device: analyser.id})).sort()).toEqual([forTest.id, forDevice.id].sort());
+  expect(await heldOn('2026-03-05', {test: potassium.id, activity: 'release_results'})).toEqual([toRelease.id]);
 });
 
 test('the matrix shows authorized, expiring, lapsed or none', async () => {

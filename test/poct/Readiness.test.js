@@ -50,38 +50,60 @@ test('the matrix has four columns, and leaves out bench equipment and retired de
   expect(rows[0].cells.map((cell) => cell.condition)).toEqual(['calibration', 'qc', 'operator', 'sop']);
 });
 
-const LAPSED = {operator: 'No authorization is still in force.'};
-
 test.each([
-  ['an overdue calibration', () => change(meter, {calibIntervalDays: 3}), {calibration: 'Overdue since 4 Mar 2026.'}],
+  [
+    'an overdue calibration',
+    () => change(meter, {calibIntervalDays: 3}),
+    {calibration: 'Calibration is overdue · Due 4 Mar 2026.'},
+  ],
   [
     'being out of service',
     () => addSample(lab, 'equipment_event.fault', {device: meter.id, takenOutOfService: true}),
-    {calibration: 'The device is out of service.'},
+    {calibration: 'It is out of service · Since 5 Mar 2026.'},
   ],
-  ['QC older than the cycle', () => moveClock(lab, '2026-03-09'), {qc: 'Last QC 4 days ago; the cycle is 1 day.'}],
-  ['no QC at all', () => lab.records.remove(result.id, 'Wrong meter'), {qc: 'No QC has been run.'}],
-  ['a rejected latest result', () => runQc('107'), {qc: 'The latest QC failed: Glucose · Low · G1.'}],
+  [
+    'QC older than the cycle',
+    () => moveClock(lab, '2026-03-09'),
+    {qc: 'QC is overdue: Glucose · Low · Due 6 Mar 2026.'},
+  ],
+  ['no QC at all', () => lab.records.remove(result.id, 'Wrong meter'), {qc: 'QC has not been run: Glucose · Low.'}],
+  ['a rejected latest result', () => runQc('107'), {qc: 'QC failed: Glucose · Low · Since 5 Mar 2026.'}],
   [
     'an invalid qualitative control',
     () => addSample(lab, 'iqc.qualitative', {device: meter.id, analyte: 'Ketones', outcome: 'invalid'}),
-    {qc: 'The latest QC failed: Ketones.'},
+    {qc: 'QC failed: Ketones · Since 5 Mar 2026.'},
   ],
   [
     'an authorization for other work',
     () => change(authorization, {activity: 'audit'}),
     {operator: 'Nobody is authorized to test on it.'},
   ],
-  ['a revoked authorization', () => change(authorization, {revokedOn: '2026-03-04'}), LAPSED],
-  ['an expired authorization', () => change(authorization, {validUntil: '2026-03-04'}), LAPSED],
-  ['the only operator having left', () => lab.operators.save({...nurse, active: false}), LAPSED],
+  [
+    'a revoked authorization',
+    () => change(authorization, {revokedOn: '2026-03-04'}),
+    {operator: 'Jun Tan · No authorization is in force · Since 4 Mar 2026.'},
+  ],
+  [
+    'an expired authorization',
+    () => change(authorization, {validUntil: '2026-03-04'}),
+    {operator: 'Jun Tan · The authorization has lapsed · Valid until 4 Mar 2026.'},
+  ],
+  [
+    'the only operator having left',
+    () => lab.operators.save({...nurse, active: false}),
+    {operator: 'Nobody is authorized to test on it.'},
+  ],
   ['no SOP', () => change(meter, {sop: null}), {sop: 'The register names no SOP for it.'}],
   [
     'a draft SOP',
     async () => change(meter, {sop: (await addSample(lab, 'document', {code: 'SOP-022'})).id}),
-    {sop: 'SOP-022 is not published yet.'},
+    {sop: 'No version of SOP-022 is in force.'},
   ],
-  ['an obsolete SOP', () => lab.documents.obsolete(sop.id, {reason: 'Withdrawn'}), {sop: 'SOP-021 is obsolete.'}],
+  [
+    'an obsolete SOP',
+    () => lab.documents.obsolete(sop.id, {reason: 'Withdrawn'}),
+    {sop: 'SOP-021 is obsolete · Since 5 Mar 2026.'},
+  ],
 ])('%s fails its own condition and no other', async (name, happen, expected) => {
   await happen();
 

@@ -73,11 +73,11 @@ describe('maintenance', () => {
   const perform = ({id, values}, more) =>
     addSample(lab, 'maintenance.performed', {device: values.device, plan: id, ...more});
 
-  test('a device follows its own interval only while it has no plan', async () => {
+  test('a device follows its own interval beside its plans', async () => {
     const device = await addSample(lab, 'equipment', {maintIntervalDays: 30, lastMaintDate: '2026-02-10'});
     expect(await dueDates(lab)).toEqual(['2026-03-12']);
     const plan = await addPlan(device, {frequency: 'yearly', firstDue: '2026-09-01'});
-    expect((await lab.records.get(device.id)).values.nextMaint).toBe('2026-09-01');
+    expect(await dueDates(lab)).toEqual(['2026-03-12', '2026-09-01']);
     await lab.records.update(plan.id, {endedOn: '2026-03-05'});
     expect(await dueDates(lab)).toEqual(['2026-03-12']);
   });

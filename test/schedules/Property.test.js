@@ -11,6 +11,7 @@ const RECIPES = {
     calibIntervalDays: pick(null, 3, 365),
     lastCalibDate: pick(null, past()),
     maintIntervalDays: pick(null, 2, 30),
+    isPoct: pick(true, false),
   }),
   'calibration.calibration': ({pick, one, day}) => ({
     device: one('equipment'),
@@ -48,11 +49,24 @@ const RECIPES = {
   environment: ({one}) => ({limit: one('env_limit')}),
   qc_series: ({pick, one, past}) => ({
     device: pick(null, one('equipment')),
+    analyte: 'Glucose',
+    level: pick('1', '2'),
     cycleDays: pick(null, 1, 7),
     endedOn: pick(null, null, past()),
   }),
   'iqc.quantitative': ({pick, one}) => ({series: one('qc_series'), value: pick('100', '105', '105')}),
-  'iqc.qualitative': ({one}) => ({device: one('equipment')}),
+  'iqc.qualitative': ({pick, one}) => ({
+    device: pick(null, one('equipment')),
+    analyte: 'hCG',
+    control: pick(null, 'positive', 'both'),
+    outcome: pick('as_expected', 'invalid'),
+  }),
+  'competency.authorization': ({pick, one, day}) => ({
+    person: one('operator'),
+    test: pick(null, one('test_menu')),
+    device: pick(null, one('equipment')),
+    validUntil: day(),
+  }),
   'info_system.backup': ({pick}) => ({system: pick('LIS', 'lis', 'Middleware')}),
   'audit.internal': ({pick, day, past}) => ({plannedFor: day(), performedOn: pick(null, past())}),
   'training.technical': ({pick, one, day}) => ({
@@ -66,7 +80,11 @@ const RECIPES = {
     licenceExpiry: day(),
     leftOn: pick(null, past()),
   }),
-  test_menu: ({pick, day, past}) => ({reviewDue: day(), withdrawnOn: pick(null, past())}),
+  test_menu: ({pick, one, day, past}) => ({
+    device: pick(null, one('equipment')),
+    reviewDue: day(),
+    withdrawnOn: pick(null, past()),
+  }),
   'method.verification': ({pick, one, day}) => ({analyte: pick('ALT', 'K'), test: one('test_menu'), reviewDue: day()}),
   'reagent.lot': ({pick, day}) => ({expiry: day(), accepted: pick('pending', 'rejected')}),
   critical_value: ({pick}) => ({status: pick('notified', 'not_reached')}),
@@ -140,5 +158,5 @@ test('after any mix of changes, the stored schedules equal those worked out afre
     await lab.close();
   });
   await fc.assert(property, {seed: 15189, numRuns: 12, endOnFailure: true});
-  expect(plannersSeen.size).toBe(8);
+  expect(plannersSeen.size).toBe(9);
 }, 240000);

@@ -1,55 +1,76 @@
-import {expectedReadings} from '../../environment/Missed';
+import {missedReadings as readingsMissedBy} from '../../environment/Missed';
+import {serviceProblems} from '../../equipment/standing/DeviceStanding';
+import {routinesOn} from '../../equipment/standing/Maintenance';
 import {t} from '../../locale/Locale';
-import {expectedRuns} from '../../qc/Expected';
+import {wasRunMissed} from '../../qc/standing/ControlStanding';
 import {nameOf} from '../../records/definitions/Describe';
-import {isMissed} from '../../schedules/Expected';
-import {startOfMonth} from '../../utilities/Dates';
-import {groupBy} from '../../utilities/Lists';
-import {pastGap, qcReview, readingsReview} from '../PastGap';
+import {isOwed} from '../../schedules/Calendar';
+import {lastPass} from '../../standing/Logs';
+import {earliest} from '../../utilities/Dates';
+import {distinct} from '../../utilities/Lists';
+import {joinParts} from '../../utilities/Text';
+import {controlGap, gapsByMonth, isControlExplained, logReview} from '../PastGap';
 
-const EXPECTED = {env_limit: expectedReadings, qc_series: expectedRuns};
-
-/** One finding for each source and month that has missed days which nothing explains. */
-async function missedByMonth(scope, type, period, isExplained, describe) {
+export async function missedReadings(scope, {period, explained}) {
   const findings = [];
-  for (const record of await scope.records.find({of: type, notOver: {endedOn: period.from}, oldestFirst: true})) {
-    const missed = (await EXPECTED[type](scope, record, period)).filter(
-      (entry) => isMissed(entry, scope.today) && !isExplained(record, entry.day),
+  for (const record of await scope.records.find({
+    of: 'env_limit',
+    notOver: {endedOn: period.from},
+    oldestFirst: true,
+  })) {
+    const days = (await readingsMissedBy(scope, [record], period))
+      .map(({day}) => day)
+      .filter((day) => !explained.isReviewed({log: 'environment', day}) && !explained.isRaised(record.id, day));
+    findings.push(
+      ...gapsByMonth(scope, days, (month, count) => ({
+        clause: '6.3',
+        title: t('gaps.missedReadings', {count}),
+        about: nameOf(record),
+        record,
+        source: 'environment',
+        review: logReview('environment', month),
+      })),
     );
-    for (const [month, entries] of groupBy(missed, ({day}) => startOfMonth(day))) {
-      const days = entries.map(({day}) => day);
-      findings.push(pastGap(scope, {about: nameOf(record), record, days, ...describe(record, month, days.length)}));
-    }
   }
   return findings;
 }
 
-export const missedReadings = (scope, {period, explained}) =>
-  missedByMonth(
-    scope,
-    'env_limit',
-    period,
-    (limit, day) =>
-      explained.isReviewed({log: 'environment', day, device: limit.values.device}) || explained.isRaised(limit.id, day),
-    (limit, month, count) => ({
-      clause: '6.3',
-      title: t('gaps.missedReadings', {count}),
-      source: 'environment',
-      review: readingsReview(month),
-    }),
-  );
-
-export const missedQc = (scope, {period, explained}) =>
-  missedByMonth(
-    scope,
-    'qc_series',
-    period,
-    (series, day) =>
-      explained.isReviewed({log: 'qc', day, device: series.values.device}) || explained.isRaised(series.id, day),
-    (series, month, count) => ({
-      clause: '7.3.7.2',
+export const missedQc = (scope, {controls, daysSince, explained}) =>
+  controls.flatMap((control) => {
+    const {log, series = []} = control;
+    const days = daysSince(earliest(series[0]?.day, log[0]?.day))
+      .filter((day) => wasRunMissed(control, day))
+      .filter((day) => !isControlExplained(explained, control, day));
+    return gapsByMonth(scope, days, (month, count) => ({
       title: t('gaps.missedQc', {count}),
-      source: 'iqc',
-      review: qcReview(month, series.values.device),
+      ...controlGap(control, month),
+    }));
+  });
+
+export const missedMaintenance = (scope, {devices, daysSince, explained}) =>
+  devices.flatMap((history) =>
+    history.routines.flatMap((routine) => {
+      const {device} = history;
+      const {source, log} = routine;
+      const isExplained = (day) =>
+        explained.isReviewed({log: 'maintenance', day, device: device.id}) ||
+        [source, device].some(({id}) => explained.isRaised(id, day));
+      const days = daysSince(
+        earliest(source.day, source.values.firstDue, source.values.lastMaintDate, log[0]?.day),
+      ).filter(
+        (day) =>
+          lastPass(log, day)?.day !== day &&
+          routinesOn({...history, routines: [routine]}, day).some((due) => isOwed(due, source, day)) &&
+          serviceProblems(history, day).length === 0 &&
+          !isExplained(day),
+      );
+      return gapsByMonth(scope, days, (month, count) => ({
+        clause: '6.4.5',
+        title: t('gaps.missedMaintenance', {count}),
+        about: joinParts(...distinct([device, source]).map(nameOf)),
+        record: source,
+        source: 'equipment',
+        review: logReview('maintenance', month),
+      }));
     }),
   );

@@ -1,43 +1,53 @@
 import {formatDay} from '../../locale/Formats';
 import {t} from '../../locale/Locale';
+import {controlProblems} from '../../qc/standing/ControlStanding';
 import {nameOf} from '../../records/definitions/Describe';
-import {groupBy} from '../../utilities/Lists';
-import {joinParts, sameNameKey} from '../../utilities/Text';
+import {isAfter} from '../../records/reading/Order';
+import {lastEntry, openFailure} from '../../standing/Logs';
+import {unexcused} from '../../standing/Problems';
+import {joinParts} from '../../utilities/Text';
+import {controlGap, gapsByMonth, isControlExplained} from '../PastGap';
 
-async function lastRejections({records}, period) {
-  const of = 'iqc.quantitative';
-  const rejected = await records.find({of, state: 'rejected', period, withoutLinks: true});
-  const last = [];
-  for (const [subject, [result]] of groupBy(rejected, (record) => record.subject)) {
-    if (!(await records.latest({of, subject, after: result, where: {accepted: true}, withoutLinks: true}))) {
-      last.push(result);
-    }
-  }
-  return last;
-}
+// A series that was ended while it stood failed was never put right, so it still counts.
+const standingFailure = ({series, log, lotsOn}, today) =>
+  series || lotsOn(today).length > 0 ? openFailure(log, today) : undefined;
 
-async function lastFailedControls({records}, period) {
-  const of = 'iqc.qualitative';
-  const controlOf = ({values}) => `${sameNameKey(values.analyte)} ${values.device}`;
-  const first = await records.latest({
-    of,
-    state: ['not_as_expected', 'invalid'],
-    period,
-    oldestFirst: true,
-    withoutLinks: true,
+export const rejectedQc = ({today}, {controls, explained}) =>
+  controls.flatMap((control) => {
+    const {name, device, log} = control;
+    const [failure, record] = [standingFailure(control, today), lastEntry(log, today)];
+    return failure && !explained.isRaised(record.id)
+      ? {
+          clause: '7.3.7.2',
+          title: t('gaps.rejectedQc'),
+          detail: joinParts(name, device && nameOf(device), formatDay(failure.day)),
+          record,
+        }
+      : [];
   });
-  const since = first ? await records.find({of, period: {from: first.day}, withoutLinks: true}) : [];
-  return [...groupBy(since, controlOf).values()]
-    .map(([last]) => last)
-    .filter(({values}) => values.outcome !== 'as_expected');
-}
 
-export async function rejectedQc(scope, {period, explained}) {
-  const results = [...(await lastRejections(scope, period)), ...(await lastFailedControls(scope, period))];
-  return (await scope.records.link(results.filter(({id}) => !explained.isRaised(id)))).map((record) => ({
-    clause: '7.3.7.2',
-    title: t('gaps.rejectedQc'),
-    detail: joinParts(nameOf(record), formatDay(record.day)),
-    record,
-  }));
-}
+/** The days that ended with a control failed, once it has passed again. */
+export const failedQcDays = (scope, {controls, daysSince, explained}) =>
+  controls.flatMap((control) => {
+    const {log} = control;
+    const standing = standingFailure(control, scope.today);
+    const mended = log.filter((result) => !result.passed && (!standing || isAfter(standing, result)));
+    const answered = mended.filter(({id}) => explained.isRaised(id)).map(({day}) => openFailure(log, day));
+    const days = (mended.length > 0 ? daysSince(mended[0].day) : []).filter(
+      (day) =>
+        ![undefined, standing, ...answered].includes(openFailure(log, day)) &&
+        unexcused(controlProblems(control, day)).length > 0 &&
+        !isControlExplained(explained, control, day),
+    );
+    return gapsByMonth(scope, days, (month, count) => ({
+      title: t('gaps.failedQcDays', {count}),
+      ...controlGap(control, month),
+      ...(!control.series &&
+        !control.device && {
+          record: openFailure(
+            log,
+            days.find((day) => day >= month),
+          ),
+        }),
+    }));
+  });

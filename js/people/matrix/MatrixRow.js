@@ -5,11 +5,12 @@ import {Touchable} from '../../controls/Touchable';
 import {spokenName} from '../../controls/Wording';
 import {useGo} from '../../shell/Go';
 import {useReadOnly} from '../../store/LabContext';
-import {fonts, radius, sizes, space, tones} from '../../theme/Theme';
-import {AUTHORIZATION} from '../Authorizations';
-import {statusChip} from '../StatusChip';
+import {tones} from '../../theme/Colors';
+import {fonts, radius, sizes, space} from '../../theme/Theme';
+import {statusChip} from '../Coverage';
+import {AUTHORIZATION} from '../PersonStanding';
 
-const SPELT_OUT = ['expiring', 'lapsed'];
+const SPELT_OUT = ['expiring', 'lapsed', 'revoked'];
 
 function Cell({status, about, onPress}) {
   const {tone, label} = statusChip(status);
@@ -36,7 +37,7 @@ function Cell({status, about, onPress}) {
   );
 }
 
-/** A cell opens its authorization. An empty one starts a new one from `prefill`. */
+/** A cell opens the record behind it. An empty one starts an authorization from `prefill`. */
 export function MatrixRow({name, detail, staff, cells, prefill}) {
   const go = useGo();
   const readOnly = useReadOnly();
@@ -50,12 +51,12 @@ export function MatrixRow({name, detail, staff, cells, prefill}) {
         </Text>
       </View>
       <View style={styles.cells}>
-        {cells.map(({status, authorization}, index) => (
+        {cells.map(({status, record}, index) => (
           <Cell
             key={staff[index].id}
             status={status}
             about={spokenName(staff[index].name, name)}
-            onPress={status === 'none' ? authorize(staff[index]) : () => go.open(authorization)}
+            onPress={status === 'none' ? authorize(staff[index]) : () => go.open(record)}
           />
         ))}
       </View>

@@ -7,13 +7,12 @@ import {textOf} from '../../records/definitions/Describe';
 import {useGo} from '../../shell/Go';
 import {useReadOnly} from '../../store/LabContext';
 import {useLabQuery} from '../../store/LabQuery';
-import {joinParts} from '../../utilities/Text';
-import {AUTHORIZATION} from '../Authorizations';
-import {grantsToday} from '../Coverage';
-import {statusChip} from '../StatusChip';
+import {isAmong, workNameOf} from '../Authorizations';
+import {staffWithGrants, statusChip} from '../Coverage';
+import {AUTHORIZATION} from '../PersonStanding';
 import {PersonBoard} from './PersonBoard';
 
-const URGENT_FIRST = ['lapsed', 'expiring', 'authorized', 'none'];
+const URGENT_FIRST = ['notCompetent', 'revoked', 'lapsed', 'supervised', 'expiring', 'authorized', 'none'];
 
 function GrantCard({authorization, status}) {
   const {t} = useTranslation();
@@ -21,7 +20,7 @@ function GrantCard({authorization, status}) {
   return (
     <RecordCard
       record={authorization}
-      title={joinParts(...['test', 'device', 'scope'].map((key) => textOf(authorization, key)))}
+      title={workNameOf(authorization)}
       subtitle={textOf(authorization, 'activity')}
       caption={t(until ? 'people.authorizations.period' : 'people.authorizations.since', {
         from: formatDay(authorization.day),
@@ -37,7 +36,7 @@ export function CompetenceTab({person}) {
   const go = useGo();
   const readOnly = useReadOnly();
   const grants = useLabQuery(
-    (lab) => lab.read((scope) => grantsToday(scope, ({values}) => values.person === person.id)),
+    (lab) => lab.read(async (scope) => (await staffWithGrants(scope, isAmong([person.id])))[0].grants),
     [person.id],
   );
   const add = {

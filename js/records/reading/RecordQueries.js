@@ -71,7 +71,7 @@ function conditionsOf(type, filter) {
   return [
     ['type = ? AND deleted_at IS NULL', type],
     filter.seqs && [`seq IN ${LIST}`, filter.seqs],
-    linkedTo && ['target_id = ?', linkedTo],
+    linkedTo && oneOf('target_id', linkedTo),
     batchId && ['batch_id = ?', batchId],
     subject !== undefined && oneOf('subject IS NOT NULL AND subject', subject),
     filingKeys && oneOf("filing_key != '' AND filing_key", filingKeys),

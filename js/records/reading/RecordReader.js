@@ -61,7 +61,7 @@ export function createRecordReader(scope) {
     }
     for (const record of await link(records)) {
       for (const live of record.withheld ? [] : scope.rules('live', record.type)) {
-        Object.assign(record.values, await live(scope, record));
+        Object.assign(record.values, await live(scope, record, records));
       }
     }
     if (editions) {

@@ -1,83 +1,117 @@
-import {afterFrequency, afterInterval} from '../../equipment/Intervals';
-import {statusAfter, statusEvent} from '../../equipment/Status';
-import {formatDay, formatInstant, formatTime} from '../../locale/Formats';
+import {calibrationOn, calibrationProblems, checkProblems} from '../../equipment/standing/Calibration';
+import {deviceProblems, isGone, returnQcProblems, serviceProblems} from '../../equipment/standing/DeviceStanding';
+import {routineProblems, routinesOn} from '../../equipment/standing/Maintenance';
+import {formatDay, formatTime} from '../../locale/Formats';
 import {t} from '../../locale/Locale';
-import {chipOf, nameOf, nounOf, textOf} from '../../records/definitions/Describe';
-import {addDays, atLocalTime, earliest, latest} from '../../utilities/Dates';
-import {asItWasOn, chip, lineOf, missing} from '../Lines';
+import {nameOf, nounOf} from '../../records/definitions/Describe';
+import {armsOf} from '../../records/reading/RecordQueries';
+import {covers} from '../../schedules/Calendar';
+import {onlyDay, problemChip, problemDate} from '../../standing/Problems';
+import {recallProblems} from '../../standing/Recalls';
+import {earliest} from '../../utilities/Dates';
+import {joinParts} from '../../utilities/Text';
+import {chip, lineOf, missing, problemLine} from '../Lines';
 
-async function statusLines(scope, device, day) {
-  const event = await statusEvent(scope, device.id, new Date(atLocalTime(addDays(day, 1)) - 1).toISOString());
-  const status = chipOf({...device, values: {status: statusAfter(event)}});
-  const since = event && t('verticalAudit.since', {day: formatInstant(event.occurredAt)});
-  const events = await scope.records.find({
-    of: 'equipment_event',
-    linkedTo: device.id,
-    period: {from: day, to: day},
-    oldestFirst: true,
-  });
-  return [
-    lineOf(device, [device.values.assetNo, since], {chip: status}),
-    ...events.map((record) => lineOf(record, [formatTime(record.occurredAt)], {title: nounOf(record)})),
+// A device that was typed in later, with no date and no record from that time, cannot be said to have been in use.
+function isUnrecorded(history, day) {
+  const {device, events, controls} = history;
+  const known = [
+    device.day,
+    device.values.receivedOn,
+    device.values.inServiceOn,
+    events[0]?.day,
+    calibrationOn(history, day).lastDay,
   ];
+  return !(earliest(...known, ...[...controls, ...history.routines].map(({log}) => log[0]?.day)) <= day);
+}
+
+function statusLine(history, day) {
+  const {device} = history;
+  const line = (note, own) => lineOf(device, [device.values.assetNo, note], own);
+  const [idle] = serviceProblems(history, day);
+  if (idle) {
+    return line(problemDate(idle), {chip: problemChip(idle), problem: idle.reason});
+  }
+  if (deviceProblems(history, day).length > 0) {
+    return line(t('standing.title'), {chip: chip('problem', 'inUse')});
+  }
+  return line(null, {chip: isUnrecorded(history, day) ? chip('neutral', 'unrecorded') : chip('done', 'inUse')});
 }
 
 /** The last time that something was done, and whether that still held on the day. */
-function upkeepLine(record, title, {lastDay, dueDay, day}) {
-  const details = [
-    t('verticalAudit.lastDone', {day: formatDay(lastDay)}),
-    dueDay && t('verticalAudit.due', {day: formatDay(dueDay)}),
-  ];
-  return lineOf(record, details, {title, chip: dueDay < day ? chip('problem', 'overdue') : chip('done', 'inDate')});
+function upkeepLine(title, {record, lastDay, dueOn}, [problem], fitChip) {
+  const last = lastDay ? t('verticalAudit.lastDone', {day: formatDay(lastDay)}) : t('verticalAudit.neverDone');
+  const detail = joinParts(last, dueOn && t('verticalAudit.due', {day: formatDay(dueOn)}));
+  return problem ? problemLine(problem, last) : {title, detail, record, chip: fitChip};
 }
 
-async function calibrationLines({records}, device, day) {
-  const {calibIntervalDays, lastCalibDate} = device.values;
-  const calibrations = {of: 'calibration.calibration', subject: device.id, period: {to: day}};
-  const last = await records.latest(calibrations);
-  const pass = await records.latest({...calibrations, where: {outcome: 'pass'}});
+function calibrationLine(history, day) {
+  const calibration = calibrationOn(history, day);
   const title = t('verticalAudit.calibration');
-  const failure = last && last.id !== pass?.id ? [lineOf(last, [formatDay(last.day)], {title})] : [];
-  const lastDay = latest(pass?.day, lastCalibDate <= day && lastCalibDate);
-  if (!lastDay) {
-    const unneeded = lineOf(device, [t('verticalAudit.noInterval')], {title, chip: chip('neutral', 'notNeeded')});
-    return [calibIntervalDays ? missing('calibration') : unneeded, ...failure];
-  }
-  const evidence = pass?.day === lastDay ? pass : device;
-  const dueDay = earliest(afterInterval(lastDay, calibIntervalDays), evidence.values.validUntil);
-  return [upkeepLine(evidence, title, {lastDay, dueDay, day}), ...failure];
+  return calibration.dueOn || calibration.lastDay
+    ? upkeepLine(title, calibration, calibrationProblems(history, day), chip('done', 'inDate'))
+    : lineOf(history.device, [t('verticalAudit.noInterval')], {title, chip: chip('neutral', 'notNeeded')});
 }
 
-async function maintenanceLines(scope, device, day) {
-  const lastDone = ({id}) =>
-    scope.records.latest({of: 'maintenance.performed', linkedTo: id, where: {outcome: 'done'}, period: {to: day}});
-  const lines = [];
-  for (const plan of await scope.records.find({of: 'maintenance.plan', linkedTo: device.id, period: {to: day}})) {
-    const {title, frequency, firstDue, endedOn} = (await asItWasOn(scope, plan, day)).values;
-    const done = await lastDone(plan);
-    if (!(endedOn < day) && (done || !(firstDue > day))) {
-      const days = done && {lastDay: done.day, dueDay: afterFrequency(done.day, frequency), day};
-      lines.push(done ? upkeepLine(done, title, days) : missing('plan', {name: textOf(plan, 'title')}));
-    }
+function routineChip({dueOn, lastDay, waits}, day) {
+  if (dueOn === day) {
+    return chip('todo', 'due');
   }
-  if (lines.length > 0) {
-    return lines;
+  if (waits.some((pause) => covers(pause, day))) {
+    return chip('neutral', 'waiting');
   }
-  const {maintIntervalDays, lastMaintDate} = device.values;
-  const done = await lastDone(device);
-  const lastDay = latest(done?.day, lastMaintDate <= day && lastMaintDate);
-  if (!lastDay) {
-    return [missing('maintenance', {name: nameOf(device)})];
-  }
-  const days = {lastDay, dueDay: afterInterval(lastDay, maintIntervalDays), day};
-  return [upkeepLine(done?.day === lastDay ? done : device, t('verticalAudit.maintenance'), days)];
+  return lastDay ? chip('done', 'inDate') : chip('neutral', 'notYetDue');
 }
 
-export async function equipment(scope, {test, day}) {
-  if (!test.links.device) {
+function maintenanceLines(history, day) {
+  const lines = routinesOn(history, day).map((routine) =>
+    upkeepLine(routine.name, routine, routineProblems(history.device, routine, day), routineChip(routine, day)),
+  );
+  const unplanned = {title: t('verticalAudit.maintenance'), chip: chip('neutral', 'notPlanned')};
+  return lines.length > 0 ? lines : [lineOf(history.device, [t('verticalAudit.noPlan')], unplanned)];
+}
+
+function linesOfDevice(history, events, day) {
+  const status = statusLine(history, day);
+  const happened = events
+    .filter(({values}) => values.device === history.device.id)
+    .map((record) => lineOf(record, [formatTime(record.occurredAt)], {title: nounOf(record)}));
+  if (isGone(status.problem)) {
+    return [status, ...happened];
+  }
+  const others = [checkProblems, recallProblems, returnQcProblems].flatMap((rule) => rule(history, day));
+  return [
+    status,
+    ...happened,
+    calibrationLine(history, day),
+    ...others.map((problem) => problemLine(problem)),
+    ...maintenanceLines(history, day),
+  ];
+}
+
+export async function equipment({records}, {devices, day}) {
+  if (devices.length === 0) {
     return [missing('deviceLink')];
   }
-  const device = await asItWasOn(scope, test.links.device, day);
-  const parts = [statusLines, calibrationLines, maintenanceLines].map((linesOf) => linesOf(scope, device, day));
-  return (await Promise.all(parts)).flat();
+  // A check that failed and was put right within the day leaves the day's standing as it was, but an assessor asks.
+  const arms = [
+    ...armsOf({of: 'equipment_event'}),
+    ...armsOf({of: 'calibration'}).map((arm) => ({...arm, where: {outcome: 'fail'}})),
+  ];
+  const events = await records.find({
+    arms,
+    subject: devices.map(({device}) => device.id),
+    period: onlyDay(day),
+    oldestFirst: true,
+  });
+  return devices.flatMap((history) => {
+    const standing = deviceProblems(history, day).map(({record}) => record.id);
+    const [status, ...lines] = linesOfDevice(
+      history,
+      events.filter(({id}) => !standing.includes(id)),
+      day,
+    );
+    const owner = devices.length > 1 && nameOf(history.device);
+    return [status, ...lines.map((line) => ({...line, detail: joinParts(owner, line.detail)}))];
+  });
 }

@@ -1,10 +1,9 @@
-import {versionInForceOn} from '../../documents/DocumentQueries';
+import {documentProblems, readDocuments, versionOn} from '../../documents/DocumentStanding';
 import {formatDay} from '../../locale/Formats';
 import {t} from '../../locale/Locale';
-import {authorizationsOn} from '../../people/Authorizations';
-import {nameOf, nounOf, textOf} from '../../records/definitions/Describe';
+import {nounOf, textOf} from '../../records/definitions/Describe';
 import {addMonths, daysBetween} from '../../utilities/Dates';
-import {chip, isOfTest, lineOf, missing} from '../Lines';
+import {chip, lineOf, missing, problemLine} from '../Lines';
 
 const EQA_REACH_MONTHS = 12;
 
@@ -13,45 +12,36 @@ export async function procedure(scope, {test, day}) {
   if (!sop) {
     return [missing('sopLink')];
   }
-  const version = await versionInForceOn(scope, sop.id, day);
+  const history = (await readDocuments(scope, [sop.id]))(sop);
+  const version = versionOn(history, day);
   if (!version) {
-    return [missing('sopVersion', {name: nameOf(sop)})];
+    return documentProblems(history, day).map((problem) => problemLine(problem, sop.values.title));
   }
   const since = t('verticalAudit.since', {day: textOf(version, 'publishedOn')});
   const title = t('verticalAudit.version', {code: sop.values.code, version: version.values.version});
   return [lineOf(version, [version.values.title ?? sop.values.title, since], {title, chip: chip('done', 'inForce')})];
 }
 
-export async function verification({records}, {test, day}) {
+export async function verification({records}, {test, day, isOfTest}) {
   const studies = {of: ['method.verification', 'method.validation'], period: {to: day}, withoutLinks: true};
   const isFinished = ({values}) => values.outcome !== 'in_progress' && !(values.approvedOn > day);
   const [study] = [
     ...(await records.find({...studies, linkedTo: test.id})),
     ...(await records.find({...studies, where: {test: null}})),
   ]
-    .filter((record) => isOfTest(record, test) && isFinished(record))
+    .filter((record) => isOfTest(record) && isFinished(record))
     .sort((one, other) => daysBetween(one.day, other.day));
   return [study ? lineOf(study, [nounOf(study), formatDay(study.day)]) : missing('verification')];
 }
 
-export async function authorized(scope, {test, day}) {
-  const lines = (await authorizationsOn(scope, day, test)).map((record) =>
-    lineOf(record, [t('verticalAudit.since', {day: formatDay(record.day)})], {
-      title: textOf(record, 'person'),
-      chip: chip('done', 'authorized'),
-    }),
-  );
-  return lines.length > 0 ? lines : [missing('authorized')];
-}
-
 /** One round often covers a whole analyser, so a round on the test's device serves where none is of the test itself. */
-export async function nearestEqa({records}, {test, day}) {
+export async function nearestEqa({records}, {test, day, isOfTest}) {
   const period = {from: addMonths(day, -EQA_REACH_MONTHS), to: addMonths(day, EQA_REACH_MONTHS)};
   const rounds = await records.find({of: ['eqa.round', 'eqa.alternative'], period, withoutLinks: true});
   const distance = (round) => Math.abs(daysBetween(day, round.day));
   const nearestThat = (fits) => rounds.filter(fits).sort((one, other) => distance(one) - distance(other))[0];
   const {device} = test.links;
-  const own = nearestThat((round) => isOfTest(round, test));
+  const own = nearestThat(isOfTest);
   const round = own ?? (device && nearestThat(({values}) => !values.test && values.device === device.id));
   if (!round) {
     return [missing('eqa')];

@@ -1,39 +1,37 @@
 import {isOutOfRange} from '../../environment/Judgement';
-import {formatTime} from '../../locale/Formats';
+import {deviceOf} from '../../equipment/EntryRules';
+import {formatDay, formatTime} from '../../locale/Formats';
 import {t} from '../../locale/Locale';
-import {lotFaultOn, wasAcceptedOn} from '../../reagents/LotUse';
+import {controlProblems, runsOn} from '../../qc/standing/ControlStanding';
+import {lotProblems, readLots, wasOpenOn} from '../../reagents/LotStanding';
 import {nameOf, textOf} from '../../records/definitions/Describe';
+import {recordsOn} from '../../records/history/AsItWas';
+import {valuesOn} from '../../records/history/EffectiveDated';
+import {lastEntry} from '../../standing/Logs';
+import {onlyDay, problemChip, problemTitle} from '../../standing/Problems';
 import {distinct} from '../../utilities/Lists';
-import {chip, isOfTest, lineOf, missing} from '../Lines';
+import {joinParts} from '../../utilities/Text';
+import {chip, lineOf, missing, problemLine} from '../Lines';
 
 const onTheDay = (day) => ({period: {from: day, to: day}, oldestFirst: true});
 const MOST_READINGS_LISTED = 5;
 
-export async function controlsOf({records}, test, day) {
-  const results = await records.find({of: ['iqc.quantitative', 'iqc.qualitative'], ...onTheDay(day)});
-  return results.filter((result) => isOfTest(result.links.series ?? result, test));
+/** The lots that the day's QC names, and the test's lots that were open on the day, as they were then. */
+export async function lotsOf(scope, {test, day, results}) {
+  const {records} = scope;
+  const inStock = await records.find({of: 'reagent.lot', notOver: {finishedOn: day}, withoutLinks: true});
+  const open = inStock.filter((lot) => wasOpenOn(lot, day) && valuesOn(lot, day).test === test.id);
+  const ids = distinct([...results.flatMap(({values}) => values.reagentLot ?? []), ...open.map(({id}) => id)]);
+  return recordsOn(scope, await records.getMany(ids, {withoutLinks: true}), day);
 }
 
-/** The lots that the day's QC names, and the test's lots that were open on the day. */
-export async function lotsOf({records}, test, day, controls) {
-  const ofTest = await records.find({
-    of: 'reagent.lot',
-    linkedTo: test.id,
-    notOver: {finishedOn: day},
-    withoutLinks: true,
-  });
-  const open = ofTest.filter(
-    (lot) => lot.values.openedOn <= day && (lot.values.accepted !== 'rejected' || wasAcceptedOn(lot, day)),
-  );
-  const named = controls.map((result) => result.values.reagentLot).filter(Boolean);
-  return records.getMany(distinct([...named, ...open.map((lot) => lot.id)]));
-}
-
-export function reagents(scope, {lots, day}) {
-  const lines = lots.map((lot) => {
-    const fault = lotFaultOn(lot, day);
-    const useBy = t('verticalAudit.useBy', {day: textOf(lot, 'useBy')});
-    return lineOf(lot, [useBy], {chip: fault ? chip('problem', fault) : chip('done', 'accepted')});
+export async function reagents(scope, {lots, day}) {
+  const lines = (await readLots(scope, lots, onlyDay(day))).map((history) => {
+    const {lot} = history;
+    const [problem] = lotProblems(history, day);
+    return problem
+      ? problemLine(problem, problemTitle(problem), {title: nameOf(lot), record: lot})
+      : lineOf(lot, [t('verticalAudit.useBy', {day: textOf(lot, 'useBy')})], {chip: chip('done', 'accepted')});
   });
   return lines.length > 0 ? lines : [missing('lots')];
 }
@@ -45,7 +43,51 @@ const entryLine = (record) =>
     textOf(record, 'operatorId'),
   ]);
 
-export const qualityControl = (scope, {controls}) => (controls.length > 0 ? controls.map(entryLine) : [missing('qc')]);
+function resultLine(result) {
+  const line = entryLine(result);
+  return {
+    ...line,
+    detail: joinParts(
+      deviceOf(result) && nameOf(deviceOf(result)),
+      result.values.control && textOf(result, 'control'),
+      line.detail,
+    ),
+  };
+}
+
+/** A control that was not run that day: it had failed, it was owed, or its last result still held. */
+function unrunLine(control, day) {
+  const [problem] = controlProblems(control, day);
+  const where = nameOf(control.device);
+  if (problem) {
+    return {
+      ...problemLine(problem, joinParts(where, problemChip(problem).label)),
+      ...missing('control', {name: control.name}),
+    };
+  }
+  const last = lastEntry(control.log, day);
+  const isInDate = last && runsOn(control, day).every(({dueOn}) => dueOn > day);
+  return isInDate
+    ? {
+        title: control.name,
+        detail: joinParts(where, t('verticalAudit.lastDone', {day: formatDay(last.day)})),
+        chip: chip('done', 'inDate'),
+        record: last,
+      }
+    : {...missing('control', {name: control.name}), detail: where};
+}
+
+export function qualityControl(scope, {results, devices, day, isOfTest}) {
+  const unrun = devices.flatMap(({device, controls}) => {
+    const own = controls.filter((control) => runsOn(control, day).some(({lot}) => isOfTest(lot)));
+    const hasNone = own.length === 0 && !results.some((result) => deviceOf(result)?.id === device.id);
+    return hasNone
+      ? {...missing('qc'), detail: nameOf(device)}
+      : own.filter(({log}) => lastEntry(log, day)?.day !== day).map((control) => unrunLine(control, day));
+  });
+  const lines = [...results.map(resultLine), ...unrun];
+  return lines.length > 0 ? lines : [missing('qc')];
+}
 
 async function readingLines({records}, limit, day) {
   const readings = await records.find({of: 'environment', subject: limit.id, ...onTheDay(day)});

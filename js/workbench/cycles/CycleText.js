@@ -1,8 +1,7 @@
 import {t, translateDefinition} from '../../locale/Locale';
-import {categoryOf, typeOf} from '../../records/definitions/Definitions';
+import {typeOf} from '../../records/definitions/Definitions';
 
-export const cycleTitleOf = (type) =>
-  translateDefinition((typeOf(type).cycleDays ? typeOf(type) : categoryOf(type)).title);
+export const cycleTitleOf = (type) => translateDefinition(typeOf(type).title);
 
 export const lengthTextOf = ({type, days}) =>
   days ? t('workbench.cycles.every', {count: days}) : t(`workbench.cycles.setBy.${typeOf(type).category}`);

@@ -21,7 +21,7 @@ export function SourceCard({cycle, source}) {
   const [isOpen, setOpen] = useState(false);
   const title = cycleTitleOf(cycle.type);
   const change = {recordType: cycle.type, source: source.id, cycleName: joinParts(title, source.name)};
-  const canEnd = Boolean(cycle.days);
+  const {canEnd} = source;
   const overdueChip = isOverdue ? {tone: 'problem', label: t('workbench.overdue.title')} : undefined;
 
   function pause() {

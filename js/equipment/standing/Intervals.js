@@ -1,0 +1,33 @@
+import {valuesOn} from '../../records/history/EffectiveDated';
+import {addDays, addMonths, latest} from '../../utilities/Dates';
+
+const AFTER_ONE = {
+  daily: (day) => addDays(day, 1),
+  weekly: (day) => addDays(day, 7),
+  monthly: (day) => addMonths(day, 1),
+  quarterly: (day) => addMonths(day, 3),
+  half_yearly: (day) => addMonths(day, 6),
+  yearly: (day) => addMonths(day, 12),
+};
+
+/** When a maintenance plan of this frequency next falls due. */
+export const afterFrequency = (lastDay, frequency) => AFTER_ONE[frequency](lastDay);
+
+function daySet(device, key, day) {
+  const periods = device.values.periods ?? [];
+  const lastWithout = periods.findLastIndex((period) => period.from <= day && !period[key]);
+  return lastWithout < 0 ? device.createdDay : periods[lastWithout + 1].from;
+}
+
+/**
+ * `{lastDay, next}` for one of a device's own intervals, counted from the later of the `typed` date and the work last
+ * `done`. With nothing to count from, it falls due on the day it was set.
+ */
+export function byInterval(device, {key, typed, done}, day) {
+  const lastDay = latest(typed <= day && typed, done?.day);
+  const days = valuesOn(device, day)[key];
+  if (!days) {
+    return {lastDay};
+  }
+  return {lastDay, next: lastDay ? addDays(lastDay, Number(days)) : daySet(device, key, day)};
+}

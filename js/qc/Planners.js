@@ -1,0 +1,122 @@
+import {EVENT_TYPES, stoppedBy} from '../equipment/DeviceEvents';
+import {t} from '../locale/Locale';
+import {nameOf, optionLabel, textOf} from '../records/definitions/Describe';
+import {flagOf} from '../standing/Flags';
+import {openFailure} from '../standing/Logs';
+import {LAST_DAY, onlyDay} from '../standing/Problems';
+import {earliest} from '../utilities/Dates';
+import {distinct} from '../utilities/Lists';
+import {joinParts, listOf} from '../utilities/Text';
+import {RESULT} from './Results';
+import {NO_DEVICE, readLevels, readQualitative} from './standing/Controls';
+import {runEntry, runsOn} from './standing/ControlStanding';
+import {QUALITATIVE, qualitativeEntry} from './standing/QualitativeControls';
+
+const LATEST = onlyDay(LAST_DAY);
+
+const title = () => t('schedules.tasks.qc');
+
+function card(items) {
+  const each = (key) => distinct(items.map(({record}) => textOf(record, key)));
+  const [analytes, [device]] = [each('analyte'), each('device')];
+  const levels = analytes.length > 1 ? t('workbench.levels', {total: items.length}) : listOf(each('level'));
+  return {title: joinParts(title(), device || analytes[0]), subtitle: joinParts(device && listOf(analytes), levels)};
+}
+
+const task = {
+  title,
+  names: ({record}) => [nameOf(record), textOf(record, 'device')],
+  entry: (items) => runEntry(items.map(({sourceId}) => sourceId)),
+  card,
+  batchOf: ({record: {values}}) => values.device ?? values.analyte,
+  morningRank: 4,
+  failedState: 'rejected',
+};
+
+const isUnfit = (control, runs) => runs.some(({request}) => request || openFailure(control.log, LAST_DAY));
+
+// What a return to service asks for is due that day, even if the lab is usually closed or the cycle is paused.
+const timingOf = ({events}, {lot, cycleDays, dueOn, request, waits}) => ({
+  dueDate: earliest(dueOn, !stoppedBy(events, LAST_DAY) && request?.day),
+  daily: cycleDays === 1 && {pauses: waits, source: lot},
+});
+
+const keysOf = async (scope, filter) =>
+  (await scope.records.find({of: 'qc_series', inUse: true, withoutLinks: true, ...filter})).map(({subject}) => subject);
+
+/** One track for each control, with a row for each of its lots in use. */
+export const qcRuns = {
+  taskOf: () => task,
+  cycles: [RESULT],
+  tracksOf: {
+    qc_series: (series) => series.subject,
+    [RESULT]: (result) => result.links.series.subject,
+    equipment: (device, scope) => device.updatedAt && keysOf(scope, {linkedTo: device.id}),
+    ...Object.fromEntries(
+      EVENT_TYPES.map((type) => [type, ({values}, scope) => keysOf(scope, {linkedTo: values.device})]),
+    ),
+  },
+  everyTrack: async (scope) => distinct(await keysOf(scope)),
+
+  plan: async (scope, keys) =>
+    (await readLevels(scope, keys, LATEST)).flatMap((control) => {
+      const runs = runsOn(control, LAST_DAY);
+      const rows = runs.map((run) => ({
+        track: control.key,
+        sourceType: 'qc',
+        sourceId: run.lot.id,
+
+        type: RESULT,
+        record: run.lot,
+        done: control.log.findLast(({subject}) => subject === run.lot.id),
+        ...timingOf(control, run),
+      }));
+      return isUnfit(control, runs) ? [...rows, flagOf(control.key, runs[0].lot)] : rows;
+    }),
+};
+
+const sideOf = ({sourceId}) => sourceId.split('|').at(-1);
+
+const qualitativeTask = {
+  title,
+  names: (item) => [
+    item.record.values.analyte,
+    sideOf(item) && optionLabel({}, sideOf(item)),
+    textOf(item.record, 'device'),
+  ],
+  entry: ([item]) => qualitativeEntry(item.record, sideOf(item)),
+  morningRank: 4,
+  canEnd: true,
+};
+
+const ofDevice = ({values}) => values.device ?? NO_DEVICE;
+
+/** One track for each device. A qualitative control falls due only on a POCT device, but any can be ended. */
+export const qualitativeRuns = {
+  taskOf: () => qualitativeTask,
+  cycles: [QUALITATIVE],
+  tracksOf: {
+    equipment: (device) => device.updatedAt && device.id,
+    ...Object.fromEntries([QUALITATIVE, ...EVENT_TYPES].map((type) => [type, ofDevice])),
+  },
+  everyTrack: async ({records}) =>
+    distinct((await records.latestPerSubject(QUALITATIVE, {withoutLinks: true})).map(ofDevice)),
+
+  plan: async (scope, deviceIds) =>
+    (await readQualitative(scope, deviceIds, LATEST)).flatMap((control) =>
+      runsOn(control, LAST_DAY).flatMap((run) => {
+        const [track, record] = [control.device?.id ?? NO_DEVICE, control.log.at(-1)];
+        const row = {
+          track,
+          sourceType: 'qualitative_qc',
+          sourceId: control.key,
+          type: QUALITATIVE,
+          record,
+        };
+        return [
+          {...row, done: run.cycleDays && record.passed ? record : undefined, ...timingOf(control, run)},
+          ...(isUnfit(control, [run]) ? [{...flagOf(track, record), sourceId: control.key}] : []),
+        ];
+      }),
+    ),
+};

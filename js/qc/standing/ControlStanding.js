@@ -1,0 +1,75 @@
+import {outagesOf, stoppedBy, unmetRequest} from '../../equipment/DeviceEvents';
+import {RETIREMENT} from '../../equipment/Status';
+import {valuesOn} from '../../records/history/EffectiveDated';
+import {begunBy, firstOpenDay, isOwed} from '../../schedules/Calendar';
+import {lastEntry, openFailure} from '../../standing/Logs';
+import {addDays, earliest, latest} from '../../utilities/Dates';
+import {RESULT} from '../Results';
+
+/*
+ * A control is one level of one analyte on one device, on whatever lot; or one qualitative control:
+ * `{key, type, name, device, events, log, pausesOf, lotsOn(day), lotOf(result), entryFor(lots)}`. A lot is a QC series,
+ * or stands in for one: `{id, day, values}`.
+ */
+
+export const runEntry = (seriesIds) => ({route: 'QcRun', params: {seriesIds}});
+
+/** On a POCT device, no control goes longer than the device's own interval. */
+function cycleDaysOf(lot, device, day) {
+  const {isPoct, qcCycleDays} = device ? valuesOn(device, day) : {};
+  const cycles = [valuesOn(lot, day).cycleDays, isPoct && qcCycleDays].filter(Boolean);
+  return cycles.length > 0 ? Math.min(...cycles) : undefined;
+}
+
+// A new lot carries on from the one before it, so starting one clears nothing that is overdue.
+function inUseSince({lotsOn}, lot) {
+  const [earlier] = lotsOn(addDays(lot.day, -1));
+  return earlier?.day < lot.day ? inUseSince({lotsOn}, earlier) : lot.day;
+}
+
+/** `{lot, cycleDays, next, dueOn, request, waits}` for each lot in use on a day. `request` is a return to service's. */
+export function runsOn(control, day) {
+  const {type, device, events, log} = control;
+  const last = lastEntry(log, day);
+  // No result can be entered during an outage, so it also puts off what was overdue.
+  const outages = outagesOf(events).map((outage) => ({...outage, decidedOn: outage.from}));
+  return (stoppedBy(events, day)?.type === RETIREMENT ? [] : control.lotsOn(day)).map((lot) => {
+    const cycleDays = cycleDaysOf(lot, device, day);
+    const next = cycleDays && last && addDays(last.day, cycleDays);
+    const waits = begunBy([...control.pausesOf(lot.id), ...outages], day);
+    const dueOn = cycleDays && firstOpenDay(latest(next, !(next >= lot.day) && inUseSince(control, lot)), waits, lot);
+    const request = type === RESULT ? unmetRequest(events, 'needsQc', last ?? lot, day) : undefined;
+    return {lot, cycleDays, next, dueOn, request, waits};
+  });
+}
+
+/** Why a control was not fit on a day. One that was no longer in use has no problems. */
+export function controlProblems(control, day) {
+  const runs = runsOn(control, day);
+  if (runs.length === 0) {
+    return [];
+  }
+  const [last, failure] = [lastEntry(control.log, day), openFailure(control.log, day)];
+  const about = {
+    name: control.name,
+    record: last ?? runs[0].lot,
+    remedy: control.entryFor(runs.map(({lot}) => lot)),
+    excused: Boolean(stoppedBy(control.events, day)),
+  };
+  const dueOn = earliest(...runs.map((run) => run.dueOn));
+  if (failure) {
+    return [{...about, reason: 'controlFailed', since: failure.day}];
+  }
+  if (dueOn < day) {
+    return [{...about, reason: 'controlOverdue', since: dueOn}];
+  }
+  if (!last) {
+    return dueOn ? [{...about, reason: 'controlNeverRun', excused: true}] : [];
+  }
+  // A pause or an outage excuses a missed run, but makes no old result good.
+  const isStale = runs.some(({lot, next}) => firstOpenDay(next, [], lot) < day);
+  return isStale ? [{...about, reason: 'controlStale', since: last.day, excused: true}] : [];
+}
+
+export const wasRunMissed = (control, day) =>
+  lastEntry(control.log, day)?.day !== day && runsOn(control, day).some((run) => isOwed(run, run.lot, day));

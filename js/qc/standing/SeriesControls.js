@@ -1,0 +1,61 @@
+import {inTimeOrder} from '../../records/reading/Order';
+import {lastPass, readLogs} from '../../standing/Logs';
+import {addDays, earliest, latest} from '../../utilities/Dates';
+import {groupBy} from '../../utilities/Lists';
+import {joinParts} from '../../utilities/Text';
+import {RESULT} from '../Results';
+import {runEntry} from './ControlStanding';
+
+const LOG = {type: RESULT, pass: {key: 'accepted', is: true}, keys: ['reagentLot']};
+
+const findSeries = ({records}, filter) =>
+  records.find({of: 'qc_series', withoutLinks: true, oldestFirst: true, ...filter});
+
+async function withLogs(scope, series, period) {
+  const logOf = await readLogs(
+    scope,
+    LOG,
+    series.map(({id}) => id),
+    period,
+  );
+  return series.map((lot) => ({lot, log: logOf(lot.id)}));
+}
+
+const byControl = (lots) => [...groupBy(lots, ({lot}) => lot.subject)];
+
+/** A lot that ended before the period still counts until a later one has passed. */
+async function findForerunners(scope, lots, from) {
+  const eve = addDays(from, -1);
+  const passedOn = new Map(
+    byControl(lots).map(([key, own]) => [key, latest(...own.map(({log}) => lastPass(log, eve)?.day))]),
+  );
+  const found = [];
+  for (const subject of groupBy(passedOn.keys(), (key) => !passedOn.get(key)).values()) {
+    const endedOn = earliest(...subject.map((key) => passedOn.get(key)));
+    found.push(...(await findSeries(scope, {subject, state: 'ended', notOver: {endedOn}})));
+  }
+  return found.filter(({subject, values}) => values.endedOn < from && !(values.endedOn < passedOn.get(subject)));
+}
+
+function controlOf([key, own]) {
+  const series = own.map(({lot}) => lot).sort(inTimeOrder);
+  const {analyte, level, device} = series.at(-1).values;
+  return {
+    key,
+    type: RESULT,
+    name: joinParts(analyte, level),
+    deviceId: device,
+    series,
+    log: own.flatMap(({log}) => log).sort(inTimeOrder),
+    lotsOn: (day) => series.filter((lot) => lot.day <= day && !(lot.values.endedOn <= day)),
+    entryFor: (lots) => runEntry(lots.map(({id}) => id)),
+    lotOf: (result) => series.find(({id}) => id === result.subject),
+  };
+}
+
+/** The controls whose series, in use at some time in the period, a filter finds. */
+export async function readSeriesControls(scope, filter, period) {
+  const lots = await withLogs(scope, await findSeries(scope, {...filter, notOver: {endedOn: period.from}}), period);
+  const forerunners = period.from ? await findForerunners(scope, lots, period.from) : [];
+  return byControl([...lots, ...(await withLogs(scope, forerunners, period))]).map(controlOf);
+}

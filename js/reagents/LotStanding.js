@@ -1,0 +1,70 @@
+import {nameOf} from '../records/definitions/Describe';
+import {liveTogether} from '../standing/LiveTogether';
+import {onlyDay} from '../standing/Problems';
+import {readRecalls, recallProblems} from '../standing/Recalls';
+import {earliest} from '../utilities/Dates';
+
+/** A lot is good through its use-by day. */
+export const isExpiredOn = ({values}, day) => values.useBy < day;
+
+const wasAcceptedOn = ({values: {accepted, acceptedOn, wasAcceptedFrom, wasAcceptedTo}}, day) =>
+  (accepted === 'accepted' && acceptedOn <= day) || (wasAcceptedFrom <= day && day < wasAcceptedTo);
+
+const rejectedOn = ({values}) => (values.accepted === 'rejected' ? values.acceptedOn : undefined);
+
+/** Whether a lot was open at any time of that day. */
+export const wasOpenOn = (lot, day) =>
+  lot.values.openedOn <= day && !(earliest(lot.values.finishedOn, rejectedOn(lot)) < day);
+
+function acceptanceProblem(lot, day) {
+  const {wasAcceptedTo, receivedAt = lot.day} = lot.values;
+  if (rejectedOn(lot) <= day) {
+    return {reason: 'rejected', since: rejectedOn(lot), remedy: undefined};
+  }
+  return !wasAcceptedOn(lot, day) && {reason: 'notAccepted', since: wasAcceptedTo <= day ? wasAcceptedTo : receivedAt};
+}
+
+/** Why a lot was not fit for use on a day. */
+export function lotProblems(history, day) {
+  const {lot} = history;
+  const own = [isExpiredOn(lot, day) && {reason: 'expired', since: lot.values.useBy}, acceptanceProblem(lot, day)];
+  return [
+    ...own.filter(Boolean).map((problem) => ({record: lot, remedy: {open: lot}, ...problem})),
+    ...recallProblems(history, day),
+  ];
+}
+
+/** What the rule needs to know of each of these lots, to answer for any day of a period. */
+export async function readLots(scope, lots, period) {
+  const recallsOf = await readRecalls(
+    scope,
+    'reagent.recall_or_adverse',
+    lots.map(({id}) => id),
+    period,
+  );
+  return lots.map((lot) => ({lot, recalls: recallsOf(lot.id)}));
+}
+
+const problemsOfEach = async (scope, lots, day) =>
+  (await readLots(scope, lots, onlyDay(day))).map((history) => lotProblems(history, day));
+
+// A lot that waits unopened is no alarm until it is recalled.
+async function unfitInUse(scope) {
+  const lots = await scope.records.find({of: 'reagent.lot', inUse: true, withoutLinks: true});
+  return (await problemsOfEach(scope, lots, scope.today)).flatMap((all, index) => {
+    const problems = all.filter(({reason}) => reason === 'recalled' || lots[index].values.openedOn);
+    return problems.length > 0 ? {thing: lots[index], about: nameOf(lots[index]), problems} : [];
+  });
+}
+
+function liveValuesOf(problems) {
+  const has = (wanted) => problems.some(({reason}) => reason === wanted);
+  return {expired: has('expired'), recalled: has('recalled')};
+}
+
+export const lotStandingRules = {
+  for: 'reagent.lot',
+  unfitInUse,
+  standing: async (scope, lot, day) => (await problemsOfEach(scope, [lot], day))[0],
+  live: liveTogether(async (scope, lots) => (await problemsOfEach(scope, lots, scope.today)).map(liveValuesOf)),
+};

@@ -1,0 +1,13 @@
+// A planner flags what its records leave unfit, with a schedule row that has no date. The Workbench then asks the
+// rules about those few things, and not about every device and control.
+
+export const flagOf = (track, record) => ({track, sourceType: 'unfit', type: record.type, record});
+
+/** The tracks that a planner has flagged. */
+export const selectFlags = async ({sql}, planner) =>
+  (
+    await sql(
+      "SELECT DISTINCT track FROM schedule INDEXED BY schedule_by_flag WHERE planner = ? AND source_type = 'unfit'",
+      [planner],
+    )
+  ).map((row) => row.track);

@@ -1,0 +1,76 @@
+import {inTimeOrder} from '../records/reading/Order';
+import {addDays} from '../utilities/Dates';
+import {LAST_DAY} from './Problems';
+
+// A log is a subject's entries, oldest first: `{id, seq, type, subject, day, occurredAt, operatorId, passed, values}`.
+
+const OF_SUBJECT =
+  'FROM record INDEXED BY record_by_subject WHERE type = ?1 AND deleted_at IS NULL AND subject = asked.value';
+
+/**
+ * Gives `logOf(subject)`: its entries in the period, and back to the last pass before it, since nothing older bears on
+ * its standing. An entry has passed when it holds the value `pass.is` under `pass.key`. Only `keys` are read of the rest.
+ */
+export async function readLogs({sql}, {type, pass, keys = []}, subjects, {from, to = LAST_DAY}) {
+  const passed = pass ? `data -> '${pass.key}' = '${JSON.stringify(pass.is)}'` : 'true';
+  const columns = [
+    'record.id',
+    'seq',
+    'day',
+    'occurred_at',
+    'operator_id',
+    passed,
+    ...keys.map((key) => `data ->> '${key}'`),
+  ];
+  const rows =
+    subjects.length === 0
+      ? []
+      : await sql(
+          `SELECT asked.value AS subject, (
+      SELECT json_group_array(json_array(${columns})) ${OF_SUBJECT} AND day <= ?5 AND occurred_at <= ?6
+        AND occurred_at >= coalesce((
+          SELECT occurred_at ${OF_SUBJECT} AND day < ?3 AND occurred_at <= ?4 AND ${passed} ORDER BY occurred_at DESC LIMIT 1
+        ), '')
+    ) AS entries FROM json_each(?2) AS asked`,
+          [type, JSON.stringify(subjects), from ?? '', from ? addDays(from, 1) : '', to, addDays(to, 2)],
+        );
+  const entriesOf = ({subject, entries}) =>
+    JSON.parse(entries).map(([id, seq, day, occurredAt, operatorId, hasPassed, ...own]) => ({
+      id,
+      seq,
+      type,
+      subject,
+      day,
+      occurredAt,
+      operatorId,
+      passed: Boolean(hasPassed),
+      values: Object.fromEntries(keys.map((key, index) => [key, own[index] ?? undefined])),
+    }));
+  const logs = new Map(rows.map((row) => [row.subject, entriesOf(row).sort(inTimeOrder)]));
+  return (subject) => logs.get(subject) ?? [];
+}
+
+function countBy(log, day) {
+  let [low, high] = [0, log.length];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    [low, high] = log[middle].day <= day ? [middle + 1, high] : [low, middle];
+  }
+  return low;
+}
+
+function countToLastPass(log, day) {
+  let count = countBy(log, day);
+  while (count > 0 && !log[count - 1].passed) {
+    count -= 1;
+  }
+  return count;
+}
+
+export const lastEntry = (log, day) => log[countBy(log, day) - 1];
+
+export const lastPass = (log, day) => log[countToLastPass(log, day) - 1];
+
+/** The first of the failures that no pass had followed by the end of that day. */
+export const openFailure = (log, day) =>
+  lastEntry(log, day)?.passed === false ? log[countToLastPass(log, day)] : undefined;
