@@ -1,4 +1,5 @@
 import {t, translateDefinition} from '../locale/Locale';
+import {isCorrected} from '../records/definitions/Corrected';
 import {typeOf} from '../records/definitions/Definitions';
 import {chipOf, textOf} from '../records/definitions/Describe';
 import {isShown, stateOf, valueOf} from '../records/definitions/Values';
@@ -16,7 +17,9 @@ function timeOf(record, {key, type}) {
 function inOrderOfTime(record, fields) {
   const ordered = [];
   for (const field of fields) {
-    const cameAfter = (other) => isEvent(field) && isEvent(other) && timeOf(record, other) > timeOf(record, field);
+    const cameAfter = (other) =>
+      [field, other].every((one) => isEvent(one) && valueOf(record, one.key)) &&
+      timeOf(record, other) > timeOf(record, field);
     const place = ordered.findIndex(cameAfter);
     ordered.splice(place < 0 ? ordered.length : place, 0, field);
   }
@@ -37,7 +40,8 @@ function repeatsState(record, field) {
 export function factFieldsOf(record) {
   const {register, fields, allFields} = typeOf(record.type);
   const filled = (register ? fields : allFields).filter(
-    (field) => field.type !== 'table' && isShown(field, record) && textOf(record, field.key),
+    (field) =>
+      field.type !== 'table' && isShown(field, record) && (textOf(record, field.key) || isCorrected(record, field.key)),
   );
   return inOrderOfTime(record, chipOf(record) ? filled.filter((field) => !repeatsState(record, field)) : filled);
 }

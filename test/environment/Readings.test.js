@@ -1,5 +1,5 @@
 import {textOf} from '../../js/records/definitions/Describe';
-import {at, moveClock, openTestLab, problemsOf} from '../support/TestLab';
+import {at, moveClock, openTestLab, problemsOf, SLIP} from '../support/TestLab';
 import {addLimit, addReading} from './Fridge';
 
 const correctiveNote = 'Door closed';
@@ -71,7 +71,7 @@ describe('when a limit of 2 to 8 becomes 2 to 6', () => {
     expect(yesterday.values.judgement).toBe('in_range');
     expect((await addReading(lab, fridge, '7.5', {correctiveNote})).values.judgement).toBe('out_of_range');
 
-    const moved = await lab.records.update(yesterday.id, {occurredAt: at('2026-03-10'), correctiveNote});
+    const moved = await lab.records.update(yesterday.id, {occurredAt: at('2026-03-10'), correctiveNote}, SLIP);
     expect(moved.values).toMatchObject({limitMax: '6', judgement: 'out_of_range'});
   });
 });

@@ -1,6 +1,6 @@
 import {DeviceError} from '../../js/utilities/Errors';
 import {addSample} from '../support/Samples';
-import {currentOperator, openTestLab, pickFile, relaunch} from '../support/TestLab';
+import {currentOperator, openTestLab, pickFile, relaunch, SLIP} from '../support/TestLab';
 
 const hitsFor = async (lab, of, query) => (await lab.records.page({of, query})).records.length;
 
@@ -12,10 +12,10 @@ test('a comparison of twin analysers is found by both names when one is renamed,
   ];
   await addSample(lab, 'eqa.comparability', {device: one.id, referenceDevice: twin.id});
 
-  await lab.records.update(one.id, {name: 'Routine'});
+  await lab.records.update(one.id, {name: 'Routine'}, SLIP);
   expect(await hitsFor(lab, 'eqa', 'routine cobas')).toBe(1);
 
-  await lab.records.update(twin.id, {name: 'Emergency'});
+  await lab.records.update(twin.id, {name: 'Emergency'}, SLIP);
   expect([await hitsFor(lab, 'eqa', 'routine emergency'), await hitsFor(lab, 'eqa', 'cobas')]).toEqual([1, 0]);
 });
 

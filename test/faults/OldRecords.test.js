@@ -2,7 +2,7 @@
 import {inputOf} from '../../js/records/definitions/Values';
 import {valuesOn} from '../../js/records/history/EffectiveDated';
 import {addSample} from '../support/Samples';
-import {at, currentOperator, moveClock, openTestLab, problemsOf} from '../support/TestLab';
+import {at, currentOperator, moveClock, openTestLab, problemsOf, SLIP} from '../support/TestLab';
 
 const {travelTo} = globalThis;
 afterEach(() => travelTo('Europe/London'));
@@ -81,7 +81,7 @@ test('a reading logged while the clock ran ahead is pointed out, and the fridge 
   await moveClock(lab, '2026-03-06');
   expect(await lab.records.latestAfterToday('any')).toMatchObject({id});
 
-  await lab.records.update(id, {occurredAt: at('2026-03-05')});
+  await lab.records.update(id, {occurredAt: at('2026-03-05')}, SLIP);
 
   expect(await lab.records.latestAfterToday('any')).toBeUndefined();
   expect(await lab.schedules.open({})).toMatchObject([{dueDate: '2026-03-06'}]);

@@ -2,7 +2,7 @@ import {newVersionOf} from '../../js/documents/Versions';
 import {by, IN_FORCE, SOP} from '../documents/DocumentLab';
 import {knowing} from '../pins/PinLab';
 import {addSample, sampleInput} from '../support/Samples';
-import {at, pickFile} from '../support/TestLab';
+import {at, pickFile, SLIP} from '../support/TestLab';
 import {commitImport, previewLines} from './Importing';
 
 const adding = (type, given = () => ({})) => ({
@@ -57,9 +57,13 @@ export const WRITES = {
     write: (lab) => lab.drafts.discard('risk'),
   },
   'an edit': {write: (lab, made) => lab.records.update(made['a device'].id, {name: 'Cobas', calibIntervalDays: 30})},
+  'a back-dated change': {
+    write: (lab, made) => lab.records.update(made['a device'].id, {location: 'Room 2', appliesFrom: '2026-03-01'}),
+  },
+  'a correction': {write: (lab, made) => lab.records.update(made['a device'].id, {name: 'Cobas Pro'}, SLIP)},
   'an edit of attachments': {
     prepare: (lab) => withFile(lab, {}),
-    write: (lab, made, changes) => lab.records.update(made['a record with attachments'].id, changes),
+    write: (lab, made, changes) => lab.records.update(made['a record with attachments'].id, changes, SLIP),
   },
   'a renamed operator': {write: (lab, made) => lab.operators.save({...made['first run'], name: 'Maya Lindqvist'})},
   'a deletion': {write: (lab, made) => lab.records.remove(made['a record with attachments'].id, MISTAKE.reason)},

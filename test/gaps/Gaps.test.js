@@ -1,6 +1,6 @@
 import {lastDays} from '../../js/utilities/Dates';
 import {addSample} from '../support/Samples';
-import {at, currentOperator, moveClock, openTestLab} from '../support/TestLab';
+import {at, currentOperator, moveClock, openTestLab, SLIP} from '../support/TestLab';
 
 const IN_FORCE = {approvedOutside: true, version: '1', publishedOn: '2026-01-06'};
 
@@ -75,7 +75,7 @@ test.each([
   await moveClock(lab, '2026-03-09');
   expect(await gaps(lab, check)).toMatchObject([{item: {record: {id}}}]);
 
-  await lab.records.update(id, mended);
+  await lab.records.update(id, mended, SLIP);
   expect(await gaps(lab, check)).toEqual([]);
 });
 

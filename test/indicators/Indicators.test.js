@@ -1,6 +1,6 @@
 import {trendSpec} from '../../js/indicators/ChartSpecs';
 import {currentTrends} from '../../js/indicators/Trends';
-import {moveClock, openTestLab, problemsOf} from '../support/TestLab';
+import {moveClock, openTestLab, problemsOf, SLIP} from '../support/TestLab';
 
 let lab, haemolysis;
 
@@ -67,7 +67,11 @@ test('a trend runs by month, marks a miss, and leaves a gap for a deleted result
   await define({name: 'Clotted samples', endedOn: '2026-03-01'});
   await measure('2026-02', '10', '1000');
   await lab.records.remove((await measure('2026-01', '12', '1000')).id, 'Wrong report');
-  await lab.records.update((await measure('2025-12', '1', '1000')).id, {numerator: '25', action: 'Ward retrained'});
+  await lab.records.update(
+    (await measure('2025-12', '1', '1000')).id,
+    {numerator: '25', action: 'Ward retrained'},
+    SLIP,
+  );
 
   const trends = await lab.inspector.read(currentTrends);
   const {points, gaps, lines} = trendSpec(trends[0].indicator, trends[0].trend);

@@ -1,11 +1,11 @@
 import {inputOf, stateOf} from '../../js/records/definitions/Values';
-import {at, openTestLab} from '../support/TestLab';
+import {at, openTestLab, SLIP} from '../support/TestLab';
 
 test('a turnaround is judged by its test’s target, unless another is typed', async () => {
   const {records} = await openTestLab({today: '2026-03-05'});
   const troponin = await records.add('test_menu', {name: 'Troponin', tatRoutineMin: 120, tatUrgentMin: 60});
   const times = {test: troponin.id, receivedAt: at('2026-03-04', '08:00'), reportedAt: at('2026-03-04', '09:30')};
-  const valuesAfter = async ({id}, changes) => (await records.update(id, changes)).values;
+  const valuesAfter = async ({id}, changes) => (await records.update(id, changes, SLIP)).values;
 
   const urgent = await records.add('tat.specimen', {...times, priority: 'urgent'});
   expect(urgent.values).toMatchObject({targetMin: '60', withinTarget: false});

@@ -1,5 +1,5 @@
 import {expect, test} from './support/Journey';
-import {addDevice, button, goHome, save, setDate, setUpLab, shown, tap} from './support/Steps';
+import {addDevice, button, goHome, setDate, setUpLab, shown, tap} from './support/Steps';
 
 test('a record entered while the clock ran a year ahead is pointed out until it is corrected', async ({
   page,
@@ -16,7 +16,9 @@ test('a record entered while the clock ran a year ahead is pointed out until it 
   await tap(page, 'Open the record');
   await tap(page, 'Edit');
   await setDate(page, 'Date and time', '2026-03-05T10:00');
-  await save(page);
+  await tap(page, 'Save');
+  await tap(page, 'Typing mistake');
+  await expect(shown(page, 'Date and time (corrected)')).toBeVisible();
   await goHome(page, 'Workbench');
 
   await expect(shown(page, 'Nothing is overdue')).toBeVisible();

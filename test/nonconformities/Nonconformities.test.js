@@ -1,7 +1,7 @@
 import {hasFailed, raisedFrom} from '../../js/nonconformities/Raising';
 import {textOf} from '../../js/records/definitions/Describe';
 import {addSample} from '../support/Samples';
-import {at, currentOperator, moveClock, openTestLab, problemsOf, relaunch} from '../support/TestLab';
+import {at, currentOperator, moveClock, openTestLab, problemsOf, relaunch, SLIP} from '../support/TestLab';
 
 const ACTION = {rootCause: 'Worn seal', correctiveAction: 'Seal replaced', actionDoneOn: '2026-03-05'};
 const CONTAINED = {immediateAction: 'Contents moved', patientImpact: 'none'};
@@ -38,7 +38,7 @@ describe('numbers', () => {
 
     expect(await nextNumber()).toBe('NC-2027-001');
     expect(await nextNumber({occurredAt: at('2026-12-30')})).toBe('NC-2026-002');
-    const edited = await lab.records.update(first.id, {occurredAt: at('2027-01-02'), number: 'NC-1'});
+    const edited = await lab.records.update(first.id, {occurredAt: at('2027-01-02'), number: 'NC-1'}, SLIP);
     expect(edited.values.number).toBe('NC-2026-001');
   });
 });

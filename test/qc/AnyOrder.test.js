@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {judgeResults} from '../../js/qc/Westgard';
-import {at, openTestLab} from '../support/TestLab';
+import {at, openTestLab, SLIP} from '../support/TestLab';
 import {addSeries, EVERY_RULE} from './QcLab';
 
 // Mostly above the mean, so that the long rules are hit too.
@@ -40,7 +40,7 @@ test('results entered in any order, with edits and deletions, have the verdicts 
       if (add) {
         ids.push(...(await lab.records.addMany('iqc.quantitative', add.map(inputOf))).map(({id}) => id));
       } else if (edit && ids.length > 0) {
-        await lab.records.update(ids[which % ids.length], inputOf(edit));
+        await lab.records.update(ids[which % ids.length], inputOf(edit), SLIP);
       } else if (ids.length > 0) {
         await lab.records.removeMany(ids.splice(which % ids.length, remove), 'Entered in error');
       }

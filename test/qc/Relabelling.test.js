@@ -1,4 +1,4 @@
-import {openTestLab, problemsOf} from '../support/TestLab';
+import {moveClock, openTestLab, problemsOf, SLIP} from '../support/TestLab';
 import {addResult, addSeries} from './QcLab';
 
 let lab;
@@ -11,7 +11,7 @@ const addDevice = async (assetNo) => (await lab.records.add('equipment', {assetN
 async function seriesInUse(values) {
   const series = await addSeries(lab, values);
   await addResult(lab, series, '101');
-  return (changes) => lab.records.update(series.id, changes);
+  return (changes, options) => lab.records.update(series.id, changes, options);
 }
 
 test('a series with results cannot be made to mean something else, whatever reason is given', async () => {
@@ -19,19 +19,20 @@ test('a series with results cannot be made to mean something else, whatever reas
   const others = {analyte: 'Urea', level: 'High', lot: '51200', unit: 'mmol/L', device: await addDevice('EQ-2')};
 
   for (const [key, value] of [...Object.entries(others), ['unit', null], ['device', null]]) {
-    expect(await problemsOf(edit({[key]: value, correction: 'Typo'}))).toEqual({[key]: 'qc.relabel.refused'});
+    expect(await problemsOf(edit({[key]: value}, SLIP))).toEqual({[key]: 'qc.relabel.refused'});
   }
 });
 
 test('a typing mistake is put right with a reason, which does not excuse the next change', async () => {
   const edit = await seriesInUse({analyte: 'Glucoes', lot: '4587'});
-  const unexplained = {correction: 'qc.relabel.explain'};
+  const unexplained = {key: 'errors.reasonNeeded'};
   const mended = {analyte: 'Glucose', lot: '45871'};
+  await moveClock(lab, '2026-03-06');
 
-  expect(await problemsOf(edit(mended))).toEqual(unexplained);
-  expect((await edit({...mended, correction: 'Checked against the vial'})).values).toMatchObject(mended);
-  expect(await problemsOf(edit({lot: '45872'}))).toEqual(unexplained);
-  expect(await problemsOf(edit({unit: 'mg/L'}))).toEqual(unexplained);
+  await expect(edit(mended)).rejects.toMatchObject(unexplained);
+  expect(await edit(mended, SLIP)).toMatchObject({values: mended, corrected: ['analyte', 'lot']});
+  await expect(edit({lot: '45872'})).rejects.toMatchObject(unexplained);
+  await expect(edit({unit: 'mg/L'})).rejects.toMatchObject(unexplained);
 });
 
 test('letter case, a blank label and a series with no results are changed freely', async () => {

@@ -1,7 +1,7 @@
 import {qcChartSpec} from '../../js/qc/ChartSpec';
 import {chipOf} from '../../js/records/definitions/Describe';
 import {addSample} from '../support/Samples';
-import {at, moveClock, openTestLab, problemsOf} from '../support/TestLab';
+import {at, moveClock, openTestLab, problemsOf, SLIP} from '../support/TestLab';
 import {addResult, addSeries, EVERY_RULE, hitsOn} from './QcLab';
 
 const action = 'Recalibrated';
@@ -59,7 +59,7 @@ describe('a correction judges the later results again', () => {
   });
 
   test.each([
-    ['editing the value', (id) => lab.records.update(id, {value: '100.5'})],
+    ['editing the value', (id) => lab.records.update(id, {value: '100.5'}, SLIP)],
     ['deleting', (id) => lab.records.remove(id, 'Wrong level')],
     ['marking the problem corrected', (id) => lab.records.update(id, {problemCorrected: true})],
     [
@@ -145,7 +145,7 @@ describe('a run', () => {
   test('clears one level when the other is corrected', async () => {
     const [first, second] = await enterRun(BOTH_HIGH);
 
-    await lab.records.update(second.id, {value: '100.8'});
+    await lab.records.update(second.id, {value: '100.8'}, SLIP);
 
     expect(await hitsOn(lab, first)).toEqual(['1_2s']);
   });
@@ -154,7 +154,7 @@ describe('a run', () => {
     const [alt, first, second] = await enterRun([...BOTH_HIGH, ['ALT', 'Level 1', '105']]);
     expect(alt.values.violations).toEqual(['1_2s']);
 
-    await lab.records.update(second.id, {series: series.id});
+    await lab.records.update(second.id, {series: series.id}, SLIP);
 
     expect(await hitsOn(lab, first)).toEqual(['1_2s']);
   });

@@ -1,5 +1,5 @@
 import {chipOf} from '../../js/records/definitions/Describe';
-import {at, currentOperator, moveClock, openTestLab, problemsOf} from '../support/TestLab';
+import {at, currentOperator, moveClock, openTestLab, problemsOf, SLIP} from '../support/TestLab';
 
 const REFUSED = {accepted: 'reagents.expiredRefusal'};
 let lab;
@@ -61,7 +61,7 @@ test('each decision is signed and dated by whoever makes it, and by no later edi
   const maya = currentOperator(lab);
   const jun = await lab.operators.save({name: 'Jun Tan'});
   const lot = await receive({expiry: '2027-12-31', accepted: 'accepted'});
-  const change = async (changes) => (await lab.records.update(lot.id, changes)).values;
+  const change = async (changes) => (await lab.records.update(lot.id, changes, SLIP)).values;
   await moveClock(lab, '2027-01-09');
   await lab.operators.switchTo(jun.id);
 

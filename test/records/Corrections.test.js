@@ -12,11 +12,10 @@ import {qcSheet} from '../../js/reports/sheets/QcSheet';
 import {addResult, addSeries} from '../qc/QcLab';
 import {wordsOf} from '../reports/Reading';
 import {addSample} from '../support/Samples';
-import {at, moveClock, openTestLab, pickFile} from '../support/TestLab';
+import {at, moveClock, openTestLab, pickFile, SLIP} from '../support/TestLab';
 
 const TODAY = '2026-03-05';
 const LATER = '2026-03-09';
-const SLIP = {reason: 'Typing mistake'};
 const NO_REASON = {key: 'errors.reasonNeeded'};
 const WARM = {value: '12', correctiveNote: 'Door closed'};
 

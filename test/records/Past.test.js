@@ -7,9 +7,7 @@ import {valuesOn, wasActiveOn} from '../../js/records/history/EffectiveDated';
 import {addDays, daysOf} from '../../js/utilities/Dates';
 import {addResult, addSeries} from '../qc/QcLab';
 import {addSample} from '../support/Samples';
-import {at, moveClock, openTestLab, problemsOf} from '../support/TestLab';
-
-const SLIP = {reason: 'Typing mistake'};
+import {at, moveClock, openTestLab, problemsOf, SLIP} from '../support/TestLab';
 
 const asOn = async (lab, {id}, day) =>
   (await lab.read(async (scope) => recordsOn(scope, [await scope.records.get(id)], day)))[0];

@@ -1,7 +1,7 @@
 import {errorText} from '../../js/locale/Locale';
 import {categories} from '../../js/records/definitions/Definitions';
 import {addSample} from '../support/Samples';
-import {at, moveClock, openTestLab} from '../support/TestLab';
+import {at, moveClock, openTestLab, SLIP} from '../support/TestLab';
 import {HOSTILE, tableRows, wordsOf} from './Reading';
 import {
   addFridge,
@@ -90,7 +90,7 @@ test('a PDF says whose it is, what it covers, who made it and when, and how the 
   await lab.records.add('environment', {limit: fridge.id, value: '5'});
   const warm = await lab.records.add('environment', {limit: fridge.id, value: '9', correctiveNote: 'Engineer called'});
   await moveClock(lab, '2026-03-06', '08:15');
-  await lab.records.update(warm.id, {value: '9.5'});
+  await lab.records.update(warm.id, {value: '9.5'}, SLIP);
 
   const html = await printedList(lab, {of: 'environment', state: 'out_of_range', query: 'enginer', period: MARCH});
 

@@ -28,6 +28,9 @@ export async function relaunch(lab) {
   return openLab(lab.device);
 }
 
+/** The options of an edit that corrects a saved value. */
+export const SLIP = {reason: 'Typing mistake'};
+
 export const currentOperator = (lab) => lab.store.getState().operator;
 
 export const tileCount = (lab, category) => lab.store.getState().counts[category] ?? 0;

@@ -57,18 +57,17 @@ export function keepPeriods({datedKeys}, record, previous = record, {from, corre
 /** A record's values, with its dated ones as they were on that day. A blank one is null. */
 export const valuesOn = ({values}, day) => Object.assign({}, values, periodOn(values.periods ?? [], day));
 
-/** The record's values in each of its periods, oldest first. */
+/** The record's values in each of its periods, oldest first, and as it holds them, which may not be saved yet. */
 export const everyValuesOf = ({values}) =>
-  values.periods?.length > 1
-    ? [...values.periods.slice(0, -1).map((period) => ({...values, ...period})), values]
-    : [values];
+  values.periods?.length > 1 ? [...values.periods.map((period) => ({...values, ...period})), values] : [values];
 
 /** Whether an operator was active for any part of a day. */
 export const wasActiveOn = ({periods}, day) => periodOn(periods, day).active;
 
-/** The first day on which two lists of periods differ, if they do. */
+/** The first day on which two lists of periods differ, unless they always have or never do. */
 export function firstDayChanged(lists) {
   const days = lists.flat().map((period) => period.from);
   const valuesOfEach = (day) => lists.map((periods) => ({...periodOn(periods, day), from: day}));
-  return earliest(...days.filter((day) => Object.keys(diffOf(...valuesOfEach(day))).length > 0));
+  const first = earliest(...days.filter((day) => Object.keys(diffOf(...valuesOfEach(day))).length > 0));
+  return first === earliest(...days) ? undefined : first;
 }

@@ -57,7 +57,7 @@ export async function saveOperator(scope, input) {
     ...values,
     periods: activePeriods(before, values.active, scope.today),
   };
-  const {periods, ...diff} = diffOf(before ?? {}, after);
+  const diff = diffOf(before ?? {}, after);
   if (Object.keys(diff).length > 0) {
     const author = {...scope, operatorId: scope.operatorId ?? after.id};
     await storeOperator(scope, after);

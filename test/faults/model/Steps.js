@@ -2,7 +2,7 @@
 import {typesOf} from '../../../js/records/definitions/Definitions';
 import {addDays} from '../../../js/utilities/Dates';
 import {exportBackup, restore} from '../../backup/Labs';
-import {currentOperator, moveClock, pickFile, relaunch} from '../../support/TestLab';
+import {currentOperator, moveClock, pickFile, relaunch, SLIP} from '../../support/TestLab';
 import {commitImport, previewLines} from '../Importing';
 import {documentStep} from './DocumentSteps';
 import {anyInput, recentTime, WORDS} from './Inputs';
@@ -47,7 +47,9 @@ async function edit(world) {
   const changes = await anyInput(world, entry.type, entry.id);
   const kept = (await world.lab.attachments.of(entry.id)).filter(() => !world.dice.oneIn(3));
   const attachments = [...kept, ...(await anyFiles(world))];
-  await world.lab.records.update(entry.id, {...changes, attachments});
+  const appliesFrom = addDays(world.lab.store.getState().today, -world.dice.pick([0, 1, 9]));
+  const options = world.dice.pick([{}, SLIP, SLIP, {...SLIP, appliesFrom}, {...SLIP, appliesFrom}]);
+  await world.lab.records.update(entry.id, {...changes, attachments}, options);
   Object.assign(entry.input, changes);
   entry.files = namesOf(attachments);
 }
@@ -61,7 +63,7 @@ async function annotate(world) {
   if (!entry.versions && !isAwaitingAction) {
     entry.input.note = world.dice.pick(WORDS);
     const {note} = entry.input;
-    await expect(records.update(entry.id, {note})).resolves.toEqual(
+    await expect(records.update(entry.id, {note}, SLIP)).resolves.toEqual(
       expect.objectContaining({day, values: {...values, note}}),
     );
   }
