@@ -17,7 +17,7 @@ const LAYERS = [
   ],
   ['import'],
   ['form', 'shell', 'standing'],
-  ['records', 'schedules', 'signOffs', 'store'],
+  ['records', 'schedules', 'sections', 'signOffs', 'store'],
   ['controls', 'charts'],
   ['theme', 'locale', 'utilities'],
 ];

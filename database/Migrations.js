@@ -9,6 +9,7 @@ import {dailyWork} from './007-DailyWork';
 import {chemicalStock} from './008-ChemicalStock';
 import {corrections} from './009-Corrections';
 import {scheduleSources} from './010-ScheduleSources';
+import {sections} from './011-Sections';
 
 /** Each migration is a list of single statements. A database's `user_version` is how many it has had. */
 export const migrations = [
@@ -22,4 +23,5 @@ export const migrations = [
   chemicalStock,
   corrections,
   scheduleSources,
+  sections,
 ];

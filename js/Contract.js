@@ -6,6 +6,7 @@ import {clauseIds} from './records/evidence/Clauses';
 const FEATURE = ['rules', 'services', 'planners', 'deadlines', 'importers', 'beforeOpen', 'reindex', 'start'];
 const RULE = [
   'for',
+  'prepare',
   'derive',
   'check',
   'live',

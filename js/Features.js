@@ -17,6 +17,7 @@ import {privacyFeature} from './records/reading/Showing';
 import {reportsFeature} from './reports/Feature';
 import {safetyFeature} from './safety/Feature';
 import {schedulesFeature} from './schedules/Feature';
+import {sectionsFeature} from './sections/Feature';
 import {selfcheckFeature} from './selfcheck/Feature';
 import {signOffsFeature} from './signOffs/Feature';
 import {standingFeature} from './standing/Feature';
@@ -26,6 +27,7 @@ import {verticalAuditFeature} from './verticalAudit/Feature';
 export const features = [
   privacyFeature,
   pinsFeature,
+  sectionsFeature,
   environmentFeature,
   equipmentFeature,
   reagentsFeature,

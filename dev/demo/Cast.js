@@ -56,7 +56,6 @@ export async function addCast(story) {
   story.tests = await makeEach(testsOn(story.devices), (test) =>
     lab.records.add('test_menu', {
       specimenType: 'Plasma',
-      section: 'Chemistry',
       tatRoutineMin: 120,
       tatUrgentMin: 45,
       ...test,

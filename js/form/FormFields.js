@@ -8,6 +8,7 @@ import {Facts} from '../controls/Facts';
 import {typeOf} from '../records/definitions/Definitions';
 import {applies, holds, isBlank, isRequired} from '../records/definitions/Values';
 import {Slot} from '../shell/Parts';
+import {useLabState} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
 import {space} from '../theme/Theme';
 import {distinct} from '../utilities/Lists';
@@ -28,6 +29,7 @@ export function FormFields({record, problems, form, prefill, failures, scrollRef
   const {t} = useTranslation();
   const type = typeOf(record.type);
   const recent = useLabQuery((lab) => lab.records.recentValues(type.id), [type.id]);
+  const counts = useLabState((state) => state.counts);
   const [isMoreOpen, setMoreOpen] = useState(Boolean(record.id));
   const {listProps, rowProps, scrollTo} = useFieldScroll(scrollRef);
 
@@ -36,7 +38,9 @@ export function FormFields({record, problems, form, prefill, failures, scrollRef
     (field.shownWhen ? holds(field.shownWhen, record) : applies(field, record) || isFilled(field)) ||
     problems[field.key];
   const isResult = (field) => isFilled(field) && field.default === undefined;
-  const isOffered = (field) => !field.hidden && !(record.id ? field.newOnly : field.editOnly) && isRelevant(field);
+  const isSetUp = (field) => !field.onceSetUp || counts[field.to] > 0 || isFilled(field);
+  const isOffered = (field) =>
+    !field.hidden && isSetUp(field) && !(record.id ? field.newOnly : field.editOnly) && isRelevant(field);
   const fields = inOrderOfEvents(type).filter((field) => isOffered(field) && (!isWorkedOut(field) || isResult(field)));
   // Nothing that was entered here is saved out of sight, such as the action for a failure that has become a pass.
   const {values, initialValues} = form.getState();

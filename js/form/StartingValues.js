@@ -11,7 +11,8 @@ async function startingValues(lab, {type, id, prefill}) {
       ...prefill,
     };
   }
-  const values = {...(await lab.records.defaults(type)), type: typeOf(type).id, ...prefill};
+  const section = typeOf(type).fieldsByKey.section && (await lab.sections.read()).mine;
+  const values = {...(await lab.records.defaults(type)), ...(section && {section}), type: typeOf(type).id, ...prefill};
   for (const [key, day] of Object.entries(await lab.read((scope) => startingDates(scope, values)))) {
     values[key] ??= day;
   }

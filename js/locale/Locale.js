@@ -27,6 +27,7 @@ import reagentsText from './en/reagents.json';
 import registrationText from './en/registration.json';
 import reportsText from './en/reports.json';
 import schedulesText from './en/schedules.json';
+import sectionsText from './en/sections.json';
 import selfcheckText from './en/selfcheck.json';
 import settingsText from './en/settings.json';
 import shellText from './en/shell.json';
@@ -74,6 +75,7 @@ i18n.init({
         registration: registrationText,
         reports: reportsText,
         schedules: schedulesText,
+        sections: sectionsText,
         selfcheck: selfcheckText,
         settings: settingsText,
         shell: shellText,

@@ -37,5 +37,8 @@ export const readOnlyParts = ({device, database, session, ...parts}) => ({
   device: readOnlyDevice(device),
   database: {sql: onlySelecting((statement, params) => database.sql(statement, params))},
   // The Inspection tab hands the phone over and takes it back.
-  session: {...session, update: (changes) => ('operatorId' in changes ? refuseWrite() : session.update(changes))},
+  session: {
+    ...session,
+    update: (changes) => ('operatorId' in changes || 'sections' in changes ? refuseWrite() : session.update(changes)),
+  },
 });

@@ -22,7 +22,7 @@ export function indexRules(ruleSets) {
 export function createScopes({device, database, store, rules, planners, publishOnCommit, readOnly}) {
   function openScope(sql, operatorId) {
     const now = device.clock.now();
-    const {settings, operator} = store.getState();
+    const {settings, operator, session} = store.getState();
     const scope = {
       sql,
       device,
@@ -34,6 +34,7 @@ export function createScopes({device, database, store, rules, planners, publishO
       today: dayOf(now),
       operatorId: operatorId ?? operator?.id,
       holderId: operator?.id,
+      chosenSectionId: session.sections?.[operator?.id],
       newId: () => device.crypto.randomId(),
     };
     scope.records = createRecordReader(scope);

@@ -43,6 +43,7 @@ export function SettingsScreen() {
           subtitle={t('settings.operators.active', {count: activeOperators})}
           to="Operators"
         />
+        <RegisterCard category="section" />
         <RegisterCard category="env_limit" />
         <RegisterCard category="qc_series" />
         <Slot name="settings.lab" />

@@ -30,7 +30,6 @@ function* personnelFile({staff, day, chance}, who) {
   const inAboutTwoYears = () => addDays(day, chance.between(450, 1000));
   const profile = {
     jobTitle: JOBS[who],
-    section: 'Chemistry',
     qualification: 'BSc Medical Laboratory Science',
     licenceNo: `MLS-${chance.between(20000, 89999)}`,
     licenceExpiry: inAboutTwoYears(),

@@ -3,7 +3,7 @@ import {addDays, addMonths} from '../../../js/utilities/Dates';
 import {pdfOf} from '../Pdf';
 import {SOPS} from './catalogue/Documents';
 import {DEVICES, FRIDGES, METERS, PLANS} from './catalogue/Equipment';
-import {NURSES, nursesOf, POCT, QUALITY_MANAGER, STAFF, teamOf} from './catalogue/Staff';
+import {NURSES, nursesOf, POCT, QUALITY_MANAGER, SECTIONS, STAFF, teamOf} from './catalogue/Staff';
 import {BEDSIDE_GLUCOSE, LOTS, SERIES, TESTS} from './catalogue/Tests';
 import {CALIBRATED_DAYS_AGO, ENDS_IN_DAYS} from './Mishaps';
 
@@ -120,6 +120,11 @@ async function addPersonnelFiles(story) {
 export async function addRegisters(story) {
   const {lab, day, chance} = story;
   story.staff = await addStaff(story);
+  await register(
+    story,
+    'section',
+    SECTIONS.map((name) => ({name})),
+  );
   const vendor = await lab.records.add('supplier.provider', {
     name: 'Northgate Diagnostics',
     providerType: 'goods',

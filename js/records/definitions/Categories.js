@@ -38,6 +38,7 @@ import floorPlan from '../../../json/supporting/floor_plan.json';
 import handover from '../../../json/supporting/handover.json';
 import importBatch from '../../../json/supporting/import_batch.json';
 import qcSeries from '../../../json/supporting/qc_series.json';
+import section from '../../../json/supporting/section.json';
 import workLog from '../../../json/supporting/work_log.json';
 
 // In the order of the Registration tiles.
@@ -86,4 +87,5 @@ export const supportingDefinitions = [
   qcSeries,
   handover,
   workLog,
+  section,
 ];

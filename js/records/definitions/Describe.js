@@ -36,6 +36,12 @@ function describeOperator(value, {key}, {values, links, formerNames}) {
   return values.confirmedByPin?.includes(key) ? t('pins.confirmed', {name}) : name;
 }
 
+// The past of a link that can be given by name may hold a name that no record has.
+function describeLink(value, field, {links}) {
+  const name = field.byName ? value : '';
+  return links[field.key] ? targetNameOf(field, links[field.key]) : name;
+}
+
 const describers = {
   text: (value) => String(value),
   number: describeNumber,
@@ -46,7 +52,7 @@ const describers = {
   bool: (value) => t(value ? 'common.yes' : 'common.no'),
   table: (rows) => t('table.rows', {count: rows.length}),
   operator: describeOperator,
-  link: (value, field, record) => (record.links[field.key] ? targetNameOf(field, record.links[field.key]) : ''),
+  link: describeLink,
 };
 
 export const describeValue = (value, field, record) =>

@@ -33,9 +33,19 @@ export async function editableRecord(scope, id) {
   return record;
 }
 
-/** `{before, after, changes, problems}`, with nothing written. */
-export async function assessEdit(scope, id, changes) {
+/** The inputs once the features have made whatever those name. Only a write can do that. */
+async function prepared(scope, type, inputs) {
+  let ready = inputs;
+  for (const prepare of scope.add ? scope.rules('prepare', type) : []) {
+    ready = await prepare(scope, ready);
+  }
+  return ready;
+}
+
+/** `{before, after, changes, problems}`, with the record left as it is. */
+export async function assessEdit(scope, id, given) {
   const before = await editableRecord(scope, id);
+  const [changes] = await prepared(scope, before.type, [given]);
   const [{record, problems}] = await assess(scope, typeOf(before.type), [{...inputOf(before), ...changes}], before);
   return {before, after: record, changes, problems};
 }
@@ -92,8 +102,10 @@ export function createRecordWriter(scope) {
     return records;
   }
 
-  const addMany = async (typeName, inputs) =>
-    addAssessed(typeName, await assess(scope, typeOf(typeName), inputs), {inputs});
+  async function addMany(typeName, inputs) {
+    const type = typeOf(typeName);
+    return addAssessed(typeName, await assess(scope, type, await prepared(scope, type.id, inputs)), {inputs});
+  }
 
   async function replace(before, after, {action, reason, attachments, dating}) {
     confirmSignatures(scope, before, after);

@@ -1,0 +1,55 @@
+import {typeOf} from '../records/definitions/Definitions';
+
+async function sectionIdsByPerson({sql}) {
+  const rows = await sql(
+    `SELECT subject, data ->> 'section' AS section FROM record INDEXED BY record_by_time
+    WHERE type = 'personnel.profile' AND deleted_at IS NULL ORDER BY occurred_at, seq`,
+  );
+  return new Map(rows.map(({subject, section}) => [subject, section]));
+}
+
+/**
+ * The one rule for what belongs where. It takes two statements, and then answers for any number of linked records:
+ *   all                       the sections in use, as `{id, name}`, by name
+ *   mine                      the id of the current operator's section. Undefined means all, as it is for an inspector
+ *   of(record), ofPerson(id)  the id of its section, if it has one
+ *   shows(record, id), showsPerson(operatorId, id)
+ *                             whether it shows in that section. What has no section shows in all
+ */
+export async function readSections(scope) {
+  const all = (await scope.records.find({of: 'section', inUse: true, withoutLinks: true}))
+    .map(({id, values}) => ({id, name: values.name}))
+    .sort((one, other) => one.name.localeCompare(other.name));
+  const ids = new Set(all.map(({id}) => id));
+  const inUse = (id) => (ids.has(id) ? id : undefined);
+  const byPerson = ids.size > 0 ? await sectionIdsByPerson(scope) : new Map();
+  const ofPerson = (id) => inUse(byPerson.get(id));
+
+  // A type that has the field says so itself. Any other follows its links in their order, and then its person.
+  function of(record, followed = []) {
+    if (!record || ids.size === 0 || followed.includes(record.id)) {
+      return undefined;
+    }
+    const {fieldsByKey, linkFields} = typeOf(record.type);
+    if (fieldsByKey.section) {
+      return inUse(record.values.section);
+    }
+    const targets = linkFields.flatMap(({key, type}) => (type === 'link' && record.links[key]) || []);
+    return (
+      targets.reduce((found, target) => found ?? of(target, [...followed, record.id]), undefined) ??
+      ofPerson(record.values.person)
+    );
+  }
+
+  // An empty choice is "all sections". With none made, or one that has since ended, it is the operator's own.
+  const {chosenSectionId: chosen, holderId} = scope;
+  const mine = all.length < 2 || scope.readOnly || chosen === '' ? undefined : (inUse(chosen) ?? ofPerson(holderId));
+  const showing = (sectionOf) => (thing, sectionId) => !sectionId || (sectionOf(thing) ?? sectionId) === sectionId;
+  return {all, mine, of: (record) => of(record), ofPerson, shows: showing(of), showsPerson: showing(ofPerson)};
+}
+
+/** Those of these things that show in the current operator's section. `recordOf` gives each one's linked record. */
+export async function inMySection(scope, things, recordOf = (thing) => thing) {
+  const {shows, mine} = await readSections(scope);
+  return things.filter((thing) => shows(recordOf(thing), mine));
+}

@@ -1,0 +1,48 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Dropdown} from '../controls/Dropdown';
+import {useFeedback} from '../controls/Feedback';
+import {TileRow} from '../controls/TileRow';
+import {useLab} from '../store/LabContext';
+import {useLabQuery} from '../store/LabQuery';
+
+/**
+ * What `readSections` gives, with `choose(id)`. Undefined until it has been read. An inspector starts with all sections,
+ * and their choice lasts only as long as the screen.
+ */
+export function useSections() {
+  const lab = useLab();
+  const {attempt} = useFeedback();
+  const [browsed, browse] = useState();
+  const sections = useLabQuery(() => lab.sections.read());
+  const choice = lab.readOnly
+    ? {mine: browsed, choose: browse}
+    : {choose: (id) => attempt(() => lab.sections.choose(id))};
+  return sections && {...sections, ...choice};
+}
+
+/** Chooses "my section". A lab with nothing to choose between sees nothing. */
+export function SectionDropdown({sections}) {
+  const {t} = useTranslation();
+  return (
+    sections?.all.length > 1 && (
+      <Dropdown
+        label={t('sections.section')}
+        options={[
+          {value: '', label: t('sections.all')},
+          ...sections.all.map(({id, name}) => ({value: id, label: name})),
+        ]}
+        value={sections.mine ?? ''}
+        onChange={(id) => sections.choose(id || undefined)}
+      />
+    )
+  );
+}
+
+/** The same on a row of its own. */
+export const SectionSwitch = ({sections}) =>
+  sections?.all.length > 1 && (
+    <TileRow>
+      <SectionDropdown sections={sections} />
+    </TileRow>
+  );
