@@ -15,6 +15,7 @@ test.each([
 
     const lab = await openLab(device);
     expect(await lab.records.count({of: 'iqc', state: 'rejected'})).toBe(3);
+    expect(await lab.database.sql('SELECT at FROM audit WHERE clock_behind IS NOT NULL')).toEqual([]);
     await lab.close();
   },
   300000,

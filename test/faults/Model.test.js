@@ -5,6 +5,7 @@ import {openTestLab} from '../support/TestLab';
 import {expectAudited, readFacts} from './model/AuditTrail';
 import {createDice} from './model/Dice';
 import {expectPins, PIN} from './model/PinSteps';
+import {expectReviewsNoted} from './model/SignOffSteps';
 import {add, backUp, REGISTERS, STEPS} from './model/Steps';
 import {expectViews} from './model/Views';
 
@@ -34,6 +35,7 @@ async function take(world, step) {
   }
   await expectViews(world);
   expectPins(world);
+  await expectReviewsNoted(world);
   return refusal ? 'refused' : step.name;
 }
 

@@ -2,7 +2,7 @@ import {newVersionOf} from '../../js/documents/Versions';
 import {by, IN_FORCE, SOP} from '../documents/DocumentLab';
 import {knowing} from '../pins/PinLab';
 import {addSample, sampleInput} from '../support/Samples';
-import {at, pickFile, SLIP} from '../support/TestLab';
+import {at, moveClock, pickFile, SLIP} from '../support/TestLab';
 import {commitImport, previewLines} from './Importing';
 
 const adding = (type, given = () => ({})) => ({
@@ -146,6 +146,19 @@ export const WRITES = {
     'Fridge 1,2026-03-04 08:00,5',
   ),
   'an import undone': {write: (lab, made) => lab.imports.undo(made['an import of readings'], MISTAKE.reason)},
+
+  'a sign-off': adding('audit.record_review', () => ({log: 'environment', month: '2026-03-01', acceptable: false})),
+  'a change under a review': adding('environment', (made) => ({limit: made['a limit'].id, slot: 'evening'})),
+  'a withdrawn sign-off': {write: (lab, made) => lab.signOffs.withdraw(made['a sign-off'].id, MISTAKE.reason)},
+  'signing again': {write: (lab, made) => lab.signOffs.sign(made['a sign-off'].id)},
+  'a confirmed clock': {
+    async prepare(lab) {
+      await moveClock(lab, TODAY, '10:10');
+      await lab.settings.update({criticalMinutes: 20});
+      await moveClock(lab, TODAY);
+    },
+    write: (lab) => lab.history.confirmClock(MISTAKE.reason),
+  },
 
   'a fault': adding('equipment_event.fault', onDevice({takenOutOfService: true})),
   'a return to service': adding('equipment_event.return_to_service', onDevice({needsCalibration: true})),

@@ -77,8 +77,8 @@ test('a search goes on page by page, and skips nothing', async () => {
   expect(seqs).toHaveLength(95);
 });
 
-test('no two kinds of change share a name', () => {
-  const names = logChoicesOf([]).action.map(({label}) => label);
+test('no two kinds of change share a name', async () => {
+  const names = logChoicesOf((await openTestLab()).store.getState()).action.map(({label}) => label);
   expect(names).toEqual([...new Set(names)]);
   expect(names).not.toContain('Updated');
 });

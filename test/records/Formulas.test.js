@@ -146,6 +146,11 @@ const workedConditions = {
     [{violations: []}, false],
     [{}, false],
   ],
+  studyApproved: [
+    [{outcome: 'acceptable', approvedBy: 'maya'}, true],
+    [{outcome: 'in_progress', approvedBy: 'maya'}, false],
+    [{outcome: 'acceptable'}, false],
+  ],
   lotOutOfUse: [
     [{accepted: 'rejected'}, true],
     [{accepted: 'accepted', finishedOn: '2026-03-05'}, true],

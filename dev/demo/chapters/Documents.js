@@ -1,5 +1,5 @@
 import {newVersionOf, numberAfter} from '../../../js/documents/Versions';
-import {addDays, addMonths} from '../../../js/utilities/Dates';
+import {addDays, addMonths, latest} from '../../../js/utilities/Dates';
 import {pdfOf} from '../Pdf';
 
 const REVIEW_MONTHS = 24;
@@ -65,11 +65,13 @@ function fileFor({lab}, {code, title}, version) {
   return lab.attachments.pick('files');
 }
 
-// A signature takes the clock's time, so the clock is moved to the middle of the working day.
-async function signDuringDay({lab, at, chance}, work) {
+// A signature takes the clock's time, so the clock is moved on through the working day.
+async function signDuringDay(story, work) {
+  const {lab, at, chance} = story;
   const {clock} = lab.device;
   const evening = clock.now();
-  clock.set(new Date(at(chance.between(9, 16), chance.between(0, 59))));
+  story.lastSignedAt = latest(story.lastSignedAt, at(chance.between(9, 16), chance.between(0, 59)));
+  clock.set(new Date(story.lastSignedAt));
   await work();
   clock.set(evening);
 }

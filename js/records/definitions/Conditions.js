@@ -23,7 +23,7 @@ export const conditions = {
   mostReportsLate: ({values}) => isOverTarget(values, 'medianMin') || values.nLate * 2 > Number(values.nReports),
   namesNoTestOrDevice: ({values}) => !values.test && !values.device,
   stockBelowZero: ({values}) => Number(values.balance) < 0,
-  studyApproved: ({values}) => values.approvedBy && values.outcome && values.outcome !== 'in_progress',
+  studyApproved: ({values}) => Boolean(values.approvedBy && values.outcome) && values.outcome !== 'in_progress',
   targetIsTheTests: (record) => record.values.targetMin === targetOfTest(record),
   turnaroundJudged: ({values}) => values.nLate ?? (values.targetMin && (values.medianMin ?? values.p90Min)),
 

@@ -35,12 +35,11 @@ const plainChanges = ({entity, diff}) =>
   );
 
 function recordChanges({row: {action, diff, at}, before, after}) {
-  // Its values only repeat who, when and why.
-  if (action === 'withdraw') {
-    return [];
-  }
+  // A withdrawal's values, and a signing's times, only repeat what the entry itself says.
+  const isRepeated = ({type}) => action === 'withdraw' || (action === 'sign' && type === 'datetime');
+  const fields = typeOf(after.type).allFields.filter((field) => !isRepeated(field));
   const sides = [before, after];
-  const changes = changedFields(typeOf(after.type).allFields, diff).flatMap((field) =>
+  const changes = changedFields(fields, diff).flatMap((field) =>
     field.type === 'table'
       ? tableChanges(field, sides)
       : changeOf(

@@ -33,7 +33,11 @@ async function select(scope, filter, {from = 'audit', order = 'audit.seq', where
   return rows.map(auditRowOf);
 }
 
-/** Records are numbered in the order of their creations, so those are found through the records' own words. */
+// Records are numbered in the order of their creations, so either table can lead.
+const LAST_RECORD_BEFORE = `(SELECT made.seq FROM audit AS entry CROSS JOIN record AS made ON made.id = entry.entity_id
+  WHERE entry.action = 'create' AND entry.seq < ? ORDER BY entry.seq DESC LIMIT 1)`;
+
+/** A record's creation is found by the record's own words. */
 async function searchCreations(scope, filter, words) {
   const arms = allTypes.map(({id}) => ({type: id}));
   const spans = await Promise.all(words.map((word) => spansOfWords(scope, arms, [fold(word)])));
@@ -41,19 +45,19 @@ async function searchCreations(scope, filter, words) {
     spans.every((byType) => byType.has(type)),
   );
   const seqs = types.map((type) => spans.map((byType) => byType.get(type).seqs).find(Boolean));
+  const isRare = seqs.every(Boolean);
+  const where = [
+    [`action = 'create' AND type IN ${LIST}`, JSON.stringify(types)],
+    isRare && [`record.seq IN ${LIST}`, JSON.stringify(seqs.flatMap((list) => JSON.parse(list)))],
+    ...words.map((word) => ['instr(search, ?)', fold(word)]),
+  ];
+  if (!isRare && (filter.operatorId || filter.period?.from)) {
+    return select(scope, filter, {from: 'audit NOT INDEXED CROSS JOIN record ON id = entity_id', where});
+  }
   return select(scope, filter, {
-    from: "record NOT INDEXED CROSS JOIN audit INDEXED BY audit_by_entity ON entity_id = id AND action = 'create'",
+    from: 'record NOT INDEXED CROSS JOIN audit INDEXED BY audit_by_entity ON entity_id = id',
     order: 'record.seq',
-    where: [
-      [`type IN ${LIST}`, JSON.stringify(types)],
-      seqs.every(Boolean) && [`record.seq IN ${LIST}`, JSON.stringify(seqs.flatMap((list) => JSON.parse(list)))],
-      [
-        `record.seq <= (SELECT made.seq FROM audit AS entry CROSS JOIN record AS made ON made.id = entry.entity_id
-          WHERE entry.action = 'create' AND entry.seq < ? ORDER BY entry.seq DESC LIMIT 1)`,
-        filter.beforeSeq,
-      ],
-      ...words.map((word) => ['instr(search, ?)', fold(word)]),
-    ],
+    where: [...where, [`record.seq <= ${LAST_RECORD_BEFORE}`, filter.beforeSeq]],
   });
 }
 

@@ -1,5 +1,6 @@
 /* eslint-env jest */
 import {typesOf} from '../../../js/records/definitions/Definitions';
+import {isSignedOff} from '../../../js/records/definitions/SignOff';
 import {addDays} from '../../../js/utilities/Dates';
 import {exportBackup, restore} from '../../backup/Labs';
 import {currentOperator, moveClock, pickFile, relaunch, SLIP} from '../../support/TestLab';
@@ -8,6 +9,7 @@ import {documentStep} from './DocumentSteps';
 import {anyInput, recentTime, WORDS} from './Inputs';
 import {entriesNaming, entriesOf, forget} from './Model';
 import {changePin, PRIVATE, showCovered} from './PinSteps';
+import {confirmClock, reviewReadings, signAgain, withdrawSignOff} from './SignOffSteps';
 
 // A step acts on the lab first, so that a refusal leaves the model as it was.
 
@@ -58,9 +60,10 @@ async function edit(world) {
 async function annotate(world) {
   const {records} = world.lab;
   const entry = await anyOpenEntry(world);
-  const {values, day} = await records.get(entry.id, {withoutLinks: true});
+  const record = await records.get(entry.id, {withoutLinks: true});
+  const {values, day} = record;
   const isAwaitingAction = values.accepted === false && !values.action;
-  if (!entry.versions && !isAwaitingAction) {
+  if (!entry.versions && !isAwaitingAction && !isSignedOff(record)) {
     entry.input.note = world.dice.pick(WORDS);
     const {note} = entry.input;
     await expect(records.update(entry.id, {note}, SLIP)).resolves.toEqual(
@@ -178,6 +181,10 @@ export const STEPS = [
   times(2, undoImport),
   times(2, restart),
   times(2, backUp),
+  times(4, reviewReadings),
+  times(3, withdrawSignOff),
+  times(4, signAgain),
+  confirmClock,
   changeSettings,
   restoreBackup,
 ].flat();

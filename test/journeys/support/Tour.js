@@ -57,6 +57,11 @@ export const TOUR = {
       screen('Equipment', 'Osmometer'),
       screen('DepartmentMap', 'Department map'),
     ),
+    screen(
+      'Records',
+      'Audits and record reviews',
+      search('accreditation', screen('Record', /^National.*Performed/, screen('FollowUp', 'Follow up'))),
+    ),
     screen('Records', 'Controlled documents', screen('Document', 'SOP-041')),
     screen(
       'Records',
@@ -116,6 +121,7 @@ export const TOUR = {
     ),
     screen('Clause', '7.8,', screen('Record', 'Mains failure drill', screen('Picture', /floor-plan\.png/))),
     screen('Clause', '8.3,', screen('Document', 'SOP-041'), sheet('Period')),
+    screen('Clause', '8.4,', screen('AuditLog', 'Audit log')),
     screen('Clause', '8.7,', screen('Record', /^NC-.*Open/, screen('Record', 'Raised from'))),
     screen('PoctReadiness', /POCT readiness/),
   ),

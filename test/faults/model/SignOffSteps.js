@@ -1,0 +1,58 @@
+/* eslint-env jest */
+import {isSignedOff} from '../../../js/records/definitions/SignOff';
+import {changesSinceSigning, REVIEWS} from '../../../js/signOffs/Coverage';
+import {startOfMonth} from '../../../js/utilities/Dates';
+import {currentOperator} from '../../support/TestLab';
+import {entriesOf} from './Model';
+
+const SIGNED = [
+  'iqc.review',
+  'audit.record_review',
+  'audit.internal',
+  'audit.external',
+  'method',
+  'management_review.review',
+];
+
+export async function withdrawSignOff({lab, model, dice}) {
+  const entry = dice.pick(entriesOf(model, SIGNED));
+  if (entry) {
+    await lab.signOffs.withdraw(entry.id, 'Signed too soon');
+  }
+}
+
+export async function signAgain({lab, model, dice}) {
+  const due = dice.pick(await lab.records.find({of: SIGNED, state: ['withdrawn', 'changed']}));
+  if (due) {
+    await lab.signOffs.sign(due.id);
+    expect((await lab.signOffs.changes(due.id)).count).toBe(0);
+    const signature = {operatorId: currentOperator(lab).id, occurredAt: lab.device.clock.now().toISOString()};
+    const {input} = model.entries.find(({id}) => id === due.id);
+    Object.assign(input, input.month && signature, input.approvedBy && {approvedBy: signature.operatorId});
+  }
+}
+
+/** Reviews the month of a reading, so that later steps change what a review covers. */
+export async function reviewReadings({lab, model, dice}) {
+  const reading = dice.pick(await lab.records.find({of: 'environment'}));
+  if (reading) {
+    const input = {log: 'environment', month: startOfMonth(reading.day), acceptable: false, action: 'Noted'};
+    const {id, type, occurredAt, operatorId} = await lab.records.add('audit.record_review', input);
+    model.entries.push({id, type, input: {...input, occurredAt, operatorId}, files: [], enteredBy: operatorId});
+  }
+}
+
+export async function confirmClock({lab}) {
+  await lab.history.confirmClock('The date was mistyped');
+  expect(await lab.history.clockBehind()).toBeNull();
+}
+
+/** What each write noted on the reviews is what the audit log says has changed under them. */
+export const expectReviewsNoted = ({lab}) =>
+  lab.read(async (scope) => {
+    const reviews = (await scope.records.find({of: REVIEWS})).filter(isSignedOff);
+    const changes = await changesSinceSigning(scope, reviews);
+    expect(reviews.map(({values}) => Boolean(values.changedOn))).toEqual(
+      reviews.map(({id}) => changes.get(id).length > 0),
+    );
+  });
