@@ -54,7 +54,7 @@ const task = {
   title: ({type}) => translateDefinition(typeOf(type).noun),
   names: (item) => [
     ...textsOf(item.record, typeOf(item.record.type)[isFirst(item) ? 'name' : 'subject']),
-    item.part && formatMonth(item.part),
+    item.part && formatMonth(item.status === 'done' ? item.record.values.month : item.part),
   ],
   entry: ([item]) => ({
     add: item.type,

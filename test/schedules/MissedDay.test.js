@@ -14,8 +14,15 @@ async function reminders() {
   return lab.device.notifier.scheduled().map((reminder) => ({...reminder, day: dayOf(reminder.fireAt)}));
 }
 
+async function doDailyPlan() {
+  const {id, values} = await addSample(lab, 'maintenance.plan', {frequency: 'daily'});
+  return addSample(lab, 'maintenance.performed', {device: values.device, plan: id, outcome: 'done'});
+}
+
 test.each([
   ['Temperature round', () => addSample(lab, 'environment')],
+  ['QC', () => addSample(lab, 'iqc.quantitative', {value: '100'})],
+  ['Maintenance', doDailyPlan],
   ['Disinfection', () => addSample(lab, 'safety.disinfection')],
 ])('%s that was missed yesterday is overdue, due today, and in every reminder', async (title, enter) => {
   const {type, values} = await enter();

@@ -42,6 +42,7 @@ test.each([RESULT, 'iqc.review', 'audit.record_review', 'tat.summary'])(
     await enter('2026-11-01', '2026-09-01');
     expect(await lab.schedules.overdue()).toEqual([]);
     expect(await lab.schedules.today()).toMatchObject([{status: 'done', dueDate: '2027-02-06'}]);
+    expect(subjectNameOf((await lab.schedules.today())[0])).toContain('September 2026');
   },
 );
 
