@@ -31,8 +31,7 @@ export const createDepartmentMap = (lab) => ({
     }),
 
   /** The equipment that can stand on the map. */
-  devices: () =>
-    lab.records.find({of: 'equipment', state: ['in_use', 'out_of_service'], oldestFirst: true, withoutLinks: true}),
+  devices: () => lab.records.find({of: 'equipment', state: ['in_use', 'out_of_service'], oldestFirst: true}),
 
   pin: (deviceId, {x, y}) =>
     lab.write((scope) =>

@@ -9,6 +9,7 @@ import {IconButton} from '../../controls/IconButton';
 import {PickerSheet} from '../../controls/PickerSheet';
 import {Text} from '../../controls/Text';
 import {chipOf, nameOf} from '../../records/definitions/Describe';
+import {stateOf} from '../../records/definitions/Values';
 import {useGo} from '../../shell/Go';
 import {LabScreen} from '../../shell/LabScreen';
 import {useLab, useReadOnly} from '../../store/LabContext';
@@ -30,7 +31,7 @@ function Legend({pinned, isPlacing}) {
       </Text>
     );
   }
-  return [...groupBy(pinned, (device) => device.values.status)].map(([status, alike]) => (
+  return [...groupBy(pinned, (device) => stateOf(device).id)].map(([status, alike]) => (
     <Chip key={status} {...chipOf(alike[0])} label={t(`equipment.map.legend.${status}`, {total: alike.length})} />
   ));
 }

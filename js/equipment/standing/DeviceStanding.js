@@ -30,7 +30,10 @@ export async function findFirstQc({sql}, events) {
   rows.forEach(({position, ...result}) => Object.assign(requests[position], {firstQc: result}));
 }
 
-/** What the rule needs to know of each of these devices, to answer for any day of a period. */
+/**
+ * What the rule needs to know of each of these devices, to answer for any day of a period. Unless their `controls` are
+ * given, only those that a return to service asked for are read.
+ */
 export async function readDevices(scope, devices, period, controls) {
   const ids = devices.map(({id}) => id);
   const eventsOf = await readEvents(scope, ids);

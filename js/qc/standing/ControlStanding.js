@@ -64,7 +64,7 @@ export function controlProblems(control, day) {
     return [{...about, reason: 'controlOverdue', since: dueOn}];
   }
   if (!last) {
-    return dueOn ? [{...about, reason: 'controlNeverRun', excused: true}] : [];
+    return runs.some((run) => run.cycleDays) ? [{...about, reason: 'controlNeverRun', excused: true}] : [];
   }
   // A pause or an outage excuses a missed run, but makes no old result good.
   const isStale = runs.some(({lot, next}) => firstOpenDay(next, [], lot) < day);

@@ -3,7 +3,7 @@ import {deviceProblems, isGone, returnQcProblems, serviceProblems} from '../../e
 import {routineProblems, routinesOn} from '../../equipment/standing/Maintenance';
 import {formatDay, formatTime} from '../../locale/Formats';
 import {t} from '../../locale/Locale';
-import {nameOf, nounOf} from '../../records/definitions/Describe';
+import {chipOf, nameOf, nounOf} from '../../records/definitions/Describe';
 import {armsOf} from '../../records/reading/RecordQueries';
 import {covers} from '../../schedules/Calendar';
 import {onlyDay, problemChip, problemDate} from '../../standing/Problems';
@@ -71,11 +71,16 @@ function maintenanceLines(history, day) {
   return lines.length > 0 ? lines : [lineOf(history.device, [t('verticalAudit.noPlan')], unplanned)];
 }
 
+// What became of a fault afterwards says nothing about that day.
+const eventLine = (record) =>
+  lineOf(record, [formatTime(record.occurredAt)], {
+    title: nounOf(record),
+    chip: record.values.outcome ? chipOf(record) : chip('neutral', 'thatDay'),
+  });
+
 function linesOfDevice(history, events, day) {
   const status = statusLine(history, day);
-  const happened = events
-    .filter(({values}) => values.device === history.device.id)
-    .map((record) => lineOf(record, [formatTime(record.occurredAt)], {title: nounOf(record)}));
+  const happened = events.filter(({values}) => values.device === history.device.id).map(eventLine);
   if (isGone(status.problem)) {
     return [status, ...happened];
   }

@@ -66,7 +66,7 @@ function unrunLine(control, day) {
     };
   }
   const last = lastEntry(control.log, day);
-  const isInDate = last && runsOn(control, day).every(({dueOn}) => dueOn > day);
+  const isInDate = last && runsOn(control, day).every(({cycleDays, dueOn}) => cycleDays && !(dueOn <= day));
   return isInDate
     ? {
         title: control.name,
