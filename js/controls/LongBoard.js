@@ -7,12 +7,12 @@ const AT_FIRST = 10;
 const AT_A_TIME = 40;
 
 /** A Board of findings that opens on its first few, however many there are. Having none is good news. */
-export function LongBoard({title, items, drawItem, emptyText}) {
+export function LongBoard({title, items, aside = items.length, drawItem, emptyText}) {
   const {t} = useTranslation();
   const [most, setMost] = useState(AT_FIRST);
   const more = {label: t('controls.showMore'), onPress: () => setMost(most + AT_A_TIME)};
   return (
-    <Board title={title} aside={items.length} action={items.length > most && more}>
+    <Board title={title} aside={aside} action={items.length > most && more}>
       {items.slice(0, most).map(drawItem)}
       {items.length === 0 && <EmptyState compact icon="check-circle-outline" message={emptyText} />}
     </Board>

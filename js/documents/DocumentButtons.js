@@ -16,9 +16,11 @@ const ANY_SIGNER = ['submit', 'approve'];
 
 const isDangerous = (action) => action === 'obsolete' || DELETING.includes(action);
 
-function offeredActions({version, versions, readers, reviews}, operatorId) {
+function offeredActions({version, versions, list, readers, reviews}, operatorId) {
+  // Someone who is not on the list may still sign for a document that they have read.
+  const mayVolunteer = list.kind !== 'nobody' && !readers.some(({operator}) => operator.id === operatorId);
   const isSpent = {
-    acknowledge: readers.every(({readAt}) => readAt),
+    acknowledge: readers.every(({readAt}) => readAt) && !mayVolunteer,
     retract: readers.some(({readAt}) => readAt) || reviews.length > 0,
   };
   return actionsOf(version).filter(

@@ -1,22 +1,29 @@
 import {selectAttachments} from '../records/attachments/AttachmentQueries';
 import {textOf} from '../records/definitions/Describe';
-import {selectOperators} from '../records/operators/OperatorQueries';
 import {versionsOf} from './DocumentQueries';
+import {readReadingLists} from './reading/ReadingLists';
+import {readingOf} from './reading/Unread';
 import {isOpen, standingVersion} from './Versions';
 
-/** `[{operator, readAt, signature}]`: the active operators who have yet to read a version in force, then all who have read it. */
-async function readersOf(scope, version) {
+/** `[{operator, readAt, paper, signature}]`: those on the list who have yet to read a version in force, then all who have. */
+async function readersOf(scope, version, list) {
   const reads = await scope.records.find({of: 'document_read', linkedTo: version.id});
-  const expected = version.values.state === 'published' ? await selectOperators(scope) : [];
-  const unread = expected.filter(({id, active}) => active && !reads.some((read) => read.operatorId === id));
+  const haveRead = new Set(reads.map(({values}) => values.reader));
+  const expected = version.values.state === 'published' ? list.operators : [];
   return [
-    ...unread.map((operator) => ({operator})),
+    ...expected.filter(({id}) => !haveRead.has(id)).map((operator) => ({operator})),
     ...reads.map((read) => ({
+      ...readingOf(read),
       operator: read.links.reader,
-      readAt: read.occurredAt,
-      signature: textOf(read, 'operatorId'),
+      signature: textOf(read, read.values.paper ? 'reader' : 'operatorId'),
     })),
   ];
+}
+
+async function readingListOf(scope, document) {
+  const list = (await readReadingLists(scope))(document);
+  const sections = list.kind === 'sections' ? await scope.records.getMany(list.ids, {withoutLinks: true}) : [];
+  return {...list, sectionNames: sections.map(({values}) => values.name).sort()};
 }
 
 /** Everything about one version, given its id, a signature's or its document's. Null once it has been deleted. */
@@ -31,13 +38,15 @@ export async function documentDetail(scope, id) {
   const version = versions.find((one) => one.id === named.id) ?? standingVersion(versions);
   const files = await selectAttachments(scope, version.id);
   const filesInForce = isOpen(version) && version.values.isRevision ? await selectAttachments(scope, document.id) : [];
+  const list = await readingListOf(scope, document);
   return {
     document,
     versions,
     version,
     files,
     keptFiles: files.filter((file) => filesInForce.some(({path}) => path === file.path)),
-    readers: await readersOf(scope, version),
+    list,
+    readers: await readersOf(scope, version, list),
     reviews: await scope.records.find({of: 'document_review', linkedTo: version.id}),
   };
 }

@@ -2,7 +2,7 @@ import {t} from '../locale/Locale';
 import {textOf} from '../records/definitions/Describe';
 import {groupBy} from '../utilities/Lists';
 import {joinParts} from '../utilities/Text';
-import {unreadVersions} from './DocumentQueries';
+import {whoHasNotRead} from './reading/Unread';
 import {highestFirst, isOpen, standingVersion} from './Versions';
 
 const ofDocument =
@@ -42,7 +42,7 @@ const COLUMNS = {
 /** The controlled-document list: a row of headings, then a row for each document in the order of their codes. */
 export async function documentListRows(scope) {
   const all = (await scope.records.find({of: 'document_version'})).sort(highestFirst);
-  const unread = new Map((await unreadVersions(scope)).map(({version, operators}) => [version.id, operators]));
+  const unread = await whoHasNotRead(scope);
   const rows = [...groupBy(all, ({values}) => values.document).values()].map((versions) => {
     const standing = standingVersion(versions);
     const revision = versions.find((version) => version !== standing && isOpen(version));

@@ -6,7 +6,7 @@ import {useFeedback} from '../controls/Feedback';
 import {ItemCard} from '../controls/ItemCard';
 import {RecordBoard} from '../form/RecordBoard';
 import {useGo} from '../shell/Go';
-import {useLab, useLabState} from '../store/LabContext';
+import {useLab, useLabState, useReadOnly} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
 import {readFileName} from './FileNames';
 import {contentOf, OPEN_STATES} from './Versions';
@@ -65,12 +65,16 @@ export function ListShortcuts() {
   const {t} = useTranslation();
   const go = useGo();
   const hasDocuments = useLabState((state) => state.counts.document > 0);
+  const canEdit = !useReadOnly();
   const inProgress = useLabQuery((lab) => lab.records.count(IN_PROGRESS));
   const openInProgress = () => go.to('Records', {title: t('documents.inProgress.title'), filter: IN_PROGRESS});
   return (
     hasDocuments && (
       <ButtonRow>
         <Button kind="text" label={t('documents.reading.title')} onPress={() => go.to('UnreadDocuments')} />
+        {canEdit && (
+          <Button kind="text" label={t('documents.readers.setMany')} onPress={() => go.to('DocumentReaders')} />
+        )}
         {inProgress > 0 && (
           <Button kind="text" label={t('documents.inProgress.short', {total: inProgress})} onPress={openInProgress} />
         )}

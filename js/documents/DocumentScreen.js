@@ -9,13 +9,14 @@ import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
 import {useLabQuery} from '../store/LabQuery';
 import {useDocumentButtons} from './DocumentButtons';
-import {ReadersBoard, ReviewsBoard} from './SignatureBoards';
+import {ReadersBoard} from './reading/ReadersBoard';
+import {ReviewsBoard} from './SignatureBoards';
 import {VersionCard, VersionRow} from './VersionCards';
 import {VersionNotices} from './VersionNotices';
 import {isOpen} from './Versions';
 
 function VersionPage({detail}) {
-  const {document, version, versions, files, readers, reviews} = detail;
+  const {document, version, versions, files, reviews} = detail;
   const {t} = useTranslation();
   const {buttonsFor, sheet} = useDocumentButtons(detail);
   const main = buttonsFor('edit', 'takeOver', 'returnToDraft', 'revise', 'submit', 'approve', 'publish', 'acknowledge');
@@ -29,7 +30,7 @@ function VersionPage({detail}) {
       ))}
       <VersionCard version={version} />
       {further && <ButtonRow>{further}</ButtonRow>}
-      <ReadersBoard readers={readers} />
+      <ReadersBoard {...detail} />
       <ReviewsBoard reviews={reviews} />
       {versions.length > 1 && (
         <Board title={t('documents.versions')} aside={versions.length}>

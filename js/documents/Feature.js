@@ -4,12 +4,14 @@ import {latest} from '../utilities/Dates';
 import {shareCsv} from '../utilities/Sharing';
 import {documentDetail} from './DocumentDetail';
 import {documentListRows} from './DocumentList';
-import {unreadVersions} from './DocumentQueries';
 import {documentRules, versionRules} from './DocumentRules';
 import {documentStandingRules} from './DocumentStanding';
 import {editionRules} from './Editions';
 import {documentImporters} from './import/Importers';
-import {readRules, reviewRules} from './SignatureRules';
+import {assign} from './reading/Assigning';
+import {recordOnPaper} from './reading/OnPaper';
+import {unreadVersions} from './reading/Unread';
+import {paperRules, readRules, reviewRules} from './SignatureRules';
 import {sign, SIGNED_ACTIONS} from './Signing';
 
 /** `lab.documents`. Each signed action is `action(documentId, {operatorId, reason})`. */
@@ -22,6 +24,8 @@ function createDocuments(lab) {
     ...Object.fromEntries(SIGNED_ACTIONS.map((action) => [action, signing(action)])),
     detail: (id) => lab.read((scope) => documentDetail(scope, id)),
     unread: (operatorId) => lab.read((scope) => unreadVersions(scope, operatorId)),
+    assign: (input) => lab.write((scope) => assign(scope, input)),
+    recordOnPaper: (input) => lab.write((scope) => recordOnPaper(scope, input)),
 
     /** Sends the controlled-document list through the share sheet. Resolves to false when the user cancels. */
     shareList: async () =>
@@ -37,7 +41,16 @@ function createDocuments(lab) {
 const draftRules = {for: ['document', 'document_version'], stepKeys: everyKeyOf};
 
 export const documentsFeature = {
-  rules: [documentStandingRules, documentRules, versionRules, editionRules, draftRules, readRules, reviewRules],
+  rules: [
+    documentStandingRules,
+    documentRules,
+    versionRules,
+    editionRules,
+    draftRules,
+    paperRules,
+    readRules,
+    reviewRules,
+  ],
   importers: documentImporters,
   deadlines: [
     {

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Board} from '../controls/Board';
+import {Button} from '../controls/Button';
 import {Dropdown} from '../controls/Dropdown';
 import {EmptyState} from '../controls/EmptyState';
 import {ItemCard} from '../controls/ItemCard';
@@ -9,10 +10,23 @@ import {PagedList} from '../form/PagedList';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {useOperatorOptions} from '../shell/OperatorSwitch';
-import {useLabState} from '../store/LabContext';
+import {useLabState, useReadOnly} from '../store/LabContext';
 import {useLabPages, useLabQuery} from '../store/LabQuery';
+import {whoHasNotRead, withVersions} from './reading/Unread';
 
 const MOST_ON_WORKBENCH = 3;
+const PAGE_SIZE = 40;
+const MOST_NAMED = 4;
+
+async function unreadPage(scope, operatorId, size, start = 0) {
+  const unread = [...(await whoHasNotRead(scope, operatorId))];
+  const end = start + size;
+  return {
+    items: await withVersions(scope, unread.slice(start, end)),
+    total: unread.length,
+    next: end < unread.length && end,
+  };
+}
 
 function UnreadCard({version, ...props}) {
   const go = useGo();
@@ -25,20 +39,24 @@ export function ToReadBoard() {
   const {t} = useTranslation();
   const go = useGo();
   const operatorId = useLabState((state) => state.operator.id);
-  const unread = useLabQuery((lab) => lab.documents.unread(operatorId), [operatorId]) ?? [];
+  const unread = useLabQuery(
+    (lab) => lab.read((scope) => unreadPage(scope, operatorId, MOST_ON_WORKBENCH)),
+    [operatorId],
+  );
   const seeAll = {label: t('form.seeAll'), onPress: () => go.to('UnreadDocuments', {operatorId})};
   return (
-    unread.length > 0 && (
+    unread?.total > 0 && (
       <Board
         title={t('documents.reading.toRead')}
-        aside={unread.length}
-        action={unread.length > MOST_ON_WORKBENCH && seeAll}>
-        {unread.slice(0, MOST_ON_WORKBENCH).map(({version}) => (
+        aside={unread.total}
+        action={unread.total > MOST_ON_WORKBENCH && seeAll}>
+        {unread.items.map(({version}) => (
           <UnreadCard
             key={version.id}
             version={version}
             icon="book-open-variant-outline"
             chip={{tone: 'todo', label: t('documents.reading.notRead')}}
+            onPress={() => go.to('ReadingWalk', {id: version.id})}
           />
         ))}
       </Board>
@@ -50,19 +68,35 @@ export function ToReadBoard() {
 export function UnreadDocumentsScreen({route}) {
   const {t} = useTranslation();
   const [operatorId, setOperatorId] = useState(route.params.operatorId);
-  const pages = useLabPages(async (lab) => ({items: await lab.documents.unread(operatorId)}), [operatorId]);
+  const go = useGo();
+  const canEdit = !useReadOnly();
+  const isOwn = useLabState((state) => state.operator.id === operatorId);
+  const pages = useLabPages(
+    (lab, start) => lab.read((scope) => unreadPage(scope, operatorId, PAGE_SIZE, start)),
+    [operatorId],
+  );
   const people = [{value: '', label: t('documents.reading.everyone')}, ...useOperatorOptions()];
   const drawVersion = ({version, operators}) => (
     <UnreadCard
       chevron
       version={version}
-      caption={t('documents.reading.notReadBy', {names: operators.map(({name}) => name).join(', ')})}
+      caption={t('documents.reading.notReadBy', {
+        names:
+          operators.length > MOST_NAMED
+            ? t('documents.many.people', {total: operators.length})
+            : operators.map(({name}) => name).join(', '),
+      })}
     />
   );
   return (
     <LabScreen
       title={t('documents.reading.title')}
-      subtitle={pages.items && t('documents.count', {count: pages.items.length})}
+      subtitle={pages.items && t('documents.count', {count: pages.total})}
+      footer={
+        canEdit &&
+        isOwn &&
+        pages.total > 0 && <Button label={t('documents.walk.start')} onPress={() => go.to('ReadingWalk')} />
+      }
       scroll={false}>
       <PagedList
         pages={pages}
@@ -76,6 +110,9 @@ export function UnreadDocumentsScreen({route}) {
               value={operatorId ?? ''}
               onChange={(id) => setOperatorId(id || undefined)}
             />
+            {canEdit && pages.total > 0 && (
+              <Button kind="text" label={t('documents.paper.title')} onPress={() => go.to('PaperReading')} />
+            )}
           </TileRow>
         }
         empty={

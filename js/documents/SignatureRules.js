@@ -1,6 +1,8 @@
+import {problem} from '../records/definitions/FieldReaders';
 import {latest} from '../utilities/Dates';
 import {RuleError} from '../utilities/Errors';
 import {requireAllowed} from './Lifecycle';
+import {requireSignedInForce} from './reading/OnPaper';
 
 function refuseChange() {
   throw new RuleError('documents.refused.signatureFinal');
@@ -22,9 +24,31 @@ const signatureRules = (type, action) => ({
   },
 });
 
+const inPerson = signatureRules('document_read', 'acknowledge');
+
+/** One that was signed on paper is entered by someone else, and is deleted with its `paper` if that was a slip. */
 export const readRules = {
-  ...signatureRules('document_read', 'acknowledge'),
-  derive: (scope, read) => ({reader: read.operatorId}),
+  ...inPerson,
+  derive: (scope, {values, operatorId}) => ({reader: values.paper ? values.reader : operatorId}),
+  signatures: (read) => (read.values.paper ? {} : inPerson.signatures(read)),
+  check(scope, read) {
+    const {paper, version, reader} = read.links;
+    if (!paper || version?.type !== 'document_version') {
+      return inPerson.check(scope, read);
+    }
+    requireAllowed('acknowledge', [version], read.operatorId);
+    requireSignedInForce(version, paper);
+    return reader ? {} : {reader: problem('required')};
+  },
+};
+
+export const paperRules = {
+  for: 'paper_reading',
+  signatures: inPerson.signatures,
+  check: inPerson.check,
+  guardEdit() {
+    throw new RuleError('documents.paper.final');
+  },
 };
 
 export const reviewRules = {

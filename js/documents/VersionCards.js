@@ -20,7 +20,7 @@ const FIELDS = typeOf('document_version').fieldsByKey;
 const STEPS = [...OPEN_STATES, 'published'];
 const LONGEST_NOTE = 140;
 
-const factsOf = (version, ...keys) =>
+export const factsOf = (version, ...keys) =>
   keys.filter((key) => textOf(version, key)).map((key) => factOf(version, FIELDS[key]));
 
 const signatureOf = (version, key, at) =>

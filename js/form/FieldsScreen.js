@@ -58,12 +58,18 @@ function withFollowUps(fields, type, values, problems = {}) {
 
 /**
  * A short form: for one step in a record's life, or for something that is not a record, such as an operator. Given the
- * record's `type`, it also asks for any other field that a refused save names, such as a reason.
+ * record's `type`, it also asks for any other field that a refused save names, such as a reason. `fields` may be a
+ * function of the values so far.
  */
 export function FieldsScreen({title, type, fields, initialValues = {}, onSave}) {
+  const fieldsFor = (values) => (Array.isArray(fields) ? fields : fields(values));
   // A draft may hold an answer that has since been given elsewhere, and is no longer asked for.
   const stillAsked = (restored) =>
-    Object.fromEntries(fields.filter(({key}) => key in restored).map(({key}) => [key, restored[key]]));
+    Object.fromEntries(
+      fieldsFor({...initialValues, ...restored})
+        .filter(({key}) => key in restored)
+        .map(({key}) => [key, restored[key]]),
+    );
 
   return (
     <DraftOffer title={title}>
@@ -75,7 +81,7 @@ export function FieldsScreen({title, type, fields, initialValues = {}, onSave}) 
           {({form, values, submitting, submitSucceeded, submitError, submitErrors}) => (
             <Fields
               {...{title, draftKey, form, submitError, submitErrors}}
-              fields={withFollowUps(fields, type, values, submitErrors)}
+              fields={withFollowUps(fieldsFor(values), type, values, submitErrors)}
               changes={changesBetween(initialValues, values)}
               isSaving={submitting || submitSucceeded}
             />

@@ -1,5 +1,5 @@
-import {documentsReadBy} from '../../js/documents/DocumentQueries';
 import {readDocuments, versionOn} from '../../js/documents/DocumentStanding';
+import {documentsReadBy} from '../../js/documents/reading/Unread';
 import {at, moveClock} from '../support/TestLab';
 import {by, IN_FORCE, labWithDocument, refusal} from './DocumentLab';
 

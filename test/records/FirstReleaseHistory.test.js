@@ -1,28 +1,14 @@
-import {migrations} from '../../database/Migrations';
-import {openLab} from '../../js/Lab';
 import {chipOf, textOf} from '../../js/records/definitions/Describe';
 import {authorOf} from '../../js/records/history/EntryText';
-import {DATABASE_PATH} from '../../js/store/Database';
-import {newPhone} from '../backup/Labs';
 import rowsByTable from '../fixtures/first-release-history.json';
+import {openFirstReleaseLab} from '../support/FirstRelease';
 
 // The rows that the first release wrote when Maya entered 12 °C for Jun with a photo, signed February's reviews, changed
 // the reading to 5 °C, took the photo off and was renamed.
 let lab;
 
 beforeAll(async () => {
-  const device = newPhone();
-  const {execute, close} = await device.database.open(DATABASE_PATH);
-  for (const statement of [...migrations[0], 'PRAGMA user_version = 1']) {
-    await execute(statement);
-  }
-  for (const [table, rows] of Object.entries(rowsByTable)) {
-    for (const row of rows) {
-      await execute(`INSERT INTO ${table} VALUES (${row.map(() => '?')})`, row);
-    }
-  }
-  await close();
-  lab = await openLab(device);
+  lab = await openFirstReleaseLab(rowsByTable);
 });
 
 afterAll(() => lab.close());

@@ -43,7 +43,7 @@ const NO_RECORD = {values: {}, links: {}};
 
 /** The control for any field definition. `record` supplies units and conditions that depend on other fields. */
 export function FieldInput({field, problem, record = NO_RECORD, onChangeOther, ...props}) {
-  const Input = INPUTS[field.type];
+  const Input = field.Input ?? INPUTS[field.type];
   const frame = {
     label: translateDefinition(field.label),
     required: isRequired(field, record),

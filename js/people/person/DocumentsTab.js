@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {Board} from '../../controls/Board';
 import {EmptyState} from '../../controls/EmptyState';
 import {ItemCard} from '../../controls/ItemCard';
-import {documentsReadBy, unreadVersions} from '../../documents/DocumentQueries';
-import {formatInstant} from '../../locale/Formats';
+import {documentsReadBy, whoHasNotRead} from '../../documents/reading/Unread';
+import {formatDay, formatInstant} from '../../locale/Formats';
 import {nameOf} from '../../records/definitions/Describe';
 import {useGo} from '../../shell/Go';
 import {LinkCard} from '../../shell/LinkCard';
@@ -15,14 +15,14 @@ export function DocumentsTab({person}) {
   const {t} = useTranslation();
   const go = useGo();
   const reading = useLabQuery(
-    (lab) => lab.read((scope) => Promise.all([documentsReadBy(scope, person.id), unreadVersions(scope, person.id)])),
+    (lab) => lab.read((scope) => Promise.all([documentsReadBy(scope, person.id), whoHasNotRead(scope, person.id)])),
     [person.id],
   );
   if (!reading) {
     return null;
   }
   const [read, unread] = reading;
-  const total = read.length + unread.length;
+  const total = read.length + unread.size;
   if (total === 0) {
     return (
       <EmptyState
@@ -42,21 +42,24 @@ export function DocumentsTab({person}) {
       aside={t('people.documents.progress', {read: read.length, total})}
       progress={read.length / total}
       action={{label: t('people.documents.history'), onPress: () => go.to('Records', history)}}>
-      {unread.length > 0 && (
+      {unread.size > 0 && (
         <LinkCard
           to="UnreadDocuments"
           params={{operatorId: person.id}}
           tone="todo"
           icon="book-clock-outline"
-          title={t('people.documents.unread', {count: unread.length})}
+          title={t('people.documents.unread', {count: unread.size})}
         />
       )}
-      {read.slice(0, READINGS_SHOWN).map(({version, readAt}) => (
+      {read.slice(0, READINGS_SHOWN).map(({version, readAt, paper}) => (
         <ItemCard
           key={version.id}
           title={nameOf(version.links.document)}
-          subtitle={t('people.documents.readAt', {version: version.values.version, when: formatInstant(readAt)})}
-          chip={{tone: 'done', label: t('people.documents.read')}}
+          subtitle={t('people.documents.readAt', {
+            version: version.values.version,
+            when: paper ? formatDay(paper.values.signedOn) : formatInstant(readAt),
+          })}
+          chip={{tone: 'done', label: t(paper ? 'documents.paper.mark' : 'people.documents.read')}}
           onPress={() => go.open(version.links.document)}
         />
       ))}

@@ -31,12 +31,14 @@ import training from '../../../json/categories/training.json';
 import clauseExclusion from '../../../json/supporting/clause_exclusion.json';
 import cycle from '../../../json/supporting/cycle.json';
 import documentRead from '../../../json/supporting/document_read.json';
+import documentReader from '../../../json/supporting/document_reader.json';
 import documentReview from '../../../json/supporting/document_review.json';
 import documentVersion from '../../../json/supporting/document_version.json';
 import envLimit from '../../../json/supporting/env_limit.json';
 import floorPlan from '../../../json/supporting/floor_plan.json';
 import handover from '../../../json/supporting/handover.json';
 import importBatch from '../../../json/supporting/import_batch.json';
+import paperReading from '../../../json/supporting/paper_reading.json';
 import qcSeries from '../../../json/supporting/qc_series.json';
 import section from '../../../json/supporting/section.json';
 import workLog from '../../../json/supporting/work_log.json';
@@ -78,6 +80,8 @@ export const categoryDefinitions = [
 export const supportingDefinitions = [
   documentVersion,
   documentRead,
+  documentReader,
+  paperReading,
   documentReview,
   cycle,
   clauseExclusion,

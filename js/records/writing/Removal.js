@@ -6,9 +6,10 @@ import {typesLinkingTo, typesOnceLinkingTo} from '../reading/LinkQueries';
 async function withOwned(scope, owners) {
   const owned = [];
   for (const type of owners.length > 0 ? await typesLinkingTo(scope, owners) : []) {
-    const ownerField = typeOf(type).fields.find((field) => field.owner);
-    for (const {id} of ownerField ? owners : []) {
-      owned.push(...(await scope.records.find({of: type, linkedTo: id, where: {[ownerField.key]: id}})));
+    for (const {key} of typeOf(type).fields.filter((field) => field.owner)) {
+      for (const {id} of owners) {
+        owned.push(...(await scope.records.find({of: type, linkedTo: id, where: {[key]: id}})));
+      }
     }
   }
   return owned.length > 0 ? [...owners, ...(await withOwned(scope, owned))] : owners;
