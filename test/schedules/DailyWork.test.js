@@ -3,7 +3,7 @@ import {readLevels} from '../../js/qc/standing/Controls';
 import {wasRunMissed} from '../../js/qc/standing/ControlStanding';
 import {addDays, daysOf} from '../../js/utilities/Dates';
 import {addSample} from '../support/Samples';
-import {at, moveClock, openTestLab} from '../support/TestLab';
+import {at, moveClock, openTestLab, SLIP} from '../support/TestLab';
 import {addEvent, addFridge, changeCycle, dueDates, read, runQc} from './Bench';
 
 // 1 March 2026 is a Sunday.
@@ -122,7 +122,7 @@ test.each([
   await moveClock(lab, '2026-03-02');
   await lab.records.update(source.id, {endedOn: '2026-03-02'});
   await moveClock(lab, '2026-03-09');
-  await lab.records.update(source.id, {endedOn: null});
+  await lab.records.update(source.id, {endedOn: null}, SLIP);
   expect(await dueDates(lab)).toEqual(['2026-03-09']);
 
   await moveClock(lab, '2026-03-10');

@@ -3,7 +3,7 @@ import {rebuildSchedules} from '../../js/schedules/Planning';
 import {addDays} from '../../js/utilities/Dates';
 import {RuleError, ValidationError} from '../../js/utilities/Errors';
 import {addSample, sampleInput} from '../support/Samples';
-import {at, moveClock, openTestLab} from '../support/TestLab';
+import {at, moveClock, openTestLab, SLIP} from '../support/TestLab';
 
 // The values that bear on schedules, for each type. `pick` chooses an option, `one` a live record and `day` a nearby day.
 const RECIPES = {
@@ -121,7 +121,7 @@ async function play(lab, {action, type, dice}) {
   const record = pick(...records);
   const actions = {
     add: async () => lab.records.add(type, await inputFor(type)),
-    edit: async () => lab.records.update(record.id, await inputFor(record.type)),
+    edit: async () => lab.records.update(record.id, await inputFor(record.type), SLIP),
     remove: () => lab.records.remove(record.id, 'Mistake'),
     wait: () => moveClock(lab, addDays(today, pick(1, 3)), '21:00'),
     switchOperator: () => lab.operators.save({...pick(...operators), active: pick(true, false)}),
