@@ -77,7 +77,8 @@ test('a return needs a reason, keeps it, and undoes the approval', async () => {
   expect(version.values).toMatchObject({state: 'draft', returnedBy: jun.id, returnReason: 'No units in section 6'});
   expect(version.values).not.toHaveProperty('reviewer');
   expect((await lab.history.ofRecord(version.id))[0]).toMatchObject({
-    operatorName: 'Jun Tan',
+    operatorName: 'Maya Okafor',
+    signerName: 'Jun Tan',
     reason: 'No units in section 6',
   });
 });

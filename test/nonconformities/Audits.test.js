@@ -27,7 +27,8 @@ test('a record review keeps the entries and gaps that its signer saw', async () 
   expect(review.values).toMatchObject({month: '2026-02-01', entries: '1', gaps: '3'});
 
   await read('2026-02-26');
+  await lab.signOffs.withdraw(review.id, 'The wrong log');
   expect((await lab.records.update(review.id, {note: 'Seen'})).values).toMatchObject({entries: '1', gaps: '3'});
-  const {values} = await lab.records.update(review.id, {log: 'maintenance'});
+  const {values} = await lab.records.update(review.id, {log: 'maintenance'}, {reason: 'Typing mistake'});
   expect([values.entries, values.gaps]).toEqual(['0', undefined]);
 });

@@ -110,7 +110,9 @@ test('a monthly review freezes the figures of its instrument’s month', async (
 
   const review = await lab.records.add('iqc.review', {device, conclusion: 'acceptable'});
   await addResult(lab, series, '100', {day: '2026-04-02'});
-  const summaryAfter = async (changes) => (await lab.records.update(review.id, changes)).values.summary;
+  await lab.signOffs.withdraw(review.id, 'To be discussed');
+  const summaryAfter = async (changes) =>
+    (await lab.records.update(review.id, changes, {reason: 'Typing mistake'})).values.summary;
 
   expect(review.values.summary).toBe(summary);
   expect(await summaryAfter({note: 'Discussed'})).toBe(summary);
