@@ -10,9 +10,11 @@ function candidatesFor(type, keys, {values, subject}) {
   }
   const filled = keys.filter((key) => values[key]).map((key) => type.fieldsByKey[key]);
   const valuesOf = (isWanted) => filled.filter(isWanted).map(({key}) => values[key]);
+  const query = valuesOf((field) => field.type === 'text').join(' ');
   return {
-    query: valuesOf((field) => field.type === 'text').join(' '),
-    linkedTo: valuesOf((field) => type.linkFields.includes(field))[0],
+    query,
+    exactly: true,
+    linkedTo: query ? undefined : valuesOf((field) => type.linkFields.includes(field))[0],
     period: {from: valuesOf((field) => field.month)[0]},
     where: Object.fromEntries(filled.filter((field) => field.type !== 'text').map(({key}) => [key, values[key]])),
   };

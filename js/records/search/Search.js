@@ -3,7 +3,7 @@ import {earliest, latest} from '../../utilities/Dates';
 import {armsOf, selectRecords} from '../reading/RecordQueries';
 import {isSame} from '../writing/Changes';
 import {spansOfWords, wordsLike} from './SearchIndex';
-import {partedAtNumber, waysToHold, wordsIn} from './Tags';
+import {partedAtNumber, TAG_START, waysToHold, wordsIn} from './Tags';
 
 const MAX_TERMS = 8;
 const MAX_SPELLINGS = 4;
@@ -68,7 +68,8 @@ async function selectClosestFirst(scope, filter, {ways, current = 0}, spansOf) {
 
 /**
  * Rows that hold every word of `filter.query`, and the `terms` with which the next page goes on. When there are none,
- * a word that no record uses is taken as a typo.
+ * a word that no record uses is taken as a typo. With `exactly`, nothing is corrected, and the rows are only
+ * candidates, for the caller to compare.
  */
 export async function searchRecords(scope, filter) {
   const spansOf = spanReader(scope, filter);
@@ -84,6 +85,12 @@ export async function searchRecords(scope, filter) {
     (await attempt(phrase, whole, inside)) ?? (isSame(inside, begun) ? undefined : attempt(begun));
 
   const words = wordsIn(filter.query).slice(0, MAX_TERMS);
+  if (filter.exactly) {
+    // A tag is found by the word table's key, and narrows the search enough.
+    const {whole} = waysToHold(words);
+    const tags = whole.filter((spellings) => spellings.every((spelling) => spelling.startsWith(TAG_START)));
+    return (await attempt(tags.length > 0 ? tags : whole)) ?? {rows: []};
+  }
   const parted = waysToHold(words.flatMap(partedAtNumber));
   const found =
     (await attemptAll(waysToHold(words))) ??

@@ -1,6 +1,7 @@
-import {typeOf} from '../../../js/records/definitions/Definitions';
+import {EXCEPTION_REASON, typeOf} from '../../../js/records/definitions/Definitions';
 import {optionsOf} from '../../../js/records/definitions/FieldReaders';
 import {typedColumnsOf} from '../../../js/records/definitions/Tables';
+import {applies, isException} from '../../../js/records/definitions/Values';
 import {addDays, startOfMonth} from '../../../js/utilities/Dates';
 import {at} from '../../support/TestLab';
 import {entriesOf} from './Model';
@@ -68,5 +69,8 @@ export async function anyInput(world, type, id) {
       input[key] = (problems[key].key === 'problems.required' ? filled : typed)(fieldsByKey[key]);
     }
   }
-  return input;
+  // As on a form, a field that goes with another answer is left empty.
+  const {record} = await lab.records.preview(type, input, id);
+  const isAsked = (field) => (field === EXCEPTION_REASON ? isException(record) : applies(field, record));
+  return {...input, ...Object.fromEntries(inputFields.filter((field) => !isAsked(field)).map(({key}) => [key, null]))};
 }
