@@ -37,7 +37,7 @@ function printed({values}, format, name) {
   return Object.fromEntries(
     Object.entries(values).map(([key, value]) => [
       name === 'maintenance' && key === 'device' ? 'assetNo' : key,
-      format.fieldsByKey[key].cell === instantCell ? local(value) : value,
+      format.fieldsByKey[key]?.cell === instantCell ? local(value) : value,
     ]),
   );
 }

@@ -19,14 +19,18 @@ import {
 // A first draft is written on the document's own form, and its version follows. A revision is written on its version,
 // and the document follows once that is published.
 
-async function copyFiles(scope, from, to) {
+export async function setFiles(scope, {id, type}, files) {
+  const diff = await storeAttachments(scope, id, files);
+  if (diff) {
+    await writeAudit(scope, {entity: type, entityId: id, action: 'state_change', diff});
+  }
+}
+
+export async function copyFiles(scope, from, to) {
   const held = await selectAttachments(scope, to.id);
   const wanted = await selectAttachments(scope, from.id);
   const alreadyHeld = (file) => held.find(({path}) => path === file.path) ?? file;
-  const diff = await storeAttachments(scope, to.id, wanted.map(alreadyHeld));
-  if (diff) {
-    await writeAudit(scope, {entity: to.type, entityId: to.id, action: 'state_change', diff});
-  }
+  await setFiles(scope, to, wanted.map(alreadyHeld));
 }
 
 async function followFirstDraft(scope, document) {

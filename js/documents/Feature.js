@@ -7,6 +7,8 @@ import {documentListRows} from './DocumentList';
 import {documentRules, versionRules} from './DocumentRules';
 import {documentStandingRules} from './DocumentStanding';
 import {editionRules} from './Editions';
+import {matchFiles} from './import/FileMatches';
+import {addFiles} from './import/Filing';
 import {documentImporters} from './import/Importers';
 import {assign} from './reading/Assigning';
 import {recordOnPaper} from './reading/OnPaper';
@@ -22,6 +24,8 @@ function createDocuments(lab) {
       lab.write((scope) => sign(scope, action, documentId, reason), {operatorId});
   return {
     ...Object.fromEntries(SIGNED_ACTIONS.map((action) => [action, signing(action)])),
+    matchFiles: (files) => lab.read((scope) => matchFiles(scope, files)),
+    addFiles: (files, choices) => lab.write((scope) => addFiles(scope, files, choices)),
     detail: (id) => lab.read((scope) => documentDetail(scope, id)),
     unread: (operatorId) => lab.read((scope) => unreadVersions(scope, operatorId)),
     assign: (input) => lab.write((scope) => assign(scope, input)),

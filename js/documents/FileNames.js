@@ -5,7 +5,7 @@ const COPY_MARK = /(?: ?\(\d\d?\)| - copy)+$/i;
 
 // A lone "V" before a letter is too often part of a word to be taken for a version.
 const NUMBERED = String.raw`(?:v|ver|version|rev|revision|issue|ed|edition)[\s._-]*\d+(?:\.\d+|_\d\d?(?![\d.-]))*[a-z]?`;
-const LETTERED = String.raw`(?:(?:ver|version|revision|issue|edition)[\s._-]+|rev[\s._-]*)[a-z]\d?`;
+const LETTERED = String.raw`(?:(?:ver|version|revision|issue|edition)[\s._-]+|rev[\s._-]*)[a-z](?:\d|[_-]\d\d?)?`;
 const VERSION = new RegExp(String.raw`(?:^(?!ed)|[\s(_-]+)(${NUMBERED}|${LETTERED})(?=$|[\s)_-])\)?`, 'i');
 
 // "SOP 12" is a code and "HIV 1" is not, so a space joins a short number only to a word for a document, or before a dash.
@@ -27,6 +27,13 @@ export function readFileName(name) {
   return {
     code: CODE.exec(rest)?.[0].toUpperCase().replaceAll('_', '-'),
     title: title ? title[0].toUpperCase() + title.slice(1) : undefined,
-    version: version && readVersion(version.replace(/(\d)_/g, '$1.').replace(/[_-]/g, ' ')),
+    version:
+      version &&
+      readVersion(
+        version
+          .replace(/(\d)_/g, '$1.')
+          .replace(/[_-]/g, ' ')
+          .replace(/ ([a-z]) (?=\d)/i, ' $1/'),
+      ),
   };
 }

@@ -1,5 +1,6 @@
-import {useState} from 'react';
+import {useContext, useState} from 'react';
 import {typeOf} from '../records/definitions/Definitions';
+import {ScreensContext} from '../shell/Parts';
 import {useLab} from '../store/LabContext';
 import {withGiven} from './reader/Mapping';
 import {MappingStep} from './steps/MappingStep';
@@ -7,16 +8,16 @@ import {PreviewStep} from './steps/PreviewStep';
 import {StartStep} from './steps/StartStep';
 import {runStep} from './steps/StepWork';
 import {SummaryStep} from './steps/SummaryStep';
+import {TableSteps} from './steps/TableSteps';
 
-/**
- * Route `Import`: `{type, given, inOrder}`. `given` has values for every row, and `inOrder` leads on to a new lab's next
- * register. The steps share one route, since a whole file is too much to pass as its parameters.
- */
-export function ImportScreen({route: {params = {}}}) {
+function RecordSteps(params) {
   const {imports} = useLab();
   const [type, setType] = useState(typeOf(params.type ?? 'equipment').id);
   const [job, setJob] = useState({});
   const change = (changes) => setJob((current) => ({...current, ...changes}));
+
+  const {firstSteps} = useContext(ScreensContext);
+  const next = params.inOrder && firstSteps.includes(type) && firstSteps[firstSteps.indexOf(type) + 1];
 
   function restart(nextType = type) {
     setType(nextType);
@@ -34,7 +35,7 @@ export function ImportScreen({route: {params = {}}}) {
   if (job.batch) {
     const openKind = async (kind) =>
       setJob(await runStep(async () => jobFor(await imports.map(kind, job.sheets), job.fileName)));
-    return <SummaryStep {...job} inOrder={params.inOrder} onDone={restart} onOtherKind={openKind} />;
+    return <SummaryStep {...job} next={next} onDone={restart} onOtherKind={openKind} />;
   }
   if (job.preview) {
     return (
@@ -52,6 +53,7 @@ export function ImportScreen({route: {params = {}}}) {
   return (
     <StartStep
       type={type}
+      next={next}
       isForCategory={Boolean(params.type)}
       onChangeType={setType}
       jobFor={jobFor}
@@ -59,3 +61,11 @@ export function ImportScreen({route: {params = {}}}) {
     />
   );
 }
+
+/**
+ * Route `Import`: `{type, given, inOrder}`. `given` has values for every row, and `inOrder` leads on to a new lab's next
+ * register. With `{type, table, file}` it fills a form's table instead. The steps share one route, since a whole file
+ * is too much to pass as its parameters.
+ */
+export const ImportScreen = ({route: {params}}) =>
+  params?.table ? <TableSteps {...params} /> : <RecordSteps {...params} />;

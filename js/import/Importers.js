@@ -3,11 +3,15 @@ import {allTypes, categoryOf, typeOf} from '../records/definitions/Definitions';
 import {RuleError} from '../utilities/Errors';
 import {groupBy} from '../utilities/Lists';
 import {fitsInCell, formatOf, timeFieldFor} from './reader/Formats';
+import {joinLines, tableFieldsOf} from './Tables';
 
 const DATE_HEADINGS = ['Date and time', 'Date time', 'Date', 'Timestamp', 'When', 'Day'];
 
-/** What is signed, private or kept by the app for itself cannot come from a file. */
-const imports = (type) => Boolean(type.stage || type.register || type.imports) && !type.private && !type.signOff;
+/** What is always signed, private or kept by the app for itself cannot come from a file. */
+const imports = (type) =>
+  Boolean(type.stage || type.register || type.imports) &&
+  !type.private &&
+  (!type.signOff || Boolean(type.signOff.when));
 
 const isTyped = (field) =>
   (!field.hidden || field.reported) && !field.editOnly && fitsInCell(field) && field.to !== 'any';
@@ -20,9 +24,9 @@ function sheetFieldOf(field) {
   return field.required && isDefaulted ? {...field, required: false, neverBlank: true} : field;
 }
 
-/** An event needs its date, unless it has another that it cannot do without, as a lot has its expiry. */
-function dateFieldsOf({register, occurredLabel, occurredHeadings = [], fields, fieldsByKey}) {
-  const required = Boolean(occurredLabel) || !fields.some((field) => field.required && field.type.startsWith('date'));
+/** An event needs its date, unless another field dates it, as its receipt does a lot. */
+function dateFieldsOf({register, ownDate, occurredLabel, occurredHeadings = [], fields, fieldsByKey}) {
+  const required = Boolean(occurredLabel) || !(ownDate || fields.some((field) => field.required && field.month));
   const headings = [...DATE_HEADINGS, ...occurredHeadings];
   return register ? [] : [{...fieldsByKey.occurredAt, required, headings}, timeFieldFor('occurredAt')];
 }
@@ -30,7 +34,7 @@ function dateFieldsOf({register, occurredLabel, occurredHeadings = [], fields, f
 function fieldsOf(type, adjusted = {}) {
   const isOwn = ({key}) => !['occurredAt', 'operatorId'].includes(key);
   const [first, ...rest] = type.inputFields.filter(isOwn).filter(isTyped).map(sheetFieldOf);
-  const derived = [first, ...dateFieldsOf(type), ...rest];
+  const derived = [first, ...dateFieldsOf(type), ...rest, ...tableFieldsOf(type)];
   const added = Object.keys(adjusted).filter((key) => !derived.some((field) => field.key === key));
   return [...derived, ...added.map((key) => ({key}))].map((field) => ({...field, ...adjusted[field.key]}));
 }
@@ -53,6 +57,7 @@ function importerOf(type, {fields, columns, ...knowledge} = {}) {
     type,
     wide: type.wide,
     range: type.range,
+    joinLines,
     ownRowsOf: (table) => ownRowsOf(type, table),
     fields: fields ?? fieldsOf(type, columns),
     ...knowledge,

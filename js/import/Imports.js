@@ -2,7 +2,7 @@ import {t} from '../locale/Locale';
 import {shareCsv} from '../utilities/Sharing';
 import {commitImport, undoImport} from './Batches';
 import {canImport, collectImporters, importTitleOf} from './Importers';
-import {recallLayout} from './Layouts';
+import {recallLayout, rememberLayout} from './Layouts';
 import {previewImport} from './Preview';
 import {checkSize} from './reader/Limits';
 import {obstacleIn} from './reader/Mapping';
@@ -50,6 +50,7 @@ export function createImports(lab, features) {
     /** What keeps a mapping from being previewed, as `{key, params}`. */
     obstacleIn: async (mapping) =>
       (await lab.read((scope) => mapping.format.mappingObstacle?.(scope, mapping))) ?? obstacleIn(mapping),
+    remember: (mapping) => lab.write((scope) => rememberLayout(scope, mapping), {quiet: true}),
     preview: (mapping) => previewImport(lab, mapping),
 
     /** Adds a preview's records in one transaction. `options` has the `fileName`, and what was typed in the preview. */

@@ -1,4 +1,5 @@
 import {errorText, t} from '../locale/Locale';
+import {isFinished} from '../records/definitions/SignOff';
 import {lastAuditSeq} from '../records/history/AuditQueries';
 import {assess} from '../records/writing/Assess';
 import {distinct} from '../utilities/Lists';
@@ -17,6 +18,9 @@ function noteProblems(mapping, entries) {
   const lacking = new Set();
   for (const entry of entries) {
     const {row, problems, sources} = entry;
+    if (isFinished(entry.record)) {
+      row.reasons.push(t('import.problems.signedOff'));
+    }
     for (const key of Object.keys(problems).filter((one) => !awaits?.(entry, one))) {
       const field = fieldsByKey[sources?.[key] ?? key] ?? type.fieldsByKey[key];
       const needsColumn = problems[key].key === 'problems.required' && !inFile.has(field.key);

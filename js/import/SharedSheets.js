@@ -13,7 +13,8 @@ function withDetail(label, {cell, unit: own}, unit = cell.units?.[0], zone) {
 }
 
 /** The fields that a blank sheet has a column for. */
-export const templateFields = ({fields}) => fields.filter(({timeFor, fills, hidden}) => !timeFor && !fills && !hidden);
+export const templateFields = ({fields}) =>
+  fields.filter(({timeFor, fills, inTable, hidden}) => !(timeFor || fills || inTable || hidden));
 
 /** The rows of a blank sheet to fill in. */
 export const templateRows = (format) => [templateFields(format).map((field) => withDetail(labelOf(field), field))];
@@ -48,10 +49,12 @@ export function rejectedRows({mapping, rejected}) {
 
   return [
     [t('import.rejectedSheet.row'), t('import.rejectedSheet.reason'), ...headings],
-    ...rejected.map((row) => [
-      mapping.wide ? t('import.row', {number: row.number}) : row.number,
-      row.reasons.join(' '),
-      ...row.cells.map((text, index) => cellOf(row, text, index)),
-    ]),
+    ...rejected
+      .flatMap((row) => [row, ...(row.laterLines ?? [])])
+      .map((row) => [
+        mapping.wide ? t('import.row', {number: row.number}) : row.number,
+        row.reasons.join(' '),
+        ...row.cells.map((text, index) => cellOf(row, text, index)),
+      ]),
   ];
 }

@@ -50,4 +50,5 @@ export const peopleScreens = {
     {slot: 'record', for: AUTHORIZATION, edits: true, Part: AuthorizationButtons},
     {slot: 'record', for: CATEGORIES, Part: PersonLink},
   ],
+  firstSteps: {'personnel.profile': 10, [AUTHORIZATION]: 50},
 };

@@ -24,4 +24,5 @@ export const reagentsScreens = {
     {slot: 'record.top', for: 'reagent.lot', Part: LotLife},
   ],
   quickAdd: {'reagent.lot': 60},
+  firstSteps: {'reagent.lot': 40},
 };

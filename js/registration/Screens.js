@@ -1,3 +1,3 @@
 import {RecordsScreen} from './RecordsScreen';
 
-export const registrationScreens = {views: {Records: RecordsScreen}};
+export const registrationScreens = {views: {Records: RecordsScreen}, firstSteps: {test_menu: 24}};

@@ -26,19 +26,23 @@ export function useGo() {
         navigation.push(route, {...params, readOnly});
       }
     }
+
+    /** Opens a route that owes an answer, which it gives through `answerTicket`. */
+    function ask(route, params, onAnswer) {
+      const ticket = onAnswer && ++lastTicket;
+      awaited.set(ticket, onAnswer);
+      to(route, {...params, ticket});
+    }
     return {
       to,
+      ask,
       back: () => navigation.isFocused() && navigation.goBack(),
       open: (record) => to(opens[record.type] ?? 'Record', {id: record.editionId ?? record.id}),
       edit: (record, prefill) =>
         to(isSignedOff(record) ? 'FollowUp' : 'RecordForm', {type: record.type, id: record.id, prefill}),
 
       /** Opens a new record's form. `onSaved(record)` is called once the form has closed. */
-      add(type, prefill, onSaved) {
-        const ticket = onSaved && ++lastTicket;
-        awaited.set(ticket, onSaved);
-        to('RecordForm', {type, prefill, ticket});
-      },
+      add: (type, prefill, onSaved) => ask('RecordForm', {type, prefill}, onSaved),
     };
   }, [navigation, readOnly, opens]);
 }

@@ -1,5 +1,6 @@
 import {strFromU8} from 'fflate';
 import {openTestLab, problemsOf, tileCount} from '../support/TestLab';
+import {commit, reasonsIn, valuesOf} from './ImportLab';
 import {csv, local, workbook} from './Sheets';
 
 async function previewOf(lab, type, bytes, place) {
@@ -8,10 +9,7 @@ async function previewOf(lab, type, bytes, place) {
   return lab.imports.preview({...mapping, place});
 }
 
-const commit = (lab, preview, options) => lab.imports.commit(preview, {fileName: 'list.csv', ...options});
 const importFile = async (lab, ...file) => commit(lab, await previewOf(lab, ...file));
-const reasonsIn = ({rejected}) => Object.fromEntries(rejected.map(({number, reasons}) => [number, reasons.join(' ')]));
-const valuesOf = async (lab, of) => (await lab.records.find({of, oldestFirst: true})).map(({values}) => values);
 const lastShared = (lab) => strFromU8(lab.device.sharer.shared.at(-1).bytes);
 
 async function labWithFridge() {

@@ -1,5 +1,5 @@
 import {answerOf, problem} from '../../import/reader/ValueCells';
-import {sign} from '../Signing';
+import {takeBack} from './Filing';
 
 const STATES = {
   published: /^(published|in (force|use)|current|active|effective|issued|released|valid|live)$/,
@@ -16,12 +16,6 @@ function readState(text) {
 function documentInput({state, ...input}) {
   const isDescribedAsInForce = state === 'published' || Boolean(input.publishedOn || (input.version && !state));
   return {approvedOutside: state !== 'draft' && isDescribedAsInForce, ...input};
-}
-
-async function takeBack(scope, documents, reason) {
-  for (const {id, values} of documents) {
-    await sign(scope, values.state === 'draft' ? 'discard' : 'retract', id, reason);
-  }
 }
 
 export const documentImporters = [

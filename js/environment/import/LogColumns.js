@@ -5,7 +5,7 @@ import {isSpeltDate} from '../../import/reader/Proposal';
 import {textCell, wordsOf} from '../../import/reader/ValueCells';
 import {t} from '../../locale/Locale';
 import {distinct} from '../../utilities/Lists';
-import {humidityCell, scaleNamedIn, temperatureCell} from './Measures';
+import {humidityCell, PLACE, scaleNamedIn, temperatureCell} from './Measures';
 
 // A row of a log can hold two readings, so its columns are not a reading's fields.
 // Loggers pad their headings with serial numbers and channels, so theirs are matched by the words that they hold.
@@ -14,7 +14,6 @@ const NOT_A_READING =
   'dew|dewpt|dewpoint|alarm|limit|set|setpoint|target|range|bulb|heat index|batt|battery|units?|status|abs|absolute|co2|o2|level|signal|memory';
 const ANOTHER_TIME = 'elapsed|duration|due|start|stop|(calibrat|expir|export|review|download|upload)[a-z]*';
 const SOURCE = /^(equipment|device|sensor|logger|asset)[ _]?(name|id|no\.?)?$/i;
-const PLACE = /fridge|refrigerator|freezer|incubator|room|bath|store|cabinet|cooler|chiller|oven|ambient|\blab\b/i;
 
 const whole = (...headings) => headings.map((heading) => new RegExp(`^(${heading})$`));
 const holding = (words, unless) => new RegExp(`^(?!.*\\b(${unless})\\b).*(${words})`);

@@ -3,6 +3,9 @@ import {problem, readDecimal} from '../../import/reader/ValueCells';
 import {t} from '../../locale/Locale';
 import {boundsProblem, PHYSICAL_BOUNDS} from '../../utilities/Numbers';
 
+export const PLACE =
+  /fridge|refrigerator|freezer|incubator|room|bath|store|cabinet|cooler|chiller|oven|ambient|\blab\b/i;
+
 const SCALE_ALONE = /^((\W|deg ?)?[cf]|celsius|fahrenheit)$/i;
 
 // A lone letter is a scale only where it cannot be a name, as in "Fridge F". A Latin-1 degree sign arrives as U+FFFD.
@@ -22,7 +25,16 @@ export function scaleNamedIn(text) {
 function scaleOf({titles, headings, rows}, index) {
   const isUnitColumn = (column) => /unit|scale/i.test(headings[column]) || (column === index + 1 && !headings[column]);
   const unitCell = rows[0]?.cells.find((cell, column) => isUnitColumn(column) && SCALE_ALONE.test(cell)) ?? '';
-  const around = [...titles.flatMap(({cells}) => cells), ...headings].join();
+  const above = titles.flatMap(({cells}) => cells);
+  const around = [...above, ...headings].join();
+  // One fridge's °F says nothing about the next fridge's thermometer.
+  if (
+    PLACE.test(headings[index]) &&
+    !scaleNamedIn([...above, headings[index]].join()) &&
+    scaleNamedIn(around) === 'fahrenheit'
+  ) {
+    return undefined;
+  }
   const named = [headings[index], unitCell, around].map(scaleNamedIn).find(Boolean);
   return named ?? (/\bf\b/i.test(headings[index]) ? undefined : 'celsius');
 }
@@ -46,7 +58,10 @@ const ifPossible = (read, parameter) =>
 
 export const temperatureCell = {
   units: Object.keys(SCALES),
-  describe: ({table, index}) => ({unit: scaleOf(table, index)}),
+  describe({table, index, heading}) {
+    const unit = scaleOf(table, index);
+    return {unit, inHeading: scaleNamedIn(heading) && {unit}};
+  },
   read: (text, {unit}) => ifPossible(readTemperature(text, unit), 'temperature'),
   show: (value) => `${value} ${t('import.units.celsius')}`,
 };

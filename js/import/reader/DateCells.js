@@ -11,7 +11,7 @@ const SERIAL_OF_1970 = 25569;
 const DAYS_1900_TO_1904 = 1462;
 
 const MONTHS = moment.months().map((name) => name.toLowerCase());
-const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? +/i;
+const WEEKDAY = /^(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\.?,? +/i;
 const TIME_FIRST = /^(\d\d?:[\d:]+(?: ?[ap]\.?m\.?)?),? +(.*\d[-/., ]+\w+[-/., ]+\d+|.*[a-z] \d\d?,? \d{4})$/i;
 const SERIAL = /^\d{1,7}(?:[.,]\d+)?$/;
 const TIME =

@@ -24,11 +24,14 @@ export function withColumn(mapping, field, index) {
   return {...mapping, columns: Object.fromEntries([...others, ...chosen]), wide};
 }
 
-/** Changes the `spelling`, `offset`, `unit` or `comma` in which a field's columns are read. */
+/**
+ * Changes the `spelling`, `offset`, `unit` or `comma` in which a field's columns are read. One answer serves all those
+ * of a wide sheet, except for what a column says `inHeading`.
+ */
 export const withReading = ({columns, wide, ...mapping}, key, reading) => ({
   ...mapping,
   columns: columns[key] ? {...columns, [key]: {...columns[key], ...reading}} : columns,
-  wide: wide?.map((column) => (column.key === key ? {...column, ...reading} : column)),
+  wide: wide?.map((column) => (column.key === key ? {...column, ...reading, ...column.inHeading} : column)),
 });
 
 export const withGiven = (mapping, values) => ({...mapping, given: {...mapping.given, ...values}});

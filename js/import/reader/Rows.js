@@ -137,5 +137,5 @@ export function readRows(mapping) {
     checkWideEntries(rows.length);
   }
   format.fields.filter(({cell}) => cell === instantCell).forEach((field) => placeInTime(mapping, rows, field));
-  return rows;
+  return format.joinLines?.(mapping, rows) ?? rows;
 }

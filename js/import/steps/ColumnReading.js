@@ -66,7 +66,7 @@ export function ColumnReading({mapping, field, column, onChange}) {
           onChange={(comma) => change({comma})}
         />
       )}
-      {field.cell.units && (
+      {field.cell.units && !(column.name && column.inHeading) && (
         <Question
           label={t('import.mapping.unit')}
           options={distinct([...field.cell.units, column.unit ?? []].flat()).map((value) => ({

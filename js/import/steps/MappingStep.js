@@ -13,7 +13,7 @@ import {ColumnBoard} from './ColumnBoard';
 import {SourceBoard} from './SourceBoard';
 
 /** Lets the user check how a file is read. `onDone` gets a mapping that nothing keeps from being read. */
-export function MappingStep({fileName, sheets, mapping, doneLabel, onChange, onBack, onDone}) {
+export function MappingStep({fileName, sheets, mapping, onChange, onBack, onDone}) {
   const {t} = useTranslation();
   const {imports} = useLab();
   const {attempt} = useFeedback();
@@ -26,14 +26,14 @@ export function MappingStep({fileName, sheets, mapping, doneLabel, onChange, onB
       return obstacle || onDone(mapping);
     }),
   );
-  usePreventRemove(true, () => isChecking || onBack());
+  usePreventRemove(Boolean(onBack), () => isChecking || onBack());
 
   return (
     <LabScreen
       title={t('import.mapping.title')}
       subtitle={fileName}
       top={tried.mapping === mapping && tried.obstacle && <Banner tone="problem" message={errorText(tried.obstacle)} />}
-      footer={<Button label={doneLabel ?? t('import.mapping.next')} busy={isChecking} onPress={finish} />}>
+      footer={<Button label={t('import.mapping.next')} busy={isChecking} onPress={finish} />}>
       <Slot name="import.mapping" about={mapping.format.id} mapping={mapping} onChange={onChange} />
       <ColumnBoard key={`${mapping.sheet.name} ${mapping.headingRow}`} mapping={mapping} onChange={onChange} />
       <SourceBoard sheets={sheets} mapping={mapping} onChange={onChange} />

@@ -11,7 +11,7 @@ import {labelOf, valueText} from '../reader/Formats';
 
 export const ROWS_SHOWN = 20;
 
-function chipFor({reasons, isWaiting, records}) {
+function chipFor({reasons, isWaiting, records = []}) {
   if (reasons.length > 0) {
     return isWaiting
       ? {tone: 'todo', label: t('import.rowStates.waiting')}

@@ -55,7 +55,7 @@ function ColumnsHint({format}) {
   );
 }
 
-export function StartStep({type, isForCategory, onChangeType, jobFor, onOpened}) {
+export function StartStep({type, next, isForCategory, onChangeType, jobFor, onOpened}) {
   const {t} = useTranslation();
   const lab = useLab();
   const {attempt} = useFeedback();
@@ -79,7 +79,14 @@ export function StartStep({type, isForCategory, onChangeType, jobFor, onOpened})
     <LabScreen
       title={t('import.title')}
       top={refusal && <Banner tone="problem" {...refusal} />}
-      footer={<Button icon="file-table-outline" label={t('import.start.choose')} onPress={chooseFile} />}>
+      footer={
+        <>
+          {Boolean(next) && (
+            <Button kind="outlined" label={t('import.start.skip')} onPress={() => onChangeType(next)} />
+          )}
+          <Button icon="file-table-outline" label={t('import.start.choose')} onPress={chooseFile} />
+        </>
+      }>
       <Board
         title={t('import.start.question')}
         action={{

@@ -1,4 +1,3 @@
-import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../controls/Banner';
 import {Button} from '../../controls/Button';
@@ -8,14 +7,14 @@ import {translateDefinition} from '../../locale/Locale';
 import {categoryOf, typeOf} from '../../records/definitions/Definitions';
 import {LabScreen} from '../../shell/LabScreen';
 import {LinkCard} from '../../shell/LinkCard';
-import {ScreensContext, Slot} from '../../shell/Parts';
+import {Slot} from '../../shell/Parts';
 import {useLab} from '../../store/LabContext';
 import {canImport, importTitleOf} from '../Importers';
 import {RowBoard} from './RowBoard';
 import {Totals} from './Totals';
 import {useUndo} from './Undo';
 
-export function SummaryStep({fileName, preview, batch, inOrder, onDone, onOtherKind}) {
+export function SummaryStep({fileName, preview, batch, next, onDone, onOtherKind}) {
   const {t} = useTranslation();
   const lab = useLab();
   const {attempt} = useFeedback();
@@ -23,8 +22,7 @@ export function SummaryStep({fileName, preview, batch, inOrder, onDone, onOtherK
   const {mapping, rows, rejected, entries} = preview;
   const {format, table} = mapping;
   const {id: category, icon, title} = categoryOf(format.id);
-  const {firstSteps} = useContext(ScreensContext);
-  const next = inOrder && firstSteps.includes(format.id) && firstSteps[firstSteps.indexOf(format.id) + 1];
+
   return (
     <LabScreen
       title={t('import.summary.title')}

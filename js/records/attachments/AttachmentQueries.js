@@ -25,6 +25,14 @@ export const selectRemovedAttachments = async (scope, ownerIds) =>
     [await attachmentFolder(scope), JSON.stringify(ownerIds)],
   );
 
+/** The Set of those of these records that have a file. */
+export async function ownersOfFiles({sql}, ids) {
+  const rows = await sql(`SELECT owner_id AS id FROM attachment WHERE owner_id IN ${LIST} AND removed_at IS NULL`, [
+    JSON.stringify(ids),
+  ]);
+  return new Set(rows.map(({id}) => id));
+}
+
 export const isStoredFile = async ({sql}, localPath) =>
   (await sql('SELECT 1 FROM attachment WHERE local_path = ? LIMIT 1', [localPath])).length > 0;
 

@@ -5,7 +5,7 @@ import {attachmentFolder, insertAttachment, isStoredFile, markRemoved, selectAtt
 
 // A picked file waits here until its form is saved, so that it outlives the app being killed.
 const WAITING = 'data/waiting';
-const MAX_BYTES = 100 * 1024 * 1024;
+export const MAX_ATTACHMENT_BYTES = 100 * 1024 * 1024;
 
 const nameIn = (path) => path.slice(path.lastIndexOf('/') + 1);
 
@@ -85,9 +85,9 @@ export function createAttachments(lab) {
       if (!picked) {
         return null;
       }
-      if (picked.size > MAX_BYTES) {
+      if (picked.size > MAX_ATTACHMENT_BYTES) {
         await files.remove(picked.path);
-        throw new RuleError('errors.attachmentTooLarge', {name: picked.name, limit: formatBytes(MAX_BYTES)});
+        throw new RuleError('errors.attachmentTooLarge', {name: picked.name, limit: formatBytes(MAX_ATTACHMENT_BYTES)});
       }
       const path = `${WAITING}/${nameIn(picked.path)}`;
       await files.move(picked.path, path);

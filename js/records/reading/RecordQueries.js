@@ -178,9 +178,14 @@ export async function typesUsedAfter({sql}, types, day) {
 }
 
 /** The number of live records in each category. */
-export async function countsByCategory({sql}) {
+export async function countsByType({sql}) {
+  const rows = await sql('SELECT type, sum(count) AS count FROM tally GROUP BY type');
+  return Object.fromEntries(rows.map(({type, count}) => [type, count]));
+}
+
+export async function countsByCategory(scope) {
   const counts = {};
-  for (const {type, count} of await sql('SELECT type, sum(count) AS count FROM tally GROUP BY type')) {
+  for (const [type, count] of Object.entries(await countsByType(scope))) {
     const {category} = typeOf(type);
     counts[category] = (counts[category] ?? 0) + count;
   }

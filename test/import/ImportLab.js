@@ -1,0 +1,30 @@
+import {withAnswer} from '../../js/import/Names';
+import {csv} from './Sheets';
+
+export async function openLines(lab, type, ...lines) {
+  lab.device.files.queuePick({name: 'list.csv', mime: 'text/csv', bytes: csv(...lines)});
+  return lab.imports.open(type, await lab.device.files.pick({}));
+}
+
+/** The preview of some lines, with any `more` of the mapping. */
+export const previewLines = async (lab, type, lines, more) =>
+  lab.imports.preview({...(await openLines(lab, type, ...lines)).mapping, ...more});
+
+export const commit = (lab, preview, options) => lab.imports.commit(preview, {fileName: 'list.csv', ...options});
+
+export const importLines = async (lab, ...file) => commit(lab, await previewLines(lab, ...file));
+
+/** The preview once all its open names have this answer. */
+export const answering = (lab, {mapping, questions}, answer) =>
+  lab.imports.preview(
+    withAnswer(
+      mapping,
+      questions.filter((question) => !question.answer),
+      answer,
+    ),
+  );
+
+export const reasonsIn = ({rejected}) =>
+  Object.fromEntries(rejected.map(({number, reasons}) => [number, reasons.join(' ')]));
+
+export const valuesOf = async (lab, of) => (await lab.records.find({of, oldestFirst: true})).map(({values}) => values);
