@@ -64,6 +64,23 @@ const workedFormulas = {
     [{nReports: '1200', nLate: '0'}, '100'],
     [{nReports: '1200'}, undefined],
   ],
+  bias: [
+    [{result: '5.6', target: '5.4'}, '0.2'],
+    [{result: '5.6'}, undefined],
+  ],
+  biasPercent: [
+    [{result: '133', target: '140'}, '-5'],
+    [{result: '-3', target: '-4'}, '25'],
+    [{result: '1', target: '0'}, undefined],
+  ],
+  sdIndex: [
+    [{result: '5.1', target: '5.4', sd: '0.16'}, '-1.88'],
+    [{result: '5.1', target: '5.4'}, undefined],
+  ],
+  biasWithinAllowed: [
+    [{result: '135.8', target: '140', allowedPct: '3'}, true],
+    [{result: '135.799', target: '140', allowedPct: '3'}, false],
+  ],
   checkError: [
     [{reference: '100', measured: '100.1'}, '0.1'],
     [{reference: '1', measured: '0.99999995'}, '-0.00000005'],
