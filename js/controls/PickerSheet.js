@@ -1,7 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {colors, space} from '../theme/Theme';
+import {colors} from '../theme/Colors';
+import {space} from '../theme/Theme';
 import {joinParts, matchesQuery} from '../utilities/Text';
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
@@ -21,7 +22,19 @@ export function PickerSheet({visible, ...props}) {
   return visible ? <OpenPicker {...props} /> : null;
 }
 
-function OpenPicker({title, options, value, multiple, onChange, onClose, onSearch, onCreate, createLabel, emptyText}) {
+function OpenPicker({
+  title,
+  options,
+  value,
+  multiple,
+  onChange,
+  onClose,
+  onSearch,
+  onCreate,
+  createLabel,
+  emptyText,
+  note,
+}) {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
   const chosen = chosenValues(value, multiple);
@@ -67,6 +80,11 @@ function OpenPicker({title, options, value, multiple, onChange, onClose, onSearc
           </>
         )
       }>
+      {Boolean(note) && (
+        <Text variant="caption" muted>
+          {note}
+        </Text>
+      )}
       {found.length === 0 ? (
         <EmptyState
           compact

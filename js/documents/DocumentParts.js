@@ -85,7 +85,7 @@ export function ListShortcuts() {
 
 export function InProgressBoard() {
   const {t} = useTranslation();
-  return <RecordBoard title={t('documents.inProgress.title')} filter={IN_PROGRESS} most={3} />;
+  return <RecordBoard title={t('documents.inProgress.title')} filter={IN_PROGRESS} bySection most={3} />;
 }
 
 export function ExportListCard() {

@@ -5,6 +5,7 @@ import {ItemCard} from '../controls/ItemCard';
 import {Text} from '../controls/Text';
 import {nameOf} from '../records/definitions/Describe';
 import {useGo} from '../shell/Go';
+import {SectionSwitch, useSections} from '../shell/SectionSwitch';
 import {useLabQuery} from '../store/LabQuery';
 import {groupBy} from '../utilities/Lists';
 import {slotNameOf} from './Slots';
@@ -13,9 +14,11 @@ import {slotNameOf} from './Slots';
 export function BetweenRounds({onStartEarly}) {
   const {t} = useTranslation();
   const go = useGo();
+  const sections = useSections();
   const {later = [], passed = [], tonight = []} = useLabQuery((lab) => lab.environment.pending()) ?? {};
   return (
     <>
+      <SectionSwitch sections={sections} />
       <EmptyState
         compact={later.length + tonight.length + passed.length > 0}
         icon="thermometer-check"

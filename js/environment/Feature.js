@@ -2,7 +2,7 @@ import {pauseTimeOutOfUse} from '../schedules/Resuming';
 import {environmentChartData} from './ChartData';
 import {environmentImporters} from './import/Importers';
 import {readings} from './Planner';
-import {pendingReadings} from './Round';
+import {pendingReadings, roundOf, setRoundOrder} from './Round';
 import {limitRules, readingRules} from './Rules';
 
 export const environmentFeature = {
@@ -12,6 +12,8 @@ export const environmentFeature = {
   services: {
     environment: (lab) => ({
       pending: () => lab.read(pendingReadings),
+      round: () => lab.read(roundOf),
+      setRoundOrder: (limitIds) => lab.write((scope) => setRoundOrder(scope, limitIds)),
       chart: (limitId, month) => lab.read((scope) => environmentChartData(scope, limitId, month)),
     }),
   },

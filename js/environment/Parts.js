@@ -45,6 +45,12 @@ export function RoundLink() {
   );
 }
 
+export function RoundOrderLink() {
+  const {t} = useTranslation();
+  const hasSeveral = useLabState((state) => state.counts.env_limit > 1);
+  return hasSeveral && <LinkCard icon="sort-numeric-ascending" title={t('environment.order.title')} to="RoundOrder" />;
+}
+
 /** Under a reading's value on its form. */
 export function LimitsHint({record: {values, links}}) {
   const {t} = useTranslation();

@@ -1,5 +1,7 @@
 import {openItems} from '../schedules/Items';
+import {inMySection} from '../sections/Sections';
 import {dayOf, hourOf, NOON} from '../utilities/Dates';
+import {distinct} from '../utilities/Lists';
 import {hasPassed, slotAt} from './Slots';
 
 function timingOf({record: {values}, part, dueDate}, {now, today}) {
@@ -15,13 +17,35 @@ function timingOf({record: {values}, part, dueDate}, {now, today}) {
   return hasPassed(part, values.slots, now) ? 'passed' : 'later';
 }
 
+// A limit that has not been given a place comes last.
+const placeOf = ({values}) => Number(values.roundPlace ?? Number.MAX_SAFE_INTEGER);
+
+const asWalked = (one, other) => placeOf(one) - placeOf(other) || one.seq - other.seq;
+
+const limitsInUse = async ({records}) => (await records.find({of: 'env_limit', inUse: true})).sort(asWalked);
+
+/** The limits of the current operator's round, in its order. */
+export const roundOf = async (scope) => inMySection(scope, await limitsInUse(scope));
+
+/** Puts these limits in this order among the places that they hold, so that no other section's round changes. */
+export async function setRoundOrder(scope, ids) {
+  const limits = await limitsInUse(scope);
+  const ordered = distinct(ids).flatMap((id) => limits.filter((limit) => limit.id === id));
+  const walk = limits.map((limit) => (ids.includes(limit.id) ? ordered.shift() : limit));
+  for (const [index, limit] of walk.entries()) {
+    if (placeOf(limit) !== index + 1) {
+      await scope.amend(limit.id, {roundPlace: String(index + 1)});
+    }
+  }
+}
+
 /**
- * Today's unread due items, in the order in which their limits were added: those for `now`, those for `later`, those
+ * Today's unread due items of the current operator's round, in its order: those for `now`, those for `later`, those
  * whose time has `passed` and, until noon, those for `tonight`.
  */
 export async function pendingReadings(scope) {
-  const items = await openItems(scope, {sourceType: 'reading', to: scope.today});
-  items.sort((a, b) => a.record.seq - b.record.seq);
+  const open = await openItems(scope, {sourceType: 'reading', to: scope.today});
+  const items = (await inMySection(scope, open, (item) => item.record)).sort((a, b) => asWalked(a.record, b.record));
   const timed = (timing) => items.filter((item) => timingOf(item, scope) === timing);
   return {passed: timed('passed'), now: timed('now'), later: timed('later'), tonight: timed('tonight')};
 }

@@ -15,7 +15,7 @@ const STOPPED = {of: 'equipment', state: 'out_of_service'};
 /** A stopped device's QC leaves the Workbench, so the Workbench says why. */
 function OutOfServiceBoard() {
   const {t} = useTranslation();
-  return <RecordBoard title={t('equipment.stopped')} filter={STOPPED} most={3} />;
+  return <RecordBoard title={t('equipment.stopped')} filter={STOPPED} bySection most={3} />;
 }
 
 const AfterFailure = ({record: {values, links}}) =>

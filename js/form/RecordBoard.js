@@ -2,30 +2,46 @@ import {useTranslation} from 'react-i18next';
 import {Board} from '../controls/Board';
 import {Button} from '../controls/Button';
 import {EmptyState} from '../controls/EmptyState';
+import {readSections} from '../sections/Sections';
 import {useGo} from '../shell/Go';
 import {useReadOnly} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
 import {RecordCard} from './RecordCard';
 
+async function readBoard(scope, filter, most, bySection) {
+  const {mine, shows} = bySection ? await readSections(scope) : {};
+  if (!mine) {
+    return {records: await scope.records.find({...filter, limit: most + 1}), elsewhere: 0};
+  }
+  const all = await scope.records.find(filter);
+  const records = all.filter((record) => shows(record, mine));
+  return {records, elsewhere: all.length - records.length};
+}
+
 /**
  * The newest few records of a filter, with a way to the rest. `add` is `{label, type, prefill}`.
- * With no `emptyText`, a board that would be empty is left out.
+ * With no `emptyText`, a board that would be empty is left out. One of work that is still open can be `bySection`:
+ * it then shows what is in the current operator's section, and counts the rest.
  */
-export function RecordBoard({title, filter, add, emptyText, within, most = 5}) {
+export function RecordBoard({title, filter, add, emptyText, within, bySection, most = 5}) {
   const {t} = useTranslation();
   const go = useGo();
   const readOnly = useReadOnly();
-  const records = useLabQuery((lab) => lab.records.find({...filter, limit: most + 1}), [filter]);
-  if (!records || (records.length === 0 && !emptyText)) {
+  const {records, elsewhere} =
+    useLabQuery((lab) => lab.read((scope) => readBoard(scope, filter, most, bySection)), [filter]) ?? {};
+  if (!records || (records.length + elsewhere === 0 && !emptyText)) {
     return null;
   }
-  const seeAll = {label: t('form.seeAll'), onPress: () => go.to('Records', {title, filter, add})};
+  const seeAll = {
+    label: elsewhere > 0 ? t('sections.seeAllWithOthers', {total: elsewhere}) : t('form.seeAll'),
+    onPress: () => go.to('Records', {title, filter, add}),
+  };
   return (
-    <Board title={title} action={records.length > most ? seeAll : undefined}>
+    <Board title={title} action={records.length > most || elsewhere > 0 ? seeAll : undefined}>
       {records.slice(0, most).map((record) => (
         <RecordCard key={record.id} record={record} within={within} />
       ))}
-      {records.length === 0 && <EmptyState compact icon="text-box-outline" message={emptyText} />}
+      {records.length === 0 && emptyText && <EmptyState compact icon="text-box-outline" message={emptyText} />}
       {add && !readOnly && (
         <Button kind="text" icon="plus" label={add.label} onPress={() => go.add(add.type, add.prefill)} />
       )}

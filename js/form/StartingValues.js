@@ -11,7 +11,10 @@ async function startingValues(lab, {type, id, prefill}) {
       ...prefill,
     };
   }
-  const section = typeOf(type).fieldsByKey.section && (await lab.sections.read()).mine;
+  // A due item has already said what its record is about, which may be the whole lab.
+  const {fieldsByKey, subject = []} = typeOf(type);
+  const isSettled = subject.includes('section') && subject.some((key) => prefill?.[key]);
+  const section = fieldsByKey.section && !isSettled && (await lab.sections.read()).mine;
   const values = {...(await lab.records.defaults(type)), ...(section && {section}), type: typeOf(type).id, ...prefill};
   for (const [key, day] of Object.entries(await lab.read((scope) => startingDates(scope, values)))) {
     values[key] ??= day;

@@ -1,6 +1,6 @@
 import {isSignedOff} from '../records/definitions/SignOff';
 import {bothSidesOf} from '../records/writing/Changes';
-import {changesSinceSigning, REVIEWS, typesCoveredBy} from '../signOffs/Coverage';
+import {changesSinceSigning, readSectionCover, REVIEWS, typesCoveredBy} from '../signOffs/Coverage';
 import {addDays, dayOf, startOfMonth} from '../utilities/Dates';
 import {groupBy} from '../utilities/Lists';
 
@@ -18,10 +18,12 @@ async function readReviews(scope, from) {
   const reviews = (await scope.records.find({of: REVIEWS, period: {from}, withoutLinks: true})).filter(isSignedOff);
   const changed = reviews.filter(({values}) => values.changedOn);
   const changes = await changesSinceSigning(scope, changed, {seenOnly: true});
+  const isInSection = await readSectionCover(scope, reviews);
   const summaries = reviews.map((review) => ({
     month: review.values.month,
     device: review.values.device,
     types: typesCoveredBy(review),
+    covers: (record) => isInSection(review, record),
     signedOn: review.values.signedAt ? dayOf(review.values.signedAt) : review.createdDay,
     changedOn: groupBy(bothSidesOf(changes.get(review.id) ?? []), ({day}) => day),
   }));
@@ -40,12 +42,16 @@ export async function readExplanations(scope, {from}) {
       raised.get(id)?.some((record) => !day || (day <= record.day && record.day < addDays(day, DAYS_COVERED))),
     isRaisedSince: (id, day) => raised.get(id)?.some((record) => day <= record.day),
 
-    /** `log` is `environment`, `maintenance` or `qc`. `source` narrows the thing to one limit, series or plan. */
-    isReviewed: ({log, day, ...thing}) =>
+    /**
+     * `log` is `environment`, `maintenance` or `qc`. `source` narrows the thing to one limit, series or plan. A section's
+     * review counts only for the limit or device that the log is `of`.
+     */
+    isReviewed: ({log, day, of, ...thing}) =>
       (reviews.get(startOfMonth(day)) ?? []).some(
-        ({signedOn, types, device, changedOn}) =>
+        ({signedOn, types, device, covers, changedOn}) =>
           signedOn > day &&
           types.includes(LOGGED_AS[log]) &&
+          covers(of) &&
           (!device || device === thing.device) &&
           !changedOn.get(day)?.some((entry) => isAbout(entry, thing)),
       ),

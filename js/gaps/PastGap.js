@@ -5,9 +5,9 @@ import {atLocalTime, earliest, monthOf, NOON, startOfMonth} from '../utilities/D
 import {distinct, groupBy} from '../utilities/Lists';
 import {joinParts} from '../utilities/Text';
 
-export const logReview = (log, day) => ({
+export const logReview = (log, day, {values: {section}}) => ({
   type: 'audit.record_review',
-  prefill: {log, month: startOfMonth(day)},
+  prefill: {log, section, month: startOfMonth(day)},
 });
 
 export const qcReview = (day, device) => ({type: 'iqc.review', prefill: {device, month: startOfMonth(day)}});

@@ -1,5 +1,6 @@
 import {missedReadings} from '../environment/Missed';
 import {isWithdrawn} from '../records/definitions/SignOff';
+import {areUnchanged} from '../records/definitions/Values';
 import {typesCoveredBy} from '../signOffs/Coverage';
 import {latest, monthOf} from '../utilities/Dates';
 
@@ -10,16 +11,23 @@ export async function countOpenFindings({records}, {id, values}) {
   return open > 0 || values.performedOn ? {openFindings: String(open)} : {};
 }
 
-async function countMissed(scope, period) {
-  const limits = await scope.records.find({of: 'env_limit', withoutLinks: true});
+async function countMissed(scope, period, section) {
+  const limits = await scope.records.find({of: 'env_limit', linkedTo: section, withoutLinks: true});
   return (await missedReadings(scope, limits, period)).length;
 }
 
-/** A record review keeps the counts that its signer saw, until it is made to be about another log or month. */
+async function countEntries({records}, filter, section) {
+  const members =
+    section &&
+    (await records.find({of: ['env_limit', 'equipment', 'test_menu'], linkedTo: section, withoutLinks: true}));
+  return members?.length === 0 ? 0 : records.count({...filter, linkedTo: members?.map(({id}) => id)});
+}
+
+/** A record review keeps the counts that its signer saw, until it is made to be about something else. */
 export async function countReviewedLog(scope, review, previous) {
-  const {log, month} = review.values;
+  const {log, month, section} = review.values;
   const of = typesCoveredBy(review);
-  if (previous && previous.values.log === log && previous.values.month === month) {
+  if (areUnchanged(['log', 'month', 'section'], review, previous)) {
     return {};
   }
   if (of.length === 0 || !month) {
@@ -27,8 +35,8 @@ export async function countReviewedLog(scope, review, previous) {
   }
   const period = monthOf(month);
   return {
-    entries: String(await scope.records.count({of, period})),
-    gaps: log === 'environment' ? String(await countMissed(scope, period)) : null,
+    entries: String(await countEntries(scope, {of, period}, section)),
+    gaps: log === 'environment' ? String(await countMissed(scope, period, section)) : null,
   };
 }
 

@@ -54,5 +54,5 @@ export function ReviewActions({record}) {
 export function OpenNonconformities() {
   const {t} = useTranslation();
   const filter = {of: 'nonconformity', state: ['open', 'awaiting_check']};
-  return <RecordBoard title={t('nonconformities.open')} filter={filter} most={3} />;
+  return <RecordBoard title={t('nonconformities.open')} filter={filter} bySection most={3} />;
 }

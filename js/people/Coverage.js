@@ -1,6 +1,7 @@
 import {t} from '../locale/Locale';
 import {nameOf} from '../records/definitions/Describe';
 import {EXPIRING_DAYS} from '../schedules/Items';
+import {readSections} from '../sections/Sections';
 import {onlyDay} from '../standing/Problems';
 import {addDays} from '../utilities/Dates';
 import {groupBy} from '../utilities/Lists';
@@ -61,13 +62,14 @@ export async function staffWithGrants(scope, isWanted) {
 
 const REGISTERS = {test: 'test_menu', device: 'equipment'};
 
-async function registeredWork(scope, by) {
+async function registeredWork(scope, by, isWanted) {
   const records = await scope.records.link(
     await scope.records.find({of: REGISTERS[by], inUse: true, withoutLinks: true}),
   );
-  return records.map((record) => ({
+  return records.filter(isWanted).map((record) => ({
     id: record.id,
     name: nameOf(record),
+    isSectioned: Boolean(record.values.section),
     detail: record.values.assetNo ?? (record.links.device && nameOf(record.links.device)),
   }));
 }
@@ -88,16 +90,27 @@ function cellOf(person, work, today) {
 /**
  * Today's staff against each `test`, `device` or other `scope` of work, for one activity: `{staff, rows}`.
  * A row's `cells` follow the staff, each `{status, record}`. Work that nobody was ever authorized for comes last.
+ * With a `section`, it shows that section's work and people, and anyone else who has a record for its work.
  */
-export async function staffMatrix(scope, {by, activity}) {
+export async function staffMatrix(scope, {by, activity, section}) {
+  const {shows, showsPerson} = await readSections(scope);
+  const isInSection = (record) => shows(record, section);
   const people = await readPeople(scope, onlyDay(scope.today), ({isOnStaff}) => isOnStaff);
-  const rows = (by === 'scope' ? otherWork(people, activity) : await registeredWork(scope, by)).map((row) => {
-    const prefill = {activity, [by]: row.id};
-    return {...row, prefill, cells: people.map((person) => cellOf(person, prefill, scope.today))};
-  });
+  const rows = (by === 'scope' ? otherWork(people, activity) : await registeredWork(scope, by, isInSection)).map(
+    (row) => {
+      const prefill = {activity, [by]: row.id};
+      return {...row, prefill, cells: people.map((person) => cellOf(person, prefill, scope.today))};
+    },
+  );
+  const isShown = people.map(
+    ({operator}, column) =>
+      showsPerson(operator.id, section) || rows.some((row) => row.isSectioned && row.cells[column].record),
+  );
+  const shown = (columns) => columns.filter((_, column) => isShown[column]);
+  rows.forEach((row) => (row.cells = shown(row.cells)));
   const untouched = new Set(rows.filter(({cells}) => !cells.some((cell) => cell.record)));
   return {
-    staff: people.map(({operator}) => operator),
+    staff: shown(people).map(({operator}) => operator),
     rows: rows.sort((one, other) => untouched.has(one) - untouched.has(other) || one.name.localeCompare(other.name)),
   };
 }

@@ -1,3 +1,4 @@
+import {isPickedBySection, readSections} from '../sections/Sections';
 import {refuseProblems} from '../utilities/Errors';
 import {distinct} from '../utilities/Lists';
 import {allTypes, typeOf, typesOf} from './definitions/Definitions';
@@ -44,11 +45,19 @@ async function recentValues({records}, type) {
   return byKey;
 }
 
-// Retired and finished things are left out until they are searched for, which a back-dated entry may need.
-async function linkChoices({records}, field, input, query) {
+// Retired and finished things, and those of other sections, are left out until they are searched for.
+async function linkChoices(scope, field, input, query) {
+  const {records} = scope;
   const filter = {of: field.to, query, linkedTo: input[field.within] || undefined, inUse: !query?.trim()};
-  const hasLiveState = typesOf(field.to).every((type) => type.states.some((state) => state.live));
-  return records.link((await records.page({...filter, limit: LINK_CHOICES, withoutLinks: !hasLiveState})).records);
+  const withoutLinks = !typesOf(field.to).every((type) => type.states.some((state) => state.live));
+  const {mine, shows} = filter.inUse && isPickedBySection(field) ? await readSections(scope) : {};
+  const choices = [];
+  let page = {};
+  do {
+    page = await records.page({...filter, limit: LINK_CHOICES, withoutLinks}, page.next);
+    choices.push(...(await records.link(page.records)).filter((record) => !mine || shows(record, mine)));
+  } while (page.next && choices.length < LINK_CHOICES);
+  return choices;
 }
 
 // A record that is guarded against edits, as a signed document is, cannot have its date put right.

@@ -1,4 +1,5 @@
-import {typeOf} from '../records/definitions/Definitions';
+import {typeOf, typesOf} from '../records/definitions/Definitions';
+import {valuesOn} from '../records/history/EffectiveDated';
 
 async function sectionIdsByPerson({sql}) {
   const rows = await sql(
@@ -13,6 +14,7 @@ async function sectionIdsByPerson({sql}) {
  *   all                       the sections in use, as `{id, name}`, by name
  *   mine                      the id of the current operator's section. Undefined means all, as it is for an inspector
  *   of(record), ofPerson(id)  the id of its section, if it has one
+ *   on(record, day)           the same, by where its device, limit or test belonged on that day
  *   shows(record, id), showsPerson(operatorId, id)
  *                             whether it shows in that section. What has no section shows in all
  */
@@ -26,26 +28,28 @@ export async function readSections(scope) {
   const ofPerson = (id) => inUse(byPerson.get(id));
 
   // A type that has the field says so itself. Any other follows its links in their order, and then its person.
-  function of(record, followed = []) {
+  function on(record, day, followed = []) {
     if (!record || ids.size === 0 || followed.includes(record.id)) {
       return undefined;
     }
     const {fieldsByKey, linkFields} = typeOf(record.type);
     if (fieldsByKey.section) {
-      return inUse(record.values.section);
+      return inUse((day ? valuesOn(record, day) : record.values).section);
     }
     const targets = linkFields.flatMap(({key, type}) => (type === 'link' && record.links[key]) || []);
     return (
-      targets.reduce((found, target) => found ?? of(target, [...followed, record.id]), undefined) ??
+      targets.reduce((found, target) => found ?? on(target, day, [...followed, record.id]), undefined) ??
       ofPerson(record.values.person)
     );
   }
+
+  const of = (record) => on(record);
 
   // An empty choice is "all sections". With none made, or one that has since ended, it is the operator's own.
   const {chosenSectionId: chosen, holderId} = scope;
   const mine = all.length < 2 || scope.readOnly || chosen === '' ? undefined : (inUse(chosen) ?? ofPerson(holderId));
   const showing = (sectionOf) => (thing, sectionId) => !sectionId || (sectionOf(thing) ?? sectionId) === sectionId;
-  return {all, mine, of: (record) => of(record), ofPerson, shows: showing(of), showsPerson: showing(ofPerson)};
+  return {all, mine, of, on, ofPerson, shows: showing(of), showsPerson: showing(ofPerson)};
 }
 
 /** Those of these things that show in the current operator's section. `recordOf` gives each one's linked record. */
@@ -53,3 +57,10 @@ export async function inMySection(scope, things, recordOf = (thing) => thing) {
   const {shows, mine} = await readSections(scope);
   return things.filter((thing) => shows(recordOf(thing), mine));
 }
+
+const leadsToSection = ({fieldsByKey, linkFields}) =>
+  fieldsByKey.section || linkFields.some(({to}) => to && typeOf(to).fieldsByKey.section);
+
+/** Whether a link's picker starts with the current operator's section: it offers things in use that can have one. */
+export const isPickedBySection = ({to, within}) =>
+  !within && typesOf(to).every((type) => type.inactiveWhen && leadsToSection(type));

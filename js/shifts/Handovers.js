@@ -1,11 +1,26 @@
+import {readSections} from '../sections/Sections';
+import {LIST} from '../store/Sql';
 import {addDays} from '../utilities/Dates';
+import {groupBy} from '../utilities/Lists';
 
-/** The last note for the latest shift. One dated after tomorrow, as by a slip, does not hide the others. */
-export async function latestHandover({sql, records, today}) {
-  const [{shift}] = await sql(
-    `SELECT max(subject) AS shift FROM record INDEXED BY record_by_subject
-    WHERE type = 'handover' AND deleted_at IS NULL AND subject <= ?`,
-    [addDays(today, 1)],
+// A section that leaves no notes must not cost a search through all those of the others.
+const DAYS_SEARCHED_FOR_SECTION = 90;
+
+/**
+ * Of the notes that show in the current operator's section, each section's last for the latest shift. One dated after
+ * tomorrow, as by a slip, does not hide the others.
+ */
+export async function latestHandovers(scope) {
+  const {sql, records, today} = scope;
+  const {all, mine, of, shows} = await readSections(scope);
+  const others = all.map(({id}) => id).filter((id) => mine && id !== mine);
+  const [latest] = await sql(
+    `SELECT subject FROM record INDEXED BY record_by_subject
+    WHERE type = 'handover' AND deleted_at IS NULL AND subject >= ? AND subject <= ?
+      AND coalesce(data ->> 'section', '') NOT IN ${LIST} ORDER BY subject DESC LIMIT 1`,
+    [mine ? addDays(today, -DAYS_SEARCHED_FOR_SECTION) : '', addDays(today, 1), JSON.stringify(others)],
   );
-  return records.latest({of: 'handover', subject: shift ?? undefined});
+  const notes = await records.find({of: 'handover', ...(latest ? {subject: latest.subject} : {limit: 1})});
+  const shown = notes.filter((note) => shows(note, mine));
+  return [...groupBy(shown, of).values()].map(([last]) => last);
 }

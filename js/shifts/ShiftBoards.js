@@ -8,11 +8,12 @@ import {Text} from '../controls/Text';
 import {formatRecentDay, formatTime} from '../locale/Formats';
 import {typeOf} from '../records/definitions/Definitions';
 import {textOf} from '../records/definitions/Describe';
+import {inMySection} from '../sections/Sections';
 import {useGo} from '../shell/Go';
 import {useLabState, useToday} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
 import {joinParts, shorten} from '../utilities/Text';
-import {latestHandover} from './Handovers';
+import {latestHandovers} from './Handovers';
 
 const MOST_ENTRIES = 20;
 const LONGEST_ENTRY = 200;
@@ -43,14 +44,19 @@ function ShiftBoard({type, aside, records, drawText}) {
 export function HandoverBoard() {
   const {t} = useTranslation();
   const today = useToday();
-  const records = useLabQuery(async (lab) => [await lab.read(latestHandover)].filter(Boolean));
+  const records = useLabQuery((lab) => lab.read(latestHandovers));
   const latest = records?.[0];
 
   function drawText(handover) {
     const names = {from: textOf(handover, 'operatorId'), to: textOf(handover, 'toOperator')};
     return (
       <>
-        <Text variant="label">{t(names.to ? 'shifts.handover.fromTo' : 'shifts.handover.from', names)}</Text>
+        <Text variant="label">
+          {joinParts(
+            textOf(handover, 'section'),
+            t(names.to ? 'shifts.handover.fromTo' : 'shifts.handover.from', names),
+          )}
+        </Text>
         <Text numberOfLines={HANDOVER_LINES}>{handover.values.notes}</Text>
       </>
     );
@@ -73,7 +79,10 @@ const drawEntry = (entry) => (
 
 export function WorkLogBoard() {
   const today = useToday();
-  const filter = {of: 'work_log', period: {from: today, to: today}, limit: MOST_ENTRIES};
-  const records = useLabQuery((lab) => lab.records.find(filter), [today]);
-  return <ShiftBoard type="work_log" records={records} drawText={drawEntry} />;
+  const filter = {of: 'work_log', period: {from: today, to: today}};
+  const records = useLabQuery(
+    (lab) => lab.read(async (scope) => inMySection(scope, await scope.records.find(filter))),
+    [today],
+  );
+  return <ShiftBoard type="work_log" records={records?.slice(0, MOST_ENTRIES)} drawText={drawEntry} />;
 }

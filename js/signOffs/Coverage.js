@@ -7,6 +7,7 @@ import {versionsOf} from '../records/history/Versions';
 import {selectByIds} from '../records/reading/RecordQueries';
 import {bothSidesOf} from '../records/writing/Changes';
 import {createRecordWriter} from '../records/writing/RecordWriter';
+import {readSections} from '../sections/Sections';
 import {LIST} from '../store/Sql';
 import {addMonths, dayOf, earliest, instantBoundsOf, latest, monthOf, startOfMonth} from '../utilities/Dates';
 import {distinct, groupBy} from '../utilities/Lists';
@@ -28,12 +29,19 @@ const coversOf = (review) => signOffOf(review).covers.filter(({when}) => !when |
 
 export const typesCoveredBy = (review) => typesIn(coversOf(review));
 
+/** Gives `(review, linkedRecord) => boolean`. A section's review covers what belonged to it on the review's day. */
+export async function readSectionCover(scope, reviews) {
+  const sections = reviews.some(({values}) => values.section) && (await readSections(scope));
+  return ({values, day}, record) => !values.section || sections.on(record, day) === values.section;
+}
+
 /** Gives `(linkedEntry) => boolean`. A review that leaves a `match` field blank covers every such thing. */
-function coverageOf(review) {
+function coverageOf(review, isInSection) {
   const covers = coversOf(review);
   const agrees = (entry, [key, path]) => !review.values[key] || review.values[key] === valueAt(entry, path);
   return (entry) =>
     startOfMonth(entry.day) === review.values.month &&
+    isInSection(review, entry) &&
     covers.some(
       ({of, match = {}}) =>
         (of === entry.type || of === entry.category) && Object.entries(match).every((pair) => agrees(entry, pair)),
@@ -60,8 +68,9 @@ export async function noteChanges(scope, changes) {
     where: months.length === 1 ? {month: months[0]} : {},
     withoutLinks: true,
   });
+  const isInSection = await readSectionCover(scope, reviews);
   for (const review of reviews.filter(isSignedOff)) {
-    await noteChanged(scope, review, entries.filter(coverageOf(review)));
+    await noteChanged(scope, review, entries.filter(coverageOf(review, isInSection)));
   }
 }
 
@@ -92,6 +101,7 @@ export async function changesSinceSigning(scope, reviews, {seenOnly} = {}) {
     groupBy(await selectAudit(scope, {entityId: records.map(({id}) => id)}), (row) => row.entityId);
   const ownRows = await rowsOf(reviews);
   const signingOf = ({id}) => ownRows.get(id).find(isSigning).seq;
+  const isInSection = await readSectionCover(scope, reviews);
   const changes = new Map();
   for (const [month, ofMonth] of groupBy(reviews, ({values}) => values.month)) {
     const entries = await selectTouched(scope, {
@@ -106,7 +116,7 @@ export async function changesSinceSigning(scope, reviews, {seenOnly} = {}) {
     versions.sort((one, other) => other.row.seq - one.row.seq);
     await scope.records.link(bothSidesOf(versions));
     for (const review of ofMonth) {
-      const [covers, signing] = [coverageOf(review), signingOf(review)];
+      const [covers, signing] = [coverageOf(review, isInSection), signingOf(review)];
       changes.set(
         review.id,
         versions.filter(({row, before, after}) => row.seq > signing && (covers(before) || covers(after))),

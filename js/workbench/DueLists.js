@@ -1,5 +1,6 @@
+import {inMySection} from '../sections/Sections';
 import {addDays, earliest} from '../utilities/Dates';
-import {distinct} from '../utilities/Lists';
+import {distinct, groupBy} from '../utilities/Lists';
 import {inOrderOfTheDay, isDone} from './Groups';
 
 async function standingFailures({records, today}, items) {
@@ -31,13 +32,49 @@ async function loadToday(lab) {
   return inOrderOfTheDay(await lab.read((scope) => withFailures(scope, items)));
 }
 
-/** The Workbench's lists of due items. */
-export const dueLists = {
-  today: {icon: 'clipboard-check-outline', load: loadToday},
-  overdue: {icon: 'check-circle-outline', load: (lab) => lab.schedules.overdue()},
-  expiring: {icon: 'calendar-check-outline', load: (lab) => lab.schedules.expiring()},
-  upcoming: {
-    icon: 'calendar-blank-outline',
-    load: (lab) => lab.schedules.open({from: addDays(lab.store.getState().today, 1)}),
-  },
+const loadUpcoming = (lab) => lab.schedules.open({from: addDays(lab.store.getState().today, 1)});
+
+const forMySection = (load) => async (lab) => {
+  const items = await load(lab);
+  return lab.read((scope) => inMySection(scope, items, (item) => item.record));
 };
+
+/** The Workbench's lists of due items, for the current operator's section. */
+export const dueLists = {
+  today: {icon: 'clipboard-check-outline', load: forMySection(loadToday)},
+  overdue: {icon: 'check-circle-outline', load: forMySection((lab) => lab.schedules.overdue())},
+  expiring: {icon: 'calendar-check-outline', load: forMySection((lab) => lab.schedules.expiring())},
+  upcoming: {icon: 'calendar-blank-outline', load: forMySection(loadUpcoming)},
+};
+
+/**
+ * What the Workbench shows of the current operator's section: `{unfit, today, overdue, expiring}`. What has failed
+ * `elsewhere` is `[{id, name, failures}]` by section, each failure a problem or one of today's items.
+ */
+export async function loadWorkbench(lab) {
+  const [unfit, today, overdue, expiring, {all, mine, of, shows}] = await Promise.all([
+    lab.standing.unfitInUse(),
+    loadToday(lab),
+    lab.schedules.overdue(),
+    lab.schedules.expiring(),
+    lab.sections.read(),
+  ]);
+  if (!mine) {
+    return {unfit, today, overdue, expiring, elsewhere: []};
+  }
+  const recordOf = ({thing, record}) => thing ?? record;
+  await lab.read(({records}) => records.link(distinct(unfit.map(recordOf)).filter(Boolean)));
+  const own = (some) => some.filter((one) => shows(recordOf(one), mine));
+  const isUnfitToo = ({failure}) => unfit.some(({record}) => record?.id === failure.id);
+  const failures = [...unfit, ...today.filter((item) => item.failure && !isUnfitToo(item))];
+  const bySection = groupBy(failures, (failure) => of(recordOf(failure)));
+  return {
+    unfit: own(unfit),
+    today: own(today),
+    overdue: own(overdue),
+    expiring: own(expiring),
+    elsewhere: all
+      .filter(({id}) => id !== mine && bySection.has(id))
+      .map((section) => ({...section, failures: bySection.get(section.id)})),
+  };
+}

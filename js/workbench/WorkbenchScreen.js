@@ -7,6 +7,7 @@ import {formatWeekday} from '../locale/Formats';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
+import {SectionSwitch, useSections} from '../shell/SectionSwitch';
 import {useLab, useLabState, useToday} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
 import {space} from '../theme/Theme';
@@ -14,9 +15,10 @@ import {joinParts} from '../utilities/Text';
 import {AddSheet} from './AddSheet';
 import {ClockBanner} from './ClockBanner';
 import {DueBoard} from './DueBoard';
-import {dueLists} from './DueLists';
+import {loadWorkbench} from './DueLists';
 import {FirstSteps} from './FirstSteps';
 import {isDone} from './Groups';
+import {OtherSections} from './OtherSections';
 import {RemindersBanner} from './RemindersBanner';
 import {UnfitBoard} from './UnfitBoard';
 
@@ -35,20 +37,16 @@ function TodayBoard({items}) {
 }
 
 function Boards() {
-  const lists = useLabQuery((lab) =>
-    Promise.all([
-      lab.standing.unfitInUse(),
-      ...['today', 'overdue', 'expiring'].map((list) => dueLists[list].load(lab)),
-    ]),
-  );
+  const lists = useLabQuery(loadWorkbench);
   if (!lists) {
     return <Loading />;
   }
-  const [unfit, today, overdue, expiring] = lists;
+  const {unfit, today, overdue, expiring, elsewhere} = lists;
   return (
     <View style={styles.columns}>
       <View style={styles.column}>
         <UnfitBoard problems={unfit} />
+        <OtherSections elsewhere={elsewhere} />
         <TodayBoard items={today} />
         <DueBoard list="overdue" items={overdue} most={5} />
       </View>
@@ -69,6 +67,7 @@ export function WorkbenchScreen({navigation}) {
   const {notifier} = useLab().device;
   const department = useLabState((state) => state.settings.department);
   const today = useToday();
+  const sections = useSections();
   const [isAdding, setAdding] = useState(false);
 
   useEffect(
@@ -89,6 +88,7 @@ export function WorkbenchScreen({navigation}) {
         />
       }
       fab={{label: t('workbench.add'), onPress: () => setAdding(true)}}>
+      <SectionSwitch sections={sections} />
       <ClockBanner />
       <RemindersBanner />
       <Slot name="workbench.banners" />

@@ -21,6 +21,7 @@ const importing = (type, ...lines) => ({
 
 const withFile = async (lab, input) => ({...input, attachments: [await pickFile(lab)]});
 const onDevice = (input) => (made) => ({...input, device: made['a device'].id});
+const forMaya = (made) => ({documents: [made['a document'].id], people: [made['first run'].id]});
 const revising = adding('document_version', (made, lab) => withFile(lab, newVersionOf(made['a document'])));
 const onBackups = (input) => () => ({...input, recordType: 'info_system.backup'});
 const planning = {
@@ -78,6 +79,11 @@ export const WRITES = {
   approving: signing('approve', JUN),
   publishing: signing('publish'),
   acknowledging: signing('acknowledge', JUN),
+  'a test that names a new section': adding('test_menu', () => ({section: 'Chemistry'})),
+  'readers and an owner': {
+    write: (lab, made) => lab.documents.assign({...forMaya(made), readers: 'people', owner: made['an operator'].id}),
+  },
+  'reading signed on paper': {write: (lab, made) => lab.documents.recordOnPaper(forMaya(made))},
   reviewing: signing('review'),
   'a revision': revising,
   'returning to draft': {...signing('returnToDraft', MISTAKE), prepare: signing('submit').write},
@@ -111,6 +117,7 @@ export const WRITES = {
     write: (lab, made, result) => lab.qc.saveInRun(result),
   },
   'a limit': adding('env_limit', () => ({location: 'Fridge 1', slots: ['morning', 'evening']})),
+  'a round’s order': {write: (lab, made) => lab.environment.setRoundOrder([made['a limit'].id])},
   'a round’s reading': adding('environment', (made) => ({limit: made['a limit'].id, slot: 'morning'})),
 
   'a cycle’s first record': adding('info_system.backup', () => ({system: 'LIS'})),

@@ -9,6 +9,7 @@ import {optionsOf} from '../../records/definitions/FieldReaders';
 import {isBlank} from '../../records/definitions/Values';
 import {fullClauseTitle} from '../../records/evidence/Clauses';
 import {useOperatorOptions} from '../../shell/OperatorSwitch';
+import {useSections} from '../../shell/SectionSwitch';
 
 const MOST_TILES = 6;
 const MOST_TICKED_TILES = 8;
@@ -59,10 +60,12 @@ export function BoolInput({frame, value, onChange}) {
 
 export function OperatorInput({field, frame, record, value, onChange}) {
   const multiple = field.each && !record.id;
+  const sections = useSections();
+  const isColleague = (option) => Boolean(sections?.mine) && sections.ofPerson(option.value) === sections.mine;
   return (
     <Picked
       frame={frame}
-      options={useOperatorOptions(value)}
+      options={useOperatorOptions(value).sort((one, other) => isColleague(other) - isColleague(one))}
       placeholder={field.key === 'operatorId' ? record.links.operatorId?.name : undefined}
       multiple={multiple}
       value={multiple ? [value ?? []].flat() : value}

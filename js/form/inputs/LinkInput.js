@@ -5,7 +5,9 @@ import {PickerSheet} from '../../controls/PickerSheet';
 import {formatDay} from '../../locale/Formats';
 import {typeOf} from '../../records/definitions/Definitions';
 import {chipOf, nounOf, summaryOf, targetNameOf} from '../../records/definitions/Describe';
+import {isPickedBySection} from '../../sections/Sections';
 import {useGo} from '../../shell/Go';
+import {useSections} from '../../shell/SectionSwitch';
 import {useReadOnly} from '../../store/LabContext';
 import {useLabQuery, useSteadyLabQuery} from '../../store/LabQuery';
 import {joinParts} from '../../utilities/Text';
@@ -35,6 +37,8 @@ function TargetSheet({field, title, within, value, onChange, onClose}) {
   const canCreate = !useReadOnly() && field.to !== 'any';
   const [query, setQuery] = useState('');
   const items = useSteadyLabQuery((lab) => lab.records.linkChoices(field, within, query), [query]);
+  const sections = useSections();
+  const mine = !query.trim() && isPickedBySection(field) && sections?.all.find(({id}) => id === sections.mine);
   const create = (typed) =>
     go.add(field.to, {...within, ...namedAs(typed, field.to)}, (created) => onChange(created.id));
   return (
@@ -46,6 +50,7 @@ function TargetSheet({field, title, within, value, onChange, onClose}) {
       onChange={onChange}
       onClose={onClose}
       onSearch={setQuery}
+      note={mine && t('sections.searchTheRest', mine)}
       onCreate={canCreate ? create : undefined}
       emptyText={t('form.nothingToLink')}
     />

@@ -20,7 +20,9 @@ export async function missedReadings(scope, {period, explained}) {
   })) {
     const days = (await readingsMissedBy(scope, [record], period))
       .map(({day}) => day)
-      .filter((day) => !explained.isReviewed({log: 'environment', day}) && !explained.isRaised(record.id, day));
+      .filter(
+        (day) => !explained.isReviewed({log: 'environment', day, of: record}) && !explained.isRaised(record.id, day),
+      );
     findings.push(
       ...gapsByMonth(scope, days, (month, count) => ({
         clause: '6.3',
@@ -28,7 +30,7 @@ export async function missedReadings(scope, {period, explained}) {
         about: nameOf(record),
         record,
         source: 'environment',
-        review: logReview('environment', month),
+        review: logReview('environment', month, record),
       })),
     );
   }
@@ -53,7 +55,7 @@ export const missedMaintenance = (scope, {devices, daysSince, explained}) =>
       const {device} = history;
       const {source, log} = routine;
       const isExplained = (day) =>
-        explained.isReviewed({log: 'maintenance', day, device: device.id}) ||
+        explained.isReviewed({log: 'maintenance', day, of: device, device: device.id}) ||
         [source, device].some(({id}) => explained.isRaised(id, day));
       const days = daysSince(
         earliest(source.day, source.values.firstDue, source.values.lastMaintDate, log[0]?.day),
@@ -70,7 +72,7 @@ export const missedMaintenance = (scope, {devices, daysSince, explained}) =>
         about: joinParts(...distinct([device, source]).map(nameOf)),
         record: source,
         source: 'equipment',
-        review: logReview('maintenance', month),
+        review: logReview('maintenance', month, device),
       }));
     }),
   );

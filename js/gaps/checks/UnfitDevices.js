@@ -60,7 +60,7 @@ export const unfitDevices = (scope, {devices, daysSince, explained}) =>
       .filter((span) => !standing.some(isSameProblem(span)))
       .flatMap((span) => {
         const days = unexplainedDays(explained, device, span).filter(
-          (day) => !explained.isReviewed({log: 'maintenance', day, device: device.id}),
+          (day) => !explained.isReviewed({log: 'maintenance', day, of: device, device: device.id}),
         );
         const title = t(`gaps.usedWhile.${span.reason}`);
         return days.length > 0
@@ -71,7 +71,7 @@ export const unfitDevices = (scope, {devices, daysSince, explained}) =>
               days,
               record: device,
               source: 'equipment',
-              review: logReview('maintenance', days[0]),
+              review: logReview('maintenance', days[0], device),
             })
           : [];
       });

@@ -11,12 +11,12 @@ import {translateDefinition} from '../../locale/Locale';
 import {typeOf} from '../../records/definitions/Definitions';
 import {optionLabel} from '../../records/definitions/Describe';
 import {LabScreen} from '../../shell/LabScreen';
+import {SectionDropdown, useSections} from '../../shell/SectionSwitch';
 import {useLabState} from '../../store/LabContext';
 import {useSteadyLabQuery} from '../../store/LabQuery';
 import {space} from '../../theme/Theme';
-import {AUTHORIZATION} from '../Authorizations';
-import {staffMatrix, STATUS_TONES} from '../Coverage';
-import {statusChip} from '../StatusChip';
+import {staffMatrix, STATUS_TONES, statusChip} from '../Coverage';
+import {AUTHORIZATION} from '../PersonStanding';
 import {MatrixRow} from './MatrixRow';
 import {StaffHeader, StaffPager} from './StaffHeader';
 
@@ -49,8 +49,14 @@ export function MatrixScreen() {
   const hasTests = useLabState((state) => state.counts.test_menu > 0);
   const [by, setBy] = useState(hasTests ? 'test' : 'device');
   const [activity, setActivity] = useState('perform_test');
+  const sections = useSections();
+  const section = sections?.mine;
   const {staff = [], rows} =
-    useSteadyLabQuery((lab) => lab.read((scope) => staffMatrix(scope, {by, activity})), [by, activity]) ?? {};
+    useSteadyLabQuery(
+      (lab) => lab.read((scope) => staffMatrix(scope, {by, activity, section})),
+      [by, activity, section],
+      !sections,
+    ) ?? {};
   const {onLayout, ...columns} = useColumns(staff.length);
   const inView = (items) => items.slice(columns.from, columns.to);
   const drawRow = (row) => <MatrixRow {...row} staff={inView(staff)} cells={inView(row.cells)} />;
@@ -64,6 +70,7 @@ export function MatrixScreen() {
       top={
         <>
           <TileRow>
+            <SectionDropdown sections={sections} />
             <Dropdown
               label={translateDefinition(ACTIVITY.label)}
               options={ACTIVITY.options.map((value) => ({value, label: optionLabel(ACTIVITY, value)}))}

@@ -64,7 +64,9 @@ export const keyOf = (type, keys, values) =>
 /** What a record of this type with these values is about. A subject of one link is that link's id. */
 export function subjectOf(typeId, values) {
   const type = typeOf(typeId);
-  return type.subject ? keyOf(type, type.subject, values) : null;
+  // A field that a lab may never set up adds nothing while it is blank.
+  const keys = type.subject?.filter((key) => values[key] || !type.fieldsByKey[key].onceSetUp);
+  return keys ? keyOf(type, keys, values) : null;
 }
 
 const enteredValue = (record, {key, inheritedWhen}) =>

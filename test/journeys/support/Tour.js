@@ -43,6 +43,7 @@ export const TOUR = {
     screen('DueList', 'Coming up'),
     screen('Round', 'Temperature round'),
     screen('Gaps', /Gap finder/),
+    screen('ReadingWalk', /Not read$/),
   ),
 
   Registration: home(
@@ -62,7 +63,12 @@ export const TOUR = {
       'Audits and record reviews',
       search('accreditation', screen('Record', /^National.*Performed/, screen('FollowUp', 'Follow up'))),
     ),
-    screen('Records', 'Controlled documents', screen('Document', 'SOP-041')),
+    screen(
+      'Records',
+      'Controlled documents',
+      screen('Document', 'SOP-041', screen('DocumentReaders', 'Readers:')),
+      screen('UnreadDocuments', 'Not yet read', screen('PaperReading', 'Signed on paper')),
+    ),
     screen(
       'Records',
       'Nonconformities',
@@ -130,6 +136,8 @@ export const TOUR = {
     'Settings',
     screen('Department', 'Department'),
     screen('Operators', 'Operators', screen('Operator', 'Jun Tan')),
+    screen('Records', 'Sections'),
+    screen('Records', 'Environmental limits', screen('RoundOrder', 'Order of the round')),
     screen('Records', 'QC targets', screen('Record', 'Potassium')),
     screen('Pin', 'Personal PIN', sheet('Set a PIN')),
     screen('Cycles', 'Record cycles', screen('Cycle', 'Disinfection')),
