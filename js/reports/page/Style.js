@@ -29,13 +29,14 @@ tr,footer{break-inside:avoid}
 th,td{padding:.3em .5em;text-align:left;vertical-align:top;border-bottom:1px solid ${colors.divider}}
 th{color:${colors.primary};background:${colors.selected}}
 tr:has(table){break-inside:auto;break-before:avoid}
-td table{table-layout:auto;margin-bottom:.6em}
-td th{background:${colors.board};overflow-wrap:normal}
+td table{table-layout:auto;margin-bottom:.6em;font-size:.92em;overflow-wrap:break-word}
+td th{background:${colors.board}}
+td td{max-width:14em}
 td td mark{white-space:nowrap}
 caption{padding:.2em .5em;text-align:left;font-weight:bold}
 td small,td a{display:block;font-size:inherit}
 td span{display:inline-block;margin-right:1.1em;vertical-align:top}
-mark{display:inline-block;padding:0 .55em;border-radius:.8em;font-weight:bold}
+mark{display:inline-block;padding:0 .4em;font-size:.85em;border-radius:.8em;font-weight:bold}
 footer{margin-top:1.6em;font-size:.85em}
 @media print{nav{display:none}}
 ${toneRules.join('')}`;
