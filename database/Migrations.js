@@ -10,6 +10,7 @@ import {chemicalStock} from './008-ChemicalStock';
 import {corrections} from './009-Corrections';
 import {scheduleSources} from './010-ScheduleSources';
 import {sections} from './011-Sections';
+import {recordsByMonth} from './012-RecordsByMonth';
 
 /** Each migration is a list of single statements. A database's `user_version` is how many it has had. */
 export const migrations = [
@@ -24,4 +25,5 @@ export const migrations = [
   corrections,
   scheduleSources,
   sections,
+  recordsByMonth,
 ];

@@ -58,16 +58,10 @@ async function noteChanged({amend, today}, review, entries, day = today) {
   }
 }
 
-/** After a write. For today's entry it looks only at this month's reviews. */
 export async function noteChanges(scope, changes) {
   const entries = bothSidesOf(changes);
   const months = distinct(entries.map(({day}) => startOfMonth(day)));
-  const reviews = await scope.records.find({
-    of: REVIEWS,
-    period: {from: earliest(...months)},
-    where: months.length === 1 ? {month: months[0]} : {},
-    withoutLinks: true,
-  });
+  const reviews = await scope.records.find({of: REVIEWS, months, withoutLinks: true});
   const isInSection = await readSectionCover(scope, reviews);
   for (const review of reviews.filter(isSignedOff)) {
     await noteChanged(scope, review, entries.filter(coverageOf(review, isInSection)));

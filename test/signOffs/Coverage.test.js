@@ -112,3 +112,14 @@ test('a review signed within its month is due again at the month’s end, or a n
   await lab.records.add('audit.record_review', march);
   expect(await dueAgain(lab)).toEqual([]);
 });
+
+test('a review notes a change whatever date it bears itself', async () => {
+  const {lab, warm, review, chip} = await reviewedFebruary();
+  await lab.signOffs.withdraw(review.id, 'To be dated earlier');
+  await moveClock(lab, '2026-01-15');
+  await lab.signOffs.sign(review.id);
+
+  await lab.records.remove(warm.id, 'Wrong fridge');
+
+  expect(await chip()).toBe('Changed since signing');
+});

@@ -46,6 +46,7 @@ function sourceOf(filter) {
   }
   const narrowest = [
     ['batchId', 'batch'],
+    ['months', 'month'],
     ['subject', 'subject'],
     ['filingKeys', 'filing'],
     ['state', 'state'],
@@ -74,6 +75,7 @@ function conditionsOf(type, filter) {
     linkedTo && oneOf('target_id', linkedTo),
     batchId && ['batch_id = ?', batchId],
     subject !== undefined && oneOf('subject IS NOT NULL AND subject', subject),
+    filter.months && oneOf("data ->> 'month' IS NOT NULL AND data ->> 'month'", filter.months),
     filingKeys && oneOf("filing_key != '' AND filing_key", filingKeys),
     state && oneOf('state IS NOT NULL AND state', state),
     filter.inUse && ['in_use = 1'],
