@@ -20,5 +20,5 @@ export const environmentScreens = {
     {slot: 'record', for: ['environment', 'env_limit'], Part: ChartLink},
   ],
   quickAdd: {environment: 40},
-  firstSteps: {env_limit: 10},
+  firstSteps: {env_limit: 26},
 };

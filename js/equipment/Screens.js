@@ -37,5 +37,5 @@ export const equipmentScreens = {
     {slot: 'form.series', for: NEEDS_USE, Part: ReturnFromForm},
   ],
   quickAdd: {[FAULT]: 50},
-  firstSteps: {equipment: 20},
+  firstSteps: {equipment: 20, 'maintenance.plan': 28},
 };

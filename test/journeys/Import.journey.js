@@ -5,6 +5,7 @@ import {
   card,
   choose,
   expectTile,
+  leaveBy,
   openCategory,
   openSetting,
   pick,
@@ -125,4 +126,20 @@ test('a maintenance log with headings of its own is mapped by hand, imported and
   await tap(page, 'Undo import');
   await expect(shown(page, '“Wrong year”')).toBeVisible();
   await expectTile(page, 'Maintenance', 0);
+});
+
+test('a spreadsheet fills a form’s table, and names the row that it cannot read', async ({page, phone}) => {
+  await openCategory(page, 'EQA and comparability');
+  await tap(page, 'Add');
+  await type(page, 'Analyte or panel', 'Electrolytes');
+  await type(page, 'Scheme provider', 'National scheme');
+  const bytes = 'Analyte;Sample;Result;Target;SD\nSodium;A;140;141;2\nPotassium;A;4,1;4,0;0,1\nUrea;A;lost;5;1';
+  await phone.chooseFile({name: 'Round.csv', mime: 'text/csv', bytes}, () => tap(page, 'Add rows from a spreadsheet'));
+  await tap(page, 'Preview');
+  await expect(group(page, 'Row 4')).toContainText('“lost” is not a number');
+  await leaveBy(page, 'Add 2 rows');
+  await save(page);
+
+  const [{results}] = await phone.sql("SELECT data ->> 'results' AS results FROM record WHERE type = 'eqa.round'");
+  expect(JSON.parse(results)).toMatchObject([{result: '140'}, {result: '4.1'}]);
 });
