@@ -167,6 +167,10 @@ export const WRITES = {
     write: (lab) => lab.history.confirmClock(MISTAKE.reason),
   },
 
+  'a failed check that takes its device out': adding(
+    'calibration.verification',
+    onDevice({outcome: 'fail', action: 'Engineer called', takeOutOfService: true}),
+  ),
   'a fault': adding('equipment_event.fault', onDevice({takenOutOfService: true})),
   'a return to service': adding('equipment_event.return_to_service', onDevice({needsCalibration: true})),
   'a retirement': adding('equipment_event.retirement', onDevice()),

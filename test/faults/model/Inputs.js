@@ -1,4 +1,4 @@
-import {EXCEPTION_REASON, typeOf} from '../../../js/records/definitions/Definitions';
+import {EXCEPTION_REASON, typeOf, typesOf} from '../../../js/records/definitions/Definitions';
 import {optionsOf} from '../../../js/records/definitions/FieldReaders';
 import {typedColumnsOf} from '../../../js/records/definitions/Tables';
 import {applies, isException} from '../../../js/records/definitions/Values';
@@ -18,6 +18,8 @@ const LIKELY = {
   qc_series: {targetMean: ['100', '101'], targetSd: ['2'], analyte: ['Glucose']},
   'iqc.quantitative': {value: ['100', '102.5', '105', '105', '95', '107'], runId: [null]},
   'safety.chemical': {name: ['Xylene', 'xylene']},
+  // This would add a fault, which the model adds by itself.
+  ...Object.fromEntries(typesOf('calibration').map(({id}) => [id, {takeOutOfService: [null]}])),
   document: {version: ['3']},
   'cycle.length': {recordType: ['info_system.backup'], source: [null]},
   'cycle.pause': {recordType: CYCLES, source: [null]},
