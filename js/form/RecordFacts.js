@@ -3,7 +3,7 @@ import {Chip} from '../controls/Chip';
 import {Facts} from '../controls/Facts';
 import {formatDay} from '../locale/Formats';
 import {translateDefinition} from '../locale/Locale';
-import {markIfCorrected} from '../records/definitions/Corrected';
+import {isCorrected, markIfCorrected} from '../records/definitions/Corrected';
 import {typeOf} from '../records/definitions/Definitions';
 import {chipOf, isEnteredLate, textOf} from '../records/definitions/Describe';
 import {useGo} from '../shell/Go';
@@ -21,7 +21,7 @@ export function factOf(record, field) {
   };
 }
 
-/** A record's filled fields, except the keys in `omit`. Links open their records. */
+/** A record's filled fields, except the keys in `omit` unless they were corrected. Links open their records. */
 export function RecordFacts({record, omit = []}) {
   const {t} = useTranslation();
   const go = useGo();
@@ -43,7 +43,7 @@ export function RecordFacts({record, omit = []}) {
         hasOwnStateRow && {key: 'state', label: t('form.state'), value: <Chip {...chip} />},
         ...facts,
         !register && isEnteredLate(record) && {label: t('form.enteredLater'), value: late},
-      ].filter((row) => row && !omit.includes(row.key))}
+      ].filter((row) => row && (!omit.includes(row.key) || isCorrected(record, row.key)))}
     />
   );
 }

@@ -4,6 +4,7 @@ import {Board} from '../controls/Board';
 import {EmptyState} from '../controls/EmptyState';
 import {ItemCard} from '../controls/ItemCard';
 import {Loading} from '../controls/Loading';
+import {correctionNoteOf} from '../records/definitions/Corrected';
 import {chipOf, nameOf, summaryOf, textOf} from '../records/definitions/Describe';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
@@ -28,6 +29,7 @@ function IndicatorBoard({indicator, trend}) {
       <ItemCard
         title={latest ? summaryOf(latest) : t('indicators.noRecentResult')}
         subtitle={t(`indicators.targetIs.${indicator.values.direction}`, {target: textOf(indicator, 'target')})}
+        note={latest && correctionNoteOf(latest)}
         chip={latest && chipOf(latest)}
         action={readOnly ? undefined : addResult}
         chevron={readOnly}

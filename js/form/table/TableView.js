@@ -5,6 +5,7 @@ import {Card} from '../../controls/Card';
 import {GridHeadings, GridLine, useGridFit} from '../../controls/TableGrid';
 import {spokenName} from '../../controls/Wording';
 import {translateDefinition} from '../../locale/Locale';
+import {markIfCorrected} from '../../records/definitions/Corrected';
 import {cellsOf, filledColumnsOf} from '../../records/definitions/DescribeTable';
 import {filledTablesOf} from '../../records/definitions/Tables';
 import {isShown} from '../../records/definitions/Values';
@@ -54,7 +55,9 @@ export function TableView({field, record}) {
   );
   const [fits, onLayout] = useGridFit(widths);
   return (
-    <Board title={translateDefinition(field.label)} aside={t('table.rows', {count: rows.length})}>
+    <Board
+      title={markIfCorrected(translateDefinition(field.label), record, field.key)}
+      aside={t('table.rows', {count: rows.length})}>
       {pager}
       <View onLayout={onLayout} style={fits ? styles.grid : styles.cards}>
         {fits && <GridHeadings widths={widths} labels={columns.map(({label}) => translateDefinition(label))} />}
