@@ -5,6 +5,7 @@ const LAYERS = [
   [
     'documents',
     'equipment',
+    'groups',
     'reagents',
     'environment',
     'qc',

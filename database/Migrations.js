@@ -11,6 +11,7 @@ import {corrections} from './009-Corrections';
 import {scheduleSources} from './010-ScheduleSources';
 import {sections} from './011-Sections';
 import {recordsByMonth} from './012-RecordsByMonth';
+import {deviceGroups} from './013-DeviceGroups';
 
 /** Each migration is a list of single statements. A database's `user_version` is how many it has had. */
 export const migrations = [
@@ -26,4 +27,5 @@ export const migrations = [
   scheduleSources,
   sections,
   recordsByMonth,
+  deviceGroups,
 ];

@@ -5,6 +5,7 @@ import {environmentFeature} from './environment/Feature';
 import {equipmentFeature} from './equipment/Feature';
 import {exclusionsFeature} from './exclusions/Feature';
 import {gapsFeature} from './gaps/Feature';
+import {groupsFeature} from './groups/Feature';
 import {importFeature} from './import/Feature';
 import {indicatorsFeature} from './indicators/Feature';
 import {nonconformitiesFeature} from './nonconformities/Feature';
@@ -30,6 +31,7 @@ export const features = [
   sectionsFeature,
   environmentFeature,
   equipmentFeature,
+  groupsFeature,
   reagentsFeature,
   safetyFeature,
   documentsFeature,

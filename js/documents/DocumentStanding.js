@@ -1,3 +1,4 @@
+import {sopHolderOf} from '../groups/Groups';
 import {t} from '../locale/Locale';
 import {nameOf} from '../records/definitions/Describe';
 import {linkedRecords} from '../records/reading/LinkQueries';
@@ -32,11 +33,11 @@ export const sopProblems = (user, history, day) =>
     remedy: problem.reason === 'obsolete' ? {edit: user} : {open: history.document},
   }));
 
-/** A document is in use while a test on the menu, or a device that is not retired, names it as its SOP. */
+/** A document is in use while it is the SOP of a test on the menu, a group, or a device that is not retired. */
 async function unfitInUse(scope) {
   const rows = await scope.sql(
     `SELECT user.id FROM record AS document INDEXED BY record_by_state
-      CROSS JOIN link ON target_id = document.id AND link.type IN ('test_menu', 'equipment')
+      CROSS JOIN link ON target_id = document.id AND link.type IN ('test_menu', 'equipment', 'device_group')
       CROSS JOIN record AS user ON user.seq = link.seq AND user.in_use = 1 AND user.data ->> 'sop' = document.id
       WHERE document.type = 'document' AND document.deleted_at IS NULL AND document.state IS NOT NULL AND document.state IN ${LIST}`,
     [JSON.stringify([...OPEN_STATES, 'obsolete'])],
@@ -54,11 +55,13 @@ async function unfitInUse(scope) {
     scope,
     users.map(({values}) => values.sop),
   );
-  return users.map((user) => ({
-    thing: user,
-    about: t('standing.sopOf', {name: nameOf(user)}),
-    problems: sopProblems(user, historyOf(user.links.sop), scope.today),
-  }));
+  return users
+    .filter((user) => user.type !== 'equipment' || sopHolderOf(user) === user)
+    .map((user) => ({
+      thing: user,
+      about: t('standing.sopOf', {name: nameOf(user)}),
+      problems: sopProblems(user, historyOf(user.links.sop), scope.today),
+    }));
 }
 
 export const documentStandingRules = {

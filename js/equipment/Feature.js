@@ -20,7 +20,7 @@ async function nextOfDevice(scope, device) {
 }
 
 async function nextOfPlan(scope, plan) {
-  const rows = await selectOpen(scope, {sourceId: plan.values.device});
+  const rows = plan.values.device ? await selectOpen(scope, {sourceId: plan.values.device}) : [];
   return {nextDue: nextDate(rows, (row) => row.part === plan.id)};
 }
 

@@ -28,7 +28,7 @@ export function RecordFacts({record, omit = []}) {
   const chip = chipOf(record);
   const {register} = typeOf(record.type);
   const facts = factFieldsOf(record).map((field) => {
-    const target = field.type === 'link' && record.links[field.key];
+    const target = field.type === 'link' && !field.multiple && record.links[field.key];
     return {
       ...factOf(record, field),
       key: field.key,

@@ -10,6 +10,7 @@ import equipmentText from './en/equipment.json';
 import errorsText from './en/errors.json';
 import formText from './en/form.json';
 import gapsText from './en/gaps.json';
+import groupsText from './en/groups.json';
 import historyText from './en/history.json';
 import importText from './en/import.json';
 import indicatorsText from './en/indicators.json';
@@ -58,6 +59,7 @@ i18n.init({
         errors: errorsText,
         form: formText,
         gaps: gapsText,
+        groups: groupsText,
         history: historyText,
         import: importText,
         indicators: indicatorsText,

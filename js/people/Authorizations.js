@@ -1,6 +1,8 @@
 import {nameOf, textOf} from '../records/definitions/Describe';
 import {isInactive} from '../records/definitions/Values';
 import {inTimeOrder} from '../records/reading/Order';
+import {isSame} from '../records/writing/Changes';
+import {followChanges} from '../schedules/Planning';
 import {liveTogether} from '../standing/LiveTogether';
 import {readLogs} from '../standing/Logs';
 import {LAST_DAY, onlyDay} from '../standing/Problems';
@@ -43,7 +45,8 @@ export const isAmong =
 
 export const performing = (work) => ({activity: 'perform_test', ...work});
 
-export const workNameOf = (record) => joinParts(...['test', 'device', 'scope'].map((key) => textOf(record, key)));
+export const workNameOf = (record) =>
+  joinParts(...['test', 'device', 'group', 'scope'].map((key) => textOf(record, key)));
 
 async function readHolders(scope, grants, day) {
   const people = await readPeople(scope, onlyDay(day), isAmong(grants.map(({values}) => values.person)));
@@ -51,10 +54,10 @@ async function readHolders(scope, grants, day) {
 }
 
 function withRemedy(problem) {
-  const {person, activity, test, device, scope} = problem.record.values;
+  const {person, activity, test, device, group, scope} = problem.record.values;
   return problem.reason === 'left'
     ? problem
-    : {...problem, remedy: {add: problem.record.type, prefill: {person, activity, test, device, scope}}};
+    : {...problem, remedy: {add: problem.record.type, prefill: {person, activity, test, device, group, scope}}};
 }
 
 /** Those who hold an authorization for work in which they were last found not competent. */
@@ -81,7 +84,7 @@ async function unfitInUse(scope) {
     }));
 }
 
-export const isWorkOver = ({links: {test, device}}) => [test, device].filter(Boolean).some(isInactive);
+export const isWorkOver = ({links: {test, device, group}}) => [test, device, group].filter(Boolean).some(isInactive);
 
 export const authorizationRules = {
   for: AUTHORIZATION,
@@ -112,3 +115,19 @@ export const authorizationRenewals = {
     );
   },
 };
+
+const PLACING_KEYS = ['device', 'otherDevices', 'group', 'withdrawnOn'];
+
+/** Whether others carry an authorization's work on depends on which test runs where. */
+export async function replanRenewals(scope, changes) {
+  const hasMoved = ({before, after}) => PLACING_KEYS.some((key) => !isSame(before?.values[key], after?.values[key]));
+  const grants = changes.some(hasMoved)
+    ? await scope.records.latestPerSubject(AUTHORIZATION, {withoutLinks: true})
+    : [];
+  if (grants.length > 0) {
+    await followChanges(
+      scope,
+      grants.map((after) => ({after})),
+    );
+  }
+}

@@ -1,12 +1,14 @@
-import {authorizationRenewals, authorizationRules} from './Authorizations';
+import {authorizationRenewals, authorizationRules, replanRenewals} from './Authorizations';
 import {peopleImporters} from './Importers';
 import {AUTHORIZATION} from './PersonStanding';
 import {hasLeft} from './Staff';
+import {testDeviceRules} from './TestMenu';
 
 export const peopleFeature = {
   rules: [
     authorizationRules,
-    {for: 'test_menu', switches: ({id, values}) => [id, values.device]},
+    testDeviceRules,
+    {for: ['test_menu', 'equipment'], afterWrite: replanRenewals},
     {for: 'operator', hasGone: hasLeft},
     {for: 'personnel.profile', switches: ({values}) => values.person},
   ],

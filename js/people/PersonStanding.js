@@ -1,26 +1,26 @@
 import {inTimeOrder, isAfter} from '../records/reading/Order';
 import {LAST_DAY} from '../standing/Problems';
 import {addDays, earliest} from '../utilities/Dates';
-import {ascending} from '../utilities/Lists';
+import {ascending, distinct} from '../utilities/Lists';
 import {sameNameKey} from '../utilities/Text';
 import {wasOnStaff} from './Staff';
 
 /*
- * Whether a person was fit for some work on a day. Work is `{activity, test, device, scope}`, by their ids, and a
- * person is what `readPeople` gives.
+ * Whether a person was fit for some work on a day. Work is `{activity, test, device, group, scope}`, by their ids,
+ * and a person is what `readPeople` gives.
  */
 
 export const AUTHORIZATION = 'competency.authorization';
 export const ASSESSMENT = 'competency.assessment';
 
-/** An authorization or an assessment for a device alone covers every test on it. */
-function covers({values}, {test, device, scope = ''}) {
+/** A record for a device or a group alone covers every test on it, and one for a test alone covers it everywhere. */
+function covers({values}, {test, device, group, scope = ''}) {
+  const namesPlace = values.device || values.group;
+  const isThere = values.device ? values.device === device : values.group === group;
   if (values.test) {
-    return values.test === test && (!values.device || !device || values.device === device);
+    return values.test === test && (!namesPlace || !(device || group) || isThere);
   }
-  return values.device
-    ? values.device === device
-    : !test && !device && sameNameKey(values.scope) === sameNameKey(scope);
+  return namesPlace ? isThere : !test && !device && !group && sameNameKey(values.scope) === sameNameKey(scope);
 }
 
 const holdsOn = ({values}, day) => !(values.revokedOn <= day) && !(values.validUntil < day);
@@ -44,10 +44,17 @@ const grantsFor = ({grants}, work, day) =>
     day,
   );
 
+/** A revocation for a test overrides whatever covers its device. One for a device overrides an earlier one for its group. */
+function revocationOver(authorization, grants, day) {
+  const [ofTest, ofDevice] = ['test', 'device'].map((key) => grants.findLast(({values}) => values[key]));
+  const isSingledOut = authorization.values.group && ofDevice?.values.revokedOn > authorization.day;
+  return [ofTest, isSingledOut && ofDevice].find((grant) => grant && grant.values.revokedOn <= day);
+}
+
 function grantProblem(grants, authorization, day) {
   if (authorization) {
-    const ofTest = grants.findLast(({values}) => values.test);
-    return ofTest?.values.revokedOn <= day && {reason: 'revoked', since: ofTest.values.revokedOn, record: ofTest};
+    const record = revocationOver(authorization, grants, day);
+    return record && {reason: 'revoked', since: record.values.revokedOn, record};
   }
   const record = [...grants].sort(shortestFirst).at(-1);
   const {revokedOn, validUntil} = record?.values ?? {};
@@ -76,39 +83,73 @@ function standingForOne(person, work, day) {
   return {problems: problems.filter(Boolean), authorization, assessment};
 }
 
-/** The pieces of work that an authorization or an assessment names on a day: for a device alone, each of its tests. */
-function worksOf({menu}, {values: {activity, test, device, scope}}, day) {
-  const tests = test ? [test] : menu.testsOn(device, day);
-  return tests.length > 0
-    ? tests.map((id) => ({activity, test: id, device: device ?? menu.deviceOf(id, day)}))
-    : [{activity, device, scope}];
+const recordsBy = ({grants, assessments}, day) => [...grants, ...assessments].filter((record) => record.day <= day);
+
+function placesNamed(menu, {test, device, group}, day) {
+  if (device) {
+    const tests = test ? [test] : menu.testsOn(device, day);
+    return (tests.length > 0 ? tests : [test]).map((id) => ({test: id, device, group: menu.groupOf(device, day)}));
+  }
+  if (group) {
+    const places = test ? [] : menu.placesIn(group, day);
+    return places.some((place) => !place.device) ? places : [{test, group}, ...places];
+  }
+  return menu.placesOf(test, day).length > 0 ? menu.placesOf(test, day) : [{test}];
 }
 
-function worksWithin(person, {activity, device}, day) {
-  const own = [...person.grants, ...person.assessments].filter(
-    (record) => record.day <= day && (!device || record.values.device === device),
-  );
-  const named = [...own, ...(device ? [{values: {device}}] : [])].flatMap((record) => worksOf(person, record, day));
-  return [...named, {device}].map((work) => ({...work, activity}));
+/**
+ * The pieces of work that a record names on a day: each test of a device, and each device of a test. A group's members
+ * are all alike, except those that the person's records single out.
+ */
+function worksOf(person, {values}, day) {
+  const singledOut = ({test, group}) =>
+    distinct(recordsBy(person, day).map((record) => record.values.device))
+      .filter((device) => person.menu.groupOf(device, day) === group)
+      .map((device) => ({test, device, group}));
+  return placesNamed(person.menu, values, day)
+    .flatMap((place) => (place.group && !place.device ? [place, ...singledOut(place)] : place))
+    .map((place) => ({...place, activity: values.activity, scope: values.scope}));
+}
+
+const withGroup = ({menu}, work, day) => (work.device ? {...work, group: menu.groupOf(work.device, day)} : work);
+
+/** All that there is to do on a device or a group, or anywhere if the work names neither. */
+function worksWithin(person, work, day) {
+  const {activity, device, group} = withGroup(person, work, day);
+  const named = recordsBy(person, day).map(({values}) => values);
+  const here = named.filter((values) => (values.device ? values.device === device : group && values.group === group));
+  const pieces =
+    device || group
+      ? distinct([...here.map(({test}) => test), undefined]).map((test) => ({test, device, group}))
+      : named;
+  return [...pieces.flatMap((values) => worksOf(person, {values}, day)), {device, group}].map((one) => ({
+    ...one,
+    activity,
+  }));
 }
 
 const isFit = ({problems}) => problems.length === 0;
 
 /**
- * `{problems, authorization, assessment}`. Someone is fit for a device, or for work that names nothing, when an
- * authorization for some of it holds. On a device, none of them may be overridden by a revocation or an assessment.
+ * `{problems, authorization, assessment, isPartial}`. Someone is fit for a test, a device, a group or work that names
+ * nothing when an authorization for some of it holds. Unless it names nothing, none of them may be overridden by a
+ * revocation or an assessment. Fit for only some of a test's or a group's devices, they are `isPartial`.
  */
 export function personStanding(person, work, day) {
-  if (work.test || work.scope) {
-    return standingForOne(person, {...work, device: work.device ?? person.menu.deviceOf(work.test, day)}, day);
+  const works = work.test || work.scope ? worksOf(person, {values: work}, day) : worksWithin(person, work, day);
+  const standings = works.map((one) => standingForOne(person, one, day));
+  const isNamed = work.test || work.device || work.group;
+  const overridden = isNamed && standings.find((standing) => standing.authorization && !isFit(standing));
+  const best = standings
+    .filter(isFit)
+    .sort((a, b) => ascending(endOf(a.authorization), endOf(b.authorization)))
+    .at(-1);
+  if (best && !overridden) {
+    const fitOn = works.filter((_, index) => isFit(standings[index])).map(({device}) => device);
+    return {...best, isPartial: Boolean(isNamed) && works.some(({device}) => !fitOn.includes(device))};
   }
-  const standings = worksWithin(person, work, day).map((one) => standingForOne(person, one, day));
   return (
-    (work.device && standings.find((standing) => standing.authorization && !isFit(standing))) ||
-    standings
-      .filter(isFit)
-      .sort((a, b) => ascending(endOf(a.authorization), endOf(b.authorization)))
-      .at(-1) ||
+    overridden ||
     standings.find(({problems}) => problems[0].reason !== 'notAuthorized') ||
     standings.find(({problems}) => problems[0].record) ||
     standings[0]
@@ -123,7 +164,7 @@ export const isOutlasted = (person, grant, day) =>
 
 /** What overrides an authorization that would otherwise hold, for some of its work. */
 export function overridesOf(person, grant, day) {
-  const works = [...worksOf(person, grant, day), ...(grant.values.test ? [] : [grant.values])];
+  const works = [...worksOf(person, grant, day), ...(grant.values.test ? [] : [withGroup(person, grant.values, day)])];
   const problems = works.flatMap((work) => standingForOne(person, work, day).problems);
   return [...new Map(problems.map((problem) => [problem.record, problem])).values()];
 }

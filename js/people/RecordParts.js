@@ -36,9 +36,10 @@ export function NextAssessmentSuggestion({record, form}) {
 export function AuthorizeButton({record: {id, values}}) {
   const {t} = useTranslation();
   const go = useGo();
-  const {person, test, device, scope, nextDue, outcome} = values;
+  const {person, test, device, group, scope, nextDue, outcome} = values;
   const grants = useLabQuery((lab) => lab.records.count({of: AUTHORIZATION, linkedTo: id}), [id]);
-  const authorize = () => go.add(AUTHORIZATION, {person, test, device, scope, validUntil: nextDue, basis: id}, go.open);
+  const authorize = () =>
+    go.add(AUTHORIZATION, {person, test, device, group, scope, validUntil: nextDue, basis: id}, go.open);
   return (
     outcome === 'competent' &&
     grants === 0 && (
@@ -53,7 +54,7 @@ export function AuthorizationButtons({record}) {
   const go = useGo();
   const today = useToday();
   const {attempt, confirm, toast} = useFeedback();
-  const {person, activity, test, device, scope, standing} = record.values;
+  const {person, activity, test, device, group, scope, standing} = record.values;
 
   async function revoke() {
     const question = {
@@ -75,7 +76,7 @@ export function AuthorizationButtons({record}) {
         <Button
           kind="outlined"
           label={t('people.renew')}
-          onPress={() => go.add(record.type, {person, activity, test, device, scope}, go.open)}
+          onPress={() => go.add(record.type, {person, activity, test, device, group, scope}, go.open)}
         />
       </ButtonRow>
     )

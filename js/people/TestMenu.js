@@ -1,33 +1,91 @@
+import {GROUP, groupOn, groupsEverOf} from '../groups/Groups';
 import {valuesOn} from '../records/history/EffectiveDated';
-import {groupBy} from '../utilities/Lists';
+import {dayOf} from '../utilities/Dates';
+import {distinct, groupBy} from '../utilities/Lists';
 import {sameNameKey} from '../utilities/Text';
 
-/** Which test ran on which device on any day, and which test a QC series, a study or a round was about. */
-export async function readTestMenu({records}) {
-  const tests = await records.find({of: 'test_menu', withoutLinks: true, oldestFirst: true});
-  const byId = new Map(tests.map((test) => [test.id, test]));
+const devicesNamedBy = ({device, otherDevices}) => distinct([device ?? [], otherDevices ?? []].flat());
+
+/** A test's `device` may be given as a list. It is stored as the first of them, with the rest as `otherDevices`. */
+export const testDeviceRules = {
+  for: 'test_menu',
+  prepare: (scope, inputs) => inputs.map(withDevicesApart),
+  derive(scope, {values}) {
+    const [device, ...otherDevices] = devicesNamedBy(values);
+    return values.otherDevices && {device, otherDevices};
+  },
+};
+
+export function withDevicesApart(input) {
+  return Array.isArray(input?.device)
+    ? {...input, device: input.device[0], otherDevices: input.device.slice(1)}
+    : input;
+}
+
+const wasInLabOn = ({day: enteredOn, values: {status, statusSince}}, day) =>
+  enteredOn <= day && !(status === 'retired' && dayOf(statusSince) <= day);
+
+async function readMembers({records}) {
+  const hasGroups = await records.latest({of: GROUP, withoutLinks: true});
+  const devices = hasGroups ? await records.find({of: 'equipment', withoutLinks: true, oldestFirst: true}) : [];
+  return devices.filter((device) => groupsEverOf(device).length > 0);
+}
+
+/**
+ * Which test ran on which device on any day, and which test a QC series, a study or a round was about. A place is
+ * `{test, device, group}`: one device with the group that it was in or, with no device, any member of the group.
+ */
+export async function readTestMenu(scope) {
+  const tests = await scope.records.find({of: 'test_menu', withoutLinks: true, oldestFirst: true});
+  const members = await readMembers(scope);
+  const membersById = new Map(members.map((device) => [device.id, device]));
+  const groupOf = (device, day) => (membersById.has(device) ? groupOn(membersById.get(device), day) : undefined);
   const days = new Map();
+
+  const placesOfTest = ({id: test, group, ...values}, day) => [
+    ...devicesNamedBy(values).map((device) => ({test, device, group: groupOf(device, day)})),
+    ...(group ? [{test, group}] : []),
+  ];
 
   function indexOn(day) {
     if (!days.has(day)) {
-      const offered = tests
-        .filter(({values}) => !(values.withdrawnOn <= day))
-        .map((test) => ({...valuesOn(test, day), id: test.id}));
+      const all = tests.map((test) => {
+        const {name, withdrawnOn, device, otherDevices, group} = valuesOn(test, day);
+        return {id: test.id, name, withdrawnOn, places: placesOfTest({id: test.id, device, otherDevices, group}, day)};
+      });
+      const offered = all.filter(({withdrawnOn}) => !(withdrawnOn <= day));
+      const places = offered.flatMap((test) => test.places);
       days.set(day, {
-        byDevice: groupBy(offered, (test) => test.device),
+        byTest: new Map(all.map((test) => [test.id, test.places])),
         byName: groupBy(offered, (test) => sameNameKey(test.name)),
+        byHost: groupBy(places, ({device, group}) => device ?? group),
+        byGroup: groupBy(places, ({group}) => group),
       });
     }
     return days.get(day);
   }
 
+  const lookUp = (index, key, day) => (key && indexOn(day)[index].get(key)) || [];
+  const membersOf = (group, day) =>
+    members.filter((device) => groupOn(device, day) === group && wasInLabOn(device, day)).map(({id}) => id);
+  const testsOn = (device, day) =>
+    distinct([device, groupOf(device, day)].flatMap((host) => lookUp('byHost', host, day)).map(({test}) => test));
+
   return {
-    deviceOf: (id, day) => (byId.has(id) && valuesOn(byId.get(id), day).device) || undefined,
-    testsOn: (device, day) => ((device && indexOn(day).byDevice.get(device)) || []).map(({id}) => id),
-    /** The test that a record names or, if it names none, those that have its analyte and no other device. */
+    groupOf,
+    testsOn,
+    placesOf: (test, day) => lookUp('byTest', test, day),
+    placesIn: (group, day) => lookUp('byGroup', group, day),
+    devicesOf: (test, day) =>
+      distinct(lookUp('byTest', test, day).flatMap(({device, group}) => device ?? membersOf(group, day))),
+    /** The test that a record names or, if it names none, those that have its analyte and run on its device or on none. */
     testsOf({values: {test, analyte, device}}, day) {
-      const namesakes = test ? [{id: test}] : (indexOn(day).byName.get(sameNameKey(analyte)) ?? []);
-      return namesakes.filter((one) => !device || !one.device || one.device === device).map(({id}) => id);
+      const couldBeIt = ({id, places}) => !device || places.length === 0 || testsOn(device, day).includes(id);
+      return test
+        ? [test]
+        : lookUp('byName', sameNameKey(analyte), day)
+            .filter(couldBeIt)
+            .map(({id}) => id);
     },
   };
 }

@@ -1,6 +1,7 @@
 import {readDocuments, sopProblems, versionOn} from '../documents/DocumentStanding';
 import {calibrationOn} from '../equipment/standing/Calibration';
 import {deviceProblems, readDevices} from '../equipment/standing/DeviceStanding';
+import {sopHolderOf} from '../groups/Groups';
 import {formatDay} from '../locale/Formats';
 import {t} from '../locale/Locale';
 import {performing, readPeople} from '../people/Authorizations';
@@ -68,17 +69,18 @@ function operator({history: {device}, people}, today) {
 }
 
 function sop({history: {device}, documentOf}, today) {
-  if (!device.links.sop) {
-    return lacking('none', {edit: device});
+  const holder = sopHolderOf(device);
+  if (!holder.links.sop) {
+    return lacking('none', {edit: device.links.group ?? device});
   }
-  const document = documentOf(device.links.sop);
-  const problems = sopProblems(device, document, today);
+  const document = documentOf(holder.links.sop);
+  const problems = sopProblems(holder, document, today);
   return problems.length > 0
     ? failing(problems)
     : met(
         'published',
-        {code: device.links.sop.values.code, version: versionOn(document, today).values.version},
-        device.links.sop,
+        {code: holder.links.sop.values.code, version: versionOn(document, today).values.version},
+        holder.links.sop,
       );
 }
 
@@ -96,7 +98,7 @@ export async function readinessRows(scope) {
   const people = await readPeople(scope, onlyDay(today), ({isOnStaff}) => isOnStaff);
   const documentOf = await readDocuments(
     scope,
-    devices.flatMap(({values}) => values.sop ?? []),
+    devices.flatMap((device) => sopHolderOf(device).values.sop ?? []),
   );
   return (
     await readDevices(

@@ -16,12 +16,19 @@ function couldBeSlip(was, now) {
   return rests.every((rest) => rest.length - sharedLength(...rests) <= LONGEST_SLIP);
 }
 
+async function hasResults(records, id) {
+  const copies = await records.find({of: 'qc_series', linkedTo: id, withoutLinks: true});
+  return Boolean(
+    await records.latest({of: RESULT, subject: [id, ...copies.map((copy) => copy.id)], withoutLinks: true}),
+  );
+}
+
 /** Once a series has results, a label can only be filled in or have a typing mistake put right. */
 async function refuseRelabelling({records}, {id, values}, previous) {
   const changed = LABELS.filter((key) => previous?.values[key])
     .map((key) => ({key, was: sameNameKey(previous.values[key]), now: sameNameKey(values[key] ?? '')}))
     .filter(({was, now}) => was !== now);
-  if (changed.length === 0 || !(await records.latest({of: RESULT, subject: id, withoutLinks: true}))) {
+  if (changed.length === 0 || !(await hasResults(records, id))) {
     return {};
   }
   const replaced = changed.filter(({key, was, now}) => key === 'device' || !now || !couldBeSlip(was, now));

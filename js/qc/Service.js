@@ -17,7 +17,8 @@ const activeSeries = ({records}) => records.find({of: 'qc_series', inUse: true})
 
 async function seriesAround(scope, id) {
   const {records} = scope;
-  const current = [...(await activeSeries(scope)), ...(await records.latestPerSubject('qc_series'))];
+  const newest = (await records.latestPerSubject('qc_series')).filter(({values}) => !values.group);
+  const current = [...(await activeSeries(scope)), ...newest];
   const shown = (id && (await records.get(id))) || sortSeries(current)[0];
   const subject = current.filter((series) => assayOf(series) === assayOf(shown)).map((series) => series.subject);
   const all = [...current, ...(await records.find({of: 'qc_series', subject}))];

@@ -23,7 +23,7 @@ export function RecordsScreen({route: {params}}) {
   const [period, setPeriod] = useState(params.filter?.period ?? {});
   const [chosen, setChosen] = useState({});
 
-  const base = params.filter ?? {of: params.category};
+  const base = params.filter ?? {of: params.category, asListed: true};
   const category = categoryOf(base.of);
   const title = params.title ?? translateDefinition(category.title);
   const count = useLabState((state) => params.category && (state.counts[params.category] ?? 0));

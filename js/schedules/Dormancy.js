@@ -3,10 +3,15 @@ import {isInactive} from '../records/definitions/Values';
 import {bothSidesOf} from '../records/writing/Changes';
 
 // The links that say what an item is about. Others, such as an action's owner, never silence it.
-export const ABOUT_KEYS = ['device', 'test', 'indicator', 'provider', 'person'];
+export const ABOUT_KEYS = ['device', 'group', 'test', 'indicator', 'provider', 'person'];
 
-/** What the whole lab has only one of is about no test or device, whichever its last record named. */
-export const aboutKeysOf = ({type}) => (typeOf(type).subject?.length === 0 ? [] : ABOUT_KEYS);
+const PLACE_KEYS = ['device', 'otherDevices', 'group'];
+
+/** What the whole lab has only one of is about no test or device. Nor is what runs in several places about any one. */
+export function aboutKeysOf({type, values}) {
+  const hasSeveralPlaces = PLACE_KEYS.filter((key) => values?.[key]).length > 1;
+  return typeOf(type).subject?.length === 0 || hasSeveralPlaces ? [] : ABOUT_KEYS;
+}
 
 const isOff = (target) => (target.type ? isInactive(target) : !target.active);
 

@@ -3,11 +3,12 @@ import {nameOf} from '../records/definitions/Describe';
 
 /**
  * An `afterWrite` for something with an end date, for which `recordType` is entered. Clearing that date would make
- * missed days of the time since, so that time becomes a pause.
+ * missed days of the time since, so that time becomes a pause. A group's master misses nothing, nor does a copy on a break.
  */
 export const pauseTimeOutOfUse = (recordType) => async (scope, changes) => {
   for (const {before, after} of changes) {
-    if (before?.values.endedOn < scope.today && after && !after.values.endedOn) {
+    const isExcused = after?.values.group || after?.values.breaks?.some(({from}) => from === before?.values.endedOn);
+    if (before?.values.endedOn < scope.today && after && !after.values.endedOn && !isExcused) {
       await scope.add('cycle.pause', {
         recordType,
         source: after.id,

@@ -44,6 +44,7 @@ export function SettingsScreen() {
           to="Operators"
         />
         <RegisterCard category="section" />
+        <RegisterCard category="device_group" />
         <RegisterCard category="env_limit" />
         <RegisterCard category="qc_series" />
         <Slot name="settings.lab" />

@@ -4,6 +4,7 @@ import {t} from '../locale/Locale';
 import {readTestMenu} from '../people/TestMenu';
 import {readControls, RESULT_TYPES} from '../qc/standing/Controls';
 import {recordsOn} from '../records/history/AsItWas';
+import {inTimeOrder} from '../records/reading/Order';
 import {storedRecord} from '../records/writing/RecordWriter';
 import {onlyDay} from '../standing/Problems';
 import {equipment} from './sections/Device';
@@ -23,17 +24,24 @@ async function readRun(scope, testId, day) {
     await records.find({of: RESULT_TYPES, period: onlyDay(day), oldestFirst: true, withoutLinks: true}),
   );
   const results = ofDay.filter((result) => isOfTest(result.links.series ?? result));
+  const own = menu.devicesOf(testId, day);
+  const named = await recordsOn(scope, (await records.getMany(own, {withoutLinks: true})).sort(inTimeOrder), day);
   const devices = [
-    ...new Map(
-      [test.links.device, ...results.map(deviceOf)].filter(Boolean).map((device) => [device.id, device]),
-    ).values(),
+    ...new Map([...named, ...results.map(deviceOf)].filter(Boolean).map((device) => [device.id, device])).values(),
   ];
   const controls = await readControls(
     scope,
     devices.map(({id}) => id),
     onlyDay(day),
   );
-  const run = {test, day, isOfTest, results, devices: await readDevices(scope, devices, onlyDay(day), controls)};
+  const run = {
+    test,
+    day,
+    isOfTest,
+    runsOn: (device) => own.includes(device),
+    results,
+    devices: await readDevices(scope, devices, onlyDay(day), controls),
+  };
   return {...run, lots: await lotsOf(scope, run)};
 }
 

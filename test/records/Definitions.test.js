@@ -46,6 +46,8 @@ const conditionsOf = ({
     ...pluck(fieldTemplate, 'appliesWhen'),
     ...pluck(fieldTemplate, 'requiredWhen'),
     ...pluck(fieldTemplate, 'inheritedWhen'),
+    ...pluck(fieldTemplate, 'ownerWhen'),
+    ...pluck(fieldTemplate, 'shownWhen'),
   ].filter(Boolean);
 
 function fieldAt(type, path) {

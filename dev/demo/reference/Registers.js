@@ -3,7 +3,7 @@ import {addDays, addMonths} from '../../../js/utilities/Dates';
 import {pdfOf} from '../Pdf';
 import {SOPS} from './catalogue/Documents';
 import {DEVICES, FRIDGES, METERS, PLANS} from './catalogue/Equipment';
-import {NURSES, nursesOf, POCT, QUALITY_MANAGER, SECTIONS, STAFF, teamOf} from './catalogue/Staff';
+import {NURSES, POCT, QUALITY_MANAGER, SECTIONS, STAFF, teamOf} from './catalogue/Staff';
 import {BEDSIDE_GLUCOSE, LOTS, SERIES, TESTS} from './catalogue/Tests';
 import {CALIBRATED_DAYS_AGO, ENDS_IN_DAYS} from './Mishaps';
 
@@ -65,14 +65,14 @@ async function addAcknowledgements(story, sops) {
   }
 }
 
-/** Who may do what: each team its section's devices and manual tests, and each nurse their ward's meters. */
+/** Who may do what: each team its section's devices and manual tests, and each nurse all the meters. */
 function grants() {
-  const work = new Map(
-    TESTS.map(({section, assetNo, name}) => [assetNo ?? name, assetNo ? {section, assetNo} : {section, test: name}]),
-  );
+  const workOf = ({assetNo, name}) =>
+    name === BEDSIDE_GLUCOSE ? {onMeters: true} : assetNo ? {assetNo} : {test: name};
+  const work = new Map(TESTS.map((test) => [test.assetNo ?? test.name, {section: test.section, ...workOf(test)}]));
   return [
     ...[...work.values()].flatMap((one) => teamOf(one.section).map((name) => ({...one, name}))),
-    ...METERS.flatMap(({assetNo, location}) => nursesOf(location).map((name) => ({section: POCT, assetNo, name}))),
+    ...NURSES.map(({name}) => ({section: POCT, onMeters: true, name})),
   ];
 }
 
@@ -88,9 +88,10 @@ async function addPersonnelFiles(story) {
   }));
 
   const rows = grants();
-  const about = ({name, assetNo, test}) => ({
+  const about = ({name, assetNo, test, onMeters}) => ({
     person: staff[name].id,
     device: devices[assetNo]?.id,
+    group: onMeters && story.meters.id,
     test: tests[test]?.id,
   });
   const seniorTo = ({name, section}) => staff[teamOf(section)[0] === name ? QUALITY_MANAGER : teamOf(section)[0]].id;
@@ -113,9 +114,23 @@ async function addPersonnelFiles(story) {
   }));
 }
 
+/** The meters' targets are entered once, for their group. Gives each device's own series, in the catalogue's order. */
+async function addSeries(story, {devices, tests, meters}) {
+  const isShared = ({assetNo}) => devices[assetNo].values.group;
+  const rows = SERIES.filter((row) => !isShared(row) || row.assetNo === METERS[0].assetNo);
+  await register(story, 'qc_series', rows, null, (row) => ({
+    ...(isShared(row) ? {group: meters.id} : {device: devices[row.assetNo].id}),
+    test: tests[row.test].id,
+  }));
+  const keyOf = (device, {analyte, level}) => [device, analyte, level].join();
+  const all = await story.lab.records.find({of: 'qc_series'});
+  const byKey = new Map(all.map((series) => [keyOf(series.values.device, series.values), series]));
+  return SERIES.map((row) => byKey.get(keyOf(devices[row.assetNo].id, row)));
+}
+
 /**
  * Enters the catalogue. The story gets `staff` and `tests` by name, `devices` by asset number, `limits` by location
- * and `lots` by test, with `series` and `plans` in the catalogue's order.
+ * and `lots` by test, with the group `meters`, and `series` and `plans` in the catalogue's order.
  */
 export async function addRegisters(story) {
   const {lab, day, chance} = story;
@@ -134,21 +149,26 @@ export async function addRegisters(story) {
   const sops = await addSops(story);
   const sopFor = (key, name) => sops[SOPS.find((sop) => sop[key] === name).code].id;
 
+  const meters = await lab.records.add('device_group', {
+    name: 'Ward glucose meters',
+    section: POCT,
+    sop: sopFor('deviceName', METERS[0].name),
+  });
   const devices = await register(
     story,
     'equipment',
     DEVICES,
     'assetNo',
-    ({assetNo, name, calibIntervalDays: every}) => ({
+    ({assetNo, name, isPoct, calibIntervalDays: every}) => ({
       serial: `SN${chance.between(100000, 999999)}`,
       inServiceOn: addDays(day, -chance.between(400, 2000)),
       lastCalibDate: every && fromToday(story, -(CALIBRATED_DAYS_AGO[assetNo] ?? chance.between(65, every - 10))),
-      sop: sopFor('deviceName', name),
+      ...(isPoct ? {group: meters.id} : {sop: sopFor('deviceName', name)}),
     }),
   );
   const on = ({assetNo}) => ({device: devices[assetNo]?.id});
   const tests = await register(story, 'test_menu', TESTS, 'name', (test) => ({
-    ...on(test),
+    ...(test.name === BEDSIDE_GLUCOSE ? {group: meters.id} : on(test)),
     sop: sopFor('test', test.name),
     accredited: true,
     ...(!test.name.endsWith('culture') && {tatRoutineMin: 240, tatUrgentMin: 60}),
@@ -165,12 +185,12 @@ export async function addRegisters(story) {
     acceptBasis: 'qc',
     openedOn: day,
   }));
-  const series = await register(story, 'qc_series', SERIES, null, (row) => ({...on(row), test: tests[row.test].id}));
+  const series = await addSeries(story, {devices, tests, meters});
   const plans = await register(story, 'maintenance.plan', PLANS, null, (plan, index) => ({
     ...on(plan),
     firstDue: addDays(day, {daily: 0, weekly: index % 7}[plan.frequency] ?? index),
   }));
-  Object.assign(story, {devices, tests, limits, lots, series, plans});
+  Object.assign(story, {devices, meters, tests, limits, lots, series, plans});
   await addPersonnelFiles(story);
   await addAcknowledgements(story, sops);
 }

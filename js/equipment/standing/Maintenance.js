@@ -4,8 +4,9 @@ import {valuesOn} from '../../records/history/EffectiveDated';
 import {linkedRecords} from '../../records/reading/LinkQueries';
 import {begunBy, firstOpenDay} from '../../schedules/Calendar';
 import {readCycle} from '../../schedules/CycleChanges';
+import {isOnBreak, resumedOn} from '../../standing/Breaks';
 import {lastPass, readLogs} from '../../standing/Logs';
-import {earliest} from '../../utilities/Dates';
+import {earliest, latest} from '../../utilities/Dates';
 import {outagesOf} from '../DeviceEvents';
 import {afterFrequency, byInterval} from './Intervals';
 
@@ -38,10 +39,11 @@ export async function readMaintenance(scope, devices, period) {
 
 function byPlan(plan, done, day) {
   const {firstDue = plan.day, endedOn} = plan.values;
-  if (day < earliest(plan.day, firstDue) || endedOn <= day) {
+  if (day < earliest(plan.day, firstDue) || endedOn <= day || isOnBreak(plan, day)) {
     return {};
   }
-  return {lastDay: done?.day, next: done ? afterFrequency(done.day, valuesOn(plan, day).frequency) : firstDue};
+  const next = done ? afterFrequency(done.day, valuesOn(plan, day).frequency) : firstDue;
+  return {lastDay: done?.day, next: latest(next, resumedOn(plan, day))};
 }
 
 /** Where each routine in force stood on a day: `{source, name, dueOn, lastDay, record, done, waits}`. */

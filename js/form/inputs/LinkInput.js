@@ -9,8 +9,10 @@ import {isPickedBySection} from '../../sections/Sections';
 import {useGo} from '../../shell/Go';
 import {useSections} from '../../shell/SectionSwitch';
 import {useReadOnly} from '../../store/LabContext';
-import {useLabQuery, useSteadyLabQuery} from '../../store/LabQuery';
-import {joinParts} from '../../utilities/Text';
+import {useSteadyLabQuery} from '../../store/LabQuery';
+import {joinParts, listOf} from '../../utilities/Text';
+
+const MOST_NAMED = 4;
 
 function optionOf(field, record) {
   const chip = chipOf(record);
@@ -40,12 +42,15 @@ function TargetSheet({field, title, within, value, onChange, onClose}) {
   const sections = useSections();
   const mine = !query.trim() && isPickedBySection(field) && sections?.all.find(({id}) => id === sections.mine);
   const create = (typed) =>
-    go.add(field.to, {...within, ...namedAs(typed, field.to)}, (created) => onChange(created.id));
+    go.add(field.to, {...within, ...namedAs(typed, field.to)}, ({id}) =>
+      onChange(field.multiple ? [...value, id] : id),
+    );
   return (
     <PickerSheet
       visible={Boolean(items)}
       title={title}
       options={items?.map((record) => optionOf(field, record))}
+      multiple={field.multiple}
       value={value}
       onChange={onChange}
       onClose={onClose}
@@ -57,14 +62,23 @@ function TargetSheet({field, title, within, value, onChange, onClose}) {
   );
 }
 
+const readTargets = async ({records}, ids) =>
+  ids.length > 0 ? records.link(await records.getMany(ids, {deleted: true, withoutLinks: true})) : [];
+
 export function LinkInput({field, frame, record, value, onChange}) {
+  const {t} = useTranslation();
   const [isOpen, setOpen] = useState(false);
-  const target = useLabQuery((lab) => value && lab.records.get(value, {deleted: true}), [value]);
+  const ids = [value || []].flat();
+  const targets = useSteadyLabQuery((lab) => lab.read((scope) => readTargets(scope, ids)), [value]) ?? [];
   return (
     <>
       <PickerField
         {...frame}
-        text={target && targetNameOf(field, target)}
+        text={
+          targets.length > MOST_NAMED
+            ? t('form.chosen', {total: targets.length})
+            : listOf(targets.map((target) => targetNameOf(field, target)))
+        }
         onPress={() => setOpen(true)}
         onClear={frame.required ? undefined : () => onChange(null)}
       />
@@ -73,7 +87,7 @@ export function LinkInput({field, frame, record, value, onChange}) {
           field={field}
           title={frame.label}
           within={field.within ? {[field.within]: record.values[field.within]} : {}}
-          value={value}
+          value={field.multiple ? ids : value}
           onChange={onChange}
           onClose={() => setOpen(false)}
         />

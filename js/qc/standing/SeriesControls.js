@@ -1,4 +1,5 @@
 import {inTimeOrder} from '../../records/reading/Order';
+import {isOnBreak, resumedOn} from '../../standing/Breaks';
 import {lastPass, readLogs} from '../../standing/Logs';
 import {addDays, earliest, latest} from '../../utilities/Dates';
 import {groupBy} from '../../utilities/Lists';
@@ -47,7 +48,10 @@ function controlOf([key, own]) {
     deviceId: device,
     series,
     log: own.flatMap(({log}) => log).sort(inTimeOrder),
-    lotsOn: (day) => series.filter((lot) => lot.day <= day && !(lot.values.endedOn <= day)),
+    lotsOn: (day) =>
+      series
+        .filter((lot) => lot.day <= day && !(lot.values.endedOn <= day) && !isOnBreak(lot, day))
+        .map((lot) => (resumedOn(lot, day) ? {...lot, day: resumedOn(lot, day)} : lot)),
     entryFor: (lots) => runEntry(lots.map(({id}) => id)),
     lotOf: (result) => series.find(({id}) => id === result.subject),
   };

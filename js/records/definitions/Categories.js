@@ -30,6 +30,7 @@ import testMenu from '../../../json/categories/test_menu.json';
 import training from '../../../json/categories/training.json';
 import clauseExclusion from '../../../json/supporting/clause_exclusion.json';
 import cycle from '../../../json/supporting/cycle.json';
+import deviceGroup from '../../../json/supporting/device_group.json';
 import documentRead from '../../../json/supporting/document_read.json';
 import documentReader from '../../../json/supporting/document_reader.json';
 import documentReview from '../../../json/supporting/document_review.json';
@@ -92,4 +93,5 @@ export const supportingDefinitions = [
   handover,
   workLog,
   section,
+  deviceGroup,
 ];

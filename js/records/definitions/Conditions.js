@@ -17,11 +17,15 @@ const exceeds = (value, limit) => Boolean(value && limit) && Big(value).abs().gt
 
 export const conditions = {
   closingAfterHalt: ({values}) => Boolean(values.closedOn && values.workHalted),
+  followsOwnSop: ({links}) => !links.group?.values.sop,
   hasRuleHits: ({values}) => values.violations?.length > 0,
+  isCopy: ({values}) => Boolean(values.master),
   lotOutOfUse: ({values}) => Boolean(values.finishedOn) || values.accepted === 'rejected',
   manyReportsLate: ({values}) => isOverTarget(values, 'p90Min') || values.nLate * 10 > Number(values.nReports),
+  mayNameDevice: ({values}) => Boolean(values.device) || !values.group,
   mostReportsLate: ({values}) => isOverTarget(values, 'medianMin') || values.nLate * 2 > Number(values.nReports),
-  namesNoTestOrDevice: ({values}) => !values.test && !values.device,
+  namesNoGroup: ({values}) => !values.group,
+  namesNoTestOrDevice: ({values}) => !values.test && !values.device && !values.group,
   stockBelowZero: ({values}) => Number(values.balance) < 0,
   studyApproved: ({values}) => Boolean(values.approvedBy && values.outcome) && values.outcome !== 'in_progress',
   targetIsTheTests: (record) => record.values.targetMin === targetOfTest(record),

@@ -1,6 +1,6 @@
 import {formatDay, formatInstant, formatMonth} from '../../locale/Formats';
 import {t, translateDefinition} from '../../locale/Locale';
-import {joinParts, shorten} from '../../utilities/Text';
+import {joinParts, listOf, shorten} from '../../utilities/Text';
 import {clauseHeading} from '../evidence/Clauses';
 import {typeOf} from './Definitions';
 import {contradictionsOf, holds, isBlank, stateOf, valueAt, valueOf} from './Values';
@@ -38,6 +38,9 @@ function describeOperator(value, {key}, {values, links, formerNames}) {
 
 // The past of a link that can be given by name may hold a name that no record has.
 function describeLink(value, field, {links}) {
+  if (field.multiple) {
+    return listOf((links[field.key] ?? []).filter(Boolean).map(nameOf));
+  }
   const name = field.byName ? value : '';
   return links[field.key] ? targetNameOf(field, links[field.key]) : name;
 }

@@ -1,4 +1,5 @@
 import {addMonths, isDay, startOfMonth} from '../../utilities/Dates';
+import {distinct} from '../../utilities/Lists';
 import {boundsProblem, commaIn, readNumber} from '../../utilities/Numbers';
 import {clauseIds} from '../evidence/Clauses';
 import {readTable} from './Tables';
@@ -67,7 +68,7 @@ const readers = {
   select: readChoice,
   bool: (typed) => (typeof typed === 'boolean' ? {value: typed} : refuse('notAnOption')),
   operator: readText,
-  link: readText,
+  link: (typed, field) => (field.multiple ? {value: distinct([typed].flat().map(String))} : readText(typed, field)),
   table: (typed, field, scope) => readTable(typed, field, (columns, row) => readFields(columns, row, scope)),
 };
 

@@ -8,6 +8,9 @@ export const isBlank = (value) => value === undefined || value === null || value
 export const valueOf = (record, key) =>
   key === 'occurredAt' || key === 'operatorId' ? record[key] : record.values[key];
 
+/** What a link's value leads to. That of a `multiple` one is a list. */
+export const targetsOf = (value, find) => (Array.isArray(value) ? value.map((id) => find(id)) : find(value));
+
 /** The value at a path that may follow links, such as `series.device.isPoct`. */
 export function valueAt(record, path) {
   const dot = path.indexOf('.');

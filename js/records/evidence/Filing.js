@@ -27,7 +27,7 @@ export function filingKeyOf(type, record) {
   if (!type.filing) {
     return type.evidenceWhen ? NO_VALUE : '';
   }
-  return filingKeyFor(valueAt(record, filingPath(type)));
+  return filingKeyFor(valueAt(record, filingPath(type)) ?? record.values[type.filing.or]);
 }
 
 /** The clauses for a filing key. `value` is what `filing.by` leads to from it, as text. */

@@ -1,4 +1,5 @@
 import {typeOf} from '../definitions/Definitions';
+import {targetsOf} from '../definitions/Values';
 import {periodOn} from './EffectiveDated';
 
 // A register tells of the present, unless it is asked about a day. An entry tells of its own day, and so does
@@ -39,7 +40,7 @@ export function lookBackAmong(known) {
   function linksOn({type, values, links}, day) {
     let then = links;
     for (const field of typeOf(type).linkFields) {
-      const target = field.type === 'link' ? targetOn(values[field.key], day) : links[field.key];
+      const target = field.type === 'link' ? targetsOf(values[field.key], (id) => targetOn(id, day)) : links[field.key];
       then = target === links[field.key] ? then : {...then, [field.key]: target};
     }
     return then;

@@ -9,7 +9,7 @@ export const APPLIES_FROM = {key: 'appliesFrom', label: 'Changes apply from', ty
 
 export const periodOn = (periods, day) => periods.findLast((period) => period.from <= day) ?? periods[0];
 
-const withoutRepeats = (periods) =>
+export const withoutRepeats = (periods) =>
   periods.filter((period, index) => index === 0 || !isSame(period, {...periods[index - 1], from: period.from}));
 
 /** The periods with these values in force from a day on. No earlier day is altered. */

@@ -27,7 +27,13 @@ export async function findLookAlike({records}, record, previous) {
     const isFilled = [same[0], ...butNot].every((key) => record.values[key]);
     if (isFilled && !areUnchanged([...same, ...butNot], record, previous)) {
       const agrees = (keys, other) => keyOf(type, keys, other.values) === keyOf(type, keys, record.values);
-      const filter = {of: type.id, ...candidatesFor(type, same, record), limit: MOST_CANDIDATES, withoutLinks: true};
+      const filter = {
+        of: type.id,
+        ...candidatesFor(type, same, record),
+        asListed: Boolean(record.values.group),
+        limit: MOST_CANDIDATES,
+        withoutLinks: true,
+      };
       const found = (await records.page(filter)).records.find(
         (other) => other.id !== record.id && agrees(same, other) && !butNot.some((key) => agrees([key], other)),
       );

@@ -63,6 +63,12 @@ const valueIs = ([key, wanted]) => ['data -> ? IS ?', key, wanted === null ? nul
 const holdsAll = (terms) =>
   terms.map((spellings) => `(${spellings.map(() => 'instr(search, ?)').join(' OR ')})`).join(' AND ');
 
+// A group's master is never run or due, so only a list finds it, and there it stands for its copies until they are
+// searched for. An import's own records are all found.
+function sharingCondition({asListed, terms, batchId}) {
+  return !batchId && !(asListed && terms) && valueIs([asListed ? 'master' : 'group', null]);
+}
+
 function conditionsOf(type, filter) {
   const {linkedTo, batchId, subject, filingKeys, state, period, before, after, where = {}, span, terms} = filter;
   const [start, end] = instantBoundsOf({...period});
@@ -88,6 +94,7 @@ function conditionsOf(type, filter) {
     after && ['(occurred_at, seq) > (?, ?)', after.occurredAt, after.seq ?? Number.MAX_SAFE_INTEGER],
     ...(filter.stillStood ?? []),
     filter.only,
+    typeOf(type).shared && sharingCondition(filter),
     ...Object.entries(where).map(valueIs),
     ...Object.entries(filter.notOver ?? {}).map(([key, day]) => ['coalesce(data ->> ? >= ?, 1)', key, day ?? null]),
     terms && [holdsAll(terms), ...terms.flat()],

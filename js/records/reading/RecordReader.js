@@ -1,6 +1,6 @@
 import {distinct} from '../../utilities/Lists';
 import {typeOf} from '../definitions/Definitions';
-import {valueOf} from '../definitions/Values';
+import {targetsOf, valueOf} from '../definitions/Values';
 import {inForceDuring, showAsTheyStood} from '../evidence/InForceDuring';
 import {dayToldBy, lookBackAmong} from '../history/AsItWas';
 import {everyValuesOf} from '../history/EffectiveDated';
@@ -26,6 +26,7 @@ export function createRecordReader(scope) {
   async function link(records, day) {
     operators ??= new Map((await selectOperators(scope)).map((operator) => [operator.id, operator]));
     const known = new Map(targets);
+    const findKnown = (id) => known.get(id);
     const unlinked = [];
     for (let wave = records; wave.length > 0;) {
       unlinked.push(wave);
@@ -36,7 +37,8 @@ export function createRecordReader(scope) {
     for (const record of unlinked.flat()) {
       record.links = {};
       for (const {key, type} of typeOf(record.type).linkFields) {
-        record.links[key] = (type === 'link' ? known : operators).get(valueOf(record, key));
+        const value = valueOf(record, key);
+        record.links[key] = type === 'link' ? targetsOf(value, findKnown) : operators.get(value);
       }
     }
     renames ??= await readRenames(scope);
@@ -114,9 +116,9 @@ export function createRecordReader(scope) {
 function linkedIds(record) {
   const ids = [];
   for (const values of everyValuesOf(record)) {
-    for (const {key, type} of typeOf(record.type).linkFields) {
+    for (const {key, type, multiple} of typeOf(record.type).linkFields) {
       if (type === 'link' && values[key]) {
-        ids.push(values[key]);
+        ids.push(...(multiple ? values[key] : [values[key]]));
       }
     }
   }

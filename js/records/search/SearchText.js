@@ -62,7 +62,7 @@ export function linkedName(target) {
 export function searchTextOf(record) {
   const type = typeOf(record.type);
   const labels = [type.kind && type.title, stateOf(record)?.label].filter(Boolean).map(translateDefinition);
-  const names = distinct(Object.values(record.links)).filter(Boolean).map(linkedName);
+  const names = distinct(Object.values(record.links).flat()).filter(Boolean).map(linkedName);
   const ownNames = record.values.periods?.length > 1 ? namesOf(record, type) : [];
   return `${tidy([...labels, ...ownWords(record.values, type.fields), ...ownNames])} ${names.join(' ')}`;
 }

@@ -12,8 +12,12 @@ function linkProblem(type, field, record, previous) {
     const isNewSignature = field.key === 'operatorId' && record.operatorId !== previous?.operatorId;
     return !target || (isNewSignature && !target.active) ? problem('operatorGone') : undefined;
   }
-  const isAnother = target && !target.deletedAt && target.id !== record.id;
-  if (!isAnother || !(field.to === 'any' || typesOf(field.to).some(({id}) => id === target.type))) {
+  const canBeLinked = (one) =>
+    one &&
+    !one.deletedAt &&
+    one.id !== record.id &&
+    (field.to === 'any' || typesOf(field.to).some(({id}) => id === one.type));
+  if (!(field.multiple ? target.every(canBeLinked) : canBeLinked(target))) {
     return problem('linkGone');
   }
   const isElsewhere = field.within && target.values[field.within] !== record.values[field.within];

@@ -1,4 +1,5 @@
 import {insertRows, LIST} from '../../store/Sql';
+import {groupBy} from '../../utilities/Lists';
 import {typeOf} from '../definitions/Definitions';
 import {isInactive, keyOf, stateOf, subjectOf} from '../definitions/Values';
 import {filingKeyOf, filingKeysMovedBy} from '../evidence/Filing';
@@ -34,15 +35,19 @@ const uniqueKeyOf = (type, {values}) => (type.unique ? keyOf(type, type.unique, 
 const LINKS_OF_ROWS = `SELECT data ->> field.value, record.type, occurred_at, seq FROM record, json_each(?) AS field
   WHERE seq IN ${LIST} AND data ->> field.value IS NOT NULL`;
 
-const ADD_LINKS = `INSERT OR IGNORE INTO link (target_id, type, occurred_at, seq) ${LINKS_OF_ROWS}`;
-const DROP_LINKS = `DELETE FROM link WHERE (target_id, type, occurred_at, seq) IN (${LINKS_OF_ROWS})`;
+const LISTED_LINKS_OF_ROWS = `SELECT listed.value, record.type, occurred_at, seq
+  FROM record, json_each(?) AS field, json_each(data, '$.' || field.value) AS listed WHERE seq IN ${LIST}`;
+
+const ADD_LINKS = (rows) => `INSERT OR IGNORE INTO link (target_id, type, occurred_at, seq) ${rows}`;
+const DROP_LINKS = (rows) => `DELETE FROM link WHERE (target_id, type, occurred_at, seq) IN (${rows})`;
 
 async function changeLinks({sql}, statement, records) {
-  const keys = typeOf(records[0].type)
-    .linkFields.map((field) => field.key)
-    .filter((key) => records.some((record) => record.values[key]));
-  if (keys.length > 0) {
-    await sql(statement, [JSON.stringify(keys), JSON.stringify(records.map((record) => record.seq))]);
+  const filled = typeOf(records[0].type).linkFields.filter(({key}) => records.some((record) => record.values[key]));
+  for (const [rows, fields] of groupBy(filled, ({multiple}) => (multiple ? LISTED_LINKS_OF_ROWS : LINKS_OF_ROWS))) {
+    await sql(statement(rows), [
+      JSON.stringify(fields.map(({key}) => key)),
+      JSON.stringify(records.map(({seq}) => seq)),
+    ]);
   }
 }
 

@@ -107,9 +107,9 @@ export function createRecordWriter(scope) {
     return addAssessed(typeName, await assess(scope, type, await prepared(scope, type.id, inputs)), {inputs});
   }
 
-  async function replace(before, after, {action, reason, attachments, dating}) {
+  async function replace(before, after, {action, reason, attachments, dating, bringsPeriods}) {
     confirmSignatures(scope, before, after);
-    keepPeriods(typeOf(after.type), after, before, {from: scope.today, ...dating});
+    keepPeriods(typeOf(after.type), after, bringsPeriods ? after : before, {from: scope.today, ...dating});
     const diff = {
       ...diffOf(factsOf(before), factsOf(after)),
       ...(attachments && (await storeAttachments(scope, after.id, attachments))),
@@ -156,7 +156,11 @@ export function createRecordWriter(scope) {
 
   async function removeMany(ids, typedReason) {
     const reason = readReason(typedReason);
-    const records = await planRemoval(scope, ids);
+    await discard(await planRemoval(scope, ids), reason);
+  }
+
+  /** For a subject's own rules: deletes linked records that nothing depends on, past guards. */
+  async function discard(records, reason) {
     for (const ofType of groupBy(records, (record) => record.type).values()) {
       await markDeleted(scope, ofType, reason);
     }
@@ -175,6 +179,7 @@ export function createRecordWriter(scope) {
     update,
     amend,
     replace,
+    discard,
     removeMany,
     remove: (id, reason) => removeMany([id], reason),
   };

@@ -1,14 +1,16 @@
 import {t, translateDefinition} from '../../locale/Locale';
 import {RuleError} from '../../utilities/Errors';
 import {categoryOf, typeOf} from '../definitions/Definitions';
+import {holds} from '../definitions/Values';
 import {typesLinkingTo, typesOnceLinkingTo} from '../reading/LinkQueries';
 
 async function withOwned(scope, owners) {
   const owned = [];
   for (const type of owners.length > 0 ? await typesLinkingTo(scope, owners) : []) {
-    for (const {key} of typeOf(type).fields.filter((field) => field.owner)) {
+    for (const {key, ownerWhen} of typeOf(type).fields.filter((field) => field.owner || field.ownerWhen)) {
       for (const {id} of owners) {
-        owned.push(...(await scope.records.find({of: type, linkedTo: id, where: {[key]: id}})));
+        const naming = await scope.records.find({of: type, linkedTo: id, where: {[key]: id}, withoutLinks: true});
+        owned.push(...(await scope.records.link(naming.filter((record) => !ownerWhen || holds(ownerWhen, record)))));
       }
     }
   }

@@ -35,14 +35,13 @@ export async function verification({records}, {test, day, isOfTest}) {
 }
 
 /** One round often covers a whole analyser, so a round on the test's device serves where none is of the test itself. */
-export async function nearestEqa({records}, {test, day, isOfTest}) {
+export async function nearestEqa({records}, {day, isOfTest, runsOn}) {
   const period = {from: addMonths(day, -EQA_REACH_MONTHS), to: addMonths(day, EQA_REACH_MONTHS)};
   const rounds = await records.find({of: ['eqa.round', 'eqa.alternative'], period, withoutLinks: true});
   const distance = (round) => Math.abs(daysBetween(day, round.day));
   const nearestThat = (fits) => rounds.filter(fits).sort((one, other) => distance(one) - distance(other))[0];
-  const {device} = test.links;
   const own = nearestThat(isOfTest);
-  const round = own ?? (device && nearestThat(({values}) => !values.test && values.device === device.id));
+  const round = own ?? nearestThat(({values}) => !values.test && runsOn(values.device));
   if (!round) {
     return [missing('eqa')];
   }
