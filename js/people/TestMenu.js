@@ -17,9 +17,11 @@ export const testDeviceRules = {
 };
 
 export function withDevicesApart(input) {
-  return Array.isArray(input?.device)
-    ? {...input, device: input.device[0], otherDevices: input.device.slice(1)}
-    : input;
+  if (!Array.isArray(input?.device)) {
+    return input;
+  }
+  const [device, ...otherDevices] = [...input.device, ...(input.otherDevices ?? [])];
+  return {...input, device, otherDevices};
 }
 
 const wasInLabOn = ({day: enteredOn, values: {status, statusSince}}, day) =>
