@@ -1,6 +1,7 @@
 /* eslint-env jest */
 import {typesOf} from '../../../js/records/definitions/Definitions';
 import {isSignedOff} from '../../../js/records/definitions/SignOff';
+import {inputOf} from '../../../js/records/definitions/Values';
 import {addDays} from '../../../js/utilities/Dates';
 import {exportBackup, restore} from '../../backup/Labs';
 import {currentOperator, moveClock, pickFile, relaunch, SLIP} from '../../support/TestLab';
@@ -36,6 +37,11 @@ export async function add(world, type = world.dice.pick(typesOf(anyKind(world)))
     versions,
     enteredBy: currentOperator(world.lab).id,
   });
+  if (input.takeOutOfService && input.outcome === 'fail') {
+    const faults = await world.lab.records.find({of: 'equipment_event.fault', linkedTo: input.device});
+    const fault = faults.sort((one, other) => one.seq - other.seq).pop();
+    world.model.entries.push({id: fault.id, type: fault.type, input: inputOf(fault), files: []});
+  }
 }
 
 /** A record that the current operator may read, since a covered one can be neither edited nor deleted. */
