@@ -12,7 +12,8 @@ import {colors} from '../../theme/Colors';
 import {space} from '../../theme/Theme';
 import {pinOf} from './DepartmentMap';
 import {useFloorPlan} from './FloorPlan';
-import {Pin, PIN_SIZE} from './Pin';
+import {Pin} from './Pin';
+import {PIN_SIZE} from './PinShape';
 
 const STRIP_HEIGHT = 128;
 const TIP_FROM_TOP = (STRIP_HEIGHT + PIN_SIZE) / 2 - space.sm;
