@@ -8,8 +8,11 @@ const NO_PAGE_LIMIT = 4294967294;
 
 /** What a person does to the phone around the app, through the stand-ins that dev/index.js exposes. */
 function createPhone(page) {
+  const crash = new Promise((resolve) => page.once('pageerror', resolve));
+
   async function withDevice(action, argument) {
-    const device = await page.waitForFunction(() => window.standIns, null, {timeout: 0});
+    const started = page.waitForFunction(() => window.standIns, null, {timeout: 0});
+    const device = await Promise.race([started, crash.then((error) => Promise.reject(error))]);
     return device.evaluate(action, argument);
   }
 
