@@ -10,8 +10,8 @@ const LOGGED_AS = {environment: 'environment', maintenance: 'maintenance.perform
 
 const deviceOf = ({values, links}) => values.device ?? links.series?.values.device;
 
-const isAbout = (entry, {device, source}) =>
-  (!device || (deviceOf(entry) ?? device) === device) && (!source || Object.values(entry.values).includes(source));
+const isAbout = (entry, device, of) =>
+  (!device || (deviceOf(entry) ?? device) === device) && (!of || (entry.values.limit ?? of.id) === of.id);
 
 /** A Map from each month to its standing reviews, each with the entries changed since, by day. */
 async function readReviews(scope, from) {
@@ -42,10 +42,7 @@ export async function readExplanations(scope, {from}) {
       raised.get(id)?.some((record) => !day || (day <= record.day && record.day < addDays(day, DAYS_COVERED))),
     isRaisedSince: (id, day) => raised.get(id)?.some((record) => day <= record.day),
 
-    /**
-     * `log` is `environment`, `maintenance` or `qc`. `source` narrows the thing to one limit, series or plan. A section's
-     * review counts only for the limit or device that the log is `of`.
-     */
+    /** `log` is `environment`, `maintenance` or `qc`. `of` is the limit or device, which a section's review needs. */
     isReviewed: ({log, day, of, ...thing}) =>
       (reviews.get(startOfMonth(day)) ?? []).some(
         ({signedOn, types, device, covers, changedOn}) =>
@@ -53,7 +50,7 @@ export async function readExplanations(scope, {from}) {
           types.includes(LOGGED_AS[log]) &&
           covers(of) &&
           (!device || device === thing.device) &&
-          !changedOn.get(day)?.some((entry) => isAbout(entry, thing)),
+          !changedOn.get(day)?.some((entry) => isAbout(entry, thing.device, of)),
       ),
   };
 }

@@ -36,8 +36,6 @@ async function readEntries(lab, filter, cursor) {
   };
 }
 
-const detailsOf = (entry) => [...firstValueLinesOf(entry), ...changeLinesOf(entry)];
-
 const CSV_COLUMNS = {
   number: ({seq}) => seq,
   when: ({at, withheld}) => (withheld ? dayOf(at) : sheetTime(at)),
@@ -47,7 +45,7 @@ const CSV_COLUMNS = {
   recordTime: ({record}) => sheetTime(record?.occurredAt),
   operator: ({operatorName}) => operatorName,
   signer: ({signerName}) => signerName,
-  details: (entry) => detailsOf(entry).join('\n'),
+  details: (entry) => [...firstValueLinesOf(entry), ...changeLinesOf(entry)].join('\n'),
   reason: ({reason}) => reason,
   clock: clockNoteOf,
 };
@@ -89,7 +87,15 @@ export async function auditSheet(lab, filter) {
     dateCell({day: dayOf(entry.at), occurredAt: entry.at, withheld: entry.withheld}),
     {text: actionOf(entry)},
     {text: aboutOf(entry), asides: [entry.record && formatInstant(entry.record.occurredAt)]},
-    {asides: [entry.withheld && t('form.withheld.title'), ...detailsOf(entry), reasonOf(entry), clockNoteOf(entry)]},
+    {
+      asides: [
+        entry.withheld && t('form.withheld.title'),
+        joinParts(...firstValueLinesOf(entry)),
+        ...changeLinesOf(entry),
+        reasonOf(entry),
+        clockNoteOf(entry),
+      ],
+    },
     {text: authorOf(entry)},
   ];
   return {

@@ -20,7 +20,7 @@ async function reviewedFebruary() {
   const warm = await read('2026-02-10', '12');
   const review = await lab.records.add('audit.record_review', {log: 'environment', acceptable: false, action: 'Noted'});
   await moveClock(lab, '2026-03-05');
-  const explains = (day, source) => isReviewed(lab, {log: 'environment', day, source});
+  const explains = (day, of) => isReviewed(lab, {log: 'environment', day, of});
   return {lab, limit, read, warm, review, explains, chip: async () => chipOf(await lab.records.get(review.id)).label};
 }
 
@@ -35,8 +35,8 @@ test('a reading that is changed after its month’s review shows on the review, 
   expect(count).toBe(1);
   expect(entries[0].changes).toContainEqual({label: 'Reading', from: '12 °C', to: '5 °C'});
   expect(await dueAgain(lab)).toMatchObject([{record: {id: review.id}, dueDate: '2026-03-05'}]);
-  expect([await explains('2026-02-10'), await explains('2026-02-10', limit.id)]).toEqual([false, false]);
-  expect([await explains('2026-02-11'), await explains('2026-02-10', 'another fridge')]).toEqual([true, true]);
+  expect([await explains('2026-02-10'), await explains('2026-02-10', limit)]).toEqual([false, false]);
+  expect([await explains('2026-02-11'), await explains('2026-02-10', {id: 'another fridge'})]).toEqual([true, true]);
 
   await lab.signOffs.sign(review.id);
   expect([await chip(), await dueAgain(lab), await explains('2026-02-10')]).toEqual(['Not acceptable', [], true]);
