@@ -37,7 +37,8 @@ export function planFurtherAction({today}, record, previous) {
   }
   const owed = previous?.values.furtherActionDue;
   const isAnswered = owed && (isIneffective(previous.values) || !areUnchanged(['actionDoneOn'], record, previous));
-  return !previous || values.closedOn || isAnswered ? {furtherActionDue: null} : {};
+  const isStillOwed = !values.closedOn && (previous?.values.closedOn || (owed && !isAnswered));
+  return isStillOwed ? {} : {furtherActionDue: null};
 }
 
 const refusal = (name) => ({key: `nonconformities.${name}`, acrossFields: true});

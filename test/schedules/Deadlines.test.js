@@ -12,8 +12,8 @@ beforeEach(async () => {
 test('every due date that can be typed makes a named item', async () => {
   const typed = allTypes.flatMap((type) => type.inputFields.filter((field) => field.due).map((field) => [type, field]));
   expect(typed.length).toBeGreaterThan(40);
-  for (const [type, {key, due, shownWhen}] of typed) {
-    const shown = shownWhen?.in && {[shownWhen.field]: shownWhen.in[0]};
+  for (const [type, {key, due}] of typed) {
+    const shown = key === 'furtherActionDue' && {effective: 'no'};
     const record = await addSample(lab, type.id, {...shown, [key]: '2026-04-01'});
     const [item] = await lab.schedules.open({sourceId: record.id});
     expect([type.id, item?.dueDate]).toEqual([type.id, '2026-04-01']);

@@ -54,7 +54,7 @@ beforeEach(async () => {
 test('every outcome that is chosen beside figures says which of them contradict it', () => {
   function lacksRule({states, inputFields, contradictions}) {
     const passes = states.filter(({tone, when}) => tone === 'done' && when?.in).map(({when}) => when.field);
-    const isFigure = ({key, type}) => ['number', 'bool'].includes(type) && !passes.includes(key);
+    const isFigure = ({key, type, newOnly}) => ['number', 'bool'].includes(type) && !newOnly && !passes.includes(key);
     return inputFields.some(({key}) => passes.includes(key)) && inputFields.some(isFigure) && !contradictions;
   }
   const isExempt = ({id, category}) => [id, category].some((name) => NOTHING_TO_CONTRADICT.includes(name));

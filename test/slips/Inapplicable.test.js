@@ -1,3 +1,4 @@
+import {allTypes} from '../../js/records/definitions/Definitions';
 import {summaryOf} from '../../js/records/definitions/Describe';
 import {addSample} from '../support/Samples';
 import {at, currentOperator, openTestLab} from '../support/TestLab';
@@ -16,6 +17,21 @@ test('a critical value that was not reached keeps nothing of a notification, new
 
   expect(toldKeys(await addSample(lab, 'critical_value', {...TOLD, status: 'not_reached'}))).toEqual([]);
   expect(toldKeys(await lab.records.update(notified.id, {status: 'not_reached'}, {reason: 'Wrong'}))).toEqual([]);
+});
+
+test('no answer that a choice hides is saved all the same', () => {
+  const isMerelyHidden = (type, {shownWhen, default: usual}) =>
+    shownWhen?.in && usual === undefined && type.inputFields.some(({key}) => key === shownWhen.field);
+  const hidden = allTypes.flatMap((type) => type.inputFields.filter((field) => isMerelyHidden(type, field)));
+
+  expect(hidden.map(({key}) => key)).toEqual([]);
+});
+
+test('further action is not left due by a check that was changed from No before saving', async () => {
+  const {id} = await addSample(lab, 'nonconformity', {actionDoneOn: '2026-03-05'});
+  const {values} = await lab.records.update(id, {effective: 'yes', furtherActionDue: '2026-03-20'});
+
+  expect(values).not.toHaveProperty('furtherActionDue');
 });
 
 test('a study that is still in progress keeps no approval', async () => {
