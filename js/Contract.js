@@ -51,6 +51,7 @@ const SLOTS = [
   'inspection',
   'list',
   'list.actions',
+  'matrix.actions',
   'record',
   'record.top',
   'settings.about',

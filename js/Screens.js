@@ -6,6 +6,7 @@ import {equipmentScreens} from './equipment/Screens';
 import {exclusionsScreens} from './exclusions/Screens';
 import {formScreens} from './form/Screens';
 import {gapsScreens} from './gaps/Screens';
+import {groupsScreens} from './groups/Screens';
 import {importScreens} from './import/Screens';
 import {indicatorsScreens} from './indicators/Screens';
 import {inspectionScreens} from './inspection/Screens';
@@ -35,6 +36,7 @@ const features = [
   shiftsScreens,
   environmentScreens,
   equipmentScreens,
+  groupsScreens,
   reagentsScreens,
   documentsScreens,
   peopleScreens,

@@ -23,7 +23,7 @@ async function readBoard(scope, filter, most, bySection) {
  * With no `emptyText`, a board that would be empty is left out. One of work that is still open can be `bySection`:
  * it then shows what is in the current operator's section, and counts the rest.
  */
-export function RecordBoard({title, filter, add, emptyText, within, bySection, most = 5}) {
+export function RecordBoard({title, filter, add, emptyText, within, bySection, most = 5, children}) {
   const {t} = useTranslation();
   const go = useGo();
   const readOnly = useReadOnly();
@@ -45,6 +45,7 @@ export function RecordBoard({title, filter, add, emptyText, within, bySection, m
       {add && !readOnly && (
         <Button kind="text" icon="plus" label={add.label} onPress={() => go.add(add.type, add.prefill)} />
       )}
+      {children}
     </Board>
   );
 }

@@ -7,7 +7,7 @@ import {distinct} from '../utilities/Lists';
 import {followGroups, SHARED_TYPES} from './Copies';
 import {groupsEverOf} from './Groups';
 
-const refusal = (name) => ({group: {key: `groups.problems.${name}`}});
+const refusal = (name, field = 'group') => ({[field]: {key: `groups.problems.${name}`}});
 
 const copiesOf = ({records}, type, masterIds) => records.find({of: type, linkedTo: masterIds, withoutLinks: true});
 
@@ -58,6 +58,7 @@ export const sharingRules = [
     {for: type.id, guardRemove: keepWhatWasOwn},
   ]),
   {for: 'equipment', afterWrite: followMembership},
+  {for: 'iqc.quantitative', check: (scope, {links}) => (links.series?.values.group ? refusal('notRun', 'series') : {})},
   {
     for: [...SHARED_TYPES.map(({id}) => id), 'competency', 'training.technical'],
     check: (scope, {values}) => (values.device && values.group ? refusal('notBoth') : {}),

@@ -22,6 +22,7 @@ function recordedLike({records}, type, keys, entries) {
     of: type.id,
     period: isDated ? {from: days[0], to: days.at(-1)} : undefined,
     subject: hasSubject ? distinct(entries.map(({record}) => record.subject)) : undefined,
+    withMasters: true,
     withoutLinks: true,
   });
 }

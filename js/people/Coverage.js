@@ -1,17 +1,18 @@
 import {t} from '../locale/Locale';
-import {nameOf} from '../records/definitions/Describe';
+import {nameOf, textOf} from '../records/definitions/Describe';
 import {EXPIRING_DAYS} from '../schedules/Items';
 import {readSections} from '../sections/Sections';
 import {onlyDay} from '../standing/Problems';
 import {addDays} from '../utilities/Dates';
 import {groupBy} from '../utilities/Lists';
-import {sameNameKey} from '../utilities/Text';
+import {listOf, sameNameKey} from '../utilities/Text';
 import {isWorkOver, readPeople} from './Authorizations';
 import {grantStanding, isOutlasted, latestOfEach, overridesOf, personStanding} from './PersonStanding';
 
 /** From best to worst. */
 export const STATUS_TONES = {
   authorized: 'done',
+  partly: 'info',
   expiring: 'todo',
   supervised: 'warning',
   lapsed: 'problem',
@@ -21,14 +22,17 @@ export const STATUS_TONES = {
 };
 
 /** A person's standing for some work, in one word. */
-export function statusOf({problems: [problem], authorization, assessment}, day) {
+export function statusOf({problems: [problem], authorization, assessment, isPartial}, day) {
   if (problem) {
     return problem.reason in STATUS_TONES ? problem.reason : 'none';
   }
   if (assessment?.values.outcome === 'supervised_only') {
     return 'supervised';
   }
-  return authorization.values.validUntil <= addDays(day, EXPIRING_DAYS) ? 'expiring' : 'authorized';
+  if (authorization.values.validUntil <= addDays(day, EXPIRING_DAYS)) {
+    return 'expiring';
+  }
+  return isPartial ? 'partly' : 'authorized';
 }
 
 export const statusChip = (status) => ({tone: STATUS_TONES[status], label: t(`people.status.${status}`)});
@@ -60,7 +64,7 @@ export async function staffWithGrants(scope, isWanted) {
   }));
 }
 
-const REGISTERS = {test: 'test_menu', device: 'equipment'};
+const REGISTERS = {test: 'test_menu', device: 'equipment', group: 'device_group'};
 
 async function registeredWork(scope, by, isWanted) {
   const records = await scope.records.link(
@@ -70,14 +74,16 @@ async function registeredWork(scope, by, isWanted) {
     id: record.id,
     name: nameOf(record),
     isSectioned: Boolean(record.values.section),
-    detail: record.values.assetNo ?? (record.links.device && nameOf(record.links.device)),
+    detail:
+      record.values.assetNo ??
+      (by === 'test' ? listOf(['device', 'otherDevices', 'group'].map((key) => textOf(record, key))) : ''),
   }));
 }
 
 function otherWork(people, activity) {
   const scopes = people
     .flatMap(({grants}) => grants)
-    .filter(({values}) => values.activity === activity && !values.test && !values.device)
+    .filter(({values}) => values.activity === activity && !values.test && !values.device && !values.group)
     .map(({values}) => values.scope);
   return [...groupBy(scopes, sameNameKey).values()].map(([name]) => ({id: name, name}));
 }

@@ -17,21 +17,18 @@ export function CautionBanners({record}) {
   return cautionsOf(record).map((key) => <Banner key={key} tone="warning" message={t(key)} />);
 }
 
-export function NextAssessmentSuggestion({record, form}) {
+export function TermSuggestion({from, occasion, onChoose}) {
   const {t} = useTranslation();
-  const months = record.values.occasion === 'initial' ? 6 : 12;
-  const day = addMonths(record.day, months);
-  return (
-    !record.values.nextDue && (
-      <Button
-        kind="text"
-        icon="calendar-plus"
-        label={t('people.suggestNext', {months, day: formatDay(day)})}
-        onPress={() => form.change('nextDue', day)}
-      />
-    )
-  );
+  const months = occasion === 'initial' ? 6 : 12;
+  const day = addMonths(from, months);
+  const label = t('people.suggestNext', {months, day: formatDay(day)});
+  return <Button kind="text" icon="calendar-plus" label={label} onPress={() => onChoose(day)} />;
 }
+
+export const NextAssessmentSuggestion = ({record: {day, values}, form}) =>
+  !values.nextDue && (
+    <TermSuggestion from={day} occasion={values.occasion} onChoose={(next) => form.change('nextDue', next)} />
+  );
 
 export function AuthorizeButton({record: {id, values}}) {
   const {t} = useTranslation();

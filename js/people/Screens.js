@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
+import {RecordBoard} from '../form/RecordBoard';
 import {LinkCard} from '../shell/LinkCard';
 import {StandingBoard} from '../standing/ProblemCard';
+import {ManyLink, ManyScreen} from './many/ManyScreen';
 import {MatrixScreen} from './matrix/MatrixScreen';
 import {PeopleScreen} from './PeopleScreen';
 import {PersonScreen} from './person/PersonScreen';
@@ -32,13 +34,29 @@ function MatrixLink() {
   );
 }
 
+function GroupGrants({record}) {
+  const {t} = useTranslation();
+  return (
+    <RecordBoard
+      title={t('people.authorizations.title')}
+      filter={{of: AUTHORIZATION, linkedTo: record.id}}
+      emptyText={t('people.authorizations.empty')}
+      most={3}
+    />
+  );
+}
+
 const Overrides = ({record}) => record.values.standing === 'overridden' && <StandingBoard record={record} />;
 
 export const peopleScreens = {
   views: {People: PeopleScreen, Person: PersonScreen, StaffMatrix: MatrixScreen},
+  editors: {ManyAtOnce: ManyScreen},
   parts: [
     {slot: 'list', for: CATEGORIES, Part: PeopleLink},
     {slot: 'list', for: ['personnel', 'competency'], Part: MatrixLink},
+    {slot: 'list', for: ['training', 'competency'], edits: true, Part: ManyLink},
+    {slot: 'record', for: 'device_group', edits: true, Part: ManyLink},
+    {slot: 'record', for: 'device_group', Part: GroupGrants},
     {slot: 'clause', for: ['6.2', '6.2.1', '6.2.2', '6.2.3', '6.2.4', '6.2.5'], Part: PeopleLink},
     {slot: 'clause', for: ['6.2', '6.2.2', '6.2.3', 'A.4'], Part: MatrixLink},
     {slot: 'form.assessor', for: 'competency', Part: CautionBanners},

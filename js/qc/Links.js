@@ -15,7 +15,8 @@ export function ChartLink({record}) {
   const hasSeries = useHasSeries();
   const series = record?.values.series;
   return (
-    hasSeries && (
+    hasSeries &&
+    !record?.values.group && (
       <LinkCard
         icon="chart-line-variant"
         title={t('qc.chart.title')}

@@ -9,7 +9,7 @@ import {RuleHits} from './RuleHits';
 import {NewLevel, NewLot, Observed} from './SeriesParts';
 
 const SeriesStanding = ({record}) =>
-  !isInactive(record) && <StandingBoard record={record} omit={['controlNeverRun']} />;
+  !isInactive(record) && !record.values.group && <StandingBoard record={record} omit={['controlNeverRun']} />;
 
 export const qcScreens = {
   views: {QcChart: QcChartScreen},

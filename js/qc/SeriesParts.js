@@ -29,12 +29,15 @@ export function Observed({record: series}) {
           note={isEnough ? t('qc.observed.basis', statistics) : t('qc.observed.tooFew', {least: RESULTS_FOR_TARGET})}
         />
       </Card>
-      {offer && <Button kind="outlined" label={t('qc.observed.use')} onPress={() => go.edit(series, offer)} />}
+      {offer && !series.values.master && (
+        <Button kind="outlined" label={t('qc.observed.use')} onPress={() => go.edit(series, offer)} />
+      )}
     </Board>
   );
 }
 
-export function NewLot({record: series}) {
+export function NewLot({record}) {
+  const series = record.links.master ?? record;
   const {t} = useTranslation();
   const go = useGo();
   const lab = useLab();
@@ -64,7 +67,8 @@ export function NewLot({record: series}) {
   );
 }
 
-export function NewLevel({record: series}) {
+export function NewLevel({record}) {
+  const series = record.links.master ?? record;
   const {t} = useTranslation();
   const go = useGo();
   const {level, targetSd, ...shared} = setUpOf(series);

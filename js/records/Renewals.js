@@ -15,7 +15,7 @@ export const renewedFieldsOf = (type) =>
 
 const startOf = (field, record) => record.values[field.notBefore] ?? record.day;
 
-function sameTermFrom(start, from, to) {
+export function sameTermFrom(start, from, to) {
   const days = daysBetween(from, to);
   const months = Math.round(days / DAYS_IN_A_MONTH);
   const isInMonths = months > 0 && Math.abs(daysBetween(addMonths(from, months), to)) <= DAYS_OF_SLACK;

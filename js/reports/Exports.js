@@ -104,3 +104,18 @@ export function VerticalAuditExport({testId, day, onClose}) {
     <ExportSheet title={t('reports.verticalAudit.offer')} subtitle={formatDay(day)} make={make} onClose={onClose} />
   );
 }
+
+export function MatrixExport({view, onClose}) {
+  const {t} = useTranslation();
+  const [format, setFormat] = useState('pdf');
+  return (
+    <ExportSheet
+      icon={ICONS[format]}
+      title={t('people.matrix.title')}
+      subtitle={t('reports.matrix.hint')}
+      make={(reports) => (format === 'pdf' ? reports.pdf('matrix', view) : reports.matrixCsv(view))}
+      onClose={onClose}>
+      <FormatField value={format} onChange={setFormat} />
+    </ExportSheet>
+  );
+}

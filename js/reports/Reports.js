@@ -11,6 +11,7 @@ import {renderPage} from './page/Page';
 import {sizeOfList} from './Paging';
 import {deviceSheet} from './sheets/DeviceSheet';
 import {listSheet} from './sheets/ListSheet';
+import {matrixSheet, writeMatrixCsv} from './sheets/MatrixSheet';
 import {monthSheet} from './sheets/MonthSheet';
 import {qcSheet} from './sheets/QcSheet';
 import {verticalAuditSheet} from './sheets/VerticalAuditSheet';
@@ -18,6 +19,7 @@ import {verticalAuditSheet} from './sheets/VerticalAuditSheet';
 const SHEETS = {
   list: listSheet,
   device: deviceSheet,
+  matrix: matrixSheet,
   month: monthSheet,
   qc: qcSheet,
   verticalAudit: verticalAuditSheet,
@@ -67,6 +69,11 @@ export function createReports(lab) {
     csv({title, filter}, job) {
       const path = outgoingPath(device, dated(title), 'csv');
       return makeFile(path, 'text/csv', () => writeListCsv(source(), filter, path, job));
+    },
+
+    matrixCsv(view) {
+      const path = outgoingPath(device, dated(t('people.matrix.title')), 'csv');
+      return makeFile(path, 'text/csv', () => writeMatrixCsv(source(), view, path));
     },
 
     /** Prints one of the SHEETS. */

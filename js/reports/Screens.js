@@ -1,4 +1,12 @@
-import {AuditLogExport, DeviceExport, ListExport, MonthExport, QcExport, VerticalAuditExport} from './Exports';
+import {
+  AuditLogExport,
+  DeviceExport,
+  ListExport,
+  MatrixExport,
+  MonthExport,
+  QcExport,
+  VerticalAuditExport,
+} from './Exports';
 import {exportButtonFor} from './ExportSheet';
 import {PackCard, PackScreen} from './pack/PackScreen';
 
@@ -11,6 +19,7 @@ export const reportsScreens = {
     {slot: 'chart.actions', for: 'environment', Part: exportButtonFor(MonthExport)},
     {slot: 'device.actions', Part: exportButtonFor(DeviceExport)},
     {slot: 'verticalAudit.actions', Part: exportButtonFor(VerticalAuditExport)},
+    {slot: 'matrix.actions', Part: exportButtonFor(MatrixExport)},
     {slot: 'settings.assessment', Part: PackCard},
   ],
 };

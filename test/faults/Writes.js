@@ -167,6 +167,24 @@ export const WRITES = {
     write: (lab) => lab.history.confirmClock(MISTAKE.reason),
   },
 
+  'a device group': adding('device_group'),
+  'a group’s QC target': adding('qc_series', (made) => ({group: made['a device group'].id})),
+  'joining a group': {
+    write: (lab, made) => lab.groups.setMembers(made['a device group'].id, {devices: [made['a device'].id]}),
+  },
+  'a group’s changed target': {
+    write: (lab, made) => lab.records.update(made['a group’s QC target'].id, {targetSd: '3'}),
+  },
+  'several people at once': {
+    write(lab, made) {
+      const [jun, maya] = [made['an operator'].id, made['first run'].id];
+      const assessed = {steps: ['assess', 'authorize'], assessor: maya, outcome: 'competent', grantedBy: maya};
+      const work = {groups: [made['a device group'].id], activities: ['perform_test']};
+      return lab.people.recordMany({purpose: 'new', people: [jun, maya], ...work, ...assessed});
+    },
+  },
+  'leaving a group': {write: (lab, made) => lab.groups.setMembers(made['a device group'].id, {devices: []})},
+
   'a failed check that takes its device out': adding(
     'calibration.verification',
     onDevice({outcome: 'fail', action: 'Engineer called', takeOutOfService: true}),

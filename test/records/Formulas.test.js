@@ -177,7 +177,22 @@ const workedConditions = {
     [{}, true],
     [{test: 'glucose'}, false],
     [{device: 'meter'}, false],
+    [{group: 'meters'}, false],
   ],
+  namesNoGroup: [
+    [{}, true],
+    [{group: 'meters'}, false],
+  ],
+  mayNameDevice: [
+    [{}, true],
+    [{group: 'meters'}, false],
+    [{group: 'meters', device: 'meter'}, true],
+  ],
+  isCopy: [
+    [{device: 'meter'}, false],
+    [{master: 'low'}, true],
+  ],
+  followsOwnSop: [[{}, true]],
 };
 
 describe.each([

@@ -4,7 +4,7 @@ import {addSample} from '../support/Samples';
 import {at} from '../support/TestLab';
 import {openBench} from './Bench';
 
-/** Two POCT devices with a test and an SOP each, three controls, two lots and two people. */
+/** Two POCT devices with a test and an SOP each, three controls, two lots and two people, and two groups that they may join. */
 export async function openWorld() {
   const {lab, sop, meter, test, level1, maya, add, addLevel} = await openBench({meter: {calibIntervalDays: 33}});
   const other = await add('equipment', {
@@ -18,8 +18,19 @@ export async function openWorld() {
   const today = lab.store.getState().today;
   const lotOf = ({id}, accepted) =>
     add('reagent.lot', {test: id, accepted, openedOn: today, expiry: addDays(today, 7)});
+  const groups = [
+    await add('device_group', {name: 'Wards', sop: sop.id}),
+    await add('device_group', {name: 'Clinics'}),
+  ];
+  const shared = {analyte: 'Glucose', level: 'Level 3', lot: 'G-1', cycleDays: 2};
+  await lab.groups.setMembers(groups[0].id, {devices: [other.id]});
   return {
     lab,
+    groups,
+    masters: [
+      await add('qc_series', {...shared, group: groups[0].id}),
+      await add('qc_series', {...shared, group: groups[1].id}),
+    ],
     sop,
     tests,
     devices: [meter, other],
@@ -29,20 +40,25 @@ export async function openWorld() {
       await addLevel('Level 1', {analyte: 'Lactate', device: other.id, cycleDays: 2}),
     ],
     lots: [await lotOf(tests[0], 'accepted'), await lotOf(tests[1], 'pending')],
-    plans: [await add('maintenance.plan', {device: meter.id, frequency: 'weekly'})],
+    plans: [
+      await add('maintenance.plan', {device: meter.id, frequency: 'weekly'}),
+      await add('maintenance.plan', {group: groups[0].id, frequency: 'daily'}),
+    ],
     people: [maya, (await lab.operators.save({name: 'Jun Tan'})).id],
     grants: [],
   };
 }
 
 /** What can be entered late. Each gives a type and its values. */
-function entriesOf(world, pick, day) {
+async function entriesOf(world, pick, day) {
   const [device, person] = [pick(world.devices).id, pick(world.people)];
-  const work = pick([{device}, {test: pick(world.tests).id}, {test: pick(world.tests).id, device}]);
-  const plan = pick(world.plans);
+  const [test, group] = [pick(world.tests).id, pick(world.groups).id];
+  const work = pick([{device}, {test}, {test, device}, {group}, {test, group}]);
+  const anyInUse = async (of) => pick(await world.lab.records.find({of, inUse: true, withoutLinks: true}));
+  const plan = (await anyInUse('maintenance.plan')) ?? world.plans[0];
   const run = [
     'iqc.quantitative',
-    {series: pick(world.series).id, value: pick(['100', '100', '107']), operatorId: person},
+    {series: (await anyInUse('qc_series')).id, value: pick(['100', '100', '107']), operatorId: person},
   ];
   const check = (kind) => [`calibration.${kind}`, {device, outcome: pick(['pass', 'pass', 'fail'])}];
   return [
@@ -81,7 +97,7 @@ function entriesOf(world, pick, day) {
 }
 
 /** Changes from today. */
-function changesOf({lab, sop, devices, tests, series, lots, plans, grants}, pick, today) {
+function changesOf({lab, sop, devices, groups, masters, tests, series, lots, plans, grants}, pick, today) {
   const change = (record, values) => record && lab.records.update(record.id, values);
   const openRecall = {of: ['equipment_event.recall_or_adverse', 'reagent.recall_or_adverse'], state: 'open'};
   return [
@@ -91,6 +107,9 @@ function changesOf({lab, sop, devices, tests, series, lots, plans, grants}, pick
         pick([{calibIntervalDays: pick([2, 365])}, {maintIntervalDays: pick([null, 2])}, {qcCycleDays: pick([1, 5])}]),
       ),
     () => change(pick(tests), {device: pick(devices).id}),
+    () => change(pick(tests), pick([{group: pick([...groups, {id: null}]).id}, {device: devices.map(({id}) => id)}])),
+    ...Array(4).fill(() => change(pick(devices), {group: pick([...groups, {id: null}]).id})),
+    () => change(pick(masters), pick([{cycleDays: 1}, {cycleDays: 4}, {targetSd: '3'}, {endedOn: today}])),
     () => change(pick(plans), pick([{frequency: pick(['daily', 'monthly'])}, {endedOn: today}])),
     () => change(pick(series), {cycleDays: pick([1, 4])}),
     () => change(pick(lots), {accepted: pick(['accepted', 'rejected']), acceptNote: 'Compared'}),
@@ -115,7 +134,7 @@ export async function takeStep(world, {pick}) {
     if (isChange) {
       await pick(changesOf(world, pick, today))();
     } else {
-      const [type, values, kept] = pick(entriesOf(world, pick, day));
+      const [type, values, kept] = pick(await entriesOf(world, pick, day));
       const record = await addSample(world.lab, type, {...values, occurredAt: at(day)});
       kept?.push(record);
     }

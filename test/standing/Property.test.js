@@ -74,7 +74,7 @@ async function expectDevicesToAgree({lab, tests}, today) {
 
 async function expectPeopleToAgree({lab, tests}, today) {
   const matrixBy = (by) => lab.read((scope) => staffMatrix(scope, {by, activity: 'perform_test'}));
-  const isFit = ({status}) => status === 'authorized' || status === 'expiring';
+  const isFit = ({status}) => ['authorized', 'partly', 'expiring'].includes(status);
   const [byTest, byDevice] = [await matrixBy('test'), await matrixBy('device')];
   for (const {device, cells} of await lab.poct.readiness()) {
     expect(cells[2].isMet).toBe(byDevice.rows.find(({id}) => id === device.id).cells.some(isFit));

@@ -10,7 +10,7 @@ import {fonts, radius, sizes, space} from '../../theme/Theme';
 import {statusChip} from '../Coverage';
 import {AUTHORIZATION} from '../PersonStanding';
 
-const SPELT_OUT = ['expiring', 'lapsed', 'revoked'];
+const SPELT_OUT = ['partly', 'expiring', 'lapsed', 'revoked'];
 
 function Cell({status, about, onPress}) {
   const {tone, label} = statusChip(status);

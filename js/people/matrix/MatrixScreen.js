@@ -1,16 +1,18 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Chip} from '../../controls/Chip';
 import {Dropdown} from '../../controls/Dropdown';
 import {EmptyState} from '../../controls/EmptyState';
 import {useMeasuredWidth} from '../../controls/MeasuredWidth';
+import {SearchBox} from '../../controls/SearchBox';
 import {TileRow} from '../../controls/TileRow';
 import {PagedList} from '../../form/PagedList';
 import {translateDefinition} from '../../locale/Locale';
 import {typeOf} from '../../records/definitions/Definitions';
 import {optionLabel} from '../../records/definitions/Describe';
 import {LabScreen} from '../../shell/LabScreen';
+import {Slot} from '../../shell/Parts';
 import {SectionDropdown, useSections} from '../../shell/SectionSwitch';
 import {useLabState} from '../../store/LabContext';
 import {useSteadyLabQuery} from '../../store/LabQuery';
@@ -18,6 +20,7 @@ import {space} from '../../theme/Theme';
 import {staffMatrix, STATUS_TONES, statusChip} from '../Coverage';
 import {AUTHORIZATION} from '../PersonStanding';
 import {MatrixRow} from './MatrixRow';
+import {searchMatrix} from './MatrixSearch';
 import {StaffHeader, StaffPager} from './StaffHeader';
 
 const ACTIVITY = typeOf(AUTHORIZATION).fieldsByKey.activity;
@@ -33,12 +36,15 @@ function useColumns(total) {
   return {from, to: from + count, total, onLayout, onTurn: (step) => setWanted(from + step * count)};
 }
 
-function Legend() {
+function Legend({rows}) {
+  const isUsed = (status) => rows.some(({cells}) => cells.some((cell) => cell.status === status));
   return (
     <View style={styles.legend}>
-      {Object.keys(STATUS_TONES).map((status) => (
-        <Chip key={status} {...statusChip(status)} />
-      ))}
+      {Object.keys(STATUS_TONES)
+        .filter((status) => status !== 'partly' || isUsed(status))
+        .map((status) => (
+          <Chip key={status} {...statusChip(status)} />
+        ))}
     </View>
   );
 }
@@ -47,16 +53,19 @@ function Legend() {
 export function MatrixScreen() {
   const {t} = useTranslation();
   const hasTests = useLabState((state) => state.counts.test_menu > 0);
+  const hasGroups = useLabState((state) => state.counts.device_group > 0);
+  const [query, setQuery] = useState('');
   const [by, setBy] = useState(hasTests ? 'test' : 'device');
   const [activity, setActivity] = useState('perform_test');
   const sections = useSections();
   const section = sections?.mine;
-  const {staff = [], rows} =
-    useSteadyLabQuery(
-      (lab) => lab.read((scope) => staffMatrix(scope, {by, activity, section})),
-      [by, activity, section],
-      !sections,
-    ) ?? {};
+  const matrix = useSteadyLabQuery(
+    (lab) => lab.read((scope) => staffMatrix(scope, {by, activity, section})),
+    [by, activity, section],
+    !sections,
+  );
+  const {staff = [], rows} = useMemo(() => (matrix ? searchMatrix(matrix, query) : {}), [matrix, query]);
+  const hasRows = matrix?.rows.length > 0;
   const {onLayout, ...columns} = useColumns(staff.length);
   const inView = (items) => items.slice(columns.from, columns.to);
   const drawRow = (row) => <MatrixRow {...row} staff={inView(staff)} cells={inView(row.cells)} />;
@@ -65,10 +74,12 @@ export function MatrixScreen() {
     <LabScreen
       title={t('people.matrix.title')}
       subtitle={t('people.matrix.subtitle')}
+      actions={rows?.length > 0 && <Slot name="matrix.actions" view={{by, activity, section, query}} />}
       scroll={false}
       footer={columns.to > 0 && inView(staff).length < staff.length && <StaffPager {...columns} />}
       top={
         <>
+          {hasRows && <SearchBox value={query} onChangeText={setQuery} placeholder={t('people.matrix.search')} />}
           <TileRow>
             <SectionDropdown sections={sections} />
             <Dropdown
@@ -79,7 +90,10 @@ export function MatrixScreen() {
             />
             <Dropdown
               label={t('people.matrix.rows')}
-              options={['test', 'device', 'scope'].map((value) => ({value, label: t(`people.matrix.by.${value}`)}))}
+              options={['test', 'device', ...(hasGroups ? ['group'] : []), 'scope'].map((value) => ({
+                value,
+                label: t(`people.matrix.by.${value}`),
+              }))}
               value={by}
               onChange={setBy}
             />
@@ -90,14 +104,18 @@ export function MatrixScreen() {
       <PagedList
         pages={{items: rows, listKey: by}}
         keyOf={({id}) => id}
-        header={rows?.length > 0 && <Legend />}
+        header={rows?.length > 0 && <Legend rows={rows} />}
         drawItem={drawRow}
         empty={
-          <EmptyState
-            icon="table-account"
-            title={t('people.matrix.empty')}
-            message={t(`people.matrix.emptyHint.${by}`)}
-          />
+          hasRows ? (
+            <EmptyState icon="magnify" title={t('controls.noMatch', {query})} message={t('people.matrix.noMatch')} />
+          ) : (
+            <EmptyState
+              icon="table-account"
+              title={t('people.matrix.empty')}
+              message={t(`people.matrix.emptyHint.${by}`)}
+            />
+          )
         }
       />
     </LabScreen>

@@ -30,7 +30,7 @@ export async function findLookAlike({records}, record, previous) {
       const filter = {
         of: type.id,
         ...candidatesFor(type, same, record),
-        asListed: Boolean(record.values.group),
+        withMasters: true,
         limit: MOST_CANDIDATES,
         withoutLinks: true,
       };

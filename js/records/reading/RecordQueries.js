@@ -65,8 +65,8 @@ const holdsAll = (terms) =>
 
 // A group's master is never run or due, so only a list finds it, and there it stands for its copies until they are
 // searched for. An import's own records are all found.
-function sharingCondition({asListed, terms, batchId}) {
-  return !batchId && !(asListed && terms) && valueIs([asListed ? 'master' : 'group', null]);
+function sharingCondition({asListed, terms, batchId, withMasters}) {
+  return !withMasters && !batchId && !(asListed && terms) && valueIs([asListed ? 'master' : 'group', null]);
 }
 
 function conditionsOf(type, filter) {

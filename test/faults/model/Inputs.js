@@ -20,6 +20,8 @@ const LIKELY = {
   'safety.chemical': {name: ['Xylene', 'xylene']},
   // This would add a fault, which the model adds by itself.
   ...Object.fromEntries(typesOf('calibration').map(({id}) => [id, {takeOutOfService: [null]}])),
+  // The lab would put these in order. GroupSteps.js names several devices.
+  test_menu: {otherDevices: [null]},
   document: {version: ['3']},
   'cycle.length': {recordType: ['info_system.backup'], source: [null]},
   'cycle.pause': {recordType: CYCLES, source: [null]},

@@ -7,6 +7,7 @@ import {exportBackup, restore} from '../../backup/Labs';
 import {currentOperator, moveClock, pickFile, relaunch, SLIP} from '../../support/TestLab';
 import {commitImport, previewLines} from '../Importing';
 import {documentStep} from './DocumentSteps';
+import {authorizeMany, shareAndUndo} from './GroupSteps';
 import {anyInput, recentTime, WORDS} from './Inputs';
 import {entriesNaming, entriesOf, forget} from './Model';
 import {changePin, PRIVATE, showCovered} from './PinSteps';
@@ -190,6 +191,8 @@ export const STEPS = [
   times(4, reviewReadings),
   times(3, withdrawSignOff),
   times(4, signAgain),
+  times(3, shareAndUndo),
+  times(2, authorizeMany),
   confirmClock,
   changeSettings,
   restoreBackup,

@@ -50,6 +50,7 @@ export const TOUR = {
     'Registration',
     screen('Records', 'Critical values', screen('RecordForm', /^Add$/), sheet('Export')),
     screen('Records', 'Internal quality control', screen('QcChart', 'QC chart', screen('QcRun', 'Add QC result'))),
+    screen('Records', 'Competency and authorization', screen('ManyAtOnce', 'Several people at once')),
     screen('Records', 'EQA and', screen('Record', 'General chemistry', screen('EqaStep', 'Mark as submitted'))),
     screen('Records', 'Reagents and consumables', screen('Record', 'Troponin I', screen('LotStep', 'Accept lot'))),
     screen(
@@ -143,6 +144,7 @@ export const TOUR = {
     screen('Department', 'Department'),
     screen('Operators', 'Operators', screen('Operator', 'Jun Tan')),
     screen('Records', 'Sections'),
+    screen('Records', 'Device groups'),
     screen('Records', 'Environmental limits', screen('RoundOrder', 'Order of the round')),
     screen('Records', 'QC targets', screen('Record', 'Potassium')),
     screen('Pin', 'Personal PIN', sheet('Set a PIN')),
