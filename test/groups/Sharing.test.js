@@ -84,7 +84,9 @@ test('one that leaves owes nothing until it rejoins, and then carries on the sam
   expect([await dueOn(meter), await dueOn(meter, 'maintenance')]).toEqual([['2026-03-10'], ['2026-03-10']]);
   expect((await run(meter)).values).toMatchObject({series: first.values.series, mean: '101'});
   const findings = await lab.gaps.find({from: '2026-03-01', to: '2026-03-10'});
-  expect(findings.filter(({detail}) => detail?.includes('GM-1'))).toEqual([]);
+  expect(findings.filter(({detail}) => detail?.includes('GM-1'))).toMatchObject([
+    {title: 'A day’s maintenance was missed', detail: expect.stringContaining('2 Mar 2026')},
+  ]);
   expect(findings.filter(({detail}) => detail?.includes('GM-2'))).not.toEqual([]);
   expect(await lab.records.count({of: 'cycle'})).toBe(0);
 });

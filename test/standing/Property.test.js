@@ -2,7 +2,7 @@ import {createChance} from '../../dev/Chance';
 import {deviceProblems, readDevices} from '../../js/equipment/standing/DeviceStanding';
 import {staffMatrix, staffWithGrants} from '../../js/people/Coverage';
 import {readControls} from '../../js/qc/standing/Controls';
-import {controlProblems} from '../../js/qc/standing/ControlStanding';
+import {controlProblems, runsOn} from '../../js/qc/standing/ControlStanding';
 import {chipOf} from '../../js/records/definitions/Describe';
 import {onlyDay, unexcused, unfitSpans} from '../../js/standing/Problems';
 import {daysOf, earliest} from '../../js/utilities/Dates';
@@ -38,6 +38,7 @@ async function accountOfDay({lab, sop, devices, lots, tests}, day) {
 
 async function expectDevicesToAgree({lab, tests}, today) {
   const [overdue, unfit] = [await lab.schedules.overdue(), await lab.standing.unfitInUse()];
+  const controls = await lab.read((scope) => readControls(scope, undefined, onlyDay(today)));
   for (const {device, cells} of await lab.poct.readiness()) {
     const problems = await lab.standing.of(device.id);
     const overdueOf = (type) => overdue.filter((item) => item.sourceId === device.id && item.sourceType === type);
@@ -53,9 +54,14 @@ async function expectDevicesToAgree({lab, tests}, today) {
     const lateRuns = overdue.filter(
       ({type, task, record}) => type.startsWith('iqc.') && !task.isDeadline && record.values.device === device.id,
     );
-    expect(sorted(lateRuns, (item) => item.dueDate)).toEqual(
-      expect.arrayContaining(having(ofControls, 'controlOverdue').map(({since}) => since)),
-    );
+    for (const {since, remedy} of having(ofControls, 'controlOverdue')) {
+      // A run that a return to service asked for has been due since that day.
+      const [seriesId] = remedy.params?.seriesIds ?? [];
+      const own = lateRuns.filter(({sourceId}) => !seriesId || remedy.params.seriesIds.includes(sourceId));
+      const runs = controls.flatMap((control) => runsOn(control, today));
+      const askedOn = runs.find(({lot}) => lot.id === seriesId)?.request?.day;
+      expect(own.map((item) => item.dueDate)).toContain(earliest(since, askedOn));
+    }
     expect(lateRuns.length > 0 && cells[0].isMet && cells[1].isMet).toBe(false);
     const alarms = unexcused([...problems, ...ofControls]).filter(({reason}) => !reason.endsWith('Overdue'));
     expect(sorted(unfit.filter(({thing, reason}) => thing?.id === device.id && reason !== 'obsolete'))).toEqual(
