@@ -25,7 +25,7 @@ const arrow = ({x, y, side}) =>
 
 const TICK_DROP = 24;
 const RING_RADIUS = 9;
-const ASTERISK_OFFSET = 8;
+const ASTERISK_OFFSET = 13;
 
 /**
  * A chart as a flat list of SVG primitives, `{tag, text, ...attributes}`, from back to front.
@@ -122,16 +122,16 @@ function tickLabels(xTicks, width, {bottom, xScale}) {
   return thinnedAcross(labels, width).map((label) => written({...label, y: bottom + TICK_DROP}, 'middle'));
 }
 
-/** An asterisk beside each corrected point and, above the plot, what that means. */
+/** An asterisk over each corrected point, or under one that is above the scale, and, above the plot, what that means. */
 function correctionsOf(points, {left, top, xScale, yScale}) {
   const places = points
     .filter((point) => point.corrected && hasValue(point))
-    .map(({x, y}) => ({x: xScale(x) + ASTERISK_OFFSET, y: yScale(y) - ASTERISK_OFFSET}));
-  const key = {x: left + ASTERISK_OFFSET / 2, y: top / 2};
+    .map(({x, y}) => ({x: xScale(x), y: yScale(y) + (sideOf(yScale, y) > 0 ? ASTERISK_OFFSET : -ASTERISK_OFFSET)}));
+  const key = {x: left, y: top / 2};
   return places.length > 0
     ? [
         stroked([key, ...places].map(asterisk), colors.text),
-        written({...key, x: key.x + ASTERISK_OFFSET, text: t('corrections.corrected')}, 'start'),
+        written({...key, x: left + GUTTER, text: t('corrections.corrected')}, 'start'),
       ]
     : [];
 }

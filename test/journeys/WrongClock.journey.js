@@ -18,7 +18,7 @@ test('a record entered while the clock ran a year ahead is pointed out until it 
   await setDate(page, 'Date and time', '2026-03-05T10:00');
   await tap(page, 'Save');
   await tap(page, 'Typing mistake');
-  await expect(shown(page, 'Date and time (corrected)')).toBeVisible();
+  await expect(shown(page, 'Reason: Typing mistake')).toBeVisible();
   await goHome(page, 'Workbench');
 
   await expect(shown(page, 'Nothing is overdue')).toBeVisible();
