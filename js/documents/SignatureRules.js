@@ -1,4 +1,5 @@
 import {problem} from '../records/definitions/FieldReaders';
+import {areUnchanged} from '../records/definitions/Values';
 import {latest} from '../utilities/Dates';
 import {RuleError} from '../utilities/Errors';
 import {requireAllowed} from './Lifecycle';
@@ -42,12 +43,16 @@ export const readRules = {
   },
 };
 
+/** A scan or a note can be added later. */
 export const paperRules = {
   for: 'paper_reading',
   signatures: inPerson.signatures,
-  check: inPerson.check,
-  guardEdit() {
-    throw new RuleError('documents.paper.final');
+  check(scope, paper, previous) {
+    if (!previous) {
+      inPerson.check(scope, paper);
+    } else if (!areUnchanged(['signedOn', 'occurredAt', 'operatorId'], paper, previous)) {
+      throw new RuleError('documents.paper.final');
+    }
   },
 };
 

@@ -62,8 +62,13 @@ export async function loadWorkbench(lab) {
   if (!mine) {
     return {unfit, today, overdue, expiring, elsewhere: []};
   }
-  const recordOf = ({thing, record}) => thing ?? record;
-  await lab.read(({records}) => records.link(distinct(unfit.map(recordOf)).filter(Boolean)));
+  // A problem holds only as much of its records as was needed to judge them.
+  const idOf = ({thing, record}) => (thing ?? record).id;
+  const whole = await lab.read(async ({records}) =>
+    records.link(await records.getMany(unfit.map(idOf), {withoutLinks: true})),
+  );
+  const byId = new Map(whole.map((record) => [record.id, record]));
+  const recordOf = (one) => byId.get(idOf(one)) ?? (one.task && one.record);
   const own = (some) => some.filter((one) => shows(recordOf(one), mine));
   const isUnfitToo = ({failure}) => unfit.some(({record}) => record?.id === failure.id);
   const failures = [...unfit, ...today.filter((item) => item.failure && !isUnfitToo(item))];

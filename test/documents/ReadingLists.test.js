@@ -4,7 +4,7 @@ import {newVersionOf} from '../../js/documents/Versions';
 import {unreadDocuments} from '../../js/gaps/checks/UnreadDocuments';
 import {saveOperator} from '../../js/records/operators/Operators';
 import {labWithSections} from '../sections/SectionLab';
-import {moveClock, problemsOf} from '../support/TestLab';
+import {moveClock, pickFile, problemsOf} from '../support/TestLab';
 import {by, IN_FORCE} from './DocumentLab';
 
 async function labWithSop() {
@@ -119,6 +119,9 @@ describe('reading signed on paper', () => {
     await expect(lab.records.update(paper.id, {signedOn: '2026-01-01'})).rejects.toMatchObject({
       key: 'documents.paper.final',
     });
+
+    await lab.records.update(paper.id, {attachments: [await pickFile(lab)]});
+    expect(await lab.attachments.of(paper.id)).toHaveLength(1);
 
     await lab.records.remove(paper.id, 'The wrong sheet');
     expect(await lab.records.find({of: 'document_read'})).toMatchObject([{operatorId: jun.id}]);

@@ -50,14 +50,31 @@ async function addSops(story) {
   }));
 }
 
-/** Each team has read its own and the lab-wide SOPs, the nurses their meter's, and the manager all but a few. */
+/** Each team reads its own and the lab-wide SOPs, and the nurses their meter's. One technologist is behind. */
 async function addAcknowledgements(story, sops) {
   const versions = await story.lab.records.find({of: 'document_version', withoutLinks: true});
   const versionOf = new Map(versions.map(({id, values}) => [values.document, id]));
   const ofMeter = SOPS.filter(({test, deviceName}) => test === BEDSIDE_GLUCOSE || deviceName === METERS[0].name);
-  const ofSection = (own) => (own ? SOPS.filter(({section = own}) => section === own) : SOPS.slice(0, -3));
+  const readBy = (some, names) =>
+    story.lab.documents.assign({
+      documents: some.map(({code}) => sops[code].id),
+      readers: 'people',
+      people: names.map((name) => story.staff[name].id),
+    });
+  await readBy(
+    SOPS.filter(({section}) => !section),
+    STAFF.map(({name}) => name),
+  );
+  await readBy(
+    SOPS.filter((sop) => sop.section === POCT && !ofMeter.includes(sop)),
+    teamOf(POCT),
+  );
+  const ofSection = (own) => SOPS.filter(({section = own}) => section === own);
   for (const {name, section, ward} of [...STAFF, ...NURSES]) {
-    const reads = (ward ? ofMeter : ofSection(section)).map(({code}) => ({version: versionOf.get(sops[code].id)}));
+    const owed = ward ? ofMeter : ofSection(section);
+    const reads = (name === STAFF.at(-1).name ? owed.slice(0, -3) : owed).map(({code}) => ({
+      version: versionOf.get(sops[code].id),
+    }));
     await story.lab.write((scope) => scope.addMany('document_read', reads), {
       operatorId: story.staff[name].id,
       quiet: true,

@@ -26,7 +26,7 @@ async function startOf(scope, id) {
     owner: document.values.owner,
     section: document.values.section,
   };
-  return {many, values};
+  return {many, values, code: document.values.code};
 }
 
 /** Route `DocumentReaders`: who reads and looks after the document `{id}` or, with none, several at once. */
@@ -35,7 +35,7 @@ export function ReadersScreen({route}) {
   const {t} = useTranslation();
   const lab = useLab();
   const start = useLabQuery(() => lab.read((scope) => startOf(scope, id)), [id]);
-  const title = t('documents.readers.title');
+  const title = start?.code ? t('documents.readers.titleOf', {code: start.code}) : t('documents.readers.title');
   if (!start) {
     return (
       <LabScreen title={title}>
