@@ -1,6 +1,7 @@
 import {missedReadings} from '../environment/Missed';
 import {isWithdrawn} from '../records/definitions/SignOff';
 import {areUnchanged} from '../records/definitions/Values';
+import {readSections} from '../sections/Sections';
 import {typesCoveredBy} from '../signOffs/Coverage';
 import {latest, monthOf} from '../utilities/Dates';
 
@@ -16,11 +17,14 @@ async function countMissed(scope, period, section) {
   return (await missedReadings(scope, limits, period)).length;
 }
 
-async function countEntries({records}, filter, section) {
-  const members =
-    section &&
-    (await records.find({of: ['env_limit', 'equipment', 'test_menu'], linkedTo: section, withoutLinks: true}));
-  return members?.length === 0 ? 0 : records.count({...filter, linkedTo: members?.map(({id}) => id)});
+async function countEntries(scope, filter, section) {
+  if (!section) {
+    return scope.records.count(filter);
+  }
+  const {of} = await readSections(scope);
+  const things = await scope.records.find({of: ['env_limit', 'equipment', 'test_menu'], withoutLinks: true});
+  const linkedTo = (await scope.records.link(things)).filter((thing) => of(thing) === section).map(({id}) => id);
+  return linkedTo.length > 0 ? scope.records.count({...filter, linkedTo}) : 0;
 }
 
 /** A record review keeps the counts that its signer saw, until it is made to be about something else. */

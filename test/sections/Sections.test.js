@@ -50,6 +50,22 @@ test('records follow their links to a section, and then their person', async () 
   expect(records.map(of)).toEqual([chemistry.id, chemistry.id, haematology.id, undefined, undefined]);
 });
 
+test('a device with no section of its own is in its group’s, for a review too', async () => {
+  const {lab, chemistry, haematology} = await labWithSections();
+  const group = (await addSample(lab, 'device_group', {section: chemistry.id})).id;
+  const devices = [
+    await addSample(lab, 'equipment', {group}),
+    await addSample(lab, 'equipment', {group, section: haematology.id}),
+  ];
+  for (const {id} of devices) {
+    await addSample(lab, 'maintenance.performed', {device: id, work: 'Cleaned'});
+  }
+  const review = {log: 'maintenance', month: '2026-03-01', section: chemistry.id, acceptable: true};
+
+  expect(devices.map((await lab.sections.read()).of)).toEqual([chemistry.id, haematology.id]);
+  expect((await lab.records.add('audit.record_review', review)).values.entries).toBe('1');
+});
+
 test('records that link to each other have no section', async () => {
   const {lab} = await labWithSections();
   const first = await addSample(lab, 'nonconformity');

@@ -19,6 +19,7 @@ function stepsOf(model, document, operatorId, revision) {
     Object.assign(document.input, newest.input);
     document.files = versions.length > 1 ? [] : document.files;
   }
+  const reading = [published?.readers.includes(operatorId) === false, () => published.readers.push(operatorId)];
   return {
     submit: [isDraft && isAuthor, becomes({state: 'in_review'})],
     approve: [newest.state === 'in_review' && !writers.includes(operatorId), becomes({state: 'approved'})],
@@ -33,7 +34,9 @@ function stepsOf(model, document, operatorId, revision) {
       isDraft && isAuthor && !isNamed,
       () => (versions.length > 1 ? versions.pop() : forget(model, [document.id])),
     ],
-    acknowledge: [published?.readers.includes(operatorId) === false, () => published.readers.push(operatorId)],
+    acknowledge: reading,
+    recordOnPaper: reading,
+    assign: [newest.state !== 'obsolete', () => (document.onlyReader = operatorId)],
     review: [Boolean(published), () => {}],
     obsolete: [Boolean(published), endAll],
   };
@@ -51,11 +54,18 @@ export async function documentStep(world) {
   const names = Object.keys(steps);
   const allowed = names.filter((one) => steps[one][0]);
   const name = dice.pick([allowed[0], allowed[0], dice.pick(allowed), undefined]) ?? dice.pick(names);
-  const [isAllowed, follow] = steps[name];
-  const taking =
-    name === 'revise'
-      ? lab.records.add('document_version', {...revision, document: document.id, changeNote: 'New limits'})
-      : lab.documents[name](document.id, {reason: 'As agreed'});
+  const [isInTurn, follow] = steps[name];
+  // The clock may have gone back to before the version came into force.
+  const isTooEarly =
+    name === 'recordOnPaper' && (await lab.records.get(document.id)).values.publishedOn > lab.store.getState().today;
+  const isAllowed = isInTurn && !isTooEarly;
+  const forOperator = {documents: [document.id], people: [currentOperator(lab).id]};
+  const withInput = {
+    revise: () => lab.records.add('document_version', {...revision, document: document.id, changeNote: 'New limits'}),
+    recordOnPaper: () => lab.documents.recordOnPaper(forOperator),
+    assign: () => lab.documents.assign({...forOperator, readers: 'people'}),
+  };
+  const taking = withInput[name]?.() ?? lab.documents[name](document.id, {reason: 'As agreed'});
 
   expect([name, (await Promise.allSettled([taking]))[0]]).toMatchObject([
     name,
@@ -63,4 +73,11 @@ export async function documentStep(world) {
   ]);
   await taking;
   follow();
+
+  const {onlyReader} = document;
+  if (onlyReader) {
+    const unread = (await lab.documents.unread()).find(({version}) => version.values.document === document.id);
+    const mayOwe = inForce(document)?.readers.includes(onlyReader) === false ? [onlyReader] : [];
+    expect(mayOwe).toEqual(expect.arrayContaining(unread?.operators.map(({id}) => id) ?? []));
+  }
 }
