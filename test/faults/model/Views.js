@@ -18,6 +18,8 @@ const SET_BY_RULES = {
   'maintenance.performed': ['stepsDone'],
   nonconformity: ['furtherActionDue'],
   'reagent.lot': ['accepted', 'acceptedBy', 'acceptedOn'],
+  'tat.specimen': ['targetMin'],
+  'tat.summary': ['targetMin'],
 };
 
 const idsOf = (records) => records.map(({id}) => id).join('\n');
