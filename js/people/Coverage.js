@@ -66,18 +66,20 @@ export async function staffWithGrants(scope, isWanted) {
 
 const REGISTERS = {test: 'test_menu', device: 'equipment', group: 'device_group'};
 
-async function registeredWork(scope, by, isWanted) {
+async function registeredWork(scope, by, {shows, of}, section) {
   const records = await scope.records.link(
     await scope.records.find({of: REGISTERS[by], inUse: true, withoutLinks: true}),
   );
-  return records.filter(isWanted).map((record) => ({
-    id: record.id,
-    name: nameOf(record),
-    isSectioned: Boolean(record.values.section),
-    detail:
-      record.values.assetNo ??
-      (by === 'test' ? listOf(['device', 'otherDevices', 'group'].map((key) => textOf(record, key))) : ''),
-  }));
+  return records
+    .filter((record) => shows(record, section))
+    .map((record) => ({
+      id: record.id,
+      name: nameOf(record),
+      isSectioned: Boolean(of(record)),
+      detail:
+        record.values.assetNo ??
+        (by === 'test' ? listOf(['device', 'otherDevices', 'group'].map((key) => textOf(record, key))) : ''),
+    }));
 }
 
 function otherWork(people, activity) {
@@ -99,10 +101,9 @@ function cellOf(person, work, today) {
  * With a `section`, it shows that section's work and people, and anyone else who has a record for its work.
  */
 export async function staffMatrix(scope, {by, activity, section}) {
-  const {shows, showsPerson} = await readSections(scope);
-  const isInSection = (record) => shows(record, section);
+  const sections = await readSections(scope);
   const people = await readPeople(scope, onlyDay(scope.today), ({isOnStaff}) => isOnStaff);
-  const rows = (by === 'scope' ? otherWork(people, activity) : await registeredWork(scope, by, isInSection)).map(
+  const rows = (by === 'scope' ? otherWork(people, activity) : await registeredWork(scope, by, sections, section)).map(
     (row) => {
       const prefill = {activity, [by]: row.id};
       return {...row, prefill, cells: people.map((person) => cellOf(person, prefill, scope.today))};
@@ -110,7 +111,7 @@ export async function staffMatrix(scope, {by, activity, section}) {
   );
   const isShown = people.map(
     ({operator}, column) =>
-      showsPerson(operator.id, section) || rows.some((row) => row.isSectioned && row.cells[column].record),
+      sections.showsPerson(operator.id, section) || rows.some((row) => row.isSectioned && row.cells[column].record),
   );
   const shown = (columns) => columns.filter((_, column) => isShown[column]);
   rows.forEach((row) => (row.cells = shown(row.cells)));

@@ -84,7 +84,9 @@ test('documents moved in are read and reviewed from the Workbench, inspected and
 
   await goHome(page, 'Workbench');
   await card(page, 'QM-001 v2').click();
-  await sign(page, 'Acknowledge read');
+  await page.getByRole('checkbox', {name: 'I have read and understood QM-001 v2'}).click();
+  await tap(page, 'Sign and next');
+  await expect(shown(page, '1 left')).toBeVisible();
   await goBack(page);
   await expect(card(page, 'QM-002 v5')).toBeVisible();
   await expect(card(page, 'QM-001 v2')).toBeHidden();
