@@ -12,6 +12,7 @@ import {scheduleSources} from './010-ScheduleSources';
 import {sections} from './011-Sections';
 import {recordsByMonth} from './012-RecordsByMonth';
 import {deviceGroups} from './013-DeviceGroups';
+import {namesakes} from './014-Namesakes';
 
 /** Each migration is a list of single statements. A database's `user_version` is how many it has had. */
 export const migrations = [
@@ -28,4 +29,5 @@ export const migrations = [
   sections,
   recordsByMonth,
   deviceGroups,
+  namesakes,
 ];

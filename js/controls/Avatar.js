@@ -1,17 +1,12 @@
 import {StyleSheet, View} from 'react-native';
-import {colors, radius, sizes} from '../theme/Theme';
+import {colors} from '../theme/Colors';
+import {radius, sizes} from '../theme/Theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 import {nameShowing} from './Wording';
 
-function initialsOf(name) {
-  const letters = (name.match(/[^\s.,()]+/g) ?? []).map((word) => Array.from(word)[0].toUpperCase());
-  return letters.length > 1 ? letters[0] + letters[letters.length - 1] : letters[0];
-}
-
-export function Avatar({name, label = name, onPress}) {
-  const initials = name && initialsOf(name);
+export function Avatar({initials, label, onPress}) {
   const face = initials ? (
     <Text variant="label" tone="info" maxFontSizeMultiplier={1.2}>
       {initials}

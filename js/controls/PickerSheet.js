@@ -13,7 +13,7 @@ import {Sheet} from './Sheet';
 import {Text} from './Text';
 
 const MOST_WITHOUT_SEARCH = 7;
-const MOST_SHOWN = 200;
+const AT_A_TIME = 200;
 
 const matching = (options, query) => options.filter(({label, detail}) => matchesQuery(joinParts(label, detail), query));
 
@@ -30,6 +30,7 @@ function OpenPicker({
   onChange,
   onClose,
   onSearch,
+  onMore,
   onCreate,
   createLabel,
   emptyText,
@@ -37,9 +38,12 @@ function OpenPicker({
 }) {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
+  const [most, setMost] = useState(AT_A_TIME);
   const chosen = chosenValues(value, multiple);
   const searchable = Boolean(onSearch) || options.length > MOST_WITHOUT_SEARCH;
   const found = query && !onSearch ? matching(options, query) : options;
+  const shown = onSearch ? found : found.slice(0, most);
+  const showMore = shown.length < found.length ? () => setMost(most + AT_A_TIME) : onMore;
 
   function search(text) {
     setQuery(text);
@@ -93,7 +97,7 @@ function OpenPicker({
         />
       ) : (
         <View role={multiple ? 'group' : 'radiogroup'}>
-          {found.slice(0, MOST_SHOWN).map((option) => (
+          {shown.map((option) => (
             <OptionRow
               key={String(option.value)}
               role={multiple ? 'checkbox' : 'radio'}
@@ -107,11 +111,7 @@ function OpenPicker({
           ))}
         </View>
       )}
-      {found.length > MOST_SHOWN && (
-        <Text variant="caption" muted>
-          {t('controls.moreOptions', {more: found.length - MOST_SHOWN})}
-        </Text>
-      )}
+      {showMore && <Button kind="text" label={t('controls.showMore')} onPress={showMore} />}
     </Sheet>
   );
 }

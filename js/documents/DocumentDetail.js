@@ -1,5 +1,6 @@
 import {selectAttachments} from '../records/attachments/AttachmentQueries';
 import {textOf} from '../records/definitions/Describe';
+import {byName} from '../utilities/Lists';
 import {versionsOf} from './DocumentQueries';
 import {readReadingLists} from './reading/ReadingLists';
 import {readingOf} from './reading/Unread';
@@ -23,7 +24,7 @@ async function readersOf(scope, version, list) {
 async function readingListOf(scope, document) {
   const list = (await readReadingLists(scope))(document);
   const sections = list.kind === 'sections' ? await scope.records.getMany(list.ids, {withoutLinks: true}) : [];
-  return {...list, sectionNames: sections.map(({values}) => values.name).sort()};
+  return {...list, sectionNames: sections.map(({values}) => values.name).sort(byName)};
 }
 
 /** Everything about one version, given its id, a signature's or its document's. Null once it has been deleted. */

@@ -1,6 +1,6 @@
 import {t} from '../locale/Locale';
 import {textOf} from '../records/definitions/Describe';
-import {groupBy} from '../utilities/Lists';
+import {byName, groupBy} from '../utilities/Lists';
 import {joinParts} from '../utilities/Text';
 import {whoHasNotRead} from './reading/Unread';
 import {highestFirst, isOpen, standingVersion} from './Versions';
@@ -49,9 +49,8 @@ export async function documentListRows(scope) {
     const entry = {document: standing.links.document, standing, revision, unread: unread.get(standing.id)};
     return Object.values(COLUMNS).map((cellOf) => cellOf(entry));
   });
-  const codes = new Intl.Collator('en', {numeric: true});
   return [
     Object.keys(COLUMNS).map((key) => t(`documents.list.columns.${key}`)),
-    ...rows.sort(([one], [other]) => codes.compare(one, other)),
+    ...rows.sort(([one], [other]) => byName(one, other)),
   ];
 }

@@ -5,7 +5,7 @@ import {Loading} from '../controls/Loading';
 import {Tabs} from '../controls/Tabs';
 import {RecordScreen} from '../form/RecordScreen';
 import {formatInstant} from '../locale/Formats';
-import {chipOf, nameOf} from '../records/definitions/Describe';
+import {besideName, chipOf, nameOf} from '../records/definitions/Describe';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
 import {StandingBoard} from '../standing/ProblemCard';
@@ -74,7 +74,7 @@ export function EquipmentScreen({route}) {
   return (
     <LabScreen
       title={nameOf(device)}
-      subtitle={joinParts(device.values.assetNo, device.values.model)}
+      subtitle={besideName(device, 'assetNo', 'model')}
       actions={<Slot name="device.actions" record={device} />}
       scrollRef={page}
       top={<Tabs options={tabs} value={tab} onChange={showTab} />}

@@ -2,7 +2,7 @@ import {t} from '../locale/Locale';
 import {RESULT} from '../qc/Results';
 import {RESULT_TYPES} from '../qc/standing/Controls';
 import {QUALITATIVE} from '../qc/standing/QualitativeControls';
-import {nameOf, textOf} from '../records/definitions/Describe';
+import {besideName, nameOf, textOf} from '../records/definitions/Describe';
 import {isInactive} from '../records/definitions/Values';
 import {isAfter} from '../records/reading/Order';
 import {everyId, ownId} from '../schedules/Tracks';
@@ -20,7 +20,7 @@ const isPlan = ({record}) => record.type === 'maintenance.plan';
 
 const taskOf = ({sourceType}) => ({
   title: () => t(`schedules.tasks.${sourceType}`),
-  names: (item) => [nameOf(item.record), textOf(item.record, isPlan(item) ? 'device' : 'assetNo')],
+  names: (item) => [nameOf(item.record), besideName(item.record, isPlan(item) ? 'device' : 'assetNo')],
   entry: ([{type, sourceId, part, record}]) =>
     record.values.status === 'out_of_service' && sourceType !== 'maintenance'
       ? {open: record}

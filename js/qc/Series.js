@@ -1,7 +1,6 @@
 import {inputOf} from '../records/definitions/Values';
+import {byName} from '../utilities/Lists';
 import {sameNameKey} from '../utilities/Text';
-
-const byName = new Intl.Collator('en', {numeric: true, sensitivity: 'base'}).compare;
 
 /** The levels of one analyte on one instrument share this key. Only they are compared within a run. */
 export const assayOf = ({values}) => `${sameNameKey(values.analyte)}|${values.device ?? ''}`;

@@ -1,10 +1,10 @@
-import {isPickedBySection, readSections} from '../sections/Sections';
 import {refuseProblems} from '../utilities/Errors';
 import {distinct} from '../utilities/Lists';
-import {allTypes, typeOf, typesOf} from './definitions/Definitions';
+import {allTypes, typeOf} from './definitions/Definitions';
 import {defaultsOf} from './definitions/FieldReaders';
 import {inputOf} from './definitions/Values';
 import {removeDrafts} from './Drafts';
+import {linkChoices} from './LinkChoices';
 import {findLookAlike} from './reading/LookAlikes';
 import {typesUsedAfter} from './reading/RecordQueries';
 import {assess} from './writing/Assess';
@@ -14,7 +14,6 @@ import {planRemoval} from './writing/Removal';
 
 const RECENT_RECORDS = 100;
 const RECENT_VALUES = 6;
-const LINK_CHOICES = 60;
 
 /** One input for each operator picked in an `each` field. */
 function spread(type, input) {
@@ -43,21 +42,6 @@ async function recentValues({records}, type) {
     byKey[key] = distinct([...valuesIn(inUse, key), ...valuesIn(alike, key).slice(0, RECENT_VALUES)]);
   }
   return byKey;
-}
-
-// Retired and finished things, and those of other sections, are left out until they are searched for.
-async function linkChoices(scope, field, input, query) {
-  const {records} = scope;
-  const filter = {of: field.to, query, linkedTo: input[field.within] || undefined, inUse: !query?.trim()};
-  const withoutLinks = !typesOf(field.to).every((type) => type.states.some((state) => state.live));
-  const {mine, shows} = filter.inUse && isPickedBySection(field) ? await readSections(scope) : {};
-  const choices = [];
-  let page = {};
-  do {
-    page = await records.page({...filter, limit: LINK_CHOICES, withoutLinks}, page.next);
-    choices.push(...(await records.link(page.records)).filter((record) => !mine || shows(record, mine)));
-  } while (page.next && choices.length < LINK_CHOICES);
-  return choices;
 }
 
 // A record that is guarded against edits, as a signed document is, cannot have its date put right.
@@ -126,6 +110,6 @@ export function createRecords(lab) {
 
     defaults: (type) => lab.read((scope) => startingInput(scope, typeOf(type))),
     recentValues: (type) => lab.read((scope) => recentValues(scope, typeOf(type))),
-    linkChoices: (field, input, query) => lab.read((scope) => linkChoices(scope, field, input, query)),
+    linkChoices: (field, input, query, most) => lab.read((scope) => linkChoices(scope, field, input, query, most)),
   };
 }

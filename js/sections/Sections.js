@@ -1,5 +1,6 @@
 import {typeOf, typesOf} from '../records/definitions/Definitions';
 import {valuesOn} from '../records/history/EffectiveDated';
+import {byName} from '../utilities/Lists';
 
 async function sectionIdsByPerson({sql}) {
   const rows = await sql(
@@ -21,7 +22,7 @@ async function sectionIdsByPerson({sql}) {
 export async function readSections(scope) {
   const all = (await scope.records.find({of: 'section', inUse: true, withoutLinks: true}))
     .map(({id, values}) => ({id, name: values.name}))
-    .sort((one, other) => one.name.localeCompare(other.name));
+    .sort((one, other) => byName(one.name, other.name));
   const ids = new Set(all.map(({id}) => id));
   const inUse = (id) => (ids.has(id) ? id : undefined);
   const byPerson = ids.size > 0 ? await sectionIdsByPerson(scope) : new Map();

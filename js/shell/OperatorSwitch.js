@@ -1,10 +1,11 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Avatar} from '../controls/Avatar';
 import {useFeedback} from '../controls/Feedback';
 import {PickerSheet} from '../controls/PickerSheet';
 import {roleOf} from '../records/operators/Operators';
 import {useLab, useLabState} from '../store/LabContext';
+import {shortNamesOf} from '../utilities/ShortNames';
 
 /** The active operators, and any that are already chosen, as a picker's options. */
 export const useOperatorOptions = (chosen) =>
@@ -12,19 +13,27 @@ export const useOperatorOptions = (chosen) =>
     .filter((operator) => operator.active || [chosen].flat().includes(operator.id))
     .map((operator) => ({value: operator.id, label: operator.name, detail: roleOf(operator)}));
 
+/** Gives an operator's `{initials, short}`, which tell them from the rest of the staff. */
+export function useShortName() {
+  const operators = useLabState((state) => state.operators);
+  const staff = useMemo(() => shortNamesOf(operators.filter(({active}) => active)), [operators]);
+  return ({id}) => staff.get(id) ?? shortNamesOf(operators).get(id) ?? {};
+}
+
 export function OperatorSwitch() {
   const {t} = useTranslation();
   const lab = useLab();
   const {attempt} = useFeedback();
   const operator = useLabState((state) => state.operator);
   const options = useOperatorOptions();
+  const {initials} = useShortName()(operator);
   // A restore can leave the phone not knowing who holds it.
   const isKnown = useLabState((state) => state.session.operatorId === operator.id) || options.length === 1;
   const [isOpen, setOpen] = useState(!isKnown);
   return (
     <>
       <Avatar
-        name={operator.name}
+        initials={initials}
         label={t('shell.switchOperator', {name: operator.name})}
         onPress={() => setOpen(true)}
       />

@@ -22,6 +22,9 @@ export const chunksOf = (items, size) =>
 /** For sorting days or instants. */
 export const ascending = (one, other) => Number(one > other) - Number(one < other);
 
+/** For sorting names and codes, in which numbers count as numbers: "Ward 2" comes before "Ward 10". */
+export const byName = new Intl.Collator('en', {numeric: true, sensitivity: 'base'}).compare;
+
 /** Each unbroken run of the items that pass a test. */
 export function runsOf(items, isWanted) {
   const runs = [];

@@ -7,7 +7,7 @@ import {t as text} from '../../locale/Locale';
 import {listStaff} from '../../people/Staff';
 import {nameOf} from '../../records/definitions/Describe';
 import {readSections} from '../../sections/Sections';
-import {distinct} from '../../utilities/Lists';
+import {byName, distinct} from '../../utilities/Lists';
 import {joinParts} from '../../utilities/Text';
 
 const MOST_NAMED = 3;
@@ -72,12 +72,11 @@ export async function readManyFields(scope, documentFilter) {
     sections,
   });
 
-  const order = new Intl.Collator('en', {numeric: true});
   const documents = (
     documentFilter ? await scope.records.find({of: 'document', withoutLinks: true, ...documentFilter}) : []
   )
     .map((document) => choice(document.id, nameOf(document), of(document), document.values.versionName))
-    .sort((one, other) => order.compare(one.label, other.label));
+    .sort((one, other) => byName(one.label, other.label));
   const people = (await listStaff(scope))
     .filter(({isOnStaff}) => isOnStaff)
     .map(({operator: {id, name}}) => choice(id, name, ofPerson(id)));

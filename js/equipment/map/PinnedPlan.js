@@ -8,7 +8,7 @@ import {useFeedback} from '../../controls/Feedback';
 import {IconButton} from '../../controls/IconButton';
 import {PickerSheet} from '../../controls/PickerSheet';
 import {Text} from '../../controls/Text';
-import {chipOf, nameOf} from '../../records/definitions/Describe';
+import {besideName, chipOf, nameOf} from '../../records/definitions/Describe';
 import {stateOf} from '../../records/definitions/Values';
 import {useGo} from '../../shell/Go';
 import {LabScreen} from '../../shell/LabScreen';
@@ -43,11 +43,7 @@ function ChooseDevice({devices, onChoose}) {
   const options = [...devices.filter((device) => !pinOf(device)), ...devices.filter(pinOf)].map((device) => ({
     value: device.id,
     label: nameOf(device),
-    detail: joinParts(
-      device.values.assetNo,
-      device.values.location,
-      t(`equipment.map.${pinOf(device) ? 'on' : 'off'}`),
-    ),
+    detail: joinParts(besideName(device, 'assetNo', 'location'), t(`equipment.map.${pinOf(device) ? 'on' : 'off'}`)),
   }));
   return (
     <>

@@ -5,6 +5,7 @@ import {PickerSheet} from '../../controls/PickerSheet';
 import {formatDay} from '../../locale/Formats';
 import {typeOf} from '../../records/definitions/Definitions';
 import {chipOf, nounOf, summaryOf, targetNameOf} from '../../records/definitions/Describe';
+import {CHOICES_AT_A_TIME} from '../../records/LinkChoices';
 import {isPickedBySection} from '../../sections/Sections';
 import {useGo} from '../../shell/Go';
 import {useSections} from '../../shell/SectionSwitch';
@@ -38,7 +39,8 @@ function TargetSheet({field, title, within, value, onChange, onClose}) {
   const go = useGo();
   const canCreate = !useReadOnly() && field.to !== 'any';
   const [query, setQuery] = useState('');
-  const items = useSteadyLabQuery((lab) => lab.records.linkChoices(field, within, query), [query]);
+  const [most, setMost] = useState(CHOICES_AT_A_TIME);
+  const items = useSteadyLabQuery((lab) => lab.records.linkChoices(field, within, query, most + 1), [query, most]);
   const sections = useSections();
   const mine = !query.trim() && isPickedBySection(field) && sections?.all.find(({id}) => id === sections.mine);
   const create = (typed) =>
@@ -49,12 +51,13 @@ function TargetSheet({field, title, within, value, onChange, onClose}) {
     <PickerSheet
       visible={Boolean(items)}
       title={title}
-      options={items?.map((record) => optionOf(field, record))}
+      options={items?.slice(0, most).map((record) => optionOf(field, record))}
       multiple={field.multiple}
       value={value}
       onChange={onChange}
       onClose={onClose}
       onSearch={setQuery}
+      onMore={items?.length > most ? () => setMost(most + CHOICES_AT_A_TIME) : undefined}
       note={mine && t('sections.searchTheRest', mine)}
       onCreate={canCreate ? create : undefined}
       emptyText={t('form.nothingToLink')}

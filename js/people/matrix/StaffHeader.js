@@ -4,17 +4,19 @@ import {Avatar} from '../../controls/Avatar';
 import {IconButton} from '../../controls/IconButton';
 import {Text} from '../../controls/Text';
 import {useGo} from '../../shell/Go';
+import {useShortName} from '../../shell/OperatorSwitch';
 import {space} from '../../theme/Theme';
 
 export function StaffHeader({staff, onLayout}) {
   const go = useGo();
+  const shortNameOf = useShortName();
   return (
     <View style={styles.header} onLayout={onLayout}>
       {staff.map(({id, name}) => (
         <View key={id} style={styles.person}>
-          <Avatar name={name} onPress={() => go.to('Person', {id})} />
+          <Avatar initials={shortNameOf({id}).initials} label={name} onPress={() => go.to('Person', {id})} />
           <Text variant="caption" numberOfLines={1} style={styles.name}>
-            {name.split(' ')[0]}
+            {shortNameOf({id}).short}
           </Text>
         </View>
       ))}

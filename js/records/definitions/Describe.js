@@ -67,8 +67,21 @@ export const textOf = (record, key) =>
 
 export const nounOf = (record) => translateDefinition(typeOf(record.type).noun);
 
+const tellingKeysOf = ({type, values, sharedNames}) =>
+  sharedNames?.includes(values.name) ? typeOf(type).toldApartBy : [];
+
+const lineOf = (record, keys) => shorten(joinParts(...keys.map((key) => textOf(record, key))), LONGEST_NAME);
+
+/** A name that another thing shares is followed by what tells them apart: "Glucose meter · GM-07 · Ward 5". */
 export const nameOf = (record) =>
-  shorten(joinParts(...typeOf(record.type).name.map((key) => textOf(record, key))), LONGEST_NAME) || nounOf(record);
+  joinParts(lineOf(record, typeOf(record.type).name) || nounOf(record), lineOf(record, tellingKeysOf(record)));
+
+/** These values on one line, to stand beside the record's name, less those that the name already gives. */
+export const besideName = (record, ...keys) =>
+  lineOf(
+    record,
+    keys.filter((key) => !tellingKeysOf(record).includes(key)),
+  );
 
 /** A link's target. One that is named after what the link lies `within`, as a fault is after its device, says what it is. */
 export const targetNameOf = (field, target) =>
@@ -88,7 +101,12 @@ function summaryPart(record, key) {
   return text && isBare ? `${translateDefinition(field.label)}: ${text}` : text;
 }
 
-export const summaryOf = (record) => joinParts(...typeOf(record.type).summary.map((key) => summaryPart(record, key)));
+export const summaryOf = (record) =>
+  joinParts(
+    ...typeOf(record.type)
+      .summary.filter((key) => !tellingKeysOf(record).includes(key))
+      .map((key) => summaryPart(record, key)),
+  );
 
 /** The `{tone, label}` of the record's state. */
 export function chipOf(record) {

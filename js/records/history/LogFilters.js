@@ -1,5 +1,5 @@
 import {t, translateDefinition} from '../../locale/Locale';
-import {distinct} from '../../utilities/Lists';
+import {byName, distinct} from '../../utilities/Lists';
 import {allTypes, categoryOf} from '../definitions/Definitions';
 import {PLAIN_ENTITIES} from './LogQueries';
 
@@ -12,7 +12,7 @@ export const logChoicesOf = ({operators, pins}) => ({
       label: translateDefinition(title),
     })),
     ...PLAIN_ENTITIES.map((value) => ({value, label: t(`settings.entities.${value}`)})),
-  ].sort((one, other) => one.label.localeCompare(other.label)),
+  ].sort((one, other) => byName(one.label, other.label)),
   action: Object.entries(t('form.history.actions', {returnObjects: true}))
     .filter(([action]) => !action.startsWith('pin_') || Object.keys(pins).length > 0)
     .map(([value, label]) => ({value, label})),

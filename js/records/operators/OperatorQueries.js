@@ -1,6 +1,10 @@
+import {byName} from '../../utilities/Lists';
+
 export async function selectOperators({sql}) {
-  const rows = await sql('SELECT id, name, role, active, periods FROM operator ORDER BY name COLLATE NOCASE');
-  return rows.map((row) => ({...row, active: row.active === 1, periods: JSON.parse(row.periods)}));
+  const rows = await sql('SELECT id, name, role, active, periods FROM operator');
+  return rows
+    .sort((one, other) => byName(one.name, other.name))
+    .map((row) => ({...row, active: row.active === 1, periods: JSON.parse(row.periods)}));
 }
 
 export const storeOperator = ({sql}, {id, name, role, active, periods}) =>

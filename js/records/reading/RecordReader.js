@@ -7,6 +7,7 @@ import {everyValuesOf} from '../history/EffectiveDated';
 import {findFormerNames, readRenames} from '../history/FormerNames';
 import {selectOperators} from '../operators/OperatorQueries';
 import {searchRecords} from '../search/Search';
+import {markNamesakes} from './Namesakes';
 import {cover, discreet} from './Privacy';
 import {countRecords, selectByIds, selectLatestPerSubject, selectRecords} from './RecordQueries';
 
@@ -18,6 +19,8 @@ export function createRecordReader(scope) {
   let renames;
   let targets = new Map();
   let hasPast = false;
+
+  const present = async (rows) => markNamesakes(scope, await cover(scope, rows));
 
   /**
    * Fills in `record.links`: the operator or record behind each id, with its own links. An entry's are as they were on
@@ -31,7 +34,7 @@ export function createRecordReader(scope) {
     for (let wave = records; wave.length > 0;) {
       unlinked.push(wave);
       const missing = distinct(wave.flatMap(linkedIds)).filter((id) => !known.has(id));
-      wave = missing.length > 0 ? await cover(scope, await selectByIds(scope, missing)) : [];
+      wave = missing.length > 0 ? await present(await selectByIds(scope, missing)) : [];
       wave.forEach((target) => known.set(target.id, target));
     }
     for (const record of unlinked.flat()) {
@@ -57,7 +60,7 @@ export function createRecordReader(scope) {
   }
 
   async function complete(rows, {withoutLinks, editions, period} = {}) {
-    const records = await cover(scope, rows);
+    const records = await present(rows);
     if (withoutLinks || records.length === 0) {
       return records;
     }

@@ -1,4 +1,5 @@
 import {insertRows, LIST} from '../../store/Sql';
+import {allTypes} from '../definitions/Definitions';
 import {linkedName} from './SearchText';
 import {TAG_START} from './Tags';
 
@@ -35,14 +36,25 @@ export function noteWords({sql}, type, entries) {
   );
 }
 
+const typesFoundWith = (target) =>
+  allTypes.filter(({foundWith, fieldsByKey}) => fieldsByKey[foundWith]?.to === target).map(({id}) => id);
+
+const NAMING_OPERATOR = 'seq IN (SELECT seq FROM link WHERE target_id = ?) OR operator_id = ?';
+
+// A QC result names its device only through its series.
+const NAMING_RECORD = `seq IN (SELECT seq FROM link WHERE target_id IN (
+  SELECT ? UNION ALL SELECT id FROM link CROSS JOIN record USING (seq, type) WHERE target_id = ? AND type IN ${LIST}
+))`;
+
 /** Makes the records that name an operator or a record findable by its new name. */
 export async function followRename(scope, before, after) {
   const [oldName, search] = [linkedName(before), linkedName(after)];
   if (oldName === search) {
     return;
   }
-  const linking = 'seq IN (SELECT seq FROM link WHERE target_id = ?)';
-  const [where, params] = after.type ? [linking, [after.id]] : [`${linking} OR operator_id = ?`, [after.id, after.id]];
+  const [where, params] = after.type
+    ? [NAMING_RECORD, [after.id, after.id, JSON.stringify(typesFoundWith(after.type))]]
+    : [NAMING_OPERATOR, [after.id, after.id]];
   // Only once, since the record may also name another thing of the same name.
   await scope.sql(
     `UPDATE record

@@ -40,10 +40,10 @@ const unitsLent = groupBy(
   ({lender}) => lender,
 );
 
-/** Every name that a record has had, oldest first. */
-function namesOf(record, {id, name, fieldsByKey}) {
+/** Every name that a record has had, with any number that tells it from its namesakes, oldest first. */
+function namesOf(record, {id, name, fieldsByKey, toldApartBy, unique}) {
   const units = (unitsLent.get(id) ?? []).map(({key}) => ({key, type: 'text'}));
-  const fields = [...name.map((key) => fieldsByKey[key]), ...units];
+  const fields = [...[...name, ...(toldApartBy ? unique : [])].map((key) => fieldsByKey[key]), ...units];
   return distinct(everyValuesOf(record).flatMap((values) => ownWords(values, fields)));
 }
 
@@ -54,7 +54,8 @@ export function linkedName(target) {
   if (!linkedNames.has(target)) {
     const type = target.type && typeOf(target.type);
     const names = type ? namesOf(target, type) : [target.name];
-    linkedNames.set(target, `\t${tidy(type?.private ? [] : names)}\t`);
+    const further = type?.foundWith && target.links[type.foundWith];
+    linkedNames.set(target, `\t${tidy(type?.private ? [] : names)}\t${further ? linkedName(further) : ''}`);
   }
   return linkedNames.get(target);
 }

@@ -3,7 +3,7 @@ import {deviceProblems, isGone, returnQcProblems, serviceProblems} from '../../e
 import {routineProblems, routinesOn} from '../../equipment/standing/Maintenance';
 import {formatDay, formatTime} from '../../locale/Formats';
 import {t} from '../../locale/Locale';
-import {chipOf, nameOf, nounOf} from '../../records/definitions/Describe';
+import {besideName, chipOf, nameOf, nounOf} from '../../records/definitions/Describe';
 import {armsOf} from '../../records/reading/RecordQueries';
 import {covers} from '../../schedules/Calendar';
 import {onlyDay, problemChip, problemDate} from '../../standing/Problems';
@@ -27,7 +27,7 @@ function isUnrecorded(history, day) {
 
 function statusLine(history, day) {
   const {device} = history;
-  const line = (note, own) => lineOf(device, [device.values.assetNo, note], own);
+  const line = (note, own) => lineOf(device, [besideName(device, 'assetNo'), note], own);
   const [idle] = serviceProblems(history, day);
   if (idle) {
     return line(problemDate(idle), {chip: problemChip(idle), problem: idle.reason});
