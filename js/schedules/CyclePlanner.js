@@ -1,6 +1,7 @@
 import {formatMonth} from '../locale/Formats';
 import {translateDefinition} from '../locale/Locale';
 import {allTypes, typeOf} from '../records/definitions/Definitions';
+import {isWithdrawn} from '../records/definitions/SignOff';
 import {addDays} from '../utilities/Dates';
 import {distinct} from '../utilities/Lists';
 import {firstOpenDay} from './Calendar';
@@ -86,8 +87,9 @@ export const cyclePlanner = {
       const cycle = (cycleOf[type] ??= await readCycle(scope, type));
       const pauses = cycle.pausesOf(track);
       const shared = {track, sourceType: 'record_cycle', type, daily: cycle.days === 1 && {pauses}};
-      for (const owed of await owedOn(scope, track, cycle)) {
-        plans.push({...shared, ...owed, dueDate: firstOpenDay(owed.dueDate, pauses)});
+      for (const {done, ...owed} of await owedOn(scope, track, cycle)) {
+        const standing = done?.values && isWithdrawn(done) ? undefined : done;
+        plans.push({...shared, ...owed, done: standing, dueDate: firstOpenDay(owed.dueDate, pauses)});
       }
     }
     return plans;

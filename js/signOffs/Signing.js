@@ -76,7 +76,9 @@ async function withdraw(scope, id, typedReason) {
   const record = await storedRecord(scope, id);
   refuseIf(!isSignedOff(record), 'notSigned');
   const reason = readReason(typedReason);
+  const {day} = signOffOf(record);
   const values = {
+    ...(day && {firstSignedOn: record.values.firstSignedOn ?? record.values[day] ?? record.day}),
     isWithdrawn: true,
     withdrawnBy: scope.operatorId,
     withdrawnAt: scope.now,

@@ -5,7 +5,7 @@ import {openTestLab} from '../support/TestLab';
 import {expectAudited, readFacts} from './model/AuditTrail';
 import {createDice} from './model/Dice';
 import {expectPins, PIN} from './model/PinSteps';
-import {expectReviewsNoted} from './model/SignOffSteps';
+import {endWithdrawals, expectReviewsNoted} from './model/SignOffSteps';
 import {add, backUp, REGISTERS, STEPS} from './model/Steps';
 import {expectViews} from './model/Views';
 
@@ -33,6 +33,7 @@ async function take(world, step) {
   } else {
     await expectAudited(world.lab, before, after);
   }
+  endWithdrawals(world);
   await expectViews(world);
   expectPins(world);
   await expectReviewsNoted(world);

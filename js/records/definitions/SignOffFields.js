@@ -4,6 +4,8 @@ const kept = (key, label, type) => ({key, label, type, derived: 'stored', hidden
 
 const SIGNED_OFF_BY = kept('signedOffBy', 'Signed off by', 'operator');
 
+const FIRST_SIGNED_ON = kept('firstSignedOn', 'First signed off on', 'date');
+
 const FIELDS = [
   kept('signedAt', 'Signed off at', 'datetime'),
   kept('changedOn', 'Changed since signing', 'date'),
@@ -27,7 +29,7 @@ export function signOffPartsOf({signOff}) {
   const signer = signOff.signer ?? (signOff.when ? SIGNED_OFF_BY.key : 'operatorId');
   return {
     signOff: {open: [], covers: [], ...signOff, signer},
-    fields: signer === SIGNED_OFF_BY.key ? [SIGNED_OFF_BY, ...FIELDS] : FIELDS,
+    fields: [signer === SIGNED_OFF_BY.key && SIGNED_OFF_BY, signOff.day && FIRST_SIGNED_ON, ...FIELDS].filter(Boolean),
     states: signOff.covers ? STATES : STATES.slice(0, 1),
   };
 }

@@ -2,7 +2,7 @@ import {dayOf, earliest} from '../../utilities/Dates';
 import {distinct, groupBy} from '../../utilities/Lists';
 import {allTypes, typeOf} from '../definitions/Definitions';
 import {countByArm} from '../reading/RecordQueries';
-import {clausesOfFilingKey} from './Filing';
+import {clausesOfFilingKey, NOT_EVIDENCE} from './Filing';
 import {editionsOf, inForceDuring} from './InForceDuring';
 
 // What `filing.by` leads to from a filing key: the filing key itself, or a value of the record that it names.
@@ -11,9 +11,9 @@ function filingValueSql(type) {
   return key ? `(SELECT trim(data -> '${key}', '"') FROM record WHERE id = tally.filing_key)` : 'filing_key';
 }
 
-const FILING_VALUE = `CASE type ${allTypes
+const FILING_VALUE = `CASE WHEN filing_key = '${NOT_EVIDENCE}' THEN filing_key ${allTypes
   .filter((type) => type.filing)
-  .map((type) => `WHEN '${type.id}' THEN ${filingValueSql(type)}`)
+  .map((type) => `WHEN type = '${type.id}' THEN ${filingValueSql(type)}`)
   .join(' ')} ELSE filing_key END`;
 
 async function presentGroups({sql}) {

@@ -1,11 +1,12 @@
 import {allTypes} from '../definitions/Definitions';
+import {isWithdrawn} from '../definitions/SignOff';
 import {holds, isBlank, valueAt} from '../definitions/Values';
 
 // A record's filing key is the one value that decides which further clauses it is evidence for. Counts are kept by type
 // and filing key, and filing keys are turned into clauses on reading, so marking a device as POCT refiles its whole history.
 
 const NO_VALUE = '?';
-const NOT_EVIDENCE = '-';
+export const NOT_EVIDENCE = '-';
 
 const filingKeyFor = (value) => (isBlank(value) ? NO_VALUE : String(value));
 
@@ -21,11 +22,11 @@ export const filingKeysMovedBy = (before, after) =>
   });
 
 export function filingKeyOf(type, record) {
-  if (type.evidenceWhen && !holds(type.evidenceWhen, record)) {
+  if (isWithdrawn(record) || (type.evidenceWhen && !holds(type.evidenceWhen, record))) {
     return NOT_EVIDENCE;
   }
   if (!type.filing) {
-    return type.evidenceWhen ? NO_VALUE : '';
+    return type.evidenceWhen || type.signOff ? NO_VALUE : '';
   }
   return filingKeyFor(valueAt(record, filingPath(type)) ?? record.values[type.filing.or]);
 }

@@ -2,7 +2,9 @@ import {documentProblems, readDocuments, versionOn} from '../../documents/Docume
 import {formatDay} from '../../locale/Formats';
 import {t} from '../../locale/Locale';
 import {nounOf, textOf} from '../../records/definitions/Describe';
+import {isWithdrawn} from '../../records/definitions/SignOff';
 import {addMonths, daysBetween} from '../../utilities/Dates';
+import {distinct} from '../../utilities/Lists';
 import {chip, lineOf, missing, problemLine} from '../Lines';
 
 const EQA_REACH_MONTHS = 12;
@@ -22,16 +24,21 @@ export async function procedure(scope, {test, day}) {
   return [lineOf(version, [version.values.title ?? sop.values.title, since], {title, chip: chip('done', 'inForce')})];
 }
 
+/** A study that was withdrawn and signed again counts from its first approval. While withdrawn, it is no evidence. */
 export async function verification({records}, {test, day, isOfTest}) {
   const studies = {of: ['method.verification', 'method.validation'], period: {to: day}, withoutLinks: true};
-  const isFinished = ({values}) => values.outcome !== 'in_progress' && !(values.approvedOn > day);
-  const [study] = [
+  const isFinished = ({values}) =>
+    values.outcome !== 'in_progress' && !((values.firstSignedOn ?? values.approvedOn) > day);
+  const newestFirst = [
     ...(await records.find({...studies, linkedTo: test.id})),
     ...(await records.find({...studies, where: {test: null}})),
   ]
     .filter((record) => isOfTest(record) && isFinished(record))
     .sort((one, other) => daysBetween(one.day, other.day));
-  return [study ? lineOf(study, [nounOf(study), formatDay(study.day)]) : missing('verification')];
+  const standing = newestFirst.find((study) => !isWithdrawn(study));
+  return distinct([standing, newestFirst[0]]).map((study) =>
+    study ? lineOf(study, [nounOf(study), formatDay(study.day)]) : missing('verification'),
+  );
 }
 
 /** One round often covers a whole analyser, so a round on the test's device serves where none is of the test itself. */

@@ -33,7 +33,7 @@ function follow(model, entry, [key, ...rest]) {
 
 export function clausesOf(model, entry) {
   const {clauseRefs, filing, evidenceWhen} = typeOf(entry.type);
-  if (evidenceWhen && !entry.input[evidenceWhen.field]) {
+  if (entry.isWithdrawn || (evidenceWhen && !entry.input[evidenceWhen.field])) {
     return [];
   }
   const further = entry.versions

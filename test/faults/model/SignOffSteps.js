@@ -1,5 +1,5 @@
 /* eslint-env jest */
-import {isSignedOff} from '../../../js/records/definitions/SignOff';
+import {isFinished, isSignedOff} from '../../../js/records/definitions/SignOff';
 import {changesSinceSigning, REVIEWS} from '../../../js/signOffs/Coverage';
 import {startOfMonth} from '../../../js/utilities/Dates';
 import {currentOperator} from '../../support/TestLab';
@@ -18,6 +18,14 @@ export async function withdrawSignOff({lab, model, dice}) {
   const entry = dice.pick(entriesOf(model, SIGNED));
   if (entry) {
     await lab.signOffs.withdraw(entry.id, 'Signed too soon');
+    entry.isWithdrawn = true;
+  }
+}
+
+/** A withdrawal also ends when an edit puts its record back to unfinished. */
+export function endWithdrawals({model}) {
+  for (const entry of entriesOf(model, SIGNED)) {
+    entry.isWithdrawn &&= isFinished({type: entry.type, values: entry.input});
   }
 }
 
@@ -27,7 +35,9 @@ export async function signAgain({lab, model, dice}) {
     await lab.signOffs.sign(due.id);
     expect((await lab.signOffs.changes(due.id)).count).toBe(0);
     const signature = {operatorId: currentOperator(lab).id, occurredAt: lab.device.clock.now().toISOString()};
-    const {input} = model.entries.find(({id}) => id === due.id);
+    const entry = model.entries.find(({id}) => id === due.id);
+    const {input} = entry;
+    entry.isWithdrawn = false;
     Object.assign(input, input.month && signature, input.approvedBy && {approvedBy: signature.operatorId});
   }
 }
