@@ -14,3 +14,10 @@ export const behindParam = (now) => new Date(new Date(now).getTime() + TOLERATED
 
 export const readClockBehind = async ({sql, now}) =>
   (await sql(`SELECT ${CLOCK_BEHIND} AS reached`, [behindParam(now)]))[0].reached;
+
+/** A signature bears the clock's time, so its record is marked as a new entry would be. */
+export const markIfClockBehind = ({sql, now}, {seq}) =>
+  sql(`UPDATE record SET clock_behind = coalesce(${CLOCK_BEHIND}, clock_behind) WHERE seq = ?`, [
+    behindParam(now),
+    seq,
+  ]);

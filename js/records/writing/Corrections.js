@@ -2,6 +2,7 @@ import {MINUTE_MS} from '../../utilities/Dates';
 import {selectAttachments} from '../attachments/AttachmentQueries';
 import {typeOf} from '../definitions/Definitions';
 import {isBlank, stateOf, valueOf} from '../definitions/Values';
+import {behindParam, CLOCK_BEHIND} from '../history/Clock';
 import {typesLinkingTo} from '../reading/LinkQueries';
 import {isSame} from './Changes';
 
@@ -33,10 +34,12 @@ function changesVerdict(before, after) {
   );
 }
 
+/** Setting the clock back to an entry's time does not make it fresh again. */
 async function isOwnFreshEntry({sql, now, operatorId}, {id, createdAt}) {
   const age = new Date(now) - new Date(createdAt);
-  const creation = `SELECT 1 FROM audit INDEXED BY audit_by_entity WHERE entity_id = ? AND action = 'create' AND operator_id = ?`;
-  return age >= 0 && age <= MENDING_TIME_MS && (await sql(creation, [id, operatorId])).length > 0;
+  const creation = `SELECT 1 FROM audit INDEXED BY audit_by_entity
+    WHERE entity_id = ? AND action = 'create' AND operator_id = ? AND coalesce(${CLOCK_BEHIND}, clock_behind) IS clock_behind`;
+  return age >= 0 && age <= MENDING_TIME_MS && (await sql(creation, [id, operatorId, behindParam(now)])).length > 0;
 }
 
 async function removesAttachment(scope, {id}, wanted) {

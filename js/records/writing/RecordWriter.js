@@ -7,6 +7,7 @@ import {signerOf} from '../definitions/SignOff';
 import {inputOf} from '../definitions/Values';
 import {removeDrafts} from '../Drafts';
 import {writeAudit} from '../history/AuditQueries';
+import {markIfClockBehind} from '../history/Clock';
 import {APPLIES_FROM, keepPeriods} from '../history/EffectiveDated';
 import {confirmSignatures} from '../pins/Signatures';
 import {assess, compute, setValues} from './Assess';
@@ -108,7 +109,7 @@ export function createRecordWriter(scope) {
   }
 
   async function replace(before, after, {action, reason, attachments, dating, bringsPeriods}) {
-    confirmSignatures(scope, before, after);
+    const isSigned = confirmSignatures(scope, before, after);
     keepPeriods(typeOf(after.type), after, bringsPeriods ? after : before, {from: scope.today, ...dating});
     const diff = {
       ...diffOf(factsOf(before), factsOf(after)),
@@ -116,6 +117,9 @@ export function createRecordWriter(scope) {
     };
     if (Object.keys(diff).length > 0) {
       await updateRecord(scope, before, after);
+      if (isSigned) {
+        await markIfClockBehind(scope, after);
+      }
       const signerId = diff.signedAt?.[1] && signerOf(after);
       await writeAudit(scope, {entity: after.type, entityId: after.id, action, signerId, diff, reason});
       await announce([{before, after, diff}]);
