@@ -1,6 +1,5 @@
 import {t} from '../locale/Locale';
 import {correctionNoteOf} from '../records/definitions/Corrected';
-import {typeOf} from '../records/definitions/Definitions';
 import {chipOf, nameOf} from '../records/definitions/Describe';
 import {problemChip, problemDate, problemTitle} from '../standing/Problems';
 import {joinParts} from '../utilities/Text';
@@ -10,7 +9,7 @@ export const chip = (tone, name) => ({tone, label: t(`verticalAudit.chips.${name
 /** A line of the vertical audit, which opens its record. */
 export const lineOf = (record, details, own) => ({
   title: nameOf(record),
-  detail: joinParts(...details, !typeOf(record.type).register && correctionNoteOf(record)),
+  detail: joinParts(...details, correctionNoteOf(record)),
   chip: chipOf(record),
   record,
   ...own,

@@ -6,9 +6,12 @@ import {qcChartSpec} from '../../js/qc/ChartSpec';
 import {correctionNoteOf} from '../../js/records/definitions/Corrected';
 import {valuesOn} from '../../js/records/history/EffectiveDated';
 import {renderPage} from '../../js/reports/page/Page';
+import {deviceSheet} from '../../js/reports/sheets/DeviceSheet';
 import {listSheet} from '../../js/reports/sheets/ListSheet';
+import {matrixSheet, writeMatrixCsv} from '../../js/reports/sheets/MatrixSheet';
 import {monthSheet} from '../../js/reports/sheets/MonthSheet';
 import {qcSheet} from '../../js/reports/sheets/QcSheet';
+import {verticalAuditSheet} from '../../js/reports/sheets/VerticalAuditSheet';
 import {addResult, addSeries} from '../qc/QcLab';
 import {wordsOf} from '../reports/Reading';
 import {addSample} from '../support/Samples';
@@ -66,6 +69,16 @@ describe('mending an entry with no reason', () => {
       await moveClock(lab, TODAY, time);
       await expect(lab.records.update(id, {value: '6'})).rejects.toMatchObject(NO_REASON);
     }
+  });
+
+  test('is not brought back by setting the clock back, but holds for what is entered since', async () => {
+    const {id} = await addEarlier('environment');
+    await addSample(lab, 'work_log');
+    await moveClock(lab, TODAY, '10:05');
+    await expect(lab.records.update(id, {value: '6'})).rejects.toMatchObject(NO_REASON);
+
+    const fresh = await addSample(lab, 'environment');
+    expect((await lab.records.update(fresh.id, {value: '6'})).corrected).toBeNull();
   });
 
   test('is for whoever entered it, not for whoever it names as signer', async () => {
@@ -204,6 +217,28 @@ describe('a corrected value is marked', () => {
 
     expect(marksOn(qcChartSpec(await lab.qc.chart(series.id)))).toEqual([true]);
     expect(await printed(qcSheet, {seriesId: series.id, period: {}})).toMatch(/Corrected results .* 101 mg\/dL/);
+  });
+
+  test('on the staff matrix, as PDF and as CSV', async () => {
+    const view = {by: 'test', activity: 'perform_test'};
+    const grant = {activity: view.activity, test: (await addSample(lab, 'test_menu')).id, validUntil: '2027-03-05'};
+    const {id} = await addEarlier('competency.authorization', grant);
+    await lab.records.update(id, {validUntil: '2026-12-31'}, SLIP);
+    await writeMatrixCsv(lab, view, 'cache/matrix.csv');
+
+    expect(await printed(matrixSheet, view)).toContain('31 Dec 2026 Corrected: Valid until');
+    expect(strFromU8(await lab.device.files.read('cache/matrix.csv', 0, 1000))).toContain(
+      '2026-12-31 · Corrected: Valid until',
+    );
+  });
+
+  test('on a device’s sheet and in the vertical audit, though it is in a name', async () => {
+    const {id} = await addSample(lab, 'equipment', {name: 'Analyser A'});
+    const glucose = await addEarlier('test_menu', {device: id});
+    await lab.records.update(id, {name: 'Analyser B'}, SLIP);
+
+    expect(await printed(deviceSheet, {deviceId: id, period: {}})).toContain('Corrected: Name');
+    expect(await printed(verticalAuditSheet, {testId: glucose.id, day: TODAY})).toContain('Corrected: Name');
   });
 
   test('on an EQA chart, unless only a remark was', async () => {

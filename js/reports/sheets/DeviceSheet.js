@@ -1,5 +1,6 @@
 import {withDatesInForce} from '../../equipment/LastDone';
 import {t, translateDefinition} from '../../locale/Locale';
+import {correctionNoteOf} from '../../records/definitions/Corrected';
 import {categoryOf} from '../../records/definitions/Definitions';
 import {chipOf} from '../../records/definitions/Describe';
 import {detailsOf, recordTable} from '../page/RecordTable';
@@ -20,6 +21,7 @@ export async function deviceSheet(lab, {deviceId, period}) {
       {
         heading: t('reports.device.register'),
         facts: [{label: t('reports.columns.state'), value: chipOf(device).label}, ...detailsOf(device)],
+        notes: [correctionNoteOf(device)],
       },
       ...HISTORY.map((category) => ({
         heading: translateDefinition(categoryOf(category).title),

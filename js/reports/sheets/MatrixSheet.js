@@ -4,6 +4,7 @@ import {t} from '../../locale/Locale';
 import {staffMatrix, statusChip} from '../../people/Coverage';
 import {searchMatrix} from '../../people/matrix/MatrixSearch';
 import {AUTHORIZATION} from '../../people/PersonStanding';
+import {correctionNoteOf} from '../../records/definitions/Corrected';
 import {typeOf} from '../../records/definitions/Definitions';
 import {optionLabel} from '../../records/definitions/Describe';
 import {CSV_BOM, csvLines} from '../../utilities/Csv';
@@ -23,7 +24,7 @@ export async function matrixSheet(lab, view) {
   const {today} = lab.store.getState();
   const lineOf = (cell, column) => [
     {text: staff[column].name},
-    {text: endOf(cell) && formatDay(endOf(cell))},
+    {text: endOf(cell) && formatDay(endOf(cell)), asides: [correctionNoteOf(cell.record)]},
     {chip: statusChip(cell.status)},
   ];
   const blocks = rows.map(({name, detail, cells}) => ({
@@ -50,7 +51,8 @@ export async function matrixSheet(lab, view) {
 /** People down, and work across. */
 export async function writeMatrixCsv(lab, view, path) {
   const {staff, rows} = await readMatrix(lab, view);
-  const textOf = (cell) => (cell.status === 'none' ? '' : joinParts(statusChip(cell.status).label, endOf(cell)));
+  const textOf = (cell) =>
+    cell.status === 'none' ? '' : joinParts(statusChip(cell.status).label, endOf(cell), correctionNoteOf(cell.record));
   const lines = csvLines([
     [t('reports.columns.staffMember'), ...rows.map(({name, detail}) => joinParts(name, detail))],
     ...staff.map(({name}, column) => [name, ...rows.map(({cells}) => textOf(cells[column]))]),

@@ -4,7 +4,7 @@ import {qcChartSpec} from '../../qc/ChartSpec';
 import {distanceText, figuresOf, ruleName, ruleNames, targetText} from '../../qc/Wording';
 import {correctionNoteOf} from '../../records/definitions/Corrected';
 import {typeOf} from '../../records/definitions/Definitions';
-import {chipOf, nameOf, textOf} from '../../records/definitions/Describe';
+import {chipOf, clockMarkOf, nameOf, textOf} from '../../records/definitions/Describe';
 import {distinct} from '../../utilities/Lists';
 import {columnsOf} from '../page/Page';
 import {dateCell} from '../page/RecordTable';
@@ -18,7 +18,7 @@ const resultRow = (result) => [
   {text: ruleNames(result.values)},
   {chip: chipOf(result)},
   {text: result.values.action, asides: [textOf(result, 'patientImpact')]},
-  {text: textOf(result, 'operatorId')},
+  {text: textOf(result, 'operatorId'), asides: [clockMarkOf(result)]},
 ];
 
 // A series can be edited, so these come from what its results were judged by.
