@@ -1,4 +1,4 @@
-import {selectAttachments} from '../records/attachments/AttachmentQueries';
+import {ownersOfFiles, selectAttachments} from '../records/attachments/AttachmentQueries';
 import {storeAttachments} from '../records/attachments/Attachments';
 import {readEdits, writeAudit} from '../records/history/AuditQueries';
 import {RuleError} from '../utilities/Errors';
@@ -31,6 +31,20 @@ export async function copyFiles(scope, from, to) {
   const wanted = await selectAttachments(scope, from.id);
   const alreadyHeld = (file) => held.find(({path}) => path === file.path) ?? file;
   await setFiles(scope, to, wanted.map(alreadyHeld));
+}
+
+async function addFirstVersions(scope, documents) {
+  if (documents.length > 0) {
+    const filed = await ownersOfFiles(
+      scope,
+      documents.map(({id}) => id),
+    );
+    const versionOf = async (document) => ({
+      ...newVersionOf(document),
+      attachments: filed.has(document.id) ? await selectAttachments(scope, document.id) : [],
+    });
+    await scope.addMany('document_version', await Promise.all(documents.map(versionOf)));
+  }
 }
 
 async function followFirstDraft(scope, document) {
@@ -76,11 +90,12 @@ export const documentRules = {
   guardRemove: guardFirstDraft('discard', 'documents.refused.obsoleteInstead'),
 
   async afterWrite(scope, changes) {
+    await addFirstVersions(
+      scope,
+      changes.flatMap(({before, after}) => (before ? [] : after)),
+    );
     for (const {before, after} of changes) {
-      if (!before) {
-        const attachments = await selectAttachments(scope, after.id);
-        await scope.add('document_version', {...newVersionOf(after), attachments});
-      } else if (before.values.state === 'draft' && after?.values.state === 'draft') {
+      if (before?.values.state === 'draft' && after?.values.state === 'draft') {
         await followFirstDraft(scope, after);
       }
     }

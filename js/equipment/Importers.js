@@ -6,6 +6,9 @@ const IN_USE =
 const devices = {
   for: 'equipment',
   columns: {
+    lastCalibDate: {label: 'Last calibration'},
+    lastMaintDate: {label: 'Last maintenance'},
+
     // "S/N" may only count the rows.
     serial: {suits: (heading, cells) => cells.length < 2 || cells.some((cell, row) => Number(cell) !== row + 1)},
 
@@ -46,6 +49,7 @@ const isAnswer = (text) => !readOutcome(text).problem || !readYesNo(text).proble
 const maintenance = {
   for: 'maintenance.performed',
   columns: {
+    device: {label: 'Asset number'},
     outcome: {
       required: false,
       neverBlank: true,

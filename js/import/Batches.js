@@ -76,7 +76,7 @@ const removeRecords = (scope, records, reason) =>
 export async function undoImport(scope, {type, remove = removeRecords}, batchId, typedReason) {
   const reason = readReason(typedReason);
   const batch = await scope.records.get(batchId);
-  const added = (of) => scope.records.find({of, batchId, withoutLinks: true});
+  const added = (of) => scope.records.find({of, batchId, asListed: true, withoutLinks: true});
   await remove(scope, await added(type.id), reason, batch);
 
   const registers = allTypes.filter(({register}) => register).map(({id}) => id);

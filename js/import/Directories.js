@@ -64,19 +64,26 @@ async function operatorDirectory(scope) {
   });
 }
 
+const isText = (type) => (key) => type.fieldsByKey[key]?.type === 'text';
+
+const nameKeyOf = (type) => (type.name.includes('title') ? 'title' : type.name.find(isText(type)));
+
+/** The key of a type's asset number or code, if it has one besides its name. */
+export const codeKeyOf = (type) =>
+  type.unique?.length === 1 ? type.unique.filter(isText(type)).find((key) => key !== nameKeyOf(type)) : undefined;
+
 async function recordDirectory({records}, field) {
   const type = typeOf(field.to);
-  const isText = (key) => type.fieldsByKey[key]?.type === 'text';
-  const codeKey = type.unique?.length === 1 ? type.unique.find(isText) : undefined;
+  const codeKey = codeKeyOf(type);
   const needed = type.inputFields.filter((one) => one.required && one.default === undefined);
-  const nameField = type.name.includes('title') ? 'title' : type.name.find(isText);
+  const nameField = nameKeyOf(type);
   const isNameEnough = type.register && typesOf(field.to).length === 1 && needed.every(({key}) => key === nameField);
 
   const items = (await records.link(await records.find({of: field.to, withoutLinks: true, oldestFirst: true}))).map(
     (record) => {
       const {id, values, day} = record;
       const [label, code] = [targetNameOf(field, record), values[codeKey]];
-      const names = type.name.filter(isText).map((key) => values[key]);
+      const names = type.name.filter(isText(type)).map((key) => values[key]);
       return {
         value: id,
         label,
@@ -93,7 +100,7 @@ async function recordDirectory({records}, field) {
     const added = await writing.addAssessed(type.id, await assess(writing, type, inputs), {batchId});
     return added.map(({id}) => id);
   }
-  const code = codeKey !== nameField && codeKey && translateDefinition(type.fieldsByKey[codeKey].label).toLowerCase();
+  const code = codeKey && translateDefinition(type.fieldsByKey[codeKey].label).toLowerCase();
   const noun = translateDefinition(type.noun).replace(/^.(?=[a-z])/, (initial) => initial.toLowerCase());
   return directoryOf(items, {
     noun,

@@ -17,7 +17,9 @@ function RecordSteps(params) {
   const change = (changes) => setJob((current) => ({...current, ...changes}));
 
   const {firstSteps} = useContext(ScreensContext);
-  const next = params.inOrder && firstSteps.includes(type) && firstSteps[firstSteps.indexOf(type) + 1];
+  const step = params.inOrder &&
+    firstSteps.includes(type) && {number: firstSteps.indexOf(type) + 1, total: firstSteps.length};
+  const next = step && firstSteps[step.number];
 
   function restart(nextType = type) {
     setType(nextType);
@@ -54,6 +56,7 @@ function RecordSteps(params) {
     <StartStep
       type={type}
       next={next}
+      step={step}
       isForCategory={Boolean(params.type)}
       onChangeType={setType}
       jobFor={jobFor}

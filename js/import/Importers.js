@@ -2,6 +2,7 @@ import {t, translateDefinition} from '../locale/Locale';
 import {allTypes, categoryOf, typeOf} from '../records/definitions/Definitions';
 import {RuleError} from '../utilities/Errors';
 import {groupBy} from '../utilities/Lists';
+import {codeKeyOf} from './Directories';
 import {fitsInCell, formatOf, timeFieldFor} from './reader/Formats';
 import {joinLines, tableFieldsOf} from './Tables';
 
@@ -20,6 +21,10 @@ const isTyped = (field) =>
 export const hasPassingDefault = (field) => ['today', 'now', 'thisYear', 'lastMonth', 'me'].includes(field.default);
 
 function sheetFieldOf(field) {
+  // Beside "Equipment", "Equipment no." is the column that tells two of one name apart.
+  if (field.type === 'link' && codeKeyOf(typeOf(field.to))) {
+    return {...field, preferred: [`${field.label} number`]};
+  }
   const isDefaulted = field.default !== undefined && !hasPassingDefault(field);
   return field.required && isDefaulted ? {...field, required: false, neverBlank: true} : field;
 }

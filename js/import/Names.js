@@ -40,9 +40,8 @@ function questionAbout(mapping, id, {field, name, directory, narrow}, row) {
   }
   const given = mapping.matches?.[id];
   const match = given && directory.all(narrow).find(({value}) => value === given);
-  const choices = [canCreate && CREATE, !field.required && !field.neverBlank && !row.name && LEAVE_BLANK, SKIP].filter(
-    Boolean,
-  );
+  const canBeBlank = !(field.required || field.requiredWhen || field.neverBlank || row.name === name);
+  const choices = [canCreate && CREATE, canBeBlank && LEAVE_BLANK, SKIP].filter(Boolean);
   const answer = match || choices.includes(given) ? given : undefined;
   return {...question, isAsked: true, choices, answer, match, value: match?.value, values: narrow};
 }

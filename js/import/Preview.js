@@ -58,12 +58,12 @@ export async function planImport(scope, mapping, allRows, batchId) {
   settled.forEach((entry, index) => Object.assign(entry, checks[index]));
   const lacking = noteProblems(mapping, settled);
 
-  const sound = accepted();
-  const repeats = await findRepeats(scope, mapping, sound);
-  const entries = sound.filter((entry) => !repeats.has(entry));
+  // A repeat can break a rule only because its twin is there, as a control result does, so it is called a repeat.
+  const repeats = await findRepeats(scope, mapping, settled);
+  const entries = accepted().filter((entry) => !repeats.has(entry));
   entries.forEach(({row, record}) => (row.records ??= []).push(record));
-  for (const [{row}, why] of repeats) {
-    if (!row.records) {
+  for (const [{row, problems}, why] of repeats) {
+    if (!row.records && (isAccepted(row) || Object.keys(problems).length > 0)) {
       Object.assign(row, skipsRepeats ? {skipped: 'import.skipped.repeats'} : {reasons: [t(`import.problems.${why}`)]});
     }
   }

@@ -10,7 +10,9 @@ import {givenValues, keysInFile} from './reader/Mapping';
 function identityKeysOf(mapping) {
   const {type, identity} = mapping.format;
   const said = [...keysInFile(mapping), ...Object.keys(givenValues(mapping))];
-  const keys = type.identity ?? (type.register ? [...type.name, ...(type.subject ?? [])] : said);
+  const keys =
+    type.identity ??
+    (type.register ? [...type.name, ...(type.subject ?? []), ...(type.lookAlikes?.[0].same ?? [])] : said);
   return identity ?? distinct(keys).filter((key) => said.includes(key) && type.fieldsByKey[key]);
 }
 
@@ -23,6 +25,7 @@ function recordedLike({records}, type, keys, entries) {
     period: isDated ? {from: days[0], to: days.at(-1)} : undefined,
     subject: hasSubject ? distinct(entries.map(({record}) => record.subject)) : undefined,
     withMasters: true,
+    asListed: true,
     withoutLinks: true,
   });
 }
@@ -40,7 +43,9 @@ async function repeatsBy(scope, type, keys, entries) {
   return entries.flatMap((entry) => {
     const identity = identityOf(entry.record);
     const why = known.get(identity);
-    known.set(identity, why ?? 'repeatInFile');
+    if (!why && entry.row.reasons.length === 0) {
+      known.set(identity, 'repeatInFile');
+    }
     return why ? [[entry, why]] : [];
   });
 }

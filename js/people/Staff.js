@@ -25,7 +25,13 @@ export async function listStaff(scope) {
   });
 }
 
-export async function hasLeft({records}, {id}) {
-  const profile = await records.latest({of: 'personnel.profile', subject: id, withoutLinks: true});
+// A scope reads its operators afresh after each write, so an import's many rows ask once for each person.
+const latestProfiles = new WeakMap();
+
+export async function hasLeft({records}, operator) {
+  if (!latestProfiles.has(operator)) {
+    latestProfiles.set(operator, records.latest({of: 'personnel.profile', subject: operator.id, withoutLinks: true}));
+  }
+  const profile = await latestProfiles.get(operator);
   return Boolean(profile && isInactive(profile));
 }

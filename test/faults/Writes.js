@@ -152,6 +152,17 @@ export const WRITES = {
     'Fridge 1,2026-03-03 08:00,4',
     'Fridge 1,2026-03-04 08:00,5',
   ),
+  'an import of staff': importing('personnel.profile', 'Name,Position', 'Ana Ruiz,Nurse'),
+  'an import of staff undone': {write: (lab, made) => lab.imports.undo(made['an import of staff'], MISTAKE.reason)},
+  'an import of documents': importing('document', 'Code,Title,Type,Rev,Issued', 'SOP-070,Films,SOP,B,2026-01-05'),
+  'many files at once': {
+    prepare: async (lab) => [
+      await pickFile(lab, {name: 'SOP-070.pdf'}),
+      await pickFile(lab, {name: 'SOP-071 Stains.pdf'}),
+    ],
+    write: (lab, made, files) => lab.documents.addFiles(files, {as: 'drafts'}),
+  },
+  'many files undone': {write: (lab, made) => lab.imports.undo(made['many files at once'], MISTAKE.reason)},
   'an import undone': {write: (lab, made) => lab.imports.undo(made['an import of readings'], MISTAKE.reason)},
 
   'a sign-off': adding('audit.record_review', () => ({log: 'environment', month: '2026-03-01', acceptable: false})),

@@ -107,7 +107,7 @@ test('several attendees in one cell get a record each, and a comma in a name par
 test('a required column that the file lacks is given once, and no date is made up', async () => {
   const {lab, ids} = await labWithTwins();
   const log = ['Date,Work', '2026-02-01,Oiled', '2026-02-08,Oiled'];
-  await expect(previewLines(lab, 'maintenance', log)).rejects.toMatchObject({params: {field: 'Equipment'}});
+  await expect(previewLines(lab, 'maintenance', log)).rejects.toMatchObject({params: {field: 'Asset number'}});
   await importLines(lab, 'maintenance', log, {given: {device: ids[2]}});
   expect(await valuesOf(lab, 'maintenance')).toMatchObject([{device: ids[2]}, {device: ids[2]}]);
 
@@ -127,5 +127,48 @@ test.each([
   await lab.records.add('env_limit', {location: 'Fridge', min: 2, max: 8});
   expect(reasonsIn(await previewLines(lab, type, lines))).toEqual({
     3: expect.stringContaining('repeats an earlier row'),
+  });
+});
+
+test('a device is taken by its asset number where the file has its name too', async () => {
+  const {lab, ids} = await labWithTwins();
+  await importLines(lab, 'calibration', ['Equipment,Asset ID,Date,Outcome', 'Analyser,CH-2,2026-02-01,Passed']);
+  expect(await valuesOf(lab, 'calibration')).toMatchObject([{device: ids[1], outcome: 'pass'}]);
+});
+
+test('one cell names all of a test’s devices, and a column of groups creates them', async () => {
+  const {lab, ids} = await labWithTwins();
+  await importLines(lab, 'test_menu', ['Test,Analysers', 'Glucose,CH-1; CH-2']);
+  expect(await valuesOf(lab, 'test_menu')).toMatchObject([{device: ids[0], otherDevices: [ids[1]]}]);
+
+  const meters = await previewLines(lab, 'equipment', ['Asset no,Name,Group', 'G1,Meter,Wards', 'G2,Meter,wards']);
+  await commit(lab, await answering(lab, meters, CREATE));
+  const [group] = await lab.records.find({of: 'device_group'});
+  expect(await lab.records.count({of: 'equipment', linkedTo: group.id})).toBe(2);
+});
+
+test.each([
+  ['maintenance.plan', ['Group,Task,Frequency', 'Wards,Clean,Weekly']],
+  ['qc_series', ['Group,Analyte,Level,Lot,Mean,SD', 'Wards,Glucose,Low,7,3,0.2']],
+])('a %s for a group reaches each member, only once, and can be undone', async (type, lines) => {
+  const lab = await openTestLab();
+  const meters = await previewLines(lab, 'equipment', ['Asset no,Name,Group', 'G1,Meter,Wards', 'G2,Meter,Wards']);
+  await commit(lab, await answering(lab, meters, CREATE));
+
+  const batch = await importLines(lab, type, lines);
+  expect((await importLines(lab, type, lines)).values.added).toBe('0');
+  expect(await valuesOf(lab, type)).toHaveLength(2);
+  await lab.imports.undo(batch, 'Wrong list');
+  expect(await valuesOf(lab, type)).toEqual([]);
+});
+
+test('a control result that is there already is a repeat, and is not judged against itself', async () => {
+  const lab = await openTestLab();
+  await importLines(lab, 'qc_series', ['Analyte,Level,Lot,Mean,SD', 'Urea,Low,7,100,2']);
+  const results = ['Date,QC series,Result', '2026-03-05 08:00,Urea,105'];
+  await importLines(lab, 'iqc.quantitative', results);
+
+  expect(reasonsIn(await previewLines(lab, 'iqc.quantitative', results))).toEqual({
+    2: 'This is already recorded, so it is not added again.',
   });
 });

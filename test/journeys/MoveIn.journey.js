@@ -36,6 +36,7 @@ const SHEETS = {
     Model: 'model',
     Location: 'location',
     Section: 'section',
+    Group: ({isPoct}) => (isPoct ? 'Ward glucose meters' : ''),
     POCT: ({isPoct}) => (isPoct ? 'Y' : 'N'),
   }),
   tests: sheet(TESTS, {Test: 'name', Method: 'method', Units: 'unit', Analyser: 'assetNo', Section: 'section'}),
@@ -93,7 +94,10 @@ test('Effort: move in', async ({page, phone}) => {
   await tap(page, 'Add the files');
   await expect(shown(page, 'Import finished')).toBeVisible({timeout: 0});
 
-  for (const file of [SHEETS.devices, SHEETS.tests, SHEETS.limits, SHEETS.plans, SHEETS.targets, SHEETS.lots]) {
+  await next();
+  await bringIn(SHEETS.devices, {inPreview: () => tap(page, 'Create it')});
+
+  for (const file of [SHEETS.tests, SHEETS.limits, SHEETS.plans, SHEETS.targets, SHEETS.lots]) {
     await next();
     await bringIn(file);
   }
@@ -115,6 +119,7 @@ test('Effort: move in', async ({page, phone}) => {
   expect(Object.fromEntries(counts.map(({type, count}) => [type, count]))).toMatchObject({
     'personnel.profile': 65,
     section: 5,
+    device_group: 1,
     document: 180,
     equipment: 60,
     test_menu: 54,

@@ -58,10 +58,14 @@ function loosely(phrase, spare) {
 }
 
 /** A field's tests of a heading, in three ranks: its label, its label in other words, and its other headings. */
-export const headingTestsOf = ({key, label, headings = [], patterns}, spare = []) =>
+export const headingTestsOf = ({key, label, preferred = [], headings = [], patterns}, spare = []) =>
   patterns
     ? [[], [], patterns.map(matching)]
-    : [[exactly(label)], [loosely(label, spare)], [...headings, key].map((phrase) => loosely(phrase, spare))];
+    : [
+        [...preferred.map((phrase) => loosely(phrase, [])), exactly(label)],
+        [loosely(label, spare)],
+        [...headings, key].map((phrase) => loosely(phrase, spare)),
+      ];
 
 const RANKS = [true, false].flatMap((required) => [0, 1, 2].map((rank) => ({required, rank})));
 

@@ -80,15 +80,15 @@ export function NameBoard({questions, onAnswer}) {
           onPress: () => setMost(most * 4),
         }
       }>
-      {shown.map((question) => (
-        <NameCard key={question.id} question={question} onAnswer={(answer) => onAnswer([question], answer)} />
-      ))}
       {open.some(({choices}) => choices.length > 1) && (
         <ButtonRow>
           {answerAll(LEAVE_BLANK, 'outlined')}
           {answerAll(CREATE, 'filled')}
         </ButtonRow>
       )}
+      {shown.map((question) => (
+        <NameCard key={question.id} question={question} onAnswer={(answer) => onAnswer([question], answer)} />
+      ))}
     </Board>
   );
 }

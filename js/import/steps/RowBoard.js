@@ -40,7 +40,7 @@ function RowCard({format, row}) {
       </View>
       {read.length > 0 && <Text numberOfLines={6}>{joinParts(...read)}</Text>}
       {reasons.map((reason) => (
-        <Text key={reason} variant="caption" tone="problem">
+        <Text key={reason} variant="caption" tone={chip.tone}>
           {reason}
         </Text>
       ))}

@@ -55,7 +55,7 @@ function ColumnsHint({format}) {
   );
 }
 
-export function StartStep({type, next, isForCategory, onChangeType, jobFor, onOpened}) {
+export function StartStep({type, step, next, isForCategory, onChangeType, jobFor, onOpened}) {
   const {t} = useTranslation();
   const lab = useLab();
   const {attempt} = useFeedback();
@@ -63,7 +63,7 @@ export function StartStep({type, next, isForCategory, onChangeType, jobFor, onOp
   const [refusal, setRefusal] = useState();
 
   const isAtHand = ({id, category}) => (isForCategory ? category === typeOf(type).category : COMMONEST.includes(id));
-  const tiles = importableTypes.filter((one) => isAtHand(one) || one.id === type);
+  const tiles = importableTypes.filter((one) => (!step && isAtHand(one)) || one.id === type);
 
   async function chooseFile() {
     setRefusal(undefined);
@@ -78,6 +78,7 @@ export function StartStep({type, next, isForCategory, onChangeType, jobFor, onOp
   return (
     <LabScreen
       title={t('import.title')}
+      subtitle={step && t('import.start.step', step)}
       top={refusal && <Banner tone="problem" {...refusal} />}
       footer={
         <>

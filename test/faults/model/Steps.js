@@ -103,6 +103,10 @@ const SHEETS = {
     const input = {limit: limit?.id, value: '4', occurredAt: recentTime(world)};
     return {cells: {Location: limit?.input.location, Date: input.occurredAt, Temperature: input.value}, input};
   },
+  'safety.waste'(world) {
+    const input = {wasteType: 'sharps', area: world.dice.pick(WORDS), occurredAt: recentTime(world)};
+    return {cells: {Date: input.occurredAt, 'Waste type': 'Sharps', Area: input.area}, input};
+  },
   maintenance(world) {
     const device = world.dice.pick(entriesOf(world.model, 'equipment'));
     const input = {device: device?.id, work: 'Oiled', occurredAt: recentTime(world)};
