@@ -96,7 +96,7 @@ describe('a correction judges the later results again', () => {
 test('saving a back-dated result reads as few rows in a long series as in a short one', async () => {
   const [connection] = lab.device.database.connections.values();
   async function rowsReadAmong(count) {
-    const {id} = await addSeries(lab, {lot: String(count)});
+    const {id} = await addSeries(lab, {analyte: `Analyte ${count}`});
     const resultAt = (_, n) => ({series: id, value: 100, occurredAt: at(n % 2 ? '2026-05-02' : '2026-05-19')});
     await lab.records.addMany('iqc.quantitative', Array.from({length: count}, resultAt));
     const execute = jest.spyOn(connection, 'execute');
