@@ -30,6 +30,8 @@ async function readReviews(scope, from) {
   return groupBy(summaries, ({month}) => month);
 }
 
+const reaches = (record, day) => !day || (day <= record.day && record.day < addDays(day, DAYS_COVERED));
+
 /** What can close a gap in the past: a nonconformity, or that month's review, signed once the gap was there. */
 export async function readExplanations(scope, {from}) {
   const nonconformities = await scope.records.find({of: 'nonconformity', period: {from}, withoutLinks: true});
@@ -38,8 +40,10 @@ export async function readExplanations(scope, {from}) {
 
   return {
     /** A nonconformity on a limit or a series covers the month up to its own date. */
-    isRaised: (id, day) =>
-      raised.get(id)?.some((record) => !day || (day <= record.day && record.day < addDays(day, DAYS_COVERED))),
+    isRaised: (id, day) => raised.get(id)?.some((record) => reaches(record, day)),
+    /** One about a device's QC says nothing of its maintenance or calibration. */
+    isRaisedOnUpkeep: (id, day) =>
+      raised.get(id)?.some((record) => record.values.source !== 'iqc' && reaches(record, day)),
     isRaisedSince: (id, day) => raised.get(id)?.some((record) => day <= record.day),
 
     /** `log` is `environment`, `maintenance` or `qc`. `of` is the limit or device, which a section's review needs. */

@@ -1,5 +1,6 @@
 import {clauseIds} from '../records/evidence/Clauses';
 import {overdueItems} from '../schedules/Items';
+import {readSections} from '../sections/Sections';
 import {emptyClauses} from './checks/EmptyClauses';
 import {missedMaintenance, missedQc, missedReadings} from './checks/MissedDays';
 import {
@@ -43,6 +44,17 @@ const CHECKS = {
 
 const secondLevel = (clause) => clause.split('.').slice(0, 2).join('.');
 
+/** Gives each finding the `section` of what it is about. */
+async function withSections(scope, findings) {
+  const {all, of} = await readSections(scope);
+  if (all.length === 0) {
+    return findings;
+  }
+  const things = findings.map(({record, item}) => record ?? item?.record).map((thing) => thing && {...thing});
+  await scope.records.link(things.filter(Boolean));
+  return findings.map((finding, index) => ({...finding, section: of(things[index])}));
+}
+
 /** What is wrong today, and what went wrong in the period and is not yet explained, in the order of the clauses. */
 export async function findGaps(scope, period) {
   const shared = {
@@ -57,5 +69,7 @@ export async function findGaps(scope, period) {
       (await find(scope, shared)).map((finding) => ({...finding, check, clause: secondLevel(finding.clause)})),
     );
   }
-  return findings.flat().sort((one, other) => clauseIds.indexOf(one.clause) - clauseIds.indexOf(other.clause));
+  return (await withSections(scope, findings.flat())).sort(
+    (one, other) => clauseIds.indexOf(one.clause) - clauseIds.indexOf(other.clause),
+  );
 }

@@ -1,9 +1,7 @@
-import {groupBy} from '../utilities/Lists';
+import {ascending, byName, groupBy} from '../utilities/Lists';
 import {joinParts, sameNameKey} from '../utilities/Text';
 
 export const ROUND = 'eqa.round';
-
-const MOST_GRADED_ROUNDS = 500;
 
 export const dayOfRound = ({values, day}) => values.closingDate ?? values.submittedOn ?? day;
 
@@ -11,23 +9,33 @@ export const dayOfRound = ({values, day}) => values.closingDate ?? values.submit
 export const checkRound = (scope, {values}) =>
   values.nAcceptable && values.outcome === 'pending' ? {outcome: {key: 'indicators.problems.gradedButPending'}} : {};
 
-const inOrder = (rounds) => rounds.reverse().sort((one, other) => dayOfRound(one).localeCompare(dayOfRound(other)));
+const inOrder = (rounds) => rounds.reverse().sort((one, other) => ascending(dayOfRound(one), dayOfRound(other)));
 
 const schemeOf = ({values}) => joinParts(values.analyte, values.provider);
 
-/** Rounds still `toSubmit`, those `awaiting` their report, and the graded ones by scheme. Each runs by closing date. */
+// A round that was not graded does not make up for the one before it.
+function failureOf(rounds) {
+  const last = rounds.findLast(({values}) => values.outcome !== 'not_graded');
+  return last?.values.outcome === 'unsatisfactory' ? last : undefined;
+}
+
+/**
+ * Rounds that `failed` with no pass since, those still `toSubmit`, those `awaiting` their report, and the graded ones by
+ * scheme, failing schemes first. Rounds run by closing date.
+ */
 export async function eqaOverview({records}) {
   const pending = inOrder(await records.find({of: ROUND, state: 'pending'}));
   const graded = await records.find({
     arms: ['satisfactory', 'unsatisfactory', 'not_graded'].map((state) => ({type: ROUND, state})),
-    limit: MOST_GRADED_ROUNDS,
+    withoutLinks: true,
   });
-  const schemes = [...groupBy(inOrder(graded), (round) => sameNameKey(schemeOf(round)))];
+  const schemes = [...groupBy(inOrder(graded), (round) => sameNameKey(schemeOf(round)))]
+    .map(([key, rounds]) => ({key, name: schemeOf(rounds.at(-1)), rounds, failure: failureOf(rounds)}))
+    .sort((one, other) => !one.failure - !other.failure || byName(one.key, other.key));
   return {
+    failed: schemes.flatMap(({failure}) => failure ?? []),
     toSubmit: pending.filter(({values}) => !values.submittedOn),
     awaiting: pending.filter(({values}) => values.submittedOn),
-    schemes: schemes
-      .map(([key, rounds]) => ({key, name: schemeOf(rounds.at(-1)), rounds}))
-      .sort((one, other) => one.key.localeCompare(other.key)),
+    schemes,
   };
 }

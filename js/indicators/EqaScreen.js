@@ -8,6 +8,7 @@ import {Card} from '../controls/Card';
 import {Dropdown} from '../controls/Dropdown';
 import {EmptyState} from '../controls/EmptyState';
 import {Loading} from '../controls/Loading';
+import {LongBoard} from '../controls/LongBoard';
 import {RecordCard} from '../form/RecordCard';
 import {formatDay} from '../locale/Formats';
 import {textOf} from '../records/definitions/Describe';
@@ -20,7 +21,7 @@ import {joinParts} from '../utilities/Text';
 import {scoreSpec} from './ChartSpecs';
 import {dayOfRound, eqaOverview, ROUND} from './EqaRounds';
 
-const ROUNDS_SHOWN = 12;
+const ROUNDS_AT_A_TIME = 12;
 
 function timingOf({values: {closingDate, submittedOn}}, t) {
   if (submittedOn) {
@@ -31,7 +32,7 @@ function timingOf({values: {closingDate, submittedOn}}, t) {
   return closingDate && t('indicators.eqa.closingDate', {day: formatDay(closingDate)});
 }
 
-function PendingRound({round}) {
+function RoundCard({round}) {
   const {t} = useTranslation();
   const today = useToday();
   const {provider, roundNo, closingDate, submittedOn} = round.values;
@@ -50,14 +51,18 @@ function PendingRound({round}) {
   );
 }
 
+const drawRound = (round) => <RoundCard key={round.id} round={round} />;
+
 function Scores({schemes}) {
   const {t} = useTranslation();
   const go = useGo();
   const [chosen, setChosen] = useState();
+  const [most, setMost] = useState(ROUNDS_AT_A_TIME);
   const scheme = schemes.find(({key}) => key === chosen) ?? schemes[0];
-  const rounds = scheme.rounds.slice(-ROUNDS_SHOWN);
+  const rounds = scheme.rounds.slice(-most);
+  const more = {label: t('controls.showMore'), onPress: () => setMost(most + ROUNDS_AT_A_TIME)};
   return (
-    <Board title={t('indicators.eqa.scores')}>
+    <Board title={t('indicators.eqa.scores')} action={scheme.rounds.length > most && more}>
       <Dropdown
         label={t('indicators.eqa.scheme')}
         options={schemes.map(({key, name}) => ({value: key, label: name}))}
@@ -86,20 +91,16 @@ function Scores({schemes}) {
   );
 }
 
-function Overview({schemes, ...pending}) {
+function Overview({schemes, ...listed}) {
   const {t} = useTranslation();
-  const stages = Object.entries(pending).filter(([, rounds]) => rounds.length > 0);
+  const stages = Object.entries(listed).filter(([, rounds]) => rounds.length > 0);
   if (stages.length + schemes.length === 0) {
     return <EmptyState icon="earth" title={t('indicators.eqa.empty')} message={t('indicators.eqa.emptyHint')} />;
   }
   return (
     <>
       {stages.map(([stage, rounds]) => (
-        <Board key={stage} title={t(`indicators.eqa.${stage}`)} aside={rounds.length}>
-          {rounds.map((round) => (
-            <PendingRound key={round.id} round={round} />
-          ))}
-        </Board>
+        <LongBoard key={stage} title={t(`indicators.eqa.${stage}`)} items={rounds} drawItem={drawRound} />
       ))}
       {schemes.length > 0 && <Scores schemes={schemes} />}
       <AidNote />

@@ -1,5 +1,6 @@
 import moment from 'moment';
 import {addDays, dayOf} from '../utilities/Dates';
+import {distinct} from '../utilities/Lists';
 import {t} from './Locale';
 
 const MONTHS = moment.monthsShort();
@@ -50,4 +51,11 @@ export function formatPeriod({from, to}) {
     return t('form.period.all');
   }
   return from === to ? formatDay(from) : t('form.period.range', {from: formatDay(from), to: formatDay(to)});
+}
+
+/** The first few of the different filled texts, and how many more there are. */
+export function fewOf(texts, most) {
+  const all = distinct(texts).filter(Boolean);
+  const first = all.slice(0, most).join(', ');
+  return all.length > most ? t('common.andMore', {first, more: all.length - most}) : first;
 }

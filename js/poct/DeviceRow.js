@@ -8,12 +8,11 @@ import {Text} from '../controls/Text';
 import {spokenName} from '../controls/Wording';
 import {CALIBRATION} from '../equipment/standing/Calibration';
 import {t} from '../locale/Locale';
-import {nameOf} from '../records/definitions/Describe';
+import {besideName, nameOf} from '../records/definitions/Describe';
 import {useEntry} from '../shell/OpenItem';
 import {useReadOnly} from '../store/LabContext';
 import {tones} from '../theme/Colors';
 import {space} from '../theme/Theme';
-import {joinParts} from '../utilities/Text';
 import {reasonOf} from './Readiness';
 
 const toneOf = (isGood) => (isGood ? 'done' : 'problem');
@@ -57,12 +56,14 @@ function Cell({row, cell}) {
 
 /** A device's row of the matrix. Its four cells fold into two lines on a phone. */
 export function DeviceRow({row}) {
-  const {assetNo, location} = row.device.values;
+  const where = besideName(row.device, 'assetNo', 'location');
   return (
     <Board title={nameOf(row.device)} aside={<Chip {...readinessChip(row)} />}>
-      <Text variant="caption" muted style={styles.where}>
-        {joinParts(assetNo, location)}
-      </Text>
+      {Boolean(where) && (
+        <Text variant="caption" muted style={styles.where}>
+          {where}
+        </Text>
+      )}
       <Grid minWidth={170}>
         {row.cells.map((cell) => (
           <Cell key={cell.condition} row={row} cell={cell} />

@@ -2,7 +2,7 @@ import {readDocuments, sopProblems, versionOn} from '../documents/DocumentStandi
 import {calibrationOn} from '../equipment/standing/Calibration';
 import {deviceProblems, readDevices} from '../equipment/standing/DeviceStanding';
 import {sopHolderOf} from '../groups/Groups';
-import {formatDay} from '../locale/Formats';
+import {fewOf, formatDay} from '../locale/Formats';
 import {t} from '../locale/Locale';
 import {performing, readPeople} from '../people/Authorizations';
 import {AUTHORIZATION, personStanding} from '../people/PersonStanding';
@@ -12,6 +12,8 @@ import {QUALITATIVE} from '../qc/standing/QualitativeControls';
 import {inTimeOrder} from '../records/reading/Order';
 import {lastEntry} from '../standing/Logs';
 import {onlyDay, problemDate, problemTitle} from '../standing/Problems';
+import {earliest} from '../utilities/Dates';
+import {groupBy} from '../utilities/Lists';
 import {joinParts} from '../utilities/Text';
 
 const MOST_NAMED = 2;
@@ -120,13 +122,21 @@ export async function readinessRows(scope) {
   });
 }
 
-const sentenceOf = (problem) => `${joinParts(problem.about, problemTitle(problem), problemDate(problem))}.`;
+/** One line for the problems that have one reason, dated by the oldest. */
+function lineOf(alike) {
+  const few = (key) =>
+    fewOf(
+      alike.map((problem) => problem[key]),
+      1,
+    );
+  const merged = {reason: alike[0].reason, name: few('name'), since: earliest(...alike.map(({since}) => since))};
+  return `${joinParts(few('about'), problemTitle(merged), problemDate(merged))}.`;
+}
 
 /** Why a cell is met or is not. */
 export function reasonOf({condition, finding, params, problems}) {
   if (!problems) {
     return t(`poct.${condition}.${finding}`, params);
   }
-  const more = problems.length - MOST_NAMED;
-  return [...problems.slice(0, MOST_NAMED).map(sentenceOf), ...(more > 0 ? [t('poct.more', {more})] : [])].join(' ');
+  return [...groupBy(problems, ({reason}) => reason).values()].map(lineOf).join('\n');
 }

@@ -8,16 +8,17 @@ import {useLabQuery} from '../store/LabQuery';
 
 /**
  * What `readSections` gives, with `choose(id)`. Undefined until it has been read. An inspector starts with all sections,
- * and their choice lasts only as long as the screen.
+ * and their choice lasts only as long as the screen. So does anyone who is `browsing` the whole lab as an assessor would.
  */
-export function useSections() {
+export function useSections({browsing} = {}) {
   const lab = useLab();
   const {attempt} = useFeedback();
   const [browsed, browse] = useState();
   const sections = useLabQuery(() => lab.sections.read());
-  const choice = lab.readOnly
-    ? {mine: browsed, choose: browse}
-    : {choose: (id) => attempt(() => lab.sections.choose(id))};
+  const choice =
+    lab.readOnly || browsing
+      ? {mine: browsed, choose: browse}
+      : {choose: (id) => attempt(() => lab.sections.choose(id))};
   return sections && {...sections, ...choice};
 }
 

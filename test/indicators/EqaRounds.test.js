@@ -1,5 +1,6 @@
 import {scoreSpec} from '../../js/indicators/ChartSpecs';
 import {eqaOverview} from '../../js/indicators/EqaRounds';
+import {addSample, sampleInput} from '../support/Samples';
 import {openTestLab, problemsOf} from '../support/TestLab';
 
 const ROUND = {analyte: 'Chemistry', provider: 'Meridian'};
@@ -46,4 +47,23 @@ test('a round with a score cannot be left pending, even when the score is zero',
   expect(await problemsOf(lab.records.update(id, {nResults: 15, nAcceptable: 0}))).toEqual({
     outcome: 'indicators.problems.gradedButPending',
   });
+});
+
+test('every scheme is listed however many rounds there are, and an old failure comes first', async () => {
+  const lab = await openTestLab();
+  const failure = await addSample(lab, 'eqa.round', {analyte: 'Zinc', outcome: 'unsatisfactory'});
+  const passed = await sampleInput(lab, 'eqa.round', {outcome: 'satisfactory'});
+  await lab.records.addMany(
+    'eqa.round',
+    Array.from({length: 510}, (_, at) => ({...passed, analyte: `Panel ${at}`})),
+  );
+  const {failed, schemes} = await lab.read(eqaOverview);
+  expect(failed).toMatchObject([{id: failure.id}]);
+  expect(schemes).toHaveLength(511);
+  expect(schemes.slice(0, 4).map(({rounds}) => rounds[0].values.analyte)).toEqual([
+    'Zinc',
+    'Panel 0',
+    'Panel 1',
+    'Panel 2',
+  ]);
 });

@@ -9,7 +9,7 @@ import {lastPass} from '../../standing/Logs';
 import {earliest} from '../../utilities/Dates';
 import {distinct} from '../../utilities/Lists';
 import {joinParts} from '../../utilities/Text';
-import {controlGap, gapsByMonth, isControlExplained, logReview} from '../PastGap';
+import {controlGaps, gapsByMonth, isControlExplained, logReview} from '../PastGap';
 
 export async function missedReadings(scope, {period, explained}) {
   const findings = [];
@@ -37,17 +37,14 @@ export async function missedReadings(scope, {period, explained}) {
   return findings;
 }
 
-export const missedQc = (scope, {controls, daysSince, explained}) =>
-  controls.flatMap((control) => {
-    const {log, series = []} = control;
-    const days = daysSince(earliest(series[0]?.day, log[0]?.day))
-      .filter((day) => wasRunMissed(control, day))
-      .filter((day) => !isControlExplained(explained, control, day));
-    return gapsByMonth(scope, days, (month, count) => ({
-      title: t('gaps.missedQc', {count}),
-      ...controlGap(control, month),
-    }));
-  });
+export function missedQc(scope, {controls, daysSince, explained}) {
+  const faults = controls.flatMap((control) =>
+    daysSince(earliest(control.series?.[0]?.day, control.log[0]?.day))
+      .filter((day) => wasRunMissed(control, day) && !isControlExplained(explained, control, day))
+      .map((day) => ({control, day})),
+  );
+  return controlGaps(scope, faults, (days) => ({title: t('gaps.missedQc', {count: days.length})}));
+}
 
 export const missedMaintenance = (scope, {devices, daysSince, explained}) =>
   devices.flatMap((history) =>
@@ -56,7 +53,7 @@ export const missedMaintenance = (scope, {devices, daysSince, explained}) =>
       const {source, log} = routine;
       const isExplained = (day) =>
         explained.isReviewed({log: 'maintenance', day, of: device, device: device.id}) ||
-        [source, device].some(({id}) => explained.isRaised(id, day));
+        [source, device].some(({id}) => explained.isRaisedOnUpkeep(id, day));
       const days = daysSince(
         earliest(source.day, source.values.firstDue, source.values.lastMaintDate, log[0]?.day),
       ).filter(

@@ -6,7 +6,7 @@ import {isAfter} from '../../records/reading/Order';
 import {lastEntry, openFailure} from '../../standing/Logs';
 import {unexcused} from '../../standing/Problems';
 import {joinParts} from '../../utilities/Text';
-import {controlGap, gapsByMonth, isControlExplained} from '../PastGap';
+import {controlGaps, isControlExplained} from '../PastGap';
 
 // A series that was ended while it stood failed was never put right, so it still counts.
 const standingFailure = ({series, log, lotsOn}, today) =>
@@ -27,8 +27,8 @@ export const rejectedQc = ({today}, {controls, explained}) =>
   });
 
 /** The days that ended with a control failed, once it has passed again. */
-export const failedQcDays = (scope, {controls, daysSince, explained}) =>
-  controls.flatMap((control) => {
+export function failedQcDays(scope, {controls, daysSince, explained}) {
+  const faults = controls.flatMap((control) => {
     const {log} = control;
     const standing = standingFailure(control, scope.today);
     const mended = log.filter((result) => !result.passed && (!standing || isAfter(standing, result)));
@@ -39,15 +39,10 @@ export const failedQcDays = (scope, {controls, daysSince, explained}) =>
         unexcused(controlProblems(control, day)).length > 0 &&
         !isControlExplained(explained, control, day),
     );
-    return gapsByMonth(scope, days, (month, count) => ({
-      title: t('gaps.failedQcDays', {count}),
-      ...controlGap(control, month),
-      ...(!control.series &&
-        !control.device && {
-          record: openFailure(
-            log,
-            days.find((day) => day >= month),
-          ),
-        }),
-    }));
+    return days.map((day) => ({control, day}));
   });
+  return controlGaps(scope, faults, (days, {series, device, log}) => ({
+    title: t('gaps.failedQcDays', {count: days.length}),
+    ...(!series && !device && {record: openFailure(log, days[0])}),
+  }));
+}

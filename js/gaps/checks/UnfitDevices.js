@@ -41,7 +41,7 @@ const isSameProblem = (one) => (other) =>
 // A nonconformity on a failure or a recall answers for all of it. One on the device answers for the days up to its own.
 function unexplainedDays(explained, device, {reason, record, days}) {
   const isAnswered = reason !== 'calibrationOverdue' && explained.isRaised(record.id);
-  return isAnswered ? [] : days.slice(days.findLastIndex((day) => explained.isRaised(device.id, day)) + 1);
+  return isAnswered ? [] : days.slice(days.findLastIndex((day) => explained.isRaisedOnUpkeep(device.id, day)) + 1);
 }
 
 /** The days on which a device stayed in use while it was unfit, once that is over. */
