@@ -34,6 +34,7 @@ const DEADLINE = [
   'isReviewed',
   'renewals',
   'morningRank',
+  'isAlarm',
 ];
 const SCREENS = ['views', 'editors', 'opens', 'parts', 'quickAdd', 'firstSteps'];
 const PART = ['slot', 'for', 'edits', 'Part'];
@@ -62,6 +63,7 @@ const SLOTS = [
   'workbench.attention',
   'workbench.banners',
   'workbench.boards',
+  'workbench.news',
 ];
 
 function requireAmong(what, names, known) {

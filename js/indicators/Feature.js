@@ -30,6 +30,7 @@ export const indicatorsFeature = {
       key: 'status',
       title: 'Notify critical value',
       morningRank: 1,
+      isAlarm: true,
       dateOf: ({values, day}) => (values.status === 'not_reached' ? day : undefined),
     },
   ],

@@ -23,11 +23,20 @@ function card(items) {
   return {title: joinParts(title(), device || analytes[0]), subtitle: joinParts(device && listOf(analytes), levels)};
 }
 
+// Like devices are those of one group, or those whose names differ at most by a closing number.
+const fleetOf = ({
+  record: {
+    links: {device},
+  },
+}) =>
+  device && {name: device.links.group?.values.name ?? device.values.name.replace(/[\s#-]+\d+$/, ''), member: device.id};
+
 const task = {
   title,
   names: ({record}) => [nameOf(record), textOf(record, 'device')],
   entry: (items) => runEntry(items.map(({sourceId}) => sourceId)),
   card,
+  fleetOf,
   batchOf: ({record: {values}}) => values.device ?? values.analyte,
   morningRank: 4,
   failedState: 'rejected',
@@ -85,6 +94,7 @@ const qualitativeTask = {
     textOf(item.record, 'device'),
   ],
   entry: ([item]) => qualitativeEntry(item.record, sideOf(item)),
+  fleetOf,
   morningRank: 4,
   canEnd: true,
 };

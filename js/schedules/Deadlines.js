@@ -8,7 +8,7 @@ import {contextOf, textsOf} from './Tasks';
 /*
  * A deadline is a date that one record carries: `{key, title, expiry, renewed, dateOf(record)}`, with no date once met.
  * Each `due` field is one. A feature's `deadlines` add others, or give one of those a `sourceType`, a `morningRank`,
- * the `state` that a record must be in, `clearedBy` (`open` or `edit`) or `isReviewed`.
+ * the `state` that a record must be in, `clearedBy` (`open` or `edit`), `isAlarm` or `isReviewed`.
  */
 
 // What is `owed` cannot wait for someone to give it a date.
@@ -34,12 +34,13 @@ const entryFor = (record, way) => (way === 'add' ? {add: record.type, prefill: c
 // A second record of one thing in a register would be a duplicate, so that is renewed by changing its date.
 const taskOf = (
   {register},
-  {title, expiry, renewed, morningRank, clearedBy = renewed && !register ? 'add' : 'edit'},
+  {title, expiry, renewed, morningRank, isAlarm, clearedBy = renewed && !register ? 'add' : 'edit'},
 ) => ({
   title: () => translateDefinition(title),
   names: namesOf,
   entry: ([{record}]) => entryFor(record, record.withheld ? 'open' : clearedBy),
   morningRank,
+  isAlarm,
   expires: expiry,
   isDeadline: true,
 });

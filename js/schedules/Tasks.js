@@ -14,8 +14,10 @@ const AFTER_MORNING = 100;
  * and, where it differs from the usual:
  *   card(items)        the `{title, subtitle}` of its card
  *   batchOf(item)      items for which this is the same are entered together
+ *   fleetOf(item)      `{name, member}`, where the same work is done on many like devices
  *   partRank(part)     the order of one record's items
  *   morningRank        its place in the morning's work, which a full board never leaves out
+ *   isAlarm            it is a failure for as long as it is open
  *   failedState        the state in which today's entry stays red until it is repeated
  *   expires            it is listed as expiring
  */

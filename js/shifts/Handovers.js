@@ -1,7 +1,7 @@
 import {readSections} from '../sections/Sections';
 import {LIST} from '../store/Sql';
 import {addDays} from '../utilities/Dates';
-import {groupBy} from '../utilities/Lists';
+import {distinct, groupBy} from '../utilities/Lists';
 
 // A section that leaves no notes must not cost a search through all those of the others.
 const DAYS_SEARCHED_FOR_SECTION = 90;
@@ -23,4 +23,24 @@ export async function latestHandovers(scope) {
   const notes = await records.find({of: 'handover', ...(latest ? {subject: latest.subject} : {limit: 1})});
   const shown = notes.filter((note) => shows(note, mine));
   return [...groupBy(shown, of).values()].map(([last]) => last);
+}
+
+// A note that has been edited is news again.
+const markOf = ({id, updatedAt}) => [id, updatedAt].join();
+
+const MARKS_KEPT = 50;
+
+/** Whether any of these notes is a colleague's that the current operator has not marked as read on this phone. */
+export const hasUnseen = ({session, operator}, notes) =>
+  notes.some(
+    (note) => note.operatorId !== operator.id && !session.seenHandovers?.[operator.id]?.includes(markOf(note)),
+  );
+
+export function markSeen(lab, notes) {
+  const {
+    session: {seenHandovers: seen = {}},
+    operator,
+  } = lab.store.getState();
+  const marks = distinct([...notes.map(markOf), ...(seen[operator.id] ?? []).slice(0, MARKS_KEPT)]);
+  return lab.session.update({seenHandovers: {...seen, [operator.id]: marks}});
 }

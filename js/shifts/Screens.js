@@ -1,6 +1,10 @@
-import {HandoverBoard, WorkLogBoard} from './ShiftBoards';
+import {HandoverBoard, UnseenHandover, WorkLogBoard} from './ShiftBoards';
 
 export const shiftsScreens = {
-  parts: [HandoverBoard, WorkLogBoard].map((Part) => ({slot: 'workbench.boards', Part})),
+  parts: [
+    {slot: 'workbench.news', Part: UnseenHandover},
+    {slot: 'workbench.boards', Part: HandoverBoard},
+    {slot: 'workbench.boards', Part: WorkLogBoard},
+  ],
   quickAdd: {work_log: 80, handover: 90},
 };

@@ -6,8 +6,8 @@ import {EXPIRING_DAYS} from '../schedules/Items';
 import {partRank, subjectNameOf, titleOf} from '../schedules/Tasks';
 import {daysBetween, earliest, latest} from '../utilities/Dates';
 import {distinct} from '../utilities/Lists';
-import {joinParts, shorten} from '../utilities/Text';
-import {isBatched} from './Groups';
+import {joinParts, listOf, shorten} from '../utilities/Text';
+import {isBatched, isDone, isFleet, membersOf} from './Groups';
 
 const LONGEST_EXAMPLE = 32;
 const DAYS_WITHOUT_YEAR = 180;
@@ -19,13 +19,33 @@ const taskText = (items) =>
 
 const stackText = (items) => ({
   title: t('workbench.stack', {title: titleOf(items[0]), total: items.length}),
-  subtitle: t('workbench.andMore', {
+  subtitle: t('common.andMore', {
     first: shorten(taskText([items[0]]).subtitle, LONGEST_EXAMPLE),
     more: items.length - 1,
   }),
 });
 
-const namingText = (items) => (items.length > 1 && !isBatched(items[0]) ? stackText(items) : taskText(items));
+function fleetText(items) {
+  const [item] = items;
+  const members = membersOf(items);
+  const failed = members.filter((own) => own.some((one) => one.failure)).length;
+  const done = members.filter((own) => own.every((one) => isDone(one) && !one.failure)).length;
+  return {
+    title: joinParts(titleOf(item), item.task.fleetOf(item).name),
+    subtitle: listOf(
+      Object.entries({devices: members.length, done, failed}).map(
+        ([key, total]) => total && t(`workbench.fleet.${key}`, {total}),
+      ),
+    ),
+  };
+}
+
+function namingText(items) {
+  if (isFleet(items)) {
+    return fleetText(items);
+  }
+  return items.length > 1 && !isBatched(items[0]) ? stackText(items) : taskText(items);
+}
 
 function stateText(items, today) {
   const dueDate = earliest(...distinct(items.map((item) => item.dueDate)));

@@ -11,16 +11,19 @@ export function DueBoard({list, items, most, ...board}) {
   const {t} = useTranslation();
   const go = useGo();
   const groups = cardsOf(items, most);
+  const shown = new Set(groups.flat());
+  const above = items.filter((item) => item.isAbove && !shown.has(item)).length;
   const seeAll = {label: t(`workbench.${list}.seeAll`, {total: items.length}), onPress: () => go.to('DueList', {list})};
   return (
     <Board
       title={t(`workbench.${list}.title`)}
       aside={items.length > 0 && items.length}
-      action={groups.flat().length < items.length && seeAll}
+      action={shown.size + above < items.length && seeAll}
       {...board}>
       {groups.map((group) => (
         <DueCard key={group[0].id} list={list} items={group} />
       ))}
+      {above > 0 && <EmptyState compact icon="arrow-up" message={t('workbench.above', {count: above})} />}
       {items.length === 0 && <EmptyState compact icon={dueLists[list].icon} message={t(`workbench.${list}.empty`)} />}
     </Board>
   );

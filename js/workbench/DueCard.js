@@ -6,7 +6,7 @@ import {useOpenItems} from '../shell/OpenItem';
 import {useToday} from '../store/LabContext';
 import {earliest} from '../utilities/Dates';
 import {cardOf} from './CardText';
-import {isBatched, isDone, likenessOf} from './Groups';
+import {fleetKeyOf, isBatched, isDone, isFleet, likenessOf} from './Groups';
 
 // What was entered today for something that is logged, where the item's own record is only its device, limit or series.
 const entriesOf = (items, today) => ({
@@ -24,11 +24,12 @@ export function DueCard({list, items, heading}) {
   const card = cardOf(items, today);
   const [item] = items;
   const naming = card.title === heading && card.subtitle && {title: card.subtitle, subtitle: null};
-  const isStack = items.length > 1 && !isBatched(item);
+  const fleet = isFleet(items) && fleetKeyOf(item);
+  const isStack = Boolean(fleet) || (items.length > 1 && !isBatched(item));
 
   function open() {
     if (isStack) {
-      go.to('DueList', {list, likeness: likenessOf(item), title: titleOf(item)});
+      go.to('DueList', {list, likeness: fleet || likenessOf(item), title: titleOf(item)});
     } else if (!isDone(item)) {
       openItems(items);
     } else if (item.failure && items.length === 1) {

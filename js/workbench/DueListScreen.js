@@ -5,14 +5,14 @@ import {LabScreen} from '../shell/LabScreen';
 import {useLabPages} from '../store/LabQuery';
 import {DueCard} from './DueCard';
 import {dueLists} from './DueLists';
-import {likenessOf, tasksOf} from './Groups';
+import {fleetKeyOf, likenessOf, tasksOf} from './Groups';
 
 /** Route `DueList`: `{list}` for a whole due list, with `{likeness, title}` for one of its stacks. */
 export function DueListScreen({route}) {
   const {t} = useTranslation();
   const {list, likeness, title} = route.params;
   const {icon, load} = dueLists[list];
-  const isWanted = (item) => !likeness || likenessOf(item) === likeness;
+  const isWanted = (item) => !likeness || [likenessOf(item), fleetKeyOf(item)].includes(likeness);
   const pages = useLabPages(async (lab) => ({items: tasksOf((await load(lab)).filter(isWanted))}), []);
   const listTitle = t(`workbench.${list}.title`);
   const drawGroup = (group) => <DueCard list={list} items={group} heading={title} />;

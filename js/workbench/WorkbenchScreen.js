@@ -16,11 +16,12 @@ import {AddSheet} from './AddSheet';
 import {ClockBanner} from './ClockBanner';
 import {DueBoard} from './DueBoard';
 import {loadWorkbench} from './DueLists';
+import {FailureBoards} from './FailureBoards';
+import {withFailuresFirst} from './Failures';
 import {FirstSteps} from './FirstSteps';
 import {isDone} from './Groups';
 import {OtherSections} from './OtherSections';
 import {RemindersBanner} from './RemindersBanner';
-import {UnfitBoard} from './UnfitBoard';
 
 function TodayBoard({items}) {
   const {t} = useTranslation();
@@ -37,16 +38,19 @@ function TodayBoard({items}) {
 }
 
 function Boards() {
-  const lists = useLabQuery(loadWorkbench);
+  const lists = useLabQuery(async (lab) => withFailuresFirst(await loadWorkbench(lab)));
   if (!lists) {
     return <Loading />;
   }
-  const {unfit, today, overdue, expiring, elsewhere} = lists;
+  const {alarms, unfit, today, overdue, expiring, elsewhere} = lists;
   return (
     <View style={styles.columns}>
       <View style={styles.column}>
-        <UnfitBoard problems={unfit} />
+        <FailureBoards alarms={alarms} unfit={unfit} />
         <OtherSections elsewhere={elsewhere} />
+        <Slot name="workbench.news" />
+        <RemindersBanner />
+        <Slot name="workbench.banners" />
         <TodayBoard items={today} />
         <DueBoard list="overdue" items={overdue} most={5} />
       </View>
@@ -54,7 +58,6 @@ function Boards() {
         <FirstSteps />
         <Slot name="workbench.attention" />
         <DueBoard list="expiring" items={expiring} most={4} />
-
         <Slot name="workbench.boards" />
       </View>
     </View>
@@ -90,8 +93,6 @@ export function WorkbenchScreen({navigation}) {
       fab={{label: t('workbench.add'), onPress: () => setAdding(true)}}>
       <SectionSwitch sections={sections} />
       <ClockBanner />
-      <RemindersBanner />
-      <Slot name="workbench.banners" />
       <Boards />
       {isAdding && <AddSheet onClose={() => setAdding(false)} />}
     </LabScreen>
