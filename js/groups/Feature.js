@@ -35,7 +35,7 @@ export const groupsFeature = {
       /** A group's devices that are not retired. */
       members: (id) => lab.read((scope) => membersOf(scope, id)),
       /** Makes `devices` the group's members, from today or from the day `appliesFrom`. */
-      setMembers: (id, change) => lab.write((scope) => setMembers(scope, id, change)),
+      setMembers: (id, change) => lab.write((scope) => scope.together(() => setMembers(scope, id, change))),
     }),
   },
 };

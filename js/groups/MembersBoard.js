@@ -42,8 +42,8 @@ function MemberButtons({group, devices, members}) {
 
   const optionOf = (device) => ({
     value: device.id,
-    label: device.values.name,
-    detail: joinParts(device.values.assetNo, device.values.location),
+    label: joinParts(device.values.name, device.values.assetNo),
+    detail: device.values.location,
     chip: device.values.group && !had.includes(device.id) && {tone: 'neutral', label: textOf(device, 'group')},
   });
   return (

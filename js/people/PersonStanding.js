@@ -130,12 +130,7 @@ function worksWithin(person, work, day) {
 
 const isFit = ({problems}) => problems.length === 0;
 
-/**
- * `{problems, authorization, assessment, isPartial}`. Someone is fit for a test, a device, a group or work that names
- * nothing when an authorization for some of it holds. Unless it names nothing, none of them may be overridden by a
- * revocation or an assessment. Fit for only some of a test's or a group's devices, they are `isPartial`.
- */
-export function personStanding(person, work, day) {
+function standingOverAll(person, work, day) {
   const works = work.test || work.scope ? worksOf(person, {values: work}, day) : worksWithin(person, work, day);
   const standings = works.map((one) => standingForOne(person, one, day));
   const isNamed = work.test || work.device || work.group;
@@ -154,6 +149,24 @@ export function personStanding(person, work, day) {
     standings.find(({problems}) => problems[0].record) ||
     standings[0]
   );
+}
+
+const standingsOnLikeDevices = new WeakMap();
+
+/**
+ * `{problems, authorization, assessment, isPartial}`. Someone is fit for a test, a device, a group or work that names
+ * nothing when an authorization for some of it holds. Unless it names nothing, none of them may be overridden by a
+ * revocation or an assessment. Fit for only some of a test's or a group's devices, they are `isPartial`.
+ */
+export function personStanding(person, work, day) {
+  const {activity, test, device} = work;
+  if (!device || recordsBy(person, day).some(({values}) => values.device === device)) {
+    return standingOverAll(person, work, day);
+  }
+  // Devices that none of their records names differ only in their group and their tests.
+  const key = [day, activity, test, person.menu.likenessOf(device, day)].join();
+  const known = standingsOnLikeDevices.get(person) ?? standingsOnLikeDevices.set(person, new Map()).get(person);
+  return known.get(key) ?? known.set(key, standingOverAll(person, work, day)).get(key);
 }
 
 /** Whether others carry on all of an authorization's work after its end, so that it need not be renewed. */

@@ -62,6 +62,7 @@ export async function readTestMenu(scope) {
         byName: groupBy(offered, (test) => sameNameKey(test.name)),
         byHost: groupBy(places, ({device, group}) => device ?? group),
         byGroup: groupBy(places, ({group}) => group),
+        likenesses: {},
       });
     }
     return days.get(day);
@@ -76,6 +77,9 @@ export async function readTestMenu(scope) {
   return {
     groupOf,
     testsOn,
+    /** A key that devices share when they have the same group and tests. */
+    likenessOf: (device, day) =>
+      (indexOn(day).likenesses[device] ??= [groupOf(device, day), testsOn(device, day)].join()),
     placesOf: (test, day) => lookUp('byTest', test, day),
     placesIn: (group, day) => lookUp('byGroup', group, day),
     devicesOf: (test, day) =>

@@ -85,6 +85,15 @@ export function createRecordWriter(scope) {
     isAnnouncing = false;
   }
 
+  /** Makes several changes that do not depend on each other, and announces them as one. */
+  async function together(work) {
+    const wasAnnouncing = isAnnouncing;
+    isAnnouncing = true;
+    await work();
+    isAnnouncing = wasAnnouncing;
+    await announce([]);
+  }
+
   /** Stores what `assess` made of some inputs. The lab must not have changed since in any way that bears on them. */
   async function addAssessed(typeName, entries, {batchId, inputs = []}) {
     entries.forEach((entry) => refuseProblems(entry.problems));
@@ -177,6 +186,7 @@ export function createRecordWriter(scope) {
 
   return {
     announce,
+    together,
     addAssessed,
     addMany,
     add: async (typeName, input) => (await addMany(typeName, [input]))[0],
