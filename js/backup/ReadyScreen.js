@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../controls/Banner';
-import {Board} from '../controls/Board';
 import {Button} from '../controls/Button';
 import {useFeedback} from '../controls/Feedback';
 import {ItemCard} from '../controls/ItemCard';
+import {LongBoard} from '../controls/LongBoard';
 import {Screen} from '../controls/Screen';
 import {formatBytes} from '../locale/Formats';
 import {useGo} from '../shell/Go';
@@ -13,7 +13,9 @@ import {LinkCard} from '../shell/LinkCard';
 import {useLab} from '../store/LabContext';
 import {ContentsBoard} from './ContentsBoard';
 
-const MISSING_SHOWN = 20;
+const drawMissing = ({name, recordId}, index) => (
+  <LinkCard key={index} icon="file-alert-outline" title={name} to="Record" params={{id: recordId}} />
+);
 
 /** A backup that has been made and read back, and has yet to leave the phone. */
 export function ReadyScreen({backup}) {
@@ -64,11 +66,7 @@ export function ReadyScreen({backup}) {
       <ItemCard icon="file-lock-outline" title={backup.name} subtitle={formatBytes(backup.size)} />
       <ContentsBoard manifest={backup.manifest} />
       {backup.missing.length > 0 && (
-        <Board title={t('backup.ready.missing')} aside={backup.missing.length}>
-          {backup.missing.slice(0, MISSING_SHOWN).map(({name, recordId}, index) => (
-            <LinkCard key={index} icon="file-alert-outline" title={name} to="Record" params={{id: recordId}} />
-          ))}
-        </Board>
+        <LongBoard title={t('backup.ready.missing')} items={backup.missing} drawItem={drawMissing} />
       )}
     </Screen>
   );

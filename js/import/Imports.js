@@ -11,7 +11,6 @@ import {checkStart, openSheets} from './reader/SheetFile';
 import {rejectedRows, templateRows} from './SharedSheets';
 
 const READ_BYTES = 1024 * 1024;
-const IMPORTS_LISTED = 50;
 
 async function readWhole({files}, path) {
   const size = await files.size(path);
@@ -57,7 +56,7 @@ export function createImports(lab, features) {
     commit: (preview, options) => lab.write((scope) => commitImport(scope, preview, options)),
 
     undo: ({id, values}, reason) => lab.write((scope) => undoImport(scope, importerOf(values.importType), id, reason)),
-    recent: () => lab.records.find({of: 'import_batch', limit: IMPORTS_LISTED}),
+    recent: () => lab.records.find({of: 'import_batch'}),
     shareTemplate: (type, title = importTitleOf(importerOf(type).type)) =>
       shareCsv(lab.device, t('import.templateName', {type: title}), templateRows(formatFor(type))),
     shareRejected: (preview, fileName) =>

@@ -1,10 +1,10 @@
 import {t} from '../locale/Locale';
-import {nameOf, textOf} from '../records/definitions/Describe';
+import {besideName, nameOf, textOf} from '../records/definitions/Describe';
 import {EXPIRING_DAYS} from '../schedules/Items';
 import {readSections} from '../sections/Sections';
 import {onlyDay} from '../standing/Problems';
 import {addDays} from '../utilities/Dates';
-import {groupBy} from '../utilities/Lists';
+import {byName, groupBy} from '../utilities/Lists';
 import {listOf, sameNameKey} from '../utilities/Text';
 import {isWorkOver, readPeople} from './Authorizations';
 import {grantStanding, isOutlasted, latestOfEach, overridesOf, personStanding} from './PersonStanding';
@@ -77,7 +77,7 @@ async function registeredWork(scope, by, {shows, of}, section) {
       name: nameOf(record),
       isSectioned: Boolean(of(record)),
       detail:
-        record.values.assetNo ??
+        (record.values.assetNo && besideName(record, 'assetNo')) ??
         (by === 'test' ? listOf(['device', 'otherDevices', 'group'].map((key) => textOf(record, key))) : ''),
     }));
 }
@@ -118,6 +118,6 @@ export async function staffMatrix(scope, {by, activity, section}) {
   const untouched = new Set(rows.filter(({cells}) => !cells.some((cell) => cell.record)));
   return {
     staff: shown(people).map(({operator}) => operator),
-    rows: rows.sort((one, other) => untouched.has(one) - untouched.has(other) || one.name.localeCompare(other.name)),
+    rows: rows.sort((one, other) => untouched.has(one) - untouched.has(other) || byName(one.name, other.name)),
   };
 }

@@ -1,4 +1,5 @@
 import {EVENT_TYPES, stoppedBy} from '../equipment/DeviceEvents';
+import {fewOf} from '../locale/Formats';
 import {t} from '../locale/Locale';
 import {nameOf, optionLabel, textOf} from '../records/definitions/Describe';
 import {flagOf} from '../standing/Flags';
@@ -12,6 +13,7 @@ import {NO_DEVICE, readLevels, readQualitative} from './standing/Controls';
 import {runEntry, runsOn} from './standing/ControlStanding';
 import {QUALITATIVE, qualitativeEntry} from './standing/QualitativeControls';
 
+const MOST_ANALYTES_NAMED = 3;
 const LATEST = onlyDay(LAST_DAY);
 
 const title = () => t('schedules.tasks.qc');
@@ -20,7 +22,10 @@ function card(items) {
   const each = (key) => distinct(items.map(({record}) => textOf(record, key)));
   const [analytes, [device]] = [each('analyte'), each('device')];
   const levels = analytes.length > 1 ? t('workbench.levels', {total: items.length}) : listOf(each('level'));
-  return {title: joinParts(title(), device || analytes[0]), subtitle: joinParts(device && listOf(analytes), levels)};
+  return {
+    title: joinParts(title(), device || analytes[0]),
+    subtitle: joinParts(device && fewOf(analytes, MOST_ANALYTES_NAMED), levels),
+  };
 }
 
 // Like devices are those of one group, or those whose names differ at most by a closing number.

@@ -3,7 +3,7 @@ import {groupBy} from './Lists';
 const TITLE = /^(dr|prof|mr|mrs|ms|mx|miss|sr|sister|nurse)$/i;
 
 const start = (word, letters = 1) => {
-  const [initial = '', ...rest] = Array.from(word).slice(0, letters);
+  const [initial = '', ...rest] = Array.from(word.replace(/['’-]/g, '')).slice(0, letters);
   return initial.toUpperCase() + rest.join('');
 };
 
@@ -22,6 +22,8 @@ const INITIALS = [
   ({first, last}) => start(first) + start(last),
   ({first, last}) => start(first) + start(last, 2),
   ({first, last}) => start(first, 2) + start(last),
+  ({first, last}) => start(first) + start(last, 3),
+  ({first, last}) => start(first, 3) + start(last),
   ({first, last}, index) => start(first) + start(last) + (index + 1),
 ];
 

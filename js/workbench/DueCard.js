@@ -29,7 +29,7 @@ export function DueCard({list, items, heading}) {
 
   function open() {
     if (isStack) {
-      go.to('DueList', {list, likeness: fleet || likenessOf(item), title: titleOf(item)});
+      go.to('DueList', {list, likeness: fleet || likenessOf(item), title: fleet ? card.title : titleOf(item)});
     } else if (!isDone(item)) {
       openItems(items);
     } else if (item.failure && items.length === 1) {

@@ -52,9 +52,9 @@ function Boards() {
         <RemindersBanner />
         <Slot name="workbench.banners" />
         <TodayBoard items={today} />
-        <DueBoard list="overdue" items={overdue} most={5} />
       </View>
       <View style={styles.column}>
+        <DueBoard list="overdue" items={overdue} most={5} />
         <FirstSteps />
         <Slot name="workbench.attention" />
         <DueBoard list="expiring" items={expiring} most={4} />

@@ -74,8 +74,8 @@ test('initials and short names leave out titles, and grow until they differ', ()
     'ALo, Alan',
     'AS, Anna S',
     'MO, Maya',
-    'SL5, Sam Lee',
-    'SL6, Sam Lewis',
+    'SLee, Sam Lee',
+    'SLew, Sam Lewis',
     'N, Nurse',
   ]);
 });

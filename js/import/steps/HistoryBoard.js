@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Board} from '../../controls/Board';
 import {EmptyState} from '../../controls/EmptyState';
 import {ItemCard} from '../../controls/ItemCard';
+import {LongBoard} from '../../controls/LongBoard';
 import {formatInstant} from '../../locale/Formats';
 import {categoryOf} from '../../records/definitions/Definitions';
 import {textOf} from '../../records/definitions/Describe';
@@ -29,15 +30,15 @@ function ImportCard({batch}) {
   );
 }
 
+const drawImport = (batch) => <ImportCard key={batch.id} batch={batch} />;
+
 export function HistoryBoard() {
   const {t} = useTranslation();
   const batches = useLabQuery((lab) => lab.imports.recent());
-  return (
-    <Board title={t('import.history.title')}>
-      {batches?.length === 0 && <EmptyState compact icon="history" message={t('import.history.empty')} />}
-      {batches?.map((batch) => (
-        <ImportCard key={batch.id} batch={batch} />
-      ))}
-    </Board>
+  const title = t('import.history.title');
+  return batches?.length > 0 ? (
+    <LongBoard title={title} items={batches} drawItem={drawImport} />
+  ) : (
+    <Board title={title}>{batches && <EmptyState compact icon="history" message={t('import.history.empty')} />}</Board>
   );
 }

@@ -15,7 +15,7 @@ export function HealthBoard({person}) {
   const go = useGo();
   const about = {person: person.id};
   const isOpen = useLabQuery((lab) => lab.privacy.showsAllOf(person.id, HEALTH), [person.id]);
-  const entered = useLabQuery((lab) => lab.records.find({of: HEALTH, linkedTo: person.id, limit: 5}), [person.id]);
+  const entered = useLabQuery((lab) => lab.records.find({of: HEALTH, linkedTo: person.id}), [person.id]);
   if (isOpen) {
     return <PersonBoard person={person} of={HEALTH} name="health" />;
   }
