@@ -9,7 +9,7 @@ import {atLocalTime} from '../utilities/Dates';
 import {RuleError} from '../utilities/Errors';
 import {distinct, groupBy} from '../utilities/Lists';
 import {sameNameKey} from '../utilities/Text';
-import {copyOver, stintsOf} from './Following';
+import {copyOver, endOfEarlierStints, stintsOf} from './Following';
 import {groupsEverOf} from './Groups';
 
 export const SHARED_TYPES = allTypes.filter((type) => type.shared);
@@ -36,6 +36,19 @@ function recordFor(type, masters, device, records) {
   return copy ?? namesake;
 }
 
+/** A record that becomes a copy now answers for no earlier membership. */
+function wantedOf(before, allStints, device) {
+  const {own, sharedAfter} = before?.values.master
+    ? before.values
+    : {own: before && {day: before.day, values: before.values}, sharedAfter: endOfEarlierStints(allStints, device)};
+  const stints = allStints.filter(({until}) => !(until <= sharedAfter));
+  const units = [own, ...stints.map(({source}) => source)].flatMap((source) => source?.values.unit ?? []);
+  if (distinct(units.map(sameNameKey)).length > 1) {
+    refuse('otherUnit', device, before ?? stints[0].source);
+  }
+  return stints.length > 0 ? copyOver(stints, device, {own, sharedAfter}) : own;
+}
+
 /** `[{before, wanted}]` for a device. With no `before` a copy is new, and with no `wanted` it should never have been. */
 function planCopies(type, device, masters, records) {
   const plans = [];
@@ -46,12 +59,7 @@ function planCopies(type, device, masters, records) {
     const before = stints.length > 0 && recordFor(type, alike, device, unplanned());
     const isOwed = !isInactive(device) && stints.some(({source}) => source.values.group === device.values.group);
     if (isOwed || before?.values?.master) {
-      const own = before && (before.values.master ? before.values.own : {day: before.day, values: before.values});
-      const units = [own, ...stints.map(({source}) => source)].flatMap((source) => source?.values.unit ?? []);
-      if (distinct(units.map(sameNameKey)).length > 1) {
-        refuse('otherUnit', device, before ?? alike[0]);
-      }
-      plans.push({before, wanted: copyOver(stints, device, own)});
+      plans.push({before, wanted: wantedOf(before, stints, device)});
     }
   }
   const strays = unplanned().filter(({values}) => values.master);

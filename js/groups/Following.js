@@ -30,6 +30,12 @@ export const stintsOf = (masters, {day, values: {periods}}) =>
     .filter(({from, until}) => !(until <= from))
     .sort(byStart);
 
+/** The end of the last of these stints that was over when the device joined its present group. */
+export function endOfEarlierStints(stints, {values: {periods, group}}) {
+  const joinedOn = periods[periods.findLastIndex((period) => period.group !== group) + 1]?.from;
+  return latest(...stints.map(({until}) => until <= joinedOn && until));
+}
+
 /** `{breaks, endedOn}`: the days between some stints, and the end of the last. */
 function gapsIn(stints) {
   const [first, ...later] = [...stints].sort(byStart);
@@ -57,11 +63,12 @@ function periodsOver(stints) {
 }
 
 /** A copy's `{day, values}`. One that was the device's `own` before it was shared keeps that as its earlier life. */
-export function copyOver(stints, device, own) {
+export function copyOver(stints, device, {own, sharedAfter}) {
   const [first, master] = [stints[0], stints.at(-1).source];
   const earlier = own && {source: own, from: firstDayOf(own), until: earliest(own.values.endedOn, first.from)};
   const hadOwn = earlier?.from < earlier?.until;
   const life = hadOwn ? [earlier, ...stints] : stints;
+  const {breaks, endedOn} = gapsIn(life);
   const periods = periodsOver(life);
   const {from, ...dated} = periods.at(-1);
   const keys = typeOf(master.type)
@@ -72,13 +79,15 @@ export function copyOver(stints, device, own) {
     values: {
       ...Object.fromEntries(keys.map((key) => [key, master.values[key] ?? own?.values[key]])),
       ...dated,
-      ...gapsIn(life),
+      breaks: [...(own?.values.breaks ?? []), ...breaks],
+      endedOn,
       periods,
       firstDue: hadOwn ? own.values.firstDue : master.values.firstDue && latest(master.values.firstDue, first.from),
       note: own?.values.note,
       device: device.id,
       master: master.id,
       own,
+      sharedAfter,
     },
   };
 }

@@ -7,7 +7,7 @@ import {useGo} from '../shell/Go';
 import {LinkCard} from '../shell/LinkCard';
 import {useLabState} from '../store/LabContext';
 import {SHARED_TYPES} from './Copies';
-import {GROUP, sopHolderOf} from './Groups';
+import {GROUP, masterOf, sopHolderOf} from './Groups';
 import {MembersBoard} from './MembersBoard';
 
 const SHARED = SHARED_TYPES.map(({id}) => id);
@@ -35,11 +35,8 @@ function CopiesBoard({record: {id, type, values}}) {
   );
 }
 
-function MasterLink({
-  record: {
-    links: {master},
-  },
-}) {
+function MasterLink({record}) {
+  const master = masterOf(record);
   const {t} = useTranslation();
   return (
     Boolean(master) && (

@@ -5,13 +5,17 @@ import {bothSidesOf, isSame} from '../records/writing/Changes';
 import {RuleError} from '../utilities/Errors';
 import {distinct} from '../utilities/Lists';
 import {followGroups, SHARED_TYPES} from './Copies';
-import {groupsEverOf} from './Groups';
+import {groupsEverOf, masterOf} from './Groups';
 
 const refusal = (name, field = 'group') => ({[field]: {key: `groups.problems.${name}`}});
 
 const copiesOf = ({records}, type, masterIds) => records.find({of: type, linkedTo: masterIds, withoutLinks: true});
 
-function refuseCopy(scope, {links: {master}}) {
+/** A copy can be edited only once its device has left the group, and that makes it the device's own. */
+const makeOwn = (scope, {values}) => values.master && {master: null, own: null, sharedAfter: null};
+
+function refuseCopy(scope, record) {
+  const master = masterOf(record);
   if (master) {
     throw new RuleError('groups.problems.followsGroup', {group: textOf(master, 'group')});
   }
@@ -51,6 +55,7 @@ export const sharingRules = [
       for: type.id,
       check: (scope, {values}, previous) =>
         previous && previous.values.group !== values.group ? refusal('staysWithGroup') : {},
+      derive: makeOwn,
       guardEdit: refuseCopy,
       guardRemove: refuseCopy,
       afterWrite: followMasters(type),

@@ -5,6 +5,7 @@ import {Button} from '../controls/Button';
 import {Card} from '../controls/Card';
 import {useFeedback} from '../controls/Feedback';
 import {ItemCard} from '../controls/ItemCard';
+import {masterOf} from '../groups/Groups';
 import {isInactive} from '../records/definitions/Values';
 import {useGo} from '../shell/Go';
 import {useLab, useToday} from '../store/LabContext';
@@ -37,7 +38,7 @@ export function Observed({record: series}) {
 }
 
 export function NewLot({record}) {
-  const series = record.links.master ?? record;
+  const series = masterOf(record) ?? record;
   const {t} = useTranslation();
   const go = useGo();
   const lab = useLab();
@@ -68,7 +69,7 @@ export function NewLot({record}) {
 }
 
 export function NewLevel({record}) {
-  const series = record.links.master ?? record;
+  const series = masterOf(record) ?? record;
   const {t} = useTranslation();
   const go = useGo();
   const {level, targetSd, ...shared} = setUpOf(series);

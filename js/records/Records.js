@@ -44,9 +44,12 @@ async function recentValues({records}, type) {
   return byKey;
 }
 
-// A record that is guarded against edits, as a signed document is, cannot have its date put right.
+// A record that is guarded against edits, as a signed document is, cannot have its date put right. A copy's is
+// put right on its master.
 const correctableTypes = ({rules}) =>
-  allTypes.filter(({id, stage, register}) => (stage || register) && rules('guardEdit', id).length === 0);
+  allTypes.filter(
+    ({id, stage, register, shared}) => (stage || register) && (shared || rules('guardEdit', id).length === 0),
+  );
 
 async function preview(scope, type, input, id) {
   const previous = id && (await storedRecord(scope, id));

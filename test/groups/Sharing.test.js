@@ -1,6 +1,6 @@
 import {valuesOn} from '../../js/records/history/EffectiveDated';
 import {commitImport, previewLines} from '../faults/Importing';
-import {moveClock, problemsOf, SLIP} from '../support/TestLab';
+import {at, moveClock, problemsOf, SLIP} from '../support/TestLab';
 import {IN_FORCE, LOW, openGroupLab} from './GroupLab';
 
 const idsOf = (records) => records.map(({id}) => id);
@@ -89,6 +89,37 @@ test('one that leaves owes nothing until it rejoins, and then carries on the sam
   ]);
   expect(findings.filter(({detail}) => detail?.includes('GM-2'))).not.toEqual([]);
   expect(await lab.records.count({of: 'cycle'})).toBe(0);
+});
+
+test('one that has left can keep the series as its own, and rejoining leaves that time as it was', async () => {
+  const {lab, group, meters, master, move, ownOf, dueOn} = await openGroupLab();
+  const [meter] = meters;
+  await moveClock(lab, '2026-03-03');
+  await move(meter, null);
+  const {id} = await ownOf(meter);
+  await lab.records.update(id, {endedOn: null}, SLIP);
+  await lab.records.update(id, {targetMean: '95'});
+  await lab.records.remove((await ownOf(meter, 'maintenance.plan')).id, 'Never done here');
+  await lab.records.update(master.id, {targetMean: '101'});
+
+  await moveClock(lab, '2026-03-10');
+  await move(meter, group);
+
+  const series = await ownOf(meter);
+  expect(['02', '05', '10'].map((day) => valuesOn(series, `2026-03-${day}`).targetMean)).toEqual(['100', '95', '101']);
+  expect([series.id, await dueOn(meter)]).toEqual([id, ['2026-03-02']]);
+  expect((await ownOf(meter, 'maintenance.plan')).day).toBe('2026-03-10');
+});
+
+test('a target added while the clock ran ahead is pointed out, and its copies are put right with it', async () => {
+  const {lab, add, group, meters, dueOn} = await openGroupLab();
+  await moveClock(lab, '2027-03-03');
+  const early = await add('qc_series', {...LOW, level: 'High', group});
+  await moveClock(lab, '2026-03-03');
+  expect((await lab.records.latestAfterToday()).values.master).toBe(early.id);
+
+  await lab.records.update(early.id, {occurredAt: at('2026-03-03')}, SLIP);
+  expect([await lab.records.latestAfterToday(), await dueOn(meters[0])]).toEqual([undefined, ['2026-03-03']]);
 });
 
 test('a series that a device already has for the lot is taken over with its results, or given back', async () => {

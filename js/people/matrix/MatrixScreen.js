@@ -1,12 +1,11 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Chip} from '../../controls/Chip';
 import {Dropdown} from '../../controls/Dropdown';
 import {EmptyState} from '../../controls/EmptyState';
 import {useMeasuredWidth} from '../../controls/MeasuredWidth';
 import {SearchBox} from '../../controls/SearchBox';
-import {TileRow} from '../../controls/TileRow';
 import {PagedList} from '../../form/PagedList';
 import {translateDefinition} from '../../locale/Locale';
 import {typeOf} from '../../records/definitions/Definitions';
@@ -80,7 +79,11 @@ export function MatrixScreen() {
       top={
         <>
           {hasRows && <SearchBox value={query} onChangeText={setQuery} placeholder={t('people.matrix.search')} />}
-          <TileRow>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.filters}>
             <SectionDropdown sections={sections} />
             <Dropdown
               label={translateDefinition(ACTIVITY.label)}
@@ -97,7 +100,7 @@ export function MatrixScreen() {
               value={by}
               onChange={setBy}
             />
-          </TileRow>
+          </ScrollView>
           <StaffHeader staff={rows?.length > 0 ? inView(staff) : []} onLayout={onLayout} />
         </>
       }>
@@ -123,5 +126,6 @@ export function MatrixScreen() {
 }
 
 const styles = StyleSheet.create({
+  filters: {gap: space.sm},
   legend: {flexDirection: 'row', flexWrap: 'wrap', gap: space.xs},
 });
