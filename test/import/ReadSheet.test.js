@@ -46,3 +46,13 @@ test('the hour that Berlin skips in spring is flagged, not merged into the next'
     rejected: [{row: 3, reason: expect.stringContaining('the clocks went forward')}],
   });
 });
+
+test('any type prints under its field keys with links as text, and `maintenance` under its asset number', () => {
+  expect(readSheet('UTC', 'reagent.lot', csv('Item,Lot,Expiry,Stored in', 'Stain,007,07/2027,Fridge 1'))).toEqual({
+    rows: [{name: 'Stain', lot: '007', expiry: '2027-07-31', storage: 'Fridge 1'}],
+    rejected: [],
+  });
+  expect(readSheet('UTC', 'maintenance', csv('Asset no,Date', 'A1,2026-01-13')).rows).toEqual([
+    {assetNo: 'A1', occurredAt: '2026-01-13T00:00:00'},
+  ]);
+});

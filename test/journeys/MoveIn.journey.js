@@ -106,8 +106,8 @@ test('Effort: move in', async ({page, phone}) => {
   await bringIn(SHEETS.matrix, {
     async inColumns() {
       await tap(page, 'Use Now');
-      await pick(page, 'Authorized to, for every row', 'Perform tests');
-      await pick(page, 'Granted by, for every row', 'Maya Okafor');
+      await pick(page, 'For every row: Authorized to', 'Perform tests');
+      await pick(page, 'For every row: Granted by', 'Maya Okafor');
     },
   });
   await goHome(page, 'Workbench');
