@@ -69,6 +69,7 @@ export const TOUR = {
       'Controlled documents',
       screen('Document', 'SOP-041', screen('DocumentReaders', 'Readers:')),
       screen('UnreadDocuments', 'Not yet read', screen('PaperReading', 'Signed on paper')),
+      screen('Import', 'Import from a spreadsheet', screen('DocumentFiles', 'Add many files')),
     ),
     screen(
       'Records',
@@ -127,13 +128,7 @@ export const TOUR = {
       screen('Clause', '7.3.7.3,', screen('Eqa', 'EQA rounds')),
     ),
     screen('Clause', '7.8,', screen('Record', 'Mains failure drill', screen('Picture', /floor-plan\.png/))),
-    screen(
-      'Clause',
-      '8.3,',
-      screen('Document', 'SOP-041'),
-      screen('Import', 'Import from a spreadsheet', screen('DocumentFiles', 'Add many files')),
-      sheet('Period'),
-    ),
+    screen('Clause', '8.3,', screen('Document', 'SOP-041'), sheet('Period')),
     screen('Clause', '8.4,', screen('AuditLog', 'Audit log')),
     screen('Clause', '8.7,', screen('Record', /^NC-.*Open/, screen('Record', 'Raised from'))),
     screen('PoctReadiness', /POCT readiness/),
