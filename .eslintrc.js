@@ -36,6 +36,7 @@ const zones = [
     from: 'js/device',
     message: 'Only index.js hands in the real device services.',
   },
+  {target: 'database', from: ['js', 'json'], message: 'A migration must not change when the app does.'},
   {target: ['js', 'index.js'], from: ['dev', 'test'], message: 'Stand-ins and demo data stay out of the app.'},
 ];
 

@@ -1,5 +1,4 @@
-import {addDays, dayOf, earliest} from '../js/utilities/Dates';
-import {distinct, groupBy} from '../js/utilities/Lists';
+import {addDays, dayOf, distinct, groupBy} from './Frozen';
 
 // What a register said on an earlier day used to be read from the audit log. This turns those edits into periods.
 
@@ -55,7 +54,7 @@ async function editsByEntity(sql, entity) {
 
 /** Undoes `edits`, newest first, from the `present` values, and lays the result over the periods already `kept`. */
 function periodsFrom(present, edits, kept) {
-  const start = earliest(kept[0].from, ...edits.map(({day}) => addDays(day, -1)));
+  const [start] = [kept[0].from, ...edits.map(({day}) => addDays(day, -1))].sort();
   const days = distinct([start, ...kept.map(({from}) => from), ...edits.map(({day}) => day)]).sort();
   const periods = days.map((from) => {
     const period = {...(kept.findLast((one) => one.from <= from) ?? kept[0]), from, ...present};

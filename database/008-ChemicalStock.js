@@ -1,6 +1,38 @@
-import {readUnit, stockAfter} from '../js/safety/Stock';
-import {sameNameKey} from '../js/utilities/Text';
+import Big from 'big.js';
 import {askForReindex} from './AskForReindex';
+import {sameNameKey} from './Frozen';
+
+// How stock was reckoned when this migration was written. It does not follow js/safety/Stock.js.
+const UNITS = [
+  ['volume', '0.001', /^([uμ]l|microlit(re|er))s?\.?$/],
+  ['volume', '1', /^(ml|cc|cm3|millilit(re|er))s?\.?$/],
+  ['volume', '10', /^cl\.?$/],
+  ['volume', '100', /^dl\.?$/],
+  ['volume', '1000', /^(l|ltr?|lit(re|er))s?\.?$/],
+  ['mass', '0.000001', /^([uμ]g|mcg|microgram)s?\.?$/],
+  ['mass', '0.001', /^(mg|milligram)s?\.?$/],
+  ['mass', '1', /^(gm?|gram(me)?)s?\.?$/],
+  ['mass', '1000', /^(kg|kilo(gram)?)s?\.?$/],
+];
+
+function readUnit(unit = '') {
+  const typed = sameNameKey(unit);
+  const [measure, size] = UNITS.find(([, , spelling]) => spelling.test(typed)) ?? [typed.replace(/e?s?$/, ''), '1'];
+  return {measure, size: Big(size)};
+}
+
+const inBaseUnits = (amount, unit) => readUnit(unit).size.times(amount);
+
+function stockAfter(stock, {movement, quantity, unit}) {
+  const isCount = movement === 'stock_count';
+  const {balance, balanceUnit} = (!isCount && stock) || {balance: '0', balanceUnit: unit};
+  const change = inBaseUnits(quantity, unit).times(isCount || movement === 'received' ? 1 : -1);
+  const larger = readUnit(balanceUnit).size.gt(readUnit(unit).size) ? balanceUnit : unit;
+  return {
+    balance: inBaseUnits(balance, balanceUnit).plus(change).div(readUnit(larger).size).toFixed(),
+    balanceUnit: larger,
+  };
+}
 
 // Each unit used to have a stock of its own. A deleted entry keeps the figure that it showed.
 async function joinStocks({sql}) {

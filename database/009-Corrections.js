@@ -1,6 +1,5 @@
-import {MINUTE_MS} from '../js/utilities/Dates';
-import {distinct, groupBy} from '../js/utilities/Lists';
 import {NEWLY_DATED} from './003-Periods';
+import {distinct, groupBy} from './Frozen';
 
 // Marks the values that were corrected before corrections were marked, by reading the edits in the audit log.
 
@@ -33,6 +32,7 @@ const DONE_LATER = words(
   'problemCorrected usersTold returned backlogReconciled seenByOccupationalHealth recollectionAsked',
 );
 const VERDICTS = words('judgement accepted violations outcome met acceptable conclusion onTime withinTarget');
+const QUICK_MEND_MS = 10 * 60 * 1000;
 
 function isStep({type, diff}) {
   const isDecision = type === 'reagent.lot' && (diff.accepted?.[0] === 'pending' || diff.accepted?.[1] === 'rejected');
@@ -41,7 +41,7 @@ function isStep({type, diff}) {
 }
 
 const isQuickMend = ({at, createdAt, isOwn, diff}) =>
-  isOwn && new Date(at) - new Date(createdAt) <= 10 * MINUTE_MS && !VERDICTS.some((key) => diff[key]);
+  isOwn && new Date(at) - new Date(createdAt) <= QUICK_MEND_MS && !VERDICTS.some((key) => diff[key]);
 
 function correctedKeys({type, diff}) {
   const exempt = [...NEVER_CORRECTED, ...(NEVER_CORRECTED_IN[type] ?? []), ...(NEWLY_DATED[type] ?? [])];

@@ -1,6 +1,5 @@
-import {groupBy} from '../js/utilities/Lists';
-import {sameNameKey} from '../js/utilities/Text';
 import {askForReindex} from './AskForReindex';
+import {groupBy, sameNameKey} from './Frozen';
 
 // A section used to be a text. Each one that a live record holds becomes a record. A text that only the audit log, a
 // deleted record or an earlier period holds, such as a mended slip, stays as it is, and is shown as it was typed.
