@@ -111,9 +111,21 @@ const guardRevision = (action) => async (scope, version) => {
 
 const documentOf = ({links}) => (links.document?.type === 'document' ? links.document : undefined);
 
-async function formerAuthorsOf(scope, version) {
+const WRITTEN = ['attachments', 'title', 'docType', 'clauseRefs', 'reviewIntervalMonths', 'changeNote', 'note'];
+
+/** Whoever began a version, and whoever changed it while they were its author. */
+async function writersOf(scope, version) {
   const editsOf = await readEdits(scope, [version]);
-  return {formerAuthors: editsOf(version).flatMap(({diff}) => diff.author?.[0] ?? [])};
+  const writers = [];
+  let {author} = version.values;
+  for (const {diff} of editsOf(version)) {
+    if (diff.author?.[0]) {
+      [author] = diff.author;
+    } else if (WRITTEN.some((key) => diff[key])) {
+      writers.push(author);
+    }
+  }
+  return {writers: distinct([...writers, author])};
 }
 
 export const versionRules = {
@@ -140,7 +152,7 @@ export const versionRules = {
     }
   },
 
-  live: (scope, version) => version.values.state === 'in_review' && formerAuthorsOf(scope, version),
+  live: (scope, version) => version.values.state === 'in_review' && writersOf(scope, version),
 
   signatures: ({values}) => ({
     author: values.submittedAt,

@@ -20,18 +20,20 @@ export const targetOf = (action, versions) =>
 /** Why this operator cannot do this to a document with these versions. Undefined if they can. */
 export function refusalOf(action, versions, operatorId) {
   const version = targetOf(action, versions);
-  const {state, author, formerAuthors, approvedOutside} = version.values;
+  const {state, author, writers, approvedOutside} = version.values;
+  const isWriter = writers?.includes(operatorId);
   const reasons = {
     [`state.${state}`]: !actionsOf(version).includes(action),
     authorOnly: AUTHOR_ONLY.includes(action) && operatorId !== author,
     alreadyAuthor: action === 'takeOver' && operatorId === author,
     reviewerMustDiffer: action === 'approve' && operatorId === author,
-    formerAuthor: action === 'approve' && formerAuthors?.includes(operatorId),
+    formerAuthor: action === 'approve' && isWriter,
     revisionOpen: action === 'revise' && isOpen(versions[0]),
     signedSince: action === 'retract' && (!approvedOutside || versions.length > 1),
   };
   const reason = Object.keys(reasons).find((name) => reasons[name]);
-  return reason && new RuleError(`documents.refused.${reason}`, {author: version.links.author?.name});
+  const words = {author: version.links.author?.name, context: isWriter ? undefined : 'notWriter'};
+  return reason && new RuleError(`documents.refused.${reason}`, words);
 }
 
 /** Gives the version that the action is about, or throws why it is refused. */
