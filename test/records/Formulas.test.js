@@ -118,6 +118,8 @@ const workedFormulas = {
   ],
 };
 
+const TROPONIN = {test: {values: {tatRoutineMin: '120', tatUrgentMin: '30'}}};
+
 const workedConditions = {
   cvOverClaim: [
     [{withinLabCv: '2.01', claimedCv: '2'}, true],
@@ -192,6 +194,33 @@ const workedConditions = {
     [{device: 'meter'}, false],
     [{master: 'low'}, true],
   ],
+  mostReportsLate: [
+    [{medianMin: '95', targetMin: '60'}, true],
+    [{medianMin: '60', targetMin: '60'}, false],
+    [{nReports: '100', nLate: '51'}, true],
+    [{nReports: '100', nLate: '50'}, false],
+  ],
+  manyReportsLate: [
+    [{p90Min: '100', targetMin: '60'}, true],
+    [{p90Min: '100'}, false],
+    [{nReports: '100', nLate: '11'}, true],
+    [{nReports: '100', nLate: '10'}, false],
+  ],
+  turnaroundJudged: [
+    [{nLate: '0'}, true],
+    [{medianMin: '45', targetMin: '60'}, true],
+    [{medianMin: '45'}, false],
+    [{targetMin: '60'}, false],
+  ],
+  targetIsTheTests: [
+    [{priority: 'urgent', targetMin: '30'}, true, TROPONIN],
+    [{priority: 'routine', targetMin: '30'}, false, TROPONIN],
+    [{priority: 'urgent', targetMin: '30'}, false],
+  ],
+  stockBelowZero: [
+    [{balance: '-0.5'}, true],
+    [{balance: '0'}, false],
+  ],
   followsOwnSop: [[{}, true]],
 };
 
@@ -199,10 +228,12 @@ describe.each([
   ['formulas', formulas, workedFormulas],
   ['conditions', conditions, workedConditions],
 ])('%s', (_, functions, worked) => {
-  const examples = Object.entries(worked).flatMap(([name, rows]) => rows.map((row) => [name, ...row]));
+  const examples = Object.entries(worked).flatMap(([name, rows]) =>
+    rows.map(([values, expected, links]) => [name, values, expected, links]),
+  );
 
-  test.each(examples)('%s of %j is %p', (name, values, expected) => {
-    expect(functions[name](aRecord(values))).toBe(expected);
+  test.each(examples)('%s of %j is %p', (name, values, expected, links) => {
+    expect(functions[name](aRecord(values, links))).toBe(expected);
   });
 
   test('each has a worked example', () => {

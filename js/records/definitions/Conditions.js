@@ -29,7 +29,7 @@ export const conditions = {
   stockBelowZero: ({values}) => Number(values.balance) < 0,
   studyApproved: ({values}) => Boolean(values.approvedBy && values.outcome) && values.outcome !== 'in_progress',
   targetIsTheTests: (record) => record.values.targetMin === targetOfTest(record),
-  turnaroundJudged: ({values}) => values.nLate ?? (values.targetMin && (values.medianMin ?? values.p90Min)),
+  turnaroundJudged: ({values}) => Boolean(values.nLate ?? (values.targetMin && (values.medianMin ?? values.p90Min))),
 
   cvOverClaim: ({values}) => [values.withinLabCv, values.repeatabilityCv].some((cv) => exceeds(cv, values.claimedCv)),
   differenceOverAllowed: ({values}) => exceeds(values.differencePct, values.allowedPct),
