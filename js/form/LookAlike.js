@@ -11,9 +11,9 @@ import {useLab} from '../store/LabContext';
 import {useSteadyLabQuery} from '../store/LabQuery';
 import {joinParts} from '../utilities/Text';
 
-const wordsFor = (other) => ({
+export const lookAlikeWords = (other) => ({
   what: joinParts(nameOf(other), summaryOf(other), chipOf(other)?.label),
-  day: formatDay(other.createdDay),
+  day: other.createdDay && formatDay(other.createdDay),
 });
 
 /** Points to the saved record that the one in a form seems to repeat. */
@@ -32,7 +32,7 @@ export function LookAlikeNotice({record}) {
       <Banner
         tone="warning"
         title={t('form.lookAlike.title')}
-        message={t('form.lookAlike.message', wordsFor(other))}
+        message={t('form.lookAlike.message', lookAlikeWords(other))}
         action={{label: t('form.lookAlike.open'), onPress: () => go.open(other)}}
       />
     )
@@ -52,7 +52,7 @@ export function useLookAlikeQuestion() {
     }
     const answer = await confirm({
       title: t('form.lookAlike.title'),
-      message: t('form.lookAlike.message', wordsFor(other)),
+      message: t('form.lookAlike.message', lookAlikeWords(other)),
       otherLabel: t('form.lookAlike.save'),
       confirmLabel: t('form.lookAlike.open'),
     });

@@ -7,7 +7,7 @@ import {fillLinks, prepareEntries} from './Entries';
 import {CREATE, createNames} from './Names';
 import {keysInFile} from './reader/Mapping';
 import {readRows, reasonAbout} from './reader/Rows';
-import {findRepeats} from './Repeats';
+import {findLookAlikes, findRepeats} from './Repeats';
 
 const isAccepted = ({reasons}) => reasons.length === 0;
 
@@ -110,7 +110,10 @@ async function rehearse(lab, work) {
  */
 export async function previewImport(lab, mapping) {
   const rows = readRows(mapping);
-  const plan = async (scope) => ({basis: await basisOf(scope), ...(await planImport(scope, mapping, rows))});
+  async function plan(scope) {
+    const preview = {basis: await basisOf(scope), ...(await planImport(scope, mapping, rows))};
+    return {...preview, lookAlikes: await findLookAlikes(scope, preview)};
+  }
   const mayCreate =
     Object.values(mapping.matches ?? {}).includes(CREATE) || mapping.format.fields.some(({creates}) => creates);
   return mayCreate ? rehearse(lab, plan) : lab.read(plan);

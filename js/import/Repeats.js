@@ -1,5 +1,6 @@
-import {valueOf} from '../records/definitions/Values';
-import {distinct} from '../utilities/Lists';
+import {keyOf, valueOf} from '../records/definitions/Values';
+import {isComparable, looksLike} from '../records/reading/LookAlikes';
+import {distinct, groupBy} from '../utilities/Lists';
 import {nameKey} from './Directories';
 import {givenValues, keysInFile} from './reader/Mapping';
 
@@ -68,4 +69,35 @@ export async function findRepeats(scope, mapping, entries) {
       entries.filter((entry) => !isTimed(entry)),
     )),
   ]);
+}
+
+const LOOK_ALIKES_NAMED = 20;
+
+/**
+ * The rows that are no repeats, but that a form would question: their `total`, and the `first` few as
+ * `{row, record, other}`. `other` is an earlier entry, or `{record}` for a saved one.
+ */
+export async function findLookAlikes(scope, {mapping, entries}) {
+  const {type} = mapping.format;
+  const found = new Map();
+  for (const rule of type.lookAlikes ?? []) {
+    const comparable = entries.filter(({record}) => isComparable(rule, record));
+    // Specimens are too many to read them all, so they are compared over the file's own days.
+    const keys = rule.same.includes('accessionNo') ? [...rule.same, 'occurredAt'] : rule.same;
+    const saved = comparable.length > 0 ? await recordedLike(scope, type, keys, comparable) : [];
+    const all = [...saved.map((record) => ({record})), ...comparable];
+    for (const alike of groupBy(all, ({record}) => keyOf(type, rule.same, record.values)).values()) {
+      for (const {row, record} of alike.filter((one) => one.row && !found.has(one.row))) {
+        const other = alike.find((one) => one.row === row || looksLike(rule, record, one.record));
+        if (other.row !== row) {
+          found.set(row, {row, record, other});
+        }
+      }
+    }
+  }
+  const first = [...found.values()].sort((a, b) => a.row.number - b.row.number).slice(0, LOOK_ALIKES_NAMED);
+  for (const {other} of first.filter((one) => !one.other.row)) {
+    other.record = await scope.records.get(other.record.id);
+  }
+  return {first, total: found.size};
 }

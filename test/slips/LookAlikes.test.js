@@ -1,4 +1,5 @@
 import {allTypes} from '../../js/records/definitions/Definitions';
+import {commit, previewLines} from '../import/ImportLab';
 import {addSample, sampleInput} from '../support/Samples';
 import {openTestLab} from '../support/TestLab';
 
@@ -51,4 +52,34 @@ test('a lot with another expiry is questioned, even once finished, but a second 
   expect(await pointedTo('reagent.lot', {...delivery, expiry: '2027-12-31'})).toBe(id);
   expect(await pointedTo('reagent.lot', delivery)).toBeUndefined();
   expect(await pointedTo('reagent.lot', {...delivery, name: 'Glucose R2', expiry: '2027-12-31'})).toBeUndefined();
+});
+
+describe('an import', () => {
+  const pointedOut = ({lookAlikes}) =>
+    lookAlikes.first.map(({row, other}) => [row.number, other.row?.number ?? other.record.id]);
+
+  test('points to the saved lot or earlier row with another expiry, and can still add them', async () => {
+    const {id} = await lab.records.add('reagent.lot', LOT);
+    const preview = await previewLines(lab, 'reagent.lot', [
+      'Name,Lot number,Expiry date,Received on',
+      'glucose r1,24-0815/B,2026-12-31,2026-02-20',
+      'Glucose R1,24-0815/B,2027-12-31,2026-03-01',
+      'Urea,77,2026-12-31,2026-03-01',
+      'Urea,77,2027-12-31,2026-03-02',
+    ]);
+
+    expect(pointedOut(preview)).toEqual([
+      [3, id],
+      [5, 4],
+    ]);
+    expect((await commit(lab, preview)).values.added).toBe('4');
+  });
+
+  test('points to a summary of the same test and month that has other figures', async () => {
+    const test = (await addSample(lab, 'test_menu', {name: 'Troponin'})).id;
+    const {id} = await addSample(lab, 'tat.summary', {test, month: '2026-02-01', nReports: '90'});
+    const lines = ['Month,Test,Reports issued', '2026-01,Troponin,100', '2026-02,Troponin,100'];
+
+    expect(pointedOut(await previewLines(lab, 'tat.summary', lines))).toEqual([[3, id]]);
+  });
 });

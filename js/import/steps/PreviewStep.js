@@ -12,6 +12,7 @@ import {Slot} from '../../shell/Parts';
 import {useLab} from '../../store/LabContext';
 import {groupBy} from '../../utilities/Lists';
 import {withAnswer} from '../Names';
+import {LookAlikeBoard} from './LookAlikeBoard';
 import {NameBoard} from './NameBoard';
 import {EarlierAnswers, PreviewNotes} from './PreviewNotes';
 import {RowBoard, ROWS_SHOWN} from './RowBoard';
@@ -22,7 +23,7 @@ export function PreviewStep({fileName, preview, isRemembered, onChange, onBack, 
   const {t} = useTranslation();
   const lab = useLab();
   const {attempt, confirm} = useFeedback();
-  const {mapping, rows, rejected, questions} = preview;
+  const {mapping, rows, rejected, questions, lookAlikes} = preview;
   const {format} = mapping;
   const [answers, setAnswers] = useState();
   const [hasTried, setTried] = useState(false);
@@ -111,6 +112,7 @@ export function PreviewStep({fileName, preview, isRemembered, onChange, onBack, 
         />
       ))}
       <PreviewNotes preview={preview} onBack={goBack} />
+      {lookAlikes.total > 0 && <LookAlikeBoard lookAlikes={lookAlikes} />}
       <Slot
         name="import.preview"
         about={format.id}

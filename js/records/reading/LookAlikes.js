@@ -20,13 +20,21 @@ function candidatesFor(type, keys, {values, subject}) {
   };
 }
 
+/** Whether a record says enough for this one of its type's `lookAlikes` to apply. */
+export const isComparable = ({same, butNot = []}, {values}) => [same[0], ...butNot].every((key) => values[key]);
+
+export function looksLike({same, butNot = []}, record, other) {
+  const type = typeOf(record.type);
+  const agrees = (keys) => keyOf(type, keys, other.values) === keyOf(type, keys, record.values);
+  return agrees(same) && !butNot.some((key) => agrees([key]));
+}
+
 /** The saved record that this one seems to repeat, by its type's `lookAlikes`. An edit is asked only if it makes it so. */
 export async function findLookAlike({records}, record, previous) {
   const type = typeOf(record.type);
-  for (const {same, butNot = []} of type.lookAlikes ?? []) {
-    const isFilled = [same[0], ...butNot].every((key) => record.values[key]);
-    if (isFilled && !areUnchanged([...same, ...butNot], record, previous)) {
-      const agrees = (keys, other) => keyOf(type, keys, other.values) === keyOf(type, keys, record.values);
+  for (const rule of type.lookAlikes ?? []) {
+    const {same, butNot = []} = rule;
+    if (isComparable(rule, record) && !areUnchanged([...same, ...butNot], record, previous)) {
       const filter = {
         of: type.id,
         ...candidatesFor(type, same, record),
@@ -35,7 +43,7 @@ export async function findLookAlike({records}, record, previous) {
         withoutLinks: true,
       };
       const found = (await records.page(filter)).records.find(
-        (other) => other.id !== record.id && agrees(same, other) && !butNot.some((key) => agrees([key], other)),
+        (other) => other.id !== record.id && looksLike(rule, record, other),
       );
       if (found) {
         return records.get(found.id);
