@@ -34,10 +34,12 @@ export const signOffRules = {
   for: SIGNED_TYPES,
 
   derive(scope, record, previous) {
+    const settled = {isWithdrawn: null, dueAgainOn: null};
     if (!isFinished(record)) {
-      return {isWithdrawn: null, dueAgainOn: null};
+      // A type that is evidence even when unfinished stays withdrawn, or clearing its approver would restore it.
+      return typeOf(record.type).evidenceWhen ? settled : {};
     }
-    return previous && isFinished(previous) ? {} : signatureOn(scope, record, previous);
+    return previous && isFinished(previous) ? {} : {...settled, ...signatureOn(scope, record, previous)};
   },
 
   signatures: (record) => ({
@@ -109,6 +111,7 @@ async function signAgain(scope, id) {
   const values = {
     ...(await figuresAfresh(scope, record)),
     ...(day && {[day]: today}),
+    signedAt: now,
     isWithdrawn: null,
     changedOn: null,
     dueAgainOn: null,
@@ -117,6 +120,7 @@ async function signAgain(scope, id) {
     signer === 'operatorId'
       ? {values, operatorId, occurredAt: now, day: today}
       : {values: {...values, [signer]: operatorId}};
+  refuseIf(!isFinished({...record, values: {...record.values, ...signed.values}}), 'unfinished');
   return store(scope, record, signed, {action: 'sign'});
 }
 

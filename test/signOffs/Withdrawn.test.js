@@ -1,8 +1,10 @@
+import {chipOf} from '../../js/records/definitions/Describe';
+import {isSignedOff} from '../../js/records/definitions/SignOff';
 import {clauseIds} from '../../js/records/evidence/Clauses';
 import {todaysItems} from '../../js/schedules/Items';
 import {subjectNameOf} from '../../js/schedules/Tasks';
 import {addSample} from '../support/Samples';
-import {currentOperator, moveClock, openTestLab} from '../support/TestLab';
+import {currentOperator, moveClock, openTestLab, SLIP} from '../support/TestLab';
 
 const TODAY = '2026-03-05';
 const REASON = 'Signed too soon';
@@ -61,4 +63,23 @@ test('the vertical audit lacks a withdrawn study, and has it for the months betw
     await lab.signOffs.sign(id);
     expect(await chipsInJune()).toEqual(['Acceptable']);
   }
+});
+
+test('clearing a withdrawn study’s approver does not make it acceptable again', async () => {
+  const {id} = await addSample(lab, 'method.verification', approved());
+  await lab.signOffs.withdraw(id, REASON);
+
+  expect(chipOf(await lab.records.update(id, {approvedBy: null}, SLIP)).label).toBe('Sign-off withdrawn');
+  expect(await lab.schedules.open({sourceType: 'sign_off'})).toHaveLength(1);
+  expect((await lab.signOffs.sign(id)).values).toMatchObject({...approved(), signedAt: expect.any(String)});
+});
+
+test('a withdrawn management review without decisions is signed only by giving them', async () => {
+  const {id} = await addSample(lab, 'management_review.review', {decisions: 'Buy a second analyser'});
+  await lab.signOffs.withdraw(id, REASON);
+  await lab.records.update(id, {decisions: null}, SLIP);
+
+  await expect(lab.signOffs.sign(id)).rejects.toMatchObject({key: 'signOffs.refused.unfinished'});
+  expect(isSignedOff(await lab.records.update(id, {decisions: 'Lease one'}))).toBe(true);
+  expect(await lab.schedules.open({sourceType: 'sign_off'})).toEqual([]);
 });

@@ -22,10 +22,12 @@ export async function withdrawSignOff({lab, model, dice}) {
   }
 }
 
-/** A withdrawal also ends when an edit puts its record back to unfinished. */
+/** A withdrawal also ends when an audit is put back to planned, or any other record is finished anew. */
 export function endWithdrawals({model}) {
   for (const entry of entriesOf(model, SIGNED)) {
-    entry.isWithdrawn &&= isFinished({type: entry.type, values: entry.input});
+    const isOpen = !isFinished({type: entry.type, values: entry.input});
+    entry.isWithdrawn &&= isOpen ? !entry.type.startsWith('audit.') : !entry.wasOpen;
+    entry.wasOpen = isOpen;
   }
 }
 
