@@ -80,6 +80,13 @@ describe('when every PIN is forgotten', () => {
 });
 
 describe('a PIN holder', () => {
+  test('cannot be given a namesake that differs only by a space', async () => {
+    const {lab} = await labWithPins();
+    await expect(lab.operators.save({name: 'Jun  Tan'})).rejects.toMatchObject({
+      problems: {name: {key: 'problems.duplicate'}},
+    });
+  });
+
   test('is renamed only with their own PIN, and keeps it', async () => {
     const {lab, maya, jun} = await labWithPins();
     answer(lab, [maya, MAYAS], [jun, JUNS]);

@@ -25,8 +25,10 @@ export const OPERATOR_FIELDS = [
 
 export const roleOf = (operator) => optionLabel({}, operator.role);
 
+const asPrinted = (name) => sameNameKey(name).replace(/\s+/g, ' ');
+
 export const operatorNamed = (operators, name) =>
-  operators.find((operator) => sameNameKey(operator.name) === sameNameKey(name ?? ''));
+  operators.find((operator) => asPrinted(operator.name) === asPrinted(name ?? ''));
 
 // Someone who is deactivated was still active for part of that day.
 function activePeriods(before, active, today) {
@@ -44,7 +46,7 @@ export async function saveOperator(scope, input) {
   const before = operators.find(({id}) => id === input.id);
   const others = operators.filter((operator) => operator !== before);
   const {values, problems} = readFields(OPERATOR_FIELDS, {...defaultsOf(OPERATOR_FIELDS), ...before, ...input});
-  if (operatorNamed(others, values.name)) {
+  if (values.name !== before?.name && operatorNamed(others, values.name)) {
     problems.name = problem('duplicate', {value: values.name});
   }
   refuseProblems(problems);
