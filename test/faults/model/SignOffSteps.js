@@ -40,7 +40,8 @@ export async function signAgain({lab, model, dice}) {
     const entry = model.entries.find(({id}) => id === due.id);
     const {input} = entry;
     entry.isWithdrawn = false;
-    Object.assign(input, input.month && signature, input.approvedBy && {approvedBy: signature.operatorId});
+    const approval = {approvedBy: signature.operatorId, approvedOn: lab.store.getState().today};
+    Object.assign(input, input.month && signature, due.category === 'method' && approval);
   }
 }
 

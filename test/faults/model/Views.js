@@ -14,9 +14,10 @@ import {MODELLED, REGISTERS} from './Steps';
 const SET_BY_RULES = {
   document: ['approvedOutside', 'version', 'publishedOn', 'lastReviewedOn', 'note'],
   environment: ['slot'],
+  'eqa.round': ['nResults', 'nAcceptable'],
   'equipment_event.fault': ['resolvedAt'],
   'maintenance.performed': ['stepsDone'],
-  nonconformity: ['furtherActionDue'],
+  nonconformity: ['furtherActionDue', 'repeatReason'],
   'reagent.lot': ['accepted', 'acceptedBy', 'acceptedOn'],
   'tat.specimen': ['targetMin'],
   'tat.summary': ['targetMin'],
