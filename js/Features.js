@@ -15,6 +15,7 @@ import {qcFeature} from './qc/Feature';
 import {reagentsFeature} from './reagents/Feature';
 import {pinsFeature} from './records/pins/Pins';
 import {privacyFeature} from './records/reading/Showing';
+import {judgingFeature} from './records/writing/JudgeAgain';
 import {reportsFeature} from './reports/Feature';
 import {safetyFeature} from './safety/Feature';
 import {schedulesFeature} from './schedules/Feature';
@@ -28,6 +29,7 @@ import {verticalAuditFeature} from './verticalAudit/Feature';
 export const features = [
   privacyFeature,
   pinsFeature,
+  judgingFeature,
   sectionsFeature,
   environmentFeature,
   equipmentFeature,

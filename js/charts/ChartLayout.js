@@ -1,6 +1,7 @@
 import {line as lineThrough} from 'd3-shape';
 import {t} from '../locale/Locale';
 import {colors, tones} from '../theme/Colors';
+import {groupBy} from '../utilities/Lists';
 import {frameOf, GUTTER, hasValue, sideOf} from './ChartFrame';
 import {FONT_SIZE, LINE_HEIGHT, shortened, spreadDown, thinnedAcross} from './ChartLabels';
 
@@ -23,6 +24,18 @@ const asterisk = ({x, y}) => `${moveTo(x, y)}m0,-4v8m-3.5,-6l7,4m0,-4l-7,4`;
 const arrow = ({x, y, side}) =>
   `${moveTo(x, y)}m0,${-7 * side}v${-9 * side}m-4,${4 * side}l4,${-4 * side}l4,${4 * side}`;
 
+const TRACES = [
+  {stroke: colors.primary},
+  {stroke: colors.text, strokeDasharray: '6 4'},
+  {stroke: colors.outline, strokeDasharray: '1 3'},
+  {stroke: colors.muted},
+  {stroke: colors.primary, strokeDasharray: '8 3 1 3'},
+  {stroke: colors.text, strokeDasharray: '1 5'},
+];
+
+/** Traces differ in their dashes as well as their colour, and leave red, orange and green to the verdicts. */
+export const traceLook = (trace = 0) => TRACES[trace % TRACES.length];
+
 const TICK_DROP = 24;
 const RING_RADIUS = 9;
 const ASTERISK_OFFSET = 13;
@@ -35,11 +48,12 @@ const ASTERISK_OFFSET = 13;
  * - `xTicks`: `[{x, label}]`
  * - `lines`: `[{y, label, rightLabel, tone, dashed}]`
  * - `bands`: `[{from, to, tone}]`
- * - `points`: `[{id, x, y, tone, marked, corrected}]`; a point with no `y` breaks the trace
+ * - `points`: `[{id, x, y, tone, marked, corrected, trace}]`; a point with no `y` breaks its trace, and traces are numbered
+ * - `marks`: `[{x, label}]`, drawn as upright lines
  * - `gaps`: `[x]`, drawn as crosses on the axis
  */
 export function layOutChart(spec) {
-  const {width, xTicks = [], lines = [], bands = [], points = [], gaps = []} = spec;
+  const {width, xTicks = [], lines = [], bands = [], points = [], gaps = [], marks = []} = spec;
   const frame = frameOf(spec);
   const shownLines = lines.filter((line) => hasValue(line) && sideOf(frame.yScale, line.y) === 0);
   const scaleLines = frame.yTicks
@@ -54,7 +68,8 @@ export function layOutChart(spec) {
     ...sideLabels([...shownLines, ...scaleLines], frame),
     ...tickLabels(xTicks, width, frame),
     stroked(crosses, colors.muted),
-    ...seriesOf(points, frame),
+    ...marks.flatMap((mark) => markOf(mark, frame)),
+    ...[...groupBy(points, ({trace}) => trace)].flatMap(([trace, own]) => seriesOf(own, traceLook(trace), frame)),
     ...correctionsOf(points, frame),
   ].filter(({tag, d}) => tag !== 'path' || d);
 }
@@ -100,6 +115,13 @@ function limitOf({y, tone, dashed}, frame) {
   return dashed ? {...rule, strokeDasharray: '4 3'} : rule;
 }
 
+function markOf({x, label}, {top, bottom, xScale}) {
+  return [
+    {...stroked([`${moveTo(xScale(x), top)}V${bottom}`], colors.muted), strokeWidth: 1, strokeDasharray: '2 3'},
+    written({x: xScale(x), y: bottom + LINE_HEIGHT * 0.7, text: label}, 'middle'),
+  ];
+}
+
 function sideLabels(lines, {left, right, top, bottom, leftRoom, rightRoom, yScale}) {
   const column = (key, room) => {
     const labels = lines.map((line) => ({y: yScale(line.y), text: shortened(String(line[key] ?? ''), room)}));
@@ -136,7 +158,7 @@ function correctionsOf(points, {left, top, xScale, yScale}) {
     : [];
 }
 
-function seriesOf(points, {left, right, xScale, yScale}) {
+function seriesOf(points, look, {left, right, xScale, yScale}) {
   const trace = [...points]
     .sort((a, b) => a.x - b.x)
     .map(
@@ -154,10 +176,10 @@ function seriesOf(points, {left, right, xScale, yScale}) {
     .digits(1);
 
   return [
-    stroked([traceData(trace)], colors.primary),
+    {...stroked([traceData(trace)]), ...look},
     filled(
       normal.map((point) => circle(point, dotRadius)),
-      colors.primary,
+      look.stroke,
     ),
     filled(ofTone('warning').map(triangle), tones.warning.line),
     filled(ofTone('problem').map(diamond), tones.problem.line),

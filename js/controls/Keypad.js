@@ -20,7 +20,7 @@ const SHORT_ROWS = [
   ['4', '5', '6', 'sign', 'point'],
   ['7', '8', '9', '0'],
 ];
-const SYMBOLS = {sign: '±', point: '.', clear: 'C'};
+const SYMBOLS = {sign: '±', point: '.', clear: 'C', bound: '< >'};
 const SHORT_SCREEN = 720;
 
 const useShortScreen = () => useSafeAreaFrame().height < SHORT_SCREEN;
@@ -57,9 +57,14 @@ export function Keys({rows, onKey}) {
   );
 }
 
-export function Keypad({value, onChange}) {
+export function Keypad({value, openEnded, onChange}) {
   const rows = useShortScreen() ? SHORT_ROWS : ROWS;
-  return <Keys rows={rows} onKey={(key) => onChange(afterKey(value, key))} />;
+  return (
+    <Keys
+      rows={openEnded ? [...rows.slice(0, -1), [...rows.at(-1), 'bound']] : rows}
+      onKey={(key) => onChange(afterKey(value, key))}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

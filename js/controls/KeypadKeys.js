@@ -1,10 +1,11 @@
 const MOST_DIGITS = 9;
+const NEXT_BOUND = {'': '<', '<': '>', '>': ''};
 
-/** The number being typed after one more key: a digit, `point`, `sign`, `back` or `clear`. */
+/** The number being typed after one more key: a digit, `point`, `sign`, `bound`, `back` or `clear`. */
 export function afterKey(value, key) {
   const text = String(value ?? '').trim();
-  const sign = /^[-−]/.test(text) ? '-' : '';
-  const size = text.replace(/^[-−+]/, '');
+  const [, bound, minus, size] = /^([<>]?)(?:([-−])|\+)?([^]*)$/.exec(text);
+  const sign = bound + (minus ? '-' : '');
 
   switch (key) {
     case 'clear':
@@ -12,7 +13,9 @@ export function afterKey(value, key) {
     case 'back':
       return text.slice(0, -1);
     case 'sign':
-      return sign ? size : `-${size}`;
+      return `${bound}${minus ? '' : '-'}${size}`;
+    case 'bound':
+      return NEXT_BOUND[bound] + text.slice(bound.length);
     case 'point':
       return /[.,]/.test(size) ? text : `${sign}${size || '0'}.`;
     default:

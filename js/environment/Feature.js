@@ -1,3 +1,4 @@
+import {owedNote} from '../schedules/Deadlines';
 import {pauseTimeOutOfUse} from '../schedules/Resuming';
 import {environmentChartData} from './ChartData';
 import {environmentImporters} from './import/Importers';
@@ -9,6 +10,9 @@ export const environmentFeature = {
   rules: [readingRules, limitRules, {for: 'env_limit', afterWrite: pauseTimeOutOfUse('environment')}],
   importers: environmentImporters,
   planners: {readings},
+  deadlines: [
+    owedNote({for: 'environment', state: 'out_of_range', key: 'correctiveNote', title: 'Explain reading out of range'}),
+  ],
   services: {
     environment: (lab) => ({
       pending: () => lab.read(pendingReadings),

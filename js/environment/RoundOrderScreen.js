@@ -1,10 +1,7 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Board} from '../controls/Board';
 import {Button} from '../controls/Button';
-import {EmptyState} from '../controls/EmptyState';
 import {useFeedback} from '../controls/Feedback';
-import {ItemCard} from '../controls/ItemCard';
+import {useTapOrder} from '../controls/TapOrder';
 import {textOf} from '../records/definitions/Describe';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
@@ -21,37 +18,28 @@ export function RoundOrderScreen() {
   const {attempt, toast} = useFeedback();
   const sections = useSections();
   const limits = useLabQuery(() => lab.environment.round()) ?? [];
-  const [tapped, setTapped] = useState([]);
-  const placed = tapped.flatMap((id) => limits.filter((limit) => limit.id === id));
-  const rest = limits.filter((limit) => !placed.includes(limit));
+  const {ids, isChanged, boards} = useTapOrder(
+    limits.map((limit) => ({
+      id: limit.id,
+      title: limit.values.location,
+      subtitle: joinParts(textOf(limit, 'parameter'), textOf(limit, 'section')),
+    })),
+    t('environment.order', {returnObjects: true}),
+  );
 
   const save = () =>
     attempt(async () => {
-      await lab.environment.setRoundOrder([...placed, ...rest].map(({id}) => id));
+      await lab.environment.setRoundOrder(ids);
       toast(t('common.saved'));
       go.back();
     });
 
-  const drawPlace = (limit) => (
-    <ItemCard
-      key={limit.id}
-      lead={String([...placed, ...rest].indexOf(limit) + 1)}
-      title={limit.values.location}
-      subtitle={joinParts(textOf(limit, 'parameter'), textOf(limit, 'section'))}
-      onPress={() => setTapped(placed.includes(limit) ? tapped.filter((id) => id !== limit.id) : [...tapped, limit.id])}
-    />
-  );
-
   return (
     <LabScreen
       title={t('environment.order.title')}
-      footer={<Button label={t('common.save')} disabled={placed.length === 0} onPress={save} />}>
+      footer={<Button label={t('common.save')} disabled={!isChanged} onPress={save} />}>
       <SectionSwitch sections={sections} />
-      <Board title={t('environment.order.first')}>
-        {placed.map(drawPlace)}
-        {placed.length === 0 && <EmptyState compact icon="gesture-tap" message={t('environment.order.how')} />}
-      </Board>
-      {rest.length > 0 && <Board title={t('environment.order.then')}>{rest.map(drawPlace)}</Board>}
+      {boards}
     </LabScreen>
   );
 }

@@ -1,6 +1,8 @@
+import {LIMIT_TYPES} from '../records/writing/JudgeAgain';
 import {SIGNED_TYPES} from '../signOffs/Signing';
 import {DraftsBoard} from './DraftsBoard';
 import {EarlierValues} from './EarlierValues';
+import {JudgeAgainOffer} from './JudgeAgainOffer';
 import {PictureScreen} from './PictureScreen';
 import {RecordFormScreen} from './RecordFormScreen';
 import {RecordScreen} from './RecordScreen';
@@ -13,6 +15,7 @@ export const formScreens = {
   parts: [
     {slot: 'record.top', for: SIGNED_TYPES, Part: SignOffNotices},
     {slot: 'record', for: SIGNED_TYPES, edits: true, Part: LaterAttachments},
+    {slot: 'record.top', for: LIMIT_TYPES, edits: true, Part: JudgeAgainOffer},
     {slot: 'record', Part: EarlierValues},
     {slot: 'workbench.attention', edits: true, Part: DraftsBoard},
     ...sameTermParts,

@@ -3,6 +3,7 @@ import {t} from '../locale/Locale';
 import {hasCorrectedPoint} from '../records/definitions/Corrected';
 import {stateOf} from '../records/definitions/Values';
 import {distinct} from '../utilities/Lists';
+import {gradeOf} from './EqaAnalytes';
 import {dayOfRound} from './EqaRounds';
 
 const HEIGHT = 190;
@@ -47,3 +48,33 @@ export function scoreSpec(rounds) {
     points: rounds.map((round, x) => pointOf(round, 'scorePct', x)),
   };
 }
+
+export const GRADE_TONES = {unacceptable: 'problem', borderline: 'warning', acceptable: 'done'};
+
+const SDI_LINES = [3, 2, 0, -2, -3].map((y) => ({
+  y,
+  label: String(y),
+  tone: {2: 'warning', 3: 'problem'}[Math.abs(y)],
+  dashed: y !== 0,
+}));
+
+/** The SD index, unless fewer results have one than have a relative bias. */
+export function measureOf(rounds) {
+  const countOf = (key) => rounds.flatMap(({rows}) => rows).filter((row) => row[key]).length;
+  return countOf('sdi') >= countOf('biasPct') ? countOf('sdi') > 0 && 'sdi' : 'biasPct';
+}
+
+/** One analyte's samples across its rounds. */
+export const analyteSpec = (rounds, measure) => ({
+  ...(measure === 'sdi' ? {yDomain: [-4, 4], lines: SDI_LINES} : {lines: [{y: 0, label: '0'}]}),
+  xDomain: [-0.5, rounds.length - 0.5],
+  xTicks: rounds.map(({round}, x) => tickAt(dayOfRound(round), x)),
+  points: rounds.flatMap(({round, rows}, x) =>
+    rows.map((row, index) => ({
+      id: round.id,
+      x: x + ((index + 0.5) / rows.length - 0.5) / 2,
+      y: row[measure] ?? null,
+      tone: GRADE_TONES[gradeOf(row)],
+    })),
+  ),
+});

@@ -1,5 +1,7 @@
+import {inTimeOrder} from '../records/reading/Order';
 import {ascending, byName, groupBy} from '../utilities/Lists';
 import {joinParts, sameNameKey} from '../utilities/Text';
+import {analytesIn} from './EqaAnalytes';
 
 export const ROUND = 'eqa.round';
 
@@ -21,7 +23,7 @@ function failureOf(rounds) {
 
 /**
  * Rounds that `failed` with no pass since, those still `toSubmit`, those `awaiting` their report, and the graded ones by
- * scheme, failing schemes first. Rounds run by closing date.
+ * scheme, failing schemes first. Rounds run by closing date. `analytes` follows each analyte across them.
  */
 export async function eqaOverview({records}) {
   const pending = inOrder(await records.find({of: ROUND, state: 'pending'}));
@@ -37,5 +39,15 @@ export async function eqaOverview({records}) {
     toSubmit: pending.filter(({values}) => !values.submittedOn),
     awaiting: pending.filter(({values}) => values.submittedOn),
     schemes,
+    analytes: analytesIn(
+      await records.link(
+        inOrder(
+          [...graded, ...pending]
+            .filter(({values}) => values.results)
+            .sort(inTimeOrder)
+            .reverse(),
+        ),
+      ),
+    ),
   };
 }

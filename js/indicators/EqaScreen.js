@@ -19,6 +19,7 @@ import {useLabQuery} from '../store/LabQuery';
 import {daysBetween} from '../utilities/Dates';
 import {joinParts} from '../utilities/Text';
 import {scoreSpec} from './ChartSpecs';
+import {AnalyteBoard} from './EqaAnalyteScreen';
 import {dayOfRound, eqaOverview, ROUND} from './EqaRounds';
 
 const ROUNDS_AT_A_TIME = 12;
@@ -91,18 +92,27 @@ function Scores({schemes}) {
   );
 }
 
-function Overview({schemes, ...listed}) {
+function Overview({schemes, analytes, ...listed}) {
   const {t} = useTranslation();
-  const stages = Object.entries(listed).filter(([, rounds]) => rounds.length > 0);
-  if (stages.length + schemes.length === 0) {
+  const flagged = analytes.filter(({unacceptable, leaning}) => unacceptable.length > 0 || leaning);
+  const drawStage = (stage) =>
+    listed[stage].length > 0 && (
+      <LongBoard title={t(`indicators.eqa.${stage}`)} items={listed[stage]} drawItem={drawRound} />
+    );
+  if (Object.values(listed).flat().length + schemes.length === 0) {
     return <EmptyState icon="earth" title={t('indicators.eqa.empty')} message={t('indicators.eqa.emptyHint')} />;
   }
   return (
     <>
-      {stages.map(([stage, rounds]) => (
-        <LongBoard key={stage} title={t(`indicators.eqa.${stage}`)} items={rounds} drawItem={drawRound} />
-      ))}
+      {drawStage('failed')}
+      <AnalyteBoard title={t('indicators.eqa.flagged')} analytes={flagged} />
+      {drawStage('toSubmit')}
+      {drawStage('awaiting')}
       {schemes.length > 0 && <Scores schemes={schemes} />}
+      <AnalyteBoard
+        title={t(flagged.length > 0 ? 'indicators.eqa.otherAnalytes' : 'indicators.eqa.analytes')}
+        analytes={analytes.slice(flagged.length)}
+      />
       <AidNote />
     </>
   );

@@ -1,3 +1,4 @@
+import {owedNote} from '../schedules/Deadlines';
 import {checkCounts, countResults} from './EqaResults';
 import {checkRound, ROUND} from './EqaRounds';
 import {checkDefinition, checkMeasurement, DEFINITION, judgeMeasurement, MEASUREMENT} from './Targets';
@@ -24,6 +25,7 @@ export const indicatorsFeature = {
     {for: 'tat', derive: targetFromTest},
   ],
   deadlines: [
+    owedNote({for: MEASUREMENT, state: 'missed', key: 'action', title: 'Explain missed target'}),
     {for: ROUND, key: 'closingDate', clearedBy: 'open'},
     {
       for: 'critical_value',

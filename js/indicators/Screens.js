@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {LinkCard} from '../shell/LinkCard';
+import {EqaAnalyteScreen} from './EqaAnalyteScreen';
 import {ROUND} from './EqaRounds';
 import {EqaScreen} from './EqaScreen';
 import {EqaStepScreen, NextEqaStep} from './EqaSteps';
@@ -18,7 +19,7 @@ function EqaLink() {
 }
 
 export const indicatorsScreens = {
-  views: {Indicators: IndicatorsScreen, Eqa: EqaScreen},
+  views: {Indicators: IndicatorsScreen, Eqa: EqaScreen, EqaAnalyte: EqaAnalyteScreen},
   editors: {EqaStep: EqaStepScreen},
   parts: [
     {slot: 'list', for: 'indicator', Part: TrendsLink},

@@ -1,20 +1,34 @@
 import {recordsOn} from '../records/history/AsItWas';
 import {valuesOn} from '../records/history/EffectiveDated';
 import {earliest} from '../utilities/Dates';
-import {distinct} from '../utilities/Lists';
+import {distinct, groupBy} from '../utilities/Lists';
+import {chartEvents} from './ChartEvents';
 import {resultsOf} from './Results';
+import {assayOf, sortSeries} from './Series';
 import {statisticsOf} from './Statistics';
 
+const figuresFor = (results) =>
+  statisticsOf(results.filter(({values}) => values.accepted).map(({values}) => values.value));
+
+async function lotsBeside({records}, series, allLevels) {
+  const filter = allLevels ? {linkedTo: series.values.device} : {subject: series.subject};
+  const found = await records.find({of: 'qc_series', withoutLinks: true, ...filter});
+  return sortSeries(found.filter((lot) => assayOf(lot) === assayOf(series)));
+}
+
 /**
- * What a series' chart shows for a period: `{series, period, results, hits, statistics, target}`. Results are oldest
- * first and hits newest first. `target` is `{mean, sd}`, or undefined when the results were judged by more than one.
+ * What a series' chart shows for a period: `{series, period, results, hits, statistics, target, events}`. Results are
+ * oldest first and hits newest first. `target` is `{mean, sd}`, or undefined when the results were judged by more than one.
+ * With `allLevels` it holds every level and lot of the analyte. `traces` has each one's `{series, statistics}`.
  */
-export async function qcChartData(scope, seriesId, period) {
+export async function qcChartData(scope, seriesId, period, allLevels) {
   const series = await scope.records.get(seriesId);
   if (!series) {
     return undefined;
   }
-  const results = await resultsOf(scope, seriesId, {period, oldestFirst: true});
+  const lots = await lotsBeside(scope, series, allLevels);
+  const results = await resultsOf(scope, allLevels ? lots.map(({id}) => id) : seriesId, {period, oldestFirst: true});
+  const bySeries = groupBy(results, ({subject}) => subject);
   const judged = results.map((result) => result.values);
   const {targetMean, targetSd} = valuesOn(series, period.to ?? scope.today);
   const [{mean, sd} = {mean: targetMean, sd: targetSd}] = judged;
@@ -24,7 +38,13 @@ export async function qcChartData(scope, seriesId, period) {
     period,
     results,
     hits: await scope.records.link(results.filter(({values}) => values.violations).reverse()),
-    statistics: statisticsOf(judged.filter(({accepted}) => accepted).map(({value}) => value)),
-    target: distinct(judged.map((one) => `${one.mean} ${one.sd}`)).length > 1 ? undefined : {mean, sd},
+    statistics: figuresFor(bySeries.get(seriesId) ?? []),
+    traces:
+      allLevels &&
+      lots
+        .filter(({id}) => bySeries.has(id))
+        .map((lot) => ({series: lot, statistics: figuresFor(bySeries.get(lot.id))})),
+    events: await chartEvents(scope, {series, lots, results, period}),
+    target: allLevels || distinct(judged.map((one) => `${one.mean} ${one.sd}`)).length > 1 ? undefined : {mean, sd},
   };
 }

@@ -3,6 +3,9 @@ import {formatShortDay} from '../locale/Formats';
 import {t} from '../locale/Locale';
 import {hasCorrectedPoint} from '../records/definitions/Corrected';
 import {stateOf} from '../records/definitions/Values';
+import {distinct, groupBy} from '../utilities/Lists';
+import {openSideOf} from '../utilities/Numbers';
+import {joinParts} from '../utilities/Text';
 import {placesOf} from './Statistics';
 
 const EDGE = 4;
@@ -30,19 +33,50 @@ const lineAt = (multiple, target) => ({
   dashed: multiple !== 0,
 });
 
+/** A result's height in SD. One that could not be measured lies beyond the edge. */
+export const placeOf = ({value, z}) => z ?? openSideOf(value) * (EDGE + 1);
+
+/** Each result's place from the left. A day's levels stand above one another, until one of them is run again. */
+function columnsOf(results) {
+  let [x, column] = [-1, []];
+  return results.map((result) => {
+    const joins = column[0]?.day === result.day && column.every(({subject}) => subject !== result.subject);
+    [x, column] = joins ? [x, [...column, result]] : [x + 1, [result]];
+    return x;
+  });
+}
+
 /** The Levey-Jennings chart. It is drawn in SD, so each result sits against the target that it was judged by. */
-export const qcChartSpec = ({results, target}, markedIds = []) => ({
-  xDomain: [-0.5, Math.max(results.length, 1) - 0.5],
-  yDomain: [-EDGE, EDGE],
-  xTicks: results.flatMap(({day}, x) => (day === results[x - 1]?.day ? [] : {x, label: formatShortDay(day)})),
-  lines: [3, 2, 1, 0, -1, -2, -3].map((multiple) => lineAt(multiple, target)),
-  bands: BANDS,
-  points: results.map((result, x) => ({
-    id: result.id,
-    x,
-    y: result.values.z,
-    tone: stateOf(result).tone,
-    corrected: hasCorrectedPoint(result),
-    marked: markedIds.includes(result.id),
-  })),
-});
+export function qcChartSpec({results, target, traces, events = []}, markedIds = []) {
+  const xs = columnsOf(results);
+  const count = (xs.at(-1) ?? 0) + 1;
+  const columnAfter = ({occurredAt}) => xs[results.findIndex((result) => result.occurredAt >= occurredAt)] ?? count;
+  return {
+    xDomain: [-0.5, count - 0.5],
+    yDomain: [-EDGE, EDGE],
+    xTicks: results.flatMap(({day}, index) =>
+      day === results[index - 1]?.day ? [] : {x: xs[index], label: formatShortDay(day)},
+    ),
+    lines: [3, 2, 1, 0, -1, -2, -3].map((multiple) => lineAt(multiple, target)),
+    bands: BANDS,
+    marks: [...groupBy(events, columnAfter)].map(([x, own]) => ({
+      x: x - 0.5,
+      label: distinct(own.map(({kind}) => t(`qc.chart.marks.${kind}.letter`))).join(''),
+    })),
+    points: results.map((result, index) => ({
+      id: result.id,
+      x: xs[index],
+      y: placeOf(result.values),
+      trace: traces ? traces.findIndex(({series}) => series.id === result.subject) : 0,
+      tone: stateOf(result).tone,
+      corrected: hasCorrectedPoint(result),
+      marked: markedIds.includes(result.id),
+    })),
+  };
+}
+
+/** What the letters on a chart stand for. */
+export const marksKey = (events) =>
+  joinParts(
+    ...distinct(events.map(({kind}) => `${t(`qc.chart.marks.${kind}.letter`)}: ${t(`qc.chart.marks.${kind}.name`)}`)),
+  );

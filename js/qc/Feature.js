@@ -1,5 +1,7 @@
-import {isBlank} from '../records/definitions/Values';
+import {owedNote} from '../schedules/Deadlines';
 import {pauseTimeOutOfUse} from '../schedules/Resuming';
+import {resultImporter} from './import/Importer';
+import {controlLots} from './lots/ControlLots';
 import {qcRuns, qualitativeRuns} from './Planners';
 import {seriesRules} from './Relabelling';
 import {RESULT} from './Results';
@@ -16,16 +18,8 @@ export const qcFeature = {
     reviewRules,
     {for: 'qc_series', afterWrite: pauseTimeOutOfUse(RESULT)},
   ],
-  planners: {qcRuns, qualitativeRuns},
-  deadlines: [
-    {
-      for: RESULT,
-      key: 'action',
-      title: 'Explain rejected QC',
-      state: 'rejected',
-      morningRank: 4,
-      dateOf: ({values, day}) => (values.accepted === false && isBlank(values.action) ? day : undefined),
-    },
-  ],
+  importers: [resultImporter],
+  planners: {qcRuns, qualitativeRuns, controlLots},
+  deadlines: [owedNote({for: RESULT, state: 'rejected', key: 'action', title: 'Explain rejected QC', morningRank: 4})],
   services: {qc: createQc},
 };

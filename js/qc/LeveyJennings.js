@@ -12,6 +12,7 @@ import {formatInstant} from '../locale/Formats';
 import {correctionNoteOf} from '../records/definitions/Corrected';
 import {chipOf, nameOf} from '../records/definitions/Describe';
 import {joinParts} from '../utilities/Text';
+import {EventBoard, TraceKey} from './ChartKeys';
 import {qcChartSpec} from './ChartSpec';
 import {RuleHits, useRuleHits} from './RuleHits';
 import {distanceText, figuresOf} from './Wording';
@@ -19,13 +20,17 @@ import {distanceText, figuresOf} from './Wording';
 /** The chart, its figures and its rule hits. Tapping a point or a hit marks the results behind its verdict. */
 export function LeveyJennings({chart, resultId, onPickHit}) {
   const {t} = useTranslation();
-  const {series, results, hits, statistics, target} = chart;
+  const {series, results, hits, statistics, target, traces, events} = chart;
   const [pickedId, setPickedId] = useState(resultId);
   const picked = results.find(({id}) => id === pickedId);
   const behindVerdict = useRuleHits(picked).flatMap((hit) => hit.results.map(({id}) => id));
-  const rejected = results.length - statistics.n;
+  const rejected = results.filter(({values}) => !values.accepted).length;
   const counts = {count: results.length, rejected, warnings: hits.length - rejected};
-  const amountOf = ({values}) => `${values.value} ${series.values.unit ?? ''}`.trim();
+
+  function amountOf({subject, values}) {
+    const own = traces ? traces.find((trace) => trace.series.id === subject).series : series;
+    return joinParts(traces && own.values.level, `${values.value} ${own.values.unit ?? ''}`.trim());
+  }
 
   function drawHit(result) {
     const chip = chipOf(result);
@@ -51,10 +56,14 @@ export function LeveyJennings({chart, resultId, onPickHit}) {
       <Card>
         <Chart
           spec={qcChartSpec(chart, [pickedId, ...behindVerdict])}
-          label={t('qc.chart.label', {name: nameOf(series), ...counts})}
+          label={t('qc.chart.label', {name: traces ? series.values.analyte : nameOf(series), ...counts})}
           onPressPoint={({id}) => setPickedId(id === pickedId ? undefined : id)}
         />
-        <ChartFigures figures={figuresOf(statistics)} note={rejected > 0 && t('qc.chart.leftOut', {count: rejected})} />
+        {traces && <TraceKey traces={traces} />}
+        <ChartFigures
+          figures={traces ? [] : figuresOf(statistics)}
+          note={rejected > 0 && t('qc.chart.leftOut', {count: rejected})}
+        />
       </Card>
       {picked && (
         <>
@@ -67,12 +76,13 @@ export function LeveyJennings({chart, resultId, onPickHit}) {
           />
         </>
       )}
-      {!target && <Banner tone="neutral" message={t('qc.chart.severalTargets')} />}
+      {!target && !traces && <Banner tone="neutral" message={t('qc.chart.severalTargets')} />}
       {results.length > 0 ? (
         <LongBoard title={t('qc.chart.hits')} items={hits} drawItem={drawHit} emptyText={t('qc.chart.noHits')} />
       ) : (
         <EmptyState compact icon="calendar-search" message={t('qc.chart.noResults')} />
       )}
+      <EventBoard events={events} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../controls/EmptyState';
 import {ItemCard} from '../controls/ItemCard';
 import {PickerSheet} from '../controls/PickerSheet';
 import {textOf} from '../records/definitions/Describe';
@@ -28,14 +29,19 @@ export function ChartLink({record}) {
   );
 }
 
-/** Starts a run of every level in use on one instrument. */
-export function RunLink() {
+export function NoneInUse() {
+  const {t} = useTranslation();
+  return <EmptyState icon="target" title={t('qc.noneInUse')} message={t('qc.noneInUseHint')} />;
+}
+
+/** A card that leads to a route for one instrument, and asks which if there are several. */
+function InstrumentLink({to, ...card}) {
   const {t} = useTranslation();
   const go = useGo();
   const lab = useLab();
   const hasSeries = useHasSeries();
   const [choices, setChoices] = useState(null);
-  const start = (run) => go.to('QcRun', {seriesIds: run.map(({id}) => id)});
+  const start = (run) => go.to(to, {deviceId: run[0]?.values.device, seriesIds: run.map(({id}) => id)});
 
   async function choose() {
     const runs = await lab.qc.runs();
@@ -50,7 +56,7 @@ export function RunLink() {
   return (
     hasSeries && (
       <>
-        <ItemCard chevron icon="dialpad" title={t('qc.run.enter')} subtitle={t('qc.run.hint')} onPress={choose} />
+        <ItemCard chevron {...card} onPress={choose} />
         <PickerSheet
           visible={Boolean(choices)}
           title={t('qc.run.instrument')}
@@ -60,5 +66,38 @@ export function RunLink() {
         />
       </>
     )
+  );
+}
+
+export function RunLink() {
+  const {t} = useTranslation();
+  return <InstrumentLink to="QcRun" icon="dialpad" title={t('qc.run.enter')} subtitle={t('qc.run.hint')} />;
+}
+
+// With one or two series, the chart and "Start a new lot" do all that these would.
+const useHasMany = () => useLabState((state) => state.counts.qc_series > 2);
+
+export function OverviewLink() {
+  const {t} = useTranslation();
+  return (
+    useHasMany() && (
+      <InstrumentLink
+        to="QcOverview"
+        icon="view-list-outline"
+        title={t('qc.overview.title')}
+        subtitle={t('qc.overview.hint')}
+      />
+    )
+  );
+}
+
+/** On a series' page it leads to the lots of that series' instrument. */
+export function LotsLink({record}) {
+  const {t} = useTranslation();
+  const card = {to: 'QcLots', icon: 'swap-horizontal', title: t('qc.lots.title'), subtitle: t('qc.lots.hint')};
+  const isPlaced = record && !record.values.group;
+  return (
+    useHasMany() &&
+    (isPlaced ? <LinkCard {...card} params={{deviceId: record.values.device}} /> : <InstrumentLink {...card} />)
   );
 }

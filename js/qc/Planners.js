@@ -8,7 +8,7 @@ import {LAST_DAY, onlyDay} from '../standing/Problems';
 import {earliest} from '../utilities/Dates';
 import {distinct} from '../utilities/Lists';
 import {joinParts, listOf} from '../utilities/Text';
-import {RESULT} from './Results';
+import {fileEntry, RESULT} from './Results';
 import {NO_DEVICE, readLevels, readQualitative} from './standing/Controls';
 import {runEntry, runsOn} from './standing/ControlStanding';
 import {QUALITATIVE, qualitativeEntry} from './standing/QualitativeControls';
@@ -41,6 +41,9 @@ const task = {
   names: ({record}) => [nameOf(record), textOf(record, 'device')],
   entry: (items) => runEntry(items.map(({sourceId}) => sourceId)),
   card,
+  shortcut: ({record: {values}}) =>
+    values.device &&
+    !values.master && {icon: 'file-import-outline', label: t('qc.import.action'), entry: fileEntry(values.device)},
   fleetOf,
   batchOf: ({record: {values}}) => values.device ?? values.analyte,
   morningRank: 4,

@@ -13,26 +13,28 @@ import {Slot} from '../shell/Parts';
 import {useReadOnly} from '../store/LabContext';
 import {useSteadyLabQuery} from '../store/LabQuery';
 import {LeveyJennings} from './LeveyJennings';
+import {assayOf} from './Series';
 import {SeriesPicker} from './SeriesPicker';
 import {targetText} from './Wording';
 
-/** Route `QcChart`: `{seriesId, resultId}`, both optional. A result given is picked out. */
+/** Route `QcChart`: `{seriesId, resultId, allLevels}`, all optional. A result given is picked out. */
 export function QcChartScreen({route: {params}}) {
   const {t} = useTranslation();
   const go = useGo();
   const readOnly = useReadOnly();
   const scrollRef = useRef(null);
   const [{seriesId, resultId}, setShown] = useState(params);
+  const [allLevels, setAllLevels] = useState(params.allLevels);
   const [chartTop, setChartTop] = useState(0);
   const [period, setPeriod] = useState();
 
   async function load(lab) {
     const choices = await lab.qc.series(seriesId);
     const shown = choices.find(({id}) => id === seriesId) ?? choices[0];
-    return {all: choices, chart: shown && (await lab.qc.chart(shown.id, {period, resultId}))};
+    return {all: choices, chart: shown && (await lab.qc.chart(shown.id, {period, resultId, allLevels}))};
   }
 
-  const {all, chart} = useSteadyLabQuery(load, [seriesId, period]) ?? {};
+  const {all, chart} = useSteadyLabQuery(load, [seriesId, period, allLevels]) ?? {};
   if (!chart) {
     const action = !readOnly && {label: t('qc.addTarget'), onPress: () => go.add('qc_series')};
     return (
@@ -47,7 +49,8 @@ export function QcChartScreen({route: {params}}) {
   }
 
   const {series, target} = chart;
-  const addResult = () => go.to('QcRun', {seriesIds: [series.id]});
+  const run = allLevels ? all.filter((one) => assayOf(one) === assayOf(series) && !isInactive(one)) : [series];
+  const addResult = () => go.to('QcRun', {seriesIds: run.map(({id}) => id)});
   return (
     <LabScreen
       title={t('qc.chart.title')}
@@ -56,7 +59,13 @@ export function QcChartScreen({route: {params}}) {
       scrollRef={scrollRef}
       footer={!readOnly && !isInactive(series) && <Button label={t('qc.addResult')} onPress={addResult} />}>
       <TileRow onLayout={({nativeEvent: {layout}}) => setChartTop(layout.y + layout.height)}>
-        <SeriesPicker all={all} chosen={series} onChange={(id) => setShown({seriesId: id})} />
+        <SeriesPicker
+          all={all}
+          chosen={series}
+          allLevels={allLevels}
+          onAllLevels={setAllLevels}
+          onChange={(id) => setShown({seriesId: id})}
+        />
         <PeriodPicker value={chart.period} onChange={setPeriod} />
       </TileRow>
       <LeveyJennings chart={chart} resultId={resultId} onPickHit={() => scrollRef.current.scrollTo({y: chartTop})} />

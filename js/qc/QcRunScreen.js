@@ -1,13 +1,26 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Button} from '../controls/Button';
 import {Chip} from '../controls/Chip';
+import {Choices} from '../controls/Choices';
 import {EmptyState} from '../controls/EmptyState';
+import {Field} from '../controls/Field';
 import {Text} from '../controls/Text';
+import {FieldInput} from '../form/inputs/FieldInput';
 import {KeypadScreen} from '../form/keypad/KeypadScreen';
+import {typeOf} from '../records/definitions/Definitions';
 import {chipOf, textOf} from '../records/definitions/Describe';
 import {useGo} from '../shell/Go';
+import {useToday} from '../store/LabContext';
+import {dayOf} from '../utilities/Dates';
+import {distinct} from '../utilities/Lists';
 import {joinParts} from '../utilities/Text';
 import {RESULT} from './Results';
+import {RuleHits} from './RuleHits';
+import {inLevelOrder} from './Series';
 import {distanceText, targetText} from './Wording';
+
+const FEW_CONTROLS = 3;
 
 function Verdict({record}) {
   const {tone, label} = chipOf(record);
@@ -21,15 +34,30 @@ function Verdict({record}) {
   );
 }
 
+// A rule that one result hits by itself is explained by its verdict.
+const Explanation = ({record}) => <RuleHits record={record} least={2} />;
+
+const columnsOf = (steps) =>
+  distinct([...steps].sort((one, other) => inLevelOrder(one.series, other.series)).map(({column}) => column));
+
 /** Route `QcRun`: `{seriesIds}`. */
 export function QcRunScreen({route}) {
   const {t} = useTranslation();
   const go = useGo();
+  const today = useToday();
+  const [occurredAt, setOccurredAt] = useState(null);
+  const [chosenLots, setChosenLots] = useState([]);
+  const [orderings, setOrderings] = useState(0);
 
-  function stepOf({series, runId}) {
+  function stepOf({series, runId, lotsOn}, index, run) {
     const {analyte, level, lot, unit, targetMean, targetSd} = series.values;
     const {device} = series.links;
+    const hasTwoLots = run.some((other) => other.series !== series && other.series.subject === series.subject);
     return {
+      series,
+      lotsOn,
+      row: analyte,
+      column: joinParts(level, hasTwoLots && lot),
       name: joinParts(analyte, level),
       detail: t('qc.lot', {lot}),
       occasion: textOf(series, 'device'),
@@ -40,8 +68,41 @@ export function QcRunScreen({route}) {
     };
   }
 
+  function settingsOf({series, lotsOn}, hasBegun) {
+    const lots = lotsOn(occurredAt ? dayOf(occurredAt) : today);
+    const reagentLot = lots.length === 1 ? lots[0].id : chosenLots.find((id) => lots.some((lot) => lot.id === id));
+    const options = lots.map(({id, values}) => ({value: id, label: t('qc.lot', values)}));
+    const setOrder = () => go.ask('QcOrder', {deviceId: series.values.device}, () => setOrderings(orderings + 1));
+    return {
+      input: {occurredAt, reagentLot},
+      isWaiting: lots.length > 1 && !reagentLot,
+      question: lots.length > 1 && (
+        <Field label={t('qc.run.whichLot')} required>
+          <Choices
+            label={t('qc.run.whichLot')}
+            options={options}
+            value={reagentLot}
+            onChange={(id) => setChosenLots([id, ...chosenLots])}
+          />
+        </Field>
+      ),
+      controls: (
+        <>
+          <FieldInput field={typeOf(RESULT).fieldsByKey.occurredAt} value={occurredAt} onChange={setOccurredAt} />
+          {!hasBegun && route.params.seriesIds.length > FEW_CONTROLS && (
+            <Button kind="text" icon="sort" label={t('qc.order.title')} onPress={setOrder} />
+          )}
+        </>
+      ),
+    };
+  }
+
   return (
     <KeypadScreen
+      key={orderings}
+      columnsOf={columnsOf}
+      settingsOf={settingsOf}
+      Explanation={Explanation}
       title={t('qc.run.title')}
       type={RESULT}
       noteKey="action"

@@ -1,5 +1,10 @@
+import {useTranslation} from 'react-i18next';
 import {Banner} from '../controls/Banner';
-import {chipOf} from '../records/definitions/Describe';
+import {useFeedback} from '../controls/Feedback';
+import {formatInstant} from '../locale/Formats';
+import {chipOf, textOf} from '../records/definitions/Describe';
+import {inTimeOrder} from '../records/reading/Order';
+import {useLab} from '../store/LabContext';
 import {useSteadyLabQuery} from '../store/LabQuery';
 import {joinParts} from '../utilities/Text';
 import {ruleName} from './Wording';
@@ -11,13 +16,44 @@ export function useRuleHits(result) {
   return (isHit && hits) || [];
 }
 
-/** Why a saved or previewed result has its verdict. */
-export const RuleHits = ({record}) =>
-  useRuleHits(record).map(({rule, sentence}) => (
-    <Banner
-      key={rule}
-      tone={chipOf(record).tone}
-      title={joinParts(chipOf(record).label, ruleName(rule))}
-      message={sentence}
-    />
-  ));
+/** Why a saved or previewed result has its verdict, leaving out the hits that have fewer than `least` results. */
+export function RuleHits({record, least = 1}) {
+  const {t} = useTranslation();
+  const lab = useLab();
+  const {ask, attempt} = useFeedback();
+  const hits = useRuleHits(record).filter(({results}) => results.length >= least);
+  const failure = hits
+    .flatMap(({results}) => results.slice(0, -1))
+    .filter(({values}) => !record.id && values.series === record.values.series && values.accepted === false)
+    .sort(inTimeOrder)
+    .at(-1);
+
+  async function markCorrected() {
+    const action = failure.values.action ?? (await ask({title: t('qc.nextStep.note'), label: t('keypad.whatWasDone')}));
+    return action && lab.records.update(failure.id, {action, problemCorrected: true});
+  }
+
+  return (
+    <>
+      {failure && (
+        <Banner
+          tone="todo"
+          title={t('qc.earlier.question')}
+          message={t('qc.earlier.counts', {
+            value: textOf({...failure, links: record.links}, 'value'),
+            time: formatInstant(failure.occurredAt),
+          })}
+          action={{label: t('qc.earlier.corrected'), onPress: () => attempt(markCorrected)}}
+        />
+      )}
+      {hits.map(({rule, sentence}) => (
+        <Banner
+          key={rule}
+          tone={chipOf(record).tone}
+          title={joinParts(chipOf(record).label, ruleName(rule))}
+          message={sentence}
+        />
+      ))}
+    </>
+  );
+}

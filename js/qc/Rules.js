@@ -2,12 +2,9 @@ import {acceptanceLimitsOf, keepsOriginalLimits, refuseAfterEnd} from '../record
 import {judgeAmongNeighbours} from './Neighbours';
 import {rejudge} from './Rejudge';
 import {RESULT} from './Results';
-import {assayOf} from './Series';
-import {zOf} from './Westgard';
+import {leavesRun, runByTime} from './Runs';
+import {isBeyond2Sd, zOf} from './Westgard';
 import {ruleNames} from './Wording';
-
-const hasChangedAssay = (result, previous) =>
-  previous && assayOf(previous.links.series) !== assayOf(result.links.series);
 
 export const resultRules = {
   for: RESULT,
@@ -26,8 +23,11 @@ export const resultRules = {
         sd: target.targetSd,
         rules: target.rules,
       }),
-      ...(hasChangedAssay(result, previous) && {runId: null}),
+      ...(previous && leavesRun(result, previous) && {runId: null}),
     };
+    if (!values.runId && isBeyond2Sd(values)) {
+      values.runId = await runByTime(scope, {...result, values});
+    }
     const [{violations, accepted}] = await judgeAmongNeighbours(scope, [{...result, values}]);
     return {...values, z: zOf(values), violations, accepted, ruleHits: ruleNames({violations, accepted})};
   },

@@ -1,22 +1,31 @@
 import {isInactive} from '../records/definitions/Values';
 import {StandingBoard} from '../standing/ProblemCard';
-import {ChartLink, RunLink} from './Links';
+import {InstrumentChoice, MissedControl, RejectionBoard} from './import/Boards';
+import {ChartLink, LotsLink, OverviewLink, RunLink} from './Links';
+import {LotsScreen} from './lots/LotsScreen';
+import {OverviewScreen} from './overview/OverviewScreen';
 import {QcChartScreen} from './QcChartScreen';
 import {QcRunScreen} from './QcRunScreen';
 import {CleanVerdict, NextStep, RepeatRun, TargetHint} from './ResultParts';
 import {RESULT} from './Results';
 import {RuleHits} from './RuleHits';
+import {RunOrderScreen} from './RunOrderScreen';
 import {NewLevel, NewLot, Observed} from './SeriesParts';
 
 const SeriesStanding = ({record}) =>
   !isInactive(record) && !record.values.group && <StandingBoard record={record} omit={['controlNeverRun']} />;
 
 export const qcScreens = {
-  views: {QcChart: QcChartScreen},
-  editors: {QcRun: QcRunScreen},
+  views: {QcChart: QcChartScreen, QcOverview: OverviewScreen},
+  editors: {QcRun: QcRunScreen, QcOrder: RunOrderScreen, QcLots: LotsScreen},
   parts: [
     {slot: 'list', for: 'iqc', edits: true, Part: RunLink},
+    {slot: 'list', for: 'iqc', Part: OverviewLink},
     {slot: 'list', for: 'iqc', Part: ChartLink},
+    {slot: 'list', for: 'qc_series', edits: true, Part: LotsLink},
+    {slot: 'import.mapping', for: RESULT, Part: InstrumentChoice},
+    ...[RejectionBoard, InstrumentChoice, MissedControl].map((Part) => ({slot: 'import.preview', for: RESULT, Part})),
+    {slot: 'clause', for: ['7.3.7', '7.3.7.2'], Part: OverviewLink},
     {slot: 'clause', for: ['7.3', '7.3.7', '7.3.7.2'], Part: ChartLink},
     {slot: 'form.value', for: RESULT, Part: TargetHint},
     {slot: 'form.value', for: RESULT, Part: CleanVerdict},
@@ -27,6 +36,7 @@ export const qcScreens = {
     {slot: 'record.top', for: RESULT, edits: true, Part: RepeatRun},
     {slot: 'record', for: [RESULT, 'qc_series'], Part: ChartLink},
     {slot: 'record', for: 'qc_series', edits: true, Part: NewLot},
+    {slot: 'record', for: 'qc_series', edits: true, Part: LotsLink},
     {slot: 'record', for: 'qc_series', edits: true, Part: NewLevel},
     {slot: 'record', for: 'qc_series', edits: true, Part: Observed},
   ],

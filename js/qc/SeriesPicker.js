@@ -1,15 +1,17 @@
 import {useTranslation} from 'react-i18next';
 import {Dropdown} from '../controls/Dropdown';
+import {IconButton} from '../controls/IconButton';
 import {chipOf, textOf} from '../records/definitions/Describe';
 import {groupBy} from '../utilities/Lists';
 import {sameNameKey} from '../utilities/Text';
 import {assayOf} from './Series';
 
 const levelOf = ({values}) => sameNameKey(values.level);
+const ALL = 'All levels';
 const lotOf = ({values}) => sameNameKey(values.lot);
 
 /** Analyte, level and lot. Changing one keeps those after it where it can. */
-export function SeriesPicker({all, chosen, onChange}) {
+export function SeriesPicker({all, chosen, allLevels, onChange, onAllLevels}) {
   const {t} = useTranslation();
   const likeChosen = (among, keyOf) => among.filter((series) => keyOf(series) === keyOf(chosen));
   const ofAssay = likeChosen(all, assayOf);
@@ -18,6 +20,39 @@ export function SeriesPicker({all, chosen, onChange}) {
     const ofLevel = likeChosen(group, levelOf);
     const nearest = ofLevel.length > 0 ? ofLevel : group;
     onChange((likeChosen(nearest, lotOf)[0] ?? nearest[0]).id);
+  }
+
+  function step(by, icon, label) {
+    const assays = [
+      ...groupBy(
+        likeChosen(all, ({values}) => values.device),
+        assayOf,
+      ).values(),
+    ];
+    const at = assays.findIndex(([series]) => assayOf(series) === assayOf(chosen));
+    return (
+      assays.length > 1 && (
+        <IconButton icon={icon} label={label} onPress={() => pickFrom(assays.at((at + by) % assays.length))} />
+      )
+    );
+  }
+
+  function levels() {
+    const groups = groupBy(ofAssay, levelOf);
+    const options = [...groups].map(([value, [series]]) => ({value, label: series.values.level}));
+    function pick(key) {
+      onAllLevels(key === ALL);
+      pickFrom(groups.get(key) ?? ofAssay);
+    }
+    const together = ofAssay.length > 1 ? [{value: ALL, label: t('qc.chart.allLevels')}] : [];
+    return (
+      <Dropdown
+        label={t('qc.chart.level')}
+        options={[...together, ...options]}
+        value={allLevels && ofAssay.length > 1 ? ALL : levelOf(chosen)}
+        onChange={pick}
+      />
+    );
   }
 
   function dropdown(label, among, keyOf, describe) {
@@ -30,15 +65,18 @@ export function SeriesPicker({all, chosen, onChange}) {
 
   return (
     <>
+      {step(-1, 'chevron-left', t('qc.chart.previous'))}
       {dropdown(t('qc.chart.analyte'), all, assayOf, (series) => ({
         label: series.values.analyte,
         detail: textOf(series, 'device'),
       }))}
-      {dropdown(t('qc.chart.level'), ofAssay, levelOf, (series) => ({label: series.values.level}))}
-      {dropdown(t('qc.chart.lot'), likeChosen(ofAssay, levelOf), lotOf, (series) => ({
-        label: t('qc.lot', series.values),
-        detail: chipOf(series).label,
-      }))}
+      {step(1, 'chevron-right', t('qc.chart.next'))}
+      {levels()}
+      {!allLevels &&
+        dropdown(t('qc.chart.lot'), likeChosen(ofAssay, levelOf), lotOf, (series) => ({
+          label: t('qc.lot', series.values),
+          detail: chipOf(series).label,
+        }))}
     </>
   );
 }

@@ -2,14 +2,19 @@ import {isInactive} from '../records/definitions/Values';
 import {addDays, earliest, lastDays} from '../utilities/Dates';
 import {groupBy} from '../utilities/Lists';
 import {qcChartData} from './ChartData';
+import {endSeries, lotsOnDevice, replaceLots} from './lots/ControlLots';
 import {judgeAmongNeighbours, otherLevels} from './Neighbours';
+import {overviewOf} from './overview/Overview';
+import {readOpenLots} from './ReagentLots';
 import {RESULT, resultsOf} from './Results';
+import {inPrintedOrder, readRunOrder, saveRunOrder, seriesOnDevice} from './RunOrder';
 import {assayOf, sortSeries} from './Series';
 import {statisticsOf} from './Statistics';
 import {hitSentence, namedRules} from './Wording';
 
 export const RESULTS_FOR_TARGET = 20;
 const MOST_OBSERVED = 200;
+const LOT_DAYS = 366;
 const CHART_DAYS = 30;
 const DAYS_AFTER_RESULT = 7;
 
@@ -27,14 +32,21 @@ async function seriesAround(scope, id) {
 
 async function runsInUse(scope) {
   const inUse = (await activeSeries(scope)).filter(({links: {device}}) => !device || !isInactive(device));
-  return [...groupBy(sortSeries(inUse), (series) => series.values.device).values()];
+  return [...groupBy(sortSeries(inUse), (series) => series.values.device).values()].sort(
+    (one, other) => other.length - one.length,
+  );
 }
 
 async function planRun(scope, seriesIds) {
-  const runIds = {};
-  return sortSeries(await scope.records.getMany(seriesIds)).map((series) => ({
+  const all = await scope.records.getMany(seriesIds);
+  const lotsOn = await readOpenLots(scope, all, addDays(scope.today, -LOT_DAYS));
+  const runIds = new Map(
+    [...groupBy(all, assayOf)].map(([assay, {length}]) => [assay, length > 1 ? scope.newId() : undefined]),
+  );
+  return inPrintedOrder(all, await readRunOrder(scope, all[0]?.values.device)).map((series) => ({
     series,
-    runId: (runIds[assayOf(series)] ??= scope.newId()),
+    runId: runIds.get(assayOf(series)),
+    lotsOn: (day) => lotsOn(series, day),
   }));
 }
 
@@ -76,10 +88,27 @@ export const createQc = (lab) => ({
   /** Every lot of this series' analyte, or of the first analyte, and the newest and the unended lots of the others. */
   series: (id) => lab.read((scope) => seriesAround(scope, id)),
 
-  /** The series in use, in one list for each instrument. */
+  /** The series in use, in one list for each instrument, the longest first. */
   runs: () => lab.read(runsInUse),
 
-  /** `[{series, runId}]` in the order of entry. The levels of one analyte on one instrument share a `runId`. */
+  /** An instrument's analytes, worst first. */
+  overview: (deviceId) => lab.read((scope) => overviewOf(scope, deviceId)),
+
+  runOrder: (deviceId) =>
+    lab.read(async (scope) => ({
+      ...(await readRunOrder(scope, deviceId)),
+      series: await seriesOnDevice(scope, deviceId),
+    })),
+  setRunOrder: (deviceId, order) => lab.write((scope) => saveRunOrder(scope, deviceId, order)),
+
+  lots: (deviceId) => lab.read((scope) => lotsOnDevice(scope, deviceId)),
+  replaceLots: (rows, options) => lab.write((scope) => replaceLots(scope, rows, options)),
+  endSeries: (series) => lab.write((scope) => endSeries(scope, series)),
+
+  /**
+   * `[{series, runId, lotsOn}]` in the order of entry. The levels of one analyte on one instrument share a `runId`, and
+   * `lotsOn(day)` gives the open reagent lots.
+   */
   planRun: (seriesIds) => lab.read((scope) => planRun(scope, seriesIds)),
   saveInRun: (input) => lab.write((scope) => saveInRun(scope, input)),
 
@@ -90,6 +119,8 @@ export const createQc = (lab) => ({
   observed: (series) => lab.read((scope) => observe(scope, series)),
 
   /** With no `period`, the last 30 days, or the 30 around the given result or the latest one if that is older. */
-  chart: (seriesId, {period, resultId} = {}) =>
-    lab.read(async (scope) => qcChartData(scope, seriesId, period ?? (await usualPeriod(scope, seriesId, resultId)))),
+  chart: (seriesId, {period, resultId, allLevels} = {}) =>
+    lab.read(async (scope) =>
+      qcChartData(scope, seriesId, period ?? (await usualPeriod(scope, seriesId, resultId)), allLevels),
+    ),
 });

@@ -1,7 +1,7 @@
 import {translateDefinition} from '../locale/Locale';
 import {allTypes, typeOf} from '../records/definitions/Definitions';
 import {nameOf} from '../records/definitions/Describe';
-import {isBlank} from '../records/definitions/Values';
+import {isBlank, stateOf} from '../records/definitions/Values';
 import {distinct} from '../utilities/Lists';
 import {contextOf, textsOf} from './Tasks';
 
@@ -74,3 +74,10 @@ export function meetingEdit(deadline, record, edits) {
     after = before;
   }
 }
+
+/** The deadline of a record that came to be in a failed `state` without the note, under `key`, that this needs. */
+export const owedNote = (deadline) => ({
+  ...deadline,
+  dateOf: (record) =>
+    isBlank(record.values[deadline.key]) && stateOf(record)?.id === deadline.state ? record.day : undefined,
+});

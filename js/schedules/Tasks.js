@@ -13,6 +13,7 @@ const AFTER_MORNING = 100;
  *   entry(items)       how it is cleared: `{open: record}`, `{edit: record}`, `{add: type, prefill}` or `{route, params}`
  * and, where it differs from the usual:
  *   card(items)        the `{title, subtitle}` of its card
+ *   shortcut(item)     `{icon, label, entry}`: another way to clear it, offered on its card
  *   batchOf(item)      items for which this is the same are entered together
  *   fleetOf(item)      `{name, member}`, where the same work is done on many like devices
  *   partRank(part)     the order of one record's items

@@ -64,3 +64,12 @@ export function commaIn(typed, field = {}) {
   const fitting = ['decimal', 'thousands'].filter((comma) => !boundsProblem(readNumber(text, {comma}).value, field));
   return fitting.length > 1 ? 'either' : (fitting[0] ?? 'decimal');
 }
+
+/** -1 for a value known only to be below a figure, such as <0.01, 1 for one above, and 0 for any other. */
+export const openSideOf = (text) => Number(/^[>≥]/.test(text)) - Number(/^[<≤]/.test(text));
+
+/** Gives such a value as it is written, as `{value}`, and nothing for any other. */
+export function readOpenEnded(typed) {
+  const [, sign, figure] = /^([<>]=?|[≤≥])\s*(.+)$/.exec(plainText(typed).normalize('NFKC')) ?? [];
+  return sign && !readNumber(figure).problem ? {value: sign + figure} : undefined;
+}

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ItemCard} from '../controls/ItemCard';
 import {entryOf, titleOf} from '../schedules/Tasks';
 import {useGo} from '../shell/Go';
-import {useOpenItems} from '../shell/OpenItem';
+import {useEntry, useOpenItems} from '../shell/OpenItem';
 import {useToday} from '../store/LabContext';
 import {earliest} from '../utilities/Dates';
 import {cardOf} from './CardText';
@@ -20,6 +20,7 @@ export function DueCard({list, items, heading}) {
   const {t} = useTranslation();
   const go = useGo();
   const openItems = useOpenItems();
+  const follow = useEntry();
   const today = useToday();
   const card = cardOf(items, today);
   const [item] = items;
@@ -41,6 +42,11 @@ export function DueCard({list, items, heading}) {
     }
   }
 
+  function shortcut() {
+    const {entry, ...button} = (!isDone(item) && item.task.shortcut?.(item)) || {};
+    return entry && {...button, hint: card.title, onPress: () => follow(entry)};
+  }
+
   // An item that asks for a new record may be overdue only because its subject is mistyped or no longer applies.
   function wayOut() {
     if (item.sourceType === 'record_cycle' || item.task.canEnd) {
@@ -60,7 +66,7 @@ export function DueCard({list, items, heading}) {
       {...card}
       {...naming}
       chevron={isStack}
-      action={!isStack && item.status === 'overdue' && wayOut()}
+      action={!isStack && (shortcut() ?? (item.status === 'overdue' && wayOut()))}
       onPress={open}
     />
   );

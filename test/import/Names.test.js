@@ -168,7 +168,8 @@ test('a control result that is there already is a repeat, and is not judged agai
   const results = ['Date,QC series,Result', '2026-03-05 08:00,Urea,105'];
   await importLines(lab, 'iqc.quantitative', results);
 
-  expect(reasonsIn(await previewLines(lab, 'iqc.quantitative', results))).toEqual({
-    2: 'This is already recorded, so it is not added again.',
+  expect(await previewLines(lab, 'iqc.quantitative', results)).toMatchObject({
+    rows: [],
+    skipped: {'import.skipped.repeats': 1},
   });
 });

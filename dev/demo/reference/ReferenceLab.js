@@ -1,5 +1,6 @@
 import moment from 'moment';
 import {tellStory} from '../Story';
+import {eqaChapter} from './Eqa';
 import {addRegisters} from './Registers';
 import {routineChapter} from './Routine';
 
@@ -7,5 +8,5 @@ import {routineChapter} from './Routine';
 export function buildReferenceLab(device, onProgress) {
   const now = moment(device.clock.now());
   const days = now.diff(now.clone().subtract(1, 'month').startOf('month'), 'days') - 1;
-  return tellStory(device, {days, cast: addRegisters, chapters: [routineChapter]}, onProgress);
+  return tellStory(device, {days, cast: addRegisters, chapters: [eqaChapter, routineChapter]}, onProgress);
 }

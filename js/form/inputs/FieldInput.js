@@ -17,6 +17,7 @@ function NumberInput({field, frame, record, value, onChange, onFocus, onBlur}) {
       {...frame}
       unit={unitOf(field, record)}
       integer={field.integer}
+      openEnded={field.openEnded}
       signed={!((field.min ?? field.above) >= 0)}
       placeholder={record.values[field.key]}
       value={String(value ?? '')}

@@ -36,14 +36,15 @@ function LastSaved({id}) {
 }
 
 /** One step of a KeypadScreen. Its child, the keypad, stays put while the judgement and the note come and go above them. */
-export function KeypadEntry({type, noteKey, Verdict, step, isSettled, lastSaved, onNote, children, ...typed}) {
-  const {value, note, failure} = typed;
+export function KeypadEntry({type, noteKey, Verdict, Explanation, step, settings, onNote, children, ...state}) {
+  const {value, note, failure, isSettled, lastSaved} = state;
+  const input = {...step.input, ...settings.input, value};
   const scrollRef = useRef(null);
   const [isCramped, setCramped] = useState(false);
   const measure = ({nativeEvent: {layout}}) => setCramped(layout.height < ROOM_FOR_BOTH);
   const preview = useSteadyLabQuery(
-    async (lab) => ({...(await lab.records.preview(type, {...step.input, value})), step, isNumber: /\d/.test(value)}),
-    [step.input, value],
+    async (lab) => ({...(await lab.records.preview(type, input)), step, isNumber: /\d/.test(value)}),
+    [input],
     isSettled,
   );
   const {record, problems = {}, isNumber} = preview?.step === step ? preview : {};
@@ -67,6 +68,8 @@ export function KeypadEntry({type, noteKey, Verdict, step, isSettled, lastSaved,
         </Readout>
         {refusal && <Banner tone="problem" message={errorText(refusal)} action={step.wayOut} />}
         {failure && !failure.problems && !refusal && <Banner tone="problem" message={errorText(failure)} />}
+        {settings.question}
+        {Explanation && record && !unfinished && !refusal && <Explanation record={record} />}
         {needsNote && !refusal && (
           <NoteChoice
             field={typeOf(type).fieldsByKey[noteKey]}
@@ -75,6 +78,7 @@ export function KeypadEntry({type, noteKey, Verdict, step, isSettled, lastSaved,
             onChange={onNote}
           />
         )}
+        {settings.controls}
         {!refusal && <AidNote />}
         {lastSaved && !needsNote && <LastSaved id={lastSaved.id} />}
       </ScrollView>

@@ -9,7 +9,7 @@ const OWN_WORDS = '';
 const LONGEST_TILE = 60;
 
 /** A required note in one tap: one of the field's suggestions, or the user's own words. */
-export function NoteChoice({field, value, isMissed, onChange}) {
+export function NoteChoice({field, heading, value, isMissed, onChange}) {
   const {t} = useTranslation();
   const {ask} = useFeedback();
   const label = translateDefinition(field.label);
@@ -29,7 +29,10 @@ export function NoteChoice({field, value, isMissed, onChange}) {
   // The reminder takes the label's place, since below the choices it could be off the screen.
   return (
     <>
-      <Field label={!isMissed && t('keypad.required', {label})} error={isMissed && t('keypad.noteNeeded')} />
+      <Field
+        label={!isMissed && (heading ?? t('keypad.required', {label}))}
+        error={isMissed && t('keypad.noteNeeded')}
+      />
       <Choices label={label} options={options} value={own ? OWN_WORDS : value} onChange={choose} />
     </>
   );

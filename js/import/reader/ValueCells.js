@@ -2,7 +2,7 @@ import Big from 'big.js';
 import synonyms from '../../../json/synonyms.json';
 import {optionLabel} from '../../records/definitions/Describe';
 import {optionsOf} from '../../records/definitions/FieldReaders';
-import {commaIn, readNumber} from '../../utilities/Numbers';
+import {commaIn, readNumber, readOpenEnded} from '../../utilities/Numbers';
 import {fold, listOf} from '../../utilities/Text';
 
 // A kind of cell is `{read, describe, units, isValue, show}`, of which only the first is needed.
@@ -46,7 +46,8 @@ export function numberCell(field) {
   const unit = typeof field.unit === 'string' ? field.unit.toLowerCase() : '';
   const withoutUnit = (text) => (unit && text.toLowerCase().endsWith(unit) ? text.slice(0, -unit.length) : text);
   return {
-    read: (text, {comma}) => readDecimal(withoutUnit(text), {integer: field.integer, comma}),
+    read: (text, {comma}) =>
+      (field.openEnded && readOpenEnded(text)) || readDecimal(withoutUnit(text), {integer: field.integer, comma}),
     describe: ({texts}) => describeCommas(texts, field),
   };
 }
@@ -105,7 +106,9 @@ function optionKey(text) {
 export function optionCell(field) {
   const labels = optionsOf(field).map((option) => optionLabel(field, option));
   const byKey = new Map(
-    optionsOf(field).flatMap((option, index) => [option, labels[index]].map((name) => [optionKey(name), option])),
+    optionsOf(field).flatMap((option, index) =>
+      [option, labels[index], ...(field.optionWords?.[option] ?? [])].map((name) => [optionKey(name), option]),
+    ),
   );
   const optionOf = (text) => byKey.get(optionKey(text));
   return {

@@ -1,6 +1,6 @@
 import {addMonths, isDay, startOfMonth} from '../../utilities/Dates';
 import {distinct} from '../../utilities/Lists';
-import {boundsProblem, commaIn, readNumber} from '../../utilities/Numbers';
+import {boundsProblem, commaIn, readNumber, readOpenEnded} from '../../utilities/Numbers';
 import {clauseIds} from '../evidence/Clauses';
 import {readTable} from './Tables';
 import {isBlank} from './Values';
@@ -61,7 +61,7 @@ function readChoice(typed, field) {
 
 const readers = {
   text: readText,
-  number: readBoundedNumber,
+  number: (typed, field) => (field.openEnded && readOpenEnded(typed)) || readBoundedNumber(typed, field),
   date: (typed, field, {today}) =>
     withinCalendar(isDay(typed) && (field.month ? startOfMonth(typed) : typed), field, today),
   datetime: (typed, field, {now}) => withinCalendar(new Date(typed).toJSON(), field, now),

@@ -1,6 +1,6 @@
 import {chartToSvg} from '../../charts/ChartSvg';
 import {t, translateDefinition} from '../../locale/Locale';
-import {qcChartSpec} from '../../qc/ChartSpec';
+import {marksKey, qcChartSpec} from '../../qc/ChartSpec';
 import {distanceText, figuresOf, ruleName, ruleNames, targetText} from '../../qc/Wording';
 import {correctionNoteOf} from '../../records/definitions/Corrected';
 import {typeOf} from '../../records/definitions/Definitions';
@@ -47,7 +47,11 @@ export async function qcSheet(lab, {seriesId, period}) {
       {
         svg: chartToSvg(qcChartSpec(chart)),
         facts: figuresOf(statistics),
-        notes: [rejected > 0 && t('qc.chart.leftOut', {count: rejected}), !target && t('qc.chart.severalTargets')],
+        notes: [
+          rejected > 0 && t('qc.chart.leftOut', {count: rejected}),
+          !target && t('qc.chart.severalTargets'),
+          marksKey(chart.events),
+        ],
       },
       {
         heading: t('qc.chart.hits'),

@@ -1,0 +1,26 @@
+import {wasOpenOn} from '../reagents/LotStanding';
+import {everyValuesOf, valuesOn} from '../records/history/EffectiveDated';
+import {distinct, groupBy} from '../utilities/Lists';
+import {sameNameKey} from '../utilities/Text';
+
+const isReagent = ({values}) => !['calibrator', 'control', 'consumable'].includes(values.itemType);
+
+/**
+ * Gives `lotsOn(series, day)`, for days since `from`: the open reagent lots of the series' test. A series that names no
+ * test has the one that is called as its analyte is.
+ */
+export async function readOpenLots({records}, series, from) {
+  const tests = await records.find({of: 'test_menu', inUse: true, withoutLinks: true});
+  const named = groupBy(tests, ({values}) => sameNameKey(values.name));
+  function testOf({test, analyte}) {
+    const namesakes = named.get(sameNameKey(analyte));
+    return test ?? (namesakes?.length === 1 ? namesakes[0].id : undefined);
+  }
+  const linkedTo = distinct(series.flatMap(everyValuesOf).map(testOf)).filter(Boolean);
+  const lots =
+    linkedTo.length > 0
+      ? await records.find({of: 'reagent.lot', linkedTo, notOver: {finishedOn: from}, withoutLinks: true})
+      : [];
+  const byTest = groupBy(lots.filter(isReagent), ({values}) => values.test);
+  return (one, day) => (byTest.get(testOf(valuesOn(one, day))) ?? []).filter((lot) => wasOpenOn(lot, day));
+}

@@ -1,0 +1,138 @@
+import {directoryFor, directoryOf} from '../../import/Directories';
+import {prepareEntries} from '../../import/Entries';
+import {SKIP} from '../../import/Names';
+import {BRACKETED} from '../../import/reader/HeadingWords';
+import {givenValues, keysInFile} from '../../import/reader/Mapping';
+import {reasonAbout} from '../../import/reader/Rows';
+import {t} from '../../locale/Locale';
+import {textOf} from '../../records/definitions/Describe';
+import {dayOf, earliest, latest} from '../../utilities/Dates';
+import {distinct, groupBy} from '../../utilities/Lists';
+import {readOpenLots} from '../ReagentLots';
+import {assayOf, isOtherUnit, sortSeries} from '../Series';
+import {controlDirectory, controlTest, isAnsweredBy, namedOutright} from './ControlCodes';
+
+function assayDirectory(series) {
+  const items = [...groupBy(series, assayOf)].map(([value, [one]]) => ({
+    value,
+    label: one.values.analyte,
+    detail: textOf(one, 'device'),
+    values: one.values,
+  }));
+  return directoryOf(items, {unknown: (name) => t('qc.import.unknownAnalyte', {name})});
+}
+
+const narrowed = (some, isWanted) => (some.some(isWanted) ? some.filter(isWanted) : some);
+
+// Where a row names no lot, it is of the one that was in use at its time. The first lot covers all earlier times.
+function inUseAt(series, occurredAt) {
+  const unended = narrowed(series, ({values}) => !(values.endedOn < dayOf(occurredAt)));
+  const since = latest(occurredAt, earliest(...unended.map((one) => one.occurredAt)));
+  const begun = unended.filter((one) => one.occurredAt <= since);
+  return narrowed(begun, ({values, updatedAt}) => !values.endedOn || occurredAt < updatedAt);
+}
+
+const unitIn = ({table}, {name, values, columns}) =>
+  values.unit ?? (name && table.headings[columns.value.index].match(BRACKETED)?.at(-1).slice(1, -1));
+
+/** Gives `seriesFor(row)`. A row that has none is rejected, waits for an answer, or is skipped. */
+async function createMatcher(scope, mapping, names, series) {
+  const {fieldsByKey} = mapping.format;
+  const [byAssay, byDevice] = [assayOf, ({values}) => values.device].map((keyOf) => groupBy(series, keyOf));
+  const controls = new Map([...byDevice].map(([device, own]) => [device, controlDirectory(own)]));
+  const [assays, devices] = [
+    assayDirectory(series),
+    mapping.columns.device && (await directoryFor(scope, fieldsByKey.device)),
+  ];
+  const given = givenValues(mapping);
+  const outright = new Map();
+
+  function settle(row, key, name, directory, narrow) {
+    const {value, answer} = names.settle(row, {
+      field: {...fieldsByKey[key], neverBlank: true},
+      name,
+      directory,
+      narrow,
+    });
+    if (answer === SKIP) {
+      row.skipped = 'qc.import.leftOut';
+    }
+    return value;
+  }
+
+  function refuse(row, key, cause, params) {
+    row.reasons.push(reasonAbout(mapping, row, fieldsByKey[key], t(cause, params)));
+  }
+
+  function ofControl(row, values, ofAssay) {
+    const {device} = ofAssay[0].values;
+    const code = `${values.control ?? ''} ${values.controlLot ?? ''}`.trim();
+    const id = `${device} ${code}`;
+    if (!outright.has(id)) {
+      outright.set(id, namedOutright(values, byDevice.get(device)));
+    }
+    const fitting = (isNamed) => inUseAt(ofAssay.filter(isNamed), values.occurredAt ?? scope.now);
+    const named = outright.get(id) && fitting((one) => outright.get(id).includes(one));
+    if (named?.length < 2) {
+      return named;
+    }
+    const answer = code
+      ? settle(row, 'control', code, controls.get(device), {device})
+      : refuse(row, 'control', 'import.problems.blank');
+    return answer && fitting((one) => isAnsweredBy(one, answer));
+  }
+
+  return (row) => {
+    const values = {...given, ...row.values};
+    const device = row.values.device ? settle(row, 'device', values.device, devices) : values.device;
+    const assay =
+      values.analyte &&
+      (device || !values.device) &&
+      settle(row, 'analyte', values.analyte, assays, device && {device});
+    const found = assay && ofControl(row, values, byAssay.get(assay));
+    const unit = found && (unitIn(mapping, row) ?? given.unit);
+    if (found && found.length !== 1) {
+      refuse(
+        row,
+        'control',
+        `qc.import.${found.length > 1 ? 'severalLots' : 'noTarget'}`,
+        byAssay.get(assay)[0].values,
+      );
+    } else if (found && isOtherUnit(found[0], unit)) {
+      refuse(row, row.columns.unit ? 'unit' : 'value', 'qc.import.otherUnit', {unit, own: found[0].values.unit});
+    }
+    return found?.[0];
+  };
+}
+
+/** The importer's `prepare`. An analyser's rows name a test and a control; those of a list's own export name a series. */
+export async function prepareResults(scope, mapping, names, rows) {
+  const entriesOf = await prepareEntries(scope, mapping, names);
+  if (namesSeries(mapping)) {
+    return entriesOf;
+  }
+  const [first = scope.now] = rows.flatMap(({values}) => values.occurredAt ?? []).sort();
+  const series = sortSeries(await scope.records.find({of: 'qc_series', notOver: {endedOn: dayOf(first)}}));
+  const isControl = controlTest(mapping, series);
+  const seriesFor = await createMatcher(scope, mapping, names, series);
+  const matched = new Map();
+  for (const row of rows) {
+    if (isControl(row)) {
+      matched.set(row, seriesFor(row));
+    } else {
+      row.skipped = NOT_CONTROLS;
+    }
+  }
+  const lotsOn = await readOpenLots(scope, distinct(matched.values()).filter(Boolean), dayOf(first));
+  return (row) =>
+    entriesOf(row).map(({input, links}) => {
+      const lots = lotsOn(matched.get(row), dayOf(input.occurredAt));
+      const reagentLot = lots.length === 1 ? lots[0].id : undefined;
+      return {input: {reagentLot, ...input, series: matched.get(row).id}, links, sources: {series: 'control'}};
+    });
+}
+
+export const NOT_CONTROLS = 'qc.import.notControls';
+
+export const namesSeries = (mapping) =>
+  Boolean(mapping.columns.series || (givenValues(mapping).series && !keysInFile(mapping).has('analyte')));

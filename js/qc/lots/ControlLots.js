@@ -1,0 +1,85 @@
+import {t} from '../../locale/Locale';
+import {typeOf} from '../../records/definitions/Definitions';
+import {assess} from '../../records/writing/Assess';
+import {refuseProblems} from '../../utilities/Errors';
+import {ascending, byName, distinct, groupBy} from '../../utilities/Lists';
+import {sameNameKey} from '../../utilities/Text';
+import {seriesOnDevice} from '../RunOrder';
+import {setUpOf, sortSeries} from '../Series';
+
+export const lotKeyOf = ({values}) => sameNameKey(values.lot);
+
+// A group's series stand for its devices' copies.
+const seriesInUse = ({records}, filter) => records.find({of: 'qc_series', inUse: true, asListed: true, ...filter});
+
+/**
+ * The control lots in use on a device, as `{key, lot, series, isSucceeded}`. `series` are all that use the lot, on any
+ * device. It `isSucceeded` when each of them has a newer lot running beside it.
+ */
+export async function lotsOnDevice(scope, deviceId) {
+  const all = sortSeries(await seriesInUse(scope));
+  const own = new Set((await seriesOnDevice(scope, deviceId)).map(lotKeyOf));
+  const byControl = groupBy(all, ({subject}) => subject);
+  const hasNewer = ({subject, seq}) => byControl.get(subject).some((other) => other.seq > seq);
+  return [...groupBy(all, lotKeyOf)]
+    .filter(([key]) => own.has(key))
+    .map(([key, series]) => ({key, lot: series[0].values.lot, series, isSucceeded: series.every(hasNewer)}))
+    .sort((one, other) => byName(one.lot, other.lot));
+}
+
+export const endSeries = (scope, series) =>
+  scope.together(async () => {
+    for (const {id} of series) {
+      await scope.update(id, {endedOn: scope.today});
+    }
+  });
+
+/**
+ * Starts a series on a new lot for each of `rows`, `[{series, lot, lotExpiry, targetMean, targetSd}]`, and ends the old
+ * ones unless they are to run `sideBySide`. A refusal's `problems` are keyed by `<series id> <field key>`.
+ */
+export async function replaceLots(scope, rows, {sideBySide} = {}) {
+  const inputs = rows.map(({series, ...values}) => ({...setUpOf(series), ...values}));
+  const entries = await assess(scope, typeOf('qc_series'), inputs);
+  const problemsOf = ({problems}, index) =>
+    Object.entries(problems).map(([key, problem]) => [`${rows[index].series.id} ${key}`, problem]);
+  refuseProblems(Object.fromEntries(entries.flatMap(problemsOf)));
+  const added = await scope.addAssessed('qc_series', entries, {});
+  await endSeries(scope, sideBySide ? [] : rows.map(({series}) => series));
+  return added;
+}
+
+const trackOf = (series) => series.values.lotExpiry && lotKeyOf(series);
+
+const task = {
+  title: () => t('qc.lots.expires'),
+  names: ({record}) => [t('qc.lot', record.values), record.values.level],
+  entry: ([{record}]) => ({route: 'QcLots', params: {deviceId: record.values.device}}),
+  expires: true,
+};
+
+const expiring = async (scope) =>
+  (await seriesInUse(scope, {asListed: false, withoutLinks: true, oldestFirst: true})).filter(trackOf);
+
+/** One track for each control lot, which falls due once, on the earliest expiry that its series in use give. */
+export const controlLots = {
+  taskOf: () => task,
+  tracksOf: {qc_series: trackOf},
+  everyTrack: async (scope) => distinct((await expiring(scope)).map(trackOf)),
+
+  async plan(scope, tracks) {
+    const series = (await expiring(scope)).sort((one, other) =>
+      ascending(one.values.lotExpiry, other.values.lotExpiry),
+    );
+    return [...groupBy(series, trackOf)]
+      .filter(([track]) => tracks.includes(track))
+      .map(([track, [record]]) => ({
+        track,
+        sourceType: 'control_lot',
+        sourceId: record.id,
+        type: 'qc_series',
+        record,
+        dueDate: record.values.lotExpiry,
+      }));
+  },
+};

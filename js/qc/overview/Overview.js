@@ -1,0 +1,72 @@
+import {inTimeOrder} from '../../records/reading/Order';
+import {onlyDay} from '../../standing/Problems';
+import {groupBy} from '../../utilities/Lists';
+import {RESULT} from '../Results';
+import {seriesOnDevice} from '../RunOrder';
+import {assayOf} from '../Series';
+import {readLevels} from '../standing/Controls';
+import {controlProblems, runsOn} from '../standing/ControlStanding';
+
+const TREND_LENGTH = 15;
+
+/** The tone of each state that a control can be in, worst first. */
+export const STATE_TONES = {
+  rejected: 'problem',
+  overdue: 'problem',
+  stale: 'warning',
+  warning: 'warning',
+  due: 'todo',
+  none: 'neutral',
+  accepted: 'done',
+};
+
+const STATE_OF_REASON = {
+  controlFailed: 'rejected',
+  controlOverdue: 'overdue',
+  controlStale: 'stale',
+  controlNeverRun: 'none',
+};
+
+const worstFirst = (items) => Object.keys(STATE_TONES).flatMap((state) => items.filter((item) => item.state === state));
+
+/** A Map from each of these series to its latest results, as `{value, z, state}`. */
+async function selectLatest({sql}, series) {
+  const rows = await sql(
+    `SELECT subject, state, occurred_at AS occurredAt, seq, data ->> 'value' AS value, data ->> 'z' AS z
+    FROM json_each(?) AS wanted CROSS JOIN record WHERE seq IN (
+      SELECT seq FROM record INDEXED BY record_by_subject
+      WHERE type = ? AND deleted_at IS NULL AND subject = wanted.value
+      ORDER BY occurred_at DESC, seq DESC LIMIT ?)`,
+    [JSON.stringify(series.map(({id}) => id)), RESULT, TREND_LENGTH],
+  );
+  return groupBy(rows, ({subject}) => subject);
+}
+
+function stateOfControl(control, last, today) {
+  const [problem] = controlProblems(control, today);
+  const isDue = runsOn(control, today).some(({dueOn, request}) => request || dueOn <= today);
+  return STATE_OF_REASON[problem?.reason] ?? (isDue ? 'due' : (last?.state ?? 'none'));
+}
+
+/** `[{series, state, levels}]` for each analyte, with its worst level's series and state. A level has its `trend` too. */
+export async function overviewOf(scope, deviceId) {
+  const inUse = groupBy(await seriesOnDevice(scope, deviceId), ({subject}) => subject);
+  const controls = new Map(
+    (await readLevels(scope, [...inUse.keys()], onlyDay(scope.today))).map((control) => [control.key, control]),
+  );
+  const latestOf = await selectLatest(
+    scope,
+    [...controls.values()].flatMap(({series}) => series),
+  );
+  const levels = [...inUse].map(([key, [series]]) => {
+    const control = controls.get(key);
+    const trend = control.series
+      .flatMap(({id}) => latestOf.get(id) ?? [])
+      .sort(inTimeOrder)
+      .slice(-TREND_LENGTH);
+    return {series, trend, state: stateOfControl(control, trend.at(-1), scope.today)};
+  });
+  return worstFirst(
+    [...groupBy(levels, ({series}) => assayOf(series)).values()].map((own) => ({...worstFirst(own)[0], levels: own})),
+  );
+}
