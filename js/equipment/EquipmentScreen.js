@@ -14,7 +14,7 @@ import {useLabQuery} from '../store/LabQuery';
 import {joinParts, shorten} from '../utilities/Text';
 import {DeviceButtons} from './DeviceButtons';
 import {CalibrationTab, ChecksTab, FaultsTab, MaintenanceTab} from './HistoryTabs';
-import {withDatesInForce} from './LastDone';
+import {deviceForShowing} from './LastDone';
 import {OverviewTab} from './OverviewTab';
 import {statusEvent} from './Status';
 
@@ -27,8 +27,6 @@ const TABS = {
 };
 
 const LONGEST_CAUSE = 160;
-
-const readDevice = async (scope, id) => withDatesInForce(scope, await scope.records.get(id, {deleted: true}));
 
 function WhyNotInUse({device}) {
   const {t} = useTranslation();
@@ -52,7 +50,7 @@ export function EquipmentScreen({route}) {
   const readOnly = useReadOnly();
   const [tab, setTab] = useState(route.params.tab ?? 'overview');
   const page = useRef(null);
-  const device = useLabQuery((lab) => lab.read((scope) => readDevice(scope, id)), [id]);
+  const device = useLabQuery((lab) => lab.read((scope) => deviceForShowing(scope, id, {deleted: true})), [id]);
   if (!device) {
     return (
       <LabScreen>

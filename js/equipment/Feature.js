@@ -1,5 +1,7 @@
 import {everyKeyOf} from '../records/writing/Corrections';
 import {selectOpen} from '../schedules/ScheduleQueries';
+import {liveTogether} from '../standing/LiveTogether';
+import {distinct, groupBy} from '../utilities/Lists';
 import {entryRules} from './EntryRules';
 import {eventRules} from './EventRules';
 import {equipmentImporters} from './Importers';
@@ -10,18 +12,23 @@ import {standingRules} from './standing/UnfitDevices';
 
 const nextDate = (rows, isWanted) => rows.find(isWanted)?.dueDate;
 
-async function nextOfDevice(scope, device) {
-  const rows = await selectOpen(scope, {sourceId: device.id});
-  return {
-    nextCalib: nextDate(rows, (row) => row.sourceType === 'calibration'),
-    nextMaint: nextDate(rows, (row) => row.sourceType === 'maintenance'),
-    nextService: nextDate(rows, (row) => row.sourceType === 'maintenance' && !row.part),
-  };
-}
+/** A `live` hook that gives `valuesOf(rows, record, today)` the open schedule rows of each record's device. */
+const fromSchedule = (deviceIdOf, valuesOf) =>
+  liveTogether(async (scope, records) => {
+    const rows = await selectOpen(scope, {sourceId: distinct(records.flatMap((record) => deviceIdOf(record) ?? []))});
+    const rowsOf = groupBy(rows, (row) => row.sourceId);
+    return records.map((record) => valuesOf(rowsOf.get(deviceIdOf(record)) ?? [], record, scope.today));
+  });
 
-async function nextOfPlan(scope, plan) {
-  const rows = plan.values.device ? await selectOpen(scope, {sourceId: plan.values.device}) : [];
-  return {nextDue: nextDate(rows, (row) => row.part === plan.id)};
+const nextOfDevice = (rows) => ({
+  nextCalib: nextDate(rows, (row) => row.sourceType === 'calibration'),
+  nextMaint: nextDate(rows, (row) => row.sourceType === 'maintenance'),
+  nextService: nextDate(rows, (row) => row.sourceType === 'maintenance' && !row.part),
+});
+
+function nextOfPlan(rows, plan, today) {
+  const nextDue = nextDate(rows, (row) => row.part === plan.id);
+  return {nextDue, overdue: nextDue < today};
 }
 
 export const equipmentFeature = {
@@ -31,8 +38,8 @@ export const equipmentFeature = {
     ...stepRules,
     ...standingRules,
     {for: 'floor_plan', stepKeys: everyKeyOf},
-    {for: 'equipment', live: nextOfDevice},
-    {for: 'maintenance.plan', live: nextOfPlan},
+    {for: 'equipment', live: fromSchedule(({id}) => id, nextOfDevice)},
+    {for: 'maintenance.plan', live: fromSchedule(({values}) => values.device, nextOfPlan)},
   ],
   importers: equipmentImporters,
   planners: {maintenance, calibrations, returnChecks},

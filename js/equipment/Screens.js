@@ -27,6 +27,7 @@ export const equipmentScreens = {
   parts: [
     {slot: 'workbench.attention', Part: OutOfServiceBoard},
     {slot: 'record.top', for: 'calibration', edits: true, Part: AfterFailure},
+    {slot: 'record.top', for: 'maintenance.plan', Part: StandingBoard},
     {slot: 'list', for: 'equipment', Part: MapLink},
     {slot: 'clause', for: '6.4', Part: MapLink},
     {slot: 'form.plan', for: 'maintenance.performed', Part: DuePlans},

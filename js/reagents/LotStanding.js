@@ -57,14 +57,20 @@ async function unfitInUse(scope) {
   });
 }
 
-function liveValuesOf(problems) {
+function liveValuesOf({values}, problems) {
   const has = (wanted) => problems.some(({reason}) => reason === wanted);
-  return {expired: has('expired'), recalled: has('recalled')};
+  return {
+    expired: has('expired'),
+    recalled: has('recalled'),
+    openUnaccepted: Boolean(values.openedOn) && has('notAccepted'),
+  };
 }
 
 export const lotStandingRules = {
   for: 'reagent.lot',
   unfitInUse,
   standing: async (scope, lot, day) => (await problemsOfEach(scope, [lot], day))[0],
-  live: liveTogether(async (scope, lots) => (await problemsOfEach(scope, lots, scope.today)).map(liveValuesOf)),
+  live: liveTogether(async (scope, lots) =>
+    (await problemsOfEach(scope, lots, scope.today)).map((problems, index) => liveValuesOf(lots[index], problems)),
+  ),
 };

@@ -12,11 +12,7 @@ const TABLE_ROWS_PER_ROW = 2;
 const readPage = (lab, filter, cursor) =>
   lab.read(async (scope) => {
     const page = await scope.records.page({...filter, oldestFirst: true}, cursor);
-    const records = [];
-    for (const record of page.records) {
-      records.push(record.type === 'equipment' ? await withDatesInForce(scope, record) : record);
-    }
-    return {...page, records};
+    return {...page, records: await withDatesInForce(scope, page.records)};
   });
 
 /** Hands `visit` everything that a filter finds, oldest first, a batch at a time. */

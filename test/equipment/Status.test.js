@@ -1,4 +1,4 @@
-import {withDatesInForce} from '../../js/equipment/LastDone';
+import {deviceForShowing} from '../../js/equipment/LastDone';
 import {FAULT, RETIREMENT, RETURN, statusAt} from '../../js/equipment/Status';
 import {addSample} from '../support/Samples';
 import {at, openTestLab, problemsOf} from '../support/TestLab';
@@ -227,6 +227,6 @@ test('the typed last dates are starting points, and the later of each and the la
 
   await logBoth('2026-03-01');
   expect(await valuesOf(analyser)).toMatchObject({...typed, nextCalib: '2026-03-11', nextMaint: '2026-03-21'});
-  const shown = await lab.read(async (scope) => withDatesInForce(scope, await scope.records.get(analyser.id)));
+  const shown = await lab.read((scope) => deviceForShowing(scope, analyser.id));
   expect(shown.values).toMatchObject({lastCalibDate: '2026-03-01', lastMaintDate: '2026-03-01'});
 });

@@ -4,6 +4,7 @@ import {
   button,
   card,
   choose,
+  goHome,
   openCategory,
   openTab,
   pick,
@@ -62,6 +63,26 @@ test('a device breaks down, returns to service, is calibrated and is retired for
   await card(page, 'Retirement').click();
   await tap(page, 'Delete');
   await expect(page.getByRole('dialog')).toContainText('A retirement is final');
+});
+
+test('a failed calibration is red on the device’s page, its row and the Workbench until one passes', async ({page}) => {
+  await openTab(page, 'Calibration');
+  await tap(page, 'Log calibration');
+  await choose(page, 'Outcome', 'Fail');
+  await type(page, 'Action taken', 'Called the engineer');
+  await save(page);
+  await expect(card(page, 'Calibration failed')).toBeVisible();
+  await expect(button(page, 'Take out of service')).toBeVisible();
+  await openCategory(page, 'Equipment register');
+  await expect(card(page, 'Centrifuge')).toContainText('Not fit');
+
+  await goHome(page, 'Workbench');
+  await card(page, 'Calibration failed, Centrifuge').click();
+  await choose(page, 'Outcome', 'Pass');
+  await save(page);
+  await expect(card(page, 'Calibration failed')).toBeHidden();
+  await openCategory(page, 'Equipment register');
+  await expect(card(page, 'Centrifuge')).toContainText('In use');
 });
 
 test('a calibration that is refused out of service can be finished after the return', async ({page}) => {

@@ -26,7 +26,7 @@ test('a POCT device goes from not ready to ready, one condition at a time', asyn
   await card(page, 'Glucose meter').click();
   await card(page, 'POCT readiness, Not ready').click();
 
-  await card(page, 'Calibration, Overdue since 31 Jan 2026').click();
+  await card(page, 'Calibration, Calibration is overdue · Due 31 Jan 2026').click();
   await tap(page, 'Log calibration');
   await choose(page, 'Outcome', 'Pass');
   await save(page);

@@ -45,7 +45,7 @@ test('an expiry cannot be corrected to before the day of acceptance', async () =
 
 test('an opened lot expires when its open life ends', async () => {
   const lot = await receive({expiry: '2027-12-31', openedOn: '2027-01-01', openLifeDays: 6});
-  expect(await chip(lot)).toMatchObject({label: 'Pending'});
+  expect(await chip(lot)).toMatchObject({label: 'Not accepted'});
 
   await moveClock(lab, '2027-01-08');
 

@@ -157,3 +157,54 @@ describe('lots', () => {
     expect(await bench.audit('storage', '2026-12-30')).toEqual(['Fridge · Temperature: Out of range']);
   });
 });
+
+test.each(['2026-03-02', '2026-05-04'])('a failed qualitative control ended on %s stays one finding', async (day) => {
+  const {lab, log, add, workbench, findings} = await openBench();
+  const failure = await log(...hcg('positive', 'invalid'));
+  await moveClock(lab, day);
+  await add('cycle.end', {recordType: failure.type, source: failure.subject});
+
+  expect(await workbench()).toEqual([]);
+  expect(await findings('rejectedQc', 'failedQcDays')).toMatchObject([{record: {id: failure.id}}]);
+  await moveClock(lab, '2026-12-01');
+  expect(await findings('rejectedQc', 'failedQcDays')).toEqual([]);
+});
+
+test('the audit shows a control that stands failed although it names no device', async () => {
+  const {add, addLevel, run, workUntil, audit} = await openBench();
+  const strip = await add('test_menu', {name: 'hCG'});
+  await run('120', {series: (await addLevel('Level 2', {device: null})).id});
+  await add(...hcg('positive', 'invalid'));
+  await workUntil('2026-03-03');
+  await add(...hcg('negative', 'as_expected'));
+
+  expect(await audit('qualityControl')).toContain('No QC on this day: Glucose · Level 2: Missing');
+  expect(await audit('qualityControl', undefined, strip.id)).toEqual([
+    'hCG: As expected',
+    'No QC on this day: hCG · Positive: Missing',
+  ]);
+});
+
+test('a lot that is open without being accepted is red in its row, as on the Workbench', async () => {
+  const {lab, add, workbench} = await openBench();
+  const {id} = await add('reagent.lot', {expiry: '2026-12-01'});
+  expect([chipOf(await lab.records.get(id)).label, await workbench()]).toEqual(['Pending', []]);
+
+  await lab.records.update(id, {openedOn: '2026-03-02'});
+  expect(chipOf(await lab.records.get(id))).toEqual({tone: 'problem', label: 'Not accepted'});
+  expect(await workbench()).toEqual(['The lot is not accepted']);
+});
+
+test('the audit shows a reading that a lot’s fridge missed beside the one that it had', async () => {
+  const {lab, test: glucose, add, audit} = await openBench();
+  const fridge = await add('env_limit', {location: 'Fridge', slots: ['morning', 'afternoon']});
+  await add('reagent.lot', {test: glucose.id, storage: fridge.id, openedOn: '2026-03-02', expiry: '2026-12-01'});
+  await moveClock(lab, '2026-03-03');
+  await add('environment', {limit: fridge.id, slot: 'morning'});
+  await moveClock(lab, '2026-03-04');
+
+  expect(await audit('storage', '2026-03-03')).toEqual([
+    'Fridge · Temperature: In range',
+    'No reading for Fridge · Temperature · Afternoon: Missing',
+  ]);
+});

@@ -1,4 +1,5 @@
 import {chipOf} from '../../js/records/definitions/Describe';
+import {deviceSheet} from '../../js/reports/sheets/DeviceSheet';
 import {dueDates} from '../schedules/Bench';
 import {moveClock} from '../support/TestLab';
 import {explainBy, openBench, wordsOfFindings} from './Bench';
@@ -156,4 +157,36 @@ test('an SOP made obsolete while a test and a device name it is out of force eve
   expect(await workbench()).toEqual(['SOP-1 is obsolete', 'SOP-1 is obsolete']);
   expect(await audit('procedure')).toEqual(['SOP-1 is obsolete: Obsolete']);
   expect(await audit('procedure', '2026-03-01')).toEqual(['SOP-1, version 1: In force']);
+});
+
+test('an overdue plan is red in its row and on its page until its work is done', async () => {
+  const {lab, log} = await openBench();
+  const plan = await log('maintenance.plan', {frequency: 'daily'});
+  const other = await log('maintenance.plan', {frequency: 'yearly', firstDue: '2026-09-01'});
+  const shown = async ({id}) => [chipOf(await lab.records.get(id)).label, (await lab.standing.of(id)).length];
+  await moveClock(lab, '2026-03-04');
+  expect(await shown(plan)).toEqual(['Overdue', 1]);
+  expect(await shown(other)).toEqual(['Active', 0]);
+
+  await log('maintenance.performed', {plan: plan.id});
+  expect(await shown(plan)).toEqual(['Active', 0]);
+});
+
+test('a device’s PDF says why it is not fit, and does not date an overdue service by a daily wipe', async () => {
+  const {lab, meter, log} = await openBench({meter: {maintIntervalDays: 30, lastMaintDate: '2026-01-01'}});
+  await log('maintenance.performed', {plan: (await log('maintenance.plan', {frequency: 'daily'})).id});
+
+  const [{facts, notes}] = (await deviceSheet(lab.inspector, {deviceId: meter.id, period: {}})).blocks;
+  expect(notes).toContain('Maintenance is overdue · Due 31 Jan 2026');
+  expect(facts).toContainEqual(expect.objectContaining({label: 'Last maintained', value: '1 Jan 2026'}));
+});
+
+test('typing a later last calibration leaves the days before it in date', async () => {
+  const {lab, meter, audit, findings} = await openBench();
+  await moveClock(lab, '2026-03-20');
+  await lab.records.update(meter.id, {lastCalibDate: '2026-03-18'});
+
+  expect(await audit('equipment', '2026-03-10')).toContain('Calibration: In date');
+  expect(await findings('unfitDevices')).toEqual([]);
+  expect(await dueDates(lab, {sourceType: 'calibration'})).toEqual(['2027-03-18']);
 });

@@ -10,7 +10,7 @@ import {distinct} from '../../js/utilities/Lists';
 import {moveClock} from '../support/TestLab';
 import {openWorld, takeStep} from './Histories';
 
-const SEEDS = (process.env.SEEDS ?? '1 2 3').split(' ').map(Number);
+const SEEDS = (process.env.SEEDS ?? '1 2 3 16').split(' ').map(Number);
 const DAYS = daysOf({from: '2026-03-02', to: '2026-03-13'});
 const STEPS_A_DAY = 7;
 

@@ -27,7 +27,7 @@ export function calibrationOn({device, events, calibrations}, day) {
   const done = lastPass(calibrations, day);
   const failure = openFailure(calibrations, day);
   const request = unmetRequest(events, 'needsCalibration', done, day);
-  const {lastDay, next} = byInterval(device, {key: 'calibIntervalDays', typed: device.values.lastCalibDate, done}, day);
+  const {lastDay, next} = byInterval(device, {key: 'calibIntervalDays', typed: 'lastCalibDate', done}, day);
   const record = done && done.day === lastDay ? done : device;
   return {
     dueOn: earliest(next, record.values.validUntil, failure?.day, request?.day),

@@ -1,6 +1,7 @@
 import {readControls, RESULT_TYPES} from '../../qc/standing/Controls';
 import {runEntry, runsOn} from '../../qc/standing/ControlStanding';
 import {QUALITATIVE} from '../../qc/standing/QualitativeControls';
+import {inTimeOrder} from '../../records/reading/Order';
 import {recallProblems} from '../../standing/Recalls';
 import {groupBy} from '../../utilities/Lists';
 import {readEvents, stoppedBy} from '../DeviceEvents';
@@ -82,7 +83,7 @@ export function serviceProblems({device, events}, day) {
 export function returnQcProblems({device, events, controls}, day) {
   const owed = controls.flatMap((control) => runsOn(control, day)).filter((run) => run.request);
   const request =
-    owed[0]?.request ??
+    owed.map((run) => run.request).sort(inTimeOrder)[0] ??
     events.find((event) => event.values.needsQc && event.day <= day && !(event.firstQc?.day <= day));
   const remedy =
     owed.length > 0 ? runEntry(owed.map(({lot}) => lot.id)) : {add: QUALITATIVE, prefill: {device: device.id}};

@@ -1,4 +1,4 @@
-import {valuesOn} from '../../records/history/EffectiveDated';
+import {periodOn, valuesOn} from '../../records/history/EffectiveDated';
 import {addDays, addMonths, latest} from '../../utilities/Dates';
 
 const AFTER_ONE = {
@@ -19,12 +19,19 @@ function daySet(device, key, day) {
   return lastWithout < 0 ? device.createdDay : periods[lastWithout + 1].from;
 }
 
+// A later date typed over an earlier one leaves the days before it their own starting point.
+function typedBy({values}, key, day) {
+  const periods = values.periods ?? [];
+  const since = periods.slice(periods.indexOf(periodOn(periods, day)));
+  return latest(...[...since, values].map((period) => period[key] <= day && period[key]));
+}
+
 /**
- * `{lastDay, next}` for one of a device's own intervals, counted from the later of the `typed` date and the work last
- * `done`. With nothing to count from, it falls due on the day it was set.
+ * `{lastDay, next}` for one of a device's own intervals, counted from the later of the date `typed` under that key and
+ * the work last `done`. With nothing to count from, it falls due on the day it was set.
  */
 export function byInterval(device, {key, typed, done}, day) {
-  const lastDay = latest(typed <= day && typed, done?.day);
+  const lastDay = latest(typedBy(device, typed, day), done?.day);
   const days = valuesOn(device, day)[key];
   if (!days) {
     return {lastDay};

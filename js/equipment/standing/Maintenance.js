@@ -54,7 +54,7 @@ export function routinesOn({device, events, routines, pauses}, day) {
     const done = lastPass(log, day);
     const isOwn = source === device;
     const {lastDay, next} = isOwn
-      ? byInterval(device, {key: 'maintIntervalDays', typed: device.values.lastMaintDate, done}, day)
+      ? byInterval(device, {key: 'maintIntervalDays', typed: 'lastMaintDate', done}, day)
       : byPlan(source, done, day);
     if (!next) {
       return [];

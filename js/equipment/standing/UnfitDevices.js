@@ -48,6 +48,11 @@ async function takeOutIfAsked(scope, changes) {
   }
 }
 
+async function planProblems(scope, plan, day) {
+  const devices = await scope.records.getMany([plan.values.device ?? []].flat(), {withoutLinks: true});
+  return (await problemsOfEach(scope, devices, day)).flat().filter(({remedy}) => remedy?.prefill?.plan === plan.id);
+}
+
 export const standingRules = [
   {
     for: 'equipment',
@@ -57,5 +62,6 @@ export const standingRules = [
       (await problemsOfEach(scope, devices, scope.today)).map((problems) => ({unfit: problems.length > 0})),
     ),
   },
+  {for: 'maintenance.plan', standing: planProblems},
   {for: 'calibration', afterWrite: takeOutIfAsked},
 ];

@@ -8,9 +8,8 @@ import {unexcused} from '../../standing/Problems';
 import {joinParts} from '../../utilities/Text';
 import {controlGaps, isControlExplained} from '../PastGap';
 
-// A series that was ended while it stood failed was never put right, so it still counts.
-const standingFailure = ({series, log, lotsOn}, today) =>
-  series || lotsOn(today).length > 0 ? openFailure(log, today) : undefined;
+// A control that was ended while it stood failed was never put right, so it still counts.
+const standingFailure = ({log, existsOn}, today) => (existsOn(today) ? openFailure(log, today) : undefined);
 
 export const rejectedQc = ({today}, {controls, explained}) =>
   controls.flatMap((control) => {

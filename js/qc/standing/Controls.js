@@ -52,6 +52,13 @@ export async function readQualitative(scope, deviceIds, period) {
   return wanted.length > 0 ? complete(scope, await readQualitativeControls(scope, wanted, period)) : [];
 }
 
+/** The controls that name no device. */
+export const readLooseControls = async (scope, period) =>
+  complete(scope, [
+    ...(await readSeriesControls(scope, {where: {device: null, group: null}}, period)),
+    ...(await readQualitativeControls(scope, [''], period)),
+  ]);
+
 export const readFlaggedControls = async (scope) => [
   ...(await readLevels(scope, await selectFlags(scope, 'qcRuns'), onlyDay(scope.today))),
   ...(await readQualitative(scope, await selectFlags(scope, 'qualitativeRuns'), onlyDay(scope.today))),

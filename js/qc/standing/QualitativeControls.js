@@ -3,6 +3,7 @@ import {subjectOf} from '../../records/definitions/Values';
 import {inTimeOrder} from '../../records/reading/Order';
 import {readCycle} from '../../schedules/CycleChanges';
 import {lastEntry, openFailure, readLogs} from '../../standing/Logs';
+import {addDays} from '../../utilities/Dates';
 import {groupBy} from '../../utilities/Lists';
 import {joinParts} from '../../utilities/Text';
 
@@ -43,8 +44,9 @@ function controlsOfTest({values: {analyte, device}}, results, cycle) {
     const key = subjectOf(QUALITATIVE, {device, analyte, control: side});
     const log = side ? logOfSide(results, side) : results.filter(({values}) => !values.control);
     const first = side ? results.find(names(side)) : log[0];
-    const exists = (day) =>
+    const existsOn = (day) =>
       firstNamed?.day <= day ? side && (first?.day <= day || openFailure(log, day)) : !side && first?.day <= day;
+    const hasEnded = (day) => cycle.hasEnded(key, lastEntry(log, day), day);
     const lot = {id: key, day: log[0]?.day, values: {analyte, device}};
     return {
       key,
@@ -53,12 +55,16 @@ function controlsOfTest({values: {analyte, device}}, results, cycle) {
       side,
       deviceId: device,
       log,
-      lotsOn: (day) => (exists(day) && !cycle.hasEnded(key, lastEntry(log, day), day) ? [lot] : []),
+      existsOn,
+      hasEnded,
+      lotsOn: (day) => (existsOn(day) && !hasEnded(day) ? [lot] : []),
       entryFor: () => qualitativeEntry(lot, side),
       lotOf: () => lot,
     };
   });
 }
+
+const wasOverBefore = ({log, hasEnded}, from) => log.at(-1).day < from && hasEnded(addDays(from, -1));
 
 /** The qualitative controls of these devices, '' standing for none; or, given no list, every one. */
 export async function readQualitativeControls(scope, deviceIds, period) {
@@ -74,5 +80,5 @@ export async function readQualitativeControls(scope, deviceIds, period) {
   const tests = groupBy(newest, ({values: {device, analyte}}) => subjectOf(QUALITATIVE, {device, analyte}));
   return [...tests.values()]
     .flatMap((own) => controlsOfTest(own[0], own.flatMap(({subject}) => logOf(subject)).sort(inTimeOrder), cycle))
-    .filter(({log}) => log.length > 0);
+    .filter((control) => control.log.length > 0 && !wasOverBefore(control, period.from));
 }

@@ -48,6 +48,7 @@ function controlOf([key, own]) {
     deviceId: device,
     series,
     log: own.flatMap(({log}) => log).sort(inTimeOrder),
+    existsOn: (day) => series[0].day <= day,
     lotsOn: (day) =>
       series
         .filter((lot) => lot.day <= day && !(lot.values.endedOn <= day) && !isOnBreak(lot, day))

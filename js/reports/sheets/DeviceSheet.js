@@ -1,8 +1,10 @@
-import {withDatesInForce} from '../../equipment/LastDone';
+import {deviceForShowing} from '../../equipment/LastDone';
 import {t, translateDefinition} from '../../locale/Locale';
 import {correctionNoteOf} from '../../records/definitions/Corrected';
 import {categoryOf} from '../../records/definitions/Definitions';
 import {chipOf} from '../../records/definitions/Describe';
+import {problemDate, problemTitle} from '../../standing/Problems';
+import {joinParts} from '../../utilities/Text';
 import {detailsOf, recordTable} from '../page/RecordTable';
 import {printableList} from '../Paging';
 
@@ -11,7 +13,8 @@ const HISTORY = ['equipment_event', 'calibration', 'maintenance'];
 export const historyFilter = (deviceId, period) => ({of: HISTORY, linkedTo: deviceId, period});
 
 export async function deviceSheet(lab, {deviceId, period}) {
-  const device = await lab.read(async (scope) => withDatesInForce(scope, await scope.records.get(deviceId)));
+  const device = await lab.read((scope) => deviceForShowing(scope, deviceId));
+  const problems = await lab.standing.of(deviceId);
   const {name} = device.values;
   const {records} = await printableList(lab, historyFilter(deviceId, period));
   return {
@@ -21,7 +24,10 @@ export async function deviceSheet(lab, {deviceId, period}) {
       {
         heading: t('reports.device.register'),
         facts: [{label: t('reports.columns.state'), value: chipOf(device).label}, ...detailsOf(device)],
-        notes: [correctionNoteOf(device)],
+        notes: [
+          ...problems.map((problem) => joinParts(problemTitle(problem), problemDate(problem))),
+          correctionNoteOf(device),
+        ],
       },
       ...HISTORY.map((category) => ({
         heading: translateDefinition(categoryOf(category).title),

@@ -1,10 +1,12 @@
 import {isOutOfRange} from '../../environment/Judgement';
+import {missedReadings} from '../../environment/Missed';
 import {deviceOf} from '../../equipment/EntryRules';
 import {formatDay, formatTime} from '../../locale/Formats';
 import {t} from '../../locale/Locale';
+import {readLooseControls} from '../../qc/standing/Controls';
 import {controlProblems, runsOn} from '../../qc/standing/ControlStanding';
 import {lotProblems, readLots, wasOpenOn} from '../../reagents/LotStanding';
-import {nameOf, textOf} from '../../records/definitions/Describe';
+import {nameOf, optionLabel, textOf} from '../../records/definitions/Describe';
 import {recordsOn} from '../../records/history/AsItWas';
 import {valuesOn} from '../../records/history/EffectiveDated';
 import {lastEntry} from '../../standing/Logs';
@@ -58,7 +60,7 @@ function resultLine(result) {
 /** A control that was not run that day: it had failed, it was owed, or its last result still held. */
 function unrunLine(control, day) {
   const [problem] = controlProblems(control, day);
-  const where = nameOf(control.device);
+  const where = control.device && nameOf(control.device);
   if (problem) {
     return {
       ...problemLine(problem, joinParts(where, problemChip(problem).label)),
@@ -77,22 +79,25 @@ function unrunLine(control, day) {
     : {...missing('control', {name: control.name}), detail: where};
 }
 
-export function qualityControl(scope, {results, devices, day, isOfTest}) {
+export async function qualityControl(scope, {results, devices, day, isOfTest}) {
+  const ofTest = (controls) => controls.filter((control) => runsOn(control, day).some(({lot}) => isOfTest(lot)));
+  const unrunLines = (controls) =>
+    controls.filter(({log}) => lastEntry(log, day)?.day !== day).map((control) => unrunLine(control, day));
   const unrun = devices.flatMap(({device, controls}) => {
-    const own = controls.filter((control) => runsOn(control, day).some(({lot}) => isOfTest(lot)));
+    const own = ofTest(controls);
     const hasNone = own.length === 0 && !results.some((result) => deviceOf(result)?.id === device.id);
-    return hasNone
-      ? {...missing('qc'), detail: nameOf(device)}
-      : own.filter(({log}) => lastEntry(log, day)?.day !== day).map((control) => unrunLine(control, day));
+    return hasNone ? {...missing('qc'), detail: nameOf(device)} : unrunLines(own);
   });
-  const lines = [...results.map(resultLine), ...unrun];
+  const loose = ofTest(await readLooseControls(scope, onlyDay(day))).filter(
+    (control) => control.series || controlProblems(control, day).length > 0,
+  );
+  const lines = [...results.map(resultLine), ...unrun, ...unrunLines(loose)];
   return lines.length > 0 ? lines : [missing('qc')];
 }
 
-async function readingLines({records}, limit, day) {
-  const readings = await records.find({of: 'environment', subject: limit.id, ...onTheDay(day)});
+function takenLines(readings) {
   if (readings.length <= MOST_READINGS_LISTED) {
-    return readings.length > 0 ? readings.map(entryLine) : [missing('reading', {name: nameOf(limit)})];
+    return readings.map(entryLine);
   }
   const outside = readings.filter(isOutOfRange);
   return [
@@ -100,6 +105,13 @@ async function readingLines({records}, limit, day) {
       t('verticalAudit.manyReadings', {total: readings.length, outside: outside.length}),
     ]),
   ];
+}
+
+async function readingLines(scope, limit, day) {
+  const readings = await scope.records.find({of: 'environment', subject: limit.id, ...onTheDay(day)});
+  const gaps = readings.length > 0 ? await missedReadings(scope, [limit], onlyDay(day)) : [{}];
+  const gapLine = ({slot}) => missing('reading', {name: joinParts(nameOf(limit), slot && optionLabel({}, slot))});
+  return [...takenLines(readings), ...gaps.map(gapLine)];
 }
 
 export async function storage(scope, {lots, day}) {
