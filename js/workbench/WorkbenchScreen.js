@@ -25,7 +25,7 @@ import {RemindersBanner} from './RemindersBanner';
 
 function TodayBoard({items}) {
   const {t} = useTranslation();
-  const [done, total] = [items.filter(isDone).length, items.length];
+  const [done, total] = [items.filter((item) => isDone(item) && !item.failure).length, items.length];
   return (
     <DueBoard
       list="today"

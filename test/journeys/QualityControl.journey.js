@@ -69,7 +69,7 @@ test('the due levels are entered as one run, and a rule across them rejects both
   await choose(page, 'Action taken', 'Recalibrated');
   await leaveBy(page, 'Save and finish');
 
-  await expect(card(page, 'QC · Glucose')).toContainText('Rejected');
+  await expect(card(page, 'QC failed: Glucose')).toHaveCount(2);
   await openCategory(page, 'Internal quality control');
   await card(page, 'Glucose · Level 1').click();
   await expect(shown(page, 'this level and Level 2 are more than 2 SD above their means')).toBeVisible();
