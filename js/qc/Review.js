@@ -5,6 +5,7 @@ import {instantBoundsOf, monthOf} from '../utilities/Dates';
 import {joinParts} from '../utilities/Text';
 import {RESULT} from './Results';
 import {sortSeries} from './Series';
+import {findLinkedSeries} from './SeriesQueries';
 import {statisticsOf} from './Statistics';
 import {figuresOf} from './Wording';
 
@@ -31,7 +32,7 @@ function lineOf(name, {accepted, rejected}) {
 }
 
 async function summarise(scope, {month, device}) {
-  const series = sortSeries(await scope.records.find({of: 'qc_series', linkedTo: device}));
+  const series = sortSeries(await findLinkedSeries(scope, {linkedTo: device}));
   const ids = series.map(({id}) => id);
   const outcomes = await selectOutcomes(scope, ids, monthOf(month));
   const lines = series

@@ -9,6 +9,7 @@ import {readOpenLots} from './ReagentLots';
 import {RESULT, resultsOf} from './Results';
 import {inPrintedOrder, readRunOrder, saveRunOrder, seriesOnDevice} from './RunOrder';
 import {assayOf, sortSeries} from './Series';
+import {findLinkedSeries} from './SeriesQueries';
 import {statisticsOf} from './Statistics';
 import {hitSentence, namedRules} from './Wording';
 
@@ -18,11 +19,12 @@ const LOT_DAYS = 366;
 const CHART_DAYS = 30;
 const DAYS_AFTER_RESULT = 7;
 
-const activeSeries = ({records}) => records.find({of: 'qc_series', inUse: true});
+const activeSeries = (scope) => findLinkedSeries(scope, {inUse: true});
 
 async function seriesAround(scope, id) {
   const {records} = scope;
-  const newest = (await records.latestPerSubject('qc_series')).filter(({values}) => !values.group);
+  const latest = await records.latestPerSubject('qc_series', {withoutLinks: true});
+  const newest = await records.link(latest.filter(({values}) => !values.group));
   const current = [...(await activeSeries(scope)), ...newest];
   const shown = (id && (await records.get(id))) || sortSeries(current)[0];
   const subject = current.filter((series) => assayOf(series) === assayOf(shown)).map((series) => series.subject);
@@ -38,7 +40,7 @@ async function runsInUse(scope) {
 }
 
 async function planRun(scope, seriesIds) {
-  const all = await scope.records.getMany(seriesIds);
+  const all = await scope.records.link(await scope.records.getMany(seriesIds, {withoutLinks: true}));
   const lotsOn = await readOpenLots(scope, all, addDays(scope.today, -LOT_DAYS));
   const runIds = new Map(
     [...groupBy(all, assayOf)].map(([assay, {length}]) => [assay, length > 1 ? scope.newId() : undefined]),

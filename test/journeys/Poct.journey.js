@@ -54,7 +54,8 @@ test('a POCT device goes from not ready to ready, one condition at a time', asyn
   await type(page, 'Version', '2');
   await setDate(page, 'In force since', '2026-01-06');
   await save(page);
-  await save(page);
+  await tap(page, 'Save');
+  await tap(page, 'It was always so');
   await expect(shown(page, '1 of 1 device ready')).toBeVisible();
 
   await goHome(page, 'Inspection');

@@ -208,3 +208,16 @@ test('the audit shows a reading that a lot’s fridge missed beside the one that
     'No reading for Fridge · Temperature · Afternoon: Missing',
   ]);
 });
+
+test('a series is red in its row while its control stands failed or overdue', async () => {
+  const {lab, addLevel, run} = await openBench();
+  await addLevel('Level 2');
+  const rows = async () =>
+    (await lab.records.find({of: 'qc_series', oldestFirst: true})).map((row) => chipOf(row).label);
+  await run('120');
+  expect(await rows()).toEqual(['Not fit', 'Active']);
+
+  await moveClock(lab, '2026-03-03');
+  await run();
+  expect(await rows()).toEqual(['Active', 'Not fit']);
+});

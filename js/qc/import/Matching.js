@@ -10,6 +10,7 @@ import {dayOf, earliest, latest} from '../../utilities/Dates';
 import {distinct, groupBy} from '../../utilities/Lists';
 import {readOpenLots} from '../ReagentLots';
 import {assayOf, isOtherUnit, sortSeries} from '../Series';
+import {findLinkedSeries} from '../SeriesQueries';
 import {controlDirectory, controlTest, isAnsweredBy, namedOutright} from './ControlCodes';
 
 function assayDirectory(series) {
@@ -112,7 +113,7 @@ export async function prepareResults(scope, mapping, names, rows) {
     return entriesOf;
   }
   const [first = scope.now] = rows.flatMap(({values}) => values.occurredAt ?? []).sort();
-  const series = sortSeries(await scope.records.find({of: 'qc_series', notOver: {endedOn: dayOf(first)}}));
+  const series = sortSeries(await findLinkedSeries(scope, {notOver: {endedOn: dayOf(first)}}));
   const isControl = controlTest(mapping, series);
   const seriesFor = await createMatcher(scope, mapping, names, series);
   const matched = new Map();

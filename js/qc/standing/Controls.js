@@ -2,6 +2,7 @@ import {readEvents} from '../../equipment/DeviceEvents';
 import {nameOf} from '../../records/definitions/Describe';
 import {readCycle} from '../../schedules/CycleChanges';
 import {selectFlags} from '../../standing/Flags';
+import {liveTogether} from '../../standing/LiveTogether';
 import {onlyDay} from '../../standing/Problems';
 import {distinct} from '../../utilities/Lists';
 import {RESULT} from '../Results';
@@ -64,8 +65,18 @@ export const readFlaggedControls = async (scope) => [
   ...(await readQualitative(scope, await selectFlags(scope, 'qualitativeRuns'), onlyDay(scope.today))),
 ];
 
+// A control that has yet to have its first run has nothing wrong with it.
+async function liveValuesOfEach(scope, series) {
+  const inUse = series.filter(({values}) => !values.endedOn && !values.group);
+  const controls = await readLevels(scope, distinct(inUse.map(({subject}) => subject)), onlyDay(scope.today));
+  const isUnfit = (control) => controlProblems(control, scope.today).some(({reason}) => reason !== 'controlNeverRun');
+  const unfit = new Set(controls.filter(isUnfit).map(({key}) => key));
+  return series.map(({subject}) => ({unfit: unfit.has(subject)}));
+}
+
 export const controlRules = {
   for: 'qc_series',
+  live: liveTogether(liveValuesOfEach),
 
   standing: async (scope, series, day) =>
     (await readLevels(scope, [series.subject], onlyDay(day))).flatMap((control) => controlProblems(control, day)),
