@@ -4,7 +4,7 @@ import {openSideOf} from '../utilities/Numbers';
 
 export const WARNING_RULE = '1_2s';
 
-// A result such as <0.01 has no distance from the mean. It is always rejected, and no other rule sees it.
+// A result such as <0.01 has no distance from the mean. It is always rejected, and breaks any row of results.
 const UNMEASURED = 'beyond_measuring_range';
 
 const allBeyond = (multiple) => (points) =>
@@ -75,7 +75,7 @@ export function judgeResults(results) {
 
   return points.map((point) => {
     const {seriesId, runId, rules, problemCorrected} = point.result;
-    const recent = (windows.get(seriesId) ?? []).concat(point.distance ? point : []);
+    const recent = [...(windows.get(seriesId) ?? []), point];
     windows.set(seriesId, problemCorrected ? [] : recent.slice(-REACH));
     if (!point.distance) {
       return {violations: [UNMEASURED], accepted: false, hits: [{rule: UNMEASURED, indexes: [point.index]}]};

@@ -47,7 +47,16 @@ const ROUND_DAYS = 91;
 // By the days ago on which the report came.
 const FLAWED_REPORTS = {
   109: {nAcceptable: 14, worstZ: 3.1},
-  157: {nAcceptable: 23, worstZ: -3.8, outcome: 'unsatisfactory', action: 'Samples rerun after recalibration'},
+  157: {
+    nAcceptable: 23,
+    worstZ: -3.8,
+    outcome: 'unsatisfactory',
+    action: 'Samples rerun after recalibration',
+    results: [
+      {analyte: 'Calcium', sample: 'A', result: 2.21, target: 2.4, sd: 0.05, grade: 'unacceptable'},
+      {analyte: 'Calcium', sample: 'B', result: 2.9, target: 3.1, sd: 0.06, grade: 'unacceptable'},
+    ],
+  },
 };
 
 async function followRound({lab, devices, staff, eqaRounds, day, daysAgo}, {analyte, instrument, nResults, latest}) {
