@@ -14,6 +14,7 @@ const LAYERS = [
     'nonconformities',
     'safety',
     'shifts',
+    'studies',
     'exclusions',
   ],
   ['import'],

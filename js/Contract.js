@@ -54,6 +54,7 @@ const SLOTS = [
   'list.actions',
   'matrix.actions',
   'record',
+  'record.actions',
   'record.top',
   'settings.about',
   'settings.assessment',

@@ -23,6 +23,7 @@ import {sectionsFeature} from './sections/Feature';
 import {selfcheckFeature} from './selfcheck/Feature';
 import {signOffsFeature} from './signOffs/Feature';
 import {standingFeature} from './standing/Feature';
+import {studiesFeature} from './studies/Feature';
 import {verticalAuditFeature} from './verticalAudit/Feature';
 
 /** What plugs into the lab. Schedules come last, so that they see what the other features' rules have done. */
@@ -41,6 +42,7 @@ export const features = [
   nonconformitiesFeature,
   qcFeature,
   indicatorsFeature,
+  studiesFeature,
   standingFeature,
   poctFeature,
   importFeature,

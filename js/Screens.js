@@ -22,6 +22,7 @@ import {selfcheckScreens} from './selfcheck/Screens';
 import {pinsScreens} from './settings/pins/Screens';
 import {settingsScreens} from './settings/Screens';
 import {shiftsScreens} from './shifts/Screens';
+import {studiesScreens} from './studies/Screens';
 import {verticalAuditScreens} from './verticalAudit/Screens';
 import {workbenchScreens} from './workbench/Screens';
 
@@ -43,6 +44,7 @@ const features = [
   nonconformitiesScreens,
   qcScreens,
   indicatorsScreens,
+  studiesScreens,
   poctScreens,
   importScreens,
   backupScreens,

@@ -19,11 +19,21 @@ function paddedExtent(values, share) {
 }
 
 /** The plot's edges and scales. The scales clamp, so nothing is placed outside the plot. */
-export function frameOf({width, height, xDomain, yDomain, xTicks = [], lines = [], points = [], gaps = []}) {
+export function frameOf({
+  width,
+  height,
+  xDomain,
+  yDomain,
+  xTicks = [],
+  lines = [],
+  curves = [],
+  points = [],
+  gaps = [],
+}) {
   const xScale = scaleLinear()
     .domain(xDomain ?? paddedExtent([...[...points, ...xTicks].map(({x}) => x), ...gaps], 0.04))
     .clamp(true);
-  const yValues = [...points, ...lines].filter(hasValue).map(({y}) => y);
+  const yValues = [...points, ...lines, ...curves.flatMap((curve) => curve.points)].filter(hasValue).map(({y}) => y);
   const yScale = scaleLinear()
     .domain(yDomain ?? paddedExtent(yValues, 0.12))
     .clamp(true);

@@ -38,6 +38,7 @@ export const traceLook = (trace = 0) => TRACES[trace % TRACES.length];
 
 const TICK_DROP = 24;
 const RING_RADIUS = 9;
+const HOLLOW_RADIUS = 4;
 const ASTERISK_OFFSET = 13;
 
 /**
@@ -50,11 +51,14 @@ const ASTERISK_OFFSET = 13;
  * - `bands`: `[{from, to, tone}]`
  * - `points`: `[{id, x, y, tone, marked, corrected, trace}]`; a point with no `y` breaks its trace, and traces are numbered
  * - `marks`: `[{x, label}]`, drawn as upright lines
+ * - `scatter`: the points are not joined, those that are `hollow` are outlines, and `xTicks` default to round values
+ * - `curves`: `[{points, tone, dashed}]`, lines through `{x, y}` points
  * - `gaps`: `[x]`, drawn as crosses on the axis
  */
 export function layOutChart(spec) {
-  const {width, xTicks = [], lines = [], bands = [], points = [], gaps = [], marks = []} = spec;
+  const {width, scatter, curves = [], lines = [], bands = [], points = [], gaps = [], marks = []} = spec;
   const frame = frameOf(spec);
+  const xTicks = spec.xTicks ?? (scatter ? frame.xScale.ticks(6).map((x) => ({x, label: x})) : []);
   const shownLines = lines.filter((line) => hasValue(line) && sideOf(frame.yScale, line.y) === 0);
   const scaleLines = frame.yTicks
     .filter((y) => shownLines.every((line) => Math.abs(frame.yScale(line.y) - frame.yScale(y)) >= 1.5 * LINE_HEIGHT))
@@ -69,7 +73,10 @@ export function layOutChart(spec) {
     ...tickLabels(xTicks, width, frame),
     stroked(crosses, colors.muted),
     ...marks.flatMap((mark) => markOf(mark, frame)),
-    ...[...groupBy(points, ({trace}) => trace)].flatMap(([trace, own]) => seriesOf(own, traceLook(trace), frame)),
+    ...curves.map((curve) => curveOf(curve, frame)),
+    ...[...groupBy(points, ({trace}) => trace)].flatMap(([trace, own]) =>
+      seriesOf(own, traceLook(trace), frame, scatter),
+    ),
     ...correctionsOf(points, frame),
   ].filter(({tag, d}) => tag !== 'path' || d);
 }
@@ -110,9 +117,19 @@ function bandOf({from, to, tone = 'done'}, {left, right, yScale}) {
   };
 }
 
-function limitOf({y, tone, dashed}, frame) {
-  const rule = ruleAt(frame.yScale(y), tones[tone ?? (dashed ? 'neutral' : 'info')].line, frame);
-  return dashed ? {...rule, strokeDasharray: '4 3'} : rule;
+const lookOf = ({tone, dashed}) => ({
+  stroke: tones[tone ?? (dashed ? 'neutral' : 'info')].line,
+  ...(dashed && {strokeDasharray: '4 3'}),
+});
+
+const limitOf = (line, frame) => ({...ruleAt(frame.yScale(line.y), undefined, frame), ...lookOf(line)});
+
+function curveOf(curve, {xScale, yScale}) {
+  const path = lineThrough(
+    ({x}) => xScale(x),
+    ({y}) => yScale(y),
+  ).digits(1);
+  return {...stroked([path(curve.points)]), ...lookOf(curve)};
 }
 
 function markOf({x, label}, {top, bottom, xScale}) {
@@ -158,13 +175,13 @@ function correctionsOf(points, {left, top, xScale, yScale}) {
     : [];
 }
 
-function seriesOf(points, look, {left, right, xScale, yScale}) {
+function seriesOf(points, look, {left, right, xScale, yScale}, scatter) {
   const trace = [...points]
     .sort((a, b) => a.x - b.x)
     .map(
       (point) => hasValue(point) && {...point, x: xScale(point.x), y: yScale(point.y), side: sideOf(yScale, point.y)},
     );
-  const placed = trace.filter(Boolean);
+  const placed = trace.filter((point) => point && !point.hollow);
   const ofTone = (tone) => placed.filter((point) => point.tone === tone);
   const normal = placed.filter(({tone}) => tone !== 'warning' && tone !== 'problem');
   const dotRadius = (right - left) / placed.length < 6 ? 1.75 : 3;
@@ -176,7 +193,11 @@ function seriesOf(points, look, {left, right, xScale, yScale}) {
     .digits(1);
 
   return [
-    {...stroked([traceData(trace)]), ...look},
+    {...stroked(scatter ? [] : [traceData(trace)]), ...look},
+    stroked(
+      trace.filter(({hollow}) => hollow).map((point) => circle(point, HOLLOW_RADIUS)),
+      colors.muted,
+    ),
     filled(
       normal.map((point) => circle(point, dotRadius)),
       look.stroke,

@@ -70,6 +70,9 @@ export function RecordScreen({route}) {
     <LabScreen
       title={nameOf(record)}
       subtitle={nameOf(record) === nounOf(record) ? formatDay(record.day) : nounOf(record)}
+      actions={
+        !record.deletedAt && <Slot name="record.actions" about={[record.type, record.category]} record={record} />
+      }
       footer={!readOnly && !record.deletedAt && !record.withheld && <Buttons record={record} />}>
       {record.withheld ? <Cover onShow={(privacy) => privacy.show(id)} /> : <RecordBody record={record} />}
     </LabScreen>

@@ -1,9 +1,13 @@
 import {allTypes} from '../records/definitions/Definitions';
+import {mostRowsOf} from '../records/definitions/Tables';
 import {groupBy} from '../utilities/Lists';
-import {ImportButton, ImportLink, TableButton} from './EntryPoints';
+import {ImportButton, ImportLink, TableButtons} from './EntryPoints';
 import {importableTypes} from './Importers';
 import {ImportScreen} from './ImportScreen';
 import {tablesOf} from './Tables';
+
+// A table as short as this is quicker to type.
+const FEW_ROWS = 10;
 
 const buttonFor = ([category, [{id}]]) => ({
   slot: 'list',
@@ -13,12 +17,14 @@ const buttonFor = ([category, [{id}]]) => ({
 });
 
 const tableButtonsFor = (type) =>
-  tablesOf(type).map((field) => ({
-    slot: `form.${field.key}`,
-    for: type.id,
-    edits: true,
-    Part: ({form}) => <TableButton type={type.id} field={field} form={form} />,
-  }));
+  tablesOf(type)
+    .filter((field) => mostRowsOf(field) > FEW_ROWS)
+    .map((field) => ({
+      slot: `form.${field.key}`,
+      for: type.id,
+      edits: true,
+      Part: (props) => <TableButtons field={field} {...props} />,
+    }));
 
 export const importScreens = {
   editors: {Import: ImportScreen},

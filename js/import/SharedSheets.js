@@ -14,7 +14,7 @@ function withDetail(label, {cell, unit: own}, unit = cell.units?.[0], zone) {
 
 /** The fields that a blank sheet has a column for. */
 export const templateFields = ({fields}) =>
-  fields.filter(({timeFor, fills, inTable, hidden}) => !(timeFor || fills || inTable || hidden));
+  fields.filter(({timeFor, fills, inTable, hidden, seldom}) => !(timeFor || fills || inTable || hidden || seldom));
 
 /** The rows of a blank sheet to fill in. */
 export const templateRows = (format) => [templateFields(format).map((field) => withDetail(labelOf(field), field))];

@@ -1,17 +1,51 @@
 import {typedColumnsOf} from '../records/definitions/Tables';
 import {formatOf, labelOf} from './reader/Formats';
+import {BRACKETED} from './reader/HeadingWords';
+import {isSpeltDate} from './reader/Proposal';
 import {wordsOf} from './reader/ValueCells';
 
 export const tablesOf = ({inputFields}) => inputFields.filter(({type, hidden}) => type === 'table' && !hidden);
 
+const HEADING = {key: 'heading', label: 'Run or replicate', type: 'text', patterns: []};
+const REPEAT_HEADING = /^(rep|replicate|repeat|result|value|measurement|r|x|run|day)? ?(no )?\d+$/;
+
+const namesRun = (heading) => /^(run|day)/i.test(heading) || isSpeltDate(heading);
+
+/** Repeated results often stand side by side, with a column for each run, or a line for each and a column for each repeat. */
+const sideBySide = ({cells, counts}, fields) => ({
+  fields: [...fields, HEADING],
+  wide: {
+    across: HEADING.key,
+    cells,
+    split(heading) {
+      const name = heading.replace(BRACKETED, '').trim();
+      return {name: REPEAT_HEADING.test(wordsOf(name)) || isSpeltDate(name) ? name : ''};
+    },
+  },
+  joinLines({table, given}, rows) {
+    const places = new Map(table.rows.map(({number}, index) => [number, String(index + 1)]));
+    return rows.map(({values: {heading, ...values}, ...row}) => {
+      const isImplied = heading && counts && !given?.[counts];
+      return {
+        ...row,
+        values: {...(isImplied && {[counts]: namesRun(heading) ? heading : places.get(row.number)}), ...values},
+      };
+    });
+  },
+});
+
 /** For a file whose rows are those of one record's table. */
-export const tableFormatOf = (type, table) =>
-  formatOf({
-    id: `${type.id} ${table.key}`,
-    fields: typedColumnsOf(table).filter(({hidden}) => !hidden),
-    wide: table.wide,
-    range: table.range,
+export function tableFormatOf(type, table) {
+  const {key, wide, range, entry} = table;
+  const fields = typedColumnsOf(table).filter(({hidden}) => !hidden);
+  return formatOf({
+    id: `${type.id} ${key}`,
+    fields,
+    wide,
+    range,
+    ...(entry?.cells.length === 1 && sideBySide(entry, fields)),
   });
+}
 
 /** In a file of records, as in a list's export, a table's columns are headed by the table's name and their own. */
 export const tableFieldsOf = (type) =>

@@ -35,6 +35,7 @@ import shellText from './en/shell.json';
 import shiftsText from './en/shifts.json';
 import signOffsText from './en/signOffs.json';
 import standingText from './en/standing.json';
+import studiesText from './en/studies.json';
 import tableText from './en/table.json';
 import verticalAuditText from './en/verticalAudit.json';
 import workbenchText from './en/workbench.json';
@@ -85,6 +86,7 @@ i18n.init({
         table: tableText,
         signOffs: signOffsText,
         standing: standingText,
+        studies: studiesText,
         verticalAudit: verticalAuditText,
         workbench: workbenchText,
       },

@@ -10,7 +10,7 @@ import {statisticsOf} from './Statistics';
 import {figuresOf} from './Wording';
 
 /** A Map from each of these series that has results in the period to `{accepted: values, rejected: count}`. */
-async function selectOutcomes({sql}, seriesIds, {from, to}) {
+export async function selectOutcomes({sql}, seriesIds, {from, to}) {
   const rows = await sql(
     `SELECT subject,
       json_group_array(data ->> 'value') FILTER (WHERE state != 'rejected') AS accepted,

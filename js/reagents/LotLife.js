@@ -22,7 +22,7 @@ function NextSteps({lot}) {
           kind={step === steps.at(-1) ? 'filled' : 'outlined'}
           danger={step === 'reject'}
           label={t(`reagents.steps.${step}`)}
-          onPress={() => go.to('LotStep', {id: lot.id, step})}
+          onPress={() => go.to('LotStep', {id: lot.id, step, isCompared: Boolean(lot.values.figures)})}
         />
       ))}
     </ButtonRow>

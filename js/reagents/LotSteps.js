@@ -3,6 +3,7 @@ const ACCEPTANCE = ['accepted', 'acceptBasis', 'differencePct', 'allowedPct', 'a
 /** The steps of a lot's life: the fields that each asks for, and what it sets on a given day. */
 export const LOT_STEPS = {
   accept: {keys: ACCEPTANCE, valuesOn: () => ({accepted: 'accepted'})},
+  acceptCompared: {keys: ['accepted', 'acceptBasis', 'acceptNote'], valuesOn: () => ({accepted: 'accepted'})},
   reject: {keys: ['accepted', 'acceptNote'], valuesOn: () => ({accepted: 'rejected', acceptNote: null})},
   open: {keys: ['openedOn', 'openLifeDays'], valuesOn: (day) => ({openedOn: day})},
   finish: {keys: ['finishedOn', 'note'], valuesOn: (day) => ({finishedOn: day})},

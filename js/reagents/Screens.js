@@ -5,12 +5,18 @@ import {StandingBoard} from '../standing/ProblemCard';
 import {LotLife} from './LotLife';
 import {LOT_STEPS} from './LotSteps';
 
-/** Route `LotStep`: `{id, step}`. */
+/** Route `LotStep`: `{id, step, isCompared}`. */
 function LotStepScreen({route}) {
-  const {id, step} = route.params;
+  const {id, step, isCompared} = route.params;
   const {t} = useTranslation();
   const titleOf = ({lot}) => t('reagents.stepTitle', {step: t(`reagents.steps.${step}`), lot});
-  return <RecordStepScreen id={id} step={LOT_STEPS[step]} titleOf={titleOf} />;
+  return (
+    <RecordStepScreen
+      id={id}
+      step={LOT_STEPS[isCompared && step === 'accept' ? 'acceptCompared' : step]}
+      titleOf={titleOf}
+    />
+  );
 }
 
 // The card below it tells of expiry, and of a lot that waits unopened to be accepted.

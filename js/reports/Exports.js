@@ -119,3 +119,9 @@ export function MatrixExport({view, onClose}) {
     </ExportSheet>
   );
 }
+
+export function StudyExport({record, onClose}) {
+  const {t} = useTranslation();
+  const make = (reports) => reports.pdf('study', {id: record.id});
+  return <ExportSheet title={t('studies.report.offer')} subtitle={nameOf(record)} make={make} onClose={onClose} />;
+}

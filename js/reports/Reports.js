@@ -14,6 +14,7 @@ import {listSheet} from './sheets/ListSheet';
 import {matrixSheet, writeMatrixCsv} from './sheets/MatrixSheet';
 import {monthSheet} from './sheets/MonthSheet';
 import {qcSheet} from './sheets/QcSheet';
+import {studySheet} from './sheets/StudySheet';
 import {verticalAuditSheet} from './sheets/VerticalAuditSheet';
 
 const SHEETS = {
@@ -22,6 +23,7 @@ const SHEETS = {
   matrix: matrixSheet,
   month: monthSheet,
   qc: qcSheet,
+  study: studySheet,
   verticalAudit: verticalAuditSheet,
 };
 

@@ -1,3 +1,4 @@
+import {STUDY_TYPES} from '../studies/Studies';
 import {
   AuditLogExport,
   DeviceExport,
@@ -5,10 +6,13 @@ import {
   MatrixExport,
   MonthExport,
   QcExport,
+  StudyExport,
   VerticalAuditExport,
 } from './Exports';
 import {exportButtonFor} from './ExportSheet';
 import {PackCard, PackScreen} from './pack/PackScreen';
+
+const StudyButton = exportButtonFor(StudyExport);
 
 export const reportsScreens = {
   editors: {EvidencePack: PackScreen},
@@ -18,6 +22,11 @@ export const reportsScreens = {
     {slot: 'chart.actions', for: 'qc', Part: exportButtonFor(QcExport)},
     {slot: 'chart.actions', for: 'environment', Part: exportButtonFor(MonthExport)},
     {slot: 'device.actions', Part: exportButtonFor(DeviceExport)},
+    {
+      slot: 'record.actions',
+      for: STUDY_TYPES,
+      Part: ({record}) => Boolean(record.values.figures) && <StudyButton record={record} />,
+    },
     {slot: 'verticalAudit.actions', Part: exportButtonFor(VerticalAuditExport)},
     {slot: 'matrix.actions', Part: exportButtonFor(MatrixExport)},
     {slot: 'settings.assessment', Part: PackCard},

@@ -12,6 +12,7 @@ import {cellsOf, filledColumnsOf, rowAsRecord} from '../../records/definitions/D
 import {space} from '../../theme/Theme';
 import {runsOf} from '../../utilities/Lists';
 import {Offers} from '../inputs/Offers';
+import {columnsNamed} from './Entry';
 
 const isShort = ({type, multiline}) => type === 'number' || (type === 'text' && !multiline);
 
@@ -55,7 +56,8 @@ export function RowInput({
   const number = index + 1;
   const title = t('table.row', {number});
   const own = rowAsRecord(field, values, record);
-  const remove = <IconButton icon="delete-outline" label={t('table.remove', {number})} onPress={onRemove} />;
+  const [icon, action] = field.leftOutBy ? ['minus-circle-outline', 'leaveOut'] : ['delete-outline', 'remove'];
+  const remove = <IconButton icon={icon} label={t(`table.${action}`, {number})} onPress={onRemove} />;
   const workedOut = <WorkedOut field={field} values={values} record={record} />;
 
   const problemOf = ({key}) => (isSettled || typingIn !== key ? problems[key] : undefined);
@@ -81,11 +83,16 @@ export function RowInput({
     </View>
   );
 
+  // Clearing the reason takes the row back in.
+  const isLeftOut = field.leftOutBy && (Boolean(typed[field.leftOutBy]) || typingIn === field.leftOutBy);
+  const reason = isLeftOut && columnsNamed(field, [field.leftOutBy]).map(drawCell);
+
   if (widths) {
     return (
       <View role="group" aria-label={title} style={styles.line}>
         <GridLine widths={widths} cells={[...columns.map(drawCell), remove]} />
         {columns.filter(problemOf).map(drawProblem)}
+        {reason}
         {workedOut}
       </View>
     );
@@ -104,6 +111,7 @@ export function RowInput({
         const run = sideBySide.find(([first]) => first === column);
         return isShort(column) ? run && <Grid key={column.key}>{run.map(drawCell)}</Grid> : drawCell(column);
       })}
+      {reason}
       {workedOut}
     </Card>
   );

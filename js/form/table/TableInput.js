@@ -3,6 +3,7 @@ import {useFormState} from 'react-final-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../controls/Button';
+import {ButtonRow} from '../../controls/ButtonRow';
 import {Card} from '../../controls/Card';
 import {useFeedback} from '../../controls/Feedback';
 import {Field} from '../../controls/Field';
@@ -13,9 +14,11 @@ import {rowNameOf} from '../../records/definitions/DescribeTable';
 import {readFields} from '../../records/definitions/FieldReaders';
 import {isEmptyRow, mostRowsOf, readRow, typedColumnsOf} from '../../records/definitions/Tables';
 import {isBlank} from '../../records/definitions/Values';
-import {useToday} from '../../store/LabContext';
+import {useLab, useToday} from '../../store/LabContext';
 import {sizes, space} from '../../theme/Theme';
+import {columnsNamed, rowsInUse} from './Entry';
 import {RowInput} from './RowInput';
+import {RowKeypad} from './RowKeypad';
 import {useRowPages} from './RowPages';
 import {RowSummary} from './RowSummary';
 
@@ -27,15 +30,18 @@ const LEAST_WIDTHS = {text: 105, number: 78, date: 150, datetime: 200, select: 1
  */
 export function TableInput({Input, field, frame, record, problem, value, onChange}) {
   const {t} = useTranslation();
-  const {confirm} = useFeedback();
+  const {ask, confirm} = useFeedback();
+  const lab = useLab();
   const today = useToday();
   const {submitFailed, submitErrors} = useFormState({subscription: {submitFailed: true, submitErrors: true}});
   const rows = value ?? [];
-  const columns = typedColumnsOf(field).filter((column) => !column.hidden);
+  const columns = typedColumnsOf(field).filter(({key, hidden}) => !hidden && key !== field.leftOutBy);
   const widths = [...columns.map(({type}) => LEAST_WIDTHS[type]), sizes.target];
   const [fits, onLayout] = useGridFit(widths);
   const {indexes, turnTo, pager} = useRowPages(rows.length);
   const [opened, setOpened] = useState();
+  const [isKeying, setKeying] = useState(false);
+  const hasKeypad = field.entry && columnsNamed(field, field.entry.cells).every(({type}) => type === 'number');
 
   const showRefusedRow = useEffectEvent(() => {
     const [first] = Object.keys(submitErrors?.[field.key]?.cells ?? {});
@@ -56,11 +62,31 @@ export function TableInput({Input, field, frame, record, problem, value, onChang
     onChange([...rows, {}]);
   }
 
+  function addKeyed(all) {
+    turnTo(all.length - 1);
+    onChange(all);
+  }
+
+  /** Offers to leave a row out with a reason. Resolves to whether it is to go instead, as only an unsaved one can. */
+  async function offerToLeaveOut(index, row) {
+    const saved = record.id && (await lab.records.get(record.id)).values[field.key];
+    const question = t('table.leaving', {row, returnObjects: true});
+    const answer =
+      index < saved?.length || (await confirm({...question, otherLabel: t('table.removing.confirmLabel')}));
+    const reason = answer === true && (await ask({...question, initial: rows[index][field.leftOutBy]}));
+    if (reason) {
+      change(index, {[field.leftOutBy]: reason});
+    }
+    return answer === 'other';
+  }
+
+  const confirmRemoval = (index, row) =>
+    field.leftOutBy
+      ? offerToLeaveOut(index, row)
+      : confirm({...t('table.removing', {row, returnObjects: true}), danger: true});
+
   async function remove(index, row) {
-    if (
-      isEmptyRow(rows[index], field) ||
-      (await confirm({...t('table.removing', {row, returnObjects: true}), danger: true}))
-    ) {
+    if (isEmptyRow(rows[index], field) || (await confirmRemoval(index, row))) {
       setOpened(undefined);
       onChange(rows.filter((_, at) => at !== index));
     }
@@ -98,11 +124,25 @@ export function TableInput({Input, field, frame, record, problem, value, onChang
       {fits && rows.length > 0 && <GridHeadings widths={widths} labels={[...headings, '']} />}
       {indexes.map(drawRow)}
       {rows.length < mostRowsOf(field) ? (
-        <Button kind="outlined" icon="plus" label={t('table.add')} onPress={add} />
+        <ButtonRow>
+          <Button kind="outlined" icon="plus" label={t('table.add')} onPress={add} />
+          {hasKeypad && (
+            <Button kind="outlined" icon="dialpad" label={t('table.keypad.action')} onPress={() => setKeying(true)} />
+          )}
+        </ButtonRow>
       ) : (
         <Text variant="caption" muted>
           {t('table.full', {most: mostRowsOf(field)})}
         </Text>
+      )}
+      {isKeying && (
+        <RowKeypad
+          field={field}
+          rows={rowsInUse(field, rows)}
+          record={record}
+          onChange={addKeyed}
+          onClose={() => setKeying(false)}
+        />
       )}
     </View>
   );

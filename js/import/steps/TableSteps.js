@@ -11,6 +11,7 @@ import {answerTicket, useGo} from '../../shell/Go';
 import {LabScreen} from '../../shell/LabScreen';
 import {useLab} from '../../store/LabContext';
 import {RuleError} from '../../utilities/Errors';
+import {pastedSheets} from '../Pasted';
 import {givenValues} from '../reader/Mapping';
 import {readRows} from '../reader/Rows';
 import {tableFormatOf} from '../Tables';
@@ -19,8 +20,8 @@ import {EarlierAnswers} from './PreviewNotes';
 import {RowBoard} from './RowBoard';
 import {runStep} from './StepWork';
 
-/** Reads a picked file into a form's table. The rows go back by the ticket, and no record is made. */
-export function TableSteps({type, table, file, ticket}) {
+/** Reads a picked file, or its pasted `text`, into a form's table. The rows go back by the ticket, with the `shared` cells. */
+export function TableSteps({type, table, file, shared, ticket}) {
   const {t} = useTranslation();
   const {imports} = useLab();
   const go = useGo();
@@ -38,7 +39,10 @@ export function TableSteps({type, table, file, ticket}) {
   }
 
   const open = useEffectEvent(async () => {
-    const opened = await imports.open(tableFormatOf(typeOf(type), field), file);
+    const format = tableFormatOf(typeOf(type), field);
+    const opened = await (file.text
+      ? imports.map(format, pastedSheets(file.text, format))
+      : imports.open(format, file));
     const isSettled = opened.isRemembered && !(await imports.obstacleIn(opened.mapping));
     return {...opened, rows: isSettled ? rowsOf(opened.mapping) : undefined};
   });
@@ -67,7 +71,7 @@ export function TableSteps({type, table, file, ticket}) {
     go.back();
     answerTicket(
       ticket,
-      accepted.map(({values}) => ({...givenValues(mapping), ...values})),
+      accepted.map(({values}) => ({...shared, ...givenValues(mapping), ...values})),
     );
   }
 

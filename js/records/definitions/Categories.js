@@ -43,6 +43,7 @@ import paperReading from '../../../json/supporting/paper_reading.json';
 import qcSeries from '../../../json/supporting/qc_series.json';
 import section from '../../../json/supporting/section.json';
 import workLog from '../../../json/supporting/work_log.json';
+import {withStudies} from './StudyFields';
 
 // In the order of the Registration tiles.
 export const categoryDefinitions = [
@@ -76,7 +77,7 @@ export const categoryDefinitions = [
   risk,
   audit,
   managementReview,
-];
+].map(withStudies);
 
 export const supportingDefinitions = [
   documentVersion,

@@ -15,19 +15,29 @@ const CHECK_EARLY_DAYS = 7;
 
 const exceeds = (value, limit) => Boolean(value && limit) && Big(value).abs().gt(limit);
 
+const figuresAreTyped = ({values}) => !values.study || values.study === 'typed';
+
+const studyDecided = (record) =>
+  !figuresAreTyped(record) && ![undefined, 'in_progress', 'pending'].includes(record.values.outcome);
+
 export const conditions = {
   closingAfterHalt: ({values}) => Boolean(values.closedOn && values.workHalted),
+  comparisonReviewed: (record) => studyDecided(record) && Boolean(record.values.reviewedBy),
+  figuresAreTyped,
   followsOwnSop: ({links}) => !links.group?.values.sop,
   hasRuleHits: ({values}) => values.violations?.length > 0,
   isCopy: ({values}) => Boolean(values.master),
   lotOutOfUse: ({values}) => Boolean(values.finishedOn) || values.accepted === 'rejected',
   manyReportsLate: ({values}) => isOverTarget(values, 'p90Min') || values.nLate * 10 > Number(values.nReports),
   mayNameDevice: ({values}) => Boolean(values.device) || !values.group,
+  mayNameLevel: (record) => figuresAreTyped(record) || Boolean(record.values.level),
   mostReportsLate: ({values}) => isOverTarget(values, 'medianMin') || values.nLate * 2 > Number(values.nReports),
   namesNoGroup: ({values}) => !values.group,
   namesNoTestOrDevice: ({values}) => !values.test && !values.device && !values.group,
   stockBelowZero: ({values}) => Number(values.balance) < 0,
   studyApproved: ({values}) => Boolean(values.approvedBy && values.outcome) && values.outcome !== 'in_progress',
+  studyDecided,
+  studyHasTarget: ({values}) => values.materials?.some(({target}) => target),
   targetIsTheTests: (record) => record.values.targetMin === targetOfTest(record),
   turnaroundJudged: ({values}) => Boolean(values.nLate ?? (values.targetMin && (values.medianMin ?? values.p90Min))),
 

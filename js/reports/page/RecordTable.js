@@ -6,6 +6,8 @@ import {chipOf, clockMarkOf, isEnteredLate, nounOf, textOf} from '../../records/
 import {cellsOf, filledColumnsOf} from '../../records/definitions/DescribeTable';
 import {filledTablesOf} from '../../records/definitions/Tables';
 import {isShown} from '../../records/definitions/Values';
+import {isWorkedOut} from '../../studies/Studies';
+import {describeStudy} from '../../studies/Wording';
 import {joinParts} from '../../utilities/Text';
 import {columnsOf} from './Page';
 
@@ -39,7 +41,7 @@ function nameCell(record, within, isMixed) {
   return !name || name === within ? {text: nounOf(record)} : {text: name, asides: [isMixed && nounOf(record)]};
 }
 
-function innerTable(field, record) {
+export function innerTable(field, record) {
   const rows = record.values[field.key];
   const columns = filledColumnsOf(field, rows);
   return {
@@ -55,6 +57,11 @@ const tableRowsOf = (record, span) =>
   filledTablesOf(record)
     .filter((field) => isExportedFor(field, record))
     .map((field) => [{span, inner: innerTable(field, record)}]);
+
+const studyRowsOf = (record, span) =>
+  (isWorkedOut(record) ? describeStudy(record).parts : []).map(({title, chip, facts, sentences}) => [
+    {span, text: title, chip, pairs: facts, asides: sentences.map(({text}) => text)},
+  ]);
 
 /**
  * A block with one row for each record, and its tables under it.
@@ -84,5 +91,12 @@ export function recordTable(records, {within, filesOf} = {}) {
     {text: textOf(record, 'operatorId'), asides: [clockMarkOf(record)]},
   ];
   const columns = columnsOf({date: 12, record: 20, details: 39, state: 15, signer: 14});
-  return {columns, rows: records.flatMap((record) => [rowOf(record), ...tableRowsOf(record, columns.length)])};
+  return {
+    columns,
+    rows: records.flatMap((record) => [
+      rowOf(record),
+      ...studyRowsOf(record, columns.length),
+      ...tableRowsOf(record, columns.length),
+    ]),
+  };
 }

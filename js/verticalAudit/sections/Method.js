@@ -4,7 +4,7 @@ import {t} from '../../locale/Locale';
 import {nounOf, textOf} from '../../records/definitions/Describe';
 import {isWithdrawn} from '../../records/definitions/SignOff';
 import {addMonths, daysBetween} from '../../utilities/Dates';
-import {distinct} from '../../utilities/Lists';
+import {distinct, groupBy} from '../../utilities/Lists';
 import {chip, lineOf, missing, problemLine} from '../Lines';
 
 const EQA_REACH_MONTHS = 12;
@@ -24,7 +24,10 @@ export async function procedure(scope, {test, day}) {
   return [lineOf(version, [version.values.title ?? sop.values.title, since], {title, chip: chip('done', 'inForce')})];
 }
 
-/** A study that was withdrawn and signed again counts from its first approval. While withdrawn, it is no evidence. */
+/**
+ * The latest study of each design. One that was withdrawn and signed again counts from its first approval. While
+ * withdrawn, it is no evidence.
+ */
 export async function verification({records}, {test, day, isOfTest}) {
   const studies = {of: ['method.verification', 'method.validation'], period: {to: day}, withoutLinks: true};
   const isFinished = ({values}) =>
@@ -35,9 +38,10 @@ export async function verification({records}, {test, day, isOfTest}) {
   ]
     .filter((record) => isOfTest(record) && isFinished(record))
     .sort((one, other) => daysBetween(one.day, other.day));
-  const standing = newestFirst.find((study) => !isWithdrawn(study));
-  return distinct([standing, newestFirst[0]]).map((study) =>
-    study ? lineOf(study, [nounOf(study), formatDay(study.day)]) : missing('verification'),
+  const latestOfEach = (some) => [...groupBy(some, ({values}) => values.study ?? 'typed').values()].map(([one]) => one);
+  const [standing, ...others] = latestOfEach(newestFirst.filter((study) => !isWithdrawn(study)));
+  return distinct([standing, ...others, ...latestOfEach(newestFirst)]).map((study) =>
+    study ? lineOf(study, [nounOf(study), textOf(study, 'study'), formatDay(study.day)]) : missing('verification'),
   );
 }
 

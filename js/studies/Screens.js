@@ -1,0 +1,81 @@
+import {useTranslation} from 'react-i18next';
+import {Button} from '../controls/Button';
+import {LongBoard} from '../controls/LongBoard';
+import {FieldsScreen} from '../form/FieldsScreen';
+import {RecordCard} from '../form/RecordCard';
+import {useGo} from '../shell/Go';
+import {LinkCard} from '../shell/LinkCard';
+import {useLab, useLabState, useToday} from '../store/LabContext';
+import {useLabQuery} from '../store/LabQuery';
+import {addMonths} from '../utilities/Dates';
+import {DRAFT_FIELDS} from './Feature';
+import {STUDY_TYPES} from './Studies';
+import {StudyBoard} from './StudyBoard';
+
+const USUAL_MONTHS = 6;
+
+const WorkedOut = ({record}) => Boolean(record.values.figures) && <StudyBoard record={record} />;
+
+const drawStudy = (record) => <RecordCard key={record.id} mixed record={record} />;
+
+function OpenStudies() {
+  const {t} = useTranslation();
+  const open = useLabQuery((lab) => lab.studies.open(), []);
+  return open?.length > 0 && <LongBoard title={t('studies.open')} items={open} drawItem={drawStudy} />;
+}
+
+function CompareLots({record}) {
+  const {t} = useTranslation();
+  const go = useGo();
+  const {accepted, figures, acceptBasis = 'patient_comparison'} = record.values;
+  return (
+    accepted === 'pending' && (
+      <Button
+        kind="outlined"
+        icon="chart-scatter-plot"
+        label={t(figures ? 'studies.lot.more' : 'studies.lot.compare')}
+        onPress={() => go.edit(record, {study: 'comparison', acceptBasis})}
+      />
+    )
+  );
+}
+
+function DraftLink() {
+  const {t} = useTranslation();
+  return (
+    useLabState((state) => state.counts.qc_series > 0) && (
+      <LinkCard
+        to="DraftUncertainty"
+        icon="plus-minus"
+        title={t('studies.draft.title')}
+        subtitle={t('studies.draft.hint')}
+      />
+    )
+  );
+}
+
+/** Route `DraftUncertainty`. */
+function DraftScreen() {
+  const {t} = useTranslation();
+  const {studies} = useLab();
+  const today = useToday();
+  return (
+    <FieldsScreen
+      title={t('studies.draft.title')}
+      fields={DRAFT_FIELDS}
+      initialValues={{periodFrom: addMonths(today, -USUAL_MONTHS), periodTo: today}}
+      onSave={studies.draftUncertainty}
+    />
+  );
+}
+
+export const studiesScreens = {
+  editors: {DraftUncertainty: DraftScreen},
+  parts: [
+    {slot: 'record.top', for: 'reagent.lot', edits: true, Part: CompareLots},
+    {slot: 'record.top', for: STUDY_TYPES, Part: WorkedOut},
+    {slot: 'form.finding', for: STUDY_TYPES, Part: WorkedOut},
+    {slot: 'list', for: 'method', edits: true, Part: DraftLink},
+    {slot: 'workbench.boards', Part: OpenStudies},
+  ],
+};
