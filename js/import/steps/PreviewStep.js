@@ -33,6 +33,8 @@ export function PreviewStep({fileName, preview, isRemembered, onChange, onBack, 
   const waiting = rejected.filter(({isWaiting}) => isWaiting).length;
   const obstacle = format.previewObstacle?.(preview, answers ?? {});
   const laterRejected = rows.slice(ROWS_SHOWN).filter(({reasons, isWaiting}) => reasons.length > 0 && !isWaiting);
+  // Names that an earlier file settled give way to what this one brings.
+  const [hadQuestions] = useState(waiting > 0);
   const [isChanging, setChanging] = useState(false);
 
   async function change(changed) {
@@ -61,6 +63,9 @@ export function PreviewStep({fileName, preview, isRemembered, onChange, onBack, 
     }
   }
 
+  const nameBoards = [...groupBy(questions, ({field}) => field.key)].map(([key, ofField]) => (
+    <NameBoard key={key} questions={ofField} onAnswer={(some, answer) => change(withAnswer(mapping, some, answer))} />
+  ));
   const notice = hasTried && obstacle && <Banner tone="problem" message={errorText(obstacle)} />;
   return (
     <LabScreen
@@ -104,13 +109,7 @@ export function PreviewStep({fileName, preview, isRemembered, onChange, onBack, 
         />
       )}
       {isRemembered && <EarlierAnswers preview={preview} onBack={goBack} />}
-      {[...groupBy(questions, ({field}) => field.key)].map(([key, ofField]) => (
-        <NameBoard
-          key={key}
-          questions={ofField}
-          onAnswer={(some, answer) => change(withAnswer(mapping, some, answer))}
-        />
-      ))}
+      {hadQuestions && nameBoards}
       <PreviewNotes preview={preview} onBack={goBack} />
       {lookAlikes.total > 0 && <LookAlikeBoard lookAlikes={lookAlikes} />}
       <Slot
@@ -121,6 +120,7 @@ export function PreviewStep({fileName, preview, isRemembered, onChange, onBack, 
         onAnswer={(more) => setAnswers({...answers, ...more})}
         onChange={change}
       />
+      {!hadQuestions && nameBoards}
       {rows.length > 0 && <RowBoard title={t('import.preview.rows')} format={format} rows={rows} />}
       {toAdd > 0 && laterRejected.length > 0 && (
         <RowBoard title={t('import.preview.laterRejected')} format={format} rows={laterRejected} />
