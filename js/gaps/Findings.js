@@ -16,6 +16,7 @@ import {unansweredEqa} from './checks/UnansweredEqa';
 import {unauthorizedQc} from './checks/UnauthorizedQc';
 import {unfitDevices, unfitNow} from './checks/UnfitDevices';
 import {unfitLots} from './checks/UnfitLots';
+import {qcWhileStopped, qcWithoutSop} from './checks/UnfitWork';
 import {unreadDocuments} from './checks/UnreadDocuments';
 import {readExplanations} from './Explained';
 import {readWorkings} from './Workings';
@@ -36,6 +37,8 @@ const CHECKS = {
   missedReadings,
   missedQc,
   unfitLots,
+  qcWhileStopped,
+  qcWithoutSop,
   lapsedCompetence,
   unauthorizedQc,
   unreadDocuments,

@@ -121,11 +121,8 @@ function worksWithin(person, work, day) {
   const pieces =
     device || group
       ? distinct([...here.map(({test}) => test), undefined]).map((test) => ({test, device, group}))
-      : named;
-  return [...pieces.flatMap((values) => worksOf(person, {values}, day)), {device, group}].map((one) => ({
-    ...one,
-    activity,
-  }));
+      : [...named, {}];
+  return pieces.flatMap((values) => worksOf(person, {values}, day)).map((one) => ({...one, activity}));
 }
 
 const isFit = ({problems}) => problems.length === 0;
@@ -177,8 +174,7 @@ export const isOutlasted = (person, grant, day) =>
 
 /** What overrides an authorization that would otherwise hold, for some of its work. */
 export function overridesOf(person, grant, day) {
-  const works = [...worksOf(person, grant, day), ...(grant.values.test ? [] : [withGroup(person, grant.values, day)])];
-  const problems = works.flatMap((work) => standingForOne(person, work, day).problems);
+  const problems = worksOf(person, grant, day).flatMap((work) => standingForOne(person, work, day).problems);
   return [...new Map(problems.map((problem) => [problem.record, problem])).values()];
 }
 

@@ -138,7 +138,7 @@ test('a series that a device already has for the lot is taken over with its resu
   await expect(lab.records.remove(master.id, 'A mistake')).rejects.toThrow('groups.problems.tookOver');
 
   await move(meters[2], null);
-  expect((await ownOf(meters[2])).values).toEqual(own.values);
+  expect((await ownOf(meters[2])).values).toEqual({...own.values, unfit: true});
 });
 
 test('no earlier result is given another unit or lot through its group', async () => {

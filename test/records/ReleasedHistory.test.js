@@ -29,7 +29,11 @@ const STORIES = {
     [at(FIRST_DAY, '15:00'), {name: 'Cobas'}],
     [at('2026-02-01'), {calibIntervalDays: '90'}],
   ],
-  backup: ['equipment', {assetNo: 'EQ-2', name: 'Backup', status: 'in_use'}],
+  backup: [
+    'equipment',
+    {assetNo: 'EQ-2', name: 'Backup', status: 'in_use', lastCalibDate: '2025-12-01'},
+    [at('2026-02-01'), {lastCalibDate: '2026-01-30'}],
+  ],
   glucose: [
     'test_menu',
     {name: 'Glucose', reviewDue: '2026-02-01'},
@@ -105,6 +109,7 @@ test('a register’s edits become periods, beside those that it already kept', a
   expect(await saidOn('fridge', 'max', ...days)).toEqual(['8', '6', '6']);
   expect(await saidOn('fridge', 'location', ...days)).toEqual(['Reagent fridge', 'Reagent fridge', 'Vaccine store']);
   expect(await saidOn('glucose', 'device', ...days)).toEqual(['main', 'main', 'backup']);
+  expect(await saidOn('backup', 'lastCalibDate', '2026-01-31', '2026-02-01')).toEqual(['2025-12-01', '2026-01-30']);
   await expect(lab.records.remove('main', 'Gone')).rejects.toMatchObject({key: 'errors.dependedOn'});
 });
 

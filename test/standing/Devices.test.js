@@ -1,7 +1,7 @@
 import {chipOf} from '../../js/records/definitions/Describe';
 import {deviceSheet} from '../../js/reports/sheets/DeviceSheet';
 import {dueDates} from '../schedules/Bench';
-import {moveClock} from '../support/TestLab';
+import {at, moveClock} from '../support/TestLab';
 import {explainBy, openBench, wordsOfFindings} from './Bench';
 
 const CALIBRATION = 'calibration.calibration';
@@ -189,4 +189,29 @@ test('typing a later last calibration leaves the days before it in date', async 
   expect(await audit('equipment', '2026-03-10')).toContain('Calibration: In date');
   expect(await findings('unfitDevices')).toEqual([]);
   expect(await dueDates(lab, {sourceType: 'calibration'})).toEqual(['2027-03-18']);
+});
+
+test('the days on which a test was run with no SOP in force stay a finding once it has another', async () => {
+  const {lab, sop, test: glucose, add, workUntil, findings} = await openBench();
+  await lab.documents.obsolete(sop.id, {reason: 'Withdrawn'});
+  await workUntil('2026-03-05');
+  const next = await add('document', {approvedOutside: true, version: '1', publishedOn: '2026-03-05'});
+  await lab.records.update(glucose.id, {sop: next.id});
+
+  const found = await findings('qcWithoutSop');
+  expect(found).toMatchObject([{record: {id: sop.id}, detail: expect.stringContaining('from 3 Mar to 4 Mar 2026')}]);
+  await explainBy(lab, found[0].nonconformity);
+  expect(await findings('qcWithoutSop')).toEqual([]);
+});
+
+test('a fault that is dated back over days of QC leaves a finding for those days', async () => {
+  const {lab, log, workUntil, findings} = await openBench();
+  await workUntil('2026-03-05');
+  await log('equipment_event.fault', {takenOutOfService: true, occurredAt: at('2026-03-02', '12:00')});
+  await log('equipment_event.return_to_service');
+
+  const found = await findings('qcWhileStopped');
+  expect(found).toMatchObject([{detail: 'Meter · 2 days from 3 Mar to 4 Mar 2026'}]);
+  await explainBy(lab, found[0].nonconformity);
+  expect(await findings('qcWhileStopped')).toEqual([]);
 });

@@ -74,3 +74,16 @@ test.each(['test', 'device'])(
     expect(await views()).toEqual([['authorized'], ['none', 'authorized'], 'Replaced', [], 0]);
   },
 );
+
+test('not competent on a device clears everywhere once each of its tests has been passed since', async () => {
+  const {meter, test: glucose, maya, add, matrix, poct, workbench} = await openBench();
+  const ketones = await add('test_menu', {name: 'Ketones', device: meter.id});
+  const assess = (work, outcome) => add('competency.assessment', {person: maya, ...work, outcome});
+  await assess({device: meter.id}, 'not_competent');
+  await assess({test: glucose.id}, 'competent');
+  expect([await matrix('test'), await matrix('device')]).toEqual([['authorized', 'notCompetent'], ['notCompetent']]);
+  expect(await workbench()).toEqual(['Assessed as not competent']);
+
+  await assess({test: ketones.id}, 'competent');
+  expect([await matrix('device'), await poct(), await workbench()]).toEqual([['authorized'], [], []]);
+});
