@@ -1,4 +1,5 @@
 import {NURSES} from '../../dev/demo/reference/catalogue/Staff';
+import {countTaps} from './support/Effort';
 import {expect, test} from './support/Journey';
 import {
   addDevice,
@@ -34,9 +35,7 @@ test('Effort: authorize a ward', async ({page, phone}) => {
   test.slow();
   await phone.openReferenceLab();
   const nurses = NURSES.slice(0, 10).map(({name}) => name);
-  let taps = 0;
-  await page.exposeFunction('countTap', () => taps++);
-  await page.evaluate(() => window.addEventListener('pointerdown', () => window.countTap(), true));
+  const effort = await countTaps(page, phone);
 
   await openCategory(page, 'Competency and authorization');
   await card(page, 'Several people at once').click();
@@ -45,8 +44,8 @@ test('Effort: authorize a ward', async ({page, phone}) => {
   await pick(page, 'Granted by', 'Maya Okafor');
   await card(page, 'In 12 months').click();
   await save(page);
-  test.info().annotations.push({type: 'taps', description: String(taps)});
-  expect(taps).toBeLessThanOrEqual(MOST_TAPS);
+  test.info().annotations.push({type: 'taps', description: String(effort.taps)});
+  expect(effort.taps).toBeLessThanOrEqual(MOST_TAPS);
 
   await card(page, 'Staff matrix').click();
   await pick(page, 'Rows', 'By equipment');

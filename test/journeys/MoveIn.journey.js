@@ -3,12 +3,11 @@ import {DEVICES, FRIDGES, PLANS} from '../../dev/demo/reference/catalogue/Equipm
 import {NURSES, STAFF} from '../../dev/demo/reference/catalogue/Staff';
 import {LOTS, SERIES, TESTS} from '../../dev/demo/reference/catalogue/Tests';
 import {csvLines} from '../../js/utilities/Csv';
+import {countTaps} from './support/Effort';
 import {expect, test} from './support/Journey';
 import {card, goHome, pick, setUpLab, shown, tap} from './support/Steps';
 
 const MOST_TAPS = 100;
-// In the phone's own dialog: a folder and a file; or a folder, a long press, "Select all" and "Open".
-const TAPS_TO_PICK = {one: 2, many: 4};
 
 const PEOPLE = [...STAFF, ...NURSES];
 const mayRun = (person, one) => person.section === one.section;
@@ -62,13 +61,10 @@ const SHEETS = {
 test('Effort: move in', async ({page, phone}) => {
   test.slow();
   await setUpLab(page, phone);
-  let taps = 0;
-  await page.exposeFunction('countTap', () => taps++);
-  await page.evaluate(() => window.addEventListener('pointerdown', () => window.countTap(), true));
+  const effort = await countTaps(page, phone);
 
   async function bringIn(file, {inColumns, inPreview} = {}) {
-    taps += TAPS_TO_PICK.one;
-    await phone.chooseFile(file, () => tap(page, 'Choose a file'));
+    await effort.chooseFile(file, () => tap(page, 'Choose a file'));
     await inColumns?.();
     await tap(page, 'Preview');
     await inPreview?.();
@@ -89,8 +85,7 @@ test('Effort: move in', async ({page, phone}) => {
     mime: 'application/pdf',
     bytes: code,
   }));
-  taps += TAPS_TO_PICK.many;
-  await phone.chooseFile(files, () => tap(page, 'Choose files'));
+  await effort.chooseFile(files, () => tap(page, 'Choose files'));
   await tap(page, 'Add the files');
   await expect(shown(page, 'Import finished')).toBeVisible({timeout: 0});
 
@@ -112,8 +107,8 @@ test('Effort: move in', async ({page, phone}) => {
   });
   await goHome(page, 'Workbench');
 
-  test.info().annotations.push({type: 'taps', description: String(taps)});
-  expect(taps).toBeLessThanOrEqual(MOST_TAPS);
+  test.info().annotations.push({type: 'taps', description: String(effort.taps)});
+  expect(effort.taps).toBeLessThanOrEqual(MOST_TAPS);
   await expect(shown(page, 'First steps')).toBeHidden();
   const counts = await phone.sql('SELECT type, count(*) AS count FROM record GROUP BY type');
   expect(Object.fromEntries(counts.map(({type, count}) => [type, count]))).toMatchObject({

@@ -11,6 +11,7 @@ import {authorizeMany, shareAndUndo} from './GroupSteps';
 import {anyInput, recentTime, WORDS} from './Inputs';
 import {entriesNaming, entriesOf, forget} from './Model';
 import {changePin, PRIVATE, showCovered} from './PinSteps';
+import {mendAndReplaceLot} from './QcSteps';
 import {confirmClock, reviewReadings, signAgain, withdrawSignOff} from './SignOffSteps';
 
 // A step acts on the lab first, so that a refusal leaves the model as it was.
@@ -197,6 +198,7 @@ export const STEPS = [
   times(4, signAgain),
   times(3, shareAndUndo),
   times(2, authorizeMany),
+  times(2, mendAndReplaceLot),
   confirmClock,
   changeSettings,
   restoreBackup,

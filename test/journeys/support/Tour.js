@@ -18,6 +18,15 @@ const home = (name, ...beyond) => ({...tab(name, ...beyond), route: name});
 
 const choice = (name, option, ...beyond) => ({name, beyond, enter: (page) => pick(page, name, option)});
 
+/** A screen behind a button and the first choice that it offers. */
+const picked = (...stop) => ({
+  ...screen(...stop),
+  async enter(page) {
+    await screen(...stop).enter(page);
+    await page.getByRole('dialog').getByRole('radio').first().click();
+  },
+});
+
 const searchFor = (page, query) => page.getByRole('searchbox').fill(query);
 
 const search = (name, ...beyond) => ({
@@ -49,7 +58,17 @@ export const TOUR = {
   Registration: home(
     'Registration',
     screen('Records', 'Critical values', screen('RecordForm', /^Add$/), sheet('Export')),
-    screen('Records', 'Internal quality control', screen('QcChart', 'QC chart', screen('QcRun', 'Add QC result'))),
+    screen(
+      'Records',
+      'Internal quality control',
+      screen('QcChart', 'QC chart', screen('QcRun', 'Add QC result')),
+      picked(
+        'QcOverview',
+        'QC at a glance',
+        screen('QcOrder', 'Order of the run'),
+        screen('QcLots', 'Replace a control lot'),
+      ),
+    ),
     screen('Records', 'Competency and authorization', screen('ManyAtOnce', 'Several people at once')),
     screen('Records', 'EQA and', screen('Record', 'General chemistry', screen('EqaStep', 'Mark as submitted'))),
     screen('Records', 'Reagents and consumables', screen('Record', 'Troponin I', screen('LotStep', 'Accept lot'))),
@@ -125,7 +144,7 @@ export const TOUR = {
         '7.3.7.2,',
         screen('QcChart', 'QC chart', choice('Analyte', /^Glucose/, screen('Record', 'Open this QC target'))),
       ),
-      screen('Clause', '7.3.7.3,', screen('Eqa', 'EQA rounds')),
+      screen('Clause', '7.3.7.3,', screen('Eqa', 'EQA rounds', screen('EqaAnalyte', 'Calcium'))),
     ),
     screen('Clause', '7.8,', screen('Record', 'Mains failure drill', screen('Picture', /floor-plan\.png/))),
     screen('Clause', '8.3,', screen('Document', 'SOP-041'), sheet('Period')),
