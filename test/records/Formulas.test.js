@@ -221,6 +221,30 @@ const workedConditions = {
     [{balance: '-0.5'}, true],
     [{balance: '0'}, false],
   ],
+  figuresAreTyped: [
+    [{}, true],
+    [{study: 'typed'}, true],
+    [{study: 'precision'}, false],
+  ],
+  mayNameLevel: [
+    [{study: 'typed'}, true],
+    [{study: 'precision'}, false],
+    [{study: 'precision', level: 'Low'}, true],
+  ],
+  studyDecided: [
+    [{study: 'precision', outcome: 'acceptable'}, true],
+    [{study: 'precision', outcome: 'in_progress'}, false],
+    [{study: 'typed', outcome: 'acceptable'}, false],
+  ],
+  comparisonReviewed: [
+    [{study: 'comparison', outcome: 'satisfactory', reviewedBy: 'maya'}, true],
+    [{study: 'comparison', outcome: 'pending', reviewedBy: 'maya'}, false],
+    [{study: 'comparison', outcome: 'satisfactory'}, false],
+  ],
+  studyHasTarget: [
+    [{materials: [{}, {target: '5.5'}]}, true],
+    [{materials: [{}]}, false],
+  ],
   followsOwnSop: [[{}, true]],
 };
 
