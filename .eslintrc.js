@@ -16,6 +16,8 @@ const LAYERS = [
     'shifts',
     'studies',
     'exclusions',
+    'monthEnd',
+    'managementReview',
   ],
   ['import'],
   ['form', 'shell', 'standing'],

@@ -13,6 +13,7 @@ import {sections} from './011-Sections';
 import {recordsByMonth} from './012-RecordsByMonth';
 import {deviceGroups} from './013-DeviceGroups';
 import {namesakes} from './014-Namesakes';
+import {monthEnd} from './015-MonthEnd';
 
 /** Each migration is a list of single statements. A database's `user_version` is how many it has had. */
 export const migrations = [
@@ -30,4 +31,5 @@ export const migrations = [
   recordsByMonth,
   deviceGroups,
   namesakes,
+  monthEnd,
 ];

@@ -21,6 +21,7 @@ const RULE = [
   'switches',
   'standing',
   'unfitInUse',
+  'sheetKind',
 ];
 const PLANNER = ['tracksOf', 'everyTrack', 'plan', 'taskOf', 'cycles'];
 const DEADLINE = [
@@ -36,7 +37,7 @@ const DEADLINE = [
   'morningRank',
   'isAlarm',
 ];
-const SCREENS = ['views', 'editors', 'opens', 'parts', 'quickAdd', 'firstSteps'];
+const SCREENS = ['views', 'editors', 'opens', 'signs', 'parts', 'quickAdd', 'firstSteps'];
 const PART = ['slot', 'for', 'edits', 'Part'];
 const SLOTS = [
   'auditLog.actions',
@@ -53,6 +54,8 @@ const SLOTS = [
   'list',
   'list.actions',
   'matrix.actions',
+  'monthEnd',
+  'monthEnd.actions',
   'record',
   'record.actions',
   'record.top',
@@ -107,10 +110,10 @@ function checkPart({slot, for: about = []}) {
 }
 
 export function checkScreens(screens) {
-  const {parts = [], opens = {}, views = {}} = screens;
+  const {parts = [], opens = {}, signs = {}, views = {}} = screens;
   requireAmong('part of a feature’s screens', Object.keys(screens), SCREENS);
   requireAmong('property of a part', parts.flatMap(Object.keys), PART);
-  requireAmong('view', Object.values(opens), Object.keys(views));
-  typesOf(Object.keys(opens));
+  requireAmong('view', [opens, signs].flatMap(Object.values), Object.keys(views));
+  typesOf([opens, signs].flatMap(Object.keys));
   parts.forEach(checkPart);
 }

@@ -8,6 +8,8 @@ import {gapsFeature} from './gaps/Feature';
 import {groupsFeature} from './groups/Feature';
 import {importFeature} from './import/Feature';
 import {indicatorsFeature} from './indicators/Feature';
+import {managementReviewFeature} from './managementReview/Feature';
+import {monthEndFeature} from './monthEnd/Feature';
 import {nonconformitiesFeature} from './nonconformities/Feature';
 import {peopleFeature} from './people/Feature';
 import {poctFeature} from './poct/Feature';
@@ -52,6 +54,8 @@ export const features = [
   exclusionsFeature,
   verticalAuditFeature,
   selfcheckFeature,
+  monthEndFeature,
+  managementReviewFeature,
   signOffsFeature,
   schedulesFeature,
 ];

@@ -10,6 +10,8 @@ import {groupsScreens} from './groups/Screens';
 import {importScreens} from './import/Screens';
 import {indicatorsScreens} from './indicators/Screens';
 import {inspectionScreens} from './inspection/Screens';
+import {managementReviewScreens} from './managementReview/Screens';
+import {monthEndScreens} from './monthEnd/Screens';
 import {nonconformitiesScreens} from './nonconformities/Screens';
 import {peopleScreens} from './people/Screens';
 import {poctScreens} from './poct/Screens';
@@ -41,10 +43,12 @@ const features = [
   reagentsScreens,
   documentsScreens,
   peopleScreens,
+  managementReviewScreens,
   nonconformitiesScreens,
   qcScreens,
   indicatorsScreens,
   studiesScreens,
+  monthEndScreens,
   poctScreens,
   importScreens,
   backupScreens,
@@ -66,6 +70,7 @@ export const screens = {
   views: merged('views'),
   editors: merged('editors'),
   opens: merged('opens'),
+  signs: merged('signs'),
   parts: features.flatMap((feature) => feature.parts ?? []),
   quickAdd: ranked(merged('quickAdd')),
   firstSteps: ranked(merged('firstSteps')),

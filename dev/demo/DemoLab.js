@@ -5,6 +5,7 @@ import {environmentChapter} from './chapters/Environment';
 import {equipmentChapter} from './chapters/Equipment';
 import {generalChapter} from './chapters/General';
 import {indicatorsChapter} from './chapters/Indicators';
+import {monthEndChapter} from './chapters/MonthEnd';
 import {nonconformitiesChapter} from './chapters/Nonconformities';
 import {peopleChapter} from './chapters/People';
 import {pinsChapter} from './chapters/Pins';
@@ -20,6 +21,7 @@ const chapters = [
   qcChapter,
   generalChapter,
   indicatorsChapter,
+  monthEndChapter,
   nonconformitiesChapter,
   shiftsChapter,
   backupChapter,

@@ -1,4 +1,4 @@
-import {formatShortDay} from '../locale/Formats';
+import {monthAxis} from '../charts/MonthAxis';
 import {hasCorrectedPoint} from '../records/definitions/Corrected';
 import {stateOf} from '../records/definitions/Values';
 import {daysBetween, daysOf, hourOf, NOON} from '../utilities/Dates';
@@ -6,12 +6,10 @@ import {distinct} from '../utilities/Lists';
 import {worstOf} from './Judgement';
 import {USUAL_HOURS} from './Slots';
 
-const DAYS_PER_TICK = 7;
-
 const limitLine = (y) => ({y, label: y, tone: 'problem', dashed: true});
 
-/** A month of readings between their limits. A missed reading is a cross on the axis and a break in the trace. */
-export function environmentChartSpec({period, readings, ranges, missed}, markedId) {
+/** `{points, gaps}`, in days from the month's first midnight. */
+export function readingPoints({period, readings, missed}, markedId) {
   const days = daysOf(period);
   const xOf = (day, hour) => daysBetween(period.from, day) + hour / 24;
   const gaps = missed.map(({day, slot}) => xOf(day, USUAL_HOURS[slot] ?? NOON));
@@ -24,14 +22,19 @@ export function environmentChartSpec({period, readings, ranges, missed}, markedI
     corrected: hasCorrectedPoint(reading),
     marked: reading.id === markedId,
   }));
+  return {points, gaps};
+}
+
+/** A month of readings between their limits. A missed reading is a cross on the axis and a break in the trace. */
+export function monthChartSpec({points, gaps, ranges}, period) {
   return {
-    xDomain: [0, days.length],
-    xTicks: days
-      .filter((_, n) => n % DAYS_PER_TICK === 0)
-      .map((day) => ({x: xOf(day, NOON), label: formatShortDay(day)})),
+    ...monthAxis(period),
     lines: distinct(ranges.flatMap(({min, max}) => [min, max])).map(limitLine),
     bands: ranges.map(({min, max}) => ({from: min, to: max})),
     points: [...points, ...gaps.map((x) => ({x, y: null}))],
     gaps,
   };
 }
+
+export const environmentChartSpec = (chart, markedId) =>
+  monthChartSpec({...readingPoints(chart, markedId), ranges: chart.ranges}, chart.period);

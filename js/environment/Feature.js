@@ -1,13 +1,20 @@
+import {SHEET} from '../monthEnd/Kinds';
 import {owedNote} from '../schedules/Deadlines';
 import {pauseTimeOutOfUse} from '../schedules/Resuming';
 import {environmentChartData} from './ChartData';
 import {environmentImporters} from './import/Importers';
+import {placeSheet} from './PlaceSheet';
 import {readings} from './Planner';
 import {pendingReadings, roundOf, setRoundOrder} from './Round';
 import {limitRules, readingRules} from './Rules';
 
 export const environmentFeature = {
-  rules: [readingRules, limitRules, {for: 'env_limit', afterWrite: pauseTimeOutOfUse('environment')}],
+  rules: [
+    {for: SHEET, sheetKind: placeSheet},
+    readingRules,
+    limitRules,
+    {for: 'env_limit', afterWrite: pauseTimeOutOfUse('environment')},
+  ],
   importers: environmentImporters,
   planners: {readings},
   deadlines: [

@@ -5,15 +5,17 @@ import {seenAcross} from './Judgement';
 /** "2 to 8 °C" */
 export const rangeText = (min, max, unit) => t('environment.range', {min, max, unit});
 
-/** `[{label, value}]` that sum up a month's chart. */
-export function figuresOf({readings, excursions, missed}) {
+export function monthFiguresOf({readings, excursions, missed}) {
   const seen = seenAcross(readings);
-  const figures = {
+  return {
     readings: readings.length,
     lowest: seen[0],
     highest: seen.at(-1),
     out: sum(excursions.map((excursion) => excursion.readings.length)),
     missed: missed.length,
   };
-  return Object.entries(figures).map(([key, value]) => ({label: t(`environment.figures.${key}`), value}));
 }
+
+/** `[{label, value}]` that sum up a month's chart. */
+export const figuresOf = (chart) =>
+  Object.entries(monthFiguresOf(chart)).map(([key, value]) => ({label: t(`environment.figures.${key}`), value}));

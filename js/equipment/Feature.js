@@ -1,3 +1,4 @@
+import {SHEET} from '../monthEnd/Kinds';
 import {everyKeyOf} from '../records/writing/Corrections';
 import {selectOpen} from '../schedules/ScheduleQueries';
 import {liveTogether} from '../standing/LiveTogether';
@@ -5,6 +6,7 @@ import {distinct, groupBy} from '../utilities/Lists';
 import {entryRules} from './EntryRules';
 import {eventRules} from './EventRules';
 import {equipmentImporters} from './Importers';
+import {maintenanceSheet} from './MaintenanceSheet';
 import {createDepartmentMap} from './map/DepartmentMap';
 import {calibrations, maintenance, returnChecks} from './Planners';
 import {stepRules} from './PlanSteps';
@@ -33,6 +35,7 @@ function nextOfPlan(rows, plan, today) {
 
 export const equipmentFeature = {
   rules: [
+    {for: SHEET, sheetKind: maintenanceSheet},
     ...eventRules,
     ...entryRules,
     ...stepRules,

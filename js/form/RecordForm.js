@@ -51,7 +51,7 @@ function FormPage({form, values, submitting, submitSucceeded, submitError, saved
   const scrollRef = useRef(null);
   const [failures, setFailures] = useState(0);
   const type = typeOf(values.type);
-  const kinds = id ? [] : typesOf(entry.type);
+  const kinds = id ? [] : typesOf(entry.type).filter(({noForm}) => !noForm);
   const isSaving = submitting || submitSucceeded;
   const preview = useSteadyLabQuery((lab) => lab.records.preview(type.id, values, id), [values], isSaving);
 

@@ -1,3 +1,4 @@
+import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../controls/Banner';
 import {Button} from '../controls/Button';
@@ -7,6 +8,7 @@ import {typeOf} from '../records/definitions/Definitions';
 import {textOf} from '../records/definitions/Describe';
 import {isSignedOff, isWithdrawn, signerKeyOf, signOffOf} from '../records/definitions/SignOff';
 import {useGo} from '../shell/Go';
+import {ScreensContext} from '../shell/Parts';
 import {useLab, useLabState} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
 import {joinParts} from '../utilities/Text';
@@ -85,6 +87,7 @@ export function SignOffButtons({record}) {
   const go = useGo();
   const {name} = useLabState((state) => state.operator);
   const {ask, attempt, confirm, toast} = useFeedback();
+  const ownScreen = useContext(ScreensContext).signs[record.type];
   const isDue = isWithdrawn(record) || Boolean(record.values.changedOn);
 
   async function withdraw() {
@@ -117,14 +120,16 @@ export function SignOffButtons({record}) {
       {isSignedOff(record) && (
         <Button kind="outlined" danger label={t('signOffs.withdraw.action')} onPress={withdraw} />
       )}
-      {(!isSignedOff(record) || openFieldsOf(record).length > 0) && (
+      {!ownScreen && (!isSignedOff(record) || openFieldsOf(record).length > 0) && (
         <Button
           kind={isDue ? 'outlined' : undefined}
           label={t(isSignedOff(record) ? 'signOffs.followUp' : 'common.edit')}
           onPress={() => go.edit(record)}
         />
       )}
-      {isDue && <Button label={t('signOffs.signAgain')} onPress={sign} />}
+      {isDue && (
+        <Button label={t('signOffs.signAgain')} onPress={ownScreen ? () => go.to(ownScreen, {id: record.id}) : sign} />
+      )}
     </>
   );
 }

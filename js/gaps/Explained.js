@@ -1,7 +1,7 @@
-import {isSignedOff} from '../records/definitions/SignOff';
+import {isSignedOff, signedOnOf} from '../records/definitions/SignOff';
 import {bothSidesOf} from '../records/writing/Changes';
-import {changesSinceSigning, readSectionCover, REVIEWS, typesCoveredBy} from '../signOffs/Coverage';
-import {addDays, dayOf, startOfMonth} from '../utilities/Dates';
+import {changesSinceSigning, readThingCover, REVIEWS} from '../signOffs/Coverage';
+import {addDays, startOfMonth} from '../utilities/Dates';
 import {groupBy} from '../utilities/Lists';
 
 const DAYS_COVERED = 31;
@@ -18,13 +18,11 @@ async function readReviews(scope, from) {
   const reviews = (await scope.records.find({of: REVIEWS, period: {from}, withoutLinks: true})).filter(isSignedOff);
   const changed = reviews.filter(({values}) => values.changedOn);
   const changes = await changesSinceSigning(scope, changed, {seenOnly: true});
-  const isInSection = await readSectionCover(scope, reviews);
+  const speaksFor = await readThingCover(scope, reviews);
   const summaries = reviews.map((review) => ({
     month: review.values.month,
-    device: review.values.device,
-    types: typesCoveredBy(review),
-    covers: (record) => isInSection(review, record),
-    signedOn: review.values.signedAt ? dayOf(review.values.signedAt) : review.createdDay,
+    covers: (thing) => speaksFor(review, thing),
+    signedOn: signedOnOf(review),
     changedOn: groupBy(bothSidesOf(changes.get(review.id) ?? []), ({day}) => day),
   }));
   return groupBy(summaries, ({month}) => month);
@@ -47,14 +45,12 @@ export async function readExplanations(scope, {from}) {
     isRaisedSince: (id, day) => raised.get(id)?.some((record) => day <= record.day),
 
     /** `log` is `environment`, `maintenance` or `qc`. `of` is the limit or device, which a section's review needs. */
-    isReviewed: ({log, day, of, ...thing}) =>
+    isReviewed: ({log, day, of, device}) =>
       (reviews.get(startOfMonth(day)) ?? []).some(
-        ({signedOn, types, device, covers, changedOn}) =>
+        ({signedOn, covers, changedOn}) =>
           signedOn > day &&
-          types.includes(LOGGED_AS[log]) &&
-          covers(of) &&
-          (!device || device === thing.device) &&
-          !changedOn.get(day)?.some((entry) => isAbout(entry, thing.device, of)),
+          covers({type: LOGGED_AS[log], of, device}) &&
+          !changedOn.get(day)?.some((entry) => isAbout(entry, device, of)),
       ),
   };
 }

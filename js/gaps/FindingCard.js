@@ -53,7 +53,7 @@ export function FindingCard({finding}) {
         <Sheet visible title={title} onClose={() => setChoosing(false)}>
           <Text>{detail}</Text>
           <Text muted>{t('gaps.past.explanation')}</Text>
-          {review && way('file-sign', t('gaps.past.review'), () => openForm(review))}
+          {review && way('file-sign', t('gaps.past.review'), () => go.to('MonthSheet', {sheets: [review]}))}
           {way('alert-octagon-outline', t('gaps.past.raise'), () => openForm(nonconformity))}
           {way('open-in-app', t('gaps.past.open', {name: nounOf(record)}), () => go.open(record))}
         </Sheet>

@@ -5,16 +5,12 @@ import {atLocalTime, earliest, monthOf, NOON, startOfMonth} from '../utilities/D
 import {distinct, groupBy} from '../utilities/Lists';
 import {joinParts} from '../utilities/Text';
 
-export const logReview = (log, day, {values: {section}}) => ({
-  type: 'audit.record_review',
-  prefill: {log, section, month: startOfMonth(day)},
-});
-
-export const qcReview = (day, device) => ({type: 'iqc.review', prefill: {device, month: startOfMonth(day)}});
+/** Names the month-end sheet of a thing's day. */
+export const sheetOfDay = (log, day, about) => ({log, about, month: startOfMonth(day)});
 
 /**
  * A finding about days that are over. No entry can mend it, so it offers a nonconformity on its `record`, dated on the
- * last of those days, and any monthly `review` that would also explain it.
+ * last of those days, and the `review` that would also explain it once its month is over.
  */
 export function pastGap(scope, {clause, title, about, days, record, source, review}) {
   const sorted = distinct(days).sort();
@@ -23,7 +19,15 @@ export function pastGap(scope, {clause, title, about, days, record, source, revi
   const detail = joinParts(about, when);
   const occurredAt = earliest(atLocalTime(last, NOON).toISOString(), scope.now);
   const prefill = {sourceRecord: record.id, source, occurredAt, description: `${title}: ${detail}`};
-  return {clause, title, detail, record, review, nonconformity: {type: 'nonconformity', prefill}};
+  const isOver = review?.month < startOfMonth(scope.today);
+  return {
+    clause,
+    title,
+    detail,
+    record,
+    review: isOver ? review : undefined,
+    nonconformity: {type: 'nonconformity', prefill},
+  };
 }
 
 /** One finding for each month that has some of these days. `describe(month, count)` words it. */
@@ -40,7 +44,7 @@ const controlGap = ({name, device, series, log}, month) => ({
   about: joinParts(name, device && nameOf(device)),
   record: series?.findLast((lot, index) => index === 0 || lot.day <= monthOf(month).to) ?? device ?? log.at(-1),
   source: 'iqc',
-  review: qcReview(month, device?.id),
+  review: sheetOfDay('qc', month, device?.id),
 });
 
 /**

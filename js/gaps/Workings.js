@@ -1,21 +1,8 @@
 import {readDevices} from '../equipment/standing/DeviceStanding';
+import {qcWorkOf} from '../people/QcWork';
 import {readTestMenu} from '../people/TestMenu';
 import {readControls} from '../qc/standing/Controls';
 import {addDays, daysOf, earliest, latest} from '../utilities/Dates';
-
-/** Who ran QC for what, and with which reagent lot: `{result, day, tests, device, lot}` for each result of the period. */
-const qcWorkOf = (controls, menu, {from, to}) =>
-  controls.flatMap((control) =>
-    control.log
-      .filter(({day}) => !(day < from || day > to))
-      .map((result) => ({
-        result,
-        day: result.day,
-        tests: menu.testsOf(control.lotOf(result), result.day),
-        device: control.device?.id,
-        lot: result.values.reagentLot,
-      })),
-  );
 
 /** What several checks need, read once: the histories of all `devices` and `controls`, the `qcWork` and the days. */
 export async function readWorkings(scope, period) {

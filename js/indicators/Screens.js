@@ -4,9 +4,11 @@ import {EqaAnalyteScreen} from './EqaAnalyteScreen';
 import {ROUND} from './EqaRounds';
 import {EqaScreen} from './EqaScreen';
 import {EqaStepScreen, NextEqaStep} from './EqaSteps';
+import {breakdownLinkTo, BreakdownScreen} from './figures/BreakdownScreen';
+import {MonthIndicators, RecordsBehind} from './figures/ProposalParts';
 import {IndicatorsScreen} from './IndicatorsScreen';
 import {IndicatorResults, IndicatorTrend, ObjectiveIndicators} from './RecordParts';
-import {DEFINITION} from './Targets';
+import {DEFINITION, MEASUREMENT} from './Targets';
 
 function TrendsLink() {
   const {t} = useTranslation();
@@ -19,9 +21,16 @@ function EqaLink() {
 }
 
 export const indicatorsScreens = {
-  views: {Indicators: IndicatorsScreen, Eqa: EqaScreen, EqaAnalyte: EqaAnalyteScreen},
+  views: {Breakdown: BreakdownScreen, Indicators: IndicatorsScreen, Eqa: EqaScreen, EqaAnalyte: EqaAnalyteScreen},
   editors: {EqaStep: EqaStepScreen},
   parts: [
+    {slot: 'monthEnd', Part: MonthIndicators},
+    {slot: 'record', for: MEASUREMENT, Part: RecordsBehind},
+    {slot: 'form.month', for: MEASUREMENT, Part: RecordsBehind},
+    {slot: 'list', for: 'specimen_nc', Part: breakdownLinkTo('specimen_nc.rejected')},
+    {slot: 'clause', for: ['7.2', '7.2.6'], Part: breakdownLinkTo('specimen_nc.rejected')},
+    {slot: 'list', for: 'nonconformity', Part: breakdownLinkTo('nonconformity')},
+    {slot: 'clause', for: ['7.5', '8.7'], Part: breakdownLinkTo('nonconformity')},
     {slot: 'list', for: 'indicator', Part: TrendsLink},
     {slot: 'clause', for: ['5.5', '8.8', '8.8.2'], Part: TrendsLink},
     {slot: 'list', for: 'eqa', Part: EqaLink},

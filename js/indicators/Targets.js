@@ -34,5 +34,9 @@ export async function checkDefinition({records}, {id, values}, previous) {
   if (previous && previous.values.unit !== values.unit && (await records.latest({of: MEASUREMENT, subject: id}))) {
     return {unit: {key: 'indicators.problems.unitInUse'}};
   }
+  const isTimed = values.takenFrom?.endsWith('_downtime');
+  if (values.takenFrom && values.unit && isTimed !== (values.unit === 'minutes')) {
+    return {takenFrom: {key: isTimed ? 'figures.needsMinutes' : 'figures.needsCases'}};
+  }
   return values.unit === 'percent' && Number(values.target) > 100 ? {target: {key: 'indicators.problems.over100'}} : {};
 }

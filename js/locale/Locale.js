@@ -8,6 +8,7 @@ import documentsText from './en/documents.json';
 import environmentText from './en/environment.json';
 import equipmentText from './en/equipment.json';
 import errorsText from './en/errors.json';
+import figuresText from './en/figures.json';
 import formText from './en/form.json';
 import gapsText from './en/gaps.json';
 import groupsText from './en/groups.json';
@@ -17,6 +18,8 @@ import indicatorsText from './en/indicators.json';
 import inspectionText from './en/inspection.json';
 import jobsText from './en/jobs.json';
 import keypadText from './en/keypad.json';
+import managementReviewText from './en/managementReview.json';
+import monthEndText from './en/monthEnd.json';
 import nonconformitiesText from './en/nonconformities.json';
 import peopleText from './en/people.json';
 import pinsText from './en/pins.json';
@@ -58,6 +61,7 @@ i18n.init({
         environment: environmentText,
         equipment: equipmentText,
         errors: errorsText,
+        figures: figuresText,
         form: formText,
         gaps: gapsText,
         groups: groupsText,
@@ -67,6 +71,8 @@ i18n.init({
         inspection: inspectionText,
         jobs: jobsText,
         keypad: keypadText,
+        managementReview: managementReviewText,
+        monthEnd: monthEndText,
         nonconformities: nonconformitiesText,
         people: peopleText,
         pins: pinsText,

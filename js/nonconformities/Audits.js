@@ -1,4 +1,5 @@
 import {missedReadings} from '../environment/Missed';
+import {typeOf} from '../records/definitions/Definitions';
 import {isWithdrawn} from '../records/definitions/SignOff';
 import {areUnchanged} from '../records/definitions/Values';
 import {readSections} from '../sections/Sections';
@@ -49,4 +50,10 @@ export async function lastPerformed({records}, filter) {
   const audits = (await records.find(filter)).filter((audit) => !isWithdrawn(audit));
   const day = latest(...audits.map((audit) => audit.values.performedOn));
   return {record: day && audits.find((audit) => audit.values.performedOn === day), done: {day}};
+}
+
+/** A log that Month end has taken over falls due there. */
+export async function lastLogReview({records}, filter) {
+  const done = await records.latest(filter);
+  return typeOf(filter.of).fieldsByKey.log.notOffered.includes(done?.values.log) ? {} : {record: done, done};
 }

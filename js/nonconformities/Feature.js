@@ -1,4 +1,4 @@
-import {AUDITS, countOpenFindings, countReviewedLog, lastPerformed} from './Audits';
+import {AUDITS, countOpenFindings, countReviewedLog, lastLogReview, lastPerformed} from './Audits';
 import {
   actionKeys,
   checkClosing,
@@ -16,7 +16,7 @@ export const nonconformitiesFeature = {
     {for: 'nonconformity', derive: planFurtherAction, check: checkClosing, stepKeys: actionKeys},
     {for: AUDITS, live: countOpenFindings},
     {for: 'audit.internal', lastInCycle: lastPerformed},
-    {for: 'audit.record_review', derive: countReviewedLog},
+    {for: 'audit.record_review', derive: countReviewedLog, lastInCycle: lastLogReview},
   ],
   deadlines: [
     {key: 'actionDue'},

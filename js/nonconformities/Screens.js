@@ -1,4 +1,4 @@
-import {OpenNonconformities, RaisedFromRecord, ReviewActions} from './LinkedBoards';
+import {OpenNonconformities, RaisedFromRecord} from './LinkedBoards';
 import {ProgressCard} from './ProgressCard';
 import {CloseScreen, CorrectiveActionScreen} from './StepScreens';
 
@@ -6,7 +6,6 @@ export const nonconformitiesScreens = {
   editors: {CorrectiveAction: CorrectiveActionScreen, CloseNonconformity: CloseScreen},
   parts: [
     {slot: 'record.top', for: 'nonconformity', Part: ProgressCard},
-    {slot: 'record', for: 'management_review.review', Part: ReviewActions},
     {slot: 'record', Part: RaisedFromRecord},
     {slot: 'workbench.boards', Part: OpenNonconformities},
   ],

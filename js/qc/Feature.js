@@ -1,7 +1,9 @@
+import {SHEET} from '../monthEnd/Kinds';
 import {owedNote} from '../schedules/Deadlines';
 import {pauseTimeOutOfUse} from '../schedules/Resuming';
 import {resultImporter} from './import/Importer';
 import {controlLots} from './lots/ControlLots';
+import {instrumentSheet} from './monthEnd/InstrumentSheet';
 import {qcRuns, qualitativeRuns} from './Planners';
 import {seriesRules} from './Relabelling';
 import {RESULT} from './Results';
@@ -12,6 +14,7 @@ import {controlRules} from './standing/Controls';
 
 export const qcFeature = {
   rules: [
+    {for: SHEET, sheetKind: instrumentSheet},
     controlRules,
     seriesRules,
     resultRules,

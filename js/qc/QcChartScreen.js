@@ -17,7 +17,7 @@ import {assayOf} from './Series';
 import {SeriesPicker} from './SeriesPicker';
 import {targetText} from './Wording';
 
-/** Route `QcChart`: `{seriesId, resultId, allLevels}`, all optional. A result given is picked out. */
+/** Route `QcChart`: `{seriesId, period, resultId, allLevels}`, all optional. A result given is picked out. */
 export function QcChartScreen({route: {params}}) {
   const {t} = useTranslation();
   const go = useGo();
@@ -26,7 +26,7 @@ export function QcChartScreen({route: {params}}) {
   const [{seriesId, resultId}, setShown] = useState(params);
   const [allLevels, setAllLevels] = useState(params.allLevels);
   const [chartTop, setChartTop] = useState(0);
-  const [period, setPeriod] = useState();
+  const [period, setPeriod] = useState(params.period);
 
   async function load(lab) {
     const choices = await lab.qc.series(seriesId);

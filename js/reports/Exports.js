@@ -14,6 +14,7 @@ import {ExportSheet} from './ExportSheet';
 import {MOST_PDF_ROWS} from './Paging';
 import {PeriodField} from './PeriodField';
 import {historyFilter} from './sheets/DeviceSheet';
+import {reviewPaperOf} from './sheets/ReviewSheet';
 
 const ICONS = {pdf: 'file-pdf-box', csv: 'file-table-outline'};
 
@@ -124,4 +125,24 @@ export function StudyExport({record, onClose}) {
   const {t} = useTranslation();
   const make = (reports) => reports.pdf('study', {id: record.id});
   return <ExportSheet title={t('studies.report.offer')} subtitle={nameOf(record)} make={make} onClose={onClose} />;
+}
+
+export function MonthEndExport({onClose, ...wanted}) {
+  const {t} = useTranslation();
+  const make = (reports) => reports.pdf('monthEnd', wanted);
+  const title = t(wanted.log ? 'monthEnd.offerOne' : 'monthEnd.offer');
+  return <ExportSheet title={title} subtitle={formatMonth(wanted.month)} make={make} onClose={onClose} />;
+}
+
+export function ReviewExport({record, onClose}) {
+  const {t} = useTranslation();
+  const make = (reports) => reports.pdf('managementReview', {id: record.id});
+  return (
+    <ExportSheet
+      title={t(`managementReview.${reviewPaperOf(record)}`)}
+      subtitle={formatDay(record.day)}
+      make={make}
+      onClose={onClose}
+    />
+  );
 }

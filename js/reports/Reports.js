@@ -12,8 +12,10 @@ import {sizeOfList} from './Paging';
 import {deviceSheet} from './sheets/DeviceSheet';
 import {listSheet} from './sheets/ListSheet';
 import {matrixSheet, writeMatrixCsv} from './sheets/MatrixSheet';
+import {monthEndSheet} from './sheets/MonthEndSheet';
 import {monthSheet} from './sheets/MonthSheet';
 import {qcSheet} from './sheets/QcSheet';
+import {reviewSheet} from './sheets/ReviewSheet';
 import {studySheet} from './sheets/StudySheet';
 import {verticalAuditSheet} from './sheets/VerticalAuditSheet';
 
@@ -22,6 +24,8 @@ const SHEETS = {
   device: deviceSheet,
   matrix: matrixSheet,
   month: monthSheet,
+  monthEnd: monthEndSheet,
+  managementReview: reviewSheet,
   qc: qcSheet,
   study: studySheet,
   verticalAudit: verticalAuditSheet,

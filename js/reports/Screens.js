@@ -1,11 +1,14 @@
+import {MANAGEMENT_REVIEW} from '../managementReview/Inputs';
 import {STUDY_TYPES} from '../studies/Studies';
 import {
   AuditLogExport,
   DeviceExport,
   ListExport,
   MatrixExport,
+  MonthEndExport,
   MonthExport,
   QcExport,
+  ReviewExport,
   StudyExport,
   VerticalAuditExport,
 } from './Exports';
@@ -29,6 +32,8 @@ export const reportsScreens = {
     },
     {slot: 'verticalAudit.actions', Part: exportButtonFor(VerticalAuditExport)},
     {slot: 'matrix.actions', Part: exportButtonFor(MatrixExport)},
+    {slot: 'monthEnd.actions', Part: exportButtonFor(MonthEndExport)},
+    {slot: 'record.actions', for: MANAGEMENT_REVIEW, Part: exportButtonFor(ReviewExport)},
     {slot: 'settings.assessment', Part: PackCard},
   ],
 };

@@ -31,11 +31,12 @@ export function firstOpenDay(day, pauses, source) {
   return pause ? firstOpenDay(pause.resumesOn, pauses, source) : open;
 }
 
+export const isClosedOrPaused = (source, pauses, day) =>
+  isClosedOn(source, day) || pauses.some((pause) => covers(pause, day));
+
 /** Whether a limit or series was in use, open and not paused on a day. */
 export const isWorkingDay = (source, pauses, day) =>
-  covers({from: source.day, resumesOn: source.values.endedOn}, day) &&
-  !isClosedOn(source, day) &&
-  !pauses.some((pause) => covers(pause, day));
+  covers({from: source.day, resumesOn: source.values.endedOn}, day) && !isClosedOrPaused(source, pauses, day);
 
 /** Work is missed on each open day that ends with it still due. */
 export const isOwed = ({dueOn, waits}, source, day) => dueOn <= day && firstOpenDay(day, waits, source) === day;

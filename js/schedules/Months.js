@@ -5,7 +5,7 @@ import {covers} from './Calendar';
 // A record that reports on a `month` is owed for each month, whenever the others were entered.
 
 const SHORTEST_MONTH = 28;
-const AVERAGE_MONTH = 30.4;
+export const AVERAGE_MONTH = 30.4;
 
 export const isMonthly = (type, cycle) => Boolean(type.fieldsByKey.month) && cycle.days >= SHORTEST_MONTH;
 
@@ -16,7 +16,7 @@ function dueDateOf(month, before, cycle) {
 }
 
 /** The first month from this one on that was not paused throughout. Undefined if the pause has no end. */
-function firstUnpaused(month, pauses) {
+export function firstUnpaused(month, pauses) {
   const pause = pauses.find((one) => covers(one, month) && covers(one, monthOf(month).to));
   return pause ? pause.resumesOn && firstUnpaused(startOfMonth(pause.resumesOn), pauses) : month;
 }

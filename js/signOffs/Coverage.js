@@ -1,4 +1,4 @@
-import {allTypes, typesOf} from '../records/definitions/Definitions';
+import {allTypes, typeOf, typesOf} from '../records/definitions/Definitions';
 import {isSignedOff, isSigning, signedAtOf, signOffOf} from '../records/definitions/SignOff';
 import {holds, valueAt} from '../records/definitions/Values';
 import {selectAudit} from '../records/history/AuditQueries';
@@ -35,6 +35,20 @@ export async function readSectionCover(scope, reviews) {
   return ({values, day}, record) => !values.section || sections.on(record, day) === values.section;
 }
 
+/** A sheet that covers nothing is that of the entries that name nothing. */
+const isAmongCovered = ({values: {covered}}, id) => (covered ? covered.includes(id) : !id);
+
+/** Gives `(review, {type, of, device}) => boolean`: whether it answers for a thing's entries of that type. */
+export async function readThingCover(scope, reviews) {
+  const isInSection = await readSectionCover(scope, reviews);
+  const typesById = new Map(reviews.map((review) => [review.id, typesCoveredBy(review)]));
+  return (review, {type, of, device}) =>
+    typesById.get(review.id).includes(type) &&
+    (typeOf(review.type).fieldsByKey.covered
+      ? isAmongCovered(review, of?.id ?? device)
+      : isInSection(review, of) && (review.values.device ?? device) === device);
+}
+
 /** Gives `(linkedEntry) => boolean`. A review that leaves a `match` field blank covers every such thing. */
 function coverageOf(review, isInSection) {
   const covers = coversOf(review);
@@ -43,8 +57,10 @@ function coverageOf(review, isInSection) {
     startOfMonth(entry.day) === review.values.month &&
     isInSection(review, entry) &&
     covers.some(
-      ({of, match = {}}) =>
-        (of === entry.type || of === entry.category) && Object.entries(match).every((pair) => agrees(entry, pair)),
+      ({of, among, match = {}}) =>
+        (!among || isAmongCovered(review, valueAt(entry, among))) &&
+        (of === entry.type || of === entry.category) &&
+        Object.entries(match).every((pair) => agrees(entry, pair)),
     );
 }
 

@@ -8,12 +8,13 @@ import {
   signOffOf,
   wasEverSignedOff,
 } from '../records/definitions/SignOff';
+import {SIGN_OFF_HISTORY} from '../records/definitions/SignOffFields';
 import {inputOf, valueOf} from '../records/definitions/Values';
 import {selectOperators} from '../records/operators/OperatorQueries';
 import {assess, setValues} from '../records/writing/Assess';
 import {isSame} from '../records/writing/Changes';
 import {readReason, storedRecord} from '../records/writing/RecordWriter';
-import {RuleError} from '../utilities/Errors';
+import {refuseProblems, RuleError} from '../utilities/Errors';
 import {describeChanges} from './Coverage';
 
 export const SIGNED_TYPES = allTypes.filter((type) => type.signOff).map(({id}) => id);
@@ -94,13 +95,16 @@ async function withdraw(scope, id, typedReason) {
 }
 
 /** The figures that the record would have if it were entered now. */
-async function figuresAfresh(scope, record) {
+async function figuresAfresh(scope, record, said) {
   const type = typeOf(record.type);
-  const [{record: fresh}] = await assess(scope, type, [inputOf(record)]);
-  return Object.fromEntries(Object.entries(fresh.values).filter(([key]) => type.fieldsByKey[key]?.derived));
+  const [{record: fresh, problems}] = await assess(scope, type, [{...inputOf(record), ...said}]);
+  refuseProblems(Object.fromEntries(Object.entries(problems).filter(([key]) => key in said)));
+  const isAfresh = ({key, derived}) => key in said || (derived === 'stored' && !SIGN_OFF_HISTORY.includes(key));
+  return Object.fromEntries(type.fields.filter(isAfresh).map(({key}) => [key, fresh.values[key]]));
 }
 
-async function signAgain(scope, id) {
+/** `said` are values that the signer gives with this signature. */
+export async function signAgain(scope, id, said = {}) {
   const {operatorId, now, today} = scope;
   const record = await storedRecord(scope, id);
   refuseIf(!isWithdrawn(record) && !record.values.changedOn, 'nothingToSign');
@@ -109,7 +113,7 @@ async function signAgain(scope, id) {
   }
   const {signer, day} = signOffOf(record);
   const values = {
-    ...(await figuresAfresh(scope, record)),
+    ...(await figuresAfresh(scope, record, said)),
     ...(day && {[day]: today}),
     signedAt: now,
     isWithdrawn: null,

@@ -26,7 +26,12 @@ export function AddSheet({onClose}) {
   const go = useGo();
   const [query, setQuery] = useState('');
   const {quickAdd} = useContext(ScreensContext);
-  const types = query.trim() ? findTypes(query, typesOf(['any', quickAdd])) : distinct(typesOf(quickAdd));
+  const types = query.trim()
+    ? findTypes(
+        query,
+        typesOf(['any', quickAdd]).filter(({noForm}) => !noForm),
+      )
+    : distinct(typesOf(quickAdd));
 
   function add(type) {
     onClose();

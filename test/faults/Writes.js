@@ -169,6 +169,10 @@ export const WRITES = {
   'a change under a review': adding('environment', (made) => ({limit: made['a limit'].id, slot: 'evening'})),
   'a withdrawn sign-off': {write: (lab, made) => lab.signOffs.withdraw(made['a sign-off'].id, MISTAKE.reason)},
   'signing again': {write: (lab, made) => lab.signOffs.sign(made['a sign-off'].id)},
+  'a month-end sheet': {
+    prepare: (lab, made) => lab.monthEnd.sheet({log: 'environment', month: '2026-02-01', about: made['a limit'].id}),
+    write: (lab, made, sheet) => lab.monthEnd.sign([sheet], {comment: 'Seen'}),
+  },
   'a confirmed clock': {
     async prepare(lab) {
       await moveClock(lab, TODAY, '10:10');

@@ -5,7 +5,7 @@ import {formulas} from '../../js/records/definitions/Formulas';
 import clauses from '../../json/clauses.json';
 
 const COLUMN_TYPES = ['text', 'number', 'date', 'datetime', 'select', 'bool'];
-const FIELD_TYPES = [...COLUMN_TYPES, 'operator', 'link', 'table'];
+const FIELD_TYPES = [...COLUMN_TYPES, 'operator', 'link', 'table', 'kept'];
 const RESERVED_KEYS = ['kind', 'occurredAt', 'operatorId', 'note', 'exceptionReason'];
 const TONES = ['done', 'todo', 'warning', 'problem', 'neutral'];
 

@@ -5,7 +5,14 @@ import {openTestLab, problemsOf, tileCount} from '../support/TestLab';
 
 const PERFORMED = {performedOn: '2026-03-05'};
 const GIVEN = {'audit.internal': PERFORMED, 'audit.external': PERFORMED};
-const FINAL = ['equipment_event.retirement', 'audit.internal', 'audit.external', 'audit.record_review', 'iqc.review'];
+const FINAL = [
+  'equipment_event.retirement',
+  'audit.internal',
+  'audit.external',
+  'audit.record_review',
+  'audit.sheet',
+  'iqc.review',
+];
 
 async function idsUnder(lab, clause) {
   const sources = await lab.inspector.evidence.sources([clause]);

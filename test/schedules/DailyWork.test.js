@@ -4,12 +4,13 @@ import {wasRunMissed} from '../../js/qc/standing/ControlStanding';
 import {addDays, daysOf} from '../../js/utilities/Dates';
 import {addSample} from '../support/Samples';
 import {at, moveClock, openTestLab, SLIP} from '../support/TestLab';
-import {addEvent, addFridge, changeCycle, dueDates, read, runQc} from './Bench';
+import {addEvent, addFridge, changeCycle, dueDates, pauseMonthEnd, read, runQc} from './Bench';
 
 // 1 March 2026 is a Sunday.
 let lab;
 beforeEach(async () => {
   lab = await openTestLab({today: '2026-03-01'});
+  await pauseMonthEnd(lab);
 });
 
 /** "3" for a missed day of March, "3 morning" for a slot. */

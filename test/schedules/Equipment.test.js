@@ -1,10 +1,11 @@
 import {addSample} from '../support/Samples';
 import {at, moveClock, openTestLab} from '../support/TestLab';
-import {addBalance, addEvent, calibrate, dueDates, runQc} from './Bench';
+import {addBalance, addEvent, calibrate, dueDates, pauseMonthEnd, runQc} from './Bench';
 
 let lab;
 beforeEach(async () => {
   lab = await openTestLab({today: '2026-03-05'});
+  await pauseMonthEnd(lab);
 });
 
 describe('calibration', () => {

@@ -1,12 +1,13 @@
 import {dayOf} from '../../js/utilities/Dates';
 import {addSample} from '../support/Samples';
 import {moveClock, openTestLab} from '../support/TestLab';
-import {addBalance, addFridge, backUp, changeCycle, read} from './Bench';
+import {addBalance, addFridge, backUp, changeCycle, pauseMonthEnd, read} from './Bench';
 
 // 2 March 2026 is a Monday.
 let lab;
 beforeEach(async () => {
   lab = await openTestLab({today: '2026-03-02'});
+  await pauseMonthEnd(lab);
 });
 
 async function reminders() {

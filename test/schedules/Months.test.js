@@ -17,7 +17,7 @@ const owed = async (type = RESULT) =>
 
 /** Enters a first month, and gives a function that enters more for the same subject. */
 async function begin(month, type = RESULT) {
-  const {values} = await addSample(lab, type, {month});
+  const {values} = await addSample(lab, type, {month, log: 'safety'});
   return (...months) =>
     lab.records.addMany(
       type,
@@ -25,26 +25,23 @@ async function begin(month, type = RESULT) {
     );
 }
 
-test.each([RESULT, 'iqc.review', 'audit.record_review', 'tat.summary'])(
-  'each month of %s is owed in turn',
-  async (type) => {
-    const enter = await begin('2026-07-01', type);
-    expect(await owed(type)).toEqual(['2026-08-01 by 2026-09-30']);
-    expect(subjectNameOf((await lab.schedules.overdue())[0])).toContain('August 2026');
+test.each([RESULT, 'audit.record_review', 'tat.summary'])('each month of %s is owed in turn', async (type) => {
+  const enter = await begin('2026-07-01', type);
+  expect(await owed(type)).toEqual(['2026-08-01 by 2026-09-30']);
+  expect(subjectNameOf((await lab.schedules.overdue())[0])).toContain('August 2026');
 
-    await enter('2026-12-01', '2026-08-01', '2026-10-01');
-    expect(await owed(type)).toEqual([
-      '2026-09-01 by 2026-10-31',
-      '2026-11-01 by 2026-12-31',
-      '2027-01-01 by 2027-02-06',
-    ]);
+  await enter('2026-12-01', '2026-08-01', '2026-10-01');
+  expect(await owed(type)).toEqual([
+    '2026-09-01 by 2026-10-31',
+    '2026-11-01 by 2026-12-31',
+    '2027-01-01 by 2027-02-06',
+  ]);
 
-    await enter('2026-11-01', '2026-09-01');
-    expect(await lab.schedules.overdue()).toEqual([]);
-    expect(await lab.schedules.today()).toMatchObject([{status: 'done', dueDate: '2027-02-06'}]);
-    expect(subjectNameOf((await lab.schedules.today())[0])).toContain('September 2026');
-  },
-);
+  await enter('2026-11-01', '2026-09-01');
+  expect(await lab.schedules.overdue()).toEqual([]);
+  expect(await lab.schedules.today()).toMatchObject([{status: 'done', dueDate: '2027-02-06'}]);
+  expect(subjectNameOf((await lab.schedules.today())[0])).toContain('September 2026');
+});
 
 test('a month is never due before it is over', async () => {
   await moveClock(lab, '2027-03-01');

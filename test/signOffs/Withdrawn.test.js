@@ -41,8 +41,8 @@ test.each([
 
 test('a review is done under the month that it covers, until it is withdrawn', async () => {
   const done = async () => (await lab.read(todaysItems)).filter(({status}) => status === 'done').map(subjectNameOf);
-  const {id} = await addSample(lab, 'iqc.review', {month: '2026-02-01'});
-  expect(await done()).toEqual(['February 2026']);
+  const {id} = await addSample(lab, 'audit.record_review', {log: 'other', month: '2026-02-01'});
+  expect(await done()).toEqual(['Other · February 2026']);
 
   await lab.signOffs.withdraw(id, REASON);
   expect(await done()).toEqual([]);

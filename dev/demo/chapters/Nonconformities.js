@@ -1,5 +1,5 @@
 import {raisedFrom} from '../../../js/nonconformities/Raising';
-import {addDays, addMonths} from '../../../js/utilities/Dates';
+import {addDays, addMonths, startOfMonth} from '../../../js/utilities/Dates';
 import {CASES} from './NonconformityCases';
 
 const ACTION_DAYS = 12;
@@ -87,11 +87,16 @@ export const nonconformitiesChapter = {
     if (daysAgo === 90) {
       story.reviewActions = await holdManagementReview(story);
     }
+    if (daysAgo === 0) {
+      const periodTo = addDays(startOfMonth(day), -1);
+      await lab.records.add('management_review.review', {
+        chair: staff.maya.id,
+        periodFrom: addMonths(startOfMonth(day), -3),
+        periodTo,
+      });
+    }
     if (daysAgo === 52) {
       await lab.records.update(story.reviewActions[0].id, {doneOn: day});
-    }
-    if (day.endsWith('-05') && daysAgo < 355) {
-      await lab.records.add('audit.record_review', {log: 'environment', acceptable: true, operatorId: staff.maya.id});
     }
   },
 };

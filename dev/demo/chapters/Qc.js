@@ -59,17 +59,6 @@ async function changeLots({lab, qcSeries, day}) {
   }
 }
 
-const reviewLastMonth = ({lab, devices, staff, at}) =>
-  lab.records.addMany(
-    'iqc.review',
-    [devices.analyserA, devices.analyserB].map((device) => ({
-      device: device.id,
-      conclusion: 'acceptable',
-      operatorId: staff.maya.id,
-      occurredAt: at(14),
-    })),
-  );
-
 async function addControls({lab, tests, qcSeries}, names) {
   for (const name of names) {
     const {test, places, ...target} = CONTROLS[name];
@@ -83,7 +72,7 @@ export const qcChapter = {
   begin: (story) => addControls(Object.assign(story, {qcSeries: {}, qcRecent: {}}), PILOTED),
 
   async eachDay(story) {
-    const {lab, staff, chance, day, daysAgo} = story;
+    const {lab, staff, chance, daysAgo} = story;
     if (daysAgo === LOT_CHANGE) {
       await changeLots(story);
     }
@@ -103,8 +92,5 @@ export const qcChapter = {
       'iqc.quantitative',
       results.map((result) => ({...result, operatorId})),
     );
-    if (day.endsWith('-03') && daysAgo < 360) {
-      await reviewLastMonth(story);
-    }
   },
 };

@@ -15,6 +15,7 @@ export const CALIBRATED_DAYS_AGO = {'CH-006': 189, 'GM-119': 368};
 export const READINGS = {
   '3 Reagent fridge 2 afternoon': {value: 8.9, correctiveNote: 'Door found ajar, closed', contentsAffected: 'no'},
   '22 Media fridge morning': {value: 9.4, correctiveNote: 'Engineer called', contentsAffected: 'moved'},
+  '15 Specimen fridge morning': {value: 8.7, correctiveNote: 'Thermostat adjusted', contentsAffected: 'no'},
   '12 Isolate freezer afternoon': null,
   '12 Antibiotic disc fridge afternoon': null,
 };

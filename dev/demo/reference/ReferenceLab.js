@@ -1,6 +1,7 @@
 import moment from 'moment';
 import {tellStory} from '../Story';
 import {eqaChapter} from './Eqa';
+import {qualityChapter} from './Quality';
 import {addRegisters} from './Registers';
 import {routineChapter} from './Routine';
 
@@ -8,5 +9,9 @@ import {routineChapter} from './Routine';
 export function buildReferenceLab(device, onProgress) {
   const now = moment(device.clock.now());
   const days = now.diff(now.clone().subtract(1, 'month').startOf('month'), 'days') - 1;
-  return tellStory(device, {days, cast: addRegisters, chapters: [eqaChapter, routineChapter]}, onProgress);
+  return tellStory(
+    device,
+    {days, cast: addRegisters, chapters: [eqaChapter, routineChapter, qualityChapter]},
+    onProgress,
+  );
 }

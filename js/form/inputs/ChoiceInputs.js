@@ -40,11 +40,14 @@ function Tiles({frame, ...choice}) {
 }
 
 export function SelectInput({field, frame, value, onChange}) {
-  const options = optionsOf(field).map((option) => ({
-    value: option,
-    label: optionLabel(field, option),
-    detail: field.options === 'clauses' && field.multiple ? fullClauseTitle(option) : undefined,
-  }));
+  const isOffered = (option) => option === value || !field.notOffered?.includes(option);
+  const options = optionsOf(field)
+    .filter(isOffered)
+    .map((option) => ({
+      value: option,
+      label: optionLabel(field, option),
+      detail: field.options === 'clauses' && field.multiple ? fullClauseTitle(option) : undefined,
+    }));
   const Input = options.length > (field.multiple ? MOST_TICKED_TILES : MOST_TILES) ? Picked : Tiles;
   return <Input frame={frame} options={options} multiple={field.multiple} value={value} onChange={onChange} />;
 }

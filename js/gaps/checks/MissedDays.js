@@ -1,15 +1,12 @@
 import {missedReadings as readingsMissedBy} from '../../environment/Missed';
-import {serviceProblems} from '../../equipment/standing/DeviceStanding';
-import {routinesOn} from '../../equipment/standing/Maintenance';
+import {missedDaysOf} from '../../equipment/standing/Lapses';
 import {t} from '../../locale/Locale';
 import {wasRunMissed} from '../../qc/standing/ControlStanding';
 import {nameOf} from '../../records/definitions/Describe';
-import {isOwed} from '../../schedules/Calendar';
-import {lastPass} from '../../standing/Logs';
 import {earliest} from '../../utilities/Dates';
 import {distinct} from '../../utilities/Lists';
 import {joinParts} from '../../utilities/Text';
-import {controlGaps, gapsByMonth, isControlExplained, logReview} from '../PastGap';
+import {controlGaps, gapsByMonth, isControlExplained, sheetOfDay} from '../PastGap';
 
 export async function missedReadings(scope, {period, explained}) {
   const findings = [];
@@ -30,7 +27,7 @@ export async function missedReadings(scope, {period, explained}) {
         about: nameOf(record),
         record,
         source: 'environment',
-        review: logReview('environment', month, record),
+        review: sheetOfDay('environment', month, record.id),
       })),
     );
   }
@@ -50,26 +47,18 @@ export const missedMaintenance = (scope, {devices, daysSince, explained}) =>
   devices.flatMap((history) =>
     history.routines.flatMap((routine) => {
       const {device} = history;
-      const {source, log} = routine;
+      const {source} = routine;
       const isExplained = (day) =>
         explained.isReviewed({log: 'maintenance', day, of: device, device: device.id}) ||
         [source, device].some(({id}) => explained.isRaisedOnUpkeep(id, day));
-      const days = daysSince(
-        earliest(source.day, source.values.firstDue, source.values.lastMaintDate, log[0]?.day),
-      ).filter(
-        (day) =>
-          lastPass(log, day)?.day !== day &&
-          routinesOn({...history, routines: [routine]}, day).some((due) => isOwed(due, source, day)) &&
-          serviceProblems(history, day).length === 0 &&
-          !isExplained(day),
-      );
+      const days = missedDaysOf(history, routine, daysSince).filter((day) => !isExplained(day));
       return gapsByMonth(scope, days, (month, count) => ({
         clause: '6.4.5',
         title: t('gaps.missedMaintenance', {count}),
         about: joinParts(...distinct([device, source]).map(nameOf)),
         record: source,
         source: 'equipment',
-        review: logReview('maintenance', month, device),
+        review: sheetOfDay('maintenance', month, device.id),
       }));
     }),
   );

@@ -2,13 +2,13 @@ import {formatDay} from '../../locale/Formats';
 import {t, translateDefinition} from '../../locale/Locale';
 import {typeOf} from '../../records/definitions/Definitions';
 import {subjectNameOf, titleOf} from '../../schedules/Tasks';
+import {startOfMonth} from '../../utilities/Dates';
 import {joinParts} from '../../utilities/Text';
 
 const REVIEW_CYCLES = [
   'management_review.review',
   'audit.internal',
   'audit.record_review',
-  'iqc.review',
   'info_system.access_review',
   'supplier.evaluation',
 ];
@@ -16,12 +16,14 @@ const REVIEW_CYCLES = [
 const overdueCheck =
   (name, isWanted, clause) =>
   (scope, {overdue}) =>
-    overdue.filter(isWanted).map((item) => ({
-      clause: clause ?? typeOf(item.type).clauseRefs[0],
-      title: t(`gaps.overdue.${name}`, {task: titleOf(item), noun: translateDefinition(typeOf(item.type).noun)}),
-      detail: joinParts(subjectNameOf(item), t('gaps.due', {day: formatDay(item.dueDate)})),
-      item,
-    }));
+    overdue
+      .filter((item) => isWanted(item, scope.today))
+      .map((item) => ({
+        clause: clause ?? typeOf(item.type).clauseRefs[0],
+        title: t(`gaps.overdue.${name}`, {task: titleOf(item), noun: translateDefinition(typeOf(item.type).noun)}),
+        detail: joinParts(subjectNameOf(item), t('gaps.due', {day: formatDay(item.dueDate)})),
+        item,
+      }));
 
 export const overdueCalibrations = overdueCheck('calibration', (item) => item.sourceType === 'calibration', '6.5.2');
 
@@ -31,7 +33,11 @@ export const overdueDocuments = overdueCheck('document', (item) => item.sourceTy
 
 export const overdueReviews = overdueCheck(
   'review',
-  (item) => item.part === 'reviewDue' || REVIEW_CYCLES.includes(item.type),
+  // A month is signed during the next.
+  (item, today) =>
+    item.part === 'reviewDue' ||
+    REVIEW_CYCLES.includes(item.type) ||
+    (item.sourceType === 'month_end' && item.dueDate < startOfMonth(today)),
 );
 
 export const lapsedCompetence = overdueCheck('competence', (item) => typeOf(item.type).category === 'competency');

@@ -1,29 +1,12 @@
 import {t} from '../../locale/Locale';
-import {performing, readPeople} from '../../people/Authorizations';
-import {personStanding} from '../../people/PersonStanding';
+import {unauthorizedRuns} from '../../people/QcWork';
 import {nameOf, textOf} from '../../records/definitions/Describe';
 import {startOfMonth} from '../../utilities/Dates';
-import {ascending, distinct, groupBy} from '../../utilities/Lists';
+import {distinct, groupBy} from '../../utilities/Lists';
 import {joinParts, shorten} from '../../utilities/Text';
-import {pastGap, qcReview} from '../PastGap';
+import {pastGap, sheetOfDay} from '../PastGap';
 
 const LONGEST_LIST = 60;
-
-async function unauthorizedRuns(scope, period, qcWork) {
-  const bySigner = groupBy(qcWork, ({result}) => result.operatorId);
-  const people = await readPeople(scope, period, ({operator}) => bySigner.has(operator.id));
-  return people
-    .flatMap((person) =>
-      [...groupBy(bySigner.get(person.operator.id), ({day, tests, device}) => [day, tests, device].join()).values()]
-        .map(([{result, day, tests, device}]) => ({id: result.id, signer: result.operatorId, day, tests, device}))
-        .filter(({day, tests, device}) =>
-          (tests.length > 0 ? tests : [undefined]).every(
-            (test) => personStanding(person, performing({test, device}), day).problems.length > 0,
-          ),
-        ),
-    )
-    .sort((one, other) => ascending(one.day, other.day));
-}
 
 /** One finding for each person and month. */
 export async function unauthorizedQc(scope, {period, explained, qcWork}) {
@@ -39,7 +22,6 @@ export async function unauthorizedQc(scope, {period, explained, qcWork}) {
     if (open.length > 0) {
       const record = await scope.records.get(open.at(-1).id);
       const works = distinct(open.map((run) => named.find(({id}) => id === workIdOf(run)) ?? record)).map(nameOf);
-      const devices = distinct(open.map((run) => run.device));
       findings.push(
         pastGap(scope, {
           clause: '6.2.3',
@@ -48,7 +30,7 @@ export async function unauthorizedQc(scope, {period, explained, qcWork}) {
           days: open.map((run) => run.day),
           record,
           source: 'iqc',
-          review: qcReview(record.day, devices.length === 1 ? devices[0] : null),
+          review: sheetOfDay('qc', record.day, open.at(-1).device),
         }),
       );
     }

@@ -1,12 +1,11 @@
-import {deviceProblems} from '../../equipment/standing/DeviceStanding';
+import {misuseOn, usedUnfitSpans} from '../../equipment/standing/Lapses';
 import {t} from '../../locale/Locale';
 import {typeOf} from '../../records/definitions/Definitions';
 import {nameOf} from '../../records/definitions/Describe';
 import {unfitInUse} from '../../standing/Feature';
-import {problemDate, problemTitle, unexcused, unfitSpans} from '../../standing/Problems';
-import {earliest} from '../../utilities/Dates';
+import {problemDate, problemTitle} from '../../standing/Problems';
 import {joinParts} from '../../utilities/Text';
-import {logReview, pastGap} from '../PastGap';
+import {pastGap, sheetOfDay} from '../PastGap';
 
 const CLAUSES = {
   calibrationFailed: '6.5.2',
@@ -47,16 +46,9 @@ function unexplainedDays(explained, device, {reason, record, days}) {
 /** The days on which a device stayed in use while it was unfit, once that is over. */
 export const unfitDevices = (scope, {devices, daysSince, explained}) =>
   devices.flatMap((history) => {
-    const {device, events, recalls, calibrations, checks} = history;
-    const problemsOn = (day) => unexcused(deviceProblems({...history, routines: []}, day));
-    const start = earliest(
-      device.day,
-      device.values.lastCalibDate,
-      ...[events, calibrations, ...checks].map(([first]) => first?.day),
-      ...recalls.map(({day}) => day),
-    );
-    const standing = problemsOn(scope.today);
-    return unfitSpans(problemsOn, daysSince(start))
+    const {device} = history;
+    const standing = misuseOn(history, scope.today);
+    return usedUnfitSpans(history, daysSince)
       .filter((span) => !standing.some(isSameProblem(span)))
       .flatMap((span) => {
         const days = unexplainedDays(explained, device, span).filter(
@@ -71,7 +63,7 @@ export const unfitDevices = (scope, {devices, daysSince, explained}) =>
               days,
               record: device,
               source: 'equipment',
-              review: logReview('maintenance', days[0], device),
+              review: sheetOfDay('maintenance', days[0], device.id),
             })
           : [];
       });

@@ -1,3 +1,4 @@
+import {dayOf} from '../../utilities/Dates';
 import {typeOf} from './Definitions';
 import {holds, valueOf} from './Values';
 
@@ -21,6 +22,8 @@ export const signerOf = (record) => valueOf(record, signerKeyOf(record));
 
 /** The first release kept no time of signing. */
 export const signedAtOf = ({values, createdAt}) => values.signedAt ?? createdAt;
+
+export const signedOnOf = ({values, createdDay}) => (values.signedAt ? dayOf(values.signedAt) : createdDay);
 
 /** Whether an audit row gave its record's present signature, or an earlier one. */
 export const isSigning = ({action, diff}) => action === 'create' || action === 'sign' || Boolean(diff.signedAt?.[1]);

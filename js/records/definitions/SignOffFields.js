@@ -16,6 +16,9 @@ const FIELDS = [
   {...kept('dueAgainOn', 'Due again', 'date'), reported: false},
 ];
 
+/** What a new signature leaves as it is. */
+export const SIGN_OFF_HISTORY = [FIRST_SIGNED_ON.key, 'withdrawnBy', 'withdrawnAt', 'withdrawalReason'];
+
 const STATES = [
   {id: 'withdrawn', label: 'Sign-off withdrawn', tone: 'todo', when: {field: 'isWithdrawn'}},
   {id: 'changed', label: 'Changed since signing', tone: 'warning', when: {field: 'changedOn'}},

@@ -97,6 +97,13 @@ function conditionsOf(type, filter) {
     typeOf(type).shared && sharingCondition(filter),
     ...Object.entries(where).map(valueIs),
     ...Object.entries(filter.notOver ?? {}).map(([key, day]) => ['coalesce(data ->> ? >= ?, 1)', key, day ?? null]),
+    filter.ids && oneOf('record.id', filter.ids),
+    ...Object.entries(filter.between ?? {}).map(([key, ends]) => ['data ->> ? BETWEEN ? AND ?', key, ...ends]),
+    ...Object.entries(filter.anyOf ?? {}).map(([key, wanted]) => [
+      `data ->> ? IN ${LIST}`,
+      key,
+      JSON.stringify(wanted),
+    ]),
     terms && [holdsAll(terms), ...terms.flat()],
     filter.notTerms && [`NOT (${holdsAll(filter.notTerms)})`, ...filter.notTerms.flat()],
   ].filter(Boolean);
@@ -127,6 +134,15 @@ export async function selectRecords({sql}, filter) {
 export async function countRecords({sql}, filter) {
   const {union, params} = unionOf(filter, (from) => `SELECT count(*) AS count ${from}`);
   return union ? (await sql(`SELECT sum(count) AS count FROM (${union})`, params))[0].count : 0;
+}
+
+/** `{value, count}` for each value that a filter's records have under a key, the commonest first. */
+export function countByValue({sql}, filter, key) {
+  const {union, params} = unionOf(filter, (from) => `SELECT data ${from}`);
+  return sql(`SELECT data ->> ? AS value, count(*) AS count FROM (${union}) GROUP BY 1 ORDER BY 2 DESC, 1`, [
+    key,
+    ...params,
+  ]);
 }
 
 /** `{count, latestAt}` for each of a filter's arms. */

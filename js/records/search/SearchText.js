@@ -15,8 +15,8 @@ const tidy = (parts) => parts.map(withTagsMarked).join(' ');
 function ownWords(values, fields) {
   const words = [];
   for (const field of fields) {
-    const {key, type, unit, hidden, derived} = field;
-    if (!isBlank(values[key]) && !hidden && derived !== 'live') {
+    const {key, type, unit, hidden, searched, derived} = field;
+    if (!isBlank(values[key]) && (!hidden || searched) && derived !== 'live') {
       if (type === 'select') {
         words.push(describeValue(values[key], field));
       } else if (type === 'table') {

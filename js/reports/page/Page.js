@@ -10,6 +10,7 @@ const LINK = '<a href="{{href}}"><bdi>{{caption}}</bdi></a>';
 const CELL = [
   '{{#text}}<bdi>{{.}}</bdi> {{/text}}',
   '{{#chip}}<mark class="{{tone}}">{{label}}</mark>{{/chip}}',
+  '{{#bar}}<b class="bar" style="width:{{.}}%"></b>{{/bar}}',
   '{{#pairs}}<span><i>{{label}}:</i> <bdi>{{value}}</bdi></span> {{/pairs}}',
   `{{#links}}${LINK}{{/links}}`,
   '{{#asides}}{{#.}}<small><bdi>{{.}}</bdi></small>{{/.}}{{/asides}}',
@@ -39,8 +40,9 @@ const TEMPLATE = `<!DOCTYPE html>
 <main>
 ${NAVIGATION}
 {{#blocks}}
-<section>
+<section{{#startsPage}} class="page"{{/startsPage}}{{#isGrid}} class="grid"{{/isGrid}}>
 {{#heading}}<h2>{{.}}</h2>{{/heading}}
+{{#subheading}}<h3>{{.}}</h3>{{/subheading}}
 {{{svg}}}
 {{#facts.length}}<dl>{{#facts}}<div><dt>{{label}}</dt><dd><bdi>{{value}}</bdi></dd></div>{{/facts}}</dl>{{/facts.length}}
 {{#notes}}{{#.}}<p>{{.}}</p>{{/.}}{{/notes}}
@@ -73,7 +75,8 @@ export const columnsOf = (widths) =>
 /**
  * The frame of every report. A block is any of `{heading, svg, facts, notes, columns, rows, empty}`, a row is a list
  * of cells, and a cell is any of `{text, chip, pairs, links, asides}`, or an `inner` table that may `span` columns.
- * `ways` link to other pages. Only `svg` is markup.
+ * A block can also have a `subheading`, be one that `startsPage`, or say that it `isGrid` of narrow cells, and a cell
+ * can be a `bar` of so many percent. `ways` link to other pages. Only `svg` is markup.
  */
 export function renderPage(lab, {title, subtitle, period, ways, blocks}) {
   const {settings, operator} = lab.store.getState();

@@ -14,6 +14,10 @@ h1{margin:.1em 0 .2em;font-size:1.9em;line-height:1.2}
 h2{margin:1.3em 0 .4em;font-size:1.25em;break-after:avoid}
 h2,a,.department{color:${colors.primary}}
 .department{font-size:1.15em;font-weight:bold}
+h3{margin:0;font-size:1em;break-after:avoid}
+.page{break-before:page}
+.grid :is(th,td):not(:first-child){padding:.3em 0;text-align:center;white-space:nowrap}
+.bar{display:block;height:.9em;margin-top:.2em;border-radius:.45em;background:${colors.outline}}
 section,nav{margin-top:1em}
 nav a{margin-right:1.5em}
 p{margin:.4em 0}

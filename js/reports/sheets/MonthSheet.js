@@ -8,7 +8,7 @@ import {t, translateDefinition} from '../../locale/Locale';
 import {correctionNoteOf} from '../../records/definitions/Corrected';
 import {typeOf} from '../../records/definitions/Definitions';
 import {chipOf, clockMarkOf, isEnteredLate, optionLabel, textOf} from '../../records/definitions/Describe';
-import {readSectionCover} from '../../signOffs/Coverage';
+import {readThingCover, REVIEWS} from '../../signOffs/Coverage';
 import {daysOf} from '../../utilities/Dates';
 import {distinct, groupBy} from '../../utilities/Lists';
 import {joinParts} from '../../utilities/Text';
@@ -103,14 +103,9 @@ export async function monthSheet(lab, {limitId, month}) {
   const {location, parameter, unit} = limit.values;
   requirePrintable(excursions.length);
   await lab.read((scope) => scope.records.link(readings));
-  const signed = await lab.records.find({
-    of: REVIEW.id,
-    period: {from: period.from},
-    where: {log: 'environment', month: period.from},
-    oldestFirst: true,
-  });
-  const isInSection = await lab.read((scope) => readSectionCover(scope, signed));
-  const reviews = signed.filter((review) => isInSection(review, limit));
+  const signed = await lab.records.find({of: REVIEWS, months: [period.from], oldestFirst: true});
+  const speaksFor = await lab.read((scope) => readThingCover(scope, signed));
+  const reviews = signed.filter((review) => speaksFor(review, {type: 'environment', of: limit}));
   return {
     title: t(`reports.month.${parameter}`, {location, month: formatMonth(month)}),
     subtitle: joinParts(

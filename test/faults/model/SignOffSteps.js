@@ -8,6 +8,7 @@ import {entriesOf} from './Model';
 const SIGNED = [
   'iqc.review',
   'audit.record_review',
+  'audit.sheet',
   'audit.internal',
   'audit.external',
   'method',
@@ -49,8 +50,18 @@ export async function signAgain({lab, model, dice}) {
 export async function reviewReadings({lab, model, dice}) {
   const reading = dice.pick(await lab.records.find({of: 'environment'}));
   if (reading) {
-    const input = {log: 'environment', month: startOfMonth(reading.day), acceptable: false, action: 'Noted'};
-    const {id, type, occurredAt, operatorId} = await lab.records.add('audit.record_review', input);
+    const [month, thing] = [startOfMonth(reading.day), reading.values.limit];
+    const {record} = await lab.monthEnd.sheet({log: 'environment', month, about: thing});
+    const isSheet = !record && month < startOfMonth(lab.store.getState().today);
+    const input = {
+      log: 'environment',
+      month,
+      ...(isSheet ? {thing, comment: 'Noted'} : {acceptable: false, action: 'Noted'}),
+    };
+    const {id, type, occurredAt, operatorId} = await lab.records.add(
+      isSheet ? 'audit.sheet' : 'audit.record_review',
+      input,
+    );
     model.entries.push({id, type, input: {...input, occurredAt, operatorId}, files: [], enteredBy: operatorId});
   }
 }

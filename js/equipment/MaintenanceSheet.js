@@ -1,0 +1,95 @@
+import {t} from '../locale/Locale';
+import {daysException, entryException, pointerTo, stretchesInService} from '../monthEnd/Kinds';
+import {readGridMaker} from '../monthEnd/TaskGrid';
+import {valuesOn} from '../records/history/EffectiveDated';
+import {isClosedOrPaused} from '../schedules/Calendar';
+import {daysOf} from '../utilities/Dates';
+import {groupBy, sum} from '../utilities/Lists';
+import {readDevices, serviceProblems} from './standing/DeviceStanding';
+import {missedDaysOf, usedUnfitSpans} from './standing/Lapses';
+import {PERFORMED, routinesOn} from './standing/Maintenance';
+
+const AT_LEAST_MONTHLY = ['daily', 'weekly', 'monthly'];
+
+const daysFrom = (period) => (start) => daysOf(period).filter((day) => day >= start);
+
+/** One of a device's routines as a task of the grid, with its `entries` and `missed` days. */
+function taskOf(history, routine, period) {
+  const {source, log} = routine;
+  const entries = log.filter(({day}) => day >= period.from);
+  const byDay = groupBy(entries, ({day}) => day);
+  const missed = missedDaysOf(history, routine, daysFrom(period));
+
+  function on(day) {
+    const entry = byDay.get(day)?.find(({passed}) => !passed) ?? byDay.get(day)?.at(-1);
+    const [due] = routinesOn({...history, routines: [routine]}, day);
+    if (entry) {
+      return {mark: entry.passed ? 'done' : 'problem', entry};
+    }
+    if (missed.includes(day)) {
+      return {mark: 'missed'};
+    }
+    if (due && serviceProblems(history, day)[0]?.reason === 'outOfService') {
+      return {mark: 'outage'};
+    }
+    return due && isClosedOrPaused(source, history.pauses, day) ? {mark: 'closed'} : undefined;
+  }
+
+  const name = source === history.device ? t('schedules.tasks.maintenance') : valuesOn(source, period.to).title;
+  return {name, entries, missed, on};
+}
+
+async function read(scope, sheets, period) {
+  const histories = await readDevices(
+    scope,
+    sheets.flatMap(({covered}) => covered),
+    period,
+  );
+  const gridOf = await readGridMaker(scope);
+  const flawed = await scope.records.find({
+    of: PERFORMED,
+    state: ['partly_done', 'problem_found'],
+    period,
+    withoutLinks: true,
+    oldestFirst: true,
+  });
+
+  function contentsOf(history) {
+    const tasks = history.routines.map((routine) => taskOf(history, routine, period));
+    const grid = gridOf(tasks, period);
+    const unfit = usedUnfitSpans(history, daysFrom(period));
+    const exceptions = [
+      ...unfit.map(({reason, days, record}) => ({reason: 'unfit', problem: reason, days, record: pointerTo(record)})),
+      ...tasks.flatMap(({name, entries, missed}) => [
+        ...flawed
+          .filter(({id}) => entries.some((entry) => entry.id === id))
+          .map((entry) => entryException(entry.values.outcome, entry, {name})),
+        ...daysException('missedMaintenance', missed, {name}),
+      ]),
+    ];
+    const figures = {
+      done: sum(tasks.map(({entries}) => entries.filter(({passed}) => passed).length)),
+      missed: sum(tasks.map(({missed}) => missed.length)),
+      daysOut: daysOf(period).filter((day) => serviceProblems(history, day)[0]?.reason === 'outOfService').length,
+    };
+    return (exceptions.length > 0 || grid.rows.some(({cells}) => cells.some(Boolean))) && {figures, exceptions, grid};
+  }
+
+  const contents = new Map(histories.map((history) => [history.device.id, contentsOf(history)]));
+  return sheets.map(({thing}) => contents.get(thing?.id));
+}
+
+/** A device with rarer maintenance has a sheet only in a month with something to show. */
+export const maintenanceSheet = {
+  log: 'maintenance',
+  icon: 'wrench-outline',
+  of: 'equipment',
+  logs: PERFORMED,
+  source: 'equipment',
+  read,
+
+  stretches: async ({records}) =>
+    (await stretchesInService({records}, await records.find({of: 'maintenance.plan', withoutLinks: true}))).filter(
+      ({source}) => AT_LEAST_MONTHLY.includes(source.values.frequency),
+    ),
+};

@@ -1,0 +1,139 @@
+import {isSignedOff, signedOnOf} from '../records/definitions/SignOff';
+import {areUnchanged} from '../records/definitions/Values';
+import {readSections} from '../sections/Sections';
+import {readThingCover, REVIEWS} from '../signOffs/Coverage';
+import {monthOf, startOfMonth} from '../utilities/Dates';
+import {refuseProblems} from '../utilities/Errors';
+import {groupBy} from '../utilities/Lists';
+import {SHEET, sheetKindsOf, sheetThingOf} from './Kinds';
+
+const NOTHING_LOGGED = {figures: {}, exceptions: []};
+
+/** The reviews that sign a whole log at once, as the first release's did. */
+export const LOG_REVIEWS = REVIEWS.filter((type) => type !== SHEET);
+
+/** Gives `(kind, month, covered) => review`: one that was signed after the month, and leaves those things no sheet to sign. */
+export async function readLogReviews(scope, months) {
+  const isAfterItsMonth = (review) => startOfMonth(signedOnOf(review)) > review.values.month;
+  const reviews = (await scope.records.find({of: LOG_REVIEWS, months})).filter(isSignedOff).filter(isAfterItsMonth);
+  const speaksFor = await readThingCover(scope, reviews);
+  const byMonth = groupBy(reviews, ({values}) => values.month);
+
+  return (kind, month, covered) => {
+    const found = (covered.length > 0 ? covered : [undefined]).map((of) =>
+      byMonth.get(month)?.find((review) => speaksFor(review, {type: kind.logs, of, device: of?.id})),
+    );
+    return found.every(Boolean) ? found[0] : undefined;
+  };
+}
+
+/** `[{thing, covered}]`: every sheet that a kind could have in a month. */
+async function candidatesOf({records}, kind, month) {
+  const all = await records.link(await records.find({of: kind.of, withoutLinks: true, oldestFirst: true}));
+  const byThing = groupBy(all, (record) => sheetThingOf(kind, record, month));
+  const shared = await records.getMany([...byThing].filter(([id, [first]]) => id !== first.id).map(([id]) => id));
+  return [
+    ...[...byThing].map(([id, covered]) => ({thing: shared.find((one) => one.id === id) ?? covered[0], covered})),
+    ...(kind.hasLoose ? [{covered: []}] : []),
+  ];
+}
+
+/** The sheet of a thing, or the one that it shares. */
+async function candidateFor(scope, kind, month, thing) {
+  if (!thing || (thing.type === kind.of && sheetThingOf(kind, thing, month) === thing.id)) {
+    return {thing, covered: thing ? [thing] : []};
+  }
+  const isIts = (sheet) => [sheet.thing, ...sheet.covered].some((one) => one?.id === thing.id);
+  return (await candidatesOf(scope, kind, month)).find(isIts);
+}
+
+/** A signed sheet shows what was signed. Any other is read afresh. */
+async function filled(scope, kind, month, candidates, {signed, reviewOf}) {
+  const sheets = candidates.map((candidate) => {
+    const record = signed.find(({values}) => values.log === kind.log && values.thing === candidate.thing?.id);
+    const review = record ? undefined : reviewOf(kind, month, candidate.covered);
+    const isSigned = Boolean(record ? isSignedOff(record) && !record.values.changedOn : review);
+    return {...candidate, kind, month, record, review, isSigned, contents: isSigned && record?.values.contents};
+  });
+  const unread = sheets.filter(({contents}) => !contents);
+  const read = unread.length > 0 ? await kind.read(scope, unread, monthOf(month)) : [];
+  unread.forEach((sheet, index) => Object.assign(sheet, {contents: read[index] || NOTHING_LOGGED}));
+  return sheets;
+}
+
+const readSignatures = async (scope, month) => ({
+  signed: await scope.records.find({of: SHEET, months: [month]}),
+  reviewOf: await readLogReviews(scope, [month]),
+});
+
+export const hasExceptions = ({contents}) => contents.exceptions.length > 0;
+
+/**
+ * A section's sheets for a month that is over, those with exceptions first: `{kind, month, thing, covered, contents,
+ * isSigned}`, with the `record` of its sign-off or the `review` that stands for one.
+ */
+export async function readSheets(scope, month, sectionId) {
+  const {shows} = await readSections(scope);
+  const signatures = await readSignatures(scope, month);
+  const sheets = [];
+  for (const kind of sheetKindsOf(scope)) {
+    const owed = new Set((await kind.stretches(scope)).filter(reachesInto(month)).map(({id}) => id));
+    const isOwed = ({thing, covered}) => (thing ? covered.some(({id}) => owed.has(id)) : owed.has(undefined));
+    const candidates = (await candidatesOf(scope, kind, month)).filter(({thing}) => shows(thing, sectionId));
+    const ofKind = await filled(scope, kind, month, candidates, signatures);
+    sheets.push(...ofKind.filter((sheet) => sheet.record || sheet.contents !== NOTHING_LOGGED || isOwed(sheet)));
+  }
+  return [...sheets.filter(hasExceptions), ...sheets.filter((sheet) => !hasExceptions(sheet))];
+}
+
+export const reachesInto =
+  (month) =>
+  ({from, to}) =>
+    startOfMonth(from) <= month && !(to < month);
+
+/** The sheet of a `log` that is `about` a thing, or covers it. */
+export async function readOneSheet(scope, {month, log, about}) {
+  const kind = sheetKindsOf(scope).find((one) => one.log === log);
+  const thing = about ? await scope.records.get(about) : undefined;
+  const candidate = (await candidateFor(scope, kind, month, thing)) ?? {thing, covered: []};
+  const signatures = await readSignatures(scope, month);
+  // A device may have been put in a group, from an earlier day, since its own sheet was signed.
+  const hasOwn =
+    thing?.type === kind.of && signatures.signed.some(({values}) => values.log === log && values.thing === about);
+  return (await filled(scope, kind, month, [hasOwn ? {thing, covered: [thing]} : candidate], signatures))[0];
+}
+
+const isOver = ({today}, month) => month < startOfMonth(today);
+
+export const sheetRules = {
+  for: SHEET,
+
+  async derive(scope, record, previous) {
+    const {
+      values: {log, month},
+      links: {thing},
+    } = record;
+    const kind = sheetKindsOf(scope).find((one) => one.log === log);
+    if (!kind || !isOver(scope, month) || areUnchanged(['log', 'month', 'thing'], record, previous)) {
+      return {};
+    }
+    const sheet = thing?.type === kind.of ? {thing, covered: [thing]} : await candidateFor(scope, kind, month, thing);
+    const contents = sheet && ((await kind.read(scope, [sheet], monthOf(month)))[0] || NOTHING_LOGGED);
+    return {contents, covered: sheet?.covered.map(({id}) => id), exceptions: String(contents?.exceptions.length || '')};
+  },
+
+  check(scope, {values}) {
+    if (values.month && !isOver(scope, values.month)) {
+      return {month: {key: 'monthEnd.problems.notOver'}};
+    }
+    return values.log && values.month && !values.contents ? {thing: {key: 'monthEnd.problems.noSheet'}} : {};
+  },
+
+  // Signing again runs no check, and may find exceptions that were not there before.
+  afterWrite(scope, changes) {
+    const isUnanswered = ({values}) => values.exceptions && !values.comment && !values.nonconformity;
+    if (changes.some(({after}) => after && isSignedOff(after) && isUnanswered(after))) {
+      refuseProblems({comment: {key: 'monthEnd.problems.unanswered'}});
+    }
+  },
+};

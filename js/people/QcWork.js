@@ -1,0 +1,34 @@
+import {ascending, groupBy} from '../utilities/Lists';
+import {performing, readPeople} from './Authorizations';
+import {personStanding} from './PersonStanding';
+
+/** Who ran QC for what, and with which reagent lot: `{result, day, tests, device, lot}` for each result of the period. */
+export const qcWorkOf = (controls, menu, {from, to}) =>
+  controls.flatMap((control) =>
+    control.log
+      .filter(({day}) => !(day < from || day > to))
+      .map((result) => ({
+        result,
+        day: result.day,
+        tests: menu.testsOf(control.lotOf(result), result.day),
+        device: control.device?.id,
+        lot: result.values.reagentLot,
+      })),
+  );
+
+/** One of a day's runs for each signer and work that no authorization covered. */
+export async function unauthorizedRuns(scope, period, qcWork) {
+  const bySigner = groupBy(qcWork, ({result}) => result.operatorId);
+  const people = await readPeople(scope, period, ({operator}) => bySigner.has(operator.id));
+  return people
+    .flatMap((person) =>
+      [...groupBy(bySigner.get(person.operator.id), ({day, tests, device}) => [day, tests, device].join()).values()]
+        .map(([{result, day, tests, device}]) => ({id: result.id, signer: result.operatorId, day, tests, device}))
+        .filter(({day, tests, device}) =>
+          (tests.length > 0 ? tests : [undefined]).every(
+            (test) => personStanding(person, performing({test, device}), day).problems.length > 0,
+          ),
+        ),
+    )
+    .sort((one, other) => ascending(one.day, other.day));
+}

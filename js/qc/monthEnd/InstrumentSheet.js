@@ -1,0 +1,64 @@
+import {monthAxis} from '../../charts/MonthAxis';
+import {groupOn} from '../../groups/Groups';
+import {t} from '../../locale/Locale';
+import {stretchesInService} from '../../monthEnd/Kinds';
+import {daysBetween} from '../../utilities/Dates';
+import {joinParts} from '../../utilities/Text';
+import {qcChartSpec} from '../ChartSpec';
+import {RESULT} from '../Results';
+import {isOverGoal, readQcMonth} from './QcMonth';
+
+const COLUMNS = ['n', 'mean', 'sd', 'cv', 'bias', 'lastCv', 'goal'];
+
+const isFlagged = (row) => Boolean(row.drift) || isOverGoal(row);
+
+function tableRow(row, period) {
+  const warnings = {cv: isOverGoal(row), bias: row.drift};
+  return {
+    name: joinParts(row.name, row.unit),
+    cells: COLUMNS.map((key) => ({text: String(row[key] ?? '–'), tone: warnings[key] ? 'warning' : undefined})),
+    entry: row.series && {route: 'QcChart', params: {seriesId: row.series, period}},
+  };
+}
+
+export const instrumentSheet = {
+  log: 'qc',
+  icon: 'chart-line-variant',
+  of: 'equipment',
+  logs: RESULT,
+  source: 'iqc',
+  hasLoose: true,
+  sharedOn: groupOn,
+  read: readQcMonth,
+
+  stretches: async (scope) =>
+    stretchesInService(scope, await scope.records.find({of: 'qc_series', withoutLinks: true})),
+
+  tableOf: ({rows = []}, period) =>
+    rows.length > 0 && {
+      title: t('monthEnd.qc.title'),
+      note: t('monthEnd.qc.note'),
+      columns: COLUMNS.map((key) => t(`monthEnd.qc.${key}`)),
+      rows: [...rows.filter(isFlagged), ...rows.filter((row) => !isFlagged(row))].map((row) => tableRow(row, period)),
+    },
+
+  chartOf({trace = []}, period) {
+    const {yDomain, lines, bands} = qcChartSpec({results: []});
+    return (
+      trace.length > 0 && {
+        ...monthAxis(period),
+        note: t('monthEnd.qc.chart'),
+        yDomain,
+        bands,
+        lines: lines
+          .filter(({y}) => y % 3 === 0)
+          .concat(lines.filter(({y}) => Math.abs(y) === 2).map(({rightLabel, ...line}) => line)),
+        points: trace.map(({day, z, passed}) => ({
+          x: daysBetween(period.from, day) + 0.5,
+          y: z,
+          tone: passed ? 'done' : 'problem',
+        })),
+      }
+    );
+  },
+};
