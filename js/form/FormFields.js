@@ -63,9 +63,11 @@ export function FormFields({record, problems, form, prefill, failures, scrollRef
   const drawRow = (field) => (
     <View key={field.key} style={styles.row} {...rowProps(field.key)}>
       {isWorkedOut(field) ? (
-        <Card style={styles.result}>
-          <Facts rows={[factOf(record, field)]} />
-        </Card>
+        !field.drawnByPart && (
+          <Card style={styles.result}>
+            <Facts rows={[factOf(record, field)]} />
+          </Card>
+        )
       ) : (
         <FormField field={field} record={record} problems={problems} recent={recent?.[field.key]} />
       )}

@@ -1,8 +1,14 @@
 import {useTranslation} from 'react-i18next';
+import {Banner} from '../controls/Banner';
 import {Button} from '../controls/Button';
 import {LongBoard} from '../controls/LongBoard';
 import {FieldsScreen} from '../form/FieldsScreen';
 import {RecordCard} from '../form/RecordCard';
+import {rowsInUse} from '../form/table/Entry';
+import {tablesOf} from '../import/Tables';
+import {translateDefinition} from '../locale/Locale';
+import {typeOf} from '../records/definitions/Definitions';
+import {applies} from '../records/definitions/Values';
 import {useGo} from '../shell/Go';
 import {LinkCard} from '../shell/LinkCard';
 import {useLab, useLabState, useToday} from '../store/LabContext';
@@ -15,6 +21,20 @@ import {StudyBoard} from './StudyBoard';
 const USUAL_MONTHS = 6;
 
 const WorkedOut = ({record}) => Boolean(record.values.figures) && <StudyBoard record={record} />;
+
+/** The rules see no table while one of its rows has a problem, so what they work out then would mislead. */
+function WorkedOutSoFar({record, form}) {
+  const {t} = useTranslation();
+  const typed = form.getState().values;
+  const unread = tablesOf(typeOf(record.type)).find(
+    (table) => applies(table, record) && !record.values[table.key] && rowsInUse(table, typed[table.key]).length > 0,
+  );
+  return unread ? (
+    <Banner tone="todo" message={t('studies.unread', {table: translateDefinition(unread.label)})} />
+  ) : (
+    <StudyBoard record={record} />
+  );
+}
 
 const drawStudy = (record) => <RecordCard key={record.id} mixed record={record} />;
 
@@ -74,7 +94,7 @@ export const studiesScreens = {
   parts: [
     {slot: 'record.top', for: 'reagent.lot', edits: true, Part: CompareLots},
     {slot: 'record.top', for: STUDY_TYPES, Part: WorkedOut},
-    {slot: 'form.finding', for: STUDY_TYPES, Part: WorkedOut},
+    {slot: 'form.finding', for: STUDY_TYPES, Part: WorkedOutSoFar},
     {slot: 'list', for: 'method', edits: true, Part: DraftLink},
     {slot: 'workbench.boards', Part: OpenStudies},
   ],

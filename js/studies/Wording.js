@@ -6,7 +6,7 @@ import {textOf} from '../records/definitions/Describe';
 
 const TONES = {met: 'done', not_met: 'problem', incomplete: 'todo', no_criteria: 'neutral'};
 
-const PERCENTAGE = /^cv$|(Cv|Pct)(Interval)?$/;
+const PERCENTAGE = /^cv$|(Cv|Pct)$/;
 const RATIO = /^(slope|kappa|sigma)/;
 const COUNT = /^(n|row|least|outside|count)$|Count$|^both|^only/;
 
@@ -43,14 +43,10 @@ function sentenceOf({key, verdict, count, ...figures}, unit) {
 
 function factsOf(part, unit) {
   const keys = Object.keys(part).filter((key) => part[key] !== undefined && i18n.exists(`studies.figures.${key}`));
-  return keys.map((key) => {
-    const intervalKey = `${key}Interval`;
-    const figure = numberText(key, part[key], unit);
-    const interval = part[intervalKey] && numberText(intervalKey, part[intervalKey]);
-    return {
-      label: t(`studies.figures.${key}`),
-      value: interval ? t('studies.withInterval', {figure, interval}) : figure,
-    };
+  return keys.flatMap((key) => {
+    const interval = part[`${key}Interval`];
+    const figure = {label: t(`studies.figures.${key}`), value: numberText(key, part[key], unit)};
+    return interval ? [figure, {label: t('studies.interval'), value: numberText(key, interval, unit)}] : figure;
   });
 }
 

@@ -18,7 +18,6 @@ const NOTHING_TO_CONTRADICT = [
   'info_system.restore_test',
   'info_system.validation',
   'indicator.objective',
-  'method.validation',
   'safety.disinfection',
   'specimen_handling.transport',
   'test_menu',

@@ -83,7 +83,7 @@ test.each([
   ['not_met', 'verified from 0 to 20, which falls short of 0 to 30', range()],
   ['met', 'verified from 0 to 20.', range({neededTo: '20'})],
   ['incomplete', 'beyond the levels tested', range({neededTo: '50'})],
-  ['not_met', '94% (95% interval 83.78 to 97.94%)', counts('47', '3', '1', '49')],
+  ['not_met', '83.78 to 97.94%', counts('47', '3', '1', '49')],
   ['incomplete', 'positive by the reference, and the study has 0', counts('0', '0', '0', '20')],
   ['incomplete', 'all four counts', counts('20')],
   ['met', '2 of 20', interval(setOf(2))],
@@ -95,6 +95,10 @@ test.each([
   const record = recordOf(values);
   expect(JSON.stringify(describeStudy(record))).toContain(words);
   expect(record.values.finding).toBe(finding);
+});
+
+test('too few results verify no claim', () => {
+  expect(JSON.stringify(describeStudy(recordOf(precision(FERRITIN.slice(0, 1), LOOSE))))).not.toContain('verifies');
 });
 
 test('a result that is left out changes no figure, and stays in the plots', () => {

@@ -20,3 +20,6 @@ export function withNextCount({entry: {counts} = {}}, rows, cells) {
   const used = distinct(rowsSharing(rows, others).map((row) => cellKey(row[counts])));
   return {...cells, [counts]: String(Math.max(used.length, ...used.map(Number).filter(Number.isInteger)) + 1)};
 }
+
+/** Results have no names, so sentences speak of them by their rows' numbers. */
+export const isNumbered = (field) => Boolean(field.leftOutBy);

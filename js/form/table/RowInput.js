@@ -9,10 +9,10 @@ import {GridLine} from '../../controls/TableGrid';
 import {Text} from '../../controls/Text';
 import {errorText, translateDefinition} from '../../locale/Locale';
 import {cellsOf, filledColumnsOf, rowAsRecord} from '../../records/definitions/DescribeTable';
-import {space} from '../../theme/Theme';
+import {sizes, space} from '../../theme/Theme';
 import {runsOf} from '../../utilities/Lists';
 import {Offers} from '../inputs/Offers';
-import {columnsNamed} from './Entry';
+import {columnsNamed, isNumbered} from './Entry';
 
 const isShort = ({type, multiline}) => type === 'number' || (type === 'text' && !multiline);
 
@@ -85,12 +85,21 @@ export function RowInput({
 
   // Clearing the reason takes the row back in.
   const isLeftOut = field.leftOutBy && (Boolean(typed[field.leftOutBy]) || typingIn === field.leftOutBy);
-  const reason = isLeftOut && columnsNamed(field, [field.leftOutBy]).map(drawCell);
+  const reason =
+    isLeftOut &&
+    columnsNamed(field, [field.leftOutBy]).map((column) =>
+      drawCell({...column, label: t('table.leftOutBecause', {number})}),
+    );
 
   if (widths) {
+    const place = (
+      <Text variant="caption" muted style={styles.place}>
+        {number}
+      </Text>
+    );
     return (
       <View role="group" aria-label={title} style={styles.line}>
-        <GridLine widths={widths} cells={[...columns.map(drawCell), remove]} />
+        <GridLine widths={widths} cells={[...(isNumbered(field) ? [place] : []), ...columns.map(drawCell), remove]} />
         {columns.filter(problemOf).map(drawProblem)}
         {reason}
         {workedOut}
@@ -119,6 +128,7 @@ export function RowInput({
 
 const styles = StyleSheet.create({
   line: {gap: space.xs},
+  place: {lineHeight: sizes.target, textAlign: 'center'},
   card: {paddingTop: 0},
   head: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingLeft: space.xs},
   workedOut: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, paddingHorizontal: space.xs},

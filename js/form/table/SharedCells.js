@@ -15,7 +15,11 @@ export function useSharedCells(field, rows, record) {
   const {shared: keys = [], counts, namesFrom} = field.entry ?? {};
   const namesOf = (key) => distinct((record.values[namesFrom] ?? []).map((row) => row[key])).filter(Boolean);
   const [shared, setShared] = useState(() =>
-    withNextCount(field, rows, Object.fromEntries(keys.map((key) => [key, rows.at(-1)?.[key] ?? namesOf(key)[0]]))),
+    withNextCount(
+      field,
+      rows,
+      Object.fromEntries(keys.map((key) => [key, rows.length > 0 ? rows.at(-1)[key] : namesOf(key)[0]])),
+    ),
   );
 
   function change(key, value) {

@@ -16,13 +16,21 @@ import {isEmptyRow, mostRowsOf, readRow, typedColumnsOf} from '../../records/def
 import {isBlank} from '../../records/definitions/Values';
 import {useLab, useToday} from '../../store/LabContext';
 import {sizes, space} from '../../theme/Theme';
-import {columnsNamed, rowsInUse} from './Entry';
+import {columnsNamed, isNumbered, rowsInUse} from './Entry';
 import {RowInput} from './RowInput';
 import {RowKeypad} from './RowKeypad';
 import {useRowPages} from './RowPages';
 import {RowSummary} from './RowSummary';
 
 const LEAST_WIDTHS = {text: 105, number: 78, date: 150, datetime: 200, select: 165, bool: 100};
+
+const ROW_NUMBER_WIDTH = 26;
+
+// Beside a row's number, its texts are short names, such as a level.
+const widthsOf = (field, columns) =>
+  isNumbered(field)
+    ? [ROW_NUMBER_WIDTH, ...columns.map(({type}) => LEAST_WIDTHS[type === 'text' ? 'number' : type])]
+    : columns.map(({type}) => LEAST_WIDTHS[type]);
 
 /**
  * A table in a form. Where its columns fit it is a grid of controls. Otherwise each row is a card, which opens when it
@@ -36,7 +44,7 @@ export function TableInput({Input, field, frame, record, problem, value, onChang
   const {submitFailed, submitErrors} = useFormState({subscription: {submitFailed: true, submitErrors: true}});
   const rows = value ?? [];
   const columns = typedColumnsOf(field).filter(({key, hidden}) => !hidden && key !== field.leftOutBy);
-  const widths = [...columns.map(({type}) => LEAST_WIDTHS[type]), sizes.target];
+  const widths = [...widthsOf(field, columns), sizes.target];
   const [fits, onLayout] = useGridFit(widths);
   const {indexes, turnTo, pager} = useRowPages(rows.length);
   const [opened, setOpened] = useState();
@@ -121,7 +129,9 @@ export function TableInput({Input, field, frame, record, problem, value, onChang
     <View onLayout={onLayout} style={styles.table}>
       <Field {...frame} error={submitFailed || !problem?.cells ? frame.error : undefined} />
       {pager}
-      {fits && rows.length > 0 && <GridHeadings widths={widths} labels={[...headings, '']} />}
+      {fits && rows.length > 0 && (
+        <GridHeadings widths={widths} labels={[...(isNumbered(field) ? ['#'] : []), ...headings, '']} />
+      )}
       {indexes.map(drawRow)}
       {rows.length < mostRowsOf(field) ? (
         <ButtonRow>

@@ -11,11 +11,13 @@ import {filledTablesOf} from '../../records/definitions/Tables';
 import {isShown} from '../../records/definitions/Values';
 import {colors} from '../../theme/Colors';
 import {space} from '../../theme/Theme';
+import {isNumbered} from './Entry';
 import {useRowPages} from './RowPages';
 import {CellText, RowSummary} from './RowSummary';
 
 const LETTER_WIDTH = 7.5;
 const CHIP_LETTERS = 3;
+const ROW_NUMBER = {key: 'rowNumber', label: 'Row', type: 'number'};
 
 /** Room for a column's longest word, or its longest figure or chip, since none of those may break. */
 function leastWidthOf(column, cells) {
@@ -44,9 +46,9 @@ function ReadLine({widths, cells}) {
 export function TableView({field, record}) {
   const {t} = useTranslation();
   const rows = record.values[field.key];
-  const columns = filledColumnsOf(field, rows);
+  const columns = [...(isNumbered(field) ? [ROW_NUMBER] : []), ...filledColumnsOf(field, rows)];
   const {indexes, pager} = useRowPages(rows.length);
-  const lines = indexes.map((index) => cellsOf(columns, rows[index], record));
+  const lines = indexes.map((index) => cellsOf(columns, {...rows[index], [ROW_NUMBER.key]: index + 1}, record));
   const widths = columns.map((column, at) =>
     leastWidthOf(
       column,

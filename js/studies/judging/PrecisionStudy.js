@@ -66,6 +66,9 @@ function judgeLevel(rows, material, levels, values) {
   const runs = [...groupBy(rows, runKeyOf).values()].map((run) => run.map(({result}) => result));
   const figures = analysePrecision({...material, runs, levels});
   const bias = target && analyseBias(figures, {target, uncertainty, levels});
+  const allowed = allowedAt(target, {percent: values.allowedBiasPct, amount: values.allowedBiasAmount});
+  const judged = [...claimChecks(figures, material), bias && biasCheck(bias, allowed)];
+  const tooFew = designCheck(figures);
   const unplaced = runs.length > 1 && rows.find(({run}) => !run);
   return {
     name: material.level ?? rows[0].level,
@@ -73,9 +76,8 @@ function judgeLevel(rows, material, levels, values) {
     ...bias,
     checks: [
       unplaced && incomplete('noRun', {row: unplaced.number}),
-      designCheck(figures),
-      ...claimChecks(figures, material),
-      bias && biasCheck(bias, allowedAt(target, {percent: values.allowedBiasPct, amount: values.allowedBiasAmount})),
+      tooFew,
+      ...judged.filter((check) => !tooFew || check?.verdict !== 'met'),
       (figures.withinLabSd ?? figures.repeatabilitySd) === 0 && remark('allEqual'),
       runs.some((run) => run.length !== runs[0].length) && remark('unequalRuns'),
     ],

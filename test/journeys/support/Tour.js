@@ -70,6 +70,7 @@ export const TOUR = {
       ),
     ),
     screen('Records', 'Competency and authorization', screen('ManyAtOnce', 'Several people at once')),
+    screen('Records', 'Method verification', screen('DraftUncertainty', 'Draft uncertainty')),
     screen('Records', 'EQA and', screen('Record', 'General chemistry', screen('EqaStep', 'Mark as submitted'))),
     screen('Records', 'Reagents and consumables', screen('Record', 'Troponin I', screen('LotStep', 'Accept lot'))),
     screen(
