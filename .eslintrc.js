@@ -1,7 +1,7 @@
 // Folders of js/, from the top down. The files directly in js/ sit above them all.
 const LAYERS = [
   ['workbench', 'registration', 'inspection', 'settings'],
-  ['backup', 'reports', 'gaps', 'poct', 'verticalAudit', 'selfcheck'],
+  ['backup', 'reports', 'gaps', 'poct', 'verticalAudit', 'audits', 'selfcheck'],
   [
     'documents',
     'equipment',
@@ -13,6 +13,7 @@ const LAYERS = [
     'people',
     'nonconformities',
     'safety',
+    'checklists',
     'shifts',
     'studies',
     'exclusions',

@@ -21,6 +21,7 @@ const RULE = [
   'switches',
   'standing',
   'unfitInUse',
+  'itemLogs',
   'sheetKind',
 ];
 const PLANNER = ['tracksOf', 'everyTrack', 'plan', 'taskOf', 'cycles'];

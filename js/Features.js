@@ -1,3 +1,4 @@
+import {auditsFeature} from './audits/Feature';
 import {backupFeature} from './backup/Feature';
 import {checkFeature} from './Contract';
 import {documentsFeature} from './documents/Feature';
@@ -14,6 +15,7 @@ import {nonconformitiesFeature} from './nonconformities/Feature';
 import {peopleFeature} from './people/Feature';
 import {poctFeature} from './poct/Feature';
 import {qcFeature} from './qc/Feature';
+import {panelsFeature} from './qc/panels/Feature';
 import {reagentsFeature} from './reagents/Feature';
 import {pinsFeature} from './records/pins/Pins';
 import {privacyFeature} from './records/reading/Showing';
@@ -43,6 +45,8 @@ export const features = [
   peopleFeature,
   nonconformitiesFeature,
   qcFeature,
+  panelsFeature,
+  auditsFeature,
   indicatorsFeature,
   studiesFeature,
   standingFeature,

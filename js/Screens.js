@@ -1,4 +1,6 @@
+import {auditsScreens} from './audits/Screens';
 import {backupScreens} from './backup/Screens';
+import {checklistsScreens} from './checklists/Screens';
 import {checkScreens} from './Contract';
 import {documentsScreens} from './documents/Screens';
 import {environmentScreens} from './environment/Screens';
@@ -15,11 +17,13 @@ import {monthEndScreens} from './monthEnd/Screens';
 import {nonconformitiesScreens} from './nonconformities/Screens';
 import {peopleScreens} from './people/Screens';
 import {poctScreens} from './poct/Screens';
+import {panelsScreens} from './qc/panels/Screens';
 import {qcScreens} from './qc/Screens';
 import {reagentsScreens} from './reagents/Screens';
 import {typesOf} from './records/definitions/Definitions';
 import {registrationScreens} from './registration/Screens';
 import {reportsScreens} from './reports/Screens';
+import {safetyScreens} from './safety/Screens';
 import {selfcheckScreens} from './selfcheck/Screens';
 import {pinsScreens} from './settings/pins/Screens';
 import {settingsScreens} from './settings/Screens';
@@ -46,6 +50,10 @@ const features = [
   managementReviewScreens,
   nonconformitiesScreens,
   qcScreens,
+  panelsScreens,
+  safetyScreens,
+  checklistsScreens,
+  auditsScreens,
   indicatorsScreens,
   studiesScreens,
   monthEndScreens,

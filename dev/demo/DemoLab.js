@@ -7,6 +7,7 @@ import {generalChapter} from './chapters/General';
 import {indicatorsChapter} from './chapters/Indicators';
 import {monthEndChapter} from './chapters/MonthEnd';
 import {nonconformitiesChapter} from './chapters/Nonconformities';
+import {panelsChapter} from './chapters/Panels';
 import {peopleChapter} from './chapters/People';
 import {pinsChapter} from './chapters/Pins';
 import {qcChapter} from './chapters/Qc';
@@ -19,6 +20,7 @@ const chapters = [
   environmentChapter,
   equipmentChapter,
   qcChapter,
+  panelsChapter,
   generalChapter,
   indicatorsChapter,
   monthEndChapter,

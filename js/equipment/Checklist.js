@@ -1,62 +1,50 @@
 import {useField} from 'react-final-form';
 import {useTranslation} from 'react-i18next';
+import {judge} from '../checklists/Answers';
+import {AnswersInput, useAnswersField} from '../checklists/AnswersInput';
 import {Board} from '../controls/Board';
-import {Card} from '../controls/Card';
 import {ItemCard} from '../controls/ItemCard';
-import {Tick} from '../controls/Tick';
-import {checklistOf, outcomeOf, ticksOf} from './PlanSteps';
+import {checklistOf, outcomeOf, tickRowsOf, ticksOf} from './PlanSteps';
 
-function StepsBoard({checklist, ...board}) {
-  const {t} = useTranslation();
-  const done = checklist.filter((item) => item.isTicked).length;
-  const total = checklist.length;
-  return (
-    <Board
-      title={t('equipment.steps.title')}
-      aside={t('equipment.steps.progress', {done, total})}
-      progress={done / total}
-      {...board}
-    />
-  );
-}
-
-/** A plan's steps to tick off on a maintenance record's form. The ticks choose the outcome. */
+/** A plan's steps on a maintenance record's form. They choose the outcome, unless the user has said that a problem was found. */
 export function StepTicks({record, form}) {
+  const {t} = useTranslation();
   const {input} = useField('stepsDone');
-  const checklist = checklistOf({planSteps: record.values.planSteps, stepsDone: input.value});
+  const {value: answers, error} = useAnswersField();
+  const ticks = tickRowsOf({planSteps: record.values.planSteps, stepsDone: input.value});
+  const [items, value] = [
+    [...ticks, ...(record.values.answers ?? [])],
+    [...ticks, ...answers],
+  ];
 
-  function tick(step, isTicked) {
-    const ticked = checklist.map((item) => (item.step === step ? {step, isTicked} : item));
+  function change(typed) {
+    const chosen = form.getState().values.outcome;
+    const isUsersOwn = chosen === 'problem_found' && outcomeOf(judge(items, value)) !== chosen;
     form.batch(() => {
-      form.change('stepsDone', ticksOf(ticked));
-      form.change('outcome', outcomeOf(ticked, form.getState().values.outcome));
+      form.change(
+        'stepsDone',
+        ticksOf(typed.slice(0, ticks.length).map(({item, answer}) => ({step: item, isTicked: answer}))),
+      );
+      form.change('answers', typed.slice(ticks.length));
+      form.change('outcome', isUsersOwn ? chosen : outcomeOf(judge(items, typed)));
     });
   }
 
-  return (
-    checklist.length > 0 && (
-      <StepsBoard checklist={checklist}>
-        <Card>
-          {checklist.map(({step, isTicked}) => (
-            <Tick key={step} label={step} value={isTicked} onChange={(value) => tick(step, value)} />
-          ))}
-        </Card>
-      </StepsBoard>
-    )
-  );
+  return <AnswersInput mayBeLeft title={t('equipment.steps.title')} {...{items, value, error}} onChange={change} />;
 }
 
 export function StepsDone({record}) {
   const {t} = useTranslation();
   const checklist = checklistOf(record.values);
+  const [done, total] = [checklist.filter((item) => item.isTicked).length, checklist.length];
   const chipFor = (tone) => ({tone, label: t(`equipment.steps.${tone}`)});
   return (
     Boolean(record.values.stepsDone) && (
-      <StepsBoard checklist={checklist}>
+      <Board title={t('equipment.steps.title')} aside={t('checklists.progress', {done, total})} progress={done / total}>
         {checklist.map(({step, isTicked}) => (
           <ItemCard key={step} title={step} chip={chipFor(isTicked ? 'done' : 'warning')} />
         ))}
-      </StepsBoard>
+      </Board>
     )
   );
 }

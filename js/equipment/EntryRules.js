@@ -8,6 +8,7 @@ export const NEEDS_USE = [
   'calibration.intermediate_check',
   'iqc.quantitative',
   'iqc.qualitative',
+  'iqc.panel',
 ];
 const ENDS_AT_RETIREMENT = ['calibration.verification', 'maintenance', FAULT, RETURN];
 

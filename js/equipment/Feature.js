@@ -6,7 +6,7 @@ import {distinct, groupBy} from '../utilities/Lists';
 import {entryRules} from './EntryRules';
 import {eventRules} from './EventRules';
 import {equipmentImporters} from './Importers';
-import {maintenanceSheet} from './MaintenanceSheet';
+import {maintenanceSheet, planLogs} from './MaintenanceSheet';
 import {createDepartmentMap} from './map/DepartmentMap';
 import {calibrations, maintenance, returnChecks} from './Planners';
 import {stepRules} from './PlanSteps';
@@ -35,6 +35,7 @@ function nextOfPlan(rows, plan, today) {
 
 export const equipmentFeature = {
   rules: [
+    {for: 'maintenance.plan', itemLogs: planLogs},
     {for: SHEET, sheetKind: maintenanceSheet},
     ...eventRules,
     ...entryRules,

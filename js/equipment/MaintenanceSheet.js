@@ -1,15 +1,17 @@
 import {t} from '../locale/Locale';
 import {daysException, entryException, pointerTo, stretchesInService} from '../monthEnd/Kinds';
 import {readGridMaker} from '../monthEnd/TaskGrid';
+import {subjectOf} from '../records/definitions/Values';
 import {valuesOn} from '../records/history/EffectiveDated';
 import {isClosedOrPaused} from '../schedules/Calendar';
 import {daysOf} from '../utilities/Dates';
 import {groupBy, sum} from '../utilities/Lists';
+import {stepRowsOf} from './PlanSteps';
 import {readDevices, serviceProblems} from './standing/DeviceStanding';
 import {missedDaysOf, usedUnfitSpans} from './standing/Lapses';
 import {PERFORMED, routinesOn} from './standing/Maintenance';
 
-const AT_LEAST_MONTHLY = ['daily', 'weekly', 'monthly'];
+export const AT_LEAST_MONTHLY = ['daily', 'weekly', 'monthly'];
 
 const daysFrom = (period) => (start) => daysOf(period).filter((day) => day >= start);
 
@@ -37,6 +39,20 @@ function taskOf(history, routine, period) {
 
   const name = source === history.device ? t('schedules.tasks.maintenance') : valuesOn(source, period.to).title;
   return {name, entries, missed, on};
+}
+
+/** A plan's steps, for its results by day. */
+export async function planLogs(scope, plan, period) {
+  const [history] = await readDevices(scope, [plan.links.device], period);
+  const routine = history.routines.find(({source}) => source.id === plan.id);
+  const task = routine && taskOf(history, routine, period);
+  return [
+    {
+      filter: {of: PERFORMED, subject: subjectOf(PERFORMED, {device: plan.values.device, plan: plan.id})},
+      markOn: (day) => task?.on(day)?.mark,
+      rowsOf: ({values}) => stepRowsOf(values),
+    },
+  ];
 }
 
 async function read(scope, sheets, period) {

@@ -1,3 +1,7 @@
+import {answersOf, checkReadable, isAnswered, isUnexpected, unansweredIn} from '../checklists/Answers';
+import {itemRules, refusal, TICKED} from '../checklists/Items';
+import {areUnchanged} from '../records/definitions/Values';
+
 const linesOf = (text = '') =>
   text
     .split('\n')
@@ -21,28 +25,51 @@ export function checklistOf({planSteps, stepsDone}) {
 /** A checklist's ticks, as a maintenance record's `stepsDone`. */
 export const ticksOf = (checklist) => checklist.flatMap(({step, isTicked}) => (isTicked ? step : [])).join('\n');
 
-/** The outcome that some ticks stand for. A problem that was found stays the outcome. */
-export function outcomeOf(checklist, chosen) {
-  const ticked = checklist.filter((item) => item.isTicked).length;
-  if (chosen === 'problem_found') {
-    return chosen;
+/** The steps that a plan gives as lines, as a checklist's items with their answers. */
+export const tickRowsOf = (values) =>
+  checklistOf(values).map(({step, isTicked}) => ({item: step, answerType: 'tick', ...(isTicked && {answer: TICKED})}));
+
+export const stepRowsOf = (values) => [...tickRowsOf(values), ...(values.answers ?? [])];
+
+// A tick that was not made is work left undone. Any other unexpected answer is a problem found.
+const isProblem = (row) => isUnexpected(row) && row.answerType !== 'tick';
+
+/** The outcome that some judged steps stand for. */
+export function outcomeOf(rows) {
+  if (rows.some(isProblem)) {
+    return 'problem_found';
   }
-  if (ticked === 0) {
+  if (!rows.some(isAnswered)) {
     return null;
   }
-  return ticked === checklist.length ? 'done' : 'partly_done';
+  return unansweredIn(rows).length > 0 || rows.some(isUnexpected) ? 'partly_done' : 'done';
 }
 
 /** A record keeps the steps that its plan had when the work was logged. */
-function keepSteps(scope, {values, links}, previous) {
-  const hasSamePlan = previous && previous.values.plan === values.plan;
-  const planSteps = hasSamePlan ? previous.values.planSteps : stepsOf(links.plan);
-  return {planSteps, stepsDone: ticksOf(checklistOf({...values, planSteps}))};
+function keepSteps(scope, record, previous) {
+  const {
+    values,
+    links: {plan},
+  } = record;
+  const planSteps = areUnchanged(['plan'], record, previous) ? previous.values.planSteps : stepsOf(plan);
+  return {
+    planSteps,
+    stepsDone: ticksOf(checklistOf({...values, planSteps})),
+    answers: answersOf(record, previous, ['plan'], plan?.values.items),
+  };
 }
 
-function checkTicks(scope, {values}) {
-  const isPartlyTicked = values.stepsDone && values.stepsDone !== values.planSteps;
-  return isPartlyTicked && values.outcome === 'done' ? {outcome: {key: 'equipment.problems.stepsLeft'}} : {};
+function checkSteps(scope, {values}) {
+  const rows = stepRowsOf(values);
+  const refusals = {
+    partly_done: values.outcome === 'done' && {key: 'equipment.problems.stepsLeft'},
+    problem_found: values.outcome !== 'problem_found' && refusal('unexpectedStep', {item: rows.find(isProblem)?.item}),
+  };
+  const outcome = refusals[outcomeOf(rows)];
+  return {...(outcome && {outcome}), ...checkReadable(values)};
 }
 
-export const stepRules = [{for: 'maintenance.performed', derive: keepSteps, check: checkTicks}];
+export const stepRules = [
+  {for: 'maintenance.plan', ...itemRules},
+  {for: 'maintenance.performed', derive: keepSteps, check: checkSteps},
+];

@@ -15,7 +15,7 @@ import {useFieldScroll} from './FieldScroll';
 import {FormField} from './FormField';
 import {submitWith} from './Submit';
 
-function Fields({title, fields, draftKey, form, changes, isSaving, submitError, submitErrors}) {
+function Fields({title, subtitle, fields, draftKey, form, changes, isSaving, submitError, submitErrors, children}) {
   const {t} = useTranslation();
   const {toast} = useFeedback();
   const draft = useDraftKeeper(draftKey, changes, isSaving, title);
@@ -37,6 +37,7 @@ function Fields({title, fields, draftKey, form, changes, isSaving, submitError, 
   return (
     <LabScreen
       title={title}
+      subtitle={subtitle}
       scrollRef={scrollRef}
       top={submitError && <Banner tone="problem" message={submitError} />}
       footer={<Button label={t('common.save')} onPress={save} />}>
@@ -47,6 +48,7 @@ function Fields({title, fields, draftKey, form, changes, isSaving, submitError, 
           </View>
         ))}
       </View>
+      {children}
     </LabScreen>
   );
 }
@@ -61,7 +63,7 @@ function withFollowUps(fields, type, values, problems = {}) {
  * record's `type`, it also asks for any other field that a refused save names, such as a reason. `fields` may be a
  * function of the values so far.
  */
-export function FieldsScreen({title, type, fields, initialValues = {}, onSave}) {
+export function FieldsScreen({title, type, fields, initialValues = {}, onSave, ...page}) {
   const fieldsFor = (values) => (Array.isArray(fields) ? fields : fields(values));
   // A draft may hold an answer that has since been given elsewhere, and is no longer asked for.
   const stillAsked = (restored) =>
@@ -80,7 +82,7 @@ export function FieldsScreen({title, type, fields, initialValues = {}, onSave}) 
           onSubmit={submitWith(onSave)}>
           {({form, values, submitting, submitSucceeded, submitError, submitErrors}) => (
             <Fields
-              {...{title, draftKey, form, submitError, submitErrors}}
+              {...{...page, title, draftKey, form, submitError, submitErrors}}
               fields={withFollowUps(fieldsFor(values), type, values, submitErrors)}
               changes={changesBetween(initialValues, values)}
               isSaving={submitting || submitSucceeded}

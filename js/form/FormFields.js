@@ -62,15 +62,15 @@ export function FormFields({record, problems, form, prefill, failures, scrollRef
 
   const drawRow = (field) => (
     <View key={field.key} style={styles.row} {...rowProps(field.key)}>
-      {isWorkedOut(field) ? (
-        !field.drawnByPart && (
-          <Card style={styles.result}>
-            <Facts rows={[factOf(record, field)]} />
-          </Card>
-        )
-      ) : (
-        <FormField field={field} record={record} problems={problems} recent={recent?.[field.key]} />
-      )}
+      {isWorkedOut(field)
+        ? !field.drawnByPart && (
+            <Card style={styles.result}>
+              <Facts rows={[factOf(record, field)]} />
+            </Card>
+          )
+        : !field.drawnByPart && (
+            <FormField field={field} record={record} problems={problems} recent={recent?.[field.key]} />
+          )}
       {field.key === type.lookAlikes?.[0].same[0] && <LookAlikeNotice record={record} />}
       <Slot name={`form.${field.key}`} about={[type.id, type.category]} record={record} form={form} />
     </View>

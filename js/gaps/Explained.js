@@ -6,12 +6,18 @@ import {groupBy} from '../utilities/Lists';
 
 const DAYS_COVERED = 31;
 
-const LOGGED_AS = {environment: 'environment', maintenance: 'maintenance.performed', qc: 'iqc.quantitative'};
+const LOGGED_AS = {
+  environment: 'environment',
+  maintenance: 'maintenance.performed',
+  qc: 'iqc.quantitative',
+  routine_check: 'safety.routine_check',
+};
 
 const deviceOf = ({values, links}) => values.device ?? links.series?.values.device;
 
 const isAbout = (entry, device, of) =>
-  (!device || (deviceOf(entry) ?? device) === device) && (!of || (entry.values.limit ?? of.id) === of.id);
+  (!device || (deviceOf(entry) ?? device) === device) &&
+  (!of || (entry.values.limit ?? entry.values.checklist ?? of.id) === of.id);
 
 /** A Map from each month to its standing reviews, each with the entries changed since, by day. */
 async function readReviews(scope, from) {
@@ -44,7 +50,7 @@ export async function readExplanations(scope, {from}) {
       raised.get(id)?.some((record) => record.values.source !== 'iqc' && reaches(record, day)),
     isRaisedSince: (id, day) => raised.get(id)?.some((record) => day <= record.day),
 
-    /** `log` is `environment`, `maintenance` or `qc`. `of` is the limit or device, which a section's review needs. */
+    /** `log` is `environment`, `maintenance`, `qc` or `routine_check`. `of` is its thing, which a section's review needs. */
     isReviewed: ({log, day, of, device}) =>
       (reviews.get(startOfMonth(day)) ?? []).some(
         ({signedOn, covers, changedOn}) =>

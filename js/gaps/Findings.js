@@ -2,6 +2,7 @@ import {clauseIds} from '../records/evidence/Clauses';
 import {overdueItems} from '../schedules/Items';
 import {readSections} from '../sections/Sections';
 import {emptyClauses} from './checks/EmptyClauses';
+import {missedChecks} from './checks/MissedChecks';
 import {missedMaintenance, missedQc, missedReadings} from './checks/MissedDays';
 import {
   lapsedCompetence,
@@ -35,6 +36,7 @@ const CHECKS = {
   failedQcDays,
   unansweredEqa,
   missedReadings,
+  missedChecks,
   missedQc,
   unfitLots,
   qcWhileStopped,

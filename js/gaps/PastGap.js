@@ -34,34 +34,38 @@ export function pastGap(scope, {clause, title, about, days, record, source, revi
 export const gapsByMonth = (scope, days, describe) =>
   [...groupBy(days, startOfMonth)].map(([month, own]) => pastGap(scope, {days: own, ...describe(month, own.length)}));
 
-export const isControlExplained = (explained, {series = [], device}, day) =>
+export const isControlExplained = (explained, {series = [], panel, device}, day) =>
   explained.isReviewed({log: 'qc', day, device: device?.id}) ||
-  [...series, device].some((record) => record && explained.isRaised(record.id, day));
+  [...series, panel, device].some((record) => record && explained.isRaised(record.id, day));
 
 /** What all findings about one control in one month share. */
-const controlGap = ({name, device, series, log}, month) => ({
+const controlGap = ({name, device, series, panel, log}, month) => ({
   clause: '7.3.7.2',
   about: joinParts(name, device && nameOf(device)),
-  record: series?.findLast((lot, index) => index === 0 || lot.day <= monthOf(month).to) ?? device ?? log.at(-1),
+  record:
+    series?.findLast((lot, index) => index === 0 || lot.day <= monthOf(month).to) ?? panel ?? device ?? log.at(-1),
   source: 'iqc',
   review: sheetOfDay('qc', month, device?.id),
 });
 
 /**
- * One finding for each device and month, from `[{control, day}]`. One about several controls is raised on their device,
- * which explains them all. `describe(days, control)` adds to it.
+ * One finding for each device and month, from `[{control, day}]`. One about several controls is raised on their device
+ * or panel, which explains them all. `describe(days, control)` adds to it.
  */
 export function controlGaps(scope, faults, describe) {
-  const byDevice = groupBy(faults, ({control, day}) => `${control.device?.id ?? control.key} ${startOfMonth(day)}`);
+  const byDevice = groupBy(
+    faults,
+    ({control, day}) => `${(control.device ?? control.panel)?.id ?? control.key} ${startOfMonth(day)}`,
+  );
   return [...byDevice.values()].map((own) => {
     const [controls, days] = [distinct(own.map(({control}) => control)), distinct(own.map(({day}) => day))];
-    const [{device}] = controls;
+    const holder = controls[0].device ?? controls[0].panel;
     return pastGap(scope, {
       days,
       ...controlGap(controls[0], startOfMonth(days[0])),
       ...(controls.length > 1 && {
-        record: device,
-        about: joinParts(nameOf(device), t('gaps.controls', {total: controls.length})),
+        record: holder,
+        about: joinParts(nameOf(holder), t('gaps.controls', {total: controls.length})),
       }),
       ...describe(days, controls[0]),
     });

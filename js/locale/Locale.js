@@ -1,5 +1,7 @@
 import i18next from 'i18next';
+import auditsText from './en/audits.json';
 import backupText from './en/backup.json';
+import checklistsText from './en/checklists.json';
 import commonText from './en/common.json';
 import controlsText from './en/controls.json';
 import correctionsText from './en/corrections.json';
@@ -52,7 +54,9 @@ i18n.init({
   resources: {
     en: {
       translation: {
+        audits: auditsText,
         backup: backupText,
+        checklists: checklistsText,
         common: commonText,
         controls: controlsText,
         corrections: correctionsText,

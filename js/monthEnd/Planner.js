@@ -17,7 +17,16 @@ import {reachesInto, readLogReviews} from './Sheets';
 const TRACK = 'lab';
 
 // The records that say which things are owed sheets, and in which section.
-const REGISTERS = ['env_limit', 'qc_series', 'maintenance.plan', 'equipment', 'device_group', 'section'];
+const REGISTERS = [
+  'env_limit',
+  'qc_series',
+  'qc_panel',
+  'checklist',
+  'maintenance.plan',
+  'equipment',
+  'device_group',
+  'section',
+];
 
 const task = {
   title: () => t('monthEnd.title'),

@@ -16,7 +16,8 @@ export const GRID_MARKS = {
 
 /**
  * Gives `gridOf(tasks, period)`, the `grid` of a sheet's contents. A task is `{name, on(day)}`, which gives nothing or
- * `{mark, entry}`, with one of the GRID_MARKS and the record that was entered, if any.
+ * `{mark, entry}`, with one of the GRID_MARKS and the record that was entered, if any. An item of a checklist
+ * gives its answer as `text` instead.
  */
 export async function readGridMaker(scope) {
   const operators = await selectOperators(scope);
@@ -25,7 +26,11 @@ export async function readGridMaker(scope) {
     const signers = new Set(marks.flat().map((cell) => cell?.entry?.operatorId));
     const people = operators.filter(({id}) => signers.has(id));
     const names = shortNamesOf(people);
-    const cellOf = ({mark, entry}) => ({mark, ...(entry && {by: names.get(entry.operatorId)?.initials})});
+    const cellOf = ({mark, entry, text}) => ({
+      mark,
+      ...(text && {text}),
+      ...(entry && {by: names.get(entry.operatorId)?.initials}),
+    });
     return {
       rows: tasks.map(({name}, index) => ({name, cells: marks[index].map((cell) => (cell ? cellOf(cell) : null))})),
       people: people.map(({id, name}) => ({name, initials: names.get(id).initials})),
@@ -33,7 +38,7 @@ export async function readGridMaker(scope) {
   };
 }
 
-export const gridCellText = (cell) => (cell ? `${cell.by ?? ''}${GRID_MARKS[cell.mark].sign}` : '');
+export const gridCellText = (cell) => (cell ? `${cell.text ?? cell.by ?? ''}${GRID_MARKS[cell.mark].sign}` : '');
 
 /** The grid cut into bands of so many days, to fit a page: `[{days, rows}]`. A band leaves out the tasks that are blank in it. */
 export const gridBands = ({rows}, period, length) =>

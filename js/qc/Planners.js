@@ -29,7 +29,7 @@ function card(items) {
 }
 
 // Like devices are those of one group, or those whose names differ at most by a closing number.
-const fleetOf = ({
+export const fleetOf = ({
   record: {
     links: {device},
   },
@@ -53,7 +53,7 @@ const task = {
 const isUnfit = (control, runs) => runs.some(({request}) => request || openFailure(control.log, LAST_DAY));
 
 // What a return to service asks for is due that day, even if the lab is usually closed or the cycle is paused.
-const timingOf = ({events}, {lot, cycleDays, dueOn, request, waits}) => ({
+export const timingOf = ({events}, {lot, cycleDays, dueOn, request, waits}) => ({
   dueDate: earliest(dueOn, !stoppedBy(events, LAST_DAY) && request?.day),
   daily: cycleDays === 1 && {pauses: waits, source: lot},
 });

@@ -10,6 +10,7 @@ import {writePack} from './pack/WritePack';
 import {renderPage} from './page/Page';
 import {sizeOfList} from './Paging';
 import {deviceSheet} from './sheets/DeviceSheet';
+import {internalAuditSheet} from './sheets/InternalAuditSheet';
 import {listSheet} from './sheets/ListSheet';
 import {matrixSheet, writeMatrixCsv} from './sheets/MatrixSheet';
 import {monthEndSheet} from './sheets/MonthEndSheet';
@@ -21,6 +22,7 @@ import {verticalAuditSheet} from './sheets/VerticalAuditSheet';
 
 const SHEETS = {
   list: listSheet,
+  internalAudit: internalAuditSheet,
   device: deviceSheet,
   matrix: matrixSheet,
   month: monthSheet,

@@ -47,6 +47,8 @@ export function SettingsScreen() {
         <RegisterCard category="device_group" />
         <RegisterCard category="env_limit" />
         <RegisterCard category="qc_series" />
+        <RegisterCard category="qc_panel" />
+        <RegisterCard category="checklist" />
         <Slot name="settings.lab" />
       </Board>
       <Board title={t('settings.boards.data')}>

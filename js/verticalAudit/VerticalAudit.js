@@ -23,7 +23,7 @@ async function readRun(scope, testId, day) {
   const ofDay = await records.link(
     await records.find({of: RESULT_TYPES, period: onlyDay(day), oldestFirst: true, withoutLinks: true}),
   );
-  const results = ofDay.filter((result) => isOfTest(result.links.series ?? result));
+  const results = ofDay.filter((result) => isOfTest(result.links.series ?? result.links.panel ?? result));
   const own = menu.devicesOf(testId, day);
   const named = await recordsOn(scope, (await records.getMany(own, {withoutLinks: true})).sort(inTimeOrder), day);
   const devices = [

@@ -22,8 +22,8 @@ async function standingFailures({records, today}, items) {
 /** Gives a done item its `failure`: today's rejected result or excursion, until a repeat has followed it. */
 async function withFailures(scope, items) {
   const failures = await standingFailures(scope, items);
-  const failureOf = ({sourceId, part}) =>
-    failures.find(({subject, values}) => subject === sourceId && (!part || part === values.slot));
+  const isFor = ({sourceId, part}, {subject, values}) => subject === sourceId && (!part || part === values.slot);
+  const failureOf = (item) => failures.find((entry) => (item.task.isFor ?? isFor)(item, entry));
   return items.map((item) => (isDone(item) ? {...item, failure: failureOf(item)} : item));
 }
 

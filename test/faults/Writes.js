@@ -1,4 +1,5 @@
 import {newVersionOf} from '../../js/documents/Versions';
+import {ANTI_D, runOf} from '../checklists/ChecklistLab';
 import {by, IN_FORCE, SOP} from '../documents/DocumentLab';
 import {knowing} from '../pins/PinLab';
 import {addSample, sampleInput} from '../support/Samples';
@@ -204,6 +205,23 @@ export const WRITES = {
     'calibration.verification',
     onDevice({outcome: 'fail', action: 'Engineer called', takeOutOfService: true}),
   ),
+  'a checklist': adding('checklist'),
+  'a routine check': adding('safety.routine_check', (made) => ({checklist: made['a checklist'].id})),
+  'a QC panel': adding('qc_panel', onDevice(ANTI_D)),
+  'a panel’s run': {
+    write: (lab, {'a QC panel': panel}) =>
+      lab.panels.addRuns([runOf(panel, 'Positive', '3+'), {...runOf(panel, 'Negative', '1+'), action: 'Repeated'}]),
+  },
+  'an audit to answer': adding('audit.internal', () => ({clauseRefs: ['6.4.5']})),
+  'an answer that raises a finding': adding('audit_answer', (made) => ({
+    audit: made['an audit to answer'].id,
+    clause: '6.4.5',
+    verdict: 'nonconforming',
+  })),
+  'an answer that takes its finding back': {
+    write: (lab, made) => lab.records.update(made['an answer that raises a finding'].id, {verdict: 'conforming'}),
+  },
+
   'a fault': adding('equipment_event.fault', onDevice({takenOutOfService: true})),
   'a return to service': adding('equipment_event.return_to_service', onDevice({needsCalibration: true})),
   'a retirement': adding('equipment_event.retirement', onDevice()),

@@ -1,10 +1,11 @@
 import {addDays} from '../../js/utilities/Dates';
 import {RuleError} from '../../js/utilities/Errors';
+import {ANTI_D, runOf} from '../checklists/ChecklistLab';
 import {addSample} from '../support/Samples';
 import {at} from '../support/TestLab';
 import {openBench} from './Bench';
 
-/** Two POCT devices with a test and an SOP each, three controls, two lots and two people, and two groups that they may join. */
+/** Two POCT devices with a test and an SOP each, three controls, two panels, two lots and two people, and two groups that they may join. */
 export async function openWorld() {
   const {lab, sop, meter, test, level1, maya, add, addLevel} = await openBench({meter: {calibIntervalDays: 33}});
   const other = await add('equipment', {
@@ -44,6 +45,10 @@ export async function openWorld() {
       await add('maintenance.plan', {device: meter.id, frequency: 'weekly'}),
       await add('maintenance.plan', {group: groups[0].id, frequency: 'daily'}),
     ],
+    panels: [
+      await add('qc_panel', {...ANTI_D, device: meter.id, test: test.id, due: 'new_lot'}),
+      await add('qc_panel', {...ANTI_D, group: groups[0].id, test: tests[1].id, cycleDays: 2}),
+    ],
     people: [maya, (await lab.operators.save({name: 'Jun Tan'})).id],
     grants: [],
   };
@@ -60,6 +65,7 @@ async function entriesOf(world, pick, day) {
     'iqc.quantitative',
     {series: (await anyInUse('qc_series')).id, value: pick(['100', '100', '107']), operatorId: person},
   ];
+  const panel = (await anyInUse('qc_panel')) ?? world.panels[0];
   const check = (kind) => [`calibration.${kind}`, {device, outcome: pick(['pass', 'pass', 'fail'])}];
   return [
     ...Array(5).fill(run),
@@ -73,6 +79,20 @@ async function entriesOf(world, pick, day) {
         outcome: pick(['as_expected', 'invalid']),
       },
     ],
+    ...Array(3).fill([
+      'iqc.panel',
+      {
+        ...runOf(
+          panel,
+          ...pick([
+            ['Positive', '3+'],
+            ['Negative', '0'],
+            ['Positive', '0'],
+          ]),
+        ),
+        operatorId: person,
+      },
+    ]),
     ['maintenance.performed', {device}],
     ['maintenance.performed', {device: plan.values.device, plan: plan.id}],
     ['maintenance.plan', {device, frequency: 'daily', closedDays: ['sun']}, world.plans],
@@ -97,7 +117,7 @@ async function entriesOf(world, pick, day) {
 }
 
 /** Changes from today. */
-function changesOf({lab, sop, devices, groups, masters, tests, series, lots, plans, grants}, pick, today) {
+function changesOf({lab, sop, devices, groups, masters, tests, series, lots, plans, panels, grants}, pick, today) {
   const change = (record, values) => record && lab.records.update(record.id, values);
   const openRecall = {of: ['equipment_event.recall_or_adverse', 'reagent.recall_or_adverse'], state: 'open'};
   return [
@@ -111,6 +131,11 @@ function changesOf({lab, sop, devices, groups, masters, tests, series, lots, pla
     ...Array(4).fill(() => change(pick(devices), {group: pick([...groups, {id: null}]).id})),
     () => change(pick(masters), pick([{cycleDays: 1}, {cycleDays: 4}, {targetSd: '3'}, {endedOn: today}])),
     () => change(pick(plans), pick([{frequency: pick(['daily', 'monthly'])}, {endedOn: today}])),
+    () =>
+      change(
+        pick(panels),
+        pick([{due: 'cycle', cycleDays: 1}, {due: 'when_used'}, {controls: ANTI_D.controls.slice(0, pick([1, 2]))}]),
+      ),
     () => change(pick(series), {cycleDays: pick([1, 4])}),
     () => change(pick(lots), {accepted: pick(['accepted', 'rejected']), acceptNote: 'Compared'}),
     () => change(pick(grants), {revokedOn: today}),

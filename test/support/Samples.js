@@ -1,7 +1,13 @@
 import {typeOf} from '../../js/records/definitions/Definitions';
 import {optionsOf} from '../../js/records/definitions/FieldReaders';
 
+const ITEMS = [{item: 'Clean'}];
+const ANSWERS = [{item: 'Clean', answer: 'Yes'}];
 const BETTER = {
+  checklist: {items: ITEMS},
+  'safety.routine_check': {answers: ANSWERS},
+  qc_panel: {controls: [{control: 'Positive'}], items: ITEMS},
+  'iqc.panel': {control: 'Positive', answers: ANSWERS},
   env_limit: {min: '2', max: '8'},
   environment: {value: '4'},
   qc_series: {targetMean: '100', targetSd: '2'},

@@ -35,5 +35,8 @@ export const NEGLECTED_METERS = {'GM-120': 3};
 
 /** By days ago, analyte and control. A repeat follows each. */
 export const FAILED_PANELS = {
-  '6 Urine strip positive': {outcome: 'not_as_expected', action: 'Strips had taken up damp. New bottle opened.'},
+  '6 Urine strip Level 2': {
+    misses: {Blood: 'Trace', Nitrite: 'Neg'},
+    action: 'Strips had taken up damp. New bottle opened.',
+  },
 };

@@ -1,5 +1,6 @@
 import moment from 'moment';
 import {tellStory} from '../Story';
+import {auditChapter} from './Audit';
 import {eqaChapter} from './Eqa';
 import {qualityChapter} from './Quality';
 import {addRegisters} from './Registers';
@@ -11,7 +12,7 @@ export function buildReferenceLab(device, onProgress) {
   const days = now.diff(now.clone().subtract(1, 'month').startOf('month'), 'days') - 1;
   return tellStory(
     device,
-    {days, cast: addRegisters, chapters: [eqaChapter, routineChapter, qualityChapter]},
+    {days, cast: addRegisters, chapters: [eqaChapter, routineChapter, qualityChapter, auditChapter]},
     onProgress,
   );
 }

@@ -1,15 +1,29 @@
 import {saveOperator} from '../../../js/records/operators/Operators';
 import {addDays, addMonths} from '../../../js/utilities/Dates';
+import {panelFrom} from '../Checklists';
 import {pdfOf} from '../Pdf';
 import {SOPS} from './catalogue/Documents';
 import {DEVICES, FRIDGES, METERS, PLANS} from './catalogue/Equipment';
 import {NURSES, POCT, QUALITY_MANAGER, SECTIONS, STAFF, teamOf} from './catalogue/Staff';
-import {BEDSIDE_GLUCOSE, LOTS, SERIES, TESTS} from './catalogue/Tests';
+import {BEDSIDE_GLUCOSE, LOTS, PANELS, SERIES, TESTS} from './catalogue/Tests';
 import {CALIBRATED_DAYS_AGO, ENDS_IN_DAYS} from './Mishaps';
 
 const DEPARTMENT = 'Laboratory Medicine';
 const REVIEW_MONTHS = 24;
 const SOPS_WITH_FILES = ['Glucose', 'Full blood count', 'Bedside glucose'];
+
+const CO2_LOG = {
+  name: 'Incubator CO₂',
+  area: 'Culture room',
+  section: 'Microbiology',
+  frequency: 'daily',
+  clauseRefs: ['6.3.2'],
+  items: [
+    {item: 'CO₂', unit: '%', min: '4.5', max: '5.5'},
+    {item: 'Cylinder pressure', unit: 'bar', min: '20'},
+    {item: 'Water tray filled'},
+  ],
+};
 
 /** Adds a record for each row of a catalogue, and gives them by the row's `key`. */
 async function register({lab}, type, rows, key, inputOf) {
@@ -207,6 +221,16 @@ export async function addRegisters(story) {
     ...on(plan),
     firstDue: addDays(day, {daily: 0, weekly: index % 7}[plan.frequency] ?? index),
   }));
+  story.panels = await register(story, 'qc_panel', PANELS, null, ({from, lot, analyte, test, every, assetNo}) => ({
+    ...panelFrom(from),
+    ...on({assetNo}),
+    analyte,
+    controls: panelFrom(from).controls.map((control, index) => ({...control, lot: `${lot}${index + 1}`})),
+    test: tests[test].id,
+    due: 'cycle',
+    cycleDays: every,
+  }));
+  story.co2Log = await lab.records.add('checklist', CO2_LOG);
   Object.assign(story, {devices, meters, tests, limits, lots, series, plans});
   await addPersonnelFiles(story);
   await addAcknowledgements(story, sops);

@@ -1,5 +1,6 @@
 import {stepsOf} from '../../../js/equipment/PlanSteps';
 import {daysBetween} from '../../../js/utilities/Dates';
+import {panelRun} from '../Checklists';
 import {DEVICES, FRIDGES, METERS, PLANS} from './catalogue/Equipment';
 import {nursesOf, SECTIONS, teamOf} from './catalogue/Staff';
 import {PANELS, SERIES, TESTS} from './catalogue/Tests';
@@ -55,20 +56,23 @@ function results(story) {
   });
 }
 
-function panels(story) {
-  const {devices, daysAgo} = story;
-  return PANELS.filter(({every}, index) => (daysAgo + index) % every === 0).flatMap(
-    ({analyte, test, assetNo, controlLot}) =>
-      ['positive', 'negative'].flatMap((control) => {
-        const team = teamOf(TESTS.find(({name}) => name === test).section);
-        const passed = {analyte, control, controlLot, device: devices[assetNo]?.id, outcome: 'as_expected'};
-        const failure = FAILED_PANELS[`${daysAgo} ${analyte} ${control}`];
-        return [
-          ...(failure ? signed(story, team, [9, 10], {...passed, ...failure}) : []),
-          ...signed(story, team, [9, 30], passed),
-        ];
-      }),
-  );
+const panels = (story) =>
+  story.panels.flatMap((panel, index) => {
+    const {analyte, test, every} = PANELS[index];
+    const team = teamOf(TESTS.find(({name}) => name === test).section);
+    return (daysBetween(panel.day, story.day) % every === 0 ? panel.values.controls : []).flatMap(({control}) => {
+      const run = (minute, {misses, action} = {}) =>
+        signed(story, team, [9, minute], {...panelRun(story, panel, control, misses), action});
+      const failure = FAILED_PANELS[`${story.daysAgo} ${analyte} ${control}`];
+      return [...(failure ? run(10, failure) : []), ...run(30)];
+    });
+  });
+
+function co2Checks(story) {
+  const {co2Log, daysAgo} = story;
+  const typed = [(4.8 + ((daysAgo * 7) % 5) / 10).toFixed(1), 28 + Math.floor(daysAgo / 2), 'Yes'];
+  const answers = co2Log.values.items.map(({item}, index) => ({item, answer: typed[index]}));
+  return signed(story, teamOf('Microbiology'), [9, 5], {checklist: co2Log.id, answers});
 }
 
 const maintenance = (story) =>
@@ -90,7 +94,8 @@ const disinfection = (story) =>
 const ROUTINE = {
   environment: readings,
   'iqc.quantitative': results,
-  'iqc.qualitative': panels,
+  'iqc.panel': panels,
+  'safety.routine_check': co2Checks,
   'maintenance.performed': maintenance,
   'safety.disinfection': disinfection,
 };

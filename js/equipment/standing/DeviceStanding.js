@@ -1,3 +1,4 @@
+import {panelEntry} from '../../qc/panels/Panels';
 import {readControls, RESULT_TYPES} from '../../qc/standing/Controls';
 import {runEntry, runsOn} from '../../qc/standing/ControlStanding';
 import {QUALITATIVE} from '../../qc/standing/QualitativeControls';
@@ -85,8 +86,9 @@ export function returnQcProblems({device, events, controls}, day) {
   const request =
     owed.map((run) => run.request).sort(inTimeOrder)[0] ??
     events.find((event) => event.values.needsQc && event.day <= day && !(event.firstQc?.day <= day));
-  const remedy =
-    owed.length > 0 ? runEntry(owed.map(({lot}) => lot.id)) : {add: QUALITATIVE, prefill: {device: device.id}};
+  const panel = controls.find((control) => control.panel && control.lotsOn(day).length > 0)?.panel;
+  const anyControl = panel ? panelEntry(panel.id) : {add: QUALITATIVE, prefill: {device: device.id}};
+  const remedy = owed.length > 0 ? runEntry(owed.map(({lot}) => lot.id)) : anyControl;
   return request ? [{reason: 'qcAwaited', since: request.day, record: request, remedy}] : [];
 }
 

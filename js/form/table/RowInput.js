@@ -9,6 +9,7 @@ import {GridLine} from '../../controls/TableGrid';
 import {Text} from '../../controls/Text';
 import {errorText, translateDefinition} from '../../locale/Locale';
 import {cellsOf, filledColumnsOf, rowAsRecord} from '../../records/definitions/DescribeTable';
+import {isBlank, isShown} from '../../records/definitions/Values';
 import {sizes, space} from '../../theme/Theme';
 import {runsOf} from '../../utilities/Lists';
 import {Offers} from '../inputs/Offers';
@@ -107,7 +108,8 @@ export function RowInput({
     );
   }
 
-  const sideBySide = runsOf(columns, isShort);
+  const asked = columns.filter((column) => isShown(column, own) || !isBlank(typed[column.key]) || problems[column.key]);
+  const sideBySide = runsOf(asked, isShort);
   return (
     <Card label={title} style={styles.card}>
       <View style={styles.head}>
@@ -116,7 +118,7 @@ export function RowInput({
         </Text>
         {remove}
       </View>
-      {columns.map((column) => {
+      {asked.map((column) => {
         const run = sideBySide.find(([first]) => first === column);
         return isShort(column) ? run && <Grid key={column.key}>{run.map(drawCell)}</Grid> : drawCell(column);
       })}

@@ -36,7 +36,7 @@ export async function missedReadings(scope, {period, explained}) {
 
 export function missedQc(scope, {controls, daysSince, explained}) {
   const faults = controls.flatMap((control) =>
-    daysSince(earliest(control.series?.[0]?.day, control.log[0]?.day))
+    daysSince(earliest(control.series?.[0]?.day, control.panel?.day, control.log[0]?.day))
       .filter((day) => wasRunMissed(control, day) && !isControlExplained(explained, control, day))
       .map((day) => ({control, day})),
   );

@@ -40,8 +40,8 @@ export function failedQcDays(scope, {controls, daysSince, explained}) {
     );
     return days.map((day) => ({control, day}));
   });
-  return controlGaps(scope, faults, (days, {series, device, log}) => ({
+  return controlGaps(scope, faults, (days, {series, panel, device, log}) => ({
     title: t('gaps.failedQcDays', {count: days.length}),
-    ...(!series && !device && {record: openFailure(log, days[0])}),
+    ...(!series && !panel && !device && {record: openFailure(log, days[0])}),
   }));
 }

@@ -9,13 +9,15 @@ import {joinParts} from '../../utilities/Text';
 import {GRID_MARKS, gridBands, gridCellText, gridLegend} from '../TaskGrid';
 
 const WEEK = 7;
+const NAME_CELLS = 3;
+const LETTER_WIDTH = 8.5;
 const HALF_MONTH = 16;
 const ROOM_FOR_HALF_MONTH = 680;
 
 const fillOf = (cell) => cell && {backgroundColor: tones[GRID_MARKS[cell.mark].tone].fill};
 
 function Cell({cell, day, name}) {
-  const label = cell && joinParts(name, formatShortDay(day), t(`monthEnd.marks.${cell.mark}`), cell.by);
+  const label = cell && joinParts(name, formatShortDay(day), t(`monthEnd.marks.${cell.mark}`), cell.text ?? cell.by);
   return (
     <View
       {...(cell && {accessible: true, role: 'img', 'aria-label': label})}
@@ -29,11 +31,20 @@ function Cell({cell, day, name}) {
   );
 }
 
+/** Answers need more room than initials, and a word or a figure must not break. */
+function daysThatFit({rows}, width) {
+  const words = rows.flatMap(({cells}) => cells.flatMap((cell) => (cell?.text ? gridCellText(cell).split(' ') : [])));
+  const letters = words.reduce((most, {length}) => Math.max(most, length), 0);
+  return width > 0 ? Math.max(1, Math.floor((width * WEEK) / (WEEK + NAME_CELLS) / (letters * LETTER_WIDTH))) : WEEK;
+}
+
 /** Tasks by days. It wraps, a week or half a month to a band, so that no gap is out of sight to one side. */
 export function GridView({grid, period}) {
   const {fontScale} = useWindowDimensions();
   const [width, onLayout] = useMeasuredWidth();
-  const length = width > ROOM_FOR_HALF_MONTH * fontScale ? HALF_MONTH : WEEK;
+  const most = width > ROOM_FOR_HALF_MONTH * fontScale ? HALF_MONTH : WEEK;
+  const length = Math.min(most, daysThatFit(grid, width / fontScale));
+  const nameStyle = [styles.name, {flex: (NAME_CELLS * length) / most}];
   const places = Array.from({length}, (_, place) => place);
 
   return (
@@ -41,7 +52,7 @@ export function GridView({grid, period}) {
       {gridBands(grid, period, length).map(({days, rows}) => (
         <View key={days[0]} style={styles.band}>
           <View aria-hidden style={styles.row}>
-            <View style={styles.name} />
+            <View style={nameStyle} />
             {places.map((place) => (
               <Text key={place} variant="caption" tone="info" style={[styles.cell, styles.centred]}>
                 {days[place] && Number(days[place].slice(8))}
@@ -50,7 +61,7 @@ export function GridView({grid, period}) {
           </View>
           {rows.map(({name, cells}, index) => (
             <View key={index} style={styles.row}>
-              <Text variant="caption" style={styles.name}>
+              <Text variant="caption" style={nameStyle}>
                 {name}
               </Text>
               {places.map((place) => (
@@ -88,7 +99,7 @@ const styles = StyleSheet.create({
   bands: {gap: space.md},
   band: {gap: 2},
   row: {flexDirection: 'row', gap: 2},
-  name: {flex: 3, minWidth: 0, alignSelf: 'center'},
+  name: {minWidth: 0, alignSelf: 'center'},
   cell: {flex: 1, minWidth: 0, justifyContent: 'center'},
   box: {minHeight: 30, borderRadius: space.xs, backgroundColor: colors.board},
   centred: {textAlign: 'center'},

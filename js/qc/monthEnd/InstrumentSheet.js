@@ -31,8 +31,15 @@ export const instrumentSheet = {
   sharedOn: groupOn,
   read: readQcMonth,
 
+  // A panel with no cycle has a sheet only in a month with something to show.
   stretches: async (scope) =>
-    stretchesInService(scope, await scope.records.find({of: 'qc_series', withoutLinks: true})),
+    stretchesInService(
+      scope,
+      await scope.records.find({
+        arms: [{type: 'qc_series'}, {type: 'qc_panel', where: {due: 'cycle'}}],
+        withoutLinks: true,
+      }),
+    ),
 
   tableOf: ({rows = []}, period) =>
     rows.length > 0 && {

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import {fewOf} from '../../locale/Formats';
 import {daysException, entryException} from '../../monthEnd/Kinds';
+import {readGridMaker} from '../../monthEnd/TaskGrid';
 import {qcWorkOf, unauthorizedRuns} from '../../people/QcWork';
 import {readTestMenu} from '../../people/TestMenu';
 import {nameOf} from '../../records/definitions/Describe';
@@ -13,6 +14,7 @@ import {addMonths, daysOf} from '../../utilities/Dates';
 import {byName, distinct, groupBy} from '../../utilities/Lists';
 import {joinParts} from '../../utilities/Text';
 import {placeOf} from '../ChartSpec';
+import {controlTaskOf} from '../panels/Marks';
 import {RESULT} from '../Results';
 import {readControls, readLooseControls} from '../standing/Controls';
 import {controlProblems, wasRunMissed} from '../standing/ControlStanding';
@@ -113,10 +115,12 @@ function contentsOf(thing, controls, month) {
     ({signer}) => signer,
   );
 
+  const tasks = controls.filter(({panel}) => panel).map((control) => controlTaskOf(control, nameFor(control)));
+
   const exceptions = [
     ...rejected.map((result) =>
       entryException(result.values.ruleHits ? 'rejected' : 'failed', result, {
-        name: nameFor(results.get(result.id)),
+        name: joinParts(nameFor(results.get(result.id)), result.values.unexpected),
         value: result.values.ruleHits,
       }),
     ),
@@ -142,6 +146,7 @@ function contentsOf(thing, controls, month) {
       },
       exceptions,
       rows,
+      ...(tasks.length > 0 && {grid: month.gridOf(tasks, period)}),
       trace: traceOf(rows.flatMap(({series}) => (series ? logOf(series) : [])).filter(({day}) => day >= period.from)),
     }
   );
@@ -170,6 +175,7 @@ export async function readQcMonth(scope, sheets, period) {
     ).sort(inTimeOrder),
     unauthorized: await unauthorizedRuns(scope, period, qcWorkOf(controls, await readTestMenu(scope), period)),
     operators: await selectOperators(scope),
+    gridOf: await readGridMaker(scope),
   };
   const byDevice = groupBy(controls, ({device}) => device?.id);
   return sheets.map(({thing, covered}) =>

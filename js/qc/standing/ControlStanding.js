@@ -7,9 +7,10 @@ import {addDays, earliest, latest} from '../../utilities/Dates';
 import {RESULT} from '../Results';
 
 /*
- * A control is one level of one analyte on one device, on whatever lot; or one qualitative control:
+ * A control is one level of one analyte on one device, on whatever lot; one qualitative control; or one of a panel's:
  * `{key, type, name, device, events, log, pausesOf, lotsOn(day), lotOf(result), entryFor(lots)}`. A lot is a QC series,
- * or stands in for one: `{id, day, values}`.
+ * or stands in for one: `{id, day, values}`. While a panel is due on each new reagent lot, its controls' `newLotsOn(day)`
+ * gives the days on which the lots that they have yet to try were opened.
  */
 
 export const runEntry = (seriesIds) => ({route: 'QcRun', params: {seriesIds}});
@@ -27,7 +28,7 @@ function inUseSince({lotsOn}, lot) {
   return earlier?.day < lot.day ? inUseSince({lotsOn}, earlier) : lot.day;
 }
 
-/** `{lot, cycleDays, next, dueOn, request, waits}` for each lot in use on a day. `request` is a return to service's. */
+/** `{lot, cycleDays, fallsDue, next, dueOn, request, waits}` for each lot in use on a day. `request` is a return to service's. */
 export function runsOn(control, day) {
   const {type, device, events, log} = control;
   const last = lastEntry(log, day);
@@ -37,9 +38,11 @@ export function runsOn(control, day) {
     const cycleDays = cycleDaysOf(lot, device, day);
     const next = cycleDays && last && addDays(last.day, cycleDays);
     const waits = begunBy([...control.pausesOf(lot.id), ...outages], day);
-    const dueOn = cycleDays && firstOpenDay(latest(next, !(next >= lot.day) && inUseSince(control, lot)), waits, lot);
+    const byCycle = cycleDays && latest(next, !(next >= lot.day) && inUseSince(control, lot));
+    const newLots = control.newLotsOn?.(day);
+    const dueOn = firstOpenDay(newLots ? earliest(byCycle, ...newLots) : byCycle, waits, lot);
     const request = type === RESULT ? unmetRequest(events, 'needsQc', last ?? lot, day) : undefined;
-    return {lot, cycleDays, next, dueOn, request, waits};
+    return {lot, cycleDays, fallsDue: Boolean(cycleDays || newLots), next, dueOn, request, waits};
   });
 }
 
@@ -71,5 +74,8 @@ export function controlProblems(control, day) {
   return isStale ? [{...about, reason: 'controlStale', since: last.day, excused: true}] : [];
 }
 
+/** A run on the old lot does nothing for a new one. */
+export const wasRunOn = (control, day) => lastEntry(control.log, day)?.day === day && !control.newLotsOn?.(day).length;
+
 export const wasRunMissed = (control, day) =>
-  lastEntry(control.log, day)?.day !== day && runsOn(control, day).some((run) => isOwed(run, run.lot, day));
+  !wasRunOn(control, day) && runsOn(control, day).some((run) => isOwed(run, run.lot, day));

@@ -5,12 +5,14 @@ import {selectFlags} from '../../standing/Flags';
 import {liveTogether} from '../../standing/LiveTogether';
 import {onlyDay} from '../../standing/Problems';
 import {distinct} from '../../utilities/Lists';
+import {PANEL_RUN} from '../panels/Panels';
 import {RESULT} from '../Results';
 import {controlProblems} from './ControlStanding';
+import {controlsOfPanels, readPanelControls} from './PanelControls';
 import {QUALITATIVE, readQualitativeControls} from './QualitativeControls';
 import {readSeriesControls} from './SeriesControls';
 
-export const RESULT_TYPES = [RESULT, QUALITATIVE];
+export const RESULT_TYPES = [RESULT, QUALITATIVE, PANEL_RUN];
 
 /** Gives controls their `device`, its `events` and the lab's pauses. */
 async function complete(scope, controls) {
@@ -38,6 +40,7 @@ export async function readControls(scope, deviceIds, period) {
   return complete(scope, [
     ...(await readSeriesControls(scope, {linkedTo: deviceIds}, period)),
     ...(await readQualitativeControls(scope, deviceIds, period)),
+    ...(await readPanelControls(scope, {linkedTo: deviceIds}, period)),
   ]);
 }
 
@@ -53,16 +56,24 @@ export async function readQualitative(scope, deviceIds, period) {
   return wanted.length > 0 ? complete(scope, await readQualitativeControls(scope, wanted, period)) : [];
 }
 
+/** The controls of the panels with these ids. */
+export const readPanels = async (scope, ids, period) =>
+  ids.length > 0
+    ? complete(scope, await controlsOfPanels(scope, await scope.records.getMany(ids, {withoutLinks: true}), period))
+    : [];
+
 /** The controls that name no device. */
 export const readLooseControls = async (scope, period) =>
   complete(scope, [
     ...(await readSeriesControls(scope, {where: {device: null, group: null}}, period)),
     ...(await readQualitativeControls(scope, [''], period)),
+    ...(await readPanelControls(scope, {where: {device: null}}, period)),
   ]);
 
 export const readFlaggedControls = async (scope) => [
   ...(await readLevels(scope, await selectFlags(scope, 'qcRuns'), onlyDay(scope.today))),
   ...(await readQualitative(scope, await selectFlags(scope, 'qualitativeRuns'), onlyDay(scope.today))),
+  ...(await readPanels(scope, await selectFlags(scope, 'panelRuns'), onlyDay(scope.today))),
 ];
 
 // A control that has yet to have its first run has nothing wrong with it.

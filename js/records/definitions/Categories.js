@@ -28,6 +28,9 @@ import supplier from '../../../json/categories/supplier.json';
 import tat from '../../../json/categories/tat.json';
 import testMenu from '../../../json/categories/test_menu.json';
 import training from '../../../json/categories/training.json';
+import sharedColumns from '../../../json/columns.json';
+import auditAnswer from '../../../json/supporting/audit_answer.json';
+import checklist from '../../../json/supporting/checklist.json';
 import clauseExclusion from '../../../json/supporting/clause_exclusion.json';
 import cycle from '../../../json/supporting/cycle.json';
 import deviceGroup from '../../../json/supporting/device_group.json';
@@ -40,10 +43,26 @@ import floorPlan from '../../../json/supporting/floor_plan.json';
 import handover from '../../../json/supporting/handover.json';
 import importBatch from '../../../json/supporting/import_batch.json';
 import paperReading from '../../../json/supporting/paper_reading.json';
+import qcPanel from '../../../json/supporting/qc_panel.json';
 import qcSeries from '../../../json/supporting/qc_series.json';
 import section from '../../../json/supporting/section.json';
 import workLog from '../../../json/supporting/work_log.json';
 import {withStudies} from './StudyFields';
+
+const withColumns = (field) =>
+  field.columns
+    ? {
+        ...field,
+        columns: field.columns.flatMap((column) => (typeof column === 'string' ? sharedColumns[column] : column)),
+      }
+    : field;
+
+/** A table's column can be the name of a list in columns.json, which stands for those columns. */
+const withSharedColumns = (definition) => ({
+  ...definition,
+  fieldTemplate: definition.fieldTemplate.map(withColumns),
+  ...(definition.kinds && {kinds: definition.kinds.map(withSharedColumns)}),
+});
 
 // In the order of the Registration tiles.
 export const categoryDefinitions = [
@@ -77,7 +96,9 @@ export const categoryDefinitions = [
   risk,
   audit,
   managementReview,
-].map(withStudies);
+]
+  .map(withStudies)
+  .map(withSharedColumns);
 
 export const supportingDefinitions = [
   documentVersion,
@@ -91,8 +112,11 @@ export const supportingDefinitions = [
   envLimit,
   floorPlan,
   qcSeries,
+  qcPanel,
+  checklist,
+  auditAnswer,
   handover,
   workLog,
   section,
   deviceGroup,
-];
+].map(withSharedColumns);

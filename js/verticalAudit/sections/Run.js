@@ -4,7 +4,7 @@ import {deviceOf} from '../../equipment/EntryRules';
 import {formatDay, formatTime} from '../../locale/Formats';
 import {t} from '../../locale/Locale';
 import {readLooseControls} from '../../qc/standing/Controls';
-import {controlProblems, runsOn} from '../../qc/standing/ControlStanding';
+import {controlProblems, runsOn, wasRunOn} from '../../qc/standing/ControlStanding';
 import {lotProblems, readLots, wasOpenOn} from '../../reagents/LotStanding';
 import {nameOf, optionLabel, textOf} from '../../records/definitions/Describe';
 import {recordsOn} from '../../records/history/AsItWas';
@@ -51,7 +51,7 @@ function resultLine(result) {
     ...line,
     detail: joinParts(
       deviceOf(result) && nameOf(deviceOf(result)),
-      result.values.control && textOf(result, 'control'),
+      result.links.panel ? result.values.unexpected : result.values.control && textOf(result, 'control'),
       line.detail,
     ),
   };
@@ -68,7 +68,7 @@ function unrunLine(control, day) {
     };
   }
   const last = lastEntry(control.log, day);
-  const isInDate = last && runsOn(control, day).every(({cycleDays, dueOn}) => cycleDays && !(dueOn <= day));
+  const isInDate = last && runsOn(control, day).every(({fallsDue, dueOn}) => fallsDue && !(dueOn <= day));
   return isInDate
     ? {
         title: control.name,
@@ -82,14 +82,14 @@ function unrunLine(control, day) {
 export async function qualityControl(scope, {results, devices, day, isOfTest}) {
   const ofTest = (controls) => controls.filter((control) => runsOn(control, day).some(({lot}) => isOfTest(lot)));
   const unrunLines = (controls) =>
-    controls.filter(({log}) => lastEntry(log, day)?.day !== day).map((control) => unrunLine(control, day));
+    controls.filter((control) => !wasRunOn(control, day)).map((control) => unrunLine(control, day));
   const unrun = devices.flatMap(({device, controls}) => {
     const own = ofTest(controls);
     const hasNone = own.length === 0 && !results.some((result) => deviceOf(result)?.id === device.id);
     return hasNone ? {...missing('qc'), detail: nameOf(device)} : unrunLines(own);
   });
   const loose = ofTest(await readLooseControls(scope, onlyDay(day))).filter(
-    (control) => control.series || controlProblems(control, day).length > 0,
+    (control) => control.series || control.panel || controlProblems(control, day).length > 0,
   );
   const lines = [...results.map(resultLine), ...unrun, ...unrunLines(loose)];
   return lines.length > 0 ? lines : [missing('qc')];

@@ -12,7 +12,16 @@ export const WORDS = ['Glucose', 'glucose', 'Cobas', 'Fridge 1', 'RÃ©actif', 'ç¦
 const CYCLES = ['environment', 'iqc.quantitative', 'maintenance.performed', 'info_system.backup'];
 const REPAIRS = 4;
 
+const ITEMS = ['5', '6'].map((max) => [{item: 'pH', answerType: 'number', max}]);
+const ANSWERS = ['4', '5.5'].map((answer) => [{item: 'pH', answer}]);
+
 const LIKELY = {
+  checklist: {items: ITEMS},
+  'maintenance.plan': {items: ITEMS},
+  qc_panel: {items: ITEMS, controls: [[{control: 'Low'}, {control: 'High'}]], confirmed: [true]},
+  'iqc.panel': {answers: ANSWERS, control: ['Low', 'High']},
+  'maintenance.performed': {answers: ANSWERS},
+  'safety.routine_check': {answers: ANSWERS},
   env_limit: {min: ['2', '-20'], max: ['6', '8'], parameter: ['temperature']},
   environment: {value: ['4', '7.5', '9']},
   qc_series: {targetMean: ['100', '101'], targetSd: ['2'], analyte: ['Glucose']},

@@ -16,8 +16,17 @@ import {confirmClock, reviewReadings, signAgain, withdrawSignOff} from './SignOf
 
 // A step acts on the lab first, so that a refusal leaves the model as it was.
 
-export const MODELLED = ['any', 'env_limit', 'qc_series', 'cycle', 'handover', 'work_log'];
-export const REGISTERS = ['equipment', 'test_menu', 'env_limit', 'qc_series', 'document', 'supplier.provider'];
+export const MODELLED = ['any', 'env_limit', 'qc_series', 'qc_panel', 'checklist', 'cycle', 'handover', 'work_log'];
+export const REGISTERS = [
+  'equipment',
+  'test_menu',
+  'env_limit',
+  'qc_series',
+  'qc_panel',
+  'checklist',
+  'document',
+  'supplier.provider',
+];
 const DAILY = ['environment', 'iqc.quantitative', 'calibration', 'maintenance', 'equipment_event', 'safety.chemical'];
 
 const anyKind = ({dice}) => dice.pick([MODELLED, MODELLED, dice.pick(REGISTERS), dice.pick(DAILY), dice.pick(DAILY)]);

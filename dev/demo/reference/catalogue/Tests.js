@@ -130,13 +130,20 @@ export const SERIES = [
   ),
 ];
 
-/** Qualitative controls, each run positive and negative `every` so many days. */
+/** QC panels, each made `from` a starting point and run `every` so many days. */
 export const PANELS = [
-  {analyte: 'Urine strip', test: 'Urine strip', assetNo: 'MB-007', controlLot: 'UC-2291', every: 1},
-  {analyte: 'Urine hCG', test: 'Urine hCG', controlLot: 'HC-0834', every: 7},
-  {analyte: 'Gram stain', test: 'Gram stain', controlLot: 'GS-1177', every: 7},
-  {analyte: 'Chromogenic agar', test: 'Urine culture', controlLot: 'ATCC 25922', every: 7},
-  {analyte: 'Anti-D', test: 'ABO and D group', assetNo: 'BB-001', controlLot: 'RC-7740', every: 1},
+  {analyte: 'Urine strip', test: 'Urine strip', assetNo: 'MB-007', from: 'Urine strip', lot: 'UC-229', every: 1},
+  {analyte: 'Urine hCG', test: 'Urine hCG', from: 'Rapid test', lot: 'HC-083', every: 7},
+  {analyte: 'Gram stain', test: 'Gram stain', from: 'Gram stain', lot: 'GS-117', every: 7},
+  {analyte: 'MacConkey agar', test: 'Urine culture', from: 'Culture medium', lot: 'CM-410', every: 7},
+  {
+    analyte: 'Grouping reagents',
+    test: 'ABO and D group',
+    assetNo: 'BB-001',
+    from: 'Blood-grouping reagents',
+    lot: 'RC-774',
+    every: 1,
+  },
 ];
 
 export const LOTS = TESTS.map(({name, section}, index) => ({

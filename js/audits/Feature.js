@@ -1,0 +1,94 @@
+import {t} from '../locale/Locale';
+import {raisedFrom} from '../nonconformities/Raising';
+import {isSignedOff} from '../records/definitions/SignOff';
+import {areUnchanged} from '../records/definitions/Values';
+import {typesLinkingTo} from '../records/reading/LinkQueries';
+import {everyKeyOf} from '../records/writing/Corrections';
+import {RuleError} from '../utilities/Errors';
+import {readCoverage} from './Coverage';
+import {ANSWER, AUDIT, keyOfQuestion, progressOf, questionsOf, questionText, readQuestions} from './Questions';
+
+function refuseIfSigned(scope, {links: {audit}}) {
+  if (audit && isSignedOff(audit)) {
+    throw new RuleError('audits.problems.signed');
+  }
+}
+
+function checkAnswer(scope, record, previous) {
+  const {
+    values,
+    links: {audit},
+  } = record;
+  refuseIfSigned(scope, record);
+  const isAsked = !audit || questionsOf(audit).some((asked) => keyOfQuestion(asked) === keyOfQuestion(values));
+  if (!isAsked && !areUnchanged(['audit', 'clause', 'question'], record, previous)) {
+    throw new RuleError('audits.problems.notAsked');
+  }
+}
+
+/** A finding that nobody has worked on goes with the answer that raised it. Any other stays, to be closed. */
+async function takeBack(scope, id) {
+  const finding = await scope.records.get(id);
+  if (finding && !finding.updatedAt && (await typesLinkingTo(scope, [finding])).length === 0) {
+    await scope.discard([finding], t('audits.answerChanged'));
+  }
+}
+
+async function raiseFindings(scope, changes) {
+  for (const {before, after} of changes) {
+    if (after?.values.verdict === 'nonconforming' && !after.values.finding) {
+      const finding = await scope.add('nonconformity', {
+        ...raisedFrom(after.links.audit),
+        description: `${questionText(after.values)}: ${after.values.seen}`,
+        clauseRefs: after.values.clause,
+      });
+      await scope.amend(after.id, {finding: finding.id});
+    } else if (before?.values.finding && !after?.values.finding) {
+      await takeBack(scope, before.values.finding);
+    }
+  }
+}
+
+const readProgress = async (scope, audit) => progressOf(await readQuestions(scope, audit, {withoutLinks: true}));
+
+// Not a check, since signing again runs none. An audit with no answers at all was made on paper.
+async function refuseHalfDone(scope, changes) {
+  for (const {after} of changes.filter((change) => change.before && change.after && isSignedOff(change.after))) {
+    const {done, total} = await readProgress(scope, after);
+    if (done > 0 && done < total) {
+      throw new RuleError('audits.problems.unanswered', {count: total - done});
+    }
+  }
+}
+
+async function liveProgress(scope, audit) {
+  const progress = !isSignedOff(audit) && (await readProgress(scope, audit));
+  return progress.done > 0 ? {progress: t('audits.progress', progress)} : {};
+}
+
+export const auditsFeature = {
+  rules: [
+    {
+      for: ANSWER,
+      derive: (scope, {values}) => (values.verdict === 'nonconforming' ? {} : {finding: null}),
+      check: checkAnswer,
+      guardEdit: refuseIfSigned,
+      guardRemove: refuseIfSigned,
+      // Until its audit has been signed, an answer is a working note.
+      stepKeys: (answer) => !answer.links.audit.values.withdrawnAt && everyKeyOf(answer),
+      afterWrite: raiseFindings,
+    },
+    {
+      for: AUDIT,
+      live: liveProgress,
+      afterWrite: refuseHalfDone,
+      stepKeys: ({values}) => !values.performedOn && ['clauseRefs', 'questions', 'sections'],
+    },
+  ],
+  services: {
+    audits: (lab) => ({
+      questions: (audit) => lab.read((scope) => readQuestions(scope, audit)),
+      coverage: () => lab.read(readCoverage),
+    }),
+  },
+};

@@ -1,0 +1,29 @@
+import {stoppedBy} from '../../equipment/DeviceEvents';
+import {isClosedOrPaused} from '../../schedules/Calendar';
+import {runsOn, wasRunMissed} from '../standing/ControlStanding';
+
+/** A grid's mark for a day on which a panel's control was not run. */
+export function idleMarkOf(control, day) {
+  const {panel, events, pausesOf} = control;
+  if (runsOn(control, day).length === 0) {
+    return undefined;
+  }
+  if (wasRunMissed(control, day)) {
+    return 'missed';
+  }
+  return stoppedBy(events, day) ? 'outage' : isClosedOrPaused(panel, pausesOf(panel.id), day) && 'closed';
+}
+
+/** A panel's control as one task of a month-end grid. */
+export const controlTaskOf = (control, name) => ({
+  name,
+  on(day) {
+    const runs = control.log.filter((run) => run.day === day);
+    const entry = runs.find(({passed}) => !passed) ?? runs.at(-1);
+    if (entry && !(entry.passed && wasRunMissed(control, day))) {
+      return {mark: entry.passed ? 'done' : 'problem', entry};
+    }
+    const mark = idleMarkOf(control, day);
+    return mark && {mark};
+  },
+});

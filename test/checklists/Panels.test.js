@@ -1,0 +1,165 @@
+import {STARTING_POINTS} from '../../js/qc/panels/StartingPoints';
+import {dueLists} from '../../js/workbench/DueLists';
+import {addSample} from '../support/Samples';
+import {moveClock, openTestLab, problemsOf, SLIP} from '../support/TestLab';
+import {ANTI_D, runOf} from './ChecklistLab';
+
+const MARCH = {from: '2026-03-01', to: '2026-03-31'};
+const REPEATED = {action: 'Repeated'};
+
+let lab, device, groupTest;
+
+beforeEach(async () => {
+  lab = await openTestLab({today: '2026-03-02'});
+  device = await addSample(lab, 'equipment', {name: 'Grouper'});
+  groupTest = await addSample(lab, 'test_menu', {name: 'D group'});
+});
+
+const addPanel = (more) => lab.records.add('qc_panel', {...ANTI_D, test: groupTest.id, ...more});
+const run = (panel, control, grade, more) => lab.records.add('iqc.panel', {...runOf(panel, control, grade), ...more});
+const runBoth = (panel, more) =>
+  lab.panels.addRuns(
+    [runOf(panel, 'Positive', '3+'), runOf(panel, 'Negative', '0')].map((input) => ({...input, ...more})),
+  );
+const due = async () =>
+  (await lab.schedules.open({type: 'iqc.panel'})).map(({part, dueDate}) => `${part} ${dueDate}`).sort();
+const reasons = async ({id}, day) => (await lab.standing.of(id, day)).map(({name, reason}) => `${name} ${reason}`);
+const qcGaps = async () => (await lab.gaps.find(MARCH)).filter(({check}) => /^(missed|rejected|failed)Qc/.test(check));
+const auditLines = async (day) =>
+  (await lab.verticalAudit.on(groupTest.id, day)).sections
+    .find(({id}) => id === 'qualityControl')
+    .lines.map(({chip}) => chip.label);
+
+test('each starting point is a sound panel, once the lab has confirmed it', async () => {
+  expect(STARTING_POINTS).toHaveLength(5);
+  for (const start of STARTING_POINTS) {
+    expect(await problemsOf(addPanel(start))).toEqual({confirmed: 'problems.required'});
+    expect(await problemsOf(addPanel({...start, confirmed: false}))).toEqual({
+      confirmed: 'checklists.problems.unconfirmed',
+    });
+    await addPanel({...start, confirmed: true});
+  }
+});
+
+test('a panel’s items and runs name its controls', async () => {
+  const [positive] = ANTI_D.items;
+
+  expect(await problemsOf(addPanel({items: [positive]}))).toEqual({items: 'checklists.problems.nothingAsked'});
+  expect(await problemsOf(addPanel({items: [...ANTI_D.items, {...positive, control: 'Weak'}]}))).toEqual({
+    items: 'table.problems.inRows',
+  });
+  expect(await problemsOf(run(await addPanel(), 'Weak', '0'))).toEqual({control: 'checklists.problems.notAControl'});
+});
+
+test.each([true, false])(
+  'a control stays failed everywhere until it passes itself (on a device: %s)',
+  async (hasDevice) => {
+    const panel = await addPanel({device: hasDevice ? device.id : null});
+    await run(panel, 'Positive', '1+', REPEATED);
+    await run(panel, 'Negative', '0');
+    expect((await dueLists.today.load(lab)).map(({part, failure}) => [part, Boolean(failure)])).toEqual([
+      ['Positive', true],
+      ['Negative', false],
+    ]);
+    await moveClock(lab, '2026-03-03');
+    await run(panel, 'Negative', '0');
+
+    expect(await reasons(panel)).toEqual(['Anti-D · Positive controlFailed']);
+    expect(await lab.standing.unfitInUse()).toMatchObject([
+      {remedy: {params: {panelId: panel.id, controls: ['Positive']}}},
+    ]);
+    expect(await auditLines('2026-03-03')).toEqual(['As expected', 'Missing']);
+    expect(await qcGaps()).toMatchObject([{check: 'rejectedQc'}]);
+
+    await run(panel, 'Positive', '2+');
+    expect([...(await reasons(panel)), ...(await lab.standing.unfitInUse())]).toEqual([]);
+    expect(await qcGaps()).toMatchObject([{check: 'failedQcDays'}]);
+  },
+);
+
+test('a missed day is one gap for the panel, and a control added later owes nothing before', async () => {
+  const panel = await addPanel();
+  await moveClock(lab, '2026-03-03');
+  await runBoth(panel);
+  await lab.records.update(panel.id, {controls: [...ANTI_D.controls, {control: 'Saline'}]});
+
+  expect(await due()).toEqual(['Negative 2026-03-04', 'Positive 2026-03-04', 'Saline 2026-03-03']);
+  const gaps = await qcGaps();
+  expect(gaps).toMatchObject([{detail: 'Anti-D · 2 controls · 2 Mar 2026'}]);
+  await lab.records.add('nonconformity', gaps[0].nonconformity.prefill);
+  expect(await qcGaps()).toEqual([]);
+});
+
+test('a panel for each new lot falls due when a lot that it has not tried is opened', async () => {
+  const panel = await addPanel({due: 'new_lot'});
+  const addLot = () => addSample(lab, 'reagent.lot', {test: groupTest.id, accepted: 'accepted', expiry: '2027-01-01'});
+  const [tried, untried] = [await addLot(), await addLot()];
+  await runBoth(panel, {reagentLot: tried.id});
+  await moveClock(lab, '2026-03-03');
+  await runBoth(panel);
+  await moveClock(lab, '2026-03-05');
+  await lab.records.update(tried.id, {openedOn: '2026-03-05'});
+  expect(await due()).toEqual([]);
+  expect(await auditLines('2026-03-05')).toEqual(['In date', 'In date']);
+
+  await lab.records.update(untried.id, {openedOn: '2026-03-05'});
+  await runBoth(panel, {reagentLot: tried.id});
+  await run(panel, 'Negative', '0', {reagentLot: untried.id});
+  await moveClock(lab, '2026-03-06');
+
+  expect(await due()).toEqual(['Positive 2026-03-05']);
+  expect(await reasons(panel)).toEqual(['Anti-D · Positive controlOverdue']);
+  expect(await qcGaps()).toMatchObject([{check: 'missedQc'}]);
+});
+
+test('a panel that is run only when used never falls due, but a day with no run has no QC', async () => {
+  await runBoth(await addPanel({due: 'when_used'}));
+  await moveClock(lab, '2026-03-20');
+
+  expect([...(await due()), ...(await qcGaps())]).toEqual([]);
+  expect(await auditLines('2026-03-10')).toEqual(['Missing', 'Missing']);
+});
+
+test('a group’s panel is run on each device, and decides its POCT readiness', async () => {
+  const group = await lab.records.add('device_group', {name: 'Readers'});
+  const reader = await addSample(lab, 'equipment', {isPoct: true, group: group.id});
+  await addSample(lab, 'equipment', {isPoct: true, group: group.id});
+  const master = await addPanel({group: group.id});
+  await runBoth(await lab.records.latest({of: 'qc_panel', linkedTo: reader.id}));
+
+  expect(await problemsOf(run(master, 'Negative', '0'))).toEqual({panel: 'checklists.problems.groupsPanel'});
+  expect((await lab.poct.readiness()).map(({cells}) => cells[1].isMet)).toEqual([true, false]);
+});
+
+test('a run keeps its control’s lot and strain, and no edit can cut a panel off from its runs', async () => {
+  const panel = await addPanel({device: device.id});
+  const {id} = await run(panel, 'Positive', '0', REPEATED);
+  await lab.records.update(panel.id, {controls: [{control: 'Positive', lot: 'R-2'}]}, SLIP);
+
+  expect((await lab.records.update(id, {note: 'Seen'})).values).toMatchObject({
+    controlLot: 'R-1',
+    material: 'R1r cells',
+  });
+  expect(await problemsOf(lab.records.update(panel.id, {device: null}, SLIP))).toEqual({
+    device: 'checklists.problems.hasRuns',
+  });
+  await expect(
+    lab.records.update(panel.id, {controls: [{control: 'Other'}], items: [ANTI_D.items[1]]}, SLIP),
+  ).rejects.toMatchObject({key: 'checklists.problems.controlHasRuns'});
+  expect(await reasons(panel)).toEqual(['Anti-D · Positive controlFailed']);
+});
+
+test('a device that is out of service takes no run, and its return asks for its panel', async () => {
+  const panel = await addPanel({device: device.id});
+  await addSample(lab, 'equipment_event.fault', {device: device.id, takenOutOfService: true});
+  await expect(runBoth(panel)).rejects.toMatchObject({key: 'equipment.refused.out_of_service'});
+
+  await addSample(lab, 'equipment_event.return_to_service', {
+    device: device.id,
+    needsQc: true,
+    needsCalibration: false,
+  });
+  expect(await lab.standing.of(device.id)).toMatchObject([{reason: 'qcAwaited', remedy: {route: 'PanelRun'}}]);
+  await runBoth(panel);
+  expect(await lab.standing.of(device.id)).toEqual([]);
+});
