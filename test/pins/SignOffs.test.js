@@ -8,6 +8,7 @@ import {answer, JUNS, labWithPins, MAYAS, NEEDED} from './PinLab';
 
 const PERFORMED = {performedOn: '2026-03-05', conclusion: 'Conforms'};
 const FINISHED = {
+  eqa: {study: 'comparison', outcome: 'unsatisfactory'},
   method: {outcome: 'acceptable'},
   management_review: {decisions: 'Buy a second analyser'},
   audit: PERFORMED,
@@ -23,6 +24,7 @@ test.each(allTypes.filter((type) => type.signOff))(
       ...FINISHED[type.category],
       operatorId: jun.id,
       approvedBy: jun.id,
+      reviewedBy: jun.id,
       attachments: [await pickFile(lab)],
     };
     const input = await sampleInput(lab, type.id, given);

@@ -12,6 +12,7 @@ const refusal = (name) => ({key: `signOffs.refused.${name}`});
 
 const finishing = (lab, {id, category}) =>
   ({
+    eqa: {study: 'comparison', outcome: 'unsatisfactory', reviewedBy: currentOperator(lab).id},
     method: {outcome: 'acceptable', approvedBy: currentOperator(lab).id},
     management_review: {decisions: 'Buy a second analyser'},
     audit: id === 'audit.record_review' ? {} : PERFORMED,

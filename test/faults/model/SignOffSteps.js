@@ -1,5 +1,5 @@
 /* eslint-env jest */
-import {isFinished, isSignedOff} from '../../../js/records/definitions/SignOff';
+import {isFinished, isSignedOff, signOffOf} from '../../../js/records/definitions/SignOff';
 import {changesSinceSigning, REVIEWS} from '../../../js/signOffs/Coverage';
 import {startOfMonth} from '../../../js/utilities/Dates';
 import {currentOperator} from '../../support/TestLab';
@@ -12,6 +12,7 @@ const SIGNED = [
   'audit.internal',
   'audit.external',
   'method',
+  'eqa.comparability',
   'management_review.review',
 ];
 
@@ -41,8 +42,26 @@ export async function signAgain({lab, model, dice}) {
     const entry = model.entries.find(({id}) => id === due.id);
     const {input} = entry;
     entry.isWithdrawn = false;
-    const approval = {approvedBy: signature.operatorId, approvedOn: lab.store.getState().today};
-    Object.assign(input, input.month && signature, due.category === 'method' && approval);
+    const {signer, day} = signOffOf(due);
+    const approval = {[signer]: signature.operatorId, [day]: lab.store.getState().today};
+    Object.assign(input, input.month && signature, day && approval);
+  }
+}
+
+/** Adds a run to a precision study, or starts one. */
+export async function enterStudyRun({lab, model, dice}) {
+  const open = dice.pick(entriesOf(model, 'method.verification').filter(({input}) => input.analyte === 'Ferritin'));
+  const earlier = open?.input.replicates ?? [];
+  const run = [0, 1].map(() => ({run: String(earlier.length), result: String(138 + dice.roll(5))}));
+  const input = {analyte: 'Ferritin', study: 'precision', outcome: 'in_progress', replicates: [...earlier, ...run]};
+  const {id, type, occurredAt, operatorId, values} = await (open
+    ? lab.records.update(open.id, {replicates: input.replicates})
+    : lab.records.add('method.verification', input));
+  expect(values.figures[1].n).toBe(input.replicates.length);
+  if (open) {
+    open.input.replicates = input.replicates;
+  } else {
+    model.entries.push({id, type, input: {...input, occurredAt, operatorId}, files: [], enteredBy: operatorId});
   }
 }
 
