@@ -55,13 +55,17 @@ export function QcChartScreen({route: {params}}) {
     <LabScreen
       title={t('qc.chart.title')}
       subtitle={target && t('qc.target', {target: targetText(target.mean, target.sd, series.values.unit)})}
-      actions={<Slot name="chart.actions" about="qc" seriesId={series.id} period={chart.period} />}
+      actions={
+        !(chart.traces?.length > 1) && (
+          <Slot name="chart.actions" about="qc" seriesId={series.id} period={chart.period} />
+        )
+      }
       scrollRef={scrollRef}
       footer={!readOnly && !isInactive(series) && <Button label={t('qc.addResult')} onPress={addResult} />}>
       <TileRow onLayout={({nativeEvent: {layout}}) => setChartTop(layout.y + layout.height)}>
         <SeriesPicker
           all={all}
-          chosen={series}
+          chosen={all.find(({id}) => id === seriesId) ?? series}
           allLevels={allLevels}
           onAllLevels={setAllLevels}
           onChange={(id) => setShown({seriesId: id})}

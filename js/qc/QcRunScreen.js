@@ -10,13 +10,14 @@ import {FieldInput} from '../form/inputs/FieldInput';
 import {KeypadScreen} from '../form/keypad/KeypadScreen';
 import {typeOf} from '../records/definitions/Definitions';
 import {chipOf, textOf} from '../records/definitions/Describe';
+import {acceptanceLimitsOf} from '../records/history/AcceptanceLimits';
 import {useGo} from '../shell/Go';
 import {useToday} from '../store/LabContext';
 import {dayOf} from '../utilities/Dates';
 import {distinct} from '../utilities/Lists';
 import {joinParts} from '../utilities/Text';
 import {RESULT} from './Results';
-import {RuleHits} from './RuleHits';
+import {EarlierRejection, RuleHits} from './RuleHits';
 import {inLevelOrder} from './Series';
 import {distanceText, targetText} from './Wording';
 
@@ -50,7 +51,7 @@ export function QcRunScreen({route}) {
   const [orderings, setOrderings] = useState(0);
 
   function stepOf({series, runId, lotsOn}, index, run) {
-    const {analyte, level, lot, unit, targetMean, targetSd} = series.values;
+    const {analyte, level, lot, unit} = series.values;
     const {device} = series.links;
     const hasTwoLots = run.some((other) => other.series !== series && other.series.subject === series.subject);
     return {
@@ -61,7 +62,7 @@ export function QcRunScreen({route}) {
       name: joinParts(analyte, level),
       detail: t('qc.lot', {lot}),
       occasion: textOf(series, 'device'),
-      expected: targetText(targetMean, targetSd, unit),
+
       unit,
       input: {series: series.id, runId},
       wayOut: device && {label: t('qc.run.openInstrument'), onPress: () => go.open(device)},
@@ -69,12 +70,15 @@ export function QcRunScreen({route}) {
   }
 
   function settingsOf({series, lotsOn}, hasBegun) {
-    const lots = lotsOn(occurredAt ? dayOf(occurredAt) : today);
+    const day = occurredAt ? dayOf(occurredAt) : today;
+    const {targetMean, targetSd, unit} = acceptanceLimitsOf({links: {series}, day}, 'series', today);
+    const lots = lotsOn(day);
     const reagentLot = lots.length === 1 ? lots[0].id : chosenLots.find((id) => lots.some((lot) => lot.id === id));
     const options = lots.map(({id, values}) => ({value: id, label: t('qc.lot', values)}));
     const setOrder = () => go.ask('QcOrder', {deviceId: series.values.device}, () => setOrderings(orderings + 1));
     return {
       input: {occurredAt, reagentLot},
+      expected: targetText(targetMean, targetSd, unit),
       isWaiting: lots.length > 1 && !reagentLot,
       question: lots.length > 1 && (
         <Field label={t('qc.run.whichLot')} required>
@@ -102,6 +106,7 @@ export function QcRunScreen({route}) {
       key={orderings}
       columnsOf={columnsOf}
       settingsOf={settingsOf}
+      Question={EarlierRejection}
       Explanation={Explanation}
       title={t('qc.run.title')}
       type={RESULT}

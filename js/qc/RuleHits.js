@@ -17,12 +17,24 @@ export function useRuleHits(result) {
 }
 
 /** Why a saved or previewed result has its verdict, leaving out the hits that have fewer than `least` results. */
-export function RuleHits({record, least = 1}) {
+export const RuleHits = ({record, least = 1}) =>
+  useRuleHits(record)
+    .filter(({results}) => results.length >= least)
+    .map(({rule, sentence}) => (
+      <Banner
+        key={rule}
+        tone={chipOf(record).tone}
+        title={joinParts(chipOf(record).label, ruleName(rule))}
+        message={sentence}
+      />
+    ));
+
+/** Asks about the rejection that counts against a result which is being entered. */
+export function EarlierRejection({record}) {
   const {t} = useTranslation();
   const lab = useLab();
   const {ask, attempt} = useFeedback();
-  const hits = useRuleHits(record).filter(({results}) => results.length >= least);
-  const failure = hits
+  const failure = useRuleHits(record)
     .flatMap(({results}) => results.slice(0, -1))
     .filter(({values}) => !record.id && values.series === record.values.series && values.accepted === false)
     .sort(inTimeOrder)
@@ -34,26 +46,16 @@ export function RuleHits({record, least = 1}) {
   }
 
   return (
-    <>
-      {failure && (
-        <Banner
-          tone="todo"
-          title={t('qc.earlier.question')}
-          message={t('qc.earlier.counts', {
-            value: textOf({...failure, links: record.links}, 'value'),
-            time: formatInstant(failure.occurredAt),
-          })}
-          action={{label: t('qc.earlier.corrected'), onPress: () => attempt(markCorrected)}}
-        />
-      )}
-      {hits.map(({rule, sentence}) => (
-        <Banner
-          key={rule}
-          tone={chipOf(record).tone}
-          title={joinParts(chipOf(record).label, ruleName(rule))}
-          message={sentence}
-        />
-      ))}
-    </>
+    failure && (
+      <Banner
+        tone="todo"
+        title={t('qc.earlier.question')}
+        message={t('qc.earlier.counts', {
+          value: textOf({...failure, links: record.links}, 'value'),
+          time: formatInstant(failure.occurredAt),
+        })}
+        action={{label: t('qc.earlier.corrected'), onPress: () => attempt(markCorrected)}}
+      />
+    )
   );
 }

@@ -1,6 +1,6 @@
 import {isInactive} from '../records/definitions/Values';
 import {StandingBoard} from '../standing/ProblemCard';
-import {InstrumentChoice, MissedControl, RejectionBoard} from './import/Boards';
+import {InstrumentChoice, MissedControl, OverviewAfterImport, RejectionBoard} from './import/Boards';
 import {ChartLink, LotsLink, OverviewLink, RunLink} from './Links';
 import {LotsScreen} from './lots/LotsScreen';
 import {OverviewScreen} from './overview/OverviewScreen';
@@ -8,7 +8,7 @@ import {QcChartScreen} from './QcChartScreen';
 import {QcRunScreen} from './QcRunScreen';
 import {CleanVerdict, NextStep, RepeatRun, TargetHint} from './ResultParts';
 import {RESULT} from './Results';
-import {RuleHits} from './RuleHits';
+import {EarlierRejection, RuleHits} from './RuleHits';
 import {RunOrderScreen} from './RunOrderScreen';
 import {NewLevel, NewLot, Observed} from './SeriesParts';
 
@@ -23,13 +23,14 @@ export const qcScreens = {
     {slot: 'list', for: 'iqc', Part: OverviewLink},
     {slot: 'list', for: 'iqc', Part: ChartLink},
     {slot: 'list', for: 'qc_series', edits: true, Part: LotsLink},
-    {slot: 'import.mapping', for: RESULT, Part: InstrumentChoice},
+    {slot: 'import.summary', for: RESULT, Part: OverviewAfterImport},
     ...[RejectionBoard, InstrumentChoice, MissedControl].map((Part) => ({slot: 'import.preview', for: RESULT, Part})),
     {slot: 'clause', for: ['7.3.7', '7.3.7.2'], Part: OverviewLink},
     {slot: 'clause', for: ['7.3', '7.3.7', '7.3.7.2'], Part: ChartLink},
     {slot: 'form.value', for: RESULT, Part: TargetHint},
     {slot: 'form.value', for: RESULT, Part: CleanVerdict},
     {slot: 'form.value', for: RESULT, Part: RuleHits},
+    {slot: 'form.value', for: RESULT, Part: EarlierRejection},
     {slot: 'record.top', for: 'qc_series', Part: SeriesStanding},
     {slot: 'record.top', for: RESULT, Part: RuleHits},
     {slot: 'record.top', for: RESULT, edits: true, Part: NextStep},

@@ -108,6 +108,20 @@ test('a patient’s row is skipped even when it cannot be read, is shifted, or h
   expect(shown.entries).toHaveLength(2);
 });
 
+test.each([
+  ['45871', 'every sample'],
+  ['', 'controls only'],
+])('a patient beside the control lot “%s” is skipped, where a file gives it for %s', async (lot) => {
+  const shown = await preview([
+    'Date,Sample ID,QC lot,Test,Result',
+    `2026-03-04 07:00,${lot ? 'QC' : '17'},45871,Glucose,5.5`,
+    `2026-03-04 08:00,P-77,${lot},Glucose,7.1`,
+  ]);
+
+  expect(previewed(shown)).toEqual(['5.5 accepted']);
+  expect(shown.rejected).toEqual([]);
+});
+
 test('a control with an unlikely code is pointed out once, and then follows its level to a new lot', async () => {
   const file = (time) => ['Date,Sample ID,Test,Result', `${time},PCC-A,Glucose,5.6`, `${time},PCC-A,LIPAEMIA,2`];
   const asked = await preview(file('2026-03-04 07:00'), {controlCodes: ['PCC-A']});

@@ -106,3 +106,14 @@ test('a change from today offers nothing, and an offer needs a reason and can be
   expect(await lab.judging.offer(series)).toEqual([]);
   expect(await statesOf('iqc')).toEqual(['accepted']);
 });
+
+test('a change that is moved to an earlier day offers only the results since then', async () => {
+  const series = await addSeries(lab);
+  await addResult(lab, series, '101', {day: '2026-02-20'});
+  const later = await addResult(lab, series, '101', {day: '2026-03-02'});
+  await lab.records.update(series.id, {targetMean: '103'});
+
+  await lab.records.update(series.id, {}, {appliesFrom: '2026-03-01'});
+
+  expect((await lab.judging.offer(series)).map(({id}) => id)).toEqual([later.id]);
+});

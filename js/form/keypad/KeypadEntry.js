@@ -36,8 +36,8 @@ function LastSaved({id}) {
 }
 
 /** One step of a KeypadScreen. Its child, the keypad, stays put while the judgement and the note come and go above them. */
-export function KeypadEntry({type, noteKey, Verdict, Explanation, step, settings, onNote, children, ...state}) {
-  const {value, note, failure, isSettled, lastSaved} = state;
+export function KeypadEntry({type, noteKey, Verdict, Question, Explanation, step, settings, children, ...state}) {
+  const {value, note, failure, isSettled, lastSaved, onNote} = state;
   const input = {...step.input, ...settings.input, value};
   const scrollRef = useRef(null);
   const [isCramped, setCramped] = useState(false);
@@ -50,6 +50,7 @@ export function KeypadEntry({type, noteKey, Verdict, Explanation, step, settings
   const {record, problems = {}, isNumber} = preview?.step === step ? preview : {};
   const {value: unfinished, [noteKey]: needsNote, ...refusals} = problems;
   const [refusal] = Object.values(refusals);
+  const isJudged = record && !unfinished && !refusal;
 
   useEffect(() => {
     scrollRef.current.scrollTo({y: 0});
@@ -58,7 +59,12 @@ export function KeypadEntry({type, noteKey, Verdict, Explanation, step, settings
   return (
     <>
       <ScrollView ref={scrollRef} tabIndex={0} onLayout={measure} contentContainerStyle={styles.page}>
-        <Readout step={step} value={value} record={record} isRefused={Boolean(refusal)} compact={isCramped}>
+        <Readout
+          step={{...step, ...settings}}
+          value={value}
+          record={record}
+          isRefused={Boolean(refusal)}
+          compact={isCramped}>
           {record && !unfinished && <Verdict record={record} />}
           {isNumber && unfinished && (
             <Text role="alert" tone="problem">
@@ -69,7 +75,7 @@ export function KeypadEntry({type, noteKey, Verdict, Explanation, step, settings
         {refusal && <Banner tone="problem" message={errorText(refusal)} action={step.wayOut} />}
         {failure && !failure.problems && !refusal && <Banner tone="problem" message={errorText(failure)} />}
         {settings.question}
-        {Explanation && record && !unfinished && !refusal && <Explanation record={record} />}
+        {Question && isJudged && !failure && <Question record={record} />}
         {needsNote && !refusal && (
           <NoteChoice
             field={typeOf(type).fieldsByKey[noteKey]}
@@ -78,6 +84,7 @@ export function KeypadEntry({type, noteKey, Verdict, Explanation, step, settings
             onChange={onNote}
           />
         )}
+        {Explanation && isJudged && <Explanation record={record} />}
         {settings.controls}
         {!refusal && <AidNote />}
         {lastSaved && !needsNote && <LastSaved id={lastSaved.id} />}

@@ -11,9 +11,9 @@ import {KeypadWalk} from './KeypadWalk';
  *   `value`. `wayOut` is a button for when the entry is refused. With no steps, `empty` is drawn.
  * - A screen can lie open for hours, so a step whose `{occasion, input}` depend on the time gives them from `at(instant)`.
  * - `noteKey` is the field that a bad value requires, and `Verdict` draws the judgement of a previewed `record`.
- *   `Explanation` can say more of it below.
+ *   A `Question` about it comes before the note, and an `Explanation` after.
  * - With `columnsOf(steps)`, a tablet shows a grid of the steps, each in its `row` and `column`.
- * - `settingsOf(step, hasBegun)` gives what is chosen beside the value: `{input, controls, question, isWaiting}`.
+ * - `settingsOf(step, hasBegun)` gives what is chosen beside the value: `{input, expected, controls, question, isWaiting}`.
  */
 export function KeypadScreen({loadSteps, columnsOf, empty, ...walk}) {
   const [steps, setSteps] = useState();

@@ -94,7 +94,7 @@ export function PreviewStep({fileName, preview, isRemembered, onChange, onBack, 
           {label: t('import.preview.toAdd'), count: toAdd, tone: 'done'},
           waiting > 0 && {label: t('import.rowStates.waiting'), count: waiting, tone: 'todo'},
           (waiting === 0 || waiting < rejected.length) && {
-            label: t('import.rowStates.rejected'),
+            label: t([`import.types.${format.id}.rejected`, 'import.rowStates.rejected']),
             count: rejected.length - waiting,
             tone: 'problem',
           },

@@ -47,7 +47,11 @@ export function SummaryStep({fileName, preview, batch, next, onDone, onOtherKind
       <Totals
         totals={[
           {label: t('import.summary.added'), count: rows.length - rejected.length, tone: 'done'},
-          {label: t('import.summary.rejected'), count: rejected.length, tone: 'problem'},
+          {
+            label: t([`import.types.${format.id}.rejected`, 'import.summary.rejected']),
+            count: rejected.length,
+            tone: 'problem',
+          },
         ]}
       />
       <LinkCard

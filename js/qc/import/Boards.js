@@ -12,8 +12,9 @@ import {withGiven} from '../../import/reader/Mapping';
 import {formatInstant} from '../../locale/Formats';
 import {typeOf} from '../../records/definitions/Definitions';
 import {chipOf, nameOf, summaryOf, textOf} from '../../records/definitions/Describe';
+import {LinkCard} from '../../shell/LinkCard';
 import {useSteadyLabQuery} from '../../store/LabQuery';
-import {distinct} from '../../utilities/Lists';
+import {distinct, groupBy} from '../../utilities/Lists';
 import {RESULT} from '../Results';
 import {codeOf} from './ControlCodes';
 import {namesSeries, NOT_CONTROLS} from './Matching';
@@ -75,7 +76,7 @@ export function RejectionBoard({preview, answers, onAnswer}) {
 }
 
 /** Whose results these are, where the file does not say. Two instruments of one make write the same layout. */
-export function InstrumentChoice({preview, mapping = preview.mapping, onChange}) {
+export function InstrumentChoice({preview: {mapping}, onChange}) {
   const {t} = useTranslation();
   const runs = useSteadyLabQuery((lab) => lab.qc.runs(), []) ?? [];
   const options = runs.flatMap(([series]) =>
@@ -121,4 +122,24 @@ export function MissedControl({preview: {mapping, rows, skipped}, onChange}) {
       </>
     )
   );
+}
+
+export function OverviewAfterImport({preview}) {
+  const {t} = useTranslation();
+  return [...groupBy(preview.entries, ({record}) => record.links.series.values.device)].map(([deviceId, entries]) => {
+    const count = entries.filter(isRejected).length;
+    const chip = count > 0 && {tone: 'problem', label: t('qc.import.rejected', {count})};
+    return (
+      <LinkCard
+        key={deviceId ?? ''}
+        icon="view-list-outline"
+        title={t('qc.overview.title')}
+        subtitle={textOf(entries[0].record.links.series, 'device')}
+        chip={chip}
+        tone={chip.tone}
+        to="QcOverview"
+        params={{deviceId}}
+      />
+    );
+  });
 }

@@ -25,9 +25,12 @@ export function controlTest(mapping, series) {
   const {columns, table, controlCodes = []} = mapping;
   const lots = distinct(series.map(({values}) => values.lot));
   const levels = new Set(series.map(({values}) => levelKeyOf(values.level)));
-  const ownKeys = ['control', 'controlLot'].filter((key) =>
-    CONTROL_HEADING.test(table.headings[columns[key]?.index] ?? ''),
-  );
+  const isForControls = (key) => CONTROL_HEADING.test(table.headings[columns[key]?.index] ?? '');
+  // Some analysers write the control lot beside every sample. It then tells nothing.
+  const lotTells =
+    !columns.control ||
+    table.rows.some((line) => cellOf(line, columns, 'control') && !cellOf(line, columns, 'controlLot'));
+  const keys = lotTells ? ['control', 'controlLot'] : ['control'];
   const namesControl = (code) =>
     CONTROL_WORD.test(code) ||
     (/[a-z]/i.test(code) && (levels.has(levelKeyOf(code)) || lots.some((lot) => holds(code, lot))));
@@ -36,11 +39,9 @@ export function controlTest(mapping, series) {
     if (CONTROL_WORD.test(type) || NOT_A_CONTROL.test(type)) {
       return CONTROL_WORD.test(type);
     }
-    return (
-      controlCodes.includes(code) ||
-      ownKeys.some((key) => /[a-z1-9]/i.test(row.values[key] ?? '')) ||
-      namesControl(code)
-    );
+    const says = (key) =>
+      (isForControls(key) && /[a-z1-9]/i.test(row.values[key] ?? '')) || namesControl(cellOf(row, columns, key));
+    return controlCodes.includes(code) || keys.some(says);
   };
 }
 

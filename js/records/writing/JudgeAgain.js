@@ -42,8 +42,18 @@ async function outdatedUnder({records}, limits) {
   );
 }
 
+// A change that is only moved to an earlier day alters nothing but the periods.
+function altersLimits({after, diff = {}}) {
+  const {periods, ...values} = diff;
+  return (
+    periods &&
+    (Object.keys(values).length === 0 ||
+      Object.values(JUDGED.get(after.type).judgedBy.keeps).some((key) => key in values))
+  );
+}
+
 async function noteOffers(scope, changes) {
-  for (const {after} of changes.filter(({diff}) => diff?.periods)) {
+  for (const {after} of changes.filter(altersLimits)) {
     if ((await outdatedUnder(scope, after)).length > 0) {
       const others = (await readMeta(scope, offerKeyOf(after))) ?? [];
       await writeMeta(scope, offerKeyOf(after), distinct([...others, after.id]));

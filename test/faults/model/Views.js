@@ -16,6 +16,7 @@ const SET_BY_RULES = {
   environment: ['slot'],
   'eqa.round': ['nResults', 'nAcceptable'],
   'equipment_event.fault': ['resolvedAt'],
+  'iqc.quantitative': ['runId'],
   'maintenance.performed': ['stepsDone', 'answers'],
   'iqc.panel': ['answers'],
   'safety.routine_check': ['answers'],
