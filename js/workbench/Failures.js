@@ -7,7 +7,7 @@ const isFailure = (item) => Boolean(item.failure) || (item.task.isAlarm && !isDo
 const tellsOf = ({record, since}, item) =>
   item.failure
     ? record?.type === item.failure.type && record.subject === item.failure.subject
-    : item.task.expires && record?.id === item.record.id && since === item.dueDate;
+    : record?.id === item.record.id && (item.task.isAlarm || (item.task.expires && since === item.dueDate));
 
 /**
  * Lifts the failures out of the Workbench's lists, as `alarms`: `[{list, items}]`, one for each card. An item that

@@ -67,6 +67,15 @@ test('an unreached critical value, even yesterday’s, and an excursion come fir
   expect([...cardsOf(today, 5), ...cardsOf(overdue, 5)]).toEqual([]);
 });
 
+test('an unanswered complaint and an open incident rank with the failures', async () => {
+  const lab = await openTestLab();
+  await addSample(lab, 'complaint');
+  await addSample(lab, 'incident');
+  const {alarms, today} = await workbenchOf(lab);
+  expect(alarms.map(({items}) => titleOf(items[0]))).toEqual(['Reply to complaint', 'Follow up incident']);
+  expect(cardsOf(today, 5)).toEqual([]);
+});
+
 test('a handover is news to each colleague until they have read it, and again once it is edited', async () => {
   let lab = await openTestLab();
   const isNews = async () => hasUnseen(lab.store.getState(), await lab.read(latestHandovers));
