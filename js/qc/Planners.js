@@ -42,8 +42,7 @@ const task = {
   entry: (items) => runEntry(items.map(({sourceId}) => sourceId)),
   card,
   shortcut: ({record: {values}}) =>
-    values.device &&
-    !values.master && {icon: 'file-import-outline', label: t('qc.import.action'), entry: fileEntry(values.device)},
+    values.device && {icon: 'file-import-outline', label: t('qc.import.action'), entry: fileEntry(values.device)},
   fleetOf,
   batchOf: ({record: {values}}) => values.device ?? values.analyte,
   morningRank: 4,

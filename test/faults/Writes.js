@@ -117,6 +117,19 @@ export const WRITES = {
     },
     write: (lab, made, result) => lab.qc.saveInRun(result),
   },
+  'a QC run’s order': {write: (lab) => lab.qc.setRunOrder(undefined, {analytes: ['Glucose'], byLevel: true})},
+  'a QC target': adding('qc_series', () => ({analyte: 'Urea', level: 'Low', lot: 'U-1'})),
+  'a file of QC results': importing('iqc.quantitative', 'Date,Level,Test,Result', '2026-03-04 08:00,Low,Urea,140'),
+  'a corrected target': {write: (lab, made) => lab.records.update(made['a QC target'].id, {targetMean: '140'}, SLIP)},
+  'judging again': {write: (lab, made) => lab.judging.judgeAgain(made['a QC target'], SLIP.reason)},
+  'declining to judge again': {
+    prepare: (lab, made) => lab.records.update(made['a QC target'].id, {targetSd: '3'}, SLIP),
+    write: (lab, made, series) => lab.judging.decline(series),
+  },
+  'a new control lot': {
+    write: (lab, made) =>
+      lab.qc.replaceLots([{series: made['a QC target'], lot: 'U-2', targetMean: '141', lotExpiry: '2027-01-31'}]),
+  },
   'a limit': adding('env_limit', () => ({location: 'Fridge 1', slots: ['morning', 'evening']})),
   'a round’s order': {write: (lab, made) => lab.environment.setRoundOrder([made['a limit'].id])},
   'a round’s reading': adding('environment', (made) => ({limit: made['a limit'].id, slot: 'morning'})),

@@ -144,6 +144,7 @@ export const TOUR = {
         'Clause',
         '7.3.7.2,',
         screen('QcChart', 'QC chart', choice('Analyte', /^Glucose/, screen('Record', 'Open this QC target'))),
+        picked('QcOverview', 'QC at a glance'),
       ),
       screen('Clause', '7.3.7.3,', screen('Eqa', 'EQA rounds', screen('EqaAnalyte', 'Calcium'))),
     ),
