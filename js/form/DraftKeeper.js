@@ -1,5 +1,6 @@
 import {useRoute} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useRef} from 'react';
+import {useForm} from 'react-final-form';
 import {isBlank} from '../records/definitions/Values';
 import {diffOf} from '../records/writing/Changes';
 import {useLab} from '../store/LabContext';
@@ -23,6 +24,7 @@ export const isBeingTyped = (key) => openKeys.has(key);
  */
 export function useDraftKeeper(key, draft, isSaving, title) {
   const {drafts} = useLab();
+  const form = useForm();
   const {name, params: {type, id, step, prefill} = {}} = useRoute();
   const timer = useRef(null);
   const keptText = useRef(JSON.stringify(null));
@@ -44,7 +46,11 @@ export function useDraftKeeper(key, draft, isSaving, title) {
   }
 
   const keepNow = () => Promise.allSettled([keep()]);
-  const onPause = useEffectEvent(keepNow);
+  // The pause can end after a save has begun and before the form is drawn again, so the form itself is asked.
+  const onPause = useEffectEvent(() => {
+    const {submitting, submitSucceeded} = form.getState();
+    return submitting || submitSucceeded || keepNow();
+  });
 
   useEffect(() => {
     timer.current = isSaving ? null : setTimeout(() => onPause(), PAUSE_MS);
