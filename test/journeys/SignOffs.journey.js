@@ -22,24 +22,27 @@ test.beforeEach(async ({page, phone}) => {
 });
 
 test('a review shows an entry that came after it, and is withdrawn and signed again', async ({page}) => {
-  await openCategory(page, 'Internal quality control');
+  await openCategory(page, 'Audits and record reviews');
   await tap(page, 'Add');
-  await choose(page, 'Kind', 'Monthly QC review');
-  await choose(page, 'Conclusion', 'Acceptable');
+  await choose(page, 'Kind', 'Monthly record review');
+  await choose(page, 'Log reviewed', 'Critical values');
+  await choose(page, 'Acceptable', 'Yes');
   await expect(shown(page, 'Saving signs this off in the name of Maya Okafor')).toBeVisible();
   await save(page);
 
+  await openCategory(page, 'Critical values');
   await tap(page, 'Add');
-  await choose(page, 'Kind', 'Qualitative QC');
-  await type(page, 'Analyte', 'Pregnancy test');
-  await choose(page, 'Outcome', 'As expected');
-  await setDate(page, 'Run at', '2026-02-10T09:00');
+  await type(page, 'Accession number', 'A1');
+  await type(page, 'Analyte', 'Potassium');
+  await type(page, 'Result', '7');
+  await choose(page, 'Status', 'Not reached');
+  await setDate(page, 'Result available at', '2026-02-10T09:00');
   await save(page);
 
   await goHome(page, 'Workbench');
   await card(page, 'Sign again').click();
   await expect(shown(page, '1 change to the month’s entries')).toBeVisible();
-  await expect(card(page, 'Added · Qualitative QC: Pregnancy test')).toBeVisible();
+  await expect(card(page, 'Added · Critical value: Potassium')).toBeVisible();
   await expect(button(page, 'Edit')).toBeHidden();
 
   await tap(page, 'Withdraw');
