@@ -40,7 +40,8 @@ function statusLine(history, day) {
 
 /** The last time that something was done, and whether that still held on the day. */
 function upkeepLine(title, {record, lastDay, dueOn}, [problem], fitChip) {
-  const last = lastDay ? t('verticalAudit.lastDone', {day: formatDay(lastDay)}) : t('verticalAudit.neverDone');
+  const words = problem?.reason === 'calibrationFailed' ? 'verticalAudit.lastPassed' : 'verticalAudit.lastDone';
+  const last = lastDay ? t(words, {day: formatDay(lastDay)}) : t('verticalAudit.neverDone');
   const detail = joinParts(last, dueOn && t('verticalAudit.due', {day: formatDay(dueOn)}));
   return problem ? problemLine(problem, last) : {title, detail, record, chip: fitChip};
 }
