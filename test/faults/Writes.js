@@ -107,6 +107,17 @@ export const WRITES = {
     await lab.records.add('iqc.quantitative', result);
     return {...result, occurredAt: at('2026-03-04')};
   }),
+  'drafts of uncertainty': {
+    async prepare(lab, made) {
+      const device = made['a device'].id;
+      for (const analyte of ['Lipase', 'Urate']) {
+        const series = await addSample(lab, 'qc_series', {analyte, device});
+        await lab.records.add('iqc.quantitative', {series: series.id, value: '100'});
+      }
+      return {device, periodFrom: TODAY, periodTo: lab.store.getState().today};
+    },
+    write: (lab, made, choice) => lab.studies.draftUncertainty(choice),
+  },
   'a QC run that rejects both levels': {
     async prepare(lab) {
       const level = () => addSample(lab, 'qc_series', {analyte: 'Glucose', rules: ['2_2s_run']});

@@ -12,7 +12,7 @@ import {anyInput, recentTime, WORDS} from './Inputs';
 import {entriesNaming, entriesOf, forget} from './Model';
 import {changePin, PRIVATE, showCovered} from './PinSteps';
 import {mendAndReplaceLot} from './QcSteps';
-import {confirmClock, reviewReadings, signAgain, withdrawSignOff} from './SignOffSteps';
+import {confirmClock, enterStudyRun, reviewReadings, signAgain, withdrawSignOff} from './SignOffSteps';
 
 // A step acts on the lab first, so that a refusal leaves the model as it was.
 
@@ -203,6 +203,7 @@ export const STEPS = [
   times(2, restart),
   times(2, backUp),
   times(4, reviewReadings),
+  times(3, enterStudyRun),
   times(3, withdrawSignOff),
   times(4, signAgain),
   times(3, shareAndUndo),

@@ -20,6 +20,7 @@ const SET_BY_RULES = {
   'maintenance.performed': ['stepsDone', 'answers'],
   'iqc.panel': ['answers'],
   'safety.routine_check': ['answers'],
+  'method.uncertainty': ['allowedErrorPct', 'allowedErrorAmount'],
   nonconformity: ['furtherActionDue', 'repeatReason'],
   'reagent.lot': ['accepted', 'acceptedBy', 'acceptedOn'],
   'tat.specimen': ['targetMin'],
