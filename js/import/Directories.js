@@ -7,6 +7,7 @@ import {operatorNamed, roleOf, saveOperator} from '../records/operators/Operator
 import {assess} from '../records/writing/Assess';
 import {distinct, groupBy} from '../utilities/Lists';
 import {joinParts, sameNameKey} from '../utilities/Text';
+import {wordsOf} from './reader/ValueCells';
 
 export const nameKey = (name) => sameNameKey(name).replace(/\s+/g, ' ');
 
@@ -42,6 +43,14 @@ export function directoryOf(items, more) {
 /** The operators that these imports added. */
 export const operatorsAddedBy = (batches) => batches.flatMap(({values}) => values.operators?.split(' ') ?? []);
 
+/** The same for "Tan, Jun" and "Dr Jun Tan". */
+const personKey = (name) =>
+  wordsOf(name)
+    .split(' ')
+    .filter((word) => !/^(dr|prof|mr|mrs|ms|miss)$/.test(word))
+    .sort()
+    .join(' ');
+
 // Operators are never deleted. Those of an undone import are inactive, and come back if a file names them again.
 async function operatorDirectory(scope) {
   const operators = await selectOperators(scope);
@@ -49,7 +58,9 @@ async function operatorDirectory(scope) {
   const items = operators
     .filter(({id, active}) => active || !undone.includes(id))
     .map((operator) => ({value: operator.id, label: operator.name, detail: roleOf(operator)}));
+  const people = new Set(items.map(({label}) => personKey(label)));
   return directoryOf(items, {
+    hasAlike: (name) => people.has(personKey(name)),
     noun: t('import.names.operator'),
     unknown: (name) => t('import.problems.noOperator', {name}),
     async create(writing, wanted) {

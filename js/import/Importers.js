@@ -4,9 +4,13 @@ import {RuleError} from '../utilities/Errors';
 import {groupBy} from '../utilities/Lists';
 import {codeKeyOf} from './Directories';
 import {fitsInCell, formatOf, timeFieldFor} from './reader/Formats';
+import {sharedHeadingsOf} from './reader/HeadingWords';
+import {optionCell} from './reader/ValueCells';
+import {STATUS_FIELD} from './Status';
 import {joinLines, tableFieldsOf} from './Tables';
 
 const DATE_HEADINGS = ['Date and time', 'Date time', 'Date', 'Timestamp', 'When', 'Day'];
+const VERDICTS = ['outcome', 'accepted', 'approval'];
 
 /** What is always signed, private or kept by the app for itself cannot come from a file. */
 const imports = (type) =>
@@ -19,6 +23,30 @@ const isTyped = (field) =>
 
 /** A default that depends on the day or on who enters the record says nothing about a row of an old list. */
 export const hasPassingDefault = (field) => ['today', 'now', 'thisYear', 'lastMonth', 'me'].includes(field.default);
+
+/** "Result" may hold a figure, and "Status" how far a lot is used up. They are a verdict only where they read as one. */
+function verdictFieldOf(field, {inactiveWhen}) {
+  const {isValue} = optionCell(field);
+  const suits = (heading, cells) =>
+    !/^(results?|status)$/i.test(heading) || (inactiveWhen ? cells.every(isValue) : cells.some(isValue));
+  return {...field, headings: [...(field.headings ?? []), 'Result', 'Pass/Fail', 'Status'], suits};
+}
+
+/** The time of day of "Received at", which a log often keeps in a column of its own. */
+const clockFieldOf = ({key, label, headings = []}) => ({
+  ...timeFieldFor(key),
+  key: `${key}Time`,
+  label: t('import.timeOf', {field: label}),
+  headings: [label, ...headings, ...sharedHeadingsOf(key)].flatMap((heading) => [heading, `${heading} time`]),
+});
+
+function sheetFieldsOf(field, type) {
+  if (field.type === 'datetime') {
+    return [{...sheetFieldOf(field), isTimed: true}, clockFieldOf(field)];
+  }
+  const isVerdict = field.type === 'select' && VERDICTS.includes(field.key) && !field.headings?.includes('Result');
+  return sheetFieldOf(isVerdict ? verdictFieldOf(field, type) : field);
+}
 
 function sheetFieldOf(field) {
   // Beside "Equipment", "Equipment no." is the column that tells two of one name apart.
@@ -38,10 +66,14 @@ function dateFieldsOf({register, ownDate, occurredLabel, occurredHeadings = [], 
 
 function fieldsOf(type, adjusted = {}) {
   const isOwn = ({key}) => !['occurredAt', 'operatorId'].includes(key);
-  const [first, ...rest] = type.inputFields.filter(isOwn).filter(isTyped).map(sheetFieldOf);
+  const [first, ...rest] = type.inputFields
+    .filter(isOwn)
+    .filter(isTyped)
+    .flatMap((field) => sheetFieldsOf(field, type));
   const derived = [first, ...dateFieldsOf(type), ...rest, ...tableFieldsOf(type)];
   const added = Object.keys(adjusted).filter((key) => !derived.some((field) => field.key === key));
-  return [...derived, ...added.map((key) => ({key}))].map((field) => ({...field, ...adjusted[field.key]}));
+  const fields = [...derived, ...added.map((key) => ({key}))].map((field) => ({...field, ...adjusted[field.key]}));
+  return type.inactiveWhen && !added.includes(type.inactiveWhen.field) ? [...fields, STATUS_FIELD] : fields;
 }
 
 /** A list's own export holds every kind of its category. Those of other kinds are set aside as `otherKinds`. */

@@ -30,20 +30,24 @@ export function createImports(lab, features) {
   const importerOf = collectImporters(features);
   const formatFor = (type) => (typeof type === 'string' ? importerOf(type) : type);
 
-  async function map(type, sheets) {
+  async function map(type, sheets, fileName = '') {
     const format = formatFor(type);
-    const earlier = await lab.read((scope) => recallLayout(scope, sheets, format));
+    const earlier = await lab.read(async (scope) => {
+      const recalled = await recallLayout(scope, sheets, format);
+      return recalled && format.reconsider ? format.reconsider(scope, recalled, fileName) : recalled;
+    });
     const mapping = earlier ?? proposeMapping(sheets, format);
     const {rows, otherKinds} = mapping.table;
     const onlyKind = rows.length === 0 && otherKinds?.find(({id}) => canImport(id));
-    return onlyKind ? map(onlyKind.id, sheets) : {sheets, mapping, isRemembered: Boolean(earlier)};
+    const isRemembered = Boolean(earlier) && !Object.values(earlier.given).includes(null);
+    return onlyKind ? map(onlyKind.id, sheets, fileName) : {sheets, mapping, isRemembered};
   }
 
   return {
     importerOf,
 
-    /** A picked file's `sheets` and their `mapping`, which `isRemembered` from an earlier file or else proposed. */
-    open: async (type, {path}) => map(type, openSheets(await readWhole(lab.device, path), formatFor(type))),
+    /** A picked file's `sheets` and their `mapping`, which `isRemembered` if an earlier file's answers all hold. */
+    open: async (type, {path, name}) => map(type, openSheets(await readWhole(lab.device, path), formatFor(type)), name),
     map,
 
     /** What keeps a mapping from being previewed, as `{key, params}`. */

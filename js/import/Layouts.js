@@ -1,18 +1,20 @@
+import {str as crc32} from 'crc-32';
 import {readMeta, writeMeta} from '../store/Meta';
 import {nameKey} from './Directories';
 import {DATE_ORDERS} from './reader/DateColumns';
-import {filledWidth} from './reader/Grid';
+import {cellsOf, filledWidth} from './reader/Grid';
 import {MAX_LEADING_ROWS} from './reader/Limits';
-import {describeColumn} from './reader/Mapping';
+import {columnsOf, describeColumn, givenValues, withGiven} from './reader/Mapping';
 import {mapSheet} from './reader/Proposal';
 import {withWideColumns} from './reader/Wide';
 
 const LAYOUTS_KEPT = 30;
-const READINGS = ['spelling', 'offset', 'unit', 'comma'];
+const READINGS = ['offset', 'unit', 'comma'];
 
 const metaKeyOf = ({id}) => `importLayouts ${id}`;
 const layoutsOf = async (scope, format) => (await readMeta(scope, metaKeyOf(format))) ?? [];
 const signatureOf = ({cells}) => nameKey(cells.slice(0, filledWidth(cells)).join('|'));
+const checksumOf = ({rows}) => crc32(rows.map(({cells}) => cells.join()).join());
 
 /** The mapping's own columns, as the file alone would have them read. */
 function describeAfresh(mapping, {columns, wide}) {
@@ -38,21 +40,36 @@ function combine(fresh, {columns, wide}, merge) {
 
 // An earlier choice holds where this file leaves the matter open, or looks as the earlier one did.
 function withEarlierChoices(column, {proposed, ...chosen}) {
-  const holds = (key) => (key in column || key === 'offset') && [undefined, proposed[key]].includes(column[key]);
-  const isSameShape = (key) => key !== 'spelling' || DATE_ORDERS.includes(chosen.spelling);
+  const looksAlike = (key) => column[key] === proposed[key] && column.isAssumed === proposed.isAssumed;
+  const holds = (key) => (key in column || key === 'offset') && (column[key] === undefined || looksAlike(key));
+  const isOrderOpen = 'spelling' in column && (column.isAssumed || !column.spelling);
+  const wasOrderKnown =
+    DATE_ORDERS.includes(chosen.spelling) && (!chosen.isAssumed || chosen.spelling !== proposed.spelling);
   return {
     ...column,
-    ...Object.fromEntries(
-      READINGS.filter(holds)
-        .filter(isSameShape)
-        .map((key) => [key, chosen[key]]),
-    ),
+    ...Object.fromEntries(READINGS.filter(holds).map((key) => [key, chosen[key]])),
+    ...(isOrderOpen && wasOrderKnown && {spelling: chosen.spelling, isAssumed: undefined}),
   };
+}
+
+const isEmpty = (table, index) => cellsOf(table, index, 1).length === 0;
+
+/** A column that was empty before was left out by nobody's choice, so it is proposed like any other. */
+function withNewlyFilled(fresh, {columns}, emptyColumns) {
+  const used = columnsOf(fresh).map(({index}) => index);
+  const isNew = ([, {index}]) => emptyColumns.includes(index) && !used.includes(index) && !isEmpty(fresh.table, index);
+  return {...fresh, columns: {...Object.fromEntries(Object.entries(columns).filter(isNew)), ...fresh.columns}};
+}
+
+/** A date that was given for every row dates those rows. Other rows, on another day, need their own. */
+function withDatesOpen(mapping) {
+  const dates = Object.keys(mapping.given).filter((key) => mapping.format.fieldsByKey[key]?.cell.isDate);
+  return withGiven(mapping, Object.fromEntries(dates.map((key) => [key, null])));
 }
 
 /** Keeps a mapping's columns and answers for the next file that has its headings. */
 export async function rememberLayout(scope, mapping) {
-  const {format, sheet, headingRow} = mapping;
+  const {format, sheet, headingRow, table} = mapping;
   const heading = sheet.rows.find(({number}) => number === headingRow);
   if (heading) {
     const signature = signatureOf(heading);
@@ -60,25 +77,31 @@ export async function rememberLayout(scope, mapping) {
     const answers = {
       ...mapping,
       ...columns,
+      given: givenValues(mapping),
       format: undefined,
       sheet: undefined,
       headingRow: undefined,
       table: undefined,
     };
-    const others = (await layoutsOf(scope, format)).filter((layout) => layout.signature !== signature);
-    await writeMeta(scope, metaKeyOf(format), [{signature, answers}, ...others].slice(0, LAYOUTS_KEPT));
+    const emptyColumns = table.headings.flatMap((_, index) => (isEmpty(table, index) ? index : []));
+    const layout = {signature, answers, emptyColumns, day: scope.today, checksum: checksumOf(table)};
+    const others = (await layoutsOf(scope, format)).filter((other) => other.signature !== signature);
+    await writeMeta(scope, metaKeyOf(format), [layout, ...others].slice(0, LAYOUTS_KEPT));
   }
 }
 
 /** The mapping of an earlier file with these headings, applied to this one; undefined if there was none. */
 export async function recallLayout(scope, sheets, format) {
-  const layouts = new Map((await layoutsOf(scope, format)).map(({signature, answers}) => [signature, answers]));
+  const layouts = new Map((await layoutsOf(scope, format)).map((layout) => [layout.signature, layout]));
   for (const sheet of layouts.size > 0 ? sheets.filter(({hidden}) => !hidden) : []) {
     const heading = sheet.rows.slice(0, MAX_LEADING_ROWS).find((row) => layouts.has(signatureOf(row)));
     if (heading) {
-      const answers = layouts.get(signatureOf(heading));
-      const fresh = describeAfresh(mapSheet(sheet, format, heading.number), answers);
-      return {...fresh, ...answers, ...combine(fresh, answers, withEarlierChoices)};
+      const {answers, emptyColumns, day, checksum} = layouts.get(signatureOf(heading));
+      const proposed = mapSheet(sheet, format, heading.number);
+      const fresh = describeAfresh(proposed, answers);
+      const earlier = {...fresh, ...answers, ...combine(fresh, answers, withEarlierChoices)};
+      const mapping = withNewlyFilled(earlier, proposed, emptyColumns);
+      return day === scope.today || checksum === checksumOf(mapping.table) ? mapping : withDatesOpen(mapping);
     }
   }
 }

@@ -35,15 +35,16 @@ function questionAbout(mapping, id, {field, name, directory, narrow}, row) {
     return {...question, value: candidates[0].value};
   }
   const canCreate = Boolean(directory.create) && candidates.length === 0 && name.length <= LONGEST_NEW_NAME;
-  if (canCreate && field.creates) {
-    return {...question, answer: CREATE, values: field.creates(row.values)};
+  const values = canCreate ? field.creates?.(row.values) : undefined;
+  if (values && !directory.hasAlike?.(name)) {
+    return {...question, answer: CREATE, values};
   }
   const given = mapping.matches?.[id];
   const match = given && directory.all(narrow).find(({value}) => value === given);
   const canBeBlank = !(field.required || field.requiredWhen || field.neverBlank || row.name === name);
   const choices = [canCreate && CREATE, canBeBlank && LEAVE_BLANK, SKIP].filter(Boolean);
   const answer = match || choices.includes(given) ? given : undefined;
-  return {...question, isAsked: true, choices, answer, match, value: match?.value, values: narrow};
+  return {...question, isAsked: true, choices, answer, match, value: match?.value, values: values ?? narrow};
 }
 
 function causeOf({field, name, directory, narrow, candidates}) {

@@ -8,6 +8,7 @@ import {CREATE, createNames} from './Names';
 import {keysInFile} from './reader/Mapping';
 import {readRows, reasonAbout} from './reader/Rows';
 import {findLookAlikes, findRepeats} from './Repeats';
+import {statusReason} from './Status';
 
 const isAccepted = ({reasons}) => reasons.length === 0;
 
@@ -21,6 +22,7 @@ function noteProblems(mapping, entries) {
     if (isFinished(entry.record)) {
       row.reasons.push(t('import.problems.signedOff'));
     }
+    row.reasons.push(...[statusReason(mapping, entry)].filter(Boolean));
     for (const key of Object.keys(problems).filter((one) => !awaits?.(entry, one))) {
       const field = fieldsByKey[sources?.[key] ?? key] ?? type.fieldsByKey[key];
       const needsColumn = problems[key].key === 'problems.required' && !inFile.has(field.key);

@@ -9,8 +9,11 @@ import {givenValues, keysInFile} from './reader/Mapping';
  * the file says of it, unless the definition gives an `identity`. What the file does not say tells nothing apart.
  */
 function identityKeysOf(mapping) {
-  const {type, identity} = mapping.format;
-  const said = [...keysInFile(mapping), ...Object.keys(givenValues(mapping))];
+  const {type, identity, fieldsByKey} = mapping.format;
+  const inFile = [...keysInFile(mapping)];
+  // A list that has grown is given a new date. Where its rows have dates of their own, the old ones are still repeats.
+  const hasDates = inFile.some((key) => fieldsByKey[key]?.cell.isDate);
+  const said = [...inFile, ...Object.keys(givenValues(mapping)).filter((key) => key !== 'occurredAt' || !hasDates)];
   const keys =
     type.identity ??
     (type.register ? [...type.name, ...(type.subject ?? []), ...(type.lookAlikes?.[0].same ?? [])] : said);

@@ -6,7 +6,7 @@ import {isOutOfRange} from '../Judgement';
 import {findExcursions, notesFor} from './Excursions';
 import {LOG_FIELDS, logColumnsBySight, splitPlaceHeading} from './LogColumns';
 import {limitCell} from './Measures';
-import {needsPlace, placeObstacle, placesOf} from './Places';
+import {needsPlace, placeObstacle, placesOf, reconsiderPlace} from './Places';
 
 const PARAMETERS = ['temperature', 'humidity'];
 
@@ -51,6 +51,7 @@ const readings = {
   identity: ['limit', 'occurredAt', 'value'],
   prepare: prepareReadings,
   mappingObstacle: async (scope, mapping) => placeObstacle(await placesOf(scope), mapping),
+  reconsider: reconsiderPlace,
   answersIn: (mapping) => (needsPlace(mapping) ? [[t('import.mapping.place'), mapping.place]] : []),
 
   isJudged: true,
@@ -78,6 +79,13 @@ function limitInput(input, {table}, {cells, columns}) {
   return {...(/%|\brh\b/i.test(written.join(' ')) && {parameter: 'humidity'}), ...input};
 }
 
-const limits = {for: 'env_limit', columns: {min: {cell: limitCell}, max: {cell: limitCell}}, inputOf: limitInput};
+// Beside "Fridge", "Location" is only the room in which it stands.
+const UNIT_FIRST = {preferred: ['Fridge', 'Fridge name', 'Fridge/Freezer', 'Refrigerator', 'Storage unit']};
+
+const limits = {
+  for: 'env_limit',
+  columns: {location: UNIT_FIRST, min: {cell: limitCell}, max: {cell: limitCell}},
+  inputOf: limitInput,
+};
 
 export const environmentImporters = [readings, limits];

@@ -21,7 +21,7 @@ export function scaleNamedIn(text) {
   return named.length === 1 ? named[0] : undefined;
 }
 
-/** Undefined when the user must say, as under "Probe F". */
+/** A column's `unit`, which is undefined when the user must say, as under "Probe F". */
 function scaleOf({titles, headings, rows}, index) {
   const isUnitColumn = (column) => /unit|scale/i.test(headings[column]) || (column === index + 1 && !headings[column]);
   const unitCell = rows[0]?.cells.find((cell, column) => isUnitColumn(column) && SCALE_ALONE.test(cell)) ?? '';
@@ -33,10 +33,10 @@ function scaleOf({titles, headings, rows}, index) {
     !scaleNamedIn([...above, headings[index]].join()) &&
     scaleNamedIn(around) === 'fahrenheit'
   ) {
-    return undefined;
+    return {unit: undefined};
   }
   const named = [headings[index], unitCell, around].map(scaleNamedIn).find(Boolean);
-  return named ?? (/\bf\b/i.test(headings[index]) ? undefined : 'celsius');
+  return named || /\bf\b/i.test(headings[index]) ? {unit: named} : {unit: 'celsius', isAssumed: true};
 }
 
 /** In °C. A scale written in the cell outranks the column's. */
@@ -59,8 +59,8 @@ const ifPossible = (read, parameter) =>
 export const temperatureCell = {
   units: Object.keys(SCALES),
   describe({table, index, heading}) {
-    const unit = scaleOf(table, index);
-    return {unit, inHeading: scaleNamedIn(heading) && {unit}};
+    const scale = scaleOf(table, index);
+    return {...scale, inHeading: scaleNamedIn(heading) && {unit: scale.unit}};
   },
   read: (text, {unit}) => ifPossible(readTemperature(text, unit), 'temperature'),
   show: (value) => `${value} ${t('import.units.celsius')}`,

@@ -1,3 +1,4 @@
+import {wordsOf} from '../../import/reader/ValueCells';
 import {groupBy} from '../../utilities/Lists';
 import {sameNameKey} from '../../utilities/Text';
 
@@ -11,6 +12,15 @@ export async function placesOf({records}) {
 export const needsPlace = ({columns, wide}) => !columns.location && !wide;
 
 export const chosenPlace = (places, {place = ''}) => places.find(({name}) => sameNameKey(name) === sameNameKey(place));
+
+/** A lab's loggers all write the same headings. A file whose name or title is of another place is asked about afresh. */
+export async function reconsiderPlace(scope, mapping, fileName) {
+  const spaced = (text) => ` ${wordsOf(text.replace(/0*(\d+)/g, ' $1 '))} `;
+  const said = spaced([fileName, ...mapping.table.titles.flatMap(({cells}) => cells)].join(' '));
+  const places = await placesOf(scope);
+  const isOther = ({name}) => said.includes(spaced(name)) && !spaced(mapping.place ?? '').includes(spaced(name));
+  return places.some(isOther) ? {...mapping, place: undefined} : mapping;
+}
 
 /** What keeps a logger's readings from being judged, as `{key, params, parameter}`. */
 export function placeObstacle(places, mapping) {

@@ -13,7 +13,8 @@ const DAYS_1900_TO_1904 = 1462;
 const MONTHS = moment.months().map((name) => name.toLowerCase());
 const WEEKDAY = /^(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\.?,? +/i;
 const TIME_FIRST = /^(\d\d?:[\d:]+(?: ?[ap]\.?m\.?)?),? +(.*\d[-/., ]+\w+[-/., ]+\d+|.*[a-z] \d\d?,? \d{4})$/i;
-const SERIAL = /^\d{1,7}(?:[.,]\d+)?$/;
+// 050127 is a date without its marks, in an order that nothing tells.
+const SERIAL = /^(?!0\d{5})\d{1,7}(?:[.,]\d+)?$/;
 const TIME =
   /^(\d\d?(?=[:h])|[1-9](?=\.\d\d(?!\d))|\d\d)[:h.]?(\d\d)(?:[:.]?(\d\d(?:[.,]\d+)?))? ?(?:([ap])\.? ?m\.?)? ?(.*)$/i;
 const ZONE = /^(?:Z|UTC|GMT|(?:UTC|GMT)? ?([+-])(0?\d|1[0-4])(?::?([0-5]\d))?)$/i;
@@ -134,13 +135,14 @@ export function readDate(cell, spelling, date1904 = false) {
 const MONTH_SHAPES = [
   [/^(\d{4})[-/.](\d\d?|[a-z]{3,9})$/i, 1, 2],
   [/^(\d\d?|[a-z]{3,9})(?:[-/. ]|[.,] )(\d{4})$/i, 2, 1],
+  [/^([a-z]{3})-(\d\d)$/i, 2, 1],
 ];
 
-/** The first day of the month that 07/2027, 2027-07 or Jul 2027 names; undefined for text of another shape. */
+/** The first day of the month that 07/2027, 2027-07, Jul 2027 or Jul-27 names; undefined for text of another shape. */
 export function readMonth(text) {
   const [form, year, month] = MONTH_SHAPES.find(([one]) => one.test(text)) ?? [];
   const parts = form?.exec(text);
-  return parts && readParts(Number(parts[year]), monthOf(parts[month]), 1);
+  return parts && readParts(yearOf(parts[year]), monthOf(parts[month]), 1);
 }
 
 /** ISO text that reads back as the same value. */

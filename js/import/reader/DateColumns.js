@@ -69,9 +69,13 @@ export function zoneIn(heading) {
 // "GMT-08:00" is how a logger describes the lab's own clock, whereas a plain "UTC" says that it keeps another.
 const describeClock = ({heading}) => (/^utc$/i.test(zoneIn(heading)?.name) ? {offset: 0} : {});
 
+// A file of 02/02/2026 alone needs no question, but says nothing about the order of the next day's.
+const readsAlike = (text) => readDate(text, 'dmy').value?.wall === readDate(text, 'mdy').value?.wall;
+
 function describeDates({texts}) {
   const spellings = fittingSpellings(texts);
-  return {spelling: spellings.length === 1 ? spellings[0] : undefined};
+  const spelling = spellings.length === 1 ? spellings[0] : undefined;
+  return {spelling, ...(spelling === 'dmy' && texts.every(readsAlike) && {isAssumed: true})};
 }
 
 export const timeCell = {hasZone: true, describe: describeClock, read: (text, column) => readTimeIn(column, text)};

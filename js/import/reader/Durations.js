@@ -3,6 +3,8 @@ import {describeCommas, problem, readDecimal, wordsOf} from './ValueCells';
 
 const MINUTES_IN = {minutes: 1, hours: 60, days: 1440, weeks: 10080, months: 43800, years: 525600};
 
+const MOST_YEARS = 5;
+
 const UNIT_NAMES = {
   minutes: /(^|[^a-z])min(ute)?s?\b/i,
   hours: /(\bh|hr|hour)s?\b/i,
@@ -35,14 +37,22 @@ function unitNamedIn(text) {
   return named.length === 1 ? named[0] : undefined;
 }
 
+/** A bare 4 under "TAT" is as likely hours as minutes, and a 2 under "Review period" years as months. */
+function isUnitInDoubt({key, unit}, heading, texts) {
+  const bare = texts.filter((text) => /^[\d.,]+$/.test(text));
+  const isOpen = unit === 'months' ? bare.every((count) => count <= MOST_YEARS) : unit !== 'days';
+  return bare.length > 0 && isOpen && heading !== key;
+}
+
 /** A length of time, in the field's unit. A whole number is rounded down, so that nothing falls due late. */
 export function durationCell(field) {
   const units = DURATION_UNITS[field.unit];
   const isCount = (unit) => field.integer && (unit === units[0] || field.unit === 'days');
   return {
     units,
+    questions: {unit: 'unitNeeded'},
     describe({heading, texts}) {
-      const unit = unitNamedIn(heading) ?? units[0];
+      const unit = unitNamedIn(heading) ?? (isUnitInDoubt(field, heading, texts) ? undefined : units[0]);
       return {unit, ...describeCommas(texts, {integer: isCount(unit)})};
     },
     read(cell, column) {

@@ -1,4 +1,5 @@
 import synonyms from '../../../json/synonyms.json';
+import {distinct} from '../../utilities/Lists';
 import {firstOfEach, wordsOf} from './ValueCells';
 
 const MAX_HEADING_CHARACTERS = 200;
@@ -22,13 +23,16 @@ const senseOf = (words) =>
     .map(usualWord)
     .sort();
 
-// Brackets usually hold a unit or a hint, but "Calibration date (due)" is not a calibration date.
+// Brackets usually hold a unit or a hint, but "Calibration date (due)" is no calibration date, nor "SD (2SD)" an SD.
 function formsOf(heading) {
   const text = spaced(heading);
   const whole = wordsOf(text);
-  const unbracketed = /\b(due|next|planned)\b/i.test(text.match(BRACKETED) ?? '') ? text : text.replace(BRACKETED, ' ');
+  const unbracketed = /\b(due|next|planned|[23] ?sd?)\b/i.test(text.match(BRACKETED) ?? '')
+    ? text
+    : text.replace(BRACKETED, ' ');
   const bare = (unbracketed === text ? whole : wordsOf(unbracketed)).replace(/ (y n|yes no)$/, '');
-  return {whole, bare, senses: (whole === bare ? [whole] : [whole, bare]).map(senseOf)};
+  const unscaled = /[°º][cf]$/i.test(text) ? bare.slice(0, -2) : bare;
+  return {whole, bare, senses: distinct([whole, bare, unscaled]).map(senseOf)};
 }
 
 const matching =
@@ -57,6 +61,9 @@ function loosely(phrase, spare) {
     });
 }
 
+/** Other headings of a field that many types have. */
+export const sharedHeadingsOf = (key) => synonyms.fields[key] ?? [];
+
 /** A field's tests of a heading, in three ranks: its label, its label in other words, and its other headings. */
 export const headingTestsOf = ({key, label, preferred = [], headings = [], patterns}, spare = []) =>
   patterns
@@ -64,7 +71,7 @@ export const headingTestsOf = ({key, label, preferred = [], headings = [], patte
     : [
         [...preferred.map((phrase) => loosely(phrase, [])), exactly(label)],
         [loosely(label, spare)],
-        [...headings, key].map((phrase) => loosely(phrase, spare)),
+        [...headings, ...sharedHeadingsOf(key), key].map((phrase) => loosely(phrase, spare)),
       ];
 
 const RANKS = [true, false].flatMap((required) => [0, 1, 2].map((rank) => ({required, rank})));

@@ -50,9 +50,12 @@ export const columnsOf = ({columns, wide = []}) => [
 
 /** The keys of the fields that the file itself fills. */
 export function keysInFile(mapping) {
-  const {format, wide} = mapping;
+  const {format, columns, wide} = mapping;
   const read = columnsOf(mapping).filter(({hasOnlyTicks}) => !hasOnlyTicks);
-  const keys = read.flatMap(({key}) => format.fieldsByKey[key].fills ?? key);
+  const keys = read.flatMap(({key}) => {
+    const {fills, timeFor} = format.fieldsByKey[key];
+    return fills ?? (timeFor && columns.occurredAt ? [key, timeFor] : key);
+  });
   return new Set(wide?.length > 0 ? [...keys, format.wide.across] : keys);
 }
 
@@ -89,11 +92,11 @@ export function obstacleIn(mapping) {
     return new RuleError('import.refused.eitherNeeded', {one, other});
   }
   const undecided = columnsOf(mapping).find((column) => openQuestionOf(column) && doubtfulCell(table, column));
-  return (
-    undecided &&
-    new RuleError(`import.refused.${QUESTIONS[openQuestionOf(undecided)]}`, {
+  if (undecided) {
+    const questions = {...QUESTIONS, ...format.fieldsByKey[undecided.key].cell.questions};
+    return new RuleError(`import.refused.${questions[openQuestionOf(undecided)]}`, {
       column: columnName(table, undecided.index),
       value: doubtfulCell(table, undecided),
-    })
-  );
+    });
+  }
 }

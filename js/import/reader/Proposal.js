@@ -8,8 +8,8 @@ import {withWholeValues} from './SplitValues';
 import {proposeWide} from './Wide';
 
 const CLOCK = /(^|[^\d:])\d\d?:\d\d/;
-const OTHER_CLOCK = /elapsed|duration|run|taken|spent|due|start|stop|end/i;
-const MEASURE = /[([] ?(mg|g|kg|lbs?|oz|[°º]?[cf]) ?[)\]]/i;
+const OTHER_CLOCK = /elapsed|duration|down ?time|turnaround|\btat\b|run|taken|spent|due|start|stop|end/i;
+const MEASURE = /(?:[([] ?|(?=[°º]))(mg|g|kg|lbs?|oz|[°º]?[cf]) ?(?:[)\]]|$)/i;
 
 export const isSpeltDate = (text) => /\D.*\D/.test(text) && spellingOf(text) !== undefined;
 
@@ -40,16 +40,22 @@ function suits(table, field, index) {
   return field.cell === instantCell ? !mostly(table, index, isTimeLike) : !isInOtherUnit(field, heading);
 }
 
-/** A column of clock times belongs to the dates that have none, under any heading. */
-function withTimeBySight(table, {timeFor}, named) {
+/** A column of clock times belongs to the dates before it that have none, or else to the row's own, under any heading. */
+function withTimeBySight(table, {key, timeFor}, named) {
   const date = named[timeFor];
+  if (date === undefined) {
+    return named;
+  }
   if (mostly(table, date, (text) => /[1-9]\d?:|:\d?[1-9]/.test(text.replace(/12:00(:00)? AM/i, '')))) {
-    return {...named, time: undefined};
+    return {...named, [key]: undefined};
+  }
+  if (key !== 'time' && named.time === date + 1) {
+    return {...named, time: undefined, [key]: named[key] ?? date + 1};
   }
   const isClock = (index) =>
     !Object.values(named).includes(index) && mostly(table, index, (text) => CLOCK.test(text) && isTimeLike(text));
-  const others = table.headings.flatMap((heading, index) => (OTHER_CLOCK.test(heading) ? [] : index));
-  return date === undefined ? named : {...named, time: named.time ?? [date + 1, ...others].find(isClock)};
+  const others = table.headings.flatMap((heading, index) => (key !== 'time' || OTHER_CLOCK.test(heading) ? [] : index));
+  return {...named, [key]: named[key] ?? [date + 1, ...others].find(isClock)};
 }
 
 function proposeIndexes(table, format) {
@@ -58,8 +64,8 @@ function proposeIndexes(table, format) {
     holdsDates: (index) => cellsOf(table, index, SAMPLE_CELLS).some(isDateLike),
   });
   const seen = format.bySight?.(table, named) ?? named;
-  const time = format.fields.find(({timeFor}) => timeFor);
-  return time ? withTimeBySight(table, time, seen) : seen;
+  const times = format.fields.filter(({timeFor}) => timeFor);
+  return times.reduceRight((found, time) => withTimeBySight(table, time, found), seen);
 }
 
 /** Proposes the columns of a sheet, and its heading row unless that is given. */

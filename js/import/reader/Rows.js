@@ -5,7 +5,7 @@ import {instantCell, instantOf, secondPassOf, withTime} from './DateColumns';
 import {labelOf} from './Formats';
 import {columnName, filledWidth, shortened} from './Grid';
 import {checkWideEntries} from './Limits';
-import {obstacleIn} from './Mapping';
+import {keysInFile, obstacleIn} from './Mapping';
 import {problem, readYesNo} from './ValueCells';
 
 const SPREADSHEET_ERROR = /^#(N\/A|[A-Z/\d]+[!?]|#+)$/;
@@ -48,18 +48,30 @@ function shiftedTest({headings, rows}) {
   return (cells) => cells.length > headings.length && (cells.length > usual || filledWidth(cells) > named);
 }
 
+/**
+ * Puts each time of day with its date, or with the row's own where it has no column for one. A field that `isTimed`
+ * measures how long something took, so a missing time is not taken for midnight.
+ */
+function joinTimes(mapping, row, times) {
+  const {values, columns} = row;
+  for (const time of times) {
+    const field = mapping.format.fieldsByKey[time.timeFor];
+    const date = columns[field.key] ? values[field.key] : values[time.key] && values.occurredAt;
+    if (date && values[time.key]) {
+      values[field.key] = withTime(date, values[time.key]);
+    } else if (date && !date.timed && field.isTimed && (field.required || columns[time.key]) && !row.reasons.length) {
+      reject(mapping, row, field, problem('notATime'));
+    }
+    delete values[time.key];
+  }
+}
+
 /** Turns each row's date and time into an instant. In the hour that repeats in autumn, a log's order tells which is meant. */
 function placeInTime(mapping, rows, field) {
   const {key} = field;
   const {fields, loggedPer} = mapping.format;
-  const time = mapping.columns.time && fields.find(({timeFor}) => timeFor === key);
+  const time = fields.find((one) => one.timeFor === key && mapping.columns[one.key]);
   const dated = rows.filter(({values}) => values[key]);
-  for (const {values} of time ? rows : []) {
-    if (values[key] && values.time) {
-      values[key] = withTime(values[key], values.time);
-    }
-    delete values.time;
-  }
   if (dated.length > 1 && dated[0].values[key].wall > dated.at(-1).values[key].wall) {
     dated.reverse();
   }
@@ -81,8 +93,18 @@ function placeInTime(mapping, rows, field) {
 }
 
 /** What is read from each line: all of it or, in a wide sheet, a part for each name. */
-function partsOf({format, columns: shared, wide}) {
-  const partOf = (columns, more) => ({columns, fields: format.fields.filter(({key}) => columns[key]), ...more});
+function partsOf(mapping) {
+  const {format, columns: shared, wide} = mapping;
+  const inFile = keysInFile(mapping);
+  const ofEachName = format.fields.filter(
+    ({key, required}) => required && inFile.has(key) && wide?.some((one) => one.key === key),
+  );
+  const partOf = (columns, more) => ({
+    columns,
+    fields: format.fields.filter(({key}) => columns[key]),
+    lacking: ofEachName.filter(({key}) => !columns[key]),
+    ...more,
+  });
   if (!wide?.length) {
     return [partOf(shared, {isIn: () => true})];
   }
@@ -95,7 +117,7 @@ function partsOf({format, columns: shared, wide}) {
   );
 }
 
-function readPart(mapping, {number, cells}, {name, columns, fields}) {
+function readPart(mapping, {number, cells}, {name, columns, fields, lacking}) {
   const {format, table} = mapping;
   const row = {number, name, cells, columns, values: name ? {[format.wide.across]: name} : {}, reasons: []};
   for (const field of fields) {
@@ -108,6 +130,7 @@ function readPart(mapping, {number, cells}, {name, columns, fields}) {
       row.values[field.key] = read.value;
     }
   }
+  lacking.forEach((field) => reject(mapping, row, field, problem('needsColumn')));
   if (row.reasons.length === 0 && format.needsOneOf?.every((key) => !row.values[key])) {
     const key = format.needsOneOf.find((one) => columns[one]) ?? format.needsOneOf[0];
     reject(mapping, row, format.fieldsByKey[key], problem('blank'));
@@ -136,6 +159,8 @@ export function readRows(mapping) {
     }
     checkWideEntries(rows.length);
   }
+  const times = format.fields.filter(({timeFor}) => timeFor);
+  rows.forEach((row) => joinTimes(mapping, row, times));
   format.fields.filter(({cell}) => cell === instantCell).forEach((field) => placeInTime(mapping, rows, field));
   return format.joinLines?.(mapping, rows) ?? rows;
 }

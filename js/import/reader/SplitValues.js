@@ -30,6 +30,25 @@ function endsColumnBefore(table, index) {
   });
 }
 
+/** First names and surnames in columns of their own become one column of full names. */
+function withFullNames(table) {
+  const indexOf = (pattern) => table.headings.findIndex((heading) => pattern.test(heading));
+  const last = indexOf(/^(sur|last|family)[ _]?name$/i);
+  const first = [/^(first|given|fore)[ _]?names?$/i, /^name$/i].map(indexOf).find((index) => index >= 0);
+  if (last < 0 || first === undefined) {
+    return table;
+  }
+  const replaced = (cells, full) => cells.map((cell, index) => (index === first ? full : index === last ? '' : cell));
+  function fullNameIn({[first]: name = '', [last]: surname = ''}) {
+    return name.endsWith(` ${surname}`) ? name : `${name} ${surname}`.trim();
+  }
+  return {
+    ...table,
+    headings: table.headings.map((heading, index) => (index === first ? 'Full name' : heading)),
+    rows: table.rows.map((row) => ({...row, cells: replaced(row.cells, fullNameIn(row.cells))})),
+  };
+}
+
 /** A table in which values that go on in the next column, such as 4:00 and PM or 12 and Months, are put together. */
 export function withWholeValues(table) {
   const endings = table.headings
@@ -42,5 +61,5 @@ export function withWholeValues(table) {
     }
     return {...row, cells};
   }
-  return endings.length > 0 ? {...table, rows: table.rows.map(joined)} : table;
+  return withFullNames(endings.length > 0 ? {...table, rows: table.rows.map(joined)} : table);
 }

@@ -9,6 +9,10 @@ import {isBlankCell, tickIn} from './Rows';
 // that the headings name, and the fields that their cells can fill, the usual one first. A subject whose headings need
 // more knowledge gives `split(heading)`, which answers `{name, key, isLikely}`.
 
+// A staff matrix also says who each person is, in numbers and dates that are no training.
+const ABOUT_PERSON =
+  /^((staff|employee|payroll|badge) ?)?(no|number|id|#)\.?$|^dob$|birth|^(start|hire|joining|leaving) date$|^(date )?(joined|started|hired)$/i;
+
 function keyNamed({wide, fieldsByKey}, heading) {
   return Object.keys(matchHeadings([heading], {fields: wide.cells.map((key) => fieldsByKey[key])}))[0];
 }
@@ -17,9 +21,11 @@ function keyNamed({wide, fieldsByKey}, heading) {
 function splitHeading(format, heading) {
   const holdsDates = format.fieldsByKey[format.wide.cells[0]].cell.isDate;
   const words = (holdsDates ? heading : heading.replace(BRACKETED, ' ')).split(/[\s_]+/).filter(Boolean);
+  // The 1 of "Level 1 SD" belongs to the level, although "1 SD" is a heading too.
+  const keyOf = (some) => (some.some((word) => /^\d+$/.test(word)) ? undefined : keyNamed(format, some.join(' ')));
   const nameOf = (some) => some.join(' ').replace(/^[-–:, ]+|[-–:, ]+$/g, '');
   for (let count = Math.min(words.length, 3); count > 0; count--) {
-    const [last, first] = [words.slice(-count), words.slice(0, count)].map((some) => keyNamed(format, some.join(' ')));
+    const [last, first] = [words.slice(-count), words.slice(0, count)].map(keyOf);
     if (last ?? first) {
       return {key: last ?? first, name: nameOf(last ? words.slice(0, -count) : words.slice(count))};
     }
@@ -97,7 +103,9 @@ export function wideCandidates(mapping) {
   const usualKey = usualKeyOf(mapping);
   const taken = Object.keys(columns).flatMap((key) => ([across, ...cells].includes(key) ? [] : columns[key].index));
   const parts = table.headings
-    .flatMap((heading, index) => (heading && !taken.includes(index) ? partAt(mapping, index) : []))
+    .flatMap((heading, index) =>
+      heading && !ABOUT_PERSON.test(heading) && !taken.includes(index) ? partAt(mapping, index) : [],
+    )
     .filter(({index, name, key = usualKey}) => name && couldHold(mapping, key, index));
   // Beside "Level 1 mean", a heading such as "CV" is no level.
   const spelt = parts.filter(({key}) => key === usualKey).map(({name}) => name);
