@@ -1,5 +1,4 @@
 import {useField} from 'react-final-form';
-import {useTranslation} from 'react-i18next';
 import {Board} from '../controls/Board';
 import {Card} from '../controls/Card';
 import {Chip} from '../controls/Chip';
@@ -7,17 +6,22 @@ import {Choices} from '../controls/Choices';
 import {Field} from '../controls/Field';
 import {Tick} from '../controls/Tick';
 import {FieldInput} from '../form/inputs/FieldInput';
-import {errorText} from '../locale/Locale';
+import {errorText, t} from '../locale/Locale';
 import {runsOf} from '../utilities/Lists';
 import {faultOf, isAnswered, isUnexpected, judge, rowFor, unansweredIn} from './Answers';
 import {choicesOf, TICKED} from './Items';
-import {expectationOf} from './Wording';
+
+/** "Expected 4.5 to 5.5 %", or nothing for an item that is not judged. */
+function expectationOf({min, max, unit = '', expected}) {
+  const key = (expected && 'choice') || (min && max && 'between') || (min && 'atLeast') || (max && 'atMost');
+  return key && t(`checklists.expected.${key}`, {min, max, unit, expected}).trim();
+}
 
 const TONES = {pass: 'done', fail: 'problem'};
 
 const ChoiceInput = ({field, frame, value, onChange}) => (
   <Field {...frame}>
-    <Choices clearable label={frame.label} options={field.options} value={value} onChange={onChange} />
+    <Choices clearable tight label={frame.label} options={field.options} value={value} onChange={onChange} />
   </Field>
 );
 
@@ -26,7 +30,6 @@ export const tilesField = (texts) => ({Input: ChoiceInput, options: texts.map((t
 
 // The expected choice shows only after a miss, so that it cannot lead the reading.
 function AnswerCard({row, typed, problem, onChange}) {
-  const {t} = useTranslation();
   const {item, answerType, unit} = row;
   const own = {number: {type: 'number', unit, help: expectationOf(row)}, text: {type: 'text'}}[answerType];
   return (
@@ -49,7 +52,6 @@ function AnswerCard({row, typed, problem, onChange}) {
  * `mayBeLeft` undone, a tick is a box. Otherwise it is Yes or No, so that a blank is never taken for an answer.
  */
 export function AnswersInput({title, items, value, error, mayBeLeft, onChange, children}) {
-  const {t} = useTranslation();
   const rows = judge(items, value);
   const done = rows.filter(isAnswered).length;
   const left = mayBeLeft ? [] : unansweredIn(rows);
@@ -108,6 +110,5 @@ export function useAnswersField() {
 }
 
 export function AnswersPart({record}) {
-  const {t} = useTranslation();
   return <AnswersInput title={t('checklists.items')} items={record.values.answers} {...useAnswersField()} />;
 }

@@ -1,14 +1,18 @@
 import {StyleSheet} from 'react-native';
-import {colors, fonts, radius, sizes, space} from '../theme/Theme';
+import {colors} from '../theme/Colors';
+import {fonts, radius, sizes, space} from '../theme/Theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 /** The tile that choices, tabs and dropdowns share. Choosing it never changes its size, so its neighbours stay put. */
-export function ChoiceTile({text, icon, trailingIcon, chosen, label = text, ...props}) {
+export function ChoiceTile({text, icon, trailingIcon, chosen, tight, label = text, ...props}) {
   const color = chosen ? colors.primary : colors.text;
   return (
-    <Touchable {...props} label={label} style={[styles.tile, chosen && styles.chosen]}>
+    <Touchable
+      {...props}
+      label={label}
+      style={[styles.tile, chosen && styles.chosen, tight && (chosen ? styles.tightChosen : styles.tight)]}>
       {Boolean(icon) && <Icon name={icon} size={18} color={color} />}
       <Text style={[styles.text, {color}]}>{text}</Text>
       {Boolean(trailingIcon) && <Icon name={trailingIcon} size={18} color={color} />}
@@ -39,5 +43,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.selected,
   },
+  tight: {minWidth: sizes.target, paddingHorizontal: space.sm},
+  tightChosen: {minWidth: sizes.target, paddingHorizontal: space.sm - 1},
   text: {flexShrink: 1, fontFamily: fonts.medium},
 });

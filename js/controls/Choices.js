@@ -2,8 +2,8 @@ import {ChoiceTile} from './ChoiceTile';
 import {chosenValues, toggled} from './Selection';
 import {TileRow} from './TileRow';
 
-/** With `clearable`, tapping the chosen tile again gives `onChange(null)`. */
-export function Choices({label, options, value, onChange, multiple, clearable}) {
+/** With `clearable`, tapping the chosen tile again gives `onChange(null)`. `tight` keeps a short scale on one line. */
+export function Choices({label, options, value, onChange, multiple, clearable, tight}) {
   const chosen = chosenValues(value, multiple);
 
   function choose(next) {
@@ -24,6 +24,7 @@ export function Choices({label, options, value, onChange, multiple, clearable}) 
           chosen={chosen.includes(option.value)}
           text={option.label}
           icon={option.icon}
+          tight={tight}
           onPress={() => choose(option.value)}
         />
       ))}

@@ -59,13 +59,15 @@ function keepSteps(scope, record, previous) {
   };
 }
 
-function checkSteps(scope, {values}) {
+// Work can be logged with no ticks, as imported work is. Only what was done before the plan was set up can lack its answers.
+function checkSteps(scope, {values, links, day}) {
   const rows = stepRowsOf(values);
   const refusals = {
     partly_done: values.outcome === 'done' && {key: 'equipment.problems.stepsLeft'},
     problem_found: values.outcome !== 'problem_found' && refusal('unexpectedStep', {item: rows.find(isProblem)?.item}),
   };
-  const outcome = refusals[outcomeOf(rows)];
+  const owesAnswers = values.answers?.some(({answerType}) => answerType !== 'text') && day >= links.plan.createdDay;
+  const outcome = refusals[outcomeOf(rows) ?? (owesAnswers && 'partly_done')];
   return {...(outcome && {outcome}), ...checkReadable(values)};
 }
 

@@ -18,7 +18,7 @@ const buttonFor = ([category, [{id}]]) => ({
 
 const tableButtonsFor = (type) =>
   tablesOf(type)
-    .filter((field) => mostRowsOf(field) > FEW_ROWS)
+    .filter((field) => !field.drawnByPart && mostRowsOf(field) > FEW_ROWS)
     .map((field) => ({
       slot: `form.${field.key}`,
       for: type.id,

@@ -10,6 +10,7 @@ import {begunBy, firstOpenDay, isOwed} from '../schedules/Calendar';
 import {readCycle} from '../schedules/CycleChanges';
 import {pauseTimeOutOfUse} from '../schedules/Resuming';
 import {everyId, ownId} from '../schedules/Tracks';
+import {liveTogether} from '../standing/LiveTogether';
 import {lastEntry, readLogs} from '../standing/Logs';
 import {LAST_DAY, onlyDay} from '../standing/Problems';
 import {latest} from '../utilities/Dates';
@@ -87,8 +88,13 @@ const refuseEnded = (scope, record, previous) =>
     ? {checklist: refusal('ended')}
     : {};
 
+const liveValuesOfEach = async (scope, checklists) =>
+  (await readRoutines(scope, checklists, onlyDay(scope.today))).map((routine) => ({
+    overdue: routineOn(routine, scope.today).dueOn < scope.today,
+  }));
+
 export const routineRules = [
-  {for: CHECKLIST, ...itemRules, afterWrite: pauseTimeOutOfUse(ROUTINE_CHECK)},
+  {for: CHECKLIST, ...itemRules, live: liveTogether(liveValuesOfEach), afterWrite: pauseTimeOutOfUse(ROUTINE_CHECK)},
   {for: ROUTINE_CHECK, derive: judgeCheck, check: checkComplete},
   {for: ROUTINE_CHECK, check: refuseEnded},
 ];

@@ -98,6 +98,17 @@ test('its report has the verdicts, samples, files, findings and signer', async (
   }
 });
 
+test('the evidence pack holds its answers and their files, beside its own', async () => {
+  await fail('6.4.5', {attachments: [await pickFile(lab, {name: 'shelf.pdf'})]});
+  await answer('6.4.7');
+  await sign({attachments: [await pickFile(lab, {name: 'agenda.pdf', bytes: 'agenda'})]});
+  const choice = {clauses: ['8.8'], period: {from: '2026-03-01', to: '2026-03-05'}};
+
+  const [section] = (await lab.reports.planPack(choice)).sections;
+  expect(section.partsOf.get(audit.id)).toHaveLength(2);
+  expect(await lab.reports.pack(choice)).toMatchObject({recordCount: 1, fileCount: 2, missing: []});
+});
+
 test('coverage counts the clauses and sections of signed audits for 12 months', async () => {
   const [chemistry] = [
     await lab.records.add('section', {name: 'Chemistry'}),

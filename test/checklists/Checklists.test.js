@@ -1,4 +1,6 @@
+import {readHistory} from '../../js/checklists/History';
 import {expectedChoicesOf} from '../../js/checklists/Items';
+import {gridCellText} from '../../js/monthEnd/TaskGrid';
 import {addSample} from '../support/Samples';
 import {at, moveClock, openTestLab, problemsOf, SLIP} from '../support/TestLab';
 import {answering, CO2_ITEMS, co2Answers, GRADES} from './ChecklistLab';
@@ -20,6 +22,8 @@ const check = (value, more) =>
   lab.records.add('safety.routine_check', {checklist: log.id, answers: co2Answers(value), ...more});
 const missed = async () =>
   (await lab.gaps.find({from: '2026-03-01', to: '2026-03-31'})).filter((finding) => finding.check === 'missedChecks');
+
+const linesOf = ({rows}) => rows.map(({name, cells}) => `${name}: ${cells.slice(0, 8).map(gridCellText)}`);
 
 describe('items', () => {
   test('an expectation is a choice, several or a range, however it is typed', () => {
@@ -151,6 +155,24 @@ describe('a routine check', () => {
     expect(await problemsOf(check('5'))).toEqual({checklist: 'checklists.problems.ended'});
   });
 
+  test('has a month-end sheet, whose signature explains its gaps until an entry changes', async () => {
+    await check('4', {action: 'Cylinder changed'});
+    await check('5');
+    await moveClock(lab, '2026-04-01');
+    const [{review}] = await missed();
+    const sheet = await lab.monthEnd.sheet(review);
+
+    expect((await lab.records.get(log.id)).values.overdue).toBe(true);
+    expect(await lab.schedules.open({sourceType: 'month_end'})).toMatchObject([{part: '2026-03-01'}]);
+    expect(sheet.contents.figures).toEqual({done: 2, unexpected: 1, missed: 25});
+    expect(linesOf(sheet.contents.grid).slice(0, 2)).toEqual(['Signed: ,MO!,×,×,×,×,×,–', 'CO₂ (%): ,4!,,,,,,']);
+
+    await lab.monthEnd.sign([sheet], {comment: 'Logged on paper'});
+    expect(await missed()).toEqual([]);
+    await check('5', {occurredAt: at('2026-03-10')});
+    expect((await lab.monthEnd.sheet(review)).isSigned).toBe(false);
+  });
+
   test('belongs to its checklist’s section', async () => {
     const section = await lab.records.add('section', {name: 'Microbiology'});
     await lab.records.update(log.id, {section: section.id});
@@ -180,8 +202,18 @@ describe('a maintenance step with a value', () => {
 
   test('must be answered, and within its limits, for the work to be done', async () => {
     expect(await problemsOf(work(''))).toEqual({outcome: 'equipment.problems.stepsLeft'});
+    expect(await problemsOf(work('', {stepsDone: null}))).toEqual({outcome: 'equipment.problems.stepsLeft'});
+    expect((await work('', {stepsDone: null, occurredAt: at('2026-02-02')})).values.outcome).toBe('done');
     expect(await problemsOf(work('55'))).toEqual({outcome: 'checklists.problems.unexpectedStep'});
     expect(await problemsOf(work('55', {outcome: 'problem_found'}))).toEqual({action: 'problems.required'});
+  });
+
+  test('is in the plan’s grid beside its ticks, and has a trend', async () => {
+    await work('62');
+
+    const {grid, trends} = await lab.inspector.read((scope) => readHistory(scope, plan.id, '2026-03-01'));
+    expect(linesOf(grid)).toEqual(['Signed: ,MO', '1. Rinse: ,Yes', 'Vacuum (kPa): ,62']);
+    expect(trends).toMatchObject([{name: 'Vacuum (kPa)', rows: [{answer: '62', min: '60'}]}]);
   });
 
   test('keeps its limits when the plan changes', async () => {

@@ -1,7 +1,7 @@
 import {STARTING_POINTS} from '../../js/qc/panels/StartingPoints';
 import {dueLists} from '../../js/workbench/DueLists';
 import {addSample} from '../support/Samples';
-import {moveClock, openTestLab, problemsOf, SLIP} from '../support/TestLab';
+import {at, moveClock, openTestLab, problemsOf, SLIP} from '../support/TestLab';
 import {ANTI_D, runOf} from './ChecklistLab';
 
 const MARCH = {from: '2026-03-01', to: '2026-03-31'};
@@ -65,6 +65,7 @@ test.each([true, false])(
     await run(panel, 'Negative', '0');
 
     expect(await reasons(panel)).toEqual(['Anti-D · Positive controlFailed']);
+    expect((await lab.records.get(panel.id)).values.unfit).toBe(true);
     expect(await lab.standing.unfitInUse()).toMatchObject([
       {remedy: {params: {panelId: panel.id, controls: ['Positive']}}},
     ]);
@@ -162,4 +163,29 @@ test('a device that is out of service takes no run, and its return asks for its 
   expect(await lab.standing.of(device.id)).toMatchObject([{reason: 'qcAwaited', remedy: {route: 'PanelRun'}}]);
   await runBoth(panel);
   expect(await lab.standing.of(device.id)).toEqual([]);
+});
+
+test.each([true, false])('a panel is on the month’s QC sheet (on a device: %s)', async (hasDevice) => {
+  const panel = await addPanel({device: hasDevice ? device.id : null, cycleDays: 29});
+  await run(panel, 'Positive', '0', REPEATED);
+  await runBoth(panel);
+  await moveClock(lab, '2026-04-01');
+
+  const sheets = await lab.monthEnd.sheets(MARCH.from);
+  expect(await lab.schedules.open({sourceType: 'month_end'})).toHaveLength(1);
+  expect(sheets.map(({contents}) => contents)).toMatchObject([
+    {
+      exceptions: [
+        {reason: 'failed', name: 'Anti-D · Positive · Reaction'},
+        {reason: 'missedQc', days: ['2026-03-31']},
+        {reason: 'unauthorized'},
+      ],
+      grid: {rows: [{name: 'Anti-D · Negative'}, {name: 'Anti-D · Positive'}]},
+    },
+  ]);
+
+  await lab.monthEnd.sign(sheets, {comment: 'Seen'});
+  expect(await qcGaps()).toEqual([]);
+  await run(panel, 'Negative', '0', {occurredAt: at('2026-03-20')});
+  expect(await lab.monthEnd.sheets(MARCH.from)).toMatchObject([{isSigned: false}]);
 });

@@ -231,7 +231,7 @@ export const WRITES = {
   ),
   'a checklist': adding('checklist'),
   'a routine check': adding('safety.routine_check', (made) => ({checklist: made['a checklist'].id})),
-  'a QC panel': adding('qc_panel', onDevice(ANTI_D)),
+  'a QC panel': adding('qc_panel', () => ANTI_D),
   'a panel’s run': {
     write: (lab, {'a QC panel': panel}) =>
       lab.panels.addRuns([runOf(panel, 'Positive', '3+'), {...runOf(panel, 'Negative', '1+'), action: 'Repeated'}]),

@@ -5,11 +5,12 @@ import {nameOf, textOf} from '../../records/definitions/Describe';
 import {subjectOf} from '../../records/definitions/Values';
 import {everyId, ownId} from '../../schedules/Tracks';
 import {flagOf} from '../../standing/Flags';
+import {liveTogether} from '../../standing/LiveTogether';
 import {openFailure} from '../../standing/Logs';
 import {LAST_DAY, onlyDay} from '../../standing/Problems';
 import {joinParts, listOf} from '../../utilities/Text';
 import {fleetOf, timingOf} from '../Planners';
-import {readPanels} from '../standing/Controls';
+import {readPanels, standsUnfit} from '../standing/Controls';
 import {controlProblems, runsOn} from '../standing/ControlStanding';
 import {idleMarkOf} from './Marks';
 import {PANEL, PANEL_RUN, panelEntry, panelRules} from './Panels';
@@ -63,6 +64,12 @@ const panelRuns = {
 const standing = async (scope, {id}, day) =>
   (await readPanels(scope, [id], onlyDay(day))).flatMap((control) => controlProblems(control, day));
 
+async function liveValuesOfEach(scope, panels) {
+  const controls = await readPanels(scope, panels.map(ownId), onlyDay(scope.today));
+  const unfit = new Set(controls.filter((control) => standsUnfit(control, scope.today)).map(({panel}) => panel.id));
+  return panels.map(({id}) => ({unfit: unfit.has(id)}));
+}
+
 const itemLogs = async (scope, {id}, period) =>
   (await readPanels(scope, [id], period)).map((control) => ({
     name: control.ownName,
@@ -71,7 +78,7 @@ const itemLogs = async (scope, {id}, period) =>
   }));
 
 export const panelsFeature = {
-  rules: [...panelRules, {for: PANEL, standing, itemLogs}],
+  rules: [...panelRules, {for: PANEL, standing, itemLogs, live: liveTogether(liveValuesOfEach)}],
   planners: {panelRuns},
   services: {
     panels: (lab) => ({

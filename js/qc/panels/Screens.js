@@ -37,12 +37,16 @@ function StartingPoints({record, form}) {
   const label = t('checklists.panels.startFrom');
 
   async function start(name) {
-    const {items, controls} = form.getState().values;
+    const {items, controls, analyte, startingPoint: earlier} = form.getState().values;
     if (
       !(items?.length || controls?.length) ||
       (await confirm(t('checklists.panels.replace', {returnObjects: true})))
     ) {
-      const values = {...STARTING_POINTS.find(({startingPoint}) => startingPoint === name), confirmed: null};
+      const values = {
+        ...STARTING_POINTS.find(({startingPoint}) => startingPoint === name),
+        ...(analyte && analyte !== earlier && {analyte}),
+        confirmed: null,
+      };
       form.batch(() => Object.entries(values).forEach(([key, value]) => form.change(key, value)));
     }
   }

@@ -77,11 +77,13 @@ export const readFlaggedControls = async (scope) => [
 ];
 
 // A control that has yet to have its first run has nothing wrong with it.
+export const standsUnfit = (control, day) =>
+  controlProblems(control, day).some(({reason}) => reason !== 'controlNeverRun');
+
 async function liveValuesOfEach(scope, series) {
   const inUse = series.filter(({values}) => !values.endedOn && !values.group);
   const controls = await readLevels(scope, distinct(inUse.map(({subject}) => subject)), onlyDay(scope.today));
-  const isUnfit = (control) => controlProblems(control, scope.today).some(({reason}) => reason !== 'controlNeverRun');
-  const unfit = new Set(controls.filter(isUnfit).map(({key}) => key));
+  const unfit = new Set(controls.filter((control) => standsUnfit(control, scope.today)).map(({key}) => key));
   return series.map(({subject}) => ({unfit: unfit.has(subject)}));
 }
 

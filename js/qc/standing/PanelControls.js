@@ -33,6 +33,7 @@ function addedOn(panel, name, day) {
 const tries = (lot, {day, values}) => (values.reagentLot ? values.reagentLot === lot.id : day >= lot.values.openedOn);
 
 function controlOf(panel, [key, name], log, reagentLots) {
+  const panelOn = (day) => ({...panel, values: {...panel.values, test: valuesOn(panel, day).test}});
   const isInUse = (day) =>
     panel.day <= day &&
     !(panel.values.endedOn <= day) &&
@@ -41,7 +42,7 @@ function controlOf(panel, [key, name], log, reagentLots) {
   const untriedOn = (day) =>
     reagentLots.filter(
       (lot) =>
-        valuesOn(lot, day).test === panel.values.test &&
+        valuesOn(lot, day).test === valuesOn(panel, day).test &&
         wasOpenOn(lot, day) &&
         lot.values.openedOn >= addedOn(panel, name, day) &&
         isPerLot(valuesOn(panel, lot.values.openedOn)) &&
@@ -56,15 +57,15 @@ function controlOf(panel, [key, name], log, reagentLots) {
     panel,
     log,
     existsOn: (day) => panel.day <= day,
-    lotsOn: (day) => (isInUse(day) ? [{...panel, day: addedOn(panel, name, day)}] : []),
+    lotsOn: (day) => (isInUse(day) ? [{...panelOn(day), day: addedOn(panel, name, day)}] : []),
     newLotsOn: (day) => isPerLot(valuesOn(panel, day)) && untriedOn(day).map(({values}) => values.openedOn),
     entryFor: () => panelEntry(panel.id, [name]),
-    lotOf: () => panel,
+    lotOf: (run) => panelOn(run.day),
   };
 }
 
 async function findReagentLots({records}, panels, {from}) {
-  const linkedTo = distinct(panels.flatMap(({values}) => values.test ?? []));
+  const linkedTo = distinct(panels.flatMap(everyValuesOf).flatMap(({test}) => test ?? []));
   const filter = {of: 'reagent.lot', linkedTo, notOver: {finishedOn: from}, withoutLinks: true};
   return linkedTo.length > 0 ? records.find(filter) : [];
 }

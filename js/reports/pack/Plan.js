@@ -1,3 +1,4 @@
+import {ANSWER, AUDIT} from '../../audits/Questions';
 import {attachmentFolder} from '../../records/attachments/AttachmentQueries';
 import {typeOf} from '../../records/definitions/Definitions';
 import {clauseIds, isUnderClause} from '../../records/evidence/Clauses';
@@ -49,29 +50,45 @@ async function planClauses(scope, chosen, period) {
   return clauses;
 }
 
-/** Gives each section of documents the `versionsOf` them that stood under its clause in the period. Returns them all. */
+/** Gives each section of documents as their `partsOf` the versions that stood under its clause in the period. Returns them all. */
 async function planVersions(scope, sections) {
   const stood = await Promise.all(sections.map(({filter}) => editionsDuring(scope, filter.arms[0], filter.period)));
   const ids = distinct(stood.flatMap((editions = []) => editions.map(({id}) => id)));
   const versions = new Map((await scope.records.getMany(ids)).map((version) => [version.id, version]));
   stood.forEach((editions = [], index) => {
     const own = editions.map(({id}) => versions.get(id));
-    sections[index].versionsOf = groupBy(own, (version) => version.values.document);
+    sections[index].partsOf = groupBy(own, (version) => version.values.document);
   });
   return [...versions.values()];
 }
 
-// A document's own files are today's. Its versions hold those of the period.
-function holdsOwner({ids, versionsOf, filter: {arms, period}}, {ownerId, type, filingKey, day}) {
-  const isInArm = arms[0].type === type && (arms[0].filingKeys?.includes(filingKey) ?? true);
-  return isInArm && !versionsOf.has(ownerId) && (ids?.has(ownerId) ?? !(day < period.from || day > period.to));
+/** An internal audit is followed by its answers. Returns them all. */
+async function planAnswers({records}, sections) {
+  const section = sections.find(({type}) => type.id === AUDIT);
+  if (!section) {
+    return [];
+  }
+  const audits = await records.find({...section.filter, withoutLinks: true});
+  const answers = await records.find({of: ANSWER, subject: audits.map(({id}) => id), oldestFirst: true});
+  section.partsOf = groupBy(answers, ({subject}) => subject);
+  return answers;
 }
 
-async function planFiles(scope, sections, versions) {
+// A document's own files are today's. Its versions hold those of the period.
+function holdsOwner({ids, partsOf, filter: {arms, period}}, {ownerId, type, filingKey, day}) {
+  const isInArm = arms[0].type === type && (arms[0].filingKeys?.includes(filingKey) ?? true);
+  return (
+    isInArm &&
+    partsOf.get(ownerId)?.[0].type !== VERSION &&
+    (ids?.has(ownerId) ?? !(day < period.from || day > period.to))
+  );
+}
+
+async function planFiles(scope, sections, parts) {
   const types = distinct(sections.filter(({type}) => !type.private).map(({type}) => type.id));
-  const versionIds = new Set(versions.map(({id}) => id));
-  return (await selectFilesOfTypes(scope, [VERSION, ...types])).filter(
-    (file) => versionIds.has(file.ownerId) || sections.some((section) => holdsOwner(section, file)),
+  const partIds = new Set(parts.map(({id}) => id));
+  return (await selectFilesOfTypes(scope, [VERSION, ANSWER, ...types])).filter(
+    (file) => partIds.has(file.ownerId) || sections.some((section) => holdsOwner(section, file)),
   );
 }
 
@@ -95,7 +112,7 @@ export async function planPack(scope, {clauses: chosen, period}) {
   const clauses = await planClauses(scope, chosen, period);
   const sections = distinct(clauses.flatMap((clause) => clause.sections));
   const versions = await planVersions(scope, sections);
-  const files = await planFiles(scope, sections, versions);
+  const files = await planFiles(scope, sections, [...versions, ...(await planAnswers(scope, sections))]);
   const sizes = [...new Map(files.map((file) => [file.path, file.size])).values()];
   const rowCount = sum(sections.map((section) => section.count));
   return {

@@ -71,7 +71,7 @@ async function writeSection({lab, plan, packer, addPage, advance}, section) {
 
   async function writePage(own, isLast) {
     const number = spans.push({from: own[0].day, to: own.at(-1).day});
-    const records = own.flatMap((record) => [record, ...(section.versionsOf.get(record.id) ?? [])]);
+    const records = own.flatMap((record) => [record, ...(section.partsOf.get(record.id) ?? [])]);
     await packer.take(records);
     await addPage(
       `${RECORDS_FOLDER}/${pageName(plan, section, number)}`,

@@ -152,6 +152,7 @@ export const TOUR = {
     screen('Clause', '8.3,', screen('Document', 'SOP-041'), sheet('Period')),
     screen('Clause', '8.4,', screen('AuditLog', 'Audit log')),
     screen('Clause', '8.7,', screen('Record', /^NC-.*Open/, screen('Record', 'Raised from'))),
+    screen('Clause', '8.8,', screen('AuditCoverage', 'Audit coverage')),
     screen('PoctReadiness', /POCT readiness/),
   ),
 
@@ -162,6 +163,12 @@ export const TOUR = {
     screen('Records', 'Sections'),
     screen('Records', 'Device groups'),
     screen('Records', 'Environmental limits', screen('RoundOrder', 'Order of the round')),
+    screen(
+      'Records',
+      'QC panels',
+      screen('Record', 'Urine hCG', screen('PanelRun', 'Run this panel'), screen('ChecklistHistory', 'Results by day')),
+    ),
+    screen('Records', 'Checklists'),
     screen('Records', 'QC targets', screen('Record', 'Potassium')),
     screen('Pin', 'Personal PIN', sheet('Set a PIN')),
     screen('Cycles', 'Record cycles', screen('Cycle', 'Disinfection')),
