@@ -2,7 +2,7 @@ import {chipOf} from '../../js/records/definitions/Describe';
 import {subjectNameOf} from '../../js/schedules/Tasks';
 import {dueDates} from '../schedules/Bench';
 import {moveClock} from '../support/TestLab';
-import {explainBy, openBench, wordsOfFindings} from './Bench';
+import {openBench, signSheet, wordsOfFindings} from './Bench';
 
 const hcg = (control, outcome) => ['iqc.qualitative', {analyte: 'hCG', control, outcome}];
 
@@ -70,7 +70,8 @@ test('a rejected level stays failed on a new lot until it passes, and those days
   expect([await poct(), await workbench()]).toEqual([[], []]);
   const found = await findings('rejectedQc', 'failedQcDays');
   expect(wordsOfFindings(found)).toEqual(['A day ended with a control failed: Glucose · Level 1 · Meter · 2 Mar 2026']);
-  await explainBy(lab, found[0].review);
+  await moveClock(lab, '2026-04-01');
+  await signSheet(lab, (await findings('failedQcDays'))[0].review);
   expect(await findings('failedQcDays')).toEqual([]);
 });
 

@@ -2,7 +2,7 @@ import {chipOf} from '../../js/records/definitions/Describe';
 import {deviceSheet} from '../../js/reports/sheets/DeviceSheet';
 import {dueDates} from '../schedules/Bench';
 import {at, moveClock} from '../support/TestLab';
-import {explainBy, openBench, wordsOfFindings} from './Bench';
+import {explainBy, openBench, signSheet, wordsOfFindings} from './Bench';
 
 const CALIBRATION = 'calibration.calibration';
 
@@ -63,12 +63,14 @@ test.each(['review', 'nonconformity'])('13 missed days of maintenance stay a fin
   await log('maintenance.performed', {plan: plan.id});
   await moveClock(lab, '2026-03-16');
   await log('maintenance.performed', {plan: plan.id});
+  await lab.records.update(plan.id, {endedOn: '2026-03-16'});
+  await moveClock(lab, '2026-04-01');
 
   const found = await findings('missedMaintenance');
   expect(wordsOfFindings(found)).toEqual([
     'Maintenance was missed on 13 days: Meter · Daily wipe · 13 days from 3 Mar to 15 Mar 2026',
   ]);
-  await explainBy(lab, found[0][way]);
+  await (way === 'review' ? signSheet : explainBy)(lab, found[0][way]);
   expect(await findings('missedMaintenance')).toEqual([]);
 });
 
