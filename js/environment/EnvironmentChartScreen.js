@@ -7,6 +7,7 @@ import {EmptyState} from '../controls/EmptyState';
 import {Loading} from '../controls/Loading';
 import {chipOf, nameOf} from '../records/definitions/Describe';
 import {isInactive} from '../records/definitions/Values';
+import {mySectionFirst} from '../sections/Sections';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
@@ -24,6 +25,9 @@ const optionOf = (limit) => ({
   detail: isInactive(limit) ? chipOf(limit).label : undefined,
 });
 
+const readLimits = async (scope) =>
+  mySectionFirst(scope, await scope.records.find({of: 'env_limit', oldestFirst: true}));
+
 /** Route `EnvironmentChart`: `{limitId, month}`, both optional. `month` is any day of it. */
 export function EnvironmentChartScreen({route: {params}}) {
   const {t} = useTranslation();
@@ -34,7 +38,7 @@ export function EnvironmentChartScreen({route: {params}}) {
   const [month, setMonth] = useState(params.month);
 
   async function load(lab) {
-    const all = await lab.records.find({of: 'env_limit', oldestFirst: true});
+    const all = await lab.read(readLimits);
     const shown = all.find(({id}) => id === limitId) ?? all.find((limit) => !isInactive(limit)) ?? all[0];
     if (!shown) {
       return {limits: all};

@@ -1,4 +1,5 @@
 import {isInactive} from '../records/definitions/Values';
+import {mySectionFirst} from '../sections/Sections';
 import {addDays, earliest, lastDays} from '../utilities/Dates';
 import {groupBy} from '../utilities/Lists';
 import {qcChartData} from './ChartData';
@@ -26,10 +27,10 @@ async function seriesAround(scope, id) {
   const latest = await records.latestPerSubject('qc_series', {withoutLinks: true});
   const newest = await records.link(latest.filter(({values}) => !values.group));
   const current = [...(await activeSeries(scope)), ...newest];
-  const shown = (id && (await records.get(id))) || sortSeries(current)[0];
+  const shown = (id && (await records.get(id))) || (await mySectionFirst(scope, sortSeries(current)))[0];
   const subject = current.filter((series) => assayOf(series) === assayOf(shown)).map((series) => series.subject);
   const all = [...current, ...(await records.find({of: 'qc_series', subject}))];
-  return sortSeries(new Map(all.map((series) => [series.id, series])).values());
+  return mySectionFirst(scope, sortSeries(new Map(all.map((series) => [series.id, series])).values()));
 }
 
 async function runsInUse(scope) {

@@ -1,6 +1,6 @@
 import {typeOf, typesOf} from '../records/definitions/Definitions';
 import {valuesOn} from '../records/history/EffectiveDated';
-import {byName} from '../utilities/Lists';
+import {byName, distinct} from '../utilities/Lists';
 
 async function sectionIdsByPerson({sql}) {
   const rows = await sql(
@@ -57,6 +57,11 @@ export async function readSections(scope) {
 export async function inMySection(scope, things, recordOf = (thing) => thing) {
   const {shows, mine} = await readSections(scope);
   return things.filter((thing) => shows(recordOf(thing), mine));
+}
+
+/** All of these linked records, starting with those that show in the current operator's section. */
+export async function mySectionFirst(scope, records) {
+  return distinct([...(await inMySection(scope, records)), ...records]);
 }
 
 const leadsToSection = ({fieldsByKey, linkFields}) =>

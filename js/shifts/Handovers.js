@@ -1,27 +1,30 @@
 import {readSections} from '../sections/Sections';
 import {LIST} from '../store/Sql';
 import {addDays} from '../utilities/Dates';
-import {distinct, groupBy} from '../utilities/Lists';
+import {ascending, distinct, groupBy} from '../utilities/Lists';
 
 // A section that leaves no notes must not cost a search through all those of the others.
 const DAYS_SEARCHED_FOR_SECTION = 90;
 
 /**
- * Of the notes that show in the current operator's section, each section's last for the latest shift. One dated after
- * tomorrow, as by a slip, does not hide the others.
+ * Of the notes that show in the current operator's section, each section's last for the latest shift, and their own
+ * section's last whenever that was. One dated after tomorrow, as by a slip, does not hide the others.
  */
 export async function latestHandovers(scope) {
   const {sql, records, today} = scope;
   const {all, mine, of, shows} = await readSections(scope);
   const others = all.map(({id}) => id).filter((id) => mine && id !== mine);
-  const [latest] = await sql(
-    `SELECT subject FROM record INDEXED BY record_by_subject
-    WHERE type = 'handover' AND deleted_at IS NULL AND subject >= ? AND subject <= ?
-      AND coalesce(data ->> 'section', '') NOT IN ${LIST} ORDER BY subject DESC LIMIT 1`,
-    [mine ? addDays(today, -DAYS_SEARCHED_FOR_SECTION) : '', addDays(today, 1), JSON.stringify(others)],
-  );
-  const notes = await records.find({of: 'handover', ...(latest ? {subject: latest.subject} : {limit: 1})});
-  const shown = notes.filter((note) => shows(note, mine));
+  const latestShift = (operator, sections) =>
+    sql(
+      `SELECT subject FROM record INDEXED BY record_by_subject
+      WHERE type = 'handover' AND deleted_at IS NULL AND subject >= ? AND subject <= ?
+        AND coalesce(data ->> 'section', '') ${operator} ${LIST} ORDER BY subject DESC LIMIT 1`,
+      [mine ? addDays(today, -DAYS_SEARCHED_FOR_SECTION) : '', addDays(today, 1), JSON.stringify(sections)],
+    );
+  const shifts = [...(await latestShift('NOT IN', others)), ...(mine ? await latestShift('IN', [mine]) : [])];
+  const subject = shifts.map((shift) => shift.subject);
+  const notes = await records.find({of: 'handover', ...(shifts.length > 0 ? {subject} : {limit: 1})});
+  const shown = notes.filter((note) => shows(note, mine)).sort((one, other) => ascending(other.subject, one.subject));
   return [...groupBy(shown, of).values()].map(([last]) => last);
 }
 

@@ -1,6 +1,7 @@
 import {inMySection} from '../sections/Sections';
 import {addDays, earliest} from '../utilities/Dates';
 import {distinct, groupBy} from '../utilities/Lists';
+import {failuresIn} from './Failures';
 import {inOrderOfTheDay, isDone} from './Groups';
 
 async function standingFailures({records, today}, items) {
@@ -49,7 +50,7 @@ export const dueLists = {
 
 /**
  * What the Workbench shows of the current operator's section: `{unfit, today, overdue, expiring}`. What has failed
- * `elsewhere` is `[{id, name, failures}]` by section, each failure a problem or one of today's items.
+ * `elsewhere` is `[{id, name, failures}]` by section, each failure a problem or a due item.
  */
 export async function loadWorkbench(lab) {
   const [unfit, today, overdue, expiring, {all, mine, of, shows}] = await Promise.all([
@@ -70,9 +71,7 @@ export async function loadWorkbench(lab) {
   const byId = new Map(whole.map((record) => [record.id, record]));
   const recordOf = (one) => byId.get(idOf(one)) ?? (one.task && one.record);
   const own = (some) => some.filter((one) => shows(recordOf(one), mine));
-  const isUnfitToo = ({failure}) => unfit.some(({record}) => record?.id === failure.id);
-  const failures = [...unfit, ...today.filter((item) => item.failure && !isUnfitToo(item))];
-  const bySection = groupBy(failures, (failure) => of(recordOf(failure)));
+  const bySection = groupBy(failuresIn({unfit, overdue, today}), (failure) => of(recordOf(failure)));
   return {
     unfit: own(unfit),
     today: own(today),

@@ -9,15 +9,21 @@ const tellsOf = ({record, since}, item) =>
     ? record?.type === item.failure.type && record.subject === item.failure.subject
     : record?.id === item.record.id && (item.task.isAlarm || (item.task.expires && since === item.dueDate));
 
+const isAmong = (unfit, item) => unfit.some((problem) => tellsOf(problem, item));
+
+const alarmsIn = (items, unfit) => items.filter((item) => isFailure(item) && !isAmong(unfit, item));
+
+/** Each failure in the Workbench's lists once: the problems of what is unfit, and then the items. */
+export const failuresIn = ({unfit, overdue, today}) => [...unfit, ...alarmsIn([...overdue, ...today], unfit)];
+
 /**
  * Lifts the failures out of the Workbench's lists, as `alarms`: `[{list, items}]`, one for each card. An item that
  * `isAbove`, there or among what is `unfit`, still counts on its own board.
  */
 export function withFailuresFirst(lists) {
-  const isUnfit = (item) => lists.unfit.some((problem) => tellsOf(problem, item));
-  const alarmsOf = (list) =>
-    stacksOf(lists[list].filter((item) => isFailure(item) && !isUnfit(item))).map((items) => ({list, items}));
-  const marked = (items) => items.map((item) => (isFailure(item) || isUnfit(item) ? {...item, isAbove: true} : item));
+  const alarmsOf = (list) => stacksOf(alarmsIn(lists[list], lists.unfit)).map((items) => ({list, items}));
+  const marked = (items) =>
+    items.map((item) => (isFailure(item) || isAmong(lists.unfit, item) ? {...item, isAbove: true} : item));
   return {
     ...lists,
     alarms: ['overdue', 'today'].flatMap(alarmsOf),

@@ -146,6 +146,30 @@ test('another section’s failures are counted on the Workbench, each once', asy
   expect(await counts()).toEqual([2, []]);
 });
 
+test('another section’s unreached critical value is counted until it has been passed on', async () => {
+  const {lab, chemistry, haematology} = await labWithSections();
+  const test = await addSample(lab, 'test_menu', {section: haematology.id});
+  const {id} = await addSample(lab, 'critical_value', {status: 'not_reached', test: test.id});
+  await lab.sections.choose(chemistry.id);
+
+  for (const day of ['2026-03-05', '2026-03-06']) {
+    await moveClock(lab, day, '11:00');
+    expect((await loadWorkbench(lab)).elsewhere).toMatchObject([{name: 'Haematology', failures: [{record: {id}}]}]);
+  }
+});
+
+test('the QC chart starts with my section’s controls, and offers the others after them', async () => {
+  const {lab, chemistry, haematology} = await labWithSections();
+  for (const [analyte, section] of Object.entries({Albumin: chemistry, Platelets: haematology})) {
+    await addSample(lab, 'qc_series', {analyte, device: (await addSample(lab, 'equipment', {section: section.id})).id});
+  }
+  const analytes = async (open) => (await open.qc.series()).map(({values}) => values.analyte);
+  await lab.sections.choose(haematology.id);
+
+  expect(await analytes(lab)).toEqual(['Platelets', 'Albumin']);
+  expect(await analytes(lab.inspector)).toEqual(['Albumin', 'Platelets']);
+});
+
 test('a handover starts in my section, and another section’s does not hide it', async () => {
   const {lab, chemistry, haematology} = await labWithSections();
   const shown = async () => (await lab.read(latestHandovers)).map(({values}) => values.notes);
@@ -160,6 +184,9 @@ test('a handover starts in my section, and another section’s does not hide it'
   await lab.sections.choose(chemistry.id);
   expect(await shown()).toEqual(['Lamp changed', 'Fire drill']);
   expect((await startOfForm(lab, {type: 'handover'})).values.section).toBe(chemistry.id);
+
+  await lab.records.add('handover', {notes: 'Lift is out'});
+  expect(await shown()).toEqual(['Lift is out', 'Lamp changed']);
 });
 
 test('a picker starts with my section, however many newer things the others have, and searches them all', async () => {
