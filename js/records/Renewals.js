@@ -4,7 +4,6 @@ import {stateOf, subjectOf} from './definitions/Values';
 
 const DAYS_IN_A_MONTH = 365.25 / 12;
 const DAYS_OF_SLACK = 3;
-const ATTEMPTS_LOOKED_PAST = 10;
 
 /** A failed or unfinished attempt renews nothing, unless it sets a date of its own. */
 export const isAttempt = (state) => !state?.live && ['problem', 'todo'].includes(state?.tone);
@@ -29,8 +28,10 @@ export async function proposedDates({records}, record) {
     return {};
   }
   const subject = subjectOf(record.type, record.values);
-  const earlier = await records.find({of: record.type, subject, limit: ATTEMPTS_LOOKED_PAST, withoutLinks: true});
-  const last = earlier.find((one) => !isAttempt(stateOf(one)));
+  const last = await records.firstThat(
+    {of: record.type, subject, withoutLinks: true},
+    (one) => !isAttempt(stateOf(one)),
+  );
   return Object.fromEntries(
     fields
       .filter((field) => last && last.values[field.key] > startOf(field, last))

@@ -45,6 +45,7 @@ test('a training that may yet be failed starts with no date, and is offered the 
   });
 
   expect((await renewalOf(lab)).refresherDue).toBeUndefined();
+  await lab.records.addMany(type, Array(45).fill({...values, refresherDue: null, outcome: 'failed'}));
   expect(await lab.read((scope) => proposedDates(scope, {type, values, day: scope.today}))).toEqual({
     refresherDue: '2027-03-05',
   });

@@ -35,6 +35,14 @@ test('a supplier’s name is compared whole, ignoring case and outer spaces, and
   expect(await pointedTo('supplier.provider', {note: 'The other branch'}, namesake.id)).toBeUndefined();
 });
 
+test('a look-alike is found behind any number of newer records with its words', async () => {
+  const input = await sampleInput(lab, 'supplier.provider', {name: 'Acme'});
+  const branches = Array.from({length: 250}, (_, index) => ({...input, name: `Acme branch ${index}`}));
+  const [{id}] = await lab.records.addMany('supplier.provider', [input, ...branches]);
+
+  expect(await pointedTo('supplier.provider', input)).toBe(id);
+});
+
 test('a turnaround summary repeats only that of its own test and month', async () => {
   const [test, another] = [(await addSample(lab, 'test_menu')).id, (await addSample(lab, 'test_menu')).id];
   const {id} = await addSample(lab, 'tat.summary', {test, month: '2026-02-01'});

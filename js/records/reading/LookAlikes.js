@@ -1,8 +1,6 @@
 import {typeOf} from '../definitions/Definitions';
 import {areUnchanged, keyOf} from '../definitions/Values';
 
-const MOST_CANDIDATES = 200;
-
 /** A filter that an index answers, and that finds every record which could have the same values under these keys. */
 function candidatesFor(type, keys, {values, subject}) {
   if (type.subject?.length > 0 && type.subject.every((key) => keys.includes(key))) {
@@ -35,14 +33,9 @@ export async function findLookAlike({records}, record, previous) {
   for (const rule of type.lookAlikes ?? []) {
     const {same, butNot = []} = rule;
     if (isComparable(rule, record) && !areUnchanged([...same, ...butNot], record, previous)) {
-      const filter = {
-        of: type.id,
-        ...candidatesFor(type, same, record),
-        withMasters: true,
-        limit: MOST_CANDIDATES,
-        withoutLinks: true,
-      };
-      const found = (await records.page(filter)).records.find(
+      const filter = {of: type.id, ...candidatesFor(type, same, record), withMasters: true, withoutLinks: true};
+      const found = await records.firstThat(
+        filter,
         (other) => other.id !== record.id && looksLike(rule, record, other),
       );
       if (found) {

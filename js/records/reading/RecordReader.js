@@ -98,10 +98,17 @@ export function createRecordReader(scope) {
     return {records: await complete(rows, paged), next, correction};
   }
 
+  /** The first record of a filter that passes a test, read a page at a time. */
+  async function firstThat(filter, isWanted, cursor) {
+    const {records, next} = await page(filter, cursor);
+    return records.find(isWanted) ?? (next && firstThat(filter, isWanted, next));
+  }
+
   return {
     link,
     find,
     page,
+    firstThat,
     getMany,
     get: async (id, options) => (await getMany([id], options))[0],
     latest: async (filter) => (await find({...filter, limit: 1}))[0],
