@@ -1,5 +1,7 @@
 import {selectAttachments} from '../records/attachments/AttachmentQueries';
 import {textOf} from '../records/definitions/Describe';
+import {selectAudit} from '../records/history/AuditQueries';
+import {describeEntries} from '../records/history/Entries';
 import {byName} from '../utilities/Lists';
 import {versionsOf} from './DocumentQueries';
 import {readReadingLists} from './reading/ReadingLists';
@@ -50,4 +52,13 @@ export async function documentDetail(scope, id) {
     readers: await readersOf(scope, version, list),
     reviews: await scope.records.find({of: 'document_review', linkedTo: version.id}),
   };
+}
+
+/** A version's audit entries, with the changes of readers, which belong to its document. */
+export async function versionHistory(scope, {id, values}) {
+  const rows = await selectAudit(scope, {entityId: [id, values.document]});
+  return describeEntries(
+    scope,
+    rows.filter(({entityId, diff}) => entityId === id || diff.readers || diff.namedReaders),
+  );
 }

@@ -40,7 +40,7 @@ function VersionPage({detail}) {
         </Board>
       )}
       <Slot name="record" about={document.type} record={document} />
-      <RecordHistory record={version} />
+      <RecordHistory record={version} load={(lab) => lab.documents.history(version)} />
       {buttonsFor('retract')}
       {sheet}
     </LabScreen>

@@ -2,7 +2,7 @@ import {t} from '../locale/Locale';
 import {everyKeyOf} from '../records/writing/Corrections';
 import {latest} from '../utilities/Dates';
 import {shareCsv} from '../utilities/Sharing';
-import {documentDetail} from './DocumentDetail';
+import {documentDetail, versionHistory} from './DocumentDetail';
 import {documentListRows} from './DocumentList';
 import {documentRules, versionRules} from './DocumentRules';
 import {documentStandingRules} from './DocumentStanding';
@@ -27,6 +27,7 @@ function createDocuments(lab) {
     matchFiles: (files) => lab.read((scope) => matchFiles(scope, files)),
     addFiles: (files, choices) => lab.write((scope) => addFiles(scope, files, choices)),
     detail: (id) => lab.read((scope) => documentDetail(scope, id)),
+    history: (version) => lab.read((scope) => versionHistory(scope, version)),
     unread: (operatorId) => lab.read((scope) => unreadVersions(scope, operatorId)),
     assign: (input) => lab.write((scope) => assign(scope, input)),
     recordOnPaper: (input) => lab.write((scope) => recordOnPaper(scope, input)),

@@ -61,9 +61,9 @@ export function LogCard({entry}) {
   return <HistoryCard entry={entry} about={aboutOf(entry)} lines={lines} onPress={record && open} />;
 }
 
-export function RecordHistory({record}) {
+export function RecordHistory({record, load = (lab) => lab.history.ofRecord(record.id)}) {
   const {t} = useTranslation();
-  const entries = useLabQuery((lab) => lab.history.ofRecord(record.id), [record.id]);
+  const entries = useLabQuery(load, [record.id]);
   const removed = {tone: 'neutral', icon: 'paperclip-off', label: t('history.removed')};
   return (
     entries?.length > 0 && (

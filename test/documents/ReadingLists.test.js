@@ -2,6 +2,7 @@ import {documentListRows} from '../../js/documents/DocumentList';
 import {documentsReadBy, whoHasNotRead} from '../../js/documents/reading/Unread';
 import {newVersionOf} from '../../js/documents/Versions';
 import {unreadDocuments} from '../../js/gaps/checks/UnreadDocuments';
+import {changeLinesOf} from '../../js/records/history/EntryText';
 import {saveOperator} from '../../js/records/operators/Operators';
 import {labWithSections} from '../sections/SectionLab';
 import {moveClock, pickFile, problemsOf} from '../support/TestLab';
@@ -86,6 +87,22 @@ describe('a document’s readers', () => {
       from: '',
       to: 'Some people',
     });
+  });
+
+  test('are in its history by name, with one entry for each change', async () => {
+    const {lab, id, haematology, jun, rita, assign} = await labWithSop();
+    await assign({readers: 'people', people: [rita.id, jun.id]});
+    await assign({readers: 'people', people: [jun.id, rita.id]});
+    await assign({readers: 'people', people: [rita.id]});
+    await assign({readers: 'sections', sections: [haematology.id]});
+
+    const entries = await lab.inspector.documents.history((await lab.documents.detail(id)).version);
+    expect(entries.filter(({entityId}) => entityId === id).map(changeLinesOf)).toEqual([
+      ['Readers: Some people → Some sections', 'Reading list: Rita Silva → Haematology'],
+      ['Reading list: Jun Tan, Rita Silva → Rita Silva'],
+      ['Readers: Some people', 'Reading list: Jun Tan, Rita Silva'],
+    ]);
+    expect(entries.at(-1).action).toBe('create');
   });
 
   test('must be named, and cannot be changed by an inspector', async () => {

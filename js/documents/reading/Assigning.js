@@ -1,9 +1,12 @@
 import {t} from '../../locale/Locale';
 import {typeOf} from '../../records/definitions/Definitions';
+import {nameOf} from '../../records/definitions/Describe';
 import {readFields} from '../../records/definitions/FieldReaders';
 import {selectOperators} from '../../records/operators/OperatorQueries';
 import {linkedRecords} from '../../records/reading/LinkQueries';
+import {diffOf} from '../../records/writing/Changes';
 import {refuseProblems} from '../../utilities/Errors';
+import {byName} from '../../utilities/Lists';
 
 /** A document that stores no `readers` is read by its own section. */
 export const OWN_SECTION = 'its_section';
@@ -28,10 +31,14 @@ async function readAssignment(scope, input) {
     input,
   );
   refuseProblems(problems);
-  return values;
+  const names = new Map([
+    ...operators.map(({id, name}) => [id, name]),
+    ...sections.map((one) => [one.id, nameOf(one)]),
+  ]);
+  return {...values, namesOf: (ids) => ids.map((id) => names.get(id)).sort(byName)};
 }
 
-async function setReaders(scope, {documents, readers, sections, people}) {
+async function setReaders(scope, {documents, readers, sections, people, namesOf}) {
   const [key, wanted] = {sections: ['readerSection', sections], people: ['person', people]}[readers] ?? [null, []];
   const listed = await linkedRecords(scope, ['document_reader'], documents, 'document');
   const dropped = [...listed.values()].flat().filter(({values}) => !wanted.includes(values[key]));
@@ -46,7 +53,9 @@ async function setReaders(scope, {documents, readers, sections, people}) {
     documents.flatMap((document) => missingFrom(document).map((id) => ({document, [key]: id}))),
   );
   for (const id of documents) {
-    await scope.amend(id, {readers: readers === OWN_SECTION ? null : readers});
+    const had = (listed.get(id) ?? []).map(({values}) => values.readerSection ?? values.person);
+    const beside = diffOf({namedReaders: namesOf(had)}, {namedReaders: namesOf(wanted)});
+    await scope.amend(id, {readers: readers === OWN_SECTION ? null : readers}, {beside});
   }
 }
 

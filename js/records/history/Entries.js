@@ -20,6 +20,9 @@ const PLAIN_FIELDS = {
   clock: [{key: 'wrongTime', label: 'The wrong time', type: 'datetime'}],
 };
 
+// What is kept beside a record is logged by its names, under these labels.
+const NAME_LISTS = {attachments: 'form.attachments', namedReaders: 'documents.readers.named'};
+
 const isReported = (field) => !field.hidden || field.reported;
 
 const changedFields = (fields, diff) => fields.filter((field) => diff[field.key] && isReported(field));
@@ -55,9 +58,9 @@ function recordChanges({row: {action, diff, at}, before, after}) {
       to: describeValue(appliesFrom, APPLIES_FROM),
     });
   }
-  if (diff.attachments) {
-    const [from, to] = diff.attachments.map((names) => names.join(', '));
-    changes.push({label: t('form.attachments'), from, to});
+  for (const key of Object.keys(NAME_LISTS).filter((one) => diff[one])) {
+    const [from, to] = diff[key].map((names) => names.join(', '));
+    changes.push({label: t(NAME_LISTS[key]), from, to});
   }
   return changes;
 }

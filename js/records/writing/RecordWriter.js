@@ -117,12 +117,13 @@ export function createRecordWriter(scope) {
     return addAssessed(typeName, await assess(scope, type, await prepared(scope, type.id, inputs)), {inputs});
   }
 
-  async function replace(before, after, {action, reason, attachments, dating, bringsPeriods}) {
+  async function replace(before, after, {action, reason, attachments, dating, bringsPeriods, beside}) {
     const isSigned = confirmSignatures(scope, before, after);
     keepPeriods(typeOf(after.type), after, bringsPeriods ? after : before, {from: scope.today, ...dating});
     const diff = {
       ...diffOf(factsOf(before), factsOf(after)),
       ...(attachments && (await storeAttachments(scope, after.id, attachments))),
+      ...beside,
     };
     if (Object.keys(diff).length > 0) {
       await updateRecord(scope, before, after);
@@ -157,14 +158,17 @@ export function createRecordWriter(scope) {
     return replace(before, after, {action: 'update', reason, attachments: changes.attachments, dating});
   }
 
-  /** For a subject's own rules: sets values as given, past guards and checks, and audits it as a change of state. */
-  async function amend(id, values, {reason} = {}) {
+  /**
+   * For a subject's own rules: sets values as given, past guards and checks, and audits it as a change of state. The
+   * entry also holds `beside`, a diff of what is kept beside the record.
+   */
+  async function amend(id, values, {reason, beside} = {}) {
     const before = await storedRecord(scope, id);
     const after = {...before, values: {...before.values}};
     setValues(after, values);
     await scope.records.link([after]);
     compute(typeOf(after.type), after);
-    return replace(before, after, {action: 'state_change', reason});
+    return replace(before, after, {action: 'state_change', reason, beside});
   }
 
   async function removeMany(ids, typedReason) {
