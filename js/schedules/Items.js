@@ -1,5 +1,5 @@
 import {typeOf} from '../records/definitions/Definitions';
-import {addDays, lastDays} from '../utilities/Dates';
+import {addDays} from '../utilities/Dates';
 import {ascending, distinct} from '../utilities/Lists';
 import {scheduleAt} from './DailyWork';
 import {selectDone, selectOpen} from './ScheduleQueries';
@@ -47,8 +47,7 @@ export async function overdueItems(scope) {
   return itemsOf(scope, rows.filter(scheduleAt(scope.now).isOverdue));
 }
 
-const selectDoneToday = async (scope) =>
-  (await selectDone(scope, lastDays(scope.today, 2))).filter(scheduleAt(scope.now).isDone);
+const selectDoneToday = async (scope) => (await selectDone(scope)).filter(scheduleAt(scope.now).isDone);
 
 /**
  * What is due today, even where an earlier day's is also overdue, then what was completed today. The `dueDate` of a done

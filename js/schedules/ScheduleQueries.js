@@ -1,4 +1,5 @@
 import {insertRows, LIST} from '../store/Sql';
+import {addDays} from '../utilities/Dates';
 
 const ID = "planner || ' ' || track || ' ' || source_type || ' ' || source_id || ' ' || part";
 
@@ -29,8 +30,13 @@ export function selectOpen(scope, {sourceType, sourceId, type, from, to}) {
   );
 }
 
-export const selectDone = (scope, {from, to}) =>
-  selectRows(scope, `INDEXED BY schedule_by_done WHERE done_on BETWEEN ? AND ?`, [from, to]);
+/** What was done today, and yesterday's work that runs on into this morning. */
+export const selectDone = (scope) =>
+  selectRows(
+    scope,
+    `INDEXED BY schedule_by_done WHERE done_on BETWEEN ?1 AND ?2 AND (done_on = ?2 OR daily ->> 'endsAt' IS NOT NULL)`,
+    [addDays(scope.today, -1), scope.today],
+  );
 
 /** Every row of these planners, whether it has an open date or is paused. */
 export const selectPlanned = (scope, planners) => selectRows(scope, `WHERE planner IN ${LIST}`, [listOf(planners)]);
