@@ -6,7 +6,7 @@ import {Button} from '../controls/Button';
 import {Card} from '../controls/Card';
 import {Facts} from '../controls/Facts';
 import {typeOf} from '../records/definitions/Definitions';
-import {applies, holds, isBlank, isRequired} from '../records/definitions/Values';
+import {applies, holds, isBlank, isRequired, isSetUp} from '../records/definitions/Values';
 import {Slot} from '../shell/Parts';
 import {useLabState} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
@@ -38,9 +38,11 @@ export function FormFields({record, problems, form, prefill, failures, scrollRef
     (field.shownWhen ? holds(field.shownWhen, record) : applies(field, record) || isFilled(field)) ||
     problems[field.key];
   const isResult = (field) => isFilled(field) && field.default === undefined;
-  const isSetUp = (field) => !field.onceSetUp || counts[field.to] > 0 || isFilled(field);
   const isOffered = (field) =>
-    !field.hidden && isSetUp(field) && !(record.id ? field.newOnly : field.editOnly) && isRelevant(field);
+    !field.hidden &&
+    (isSetUp(field, counts) || isFilled(field)) &&
+    !(record.id ? field.newOnly : field.editOnly) &&
+    isRelevant(field);
   const fields = inOrderOfEvents(type).filter((field) => isOffered(field) && (!isWorkedOut(field) || isResult(field)));
   // Nothing that was entered here is saved out of sight, such as the action for a failure that has become a pass.
   const {values, initialValues} = form.getState();

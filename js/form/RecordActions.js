@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../controls/Button';
 import {useFeedback} from '../controls/Feedback';
 import {nameOf} from '../records/definitions/Describe';
+import {masterOf} from '../records/definitions/Values';
 import {useGo} from '../shell/Go';
 import {useLab} from '../store/LabContext';
 
@@ -53,11 +54,14 @@ export function DeleteButton({record}) {
   );
 }
 
-/** The footer of an opened record. */
+/** The footer of an opened record. A device's copy changes only with its group's master. */
 export function RecordButtons({record}) {
   const {t} = useTranslation();
   const {edit} = useRecordActions();
-  return (
+  const master = masterOf(record);
+  return master ? (
+    <Button label={t('groups.editForAll')} onPress={() => edit(master)} />
+  ) : (
     <>
       <DeleteButton record={record} />
       <Button label={t('common.edit')} onPress={() => edit(record)} />

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {Button} from '../controls/Button';
+import {masterOf} from '../records/definitions/Values';
 import {useGo} from '../shell/Go';
 import {space} from '../theme/Theme';
 import {useRecordActions} from './RecordActions';
@@ -35,6 +36,7 @@ export function SwipeRow({record, mixed}) {
   return (
     <Swipeable
       ref={swipeable}
+      enabled={!masterOf(record)}
       overshootRight={false}
       renderRightActions={drawActions}
       onSwipeableOpenStartDrag={() => setSwiped(true)}

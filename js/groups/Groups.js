@@ -11,7 +11,3 @@ export const groupsEverOf = ({values}) => distinct((values.periods ?? [values]).
 
 /** Whose SOP a linked device follows: its group's, if that has one, or else its own. */
 export const sopHolderOf = (device) => (holds('followsOwnSop', device) ? device : device.links.group);
-
-/** The master that a linked QC series or plan follows. Once its device has left the group, it follows none. */
-export const masterOf = ({links: {master, device}}) =>
-  master && master.values.group === device.values.group ? master : undefined;

@@ -2,12 +2,12 @@ import {useTranslation} from 'react-i18next';
 import {ItemCard} from '../controls/ItemCard';
 import {RecordBoard} from '../form/RecordBoard';
 import {nameOf, textOf} from '../records/definitions/Describe';
-import {isInactive} from '../records/definitions/Values';
+import {isInactive, masterOf} from '../records/definitions/Values';
 import {useGo} from '../shell/Go';
 import {LinkCard} from '../shell/LinkCard';
 import {useLabState} from '../store/LabContext';
 import {SHARED_TYPES} from './Copies';
-import {GROUP, masterOf, sopHolderOf} from './Groups';
+import {GROUP, sopHolderOf} from './Groups';
 import {MembersBoard} from './MembersBoard';
 
 const SHARED = SHARED_TYPES.map(({id}) => id);

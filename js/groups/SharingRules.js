@@ -1,11 +1,11 @@
 import {textOf} from '../records/definitions/Describe';
-import {isInactive} from '../records/definitions/Values';
+import {isInactive, masterOf} from '../records/definitions/Values';
 import {inTimeOrder} from '../records/reading/Order';
 import {bothSidesOf, isSame} from '../records/writing/Changes';
 import {RuleError} from '../utilities/Errors';
 import {distinct} from '../utilities/Lists';
 import {followGroups, SHARED_TYPES} from './Copies';
-import {groupsEverOf, masterOf} from './Groups';
+import {groupsEverOf} from './Groups';
 
 const refusal = (name, field = 'group') => ({[field]: {key: `groups.problems.${name}`}});
 

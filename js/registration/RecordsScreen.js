@@ -6,12 +6,13 @@ import {SearchBox} from '../controls/SearchBox';
 import {TileRow} from '../controls/TileRow';
 import {PeriodPicker} from '../form/PeriodPicker';
 import {RecordList} from '../form/RecordList';
+import {useListedCount} from '../groups/ListedCount';
 import {translateDefinition} from '../locale/Locale';
 import {categoryOf, typesOf} from '../records/definitions/Definitions';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
-import {useLabState, useReadOnly} from '../store/LabContext';
+import {useReadOnly} from '../store/LabContext';
 import {listFiltersOf} from './ListFilters';
 
 /** Route `Records`: `{category}` for a whole category, or `{title, filter, add: {type, prefill}}` for any other list. */
@@ -26,12 +27,12 @@ export function RecordsScreen({route: {params}}) {
   const base = params.filter ?? {of: params.category, asListed: true};
   const category = categoryOf(base.of);
   const title = params.title ?? translateDefinition(category.title);
-  const count = useLabState((state) => params.category && (state.counts[params.category] ?? 0));
+  const count = useListedCount(params.category);
   const {dropdowns, kind, narrowing} = listFiltersOf(base, chosen);
   const filter = {...base, ...narrowing, period, query};
   const isNarrowed = Boolean(query || period.from) || Object.values(chosen).some(Boolean);
   const hasPeriod = Boolean(period.from) || !typesOf(base.of).every((type) => type.register);
-  const hasFilters = count !== 0 || isNarrowed;
+  const hasFilters = !params.category || count > 0 || isNarrowed;
 
   const adding = !readOnly && (params.add ?? (params.category && {type: params.category}));
   const add = adding ? () => go.add(adding.type === params.category ? kind : adding.type, adding.prefill) : undefined;

@@ -5,20 +5,20 @@ import {EmptyState} from '../controls/EmptyState';
 import {Grid} from '../controls/Grid';
 import {SearchBox} from '../controls/SearchBox';
 import {Tile} from '../controls/Tile';
+import {useListedCount} from '../groups/ListedCount';
 import {translateDefinition} from '../locale/Locale';
 import {categories} from '../records/definitions/Definitions';
 import {findCategories} from '../records/search/TypeSearch';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {LinkCard} from '../shell/LinkCard';
-import {useLabState} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
 import {groupBy} from '../utilities/Lists';
 
 function CategoryTile({category, work: {overdue = 0, due = 0, done = 0} = {}}) {
   const {t} = useTranslation();
   const go = useGo();
-  const count = useLabState((state) => state.counts[category.id] ?? 0);
+  const count = useListedCount(category.id);
   const title = translateDefinition(category.title);
   return (
     <Tile

@@ -14,8 +14,9 @@ import {
 } from '../records/definitions/Describe';
 import {rowAsRecord} from '../records/definitions/DescribeTable';
 import {tableLengthsOf} from '../records/definitions/Tables';
+import {isSetUp} from '../records/definitions/Values';
 import {clauseNumber} from '../records/evidence/Clauses';
-import {armsOf} from '../records/reading/RecordQueries';
+import {armsOf, countsByCategory} from '../records/reading/RecordQueries';
 import {CSV_BOM, csvLines} from '../utilities/Csv';
 import {dayOf} from '../utilities/Dates';
 import {beginStage} from '../utilities/Jobs';
@@ -72,7 +73,10 @@ const shownColumnsOf = (field) =>
     (record, line) => (isExportedFor(field, record) ? read(record, line) : ''),
   ]);
 
-const columnsOfType = (type) => (type.private ? [] : type.fields.filter(isExported).flatMap(shownColumnsOf));
+const columnsOfType = (type, counts) =>
+  type.private
+    ? []
+    : type.fields.filter((field) => isExported(field) && isSetUp(field, counts)).flatMap(shownColumnsOf);
 
 const unlessWithheld = (read) => (record) => (record.withheld ? '' : read(record));
 
@@ -90,8 +94,8 @@ const TRAILING = {
 };
 
 /** The headings for these types, and a record's lines under them. Types share a column where their labels agree. */
-function layOut(typeIds) {
-  const readers = new Map(typeIds.map((id) => [id, new Map(columnsOfType(typeOf(id)))]));
+function layOut(typeIds, counts) {
+  const readers = new Map(typeIds.map((id) => [id, new Map(columnsOfType(typeOf(id), counts))]));
   const labels = distinct([...readers.values()].flatMap((own) => [...own.keys()]));
   const headingsOf = (columns) => Object.keys(columns).map((key) => t(`reports.columns.${key}`));
   const cells = new Map(
@@ -117,7 +121,10 @@ export async function startCsv({files}, path, headings) {
 
 /** Writes what a filter finds to `path`, a batch at a time, so that a list of any length fits in memory. */
 export async function writeListCsv(lab, filter, path, job) {
-  const {headings, linesOf} = layOut(armsOf(filter).map((arm) => arm.type));
+  const {headings, linesOf} = layOut(
+    armsOf(filter).map((arm) => arm.type),
+    await lab.read(countsByCategory),
+  );
   const advance = beginStage(job, 'writing', (await lab.records.count(filter)) || 1);
   const append = await startCsv(lab.device, path, headings);
   await eachBatch(lab, filter, async (records) => {

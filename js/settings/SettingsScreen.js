@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Board} from '../controls/Board';
 import {ItemCard} from '../controls/ItemCard';
+import {useListedCount} from '../groups/ListedCount';
 import {translateDefinition} from '../locale/Locale';
 import {categoryOf} from '../records/definitions/Definitions';
 import {LabScreen} from '../shell/LabScreen';
@@ -10,7 +11,7 @@ import {useLabState} from '../store/LabContext';
 
 function RegisterCard({category}) {
   const {t} = useTranslation();
-  const count = useLabState((state) => state.counts[category] ?? 0);
+  const count = useListedCount(category);
   const {icon, title} = categoryOf(category);
   return (
     <LinkCard

@@ -41,6 +41,16 @@ test('a CSV holds the live records of the period, oldest first, with numbers as 
   ]);
 });
 
+test('a CSV has columns for sections and groups only once the lab has them', async () => {
+  const lab = await openTestLab();
+  const {id} = await addSample(lab, 'equipment');
+  const row = async () => (await exportedCsv(lab, {of: 'equipment', period: {}}))[0];
+  expect(Object.keys(await row()).filter((heading) => /section|group/i.test(heading))).toEqual([]);
+
+  await lab.records.update(id, {section: 'Chemistry'});
+  expect(await row()).toMatchObject({Section: 'Chemistry'});
+});
+
 test('a shared CSV is UTF-8 with one BOM, and a title cannot lead its name out of the folder', async () => {
   const lab = await openTestLab();
   await logReadings(lab, await addFridge(lab), 501);

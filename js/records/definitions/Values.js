@@ -78,3 +78,10 @@ const enteredValue = (record, {key, inheritedWhen}) =>
 /** What was entered for a record, in the shape that adding and editing take. */
 export const inputOf = (record) =>
   Object.fromEntries(typeOf(record.type).inputFields.map((field) => [field.key, enteredValue(record, field)]));
+
+/** The master that a linked copy follows. Once its device has left the group, it follows none. */
+export const masterOf = ({links: {master, device}}) =>
+  master && master.values.group === device.values.group ? master : undefined;
+
+/** Whether a lab with these counts by category has a use for a field. */
+export const isSetUp = (field, counts) => !field.onceSetUp || counts[field.to] > 0;
