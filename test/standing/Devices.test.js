@@ -22,6 +22,15 @@ test('a failed calibration of a meter that was in date shows on every screen, wi
   expect(await workbench()).toEqual([]);
 });
 
+test('a failed calibration is still one finding on the next day', async () => {
+  const {log, workUntil, findings} = await openBench();
+  await log(CALIBRATION, {outcome: 'fail'});
+  await workUntil('2026-03-03');
+  expect(await findings('unfitNow', 'overdueCalibrations', 'unfitDevices')).toMatchObject([
+    {title: 'Calibration failed'},
+  ]);
+});
+
 test('the form of a failed check can take the device out of service', async () => {
   const {lab, meter, log} = await openBench();
   await log(CALIBRATION, {outcome: 'fail', takeOutOfService: true});

@@ -2,6 +2,7 @@ import {formatDay} from '../../locale/Formats';
 import {t, translateDefinition} from '../../locale/Locale';
 import {typeOf} from '../../records/definitions/Definitions';
 import {subjectNameOf, titleOf} from '../../schedules/Tasks';
+import {openFailure} from '../../standing/Logs';
 import {startOfMonth} from '../../utilities/Dates';
 import {joinParts} from '../../utilities/Text';
 
@@ -15,9 +16,9 @@ const REVIEW_CYCLES = [
 
 const overdueCheck =
   (name, isWanted, clause) =>
-  (scope, {overdue}) =>
+  (scope, {overdue, devices}) =>
     overdue
-      .filter((item) => isWanted(item, scope.today))
+      .filter((item) => isWanted(item, scope.today, devices))
       .map((item) => ({
         clause: clause ?? typeOf(item.type).clauseRefs[0],
         title: t(`gaps.overdue.${name}`, {task: titleOf(item), noun: translateDefinition(typeOf(item.type).noun)}),
@@ -25,7 +26,12 @@ const overdueCheck =
         item,
       }));
 
-export const overdueCalibrations = overdueCheck('calibration', (item) => item.sourceType === 'calibration', '6.5.2');
+// One that is due because it failed is listed as that failure.
+const isOnlyLate = ({sourceType, sourceId}, today, devices) =>
+  sourceType === 'calibration' &&
+  !devices.some(({device, calibrations}) => device.id === sourceId && openFailure(calibrations, today));
+
+export const overdueCalibrations = overdueCheck('calibration', isOnlyLate, '6.5.2');
 
 export const overdueMaintenance = overdueCheck('maintenance', (item) => item.sourceType === 'maintenance', '6.4.5');
 
