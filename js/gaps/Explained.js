@@ -19,6 +19,11 @@ const isAbout = (entry, device, of) =>
   (!device || (deviceOf(entry) ?? device) === device) &&
   (!of || (entry.values.limit ?? entry.values.checklist ?? of.id) === of.id);
 
+/** A sheet answers only for what it showed. `reason` tells apart the gaps that its own entries do not make. */
+const showed = ({values: {contents}}, day, reason) =>
+  !contents ||
+  contents.exceptions.some((one) => one.days?.includes(day) && (!reason || reason === (one.problem ?? one.reason)));
+
 /** A Map from each month to its standing reviews, each with the entries changed since, by day. */
 async function readReviews(scope, from) {
   const reviews = (await scope.records.find({of: REVIEWS, period: {from}, withoutLinks: true})).filter(isSignedOff);
@@ -27,7 +32,7 @@ async function readReviews(scope, from) {
   const speaksFor = await readThingCover(scope, reviews);
   const summaries = reviews.map((review) => ({
     month: review.values.month,
-    covers: (thing) => speaksFor(review, thing),
+    covers: (thing, day, reason) => speaksFor(review, thing) && showed(review, day, reason),
     signedOn: signedOnOf(review),
     changedOn: groupBy(bothSidesOf(changes.get(review.id) ?? []), ({day}) => day),
   }));
@@ -51,11 +56,11 @@ export async function readExplanations(scope, {from}) {
     isRaisedSince: (id, day) => raised.get(id)?.some((record) => day <= record.day),
 
     /** `log` is `environment`, `maintenance`, `qc` or `routine_check`. `of` is its thing, which a section's review needs. */
-    isReviewed: ({log, day, of, device}) =>
+    isReviewed: ({log, day, of, device, reason}) =>
       (reviews.get(startOfMonth(day)) ?? []).some(
         ({signedOn, covers, changedOn}) =>
           signedOn > day &&
-          covers({type: LOGGED_AS[log], of, device}) &&
+          covers({type: LOGGED_AS[log], of, device}, day, reason) &&
           !changedOn.get(day)?.some((entry) => isAbout(entry, device, of)),
       ),
   };

@@ -2,6 +2,7 @@ import {environmentChartSpec} from '../../js/environment/ChartSpec';
 import {slotInRound} from '../../js/environment/Round';
 import {monthSheet} from '../../js/reports/sheets/MonthSheet';
 import {dueLists} from '../../js/workbench/DueLists';
+import {pauseMonthEnd} from '../schedules/Bench';
 import {at, moveClock, openTestLab} from '../support/TestLab';
 import {addLimit, addReading} from './Fridge';
 
@@ -73,6 +74,7 @@ describe('a time to read that had passed when it was added', () => {
   const owed = async () => (await lab.schedules.open()).map(({dueDate, part}) => `${dueDate} ${part}`);
   beforeEach(async () => {
     lab = await openTestLab({today: '2026-03-05', time: '14:00'});
+    await pauseMonthEnd(lab);
   });
 
   test.each(['afternoon', 'evening', 'night'])('is not owed by a new limit read each morning and %s', async (slot) => {

@@ -4,6 +4,8 @@ import {describeException, sheetChipOf, sheetSignatureOf} from '../../js/monthEn
 import {subjectNameOf} from '../../js/schedules/Tasks';
 import {addDays, monthOf} from '../../js/utilities/Dates';
 import {joinParts} from '../../js/utilities/Text';
+import firstRelease from '../fixtures/first-release-history.json';
+import {openFirstReleaseLab} from '../support/FirstRelease';
 import {addSample} from '../support/Samples';
 import {at, currentOperator, moveClock, openTestLab, problemsOf, SLIP} from '../support/TestLab';
 
@@ -94,6 +96,17 @@ describe('QC', () => {
     ]);
   });
 
+  test('qualitative controls are a grid', async () => {
+    await begin(feb(26));
+    await enter(feb(26), 'iqc.qualitative', {analyte: 'hCG', outcome: 'as_expected'});
+    await enter(feb(28), 'iqc.qualitative', {analyte: 'hCG', outcome: 'invalid', action: 'New kit'});
+    await endMonth();
+
+    const sheet = await sheetOf('qc');
+    expect(sheet.contents.grid.rows[0].cells.slice(25).map(gridCellText)).toEqual(['MO', '', 'MO!']);
+    expect(exceptionsOn(sheet)[0]).toBe('Control failed · hCG · 28 Feb · Action: New kit');
+  });
+
   test('a group has one sheet, which explains its own devices and no others', async () => {
     await begin(feb(27));
     const group = await addSample(lab, 'device_group');
@@ -166,6 +179,38 @@ test('a device’s grid has initials, gaps, closed days and outages, and its day
     'Problem found · Rinse · 28 Feb · Action: Tube replaced',
     'Maintenance missed on 1 day · Rinse · 23 Feb',
   ]);
+});
+
+test('a sheet explains no gap that came to light after it, until it is signed again', async () => {
+  await begin(feb(20));
+  const device = await addSample(lab, 'equipment');
+  await endMonth();
+  await lab.monthEnd.sign([await sheetOf('maintenance', device)]);
+  for (const [day, outcome] of [
+    [21, 'fail'],
+    [23, 'pass'],
+  ]) {
+    await addSample(lab, 'calibration.calibration', {device: device.id, outcome, occurredAt: at(feb(day))});
+  }
+  const isExplained = () => isReviewed({log: 'maintenance', day: feb(22), of: device, reason: 'calibrationFailed'});
+  expect(await isExplained()).toBe(false);
+
+  await lab.signOffs.withdraw((await sheetOf('maintenance', device)).record.id, 'A calibration was missing');
+  await lab.monthEnd.sign([await sheetOf('maintenance', device)], {comment: 'Not used on those days'});
+  expect(await isExplained()).toBe(true);
+});
+
+test('a lab from the first release keeps its reviews, and owes none of the months behind it', async () => {
+  const setUpIn2024 = (row) =>
+    row.map((value) => (typeof value === 'string' ? value.replace(/^2026-/, '2024-') : value));
+  const record = firstRelease.record.map((row) => (row.includes('env_limit') ? setUpIn2024(row) : row));
+  lab = await openFirstReleaseLab({...firstRelease, record});
+
+  expect(await lab.monthEnd.sheets(MONTH)).toMatchObject([{isSigned: true, review: {type: 'audit.record_review'}}]);
+  expect((await lab.schedules.open({sourceType: ['month_end', 'record_cycle']})).map(subjectNameOf)).toEqual([
+    'March 2026',
+  ]);
+  await lab.close();
 });
 
 describe('signing', () => {

@@ -11,7 +11,7 @@ const LONGEST_LIST = 60;
 /** One finding for each person and month. */
 export async function unauthorizedQc(scope, {period, explained, qcWork}) {
   const runs = (await unauthorizedRuns(scope, period, qcWork)).filter(
-    ({day, device}) => !explained.isReviewed({log: 'qc', day, device}),
+    ({day, device}) => !explained.isReviewed({log: 'qc', day, device, reason: 'unauthorized'}),
   );
   const workIdOf = ({tests, device}) => tests[0] ?? device;
   const named = await scope.records.getMany(distinct(runs.map(workIdOf).filter(Boolean)), {withoutLinks: true});

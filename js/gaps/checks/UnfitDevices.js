@@ -52,7 +52,7 @@ export const unfitDevices = (scope, {devices, daysSince, explained}) =>
       .filter((span) => !standing.some(isSameProblem(span)))
       .flatMap((span) => {
         const days = unexplainedDays(explained, device, span).filter(
-          (day) => !explained.isReviewed({log: 'maintenance', day, of: device, device: device.id}),
+          (day) => !explained.isReviewed({log: 'maintenance', day, of: device, device: device.id, reason: span.reason}),
         );
         const title = t(`gaps.usedWhile.${span.reason}`);
         return days.length > 0

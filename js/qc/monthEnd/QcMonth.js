@@ -64,11 +64,7 @@ function alikeDays(reason, controls, nameFor, daysFor) {
 
 function rowsOf(control, nameFor, {period, logOf}) {
   const isOfMonth = ({day}) => day >= period.from;
-  if (!control.series) {
-    const n = control.log.filter((result) => isOfMonth(result) && result.passed).length;
-    return control.log.some(isOfMonth) ? [{name: nameFor(control), n}] : [];
-  }
-  const lots = control.series.filter(({id}) => logOf(id).some(isOfMonth));
+  const lots = (control.series ?? []).filter(({id}) => logOf(id).some(isOfMonth));
   return lots.map((lot) => ({
     series: lot.id,
     name: joinParts(nameFor(control), lots.length > 1 && lot.values.lot),
@@ -88,15 +84,13 @@ function rowExceptions({series, name, drift, cv, goal}, period) {
   ].filter(Boolean);
 }
 
-/** Each day's result that lay furthest from its target. */
+/** Each day's average distance from target or, if any result was rejected, that of the furthest. */
 const traceOf = (results) =>
-  [...groupBy(results, ({day}) => day)].map(([day, own]) => ({
-    day,
-    z: own
-      .map(({values}) => Number(placeOf(values)))
-      .reduce((one, other) => (Math.abs(other) > Math.abs(one) ? other : one)),
-    passed: own.every(({passed}) => passed),
-  }));
+  [...groupBy(results, ({day}) => day)].map(([day, own]) => {
+    const rejected = own.filter(({passed}) => !passed).map(({values}) => Number(placeOf(values)));
+    const [furthest] = rejected.sort((one, other) => Math.abs(other) - Math.abs(one));
+    return {day, z: furthest ?? totalOf(own, 'z').div(own.length).round(2).toNumber(), passed: rejected.length === 0};
+  });
 
 function contentsOf(thing, controls, month) {
   const {period, logOf, failures, unauthorized, operators} = month;
@@ -115,7 +109,7 @@ function contentsOf(thing, controls, month) {
     ({signer}) => signer,
   );
 
-  const tasks = controls.filter(({panel}) => panel).map((control) => controlTaskOf(control, nameFor(control)));
+  const tasks = controls.filter(({series}) => !series).map((control) => controlTaskOf(control, nameFor(control)));
 
   const exceptions = [
     ...rejected.map((result) =>
@@ -147,7 +141,7 @@ function contentsOf(thing, controls, month) {
       exceptions,
       rows,
       ...(tasks.length > 0 && {grid: month.gridOf(tasks, period)}),
-      trace: traceOf(rows.flatMap(({series}) => (series ? logOf(series) : [])).filter(({day}) => day >= period.from)),
+      trace: traceOf(rows.flatMap(({series}) => logOf(series)).filter(({day}) => day >= period.from)),
     }
   );
 }

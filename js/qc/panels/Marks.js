@@ -2,19 +2,21 @@ import {stoppedBy} from '../../equipment/DeviceEvents';
 import {isClosedOrPaused} from '../../schedules/Calendar';
 import {runsOn, wasRunMissed} from '../standing/ControlStanding';
 
-/** A grid's mark for a day on which a panel's control was not run. */
+/** A grid's mark for a day on which a qualitative control was not run. */
 export function idleMarkOf(control, day) {
   const {panel, events, pausesOf} = control;
-  if (runsOn(control, day).length === 0) {
+  const [run] = runsOn(control, day);
+  if (!run) {
     return undefined;
   }
   if (wasRunMissed(control, day)) {
     return 'missed';
   }
-  return stoppedBy(events, day) ? 'outage' : isClosedOrPaused(panel, pausesOf(panel.id), day) && 'closed';
+  const source = panel ?? run.lot;
+  return stoppedBy(events, day) ? 'outage' : isClosedOrPaused(source, pausesOf(source.id), day) && 'closed';
 }
 
-/** A panel's control as one task of a month-end grid. */
+/** A qualitative control as one task of a month-end grid. */
 export const controlTaskOf = (control, name) => ({
   name,
   on(day) {

@@ -74,10 +74,15 @@ export async function reviewSheet(lab, {id}) {
   const labelOf = (key) => translateDefinition(typeOf(review.type).fieldsByKey[key].label);
   const said = (key) => markIfCorrected(textOf(review, key), review, key);
 
+  // The meeting goes through the earlier actions one by one.
+  const toFollowUp = !isSignedOff(review) && topics.flatMap(({figures}) => figures).find(({key}) => key === 'actions');
+  const earlier = toFollowUp ? await lab.records.find({...toFollowUp.now.filter, oldestFirst: true}) : [];
+
   function blocksOf(key) {
     const topic = topics.find((one) => one.key === key);
     const [first, ...rest] = [
       ...(topic ? topicBlocks(topic, period) : []),
+      ...(earlier.length > 0 && topic.figures.includes(toFollowUp) ? [recordTable(earlier)] : []),
       ...(review.values[key] ? [{facts: [{label: t('managementReview.comment'), value: said(key)}]}] : []),
     ];
     return first ? [{heading: topicTitleOf(key), ...first}, ...rest] : [];
