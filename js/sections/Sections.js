@@ -28,8 +28,8 @@ export async function readSections(scope) {
   const byPerson = ids.size > 0 ? await sectionIdsByPerson(scope) : new Map();
   const ofPerson = (id) => inUse(byPerson.get(id));
 
-  // A type that has the field says so itself, or leaves it to its device group. Any other follows its links in their
-  // order, and then its person.
+  // A section is in itself. A type that has the field says so, or leaves it to its device group. Any other follows its
+  // links in their order, and then its person.
   function on(record, day, followed = []) {
     if (!record || ids.size === 0 || followed.includes(record.id)) {
       return undefined;
@@ -38,6 +38,7 @@ export async function readSections(scope) {
     const isFollowed = ({key, type}) => (fieldsByKey.section ? key === 'group' : type === 'link');
     const targets = linkFields.filter(isFollowed).flatMap(({key}) => record.links[key] ?? []);
     return (
+      inUse(record.id) ??
       inUse((day ? valuesOn(record, day) : record.values).section) ??
       targets.reduce((found, target) => found ?? on(target, day, [...followed, record.id]), undefined) ??
       ofPerson(record.values.person)

@@ -158,6 +158,15 @@ test('another section’s unreached critical value is counted until it has been 
   }
 });
 
+test('a section’s month end is on its own Workbench only', async () => {
+  const {lab, haematology} = await labWithFridges();
+  await moveClock(lab, '2026-04-03');
+  await lab.sections.choose(haematology.id);
+
+  const monthEnds = (await loadWorkbench(lab)).overdue.filter(({sourceType}) => sourceType === 'month_end');
+  expect(monthEnds.map(({record}) => nameOf(record))).toEqual(['Haematology']);
+});
+
 test('the QC chart starts with my section’s controls, and offers the others after them', async () => {
   const {lab, chemistry, haematology} = await labWithSections();
   for (const [analyte, section] of Object.entries({Albumin: chemistry, Platelets: haematology})) {
