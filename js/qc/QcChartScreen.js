@@ -6,12 +6,14 @@ import {EmptyState} from '../controls/EmptyState';
 import {Loading} from '../controls/Loading';
 import {TileRow} from '../controls/TileRow';
 import {PeriodPicker} from '../form/PeriodPicker';
+import {textOf} from '../records/definitions/Describe';
 import {isInactive} from '../records/definitions/Values';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
 import {useReadOnly} from '../store/LabContext';
 import {useSteadyLabQuery} from '../store/LabQuery';
+import {joinParts} from '../utilities/Text';
 import {LeveyJennings} from './LeveyJennings';
 import {assayOf} from './Series';
 import {SeriesPicker} from './SeriesPicker';
@@ -54,7 +56,10 @@ export function QcChartScreen({route: {params}}) {
   return (
     <LabScreen
       title={t('qc.chart.title')}
-      subtitle={target && t('qc.target', {target: targetText(target.mean, target.sd, series.values.unit)})}
+      subtitle={joinParts(
+        textOf(series, 'device'),
+        target && t('qc.target', {target: targetText(target.mean, target.sd, series.values.unit)}),
+      )}
       actions={
         !(chart.traces?.length > 1) && (
           <Slot name="chart.actions" about="qc" seriesId={series.id} period={chart.period} />

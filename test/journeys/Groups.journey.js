@@ -86,6 +86,14 @@ test('a group’s QC target falls due on each device that joins', async ({page, 
   await expect(button(page, /^Glucose · Low.*Glucose meter/)).toHaveCount(3);
   await card(page, 'Glucose · Low').first().click();
   await expect(card(page, 'Shared by Ward meters')).toBeVisible();
+  await expect(button(page, 'Edit for the whole group')).toBeVisible();
+  await expect(button(page, 'Delete')).toBeHidden();
   await goHome(page, 'Workbench');
   await expect(card(page, 'QC').first()).toBeVisible();
+
+  await openSetting(page, 'QC targets');
+  await expect(shown(page, /^1 record$/)).toBeVisible();
+  await openCategory(page, 'Internal quality control');
+  await card(page, 'QC chart').click();
+  await expect(shown(page, /^Glucose meter · GM-\d · Target 55/)).toBeVisible();
 });
