@@ -38,7 +38,6 @@ export const features = [
   sectionsFeature,
   environmentFeature,
   equipmentFeature,
-  groupsFeature,
   reagentsFeature,
   safetyFeature,
   documentsFeature,
@@ -46,6 +45,8 @@ export const features = [
   nonconformitiesFeature,
   qcFeature,
   panelsFeature,
+  // After the subjects whose records it shares, since it has the last word on a master's state.
+  groupsFeature,
   auditsFeature,
   indicatorsFeature,
   studiesFeature,

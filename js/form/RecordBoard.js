@@ -2,13 +2,21 @@ import {useTranslation} from 'react-i18next';
 import {Board} from '../controls/Board';
 import {Button} from '../controls/Button';
 import {EmptyState} from '../controls/EmptyState';
+import {stateOf} from '../records/definitions/Values';
 import {readSections} from '../sections/Sections';
 import {useGo} from '../shell/Go';
 import {useReadOnly} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
+import {distinct} from '../utilities/Lists';
 import {RecordCard} from './RecordCard';
 
-async function readBoard(scope, filter, most, bySection) {
+const hasProblem = (record) => ['problem', 'warning'].includes(stateOf(record)?.tone);
+
+async function readBoard(scope, filter, {most, bySection, problemsFirst}) {
+  if (problemsFirst) {
+    const all = await scope.records.find(filter);
+    return {records: distinct([...all.filter(hasProblem), ...all]), elsewhere: 0};
+  }
   const {mine, shows} = bySection ? await readSections(scope) : {};
   if (!mine) {
     return {records: await scope.records.find({...filter, limit: most + 1}), elsewhere: 0};
@@ -21,14 +29,16 @@ async function readBoard(scope, filter, most, bySection) {
 /**
  * The newest few records of a filter, with a way to the rest. `add` is `{label, type, prefill}`.
  * With no `emptyText`, a board that would be empty is left out. One of work that is still open can be `bySection`:
- * it then shows what is in the current operator's section, and counts the rest.
+ * it then shows what is in the current operator's section, and counts the rest. One of a register can put its
+ * `problemsFirst`, so that none is behind "See all" while the board looks well.
  */
-export function RecordBoard({title, filter, add, emptyText, within, bySection, most = 5, children}) {
+export function RecordBoard({title, filter, add, emptyText, within, bySection, problemsFirst, most = 5, children}) {
   const {t} = useTranslation();
   const go = useGo();
   const readOnly = useReadOnly();
   const {records, elsewhere} =
-    useLabQuery((lab) => lab.read((scope) => readBoard(scope, filter, most, bySection)), [filter]) ?? {};
+    useLabQuery((lab) => lab.read((scope) => readBoard(scope, filter, {most, bySection, problemsFirst})), [filter]) ??
+    {};
   if (!records || (records.length + elsewhere === 0 && !emptyText)) {
     return null;
   }

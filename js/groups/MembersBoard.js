@@ -8,6 +8,7 @@ import {nameOf, textOf} from '../records/definitions/Describe';
 import {isInactive} from '../records/definitions/Values';
 import {useLab, useReadOnly} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
+import {distinct} from '../utilities/Lists';
 import {joinParts} from '../utilities/Text';
 
 const readDevices = async ({records}) =>
@@ -61,7 +62,7 @@ function MemberButtons({group, devices, members}) {
         multiple
         visible={Boolean(chosen)}
         title={t('groups.members.choose')}
-        options={devices.map(optionOf)}
+        options={distinct([...members, ...devices]).map(optionOf)}
         value={chosen}
         onChange={setChosen}
         onClose={() => attempt(() => change(chosen))}
@@ -79,6 +80,7 @@ export function MembersBoard({record: group}) {
   return (
     devices && (
       <RecordBoard
+        problemsFirst
         title={t('groups.members.title', {count: members.length})}
         filter={{of: 'equipment', linkedTo: group.id, inUse: true, oldestFirst: true}}
         emptyText={t('groups.members.empty')}

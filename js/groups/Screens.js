@@ -30,7 +30,13 @@ function CopiesBoard({record: {id, type, values}}) {
   const filter = {of: type, linkedTo: id, oldestFirst: true};
   return (
     Boolean(values.group) && (
-      <RecordBoard title={t('groups.copies')} filter={filter} emptyText={t('groups.members.empty')} most={3} />
+      <RecordBoard
+        problemsFirst
+        title={t('groups.copies')}
+        filter={filter}
+        emptyText={t('groups.members.empty')}
+        most={3}
+      />
     )
   );
 }

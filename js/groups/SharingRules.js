@@ -2,6 +2,7 @@ import {textOf} from '../records/definitions/Describe';
 import {isInactive, masterOf} from '../records/definitions/Values';
 import {inTimeOrder} from '../records/reading/Order';
 import {bothSidesOf, isSame} from '../records/writing/Changes';
+import {liveTogether} from '../standing/LiveTogether';
 import {RuleError} from '../utilities/Errors';
 import {distinct} from '../utilities/Lists';
 import {followGroups, SHARED_TYPES} from './Copies';
@@ -27,6 +28,17 @@ async function keepWhatWasOwn(scope, {id, type, values}) {
     throw new RuleError('groups.problems.tookOver');
   }
 }
+
+/** A master stands for its copies in a list, so it is unfit or overdue while any of them is. */
+const worstOfCopies = (type) => async (scope, records) => {
+  const linkedTo = records.filter((record) => record.values.group && !isInactive(record)).map(({id}) => id);
+  const copies = linkedTo.length > 0 ? await scope.records.find({of: type.id, linkedTo, inUse: true}) : [];
+  const flags = type.fields.filter((field) => field.derived === 'live' && field.type === 'bool');
+  const isRaised = (id, key) => copies.some(({values}) => values.master === id && values[key]);
+  return records.map(({id}) =>
+    Object.fromEntries(flags.filter(({key}) => isRaised(id, key)).map(({key}) => [key, true])),
+  );
+};
 
 const followMasters = (type) => async (scope, changes) => {
   const masters = bothSidesOf(changes).filter(({values}) => values.group);
@@ -56,6 +68,7 @@ export const sharingRules = [
       check: (scope, {values}, previous) =>
         previous && previous.values.group !== values.group ? refusal('staysWithGroup') : {},
       derive: makeOwn,
+      live: liveTogether(worstOfCopies(type)),
       guardEdit: refuseCopy,
       guardRemove: refuseCopy,
       afterWrite: followMasters(type),

@@ -1,3 +1,4 @@
+import {chipOf} from '../../js/records/definitions/Describe';
 import {valuesOn} from '../../js/records/history/EffectiveDated';
 import {commitImport, previewLines} from '../faults/Importing';
 import {at, moveClock, problemsOf, SLIP} from '../support/TestLab';
@@ -33,6 +34,21 @@ test('a list shows the group’s target once, and a search finds a device’s ow
 
   expect(await listed('')).toEqual([master.id]);
   expect(await listed('GM-2')).toEqual([(await ownOf(meters[1])).id]);
+});
+
+test('a group’s target and plan are not green while one device’s has failed or is overdue', async () => {
+  const {lab, add, meters, master, plan, ownOf, run} = await openGroupLab();
+  const states = () => Promise.all([master, plan].map(async ({id}) => chipOf(await lab.records.get(id)).label));
+  expect(await states()).toEqual(['Active', 'Active']);
+
+  await moveClock(lab, '2026-03-03');
+  await run(meters[0]);
+  await add('iqc.quantitative', {series: (await ownOf(meters[1])).id, value: '130', action: 'New strips'});
+  expect(await states()).toEqual(['Not fit', 'Overdue']);
+
+  await moveClock(lab, '2026-03-03', '11:00');
+  await run(meters[1]);
+  expect(await states()).toEqual(['Active', 'Overdue']);
 });
 
 test('copies follow a change, a correction and an end, and take none of their own', async () => {
