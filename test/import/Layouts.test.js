@@ -107,7 +107,7 @@ test('a date given for every row does not back-date the new rows of a later list
   const lines = ['Name,Scope,Valid until', 'Maya Okafor,Glucose,2027-01-31'];
   const grown = [...lines, 'Maya Okafor,Urea,2027-06-30'];
   await importLines(lab, type, lines, {
-    given: {occurredAt: local('2026-03-01T08:00'), activity: 'perform', grantedBy: id},
+    given: {occurredAt: local('2026-03-01T08:00'), activity: 'perform_test', grantedBy: id},
   });
   await moveClock(lab, '2026-06-30', '12:00');
 
