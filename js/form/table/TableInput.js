@@ -51,6 +51,15 @@ export function TableInput({Input, field, frame, record, problem, value, onChang
   const [isKeying, setKeying] = useState(false);
   const hasKeypad = field.entry && columnsNamed(field, field.entry.cells).every(({type}) => type === 'number');
 
+  // Rows come into view however they were added.
+  const [counted, setCounted] = useState(rows.length);
+  if (rows.length !== counted) {
+    setCounted(rows.length);
+    if (rows.length > counted) {
+      turnTo(counted);
+    }
+  }
+
   const showRefusedRow = useEffectEvent(() => {
     const [first] = Object.keys(submitErrors?.[field.key]?.cells ?? {});
     if (first) {
@@ -66,13 +75,7 @@ export function TableInput({Input, field, frame, record, problem, value, onChang
 
   function add() {
     setOpened(rows.length);
-    turnTo(rows.length);
     onChange([...rows, {}]);
-  }
-
-  function addKeyed(all) {
-    turnTo(all.length - 1);
-    onChange(all);
   }
 
   /** Offers to leave a row out with a reason. Resolves to whether it is to go instead, as only an unsaved one can. */
@@ -150,7 +153,7 @@ export function TableInput({Input, field, frame, record, problem, value, onChang
           field={field}
           rows={rowsInUse(field, rows)}
           record={record}
-          onChange={addKeyed}
+          onChange={onChange}
           onClose={() => setKeying(false)}
         />
       )}
