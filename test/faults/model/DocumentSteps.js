@@ -4,12 +4,26 @@ import {currentOperator} from '../../support/TestLab';
 import {anyInput} from './Inputs';
 import {entriesNaming, entriesOf, forget, inForce} from './Model';
 
+const writingOf = ({input, files}) =>
+  JSON.stringify([files, input.title, input.docType, input.clauseRefs, input.reviewIntervalMonths, input.note]);
+
+/** Makes an edit in the model. An author who changes a first draft becomes one of its writers. */
+export function followEdit(entry, changes, files) {
+  const before = writingOf(entry);
+  Object.assign(entry.input, changes);
+  entry.files = files;
+  const draft = entry.versions?.[0];
+  if (draft && writingOf(entry) !== before) {
+    draft.writers?.push(draft.author);
+  }
+}
+
 /** For each step, whether this operator may take it, and what it does to the model. */
 function stepsOf(model, document, operatorId, revision) {
   const {versions} = document;
   const [newest, published] = [versions.at(-1), inForce(document)];
   const [isDraft, isAuthor] = [newest.state === 'draft', newest.author === operatorId];
-  const writers = [newest.author, ...(newest.writers ?? [])];
+  const writers = newest.writers ?? [newest.author];
   const isNamed = versions.length === 1 && entriesNaming(model, document.id).length > 0;
   const becomes = (changes) => () => Object.assign(newest, changes);
   const endAll = () => versions.forEach((version) => (version.state = 'obsolete'));
@@ -22,7 +36,7 @@ function stepsOf(model, document, operatorId, revision) {
   const reading = [published?.readers.includes(operatorId) === false, () => published.readers.push(operatorId)];
   return {
     submit: [isDraft && isAuthor, becomes({state: 'in_review'})],
-    approve: [newest.state === 'in_review' && !writers.includes(operatorId), becomes({state: 'approved'})],
+    approve: [newest.state === 'in_review' && !isAuthor && !writers.includes(operatorId), becomes({state: 'approved'})],
     publish: [newest.state === 'approved', publish],
     revise: [
       newest === published,

@@ -6,7 +6,7 @@ import {addDays} from '../../../js/utilities/Dates';
 import {exportBackup, restore} from '../../backup/Labs';
 import {currentOperator, moveClock, pickFile, relaunch, SLIP} from '../../support/TestLab';
 import {commitImport, previewLines} from '../Importing';
-import {documentStep} from './DocumentSteps';
+import {documentStep, followEdit} from './DocumentSteps';
 import {authorizeMany, shareAndUndo} from './GroupSteps';
 import {anyInput, recentTime, WORDS} from './Inputs';
 import {entriesNaming, entriesOf, forget} from './Model';
@@ -69,8 +69,7 @@ async function edit(world) {
   const appliesFrom = addDays(world.lab.store.getState().today, -world.dice.pick([0, 1, 9]));
   const options = world.dice.pick([{}, SLIP, SLIP, {...SLIP, appliesFrom}, {...SLIP, appliesFrom}]);
   await world.lab.records.update(entry.id, {...changes, attachments}, options);
-  Object.assign(entry.input, changes);
-  entry.files = namesOf(attachments);
+  followEdit(entry, changes, namesOf(attachments));
 }
 
 /** Whatever has happened since, a record takes a note and nothing else about it changes. */
