@@ -35,7 +35,6 @@ async function setPin(page, pin) {
 }
 
 test('a PIN confirms a signature, and an entry after a pause loses nothing', async ({page, phone}) => {
-  await page.clock.install();
   await setUpLab(page, phone);
   await setPin(page, '0471');
   await draftDocument(page);
@@ -93,7 +92,8 @@ test('a forgotten PIN is cleared before a witness, and its owner is told', async
   await expect(shown(page, 'Witnessed by Jun Tan')).toBeHidden();
 });
 
-test('a colleague’s exposure is covered until a tap, which its history keeps', async ({page, phone}) => {
+test('a colleague’s exposure is shown for 15 minutes after a tap, which its history keeps', async ({page, phone}) => {
+  await page.clock.install({time: new Date(2027, 0, 7, 9, 1)});
   await setUpLab(page, phone);
   await addOperator(page, 'Jun Tan');
   await openCategory(page, 'Exposures and safety incidents');
@@ -114,4 +114,11 @@ test('a colleague’s exposure is covered until a tap, which its history keeps',
   await tap(page, 'Show details');
   await expect(shown(page, 'Needle through a glove')).toBeVisible();
   await expect(shown(page, 'Covered details shown')).toBeVisible();
+
+  // The first step passes a quarter of an hour, at which every view is read again. The second passes none.
+  await page.clock.fastForward('14:00');
+  await expect(shown(page, 'Needle through a glove')).toBeVisible();
+  await page.clock.fastForward('01:00');
+  await expect(button(page, 'Show details')).toBeVisible();
+  await expect(shown(page, 'Needle through a glove')).toBeHidden();
 });

@@ -1,5 +1,5 @@
 import {RuleError} from '../../utilities/Errors';
-import {viewerOf} from '../reading/Showing';
+import {stillShown, viewerOf} from '../reading/Showing';
 import {isRecent, momentOf} from './Idleness';
 import {hasPin, otherHolders} from './PinQueries';
 import {createTries} from './Tries';
@@ -33,6 +33,12 @@ export function behindPins({device, store, session}, scopes) {
     (lastSeen?.operatorId === operatorId && isRecent(device.clock, lastSeen.moment));
 
   const viewer = () => viewerOf({device, store}, isPresent(currentId()) ? currentId() : undefined);
+
+  /** The moments on which the viewer rests. As each stops being recent, something is covered again. */
+  function uncoveredAt() {
+    const isVouchedFor = hasPin(store.getState(), currentId()) && isPresent(currentId());
+    return [...stillShown({device, store}), ...(isVouchedFor ? [lastSeen] : [])].map(({moment}) => moment);
+  }
 
   /** Runs `work(requirePin)` until it has every PIN that it needs. A PIN that is given serves this work only. */
   async function withPins(work) {
@@ -113,6 +119,7 @@ export function behindPins({device, store, session}, scopes) {
     session: {update: updateSession},
     pinGate: {
       waitOf: tries.waitOf,
+      uncoveredAt,
       onRightPin: (listener) => rightPinListeners.push(listener),
       askWith(asker) {
         ask = asker;

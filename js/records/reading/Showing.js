@@ -4,7 +4,7 @@ import {writeAudit} from '../history/AuditQueries';
 import {isRecent, momentOf} from '../pins/Idleness';
 import {cover} from './Privacy';
 
-function stillShown({store, device}) {
+export function stillShown({store, device}) {
   const {shown = [], session} = store.getState();
   return shown.filter((one) => one.session === session && isRecent(device.clock, one.moment));
 }
