@@ -1,4 +1,5 @@
 import {addFridges, tapKeys} from './support/BenchSteps';
+import {countTaps} from './support/Effort';
 import {expect, test} from './support/Journey';
 import {button, card, choose, goHome, leaveBy, openCategory, save, setUpLab, shown, tap, type} from './support/Steps';
 
@@ -28,14 +29,10 @@ test('Acceptance 3: 8.5 under 2 to 8 °C is out of range, and is not saved witho
   await expect(button(page, 'Add reading')).toBeHidden();
 });
 
-test('from the Workbench, ten readings of 4.5 take at most 42 taps', async ({page}) => {
+test('from the Workbench, ten readings of 4.5 take 41 taps', async ({page, phone}) => {
   const fridges = Array.from({length: 10}, (_, n) => `Fridge ${n + 1}`);
   await addFridges(page, fridges);
-  const counter = await page.locator('body').evaluateHandle((body) => {
-    const count = {taps: 0};
-    body.addEventListener('pointerdown', () => count.taps++, true);
-    return count;
-  });
+  const effort = await countTaps(page, phone);
 
   await card(page, 'Temperature round').click();
   for (const [index, fridge] of fridges.entries()) {
@@ -45,9 +42,7 @@ test('from the Workbench, ten readings of 4.5 take at most 42 taps', async ({pag
   }
 
   await expect(card(page, 'Temperature round, 10 places')).toContainText('Done');
-  const {taps} = await counter.jsonValue();
-  expect(taps).toBeGreaterThan(30);
-  expect(taps).toBeLessThanOrEqual(42);
+  expect(effort.taps).toBe(41);
 });
 
 test('a round asks for a note, survives a full phone, and leaves a skipped place pending', async ({page, phone}) => {

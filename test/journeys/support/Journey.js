@@ -2,6 +2,7 @@ import {readFile} from 'node:fs/promises';
 import {test as base, expect} from '@playwright/test';
 import {openDemo, openReferenceLab} from './DemoCopy';
 
+const USUAL_TIME = new Date(2027, 0, 7, 10);
 const DEMO_TIME = new Date(2027, 0, 7, 20);
 const REFERENCE_TIME = new Date(2027, 0, 7, 8, 30);
 const NO_PAGE_LIMIT = 4294967294;
@@ -95,7 +96,14 @@ async function watchForFaults({context, baseURL}, run) {
   expect(faults).toEqual([]);
 }
 
+/** No journey sees the real date. One that needs another time installs its own. */
+async function startClock({context}, run) {
+  await context.clock.install({time: USUAL_TIME});
+  await run();
+}
+
 export const test = base.extend({
+  usualTime: [startClock, {auto: true}],
   faults: [watchForFaults, {auto: true}],
   phone: ({page}, run) => run(createPhone(page)),
 });
