@@ -89,11 +89,11 @@ function EvidenceBoard({clause, period}) {
 }
 
 // The gap finder files by second-level clause, so a subclause shows all of that clause's gaps.
-function GapsBoard({clause, period}) {
+function GapsBoard({clause}) {
   const {t} = useTranslation();
   const [most, setMost] = useState(GAPS_AT_FIRST);
   const wider = clause.split('.', 2).join('.');
-  const gaps = useLabQuery((lab) => lab.gaps.find(period), [period])?.filter((gap) => isUnderClause(gap.clause, wider));
+  const gaps = useLabQuery((lab) => lab.audits.gaps())?.filter((gap) => isUnderClause(gap.clause, wider));
   return (
     <Board
       title={t('audits.gaps', {clause: clauseNumber(wider)})}
@@ -121,7 +121,7 @@ export function QuestionPart({record: {values}}) {
       </Text>
       {exclusion && <Banner tone="neutral" title={t('audits.excluded')} message={exclusion.values.justification} />}
       {clause && <EvidenceBoard clause={clause} period={period} />}
-      {clause && <GapsBoard clause={clause} period={period} />}
+      {clause && <GapsBoard clause={clause} />}
     </>
   );
 }

@@ -4,8 +4,9 @@ import {isSignedOff} from '../records/definitions/SignOff';
 import {areUnchanged} from '../records/definitions/Values';
 import {typesLinkingTo} from '../records/reading/LinkQueries';
 import {everyKeyOf} from '../records/writing/Corrections';
+import {hourOf} from '../utilities/Dates';
 import {RuleError} from '../utilities/Errors';
-import {readCoverage} from './Coverage';
+import {lastTwelveMonths, readCoverage} from './Coverage';
 import {ANSWER, AUDIT, keyOfQuestion, progressOf, questionsOf, questionText, readQuestions} from './Questions';
 
 function refuseIfSigned(scope, {links: {audit}}) {
@@ -66,6 +67,21 @@ async function liveProgress(scope, audit) {
   return progress.done > 0 ? {progress: t('audits.progress', progress)} : {};
 }
 
+/** Finding the gaps takes a while, so they are kept from one question to the next, until something else is written. */
+function keptGapsOf(lab) {
+  let kept;
+  return async () => {
+    const {key, period} = await lab.read(async ({sql, now, today}) => {
+      const [last] = await sql('SELECT seq, at FROM audit WHERE entity != ? ORDER BY seq DESC LIMIT 1', [ANSWER]);
+      return {key: JSON.stringify([last, today, Math.floor(hourOf(now))]), period: lastTwelveMonths(today)};
+    });
+    if (kept?.key !== key) {
+      kept = {key, gaps: await lab.gaps.find(period)};
+    }
+    return kept.gaps;
+  };
+}
+
 export const auditsFeature = {
   rules: [
     {
@@ -89,6 +105,7 @@ export const auditsFeature = {
     audits: (lab) => ({
       questions: (audit) => lab.read((scope) => readQuestions(scope, audit)),
       coverage: () => lab.read(readCoverage),
+      gaps: keptGapsOf(lab),
     }),
   },
 };

@@ -52,7 +52,10 @@ export const tableFieldsOf = (type) =>
   tablesOf(type).flatMap((table) =>
     typedColumnsOf(table).map((column) => {
       const label = `${labelOf(table)}: ${labelOf(column)}`;
-      const patterns = [new RegExp(`^${wordsOf(label)}$`)];
+      // Where the record is nothing without its table, as a checklist is, the column's own name will do.
+      const patterns = [label, ...(table.required ? [labelOf(column)] : [])].map(
+        (name) => new RegExp(`^${wordsOf(name)}$`),
+      );
       return {
         ...column,
         key: `${table.key}.${column.key}`,

@@ -109,6 +109,18 @@ test('the evidence pack holds its answers and their files, beside its own', asyn
   expect(await lab.reports.pack(choice)).toMatchObject({recordCount: 1, fileCount: 2, missing: []});
 });
 
+test('the gaps are found once for a run of answers, and again when anything else changes', async () => {
+  const gaps = await lab.audits.gaps();
+  await answer('6.4.5');
+  expect(await lab.audits.gaps()).toBe(gaps);
+
+  await addSample(lab, 'equipment');
+  expect([gaps, await lab.audits.gaps()].map((found) => found.some(({clause}) => clause === '6.4'))).toEqual([
+    true,
+    false,
+  ]);
+});
+
 test('coverage counts the clauses and sections of signed audits for 12 months', async () => {
   const [chemistry] = [
     await lab.records.add('section', {name: 'Chemistry'}),
