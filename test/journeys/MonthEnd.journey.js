@@ -1,19 +1,6 @@
 import {expect, test} from './support/Journey';
 import {printedPages} from './support/PrintedPages';
-import {
-  button,
-  card,
-  choose,
-  goBack,
-  goHome,
-  leaveBy,
-  openCategory,
-  pick,
-  save,
-  shown,
-  tap,
-  type,
-} from './support/Steps';
+import {button, card, choose, goBack, leaveBy, openCategory, pick, save, shown, tap, type} from './support/Steps';
 
 const PLANTED = [
   /^Out of range: 8\.7 °C/,
@@ -35,7 +22,7 @@ test('Effort: month end', async ({page, phone}) => {
   await page.evaluate(() => window.addEventListener('pointerdown', () => window.countTap(), true));
 
   await card(page, 'Month end').click();
-  await page.getByRole('button', {name: /^Month end.*Chemistry/}).click();
+  await card(page, 'December 2026 · Chemistry').click();
   await card(page, 'Specimen fridge').click();
   for (const exception of PLANTED) {
     await expect(page.getByRole('button', {name: exception})).toBeInViewport();
@@ -52,7 +39,9 @@ test('Effort: month end', async ({page, phone}) => {
   await type(page, 'Specimens received', '3200');
   await button(page, 'Save result').first().click();
   await expect(page.getByRole('button', {name: /^Rejected specimens.*December 2026.*On target/})).toBeVisible();
-  await goHome(page, 'Workbench');
+  await card(page, 'Specimen fridge').click();
+  await expect(card(page, 'Signed by Maya Okafor')).toBeVisible();
+  expect(await print(page, phone, 'sheet.pdf')).toContain('Thermostat adjusted');
 });
 
 test('a management review fills itself, and prints its agenda and its minutes', async ({page, phone}) => {

@@ -21,7 +21,7 @@ import {useLabQuery} from '../../store/LabQuery';
 import {joinParts, shorten} from '../../utilities/Text';
 import {sheetKindsOf} from '../Kinds';
 import {hasExceptions} from '../Sheets';
-import {describeException, sheetKeyOf, sheetLogOf, sheetNameOf, sheetSignatureOf} from '../Wording';
+import {describeException, sheetLogOf, sheetNameOf, sheetSignatureOf} from '../Wording';
 import {ExceptionBoard, SheetPicture, SheetTable} from './SheetView';
 
 function raisedBy(sheet) {
@@ -100,7 +100,7 @@ function SheetPage({sheet, place, onNext}) {
     <LabScreen
       title={sheetNameOf(sheet)}
       subtitle={joinParts(sheetLogOf(sheet), formatMonth(sheet.month), place)}
-      actions={<Slot name="monthEnd.actions" {...sheetKeyOf(sheet)} />}
+      actions={<Slot name="monthEnd.actions" month={sheet.month} log={sheet.kind.log} thingId={sheet.thing?.id} />}
       top={refusal && <Banner tone="problem" message={refusal} />}
       footer={canSign && <Button label={t(onNext ? 'monthEnd.signAndNext' : 'signOffs.sign')} onPress={sign} />}>
       {(record ?? review) && (

@@ -89,10 +89,10 @@ function blocksOf(sheet) {
 }
 
 /** A section's month: a list of its sheets, and then each on a page of its own. Given a `log`, only that one sheet. */
-export async function monthEndSheet(lab, {month, sectionId, log, about}) {
+export async function monthEndSheet(lab, {month, sectionId, log, thingId}) {
   const period = monthOf(month);
   if (log) {
-    const sheet = await lab.monthEnd.sheet({month, log, about});
+    const sheet = await lab.monthEnd.sheet({month, log, about: thingId});
     return {title: joinParts(titleOf(sheet), formatMonth(month)), period, blocks: blocksOf(sheet)};
   }
 

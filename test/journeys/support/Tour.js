@@ -82,7 +82,13 @@ export const TOUR = {
     screen(
       'Records',
       'Audits and record reviews',
+      screen('MonthEnd', 'Month end', screen('MonthSheet', /Maintenance.*Signed by/)),
       search('accreditation', screen('Record', /^National.*Performed/, screen('FollowUp', 'Follow up'))),
+    ),
+    screen(
+      'Records',
+      'Management review and governance',
+      screen('Record', /^Management review.*Period to: 31 Dec/, screen('ReviewComment', 'Add a comment')),
     ),
     screen(
       'Records',
@@ -94,6 +100,7 @@ export const TOUR = {
     screen(
       'Records',
       'Nonconformities',
+      screen('Breakdown', 'Chart by source'),
       screen(
         'Record',
         /^NC-.*Open/,
@@ -124,7 +131,13 @@ export const TOUR = {
       ),
       tab('Subclauses'),
     ),
-    screen('Clause', '6.3,', screen('EnvironmentChart', 'Month chart')),
+    screen(
+      'Clause',
+      '6.3,',
+      screen('EnvironmentChart', 'Month chart'),
+      screen('MonthEnd', 'Month end', screen('MonthSheet', /QC.*Signed by/)),
+    ),
+    screen('Clause', '7.5,', screen('Breakdown', 'Chart by source')),
     screen('Clause', '6.4,', screen('DepartmentMap', 'Department map')),
     search(
       '6.4.2',
