@@ -43,6 +43,8 @@ export function directoryOf(items, more) {
 /** The operators that these imports added. */
 export const operatorsAddedBy = (batches) => batches.flatMap(({values}) => values.operators?.split(' ') ?? []);
 
+const surnameFirst = (name) => name.replace(/^(.+) (\S+)$/, '$2, $1');
+
 /** The same for "Tan, Jun" and "Dr Jun Tan". */
 const personKey = (name) =>
   wordsOf(name)
@@ -57,7 +59,12 @@ async function operatorDirectory(scope) {
   const undone = operatorsAddedBy(await scope.records.find({of: 'import_batch', state: 'undone', withoutLinks: true}));
   const items = operators
     .filter(({id, active}) => active || !undone.includes(id))
-    .map((operator) => ({value: operator.id, label: operator.name, detail: roleOf(operator)}));
+    .map((operator) => ({
+      value: operator.id,
+      label: operator.name,
+      names: [surnameFirst(operator.name)],
+      detail: roleOf(operator),
+    }));
   const people = new Set(items.map(({label}) => personKey(label)));
   return directoryOf(items, {
     hasAlike: (name) => people.has(personKey(name)),

@@ -108,12 +108,28 @@ test('a master list’s next review gives the interval, and its withdrawn docume
   expect(Object.keys(reasonsIn(preview))).toEqual(['4']);
 });
 
+test('a row of totals is no test', () => {
+  expect(read('test_menu', 'Test,TAT (min)', 'Total protein,60', 'Total,60')).toEqual({
+    rows: [{name: 'Total protein', tatRoutineMin: '60'}],
+    rejected: {3: expect.stringContaining('adds up')},
+  });
+});
+
 describe('a staff list', () => {
   test.each([
     ['Surname,First name,Position', 'Lee,Ann,Nurse'],
     ['Name,Surname,Position', 'Ann,Lee,Nurse'],
   ])('joins the names under %s', (...lines) => {
     expect(read('personnel.profile', ...lines).rows).toEqual([{person: 'Ann Lee', jobTitle: 'Nurse'}]);
+  });
+
+  test('knows an operator whose surname comes first', async () => {
+    const {created, entries} = await previewLines(await openTestLab(), 'personnel.profile', [
+      'Name;Position',
+      'Okafor, Maya;Director',
+    ]);
+    expect(created).toEqual([]);
+    expect(entries).toHaveLength(1);
   });
 
   test('asks before it makes an operator of a subheading, a total or a known name written another way', async () => {

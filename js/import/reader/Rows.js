@@ -9,6 +9,7 @@ import {keysInFile, obstacleIn} from './Mapping';
 import {problem, readYesNo} from './ValueCells';
 
 const SPREADSHEET_ERROR = /^#(N\/A|[A-Z/\d]+[!?]|#+)$/;
+const TOTAL = /^(grand |sub-?)?totals?:?$/i;
 const STANDS_FOR_BLANK = /^([-–—/]+|n\/?a|none|not (applicable|needed|required))$/i;
 
 export const isBlankCell = ({cell}, text = '') => text === '' || (STANDS_FOR_BLANK.test(text) && !cell.isValue?.(text));
@@ -152,8 +153,9 @@ export function readRows(mapping) {
   const isShifted = shiftedTest(table);
   const rows = [];
   for (const line of table.rows) {
-    if (isShifted(line.cells)) {
-      rows.push({...line, columns, values: {}, reasons: [t('import.problems.tooManyValues')]});
+    const flaw = isShifted(line.cells) ? 'tooManyValues' : TOTAL.test(line.cells.find(Boolean)) && 'total';
+    if (flaw) {
+      rows.push({...line, columns, values: {}, reasons: [t(`import.problems.${flaw}`)]});
     } else {
       parts.forEach((part) => part.isIn(line.cells) && rows.push(readPart(mapping, line, part)));
     }
