@@ -72,7 +72,8 @@ export function LinkInput({field, frame, record, value, onChange}) {
   const {t} = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const ids = [value || []].flat();
-  const targets = useSteadyLabQuery((lab) => lab.read((scope) => readTargets(scope, ids)), [value]) ?? [];
+  const known = [record.links[field.key]].flat().filter((target) => ids.includes(target?.id));
+  const targets = useSteadyLabQuery((lab) => lab.read((scope) => readTargets(scope, ids)), [value]) ?? known;
   return (
     <>
       <PickerField
