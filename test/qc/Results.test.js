@@ -116,13 +116,14 @@ describe('a run', () => {
   async function enterRun(entries) {
     const device = (await addSample(lab, 'equipment')).id;
     const values = new Map();
-    for (const [analyte, level, value] of entries) {
-      values.set((await addSeries(lab, {analyte, level, device, rules: EVERY_RULE})).id, value);
+    for (const [analyte, level, value, note = action] of entries) {
+      values.set((await addSeries(lab, {analyte, level, device, rules: EVERY_RULE})).id, {value, note});
     }
     for (const {series: one, runId} of await lab.qc.planRun([...values.keys()])) {
-      const input = {series: one.id, runId, value: values.get(one.id)};
+      const {value, note} = values.get(one.id);
+      const input = {series: one.id, runId, value};
       const {problems} = await lab.records.preview('iqc.quantitative', input);
-      await lab.qc.saveInRun({...input, action: problems.action && action});
+      await lab.qc.saveInRun({...input, action: problems.action && note});
     }
     return lab.records.find({of: 'iqc', oldestFirst: true});
   }
@@ -140,6 +141,18 @@ describe('a run', () => {
       'In one run, this level and Level 2 are more than 2 SD above their means.',
     );
     expect(await awaitingNotes()).toEqual([]);
+  });
+
+  test('leaves a level that has a note of its own with that note', async () => {
+    const [first, second] = await enterRun([
+      ['Urea', 'Level 1', '107', 'New vial opened'],
+      ['Urea', 'Level 2', '108', 'Probe cleaned'],
+    ]);
+
+    expect([first.values, second.values]).toMatchObject([
+      {accepted: false, action: 'New vial opened'},
+      {accepted: false, action: 'Probe cleaned'},
+    ]);
   });
 
   test('clears one level when the other is corrected', async () => {
