@@ -57,7 +57,8 @@ function check(platform) {
   console.log(`${platform}: ${linked.length} libraries autolinked`);
   console.log(`${platform}: codegen wrote ${generateCode(platform).length} files`);
   const sources = bundle(platform);
-  const problems = bundleProblems({sources, linked, hasNativeCode});
+  const assets = fs.readdirSync(path.dirname(bundleOf(platform)), {recursive: true});
+  const problems = bundleProblems({sources, assets, linked, hasNativeCode});
   if (problems.length > 0) {
     throw new Error(problems.map((problem) => `${platform}: ${problem}`).join('\n'));
   }

@@ -1,5 +1,5 @@
-import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons';
-import {colors} from '../theme/Theme';
+import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
+import {colors} from '../theme/Colors';
 
 /** Always decorative: the control around it carries the name. */
 export function Icon({name, size = 22, color = colors.primary}) {

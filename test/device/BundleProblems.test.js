@@ -27,3 +27,9 @@ test('a native library that is bundled but not linked is named once', () => {
 
   expect(problemsWith(...files)).toEqual([expect.stringContaining('@notifee/react-native has native code')]);
 });
+
+test('a font beside the bundle fails', () => {
+  const assets = ['drawable-mdpi/back.png', 'raw/icons.ttf'];
+
+  expect(bundleProblems({sources: [], assets})).toEqual([expect.stringContaining('icons.ttf would ship twice')]);
+});

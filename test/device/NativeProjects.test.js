@@ -12,6 +12,15 @@ test.each(['INTERNET', 'ACCESS_NETWORK_STATE'])('Acceptance 12: an Android relea
   );
 });
 
+test.each([
+  'SCHEDULE_EXACT_ALARM',
+  'FOREGROUND_SERVICE',
+  'ACCESS_NOTIFICATION_POLICY',
+  'BROADCAST_CLOSE_SYSTEM_DIALOGS',
+])("an Android release gives up Notifee's %s", (permission) => {
+  expect(read('android/app/src/release/AndroidManifest.xml')).toContain(`.${permission}" tools:node="remove"`);
+});
+
 test.each(['cloud-backup', 'device-transfer'])("Android's %s takes none of the lab's data", (way) => {
   const manifest = read('android/app/src/main/AndroidManifest.xml');
   const [, rules] = read('android/app/src/main/res/xml/data_extraction_rules.xml').split(`${way}>`);
