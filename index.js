@@ -6,6 +6,7 @@ import {clock} from './js/device/Clock';
 import {crypto} from './js/device/Crypto';
 import {database} from './js/device/Database';
 import {DatePicker} from './js/device/DatePicker';
+import {display} from './js/device/Display';
 import {files} from './js/device/Files';
 import {startNotifier} from './js/device/Notifier';
 import {preferences} from './js/device/Preferences';
@@ -21,6 +22,7 @@ const device = {
   sharer,
   crypto,
   printer,
+  display,
   clock,
   DatePicker,
 };

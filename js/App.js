@@ -10,6 +10,9 @@ import {CannotOpenScreen} from './shell/CannotOpenScreen';
 import {CrashGuard} from './shell/CrashGuard';
 import {JobScreen} from './shell/JobScreen';
 import {ScreensContext} from './shell/Parts';
+import {DeviceContext} from './utilities/DeviceContext';
+import {logError} from './utilities/ErrorLog';
+import {whileAwake} from './utilities/Jobs';
 
 // Android can remount the app while the last lab is still closing, and two may not hold the database at once.
 let lastClosed = Promise.resolve();
@@ -21,10 +24,13 @@ function OpenedLab({device}) {
   useEffect(() => {
     // A small lab is done in one step, and is shown no progress.
     const onProgress = (next) => next.fraction > 0 && setOutcome({progress: next});
-    const opening = lastClosed.then(() => openLab(device, {onProgress}));
+    const opening = lastClosed.then(() => whileAwake(device, () => openLab(device, {onProgress})));
     opening.then(
       (opened) => setOutcome({lab: opened}),
-      (failure) => setOutcome({error: failure}),
+      (failure) => {
+        logError(device, 'launch', failure);
+        setOutcome({error: failure});
+      },
     );
     return () => {
       setOutcome({});
@@ -45,11 +51,13 @@ export function App({device}) {
   return (
     <I18nextProvider i18n={i18n}>
       <ScreensContext value={screens}>
-        <ControlsProvider>
-          <CrashGuard>
-            <OpenedLab device={device} />
-          </CrashGuard>
-        </ControlsProvider>
+        <DeviceContext value={device}>
+          <ControlsProvider>
+            <CrashGuard>
+              <OpenedLab device={device} />
+            </CrashGuard>
+          </ControlsProvider>
+        </DeviceContext>
       </ScreensContext>
     </I18nextProvider>
   );

@@ -13,6 +13,7 @@ import {createSettings} from './records/Settings';
 import {isReindexDue, reindexFeatures, reindexRecords} from './records/writing/Reindex';
 import {collectPlanners} from './schedules/Planning';
 import {openDatabase} from './store/Database';
+import {sweepCache} from './utilities/LentFiles';
 
 const services = [
   ['records', createRecords],
@@ -44,7 +45,7 @@ function assemble(parts, access) {
  */
 export async function openLab(device, job) {
   // Tidying up is tried again at the next launch, and must never keep a lab from its records.
-  await Promise.allSettled([device.files.remove('cache/')]);
+  await Promise.allSettled([sweepCache(device)]);
   for (const feature of features) {
     await feature.beforeOpen?.(device);
   }

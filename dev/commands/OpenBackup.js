@@ -2,7 +2,6 @@ import {mkdir, writeFile} from 'node:fs/promises';
 import {join, resolve} from 'node:path';
 import {createInterface} from 'node:readline';
 import {openArchive} from '../../js/backup/Archive';
-import {ATTACHMENTS_ENTRY, DATABASE_ENTRY} from '../../js/backup/Manifest';
 import {formatInstant} from '../../js/locale/Formats';
 import {errorText} from '../../js/locale/Locale';
 import {webCrypto} from '../standins/Crypto';
@@ -39,7 +38,7 @@ async function openBackup() {
   try {
     await unpack((entry) => join(folder, entry));
   } catch (error) {
-    await Promise.all([DATABASE_ENTRY, ATTACHMENTS_ENTRY].map((entry) => nodeDisk.remove(join(folder, entry))));
+    await Promise.all((await nodeDisk.list(folder)).map((entry) => nodeDisk.remove(join(folder, entry))));
     throw error;
   }
   await writeFile(join(folder, 'manifest.json'), JSON.stringify(manifest, null, 2));

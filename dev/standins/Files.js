@@ -106,7 +106,8 @@ export function createFiles({disk, root, dialogs}) {
     freeSpace: async () => free,
     // As on the phone, a missing image fails only when it is drawn.
     imageUri: async (path) => dialogs.imageUri(locate(path)),
-    view: async (path, {name, mime}) => dialogs.view({path, name, mime, bytes: await readAll(path)}),
+    // Android ignores the name that it is given.
+    view: async (path, {mime}) => dialogs.view({path, name: path.split('/').pop(), mime, bytes: await readAll(path)}),
 
     // The phone has none of these. They serve tests and the other stand-ins.
     readAll,

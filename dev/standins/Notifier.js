@@ -5,8 +5,8 @@ export function createNotifier({clock, permissions = new Map()}) {
   const reminders = new Map();
   const listeners = new Set();
 
-  const scheduled = () =>
-    [...reminders.values()].filter(({fireAt}) => fireAt > clock.now().getTime()).sort((a, b) => a.fireAt - b.fireAt);
+  const isPending = ({fireAt}) => fireAt + notifier.lateByMs > clock.now().getTime();
+  const scheduled = () => [...reminders.values()].filter(isPending).sort((a, b) => a.fireAt - b.fireAt);
 
   const notifier = {
     async requestPermission() {
@@ -30,7 +30,7 @@ export function createNotifier({clock, permissions = new Map()}) {
     async cancel(id) {
       reminders.delete(id);
     },
-    cancelAll: async () => reminders.clear(),
+    wasShown: async (id) => reminders.has(id) && !isPending(reminders.get(id)),
     async openSettings() {
       notifier.settingsOpened += 1;
     },
@@ -43,6 +43,8 @@ export function createNotifier({clock, permissions = new Map()}) {
 
     // The phone has none of these.
     scheduled,
+    // How long an inexact alarm is held back.
+    lateByMs: 0,
     settingsOpened: 0,
     async setAllowed(answer) {
       await permissions.set('notifications', answer);

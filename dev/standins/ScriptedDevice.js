@@ -1,6 +1,8 @@
+import {DeviceError} from '../../js/utilities/Errors';
 import {createCamera} from './Camera';
 import {webCrypto} from './Crypto';
 import {createDatabase} from './Database';
+import {createDisplay} from './Display';
 import {createFiles} from './Files';
 import {createMemoryDisk} from './MemoryDisk';
 import {createNotifier} from './Notifier';
@@ -49,21 +51,18 @@ function createScriptedFiles({disk, root}) {
 
 function createRecordingSharer(files) {
   const shared = [];
-  let cancelling = false;
-  function deliver(file) {
-    if (cancelling) {
-      cancelling = false;
-      return false;
-    }
-    shared.push(file);
-    return true;
+  const mishaps = [];
+  const arrive = (file) => Boolean(shared.push(file));
+  function cutShort(file) {
+    arrive({...file, bytes: file.bytes.slice(0, file.bytes.length / 2)});
+    throw new DeviceError('saveIncomplete');
   }
   return {
-    ...createSharer({files, deliver}),
+    ...createSharer({files, deliver: (file) => (mishaps.shift() ?? arrive)(file)}),
     shared,
-    cancelNext() {
-      cancelling = true;
-    },
+    // Android cannot tell a dismissed share sheet from a sent email.
+    cancelNext: ({android = false} = {}) => mishaps.push(({how}) => android && how === 'share'),
+    cutNext: () => mishaps.push(cutShort),
   };
 }
 
@@ -101,6 +100,7 @@ export function createScriptedDevice({
     notifier: createNotifier({clock}),
     sharer: createRecordingSharer(files),
     printer: createRecordingPrinter(files),
+    display: createDisplay(),
     clock,
     disk,
   };

@@ -1,12 +1,15 @@
+import {attachmentFolder} from '../records/attachments/AttachmentQueries';
 import {dayOf, daysBetween} from '../utilities/Dates';
 import {refuseProblems} from '../utilities/Errors';
 import {discard, inTurn} from '../utilities/Jobs';
+import {shareFile} from '../utilities/Sharing';
 import {firstChangeAfter, readLastBackup, summarise, writeLastBackup} from './BackupQueries';
 import {makeBackup} from './MakeBackup';
 import {passphraseProblems} from './Passphrase';
 import {rescueFromBackup} from './Rescue';
 import {restoreBackup} from './Restore';
 import {checkBackup, openBackup} from './Staging';
+import {listUnreadable, sealUnreadable} from './Unreadable';
 
 const MIME = 'application/octet-stream';
 const DAYS_BEFORE_ASKING = 7;
@@ -28,14 +31,28 @@ export const createRescue = (device) => ({
   forget: ({path}) => inTurn(device, () => discard(device.files, path)),
   manifestOf: async (source) => (await openBackup(device, source)).manifest,
   restore: (source, job) => inTurn(device, () => rescueFromBackup(device, source, job)),
+
+  async sealUnreadable(database, typed, job) {
+    refuseProblems(passphraseProblems(typed));
+    return inTurn(device, () => sealUnreadable(device, database, typed.passphrase, job));
+  },
+
+  saveFile: ({path}) => device.sharer.save(path, MIME),
+
+  /** The phone cannot say whether it arrived, so a shared backup counts only after `markKept`. */
+  share: ({path}) => shareFile(device, path, MIME),
 });
 
 /** `lab.backups` */
 export function createBackups(lab) {
   const {device} = lab;
   const markKept = ({manifest, auditSeq}) => lab.write((scope) => writeLastBackup(scope, manifest.createdAt, auditSeq));
+  const rescue = createRescue(device);
   return {
-    ...createRescue(device),
+    ...rescue,
+    unreadable: () => listUnreadable(device.files),
+    sealUnreadable: async ({path}, typed, job) =>
+      rescue.sealUnreadable({path, folderInUse: await lab.read(attachmentFolder)}, typed, job),
     status: () => lab.read(backupStatus),
     summary: () => lab.read(summarise),
     check: (source, job) => inTurn(device, () => checkBackup(device, source, job)),
@@ -55,15 +72,13 @@ export function createBackups(lab) {
     },
 
     async save(backup) {
-      const isSaved = await device.sharer.save(backup.path, MIME);
+      const isSaved = await rescue.saveFile(backup);
       if (isSaved) {
         await markKept(backup);
       }
       return isSaved;
     },
 
-    /** Android says only that an app was chosen, so a shared backup counts only after `markKept`. */
-    share: (backup) => device.sharer.share(backup.path, MIME),
     markKept,
   };
 }

@@ -4,15 +4,20 @@ import {StyleSheet, View} from 'react-native';
 import {Portal} from 'react-native-paper';
 import {Banner} from '../controls/Banner';
 import {ItemCard} from '../controls/ItemCard';
+import {formatBytes} from '../locale/Formats';
 import {useGo} from '../shell/Go';
 import {LinkCard} from '../shell/LinkCard';
+import {DATABASE_PATH} from '../store/Database';
+import {useLabQuery} from '../store/LabQuery';
 import {createRescue} from './Backups';
 import {RestoreFlow} from './RestoreFlow';
 import {useBackupStatus} from './Status';
+import {UnreadableFlow} from './UnreadableFlow';
 
 export function SettingsCards() {
   const {t} = useTranslation();
   const {age, chip} = useBackupStatus();
+  const unreadable = useLabQuery((lab) => lab.backups.unreadable());
   return (
     <>
       <LinkCard icon="shield-lock-outline" title={t('backup.make.title')} subtitle={age} chip={chip} to="Backup" />
@@ -28,6 +33,16 @@ export function SettingsCards() {
         subtitle={t('backup.restore.hint')}
         to="Restore"
       />
+      {unreadable?.map(({path, size}) => (
+        <LinkCard
+          key={path}
+          icon="database-export-outline"
+          title={t('backup.unreadable.title')}
+          subtitle={t('backup.unreadable.keptAside', {size: formatBytes(size)})}
+          to="Backup"
+          params={{unreadable: path}}
+        />
+      ))}
     </>
   );
 }
@@ -52,28 +67,35 @@ export function FirstRunCard() {
   );
 }
 
-/** With no lab there is no navigation, so the restore covers the screen that offers it. */
-export function RescueCard({device, onRestored}) {
-  const {t} = useTranslation();
+/** With no lab there is no navigation, so `children(onBack)` covers the screen that offers it. */
+function CoveringCard({children, ...card}) {
   const [isOpen, setOpen] = useState(false);
-  const backups = useMemo(() => createRescue(device), [device]);
-  const title = t('backup.restore.title');
   if (!isOpen) {
-    return (
-      <ItemCard
-        chevron
-        icon="backup-restore"
-        title={title}
-        subtitle={t('backup.restore.lastResort')}
-        onPress={() => setOpen(true)}
-      />
-    );
+    return <ItemCard chevron {...card} onPress={() => setOpen(true)} />;
   }
   return (
     <Portal>
-      <View role="dialog" aria-modal aria-label={title} style={StyleSheet.absoluteFill}>
-        <RestoreFlow backups={backups} stake="unreadable" onBack={() => setOpen(false)} onRestored={onRestored} />
+      <View role="dialog" aria-modal aria-label={card.title} style={StyleSheet.absoluteFill}>
+        {children(() => setOpen(false))}
       </View>
     </Portal>
+  );
+}
+
+export function RescueCards({device, onRestored}) {
+  const {t} = useTranslation();
+  const backups = useMemo(() => createRescue(device), [device]);
+  return (
+    <>
+      <CoveringCard icon="backup-restore" title={t('backup.restore.title')} subtitle={t('backup.restore.lastResort')}>
+        {(onBack) => <RestoreFlow backups={backups} stake="unreadable" onBack={onBack} onRestored={onRestored} />}
+      </CoveringCard>
+      <CoveringCard
+        icon="database-export-outline"
+        title={t('backup.unreadable.title')}
+        subtitle={t('backup.unreadable.hint')}>
+        {(onBack) => <UnreadableFlow backups={backups} path={DATABASE_PATH} onBack={onBack} />}
+      </CoveringCard>
+    </>
   );
 }

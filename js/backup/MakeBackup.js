@@ -62,12 +62,11 @@ async function readBack(device, source, advance) {
   }
 }
 
-/** Writes a backup into cache/ and reads it back. `missing` lists the attachments whose files were not on the phone. */
-export async function makeBackup(lab, passphrase, job) {
-  const {device} = lab;
+/** Seals what `gather()` gives, `{manifest, sourceOf, …}`, into a file in cache/, and reads it back. */
+export async function sealInCache(device, passphrase, gather, job) {
   try {
     await device.files.remove(FOLDER);
-    const {manifest, sourceOf, missing, auditSeq} = await takeSnapshot(lab, job);
+    const {manifest, sourceOf, ...findings} = await gather();
     const {createdAt, settings, files} = manifest;
     const time = formatTime(createdAt).replace(':', '');
     const name = safeFileName(`${dayOf(createdAt)} ${time} ${settings.department}`, 'clausebook');
@@ -77,9 +76,13 @@ export async function makeBackup(lab, passphrase, job) {
     await writeArchive(device, {path, passphrase, manifest, sourceOf}, beginStage(job, 'encrypting', total));
     await device.files.remove(SNAPSHOT);
     await readBack(device, {path, passphrase}, beginStage(job, 'readingBack', total));
-    return {path, name, size: await device.files.size(path), manifest, auditSeq, missing};
+    return {path, name, size: await device.files.size(path), manifest, ...findings};
   } catch (error) {
     await discard(device.files, FOLDER);
     throw error;
   }
 }
+
+/** `missing` lists the attachments whose files were not on the phone. */
+export const makeBackup = (lab, passphrase, job) =>
+  sealInCache(lab.device, passphrase, () => takeSnapshot(lab, job), job);

@@ -1,14 +1,15 @@
 import {leaveToFeatures} from '../records/writing/Reindex';
 import {DATABASE_PATH, inTransaction} from '../store/Database';
 import {discard} from '../utilities/Jobs';
+import {JOURNAL} from './Manifest';
 import {adopt, placeAttachments, stageBackup, STAGED_DATABASE, STAGING, withStagedDatabase} from './Staging';
 
 // A database that will not open can run no transaction, so the backup's own database takes its place.
 // It waits here, under its restore's id. The restore counts from the moment the unreadable one has been moved aside.
 const READY = `${STAGING}/ready`;
-const JOURNAL = '-journal';
+export const UNREADABLE = 'data/unreadable';
 
-const keptAside = (id) => `data/unreadable/${id}.sqlite`;
+const keptAside = (id) => `${UNREADABLE}/${id}.sqlite`;
 
 async function moveIfThere(files, from, to) {
   if ((await files.size(from)) !== null) {

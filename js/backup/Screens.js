@@ -1,6 +1,6 @@
 import {BackupScreen} from './BackupScreen';
 import {CheckScreen} from './CheckScreen';
-import {BackupDueBanner, FirstRunCard, RescueCard, SettingsCards} from './EntryPoints';
+import {BackupDueBanner, FirstRunCard, RescueCards, SettingsCards} from './EntryPoints';
 import {RestoreScreen} from './RestoreScreen';
 
 export const backupScreens = {
@@ -9,6 +9,6 @@ export const backupScreens = {
     {slot: 'settings.data', edits: true, Part: SettingsCards},
     {slot: 'workbench.banners', edits: true, Part: BackupDueBanner},
     {slot: 'firstRun', edits: true, Part: FirstRunCard},
-    {slot: 'cannotOpen', Part: RescueCard},
+    {slot: 'cannotOpen', Part: RescueCards},
   ],
 };

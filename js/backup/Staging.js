@@ -29,6 +29,9 @@ export const restoredFolder = (id) => `data/attachments-${id}`;
 /** `source` is `{path, passphrase}`. */
 export async function openBackup(device, source) {
   const archive = await openArchive(device, source);
+  if (archive.manifest.unreadable) {
+    throw new RuleError('backup.errors.unreadable');
+  }
   if (archive.manifest.schemaVersion > SCHEMA_VERSION) {
     throw tooNew();
   }

@@ -1,4 +1,6 @@
 import {createContext, useCallback, useContext, useMemo, useState} from 'react';
+import {DeviceContext} from '../utilities/DeviceContext';
+import {logError} from '../utilities/ErrorLog';
 import {AskDialog, ConfirmDialog, ErrorDialog} from './Dialogs';
 import {Toast} from './Toast';
 
@@ -15,6 +17,7 @@ const FeedbackContext = createContext(null);
 export const useFeedback = () => useContext(FeedbackContext);
 
 export function FeedbackProvider({children}) {
+  const device = useContext(DeviceContext);
   const [dialogs, setDialogs] = useState([]);
   const [notice, setNotice] = useState(null);
   const clearNotice = useCallback(() => setNotice(null), []);
@@ -42,13 +45,14 @@ export function FeedbackProvider({children}) {
           return await work();
         } catch (error) {
           if (!error.wasDeclined) {
+            logError(device, 'action', error);
             open(ErrorDialog, {error});
           }
           return undefined;
         }
       },
     };
-  }, []);
+  }, [device]);
 
   return (
     <FeedbackContext value={feedback}>

@@ -50,7 +50,7 @@ async function removeLibraryCopies() {
 
 async function remove(path) {
   await removeAt(locate(path));
-  if (locate(path) === locate('cache/')) {
+  if (locate(path) === locate('cache/picked')) {
     await removeLibraryCopies();
   }
 }

@@ -10,7 +10,7 @@ import {AttachmentCard} from './AttachmentCard';
 const SOURCES = {camera: 'camera-outline', photos: 'image-outline', files: 'paperclip'};
 
 /** A picked file takes the place of the `inherited` ones, each of which can then be kept on purpose. */
-export function AttachmentsInput({attachments, inherited = [], onChange, beforePicking}) {
+export function AttachmentsInput({attachments, inherited = [], onChange, whilePicking = (ask) => ask()}) {
   const {t} = useTranslation();
   const lab = useLab();
   const {attempt} = useFeedback();
@@ -18,9 +18,7 @@ export function AttachmentsInput({attachments, inherited = [], onChange, beforeP
   const replaced = own.length > 0 ? inherited.filter((file) => !attachments.some(({path}) => path === file.path)) : [];
 
   async function pick(source) {
-    // Android may kill the app while the camera is open.
-    await beforePicking?.();
-    const picked = await attempt(() => lab.attachments.pick(source));
+    const picked = await attempt(() => whilePicking(() => lab.attachments.pick(source)));
     if (picked) {
       onChange([...own, picked]);
     }

@@ -29,12 +29,12 @@ export function useDraftKeeper(key, draft, isSaving, title) {
   const timer = useRef(null);
   const keptText = useRef(JSON.stringify(null));
   const text = JSON.stringify(draft);
+  const place = {route: name, params: {type, id, step, prefill}, title};
 
   // What is kept already is not written again, so it stays its author's when someone else takes the phone.
   async function keep() {
     clearTimeout(timer.current);
     if (text !== keptText.current) {
-      const place = {route: name, params: {type, id, step, prefill}, title};
       await (draft ? drafts.keep(key, draft, place) : drafts.discard(key));
       keptText.current = text;
     }
@@ -46,6 +46,15 @@ export function useDraftKeeper(key, draft, isSaving, title) {
   }
 
   const keepNow = () => Promise.allSettled([keep()]);
+
+  /** Android may kill the app behind a camera or a picker, whose answer is then lost. The draft's mark outlives that. */
+  async function whilePicking(values, pick) {
+    clearTimeout(timer.current);
+    keptText.current = undefined;
+    await Promise.allSettled([drafts.keep(key, values, {...place, wasPicking: true})]);
+    return pick().finally(keepNow);
+  }
+
   // The pause can end after a save has begun and before the form is drawn again, so the form itself is asked.
   const onPause = useEffectEvent(() => {
     const {submitting, submitSucceeded} = form.getState();
@@ -64,5 +73,5 @@ export function useDraftKeeper(key, draft, isSaving, title) {
     };
   }, [key]);
 
-  return {keep, keepNow, discard};
+  return {keep, whilePicking, discard};
 }

@@ -22,7 +22,7 @@ async function offerAt(drafts, route, params) {
 
 /**
  * Offers the operator's unsaved draft of this form, unless the route's `draftKey` has chosen one. Then draws
- * `children(draftKey, values)`, with no values unless a draft was taken up.
+ * `children(draftKey, values, wasPicking)`, with no values unless a draft was taken up.
  */
 export function DraftOffer({title, children}) {
   const {t} = useTranslation();
@@ -39,7 +39,7 @@ export function DraftOffer({title, children}) {
   }, [drafts, name, params, operatorId, isSettled]);
 
   if (isSettled) {
-    return children(draft?.key ?? key, draft?.values);
+    return children(draft?.key ?? key, draft?.values, draft?.place.wasPicking);
   }
   if (!draft) {
     return <LabScreen title={title}>{error && <Banner tone="problem" message={errorText(error)} />}</LabScreen>;

@@ -26,5 +26,6 @@ export const cardOfDraft = ({record, place, savedAt}) => ({
   icon: 'file-edit-outline',
   title: place.title ?? (record ? nounOf(record) : t('form.draft.untitled')),
   subtitle: record && aboutOf(record, place.params.id ? {} : place.params.prefill),
+  chip: place.wasPicking && {tone: 'warning', label: t('form.draft.fileLost')},
   caption: t(place.params.id ? 'form.draft.changed' : 'form.draft.begun', {when: formatInstant(savedAt)}),
 });

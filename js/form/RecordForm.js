@@ -50,6 +50,7 @@ function FormPage({form, values, submitting, submitSucceeded, submitError, saved
   const isMeant = useLookAlikeQuestion();
   const scrollRef = useRef(null);
   const [failures, setFailures] = useState(0);
+  const [isFileLost, setFileLost] = useState(entry.wasPicking);
   const type = typeOf(values.type);
   const kinds = id ? [] : typesOf(entry.type).filter(({noForm}) => !noForm);
   const isSaving = submitting || submitSucceeded;
@@ -59,6 +60,11 @@ function FormPage({form, values, submitting, submitSucceeded, submitError, saved
   const changes = changesBetween(startingValues, values);
   const draft = useDraftKeeper(draftKey, id ? changes : changes && values, isSaving);
   const leave = useLeaveGuard(Boolean(changes), draft);
+
+  function whilePicking(pick) {
+    setFileLost(false);
+    return draft.whilePicking(id ? {...changes} : values, pick);
+  }
 
   // Judged afresh: after a quick tap on Save, the preview may still be that of the unfinished form.
   // Nothing is asked about an entry that is going to be refused.
@@ -110,6 +116,7 @@ function FormPage({form, values, submitting, submitSucceeded, submitError, saved
       scrollRef={scrollRef}
       top={alert ? <Banner tone="problem" message={alert} /> : isSigning && <SigningNotice record={preview.record} />}
       footer={<Button label={t('common.save')} disabled={!preview} onPress={save} />}>
+      {isFileLost && <Banner tone="warning" title={t('form.draft.fileLost')} message={t('form.draft.fileLostWhy')} />}
       {kinds.length > 1 && <KindChoice kinds={kinds} form={form} value={type.id} />}
       {preview && (
         <FormFields {...preview} form={form} prefill={prefill} failures={failures} scrollRef={scrollRef}>
@@ -117,7 +124,7 @@ function FormPage({form, values, submitting, submitSucceeded, submitError, saved
             attachments={values.attachments ?? []}
             onChange={(attachments) => form.change('attachments', attachments)}
             inherited={entry.inherited}
-            beforePicking={draft.keepNow}
+            whilePicking={whilePicking}
           />
         </FormFields>
       )}

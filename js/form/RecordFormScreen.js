@@ -23,8 +23,8 @@ function StartedForm({route, title}) {
   }
   return (
     <DraftOffer title={title}>
-      {(draftKey, restored) => (
-        <RecordForm {...route.params} {...{draftKey, restored, inherited}} startingValues={values} />
+      {(draftKey, restored, wasPicking) => (
+        <RecordForm {...route.params} {...{draftKey, restored, wasPicking, inherited}} startingValues={values} />
       )}
     </DraftOffer>
   );

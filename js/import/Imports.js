@@ -1,4 +1,5 @@
 import {t} from '../locale/Locale';
+import {whileAwake} from '../utilities/Jobs';
 import {shareCsv} from '../utilities/Sharing';
 import {commitImport, undoImport} from './Batches';
 import {canImport, collectImporters, importTitleOf} from './Importers';
@@ -54,10 +55,11 @@ export function createImports(lab, features) {
     obstacleIn: async (mapping) =>
       (await lab.read((scope) => mapping.format.mappingObstacle?.(scope, mapping))) ?? obstacleIn(mapping),
     remember: (mapping) => lab.write((scope) => rememberLayout(scope, mapping), {quiet: true}),
-    preview: (mapping) => previewImport(lab, mapping),
+    preview: (mapping) => whileAwake(lab.device, () => previewImport(lab, mapping)),
 
     /** Adds a preview's records in one transaction. `options` has the `fileName`, and what was typed in the preview. */
-    commit: (preview, options) => lab.write((scope) => commitImport(scope, preview, options)),
+    commit: (preview, options) =>
+      whileAwake(lab.device, () => lab.write((scope) => commitImport(scope, preview, options))),
 
     undo: ({id, values}, reason) => lab.write((scope) => undoImport(scope, importerOf(values.importType), id, reason)),
     recent: () => lab.records.find({of: 'import_batch'}),

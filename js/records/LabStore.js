@@ -1,5 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 import {dayOf} from '../utilities/Dates';
+import {logError} from '../utilities/ErrorLog';
 import {selectOperators} from './operators/OperatorQueries';
 import {selectPins} from './pins/PinQueries';
 import {countsByCategory} from './reading/RecordQueries';
@@ -14,11 +15,12 @@ const readShared = async (scope) => ({
   operators: await selectOperators(scope),
   pins: await selectPins(scope),
   counts: await countsByCategory(scope),
+  isStale: false,
 });
 
 /**
  * What all three views share: `{settings, session, operators, operator, pins, counts, today, revision}`. History stays
- * in SQLite, and the screen in view reads its part again whenever `revision` moves.
+ * in SQLite, and the screen in view reads its part again whenever `revision` moves. `isStale` says that a reload failed.
  */
 export async function openLabStore({clock, preferences}, database) {
   const load = async (sql) => ({settings: await settleSettings({sql}, preferences), ...(await readShared({sql}))});
@@ -33,10 +35,15 @@ export async function openLabStore({clock, preferences}, database) {
     }));
   publish({...(await database.exclusive(load)), session: {...JSON.parse(await preferences.get('session'))}});
 
+  function markStale(error) {
+    publish({isStale: true});
+    return logError({clock, preferences}, 'reload', error);
+  }
+
   return {
     store,
 
-    refresh: () => database.exclusive((sql) => load(sql).then(publish, () => publish({}))),
+    refresh: () => database.exclusive((sql) => load(sql).then(publish, markStale)),
 
     /**
      * The last step of a write. The store is read inside the transaction and set before anyone else has a turn, so it

@@ -18,15 +18,15 @@ const overriding = (service, methods) => Object.assign(Object.create(service), m
 
 function readOnlyDevice(device) {
   // Exports are made in cache/.
-  const inCache = (name) => (path, bytes) =>
-    path.startsWith('cache/') && !path.includes('../') ? device.files[name](path, bytes) : refuseWrite();
+  const isInCache = (path) => path.startsWith('cache/') && !path.includes('../');
+  const inCache = (name) => (path, bytes) => (isInCache(path) ? device.files[name](path, bytes) : refuseWrite());
   return overriding(device, {
     database: {open: refuseWrite},
     preferences: overriding(device.preferences, {set: refuseWrite}),
     files: overriding(device.files, {
       append: inCache('append'),
       remove: inCache('remove'),
-      copy: refuseWrite,
+      copy: (from, to) => (isInCache(to) ? device.files.copy(from, to) : refuseWrite()),
       move: refuseWrite,
     }),
   });

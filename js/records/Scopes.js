@@ -1,5 +1,6 @@
 import {inTransaction} from '../store/Database';
 import {dayOf} from '../utilities/Dates';
+import {logError} from '../utilities/ErrorLog';
 import {allTypes, typesOf} from './definitions/Definitions';
 import {createRecordReader} from './reading/RecordReader';
 import {refuseWrite} from './ReadOnly';
@@ -59,6 +60,9 @@ export function createScopes({device, database, store, rules, planners, publishO
       });
       tidying = ifCommitted;
       return result;
+    } catch (error) {
+      await logError(device, 'save', error);
+      throw error;
     } finally {
       await Promise.allSettled(tidying.map((tidy) => tidy()));
     }

@@ -1,7 +1,7 @@
 import {t} from '../locale/Locale';
 import {RuleError} from '../utilities/Errors';
 import {discard, inTurn} from '../utilities/Jobs';
-import {outgoingPath} from '../utilities/Sharing';
+import {outgoingPath, shareFile} from '../utilities/Sharing';
 import {safeFileName} from '../utilities/Text';
 import {auditSheet, writeAuditCsv} from './AuditLog';
 import {writeListCsv} from './ListCsv';
@@ -105,6 +105,6 @@ export function createReports(lab) {
       }),
 
     /** `how` is 'share' or 'save'. Resolves to false when the user cancels. */
-    send: ({path, mime}, how) => device.sharer[how](path, mime),
+    send: ({path, mime}, how) => (how === 'share' ? shareFile(device, path, mime) : device.sharer.save(path, mime)),
   };
 }

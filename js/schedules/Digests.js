@@ -15,11 +15,17 @@ const MOST_DAYS = 50;
 const DAYS_OF_DAILY_WORK = 30;
 const MOST_NAMED = 3;
 
+const idOn = (day) => `due-${day}`;
+
+/** Android's alarms are inexact, so today's reminder can still be pending after its time. Gives its id if so. */
+export const lateAmong = (pendingIds, {now, today}) =>
+  pendingIds.find((id) => id === idOn(today) && atLocalTime(today, HOUR) <= new Date(now));
+
 /**
  * The nearest days that have a reminder still to come, each as `{id, fireAt, due, coming, overdue}` with its schedule
  * rows, as they will stand if nothing is entered until then.
  */
-export function digestsOf(openRows, {now, today, settings: {leadDays}}) {
+export function digestsOf(openRows, {now, today, settings: {leadDays}}, placesTaken = 0) {
   // In an order that entering the day's work does not alter, so that the later days' reminders need no setting again.
   const rows = [...openRows].sort((a, b) => ascending(a.id, b.id));
   const dueOn = groupBy(rows, (row) => row.dueDate);
@@ -35,11 +41,11 @@ export function digestsOf(openRows, {now, today, settings: {leadDays}}) {
   const digests = [];
   for (const day of [...days].sort()) {
     const time = atLocalTime(day, HOUR);
-    if (time > new Date(now) && digests.length < MOST_DAYS) {
+    if (time > new Date(now) && digests.length + placesTaken < MOST_DAYS) {
       const {dueDay, isOverdue} = scheduleAt(time);
       const [due, coming] = [rows.filter(dueDay), comingOn(day)];
       if (due.length + coming.length > 0) {
-        digests.push({id: `due-${day}`, fireAt: time.getTime(), due, coming, overdue: rows.filter(isOverdue)});
+        digests.push({id: idOn(day), fireAt: time.getTime(), due, coming, overdue: rows.filter(isOverdue)});
       }
     }
   }

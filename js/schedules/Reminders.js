@@ -1,6 +1,8 @@
+import {createStore} from 'zustand/vanilla';
+import {logError} from '../utilities/ErrorLog';
 import {groupBy} from '../utilities/Lists';
 import {createQueue} from '../utilities/Queue';
-import {digestsOf, wordDigests} from './Digests';
+import {digestsOf, lateAmong, wordDigests} from './Digests';
 import {selectOpen, storeNotificationIds} from './ScheduleQueries';
 
 // Long enough for the screen to be drawn first after a save.
@@ -33,34 +35,55 @@ export function createReminders(lab) {
   // What this launch has set. The phone also lists reminders from before it, whose alarms may be dead.
   const armed = new Map();
   const enqueue = createQueue();
+  const status = createStore(() => ({haveFailed: false}));
 
-  async function arm(reminders) {
-    const pending = await notifier.pendingIds();
+  async function fail(error) {
+    await logError(lab.device, 'reminders', error);
+    return false;
+  }
+
+  /** The phone's reminders, apart from a `late` one, which is left to arrive. */
+  async function onPhone(scope) {
+    const ids = await notifier.pendingIds();
+    const late = lateAmong(ids, scope);
+    return {late, pending: ids.filter((id) => id !== late)};
+  }
+
+  async function set(reminder) {
+    armed.delete(reminder.id);
+    await notifier.schedule(reminder);
+    armed.set(reminder.id, JSON.stringify(reminder));
+    return true;
+  }
+
+  /** Says whether all were set. */
+  async function arm(reminders, pending) {
     for (const id of pending.filter((one) => !reminders.some((reminder) => reminder.id === one))) {
       await notifier.cancel(id);
     }
     const isArmed = (reminder) => pending.includes(reminder.id) && armed.get(reminder.id) === JSON.stringify(reminder);
+    const outcomes = [];
     for (const reminder of reminders.filter((one) => !isArmed(one))) {
-      await notifier.schedule(reminder).then(
-        () => armed.set(reminder.id, JSON.stringify(reminder)),
-        () => armed.delete(reminder.id),
-      );
+      outcomes.push(await set(reminder).catch(fail));
     }
+    return outcomes.every(Boolean);
   }
 
   async function setAll(scope) {
     const rows = await selectOpen(scope, {});
-    const digests = (await notifier.isAllowed()) ? digestsOf(rows, scope) : [];
-    await arm(await wordDigests(scope, digests));
-    await noteIds(
-      lab,
-      rows,
-      digests.filter(({id}) => armed.has(id)),
-    );
+    const {late, pending} = await onPhone(scope);
+    const digests = (await notifier.isAllowed()) ? digestsOf(rows, scope, late ? 1 : 0) : [];
+    const areSet = await arm(await wordDigests(scope, digests), pending);
+    const armedDigests = digests.filter(({id}) => armed.has(id));
+    // They arrive whether or not their ids can be stored.
+    await noteIds(lab, rows, armedDigests).catch(fail);
+    return areSet;
   }
 
-  /** Brings the phone's reminders into line with the schedules. It never rejects: the next change tries again. */
-  const update = () => enqueue(() => lab.read(setAll)).catch(() => {});
+  /** Brings the phone's reminders into line with the schedules. It never rejects: `status` says how it went. */
+  const update = () => enqueue(async () => status.setState({haveFailed: !(await lab.read(setAll).catch(fail))}));
+
+  const freePlaces = () => lab.read(async (scope) => arm([], (await onPhone(scope)).pending));
 
   return {
     isAllowed: () => notifier.isAllowed().catch(() => false),
@@ -69,9 +92,10 @@ export function createReminders(lab) {
     allow: async () => ((await notifier.requestPermission()) ? lab.refresh() : notifier.openSettings()),
 
     update,
+    status,
 
-    /** Runs `work` with all of the phone's places free, and then sets the real reminders again. */
-    borrow: (work) => enqueue(() => notifier.cancelAll().then(work)).finally(update),
+    /** Runs `work` with the phone's places free, and then sets the real reminders again. */
+    borrow: (work) => enqueue(() => freePlaces().then(work)).finally(update),
   };
 }
 

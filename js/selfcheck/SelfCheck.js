@@ -1,6 +1,8 @@
 import release from '../../package.json';
 import {errorText, t} from '../locale/Locale';
-import {discard, inTurn} from '../utilities/Jobs';
+import {logError, readErrorLog} from '../utilities/ErrorLog';
+import {discard, inTurn, whileAwake} from '../utilities/Jobs';
+import {shareText} from '../utilities/Sharing';
 import {checkDatabase, checkRecords} from './checks/DatabaseCheck';
 import {checkEncryption} from './checks/EncryptionCheck';
 import {SCRATCH} from './checks/Expect';
@@ -27,6 +29,7 @@ async function resultOf(lab, id) {
     const doubt = await CHECKS[id](lab);
     return doubt ? {id, outcome: 'unconfirmed', detail: t(`selfcheck.doubts.${doubt}`)} : {id, outcome: 'pass'};
   } catch (error) {
+    await logError(lab.device, 'selfcheck', error);
     return {
       id,
       outcome: 'fail',
@@ -58,16 +61,33 @@ export function validationOf(results) {
   };
 }
 
+async function runChecks(lab, onResults) {
+  let results = [];
+  for (const id of checkIds) {
+    results = [...results, await resultOf(lab, id)];
+    await discard(lab.device.files, SCRATCH);
+    onResults?.(results);
+  }
+  return results;
+}
+
+const linesOf = ({at, during, what, calls, times}) => [
+  `${at} ${during}: ${what} ×${times}`,
+  ...calls.map((call) => `  ${call}`),
+];
+
+async function shareErrors({device, store}) {
+  const name = t('selfcheck.errors.fileName', {day: store.getState().today});
+  const lines = [
+    t('selfcheck.noteTitle', {version: release.version}),
+    ...(await readErrorLog(device)).flatMap(linesOf),
+  ];
+  return shareText(device, {name, extension: 'txt', mime: 'text/plain'}, lines.join('\n'));
+}
+
 /** `lab.selfcheck`. `run` gives `[{id, outcome, detail}]`, and tells `onResults` of those so far after each check. */
 export const createSelfCheck = (lab) => ({
-  run: (onResults) =>
-    inTurn(lab.device, async () => {
-      let results = [];
-      for (const id of checkIds) {
-        results = [...results, await resultOf(lab, id)];
-        await discard(lab.device.files, SCRATCH);
-        onResults?.(results);
-      }
-      return results;
-    }),
+  run: (onResults) => inTurn(lab.device, () => whileAwake(lab.device, () => runChecks(lab, onResults))),
+  errors: () => readErrorLog(lab.device),
+  shareErrors: () => shareErrors(lab),
 });

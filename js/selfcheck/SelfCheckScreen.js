@@ -4,11 +4,16 @@ import {AidNote} from '../controls/AidNote';
 import {Banner} from '../controls/Banner';
 import {Board} from '../controls/Board';
 import {Button} from '../controls/Button';
+import {useFeedback} from '../controls/Feedback';
 import {ItemCard} from '../controls/ItemCard';
+import {Text} from '../controls/Text';
+import {formatInstant} from '../locale/Formats';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {LinkCard} from '../shell/LinkCard';
 import {useLab} from '../store/LabContext';
+import {useSteadyLabQuery} from '../store/LabQuery';
+import {sum} from '../utilities/Lists';
 import {checkIds, outcomeOf, VALIDATION, validationOf} from './SelfCheck';
 
 const TONES = {pass: 'done', fail: 'problem', unconfirmed: 'warning', running: 'todo'};
@@ -38,6 +43,37 @@ function CheckCard({id, outcome, detail}) {
       tone={TONES[outcome]}
       chip={outcome && {tone: TONES[outcome], label: t(`selfcheck.outcomes.${outcome}`)}}
     />
+  );
+}
+
+function ErrorLogBoard({outcome}) {
+  const {t} = useTranslation();
+  const {selfcheck} = useLab();
+  const {attempt} = useFeedback();
+  const errors = useSteadyLabQuery(selfcheck.errors, [outcome]);
+  const latest = errors?.[0];
+  return (
+    errors && (
+      <Board title={t('selfcheck.errors.title')}>
+        <ItemCard
+          icon="text-box-search-outline"
+          title={t('selfcheck.errors.count', {count: sum(errors.map(({times}) => times))})}
+          subtitle={latest && t('selfcheck.errors.latest', {when: formatInstant(latest.at)})}
+        />
+        {latest && (
+          <>
+            <Text variant="caption" muted>
+              {t('selfcheck.errors.hint')}
+            </Text>
+            <Button
+              kind="outlined"
+              label={t('selfcheck.errors.share')}
+              onPress={() => attempt(selfcheck.shareErrors)}
+            />
+          </>
+        )}
+      </Board>
+    )
   );
 }
 
@@ -79,6 +115,7 @@ export function SelfCheckScreen() {
           <CheckCard key={id} id={id} {...resultAt(index)} />
         ))}
       </Board>
+      <ErrorLogBoard outcome={outcome} />
       <AidNote />
     </LabScreen>
   );

@@ -3,13 +3,21 @@ import {Button} from '../controls/Button';
 import {EmptyState} from '../controls/EmptyState';
 import {Screen} from '../controls/Screen';
 import {errorText, t} from '../locale/Locale';
+import {DeviceContext} from '../utilities/DeviceContext';
+import {logError} from '../utilities/ErrorLog';
 
 /** Keeps a fault in one screen from taking the app down with it. */
 export class CrashGuard extends Component {
+  static contextType = DeviceContext;
+
   state = {error: null};
 
   static getDerivedStateFromError(error) {
     return {error};
+  }
+
+  componentDidCatch(error) {
+    logError(this.context, 'screen', error);
   }
 
   render() {

@@ -43,6 +43,22 @@ export async function requireRoom(files, bytes) {
   }
 }
 
+const jobsAwake = new WeakMap();
+
+/** A phone whose screen goes dark suspends the app, so it stays lit until the last of its jobs has ended. */
+export async function whileAwake({display}, work) {
+  function count(change) {
+    jobsAwake.set(display, (jobsAwake.get(display) ?? 0) + change);
+    display.keepAwake(jobsAwake.get(display) > 0);
+  }
+  count(1);
+  try {
+    return await work();
+  } finally {
+    count(-1);
+  }
+}
+
 const queues = new WeakMap();
 
 /** Jobs share their working folders, so each waits until the last on that device has cleared up after itself. */

@@ -21,7 +21,7 @@ import {withFailuresFirst} from './Failures';
 import {FirstSteps} from './FirstSteps';
 import {isDone} from './Groups';
 import {OtherSections} from './OtherSections';
-import {RemindersBanner} from './RemindersBanner';
+import {PhoneBanners} from './PhoneBanners';
 
 function TodayBoard({items}) {
   const {t} = useTranslation();
@@ -49,7 +49,7 @@ function Boards() {
         <FailureBoards alarms={alarms} unfit={unfit} />
         <OtherSections elsewhere={elsewhere} />
         <Slot name="workbench.news" />
-        <RemindersBanner />
+        <PhoneBanners />
         <Slot name="workbench.banners" />
         <TodayBoard items={today} />
       </View>

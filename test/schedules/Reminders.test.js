@@ -53,6 +53,52 @@ test('a reminder whose time has passed is left out', async () => {
   expect(await times()).toEqual(daysAhead);
 });
 
+test('opening the app at 09:01 leaves the day’s late reminder to arrive, and gives it one of the 50 places', async () => {
+  const {notifier} = lab.device;
+  notifier.lateByMs = 30 * 60000;
+  await lab.records.addMany(
+    'equipment',
+    daysOf({from: '2025-03-06', to: '2025-05-06'}).map((day) => ({
+      assetNo: day,
+      name: 'Pipette',
+      calibIntervalDays: 365,
+      lastCalibDate: day,
+    })),
+  );
+  const [todays] = await reminders();
+
+  await moveClock(lab, '2026-03-06', '09:01');
+  lab = await relaunch(lab);
+  await lab.reminders.borrow(() => {});
+
+  expect(notifier.scheduled()).toHaveLength(50);
+  expect(notifier.scheduled()[0]).toEqual({...todays, fireAt: new Date(at('2026-03-06', '09:00')).getTime()});
+  expect(lab.reminders.status.getState().haveFailed).toBe(false);
+});
+
+test('a reminder is cancelled if its work is done before 09:00, or if it has not come by the next day', async () => {
+  lab.device.notifier.lateByMs = Infinity;
+  await addBalance(lab, {assetNo: '1', lastCalibDate: '2025-03-06'});
+  const balance = await addBalance(lab, {assetNo: '2', lastCalibDate: '2025-03-07'});
+  expect(await times()).toEqual(nineOn('2026-03-06', '2026-03-07'));
+
+  await moveClock(lab, '2026-03-07', '08:00');
+  await lab.records.update(balance.id, {calibIntervalDays: 400});
+
+  expect(await times()).toEqual(nineOn('2026-04-04', '2026-04-11'));
+});
+
+test.each(['schedule', 'pendingIds'])('a failure of %s is shown and logged, until a try succeeds', async (call) => {
+  await addBalance(lab, {lastCalibDate: '2025-03-13'});
+  jest.spyOn(lab.device.notifier, call).mockRejectedValueOnce(new Error('Alarm refused'));
+
+  await lab.reminders.update();
+  expect(lab.reminders.status.getState().haveFailed).toBe(true);
+  await lab.reminders.update();
+  expect(lab.reminders.status.getState().haveFailed).toBe(false);
+  expect(await lab.selfcheck.errors()).toMatchObject([{during: 'reminders', times: 1}]);
+});
+
 test('a weekly task done before 09:00 is not announced again that morning', async () => {
   await moveClock(lab, '2026-03-06', '08:00');
   await backUp(lab, '2026-03-06');

@@ -85,6 +85,7 @@ test.each([
   ['encryption', /^Encrypted data/, ({crypto}) => corrupt(crypto, 'seal', (bytes) => bytes.slice(0, -15))],
   ['encryption', /Altered data/, ({crypto}) => corrupt(crypto, 'unseal', (bytes) => bytes ?? new Uint8Array(60))],
   ['pdf', /error: No WebView/, ({printer}) => jest.spyOn(printer, 'toPdf').mockRejectedValue(new Error('No WebView'))],
+  ['reminder', /without showing/, ({notifier}) => jest.spyOn(notifier, 'wasShown').mockResolvedValue(false)],
   ['reminder', /did not keep/, ({notifier}) => jest.spyOn(notifier, 'schedule').mockResolvedValue()],
 ])('a faulty %s fails its own check and no other: %s', async (id, words, breakPhone) => {
   breakPhone(lab.device);

@@ -1,6 +1,7 @@
 import {createCamera} from '../Camera';
 import {webCrypto} from '../Crypto';
 import {createDatabase} from '../Database';
+import {createDisplay} from '../Display';
 import {createFiles} from '../Files';
 import {createMemoryDisk} from '../MemoryDisk';
 import {createNotifier} from '../Notifier';
@@ -47,6 +48,7 @@ export async function createBrowserDevice({storage, onBlocked}) {
     sharer: createSharer({files, deliver: downloadFile}),
     crypto: webCrypto,
     printer: {toPdf: printPage},
+    display: createDisplay(),
     clock,
     DatePicker,
   };

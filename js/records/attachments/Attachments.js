@@ -1,5 +1,6 @@
 import {formatBytes} from '../../locale/Formats';
 import {RuleError} from '../../utilities/Errors';
+import {viewFile} from '../../utilities/Sharing';
 import {isInDraft} from '../Drafts';
 import {attachmentFolder, insertAttachment, isStoredFile, markRemoved, selectAttachments} from './AttachmentQueries';
 
@@ -101,7 +102,7 @@ export function createAttachments(lab) {
 
     async view(attachment) {
       await requireFile(files, attachment);
-      await files.view(attachment.path, attachment);
+      await viewFile(lab.device, attachment);
     },
   };
 }

@@ -14,10 +14,11 @@ async function tryReminder({notifier, clock}) {
   insist(await isPending(), 'reminder');
   for (let second = 0; second < SECONDS_WAITED; second++) {
     await oneSecond();
-    if (!(await isPending())) {
+    if (await notifier.wasShown(ID)) {
       return undefined;
     }
   }
+  insist((await isPending()) || (await notifier.wasShown(ID)), 'unshown');
   return 'late';
 }
 
