@@ -38,6 +38,6 @@ export function clausesOf(model, entry) {
   }
   const further = entry.versions
     ? inForce(entry)?.input.clauseRefs
-    : filing?.clauses[follow(model, entry, filing.by.split('.'))];
+    : (entry.keptClauses ?? filing?.clauses[follow(model, entry, filing.by.split('.'))]);
   return [...clauseRefs, ...(further ?? [])];
 }

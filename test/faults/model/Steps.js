@@ -35,9 +35,12 @@ const anyEntry = (world) =>
 const anyFiles = async ({lab, dice}) => (dice.oneIn(5) ? [await pickFile(lab, {name: `${dice.roll(99)}.pdf`})] : []);
 const namesOf = (files) => files.map(({name}) => name);
 
+// A routine check takes its checklist's clauses once, and no later change to that checklist refiles it.
+const keptClausesOf = ({values}) => values.checklist && (values.clauseRefs ?? []);
+
 export async function add(world, type = world.dice.pick(typesOf(anyKind(world))).id) {
   const [input, attachments] = [await anyInput(world, type), await anyFiles(world)];
-  const {id} = await world.lab.records.add(type, {...input, attachments});
+  const {id, values} = await world.lab.records.add(type, {...input, attachments});
   const standing = input.approvedOutside ? {state: 'published'} : {state: 'draft', author: input.operatorId};
   const versions = type === 'document' ? [{...standing, input, readers: []}] : undefined;
   world.model.entries.push({
@@ -46,6 +49,7 @@ export async function add(world, type = world.dice.pick(typesOf(anyKind(world)))
     input,
     files: namesOf(attachments),
     versions,
+    keptClauses: keptClausesOf({values}),
     enteredBy: currentOperator(world.lab).id,
   });
   if (input.takeOutOfService && input.outcome === 'fail') {
@@ -68,7 +72,10 @@ async function edit(world) {
   const attachments = [...kept, ...(await anyFiles(world))];
   const appliesFrom = addDays(world.lab.store.getState().today, -world.dice.pick([0, 1, 9]));
   const options = world.dice.pick([{}, SLIP, SLIP, {...SLIP, appliesFrom}, {...SLIP, appliesFrom}]);
-  await world.lab.records.update(entry.id, {...changes, attachments}, options);
+  const edited = await world.lab.records.update(entry.id, {...changes, attachments}, options);
+  if (edited.values.checklist !== entry.input.checklist) {
+    entry.keptClauses = keptClausesOf(edited);
+  }
   followEdit(entry, changes, namesOf(attachments));
 }
 
