@@ -1,5 +1,5 @@
 import Mustache from 'mustache';
-import {layOutChart} from './ChartLayout';
+import {layOutChart, traceLook} from './ChartLayout';
 
 const attributeOf = ([name, value]) => ` ${name.replace(/[A-Z]/g, '-$&').toLowerCase()}="${Mustache.escape(value)}"`;
 
@@ -12,4 +12,18 @@ export function chartToSvg({width = 680, height = 280, ...spec}) {
     .map(elementOf)
     .join('');
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}" width="100%" font-family="sans-serif">${elements}</svg>`;
+}
+
+/** A piece of a trace's line, for a printed chart's key. */
+export function traceToSvg(trace) {
+  const line = elementOf({
+    tag: 'line',
+    x2: 64,
+    y1: 4,
+    y2: 4,
+    strokeWidth: 2,
+    strokeLinecap: 'round',
+    ...traceLook(trace),
+  });
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="64" height="8">${line}</svg>`;
 }

@@ -61,9 +61,7 @@ export function QcChartScreen({route: {params}}) {
         target && t('qc.target', {target: targetText(target.mean, target.sd, series.values.unit)}),
       )}
       actions={
-        !(chart.traces?.length > 1) && (
-          <Slot name="chart.actions" about="qc" seriesId={series.id} period={chart.period} />
-        )
+        <Slot name="chart.actions" about="qc" seriesId={series.id} period={chart.period} allLevels={allLevels} />
       }
       scrollRef={scrollRef}
       footer={!readOnly && !isInactive(series) && <Button label={t('qc.addResult')} onPress={addResult} />}>

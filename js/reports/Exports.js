@@ -86,9 +86,9 @@ export function DeviceExport({record, onClose}) {
   );
 }
 
-export function QcExport({seriesId, period, onClose}) {
+export function QcExport({seriesId, period, allLevels, onClose}) {
   const {t} = useTranslation();
-  const make = (reports) => reports.pdf('qc', {seriesId, period});
+  const make = (reports) => reports.pdf('qc', {seriesId, period, allLevels});
   return <ExportSheet title={t('reports.qc.offer')} subtitle={formatPeriod(period)} make={make} onClose={onClose} />;
 }
 
