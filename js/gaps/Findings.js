@@ -12,7 +12,7 @@ import {
   overdueMaintenance,
   overdueReviews,
 } from './checks/Overdue';
-import {failedQcDays, rejectedQc} from './checks/RejectedQc';
+import {expiredControls, failedQcDays, rejectedQc} from './checks/RejectedQc';
 import {unansweredEqa} from './checks/UnansweredEqa';
 import {unauthorizedQc} from './checks/UnauthorizedQc';
 import {unfitDevices, unfitNow} from './checks/UnfitDevices';
@@ -34,6 +34,7 @@ const CHECKS = {
   overdueReviews,
   rejectedQc,
   failedQcDays,
+  expiredControls,
   unansweredEqa,
   missedReadings,
   missedChecks,

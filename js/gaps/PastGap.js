@@ -34,8 +34,8 @@ export function pastGap(scope, {clause, title, about, days, record, source, revi
 export const gapsByMonth = (scope, days, describe) =>
   [...groupBy(days, startOfMonth)].map(([month, own]) => pastGap(scope, {days: own, ...describe(month, own.length)}));
 
-export const isControlExplained = (explained, {series = [], panel, device}, day) =>
-  explained.isReviewed({log: 'qc', day, device: device?.id}) ||
+export const isControlExplained = (explained, {series = [], panel, device}, day, reason) =>
+  explained.isReviewed({log: 'qc', day, device: device?.id, reason}) ||
   [...series, panel, device].some((record) => record && explained.isRaised(record.id, day));
 
 /** What all findings about one control in one month share. */

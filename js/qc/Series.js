@@ -6,6 +6,8 @@ import {sameNameKey} from '../utilities/Text';
 /** The levels of one analyte on one instrument share this key. Only they are compared within a run. */
 export const assayOf = ({values}) => `${sameNameKey(values.analyte)}|${values.device ?? ''}`;
 
+export const lotKeyOf = ({values}) => sameNameKey(values.lot);
+
 const heightOf = ({values}) => Number(/\bhigh\b/i.test(values.level)) - Number(/\blow\b/i.test(values.level));
 
 /** Low comes first and High last. Other levels run by name. */

@@ -1,10 +1,11 @@
 import {formatDay} from '../../locale/Formats';
 import {t} from '../../locale/Locale';
-import {controlProblems} from '../../qc/standing/ControlStanding';
+import {controlProblems, expiredLotOn} from '../../qc/standing/ControlStanding';
 import {nameOf} from '../../records/definitions/Describe';
 import {isAfter} from '../../records/reading/Order';
 import {lastEntry, openFailure} from '../../standing/Logs';
 import {unexcused} from '../../standing/Problems';
+import {distinct} from '../../utilities/Lists';
 import {joinParts} from '../../utilities/Text';
 import {controlGaps, isControlExplained} from '../PastGap';
 
@@ -44,4 +45,15 @@ export function failedQcDays(scope, {controls, daysSince, explained}) {
     title: t('gaps.failedQcDays', {count: days.length}),
     ...(!series && !panel && !device && {record: openFailure(log, days[0])}),
   }));
+}
+
+/** The days on which a control was run only on a lot that had expired. */
+export function expiredControls(scope, {period, controls, explained}) {
+  const faults = controls.flatMap((control) =>
+    distinct(control.log.map(({day}) => day))
+      .filter((day) => !(day < period.from || day > period.to))
+      .filter((day) => expiredLotOn(control, day) && !isControlExplained(explained, control, day, 'expiredControl'))
+      .map((day) => ({control, day})),
+  );
+  return controlGaps(scope, faults, () => ({title: t('gaps.expiredControl')}));
 }

@@ -3,11 +3,8 @@ import {typeOf} from '../../records/definitions/Definitions';
 import {assess} from '../../records/writing/Assess';
 import {refuseProblems} from '../../utilities/Errors';
 import {ascending, byName, distinct, groupBy} from '../../utilities/Lists';
-import {sameNameKey} from '../../utilities/Text';
 import {seriesOnDevice} from '../RunOrder';
-import {setUpOf, sortSeries} from '../Series';
-
-export const lotKeyOf = ({values}) => sameNameKey(values.lot);
+import {lotKeyOf, setUpOf, sortSeries} from '../Series';
 
 // A group's series stand for its devices' copies.
 const seriesInUse = ({records}, filter) => records.find({of: 'qc_series', inUse: true, asListed: true, ...filter});

@@ -24,8 +24,7 @@ import {useSteadyLabQuery} from '../../store/LabQuery';
 import {earliest} from '../../utilities/Dates';
 import {joinParts, listOf} from '../../utilities/Text';
 import {NoneInUse} from '../Links';
-import {sortSeries} from '../Series';
-import {lotKeyOf} from './ControlLots';
+import {lotKeyOf, sortSeries} from '../Series';
 import {givesOnlyRange, INSERT, readInsert, sdIn, sdKeepingCv} from './Insert';
 import {TargetTable} from './TargetTable';
 

@@ -17,7 +17,7 @@ import {placeOf} from '../ChartSpec';
 import {controlTaskOf} from '../panels/Marks';
 import {RESULT} from '../Results';
 import {readControls, readLooseControls} from '../standing/Controls';
-import {controlProblems, wasRunMissed} from '../standing/ControlStanding';
+import {controlProblems, expiredLotOn, wasRunMissed} from '../standing/ControlStanding';
 import {statisticsOf} from '../Statistics';
 
 // A month has drifted when so many accepted results lie, on average, more than 1 SD to one side of their target.
@@ -122,6 +122,7 @@ function contentsOf(thing, controls, month) {
       days.filter((day) => openFailure(control.log, day) && unexcused(controlProblems(control, day)).length > 0),
     ),
     ...missed,
+    ...alikeDays('expiredControl', controls, nameFor, (control) => days.filter((day) => expiredLotOn(control, day))),
     ...rows.flatMap((row) => rowExceptions(row, period)),
     ...[...strangers].flatMap(([signer, runs]) =>
       daysException(

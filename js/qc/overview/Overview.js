@@ -13,6 +13,7 @@ const TREND_LENGTH = 15;
 export const STATE_TONES = {
   rejected: 'problem',
   overdue: 'problem',
+  expired: 'problem',
   stale: 'warning',
   warning: 'warning',
   due: 'todo',
@@ -23,6 +24,7 @@ export const STATE_TONES = {
 const STATE_OF_REASON = {
   controlFailed: 'rejected',
   controlOverdue: 'overdue',
+  controlExpired: 'expired',
   controlStale: 'stale',
   controlNeverRun: 'none',
 };

@@ -10,7 +10,7 @@ import {RESULT} from '../Results';
  * A control is one level of one analyte on one device, on whatever lot; one qualitative control; or one of a panel's:
  * `{key, type, name, device, events, log, pausesOf, lotsOn(day), lotOf(result), entryFor(lots)}`. A lot is a QC series,
  * or stands in for one: `{id, day, values}`. While a panel is due on each new reagent lot, its controls' `newLotsOn(day)`
- * gives the days on which the lots that they have yet to try were opened.
+ * gives the days on which the lots that they have yet to try were opened. A measured control has `expiryOf(lot)`.
  */
 
 export const runEntry = (seriesIds) => ({route: 'QcRun', params: {seriesIds}});
@@ -46,6 +46,14 @@ export function runsOn(control, day) {
   });
 }
 
+/** The expired lot that a day's results were run on, unless one that was in date passed beside it. */
+export function expiredLotOn({log, lotOf, expiryOf}, day) {
+  const last = lastEntry(log, day);
+  const isExpired = (result) => expiryOf?.(lotOf(result)) < day;
+  const isSound = (result) => result.day === day && result.passed && !isExpired(result);
+  return last?.day === day && isExpired(last) && !log.some(isSound) ? lotOf(last) : undefined;
+}
+
 /** Why a control was not fit on a day. One that was no longer in use has no problems. */
 export function controlProblems(control, day) {
   const runs = runsOn(control, day);
@@ -68,6 +76,12 @@ export function controlProblems(control, day) {
   }
   if (!last) {
     return runs.some((run) => run.cycleDays) ? [{...about, reason: 'controlNeverRun', excused: true}] : [];
+  }
+  const expired = expiredLotOn(control, last.day);
+  if (expired) {
+    const isReplaced = runs.some(({lot}) => lot.id !== expired.id);
+    const remedy = isReplaced ? about.remedy : {route: 'QcLots', params: {deviceId: control.device?.id}};
+    return [{...about, reason: 'controlExpired', since: control.expiryOf(expired), remedy}];
   }
   // A pause or an outage excuses a missed run, but makes no old result good.
   const isStale = runs.some(({lot, next}) => firstOpenDay(next, [], lot) < day);

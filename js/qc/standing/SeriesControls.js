@@ -5,6 +5,7 @@ import {addDays, earliest, latest} from '../../utilities/Dates';
 import {groupBy} from '../../utilities/Lists';
 import {joinParts} from '../../utilities/Text';
 import {RESULT} from '../Results';
+import {lotKeyOf} from '../Series';
 import {runEntry} from './ControlStanding';
 
 const LOG = {type: RESULT, pass: {key: 'accepted', is: true}, keys: ['reagentLot']};
@@ -38,6 +39,16 @@ async function findForerunners(scope, lots, from) {
   return found.filter(({subject, values}) => values.endedOn < from && !(values.endedOn < passedOn.get(subject)));
 }
 
+/** Gives a series' expiry: its own, or that of another of its lot, among those `atHand` or the expired ones in use. */
+async function readExpiries(scope, atHand) {
+  const expired = await findSeries(scope, {inUse: true, between: {lotExpiry: ['0', scope.today]}});
+  const byLot = groupBy([...expired, ...atHand.filter(({values}) => values.lotExpiry)], lotKeyOf);
+  const expiries = new Map(
+    atHand.map((lot) => [lot.id, lot.values.lotExpiry ?? byLot.get(lotKeyOf(lot))?.[0].values.lotExpiry]),
+  );
+  return ({id}) => expiries.get(id);
+}
+
 function controlOf([key, own]) {
   const series = own.map(({lot}) => lot).sort(inTimeOrder);
   const {analyte, level, device} = series.at(-1).values;
@@ -62,5 +73,13 @@ function controlOf([key, own]) {
 export async function readSeriesControls(scope, filter, period) {
   const lots = await withLogs(scope, await findSeries(scope, {...filter, notOver: {endedOn: period.from}}), period);
   const forerunners = period.from ? await findForerunners(scope, lots, period.from) : [];
-  return byControl([...lots, ...(await withLogs(scope, forerunners, period))]).map(controlOf);
+  // What falls due does not depend on an expiry, so a planner, which asks about the future, is spared reading them.
+  const expiryOf =
+    lots.length > 0 && !(period.from > scope.today)
+      ? await readExpiries(scope, [...lots.map(({lot}) => lot), ...forerunners])
+      : undefined;
+  return byControl([...lots, ...(await withLogs(scope, forerunners, period))]).map((own) => ({
+    ...controlOf(own),
+    expiryOf,
+  }));
 }

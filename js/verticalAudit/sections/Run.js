@@ -79,19 +79,24 @@ function unrunLine(control, day) {
     : {...missing('control', {name: control.name}), detail: where};
 }
 
+const expiryLines = (control, day) =>
+  controlProblems(control, day)
+    .filter(({reason}) => reason === 'controlExpired')
+    .map((problem) => problemLine(problem, control.device && nameOf(control.device)));
+
 export async function qualityControl(scope, {results, devices, day, isOfTest}) {
   const ofTest = (controls) => controls.filter((control) => runsOn(control, day).some(({lot}) => isOfTest(lot)));
-  const unrunLines = (controls) =>
-    controls.filter((control) => !wasRunOn(control, day)).map((control) => unrunLine(control, day));
+  const controlLines = (controls) =>
+    controls.flatMap((control) => (wasRunOn(control, day) ? expiryLines(control, day) : unrunLine(control, day)));
   const unrun = devices.flatMap(({device, controls}) => {
     const own = ofTest(controls);
     const hasNone = own.length === 0 && !results.some((result) => deviceOf(result)?.id === device.id);
-    return hasNone ? {...missing('qc'), detail: nameOf(device)} : unrunLines(own);
+    return hasNone ? {...missing('qc'), detail: nameOf(device)} : controlLines(own);
   });
   const loose = ofTest(await readLooseControls(scope, onlyDay(day))).filter(
     (control) => control.series || control.panel || controlProblems(control, day).length > 0,
   );
-  const lines = [...results.map(resultLine), ...unrun, ...unrunLines(loose)];
+  const lines = [...results.map(resultLine), ...unrun, ...controlLines(loose)];
   return lines.length > 0 ? lines : [missing('qc')];
 }
 
