@@ -7,7 +7,7 @@ import {readReason} from '../records/writing/RecordWriter';
 import {RuleError} from '../utilities/Errors';
 import {chunksOf, distinct} from '../utilities/Lists';
 import {operatorsAddedBy} from './Directories';
-import {rememberLayout} from './Layouts';
+import {forgetNames, rememberLayout} from './Layouts';
 import {basisOf, planImport} from './Preview';
 
 // Each import is an `import_batch` record, whose id marks the records that it added.
@@ -51,7 +51,7 @@ export async function commitImport(scope, preview, {fileName, onProgress, ...ans
     await scope.addAssessed(type.id, step, {batchId: batch.id});
     onProgress?.((index + 1) / steps.length);
   }
-  await rememberLayout(scope, mapping);
+  await rememberLayout(scope, mapping, batch.id);
   const operators = plan.created.filter(({field}) => field.type === 'operator').map(({value}) => value);
   return operators.length > 0 ? scope.amend(batch.id, {operators: operators.join(' ')}) : batch;
 }
@@ -73,7 +73,8 @@ const removeRecords = (scope, records, reason) =>
   );
 
 /** What the import created for its names goes too, unless something else has come to use it. */
-export async function undoImport(scope, {type, remove = removeRecords}, batchId, typedReason) {
+export async function undoImport(scope, format, batchId, typedReason) {
+  const {type, remove = removeRecords} = format;
   const reason = readReason(typedReason);
   const batch = await scope.records.get(batchId);
   const added = (of) => scope.records.find({of, batchId, asListed: true, withoutLinks: true});
@@ -85,5 +86,6 @@ export async function undoImport(scope, {type, remove = removeRecords}, batchId,
   for (const id of await unused(scope, (await selectOperators(scope)).filter(isTheirs))) {
     await saveOperator(scope, {id, active: false});
   }
+  await forgetNames(scope, format, (id, answeredFor) => answeredFor === batchId);
   await scope.amend(batchId, {undoReason: reason});
 }

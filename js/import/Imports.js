@@ -3,7 +3,7 @@ import {whileAwake} from '../utilities/Jobs';
 import {shareCsv} from '../utilities/Sharing';
 import {commitImport, undoImport} from './Batches';
 import {canImport, collectImporters, importTitleOf} from './Importers';
-import {recallLayout, rememberLayout} from './Layouts';
+import {forgetNames, recallLayout, rememberLayout} from './Layouts';
 import {previewImport} from './Preview';
 import {checkSize} from './reader/Limits';
 import {obstacleIn} from './reader/Mapping';
@@ -47,14 +47,23 @@ export function createImports(lab, features) {
   return {
     importerOf,
 
-    /** A picked file's `sheets` and their `mapping`, which `isRemembered` if an earlier file's answers all hold. */
-    open: async (type, {path, name}) => map(type, openSheets(await readWhole(lab.device, path), formatFor(type)), name),
+    /**
+     * A picked file's `sheets` and their `mapping`, which `isRemembered` if an earlier file's answers all hold. The
+     * picker's copy is removed, since it may hold patients.
+     */
+    async open(type, {path, name}) {
+      const bytes = await readWhole(lab.device, path).finally(() => lab.device.files.remove(path));
+      return map(type, openSheets(bytes, formatFor(type)), name);
+    },
     map,
 
     /** What keeps a mapping from being previewed, as `{key, params}`. */
     obstacleIn: async (mapping) =>
       (await lab.read((scope) => mapping.format.mappingObstacle?.(scope, mapping))) ?? obstacleIn(mapping),
     remember: (mapping) => lab.write((scope) => rememberLayout(scope, mapping), {quiet: true}),
+    /** Forgets what an earlier import was told about these private names. */
+    forget: ({format}, questions) =>
+      lab.write((scope) => forgetNames(scope, format, (id) => questions.some((one) => one.id === id)), {quiet: true}),
     preview: (mapping) => whileAwake(lab.device, () => previewImport(lab, mapping)),
 
     /** Adds a preview's records in one transaction. `options` has the `fileName`, and what was typed in the preview. */

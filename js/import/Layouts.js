@@ -1,6 +1,7 @@
 import {str as crc32} from 'crc-32';
 import {readMeta, writeMeta} from '../store/Meta';
 import {nameKey} from './Directories';
+import {isPrivateId, SKIP} from './Names';
 import {DATE_ORDERS} from './reader/DateColumns';
 import {cellsOf, filledWidth} from './reader/Grid';
 import {MAX_LEADING_ROWS} from './reader/Limits';
@@ -67,16 +68,37 @@ function withDatesOpen(mapping) {
   return withGiven(mapping, Object.fromEntries(dates.map((key) => [key, null])));
 }
 
+const without = (byId = {}, isDropped) => Object.fromEntries(Object.entries(byId).filter(([id]) => !isDropped(id)));
+
+/** Forgets the private names for which `isWrong(id, batchId)`, given the import that each was answered for. */
+export async function forgetNames(scope, format, isWrong) {
+  const layouts = (await layoutsOf(scope, format)).map(({answers, answeredFor, ...layout}) => {
+    const isDropped = (id) => isPrivateId(id) && isWrong(id, answeredFor[id]);
+    const matches = without(answers.matches, isDropped);
+    return {...layout, answers: {...answers, matches}, answeredFor: without(answeredFor, isDropped)};
+  });
+  await writeMeta(scope, metaKeyOf(format), layouts);
+}
+
 /** Keeps a mapping's columns and answers for the next file that has its headings. */
-export async function rememberLayout(scope, mapping) {
+export async function rememberLayout(scope, mapping, batchId) {
   const {format, sheet, headingRow, table} = mapping;
   const heading = sheet.rows.find(({number}) => number === headingRow);
   if (heading) {
     const signature = signatureOf(heading);
     const columns = combine(describeAfresh(mapping, mapping), mapping, (proposed, chosen) => ({...chosen, proposed}));
+    const layouts = await layoutsOf(scope, format);
+    const earlier = layouts.find((one) => one.signature === signature);
+    const matches = without(mapping.matches, (id) => isPrivateId(id) && (mapping.matches[id] ?? SKIP) === SKIP);
+    const answeredFor = Object.fromEntries(
+      Object.keys(matches)
+        .filter(isPrivateId)
+        .map((id) => [id, earlier?.answers.matches?.[id] === matches[id] ? earlier.answeredFor[id] : batchId]),
+    );
     const answers = {
       ...mapping,
       ...columns,
+      matches,
       given: givenValues(mapping),
       format: undefined,
       sheet: undefined,
@@ -84,8 +106,8 @@ export async function rememberLayout(scope, mapping) {
       table: undefined,
     };
     const emptyColumns = table.headings.flatMap((_, index) => (isEmpty(table, index) ? index : []));
-    const layout = {signature, answers, emptyColumns, day: scope.today, checksum: checksumOf(table)};
-    const others = (await layoutsOf(scope, format)).filter((other) => other.signature !== signature);
+    const layout = {signature, answers, answeredFor, emptyColumns, day: scope.today, checksum: checksumOf(table)};
+    const others = layouts.filter((other) => other !== earlier);
     await writeMeta(scope, metaKeyOf(format), [layout, ...others].slice(0, LAYOUTS_KEPT));
   }
 }

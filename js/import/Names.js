@@ -13,6 +13,14 @@ export const LEAVE_BLANK = 'blank';
 
 const LONGEST_NEW_NAME = 100;
 
+// A private name may be a patient's. It is remembered only while it stands for something else.
+const PRIVATE = 'private|';
+
+export const isPrivateId = (id) => id.startsWith(PRIVATE);
+
+export const questionIdOf = ({field, name, narrow, isPrivate}) =>
+  (isPrivate ? PRIVATE : '') + [field.key, ...Object.values(narrow ?? {}), nameKey(name)].join('|');
+
 export const withAnswer = (mapping, questions, answer) => ({
   ...mapping,
   matches: {...mapping.matches, ...Object.fromEntries(questions.map(({id}) => [id, answer]))},
@@ -60,15 +68,14 @@ export function createNames(mapping) {
   return {
     /** Gives the name's question, whose `value` is known after `create`. A row that must wait for it is rejected. */
     settle(row, wanted) {
-      const {field, name, narrow} = wanted;
-      const id = [field.key, ...Object.values(narrow ?? {}), nameKey(name)].join('|');
+      const id = questionIdOf(wanted);
       if (!questions.has(id)) {
         questions.set(id, questionAbout(mapping, id, wanted, row));
       }
       const question = questions.get(id);
       question.rows.add(row);
       if (question.isAsked && (question.answer ?? SKIP) === SKIP) {
-        question.reason ??= reasonAbout(mapping, row, field, causeOf(question));
+        question.reason ??= reasonAbout(mapping, row, wanted.field, causeOf(question));
         row.reasons.push(question.reason);
         row.isWaiting ||= !question.answer;
       }

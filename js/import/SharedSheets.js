@@ -21,7 +21,8 @@ export const templateRows = (format) => [templateFields(format).map((field) => w
 
 /**
  * The rejected rows with their reasons. Headings and dates are rewritten so that, once mended, the rows read the same
- * without the titles, the other rows and the choices that told how to read them the first time.
+ * without the titles, the other rows and the choices that told how to read them the first time. A row that
+ * `isPrivate` may be a patient's, and is left out.
  */
 export function rejectedRows({mapping, rejected}) {
   const {format, table} = mapping;
@@ -50,6 +51,7 @@ export function rejectedRows({mapping, rejected}) {
   return [
     [t('import.rejectedSheet.row'), t('import.rejectedSheet.reason'), ...headings],
     ...rejected
+      .filter(({isPrivate}) => !isPrivate)
       .flatMap((row) => [row, ...(row.laterLines ?? [])])
       .map((row) => [
         mapping.wide ? t('import.row', {number: row.number}) : row.number,

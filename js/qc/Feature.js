@@ -2,6 +2,7 @@ import {SHEET} from '../monthEnd/Kinds';
 import {owedNote} from '../schedules/Deadlines';
 import {pauseTimeOutOfUse} from '../schedules/Resuming';
 import {resultImporter} from './import/Importer';
+import {overruledRules} from './import/Overruled';
 import {controlLots} from './lots/ControlLots';
 import {instrumentSheet} from './monthEnd/InstrumentSheet';
 import {qcRuns, qualitativeRuns} from './Planners';
@@ -18,6 +19,7 @@ export const qcFeature = {
     controlRules,
     seriesRules,
     resultRules,
+    overruledRules,
     reviewRules,
     {for: 'qc_series', afterWrite: pauseTimeOutOfUse(RESULT)},
   ],

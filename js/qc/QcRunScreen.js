@@ -2,9 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../controls/Button';
 import {Chip} from '../controls/Chip';
-import {Choices} from '../controls/Choices';
 import {EmptyState} from '../controls/EmptyState';
-import {Field} from '../controls/Field';
 import {Text} from '../controls/Text';
 import {FieldInput} from '../form/inputs/FieldInput';
 import {KeypadScreen} from '../form/keypad/KeypadScreen';
@@ -16,6 +14,8 @@ import {useToday} from '../store/LabContext';
 import {dayOf} from '../utilities/Dates';
 import {distinct} from '../utilities/Lists';
 import {joinParts} from '../utilities/Text';
+import {lotInUse} from './ReagentLots';
+import {ReagentLotChoice} from './ResultParts';
 import {RESULT} from './Results';
 import {EarlierRejection, RuleHits} from './RuleHits';
 import {inLevelOrder} from './Series';
@@ -73,22 +73,20 @@ export function QcRunScreen({route}) {
     const day = occurredAt ? dayOf(occurredAt) : today;
     const {targetMean, targetSd, unit} = acceptanceLimitsOf({links: {series}, day}, 'series', today);
     const lots = lotsOn(day);
-    const reagentLot = lots.length === 1 ? lots[0].id : chosenLots.find((id) => lots.some((lot) => lot.id === id));
-    const options = lots.map(({id, values}) => ({value: id, label: t('qc.lot', values)}));
+    const reagentLot = lotInUse(lots, chosenLots);
     const setOrder = () => go.ask('QcOrder', {deviceId: series.values.device}, () => setOrderings(orderings + 1));
     return {
       input: {occurredAt, reagentLot},
       expected: targetText(targetMean, targetSd, unit),
       isWaiting: lots.length > 1 && !reagentLot,
       question: lots.length > 1 && (
-        <Field label={t('qc.run.whichLot')} required>
-          <Choices
-            label={t('qc.run.whichLot')}
-            options={options}
-            value={reagentLot}
-            onChange={(id) => setChosenLots([id, ...chosenLots])}
-          />
-        </Field>
+        <ReagentLotChoice
+          required
+          label={t('qc.run.whichLot')}
+          lots={lots}
+          value={reagentLot}
+          onChange={(id) => setChosenLots([id, ...chosenLots])}
+        />
       ),
       controls: (
         <>

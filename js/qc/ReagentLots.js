@@ -24,3 +24,7 @@ export async function readOpenLots({records}, series, from) {
   const byTest = groupBy(lots.filter(isReagent), ({values}) => values.test);
   return (one, day) => (byTest.get(testOf(valuesOn(one, day))) ?? []).filter((lot) => wasOpenOn(lot, day));
 }
+
+/** The id of the only one of these open lots or, of several, of the first that is among the `chosen` ids. */
+export const lotInUse = (lots, chosen = []) =>
+  lots.length === 1 ? lots[0].id : chosen.find((id) => lots.some((lot) => lot.id === id));

@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {Chip} from '../controls/Chip';
+import {Choices} from '../controls/Choices';
 import {useFeedback} from '../controls/Feedback';
+import {Field} from '../controls/Field';
 import {ItemCard} from '../controls/ItemCard';
 import {Text} from '../controls/Text';
 import {RepeatCard} from '../form/RepeatCard';
@@ -21,6 +23,16 @@ export function TargetHint({record}) {
         {t('qc.target', {target: targetText(mean, sd, series.unit)})}
       </Text>
     )
+  );
+}
+
+export function ReagentLotChoice({label, lots, required, ...choice}) {
+  const {t} = useTranslation();
+  const options = lots.map(({id, values}) => ({value: id, label: t('qc.lot', values)}));
+  return (
+    <Field label={label} required={required}>
+      <Choices label={label} options={options} {...choice} />
+    </Field>
   );
 }
 

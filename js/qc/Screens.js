@@ -1,6 +1,6 @@
 import {isInactive} from '../records/definitions/Values';
 import {StandingBoard} from '../standing/ProblemCard';
-import {InstrumentChoice, MissedControl, OverviewAfterImport, RejectionBoard} from './import/Boards';
+import {InstrumentChoice, MissedControl, OverviewAfterImport, ReagentLotChoices, RejectionBoard} from './import/Boards';
 import {ChartLink, LotsLink, OverviewLink, RunLink} from './Links';
 import {LotsScreen} from './lots/LotsScreen';
 import {OverviewScreen} from './overview/OverviewScreen';
@@ -24,7 +24,11 @@ export const qcScreens = {
     {slot: 'list', for: 'iqc', Part: ChartLink},
     {slot: 'list', for: 'qc_series', edits: true, Part: LotsLink},
     {slot: 'import.summary', for: RESULT, Part: OverviewAfterImport},
-    ...[RejectionBoard, InstrumentChoice, MissedControl].map((Part) => ({slot: 'import.preview', for: RESULT, Part})),
+    ...[RejectionBoard, InstrumentChoice, ReagentLotChoices, MissedControl].map((Part) => ({
+      slot: 'import.preview',
+      for: RESULT,
+      Part,
+    })),
     {slot: 'clause', for: ['7.3.7', '7.3.7.2'], Part: OverviewLink},
     {slot: 'clause', for: ['7.3', '7.3.7', '7.3.7.2'], Part: ChartLink},
     {slot: 'form.value', for: RESULT, Part: TargetHint},

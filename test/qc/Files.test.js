@@ -1,12 +1,13 @@
 import {SKIP, withAnswer} from '../../js/import/Names';
 import {rejectedRows} from '../../js/import/SharedSheets';
+import {withPicked} from '../../js/qc/import/ControlCodes';
 import {entryKeyOf} from '../../js/qc/import/Verdicts';
 import {RESULT} from '../../js/qc/Results';
 import {stateOf} from '../../js/records/definitions/Values';
 import {openItems} from '../../js/schedules/Items';
 import {commit, openLines, previewLines, reasonsIn} from '../import/ImportLab';
 import {addSample} from '../support/Samples';
-import {moveClock} from '../support/TestLab';
+import {moveClock, SLIP} from '../support/TestLab';
 import {addSeries, openBench} from './QcLab';
 
 const ROW_PER_RESULT = [
@@ -79,6 +80,18 @@ test('the next day’s file asks nothing, and yesterday’s rows are skipped', a
   expect(shown.skipped['import.skipped.repeats']).toBe(4);
 });
 
+test('a result that was corrected or deleted does not come back from the next file, unless its import is undone', async () => {
+  const batch = await commit(lab, await firstDay());
+  const [first, second, third] = await saved();
+  await lab.records.update(third.id, {series: first.values.series, action: 'Cups swapped'}, SLIP);
+  await lab.records.remove(second.id, 'Empty cup');
+
+  expect(await preview(ROW_PER_RESULT)).toMatchObject({entries: [], skipped: {'qc.import.overruled': 2}});
+
+  await lab.imports.undo(batch, 'Wrong file');
+  expect((await preview(ROW_PER_RESULT)).entries).toHaveLength(4);
+});
+
 test('a column per analyte is read without its flags, and another unit is refused', async () => {
   const shown = await preview([
     'Date,Time,QC lot,WBC(10^9/L),WBC flag,RBC(x10*12/L),RBC flag,HGB(g/dL)',
@@ -124,7 +137,7 @@ test.each([
 
 test('a control with an unlikely code is pointed out once, and then follows its level to a new lot', async () => {
   const file = (time) => ['Date,Sample ID,Test,Result', `${time},PCC-A,Glucose,5.6`, `${time},PCC-A,LIPAEMIA,2`];
-  const asked = await preview(file('2026-03-04 07:00'), {controlCodes: ['PCC-A']});
+  const asked = await lab.imports.preview(withPicked((await preview(file('2026-03-04 07:00'))).mapping, 'PCC-A'));
   await commit(lab, await matching(asked, {'PCC-A': 'Level 1'}));
   const {series} = (await saved())[0].links;
   await moveClock(lab, '2026-03-05', '15:00');
@@ -135,6 +148,115 @@ test('a control with an unlikely code is pointed out once, and then follows its 
 
   expect(shown.entries.map(({record}) => record.links.series.values.lot)).toEqual(['46001']);
   expect(shown.skipped).toEqual({'qc.import.leftOut': 1, 'import.skipped.repeats': 1});
+});
+
+test.each([
+  ['an ID that holds a lot’s number', 'Sample ID,Name', ['QC 45871,', 'B27-45871,Adeyemi']],
+  ['an ID that holds the letters QC', 'Sample ID,Name', ['QC 45871,', 'B27QC4,Adeyemi']],
+  ['a type of Non-QC', 'Sample ID,Type,Name', ['CC-45871,QC,', 'B27,Non-QC,Adeyemi']],
+  ['a level of its own', 'Level,Patient ID,Name', ['Level 1,,', 'Level 1,B27,Adeyemi']],
+  ['“Patient” for a level', 'Level,Name', ['Level 1,', 'Patient,Adeyemi']],
+  ['the lot beside a patient ID', 'QC lot,Patient ID', ['45871,', '45871,B27']],
+  ['the lot beside an accession number', 'Accession no,QC lot', ['QC,45871', 'B27,45871']],
+  ['the lot beside a bare ID', 'ID,QC lot', ['QC,45871', 'B27,45871']],
+  ['the lot, which only a calibrator lacks', 'Sample ID,QC lot', ['QC,45871', 'B27,45871', 'CAL1,']],
+])('a patient with %s is not recorded, shared or remembered', async (_, headings, samples) => {
+  const shown = await preview([
+    `Date,Test,Result,${headings}`,
+    ...samples.map((sample, index) => `2026-03-04 07:0${index},Glucose,5.${5 + index},${sample}`),
+  ]);
+  await commit(lab, await matching(shown, {}));
+
+  expect(verdicts(await saved())).toEqual(['5.5 accepted']);
+  expect(rejectedRows(shown)).toHaveLength(1);
+  expect(await everythingStored()).not.toMatch(/\bb27(\b|qc)|adeyemi/i);
+});
+
+test('a column for patients and controls alike makes nobody a control', async () => {
+  const lines = (heading) => [
+    `Date,${heading},Test,Result`,
+    '2026-03-04 07:00,QC 1,Glucose,5.5',
+    '2026-03-04 08:00,2,Glucose,7',
+  ];
+  const {columns} = (await preview(lines('Sample ID'))).mapping;
+
+  const shown = await preview(lines('Sample/Control ID'), {columns});
+
+  expect([previewed(shown), shown.rejected]).toEqual([['5.5 accepted'], []]);
+});
+
+test('one series cannot be given for a file whose rows say what they are', async () => {
+  const [{id: series}] = await lab.records.find({of: 'qc_series'});
+  const {mapping} = await openLines(lab, RESULT, 'Date,Sample type,Result', '2026-03-04 08:00,Patient,7.5');
+
+  expect(await lab.imports.obstacleIn({...mapping, given: {series}})).toMatchObject({key: 'qc.import.columnsNeeded'});
+});
+
+test('patients that a stray quotation mark draws into a control’s row are not shared with it', async () => {
+  const shown = await preview([
+    'Date,Sample ID,Test,Result',
+    '2026-03-04 07:00,QC 45871,Glucose,"5.5',
+    '2026-03-04 08:00,B27,Glucose,7"',
+  ]);
+
+  expect([shown.rejected.length, rejectedRows(shown).slice(1)]).toEqual([1, []]);
+});
+
+test('what was done about patient results does not make a control a patient', async () => {
+  const shown = await preview(['Date,Level,Test,Result,Patient results', '2026-03-04 07:00,L1,Glucose,9,Results held']);
+
+  expect(shown.entries[0].record.values.patientImpact).toBe('held');
+});
+
+test('the picked file’s copy is gone once it is read', async () => {
+  await preview(ROW_PER_RESULT);
+  expect(await lab.device.files.list('cache/picked')).toEqual([]);
+});
+
+describe('a patient’s ID that is picked as a control', () => {
+  const file = (...ids) => [
+    'Date,Sample ID,Test,Result',
+    ...ids.map((id, index) => `2026-03-04 07:0${index},${id},Glucose,5.6`),
+  ];
+  const LINES = file('PCC-A', 'QC 45871', 'MRN7731');
+  const picking = async (lines, code, label) =>
+    matching(await lab.imports.preview(withPicked((await preview(lines)).mapping, code)), {
+      'PCC-A': 'Level 1',
+      [code]: label,
+    });
+  const controlsKnown = async () => (await preview(LINES)).questions.filter(({match}) => match).map(({name}) => name);
+
+  beforeEach(async () => commit(lab, await picking(file('PCC-A'), 'PCC-A', 'Level 1')));
+
+  test('is not remembered if it is then skipped', async () => {
+    await commit(lab, await picking(LINES, 'MRN7731'));
+    expect(await everythingStored()).not.toMatch(/mrn7731/i);
+  });
+
+  test.each([
+    ['its import is undone', (batch) => lab.imports.undo(batch, 'A patient')],
+    ['its answer is changed', (batch, {mapping, questions}) => lab.imports.forget(mapping, questions.slice(1))],
+  ])('is forgotten when %s, and the real control is not', async (_, mend) => {
+    const batch = await commit(lab, await picking(LINES, 'MRN7731', 'Level 1'));
+    expect(await controlsKnown()).toEqual(['PCC-A', 'MRN7731']);
+
+    await mend(batch, await preview(LINES));
+
+    expect(await everythingStored()).not.toMatch(/mrn7731/i);
+    expect(await controlsKnown()).toEqual(['PCC-A']);
+  });
+});
+
+test('a lot’s number does not put one level’s result on another', async () => {
+  const [{id: device}] = await lab.records.find({of: 'equipment', oldestFirst: true});
+  const unknownLevel = await preview(['Date,Level,QC lot,Test,Result', '2026-03-04 07:00,Level 3,45872,Glucose,22']);
+  await addSeries(lab, {analyte: 'Urea', level: 'Level 2', device});
+  const sharedLot = await preview(['Date,Control,Test,Result', '2026-03-04 07:00,CC2-45871,Troponin I,0.9']);
+
+  expect([...unknownLevel.entries, ...sharedLot.entries]).toEqual([]);
+  expect(reasonsIn(await matching(sharedLot, {'CC2-45871': 'Level 2'}))).toEqual({
+    2: 'Control: Troponin I has no QC target for this level and lot.',
+  });
 });
 
 test('a lot that has no targets is not taken for the lot in use', async () => {
@@ -170,7 +292,7 @@ test('an analyte that two instruments run is asked about, unless the file is giv
   expect((await preview(lines, {given: {device: other.id}})).entries[0].input.series).toBe(series.id);
 });
 
-test('a run and a file record the one open reagent lot, and neither guesses between two', async () => {
+test('a run and a file record the one open reagent lot, and both ask between two', async () => {
   const glucose = (await addSample(lab, 'test_menu', {name: 'glucose'})).id;
   const open = (openedOn) =>
     addSample(lab, 'reagent.lot', {
@@ -181,15 +303,17 @@ test('a run and a file record the one open reagent lot, and neither guesses betw
       accepted: 'accepted',
       acceptedOn: '2026-03-01',
     });
-  const [first] = [await open('2026-03-02'), await open('2026-03-05')];
+  const [first, second] = [await open('2026-03-02'), await open('2026-03-05')];
 
-  const {entries} = await preview([
-    'Date,Level,Test,Result',
-    '2026-03-04 07:00,L1,Glucose,5.5',
-    '2026-03-05 07:00,L1,Glucose,5.5',
-  ]);
+  const lines = ['Date,Level,Test,Result', '2026-03-04 07:00,L1,Glucose,5.5', '2026-03-05 07:00,L1,Glucose,9'];
+  const {entries} = await preview(lines);
   const [{lotsOn}] = await lab.qc.planRun([entries[0].input.series]);
 
   expect(entries.map(({record}) => record.values.reagentLot)).toEqual([first.id, undefined]);
   expect(['2026-03-01', '2026-03-04', '2026-03-05'].map((day) => lotsOn(day).length)).toEqual([0, 1, 2]);
+
+  await commit(lab, await preview(lines, {chosenLots: [second.id]}));
+  expect((await saved()).map(({values}) => values.reagentLot)).toEqual([first.id, second.id]);
+  const [later] = (await preview([lines[0], '2026-03-05 08:00,L1,Glucose,5.5'])).entries;
+  expect([later.openLots.length, later.input.reagentLot]).toEqual([2, undefined]);
 });

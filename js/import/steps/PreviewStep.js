@@ -11,7 +11,7 @@ import {LabScreen} from '../../shell/LabScreen';
 import {Slot} from '../../shell/Parts';
 import {useLab} from '../../store/LabContext';
 import {groupBy} from '../../utilities/Lists';
-import {withAnswer} from '../Names';
+import {isPrivateId, withAnswer} from '../Names';
 import {LookAlikeBoard} from './LookAlikeBoard';
 import {NameBoard} from './NameBoard';
 import {EarlierAnswers, PreviewNotes} from './PreviewNotes';
@@ -45,6 +45,14 @@ export function PreviewStep({fileName, preview, isRemembered, onChange, onBack, 
     }
   }
 
+  // The earlier answer goes at once, since the new one may leave nothing to import.
+  async function answerNames(some, answer) {
+    if (some.some(({id, match}) => match && match.value !== answer && isPrivateId(id))) {
+      await attempt(() => lab.imports.forget(mapping, some));
+    }
+    await change(withAnswer(mapping, some, answer));
+  }
+
   async function goBack(changed) {
     const question = {title: t('import.preview.discardNotes'), confirmLabel: t('shell.leave.discard'), danger: true};
     if (!isWorking && !isChanging && (!answers || (await confirm(question)))) {
@@ -64,7 +72,7 @@ export function PreviewStep({fileName, preview, isRemembered, onChange, onBack, 
   }
 
   const nameBoards = [...groupBy(questions, ({field}) => field.key)].map(([key, ofField]) => (
-    <NameBoard key={key} questions={ofField} onAnswer={(some, answer) => change(withAnswer(mapping, some, answer))} />
+    <NameBoard key={key} questions={ofField} onAnswer={answerNames} />
   ));
   const notice = hasTried && obstacle && <Banner tone="problem" message={errorText(obstacle)} />;
   return (

@@ -9,14 +9,15 @@ import {LongBoard} from '../../controls/LongBoard';
 import {PickerSheet} from '../../controls/PickerSheet';
 import {NoteChoice} from '../../form/keypad/NoteChoice';
 import {withGiven} from '../../import/reader/Mapping';
-import {formatInstant} from '../../locale/Formats';
+import {fewOf, formatInstant} from '../../locale/Formats';
 import {typeOf} from '../../records/definitions/Definitions';
 import {chipOf, nameOf, summaryOf, textOf} from '../../records/definitions/Describe';
 import {LinkCard} from '../../shell/LinkCard';
 import {useSteadyLabQuery} from '../../store/LabQuery';
 import {distinct, groupBy} from '../../utilities/Lists';
+import {ReagentLotChoice} from '../ResultParts';
 import {RESULT} from '../Results';
-import {codeOf} from './ControlCodes';
+import {codeOf, withPicked} from './ControlCodes';
 import {namesSeries, NOT_CONTROLS} from './Matching';
 import {actionFor, entryKeyOf, isRejected} from './Verdicts';
 
@@ -96,6 +97,23 @@ export function InstrumentChoice({preview: {mapping}, onChange}) {
   );
 }
 
+/** Asks once for each test that has several reagent lots open. */
+export function ReagentLotChoices({preview: {mapping, entries}, onChange}) {
+  const {t} = useTranslation();
+  const asked = entries.filter(({openLots}) => openLots?.length > 1);
+  return [...groupBy(asked, ({openLots}) => openLots.map(({id}) => id).join())].map(([key, own]) => (
+    <ReagentLotChoice
+      key={key}
+      label={t('qc.import.whichLot', {
+        names: fewOf(distinct(own.map(({record}) => record.links.series.values.analyte)), 2),
+      })}
+      lots={own[0].openLots}
+      value={own[0].input.reagentLot}
+      onChange={(id) => onChange({...mapping, chosenLots: [id, ...(mapping.chosenLots ?? [])]})}
+    />
+  ));
+}
+
 /** A control whose code does not look like one is pointed out once. */
 export function MissedControl({preview: {mapping, rows, skipped}, onChange}) {
   const {t} = useTranslation();
@@ -116,7 +134,7 @@ export function MissedControl({preview: {mapping, rows, skipped}, onChange}) {
           visible={Boolean(codes)}
           title={t('qc.import.whichControl')}
           options={codes?.map((value) => ({value, label: value}))}
-          onChange={(code) => onChange({...mapping, controlCodes: [...(mapping.controlCodes ?? []), code]})}
+          onChange={(code) => onChange(withPicked(mapping, code))}
           onClose={() => setCodes(undefined)}
         />
       </>

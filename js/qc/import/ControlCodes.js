@@ -1,3 +1,5 @@
+import {nameKey} from '../../import/Directories';
+import {isPrivateId, questionIdOf, withAnswer} from '../../import/Names';
 import {wordsOf} from '../../import/reader/ValueCells';
 import {t} from '../../locale/Locale';
 import {byName, distinct} from '../../utilities/Lists';
@@ -5,8 +7,15 @@ import {sameNameKey} from '../../utilities/Text';
 import {levelKeyOf} from '../Series';
 
 const CONTROL_WORD = /(^|[^a-z])i?qc|qc($|[^a-z])|[ck]ontr[oô]l|ctrl/i;
+const CONTROL_NAME = /^(i?qc|control|ctrl|level)\d?($|[^a-z\d])/i;
 const CONTROL_HEADING = /qc|[ck]ontr[oô]l|level/i;
+const SHARED_HEADING = /patient|sample|specimen|\bsid\b/i;
+const PATIENT_HEADING = /patient|surname|birth|\b(mrn|dob|pid)\b/i;
+const NEVER_A_CONTROL = /patient|\bno[nt]?\b/i;
 const NOT_A_CONTROL = /routine|patient|stat\b|urgent|emergency|calib|blank/i;
+const NOT_A_SPECIMEN = /^(cal|std|blank)/i;
+const SAYS_NOTHING = /^([-–—/0\s]*|n\/?a|no|none)$/i;
+const LEVEL_KEY = /^(\d|low|normal|high)$/;
 
 // From the cells, since a row that could not be read must be told from a patient's too.
 const cellOf = ({cells}, columns, key) => cells[columns[key]?.index] ?? '';
@@ -17,42 +26,80 @@ export const codeOf = (line, {columns}) =>
 
 const holds = (code, name) => ` ${wordsOf(code)} `.includes(` ${wordsOf(name)} `);
 
+/** The mapping once this code is to be asked about, however little it looks like a control's. */
+export const withPicked = (mapping, name) =>
+  withAnswer(mapping, [{id: questionIdOf({field: {key: 'control'}, name, isPrivate: true})}], null);
+
+// Some analysers write a test's control lot beside every sample. It tells only if that test's specimens have none.
+function lotMarksControls({columns, table: {rows}}) {
+  const [id, lot, test] = ['control', 'controlLot', 'analyte'].map((key) => (line) => cellOf(line, columns, key));
+  const tested = new Set(rows.filter(lot).map(test));
+  const isSpecimen = (line) => id(line) && !lot(line) && !NOT_A_SPECIMEN.test(id(line));
+  return !columns.control || rows.some((line) => isSpecimen(line) && tested.has(test(line)));
+}
+
+const isFilled = (text = '') => !SAYS_NOTHING.test(text);
+
+/** Gives a test of whether a row names a patient. "Patient results" is one of a QC result's own fields, and names none. */
+export function patientTest({columns, table}) {
+  const indexes = table.headings.flatMap((heading, index) =>
+    PATIENT_HEADING.test(heading) && index !== columns.patientImpact?.index ? index : [],
+  );
+  return ({cells}) => indexes.some((index) => isFilled(cells[index]) && !CONTROL_NAME.test(cells[index]));
+}
+
+const SURE = 'sure';
+export const DOUBTFUL = 'doubtful';
+
 /**
- * Gives a test of whether a row is a control's. Any other row is taken to be a patient's. A bare number is never a
- * control by itself, since a specimen can have the number of a lot.
+ * Gives a test of whether a row is a control's: SURE where the file says so, and DOUBTFUL where a patient's ID could
+ * look the same. Any other row is taken to be a patient's.
  */
 export function controlTest(mapping, series) {
-  const {columns, table, controlCodes = []} = mapping;
+  const {columns, table, matches = {}} = mapping;
   const lots = distinct(series.map(({values}) => values.lot));
   const levels = new Set(series.map(({values}) => levelKeyOf(values.level)));
-  const isForControls = (key) => CONTROL_HEADING.test(table.headings[columns[key]?.index] ?? '');
-  // Some analysers write the control lot beside every sample. It then tells nothing.
-  const lotTells =
-    !columns.control ||
-    table.rows.some((line) => cellOf(line, columns, 'control') && !cellOf(line, columns, 'controlLot'));
-  const keys = lotTells ? ['control', 'controlLot'] : ['control'];
-  const namesControl = (code) =>
+  const picked = Object.keys(matches).filter(isPrivateId);
+  const keys = lotMarksControls(mapping) ? ['control', 'controlLot'] : ['control'];
+  const ownKeys = keys.filter((key) => {
+    const heading = table.headings[columns[key]?.index] ?? '';
+    return CONTROL_HEADING.test(heading) && !SHARED_HEADING.test(heading);
+  });
+  const namesPatient = patientTest(mapping);
+  const resembles = (code) =>
     CONTROL_WORD.test(code) ||
     (/[a-z]/i.test(code) && (levels.has(levelKeyOf(code)) || lots.some((lot) => holds(code, lot))));
+
   return (row) => {
-    const [code, type] = [codeOf(row, mapping), cellOf(row, columns, 'sampleType')];
+    const {values} = row;
+    const type = cellOf(row, columns, 'sampleType');
     if (CONTROL_WORD.test(type) || NOT_A_CONTROL.test(type)) {
-      return CONTROL_WORD.test(type);
+      return CONTROL_WORD.test(type) && !NEVER_A_CONTROL.test(type) && SURE;
     }
-    const says = (key) =>
-      (isForControls(key) && /[a-z1-9]/i.test(row.values[key] ?? '')) || namesControl(cellOf(row, columns, key));
-    return controlCodes.includes(code) || keys.some(says);
+    const codes = keys.map((key) => cellOf(row, columns, key));
+    const hasPatient = namesPatient(row);
+    const isMarked = ownKeys.some((key) => isFilled(values[key]) && !NOT_A_CONTROL.test(values[key]));
+    if (!hasPatient && (isMarked || codes.some((code) => CONTROL_NAME.test(code)))) {
+      return SURE;
+    }
+    const ending = `|${nameKey(codeOf(row, mapping))}`;
+    return (picked.some((id) => id.endsWith(ending)) || (!hasPatient && codes.some(resembles))) && DOUBTFUL;
   };
 }
 
-/** Those of these series that a row names outright, by lot, by level or by both. Undefined if it names neither. */
-export function namedOutright({control = '', controlLot = ''}, series) {
+/**
+ * Those of these series that a row names, by lot, by level or by both, as `named`: all of them if it names neither.
+ * It `isOutright` if that leaves no doubt of the level, as a lot that several levels share does.
+ */
+export function namedBy({control = '', controlLot = ''}, series) {
+  const levelOf = ({values}) => levelKeyOf(values.level);
   const ofLot = series.filter(({values}) => holds(controlLot || control, values.lot));
-  const ofLevel = series.filter(({values}) => control && levelKeyOf(values.level) === levelKeyOf(control));
-  if (ofLot.length > 0) {
-    return ofLevel.length > 0 ? ofLot.filter((one) => ofLevel.includes(one)) : ofLot;
+  const ofLevel = series.filter((one) => control && levelOf(one) === levelKeyOf(control));
+  if (ofLevel.length > 0 && (ofLot.length > 0 || !controlLot)) {
+    return {named: ofLot.length > 0 ? ofLot.filter((one) => ofLevel.includes(one)) : ofLevel, isOutright: true};
   }
-  return !controlLot && ofLevel.length > 0 ? ofLevel : undefined;
+  const isOutright = distinct(ofLot.map(levelOf)).length === 1 && !LEVEL_KEY.test(levelKeyOf(control));
+  return {named: ofLot.length > 0 ? ofLot : series, isOutright};
 }
 
 const answersFor = ({values: {level, lot}}) => [

@@ -3,7 +3,8 @@ import {nameCell, numberCell} from '../../import/reader/ValueCells';
 import {typeOf} from '../../records/definitions/Definitions';
 import {RuleError} from '../../utilities/Errors';
 import {RESULT} from '../Results';
-import {namesSeries, prepareResults} from './Matching';
+import {CONTROL_KEYS, namesSeries, prepareResults} from './Matching';
+import {removeImported} from './Overruled';
 import {actionFor, isRejected, judgeTogether} from './Verdicts';
 
 const REMARK_HEADING = /(^|[^a-z])(flags?|marks?|alarms?|comments?|status|units?|age|rack|position)$/i;
@@ -21,7 +22,7 @@ const resultCell = {
 
 function mappingObstacle(scope, mapping) {
   const has = (key) => keysInFile(mapping).has(key);
-  const isNamed = (has('analyte') || givenValues(mapping).analyte) && ['control', 'controlLot', 'sampleType'].some(has);
+  const isNamed = (has('analyte') || givenValues(mapping).analyte) && CONTROL_KEYS.some(has);
   return isNamed || namesSeries(mapping) ? undefined : new RuleError('qc.import.columnsNeeded');
 }
 
@@ -43,6 +44,11 @@ export const resultImporter = {
       'SID',
       'Sample',
       'Sample name',
+      'Specimen ID',
+      'Accession number',
+      'Lab number',
+      'Barcode',
+      'ID',
     ),
     controlLot: text('Control lot', 'QC lot', 'Control lot number', 'QC lot number', 'Lot', 'Lot number'),
     sampleType: text('Sample type', 'Type', 'Sample kind'),
@@ -57,7 +63,10 @@ export const resultImporter = {
   identity: ['series', 'occurredAt', 'value'],
   skipsRepeats: true,
   prepare: prepareResults,
+  remove: removeImported,
   mappingObstacle,
+  // The instrument may have moved on to the other reagent lot.
+  reconsider: (scope, {chosenLots, ...mapping}) => mapping,
 
   isJudged: true,
   awaits: ({input}, key) => key === 'action' && !input.action,

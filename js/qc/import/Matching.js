@@ -8,10 +8,11 @@ import {t} from '../../locale/Locale';
 import {textOf} from '../../records/definitions/Describe';
 import {dayOf, earliest, latest} from '../../utilities/Dates';
 import {distinct, groupBy} from '../../utilities/Lists';
-import {readOpenLots} from '../ReagentLots';
+import {lotInUse, readOpenLots} from '../ReagentLots';
 import {assayOf, isOtherUnit, sortSeries} from '../Series';
 import {findLinkedSeries} from '../SeriesQueries';
-import {controlDirectory, controlTest, isAnsweredBy, namedOutright} from './ControlCodes';
+import {controlDirectory, controlTest, DOUBTFUL, isAnsweredBy, namedBy, patientTest} from './ControlCodes';
+import {readOverruled} from './Overruled';
 
 function assayDirectory(series) {
   const items = [...groupBy(series, assayOf)].map(([value, [one]]) => ({
@@ -46,17 +47,19 @@ async function createMatcher(scope, mapping, names, series) {
     mapping.columns.device && (await directoryFor(scope, fieldsByKey.device)),
   ];
   const given = givenValues(mapping);
-  const outright = new Map();
+  const byCode = new Map();
 
   function settle(row, key, name, directory, narrow) {
+    const isPrivate = key === 'control' && row.isPrivate;
     const {value, answer} = names.settle(row, {
       field: {...fieldsByKey[key], neverBlank: true},
       name,
       directory,
       narrow,
+      isPrivate,
     });
     if (answer === SKIP) {
-      row.skipped = 'qc.import.leftOut';
+      row.skipped = isPrivate ? NOT_CONTROLS : 'qc.import.leftOut';
     }
     return value;
   }
@@ -69,17 +72,22 @@ async function createMatcher(scope, mapping, names, series) {
     const {device} = ofAssay[0].values;
     const code = `${values.control ?? ''} ${values.controlLot ?? ''}`.trim();
     const id = `${device} ${code}`;
-    if (!outright.has(id)) {
-      outright.set(id, namedOutright(values, byDevice.get(device)));
+    if (!byCode.has(id)) {
+      byCode.set(id, namedBy(values, byDevice.get(device)));
     }
-    const fitting = (isNamed) => inUseAt(ofAssay.filter(isNamed), values.occurredAt ?? scope.now);
-    const named = outright.get(id) && fitting((one) => outright.get(id).includes(one));
-    if (named?.length < 2) {
-      return named;
+    const {named, isOutright} = byCode.get(id);
+    const fitting = (isMeant = () => true) =>
+      inUseAt(
+        ofAssay.filter((one) => named.includes(one) && isMeant(one)),
+        values.occurredAt ?? scope.now,
+      );
+    if (isOutright && !row.isPrivate && fitting().length < 2) {
+      return fitting();
     }
     const answer = code
       ? settle(row, 'control', code, controls.get(device), {device})
       : refuse(row, 'control', 'import.problems.blank');
+    row.isPrivate &&= !answer;
     return answer && fitting((one) => isAnsweredBy(one, answer));
   }
 
@@ -110,6 +118,7 @@ async function createMatcher(scope, mapping, names, series) {
 export async function prepareResults(scope, mapping, names, rows) {
   const entriesOf = await prepareEntries(scope, mapping, names);
   if (namesSeries(mapping)) {
+    rows.filter(patientTest(mapping)).forEach((row) => (row.skipped = NOT_CONTROLS));
     return entriesOf;
   }
   const [first = scope.now] = rows.flatMap(({values}) => values.occurredAt ?? []).sort();
@@ -118,22 +127,38 @@ export async function prepareResults(scope, mapping, names, rows) {
   const seriesFor = await createMatcher(scope, mapping, names, series);
   const matched = new Map();
   for (const row of rows) {
-    if (isControl(row)) {
+    const certainty = isControl(row);
+    if (certainty) {
+      row.isPrivate = certainty === DOUBTFUL;
       matched.set(row, seriesFor(row));
+      // A stray quotation mark draws the lines after it into one cell.
+      row.isPrivate ||= row.cells.some((cell) => cell?.includes('\n'));
     } else {
       row.skipped = NOT_CONTROLS;
     }
   }
+  const wasOverruled = await readOverruled(scope);
+  matched.forEach((one, row) => wasOverruled(one, row) && (row.skipped = 'qc.import.overruled'));
   const lotsOn = await readOpenLots(scope, distinct(matched.values()).filter(Boolean), dayOf(first));
   return (row) =>
     entriesOf(row).map(({input, links}) => {
       const lots = lotsOn(matched.get(row), dayOf(input.occurredAt));
-      const reagentLot = lots.length === 1 ? lots[0].id : undefined;
-      return {input: {reagentLot, ...input, series: matched.get(row).id}, links, sources: {series: 'control'}};
+      return {
+        input: {reagentLot: lotInUse(lots, mapping.chosenLots), ...input, series: matched.get(row).id},
+        links,
+        sources: {series: 'control'},
+        openLots: input.reagentLot ? [] : lots,
+      };
     });
 }
 
+export const CONTROL_KEYS = ['control', 'controlLot', 'sampleType'];
+
 export const NOT_CONTROLS = 'qc.import.notControls';
 
+// One series cannot be given for rows that say what they are: some may be another level's, or a patient's.
 export const namesSeries = (mapping) =>
-  Boolean(mapping.columns.series || (givenValues(mapping).series && !keysInFile(mapping).has('analyte')));
+  Boolean(
+    mapping.columns.series ||
+    (givenValues(mapping).series && !['analyte', ...CONTROL_KEYS].some((key) => keysInFile(mapping).has(key))),
+  );
