@@ -1,10 +1,14 @@
 /* eslint-env jest */
+import {byName} from '../../../js/utilities/Lists';
 
 const FACTS = `
   SELECT id, json_set(data, '$.occurredAt', occurred_at, '$.operatorId', operator_id, '$.deleted', delete_reason,
     '$.attachments', (
       SELECT json_group_array(file_name ORDER BY rowid) FROM attachment WHERE owner_id = record.id AND removed_at IS NULL
-    )) AS facts FROM record`;
+    ), '$.namedReaders', iif(type = 'document', (
+      SELECT json_group_array(reader.data ->> 'person') FROM record AS reader
+      WHERE reader.type = 'document_reader' AND reader.data ->> 'document' = record.id AND reader.deleted_at IS NULL
+    ), '[]') -> '$') AS facts FROM record`;
 
 /** The facts of every record, every operator and the settings, as JSON by id. `rows` is the length of the audit log. */
 export async function readFacts(lab) {
@@ -20,8 +24,15 @@ export async function readFacts(lab) {
 
 const withoutBlanks = (facts) => Object.fromEntries(Object.entries(facts).filter(([, value]) => value !== null));
 
+function parseFacts(lab, json) {
+  const {namedReaders = [], ...facts} = JSON.parse(json);
+  const readers = lab.store.getState().operators.filter(({id}) => namedReaders.includes(id));
+  return {...facts, namedReaders: readers.map(({name}) => name).sort(byName)};
+}
+
 function replay(facts, {action, diff, reason}) {
-  const changes = Object.entries(action === 'delete' ? {deleted: [null, reason]} : JSON.parse(diff));
+  const deletion = {deleted: [null, reason], namedReaders: [facts.namedReaders, []]};
+  const changes = Object.entries(action === 'delete' ? deletion : JSON.parse(diff));
   expect(changes.map(([key]) => [key, facts[key] ?? null])).toEqual(changes.map(([key, [old]]) => [key, old]));
   return {...facts, ...Object.fromEntries(changes.map(([key, [, current]]) => [key, current]))};
 }
@@ -38,8 +49,8 @@ export async function expectAudited(lab, before, after) {
     if (!before.facts.has(id)) {
       expect(own[0]).toMatchObject({action: 'create'});
     } else if (own.length > 0 || facts !== before.facts.get(id)) {
-      expect(withoutBlanks(own.reduce(replay, JSON.parse(before.facts.get(id))))).toEqual(
-        withoutBlanks(JSON.parse(facts)),
+      expect(withoutBlanks(own.reduce(replay, parseFacts(lab, before.facts.get(id))))).toEqual(
+        withoutBlanks(parseFacts(lab, facts)),
       );
     }
   }
