@@ -120,5 +120,6 @@ test('ticking off one plan’s steps logs it, and leaves the other plan due', as
   await expect(card(page, 'Weekly care')).toContainText('due 12 Mar 2026');
   await expect(card(page, 'Monthly care')).toContainText('Due today');
   await card(page, 'Maintenance record').click();
-  await expect(shown(page, '2 of 2 done')).toBeVisible();
+  await expect(shown(page, '2 of 2')).toBeVisible();
+  await expect(page.getByTestId('route-Record')).toContainText(/Wipe the bowl\W*Done.*Inspect the rotor\W*Done/);
 });

@@ -57,7 +57,9 @@ test('a record with a photo survives a reload, and Inspection shows it with its 
   await button(page, /00123/).click();
   await tap(page, 'Edit');
   await pick(page, 'Reason', 'Haemolysed');
-  await save(page);
+  await tap(page, 'Save');
+  await tap(page, 'Wrong item chosen');
+  await expect(button(page, 'Edit')).toBeVisible();
 
   await page.reload();
   await goHome(page, 'Inspection');

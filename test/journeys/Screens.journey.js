@@ -2,6 +2,8 @@ import axe from 'axe-core';
 import {expect, test} from './support/Journey';
 import {routesOf, settle, TOUR, walk} from './support/Tour';
 
+const SCREENS_PER_PART = 12;
+
 // The last is the size at which journeys run.
 const SIZES = [
   {width: 320, height: 640},
@@ -59,7 +61,19 @@ async function check(page, name) {
   expect.soft(await page.evaluate(findViolations), name).toEqual([]);
 }
 
-for (const [name, stop] of Object.entries(TOUR)) {
+/** A tab's tour, cut into parts that each end well within a journey's time limit. */
+function partsOf(home) {
+  const parts = [[]];
+  for (const stop of home.beyond) {
+    if (parts.at(-1).flatMap(routesOf).length >= SCREENS_PER_PART) {
+      parts.push([]);
+    }
+    parts.at(-1).push(stop);
+  }
+  return parts.map((beyond, index) => [`${home.name} (${index + 1} of ${parts.length})`, {...home, beyond}]);
+}
+
+for (const [name, stop] of Object.values(TOUR).flatMap(partsOf)) {
   test(`every screen of ${name} passes axe-core, and fits a small phone and a tablet`, async ({page, phone}) => {
     test.slow();
     await phone.openDemo();

@@ -97,14 +97,15 @@ describe('QC', () => {
   });
 
   test('qualitative controls are a grid', async () => {
+    const series = {analyte: 'hCG', control: 'positive'};
     await begin(feb(26));
-    await enter(feb(26), 'iqc.qualitative', {analyte: 'hCG', outcome: 'as_expected'});
-    await enter(feb(28), 'iqc.qualitative', {analyte: 'hCG', outcome: 'invalid', action: 'New kit'});
+    await enter(feb(26), 'iqc.qualitative', {...series, outcome: 'as_expected'});
+    await enter(feb(28), 'iqc.qualitative', {...series, outcome: 'invalid', action: 'New kit'});
     await endMonth();
 
     const sheet = await sheetOf('qc');
     expect(sheet.contents.grid.rows[0].cells.slice(25).map(gridCellText)).toEqual(['MO', '', 'MO!']);
-    expect(exceptionsOn(sheet)[0]).toBe('Control failed · hCG · 28 Feb · Action: New kit');
+    expect(exceptionsOn(sheet)[0]).toBe('Control failed · hCG · Positive · 28 Feb · Action: New kit');
   });
 
   test('a group has one sheet, which explains its own devices and no others', async () => {
