@@ -67,12 +67,12 @@ function FormPage({form, values, submitting, submitSucceeded, submitError, saved
   }
 
   // Judged afresh: after a quick tap on Save, the preview may still be that of the unfinished form.
-  // Nothing is asked about an entry that is going to be refused.
+  // Nothing is asked about an entry that is going to be refused, so one that was mended meanwhile waits for a new tap.
   async function isConfirmed() {
     const entered = form.getState().values;
     const {record, problems} = await records.preview(type.id, entered, id);
     if (Object.keys(problems).length > 0) {
-      return true;
+      return form.getState().values === entered;
     }
     if (!(await isMeant(entered, id))) {
       return false;
