@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import {problem, readFields} from '../records/definitions/FieldReaders';
 import {areUnchanged, isBlank} from '../records/definitions/Values';
+import {periodOn} from '../records/history/EffectiveDated';
 import {sameNameKey} from '../utilities/Text';
 import {expectedChoicesOf, findChoice, refusal} from './Items';
 
@@ -58,9 +59,17 @@ export const unansweredIn = (rows) =>
       (row.answerType !== 'text' || rows.every((one) => one.answerType === 'text' && !isAnswered(one))),
   );
 
-/** An entry's answers. Once saved it keeps its own items, for as long as the values under `keys` name the same checklist. */
+/**
+ * A saved entry keeps its own items for as long as the values under `keys`, of which the first links to its checklist,
+ * stay the same, and its date is not corrected across a change of that checklist.
+ */
+export function keepsItems(keys, record, previous) {
+  const periods = record.links[keys[0]]?.values.periods ?? [];
+  return areUnchanged(keys, record, previous) && periodOn(periods, record.day) === periodOn(periods, previous.day);
+}
+
 export const answersOf = (record, previous, keys, items) =>
-  judge(areUnchanged(keys, record, previous) ? previous.values.answers : items, record.values.answers);
+  judge(keepsItems(keys, record, previous) ? previous.values.answers : items, record.values.answers);
 
 /** The values of an entry that has to answer its whole checklist. */
 export function withOutcome(answers) {

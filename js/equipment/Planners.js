@@ -1,4 +1,5 @@
 import {t} from '../locale/Locale';
+import {PANEL, PANEL_RUN, panelEntry} from '../qc/panels/Panels';
 import {RESULT} from '../qc/Results';
 import {RESULT_TYPES} from '../qc/standing/Controls';
 import {QUALITATIVE} from '../qc/standing/QualitativeControls';
@@ -18,13 +19,17 @@ import {RETURN} from './Status';
 
 const isPlan = ({record}) => record.type === 'maintenance.plan';
 
+function formFor({sourceType, type, sourceId, part, record}) {
+  if (record.values.status === 'out_of_service' && sourceType !== 'maintenance') {
+    return {open: record};
+  }
+  return type === PANEL_RUN ? panelEntry(part) : {add: type, prefill: {device: sourceId, ...(part && {plan: part})}};
+}
+
 const taskOf = ({sourceType}) => ({
   title: () => t(`schedules.tasks.${sourceType}`),
   names: (item) => [nameOf(item.record), besideName(item.record, isPlan(item) ? 'device' : 'assetNo')],
-  entry: ([{type, sourceId, part, record}]) =>
-    record.values.status === 'out_of_service' && sourceType !== 'maintenance'
-      ? {open: record}
-      : {add: type, prefill: {device: sourceId, ...(part && {plan: part})}},
+  entry: ([item]) => formFor(item),
   card: ([item]) => isPlan(item) && {title: nameOf(item.record), subtitle: textOf(item.record, 'device')},
   morningRank: sourceType === 'maintenance' ? 3 : undefined,
   expires: sourceType === 'calibration',
@@ -95,31 +100,41 @@ export const maintenance = {
   cycles: [PERFORMED],
 };
 
-// The QC that a return to service asks for falls to the device's series. This covers a device that had none.
-export const returnChecks = byDevice([...RESULT_TYPES, 'qc_series', RETURN], async (scope, devices, eventsOf) => {
-  const requestOf = ({id}) => eventsOf(id).findLast((event) => event.values.needsQc);
-  const repaired = devices.filter(requestOf);
-  await findFirstQc(scope, repaired.map(requestOf));
-  const waiting = repaired.filter((device) => requestOf(device).firstQc?.type !== RESULT);
-  const series =
-    waiting.length > 0
-      ? await scope.records.find({of: 'qc_series', linkedTo: waiting.map(ownId), inUse: true, withoutLinks: true})
-      : [];
-  return waiting.map((device) => {
-    const request = requestOf(device);
-    const done = request.firstQc;
-    return (
-      !series.some((one) => one.values.device === device.id && isAfter(request, one)) && [
-        {
-          track: device.id,
-          sourceType: 'record_due',
-          type: QUALITATIVE,
-          record: device,
-          dueDate: done ? null : request.day,
-          done,
-        },
-        !done && flagOf(device.id, device),
-      ]
-    );
-  });
-});
+// The QC that a return to service asks for falls to the device's series and panels. This covers a device that had none.
+export const returnChecks = byDevice(
+  [...RESULT_TYPES, 'qc_series', PANEL, RETURN],
+  async (scope, devices, eventsOf) => {
+    const requestOf = ({id}) => eventsOf(id).findLast((event) => event.values.needsQc);
+    const repaired = devices.filter(requestOf);
+    await findFirstQc(scope, repaired.map(requestOf));
+    const waiting = repaired.filter((device) => requestOf(device).firstQc?.type !== RESULT);
+    const inUse =
+      waiting.length > 0
+        ? await scope.records.find({
+            of: ['qc_series', PANEL],
+            linkedTo: waiting.map(ownId),
+            inUse: true,
+            withoutLinks: true,
+          })
+        : [];
+    return waiting.map((device) => {
+      const request = requestOf(device);
+      const done = request.firstQc;
+      const own = inUse.filter(({values}) => values.device === device.id);
+      const panel = own.find(({type}) => type === PANEL);
+      return (
+        !own.some((one) => isAfter(request, one)) && [
+          {
+            track: device.id,
+            sourceType: 'record_due',
+            ...(panel ? {type: PANEL_RUN, part: panel.id} : {type: QUALITATIVE}),
+            record: device,
+            dueDate: done ? null : request.day,
+            done,
+          },
+          !done && flagOf(device.id, device),
+        ]
+      );
+    });
+  },
+);

@@ -49,7 +49,7 @@ const task = {
   failedState: 'rejected',
 };
 
-const isUnfit = (control, runs) => runs.some(({request}) => request || openFailure(control.log, LAST_DAY));
+export const isUnfit = (control, runs) => runs.some(({request}) => request || openFailure(control.log, LAST_DAY));
 
 // What a return to service asks for is due that day, even if the lab is usually closed or the cycle is paused.
 export const timingOf = ({events}, {lot, cycleDays, dueOn, request, waits}) => ({

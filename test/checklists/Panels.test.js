@@ -1,4 +1,5 @@
 import {STARTING_POINTS} from '../../js/qc/panels/StartingPoints';
+import {entryOf} from '../../js/schedules/Tasks';
 import {dueLists} from '../../js/workbench/DueLists';
 import {addSample} from '../support/Samples';
 import {at, moveClock, openTestLab, problemsOf, SLIP} from '../support/TestLab';
@@ -29,6 +30,19 @@ const auditLines = async (day) =>
   (await lab.verticalAudit.on(groupTest.id, day)).sections
     .find(({id}) => id === 'qualityControl')
     .lines.map(({chip}) => chip.label);
+const dueForms = async () =>
+  (await Promise.all(['iqc.panel', 'iqc.qualitative'].map((type) => lab.schedules.open({type}))))
+    .flat()
+    .map((item) => entryOf(item).route ?? item.type);
+
+async function repair() {
+  await addSample(lab, 'equipment_event.fault', {device: device.id, takenOutOfService: true});
+  await addSample(lab, 'equipment_event.return_to_service', {
+    device: device.id,
+    needsQc: true,
+    needsCalibration: false,
+  });
+}
 
 test('each starting point is a sound panel, once the lab has confirmed it', async () => {
   expect(STARTING_POINTS).toHaveLength(5);
@@ -188,4 +202,82 @@ test.each([true, false])('a panel is on the month’s QC sheet (on a device: %s)
   expect(await qcGaps()).toEqual([]);
   await run(panel, 'Negative', '0', {occurredAt: at('2026-03-20')});
   expect(await lab.monthEnd.sheets(MARCH.from)).toMatchObject([{isSigned: false}]);
+});
+
+test('a return to service is owed every control of the panel, but none that is added later', async () => {
+  const panel = await addPanel({device: device.id, due: 'when_used'});
+  await repair();
+  expect(await dueForms()).toEqual(['PanelRun', 'PanelRun']);
+
+  await run(panel, 'Negative', '0');
+  expect(await due()).toEqual(['Positive 2026-03-02']);
+  expect(await lab.standing.unfitInUse()).toMatchObject([{reason: 'qcAwaited', remedy: {route: 'PanelRun'}}]);
+
+  await run(panel, 'Positive', '3+');
+  await moveClock(lab, '2026-03-03');
+  await lab.records.update(panel.id, {controls: [...ANTI_D.controls, {control: 'Saline'}]});
+  expect([...(await dueForms()), ...(await reasons(device))]).toEqual([]);
+});
+
+test('a panel that is set up after the repair is what its due item opens', async () => {
+  await repair();
+  const panel = await addPanel({device: device.id, due: 'when_used'});
+  expect(await dueForms()).toEqual(['PanelRun']);
+  expect(await lab.standing.unfitInUse()).toMatchObject([{remedy: {params: {panelId: panel.id}}}]);
+
+  await runBoth(panel);
+  expect([...(await dueForms()), ...(await reasons(device))]).toEqual([]);
+});
+
+test.each([true, false])(
+  'a failed control is renamed or removed only once answered (in a group: %s)',
+  async (inGroup) => {
+    const group = await lab.records.add('device_group', {name: 'Readers'});
+    const reader = await addSample(lab, 'equipment', {group: group.id});
+    const {id} = await addPanel(inGroup ? {group: group.id} : {device: reader.id});
+    await moveClock(lab, '2026-03-03');
+    const failure = await run(
+      await lab.records.latest({of: 'qc_panel', linkedTo: reader.id}),
+      'Negative',
+      '2+',
+      REPEATED,
+    );
+    const [positive] = ANTI_D.controls;
+
+    for (const controls of [[positive], [positive, {control: 'Saline'}]]) {
+      await expect(lab.records.update(id, {controls})).rejects.toMatchObject({
+        key: 'checklists.problems.controlFailed',
+      });
+    }
+    await addSample(lab, 'nonconformity', {sourceRecord: failure.id});
+    expect((await lab.records.update(id, {controls: [positive]})).values.controls).toEqual([positive]);
+  },
+);
+
+test('a pass on the old lot does nothing for a new lot that failed', async () => {
+  const panel = await addPanel({due: 'new_lot'});
+  const opened = {test: groupTest.id, accepted: 'accepted', expiry: '2027-01-01', openedOn: '2026-03-02'};
+  const [old, fresh] = [await addSample(lab, 'reagent.lot', opened), await addSample(lab, 'reagent.lot', opened)];
+  await run(panel, 'Negative', '0', {reagentLot: fresh.id});
+  await run(panel, 'Positive', '0', {reagentLot: fresh.id, ...REPEATED});
+  await runBoth(panel, {reagentLot: old.id});
+  await moveClock(lab, '2026-03-03');
+  expect(await reasons(panel)).toEqual(['Anti-D · Positive controlOverdue']);
+
+  await run(panel, 'Positive', '3+', {reagentLot: fresh.id});
+  expect(await reasons(panel)).toEqual([]);
+});
+
+test('a run whose date is corrected across a change takes the items and lot of its new day', async () => {
+  const panel = await addPanel();
+  await moveClock(lab, '2026-03-05');
+  await lab.records.update(panel.id, {
+    controls: [{control: 'Positive', lot: 'R-2'}],
+    items: [{...ANTI_D.items[0], expected: '3+ to 4+'}],
+  });
+  const {id} = await run(panel, 'Positive', '2+', {occurredAt: at('2026-03-03'), ...REPEATED});
+  const moveTo = async (day) => (await lab.records.update(id, {occurredAt: at(day)}, SLIP)).values;
+
+  expect(await moveTo('2026-03-04')).toMatchObject({outcome: 'as_expected', controlLot: 'R-1'});
+  expect(await moveTo('2026-03-05')).toMatchObject({outcome: 'not_as_expected', controlLot: 'R-2'});
 });

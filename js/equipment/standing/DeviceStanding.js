@@ -80,15 +80,18 @@ export function serviceProblems({device, events}, day) {
   return day < inServiceOn ? [{reason: 'notYetInService', since: inServiceOn, record: device}] : [];
 }
 
-/** The QC that a return to service asks for is every series in use or, where there is none, any control. */
+/** The QC that a return to service asks for is every series and panel in use or, where there is none, any control. */
 export function returnQcProblems({device, events, controls}, day) {
-  const owed = controls.flatMap((control) => runsOn(control, day)).filter((run) => run.request);
+  const owed = controls
+    .flatMap((control) => runsOn(control, day).map((run) => ({...run, control})))
+    .filter((run) => run.request);
   const request =
     owed.map((run) => run.request).sort(inTimeOrder)[0] ??
     events.find((event) => event.values.needsQc && event.day <= day && !(event.firstQc?.day <= day));
-  const panel = controls.find((control) => control.panel && control.lotsOn(day).length > 0)?.panel;
+  const series = owed.filter(({control}) => !control.panel).map(({lot}) => lot.id);
+  const {panel} = owed[0]?.control ?? controls.find((control) => control.panel && control.lotsOn(day).length > 0) ?? {};
   const anyControl = panel ? panelEntry(panel.id) : {add: QUALITATIVE, prefill: {device: device.id}};
-  const remedy = owed.length > 0 ? runEntry(owed.map(({lot}) => lot.id)) : anyControl;
+  const remedy = series.length > 0 ? runEntry(series) : anyControl;
   return request ? [{reason: 'qcAwaited', since: request.day, record: request, remedy}] : [];
 }
 

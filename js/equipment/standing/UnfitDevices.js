@@ -1,5 +1,5 @@
 import {t} from '../../locale/Locale';
-import {readFlaggedControls} from '../../qc/standing/Controls';
+import {readControls, readFlaggedControls} from '../../qc/standing/Controls';
 import {nameOf, nounOf} from '../../records/definitions/Describe';
 import {selectFlags} from '../../standing/Flags';
 import {liveTogether} from '../../standing/LiveTogether';
@@ -29,9 +29,14 @@ async function problemsOfEach(scope, devices, day, controls) {
 }
 
 async function unfitInUse(scope) {
-  const controls = await readFlaggedControls(scope);
-  const flagged = await Promise.all(['calibrations', 'returnChecks'].map((planner) => selectFlags(scope, planner)));
-  const ids = distinct([...flagged.flat(), ...controls.flatMap(({device}) => device?.id ?? [])]);
+  const [flagged, repaired] = await Promise.all(
+    ['calibrations', 'returnChecks'].map((planner) => selectFlags(scope, planner)),
+  );
+  const controls = [
+    ...(await readFlaggedControls(scope)),
+    ...(await readControls(scope, repaired, onlyDay(scope.today))),
+  ];
+  const ids = distinct([...flagged, ...repaired, ...controls.flatMap(({device}) => device?.id ?? [])]);
   const devices = await scope.records.getMany(ids, {withoutLinks: true});
   return (await problemsOfEach(scope, devices, scope.today, controls)).map((problems, index) => ({
     thing: devices[index],

@@ -6,10 +6,9 @@ import {subjectOf} from '../../records/definitions/Values';
 import {everyId, ownId} from '../../schedules/Tracks';
 import {flagOf} from '../../standing/Flags';
 import {liveTogether} from '../../standing/LiveTogether';
-import {openFailure} from '../../standing/Logs';
 import {LAST_DAY, onlyDay} from '../../standing/Problems';
 import {joinParts, listOf} from '../../utilities/Text';
-import {fleetOf, timingOf} from '../Planners';
+import {fleetOf, isUnfit, timingOf} from '../Planners';
 import {readPanels, standsUnfit} from '../standing/Controls';
 import {controlProblems, runsOn} from '../standing/ControlStanding';
 import {idleMarkOf} from './Marks';
@@ -55,7 +54,7 @@ const panelRuns = {
         const row = {track: panel.id, sourceType: 'qc_panel', part, type: PANEL_RUN, record: panel, done: log.at(-1)};
         return [
           {...row, ...timingOf(control, run)},
-          ...(openFailure(log, LAST_DAY) ? [{...flagOf(panel.id, panel), part}] : []),
+          ...(isUnfit(control, [run]) ? [{...flagOf(panel.id, panel), part}] : []),
         ];
       }),
     ),

@@ -1,10 +1,10 @@
-import {answersOf, checkComplete, withOutcome} from '../../checklists/Answers';
+import {answersOf, checkComplete, keepsItems, UNEXPECTED, withOutcome} from '../../checklists/Answers';
 import {checkEachItem, itemRules, refusal} from '../../checklists/Items';
-import {areUnchanged} from '../../records/definitions/Values';
+import {textOf} from '../../records/definitions/Describe';
 import {everyValuesOf, valuesOn} from '../../records/history/EffectiveDated';
 import {pauseTimeOutOfUse} from '../../schedules/Resuming';
 import {RuleError} from '../../utilities/Errors';
-import {sameNameKey} from '../../utilities/Text';
+import {joinParts, sameNameKey} from '../../utilities/Text';
 
 // A panel's run is one record for each control, so that each control has a log and a standing of its own.
 
@@ -46,16 +46,23 @@ async function checkPanel({records}, {id, values}, previous) {
   };
 }
 
-/** Correcting a control out of the panel's whole past would leave its runs, and any failure, without a standing. */
+/**
+ * Correcting a control out of the panel's whole past would leave its runs without a standing. Renaming or dropping one
+ * that stands failed would make the panel fit with nothing put right.
+ */
 async function keepControlsThatRan({records}, changes) {
-  const edited = changes.filter(({before, after}) => before && after).map(({after}) => after);
-  const starts = edited.map(({id}) => `${id}|`);
+  const edits = changes.filter(({before, after}) => before && after);
+  const starts = edits.map(({after}) => `${after.id}|`);
   const runs = starts.length > 0 ? await records.latestPerSubject(PANEL_RUN, {starts, withoutLinks: true}) : [];
-  for (const {
-    values: {panel, control},
-  } of runs) {
-    if (!everyValuesOf(edited.find(({id}) => id === panel)).some((values) => controlIn(values, control))) {
+  for (const run of runs) {
+    const {panel, control, outcome} = run.values;
+    const {before, after} = edits.find((edit) => edit.after.id === panel);
+    if (!everyValuesOf(after).some((values) => controlIn(values, control))) {
       throw new RuleError('checklists.problems.controlHasRuns', {control});
+    }
+    const isDropped = controlIn(before.values, control) && !controlIn(after.values, control);
+    if (isDropped && outcome === UNEXPECTED && (await records.count({of: 'nonconformity', linkedTo: run.id})) === 0) {
+      throw new RuleError('checklists.problems.controlFailed', {control: joinParts(control, textOf(after, 'device'))});
     }
   }
 }
@@ -66,7 +73,7 @@ function judgeRun(scope, record, previous) {
   const found = controlIn(panel, record.values.control);
   return {
     ...withOutcome(answersOf(record, previous, keys, found && itemsFor(panel, found.control))),
-    ...(!areUnchanged(keys, record, previous) && {
+    ...(!keepsItems(keys, record, previous) && {
       device: panel.device,
       controlLot: found?.lot,
       material: found?.material,
@@ -76,7 +83,7 @@ function judgeRun(scope, record, previous) {
 
 function checkRun(scope, record, previous) {
   const {panel} = record.links;
-  if (!panel || areUnchanged(['panel', 'control'], record, previous)) {
+  if (!panel || keepsItems(['panel', 'control'], record, previous)) {
     return {};
   }
   if (panel.values.group) {

@@ -4,7 +4,7 @@ import {valuesOn} from '../../records/history/EffectiveDated';
 import {begunBy, firstOpenDay, isOwed} from '../../schedules/Calendar';
 import {lastEntry, openFailure} from '../../standing/Logs';
 import {addDays, earliest, latest} from '../../utilities/Dates';
-import {RESULT} from '../Results';
+import {QUALITATIVE} from './QualitativeControls';
 
 /*
  * A control is one level of one analyte on one device, on whatever lot; one qualitative control; or one of a panel's:
@@ -41,7 +41,8 @@ export function runsOn(control, day) {
     const byCycle = cycleDays && latest(next, !(next >= lot.day) && inUseSince(control, lot));
     const newLots = control.newLotsOn?.(day);
     const dueOn = firstOpenDay(newLots ? earliest(byCycle, ...newLots) : byCycle, waits, lot);
-    const request = type === RESULT ? unmetRequest(events, 'needsQc', last ?? lot, day) : undefined;
+    const ownEvents = last ? events : events.filter((event) => event.day >= lot.day);
+    const request = type === QUALITATIVE ? undefined : unmetRequest(ownEvents, 'needsQc', last ?? lot, day);
     return {lot, cycleDays, fallsDue: Boolean(cycleDays || newLots), next, dueOn, request, waits};
   });
 }

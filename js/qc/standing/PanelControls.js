@@ -2,8 +2,9 @@ import {AS_EXPECTED} from '../../checklists/Answers';
 import {wasOpenOn} from '../../reagents/LotStanding';
 import {subjectOf} from '../../records/definitions/Values';
 import {everyValuesOf, valuesOn} from '../../records/history/EffectiveDated';
+import {isAfter} from '../../records/reading/Order';
 import {isOnBreak, resumedOn} from '../../standing/Breaks';
-import {readLogs} from '../../standing/Logs';
+import {lastPass, readLogs} from '../../standing/Logs';
 import {earliest, latest} from '../../utilities/Dates';
 import {distinct} from '../../utilities/Lists';
 import {joinParts} from '../../utilities/Text';
@@ -32,6 +33,12 @@ function addedOn(panel, name, day) {
 // A run that names no lot was made with what was open at the time.
 const tries = (lot, {day, values}) => (values.reagentLot ? values.reagentLot === lot.id : day >= lot.values.openedOn);
 
+/** A lot that failed is owed again once a pass on another lot has cleared the control's failure. */
+function wasTried(lot, log, day) {
+  const last = log.findLast((run) => run.day <= day && tries(lot, run));
+  return Boolean(last) && (last.passed || !isAfter(lastPass(log, day) ?? last, last));
+}
+
 function controlOf(panel, [key, name], log, reagentLots) {
   const panelOn = (day) => ({...panel, values: {...panel.values, test: valuesOn(panel, day).test}});
   const isInUse = (day) =>
@@ -46,7 +53,7 @@ function controlOf(panel, [key, name], log, reagentLots) {
         wasOpenOn(lot, day) &&
         lot.values.openedOn >= addedOn(panel, name, day) &&
         isPerLot(valuesOn(panel, lot.values.openedOn)) &&
-        !log.some((run) => run.day <= day && tries(lot, run)),
+        !wasTried(lot, log, day),
     );
   return {
     key,
