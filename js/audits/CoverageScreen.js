@@ -13,11 +13,11 @@ import {AUDIT} from './Questions';
 
 const TONES = {audited: 'done', partly: 'warning', notAudited: 'todo', excluded: 'neutral'};
 
-function stateOfClause({total, left}) {
+function stateOfClause({total, left}, audit) {
   if (left.length === 0) {
     return total === 0 ? 'excluded' : 'audited';
   }
-  return left.length < total ? 'partly' : 'notAudited';
+  return audit ? 'partly' : 'notAudited';
 }
 
 /** What is still owed leads to a new audit of it, and the rest to its latest audit. */
@@ -63,7 +63,7 @@ export function CoverageScreen() {
   });
 
   function clauseRow({clause, audit, ...counts}) {
-    const state = stateOfClause(counts);
+    const state = stateOfClause(counts, audit);
     const caption = state === 'partly' ? t('audits.coverage.left', {clauses: listOf(counts.left)}) : undefined;
     return {name: clauseHeading(clause), audit, state, caption, plan: {clauseRefs: counts.left}};
   }

@@ -52,13 +52,10 @@ function SampleSheet({filter, onClose}) {
   );
 }
 
-function EvidenceBoard({clause, period}) {
+function EvidenceBoard({sources, period}) {
   const {t} = useTranslation();
   const go = useGo();
   const [isSampling, setSampling] = useState(false);
-  const sources = useLabQuery((lab) => lab.evidence.sources([clause], period), [clause, period])?.filter(
-    ({count}) => count > 0,
-  );
   const filterOf = (arms) => ({arms, period, inForce: true});
   return (
     <Board
@@ -88,12 +85,16 @@ function EvidenceBoard({clause, period}) {
   );
 }
 
+const afterNextPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+
 // The gap finder files by second-level clause, so a subclause shows all of that clause's gaps.
 function GapsBoard({clause}) {
   const {t} = useTranslation();
   const [most, setMost] = useState(GAPS_AT_FIRST);
   const wider = clause.split('.', 2).join('.');
-  const gaps = useLabQuery((lab) => lab.audits.gaps())?.filter((gap) => isUnderClause(gap.clause, wider));
+  const gaps = useLabQuery((lab) => afterNextPaint().then(lab.audits.gaps))?.filter((gap) =>
+    isUnderClause(gap.clause, wider),
+  );
   return (
     <Board
       title={t('audits.gaps', {clause: clauseNumber(wider)})}
@@ -108,11 +109,14 @@ function GapsBoard({clause}) {
   );
 }
 
-/** Heads an answer's form: what is asked, and what the app already holds for its clause. */
+/** Heads an answer's form: what is asked, and what the app already holds for its clause. The slow gaps come last. */
 export function QuestionPart({record: {values}}) {
   const {t} = useTranslation();
   const {clause, question} = values;
   const period = lastTwelveMonths(useToday());
+  const sources = useLabQuery((lab) => clause && lab.evidence.sources([clause], period), [clause, period])?.filter(
+    ({count}) => count > 0,
+  );
   const exclusion = useLabQuery(async (lab) => clause && (await lab.read(readExclusions))(clause), [clause]);
   return (
     <>
@@ -120,8 +124,8 @@ export function QuestionPart({record: {values}}) {
         {(clause || question) && questionText(values)}
       </Text>
       {exclusion && <Banner tone="neutral" title={t('audits.excluded')} message={exclusion.values.justification} />}
-      {clause && <EvidenceBoard clause={clause} period={period} />}
-      {clause && <GapsBoard clause={clause} />}
+      {clause && <EvidenceBoard sources={sources} period={period} />}
+      {sources && <GapsBoard clause={clause} />}
     </>
   );
 }

@@ -35,17 +35,38 @@ async function takeBack(scope, id) {
   }
 }
 
+const findingText = ({values}) => `${questionText(values)}: ${values.seen}`;
+
+/** A finding follows its answer's words until it has been given its own. */
+async function reword(scope, before, after) {
+  const {id, values} = await scope.records.get(after.values.finding, {withoutLinks: true});
+  if (values.description === findingText(before) && !values.closedOn) {
+    await scope.amend(id, {description: findingText(after)});
+  }
+}
+
+/** Cutting a finding loose would take it out of its audit's report and count. */
+async function keepSource({records}, finding, previous) {
+  const isMoved = previous && !areUnchanged(['sourceRecord'], finding, previous);
+  const answers = isMoved ? await records.find({of: ANSWER, linkedTo: finding.id, withoutLinks: true}) : [];
+  return answers.some(({values}) => values.finding === finding.id)
+    ? {sourceRecord: {key: 'audits.problems.raised'}}
+    : {};
+}
+
 async function raiseFindings(scope, changes) {
   for (const {before, after} of changes) {
     if (after?.values.verdict === 'nonconforming' && !after.values.finding) {
       const finding = await scope.add('nonconformity', {
         ...raisedFrom(after.links.audit),
-        description: `${questionText(after.values)}: ${after.values.seen}`,
+        description: findingText(after),
         clauseRefs: after.values.clause,
       });
       await scope.amend(after.id, {finding: finding.id});
     } else if (before?.values.finding && !after?.values.finding) {
       await takeBack(scope, before.values.finding);
+    } else if (before?.values.finding && findingText(before) !== findingText(after)) {
+      await reword(scope, before, after);
     }
   }
 }
@@ -100,6 +121,7 @@ export const auditsFeature = {
       afterWrite: refuseHalfDone,
       stepKeys: ({values}) => !values.performedOn && ['clauseRefs', 'questions', 'sections'],
     },
+    {for: 'nonconformity', check: keepSource},
   ],
   services: {
     audits: (lab) => ({

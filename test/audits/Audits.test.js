@@ -1,3 +1,4 @@
+import {renderPage} from '../../js/reports/page/Page';
 import {internalAuditSheet} from '../../js/reports/sheets/InternalAuditSheet';
 import {addSample} from '../support/Samples';
 import {moveClock, openTestLab, pickFile, problemsOf, relaunch, SLIP} from '../support/TestLab';
@@ -142,4 +143,50 @@ test('coverage counts the clauses and sections of signed audits for 12 months', 
 
   await moveClock(lab, '2027-03-05');
   expect(await covered()).toEqual([0, 6, []]);
+});
+
+test.each([
+  ['an answer of not applicable', {clause: '6.4.5', verdict: 'not_applicable'}, '2026-03-05', false],
+  ['an answer over 12 months old', {clause: '6.4.5'}, '2027-03-05', false],
+  ['one question on the whole clause', {clause: '6.4'}, '2026-03-05', true],
+  ['one question on the whole chapter', {clause: '6'}, '2026-03-05', false],
+])('%s covers no subclause', async (name, {clause, verdict}, performedOn, isPartly) => {
+  const question = 'Is it in order?';
+  await lab.records.update(audit.id, {questions: [{question, clause}]});
+  await answer(clause, verdict, {question});
+  await moveClock(lab, performedOn);
+  await sign({performedOn});
+
+  const coverage = (await lab.audits.coverage()).clauses.find((one) => one.clause === '6.4');
+  expect([coverage.left.length, Boolean(coverage.audit)]).toEqual([7, isPartly]);
+});
+
+test('a finding follows its answer’s words until it has its own, and cannot leave its audit', async () => {
+  const {id} = await fail('6.4.5');
+  await lab.records.update(id, {seen: 'No log for June'});
+  const [finding] = await findings();
+  expect(finding.values.description).toMatch(/June$/);
+
+  await lab.records.update(finding.id, {description: 'Logs are not kept'}, SLIP);
+  await lab.records.update(id, {seen: 'No log for July'});
+  expect(await findings()).toMatchObject([{values: {description: 'Logs are not kept'}}]);
+  expect(await problemsOf(lab.records.update(finding.id, {sourceRecord: null}, SLIP))).toEqual({
+    sourceRecord: 'audits.problems.raised',
+  });
+});
+
+test('its report shows the photos, and counts those that it cannot', async () => {
+  const attachments = [
+    await pickFile(lab, {name: '<b>.png', mime: 'image/png', bytes: 'shelf'}),
+    await pickFile(lab, {name: 'huge.png', mime: 'image/png', bytes: new Uint8Array(8 * 1024 ** 2 + 1)}),
+  ];
+  await fail('6.4.5', {attachments});
+  await answer('6.4.7');
+  await sign();
+
+  const html = renderPage(lab, await internalAuditSheet(lab.inspector, {auditId: audit.id}));
+
+  expect(html.match(/base64,[^"]*/g)).toEqual(['base64,c2hlbGY=']);
+  expect(html).toContain('§6.4.5 Maintenance and repair · &lt;b&gt;.png');
+  expect(html).toContain('1 photo could not be shown');
 });

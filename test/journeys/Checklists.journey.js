@@ -134,5 +134,5 @@ test('§6.4 is audited, put down, resumed and signed, through to its report', as
   await expect(report.locator('dl').first()).toContainText(/Signed off by\s*Maya Okafor/);
 
   await resume(/^Audit coverage/);
-  await expect(button(page, /^§6.4 Equipment.*, Audited/)).toBeVisible();
+  await expect(button(page, /^§6.4 Equipment(?=.*Still to audit: 6.4.3(,|$))(?=.*Partly audited)/)).toBeVisible();
 });

@@ -46,6 +46,7 @@ ${NAVIGATION}
 {{{svg}}}
 {{#facts.length}}<dl>{{#facts}}<div><dt>{{label}}</dt><dd><bdi>{{value}}</bdi></dd></div>{{/facts}}</dl>{{/facts.length}}
 {{#notes}}{{#.}}<p>{{.}}</p>{{/.}}{{/notes}}
+{{#figures}}<figure><img src="data:{{mime}};base64,{{{base64}}}" alt=""><figcaption><bdi>{{legend}}</bdi></figcaption></figure>{{/figures}}
 {{#rows.length}}
 <table>
 <thead><tr>{{#columns}}<th style="width:{{width}}%">{{label}}</th>{{/columns}}</tr></thead>
@@ -77,6 +78,7 @@ export const columnsOf = (widths) =>
  * of cells, and a cell is any of `{text, chip, pairs, links, asides}`, or an `inner` table that may `span` columns.
  * A block can also have a `subheading`, be one that `startsPage`, or say that it `isGrid` of narrow cells, and a cell
  * can be a `bar` of so many percent. `ways` link to other pages. Only `svg` is markup.
+ * A block's `figures` are pictures: `{mime, base64, legend}`.
  */
 export function renderPage(lab, {title, subtitle, period, ways, blocks}) {
   const {settings, operator} = lab.store.getState();

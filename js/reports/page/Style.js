@@ -24,6 +24,8 @@ p{margin:.4em 0}
 i,dt,small,footer{color:${colors.muted};font-style:normal}
 bdi{white-space:pre-wrap}
 svg{display:block;break-inside:avoid}
+figure{display:inline-block;width:50%;margin:0;padding:0 1em 1em 0;vertical-align:top;break-inside:avoid}
+img{display:block;max-width:100%;max-height:110mm;margin-bottom:.3em}
 dl{display:flex;flex-wrap:wrap;gap:.7em 2.6em;margin:.6em 0;padding:.8em 1em;border-radius:8px;background:${colors.board}}
 dd{margin:0;font-weight:bold}
 dd bdi:empty::after{content:"–"}
