@@ -7,6 +7,8 @@ import {readReason} from '../records/writing/RecordWriter';
 import {RuleError} from '../utilities/Errors';
 import {chunksOf, distinct} from '../utilities/Lists';
 import {operatorsAddedBy} from './Directories';
+import {withNewRows} from './Edited';
+import {withRowsMatched} from './Kinds';
 import {forgetNames, rememberLayout} from './Layouts';
 import {basisOf, planImport} from './Preview';
 
@@ -14,10 +16,14 @@ import {basisOf, planImport} from './Preview';
 
 const RECORDS_PER_STEP = 1000;
 
+/** The ids of the types that a batch added, in the order in which it added them. */
+export const typesAddedBy = ({values}) => values.importType.split(' ');
+
 /** The preview's accepted rows, planned again in the lab as it now is. They must all still be accepted. */
-async function planAgain(scope, {mapping, entries}, batchId) {
+async function planAgain(scope, {mapping, entries}, earlierPlans, batchId) {
   const rows = distinct(entries.map(({row}) => row)).map((row) => ({...row, reasons: [], records: undefined}));
-  const plan = await planImport(scope, mapping, rows, batchId);
+  const confirmed = withNewRows(withRowsMatched(mapping, earlierPlans), rows, true);
+  const plan = await planImport(scope, confirmed, rows, {batchId});
   if (plan.rejected.length > 0 || plan.entries.length !== entries.length) {
     throw new RuleError('import.refused.recordedSince');
   }
@@ -36,23 +42,30 @@ async function completed(scope, preview, entries, answers) {
 }
 
 export async function commitImport(scope, preview, {fileName, onProgress, ...answers}) {
-  const {mapping, rows, rejected} = preview;
-  const {type} = mapping.format;
-  const isCurrent = preview.created.length === 0 && preview.basis === (await basisOf(scope));
+  const {mapping, parts, rows, rejected} = preview;
+  const isCurrent = parts.length === 1 && preview.created.length === 0 && preview.basis === (await basisOf(scope));
   const batch = await scope.add('import_batch', {
     fileName,
-    importType: type.id,
+    importType: parts.map((part) => part.mapping.format.id).join(' '),
     added: rows.length - rejected.length,
     rejected: rejected.length,
   });
-  const plan = isCurrent ? preview : await planAgain(scope, preview, batch.id);
-  const steps = chunksOf(await completed(scope, preview, plan.entries, answers), RECORDS_PER_STEP);
-  for (const [index, step] of steps.entries()) {
-    await scope.addAssessed(type.id, step, {batchId: batch.id});
-    onProgress?.((index + 1) / steps.length);
+  const plans = [];
+  for (const part of parts) {
+    const answered = {...part.mapping, matches: mapping.matches};
+    const plan = isCurrent ? part : await planAgain(scope, {...part, mapping: answered}, plans, batch.id);
+    const steps = chunksOf(await completed(scope, part, plan.entries, answers), RECORDS_PER_STEP);
+    for (const [index, step] of steps.entries()) {
+      await scope.addAssessed(part.mapping.format.id, step, {batchId: batch.id});
+      onProgress?.((plans.length + (index + 1) / steps.length) / parts.length);
+    }
+    plans.push(plan);
   }
   await rememberLayout(scope, mapping, batch.id);
-  const operators = plan.created.filter(({field}) => field.type === 'operator').map(({value}) => value);
+  const operators = plans
+    .flatMap(({created}) => created)
+    .filter(({field}) => field.type === 'operator')
+    .map(({value}) => value);
   return operators.length > 0 ? scope.amend(batch.id, {operators: operators.join(' ')}) : batch;
 }
 
@@ -73,12 +86,15 @@ const removeRecords = (scope, records, reason) =>
   );
 
 /** What the import created for its names goes too, unless something else has come to use it. */
-export async function undoImport(scope, format, batchId, typedReason) {
-  const {type, remove = removeRecords} = format;
+export async function undoImport(scope, formats, batchId, typedReason) {
   const reason = readReason(typedReason);
   const batch = await scope.records.get(batchId);
   const added = (of) => scope.records.find({of, batchId, asListed: true, withoutLinks: true});
-  await remove(scope, await added(type.id), reason, batch);
+  for (const format of [...formats].reverse()) {
+    const {type, remove = removeRecords} = format;
+    await remove(scope, await added(type.id), reason, batch);
+    await forgetNames(scope, format, (id, answeredFor) => answeredFor === batchId);
+  }
 
   const registers = allTypes.filter(({register}) => register).map(({id}) => id);
   await scope.removeMany(await unused(scope, await added(registers)), reason);
@@ -86,6 +102,5 @@ export async function undoImport(scope, format, batchId, typedReason) {
   for (const id of await unused(scope, (await selectOperators(scope)).filter(isTheirs))) {
     await saveOperator(scope, {id, active: false});
   }
-  await forgetNames(scope, format, (id, answeredFor) => answeredFor === batchId);
   await scope.amend(batchId, {undoReason: reason});
 }

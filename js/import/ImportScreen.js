@@ -35,9 +35,7 @@ function RecordSteps(params) {
   const preview = async (mapping) => change({mapping, preview: await runStep(() => imports.preview(mapping))});
 
   if (job.batch) {
-    const openKind = async (kind) =>
-      setJob(await runStep(async () => jobFor(await imports.map(kind, job.sheets), job.fileName)));
-    return <SummaryStep {...job} next={next} onDone={restart} onOtherKind={openKind} />;
+    return <SummaryStep {...job} next={next} onDone={restart} />;
   }
   if (job.preview) {
     return (
@@ -45,6 +43,7 @@ function RecordSteps(params) {
         {...job}
         onChange={preview}
         onBack={(mapping) => change({mapping, preview: undefined, isRemembered: false})}
+        onDone={restart}
         onImported={(batch) => change({batch})}
       />
     );

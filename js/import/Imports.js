@@ -1,7 +1,7 @@
 import {t} from '../locale/Locale';
 import {whileAwake} from '../utilities/Jobs';
 import {shareCsv} from '../utilities/Sharing';
-import {commitImport, undoImport} from './Batches';
+import {commitImport, typesAddedBy, undoImport} from './Batches';
 import {canImport, collectImporters, importTitleOf} from './Importers';
 import {forgetNames, recallLayout, rememberLayout} from './Layouts';
 import {previewImport} from './Preview';
@@ -39,7 +39,7 @@ export function createImports(lab, features) {
     });
     const mapping = earlier ?? proposeMapping(sheets, format);
     const {rows, otherKinds} = mapping.table;
-    const onlyKind = rows.length === 0 && otherKinds?.find(({id}) => canImport(id));
+    const onlyKind = rows.length === 0 && (otherKinds?.find(({id}) => canImport(id)) ?? otherKinds?.[0]);
     const isRemembered = Boolean(earlier) && !Object.values(earlier.given).includes(null);
     return onlyKind ? map(onlyKind.id, sheets, fileName) : {sheets, mapping, isRemembered};
   }
@@ -70,7 +70,8 @@ export function createImports(lab, features) {
     commit: (preview, options) =>
       whileAwake(lab.device, () => lab.write((scope) => commitImport(scope, preview, options))),
 
-    undo: ({id, values}, reason) => lab.write((scope) => undoImport(scope, importerOf(values.importType), id, reason)),
+    undo: (batch, reason) =>
+      lab.write((scope) => undoImport(scope, typesAddedBy(batch).map(importerOf), batch.id, reason)),
     recent: () => lab.records.find({of: 'import_batch'}),
     shareTemplate: (type, title = importTitleOf(importerOf(type).type)) =>
       shareCsv(lab.device, t('import.templateName', {type: title}), templateRows(formatFor(type))),

@@ -10,7 +10,7 @@ import {mapSheet} from './reader/Proposal';
 import {withWideColumns} from './reader/Wide';
 
 const LAYOUTS_KEPT = 30;
-const READINGS = ['offset', 'unit', 'comma'];
+const READINGS = ['offset', 'unit', 'comma', 'spread'];
 
 const metaKeyOf = ({id}) => `importLayouts ${id}`;
 const layoutsOf = async (scope, format) => (await readMeta(scope, metaKeyOf(format))) ?? [];
@@ -104,6 +104,7 @@ export async function rememberLayout(scope, mapping, batchId) {
       sheet: undefined,
       headingRow: undefined,
       table: undefined,
+      ofFile: undefined,
     };
     const emptyColumns = table.headings.flatMap((_, index) => (isEmpty(table, index) ? index : []));
     const layout = {signature, answers, answeredFor, emptyColumns, day: scope.today, checksum: checksumOf(table)};

@@ -3,14 +3,20 @@ import {isFinished} from '../records/definitions/SignOff';
 import {lastAuditSeq} from '../records/history/AuditQueries';
 import {assess} from '../records/writing/Assess';
 import {distinct} from '../utilities/Lists';
+import {findEdited, isTakenAsNew} from './Edited';
 import {fillLinks, prepareEntries} from './Entries';
+import {joinParts, mappingsByKind, readFurtherKind, withRowsMatched} from './Kinds';
 import {CREATE, createNames} from './Names';
+import {ALREADY_RECORDED, isOwnExport, skipExported} from './OwnExport';
 import {keysInFile} from './reader/Mapping';
 import {readRows, reasonAbout} from './reader/Rows';
 import {findLookAlikes, findRepeats} from './Repeats';
 import {statusReason} from './Status';
 
 const isAccepted = ({reasons}) => reasons.length === 0;
+
+/** A form's refusal, with what can be done about it in a file. */
+const causeOf = (problem) => `${errorText(problem)} ${t(`import.waysOut.${problem.key}`, {defaultValue: ' '})}`.trim();
 
 /** Gives the rows their records' problems. Answers the keys that some row needs, and that the file has no column for. */
 function noteProblems(mapping, entries) {
@@ -26,7 +32,7 @@ function noteProblems(mapping, entries) {
     for (const key of Object.keys(problems).filter((one) => !awaits?.(entry, one))) {
       const field = fieldsByKey[sources?.[key] ?? key] ?? type.fieldsByKey[key];
       const needsColumn = problems[key].key === 'problems.required' && !inFile.has(field.key);
-      const cause = needsColumn ? t('import.problems.needsColumn') : errorText(problems[key]);
+      const cause = needsColumn ? t('import.problems.needsColumn') : causeOf(problems[key]);
       row.reasons.push(field ? reasonAbout(mapping, row, field, cause) : cause);
       if (needsColumn && fieldsByKey[key]?.type) {
         lacking.add(key);
@@ -39,11 +45,19 @@ function noteProblems(mapping, entries) {
 /** Stands for all that a check depends on. While it stays the same, checking again would give the same records. */
 export const basisOf = async (scope) => `${await lastAuditSeq(scope)} ${scope.today} ${scope.operatorId}`;
 
-/** Works out the records of some rows, and rejects the rows that give none. Only names to be created are written. */
-export async function planImport(scope, mapping, allRows, batchId) {
+/**
+ * Works out the records of some rows, and rejects the rows that give none. Only names to be created are written.
+ * `repeated` has the saved records that the file's other rows are known to repeat.
+ */
+export async function planImport(scope, mapping, allRows, {batchId, repeated: known = []}) {
   const {type, prepare = prepareEntries, skipsRepeats, review} = mapping.format;
   const names = createNames(mapping);
-  const entriesOf = await prepare(scope, mapping, names, allRows);
+  const entriesOf = await prepare(
+    scope,
+    mapping,
+    names,
+    allRows.filter((row) => !row.skipped),
+  );
   const all = allRows
     .filter((row) => isAccepted(row) && !row.skipped)
     .flatMap((row) => entriesOf(row).map((entry) => Object.assign(entry, {row})));
@@ -62,11 +76,19 @@ export async function planImport(scope, mapping, allRows, batchId) {
 
   // A repeat can break a rule only because its twin is there, as a control result does, so it is called a repeat.
   const repeats = await findRepeats(scope, mapping, settled);
-  const entries = accepted().filter((entry) => !repeats.has(entry));
+  const repeated = [...known, ...repeats.values()].filter(Boolean);
+  const unrepeated = () => accepted().filter((entry) => !repeats.has(entry));
+  const edited = await findEdited(scope, mapping, unrepeated(), repeated);
+  for (const {row} of edited.filter((one) => !isTakenAsNew(mapping, one.row))) {
+    Object.assign(row, {reasons: [t('import.problems.edited')], isWaiting: true});
+  }
+  await scope.records.link(distinct(edited.map(({saved}) => saved)));
+  const entries = unrepeated();
   entries.forEach(({row, record}) => (row.records ??= []).push(record));
-  for (const [{row, problems}, why] of repeats) {
+  for (const [{row, problems}, saved] of repeats) {
     if (!row.records && (isAccepted(row) || Object.keys(problems).length > 0)) {
-      Object.assign(row, skipsRepeats ? {skipped: 'import.skipped.repeats'} : {reasons: [t(`import.problems.${why}`)]});
+      const reasons = [t(saved ? 'import.problems.repeat' : 'import.problems.repeatInFile')];
+      Object.assign(row, skipsRepeats || (saved && isOwnExport(mapping)) ? {skipped: ALREADY_RECORDED} : {reasons});
     }
   }
 
@@ -81,6 +103,8 @@ export async function planImport(scope, mapping, allRows, batchId) {
     rejected,
     skipped,
     entries,
+    repeated,
+    edited,
     lacking,
     questions: names.asked(),
     created: created.filter((question) => [...question.rows].some((row) => row.records)),
@@ -107,16 +131,28 @@ async function rehearse(lab, work) {
 
 /**
  * What importing would do, with nothing saved: `{mapping, rows, rejected, skipped, entries, questions, created, …}`.
- * Each entry is a record to add, as `{row, input, record, problems}`. Rows that name something to be created can only
- * be checked beside it, so their import is rehearsed.
+ * Each entry is a record to add, as `{row, input, record, problems}`. `parts` has a preview for each kind in the file.
+ * Rows can only be checked beside what is created for them and beside the earlier kinds, so such an import is rehearsed.
  */
 export async function previewImport(lab, mapping) {
-  const rows = readRows(mapping);
-  async function plan(scope) {
-    const preview = {basis: await basisOf(scope), ...(await planImport(scope, mapping, rows))};
-    return {...preview, lookAlikes: await findLookAlikes(scope, preview)};
-  }
+  const kinds = mappingsByKind(mapping, lab.imports.importerOf);
   const mayCreate =
     Object.values(mapping.matches ?? {}).includes(CREATE) || mapping.format.fields.some(({creates}) => creates);
-  return mayCreate ? rehearse(lab, plan) : lab.read(plan);
+
+  async function plan(scope) {
+    const basis = await basisOf(scope);
+    const parts = [];
+    for (const kind of kinds) {
+      const rows = kind === mapping ? readRows(kind) : readFurtherKind(kind);
+      const repeated = isOwnExport(kind) ? await skipExported(scope, kind, rows) : [];
+      const part = await planImport(scope, withRowsMatched(kind, parts), rows, {repeated});
+      parts.push({...part, lookAlikes: await findLookAlikes(scope, part)});
+      if (kind !== kinds.at(-1)) {
+        const ready = part.entries.filter(({problems}) => Object.keys(problems).length === 0);
+        await scope.addAssessed(kind.format.id, ready, {});
+      }
+    }
+    return {basis, ...joinParts(mapping, parts)};
+  }
+  return kinds.length > 1 || mayCreate ? rehearse(lab, plan) : lab.read(plan);
 }

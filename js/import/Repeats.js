@@ -8,7 +8,7 @@ import {givenValues, keysInFile} from './reader/Mapping';
  * The fields in which two records agree when they are the same. A thing is known by its name, and an event by all that
  * the file says of it, unless the definition gives an `identity`. What the file does not say tells nothing apart.
  */
-function identityKeysOf(mapping) {
+export function identityKeysOf(mapping) {
   const {type, identity, fieldsByKey} = mapping.format;
   const inFile = [...keysInFile(mapping)];
   // A list that has grown is given a new date. Where its rows have dates of their own, the old ones are still repeats.
@@ -20,7 +20,7 @@ function identityKeysOf(mapping) {
   return identity ?? distinct(keys).filter((key) => said.includes(key) && type.fieldsByKey[key]);
 }
 
-function recordedLike({records}, type, keys, entries) {
+export function recordedLike({records}, type, keys, entries) {
   const days = distinct(entries.map(({record}) => record.day)).sort();
   const isDated = keys.includes('occurredAt');
   const hasSubject = type.subject?.length > 0 && type.subject.every((key) => keys.includes(key));
@@ -34,27 +34,32 @@ function recordedLike({records}, type, keys, entries) {
   });
 }
 
+export const identityOf = (type, keys, record) =>
+  JSON.stringify(
+    keys.map((key) =>
+      type.fieldsByKey[key].type === 'text' ? nameKey(record.values[key] ?? '') : valueOf(record, key),
+    ),
+  );
+
+/** An export gives times to the minute. */
+export const toTheMinute = ({values, occurredAt}) => ({values, occurredAt: `${occurredAt.slice(0, 16)}:00.000Z`});
+
 async function repeatsBy(scope, type, keys, entries) {
-  const textKeys = new Set(keys.filter((key) => type.fieldsByKey[key].type === 'text'));
-  const identityOf = (record) =>
-    keys.map((key) => (textKeys.has(key) ? nameKey(record.values[key] ?? '') : valueOf(record, key))).join('|');
   const known = new Map();
-  for (const record of entries.length > 0 ? await recordedLike(scope, type, keys, entries) : []) {
-    // An export gives times to the minute.
-    const toTheMinute = {values: record.values, occurredAt: `${record.occurredAt.slice(0, 16)}:00.000Z`};
-    known.set(identityOf(record), 'repeat').set(identityOf(toTheMinute), 'repeat');
+  for (const saved of entries.length > 0 ? await recordedLike(scope, type, keys, entries) : []) {
+    [saved, toTheMinute(saved)].forEach((form) => known.set(identityOf(type, keys, form), {saved}));
   }
   return entries.flatMap((entry) => {
-    const identity = identityOf(entry.record);
-    const why = known.get(identity);
-    if (!why && entry.row.reasons.length === 0) {
-      known.set(identity, 'repeatInFile');
+    const identity = identityOf(type, keys, entry.record);
+    const twin = known.get(identity);
+    if (!twin && entry.row.reasons.length === 0) {
+      known.set(identity, {});
     }
-    return why ? [[entry, why]] : [];
+    return twin ? [[entry, twin.saved]] : [];
   });
 }
 
-/** A Map from each entry that the lab has already, or that came earlier in the file, to the name of that reason. */
+/** A Map from each entry that the lab has already to that record, and from each that came earlier in the file to nothing. */
 export async function findRepeats(scope, mapping, entries) {
   const {type} = mapping.format;
   if (type.unique) {

@@ -2,15 +2,18 @@ import {formatDay} from '../locale/Formats';
 import {isExpiredOn} from './LotStanding';
 
 /** A decision is signed and dated when it is made, unless its signer or day was typed with it. */
-function signDecision(scope, {values, day, operatorId}, previous) {
+function signDecision(scope, lot, previous) {
+  const {values, day, operatorId} = lot;
   const accepted = values.accepted ?? 'pending';
   if (accepted === 'pending') {
     return {accepted, acceptedBy: null, acceptedOn: null};
   }
   const isNewDecision = accepted !== previous?.values.accepted;
+  // That an expired lot was accepted in time is never assumed.
+  const needsItsDay = accepted === 'accepted' && isExpiredOn(lot, scope.today);
   const usual = previous
     ? {acceptedBy: scope.operatorId, acceptedOn: scope.today}
-    : {acceptedBy: operatorId, acceptedOn: day};
+    : {acceptedBy: operatorId, acceptedOn: needsItsDay ? null : day};
   function signed(key) {
     const kept = previous?.values[key];
     const typed = values[key] === kept ? undefined : values[key];
@@ -31,10 +34,11 @@ function keepAcceptedDays({today}, {values}, previous) {
   }
 }
 
-// A lot that was accepted in time stays accepted, and editable, after it expires.
+// A lot that was accepted in time stays accepted, and editable, after it expires. Once finished, it can be entered as history.
 function checkAcceptance(scope, lot, previous) {
-  const {accepted, acceptedOn, expiry, useBy} = lot.values;
-  const isTooLate = previous?.values.accepted === 'accepted' ? expiry < acceptedOn : isExpiredOn(lot, scope.today);
+  const {accepted, acceptedOn, expiry, finishedOn, useBy} = lot.values;
+  const decidedOn = (!previous && finishedOn && acceptedOn) || scope.today;
+  const isTooLate = previous?.values.accepted === 'accepted' ? expiry < acceptedOn : isExpiredOn(lot, decidedOn);
   return accepted === 'accepted' && isTooLate
     ? {accepted: {key: 'reagents.expiredRefusal', params: {day: formatDay(useBy)}}}
     : {};

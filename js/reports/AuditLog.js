@@ -12,11 +12,12 @@ import {
   reasonOf,
 } from '../records/history/EntryText';
 import {logChoicesOf} from '../records/history/LogFilters';
+import {sheetTime} from '../records/reading/SheetColumns';
 import {dayOf} from '../utilities/Dates';
 import {RuleError} from '../utilities/Errors';
 import {beginStage} from '../utilities/Jobs';
 import {joinParts} from '../utilities/Text';
-import {sheetTime, startCsv} from './ListCsv';
+import {startCsv} from './ListCsv';
 import {dateCell} from './page/RecordTable';
 import {MOST_PDF_ROWS} from './Paging';
 

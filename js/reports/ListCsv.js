@@ -1,82 +1,21 @@
 import {strToU8} from 'fflate';
-import {formatTime} from '../locale/Formats';
-import {t, translateDefinition} from '../locale/Locale';
+import {t} from '../locale/Locale';
 import {correctedLabelsOf} from '../records/definitions/Corrected';
 import {typeOf} from '../records/definitions/Definitions';
-import {
-  chipOf,
-  clockMarkOf,
-  describeValue,
-  isEnteredLate,
-  nounOf,
-  textOf,
-  unitOf,
-} from '../records/definitions/Describe';
-import {rowAsRecord} from '../records/definitions/DescribeTable';
-import {tableLengthsOf} from '../records/definitions/Tables';
+import {chipOf, clockMarkOf, isEnteredLate, nounOf, textOf} from '../records/definitions/Describe';
 import {isSetUp} from '../records/definitions/Values';
-import {clauseNumber} from '../records/evidence/Clauses';
 import {armsOf, countsByCategory} from '../records/reading/RecordQueries';
+import {isExported, lineNumbersOf, sheetColumnsOf, sheetTime} from '../records/reading/SheetColumns';
 import {CSV_BOM, csvLines} from '../utilities/Csv';
-import {dayOf} from '../utilities/Dates';
 import {beginStage} from '../utilities/Jobs';
 import {distinct} from '../utilities/Lists';
 import {joinParts} from '../utilities/Text';
-import {isExported, isExportedFor} from './page/RecordTable';
 import {eachBatch} from './Paging';
-
-// Every spreadsheet reads `2026-03-05 07:30` the same way, whatever its region.
-export const sheetTime = (instant) => instant && `${dayOf(instant)} ${formatTime(instant)}`;
-
-// A number stays a number, so its unit goes in the heading or in a column of its own.
-// The section sign keeps clause 7.2 from becoming a date.
-function columnsOfField(field) {
-  const {key, type, unit} = field;
-  const label = translateDefinition(field.label);
-  const stored = ({values}) => values[key];
-  if (unit?.field) {
-    return [
-      [label, stored],
-      [t('reports.columns.unitOf', {label}), (record) => stored(record) && unitOf(field, record)],
-    ];
-  }
-  const readers = {
-    number: stored,
-    date: stored,
-    datetime: (record) => sheetTime(stored(record)),
-    select: field.options === 'clauses' && ((record) => [stored(record) ?? []].flat().map(clauseNumber).join(', ')),
-  };
-  return [
-    [
-      unit ? `${label} (${unitOf(field)})` : label,
-      readers[type] || ((record) => describeValue(stored(record), field, record)),
-    ],
-  ];
-}
-
-// A record takes as many lines as its longest table has rows, and these columns are read from the row of each `line`.
-function columnsOfTable(field) {
-  const inRow = (read) => (record, line) => {
-    const row = record.values[field.key]?.[line];
-    return row && read(rowAsRecord(field, row, record), line);
-  };
-  const columns = [
-    [t('table.rowNumber'), (row, line) => line + 1],
-    ...field.columns.filter(isExported).flatMap(columnsOfField),
-  ];
-  return columns.map(([label, read]) => [`${translateDefinition(field.label)}: ${label}`, inRow(read)]);
-}
-
-const shownColumnsOf = (field) =>
-  (field.type === 'table' ? columnsOfTable : columnsOfField)(field).map(([label, read]) => [
-    label,
-    (record, line) => (isExportedFor(field, record) ? read(record, line) : ''),
-  ]);
 
 const columnsOfType = (type, counts) =>
   type.private
     ? []
-    : type.fields.filter((field) => isExported(field) && isSetUp(field, counts)).flatMap(shownColumnsOf);
+    : type.fields.filter((field) => isExported(field) && isSetUp(field, counts)).flatMap(sheetColumnsOf);
 
 const unlessWithheld = (read) => (record) => (record.withheld ? '' : read(record));
 
@@ -107,9 +46,7 @@ function layOut(typeIds, counts) {
   return {
     headings: [...headingsOf(LEADING), ...labels, ...headingsOf(TRAILING)],
     linesOf: (record) =>
-      Array.from({length: Math.max(1, ...tableLengthsOf(record))}, (_, line) =>
-        cells.get(record.type).map((read) => read?.(record, line)),
-      ),
+      lineNumbersOf(record).map((line) => cells.get(record.type).map((read) => read?.(record, line))),
   };
 }
 

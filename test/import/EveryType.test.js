@@ -1,21 +1,12 @@
-import {strFromU8} from 'fflate';
 import {canImport, importableTypes} from '../../js/import/Importers';
 import {matchHeadings} from '../../js/import/reader/HeadingWords';
 import {templateFields, templateRows} from '../../js/import/SharedSheets';
 import {typesOf} from '../../js/records/definitions/Definitions';
 import {inputOf} from '../../js/records/definitions/Values';
-import {writeListCsv} from '../../js/reports/ListCsv';
-import {addSample, sampleInput} from '../support/Samples';
+import {sampleInput} from '../support/Samples';
 import {openTestLab} from '../support/TestLab';
-import {commit, importLines, openLines, previewLines, reasonsIn} from './ImportLab';
+import {commit, exportOf, importLines, openLines, previewLines, reasonsIn} from './ImportLab';
 import {importerOf} from './Sheets';
-
-let exported = 0;
-async function exportOf(lab, of) {
-  const path = `cache/list-${++exported}.csv`;
-  await writeListCsv(lab, {of}, path);
-  return strFromU8(await lab.device.files.read(path, 0, 100000));
-}
 
 const GIVEN = {
   document: {approvedOutside: true, version: 'B', publishedOn: '2026-01-15', clauseRefs: ['7.3.6', 'A.3']},
@@ -81,22 +72,6 @@ test('signatures, sign-offs and private records do not import', async () => {
   await lab.operators.save({name: 'Jun Tan'});
   await importLines(lab, 'work_log', ['Date,What happened,Signed by', '2026-03-01,Quiet night,Jun Tan']);
   expect((await lab.records.latest({of: 'work_log'})).links.operatorId.name).toBe('Maya Okafor');
-});
-
-test('a category’s export is imported kind by kind, starting with one that it holds', async () => {
-  const [first, second] = [await openTestLab(), await openTestLab()];
-  await addSample(first, 'safety.waste');
-  await addSample(first, 'safety.biosafety_check');
-
-  const {sheets, mapping} = await openLines(second, 'safety.disinfection', await exportOf(first, 'safety'));
-  await commit(second, await second.imports.preview(mapping));
-  const [other] = mapping.table.otherKinds;
-  await commit(second, await second.imports.preview((await second.imports.map(other.id, sheets)).mapping));
-
-  expect((await second.records.find({of: 'safety'})).map(({kind}) => kind).sort()).toEqual([
-    'biosafety_check',
-    'waste',
-  ]);
 });
 
 test('an export of temperatures and humidities sends each to its own limit', async () => {

@@ -1,4 +1,6 @@
+import {strFromU8} from 'fflate';
 import {withAnswer} from '../../js/import/Names';
+import {writeListCsv} from '../../js/reports/ListCsv';
 import {csv} from './Sheets';
 
 export async function openLines(lab, type, ...lines) {
@@ -28,3 +30,12 @@ export const reasonsIn = ({rejected}) =>
   Object.fromEntries(rejected.map(({number, reasons}) => [number, reasons.join(' ')]));
 
 export const valuesOf = async (lab, of) => (await lab.records.find({of, oldestFirst: true})).map(({values}) => values);
+
+let exported = 0;
+
+/** The text of a list's CSV export. */
+export async function exportOf(lab, of) {
+  const path = `cache/list-${++exported}.csv`;
+  await writeListCsv(lab, {of, asListed: true}, path);
+  return strFromU8(await lab.device.files.read(path, 0, await lab.device.files.size(path)));
+}

@@ -92,6 +92,15 @@ export const instantCell = {
   },
 };
 
+const MONTH_AND_YEAR = /^\d\d?20[1-4]\d$/;
+const MOST_YEARS_AWAY = 15;
+
+/** 72027 and 63027 are a month and a day without their marks sooner than a spreadsheet's numbers for 2097 and 2072. */
+function lacksItsMarks(text, {value}) {
+  const yearsAway = value && Math.abs(new Date(value.wall).getUTCFullYear() - new Date().getFullYear());
+  return MONTH_AND_YEAR.test(text) || (/^\d{5}$/.test(text) && yearsAway > MOST_YEARS_AWAY);
+}
+
 /** A month alone is taken where it says enough: for a field that is a month, and for an end, which is its last day. */
 export function dayCell({month, due, label}) {
   const isEnd = Boolean(due) || /expir|until/i.test(label);
@@ -101,6 +110,9 @@ export function dayCell({month, due, label}) {
     read(text, column, {date1904, monthColumns}) {
       const named = (month || isEnd) && readMonth(text);
       const date = named || readDateIn(column, text, date1904);
+      if ((month || isEnd) && lacksItsMarks(text, date)) {
+        return problem('unmarkedDate');
+      }
       if (date.problem) {
         return date;
       }

@@ -3,11 +3,12 @@ import {describeValue} from '../../records/definitions/Describe';
 import {dayCell, instantCell, timeCell} from './DateColumns';
 import {DURATION_UNITS, durationCell} from './Durations';
 import {headingTestsOf} from './HeadingWords';
+import {spreadCell} from './Spreads';
 import {nameCell, numberCell, optionCell, rangeCell, textCell, yesNoCell} from './ValueCells';
 
 const CELLS = {
   text: textCell,
-  number: (field) => (DURATION_UNITS[field.unit] ? durationCell(field) : numberCell(field)),
+  number: (field) => (DURATION_UNITS[field.unit] ? durationCell : field.spreadOf ? spreadCell : numberCell)(field),
   date: dayCell,
   datetime: () => instantCell,
   select: optionCell,

@@ -9,7 +9,7 @@ import {cellsOf, columnName} from './Grid';
 // of a wide sheet, each with its `name` and `key` too. `given` has the values that hold for every row.
 
 /** What the user may have to say about a column, each with the sentence that asks for it. */
-const QUESTIONS = {spelling: 'dateOrderNeeded', unit: 'scaleNeeded', comma: 'commaNeeded'};
+const QUESTIONS = {spelling: 'dateOrderNeeded', unit: 'scaleNeeded', comma: 'commaNeeded', spread: 'spreadNeeded'};
 
 export function describeColumn(table, {cell}, index, texts) {
   const heading = table.headings[index];
@@ -25,8 +25,8 @@ export function withColumn(mapping, field, index) {
 }
 
 /**
- * Changes the `spelling`, `offset`, `unit` or `comma` in which a field's columns are read. One answer serves all those
- * of a wide sheet, except for what a column says `inHeading`.
+ * Changes the `spelling`, `offset`, `unit`, `comma` or `spread` in which a field's columns are read. One answer serves
+ * all those of a wide sheet, except for what a column says `inHeading`.
  */
 export const withReading = ({columns, wide, ...mapping}, key, reading) => ({
   ...mapping,

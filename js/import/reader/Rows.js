@@ -5,7 +5,8 @@ import {instantCell, instantOf, secondPassOf, withTime} from './DateColumns';
 import {labelOf} from './Formats';
 import {columnName, filledWidth, shortened} from './Grid';
 import {checkWideEntries} from './Limits';
-import {keysInFile, obstacleIn} from './Mapping';
+import {givenValues, keysInFile, obstacleIn} from './Mapping';
+import {holdsCv, sdOfCv} from './Spreads';
 import {problem, readYesNo} from './ValueCells';
 
 const SPREADSHEET_ERROR = /^#(N\/A|[A-Z/\d]+[!?]|#+)$/;
@@ -118,6 +119,17 @@ function partsOf(mapping) {
   );
 }
 
+function turnIntoSd(mapping, row, field) {
+  const meanKey = [field.inTable?.[0] ?? [], field.spreadOf].flat().join('.');
+  const read = sdOfCv(row.values[field.key], row.values[meanKey] ?? givenValues(mapping)[meanKey]);
+  if (read.problem) {
+    delete row.values[field.key];
+    reject(mapping, row, field, read);
+  } else {
+    row.values[field.key] = read.value;
+  }
+}
+
 function readPart(mapping, {number, cells}, {name, columns, fields, lacking}) {
   const {format, table} = mapping;
   const row = {number, name, cells, columns, values: name ? {[format.wide.across]: name} : {}, reasons: []};
@@ -131,6 +143,9 @@ function readPart(mapping, {number, cells}, {name, columns, fields, lacking}) {
       row.values[field.key] = read.value;
     }
   }
+  fields
+    .filter(({key}) => row.values[key] && holdsCv(columns[key]))
+    .forEach((field) => turnIntoSd(mapping, row, field));
   lacking.forEach((field) => reject(mapping, row, field, problem('needsColumn')));
   if (row.reasons.length === 0 && format.needsOneOf?.every((key) => !row.values[key])) {
     const key = format.needsOneOf.find((one) => columns[one]) ?? format.needsOneOf[0];

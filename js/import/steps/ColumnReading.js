@@ -66,6 +66,14 @@ export function ColumnReading({mapping, field, column, onChange}) {
           onChange={(comma) => change({comma})}
         />
       )}
+      {column.isPercent && (
+        <Question
+          label={t('import.mapping.whichSpread')}
+          options={['cv', 'sd'].map((value) => ({value, label: t(`import.spreads.${value}`)}))}
+          value={column.spread}
+          onChange={(spread) => change({spread})}
+        />
+      )}
       {field.cell.units && !(column.name && column.inHeading) && (
         <Question
           label={t('import.mapping.unit')}

@@ -8,15 +8,16 @@ import {categoryOf} from '../../records/definitions/Definitions';
 import {textOf} from '../../records/definitions/Describe';
 import {useLabQuery} from '../../store/LabQuery';
 import {joinParts} from '../../utilities/Text';
+import {typesAddedBy} from '../Batches';
 import {useUndo} from './Undo';
 
 function ImportCard({batch}) {
   const {t} = useTranslation();
   const undo = useUndo();
-  const {fileName, importType, added, rejected, undoReason} = batch.values;
+  const {fileName, added, rejected, undoReason} = batch.values;
   return (
     <ItemCard
-      icon={categoryOf(importType).icon}
+      icon={categoryOf(typesAddedBy(batch)[0]).icon}
       title={fileName}
       subtitle={
         undoReason ? `“${undoReason}”` : t('import.history.counts', {added: Number(added), rejected: Number(rejected)})

@@ -5,7 +5,7 @@ import {typeOf} from '../../records/definitions/Definitions';
 import {describeValue} from '../../records/definitions/Describe';
 import {distinct, groupBy} from '../../utilities/Lists';
 import {listOf} from '../../utilities/Text';
-import {importTitleOf} from '../Importers';
+import {canImport, importTitleOf} from '../Importers';
 import {labelOf} from '../reader/Formats';
 import {columnsOf, givenValues, hasDateOrder, withGiven} from '../reader/Mapping';
 
@@ -17,6 +17,7 @@ export function EarlierAnswers({preview: {mapping, entries}, onBack}) {
   const readingsOf = (column) => [
     hasDateOrder(column) && column.spelling && t(`import.dateOrders.${column.spelling}`),
     column.unit && t(`import.units.${column.unit}`),
+    column.spread && t(`import.spreads.${column.spread}`),
     column.comma && t(`import.commas.${column.comma}`),
   ];
   const answers = [
@@ -39,25 +40,25 @@ export function EarlierAnswers({preview: {mapping, entries}, onBack}) {
 }
 
 /** What an import would do besides adding its rows, and what it needs before it can add the rest. */
-export function PreviewNotes({preview: {mapping, created, skipped, lacking}, onBack}) {
+export function PreviewNotes({preview: {mapping, created, skipped, parts}, onBack}) {
   const {t} = useTranslation();
-  const {format, table} = mapping;
+  const lacking = parts.flatMap((part) => part.lacking.map((key) => part.mapping.format.fieldsByKey[key]));
   const notes = [
     ...[...groupBy(created, ({directory}) => directory.noun)].map(([noun, made]) =>
       t('import.preview.created', {noun, count: made.length, names: listOf(made.map(({name}) => name))}),
     ),
     ...Object.entries(skipped).map(([key, count]) => t(key, {count})),
-    ...(table.otherKinds ?? []).map(({id, count}) =>
-      t('import.skipped.otherKind', {count, kind: importTitleOf(typeOf(id))}),
-    ),
+    ...(mapping.table.otherKinds ?? [])
+      .filter(({id}) => !canImport(id))
+      .map(({id, count}) => t('import.skipped.notImported', {count, kind: importTitleOf(typeOf(id))})),
   ];
   return (
     <>
-      {lacking.map((key) => (
+      {[...groupBy(lacking, ({key}) => key)].map(([key, [field]]) => (
         <Banner
           key={key}
           tone="warning"
-          message={t('import.preview.lacking', {field: labelOf(format.fieldsByKey[key])})}
+          message={t('import.preview.lacking', {field: labelOf(field)})}
           action={{label: t('import.preview.giveOnce'), onPress: () => onBack(withGiven(mapping, {[key]: null}))}}
         />
       ))}

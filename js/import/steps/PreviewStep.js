@@ -11,7 +11,10 @@ import {LabScreen} from '../../shell/LabScreen';
 import {Slot} from '../../shell/Parts';
 import {useLab} from '../../store/LabContext';
 import {groupBy} from '../../utilities/Lists';
+import {mappingOfRow} from '../Kinds';
 import {isPrivateId, withAnswer} from '../Names';
+import {ALREADY_RECORDED} from '../OwnExport';
+import {EditedBoard} from './EditedBoard';
 import {LookAlikeBoard} from './LookAlikeBoard';
 import {NameBoard} from './NameBoard';
 import {EarlierAnswers, PreviewNotes} from './PreviewNotes';
@@ -19,17 +22,20 @@ import {RowBoard, ROWS_SHOWN} from './RowBoard';
 import {runStep} from './StepWork';
 import {Totals} from './Totals';
 
-export function PreviewStep({fileName, preview, isRemembered, onChange, onBack, onImported}) {
+export function PreviewStep({fileName, preview, isRemembered, onChange, onBack, onImported, onDone}) {
   const {t} = useTranslation();
   const lab = useLab();
   const {attempt, confirm} = useFeedback();
-  const {mapping, rows, rejected, questions, lookAlikes} = preview;
+  const {mapping, parts, rows, rejected, skipped, questions, edited, lookAlikes} = preview;
   const {format} = mapping;
   const [answers, setAnswers] = useState();
   const [hasTried, setTried] = useState(false);
   const [progress, setProgress] = useState();
   const isWorking = progress !== undefined;
   const toAdd = rows.length - rejected.length;
+  const recorded = skipped[ALREADY_RECORDED] ?? 0;
+  const isAllRecorded = recorded > 0 && rows.length === 0;
+  const mappingOf = (row) => mappingOfRow(preview, row);
   const waiting = rejected.filter(({isWaiting}) => isWaiting).length;
   const obstacle = format.previewObstacle?.(preview, answers ?? {});
   const laterRejected = rows.slice(ROWS_SHOWN).filter(({reasons, isWaiting}) => reasons.length > 0 && !isWaiting);
@@ -88,6 +94,8 @@ export function PreviewStep({fileName, preview, isRemembered, onChange, onBack, 
             busy={isChanging}
             onPress={commit}
           />
+        ) : isAllRecorded ? (
+          <Button label={t('common.done')} onPress={() => onDone()} />
         ) : (
           <Button
             icon="export-variant"
@@ -98,10 +106,11 @@ export function PreviewStep({fileName, preview, isRemembered, onChange, onBack, 
       }>
       <Totals
         totals={[
-          {label: t('import.preview.total'), count: rows.length},
+          {label: t('import.preview.total'), count: rows.length + recorded},
+          recorded > 0 && {label: t('import.rowStates.recorded'), count: recorded},
           {label: t('import.preview.toAdd'), count: toAdd, tone: 'done'},
           waiting > 0 && {label: t('import.rowStates.waiting'), count: waiting, tone: 'todo'},
-          (waiting === 0 || waiting < rejected.length) && {
+          (waiting + recorded === 0 || waiting < rejected.length) && {
             label: t([`import.types.${format.id}.rejected`, 'import.rowStates.rejected']),
             count: rejected.length - waiting,
             tone: 'problem',
@@ -112,26 +121,36 @@ export function PreviewStep({fileName, preview, isRemembered, onChange, onBack, 
         <Banner tone="todo" message={t('import.preview.waiting', {count: waiting})} />
       ) : (
         <Banner
-          tone={toAdd > 0 ? 'info' : 'warning'}
-          message={t(toAdd > 0 ? 'import.preview.unsaved' : 'import.preview.nothing')}
+          tone={toAdd > 0 || isAllRecorded ? 'info' : 'warning'}
+          message={t(
+            toAdd > 0
+              ? 'import.preview.unsaved'
+              : isAllRecorded
+                ? 'import.preview.nothingNew'
+                : 'import.preview.nothing',
+          )}
         />
       )}
       {isRemembered && <EarlierAnswers preview={preview} onBack={goBack} />}
       {hadQuestions && nameBoards}
       <PreviewNotes preview={preview} onBack={goBack} />
+      {edited.length > 0 && <EditedBoard preview={preview} onChange={change} />}
       {lookAlikes.total > 0 && <LookAlikeBoard lookAlikes={lookAlikes} />}
-      <Slot
-        name="import.preview"
-        about={format.id}
-        preview={preview}
-        answers={answers ?? {}}
-        onAnswer={(more) => setAnswers({...answers, ...more})}
-        onChange={change}
-      />
+      {parts.map((part) => (
+        <Slot
+          name="import.preview"
+          key={part.mapping.format.id}
+          about={part.mapping.format.id}
+          preview={part}
+          answers={answers ?? {}}
+          onAnswer={(more) => setAnswers({...answers, ...more})}
+          onChange={change}
+        />
+      ))}
       {!hadQuestions && nameBoards}
-      {rows.length > 0 && <RowBoard title={t('import.preview.rows')} format={format} rows={rows} />}
+      {rows.length > 0 && <RowBoard title={t('import.preview.rows')} mappingOf={mappingOf} rows={rows} />}
       {toAdd > 0 && laterRejected.length > 0 && (
-        <RowBoard title={t('import.preview.laterRejected')} format={format} rows={laterRejected} />
+        <RowBoard title={t('import.preview.laterRejected')} mappingOf={mappingOf} rows={laterRejected} />
       )}
       {format.isJudged && <AidNote />}
     </LabScreen>

@@ -3,7 +3,7 @@ import {Board} from '../../controls/Board';
 import {Card} from '../../controls/Card';
 import {Chip} from '../../controls/Chip';
 import {Text} from '../../controls/Text';
-import {t} from '../../locale/Locale';
+import {t, translateDefinition} from '../../locale/Locale';
 import {chipOf} from '../../records/definitions/Describe';
 import {space} from '../../theme/Theme';
 import {joinParts} from '../../utilities/Text';
@@ -27,15 +27,16 @@ function partOf(field, values) {
   return ['bool', 'date', 'number'].includes(field.type) ? `${labelOf(field)}: ${text}` : text;
 }
 
-function RowCard({format, row}) {
+function RowCard({mapping: {format, table}, row}) {
   const {number, values, reasons} = row;
   const chip = chipFor(row);
   const read = format.fields.filter(({key}) => key in values).map((field) => partOf(field, values));
+  const kind = table.otherKinds?.length > 0 && translateDefinition(format.type.noun);
   const title = t('import.row', {number});
   return (
     <Card label={joinParts(title, row.name)} tone={chip.tone === 'done' ? undefined : chip.tone} style={styles.card}>
       <View style={styles.head}>
-        <Text variant="label">{title}</Text>
+        <Text variant="label">{joinParts(title, kind)}</Text>
         <Chip {...chip} />
       </View>
       {read.length > 0 && <Text numberOfLines={6}>{joinParts(...read)}</Text>}
@@ -49,13 +50,13 @@ function RowCard({format, row}) {
 }
 
 /** The first few of some rows, each with what was read from it and why it is rejected. */
-export function RowBoard({title, format, rows}) {
+export function RowBoard({title, mappingOf, rows}) {
   return (
     <Board
       title={title}
       aside={rows.length > ROWS_SHOWN ? t('import.firstOf', {shown: ROWS_SHOWN, total: rows.length}) : rows.length}>
       {rows.slice(0, ROWS_SHOWN).map((row) => (
-        <RowCard key={`${row.number} ${row.name}`} format={format} row={row} />
+        <RowCard key={`${row.number} ${row.name}`} mapping={mappingOf(row)} row={row} />
       ))}
     </Board>
   );

@@ -2,25 +2,25 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '../../controls/Banner';
 import {Button} from '../../controls/Button';
 import {useFeedback} from '../../controls/Feedback';
-import {ItemCard} from '../../controls/ItemCard';
 import {translateDefinition} from '../../locale/Locale';
 import {categoryOf, typeOf} from '../../records/definitions/Definitions';
 import {LabScreen} from '../../shell/LabScreen';
 import {LinkCard} from '../../shell/LinkCard';
 import {Slot} from '../../shell/Parts';
 import {useLab} from '../../store/LabContext';
-import {canImport, importTitleOf} from '../Importers';
+import {importTitleOf} from '../Importers';
+import {mappingOfRow} from '../Kinds';
 import {RowBoard} from './RowBoard';
 import {Totals} from './Totals';
 import {useUndo} from './Undo';
 
-export function SummaryStep({fileName, preview, batch, next, onDone, onOtherKind}) {
+export function SummaryStep({fileName, preview, batch, next, onDone}) {
   const {t} = useTranslation();
   const lab = useLab();
   const {attempt} = useFeedback();
   const undo = useUndo();
-  const {mapping, rows, rejected, entries} = preview;
-  const {format, table} = mapping;
+  const {mapping, parts, rows, rejected, entries} = preview;
+  const {format} = mapping;
   const {id: category, icon, title} = categoryOf(format.id);
 
   return (
@@ -61,19 +61,9 @@ export function SummaryStep({fileName, preview, batch, next, onDone, onOtherKind
         to="Records"
         params={{category}}
       />
-      <Slot name="import.summary" about={format.id} preview={preview} />
-      {table.otherKinds
-        ?.filter(({id}) => canImport(id))
-        .map(({id, count}) => (
-          <ItemCard
-            key={id}
-            chevron
-            icon="file-import-outline"
-            title={importTitleOf(typeOf(id))}
-            subtitle={t('import.summary.otherKind', {count})}
-            onPress={() => attempt(() => onOtherKind(id))}
-          />
-        ))}
+      {parts.map((part) => (
+        <Slot key={part.mapping.format.id} name="import.summary" about={part.mapping.format.id} preview={part} />
+      ))}
       {rejected.length > 0 && (
         <>
           <Banner
@@ -84,7 +74,11 @@ export function SummaryStep({fileName, preview, batch, next, onDone, onOtherKind
               onPress: () => attempt(() => lab.imports.shareRejected(preview, fileName)),
             }}
           />
-          <RowBoard title={t('import.summary.rejected')} format={format} rows={rejected} />
+          <RowBoard
+            title={t('import.summary.rejected')}
+            mappingOf={(row) => mappingOfRow(preview, row)}
+            rows={rejected}
+          />
         </>
       )}
     </LabScreen>

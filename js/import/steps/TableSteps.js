@@ -94,8 +94,8 @@ export function TableSteps({type, table, file, shared, ticket}) {
       {refusal && <Banner tone="problem" title={t('import.start.refused', {file: file.name})} message={refusal} />}
       {!refusal && !rows && <Loading />}
       {rows && job.isRemembered && <EarlierAnswers preview={{mapping, entries: []}} onBack={change} />}
-      {rejected.length > 0 && <RowBoard title={t('import.table.leftOut')} format={mapping.format} rows={rejected} />}
-      {accepted.length > 0 && <RowBoard title={t('import.preview.rows')} format={mapping.format} rows={accepted} />}
+      {rejected.length > 0 && <RowBoard title={t('import.table.leftOut')} mappingOf={() => mapping} rows={rejected} />}
+      {accepted.length > 0 && <RowBoard title={t('import.preview.rows')} mappingOf={() => mapping} rows={accepted} />}
     </LabScreen>
   );
 }

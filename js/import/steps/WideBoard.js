@@ -20,7 +20,13 @@ export function WideBoard({mapping, options, onChange}) {
 
   function mostTelling(columns) {
     const filled = columns.filter((column) => doubtfulCell(table, column));
-    return filled.find(openQuestionOf) ?? filled.find(({inHeading}) => !inHeading) ?? filled[0] ?? columns[0];
+    return (
+      filled.find(openQuestionOf) ??
+      filled.find(({isPercent}) => isPercent) ??
+      filled.find(({inHeading}) => !inHeading) ??
+      filled[0] ??
+      columns[0]
+    );
   }
 
   return (

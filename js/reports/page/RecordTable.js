@@ -5,16 +5,11 @@ import {typeOf} from '../../records/definitions/Definitions';
 import {chipOf, clockMarkOf, isEnteredLate, nounOf, textOf} from '../../records/definitions/Describe';
 import {cellsOf, filledColumnsOf} from '../../records/definitions/DescribeTable';
 import {filledTablesOf} from '../../records/definitions/Tables';
-import {isShown} from '../../records/definitions/Values';
+import {isExportedFor} from '../../records/reading/SheetColumns';
 import {isWorkedOut} from '../../studies/Studies';
 import {describeStudy} from '../../studies/Wording';
 import {joinParts} from '../../utilities/Text';
 import {columnsOf} from './Page';
-
-// A yes or no that only a new record's form asks, such as "Already in force", is no fact about the record today.
-export const isExported = (field) => field.reported || !(field.hidden || (field.newOnly && field.type === 'bool'));
-
-export const isExportedFor = (field, record) => field.reported || (isExported(field) && isShown(field, record));
 
 /** `[{label, value}]` for a record's filled fields, except those that its name or its chip already say. */
 export function detailsOf(record) {

@@ -5,11 +5,12 @@ import {typeOf} from '../../records/definitions/Definitions';
 import {chipOf, clockMarkOf, contradictionText, nameOf, nounOf, textOf} from '../../records/definitions/Describe';
 import {isSignedOff, signerKeyOf} from '../../records/definitions/SignOff';
 import {filledTablesOf} from '../../records/definitions/Tables';
+import {isExportedFor} from '../../records/reading/SheetColumns';
 import {plotsOf} from '../../studies/Plots';
 import {describeStudy} from '../../studies/Wording';
 import {dayOf} from '../../utilities/Dates';
 import {joinParts} from '../../utilities/Text';
-import {detailsOf, innerTable, isExportedFor} from '../page/RecordTable';
+import {detailsOf, innerTable} from '../page/RecordTable';
 
 function signatureOf(record) {
   const [signer, time] = typeOf(record.type).signOff

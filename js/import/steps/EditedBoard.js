@@ -1,0 +1,59 @@
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../controls/Button';
+import {ButtonRow} from '../../controls/ButtonRow';
+import {Card} from '../../controls/Card';
+import {LongBoard} from '../../controls/LongBoard';
+import {Text} from '../../controls/Text';
+import {formatDay} from '../../locale/Formats';
+import {typeOf} from '../../records/definitions/Definitions';
+import {nameOf, summaryOf} from '../../records/definitions/Describe';
+import {useGo} from '../../shell/Go';
+import {joinParts, listOf} from '../../utilities/Text';
+import {isTakenAsNew, withNewRows} from '../Edited';
+import {labelOf} from '../reader/Formats';
+
+/** The rows that seem to be edits of saved records. Each is left out until the user says that it is another event. */
+export function EditedBoard({preview: {mapping, edited}, onChange}) {
+  const {t} = useTranslation();
+  const go = useGo();
+  const leftOut = edited.map(({row}) => row).filter((row) => !isTakenAsNew(mapping, row));
+
+  function drawEdit({row, saved, differing}) {
+    const isNew = isTakenAsNew(mapping, row);
+    const title = joinParts(t('import.row', {number: row.number}), row.name);
+    return (
+      <Card key={title} label={t('import.edited.row', {row: title})} tone={isNew ? 'done' : 'todo'}>
+        <Text variant="label">{joinParts(title, t(isNew ? 'import.edited.added' : 'import.table.leftOut'))}</Text>
+        <Text numberOfLines={4}>
+          {t('import.edited.saved', {what: joinParts(nameOf(saved), summaryOf(saved), formatDay(saved.day))})}
+        </Text>
+        <Text variant="caption" muted>
+          {t('import.edited.differs', {
+            fields: listOf(differing.map((key) => labelOf(typeOf(saved.type).fieldsByKey[key]))),
+          })}
+        </Text>
+        <ButtonRow>
+          <Button
+            kind="outlined"
+            label={t(isNew ? 'import.mapping.leaveOut' : 'import.edited.add')}
+            onPress={() => onChange(withNewRows(mapping, [row], !isNew))}
+          />
+          <Button kind="outlined" label={t('import.edited.open')} onPress={() => go.open(saved)} />
+        </ButtonRow>
+      </Card>
+    );
+  }
+
+  return (
+    <>
+      <LongBoard title={t('import.edited.title')} items={edited} drawItem={drawEdit} />
+      {leftOut.length > 1 && (
+        <Button
+          kind="outlined"
+          label={t('import.edited.addAll', {total: leftOut.length})}
+          onPress={() => onChange(withNewRows(mapping, leftOut, true))}
+        />
+      )}
+    </>
+  );
+}
