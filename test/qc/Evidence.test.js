@@ -53,6 +53,13 @@ describe('a result on an expired control lot', () => {
     expect(await findings()).toEqual([]);
   });
 
+  test('stays unfit when the series that gave the expiry moves to a new lot', async () => {
+    await lab.qc.replaceLots([{series: low, lot: 'N', targetMean: '99'}]);
+    await addResult(lab, high, '200');
+
+    expect(await reasonsOf(high)).toEqual(['controlExpired']);
+  });
+
   test('does no harm beside one on a lot that is in date', async () => {
     const [next] = await lab.qc.replaceLots([{series: low, lot: 'N', targetMean: '99'}], {sideBySide: true});
     await addResult(lab, next, '99');

@@ -48,6 +48,16 @@ export async function replaceLots(scope, rows, {sideBySide} = {}) {
 
 const trackOf = (series) => series.values.lotExpiry && lotKeyOf(series);
 
+/** An `afterWrite`. A series that ends leaves its lot's expiry to those that stay on that lot. */
+export async function passOnExpiry(scope, changes) {
+  const ended = changes.filter(({after, diff}) => diff?.endedOn && after.values.endedOn && trackOf(after));
+  const expiries = new Map(ended.map(({after}) => [lotKeyOf(after), after.values.lotExpiry]));
+  const staying = expiries.size > 0 ? await seriesInUse(scope, {where: {lotExpiry: null}, withoutLinks: true}) : [];
+  for (const series of staying.filter((one) => expiries.has(lotKeyOf(one)))) {
+    await scope.amend(series.id, {lotExpiry: expiries.get(lotKeyOf(series))});
+  }
+}
+
 const task = {
   title: () => t('qc.lots.expires'),
   names: ({record}) => [t('qc.lot', record.values), record.values.level],
