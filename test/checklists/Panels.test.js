@@ -281,3 +281,19 @@ test('a run whose date is corrected across a change takes the items and lot of i
   expect(await moveTo('2026-03-04')).toMatchObject({outcome: 'as_expected', controlLot: 'R-1'});
   expect(await moveTo('2026-03-05')).toMatchObject({outcome: 'not_as_expected', controlLot: 'R-2'});
 });
+
+test('renaming a control does not spare it the lot that is open', async () => {
+  const panel = await addPanel({due: 'new_lot'});
+  await addSample(lab, 'reagent.lot', {
+    test: groupTest.id,
+    accepted: 'accepted',
+    expiry: '2027-01-01',
+    openedOn: '2026-03-02',
+  });
+  await run(panel, 'Positive', '3+');
+  await moveClock(lab, '2026-03-05');
+  await lab.records.update(panel.id, {controls: [ANTI_D.controls[0], {control: 'Saline'}]});
+
+  expect(await due()).toEqual(['Saline 2026-03-05']);
+  expect((await auditLines('2026-03-05')).sort()).toEqual(['In date', 'Missing']);
+});

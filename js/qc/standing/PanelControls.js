@@ -51,7 +51,7 @@ function controlOf(panel, [key, name], log, reagentLots) {
       (lot) =>
         valuesOn(lot, day).test === valuesOn(panel, day).test &&
         wasOpenOn(lot, day) &&
-        lot.values.openedOn >= addedOn(panel, name, day) &&
+        lot.values.openedOn >= latest(panel.day, resumedOn(panel, day)) &&
         isPerLot(valuesOn(panel, lot.values.openedOn)) &&
         !wasTried(lot, log, day),
     );
@@ -65,7 +65,9 @@ function controlOf(panel, [key, name], log, reagentLots) {
     log,
     existsOn: (day) => panel.day <= day,
     lotsOn: (day) => (isInUse(day) ? [{...panelOn(day), day: addedOn(panel, name, day)}] : []),
-    newLotsOn: (day) => isPerLot(valuesOn(panel, day)) && untriedOn(day).map(({values}) => values.openedOn),
+    newLotsOn: (day) =>
+      isPerLot(valuesOn(panel, day)) &&
+      untriedOn(day).map(({values}) => latest(values.openedOn, addedOn(panel, name, day))),
     entryFor: () => panelEntry(panel.id, [name]),
     lotOf: (run) => panelOn(run.day),
   };
