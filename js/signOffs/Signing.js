@@ -13,6 +13,7 @@ import {inputOf, valueOf} from '../records/definitions/Values';
 import {selectOperators} from '../records/operators/OperatorQueries';
 import {assess, setValues} from '../records/writing/Assess';
 import {isSame} from '../records/writing/Changes';
+import {settleException} from '../records/writing/FieldProblems';
 import {readReason, storedRecord} from '../records/writing/RecordWriter';
 import {refuseProblems, RuleError} from '../utilities/Errors';
 import {describeChanges} from './Coverage';
@@ -124,7 +125,13 @@ export async function signAgain(scope, id, said = {}) {
     signer === 'operatorId'
       ? {values, operatorId, occurredAt: now, day: today}
       : {values: {...values, [signer]: operatorId}};
-  refuseIf(!isFinished({...record, values: {...record.values, ...signed.values}}), 'unfinished');
+  const after = {...record, values: {...record.values, ...signed.values}};
+  refuseIf(!isFinished(after), 'unfinished');
+  const problems = {};
+  if (typeOf(record.type).contradictions) {
+    settleException({record: after, problems}, record);
+  }
+  refuseIf(problems.exceptionReason, 'againstFigures');
   return store(scope, record, signed, {action: 'sign'});
 }
 

@@ -4,6 +4,7 @@ import {renderPage} from '../../js/reports/page/Page';
 import {listSheet} from '../../js/reports/sheets/ListSheet';
 import {studySheet} from '../../js/reports/sheets/StudySheet';
 import {addResult, addSeries} from '../qc/QcLab';
+import {dueDates} from '../schedules/Bench';
 import {addSample} from '../support/Samples';
 import {at, currentOperator, moveClock, openTestLab, problemsOf, SLIP} from '../support/TestLab';
 import {CLAIMS, FERRITIN, PAIRS, pairsOf, replicatesOf} from './Examples';
@@ -106,6 +107,32 @@ test('a comparison of instruments is a sign-off only when the app worked it out'
   ).toBe(true);
 });
 
+test.each(['method.verification', 'method.validation'])(
+  'a %s renews only the review of its own design',
+  async (type) => {
+    const add = (values) => addSample(lab, type, {analyte: 'Ferritin', ...values, ...approval});
+    await add({reviewDue: '2026-04-01'});
+    await add({...PRECISION, reviewDue: '2026-05-01'});
+    await add({...COMPARISON, allowedErrorPct: '15', reviewDue: '2026-06-01'});
+    expect(await dueDates(lab)).toEqual(['2026-04-01', '2026-05-01', '2026-06-01']);
+
+    await add({study: 'typed', reviewDue: '2027-04-01'});
+    await add({...PRECISION, reviewDue: '2027-05-01'});
+    expect(await dueDates(lab)).toEqual(['2026-06-01', '2027-04-01', '2027-05-01']);
+  },
+);
+
+test('a signed study stays in force while the next is in progress', async () => {
+  const {id} = await lab.records.add('method.verification', {...PRECISION, ...approval});
+  const next = await lab.records.add('method.verification', PRECISION);
+  const inForce = async () =>
+    (await lab.records.find({of: 'method', inForce: true, period: {from: '2026-04-01'}})).map((one) => one.id);
+  expect(await inForce()).toContain(id);
+
+  await lab.records.update(next.id, approval);
+  expect(await inForce()).toEqual([next.id]);
+});
+
 test('the vertical audit opens the latest study of each design, so that a pass hides no failure', async () => {
   const test = (await addSample(lab, 'test_menu', {name: 'Ferritin'})).id;
   const add = (values) => lab.records.add('method.verification', {...PRECISION, test, ...approval, ...values});
@@ -166,6 +193,17 @@ describe('uncertainty', () => {
     await expect(lab.studies.draftUncertainty({device, ...PERIOD})).rejects.toMatchObject({
       key: 'studies.draft.allOpen',
     });
+  });
+
+  test('is not signed again as acceptable, without a reason, once its QC has made it fail', async () => {
+    const [{id}] = await lab.studies.draftUncertainty({device, ...PERIOD});
+    await lab.records.update(id, {allowedPct: '2.2', ...approval});
+    await lab.signOffs.withdraw(id, 'A late result');
+    await addResult(lab, first, '103.9', {day: '2026-02-02'});
+    await expect(lab.signOffs.sign(id)).rejects.toMatchObject({key: 'signOffs.refused.againstFigures'});
+
+    await lab.records.update(id, {exceptionReason: 'Fit for screening'});
+    expect(chipOf(await lab.signOffs.sign(id)).label).toBe('Acceptable by exception');
   });
 
   test('keeps the figures that were signed for', async () => {

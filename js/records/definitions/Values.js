@@ -64,11 +64,13 @@ export function isInactive(record) {
 export const keyOf = (type, keys, values) =>
   keys.map((key) => (type.fieldsByKey[key].type === 'text' ? sameNameKey(values[key] ?? '') : values[key])).join('|');
 
+// A field that a lab may never use adds nothing while it is blank, or says what a blank means.
+const addsToSubject = ({onceSetUp, blankMeans}, value) => (value ? value !== blankMeans : !onceSetUp && !blankMeans);
+
 /** What a record of this type with these values is about. A subject of one link is that link's id. */
 export function subjectOf(typeId, values) {
   const type = typeOf(typeId);
-  // A field that a lab may never set up adds nothing while it is blank.
-  const keys = type.subject?.filter((key) => values[key] || !type.fieldsByKey[key].onceSetUp);
+  const keys = type.subject?.filter((key) => addsToSubject(type.fieldsByKey[key], values[key]));
   return keys ? keyOf(type, keys, values) : null;
 }
 

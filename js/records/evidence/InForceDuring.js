@@ -9,10 +9,13 @@ const isRenewed = (type) => type.fields.some((field) => field.due?.renewed);
 
 export const staysInForce = (type) => !type.private && (Boolean(type.inactiveWhen) || isRenewed(type));
 
+const unfinishedStatesOf = ({states}) => states.filter(({tone}) => tone === 'todo').map(({id}) => id);
+
 const NOT_RENEWED_BEFORE = `NOT EXISTS (
   SELECT 1 FROM record AS renewal INDEXED BY record_by_subject
   WHERE renewal.type = record.type AND renewal.deleted_at IS NULL AND renewal.subject = record.subject
     AND (renewal.occurred_at, renewal.seq) > (record.occurred_at, record.seq) AND renewal.day < ?
+    AND coalesce(renewal.state, '') NOT IN ${LIST}
 )`;
 
 const SINCE_VALUE_HELD = `data ->> ('$.periods[' || (
@@ -35,7 +38,7 @@ function conditionsDuring(type, {from, to}) {
     to && [`${firstDay} <= ?`, to],
     lastDay && [`(in_use IS NOT 0 OR ${lastDay} >= ?)`, ...params, from],
     [`(${firstDay} >= ? OR coalesce(data ->> 'validUntil' >= ?, 1))`, from, from],
-    isRenewed(type) && [NOT_RENEWED_BEFORE, from],
+    isRenewed(type) && [NOT_RENEWED_BEFORE, from, JSON.stringify(unfinishedStatesOf(type))],
   ];
 }
 
