@@ -4,10 +4,10 @@ import {t} from '../locale/Locale';
 import {typedColumnsOf} from '../records/definitions/Tables';
 import {labelOf} from './reader/Formats';
 import {matchHeadings} from './reader/HeadingWords';
-import {isBlankCell} from './reader/Rows';
+import {isBlankCell, sumsUp} from './reader/Rows';
 import {openSheets} from './reader/SheetFile';
 
-const isNumeric = (cell = '') => /^[<>≤≥=\s]*[-+−]?[\d.,]+$/.test(cell);
+const isNumeric = (cell = '') => /^[<>≤≥=\s]*[-+−]?[\d.,]+(e[-+]\d+)?$/i.test(cell);
 
 /** Cells that were copied from a spreadsheet, as its sheets. A comma inside a number never parts two cells. */
 export function pastedSheets(text, format) {
@@ -31,7 +31,9 @@ function cellOf(field, text) {
  * Numbers stay as they were written, for the form to question.
  */
 export function readingsOf(sheet, {field, format, shared}) {
-  const lines = sheet.rows.map(({cells}) => Array.from(cells, (cell) => cell ?? ''));
+  const lines = sheet.rows
+    .filter(({cells}) => !sumsUp(format, cells))
+    .map(({cells}) => Array.from(cells, (cell) => cell ?? ''));
   const width = lines.reduce((most, cells) => Math.max(most, cells.findLastIndex(Boolean) + 1), 0);
   const all = typedColumnsOf(field).flatMap(({key, hidden}) => (hidden || key === field.leftOutBy ? [] : key));
   const {cells: own = [], shared: sharedKeys = [], counts} = field.entry ?? {};

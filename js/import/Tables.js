@@ -9,6 +9,10 @@ export const tablesOf = ({inputFields}) => inputFields.filter(({type, hidden}) =
 const HEADING = {key: 'heading', label: 'Run or replicate', type: 'text', patterns: []};
 const REPEAT_HEADING = /^(rep|replicate|repeat|result|value|measurement|r|x|run|day)? ?(no )?\d+$/;
 
+const STATISTIC = /^(% ?)?((grand )?mean|average|avg|median|sd|std? ?dev|standard deviation|cv)( ?%)?$/;
+
+const holdsStatistic = (cells) => cells.some((cell) => cell && STATISTIC.test(wordsOf(cell)));
+
 const namesRun = (heading) => /^(run|day)/i.test(heading) || isSpeltDate(heading);
 
 /** Repeated results often stand side by side, with a column for each run, or a line for each and a column for each repeat. */
@@ -43,6 +47,7 @@ export function tableFormatOf(type, table) {
     fields,
     wide,
     range,
+    isSummary: entry && holdsStatistic,
     ...(entry?.cells.length === 1 && sideBySide(entry, fields)),
   });
 }

@@ -13,7 +13,14 @@ function paste(key, text, shared) {
   const format = tableFormatOf(type, field);
   const sheets = pastedSheets(text, format);
   const readings = hasHeadings(sheets[0], format)
-    ? [{id: 'headed', rows: readRows(proposeMapping(sheets, format)).map(({values}) => values)}]
+    ? [
+        {
+          id: 'headed',
+          rows: readRows(proposeMapping(sheets, format)).flatMap(({values, reasons}) =>
+            reasons.length > 0 ? [] : values,
+          ),
+        },
+      ]
     : readingsOf(sheets[0], {field, format, shared});
   const textOf = (row) => field.columns.flatMap((column) => row[column.key] ?? []).join(' ');
   return Object.fromEntries(readings.map(({id, rows}) => [id, rows.map(textOf).join('; ')]));
@@ -27,6 +34,10 @@ test.each([
   ['pairs', 'New lot\tOld lot\n2,9\t2,8\n< 0,01\t3,6', {headed: '2.8 2.9; 3.6 <0,01'}],
   ['pairs', 'Reference,Candidate\n2.8,2.9', {headed: '2.8 2.9'}],
   ['calls', 'Pos\tNEG\nreactive\tPositive', {columns: 'positive negative; positive positive'}],
+  ['calls', '+\t+\n-\t-\n+\t−', {columns: 'positive positive; negative negative; positive negative'}],
+  ['pairs', 'S1\t5\t6\nS2\t7\t8\nMean\t6\t7\nCV (%)\t24\t20', {columns: 'S1 5 6; S2 7 8'}],
+  ['pairs', '1.2E-03\t1.3E-03\n5\t6', {columns: '1.2E-03 1.3E-03; 5 6'}],
+  ['replicates', '\tDay 1\tDay 2\nRep 1\t5,1\t5,2\nMean\t5,1\t5,2\nSD\t0\t0', {headed: 'Day 1 5.1; Day 2 5.2'}],
   ['replicates', '4,5\n4,6', {columns: '4,5; 4,6'}],
   ['replicates', 'Level\tDay\tResult\nLow\t1\t5\nLow\t2\t6', {headed: 'Low 1 5; Low 2 6'}],
   ['replicates', 'Run\tRep 1\tRep 2\tMean\n3\t5\t6\t5.5\n4\t7\t8\t7.5', {headed: '3 5; 3 6; 4 7; 4 8'}],

@@ -13,6 +13,9 @@ const SPREADSHEET_ERROR = /^#(N\/A|[A-Z/\d]+[!?]|#+)$/;
 const TOTAL = /^(grand |sub-?)?totals?:?$/i;
 const STANDS_FOR_BLANK = /^([-–—/]+|n\/?a|none|not (applicable|needed|required))$/i;
 
+/** Whether a line is worked out from the others, as a total is. */
+export const sumsUp = ({isSummary}, cells) => TOTAL.test(cells.find(Boolean)) || Boolean(isSummary?.(cells));
+
 export const isBlankCell = ({cell}, text = '') => text === '' || (STANDS_FOR_BLANK.test(text) && !cell.isValue?.(text));
 
 /** In a matrix of dates, a tick says that there is a record, and gives no date. True, false or undefined. */
@@ -168,7 +171,7 @@ export function readRows(mapping) {
   const isShifted = shiftedTest(table);
   const rows = [];
   for (const line of table.rows) {
-    const flaw = isShifted(line.cells) ? 'tooManyValues' : TOTAL.test(line.cells.find(Boolean)) && 'total';
+    const flaw = isShifted(line.cells) ? 'tooManyValues' : sumsUp(format, line.cells) && 'total';
     if (flaw) {
       rows.push({...line, columns, values: {}, reasons: [t(`import.problems.${flaw}`)]});
     } else {

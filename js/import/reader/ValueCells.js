@@ -99,7 +99,7 @@ export function yesNoCell({key, label, headings = []}) {
 const USUAL_OPTION = firstOfEach(synonyms.options);
 
 function optionKey(text) {
-  const words = answerOf(text).replace(/^annex /, '');
+  const words = answerOf(text).replace(/^annex /, '') || text;
   return USUAL_OPTION.get(words) ?? words;
 }
 
