@@ -51,7 +51,7 @@ const ASTERISK_OFFSET = 13;
  * - `bands`: `[{from, to, tone}]`
  * - `points`: `[{id, x, y, tone, marked, corrected, trace}]`; a point with no `y` breaks its trace, and traces are numbered
  * - `marks`: `[{x, label}]`, drawn as upright lines
- * - `scatter`: the points are not joined, those that are `hollow` are outlines, and `xTicks` default to round values
+ * - `scatter`: the points are not joined, those that are `hollow` are outlines, a `note` stands by its point, and `xTicks` default to round values
  * - `curves`: `[{points, tone, dashed}]`, lines through `{x, y}` points
  * - `gaps`: `[x]`, drawn as crosses on the axis
  */
@@ -78,6 +78,7 @@ export function layOutChart(spec) {
       seriesOf(own, traceLook(trace), frame, scatter),
     ),
     ...correctionsOf(points, frame),
+    ...points.filter(({note}) => scatter && note).map((point) => noteOf(point, frame)),
   ].filter(({tag, d}) => tag !== 'path' || d);
 }
 
@@ -137,6 +138,12 @@ function markOf({x, label}, {top, bottom, xScale}) {
     {...stroked([`${moveTo(xScale(x), top)}V${bottom}`], colors.muted), strokeWidth: 1, strokeDasharray: '2 3'},
     written({x: xScale(x), y: bottom + LINE_HEIGHT * 0.7, text: label}, 'middle'),
   ];
+}
+
+/** On the side of its point that has more room. */
+function noteOf({x, y, note}, {left, right, xScale, yScale}) {
+  const [offset, anchor] = xScale(x) < (left + right) / 2 ? [GUTTER, 'start'] : [-GUTTER, 'end'];
+  return written({x: xScale(x) + offset, y: yScale(y), text: note}, anchor);
 }
 
 function sideLabels(lines, {left, right, top, bottom, leftRoom, rightRoom, yScale}) {

@@ -20,6 +20,9 @@ export const percentOf = (part, whole) => finite((100 * part) / Math.abs(whole))
 /** A figure exactly on its limit is within it. */
 export const isAtMost = (figure, limit) => figure <= limit + Math.abs(limit) * ROUNDING;
 
+/** Zero where the two differ by no more than floating point loses, whatever their unit. */
+export const differenceOf = (one, other) => (Math.abs(one - other) < Math.abs(one) * ROUNDING ? 0 : one - other);
+
 /** Exact for equal values, and for values that cancel out. */
 export function meanOf(numbers) {
   const [first] = numbers;

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import jStat from 'jstat';
 import {sum} from '../utilities/Lists';
-import {around, finite, meanOf, percentOf, sdOf, tQuantile, Z_95} from './Basics';
+import {around, differenceOf, finite, meanOf, percentOf, sdOf, tQuantile, Z_95} from './Basics';
 
 const FEWEST_FOR_A_LINE = 3;
 const NO_CORRELATION = 1e-9;
@@ -40,15 +40,17 @@ function passingBablok(points) {
   if (slope === undefined) {
     return undefined;
   }
-  const interceptAt = (gradient) => jStat.median(points.map(({x, y}) => y - gradient * x));
+  const interceptAt = (gradient) => jStat.median(points.map(({x, y}) => differenceOf(y, gradient * x)));
   const first = Math.round((count - Z_95 * Math.sqrt((n * (n - 1) * (2 * n + 5)) / 18)) / 2);
   const ends = [slopes[first - 1], slopes[count - first]];
+  // With results on both sides of zero, the steepest and the flattest line do not bound the intercept.
+  const isOneSided = points.every(({x}) => x >= 0) || points.every(({x}) => x <= 0);
   return {
     slope,
     intercept: interceptAt(slope),
     ...(ends.every(Number.isFinite) && {
       slopeInterval: ends,
-      interceptInterval: ends.map(interceptAt).sort((one, other) => one - other),
+      interceptInterval: isOneSided ? ends.map(interceptAt).sort((one, other) => one - other) : undefined,
     }),
   };
 }
@@ -56,15 +58,22 @@ function passingBablok(points) {
 function demingLine({meanX, meanY, xx, yy, xy}) {
   const isRelated = Math.abs(xy) > NO_CORRELATION * (xx + yy);
   const slope = isRelated ? (yy - xx + Math.hypot(yy - xx, 2 * xy)) / (2 * xy) : undefined;
-  return isRelated ? {slope, intercept: meanY - slope * meanX} : undefined;
+  return isRelated ? {slope, intercept: differenceOf(meanY, slope * meanX)} : undefined;
 }
+
+function spreadOf(points) {
+  const [meanX, meanY] = ['x', 'y'].map((axis) => meanOf(points.map((point) => point[axis])));
+  const centred = points.map(({x, y}) => ({x: x - meanX, y: y - meanY}));
+  const [xx, yy, xy] = ['xx', 'yy', 'xy'].map(([a, b]) => sum(centred.map((point) => point[a] * point[b])));
+  return {meanX, meanY, centred, xx, yy, xy};
+}
+
+const correlationOf = ({xx, yy, xy}) => finite(Number((xy / Math.sqrt(xx * yy)).toFixed(9)));
 
 /** With an error ratio of 1, and jackknife intervals. */
 function deming(points) {
   const n = points.length;
-  const [meanX, meanY] = ['x', 'y'].map((axis) => meanOf(points.map((point) => point[axis])));
-  const centred = points.map(({x, y}) => ({x: x - meanX, y: y - meanY}));
-  const [xx, yy, xy] = ['xx', 'yy', 'xy'].map(([a, b]) => sum(centred.map((point) => point[a] * point[b])));
+  const {meanX, meanY, centred, xx, yy, xy} = spreadOf(points);
   const line = demingLine({meanX, meanY, xx, yy, xy});
   const weight = n / (n - 1);
   const withoutEach = centred.map(({x, y}) =>
@@ -93,7 +102,7 @@ function deming(points) {
  */
 export function compareMethods({pairs}) {
   const points = pairs.map(([x, y]) => ({x: Number(x), y: Number(y), total: Number(Big(x).plus(y).toFixed())}));
-  const differences = points.map(({x, y}) => y - x);
+  const differences = pairs.map(([x, y]) => Number(Big(y).minus(x).toFixed()));
   const percentages = points.some(({x}) => x === 0) ? [] : points.map(({x, y}) => percentOf(y - x, x));
   const limitsOf = (numbers) => around(meanOf(numbers), Z_95 * sdOf(numbers));
   const hasLine = points.length >= FEWEST_FOR_A_LINE;
@@ -101,6 +110,7 @@ export function compareMethods({pairs}) {
     n: points.length,
     passingBablok: hasLine ? passingBablok(points) : undefined,
     deming: hasLine ? deming(points) : undefined,
+    correlation: hasLine ? correlationOf(spreadOf(points)) : undefined,
     meanDifference: meanOf(differences),
     sdOfDifferences: sdOf(differences),
     limitsOfAgreement: limitsOf(differences),
@@ -109,4 +119,8 @@ export function compareMethods({pairs}) {
   };
 }
 
-export const biasAt = (level, {slope, intercept}) => intercept + (slope - 1) * level;
+export const biasAt = (level, {slope, intercept}) => differenceOf(intercept + slope * level, level);
+
+/** Whether the correlation is above zero by more than chance explains. Unrelated results give a slope near 1 too. */
+export const risesTogether = ({n, correlation}) =>
+  correlation * Math.sqrt(n - 2) > tQuantile(0.995, n - 2) * Math.sqrt(1 - correlation ** 2);

@@ -2,11 +2,14 @@ import {selectOutcomes} from '../qc/Review';
 import {assayOf, sortSeries} from '../qc/Series';
 import {typeOf, typesOf} from '../records/definitions/Definitions';
 import {readFields} from '../records/definitions/FieldReaders';
+import {isSignedOff} from '../records/definitions/SignOff';
 import {stateOf, subjectOf} from '../records/definitions/Values';
+import {setValues} from '../records/writing/Assess';
+import {isSame} from '../records/writing/Changes';
 import {readSections} from '../sections/Sections';
 import {refuseProblems, RuleError} from '../utilities/Errors';
 import {groupBy} from '../utilities/Lists';
-import {studyRules} from './Rules';
+import {studyRules, workOutAfresh} from './Rules';
 import {STUDY_TYPES} from './Studies';
 
 const UNCERTAINTY = 'method.uncertainty';
@@ -20,6 +23,19 @@ async function openStudies(scope) {
   const open = await scope.records.find({arms});
   const sections = open.length > 0 && (await readSections(scope));
   return open.filter((study) => sections.shows(study, sections.mine));
+}
+
+// Names and their order may change while the results stay the same.
+const qcBehind = ({controlLots = []}) => controlLots.map(({n, mean, sd}) => [n, mean, sd].join()).sort();
+
+async function asItStands(scope, record) {
+  const fresh = record.values.study === 'uncertainty' && (await workOutAfresh(scope, record));
+  if (!fresh || isSame(qcBehind(fresh), qcBehind(record.values))) {
+    return record;
+  }
+  const current = {...record, values: {...record.values}, hasNewQc: true};
+  setValues(current, isSignedOff(record) ? {} : fresh);
+  return current;
 }
 
 export const DRAFT_FIELDS = ['device', 'periodFrom', 'periodTo'].map((key) => ({
@@ -69,6 +85,9 @@ export const studiesFeature = {
     studies: (lab) => ({
       /** The unfinished studies of the section in view, newest first. */
       open: () => lab.read(openStudies),
+
+      /** A study for showing. One that `hasNewQc` since it was saved is worked out again, unless it is signed. */
+      asItStands: (record) => lab.read((scope) => asItStands(scope, record)),
 
       /** Starts an estimate for each analyte with accepted QC on a device in a period, unless one is open. */
       draftUncertainty: (choice) => lab.write((scope) => draftUncertainty(scope, choice)),

@@ -5,18 +5,22 @@ export const SET_SIZE = 20;
 const MOST_TO_VERIFY = 2;
 const FEWEST_TO_FAIL = 5;
 
+const figureIn = (result) => result.replace(/^[<>≤≥=]+/, '');
+
+/** The number that a result names: 0.01 for `<0.01`. */
+export const numberIn = (result) => Number(readNumber(figureIn(result)).value);
+
 /**
  * Whether a result lies outside the interval, whose limits belong to it. Undefined for one such as `<5` that could be on
  * either side. What is reported as less than something is taken to be no less than zero.
  */
 export function isOutside(result, {low = -Infinity, high = Infinity}) {
   const [from, to, side] = [Number(low), Number(high), openSideOf(result)];
-  const figure = result.replace(/^[<>≤≥=]+/, '');
-  const value = Number(readNumber(figure).value);
+  const value = numberIn(result);
   if (side === 0) {
     return value < from || value > to;
   }
-  if (commaIn(figure) === 'either') {
+  if (commaIn(figureIn(result)) === 'either') {
     return undefined;
   }
   const beyondBy = side < 0 ? from - value : value - to;

@@ -3,7 +3,7 @@ import {byName, distinct, groupBy} from '../utilities/Lists';
 import {openSideOf} from '../utilities/Numbers';
 import {joinParts} from '../utilities/Text';
 import {allowedAt, extentOf} from './Basics';
-import {isOutside} from './Interval';
+import {isOutside, numberIn} from './Interval';
 import {allowedErrorOf, numbered} from './judging/Checks';
 import {differsTooMuch} from './judging/ComparisonStudy';
 import {levelKeyAmong, runKeyOf} from './judging/PrecisionStudy';
@@ -11,13 +11,25 @@ import {figureOf} from './Wording';
 
 const CURVE_STEPS = 40;
 
-const plottable = (table, ...keys) => numbered(table).filter((row) => !keys.some((key) => openSideOf(row[key])));
+/** A result such as `<0.01` is placed at the number that it names, and keeps how it was `written`. */
+const plottable = (table, ...keys) =>
+  numbered(table).map((row) => {
+    const open = keys.filter((key) => openSideOf(row[key]));
+    return {
+      ...row,
+      ...Object.fromEntries(open.map((key) => [key, numberIn(row[key])])),
+      written: distinct(open.map((key) => row[key])).join(', '),
+    };
+  });
+
+const exact = (rows) => rows.filter(({written}) => !written);
 
 const pointOf = (row, x, y, isBeyond) => ({
   id: row.number,
   x: Number(x),
   y: Number(y),
   hollow: Boolean(row.leftOut),
+  note: row.written,
   tone: isBeyond ? 'problem' : undefined,
 });
 
@@ -65,13 +77,14 @@ function precision({replicates, materials, figures}) {
 function comparison(values) {
   const rows = plottable(values.pairs, 'reference', 'candidate');
   const [{meanDifference, limitsOfAgreement = []}, ...lines] = values.figures;
-  const pointsBy = (yOf) => rows.map((row) => pointOf(row, row.reference, yOf(row), differsTooMuch(row, values)));
+  const pointsBy = (some, yOf) =>
+    some.map((row) => pointOf(row, row.reference, yOf(row), !row.written && differsTooMuch(row, values)));
   const ends = extentOf(rows.map(({reference}) => Number(reference)));
   const along = ({slope, intercept}, look) => ({points: ends.map((x) => ({x, y: intercept + slope * x})), ...look});
-  const differences = pointsBy(({reference, candidate}) => candidate - reference);
+  const differences = pointsBy(exact(rows), ({reference, candidate}) => candidate - reference);
   return [
     plotOf(lines.length > 0 ? 'lines' : 'scatter', {
-      points: pointsBy(({candidate}) => candidate),
+      points: pointsBy(rows, ({candidate}) => candidate),
       curves: [
         along({slope: 1, intercept: 0}, {dashed: true}),
         ...lines.map((one) => along(one, one.line === 'deming' && {tone: 'warning', dashed: true})),
@@ -89,11 +102,11 @@ function range(values) {
   const isBeyond = (row) =>
     values.figures.some((part) => part.assigned === Number(row.assigned) && part.isWithin === false);
   const rows = plottable(values.recoveries, 'result');
-  const pointsBy = (yOf) => rows.map((row) => pointOf(row, row.assigned, yOf(row), isBeyond(row)));
-  const errors = pointsBy(({result, assigned}) => result - assigned);
-  const equal = extentOf(errors.map(({x}) => x)).map((x) => ({x, y: x}));
+  const pointsBy = (some, yOf) => some.map((row) => pointOf(row, row.assigned, yOf(row), isBeyond(row)));
+  const errors = pointsBy(exact(rows), ({result, assigned}) => result - assigned);
+  const equal = extentOf(rows.map(({assigned}) => Number(assigned))).map((x) => ({x, y: x}));
   return [
-    plotOf('recovery', {points: pointsBy(({result}) => result), curves: [{points: equal, dashed: true}]}),
+    plotOf('recovery', {points: pointsBy(rows, ({result}) => result), curves: [{points: equal, dashed: true}]}),
     plotOf('errors', {points: errors, lines: lineAt(0), curves: allowedCurves(errors, values)}),
   ];
 }
@@ -102,7 +115,7 @@ function interval(values) {
   const rows = plottable(values.referenceResults, 'result');
   return [
     plotOf('interval', {
-      points: rows.map((row) => pointOf(row, row.number, row.result, isOutside(row.result, values))),
+      points: rows.map((row) => pointOf(row, row.number, row.result, isOutside(row.written || row.result, values))),
       lines: [values.low, values.high].filter(Boolean).map((y) => ({y, label: y, tone: 'problem', dashed: true})),
     }),
   ];

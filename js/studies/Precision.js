@@ -1,5 +1,15 @@
 import {sum} from '../utilities/Lists';
-import {around, chiSquareQuantile, isAtMost, meanOf, numberOf, percentOf, squaresOf, tQuantile} from './Basics';
+import {
+  around,
+  chiSquareQuantile,
+  differenceOf,
+  isAtMost,
+  meanOf,
+  numberOf,
+  percentOf,
+  squaresOf,
+  tQuantile,
+} from './Basics';
 
 const limitOf = (claim, df, levels) => claim * Math.sqrt(chiSquareQuantile(1 - 0.05 / levels, df) / df);
 
@@ -53,7 +63,7 @@ export function analysePrecision({runs, claimedRepeatabilityCv, claimedWithinLab
 
 /** The bias of what `analysePrecision` gave. Whether it is significant can be told only from several runs. */
 export function analyseBias({n, runCount, mean, repeatabilitySd, withinLabSd}, {target, uncertainty = 0, levels = 1}) {
-  const bias = mean - target;
+  const bias = differenceOf(mean, target);
   const figures = {bias, biasPct: percentOf(bias, target)};
   if (withinLabSd === undefined) {
     return figures;

@@ -23,13 +23,13 @@ async function sourcesOf(scope, record) {
   return {controlLots: rows, unit, ...allowedErrorOfTest(record, unit)};
 }
 
-/** What was signed for stays as it is, whatever becomes of the QC or the test behind it. */
-async function derive(scope, record, previous) {
-  if (!previous || !isSignedOff(previous)) {
-    const sources = await sourcesOf(scope, record);
-    return {...sources, ...workOut({...record.values, ...sources})};
-  }
+export async function workOutAfresh(scope, record) {
+  const sources = await sourcesOf(scope, record);
+  return {...sources, ...workOut({...record.values, ...sources})};
 }
+
+/** What was signed for stays as it is, whatever becomes of the QC or the test behind it. */
+const derive = (scope, record, previous) => (previous && isSignedOff(previous) ? {} : workOutAfresh(scope, record));
 
 function keepResults(scope, {type, values}, previous) {
   const shortened = typeOf(type).fields.find(
@@ -48,18 +48,27 @@ function pairsOrCounts(scope, {values}) {
   return typed ? {[typed]: refusal('pairsAndCounts')} : {};
 }
 
-/** A lot is no sign-off, so this keeps the comparison on which it was decided. */
+/** A lot is no sign-off, so this keeps the comparison on which it was decided, and lets none be added under its signature. */
 function keepGrounds(scope, {type, values}, previous) {
-  const isDecided =
-    previous?.values.figures && values.accepted !== 'pending' && values.accepted === previous.values.accepted;
+  const isDecided = ['accepted', 'rejected'].includes(values.accepted) && values.accepted === previous?.values.accepted;
   const changed = typeOf(type).inputFields.find(
     ({key, appliesWhen}) => isDecided && appliesWhen?.field === 'study' && !isSame(values[key], previous.values[key]),
   );
   return changed ? {[changed.key]: refusal('decided')} : {};
 }
 
+const twoInstruments = (scope, {values: {figures, device, referenceDevice}}) =>
+  figures && device && device === referenceDevice ? {referenceDevice: refusal('sameDevice')} : {};
+
+/** A comparison that is still being run has compared nothing yet. */
+async function lastCompared({records}, filter) {
+  const done = await records.firstThat(filter, ({values}) => !values.figures || values.outcome !== 'pending');
+  return {record: done, done};
+}
+
 export const studyRules = [
   {for: STUDY_TYPES, derive, check: keepResults},
   {for: STUDY_TYPES, check: pairsOrCounts},
   {for: 'reagent.lot', check: keepGrounds},
+  {for: 'eqa.comparability', check: twoInstruments, lastInCycle: lastCompared},
 ];

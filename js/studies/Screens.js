@@ -12,7 +12,7 @@ import {applies} from '../records/definitions/Values';
 import {useGo} from '../shell/Go';
 import {LinkCard} from '../shell/LinkCard';
 import {useLab, useLabState, useToday} from '../store/LabContext';
-import {useLabQuery} from '../store/LabQuery';
+import {useLabQuery, useSteadyLabQuery} from '../store/LabQuery';
 import {addMonths} from '../utilities/Dates';
 import {DRAFT_FIELDS} from './Feature';
 import {STUDY_TYPES} from './Studies';
@@ -20,7 +20,12 @@ import {StudyBoard} from './StudyBoard';
 
 const USUAL_MONTHS = 6;
 
-const WorkedOut = ({record}) => Boolean(record.values.figures) && <StudyBoard record={record} />;
+function AsItStands({record}) {
+  const current = useSteadyLabQuery((lab) => lab.studies.asItStands(record), [record.id, record.values]);
+  return current && <StudyBoard record={current} />;
+}
+
+const WorkedOut = ({record}) => Boolean(record.values.figures) && <AsItStands record={record} />;
 
 /** The rules see no table while one of its rows has a problem, so what they work out then would mislead. */
 function WorkedOutSoFar({record, form}) {

@@ -1,6 +1,6 @@
 import {allTypes} from '../records/definitions/Definitions';
 import {judgeAgreement} from './judging/AgreementStudy';
-import {findingOf} from './judging/Checks';
+import {findingOf, unlessInDoubt} from './judging/Checks';
 import {judgeComparison} from './judging/ComparisonStudy';
 import {judgeInterval} from './judging/IntervalStudy';
 import {judgePrecision} from './judging/PrecisionStudy';
@@ -20,7 +20,9 @@ export const STUDY_TYPES = allTypes.filter(({studies}) => studies).map(({id}) =>
 
 /** The `{figures, finding}` that a record with these values stores. Both are null where its figures are typed. */
 export function workOut(values) {
-  const figures = JUDGES[values.study]?.(values).map((part) => ({...part, checks: part.checks.filter(Boolean)}));
+  const parts = JUDGES[values.study]?.(values);
+  const skipsAResult = parts?.some(({checks}) => checks.some((check) => check?.key === 'censored'));
+  const figures = parts?.map((part) => ({...part, checks: unlessInDoubt(skipsAResult, part.checks).filter(Boolean)}));
   return figures ? {figures, finding: findingOf(figures)} : {figures: null, finding: null};
 }
 

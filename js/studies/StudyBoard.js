@@ -11,6 +11,7 @@ import {Facts} from '../controls/Facts';
 import {Icon} from '../controls/Icon';
 import {Text} from '../controls/Text';
 import {textOf} from '../records/definitions/Describe';
+import {isSignedOff} from '../records/definitions/SignOff';
 import {tones} from '../theme/Colors';
 import {space} from '../theme/Theme';
 import {plotsOf} from './Plots';
@@ -55,6 +56,9 @@ export function StudyBoard({record}) {
   const saysMore = ({sentences, facts}) => facts.length > 0 || sentences.some(({text}) => text !== finding.message);
   return (
     <Board title={t('studies.shows')} aside={textOf(record, 'study')}>
+      {record.hasNewQc && (
+        <Banner tone="warning" message={t(`studies.newQc.${isSignedOff(record) ? 'signed' : 'draft'}`)} />
+      )}
       <Banner {...finding} />
       {parts.filter(saysMore).map((part, index) => (
         <PartCard key={index} {...part} />

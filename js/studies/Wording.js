@@ -7,7 +7,7 @@ import {textOf} from '../records/definitions/Describe';
 const TONES = {met: 'done', not_met: 'problem', incomplete: 'todo', no_criteria: 'neutral'};
 
 const PERCENTAGE = /^cv$|(Cv|Pct)$/;
-const RATIO = /^(slope|kappa|sigma)/;
+const RATIO = /^(slope|correlation|kappa|sigma)/;
 const COUNT = /^(n|row|least|outside|count)$|Count$|^both|^only/;
 
 /** A number as a decimal string of at most that many figures. Whole digits are never rounded away. */
@@ -15,7 +15,7 @@ export function figureOf(number, figures = 5) {
   if (number === undefined) {
     return undefined;
   }
-  const exact = Big(number).round(10);
+  const exact = Big(number);
   return exact.prec(Math.max(figures, exact.e + 1)).toFixed();
 }
 

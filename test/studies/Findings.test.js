@@ -35,6 +35,7 @@ const counts = (bothPositive, onlyReference, onlyCandidate, bothNegative) => ({
   onlyCandidate,
   bothNegative,
 });
+const SHUFFLED = Array.from({length: 20}, (_, n) => [10 + n, 10 + ((n * 7 + 12) % 20)]);
 const LOOSE = {claimedRepeatabilityCv: '1.2'};
 const FAR = {...LOOSE, target: '150'};
 
@@ -78,6 +79,31 @@ test.each([
       [5, 4],
     ]),
   ],
+  ['incomplete', 'do not clearly rise together', comparison(SHUFFLED, at('20'))],
+  [
+    'incomplete',
+    'do not clearly rise together',
+    comparison(
+      PAIRS.map(([x]) => [x, 7]),
+      at('7'),
+    ),
+  ],
+  ['met', '1 of 12 differences is over the allowed error', comparison(PAIRS, at('7'))],
+  [
+    'not_met',
+    'differs by 0.00000000001 (100%), over the 0.000000000001',
+    comparison([['0.00000000001', '0.00000000002']]),
+  ],
+  ['met', '"Intercept","value":"0"', comparison(PAIRS.map(([x]) => [Math.round(x * 1e12), Math.round(x * 1.1e12)]))],
+  ['incomplete', 'Give the allowed error', range({neededTo: '20', allowedErrorPct: undefined})],
+  [
+    'met',
+    'verified from 40 to 50.',
+    range({
+      neededFrom: '40',
+      recoveries: [...range().recoveries, ...['40', '50'].map((assigned) => ({assigned, result: assigned}))],
+    }),
+  ],
   ['incomplete', 'One pair', comparison([[1, 1]])],
   ['incomplete', 'give no line', comparison(Array(12).fill([5, 5]), at('5'))],
   ['not_met', 'verified from 0 to 20, which falls short of 0 to 30', range()],
@@ -97,8 +123,32 @@ test.each([
   expect(record.values.finding).toBe(finding);
 });
 
-test('too few results verify no claim', () => {
-  expect(JSON.stringify(describeStudy(recordOf(precision(FERRITIN.slice(0, 1), LOOSE))))).not.toContain('verifies');
+test.each([
+  ['too few results', precision(FERRITIN.slice(0, 1), LOOSE)],
+  ['too few controls', {study: 'uncertainty', allowedPct: '5', controlLots: [{n: '2', mean: '5', cv: '1'}]}],
+  ['a result that could not be used', comparison([...PAIRS, ['15', '<0.01']], {allowedErrorPct: '15'})],
+  ['pairs that are out of step', comparison(SHUFFLED, at('20'))],
+])('no sentence says that a criterion is met with %s', (_, values) => {
+  const {figures, finding} = workOut(values);
+  expect(finding).toBe('incomplete');
+  expect(figures.flatMap(({checks}) => checks).filter(({verdict}) => verdict === 'met')).toEqual([]);
+});
+
+test('results on both sides of zero give the Passing–Bablok intercept no interval', () => {
+  const [, line] = workOut(comparison(PAIRS.map((pair) => pair.map((result) => (result - 7).toFixed(1))))).figures;
+  expect(line.slopeInterval).toHaveLength(2);
+  expect(line.interceptInterval).toBeUndefined();
+});
+
+test.each([
+  precision([...FERRITIN, ['<0.01']]),
+  comparison([...PAIRS, ['<0.01', '1']]),
+  range({recoveries: [{assigned: '0', result: '<0.01'}]}),
+  interval(setOf(0), {result: '<0.01'}),
+])('the first plot of a $study study shows <0.01 as it was written', (values) => {
+  const [first, ...others] = plotsOf(recordOf(values)).map(({spec}) => chartToSvg(spec));
+  expect(first).toContain('&lt;0.01');
+  expect(others.join()).not.toContain('&lt;0.01');
 });
 
 test('a result that is left out changes no figure, and stays in the plots', () => {

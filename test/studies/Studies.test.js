@@ -99,6 +99,35 @@ test('a lot is accepted against its comparison only by exception, and then keeps
   expect(await problemsOf(lab.records.update(id, {pairs: pairsOf(PAIRS)}))).toEqual({pairs: 'studies.refused.decided'});
 });
 
+test('no comparison is added under the signature of a lot that was already accepted', async () => {
+  const {id} = await addSample(lab, 'reagent.lot', {expiry: '2027-01-01', accepted: 'accepted'});
+  const problems = await problemsOf(lab.records.update(id, {...COMPARISON, allowedErrorPct: '15'}));
+  expect(Object.values(problems)).toEqual(['studies.refused.decided']);
+});
+
+test('the report names the test’s instrument where the study names none', async () => {
+  const device = (await addSample(lab, 'equipment', {name: 'Immunoassay analyser'})).id;
+  const test = (await addSample(lab, 'test_menu', {name: 'Ferritin', device})).id;
+  const {id} = await lab.records.add('method.verification', {...PRECISION, test});
+  expect(await reportOf(id)).toMatch(/The test’s instrument.*Immunoassay analyser/s);
+});
+
+test('an instrument is not compared with itself', async () => {
+  const device = (await addSample(lab, 'equipment')).id;
+  const adding = addSample(lab, 'eqa.comparability', {...COMPARISON, device, referenceDevice: device});
+  expect(await problemsOf(adding)).toEqual({referenceDevice: 'studies.refused.sameDevice'});
+});
+
+test('a comparison of instruments stays due until the new one is finished', async () => {
+  const add = (values) => lab.records.add('eqa.comparability', {analyte: 'Sodium', ...values});
+  await add({outcome: 'satisfactory', occurredAt: at('2025-06-01')});
+  const {id} = await add({...COMPARISON, allowedErrorPct: '15'});
+  expect(await dueDates(lab)).toEqual(['2025-11-30']);
+
+  await lab.records.update(id, {outcome: 'satisfactory', reviewedBy: approval.approvedBy});
+  expect(await dueDates(lab)).toEqual(['2026-09-03']);
+});
+
 test('a comparison of instruments is a sign-off only when the app worked it out', async () => {
   const reviewed = {outcome: 'satisfactory', reviewedBy: approval.approvedBy};
   expect(isSignedOff(await addSample(lab, 'eqa.comparability', reviewed))).toBe(false);
@@ -204,6 +233,20 @@ describe('uncertainty', () => {
 
     await lab.records.update(id, {exceptionReason: 'Fit for screening'});
     expect(chipOf(await lab.signOffs.sign(id)).label).toBe('Acceptable by exception');
+  });
+
+  test('follows a change of its QC while it is a draft, and tells of one once it is signed', async () => {
+    const [{id}] = await lab.studies.draftUncertainty({device, ...PERIOD});
+    const shown = async () => lab.inspector.studies.asItStands(await lab.records.get(id));
+    await addResult(lab, first, '100', {day: '2026-02-02'});
+    expect((await shown()).values.figures[1].n).toBe(21);
+
+    await lab.records.update(id, approval);
+    expect(await reportOf(id)).not.toContain('changed since signing');
+
+    await addResult(lab, first, '100', {day: '2026-02-03'});
+    expect((await shown()).values.figures[1].n).toBe(21);
+    expect(await reportOf(id)).toContain('changed since signing');
   });
 
   test('keeps the figures that were signed for', async () => {

@@ -1,5 +1,6 @@
 import {chartToSvg} from '../../charts/ChartSvg';
 import {t} from '../../locale/Locale';
+import {readTestMenu} from '../../people/TestMenu';
 import {correctionNoteOf} from '../../records/definitions/Corrected';
 import {typeOf} from '../../records/definitions/Definitions';
 import {chipOf, clockMarkOf, contradictionText, nameOf, nounOf, textOf} from '../../records/definitions/Describe';
@@ -32,18 +33,35 @@ function tableBlock(field, record) {
   };
 }
 
+/** A study that names only its test was run on what that test then ran on. */
+async function instrumentFacts(scope, {values: {test, device}, day}) {
+  const ids = test && !device ? (await readTestMenu(scope)).devicesOf(test, day) : [];
+  const names = (await scope.records.getMany(ids)).map((one) => nameOf(one));
+  return names.length > 0
+    ? [{label: t('studies.report.testDevice', {count: names.length}), value: names.join(', ')}]
+    : [];
+}
+
 export async function studySheet(lab, {id}) {
-  const record = await lab.records.get(id);
+  const record = await lab.studies.asItStands(await lab.records.get(id));
   const {finding, parts, method} = describeStudy(record);
   const {periodFrom = record.day, periodTo, signedAt} = record.values;
+  const details = [...detailsOf(record), ...(await lab.read((scope) => instrumentFacts(scope, record)))];
   return {
     title: `${nounOf(record)}: ${nameOf(record)}`,
     subtitle: textOf(record, 'study'),
     period: {from: periodFrom, to: periodTo ?? dayOf(signedAt ?? record.updatedAt ?? record.createdAt)},
     blocks: [
-      {heading: t('studies.report.criteria'), facts: detailsOf(record), notes: [correctionNoteOf(record)]},
+      {heading: t('studies.report.criteria'), facts: details, notes: [correctionNoteOf(record)]},
       {heading: t('studies.report.method'), notes: [method]},
-      {heading: t('studies.shows'), notes: [`${finding.title}. ${finding.message}`, t('controls.aidNote')]},
+      {
+        heading: t('studies.shows'),
+        notes: [
+          `${finding.title}. ${finding.message}`,
+          record.hasNewQc && isSignedOff(record) && t('studies.newQc.signed'),
+          t('controls.aidNote'),
+        ],
+      },
       ...parts.map(({title, chip, sentences, facts}) => ({
         heading: joinParts(title, chip.label),
         facts,
@@ -55,12 +73,11 @@ export async function studySheet(lab, {id}) {
         .map((field) => tableBlock(field, record)),
       {
         heading: t('studies.report.decision'),
-        facts: [{label: t('studies.report.outcome'), value: chipOf(record).label}],
-        notes: [
-          joinParts(contradictionText(record), record.values.exceptionReason),
-          signatureOf(record),
-          clockMarkOf(record),
+        facts: [
+          {label: t('studies.report.outcome'), value: chipOf(record).label},
+          {label: t('studies.report.signature'), value: signatureOf(record)},
         ],
+        notes: [joinParts(contradictionText(record), record.values.exceptionReason), clockMarkOf(record)],
       },
     ],
   };

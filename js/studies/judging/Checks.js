@@ -16,6 +16,9 @@ export const remark = (key, figures) => ({key, ...figures});
 export const against = (key, figure, limit, figures) =>
   isAtMost(Math.abs(figure), limit) ? met(`${key}Within`, figures) : notMet(`${key}Over`, figures);
 
+/** Results that are in doubt can fail a criterion, but meet none. */
+export const unlessInDoubt = (isInDoubt, checks) => checks.filter((check) => !isInDoubt || check?.verdict !== 'met');
+
 export const allowedErrorOf = (values) => ({percent: values.allowedErrorPct, amount: values.allowedErrorAmount});
 
 export const numbered = (rows = []) => rows.map((row, index) => ({...row, number: index + 1}));

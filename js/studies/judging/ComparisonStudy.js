@@ -1,6 +1,6 @@
 import {allowedAt, extentOf, isAtMost, percentOf} from '../Basics';
-import {biasAt, compareMethods} from '../Comparison';
-import {against, allowedErrorOf, incomplete, met, notMet, remark, usableRows} from './Checks';
+import {biasAt, compareMethods, risesTogether} from '../Comparison';
+import {against, allowedErrorOf, incomplete, met, notMet, remark, unlessInDoubt, usableRows} from './Checks';
 
 const FEWEST_PAIRS = 2;
 const FEWEST_FOR_LINES = 10;
@@ -37,7 +37,7 @@ function levelChecks(rows, line, values) {
     );
 }
 
-function criteriaChecks(rows, line, values) {
+function criteriaChecks(rows, {line, correlation}, values) {
   if (rows.length < FEWEST_FOR_LINES) {
     return [
       rows.length < FEWEST_PAIRS && incomplete('onePair'),
@@ -48,7 +48,12 @@ function criteriaChecks(rows, line, values) {
   if (!values.decisionLevels) {
     return [everyPairCheck(rows, values), !line && remark('noLine')];
   }
-  return line ? levelChecks(rows, line, values) : [incomplete('noLine')];
+  if (!line) {
+    return [incomplete('noLine')];
+  }
+  const unrelated = !risesTogether({n: rows.length, correlation}) && incomplete('unrelated');
+  const {verdict, ...singly} = everyPairCheck(rows, values);
+  return [unrelated, ...unlessInDoubt(unrelated, levelChecks(rows, line, values)), verdict === 'not_met' && singly];
 }
 
 const chosenLineOf = ({line = 'passing_bablok'}) => line;
@@ -62,8 +67,9 @@ export function judgeComparison(values) {
     pairs: rows.map(({reference, candidate}) => [reference, candidate]),
   });
   const lines = n < FEWEST_FOR_LINES ? {} : {passing_bablok: passingBablok, deming};
+  const judged = criteriaChecks(rows, {...differences, line: lines[chosenLineOf(values)]}, values);
   return [
-    {pairCount: n, ...differences, checks: [...criteriaChecks(rows, lines[chosenLineOf(values)], values), ...checks]},
+    {pairCount: n, ...differences, checks: [...judged, ...checks]},
     ...Object.entries(lines).flatMap(([line, figures]) => (figures ? {line, ...figures, checks: []} : [])),
   ];
 }

@@ -2,7 +2,7 @@ import {byName, groupBy} from '../../utilities/Lists';
 import {sameNameKey} from '../../utilities/Text';
 import {allowedAt, isAtMost, numberOf} from '../Basics';
 import {analyseBias, analysePrecision} from '../Precision';
-import {against, incomplete, met, remark, usableRows} from './Checks';
+import {against, incomplete, met, remark, unlessInDoubt, usableRows} from './Checks';
 
 const FEWEST_RUNS = 5;
 const FEWEST_DEGREES = 9;
@@ -77,7 +77,7 @@ function judgeLevel(rows, material, levels, values) {
     checks: [
       unplaced && incomplete('noRun', {row: unplaced.number}),
       tooFew,
-      ...judged.filter((check) => !tooFew || check?.verdict !== 'met'),
+      ...unlessInDoubt(tooFew || unplaced, judged),
       (figures.withinLabSd ?? figures.repeatabilitySd) === 0 && remark('allEqual'),
       runs.some((run) => run.length !== runs[0].length) && remark('unequalRuns'),
     ],

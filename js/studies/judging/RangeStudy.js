@@ -1,5 +1,5 @@
 import {groupBy} from '../../utilities/Lists';
-import {analyseRange} from '../Range';
+import {analyseRange, covers} from '../Range';
 import {allowedErrorOf, incomplete, met, notMet, usableRows} from './Checks';
 
 const FEWEST_LEVELS = 3;
@@ -9,18 +9,17 @@ function spanCheck({levels, verified}, values) {
     return incomplete('fewLevels', {least: FEWEST_LEVELS});
   }
   if (levels[0].allowed === undefined) {
-    return undefined;
+    return (values.neededFrom ?? values.neededTo) && incomplete('rangeUnjudged');
   }
   const span = [levels[0].assigned, levels.at(-1).assigned];
   const needed = [Number(values.neededFrom ?? span[0]), Number(values.neededTo ?? span[1])];
-  const covers = ([from, to]) => needed.every((end) => from <= end && end <= to);
   if (!verified) {
     return notMet('noRange');
   }
-  if (!covers(span)) {
+  if (!covers(span, needed)) {
     return incomplete('rangeUntested', {verified, span});
   }
-  return covers(verified) ? met('rangeVerified', {verified}) : notMet('rangeShort', {verified, needed});
+  return covers(verified, needed) ? met('rangeVerified', {verified}) : notMet('rangeShort', {verified, needed});
 }
 
 export function judgeRange(values) {
@@ -29,7 +28,8 @@ export function judgeRange(values) {
     assigned,
     results: own.map(({result}) => result),
   }));
-  const range = analyseRange({levels, allowed: allowedErrorOf(values)});
+  const needed = [values.neededFrom, values.neededTo].filter(Boolean).map(Number);
+  const range = analyseRange({levels, allowed: allowedErrorOf(values), needed});
   return [
     {checks: [rows.length > 0 && spanCheck(range, values), ...checks]},
     ...range.levels.map((level) => ({...level, checks: []})),

@@ -1,7 +1,7 @@
 import {groupBy, sum} from '../../utilities/Lists';
 import {allowedAt, numberOf, percentOf} from '../Basics';
 import {analyseUncertainty, sigmaOf} from '../Uncertainty';
-import {against, allowedErrorOf, incomplete, remark} from './Checks';
+import {against, allowedErrorOf, incomplete, remark, unlessInDoubt} from './Checks';
 
 const FEWEST_RESULTS = 20;
 
@@ -27,7 +27,9 @@ function judgeLevel(name, rows, values) {
     sigma: sigmaOf({allowedPct: totalErrorPct, biasPct: values.knownBiasPct, cv: pooledCv}),
     checks: [
       fewResults,
-      allowedPct !== undefined && against('uncertainty', expandedPct, allowedPct, {expandedPct, allowedPct}),
+      ...unlessInDoubt(fewResults, [
+        allowedPct !== undefined && against('uncertainty', expandedPct, allowedPct, {expandedPct, allowedPct}),
+      ]),
       ...unused,
     ],
   };
