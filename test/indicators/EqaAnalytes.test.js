@@ -65,6 +65,13 @@ test('an unacceptable result is flagged first, even in a round that passed, unti
   expect((await flags()).map(([, count]) => count)).toEqual([0, 0, 0]);
 });
 
+test('a result such as <0.01 keeps its grade, and has no bias', async () => {
+  const {values} = await addRound(1, [{...samples('Troponin', '<0.01')[0], grade: 'unacceptable'}]);
+
+  expect(values.results.map(({result, bias, sdi}) => [result, bias, sdi])).toEqual([['<0.01', undefined, undefined]]);
+  expect(await flags()).toEqual([['Troponin', 1, undefined]]);
+});
+
 test('a bias is flagged while it stays on one side for three rounds, and charted in SD', async () => {
   await addRound(1, samples('Urea', '99', '101'));
   await addRound(2, samples('Urea', '99', '98'));

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import {addDays, earliest, HOUR_MS, MINUTE_MS} from '../../utilities/Dates';
+import {openSideOf} from '../../utilities/Numbers';
 
 // A term is a function of the record. It gives undefined when it has no answer, and so does any term built on it.
 const from = (terms, combine) => (record) => {
@@ -8,7 +9,7 @@ const from = (terms, combine) => (record) => {
 };
 
 const field = (key) => (record) => record.values[key];
-const number = (key) => from([field(key)], (value) => Big(value));
+const number = (key) => from([field(key)], (value) => (openSideOf(value) ? undefined : Big(value)));
 const occurredAt = (record) => record.occurredAt;
 const occurredOn = (record) => record.day;
 
