@@ -11,8 +11,13 @@ export const entriesOf = ({entries}, name) => {
 export const newestFirst = (entries) =>
   [...entries].sort((one, other) => new Date(one.input.occurredAt) - new Date(other.input.occurredAt)).reverse();
 
+/** A panel's run also names that panel's device. */
 export const entriesNaming = ({entries}, id) =>
-  entries.filter(({input}) => Object.keys(input).some((key) => key !== 'operatorId' && input[key] === id));
+  entries.filter(
+    ({input}) =>
+      Object.keys(input).some((key) => key !== 'operatorId' && input[key] === id) ||
+      (input.panel && entries.find((entry) => entry.id === input.panel)?.input.device === id),
+  );
 
 export function forget(model, ids) {
   model.entries = model.entries.filter(({id}) => !ids.includes(id));
