@@ -1,14 +1,12 @@
 import {valuesOn} from '../records/history/EffectiveDated';
 import {isWorkingDay} from '../schedules/Calendar';
-import {isMissed, readLog} from '../schedules/Expected';
+import {isMissed, readDailyLogs} from '../schedules/Expected';
 import {addDays, hourOf} from '../utilities/Dates';
 import {cameTooLate, countedDayOf, nightEndOf, slotsOf} from './Slots';
 
-/** `[{day, slot, entered}]`: when, in a period and up to today, a limit expected a reading. */
-export async function expectedReadings(scope, limit, period) {
-  const {days, entered = new Map(), pauses} = await readLog(scope, 'environment', limit, period);
+function expectedIn(scope, limit, {days, entered, pauses}) {
   const taken = new Set();
-  for (const {day, slot, times} of [...entered.values()].flat()) {
+  for (const {day, slot, times} of entered) {
     for (const occurredAt of times) {
       const counted = countedDayOf({day, occurredAt, values: {slot}});
       taken.add(counted).add(counted + (slot ?? ''));
@@ -23,15 +21,15 @@ export async function expectedReadings(scope, limit, period) {
     .filter((entry) => entry.entered || !(isUnderWay(entry) || cameTooLate(limit, entry.slot, entry.day)));
 }
 
+/** `[{day, slot, entered}]` for each limit: when, in a period and up to today, it expected a reading. */
+export const expectedReadings = async (scope, limits, period) =>
+  (await readDailyLogs(scope, 'environment', limits, period)).map((log, n) => expectedIn(scope, limits[n], log));
+
 /**
  * The readings that these limits expected in a period and did not get: `[{limit, day, slot}]`, where a once-a-day
  * limit's slot is ''. No reading is loaded.
  */
-export async function missedReadings(scope, limits, period) {
-  const missed = [];
-  for (const limit of limits) {
-    const expected = await expectedReadings(scope, limit, period);
-    missed.push(...expected.filter((entry) => isMissed(entry, scope.today)).map(({day, slot}) => ({limit, day, slot})));
-  }
-  return missed;
-}
+export const missedReadings = async (scope, limits, period) =>
+  (await expectedReadings(scope, limits, period)).flatMap((expected, n) =>
+    expected.filter((entry) => isMissed(entry, scope.today)).map(({day, slot}) => ({limit: limits[n], day, slot})),
+  );

@@ -148,7 +148,23 @@ function standingOverAll(person, work, day) {
   );
 }
 
-const standingsOnLikeDevices = new WeakMap();
+const answers = new WeakMap();
+
+function remembered(person, key, workOut) {
+  const known = answers.get(person) ?? answers.set(person, new Map()).get(person);
+  return known.get(key) ?? known.set(key, workOut()).get(key);
+}
+
+/** The `ids` of all that a person's records name, and their standing for any work that lies `elsewhere`. */
+const reachOf = (person, day) =>
+  remembered(person, day, () => ({
+    ids: new Set(
+      recordsBy(person, day)
+        .flatMap(({values: {test, device, group}}) => [test, device, group, person.menu.groupOf(device, day)])
+        .filter(Boolean),
+    ),
+    elsewhere: standingForOne({...person, grants: [], assessments: []}, {}, day),
+  }));
 
 /**
  * `{problems, authorization, assessment, isPartial}`. Someone is fit for a test, a device, a group or work that names
@@ -156,14 +172,18 @@ const standingsOnLikeDevices = new WeakMap();
  * revocation or an assessment. Fit for only some of a test's or a group's devices, they are `isPartial`.
  */
 export function personStanding(person, work, day) {
-  const {activity, test, device} = work;
-  if (!device || recordsBy(person, day).some(({values}) => values.device === device)) {
+  const {activity, test, device, group} = work;
+  const {ids, elsewhere} = reachOf(person, day);
+  const isReached = (place) => ids.has(place.test) || ids.has(place.device) || ids.has(place.group);
+  if ((test || device || group) && !placesNamed(person.menu, work, day).some(isReached)) {
+    return elsewhere;
+  }
+  if (!device || ids.has(device)) {
     return standingOverAll(person, work, day);
   }
   // Devices that none of their records names differ only in their group and their tests.
   const key = [day, activity, test, person.menu.likenessOf(device, day)].join();
-  const known = standingsOnLikeDevices.get(person) ?? standingsOnLikeDevices.set(person, new Map()).get(person);
-  return known.get(key) ?? known.set(key, standingOverAll(person, work, day)).get(key);
+  return remembered(person, key, () => standingOverAll(person, work, day));
 }
 
 /** Whether others carry on all of an authorization's work after its end, so that it need not be renewed. */

@@ -1,8 +1,11 @@
 import {nameOf} from '../records/definitions/Describe';
+import {inTimeOrder} from '../records/reading/Order';
 import {liveTogether} from '../standing/LiveTogether';
-import {onlyDay} from '../standing/Problems';
+import {LAST_DAY, onlyDay} from '../standing/Problems';
 import {readRecalls, recallProblems} from '../standing/Recalls';
 import {earliest} from '../utilities/Dates';
+
+const RECALL = 'reagent.recall_or_adverse';
 
 /** A lot is good through its use-by day. */
 export const isExpiredOn = ({values}, day) => values.useBy < day;
@@ -38,7 +41,7 @@ export function lotProblems(history, day) {
 export async function readLots(scope, lots, period) {
   const recallsOf = await readRecalls(
     scope,
-    'reagent.recall_or_adverse',
+    RECALL,
     lots.map(({id}) => id),
     period,
   );
@@ -50,7 +53,12 @@ const problemsOfEach = async (scope, lots, day) =>
 
 // A lot that waits unopened is no alarm until it is recalled.
 async function unfitInUse(scope) {
-  const lots = await scope.records.find({of: 'reagent.lot', inUse: true, withoutLinks: true});
+  const find = (filter) => scope.records.find({of: 'reagent.lot', inUse: true, withoutLinks: true, ...filter});
+  const recalls = await scope.records.find({of: RECALL, notOver: {closedOn: scope.today}, withoutLinks: true});
+  const lots = [
+    ...(await find({between: {openedOn: ['0', LAST_DAY]}})),
+    ...(recalls.length > 0 ? await find({where: {openedOn: null}, ids: recalls.map(({subject}) => subject)}) : []),
+  ].sort((one, other) => inTimeOrder(other, one));
   return (await problemsOfEach(scope, lots, scope.today)).flatMap((all, index) => {
     const problems = all.filter(({reason}) => reason === 'recalled' || lots[index].values.openedOn);
     return problems.length > 0 ? {thing: lots[index], about: nameOf(lots[index]), problems} : [];

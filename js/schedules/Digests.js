@@ -21,6 +21,18 @@ const idOn = (day) => `due-${day}`;
 export const lateAmong = (pendingIds, {now, today}) =>
   pendingIds.find((id) => id === idOn(today) && atLocalTime(today, HOUR) <= new Date(now));
 
+/** Gives `rowsThat(test)`. Most rows fall due as many others do, so a test is put once to each `{dueDate, daily}`. */
+function byTiming(rows) {
+  const alike = [...groupBy(rows.keys(), (n) => rows[n].dueDate + JSON.stringify(rows[n].daily)).values()];
+  const timings = alike.map(([n]) => ({dueDate: rows[n].dueDate, daily: rows[n].daily}));
+  const timingAt = rows.map(() => 0);
+  alike.forEach((places, timing) => places.forEach((n) => (timingAt[n] = timing)));
+  return (test) => {
+    const passes = timings.map(test);
+    return rows.filter((_, n) => passes[timingAt[n]]);
+  };
+}
+
 /**
  * The nearest days that have a reminder still to come, each as `{id, fireAt, due, coming, overdue}` with its schedule
  * rows, as they will stand if nothing is entered until then.
@@ -38,14 +50,15 @@ export function digestsOf(openRows, {now, today, settings: {leadDays}}, placesTa
   const comingOn = (day) =>
     (leadDays > 0 && dueOn.get(addDays(day, leadDays))?.filter((row) => row.doneOn !== day)) || [];
 
+  const rowsThat = byTiming(rows);
   const digests = [];
   for (const day of [...days].sort()) {
     const time = atLocalTime(day, HOUR);
     if (time > new Date(now) && digests.length + placesTaken < MOST_DAYS) {
       const {dueDay, isOverdue} = scheduleAt(time);
-      const [due, coming] = [rows.filter(dueDay), comingOn(day)];
+      const [due, coming] = [rowsThat(dueDay), comingOn(day)];
       if (due.length + coming.length > 0) {
-        digests.push({id: idOn(day), fireAt: time.getTime(), due, coming, overdue: rows.filter(isOverdue)});
+        digests.push({id: idOn(day), fireAt: time.getTime(), due, coming, overdue: rowsThat(isOverdue)});
       }
     }
   }

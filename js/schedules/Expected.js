@@ -1,32 +1,37 @@
 import {daysOf, earliest, instantBoundsOf, latest} from '../utilities/Dates';
-import {groupBy} from '../utilities/Lists';
 import {readCycle} from './CycleChanges';
 
-/** Each `{day, slot}` in which a subject has a record, with the `times` of its first and last. */
-async function selectEntered({sql}, type, subject, period) {
-  const [{pairs}] = await sql(
-    `SELECT json_group_array(json(pair)) AS pairs FROM (
-      SELECT json_object('day', day, 'slot', data ->> 'slot', 'times', json_array(min(occurred_at), max(occurred_at))) AS pair
-      FROM record INDEXED BY record_by_subject
-      WHERE type = ? AND deleted_at IS NULL AND subject = ? AND occurred_at BETWEEN ? AND ?
-      GROUP BY day, data ->> 'slot'
-    )`,
-    [type, subject, ...instantBoundsOf(period)],
+/** For each source, every `{day, slot}` of its period that has a record, with the `times` of its first and last. */
+async function selectEntered({sql}, type, asked) {
+  const rows = await sql(
+    `SELECT asked.value ->> 0 AS id, (
+      SELECT json_group_array(json(pair)) FROM (
+        SELECT json_object('day', day, 'slot', data ->> 'slot', 'times', json_array(min(occurred_at), max(occurred_at))) AS pair
+        FROM record INDEXED BY record_by_subject
+        WHERE type = ?1 AND deleted_at IS NULL AND subject = asked.value ->> 0
+          AND occurred_at BETWEEN asked.value ->> 1 AND asked.value ->> 2
+        GROUP BY day, data ->> 'slot'
+      )
+    ) AS pairs FROM json_each(?2) AS asked`,
+    [type, JSON.stringify(asked.map(({id, period}) => [id, ...instantBoundsOf(period)]))],
   );
-  return JSON.parse(pairs);
+  return new Map(rows.map(({id, pairs}) => [id, JSON.parse(pairs)]));
 }
 
-/** The `days` of a period, up to today, on which a limit or series was in use, what was `entered` on each, and its `pauses`. */
-export async function readLog(scope, type, source, {from, to}) {
-  const period = {from: latest(from, source.day), to: earliest(to, scope.today, source.values.endedOn)};
-  if (period.from > period.to) {
-    return {days: [], pauses: []};
-  }
-  return {
-    days: daysOf(period),
-    entered: groupBy(await selectEntered(scope, type, source.id, period), (entry) => entry.day),
-    pauses: (await readCycle(scope, type)).pausesOf(source.id),
-  };
+/** For each source: the `days` of a period, up to today, on which it was in use, what was `entered`, and its `pauses`. */
+export async function readDailyLogs(scope, type, sources, {from, to}) {
+  const spans = sources.map(({id, day, values}) => ({
+    id,
+    period: {from: latest(from, day), to: earliest(to, scope.today, values.endedOn)},
+  }));
+  const inUse = spans.filter(({period}) => period.from <= period.to);
+  const entered = await selectEntered(scope, type, inUse);
+  const {pausesOf} = await readCycle(scope, type);
+  return spans.map(({id, period}) => ({
+    days: entered.has(id) ? daysOf(period) : [],
+    entered: entered.get(id) ?? [],
+    pauses: pausesOf(id),
+  }));
 }
 
 /** Today's can still be entered, so it is not missed. */

@@ -23,7 +23,7 @@ const missedBy = (source) =>
         .filter((day) => wasRunMissed(control, day))
         .map((day) => String(Number(day.slice(8))));
     }
-    const expected = await expectedReadings(scope, await scope.records.get(source.id), period);
+    const [expected] = await expectedReadings(scope, [await scope.records.get(source.id)], period);
     return expected
       .filter(({day, entered}) => !entered && day < scope.today)
       .map(({day, slot}) => `${Number(day.slice(8))} ${slot}`.trim());

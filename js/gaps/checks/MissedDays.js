@@ -4,18 +4,15 @@ import {t} from '../../locale/Locale';
 import {wasRunMissed} from '../../qc/standing/ControlStanding';
 import {nameOf} from '../../records/definitions/Describe';
 import {earliest} from '../../utilities/Dates';
-import {distinct} from '../../utilities/Lists';
+import {distinct, groupBy} from '../../utilities/Lists';
 import {joinParts} from '../../utilities/Text';
 import {controlGaps, gapsByMonth, isControlExplained, sheetOfDay} from '../PastGap';
 
 export async function missedReadings(scope, {period, explained}) {
+  const limits = await scope.records.find({of: 'env_limit', notOver: {endedOn: period.from}, oldestFirst: true});
   const findings = [];
-  for (const record of await scope.records.find({
-    of: 'env_limit',
-    notOver: {endedOn: period.from},
-    oldestFirst: true,
-  })) {
-    const days = (await readingsMissedBy(scope, [record], period))
+  for (const [record, missed] of groupBy(await readingsMissedBy(scope, limits, period), ({limit}) => limit)) {
+    const days = missed
       .map(({day}) => day)
       .filter(
         (day) => !explained.isReviewed({log: 'environment', day, of: record}) && !explained.isRaised(record.id, day),

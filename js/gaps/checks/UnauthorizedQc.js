@@ -14,26 +14,26 @@ export async function unauthorizedQc(scope, {period, explained, qcWork}) {
     ({day, device}) => !explained.isReviewed({log: 'qc', day, device, reason: 'unauthorized'}),
   );
   const workIdOf = ({tests, device}) => tests[0] ?? device;
+  const months = [...groupBy(runs, (run) => `${run.signer} ${startOfMonth(run.day)}`).values()]
+    .map((gaps) => {
+      const raised = gaps.filter((run) => explained.isRaised(run.id));
+      return gaps.filter(({day}) => !raised.some((run) => explained.isRaised(run.id, day)));
+    })
+    .filter((open) => open.length > 0);
   const named = await scope.records.getMany(distinct(runs.map(workIdOf).filter(Boolean)), {withoutLinks: true});
-  const findings = [];
-  for (const gaps of groupBy(runs, (run) => `${run.signer} ${startOfMonth(run.day)}`).values()) {
-    const raised = gaps.filter((run) => explained.isRaised(run.id));
-    const open = gaps.filter(({day}) => !raised.some((run) => explained.isRaised(run.id, day)));
-    if (open.length > 0) {
-      const record = await scope.records.get(open.at(-1).id);
-      const works = distinct(open.map((run) => named.find(({id}) => id === workIdOf(run)) ?? record)).map(nameOf);
-      findings.push(
-        pastGap(scope, {
-          clause: '6.2.3',
-          title: t('gaps.unauthorizedQc'),
-          about: joinParts(textOf(record, 'operatorId'), shorten(works.join(', '), LONGEST_LIST)),
-          days: open.map((run) => run.day),
-          record,
-          source: 'iqc',
-          review: sheetOfDay('qc', record.day, open.at(-1).device),
-        }),
-      );
-    }
-  }
-  return findings;
+  const lastRuns = await scope.records.getMany(months.map((open) => open.at(-1).id));
+  const byId = new Map([...named, ...lastRuns].map((record) => [record.id, record]));
+  return months.map((open) => {
+    const record = byId.get(open.at(-1).id);
+    const works = distinct(open.map((run) => byId.get(workIdOf(run)) ?? record)).map(nameOf);
+    return pastGap(scope, {
+      clause: '6.2.3',
+      title: t('gaps.unauthorizedQc'),
+      about: joinParts(textOf(record, 'operatorId'), shorten(works.join(', '), LONGEST_LIST)),
+      days: open.map((run) => run.day),
+      record,
+      source: 'iqc',
+      review: sheetOfDay('qc', record.day, open.at(-1).device),
+    });
+  });
 }
