@@ -52,11 +52,12 @@ async function findViolations() {
 }
 
 async function check(page, name) {
+  const misfits = async () => [...(await page.evaluate(findOverflow)), ...(await page.evaluate(findBrokenWords))];
   for (const size of SIZES) {
     await page.setViewportSize(size);
     await settle(page);
-    const misfits = [...(await page.evaluate(findOverflow)), ...(await page.evaluate(findBrokenWords))];
-    expect.soft(misfits, `${name}, ${size.width} wide`).toEqual([]);
+    // A chart is drawn again only once its new width has been measured.
+    await expect.configure({soft: true}).poll(misfits, `${name}, ${size.width} wide`).toEqual([]);
   }
   expect.soft(await page.evaluate(findViolations), name).toEqual([]);
 }

@@ -152,6 +152,10 @@ export const TOUR = {
       ),
     ),
     search(
+      '6.4.5',
+      screen('Clause', '6.4.5,', screen('Record', /Weekly clean/, screen('ChecklistHistory', 'Results by day'))),
+    ),
+    search(
       '7.3.7',
       screen(
         'Clause',
