@@ -8,8 +8,17 @@ function connect(sqlite3, db) {
   const {capi} = sqlite3;
   const compiled = new Map();
 
+  function finalizeAll() {
+    compiled.forEach((each) => each.finalize());
+    compiled.clear();
+  }
+
   return {
-    close: () => db.close(),
+    close() {
+      // While a statement is left, SQLite keeps the file open, and only 4,096 can be.
+      finalizeAll();
+      db.close();
+    },
     inTransaction: () => !capi.sqlite3_get_autocommit(db),
     run(sql, params) {
       const statement = compiled.get(sql) ?? compileStatement(sqlite3, db, sql);
@@ -18,8 +27,7 @@ function connect(sqlite3, db) {
         return {rows: statement.run(params), wrote: statement.writes};
       } finally {
         if (!REUSABLE.test(sql) || compiled.size > MAX_COMPILED) {
-          compiled.forEach((each) => each.finalize());
-          compiled.clear();
+          finalizeAll();
         }
       }
     },
