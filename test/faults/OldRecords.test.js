@@ -84,7 +84,10 @@ test('a reading logged while the clock ran ahead is pointed out, and the fridge 
   await lab.records.update(id, {occurredAt: at('2026-03-05')}, SLIP);
 
   expect(await lab.records.latestAfterToday('any')).toBeUndefined();
-  expect(await lab.schedules.open({})).toMatchObject([{dueDate: '2026-03-06'}]);
+  expect(await lab.schedules.open({})).toMatchObject([
+    {planner: 'readings', dueDate: '2026-03-06'},
+    {planner: 'monthEnd', dueDate: '2026-04-01'},
+  ]);
 });
 
 test('a limit whose start was moved back keeps its first range, and its history shows a back-dated change', async () => {
