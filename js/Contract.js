@@ -23,6 +23,7 @@ const RULE = [
   'unfitInUse',
   'itemLogs',
   'sheetKind',
+  'sheetDay',
 ];
 const PLANNER = ['tracksOf', 'everyTrack', 'plan', 'taskOf', 'cycles'];
 const DEADLINE = [

@@ -7,10 +7,12 @@ import {placeSheet} from './PlaceSheet';
 import {readings} from './Planner';
 import {pendingReadings, roundOf, setRoundOrder} from './Round';
 import {limitRules, readingRules} from './Rules';
+import {countedDayOf} from './Slots';
 
 export const environmentFeature = {
   rules: [
     {for: SHEET, sheetKind: placeSheet},
+    {for: 'environment', sheetDay: countedDayOf},
     readingRules,
     limitRules,
     {for: 'env_limit', afterWrite: pauseTimeOutOfUse('environment')},

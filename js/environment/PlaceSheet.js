@@ -39,7 +39,9 @@ function exceptionsOf({limit, readings, excursions, missed}) {
     ),
     ...readings
       .filter(hasCorrectedPoint)
-      .map((reading) => entryException('correctedReading', reading, measured(reading))),
+      .map((reading) =>
+        entryException('correctedReading', reading, {...measured(reading), days: [countedDayOf(reading)]}),
+      ),
     ...daysException('lateReadings', late.map(countedDayOf), {count: late.length}),
   ];
 }

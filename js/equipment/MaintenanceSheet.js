@@ -69,6 +69,10 @@ async function read(scope, sheets, period) {
     withoutLinks: true,
     oldestFirst: true,
   });
+  const failed = groupBy(
+    await scope.records.find({of: 'calibration', state: 'fail', period, withoutLinks: true, oldestFirst: true}),
+    ({values}) => values.device,
+  );
 
   function contentsOf(history) {
     const tasks = history.routines.map((routine) => taskOf(history, routine, period));
@@ -76,6 +80,7 @@ async function read(scope, sheets, period) {
     const unfit = usedUnfitSpans(history, daysFrom(period));
     const exceptions = [
       ...unfit.map(({reason, days, record}) => ({reason: 'unfit', problem: reason, days, record: pointerTo(record)})),
+      ...(failed.get(history.device.id) ?? []).map((entry) => entryException('failedCalibration', entry)),
       ...tasks.flatMap(({name, entries, missed}) => [
         ...flawed
           .filter(({id}) => entries.some((entry) => entry.id === id))

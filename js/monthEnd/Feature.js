@@ -1,18 +1,28 @@
+import {isSame} from '../records/writing/Changes';
 import {signAgain} from '../signOffs/Signing';
+import {RuleError} from '../utilities/Errors';
 import {SHEET} from './Kinds';
 import {monthEndPlanner} from './Planner';
 import {readOneSheet, readSheets, sheetRules} from './Sheets';
 
+/** Signing reads the month afresh, which must give what the signer saw. */
+function refuseUnseen(sheet, {values}) {
+  if (!['figures', 'exceptions'].every((key) => isSame(sheet.contents[key], values.contents[key]))) {
+    throw new RuleError('monthEnd.problems.changed');
+  }
+}
+
 async function signSheets(scope, sheets, {comment, nonconformity} = {}) {
   const answer = {comment: comment ?? null, nonconformity: nonconformity ?? null};
-  for (const {record} of sheets.filter((sheet) => sheet.record)) {
-    await signAgain(scope, record.id, answer);
+  for (const sheet of sheets.filter(({record}) => record)) {
+    refuseUnseen(sheet, await signAgain(scope, sheet.record.id, answer));
   }
   const fresh = sheets.filter((sheet) => !sheet.record);
-  await scope.addMany(
+  const added = await scope.addMany(
     SHEET,
     fresh.map(({kind, month, thing}) => ({log: kind.log, month, thing: thing?.id, ...answer})),
   );
+  fresh.forEach((sheet, index) => refuseUnseen(sheet, added[index]));
   return sheets.length;
 }
 

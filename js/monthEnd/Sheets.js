@@ -27,10 +27,18 @@ export async function readLogReviews(scope, months) {
   };
 }
 
-/** `[{thing, covered}]`: every sheet that a kind could have in a month. */
-async function candidatesOf({records}, kind, month) {
+const stands = (record) => isSignedOff(record) && !record.values.changedOn;
+
+const signOffAmong = (signed, {log}, id) => signed.find(({values}) => values.log === log && values.thing === id);
+
+/** `[{thing, covered}]`: every sheet that a kind could have in a month. What a shared one was `signed` without has its own. */
+async function candidatesOf({records}, kind, month, signed) {
   const all = await records.link(await records.find({of: kind.of, withoutLinks: true, oldestFirst: true}));
-  const byThing = groupBy(all, (record) => sheetThingOf(kind, record, month));
+  const byThing = groupBy(all, (record) => {
+    const id = sheetThingOf(kind, record, month);
+    const shared = id !== record.id && signOffAmong(signed, kind, id);
+    return shared && stands(shared) && !shared.values.covered.includes(record.id) ? record.id : id;
+  });
   const shared = await records.getMany([...byThing].filter(([id, [first]]) => id !== first.id).map(([id]) => id));
   return [
     ...[...byThing].map(([id, covered]) => ({thing: shared.find((one) => one.id === id) ?? covered[0], covered})),
@@ -39,20 +47,20 @@ async function candidatesOf({records}, kind, month) {
 }
 
 /** The sheet of a thing, or the one that it shares. */
-async function candidateFor(scope, kind, month, thing) {
+async function candidateFor(scope, kind, month, thing, signed = []) {
   if (!thing || (thing.type === kind.of && sheetThingOf(kind, thing, month) === thing.id)) {
     return {thing, covered: thing ? [thing] : []};
   }
   const isIts = (sheet) => [sheet.thing, ...sheet.covered].some((one) => one?.id === thing.id);
-  return (await candidatesOf(scope, kind, month)).find(isIts);
+  return (await candidatesOf(scope, kind, month, signed)).find(isIts);
 }
 
 /** A signed sheet shows what was signed. Any other is read afresh. */
 async function filled(scope, kind, month, candidates, {signed, reviewOf}) {
   const sheets = candidates.map((candidate) => {
-    const record = signed.find(({values}) => values.log === kind.log && values.thing === candidate.thing?.id);
+    const record = signOffAmong(signed, kind, candidate.thing?.id);
     const review = record ? undefined : reviewOf(kind, month, candidate.covered);
-    const isSigned = Boolean(record ? isSignedOff(record) && !record.values.changedOn : review);
+    const isSigned = Boolean(record ? stands(record) : review);
     return {...candidate, kind, month, record, review, isSigned, contents: isSigned && record?.values.contents};
   });
   const unread = sheets.filter(({contents}) => !contents);
@@ -79,7 +87,9 @@ export async function readSheets(scope, month, sectionId) {
   for (const kind of sheetKindsOf(scope)) {
     const owed = new Set((await kind.stretches(scope)).filter(reachesInto(month)).map(({id}) => id));
     const isOwed = ({thing, covered}) => (thing ? covered.some(({id}) => owed.has(id)) : owed.has(undefined));
-    const candidates = (await candidatesOf(scope, kind, month)).filter(({thing}) => shows(thing, sectionId));
+    const candidates = (await candidatesOf(scope, kind, month, signatures.signed)).filter(({thing}) =>
+      shows(thing, sectionId),
+    );
     const ofKind = await filled(scope, kind, month, candidates, signatures);
     sheets.push(...ofKind.filter((sheet) => sheet.record || sheet.contents !== NOTHING_LOGGED || isOwed(sheet)));
   }
@@ -95,11 +105,10 @@ export const reachesInto =
 export async function readOneSheet(scope, {month, log, about}) {
   const kind = sheetKindsOf(scope).find((one) => one.log === log);
   const thing = about ? await scope.records.get(about) : undefined;
-  const candidate = (await candidateFor(scope, kind, month, thing)) ?? {thing, covered: []};
   const signatures = await readSignatures(scope, month);
+  const candidate = (await candidateFor(scope, kind, month, thing, signatures.signed)) ?? {thing, covered: []};
   // A device may have been put in a group, from an earlier day, since its own sheet was signed.
-  const hasOwn =
-    thing?.type === kind.of && signatures.signed.some(({values}) => values.log === log && values.thing === about);
+  const hasOwn = thing?.type === kind.of && signOffAmong(signatures.signed, kind, about);
   return (await filled(scope, kind, month, [hasOwn ? {thing, covered: [thing]} : candidate], signatures))[0];
 }
 

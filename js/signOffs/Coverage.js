@@ -9,7 +9,7 @@ import {bothSidesOf} from '../records/writing/Changes';
 import {createRecordWriter} from '../records/writing/RecordWriter';
 import {readSections} from '../sections/Sections';
 import {LIST} from '../store/Sql';
-import {addMonths, dayOf, earliest, instantBoundsOf, latest, monthOf, startOfMonth} from '../utilities/Dates';
+import {addMonths, dayOf, earliest, instantBoundsOf, latest, startOfMonth} from '../utilities/Dates';
 import {distinct, groupBy} from '../utilities/Lists';
 
 // A review is a sign-off that `covers` the entries of its `month`. The first change to one of them is noted on the
@@ -49,15 +49,18 @@ export async function readThingCover(scope, reviews) {
       : isInSection(review, of) && (review.values.device ?? device) === device);
 }
 
+/** A sheet may count an entry for the day before its own, as it does a night's reading taken after midnight. */
+const sheetDayOf = (scope, entry) => scope.rules('sheetDay', entry.type)[0]?.(entry) ?? entry.day;
+
 /** Gives `(linkedEntry) => boolean`. A review that leaves a `match` field blank covers every such thing. */
-function coverageOf(review, isInSection) {
+function coverageOf(scope, review, isInSection) {
   const covers = coversOf(review);
   const agrees = (entry, [key, path]) => !review.values[key] || review.values[key] === valueAt(entry, path);
   return (entry) =>
-    startOfMonth(entry.day) === review.values.month &&
     isInSection(review, entry) &&
     covers.some(
       ({of, among, match = {}}) =>
+        startOfMonth(among ? sheetDayOf(scope, entry) : entry.day) === review.values.month &&
         (!among || isAmongCovered(review, valueAt(entry, among))) &&
         (of === entry.type || of === entry.category) &&
         Object.entries(match).every((pair) => agrees(entry, pair)),
@@ -76,17 +79,19 @@ async function noteChanged({amend, today}, review, entries, day = today) {
 
 export async function noteChanges(scope, changes) {
   const entries = bothSidesOf(changes);
-  const months = distinct(entries.map(({day}) => startOfMonth(day)));
+  const months = distinct(
+    entries.flatMap((entry) => [entry.day, sheetDayOf(scope, entry)]).map((day) => startOfMonth(day)),
+  );
   const reviews = await scope.records.find({of: REVIEWS, months, withoutLinks: true});
   const isInSection = await readSectionCover(scope, reviews);
   for (const review of reviews.filter(isSignedOff)) {
-    await noteChanged(scope, review, entries.filter(coverageOf(review, isInSection)));
+    await noteChanged(scope, review, entries.filter(coverageOf(scope, review, isInSection)));
   }
 }
 
-/** Entries that may have been added to a month after one record, or changed in it after one audit row. */
+/** Entries that may have been added to a month or its morrow after one record, or changed there after one audit row. */
 async function selectTouched(scope, {types, month, recordSeq, auditSeq, until}) {
-  const {from, to} = monthOf(month);
+  const [from, to] = [month, addMonths(month, 1)];
   const [start, end] = instantBoundsOf({from, to});
   const rows = await scope.sql(
     `SELECT id FROM record INDEXED BY record_by_time
@@ -126,7 +131,7 @@ export async function changesSinceSigning(scope, reviews, {seenOnly} = {}) {
     versions.sort((one, other) => other.row.seq - one.row.seq);
     await scope.records.link(bothSidesOf(versions));
     for (const review of ofMonth) {
-      const [covers, signing] = [coverageOf(review, isInSection), signingOf(review)];
+      const [covers, signing] = [coverageOf(scope, review, isInSection), signingOf(review)];
       changes.set(
         review.id,
         versions.filter(({row, before, after}) => row.seq > signing && (covers(before) || covers(after))),

@@ -130,6 +130,67 @@ describe('QC', () => {
   });
 });
 
+test('a device that its group’s sheet was signed without has its own', async () => {
+  await begin(feb(27));
+  const group = await addSample(lab, 'device_group');
+  const first = await addSample(lab, 'equipment', {group: group.id});
+  await endMonth();
+  await lab.monthEnd.sign([await sheetOf('qc', first)]);
+  const late = await addSample(lab, 'equipment', {group: group.id, occurredAt: at(feb(27))});
+  const control = {device: late.id, analyte: 'hCG', control: 'positive', occurredAt: at(feb(28))};
+  await lab.records.add('iqc.qualitative', {...control, outcome: 'invalid', action: 'New kit'});
+  const listed = async () =>
+    (await lab.monthEnd.sheets(MONTH)).filter(({kind}) => kind.log === 'qc').map((one) => [one.thing.id, one.isSigned]);
+
+  expect(await listed()).toEqual([
+    [late.id, false],
+    [group.id, true],
+  ]);
+  await lab.monthEnd.sign([await sheetOf('qc', late)], {comment: 'Copied from paper'});
+  expect(await listed()).toEqual([
+    [late.id, true],
+    [group.id, true],
+  ]);
+});
+
+test('the last night’s reading reopens its own month, though it was taken in the next', async () => {
+  await begin(feb(28));
+  const fridge = await addSample(lab, 'env_limit', {slots: ['morning', 'night']});
+  await lab.records.add('environment', {limit: fridge.id, slot: 'morning', value: '4'});
+  await endMonth();
+  const night = await lab.records.add('environment', {
+    limit: fridge.id,
+    slot: 'night',
+    value: '4',
+    occurredAt: at('2026-03-01', '02:00'),
+  });
+  await lab.monthEnd.sign([await sheetOf('environment', fridge)]);
+  await lab.records.update(night.id, {value: '9', correctiveNote: 'Door closed'}, SLIP);
+
+  const sheet = await sheetOf('environment', fridge);
+  expect(sheet.isSigned).toBe(false);
+  expect(exceptionsOn(sheet)).toEqual([
+    'Out of range: 9 °C · 28 Feb · Action: Door closed',
+    'Corrected reading: 9 °C · 28 Feb',
+  ]);
+  expect((await lab.signOffs.changes(sheet.record.id)).count).toBe(1);
+});
+
+test('a failed calibration is an exception, even if it was put right that day or entered after the signing', async () => {
+  await begin(feb(20));
+  const device = await addSample(lab, 'equipment');
+  await endMonth();
+  await lab.monthEnd.sign([await sheetOf('maintenance', device)]);
+  const calibrate = (time, more) =>
+    addSample(lab, 'calibration.calibration', {device: device.id, occurredAt: at(feb(21), time), ...more});
+  await calibrate('09:00', {outcome: 'fail', action: 'Lamp changed'});
+  await calibrate('10:00', {outcome: 'pass'});
+
+  const sheet = await sheetOf('maintenance', device);
+  expect(sheet.isSigned).toBe(false);
+  expect(exceptionsOn(sheet)).toEqual(['Failed calibration or check · 21 Feb · Action: Lamp changed']);
+});
+
 test('a place shows its excursions, and its missed, corrected and late readings', async () => {
   await begin(feb(24));
   const fridge = await addSample(lab, 'env_limit');
@@ -273,6 +334,17 @@ describe('signing', () => {
     await lab.records.remove(late.id, 'Wrong fridge');
     await lab.monthEnd.sign([await sheetOf('environment', read)]);
     expect(sheetChipOf(await sheetOf('environment', read))).toEqual({tone: 'done', label: 'Signed'});
+  });
+
+  test('signs nothing if a sheet has changed since it was read', async () => {
+    await endMonth();
+    const sheets = await lab.monthEnd.sheets(MONTH);
+    await lab.records.add('environment', {limit: read.id, value: '7', occurredAt: at(feb(28), '15:00')});
+
+    await expect(lab.monthEnd.sign(sheets, {comment: 'Empty'})).rejects.toMatchObject({
+      key: 'monthEnd.problems.changed',
+    });
+    expect(await lab.records.count({of: 'audit.sheet'})).toBe(0);
   });
 
   test('a monthly review of the first release stands for its sheets, and has no card of its own', async () => {
