@@ -8,7 +8,7 @@ const AFTER_MORNING = 100;
 
 /*
  * An item's `task` comes from its planner, and says how that kind of work is worded and cleared:
- *   title(item)        what has to be done
+ *   title(row)         what has to be done. A reminder asks it of a row that has no record
  *   names(item)        the texts that say what it has to be done for
  *   entry(items)       how it is cleared: `{open: record}`, `{edit: record}`, `{add: type, prefill}` or `{route, params}`
  * and, where it differs from the usual:

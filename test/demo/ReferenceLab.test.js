@@ -21,3 +21,9 @@ test('its work runs from the start of last month until now, and only the scripte
   expect((await lab.records.latest({of: 'iqc'})).day).toBe('2027-01-07');
   expect(await lab.records.count({of: 'iqc', state: 'rejected'})).toBe(4);
 });
+
+test('every kind of its work can be worded in a reminder', async () => {
+  await lab.device.notifier.requestPermission();
+  await lab.reminders.update();
+  expect(lab.device.notifier.scheduled()[0].body).toMatch(/Temperature round[^]*QC/);
+});

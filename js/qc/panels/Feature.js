@@ -14,15 +14,15 @@ import {controlProblems, runsOn} from '../standing/ControlStanding';
 import {idleMarkOf} from './Marks';
 import {PANEL, PANEL_RUN, panelEntry, panelRules} from './Panels';
 
-const title = ({record}) => joinParts(t('schedules.tasks.qc'), nameOf(record));
+const title = () => t('schedules.tasks.qc');
 const controlsIn = (items) => items.map(({part}) => part);
 
 const task = {
   title,
-  names: ({record, part}) => [part, textOf(record, 'device')],
+  names: ({record, part}) => [nameOf(record), part, textOf(record, 'device')],
   entry: (items) => panelEntry(items[0].record.id, controlsIn(items)),
   card: (items) => ({
-    title: title(items[0]),
+    title: joinParts(title(), nameOf(items[0].record)),
     subtitle: joinParts(textOf(items[0].record, 'device'), listOf(controlsIn(items))),
   }),
   batchOf: ({record}) => record.id,
