@@ -1,6 +1,6 @@
 import {allTypes, typeOf, typesOf} from '../records/definitions/Definitions';
 import {isSignedOff, isSigning, signedAtOf, signOffOf} from '../records/definitions/SignOff';
-import {holds, valueAt} from '../records/definitions/Values';
+import {holds, valueAt, valueOf} from '../records/definitions/Values';
 import {selectAudit} from '../records/history/AuditQueries';
 import {describeEntries} from '../records/history/Entries';
 import {versionsOf} from '../records/history/Versions';
@@ -24,6 +24,18 @@ const typesIn = (covers) => distinct(typesOf(covers.map(({of}) => of)).map(({id}
 export const REVIEWS = reviewTypes.map(({id}) => id);
 
 export const COVERED_TYPES = typesIn(reviewTypes.flatMap(({signOff}) => signOff.covers));
+
+const WATCHED = new Map(
+  reviewTypes
+    .flatMap(({signOff}) => signOff.covers)
+    .flatMap((cover) => typesIn([cover]).map((type) => [type, cover.watches])),
+);
+
+/** A cover that `watches` only some values lets the rest be followed up, as when a fault is resolved the next month. */
+function bearsOnReviews({row, before, after}) {
+  const keys = before && after && !['create', 'delete'].includes(row?.action) && WATCHED.get(after.type);
+  return !keys || keys.some((key) => valueOf(before, key) !== valueOf(after, key));
+}
 
 const coversOf = (review) => signOffOf(review).covers.filter(({when}) => !when || holds(when, review));
 
@@ -78,7 +90,7 @@ async function noteChanged({amend, today}, review, entries, day = today) {
 }
 
 export async function noteChanges(scope, changes) {
-  const entries = bothSidesOf(changes);
+  const entries = bothSidesOf(changes.filter(bearsOnReviews));
   const months = distinct(
     entries.flatMap((entry) => [entry.day, sheetDayOf(scope, entry)]).map((day) => startOfMonth(day)),
   );
@@ -127,7 +139,7 @@ export async function changesSinceSigning(scope, reviews, {seenOnly} = {}) {
       until: seenOnly && latest(...ofMonth.map(signedAtOf)),
     });
     const rows = await rowsOf(entries);
-    const versions = entries.flatMap((entry) => versionsOf(entry, rows.get(entry.id)));
+    const versions = entries.flatMap((entry) => versionsOf(entry, rows.get(entry.id))).filter(bearsOnReviews);
     versions.sort((one, other) => other.row.seq - one.row.seq);
     await scope.records.link(bothSidesOf(versions));
     for (const review of ofMonth) {

@@ -191,6 +191,28 @@ test('a failed calibration is an exception, even if it was put right that day or
   expect(exceptionsOn(sheet)).toEqual(['Failed calibration or check · 21 Feb · Action: Lamp changed']);
 });
 
+test('an outage that is entered after its month was signed reopens the device’s sheet', async () => {
+  await begin(feb(20));
+  const device = await addSample(lab, 'equipment');
+  await endMonth();
+  await lab.monthEnd.sign([await sheetOf('maintenance', device)]);
+  expect((await sheetOf('maintenance', device)).isSigned).toBe(true);
+
+  await addSample(lab, 'equipment_event.fault', {device: device.id, takenOutOfService: true, occurredAt: at(feb(21))});
+  expect((await sheetOf('maintenance', device)).isSigned).toBe(false);
+});
+
+test('resolving a signed month’s fault in the next month leaves its sheet signed', async () => {
+  await begin(feb(20));
+  const device = await addSample(lab, 'equipment');
+  await addSample(lab, 'equipment_event.fault', {device: device.id, takenOutOfService: true});
+  await endMonth();
+  await lab.monthEnd.sign([await sheetOf('maintenance', device)], {comment: 'Seen'});
+
+  await addSample(lab, 'equipment_event.return_to_service', {device: device.id});
+  expect((await sheetOf('maintenance', device)).isSigned).toBe(true);
+});
+
 test('a place shows its excursions, and its missed, corrected and late readings', async () => {
   await begin(feb(24));
   const fridge = await addSample(lab, 'env_limit');
