@@ -8,7 +8,7 @@ import {formatInstant} from '../locale/Formats';
 import {besideName, chipOf, nameOf} from '../records/definitions/Describe';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
-import {StandingBoard} from '../standing/ProblemCard';
+import {ProblemsBoard} from '../standing/ProblemCard';
 import {useReadOnly} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
 import {joinParts, shorten} from '../utilities/Text';
@@ -50,7 +50,12 @@ export function EquipmentScreen({route}) {
   const readOnly = useReadOnly();
   const [tab, setTab] = useState(route.params.tab ?? 'overview');
   const page = useRef(null);
-  const device = useLabQuery((lab) => lab.read((scope) => deviceForShowing(scope, id, {deleted: true})), [id]);
+  // Read together, so that the problems do not push a button from under the thumb.
+  const [device, problems] =
+    useLabQuery(
+      (lab) => Promise.all([lab.read((scope) => deviceForShowing(scope, id, {deleted: true})), lab.standing.of(id)]),
+      [id],
+    ) ?? [];
   if (!device) {
     return (
       <LabScreen>
@@ -78,7 +83,7 @@ export function EquipmentScreen({route}) {
       top={<Tabs options={tabs} value={tab} onChange={showTab} />}
       footer={!readOnly && <DeviceButtons device={device} tab={tab} />}>
       {device.values.status !== 'in_use' && <WhyNotInUse device={device} />}
-      <StandingBoard record={device} omit={['outOfService', 'retired']} />
+      <ProblemsBoard problems={problems} omit={['outOfService', 'retired']} />
       <Tab device={device} />
     </LabScreen>
   );

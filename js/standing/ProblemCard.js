@@ -33,13 +33,11 @@ export function ProblemCard({problem}) {
 export const drawProblem = (problem, index) => <ProblemCard key={index} problem={problem} />;
 
 /** On the page of something that is not fit for use today: why not. */
-export function StandingBoard({record, omit = []}) {
+export function ProblemsBoard({problems: all, omit = []}) {
   const {t} = useTranslation();
   const follow = useEntry();
   const readOnly = useReadOnly();
-  const problems = useLabQuery((lab) => lab.standing.of(record.id), [record.id])?.filter(
-    ({reason}) => !omit.includes(reason),
-  );
+  const problems = all?.filter(({reason}) => !omit.includes(reason));
   const withdrawal = !readOnly && problems?.find((problem) => problem.withdrawal)?.withdrawal;
 
   return (
@@ -52,4 +50,8 @@ export function StandingBoard({record, omit = []}) {
       </Board>
     )
   );
+}
+
+export function StandingBoard({record, omit}) {
+  return <ProblemsBoard problems={useLabQuery((lab) => lab.standing.of(record.id), [record.id])} omit={omit} />;
 }

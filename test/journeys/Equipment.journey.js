@@ -109,6 +109,7 @@ test('ticking off one plan’s steps logs it, and leaves the other plan due', as
     await choose(page, 'Frequency', frequency);
     await type(page, 'Steps', 'Wipe the bowl\nInspect the rotor');
     await save(page);
+    await expect(card(page, `${frequency} care`)).toBeVisible();
   }
 
   await tap(page, 'Log Weekly care');
