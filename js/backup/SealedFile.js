@@ -2,7 +2,8 @@ import {strToU8} from 'fflate';
 import {RuleError} from '../utilities/Errors';
 import {plainForm} from './Passphrase';
 
-// A backup can be larger than the phone's memory, so it is sealed a chunk at a time. docs/backup.md gives the bytes.
+// A backup can be larger than the phone's memory, so it is sealed a chunk at a time.
+// docs/developers/backup-format.md gives the bytes.
 const SIGNATURE = strToU8('CLAUSEBK\x01');
 const SALT_BYTES = 16;
 const IV_BYTES = 12;

@@ -1,6 +1,6 @@
 import {createCipheriv, createDecipheriv, pbkdf2Sync, randomBytes} from 'node:crypto';
 
-// The format as docs/backup.md gives it, sharing no code with the app.
+// The format as docs/developers/backup-format.md gives it, sharing no code with the app.
 export const HEADER = 37;
 const CHUNK = 1048576;
 export const SEALED_CHUNK = CHUNK + 16;

@@ -58,7 +58,7 @@ export const timeFieldFor = (key) => ({
 /**
  * What a sheet is read into. `fields` are written as in a record definition, and may bring a `cell` of their own,
  * `patterns` in place of headings, and `suits(heading, cells)`. One that is `neverBlank` may have no column, but where
- * it has one, a blank is not filled in by guessing. docs/import.md lists the other properties.
+ * it has one, a blank is not filled in by guessing. docs/developers/import.md lists the other properties.
  */
 export function formatOf({fields, range, ...format}) {
   const columns = fields.map(columnFor);
