@@ -83,11 +83,13 @@ describe('an import', () => {
     expect((await commit(lab, preview)).values.added).toBe('4');
   });
 
-  test('points to a summary of the same test and month that has other figures', async () => {
+  test('points to a summary of the same test and month that has other figures, and holds it back', async () => {
     const test = (await addSample(lab, 'test_menu', {name: 'Troponin'})).id;
     const {id} = await addSample(lab, 'tat.summary', {test, month: '2026-02-01', nReports: '90'});
     const lines = ['Month,Test,Reports issued', '2026-01,Troponin,100', '2026-02,Troponin,100'];
 
-    expect(pointedOut(await previewLines(lab, 'tat.summary', lines))).toEqual([[3, id]]);
+    const preview = await previewLines(lab, 'tat.summary', lines);
+    expect(preview.edited.map(({row, saved}) => [row.number, saved.id])).toEqual([[3, id]]);
+    expect((await commit(lab, preview)).values.added).toBe('1');
   });
 });
