@@ -48,6 +48,7 @@ test('from the Workbench, ten readings of 4.5 take 41 taps', async ({page, phone
 test('a round asks for a note, survives a full phone, and leaves a skipped place pending', async ({page, phone}) => {
   await addFridges(page, ['Fridge 1', 'Fridge 2', 'Fridge 3']);
   await card(page, 'Temperature round').click();
+  await expect(shown(page, 'Tap in the value')).toBeVisible();
 
   await tapKeys(page, '45');
   await choose(page, 'Corrective action', 'Contents moved');

@@ -1,3 +1,4 @@
+import {Children} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../controls/Card';
@@ -40,7 +41,9 @@ export function Readout({step, value, record, isRefused, compact, children}) {
             </Text>
           </View>
           <View style={styles.verdict}>
-            {children || (
+            {Children.toArray(children).some(Boolean) ? (
+              children
+            ) : (
               <Text variant="caption" muted>
                 {t('keypad.prompt')}
               </Text>
