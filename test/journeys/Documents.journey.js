@@ -4,15 +4,14 @@ import {
   addOperator,
   button,
   card,
-  choose,
   confirmSignature,
   draftDocument,
   goBack,
   goHome,
+  moveDocumentIn,
   openCategory,
   pick,
   save,
-  setDate,
   setUpLab,
   shown,
   sign,
@@ -26,16 +25,6 @@ test.beforeEach(async ({page, phone}) => {
   await page.clock.install({time: new Date(2026, 2, 5, 10)});
   await setUpLab(page, phone);
 });
-
-async function moveIn(page, phone, fileName, since, docType) {
-  await card(page, 'Add a document already in force').click();
-  await phone.chooseFile(pdf(fileName), () => card(page, 'Start from its file').click());
-  if (docType) {
-    await choose(page, 'Type', docType);
-  }
-  await setDate(page, 'In force since', since);
-  await save(page);
-}
 
 test('Acceptance 4: the author cannot approve, and a different reviewer is required', async ({page}) => {
   await draftDocument(page);
@@ -58,7 +47,7 @@ test('Acceptance 4: the author cannot approve, and a different reviewer is requi
 test('Acceptance 5: publishing version 2 makes version 1 obsolete and moves the review date', async ({page, phone}) => {
   await addOperator(page, 'Jun Tan');
   await openCategory(page, 'Controlled documents');
-  await moveIn(page, phone, 'SOP-014 Sample receipt v1.pdf', '2026-01-06', 'SOP');
+  await moveDocumentIn(page, phone, pdf('SOP-014 Sample receipt v1.pdf'), '2026-01-06', 'SOP');
   await card(page, 'SOP-014 · Sample receipt').click();
   await expect(shown(page, /^6 Jan 2027$/)).toBeVisible();
 
@@ -79,8 +68,8 @@ test('Acceptance 5: publishing version 2 makes version 1 obsolete and moves the 
 
 test('documents moved in are read and reviewed from the Workbench, inspected and exported', async ({page, phone}) => {
   await openCategory(page, 'Controlled documents');
-  await moveIn(page, phone, 'QM-001 质量手册, 第2版 v2.pdf', '2025-03-01', 'Manual');
-  await moveIn(page, phone, 'QM-002 =1+1 v5.pdf', '2026-01-06');
+  await moveDocumentIn(page, phone, pdf('QM-001 质量手册, 第2版 v2.pdf'), '2025-03-01', 'Manual');
+  await moveDocumentIn(page, phone, pdf('QM-002 =1+1 v5.pdf'), '2026-01-06');
 
   await goHome(page, 'Workbench');
   await card(page, 'QM-001 v2').click();

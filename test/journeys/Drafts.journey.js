@@ -2,12 +2,11 @@ import {expect, test} from './support/Journey';
 import {
   addOperator,
   card,
-  choose,
   goHome,
   leaveBy,
+  moveDocumentIn,
   openCategory,
   save,
-  setDate,
   setUpLab,
   shown,
   switchOperator,
@@ -16,16 +15,6 @@ import {
 } from './support/Steps';
 
 const pdf = (name) => ({name, mime: 'application/pdf', bytes: '%PDF-1.4'});
-
-async function moveIn(page, phone, fileName) {
-  await openCategory(page, 'Controlled documents');
-  await card(page, 'Add a document already in force').click();
-  await phone.chooseFile(pdf(fileName), () => card(page, 'Start from its file').click());
-  await expect(shown(page, 'File attached')).toBeVisible();
-  await choose(page, 'Type', 'SOP');
-  await setDate(page, 'In force since', '2026-01-06');
-  await save(page);
-}
 
 async function revise(page, code) {
   await openCategory(page, 'Controlled documents');
@@ -39,8 +28,10 @@ test('a kept revision stays with its document and its author, and its new file r
 }) => {
   await setUpLab(page, phone);
   await addOperator(page, 'Jun Tan');
-  await moveIn(page, phone, 'SOP-001 Receipt v3.pdf');
-  await moveIn(page, phone, 'SOP-002 Storage v1.pdf');
+  await openCategory(page, 'Controlled documents');
+  await moveDocumentIn(page, phone, pdf('SOP-001 Receipt v3.pdf'), '2026-01-06', 'SOP');
+  await openCategory(page, 'Controlled documents');
+  await moveDocumentIn(page, phone, pdf('SOP-002 Storage v1.pdf'), '2026-01-06', 'SOP');
 
   await revise(page, 'SOP-001');
   await type(page, 'What changed', 'New limits');

@@ -88,6 +88,18 @@ export async function draftDocument(page) {
   await card(page, 'SOP-014').click();
 }
 
+/** From the list of documents, adds one that is already in force, starting from its file. */
+export async function moveDocumentIn(page, phone, file, since, docType) {
+  await card(page, 'Add a document already in force').click();
+  await phone.chooseFile(file, () => card(page, 'Start from its file').click());
+  await expect(shown(page, 'File attached')).toBeVisible();
+  if (docType) {
+    await choose(page, 'Type', docType);
+  }
+  await setDate(page, 'In force since', since);
+  await save(page);
+}
+
 export async function confirmSignature(page) {
   await tap(page, 'Sign');
   await expect(page.getByRole('dialog')).toBeHidden();
