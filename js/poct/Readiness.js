@@ -7,7 +7,7 @@ import {t} from '../locale/Locale';
 import {performing, readPeople} from '../people/Authorizations';
 import {AUTHORIZATION, personStanding} from '../people/PersonStanding';
 import {readControls} from '../qc/standing/Controls';
-import {controlProblems, runsOn} from '../qc/standing/ControlStanding';
+import {controlProblems, isControlFailure, runsOn} from '../qc/standing/ControlStanding';
 import {QUALITATIVE} from '../qc/standing/QualitativeControls';
 import {inTimeOrder} from '../records/reading/Order';
 import {lastEntry} from '../standing/Logs';
@@ -35,11 +35,9 @@ function calibration({history}, today) {
 
 function qc({history: {device, controls}}, today) {
   const inUse = controls.filter((control) => runsOn(control, today).length > 0);
-  const problems = inUse.flatMap((control) => controlProblems(control, today));
+  const problems = controls.flatMap((control) => controlProblems(control, today));
   if (problems.length > 0) {
-    return failing(
-      problems.sort((one, other) => (other.reason === 'controlFailed') - (one.reason === 'controlFailed')),
-    );
+    return failing(problems.sort((one, other) => isControlFailure(other) - isControlFailure(one)));
   }
   const last = inUse
     .map(({log}) => lastEntry(log, today))

@@ -49,7 +49,11 @@ const task = {
   failedState: 'rejected',
 };
 
-export const isUnfit = (control, runs) => runs.some(({request}) => request || openFailure(control.log, LAST_DAY));
+/** A control that is out of use keeps its flag, by which the days that its failure stood for are found. */
+export function isUnfit({log, existsOn, lotsOn}, runs) {
+  const counts = runs.length > 0 || (existsOn(LAST_DAY) && lotsOn(LAST_DAY).length === 0);
+  return runs.some(({request}) => request) || (counts && openFailure(log, LAST_DAY));
+}
 
 // What a return to service asks for is due that day, even if the lab is usually closed or the cycle is paused.
 export const timingOf = ({events}, {lot, cycleDays, dueOn, request, waits}) => ({
@@ -72,7 +76,8 @@ export const qcRuns = {
       EVENT_TYPES.map((type) => [type, ({values}, scope) => keysOf(scope, {linkedTo: values.device})]),
     ),
   },
-  everyTrack: async (scope) => distinct(await keysOf(scope)),
+  everyTrack: async ({records}) =>
+    (await records.latestPerSubject('qc_series', {withoutLinks: true})).map(({subject}) => subject),
 
   plan: async (scope, keys) =>
     (await readLevels(scope, keys, LATEST)).flatMap((control) => {
@@ -87,7 +92,9 @@ export const qcRuns = {
         done: control.log.findLast(({subject}) => subject === run.lot.id),
         ...timingOf(control, run),
       }));
-      return isUnfit(control, runs) ? [...rows, flagOf(control.key, runs[0].lot)] : rows;
+      return isUnfit(control, runs)
+        ? [...rows, flagOf(control.key, runs[0]?.lot ?? control.lotOf(control.log.at(-1)))]
+        : rows;
     }),
 };
 
@@ -120,20 +127,18 @@ export const qualitativeRuns = {
     distinct((await records.latestPerSubject(QUALITATIVE, {withoutLinks: true})).map(ofDevice)),
 
   plan: async (scope, deviceIds) =>
-    (await readQualitative(scope, deviceIds, LATEST)).flatMap((control) =>
-      runsOn(control, LAST_DAY).flatMap((run) => {
-        const [track, record] = [control.device?.id ?? NO_DEVICE, control.log.at(-1)];
-        const row = {
-          track,
-          sourceType: 'qualitative_qc',
-          sourceId: control.key,
-          type: QUALITATIVE,
-          record,
-        };
-        return [
-          {...row, done: run.cycleDays && record.passed ? record : undefined, ...timingOf(control, run)},
-          ...(isUnfit(control, [run]) ? [{...flagOf(track, record), sourceId: control.key}] : []),
-        ];
-      }),
-    ),
+    (await readQualitative(scope, deviceIds, LATEST)).flatMap((control) => {
+      const [track, record] = [control.device?.id ?? NO_DEVICE, control.log.at(-1)];
+      const runs = runsOn(control, LAST_DAY);
+      const rows = runs.map((run) => ({
+        track,
+        sourceType: 'qualitative_qc',
+        sourceId: control.key,
+        type: QUALITATIVE,
+        record,
+        done: run.cycleDays && record.passed ? record : undefined,
+        ...timingOf(control, run),
+      }));
+      return isUnfit(control, runs) ? [...rows, {...flagOf(track, record), sourceId: control.key}] : rows;
+    }),
 };

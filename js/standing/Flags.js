@@ -1,7 +1,20 @@
+import {LIST} from '../store/Sql';
+
 // A planner flags what its records leave unfit, with a schedule row that has no date. The Workbench then asks the
 // rules about those few things, and not about every device and control.
 
 export const flagOf = (track, record) => ({track, sourceType: 'unfit', type: record.type, record});
+
+/** The records that these planners have flagged, without their links. */
+export async function findFlagged({sql, records}, planners) {
+  const rows = await sql(
+    `SELECT DISTINCT record_id AS id FROM schedule INDEXED BY schedule_by_flag
+    WHERE planner IN ${LIST} AND source_type = 'unfit'`,
+    [JSON.stringify(planners)],
+  );
+  const ids = rows.map(({id}) => id);
+  return ids.length > 0 ? records.getMany(ids, {withoutLinks: true}) : [];
+}
 
 /** The tracks that a planner has flagged. */
 export const selectFlags = async ({sql}, planner) =>

@@ -119,7 +119,7 @@ test('calibration and QC that fall due today, and a QC warning, leave the device
   expect(await failures()).toEqual({});
 });
 
-test('a good level does not hide a rejected one until that is repeated or ended', async () => {
+test('a good level does not hide a rejected one, even once that is ended', async () => {
   const high = await addSample(lab, 'qc_series', {device: meter.id});
   await runQc('107');
   await runQc('100', {series: high.id});
@@ -127,7 +127,7 @@ test('a good level does not hide a rejected one until that is repeated or ended'
 
   await change(series, {endedOn: '2026-03-05'});
 
-  expect(await failures()).toEqual({});
+  expect(await failures()).toEqual({qc: 'QC failed and is no longer run: Glucose · Low · Since 5 Mar 2026.'});
 });
 
 test('an authorization for a test counts for the device that runs it, unless it names another', async () => {

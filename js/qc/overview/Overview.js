@@ -1,10 +1,11 @@
 import {inTimeOrder} from '../../records/reading/Order';
+import {findFlagged} from '../../standing/Flags';
 import {onlyDay} from '../../standing/Problems';
 import {groupBy} from '../../utilities/Lists';
 import {RESULT} from '../Results';
 import {seriesOnDevice} from '../RunOrder';
 import {assayOf} from '../Series';
-import {readLevels} from '../standing/Controls';
+import {readLevels, standsUnfit} from '../standing/Controls';
 import {controlProblems, runsOn} from '../standing/ControlStanding';
 
 const TREND_LENGTH = 15;
@@ -23,6 +24,7 @@ export const STATE_TONES = {
 
 const STATE_OF_REASON = {
   controlFailed: 'rejected',
+  controlDropped: 'rejected',
   controlOverdue: 'overdue',
   controlExpired: 'expired',
   controlStale: 'stale',
@@ -52,15 +54,23 @@ function stateOfControl(control, last, today) {
 
 /** `[{series, state, levels}]` for each analyte, with its worst level's series and state. A level has its `trend` too. */
 export async function overviewOf(scope, deviceId) {
-  const inUse = groupBy(await seriesOnDevice(scope, deviceId), ({subject}) => subject);
+  const dropped = (await findFlagged(scope, ['qcRuns'])).filter(
+    ({values}) => values.endedOn && values.device === deviceId,
+  );
+  const listed = groupBy(
+    [...(await seriesOnDevice(scope, deviceId)), ...(await scope.records.link(dropped))],
+    ({subject}) => subject,
+  );
   const controls = new Map(
-    (await readLevels(scope, [...inUse.keys()], onlyDay(scope.today))).map((control) => [control.key, control]),
+    (await readLevels(scope, [...listed.keys()], onlyDay(scope.today))).map((control) => [control.key, control]),
   );
   const latestOf = await selectLatest(
     scope,
     [...controls.values()].flatMap(({series}) => series),
   );
-  const levels = [...inUse].map(([key, [series]]) => {
+  const counts = ([key, [series]]) =>
+    !series.values.endedOn || (controls.has(key) && standsUnfit(controls.get(key), scope.today));
+  const levels = [...listed].filter(counts).map(([key, [series]]) => {
     const control = controls.get(key);
     const trend = control.series
       .flatMap(({id}) => latestOf.get(id) ?? [])

@@ -45,19 +45,16 @@ const panelRuns = {
     equipment: (device, scope) => device.updatedAt && panelsOf(scope, device.id),
     ...Object.fromEntries(EVENT_TYPES.map((type) => [type, ({values}, scope) => panelsOf(scope, values.device)])),
   },
-  everyTrack: (scope) => everyId(scope, {of: PANEL, inUse: true}),
+  everyTrack: (scope) => everyId(scope, {of: PANEL}),
 
   plan: async (scope, ids) =>
-    (await readPanels(scope, ids, onlyDay(LAST_DAY))).flatMap((control) =>
-      runsOn(control, LAST_DAY).flatMap((run) => {
-        const {panel, ownName: part, log} = control;
-        const row = {track: panel.id, sourceType: 'qc_panel', part, type: PANEL_RUN, record: panel, done: log.at(-1)};
-        return [
-          {...row, ...timingOf(control, run)},
-          ...(isUnfit(control, [run]) ? [{...flagOf(panel.id, panel), part}] : []),
-        ];
-      }),
-    ),
+    (await readPanels(scope, ids, onlyDay(LAST_DAY))).flatMap((control) => {
+      const {panel, ownName: part, log} = control;
+      const runs = runsOn(control, LAST_DAY);
+      const row = {track: panel.id, sourceType: 'qc_panel', part, type: PANEL_RUN, record: panel, done: log.at(-1)};
+      const rows = runs.map((run) => ({...row, ...timingOf(control, run)}));
+      return isUnfit(control, runs) ? [...rows, {...flagOf(panel.id, panel), part}] : rows;
+    }),
 };
 
 const standing = async (scope, {id}, day) =>

@@ -3,6 +3,7 @@ import {RETIREMENT} from '../../equipment/Status';
 import {valuesOn} from '../../records/history/EffectiveDated';
 import {begunBy, firstOpenDay, isOwed} from '../../schedules/Calendar';
 import {lastEntry, openFailure} from '../../standing/Logs';
+import {problemTitle} from '../../standing/Problems';
 import {addDays, earliest, latest} from '../../utilities/Dates';
 import {QUALITATIVE} from './QualitativeControls';
 
@@ -11,6 +12,7 @@ import {QUALITATIVE} from './QualitativeControls';
  * `{key, type, name, device, events, log, pausesOf, lotsOn(day), lotOf(result), entryFor(lots)}`. A lot is a QC series,
  * or stands in for one: `{id, day, values}`. While a panel is due on each new reagent lot, its controls' `newLotsOn(day)`
  * gives the days on which the lots that they have yet to try were opened. A measured control has `expiryOf(lot)`.
+ * `raisedOn(result)` is the day on which a nonconformity was first raised on a result that failed.
  */
 
 export const runEntry = (seriesIds) => ({route: 'QcRun', params: {seriesIds}});
@@ -55,11 +57,25 @@ export function expiredLotOn({log, lotOf, expiryOf}, day) {
   return last?.day === day && isExpired(last) && !log.some(isSound) ? lotOf(last) : undefined;
 }
 
-/** Why a control was not fit on a day. One that was no longer in use has no problems. */
+/** Taking a control out of use clears no failure. It can no longer pass, so a nonconformity has to answer for it. */
+function problemsOutOfUse({name, log, events, existsOn, raisedOn}, day) {
+  const [record, failure] = [lastEntry(log, day), openFailure(log, day)];
+  const stop = failure && stoppedBy(events, day);
+  if (!failure || !existsOn(day) || raisedOn(record) <= day || stop?.type === RETIREMENT) {
+    return [];
+  }
+  const problem = {name, record, reason: 'controlDropped', since: failure.day, excused: Boolean(stop)};
+  const prefill = {sourceRecord: record.id, source: 'iqc', description: problemTitle(problem)};
+  return [{...problem, remedy: {add: 'nonconformity', prefill}}];
+}
+
+export const isControlFailure = ({reason}) => reason === 'controlFailed' || reason === 'controlDropped';
+
+/** Why a control was not fit on a day. */
 export function controlProblems(control, day) {
   const runs = runsOn(control, day);
   if (runs.length === 0) {
-    return [];
+    return problemsOutOfUse(control, day);
   }
   const [last, failure] = [lastEntry(control.log, day), openFailure(control.log, day)];
   const about = {

@@ -1,21 +1,34 @@
 import {readEvents} from '../../equipment/DeviceEvents';
 import {nameOf} from '../../records/definitions/Describe';
+import {linkedRecords} from '../../records/reading/LinkQueries';
 import {readCycle} from '../../schedules/CycleChanges';
-import {selectFlags} from '../../standing/Flags';
+import {findFlagged, selectFlags} from '../../standing/Flags';
 import {liveTogether} from '../../standing/LiveTogether';
 import {onlyDay} from '../../standing/Problems';
+import {earliest} from '../../utilities/Dates';
 import {distinct} from '../../utilities/Lists';
-import {PANEL_RUN} from '../panels/Panels';
+import {PANEL, PANEL_RUN} from '../panels/Panels';
 import {RESULT} from '../Results';
-import {controlProblems} from './ControlStanding';
+import {controlProblems, isControlFailure} from './ControlStanding';
 import {controlsOfPanels, readPanelControls} from './PanelControls';
 import {QUALITATIVE, readQualitativeControls} from './QualitativeControls';
 import {readSeriesControls} from './SeriesControls';
 
 export const RESULT_TYPES = [RESULT, QUALITATIVE, PANEL_RUN];
 
-/** Gives controls their `device`, its `events` and the lab's pauses. */
-async function complete(scope, controls) {
+// What falls due does not depend on a nonconformity, so a planner, which asks about the future, is spared reading them.
+async function readRaised(scope, controls, {from}) {
+  const failed = from > scope.today ? [] : controls.flatMap(({log}) => log.filter(({passed}) => !passed));
+  const ids = failed.map(({id}) => id);
+  const raised = ids.length > 0 ? await linkedRecords(scope, ['nonconformity'], ids, 'sourceRecord') : new Map();
+  return ({id}) => earliest(...(raised.get(id) ?? []).map(({createdDay}) => createdDay));
+}
+
+/** Gives controls their `device`, its `events` and the lab's pauses. One that `wasOver` before the period counts only for a failure. */
+async function complete(scope, period, all) {
+  const raisedOn = await readRaised(scope, all, period);
+  const isUnanswered = (last) => last?.passed === false && !(raisedOn(last) < period.from);
+  const controls = all.filter(({wasOver, log}) => !wasOver || isUnanswered(log.at(-1)));
   const ids = distinct(controls.flatMap(({deviceId}) => deviceId ?? []));
   const found = ids.length > 0 ? await scope.records.getMany(ids, {withoutLinks: true}) : [];
   const devices = new Map(found.map((device) => [device.id, device]));
@@ -29,46 +42,48 @@ async function complete(scope, controls) {
     device: devices.get(deviceId),
     events: eventsOf(deviceId),
     pausesOf: cycles[control.type].pausesOf,
+    raisedOn,
   }));
 }
 
-/** What the rule needs to know of these devices' controls or, given no list, of all, for any day of a period. */
-export async function readControls(scope, deviceIds, period) {
-  if (deviceIds?.length === 0) {
-    return [];
-  }
-  return complete(scope, [
-    ...(await readSeriesControls(scope, {linkedTo: deviceIds}, period)),
-    ...(await readQualitativeControls(scope, deviceIds, period)),
-    ...(await readPanelControls(scope, {linkedTo: deviceIds}, period)),
+/** `places` are device ids, '' standing for none. The planners flag what was ended while it stood failed. */
+async function readControlsAt(scope, places, filter, period) {
+  const dropped = (await findFlagged(scope, ['qcRuns', 'panelRuns'])).filter(
+    ({values}) => values.endedOn < period.from && (!places || places.includes(values.device ?? '')),
+  );
+  const [panels, series] = [PANEL, 'qc_series'].map((wanted) => dropped.filter(({type}) => type === wanted));
+  const keys = series.map(({subject}) => subject);
+  return complete(scope, period, [
+    ...(await readSeriesControls(scope, filter, period, keys)),
+    ...(await readQualitativeControls(scope, places, period)),
+    ...(await readPanelControls(scope, filter, period, panels)),
   ]);
 }
 
+/** What the rule needs to know of these devices' controls or, given no list, of all, for any day of a period. */
+export const readControls = async (scope, deviceIds, period) =>
+  deviceIds?.length === 0 ? [] : readControlsAt(scope, deviceIds, {linkedTo: deviceIds}, period);
+
+/** The controls that name no device. */
+export const readLooseControls = (scope, period) => readControlsAt(scope, [''], {where: {device: null}}, period);
+
 /** The quantitative controls with these keys. */
 export const readLevels = async (scope, keys, period) =>
-  keys.length > 0 ? complete(scope, await readSeriesControls(scope, {subject: keys}, period)) : [];
+  keys.length > 0 ? complete(scope, period, await readSeriesControls(scope, {subject: keys}, period, keys)) : [];
 
 export const NO_DEVICE = 'none';
 
 /** The qualitative controls of these devices, among which may be NO_DEVICE. */
 export async function readQualitative(scope, deviceIds, period) {
   const wanted = deviceIds.map((id) => (id === NO_DEVICE ? '' : id));
-  return wanted.length > 0 ? complete(scope, await readQualitativeControls(scope, wanted, period)) : [];
+  return wanted.length > 0 ? complete(scope, period, await readQualitativeControls(scope, wanted, period)) : [];
 }
 
 /** The controls of the panels with these ids. */
-export const readPanels = async (scope, ids, period) =>
-  ids.length > 0
-    ? complete(scope, await controlsOfPanels(scope, await scope.records.getMany(ids, {withoutLinks: true}), period))
-    : [];
-
-/** The controls that name no device. */
-export const readLooseControls = async (scope, period) =>
-  complete(scope, [
-    ...(await readSeriesControls(scope, {where: {device: null, group: null}}, period)),
-    ...(await readQualitativeControls(scope, [''], period)),
-    ...(await readPanelControls(scope, {where: {device: null}}, period)),
-  ]);
+export async function readPanels(scope, ids, period) {
+  const panels = ids.length > 0 ? await scope.records.getMany(ids, {withoutLinks: true}) : [];
+  return complete(scope, period, await controlsOfPanels(scope, panels, period));
+}
 
 export const readFlaggedControls = async (scope) => [
   ...(await readLevels(scope, await selectFlags(scope, 'qcRuns'), onlyDay(scope.today))),
@@ -98,6 +113,6 @@ export const controlRules = {
     (await readFlaggedControls(scope)).map((control) => ({
       thing: control.device,
       about: control.device && nameOf(control.device),
-      problems: controlProblems(control, scope.today).filter(({reason}) => reason === 'controlFailed'),
+      problems: controlProblems(control, scope.today).filter(isControlFailure),
     })),
 };

@@ -107,8 +107,11 @@ export async function controlsOfPanels(scope, panels, period) {
   ];
 }
 
-/** The controls of the panels, in use at some time in the period, that a filter finds. */
-export async function readPanelControls(scope, filter, period) {
+/** The controls of the panels, in use at some time in the period, that a filter finds, and of some `ended` before it. */
+export async function readPanelControls(scope, filter, period, ended) {
   const wanted = {of: PANEL, ...filter, notOver: {endedOn: period.from}, withoutLinks: true, oldestFirst: true};
-  return controlsOfPanels(scope, await scope.records.find(wanted), period);
+  return [
+    ...(await controlsOfPanels(scope, await scope.records.find(wanted), period)),
+    ...(await controlsOf(scope, ended, period)).map((control) => ({...control, wasOver: true})),
+  ];
 }

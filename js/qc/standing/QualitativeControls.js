@@ -80,5 +80,6 @@ export async function readQualitativeControls(scope, deviceIds, period) {
   const tests = groupBy(newest, ({values: {device, analyte}}) => subjectOf(QUALITATIVE, {device, analyte}));
   return [...tests.values()]
     .flatMap((own) => controlsOfTest(own[0], own.flatMap(({subject}) => logOf(subject)).sort(inTimeOrder), cycle))
-    .filter((control) => control.log.length > 0 && !wasOverBefore(control, period.from));
+    .filter((control) => control.log.length > 0)
+    .map((control) => ({...control, wasOver: wasOverBefore(control, period.from)}));
 }

@@ -26,11 +26,12 @@ async function withLogs(scope, series, period) {
 const byControl = (lots) => [...groupBy(lots, ({lot}) => lot.subject)];
 
 /** A lot that ended before the period still counts until a later one has passed. */
-async function findForerunners(scope, lots, from) {
+async function findForerunners(scope, lots, from, keys) {
   const eve = addDays(from, -1);
-  const passedOn = new Map(
-    byControl(lots).map(([key, own]) => [key, latest(...own.map(({log}) => lastPass(log, eve)?.day))]),
-  );
+  const passedOn = new Map([
+    ...keys.map((key) => [key, undefined]),
+    ...byControl(lots).map(([key, own]) => [key, latest(...own.map(({log}) => lastPass(log, eve)?.day))]),
+  ]);
   const found = [];
   for (const subject of groupBy(passedOn.keys(), (key) => !passedOn.get(key)).values()) {
     const endedOn = earliest(...subject.map((key) => passedOn.get(key)));
@@ -69,10 +70,10 @@ function controlOf([key, own]) {
   };
 }
 
-/** The controls whose series, in use at some time in the period, a filter finds. */
-export async function readSeriesControls(scope, filter, period) {
+/** The controls whose series, in use at some time in the period, a filter finds, and those with these `keys`. */
+export async function readSeriesControls(scope, filter, period, keys) {
   const lots = await withLogs(scope, await findSeries(scope, {...filter, notOver: {endedOn: period.from}}), period);
-  const forerunners = period.from ? await findForerunners(scope, lots, period.from) : [];
+  const forerunners = period.from ? await findForerunners(scope, lots, period.from, keys) : [];
   // What falls due does not depend on an expiry, so a planner, which asks about the future, is spared reading them.
   const expiryOf =
     lots.length > 0 && !(period.from > scope.today)
@@ -81,5 +82,6 @@ export async function readSeriesControls(scope, filter, period) {
   return byControl([...lots, ...(await withLogs(scope, forerunners, period))]).map((own) => ({
     ...controlOf(own),
     expiryOf,
+    wasOver: own[1].every(({lot}) => lot.values.endedOn < period.from),
   }));
 }

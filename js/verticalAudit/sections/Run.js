@@ -84,8 +84,14 @@ const expiryLines = (control, day) =>
     .filter(({reason}) => reason === 'controlExpired')
     .map((problem) => problemLine(problem, control.device && nameOf(control.device)));
 
+/** The lots in use or, of a control that was left failed, the one that failed. */
+function lotsThatCount(control, day) {
+  const lots = runsOn(control, day).map(({lot}) => lot);
+  return lots.length > 0 ? lots : controlProblems(control, day).map(({record}) => control.lotOf(record));
+}
+
 export async function qualityControl(scope, {results, devices, day, isOfTest}) {
-  const ofTest = (controls) => controls.filter((control) => runsOn(control, day).some(({lot}) => isOfTest(lot)));
+  const ofTest = (controls) => controls.filter((control) => lotsThatCount(control, day).some((lot) => isOfTest(lot)));
   const controlLines = (controls) =>
     controls.flatMap((control) => (wasRunOn(control, day) ? expiryLines(control, day) : unrunLine(control, day)));
   const unrun = devices.flatMap(({device, controls}) => {
