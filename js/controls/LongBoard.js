@@ -7,9 +7,9 @@ const AT_FIRST = 10;
 const AT_A_TIME = 40;
 
 /** A Board of findings that opens on its first few, however many there are. Having none is good news. */
-export function LongBoard({title, items, aside = items.length, drawItem, emptyText}) {
+export function LongBoard({title, items, aside = items.length, drawItem, emptyText, atFirst = AT_FIRST}) {
   const {t} = useTranslation();
-  const [most, setMost] = useState(AT_FIRST);
+  const [most, setMost] = useState(atFirst);
   const more = {label: t('controls.showMore'), onPress: () => setMost(most + AT_A_TIME)};
   return (
     <Board title={title} aside={aside} action={items.length > most && more}>

@@ -10,6 +10,7 @@ import {Slot} from '../shell/Parts';
 import {useToday} from '../store/LabContext';
 import {sum} from '../utilities/Lists';
 import {latestText} from './ClauseCard';
+import {PausesBoard} from './PausesBoard';
 
 function Categories({shown, category, onCategory}) {
   const {t} = useTranslation();
@@ -45,6 +46,7 @@ export function ClauseSources({id, shown, filter, category, onCategory, onPeriod
       {(!query || category) && filled.length > 0 && (
         <Categories shown={filled} category={category} onCategory={onCategory} />
       )}
+      {!query && <PausesBoard id={id} period={period} />}
       <PeriodHeading
         title={t(query ? 'inspection.matching' : 'common.records', {count})}
         period={period}

@@ -2,6 +2,7 @@ import {valuesOn} from '../records/history/EffectiveDated';
 import {addDays, weekdayOf} from '../utilities/Dates';
 
 // On which days an entry is expected. A pause is `{from, resumesOn, decidedOn}`, and has no end while `resumesOn` is blank.
+// Its `addedLate` are the stretches of it that had gone by when they were entered.
 
 const DAYS_IN_WEEK = 7;
 
@@ -12,8 +13,15 @@ const putsOff = (pause, dueDate) => covers(pause, dueDate) || (dueDate < pause.f
 
 const isClosedOn = (source, day) => Boolean(valuesOn(source, day).closedDays?.includes(weekdayOf(day)));
 
-/** The pauses that had begun by a day. A later one changes nothing about it. */
-export const begunBy = (pauses, day) => pauses.filter((pause) => pause.from <= day);
+// A day that was missed stays missed, so a pause stops short of a stretch that was added to it afterwards.
+function asKnownOn(pause, day) {
+  const late = pause.addedLate?.find((stretch) => covers(stretch, day));
+  return late ? {...pause, resumesOn: late.from} : pause;
+}
+
+/** The pauses that had begun by a day, as they stood then. What came later changes nothing about it. */
+export const begunBy = (pauses, day) =>
+  pauses.filter((pause) => pause.from <= day).map((pause) => asKnownOn(pause, day));
 
 /** The first day from `day` on that is neither paused nor closed for a limit, series or plan. Undefined if there is none. */
 export function firstOpenDay(day, pauses, source) {
@@ -32,7 +40,7 @@ export function firstOpenDay(day, pauses, source) {
 }
 
 export const isClosedOrPaused = (source, pauses, day) =>
-  isClosedOn(source, day) || pauses.some((pause) => covers(pause, day));
+  isClosedOn(source, day) || pauses.some((pause) => covers(asKnownOn(pause, day), day));
 
 /** Whether a limit or series was in use, open and not paused on a day. */
 export const isWorkingDay = (source, pauses, day) =>

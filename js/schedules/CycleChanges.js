@@ -1,5 +1,7 @@
-import {typeOf} from '../records/definitions/Definitions';
+import {allTypes, typeOf} from '../records/definitions/Definitions';
+import {isUnderClause} from '../records/evidence/Clauses';
 import {isAfter} from '../records/reading/Order';
+import {addDays} from '../utilities/Dates';
 
 /** What the lab has made of a type's cycle: its length, and the pauses and end of each source. */
 export async function readCycle(scope, type) {
@@ -19,4 +21,15 @@ export async function readCycle(scope, type) {
     hasEnded: (sourceId, last, day) =>
       ofKind('end').some((end) => end.values.source === sourceId && !(end.day > day) && isAfter(end, last)),
   };
+}
+
+/** The pauses, within a period, of the work that is evidence under a clause. */
+export function pausesUnder({records}, clause, {from, to}) {
+  const types = allTypes.filter(({clauseRefs}) => clauseRefs.some((own) => isUnderClause(own, clause)));
+  return records.find({
+    of: 'cycle.pause',
+    subject: types.map(({id}) => id),
+    notOver: {resumesOn: from && addDays(from, 1)},
+    between: to && {from: ['0', to]},
+  });
 }

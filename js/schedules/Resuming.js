@@ -1,5 +1,6 @@
 import {t} from '../locale/Locale';
 import {nameOf} from '../records/definitions/Describe';
+import {earliest, latest} from '../utilities/Dates';
 
 /**
  * An `afterWrite` for something with an end date, for which `recordType` is entered. Clearing that date would make
@@ -16,13 +17,26 @@ export const pauseTimeOutOfUse = (recordType) => async (scope, changes) => {
         from: before.values.endedOn,
         resumesOn: scope.today,
         reason: t('schedules.outOfUse'),
+        wasEnded: true,
       });
     }
   }
 };
 
-/** A pause that is not over can be ended or prolonged, since that alters no day gone by. */
+/** Notes the days gone by that a new pause covers, or that an edit adds at either end. */
+function noteLateDays({today}, {values}, previous) {
+  const {from, resumesOn, addedLate = []} = previous?.values ?? {};
+  const until = earliest(values.resumesOn, today);
+  const added = [
+    {from: values.from, resumesOn: earliest(from, until)},
+    {from: resumesOn && latest(resumesOn, values.from), resumesOn: until},
+  ].filter((stretch) => stretch.from < stretch.resumesOn);
+  return {addedLate: !previous && values.wasEnded ? [] : [...addedLate, ...added]};
+}
+
 export const pauseRules = {
   for: 'cycle.pause',
+  derive: noteLateDays,
+  // A pause that is not over can be ended or prolonged, since that alters no day gone by.
   stepKeys: (before, after, today) => [before, after].every(({values}) => !(values.resumesOn < today)) && ['resumesOn'],
 };

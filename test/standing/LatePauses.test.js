@@ -1,0 +1,74 @@
+import {pausesUnder} from '../../js/schedules/CycleChanges';
+import {CO2_ITEMS, co2Answers} from '../checklists/ChecklistLab';
+import {moveClock} from '../support/TestLab';
+import {openBench, signSheet} from './Bench';
+
+const DAILY_WORK = {
+  'iqc.quantitative': ['missedQc', async ({level1}) => ({series: level1.id, value: '100'})],
+  environment: ['missedReadings', async ({add}) => ({limit: (await add('env_limit')).id})],
+  'maintenance.performed': [
+    'missedMaintenance',
+    async ({log, meter}) => ({device: meter.id, plan: (await log('maintenance.plan', {frequency: 'daily'})).id}),
+  ],
+  'safety.routine_check': [
+    'missedChecks',
+    async ({add}) => ({
+      checklist: (await add('checklist', {frequency: 'daily', items: CO2_ITEMS})).id,
+      answers: co2Answers('5'),
+    }),
+  ],
+};
+
+describe.each(Object.keys(DAILY_WORK))('%s', (recordType) => {
+  const [check, setUp] = DAILY_WORK[recordType];
+
+  async function openLog() {
+    const bench = await openBench();
+    await bench.add(recordType, await setUp(bench));
+    return {
+      ...bench,
+      pause: (from, resumesOn) => bench.add('cycle.pause', {recordType, from, resumesOn}),
+      missed: async () => (await bench.findings(check)).map(({detail}) => detail.split(' · ').at(-1)),
+    };
+  }
+
+  test('a back-dated pause clears what is due, and the missed days stay until their sheet is signed', async () => {
+    const {lab, pause, missed, findings} = await openLog();
+    await moveClock(lab, '2026-03-06');
+    await pause('2026-03-03');
+    expect((await lab.schedules.overdue()).filter(({type}) => type === recordType)).toEqual([]);
+
+    await moveClock(lab, '2026-04-01');
+    expect(await missed()).toEqual(['3 days from 3 Mar to 5 Mar 2026']);
+    const [{review}] = await findings(check);
+    expect((await lab.inspector.monthEnd.sheet(review)).contents.exceptions).toMatchObject([
+      {days: ['2026-03-03', '2026-03-04', '2026-03-05']},
+    ]);
+    await signSheet(lab, review);
+    expect(await missed()).toEqual([]);
+  });
+
+  test('a pause entered in time excuses its days, but not those that it is stretched over later', async () => {
+    const {lab, pause, missed} = await openLog();
+    const {id} = await pause('2026-03-04', '2026-03-08');
+    await moveClock(lab, '2026-03-10');
+    expect(await missed()).toEqual(['3 days from 3 Mar to 9 Mar 2026']);
+
+    await lab.records.update(id, {from: '2026-03-03', resumesOn: null}, {reason: 'Closed for longer'});
+    await moveClock(lab, '2026-03-20');
+    await lab.records.update(id, {resumesOn: '2026-03-20'});
+    expect(await missed()).toEqual(['3 days from 3 Mar to 9 Mar 2026']);
+  });
+});
+
+test('an inspector finds each pause under the clause of its work, in the periods that it reaches', async () => {
+  const {lab, add} = await openBench();
+  const pause = (recordType) => add('cycle.pause', {recordType, from: '2026-02-10', resumesOn: '2026-03-01'});
+  const [qc, review] = [await pause('iqc.quantitative'), await pause('management_review.review')];
+  const under = async (clause, period) =>
+    (await lab.inspector.read((scope) => pausesUnder(scope, clause, period))).map(({id}) => id);
+
+  expect([await under('7.3', {}), await under('8.9', {from: '2026-02-28'})]).toEqual([[qc.id], [review.id]]);
+  expect([await under('7.3', {from: '2026-03-01'}), await under('7.3', {to: '2026-02-09'})]).toEqual([[], []]);
+  expect(await under('6.3', {})).toEqual([]);
+});
