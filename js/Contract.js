@@ -8,6 +8,7 @@ const RULE = [
   'for',
   'prepare',
   'derive',
+  'judge',
   'check',
   'live',
   'guardEdit',

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import {compareDecimals} from '../utilities/Numbers';
 
 /** A reading's value, and the lowest and highest that its thermometer remembered. */
 const seenIn = ({value, minSeen, maxSeen}) => [value, minSeen, maxSeen].filter(Boolean);
@@ -6,13 +7,18 @@ const seenIn = ({value, minSeen, maxSeen}) => [value, minSeen, maxSeen].filter(B
 /** All that these readings saw, lowest first. */
 export const seenAcross = (readings) => readings.flatMap(({values}) => seenIn(values)).sort((a, b) => a - b);
 
-function beyondLimits(seen, {limitMin, limitMax}) {
-  const value = Big(seen);
-  if (value.lt(limitMin)) {
-    return value.minus(limitMin).abs();
+/** The limit that a value lies beyond, if any. The limits themselves are in range. */
+function limitPassedBy(seen, {limitMin, limitMax}) {
+  if (compareDecimals(seen, limitMin) < 0) {
+    return limitMin;
   }
-  return value.gt(limitMax) ? value.minus(limitMax) : Big(0);
+  return compareDecimals(seen, limitMax) > 0 ? limitMax : undefined;
 }
+
+const beyondLimits = (seen, reading) =>
+  Big(seen)
+    .minus(limitPassedBy(seen, reading) ?? seen)
+    .abs();
 
 /** Whichever of a reading's values lies furthest outside its limits or, with none outside, the value itself. */
 export const worstOf = (reading) =>
@@ -20,10 +26,10 @@ export const worstOf = (reading) =>
     beyondLimits(seen, reading).gt(beyondLimits(worst, reading)) ? seen : worst,
   );
 
-/** How far a reading lies outside its limits. The limits themselves are in range. */
+/** How far a reading lies outside its limits. */
 export const excessOf = (reading) => beyondLimits(worstOf(reading), reading);
 
 export const judgementOf = (reading) =>
-  seenIn(reading).some((seen) => beyondLimits(seen, reading).gt(0)) ? 'out_of_range' : 'in_range';
+  seenIn(reading).some((seen) => limitPassedBy(seen, reading) !== undefined) ? 'out_of_range' : 'in_range';
 
 export const isOutOfRange = ({values}) => values.judgement === 'out_of_range';

@@ -2,7 +2,7 @@ import {allTypes} from '../records/definitions/Definitions';
 import {selectOperators} from '../records/operators/OperatorQueries';
 import {saveOperator} from '../records/operators/Operators';
 import {typesLinkingTo} from '../records/reading/LinkQueries';
-import {assess} from '../records/writing/Assess';
+import {assessUnjudged} from '../records/writing/Assess';
 import {readReason} from '../records/writing/RecordWriter';
 import {RuleError} from '../utilities/Errors';
 import {chunksOf, distinct} from '../utilities/Lists';
@@ -34,11 +34,16 @@ async function planAgain(scope, {mapping, entries}, earlierPlans, batchId) {
 async function completed(scope, preview, entries, answers) {
   const {type, complete} = preview.mapping.format;
   const additions = complete?.(preview, answers) ?? new Map();
-  const positions = preview.entries.flatMap((entry, index) => (additions.has(entry) ? index : []));
+  const positions = [...preview.entries.keys()].filter((index) => additions.has(preview.entries[index]));
   const inputs = positions.map((index) => ({...entries[index].input, ...additions.get(preview.entries[index])}));
-  const checks = inputs.length > 0 ? await assess(scope, type, inputs) : [];
-  const fresh = new Map(positions.map((position, index) => [position, checks[index]]));
-  return entries.map((entry, index) => fresh.get(index) ?? entry);
+  const checks = inputs.length > 0 ? await assessUnjudged(scope, type, inputs) : [];
+  const whole = [...entries];
+  checks.forEach(({record, problems}, index) => {
+    // What was typed answers a verdict, and does not change it.
+    const values = {...entries[positions[index]].record.values, ...record.values};
+    whole[positions[index]] = {record: {...record, values}, problems};
+  });
+  return whole;
 }
 
 export async function commitImport(scope, preview, {fileName, onProgress, ...answers}) {
@@ -55,10 +60,12 @@ export async function commitImport(scope, preview, {fileName, onProgress, ...ans
     const answered = {...part.mapping, matches: mapping.matches};
     const plan = isCurrent ? part : await planAgain(scope, {...part, mapping: answered}, plans, batch.id);
     const steps = chunksOf(await completed(scope, part, plan.entries, answers), RECORDS_PER_STEP);
-    for (const [index, step] of steps.entries()) {
-      await scope.addAssessed(part.mapping.format.id, step, {batchId: batch.id});
-      onProgress?.((plans.length + (index + 1) / steps.length) / parts.length);
-    }
+    await scope.together(async () => {
+      for (const [index, step] of steps.entries()) {
+        await scope.addAssessed(part.mapping.format.id, step, {batchId: batch.id});
+        onProgress?.((plans.length + (index + 1) / steps.length) / parts.length);
+      }
+    });
     plans.push(plan);
   }
   await rememberLayout(scope, mapping, batch.id);

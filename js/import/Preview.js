@@ -1,7 +1,7 @@
 import {errorText, t} from '../locale/Locale';
 import {isFinished} from '../records/definitions/SignOff';
 import {lastAuditSeq} from '../records/history/AuditQueries';
-import {assess} from '../records/writing/Assess';
+import {assessUnjudged, judgeTogether} from '../records/writing/Assess';
 import {distinct} from '../utilities/Lists';
 import {findEdited, isTakenAsNew} from './Edited';
 import {fillLinks, prepareEntries} from './Entries';
@@ -66,7 +66,7 @@ export async function planImport(scope, mapping, allRows, {batchId, repeated: kn
   const created = await names.create(scope, batchId);
   const settled = accepted();
   settled.forEach(fillLinks);
-  const checks = await assess(
+  const checks = await assessUnjudged(
     scope,
     type,
     settled.map(({input}) => input),
@@ -84,6 +84,11 @@ export async function planImport(scope, mapping, allRows, {batchId, repeated: kn
   }
   await scope.records.link(distinct(edited.map(({saved}) => saved)));
   const entries = unrepeated();
+  await judgeTogether(
+    scope,
+    type,
+    entries.map(({record}) => record),
+  );
   entries.forEach(({row, record}) => (row.records ??= []).push(record));
   for (const [{row, problems}, saved] of repeats) {
     if (!row.records && (isAccepted(row) || Object.keys(problems).length > 0)) {

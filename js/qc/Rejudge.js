@@ -1,37 +1,27 @@
 import {t} from '../locale/Locale';
-import {inTimeOrder} from '../records/reading/Order';
-import {groupBy} from '../utilities/Lists';
-import {judgeAmongNeighbours, otherLevels} from './Neighbours';
-import {resultsOf} from './Results';
+import {isAfter} from '../records/reading/Order';
+import {judgeInOrder, otherLevels, readNeighbours} from './Neighbours';
 import {REACH} from './Westgard';
-import {ruleNames} from './Wording';
+import {verdictValues} from './Wording';
 
 const BEARING_KEYS = ['series', 'value', 'mean', 'sd', 'runId', 'problemCorrected'];
 
 const bearsOnOthers = ({before, after}) =>
   before?.occurredAt !== after?.occurredAt || BEARING_KEYS.some((key) => before.values[key] !== after.values[key]);
 
-/** A series' results from the first changed place up to the last one whose verdict the changes can reach. */
-async function reachedBy(scope, changed) {
-  const places = [...changed].sort(inTimeOrder);
-  const [first, last] = [places[0], places.at(-1)];
-  const find = (filter) => resultsOf(scope, first.values.series, {oldestFirst: true, ...filter});
-  const fromFirst = {...first, seq: first.seq - 1};
-  const fromLast = {...last, seq: last.seq - 1};
-  return [
-    ...(first === last ? [] : await find({after: fromFirst, before: last})),
-    ...(await find({after: fromLast, limit: REACH + 1})),
-  ];
-}
-
-async function storeVerdicts(scope, results) {
-  const verdicts = results.length > 0 ? await judgeAmongNeighbours(scope, results) : [];
-  for (const [index, {violations, accepted}] of verdicts.entries()) {
-    const {id, values} = results[index];
-    if (String(violations) !== String(values.violations ?? [])) {
-      const ruleHits = ruleNames({violations, accepted});
-      await scope.amend(id, {violations, accepted, ruleHits}, {reason: t('qc.judgedAgain')});
+/** Judges each series from its first changed place up to the last result whose verdict the changes can reach. */
+async function storeVerdicts(scope, places) {
+  const neighbours = await readNeighbours(scope, places, REACH);
+  const lists = neighbours.map(({saved}) => saved);
+  const reached = neighbours.map(({own, saved}) => saved.slice(saved.findLastIndex((one) => isAfter(own[0], one)) + 1));
+  const altered = [];
+  (await judgeInOrder(scope, lists, [].concat(...reached))).forEach((verdict, {id, values}) => {
+    if (verdict.violations.join() !== (values.violations?.join() ?? '')) {
+      altered.push({id, verdict});
     }
+  });
+  for (const {id, verdict} of altered) {
+    await scope.amend(id, verdictValues(verdict), {reason: t('qc.judgedAgain')});
   }
 }
 
@@ -40,13 +30,6 @@ export async function rejudge(scope, changes) {
   const bearing = changes.filter(bearsOnOthers);
   for (const side of ['before', 'after']) {
     const changed = bearing.map((change) => change[side]).filter(Boolean);
-    for (const ofSeries of groupBy(changed, (result) => result.values.series).values()) {
-      await storeVerdicts(scope, await reachedBy(scope, ofSeries));
-    }
-    for (const result of changed) {
-      for (const level of await otherLevels(scope, result)) {
-        await storeVerdicts(scope, [level]);
-      }
-    }
+    await storeVerdicts(scope, changed.concat(...(await otherLevels(scope, changed)).values()));
   }
 }

@@ -1,34 +1,34 @@
 import {acceptanceLimitsOf, keepsOriginalLimits, refuseAfterEnd} from '../records/history/AcceptanceLimits';
+import {setValues} from '../records/writing/Assess';
 import {judgeAmongNeighbours} from './Neighbours';
 import {rejudge} from './Rejudge';
 import {RESULT} from './Results';
-import {leavesRun, runByTime} from './Runs';
-import {isBeyond2Sd, zOf} from './Westgard';
-import {ruleNames} from './Wording';
+import {leavesRun, runsByTime} from './Runs';
+import {zOf} from './Westgard';
+import {verdictValues} from './Wording';
+
+/** Puts results in their runs, and gives each the verdict that it has among the others and the saved ones. */
+async function judge(scope, results) {
+  const complete = results.filter(({values, links}) => values.value && values.mean && links.series);
+  (await runsByTime(scope, complete)).forEach((runId, {values}) => (values.runId = runId));
+  (await judgeAmongNeighbours(scope, complete)).forEach((verdict, result) => setValues(result, verdictValues(verdict)));
+}
 
 export const resultRules = {
   for: RESULT,
   check: refuseAfterEnd('series', 'qc.seriesEnded'),
   afterWrite: rejudge,
+  judge,
 
-  async derive(scope, result, previous) {
+  derive(scope, result, previous) {
     const target = acceptanceLimitsOf(result, 'series', scope.today);
     if (!target || !result.values.value) {
       return {z: null, violations: null, accepted: null, ruleHits: null};
     }
-    const values = {
-      ...result.values,
-      ...(!keepsOriginalLimits(result, previous, 'series') && {
-        mean: target.targetMean,
-        sd: target.targetSd,
-        rules: target.rules,
-      }),
-      ...(previous && leavesRun(result, previous) && {runId: null}),
-    };
-    if (!values.runId && isBeyond2Sd(values)) {
-      values.runId = await runByTime(scope, {...result, values});
-    }
-    const [{violations, accepted}] = await judgeAmongNeighbours(scope, [{...result, values}]);
-    return {...values, z: zOf(values), violations, accepted, ruleHits: ruleNames({violations, accepted})};
+    const {mean, sd, rules} = keepsOriginalLimits(result, previous, 'series')
+      ? result.values
+      : {mean: target.targetMean, sd: target.targetSd, rules: target.rules};
+    const runId = previous && leavesRun(result, previous) ? null : result.values.runId;
+    return {mean, sd, rules, runId, z: zOf({value: result.values.value, mean, sd})};
   },
 };

@@ -1,21 +1,23 @@
-import {HOUR_MS, MINUTE_MS} from '../utilities/Dates';
-import {ascending} from '../utilities/Lists';
+import {inTimeOrder} from '../records/reading/Order';
+import {selectStretches} from '../records/reading/Stretches';
+import {addDays, earliest, HOUR_MS, MINUTE_MS} from '../utilities/Dates';
+import {distinct, groupBy, onceEach} from '../utilities/Lists';
 import {RESULT} from './Results';
 import {assayOf} from './Series';
+import {beyond2SdAmong} from './Westgard';
 
 const LONGEST_GAP_MS = 15 * MINUTE_MS;
 
 const shifted = ({occurredAt}, ms) => new Date(new Date(occurredAt).getTime() + ms).toISOString();
 
-/** Results that are not saved yet come after the saved ones of their instant. */
-export const inRunOrder = (saved, unsaved) =>
-  [...saved, ...unsaved].sort((one, other) => ascending(one.occurredAt, other.occurredAt));
-
 function splitIntoRuns(results) {
   const runs = [];
+  let lastTime = -Infinity;
   for (const result of results) {
     const run = runs.at(-1);
-    const isNear = run && result.occurredAt <= shifted(run.at(-1), LONGEST_GAP_MS);
+    const time = new Date(result.occurredAt).getTime();
+    const isNear = time - lastTime <= LONGEST_GAP_MS;
+    lastTime = time;
     if (isNear && run.every(({values}) => values.series !== result.values.series)) {
       run.push(result);
     } else {
@@ -25,25 +27,48 @@ function splitIntoRuns(results) {
   return runs;
 }
 
+/** Every level and lot of these results' analytes that could have been run beside them. */
+async function seriesBeside({records}, results) {
+  const devices = distinct(results.map(({links}) => links.series.values.device));
+  const endedOn = addDays(earliest(...distinct(results.map(({day}) => day))), -1);
+  const arms = [{linkedTo: devices.filter(Boolean)}, ...(devices.every(Boolean) ? [] : [{where: {device: null}}])].map(
+    (arm) => ({type: 'qc_series', ...arm}),
+  );
+  const found = await records.find({arms, notOver: {endedOn}, withoutLinks: true});
+  return groupBy(found, assayOf);
+}
+
 /**
- * The run of a result that was not entered together with others. The levels of an analyte that follow one another
- * closely are one run, until a level is run again. `unsaved` are the others that will be saved with it.
+ * A Map from each far-out result that was not entered together with others to the id of its run. The levels of an
+ * analyte that follow one another closely are one run, until a level is run again.
  */
-export async function runByTime({records}, result, unsaved = [result]) {
-  const assay = assayOf(result.links.series);
-  const [from, to] = [-HOUR_MS, HOUR_MS].map((ms) => shifted(result, ms));
-  const saved = await records.find({
-    of: RESULT,
-    after: {occurredAt: from, seq: 0},
-    before: {occurredAt: to},
-    oldestFirst: true,
+export async function runsByTime(scope, results) {
+  const runIds = new Map();
+  const loose = beyond2SdAmong(results.filter(({values}) => !values.runId));
+  if (loose.length === 0) {
+    return runIds;
+  }
+  const series = await seriesBeside(scope, loose);
+  const stretches = loose.flatMap((result) => {
+    const [first, last] = [{occurredAt: shifted(result, -HOUR_MS), seq: 0}, {occurredAt: shifted(result, HOUR_MS)}];
+    return (series.get(assayOf(result.links.series)) ?? []).map(({id}) => ({subject: id, first, last}));
   });
-  const around = inRunOrder(
-    saved.filter(({id}) => id !== result.id),
-    unsaved.filter(({occurredAt}) => from <= occurredAt && occurredAt <= to),
-  ).filter(({links}) => assayOf(links.series) === assay);
-  const run = splitIntoRuns(around).find((one) => one.includes(result));
-  return run.find(({values}) => values.runId)?.values.runId ?? `${run[0].occurredAt} ${assay}`;
+  const saved = new Map((await selectStretches(scope, RESULT, stretches)).map((one) => [one.id, one]));
+  results.forEach(({id}) => saved.delete(id));
+  const all = [...(await scope.records.link([...saved.values()])), ...results];
+  const assayOfResult = onceEach(
+    ({links}) => assayOf(links.series),
+    ({values}) => values.series,
+  );
+  const isLoose = new Set(loose);
+  for (const [assay, ofAssay] of groupBy(all, assayOfResult)) {
+    for (const run of splitIntoRuns(ofAssay.sort(inTimeOrder))) {
+      for (const result of run.filter((one) => isLoose.has(one))) {
+        runIds.set(result, run.find(({values}) => values.runId)?.values.runId ?? `${run[0].occurredAt} ${assay}`);
+      }
+    }
+  }
+  return runIds;
 }
 
 /** A result leaves its run when it moves to another analyte or, if its time put it there, to another time. */

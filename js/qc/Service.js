@@ -56,7 +56,8 @@ async function planRun(scope, seriesIds) {
 // One problem rejects both levels, so the note written for the second serves the first.
 async function saveInRun(scope, input) {
   const result = await scope.add(RESULT, input);
-  for (const {id, values} of result.values.action ? await otherLevels(scope, result) : []) {
+  const levels = await otherLevels(scope, result.values.action ? [result] : []);
+  for (const {id, values} of levels.get(result) ?? []) {
     if (!values.accepted && !values.action) {
       await scope.amend(id, {action: result.values.action});
     }
@@ -65,7 +66,11 @@ async function saveInRun(scope, input) {
 }
 
 async function explain(scope, result) {
-  const [{hits}] = await judgeAmongNeighbours(scope, [result]);
+  const {hits} = (await judgeAmongNeighbours(scope, [result])).get(result);
+  const levels = hits.flatMap(({results}) => results).filter(({values}) => values.series !== result.values.series);
+  if (levels.length > 0) {
+    await scope.records.link(levels);
+  }
   return hits
     .filter(({rule}) => namedRules(result.values).includes(rule))
     .map((hit) => ({...hit, sentence: hitSentence(hit)}));

@@ -13,6 +13,13 @@ export const ruleName = (rule) => optionLabel(typeOf('qc_series').fieldsByKey.ru
 /** "1-3s, 2-2s" */
 export const ruleNames = (values) => namedRules(values).map(ruleName).join(', ');
 
+/** What a result stores of its verdict. */
+export const verdictValues = ({violations, accepted}) => ({
+  violations,
+  accepted,
+  ruleHits: ruleNames({violations, accepted}),
+});
+
 /** "3.5 SD above the mean" */
 export function distanceText(z) {
   if (!z) {

@@ -16,11 +16,25 @@ export function groupBy(items, keyOf) {
   return groups;
 }
 
+/** A function that does its work once for each distinct argument, or for each key of one. Keep it only for a batch. */
+export function onceEach(work, keyOf) {
+  const answers = new Map();
+  return (argument) => {
+    const key = keyOf ? keyOf(argument) : argument;
+    let answer = answers.get(key);
+    if (answer === undefined && !answers.has(key)) {
+      answer = work(argument);
+      answers.set(key, answer);
+    }
+    return answer;
+  };
+}
+
 export const chunksOf = (items, size) =>
   Array.from({length: Math.ceil(items.length / size)}, (_, n) => items.slice(n * size, (n + 1) * size));
 
 /** For sorting days or instants. */
-export const ascending = (one, other) => Number(one > other) - Number(one < other);
+export const ascending = (one, other) => (one < other ? -1 : Number(one > other));
 
 /** For sorting names and codes, in which numbers count as numbers: "Ward 2" comes before "Ward 10". */
 export const byName = new Intl.Collator('en', {numeric: true, sensitivity: 'base'}).compare;

@@ -4,11 +4,14 @@ const DECIMAL = /^([+-]?)\s*(\d*)(?:[.,](\d*))?$/;
 const GROUPED = /^[+-]?\s*[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
 const ONE_GROUP = /^[+-]?\s*[1-9]\d{0,2}[.,]\d{3}$/;
 const MAX_DIGITS = 15;
+const AS_STORED = new RegExp(String.raw`^(?!-0$)-?(?:0|[1-9]\d{0,${MAX_DIGITS - 1}})(?:\.\d*[1-9])?$`);
 
 const TEMPERATURE = {min: -273.15, max: 500};
 
 /** What can be measured in a lab at all, by quantity or by unit. */
 export const PHYSICAL_BOUNDS = {temperature: TEMPERATURE, '°C': TEMPERATURE, humidity: {min: 0, max: 100}};
+
+const isAsStored = (typed) => typeof typed === 'string' && AS_STORED.test(typed);
 
 const plainText = (typed) =>
   (Number.isFinite(typed) ? Big(typed).toFixed() : String(typed))
@@ -16,15 +19,18 @@ const plainText = (typed) =>
     .replace(/[\u2212\u2013]/, '-')
     .trim();
 
+/** -1, 0 or 1 for two decimals, exactly. Floating point never reverses two, so only those that it merges need more. */
+export const compareDecimals = (one, other) => (one === other ? 0 : Math.sign(one - other) || Big(one).cmp(other));
+
 /** The `{key, params}` of the sentence for a value outside its bounds. */
 export function boundsProblem(value, {min, max, above}) {
-  if (min !== undefined && Big(value).lt(min)) {
+  if (min !== undefined && compareDecimals(value, min) < 0) {
     return {key: 'problems.belowMin', params: {min}};
   }
-  if (above !== undefined && Big(value).lte(above)) {
+  if (above !== undefined && compareDecimals(value, above) <= 0) {
     return {key: 'problems.notAbove', params: {min: above}};
   }
-  return max !== undefined && Big(value).gt(max) ? {key: 'problems.aboveMax', params: {max}} : undefined;
+  return max !== undefined && compareDecimals(value, max) > 0 ? {key: 'problems.aboveMax', params: {max}} : undefined;
 }
 
 /**
@@ -32,6 +38,9 @@ export function boundsProblem(value, {min, max, above}) {
  * says how to take one that could be either mark, as in 3,000: `decimal` or `thousands`.
  */
 export function readNumber(typed, {integer = false, comma = 'decimal'} = {}) {
+  if (!integer && isAsStored(typed)) {
+    return {value: typed};
+  }
   const text = plainText(typed);
   const isGrouped = GROUPED.test(text) && (comma === 'thousands' || !ONE_GROUP.test(text));
   const [, sign, whole = '', fraction = ''] = DECIMAL.exec(isGrouped ? text.replaceAll(',', '') : text) ?? [];
@@ -54,6 +63,9 @@ export function readNumber(typed, {integer = false, comma = 'decimal'} = {}) {
  * `{integer, min, max, above}` settles that.
  */
 export function commaIn(typed, field = {}) {
+  if (isAsStored(typed)) {
+    return undefined;
+  }
   const text = plainText(typed);
   if (!GROUPED.test(text)) {
     return text.includes(',') && DECIMAL.test(text) ? 'decimal' : undefined;
@@ -65,11 +77,16 @@ export function commaIn(typed, field = {}) {
   return fitting.length > 1 ? 'either' : (fitting[0] ?? 'decimal');
 }
 
+const OPEN_SIDES = {'<': -1, '≤': -1, '>': 1, '≥': 1};
+
 /** -1 for a value known only to be below a figure, such as <0.01, 1 for one above, and 0 for any other. */
-export const openSideOf = (text) => Number(/^[>≥]/.test(text)) - Number(/^[<≤]/.test(text));
+export const openSideOf = (text) => OPEN_SIDES[text?.[0]] ?? 0;
 
 /** Gives such a value as it is written, as `{value}`, and nothing for any other. */
 export function readOpenEnded(typed) {
+  if (isAsStored(typed)) {
+    return undefined;
+  }
   const [, sign, figure] = /^([<>]=?|[≤≥])\s*(.+)$/.exec(plainText(typed).normalize('NFKC')) ?? [];
   return sign && !readNumber(figure).problem ? {value: sign + figure} : undefined;
 }

@@ -5,7 +5,7 @@ import {RuleError} from '../../utilities/Errors';
 import {RESULT} from '../Results';
 import {CONTROL_KEYS, namesSeries, prepareResults} from './Matching';
 import {removeImported} from './Overruled';
-import {actionFor, isRejected, judgeTogether} from './Verdicts';
+import {actionFor, isRejected} from './Verdicts';
 
 const REMARK_HEADING = /(^|[^a-z])(flags?|marks?|alarms?|comments?|status|units?|age|rack|position)$/i;
 
@@ -69,8 +69,6 @@ export const resultImporter = {
   reconsider: (scope, {chosenLots, ...mapping}) => mapping,
 
   isJudged: true,
-  awaits: ({input}, key) => key === 'action' && !input.action,
-  review: judgeTogether,
   complete: ({entries}, answers) =>
     new Map(
       entries

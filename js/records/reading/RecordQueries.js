@@ -6,33 +6,32 @@ const COLUMNS = `seq, id, type, record.occurred_at, day, subject, operator_id, c
   json(corrected), deleted_at, delete_reason, batch_id, clock_behind`;
 
 // One text column per row crosses from SQLite to JavaScript several times faster than many do.
-const PACKED = `'[' || json_array(${COLUMNS}) || ',' || data || ']' AS packed`;
+export const PACKED = `'[' || json_array(${COLUMNS}) || ',' || data || ']' AS packed`;
 
-function recordOf({packed}) {
-  const [columns, values] = JSON.parse(packed);
-  const [seq, id, type, occurredAt, day, subject, operatorId, createdAt, createdDay, ...rest] = columns;
-  const [updatedAt, corrected, deletedAt, deleteReason, batchId, clockBehind] = rest;
-  const {category, kind} = typeOf(type);
+// By position, since destructuring a list goes through its iterator, which is slow on a phone.
+export function recordOf({packed}) {
+  const {0: columns, 1: values} = JSON.parse(packed);
+  const {id: type, category, kind} = typeOf(columns[2]);
   return {
-    seq,
-    id,
+    seq: columns[0],
+    id: columns[1],
     type,
     category,
     kind,
     values,
     links: {},
-    occurredAt,
-    day,
-    subject,
-    operatorId,
-    createdAt,
-    createdDay,
-    updatedAt,
-    corrected,
-    deletedAt,
-    deleteReason,
-    batchId,
-    clockBehind,
+    occurredAt: columns[3],
+    day: columns[4],
+    subject: columns[5],
+    operatorId: columns[6],
+    createdAt: columns[7],
+    createdDay: columns[8],
+    updatedAt: columns[9],
+    corrected: columns[10],
+    deletedAt: columns[11],
+    deleteReason: columns[12],
+    batchId: columns[13],
+    clockBehind: columns[14],
   };
 }
 

@@ -27,7 +27,14 @@ export function compute(type, record) {
   record.subject = subjectOf(type.id, record.values);
 }
 
-async function applyRules(scope, type, {record, problems}, previous) {
+/** Gives records the values that depend on their neighbours: each other, and the saved ones. */
+export async function judgeTogether(scope, type, records) {
+  for (const judge of scope.rules('judge', type.id)) {
+    await judge(scope, records);
+  }
+}
+
+async function applyRules(scope, type, {record, problems}, previous, isJudged) {
   const typedKeys = Object.keys(record.values);
   compute(type, record);
   for (const derive of scope.rules('derive', type.id)) {
@@ -37,6 +44,9 @@ async function applyRules(scope, type, {record, problems}, previous) {
       await scope.records.link([record]);
     }
     compute(type, record);
+  }
+  if (isJudged) {
+    await judgeTogether(scope, type, [record]);
   }
   for (const field of type.inputFields) {
     const found = problems[field.key] ?? fieldProblem(type, field, record, previous, typedKeys.includes(field.key));
@@ -72,14 +82,10 @@ async function markDuplicates(scope, type, entries) {
   });
 }
 
-/**
- * Works out the record that each input would become, and what is wrong with it: `[{record, problems}]`. It writes
- * nothing, so forms call it on each change and saving calls it once more. `problems.record` refuses the whole record.
- */
-export async function assess(scope, type, inputs, previous) {
+async function assessEach(scope, type, inputs, {previous, isJudged}) {
   const entries = await readEntries(scope, type, inputs, previous);
   for (const entry of entries) {
-    await applyRules(scope, type, entry, previous);
+    await applyRules(scope, type, entry, previous, isJudged);
   }
   // Records from before their type had its unique key may share one, and stay editable.
   if (type.unique && !areUnchanged(type.unique, entries[0]?.record, previous)) {
@@ -87,3 +93,12 @@ export async function assess(scope, type, inputs, previous) {
   }
   return entries;
 }
+
+/**
+ * Works out the record that each input would become, and what is wrong with it: `[{record, problems}]`. It writes
+ * nothing, so forms call it on each change and saving calls it once more. `problems.record` refuses the whole record.
+ */
+export const assess = (scope, type, inputs, previous) => assessEach(scope, type, inputs, {previous, isJudged: true});
+
+/** The same for a file's rows, whose neighbours are not known until all are checked. `judgeTogether` must follow. */
+export const assessUnjudged = (scope, type, inputs) => assessEach(scope, type, inputs, {isJudged: false});
