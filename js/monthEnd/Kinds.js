@@ -12,7 +12,7 @@ export const SHEET = 'audit.sheet';
  *   read(scope, sheets, period)     the contents of each `{thing, covered}`, or nothing if there is nothing to show
  * and, where it needs them:
  *   sharedOn(record, day)           the id of the thing, such as a group, whose sheet covers this one
- *   hasLoose                        entries that name no thing have a sheet of their own
+ *   looseOf(scope, period)          entries that name no thing share a sheet, in the sections of these linked records
  *   chartOf, tableOf                `(contents, period)`: a chart's spec, and `{columns, rows: [{name, cells, entry}]}`
  *
  * Contents are plain data, which signing keeps: `{figures, exceptions, grid}` and whatever the chart and table need. An

@@ -25,6 +25,7 @@ const REGISTERS = [
   'maintenance.plan',
   'equipment',
   'device_group',
+  'test_menu',
   'section',
 ];
 
@@ -65,7 +66,10 @@ async function linkedById({records}, ids) {
   return new Map(found.map((record) => [record.id, record]));
 }
 
-/** `[{month, thingId, source}]` for each owed sheet that nobody has signed. One that was withdrawn is due as that. */
+/**
+ * `[{month, placedBy, source}]` for each owed sheet that nobody has signed. One that was withdrawn is due as that.
+ * `placedBy` is the id of the record whose section it is in.
+ */
 async function unsignedSheets(scope, stretches) {
   const months = await monthsToPlan(scope, stretches);
   const records = await linkedById(
@@ -74,12 +78,15 @@ async function unsignedSheets(scope, stretches) {
   );
   const reviewOf = await readLogReviews(scope, months);
   const owed = months.flatMap((month) => {
-    const things = groupBy(stretches.filter(reachesInto(month)), ({kind, id}) => `${kind.log} ${id}`);
+    const things = groupBy(
+      stretches.filter(reachesInto(month)),
+      ({kind, id, source}) => `${kind.log} ${id ?? source.id}`,
+    );
     return [...things.values()].flatMap(([{kind, id, source}]) => {
       const record = records.get(id);
       const thingId = record && sheetThingOf(kind, record, month);
       const key = keyOf(typeOf(SHEET), typeOf(SHEET).unique, {month, log: kind.log, thing: thingId});
-      return reviewOf(kind, month, record ? [record] : []) ? [] : {month, thingId, key, source};
+      return reviewOf(kind, month, record ? [record] : []) ? [] : {month, placedBy: thingId ?? source.id, key, source};
     });
   });
   const signed = await holdersOfKeys(scope, SHEET, distinct(owed.map(({key}) => key)));
@@ -101,11 +108,11 @@ export const monthEndPlanner = {
     const unsigned = await unsignedSheets(scope, stretches);
     const sections = await readSections(scope);
     const things = await linkedById(scope, [
-      ...unsigned.map(({thingId}) => thingId),
+      ...unsigned.map(({placedBy}) => placedBy),
       ...sections.all.map(({id}) => id),
     ]);
     const {pausesOf} = await readCycle(scope, SHEET);
-    const bySection = groupBy(unsigned, ({thingId}) => sections.of(things.get(thingId)) ?? TRACK);
+    const bySection = groupBy(unsigned, ({placedBy}) => sections.of(things.get(placedBy)) ?? TRACK);
     // What has no section is on every section's list, so it needs a card only in a month that has no other.
     const listed = new Set([...bySection].flatMap(([id, own]) => (id === TRACK ? [] : own.map(({month}) => month))));
 

@@ -42,7 +42,7 @@ async function candidatesOf({records}, kind, month, signed) {
   const shared = await records.getMany([...byThing].filter(([id, [first]]) => id !== first.id).map(([id]) => id));
   return [
     ...[...byThing].map(([id, covered]) => ({thing: shared.find((one) => one.id === id) ?? covered[0], covered})),
-    ...(kind.hasLoose ? [{covered: []}] : []),
+    ...(kind.looseOf ? [{covered: []}] : []),
   ];
 }
 
@@ -87,8 +87,10 @@ export async function readSheets(scope, month, sectionId) {
   for (const kind of sheetKindsOf(scope)) {
     const owed = new Set((await kind.stretches(scope)).filter(reachesInto(month)).map(({id}) => id));
     const isOwed = ({thing, covered}) => (thing ? covered.some(({id}) => owed.has(id)) : owed.has(undefined));
+    const loose = sectionId && kind.looseOf ? await kind.looseOf(scope, monthOf(month)) : [];
+    const showsLoose = loose.length === 0 || loose.some((record) => shows(record, sectionId));
     const candidates = (await candidatesOf(scope, kind, month, signatures.signed)).filter(({thing}) =>
-      shows(thing, sectionId),
+      thing ? shows(thing, sectionId) : showsLoose,
     );
     const ofKind = await filled(scope, kind, month, candidates, signatures);
     sheets.push(...ofKind.filter((sheet) => sheet.record || sheet.contents !== NOTHING_LOGGED || isOwed(sheet)));

@@ -6,6 +6,7 @@ import {daysBetween} from '../../utilities/Dates';
 import {joinParts} from '../../utilities/Text';
 import {qcChartSpec} from '../ChartSpec';
 import {RESULT} from '../Results';
+import {readLooseControls} from '../standing/Controls';
 import {isOverGoal, readQcMonth} from './QcMonth';
 
 const COLUMNS = ['n', 'mean', 'sd', 'cv', 'bias', 'lastCv', 'goal'];
@@ -21,13 +22,21 @@ function tableRow(row, period) {
   };
 }
 
+/** The series and panels that name no instrument. A qualitative control has no record, and so no section. */
+async function looseOf(scope, period) {
+  const controls = (await readLooseControls(scope, period)).filter(({existsOn}) => existsOn(period.to));
+  const records = controls.flatMap(({series, panel}) => series ?? panel);
+  await scope.records.link(records.filter(Boolean));
+  return records;
+}
+
 export const instrumentSheet = {
   log: 'qc',
   icon: 'chart-line-variant',
   of: 'equipment',
   logs: RESULT,
   source: 'iqc',
-  hasLoose: true,
+  looseOf,
   sharedOn: groupOn,
   read: readQcMonth,
 
