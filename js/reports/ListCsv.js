@@ -2,10 +2,10 @@ import {strToU8} from 'fflate';
 import {t} from '../locale/Locale';
 import {correctedLabelsOf} from '../records/definitions/Corrected';
 import {typeOf} from '../records/definitions/Definitions';
-import {chipOf, clockMarkOf, isEnteredLate, nounOf, textOf} from '../records/definitions/Describe';
+import {chipOf, clockMarkOf, isEnteredLate, nounOf, signerNameOf} from '../records/definitions/Describe';
 import {isSetUp} from '../records/definitions/Values';
 import {armsOf, countsByCategory} from '../records/reading/RecordQueries';
-import {isExported, lineNumbersOf, sheetColumnsOf, sheetTime} from '../records/reading/SheetColumns';
+import {detailFieldsOf, isExported, lineNumbersOf, sheetColumnsOf, sheetTime} from '../records/reading/SheetColumns';
 import {CSV_BOM, csvLines} from '../utilities/Csv';
 import {beginStage} from '../utilities/Jobs';
 import {distinct} from '../utilities/Lists';
@@ -15,7 +15,9 @@ import {eachBatch} from './Paging';
 const columnsOfType = (type, counts) =>
   type.private
     ? []
-    : type.fields.filter((field) => isExported(field) && isSetUp(field, counts)).flatMap(sheetColumnsOf);
+    : detailFieldsOf(type)
+        .filter((field) => isExported(field) && isSetUp(field, counts))
+        .flatMap(sheetColumnsOf);
 
 const unlessWithheld = (read) => (record) => (record.withheld ? '' : read(record));
 
@@ -26,7 +28,7 @@ const LEADING = {
 };
 
 const TRAILING = {
-  signer: (record) => textOf(record, 'operatorId'),
+  signer: signerNameOf,
   late: unlessWithheld((record) => joinParts(isEnteredLate(record) && record.createdDay, clockMarkOf(record))),
   corrected: correctedLabelsOf,
   changed: unlessWithheld((record) => sheetTime(record.updatedAt)),

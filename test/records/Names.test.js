@@ -79,3 +79,11 @@ test('initials and short names leave out titles, and grow until they differ', ()
     'N, Nurse',
   ]);
 });
+
+test.each([
+  ['mmol/L', 'Potassium · 6.8 mmol/L'],
+  [null, 'Potassium · 6.8'],
+])('a critical value in %s is named %s', async (unit, name) => {
+  const record = await addSample(await openTestLab(), 'critical_value', {analyte: 'Potassium', result: '6.8', unit});
+  expect(nameOf(record)).toBe(name);
+});

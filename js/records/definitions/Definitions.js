@@ -4,6 +4,9 @@ import {signOffPartsOf} from './SignOffFields';
 const NOTE = {key: 'note', label: 'Note', type: 'text', multiline: true, more: true};
 const SIGNER = {key: 'operatorId', label: 'Signed by', type: 'operator', more: true};
 
+// Whoever enters a record that is signed off later has not signed it.
+const ENTERED_BY = {...SIGNER, label: 'Entered by'};
+
 export const EXCEPTION_REASON = {
   key: 'exceptionReason',
   label: 'Reason for the exception',
@@ -34,12 +37,14 @@ function defineType({kinds, ...category}, kind) {
     past: true,
     more: !merged.occurredLabel,
   };
-  const allFields = [...fields, occurredAt, SIGNER];
+  const isSignedLater = Boolean(signing.signOff) && signing.signOff.signer !== SIGNER.key;
+  const allFields = [...fields, occurredAt, isSignedLater ? ENTERED_BY : SIGNER];
   return {
     name: [],
     summary: [],
     ...merged,
     signOff: signing.signOff,
+    isSignedLater,
     states: [...signing.states, ...(merged.states ?? [])],
     id: kinds ? `${category.id}.${kind.id}` : category.id,
     category: category.id,

@@ -3,6 +3,7 @@ import {t, translateDefinition} from '../../locale/Locale';
 import {joinParts, listOf, shorten} from '../../utilities/Text';
 import {clauseHeading} from '../evidence/Clauses';
 import {typeOf} from './Definitions';
+import {isSignedOff} from './SignOff';
 import {contradictionsOf, holds, isBlank, stateOf, valueAt, valueOf} from './Values';
 
 // A record in the lab's words. Rows, record views, search, history and reports all read from here.
@@ -70,7 +71,14 @@ export const nounOf = (record) => translateDefinition(typeOf(record.type).noun);
 const tellingKeysOf = ({type, values, sharedNames}) =>
   sharedNames?.includes(values.name) ? typeOf(type).toldApartBy : [];
 
-const lineOf = (record, keys) => shorten(joinParts(...keys.map((key) => textOf(record, key))), LONGEST_NAME);
+/** These values on one line, with a `unit` beside the value before it: "Potassium · 6.8 mmol/L". */
+export function wholeLineOf(record, keys) {
+  const withUnit = (key, index) =>
+    keys[index + 1] === 'unit' ? `${textOf(record, key)} ${textOf(record, 'unit')}`.trim() : textOf(record, key);
+  return joinParts(...keys.map((key, index) => key !== 'unit' && withUnit(key, index)));
+}
+
+const lineOf = (record, keys) => shorten(wholeLineOf(record, keys), LONGEST_NAME);
 
 /** A name that another thing shares is followed by what tells them apart: "Glucose meter · GM-07 · Ward 5". */
 export const nameOf = (record) =>
@@ -120,6 +128,12 @@ export const contradictionText = (record) =>
   contradictionsOf(record)
     .map(({label}) => translateDefinition(label))
     .join(' ');
+
+/** Who signed a record. Empty for one that still waits for its sign-off. */
+export function signerNameOf(record) {
+  const {isSignedLater, signOff} = typeOf(record.type);
+  return isSignedLater && !isSignedOff(record) ? '' : textOf(record, signOff?.signer ?? 'operatorId');
+}
 
 export const isEnteredLate = (record) => record.createdDay > record.day;
 

@@ -4,13 +4,17 @@ import {dayOf} from '../../utilities/Dates';
 import {describeValue, unitOf} from '../definitions/Describe';
 import {rowAsRecord} from '../definitions/DescribeTable';
 import {tableLengthsOf} from '../definitions/Tables';
-import {isShown} from '../definitions/Values';
+import {isShown, valueOf} from '../definitions/Values';
 import {clauseNumber} from '../evidence/Clauses';
 
 // A record as the cells of a list's CSV, which an export writes and an import knows again.
 
 // A yes or no that only a new record's form asks, such as "Already in force", is no fact about the record today.
 export const isExported = (field) => field.reported || !(field.hidden || (field.newOnly && field.type === 'bool'));
+
+/** The fields that an export gives apart from the date and the signer. */
+export const detailFieldsOf = ({fields, fieldsByKey, isSignedLater}) =>
+  isSignedLater ? [...fields, fieldsByKey.operatorId] : fields;
 
 export const isExportedFor = (field, record) => field.reported || (isExported(field) && isShown(field, record));
 
@@ -22,7 +26,7 @@ export const sheetTime = (instant) => instant && `${dayOf(instant)} ${formatTime
 function columnsOfField(field) {
   const {key, type, unit} = field;
   const label = translateDefinition(field.label);
-  const stored = ({values}) => values[key];
+  const stored = (record) => valueOf(record, key);
   if (unit?.field) {
     return [
       [label, stored],

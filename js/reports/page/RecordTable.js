@@ -2,21 +2,28 @@ import {formatDay, formatInstant, formatTime} from '../../locale/Formats';
 import {t, translateDefinition} from '../../locale/Locale';
 import {correctedLabelsOf, markIfCorrected} from '../../records/definitions/Corrected';
 import {typeOf} from '../../records/definitions/Definitions';
-import {chipOf, clockMarkOf, isEnteredLate, nounOf, textOf} from '../../records/definitions/Describe';
+import {
+  chipOf,
+  clockMarkOf,
+  isEnteredLate,
+  nounOf,
+  signerNameOf,
+  textOf,
+  wholeLineOf,
+} from '../../records/definitions/Describe';
 import {cellsOf, filledColumnsOf} from '../../records/definitions/DescribeTable';
 import {filledTablesOf} from '../../records/definitions/Tables';
-import {isExportedFor} from '../../records/reading/SheetColumns';
+import {detailFieldsOf, isExportedFor} from '../../records/reading/SheetColumns';
 import {isWorkedOut} from '../../studies/Studies';
 import {describeStudy} from '../../studies/Wording';
-import {joinParts} from '../../utilities/Text';
 import {columnsOf} from './Page';
 
 /** `[{label, value}]` for a record's filled fields, except those that its name or its chip already say. */
 export function detailsOf(record) {
-  const {fields, name} = typeOf(record.type);
+  const {name} = typeOf(record.type);
   const state = chipOf(record)?.label;
   const details = [];
-  for (const field of fields) {
+  for (const field of detailFieldsOf(typeOf(record.type))) {
     const value =
       field.type !== 'table' && isExportedFor(field, record) && !name.includes(field.key) && textOf(record, field.key);
     if (value && !(field.type === 'select' && value === state)) {
@@ -32,7 +39,7 @@ export const dateCell = ({day, occurredAt, withheld}) => ({
 });
 
 function nameCell(record, within, isMixed) {
-  const name = joinParts(...typeOf(record.type).name.map((key) => textOf(record, key)));
+  const name = wholeLineOf(record, typeOf(record.type).name);
   return !name || name === within ? {text: nounOf(record)} : {text: name, asides: [isMixed && nounOf(record)]};
 }
 
@@ -83,7 +90,7 @@ export function recordTable(records, {within, filesOf} = {}) {
           ...filesOf?.(record),
         },
     {chip: chipOf(record)},
-    {text: textOf(record, 'operatorId'), asides: [clockMarkOf(record)]},
+    {text: signerNameOf(record), asides: [clockMarkOf(record)]},
   ];
   const columns = columnsOf({date: 12, record: 20, details: 39, state: 15, signer: 14});
   return {
