@@ -62,11 +62,11 @@ function withNewlyFilled(fresh, {columns}, emptyColumns) {
   return {...fresh, columns: {...Object.fromEntries(Object.entries(columns).filter(isNew)), ...fresh.columns}};
 }
 
+const givenDatesOf = ({given = {}, format}) => Object.keys(given).filter((key) => format.fieldsByKey[key]?.cell.isDate);
+
 /** A date that was given for every row dates those rows. Other rows, on another day, need their own. */
-function withDatesOpen(mapping) {
-  const dates = Object.keys(mapping.given).filter((key) => mapping.format.fieldsByKey[key]?.cell.isDate);
-  return withGiven(mapping, Object.fromEntries(dates.map((key) => [key, null])));
-}
+const withDatesOpen = (mapping) =>
+  withGiven(mapping, Object.fromEntries(givenDatesOf(mapping).map((key) => [key, null])));
 
 const without = (byId = {}, isDropped) => Object.fromEntries(Object.entries(byId).filter(([id]) => !isDropped(id)));
 
@@ -107,7 +107,8 @@ export async function rememberLayout(scope, mapping, batchId) {
       ofFile: undefined,
     };
     const emptyColumns = table.headings.flatMap((_, index) => (isEmpty(table, index) ? index : []));
-    const layout = {signature, answers, answeredFor, emptyColumns, day: scope.today, checksum: checksumOf(table)};
+    const checksum = givenDatesOf(mapping).length > 0 ? checksumOf(table) : undefined;
+    const layout = {signature, answers, answeredFor, emptyColumns, day: scope.today, checksum};
     const others = layouts.filter((other) => other !== earlier);
     await writeMeta(scope, metaKeyOf(format), [layout, ...others].slice(0, LAYOUTS_KEPT));
   }
@@ -124,7 +125,8 @@ export async function recallLayout(scope, sheets, format) {
       const fresh = describeAfresh(proposed, answers);
       const earlier = {...fresh, ...answers, ...combine(fresh, answers, withEarlierChoices)};
       const mapping = withNewlyFilled(earlier, proposed, emptyColumns);
-      return day === scope.today || checksum === checksumOf(mapping.table) ? mapping : withDatesOpen(mapping);
+      const datesHold = checksum === undefined || day === scope.today || checksum === checksumOf(mapping.table);
+      return datesHold ? mapping : withDatesOpen(mapping);
     }
   }
 }

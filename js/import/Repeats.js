@@ -20,13 +20,17 @@ export function identityKeysOf(mapping) {
   return identity ?? distinct(keys).filter((key) => said.includes(key) && type.fieldsByKey[key]);
 }
 
-export function recordedLike({records}, type, keys, entries) {
+const minuteOf = ({occurredAt}) => occurredAt.slice(0, 16);
+
+/** The saved records that could agree with these entries under some keys. With `anyTime`, a day's will all do. */
+export function recordedLike({records}, type, keys, entries, {anyTime} = {}) {
   const days = distinct(entries.map(({record}) => record.day)).sort();
   const isDated = keys.includes('occurredAt');
   const hasSubject = type.subject?.length > 0 && type.subject.every((key) => keys.includes(key));
   return records.find({
     of: type.id,
     period: isDated ? {from: days[0], to: days.at(-1)} : undefined,
+    minutes: isDated && !anyTime ? distinct(entries.map(({record}) => minuteOf(record))) : undefined,
     subject: hasSubject ? distinct(entries.map(({record}) => record.subject)) : undefined,
     withMasters: true,
     asListed: true,
@@ -42,21 +46,24 @@ export const identityOf = (type, keys, record) =>
   );
 
 /** An export gives times to the minute. */
-export const toTheMinute = ({values, occurredAt}) => ({values, occurredAt: `${occurredAt.slice(0, 16)}:00.000Z`});
+export const toTheMinute = (record) => ({values: record.values, occurredAt: `${minuteOf(record)}:00.000Z`});
 
 async function repeatsBy(scope, type, keys, entries) {
   const known = new Map();
   for (const saved of entries.length > 0 ? await recordedLike(scope, type, keys, entries) : []) {
     [saved, toTheMinute(saved)].forEach((form) => known.set(identityOf(type, keys, form), {saved}));
   }
-  return entries.flatMap((entry) => {
+  const repeats = [];
+  for (const entry of entries) {
     const identity = identityOf(type, keys, entry.record);
     const twin = known.get(identity);
-    if (!twin && entry.row.reasons.length === 0) {
+    if (twin) {
+      repeats.push([entry, twin.saved]);
+    } else if (entry.row.reasons.length === 0) {
       known.set(identity, {});
     }
-    return twin ? [[entry, twin.saved]] : [];
-  });
+  }
+  return repeats;
 }
 
 /** A Map from each entry that the lab has already to that record, and from each that came earlier in the file to nothing. */
@@ -92,7 +99,7 @@ export async function findLookAlikes(scope, {mapping, entries}) {
     const comparable = entries.filter(({record}) => isComparable(rule, record));
     // Specimens are too many to read them all, so they are compared over the file's own days.
     const keys = rule.same.includes('accessionNo') ? [...rule.same, 'occurredAt'] : rule.same;
-    const saved = comparable.length > 0 ? await recordedLike(scope, type, keys, comparable) : [];
+    const saved = comparable.length > 0 ? await recordedLike(scope, type, keys, comparable, {anyTime: true}) : [];
     const all = [...saved.map((record) => ({record})), ...comparable];
     for (const alike of groupBy(all, ({record}) => keyOf(type, rule.same, record.values)).values()) {
       for (const {row, record} of alike.filter((one) => one.row && !found.has(one.row))) {

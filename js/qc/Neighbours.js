@@ -3,6 +3,8 @@ import {selectStretches} from '../records/reading/Stretches';
 import {addDays, daysBetween} from '../utilities/Dates';
 import {distinct, groupBy} from '../utilities/Lists';
 import {RESULT} from './Results';
+import {assayOf} from './Series';
+import {seriesOfAssays} from './SeriesQueries';
 import {beyond2SdAmong, comparesLevels, judgeResults, REACH} from './Westgard';
 
 // Each function here reads once, for one result or for thousands.
@@ -10,14 +12,16 @@ import {beyond2SdAmong, comparesLevels, judgeResults, REACH} from './Westgard';
 const bySeries = (results) => groupBy(results, ({values}) => values.series);
 
 /** A Map from each result that is far enough out for them to matter to the other levels of its run. */
-export async function otherLevels({records}, results) {
+export async function otherLevels(scope, results) {
   const asking = beyond2SdAmong(results.filter(({values}) => values.runId));
   if (asking.length === 0) {
     return new Map();
   }
   const days = distinct(asking.map(({day}) => day)).sort();
-  const saved = await records.find({
+  const own = await scope.records.getMany([...bySeries(asking).keys()], {withoutLinks: true});
+  const saved = await scope.records.find({
     of: RESULT,
+    subject: (await seriesOfAssays(scope, own.map(assayOf))).map(({id}) => id),
     period: {from: addDays(days[0], -1), to: addDays(days.at(-1), 1)},
     anyOf: {runId: distinct(asking.map(({values}) => values.runId))},
     withoutLinks: true,

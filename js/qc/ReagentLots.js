@@ -10,13 +10,16 @@ const isReagent = ({values}) => !['calibrator', 'control', 'consumable'].include
  * test has the one that is called as its analyte is.
  */
 export async function readOpenLots({records}, series, from) {
-  const tests = await records.find({of: 'test_menu', inUse: true, withoutLinks: true});
+  const settings = series.flatMap(everyValuesOf);
+  const tests = settings.every(({test}) => test)
+    ? []
+    : await records.find({of: 'test_menu', inUse: true, withoutLinks: true});
   const named = groupBy(tests, ({values}) => sameNameKey(values.name));
   function testOf({test, analyte}) {
     const namesakes = named.get(sameNameKey(analyte));
     return test ?? (namesakes?.length === 1 ? namesakes[0].id : undefined);
   }
-  const linkedTo = distinct(series.flatMap(everyValuesOf).map(testOf)).filter(Boolean);
+  const linkedTo = distinct(settings.map(testOf)).filter(Boolean);
   const lots =
     linkedTo.length > 0
       ? await records.find({of: 'reagent.lot', linkedTo, notOver: {finishedOn: from}, withoutLinks: true})

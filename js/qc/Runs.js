@@ -1,9 +1,10 @@
 import {inTimeOrder} from '../records/reading/Order';
 import {selectStretches} from '../records/reading/Stretches';
-import {addDays, earliest, HOUR_MS, MINUTE_MS} from '../utilities/Dates';
-import {distinct, groupBy, onceEach} from '../utilities/Lists';
+import {HOUR_MS, MINUTE_MS} from '../utilities/Dates';
+import {groupBy} from '../utilities/Lists';
 import {RESULT} from './Results';
 import {assayOf} from './Series';
+import {seriesOfAssays} from './SeriesQueries';
 import {beyond2SdAmong} from './Westgard';
 
 const LONGEST_GAP_MS = 15 * MINUTE_MS;
@@ -27,17 +28,6 @@ function splitIntoRuns(results) {
   return runs;
 }
 
-/** Every level and lot of these results' analytes that could have been run beside them. */
-async function seriesBeside({records}, results) {
-  const devices = distinct(results.map(({links}) => links.series.values.device));
-  const endedOn = addDays(earliest(...distinct(results.map(({day}) => day))), -1);
-  const arms = [{linkedTo: devices.filter(Boolean)}, ...(devices.every(Boolean) ? [] : [{where: {device: null}}])].map(
-    (arm) => ({type: 'qc_series', ...arm}),
-  );
-  const found = await records.find({arms, notOver: {endedOn}, withoutLinks: true});
-  return groupBy(found, assayOf);
-}
-
 /**
  * A Map from each far-out result that was not entered together with others to the id of its run. The levels of an
  * analyte that follow one another closely are one run, until a level is run again.
@@ -48,20 +38,21 @@ export async function runsByTime(scope, results) {
   if (loose.length === 0) {
     return runIds;
   }
-  const series = await seriesBeside(scope, loose);
+  const series = await seriesOfAssays(
+    scope,
+    loose.map(({links}) => assayOf(links.series)),
+  );
+  const byAssay = groupBy(series, ({assay}) => assay);
   const stretches = loose.flatMap((result) => {
     const [first, last] = [{occurredAt: shifted(result, -HOUR_MS), seq: 0}, {occurredAt: shifted(result, HOUR_MS)}];
-    return (series.get(assayOf(result.links.series)) ?? []).map(({id}) => ({subject: id, first, last}));
+    return (byAssay.get(assayOf(result.links.series)) ?? []).map(({id}) => ({subject: id, first, last}));
   });
   const saved = new Map((await selectStretches(scope, RESULT, stretches)).map((one) => [one.id, one]));
   results.forEach(({id}) => saved.delete(id));
-  const all = [...(await scope.records.link([...saved.values()])), ...results];
-  const assayOfResult = onceEach(
-    ({links}) => assayOf(links.series),
-    ({values}) => values.series,
-  );
+  const assays = new Map(series.map(({id, assay}) => [id, assay]));
+  const all = [...saved.values(), ...results.filter(({values}) => assays.has(values.series))];
   const isLoose = new Set(loose);
-  for (const [assay, ofAssay] of groupBy(all, assayOfResult)) {
+  for (const [assay, ofAssay] of groupBy(all, ({values}) => assays.get(values.series))) {
     for (const run of splitIntoRuns(ofAssay.sort(inTimeOrder))) {
       for (const result of run.filter((one) => isLoose.has(one))) {
         runIds.set(result, run.find(({values}) => values.runId)?.values.runId ?? `${run[0].occurredAt} ${assay}`);

@@ -10,7 +10,7 @@ import {createRecordWriter} from '../records/writing/RecordWriter';
 import {readSections} from '../sections/Sections';
 import {LIST} from '../store/Sql';
 import {addMonths, dayOf, earliest, instantBoundsOf, latest, startOfMonth} from '../utilities/Dates';
-import {distinct, groupBy} from '../utilities/Lists';
+import {distinct, groupBy, onceEach} from '../utilities/Lists';
 
 // A review is a sign-off that `covers` the entries of its `month`. The first change to one of them is noted on the
 // review. What the changes were is read from the audit log, and only for a review that has that note.
@@ -90,14 +90,16 @@ async function noteChanged({amend, today}, review, entries, day = today) {
 }
 
 export async function noteChanges(scope, changes) {
+  const monthOf = onceEach(startOfMonth);
   const entries = bothSidesOf(changes.filter(bearsOnReviews));
-  const months = distinct(
-    entries.flatMap((entry) => [entry.day, sheetDayOf(scope, entry)]).map((day) => startOfMonth(day)),
-  );
+  const byOwnDay = groupBy(entries, ({day}) => monthOf(day));
+  const bySheetDay = groupBy(entries, (entry) => monthOf(sheetDayOf(scope, entry)));
+  const months = distinct([...byOwnDay.keys(), ...bySheetDay.keys()]);
+  const entriesIn = onceEach((month) => distinct([].concat(byOwnDay.get(month) ?? [], bySheetDay.get(month) ?? [])));
   const reviews = await scope.records.find({of: REVIEWS, months, withoutLinks: true});
   const isInSection = await readSectionCover(scope, reviews);
   for (const review of reviews.filter(isSignedOff)) {
-    await noteChanged(scope, review, entries.filter(coverageOf(scope, review, isInSection)));
+    await noteChanged(scope, review, entriesIn(review.values.month).filter(coverageOf(scope, review, isInSection)));
   }
 }
 

@@ -24,7 +24,7 @@ function tidy(text) {
 export function filledRows(worksheet, textOf) {
   const rows = [];
   worksheet['!data']?.forEach((row, index) => {
-    const cells = Array.from(row, (cell, column) => (cell ? tidy(textOf(cell, column)) : ''));
+    const cells = [...row].map((cell, column) => (cell ? tidy(textOf(cell, column)) : ''));
     if (cells.some(Boolean)) {
       checkColumns(filledWidth(cells));
       rows.push({number: index + 1, cells});

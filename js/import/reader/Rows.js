@@ -1,5 +1,5 @@
 import {t} from '../../locale/Locale';
-import {groupBy} from '../../utilities/Lists';
+import {groupBy, onceEach} from '../../utilities/Lists';
 import {sameNameKey} from '../../utilities/Text';
 import {instantCell, instantOf, secondPassOf, withTime} from './DateColumns';
 import {labelOf} from './Formats';
@@ -99,17 +99,26 @@ function placeInTime(mapping, rows, field) {
 
 /** What is read from each line: all of it or, in a wide sheet, a part for each name. */
 function partsOf(mapping) {
-  const {format, columns: shared, wide} = mapping;
+  const {format, table, columns: shared, wide} = mapping;
   const inFile = keysInFile(mapping);
   const ofEachName = format.fields.filter(
     ({key, required}) => required && inFile.has(key) && wide?.some((one) => one.key === key),
   );
-  const partOf = (columns, more) => ({
-    columns,
-    fields: format.fields.filter(({key}) => columns[key]),
-    lacking: ofEachName.filter(({key}) => !columns[key]),
-    ...more,
-  });
+  function partOf(columns, more) {
+    const fields = format.fields.filter(({key}) => columns[key]);
+    const readerOf = (field) => ({
+      field,
+      index: columns[field.key].index,
+      readText: onceEach((text) => readCell(table, field, columns[field.key], text)),
+    });
+    return {
+      columns,
+      readers: fields.map(readerOf),
+      spreads: fields.filter(({key}) => holdsCv(columns[key])),
+      lacking: ofEachName.filter(({key}) => !columns[key]),
+      ...more,
+    };
+  }
   if (!wide?.length) {
     return [partOf(shared, {isIn: () => true})];
   }
@@ -133,22 +142,20 @@ function turnIntoSd(mapping, row, field) {
   }
 }
 
-function readPart(mapping, {number, cells}, {name, columns, fields, lacking}) {
-  const {format, table} = mapping;
+function readPart(mapping, {number, cells}, {name, columns, readers, spreads, lacking}) {
+  const {format} = mapping;
   const row = {number, name, cells, columns, values: name ? {[format.wide.across]: name} : {}, reasons: []};
-  for (const field of fields) {
-    const read = readCell(table, field, columns[field.key], cells[columns[field.key].index]);
+  for (const {field, index, readText} of readers) {
+    const read = readText(cells[index]);
     if (read.problem) {
       reject(mapping, row, field, read);
     } else if (field.fills) {
-      read.value?.forEach((end, index) => (row.values[field.fills[index]] ??= end));
+      read.value?.forEach((end, at) => (row.values[field.fills[at]] ??= end));
     } else if (read.value !== undefined) {
       row.values[field.key] = read.value;
     }
   }
-  fields
-    .filter(({key}) => row.values[key] && holdsCv(columns[key]))
-    .forEach((field) => turnIntoSd(mapping, row, field));
+  spreads.forEach((field) => row.values[field.key] && turnIntoSd(mapping, row, field));
   lacking.forEach((field) => reject(mapping, row, field, problem('needsColumn')));
   if (row.reasons.length === 0 && format.needsOneOf?.every((key) => !row.values[key])) {
     const key = format.needsOneOf.find((one) => columns[one]) ?? format.needsOneOf[0];

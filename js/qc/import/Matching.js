@@ -7,11 +7,11 @@ import {reasonAbout} from '../../import/reader/Rows';
 import {t} from '../../locale/Locale';
 import {textOf} from '../../records/definitions/Describe';
 import {dayOf, earliest, latest} from '../../utilities/Dates';
-import {distinct, groupBy} from '../../utilities/Lists';
+import {distinct, groupBy, onceEach} from '../../utilities/Lists';
 import {lotInUse, readOpenLots} from '../ReagentLots';
 import {assayOf, isOtherUnit, sortSeries} from '../Series';
-import {findLinkedSeries} from '../SeriesQueries';
 import {controlDirectory, controlTest, DOUBTFUL, isAnsweredBy, namedBy, patientTest} from './ControlCodes';
+import {seriesForFile} from './FileSeries';
 import {readOverruled} from './Overruled';
 
 function assayDirectory(series) {
@@ -28,7 +28,11 @@ const narrowed = (some, isWanted) => (some.some(isWanted) ? some.filter(isWanted
 
 // Where a row names no lot, it is of the one that was in use at its time. The first lot covers all earlier times.
 function inUseAt(series, occurredAt) {
-  const unended = narrowed(series, ({values}) => !(values.endedOn < dayOf(occurredAt)));
+  if (series.length < 2) {
+    return series;
+  }
+  const day = dayOf(occurredAt);
+  const unended = narrowed(series, ({values}) => !(values.endedOn < day));
   const since = latest(occurredAt, earliest(...unended.map((one) => one.occurredAt)));
   const begun = unended.filter((one) => one.occurredAt <= since);
   return narrowed(begun, ({values, updatedAt}) => !values.endedOn || occurredAt < updatedAt);
@@ -41,7 +45,7 @@ const unitIn = ({table}, {name, values, columns}) =>
 async function createMatcher(scope, mapping, names, series) {
   const {fieldsByKey} = mapping.format;
   const [byAssay, byDevice] = [assayOf, ({values}) => values.device].map((keyOf) => groupBy(series, keyOf));
-  const controls = new Map([...byDevice].map(([device, own]) => [device, controlDirectory(own)]));
+  const controlsOn = onceEach((device) => controlDirectory(byDevice.get(device)));
   const [assays, devices] = [
     assayDirectory(series),
     mapping.columns.device && (await directoryFor(scope, fieldsByKey.device)),
@@ -81,11 +85,12 @@ async function createMatcher(scope, mapping, names, series) {
         ofAssay.filter((one) => named.includes(one) && isMeant(one)),
         values.occurredAt ?? scope.now,
       );
-    if (isOutright && !row.isPrivate && fitting().length < 2) {
-      return fitting();
+    const outright = isOutright && !row.isPrivate && fitting();
+    if (outright && outright.length < 2) {
+      return outright;
     }
     const answer = code
-      ? settle(row, 'control', code, controls.get(device), {device})
+      ? settle(row, 'control', code, controlsOn(device), {device})
       : refuse(row, 'control', 'import.problems.blank');
     row.isPrivate &&= !answer;
     return answer && fitting((one) => isAnsweredBy(one, answer));
@@ -121,8 +126,8 @@ export async function prepareResults(scope, mapping, names, rows) {
     rows.filter(patientTest(mapping)).forEach((row) => (row.skipped = NOT_CONTROLS));
     return entriesOf;
   }
-  const [first = scope.now] = rows.flatMap(({values}) => values.occurredAt ?? []).sort();
-  const series = sortSeries(await findLinkedSeries(scope, {notOver: {endedOn: dayOf(first)}}));
+  const [first = scope.now] = rows.map(({values}) => values.occurredAt).sort();
+  const series = sortSeries(await seriesForFile(scope, mapping, rows, dayOf(first)));
   const isControl = controlTest(mapping, series);
   const seriesFor = await createMatcher(scope, mapping, names, series);
   const matched = new Map();

@@ -39,7 +39,10 @@ export function holds(condition, record) {
     return Boolean(namedConditions[condition](record));
   }
   const value = valueAt(record, condition.field);
-  return condition.in ? [value].flat().some((one) => condition.in.includes(one)) : !isBlank(value);
+  if (!condition.in) {
+    return !isBlank(value);
+  }
+  return Array.isArray(value) ? value.some((one) => condition.in.includes(one)) : condition.in.includes(value);
 }
 
 export const isShown = (field, record) => !field.hidden && (!field.shownWhen || holds(field.shownWhen, record));

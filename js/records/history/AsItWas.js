@@ -1,3 +1,4 @@
+import {onceEach} from '../../utilities/Lists';
 import {typeOf} from '../definitions/Definitions';
 import {targetsOf} from '../definitions/Values';
 import {periodOn} from './EffectiveDated';
@@ -23,18 +24,21 @@ function valuesIn({from, ...period}, present) {
  * linked to, with its present links. Whatever has not changed since the day is given back itself, uncopied.
  */
 export function lookBackAmong(known) {
-  const seen = new Map();
+  const seenOn = onceEach(() => new Map());
+  // The days of one period share a copy.
+  const copiesOf = onceEach((record) => onceEach((period) => ({...record, values: valuesIn(period, record.values)})));
 
   function targetOn(id, day) {
     const target = known.get(id);
     if (!target || !isRegister(typeOf(target.type))) {
       return target;
     }
-    if (!seen.has(day + id)) {
+    const seen = seenOn(day);
+    if (!seen.has(target)) {
       // Set first, so that records that link to each other do not go round for ever.
-      seen.set(day + id, target).set(day + id, recordOn(target, day));
+      seen.set(target, target).set(target, recordOn(target, day));
     }
-    return seen.get(day + id);
+    return seen.get(target);
   }
 
   function linksOn({type, values, links}, day) {
@@ -48,7 +52,7 @@ export function lookBackAmong(known) {
 
   function recordOn(record, day) {
     const {periods = []} = record.values;
-    const then = periods.length > 1 ? {...record, values: valuesIn(periodOn(periods, day), record.values)} : record;
+    const then = periods.length > 1 ? copiesOf(record)(periodOn(periods, day)) : record;
     const links = linksOn(then, day);
     return links === record.links ? then : {...then, links};
   }

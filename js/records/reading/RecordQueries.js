@@ -89,6 +89,7 @@ function conditionsOf(type, filter) {
     // Well inside a period the index alone answers, and the row is not read.
     period?.from && ['(occurred_at >= ? OR day >= ?)', addDays(period.from, 1), period.from],
     period?.to && ['(occurred_at < ? OR day <= ?)', period.to, period.to],
+    filter.minutes && oneOf('substr(occurred_at, 1, 16)', filter.minutes),
     before && ['(occurred_at, seq) < (?, ?)', before.occurredAt, before.seq ?? Number.MAX_SAFE_INTEGER],
     after && ['(occurred_at, seq) > (?, ?)', after.occurredAt, after.seq ?? Number.MAX_SAFE_INTEGER],
     ...(filter.stillStood ?? []),

@@ -26,3 +26,11 @@ export async function selectStretches({sql}, type, stretches, {earlier = 0, late
   const asked = stretches.map(({subject, first, last}) => [subject, ...placeOf(first), ...placeOf(last)]);
   return asked.length > 0 ? (await sql(STRETCHES, [type, JSON.stringify(asked), earlier, later])).map(recordOf) : [];
 }
+
+/** `{id, start}` for each live record of a type whose subject has one of these starts. */
+export const idsBySubjectStart = ({sql}, type, starts) =>
+  sql(
+    `SELECT record.id, asked.value AS start FROM json_each(?) AS asked CROSS JOIN record INDEXED BY record_by_subject
+    WHERE record.type = ? AND deleted_at IS NULL AND subject BETWEEN asked.value AND asked.value || char(1114111)`,
+    [JSON.stringify(starts), type],
+  );

@@ -1,5 +1,5 @@
 import {translateDefinition} from '../../locale/Locale';
-import {distinct, groupBy} from '../../utilities/Lists';
+import {distinct, groupBy, onceEach} from '../../utilities/Lists';
 import {allTypes, typeOf} from '../definitions/Definitions';
 import {describeValue} from '../definitions/Describe';
 import {typedColumnsOf} from '../definitions/Tables';
@@ -9,8 +9,6 @@ import {withTagsMarked} from './Tags';
 
 // A record's `search` column holds its words, folded. Each linked name stands between tabs, so that a rename can
 // replace it.
-
-const tidy = (parts) => parts.map(withTagsMarked).join(' ');
 
 function ownWords(values, fields) {
   const words = [];
@@ -55,15 +53,24 @@ export function linkedName(target) {
     const type = target.type && typeOf(target.type);
     const names = type ? namesOf(target, type) : [target.name];
     const further = type?.foundWith && target.links[type.foundWith];
-    linkedNames.set(target, `\t${tidy(type?.private ? [] : names)}\t${further ? linkedName(further) : ''}`);
+    linkedNames.set(
+      target,
+      `\t${(type?.private ? [] : names).map(withTagsMarked).join(' ')}\t${further ? linkedName(further) : ''}`,
+    );
   }
   return linkedNames.get(target);
 }
 
-export function searchTextOf(record) {
-  const type = typeOf(record.type);
-  const labels = [type.kind && type.title, stateOf(record)?.label].filter(Boolean).map(translateDefinition);
-  const names = distinct(Object.values(record.links).flat()).filter(Boolean).map(linkedName);
-  const ownNames = record.values.periods?.length > 1 ? namesOf(record, type) : [];
-  return `${tidy([...labels, ...ownWords(record.values, type.fields), ...ownNames])} ${names.join(' ')}`;
+/** The search text of each of some records of one type. They share most of their values, so each is folded once. */
+export function searchTextsOf(type, records) {
+  const marked = onceEach(withTagsMarked);
+  const labelsOf = onceEach((state) => [type.kind && type.title, state].filter(Boolean).map(translateDefinition));
+  return records.map((record) => {
+    const names = distinct([].concat(...Object.values(record.links)))
+      .filter(Boolean)
+      .map(linkedName);
+    const ownNames = record.values.periods?.length > 1 ? namesOf(record, type) : [];
+    const words = labelsOf(stateOf(record)?.label).concat(ownWords(record.values, type.fields), ownNames);
+    return `${words.map(marked).join(' ')} ${names.join(' ')}`;
+  });
 }

@@ -7,4 +7,8 @@ export function diffOf(before, after) {
 }
 
 /** Each record of some `[{before, after}]`, as it was and as it is. */
-export const bothSidesOf = (changes) => changes.flatMap(({before, after}) => [before, after]).filter(Boolean);
+export function bothSidesOf(changes) {
+  const records = [];
+  changes.forEach(({before, after}) => records.push(before, after));
+  return records.filter(Boolean);
+}

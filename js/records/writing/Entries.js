@@ -1,4 +1,5 @@
 import {dayOf} from '../../utilities/Dates';
+import {onceEach} from '../../utilities/Lists';
 import {PHYSICAL_BOUNDS} from '../../utilities/Numbers';
 import {dropAssumedDate} from '../definitions/DateOrder';
 import {defaultsOf, readFields} from '../definitions/FieldReaders';
@@ -18,19 +19,22 @@ function readTyped(scope, fields, input, previous) {
 }
 
 /** A number's physical bounds follow from what it `measures`, which may be known only through the record's links. */
-function readMeasurements(scope, type, {record, problems}, input, previous) {
-  for (const field of type.inputFields.filter(({key, measures, required}) => measures && (required || key in input))) {
-    const quantity = valueAt(record, field.measures);
-    const isAsBefore = previous && quantity === valueAt(previous, field.measures);
-    const read = readTyped(scope, [{...PHYSICAL_BOUNDS[quantity], ...field}], input, isAsBefore && previous);
-    Object.assign(record.values, read.values);
-    Object.assign(problems, read.problems);
-  }
+function measurementReader(scope, field, previous) {
+  const boundedBy = onceEach((quantity) => [{...PHYSICAL_BOUNDS[quantity], ...field}]);
+  return ({record, problems}, input) => {
+    if (field.required || field.key in input) {
+      const quantity = valueAt(record, field.measures);
+      const isAsBefore = previous && quantity === valueAt(previous, field.measures);
+      const read = readTyped(scope, boundedBy(quantity), input, isAsBefore && previous);
+      Object.assign(record.values, read.values);
+      Object.assign(problems, read.problems);
+    }
+  };
 }
 
 /** What an earlier release saved where it did not apply stays until someone clears it. */
-function dropInapplicable(type, {record, problems}, previous) {
-  for (const field of type.inputFields.filter((one) => !applies(one, record))) {
+function dropInapplicable(fields, {record, problems}, previous) {
+  for (const field of fields.filter((one) => !applies(one, record))) {
     if (!previous || applies(field, previous) || isBlank(previous.values[field.key])) {
       delete record.values[field.key];
       delete problems[field.key];
@@ -38,44 +42,43 @@ function dropInapplicable(type, {record, problems}, previous) {
   }
 }
 
-function readEntry(scope, type, input, keptValues, previous) {
-  const {values: read, problems} = readTyped(
-    scope,
-    type.inputFields.filter((field) => !field.measures),
-    input,
-    previous,
-  );
-  const usual = previous || {occurredAt: scope.now, operatorId: scope.operatorId};
-  const {occurredAt = usual.occurredAt, operatorId = usual.operatorId, ...values} = read;
-  const record = {
-    ...previous,
-    type: type.id,
-    category: type.category,
-    kind: type.kind,
-    values: Object.assign({}, keptValues, values),
-    occurredAt,
-    day: occurredAt === previous?.occurredAt ? previous.day : dayOf(occurredAt),
-    operatorId,
-  };
-  return {record, problems};
-}
-
-/** Each input as a record with its links, before any rule has run, and what could not be read: `[{record, problems}]`. */
-export async function readEntries(scope, type, inputs, previous) {
+function entryReader(scope, type, previous) {
+  const fields = type.inputFields.filter((field) => !field.measures);
   const defaults = previous ? {} : defaultsOf(type.fields, scope);
+  const usual = previous || {occurredAt: scope.now, operatorId: scope.operatorId};
   // An edit keeps whatever is not typed in: derived values, and those of fields that a later release dropped.
   const keptValues = Object.fromEntries(
     Object.entries(previous?.values ?? defaults).filter(([key]) => !type.inputFields.includes(type.fieldsByKey[key])),
   );
-  const entries = inputs.map((input) =>
-    readEntry(scope, type, Object.assign({}, defaults, input), keptValues, previous),
-  );
+  return (input) => {
+    const {values: read, problems} = readTyped(scope, fields, Object.assign({}, defaults, input), previous);
+    const {occurredAt = usual.occurredAt, operatorId = usual.operatorId, ...values} = read;
+    const record = {
+      type: type.id,
+      category: type.category,
+      kind: type.kind,
+      values: Object.assign({}, keptValues, values),
+      occurredAt,
+      day: occurredAt === previous?.occurredAt ? previous.day : dayOf(occurredAt),
+      operatorId,
+    };
+    return {record: previous ? {...previous, ...record} : record, problems};
+  };
+}
+
+/** Each input as a record with its links, before any rule has run, and what could not be read: `[{record, problems}]`. */
+export async function readEntries(scope, type, inputs, previous) {
+  const entries = inputs.map(entryReader(scope, type, previous));
   await scope.records.link(entries.map((entry) => entry.record));
-  for (const [index, entry] of entries.entries()) {
+  const measurements = type.inputFields
+    .filter(({measures}) => measures)
+    .map((field) => measurementReader(scope, field, previous));
+  const conditional = type.inputFields.filter(({appliesWhen}) => appliesWhen);
+  entries.forEach((entry, index) => {
     const input = inputs[index] ?? {};
-    readMeasurements(scope, type, entry, input, previous);
-    dropInapplicable(type, entry, previous);
+    measurements.forEach((readInto) => readInto(entry, input));
+    dropInapplicable(conditional, entry, previous);
     dropAssumedDate(type, entry.record, input);
-  }
+  });
   return entries;
 }

@@ -7,7 +7,7 @@ import {auditCreations, auditDeletions} from '../history/AuditQueries';
 import {behindParam, CLOCK_BEHIND} from '../history/Clock';
 import {holdersOfKeys, lastSeq, TWIN_MARK} from '../reading/RecordQueries';
 import {followRename, noteWords} from '../search/SearchIndex';
-import {searchTextOf} from '../search/SearchText';
+import {searchTextsOf} from '../search/SearchText';
 
 // The SQL that stores records, and keeps their links and words in step.
 
@@ -29,6 +29,8 @@ const contentOf = (type, record, search) => [
   record.operatorId,
   JSON.stringify(record.values),
 ];
+
+const usesOf = (records, texts) => records.map(({occurredAt, seq}, index) => ({search: texts[index], occurredAt, seq}));
 
 const uniqueKeyOf = (type, {values}) => (type.unique ? keyOf(type, type.unique, values) : null);
 
@@ -59,12 +61,10 @@ export async function insertRecords(scope, type, records, batchId = null) {
   const {sql, now, today} = scope;
   const last = await lastSeq(scope);
   const idAt = neighbouringIds(scope.newId());
-  const words = [];
+  const texts = searchTextsOf(type, records);
   const rows = records.map((record, index) => {
     Object.assign(record, {seq: last + index + 1, id: idAt(index), createdAt: now, createdDay: today, batchId});
-    const search = searchTextOf(record);
-    words.push({search, occurredAt: record.occurredAt, seq: record.seq});
-    return [record.seq, record.id, uniqueKeyOf(type, record), ...contentOf(type, record, search)];
+    return [record.seq, record.id, uniqueKeyOf(type, record)].concat(contentOf(type, record, texts[index]));
   });
   await insertRows(
     sql,
@@ -77,7 +77,7 @@ export async function insertRecords(scope, type, records, batchId = null) {
   );
   await auditCreations(scope, last, type.signOff?.signer);
   await changeLinks(scope, ADD_LINKS, records);
-  await noteWords(scope, type.id, words);
+  await noteWords(scope, type.id, usesOf(records, texts));
 }
 
 /** Moves the records that are filed by one of this record's values, when that has changed. */
@@ -92,8 +92,8 @@ async function followFilingKey({sql}, before, after) {
 }
 
 export async function updateRecord(scope, before, after) {
-  const search = searchTextOf(after);
   const type = typeOf(after.type);
+  const [search] = searchTextsOf(type, [after]);
   const content = contentOf(type, after, search);
   after.updatedAt = scope.now;
   await changeLinks(scope, DROP_LINKS, [before]);
@@ -105,7 +105,7 @@ export async function updateRecord(scope, before, after) {
     await scope.sql('UPDATE record SET unique_key = ? WHERE seq = ?', [uniqueKeyOf(type, after), after.seq]);
   }
   await changeLinks(scope, ADD_LINKS, [after]);
-  await noteWords(scope, after.type, [{search, occurredAt: after.occurredAt, seq: after.seq}]);
+  await noteWords(scope, after.type, usesOf([after], [search]));
   await followRename(scope, before, after);
   await followFilingKey(scope, before, after);
 }
@@ -146,12 +146,10 @@ async function storeKeys(scope, type, records) {
 
 /** After `clearIndexes`, stores what today's definitions make of some linked records of one type. */
 export async function indexAgain(scope, type, records) {
-  const words = [];
-  const rows = records.map((record) => {
+  const texts = searchTextsOf(type, records);
+  const rows = records.map((record, index) => {
     record.subject = subjectOf(type.id, record.values);
-    const search = searchTextOf(record);
-    words.push({search, occurredAt: record.occurredAt, seq: record.seq});
-    return [record.seq, ...derivedOf(type, record, search)];
+    return [record.seq, ...derivedOf(type, record, texts[index])];
   });
   const anew = rows[0].slice(1).map((_, index) => `column${index + 2}`);
   await insertRows(
@@ -164,7 +162,7 @@ export async function indexAgain(scope, type, records) {
     await storeKeys(scope, type, records);
   }
   await changeLinks(scope, ADD_LINKS, records);
-  await noteWords(scope, type.id, words);
+  await noteWords(scope, type.id, usesOf(records, texts));
 }
 
 /** Row by row, since GROUP BY would sort every record in memory. */

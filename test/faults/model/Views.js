@@ -2,7 +2,7 @@
 import {t} from '../../../js/locale/Locale';
 import {categories, typeOf} from '../../../js/records/definitions/Definitions';
 import {clauseIds} from '../../../js/records/evidence/Clauses';
-import {searchTextOf} from '../../../js/records/search/SearchText';
+import {searchTextsOf} from '../../../js/records/search/SearchText';
 import {rebuildSchedules} from '../../../js/schedules/Planning';
 import {dayOf, latest} from '../../../js/utilities/Dates';
 import {distinct} from '../../../js/utilities/Lists';
@@ -45,7 +45,7 @@ function expectTiles({lab, model}) {
 }
 
 async function expectSearch({lab, dice}, records) {
-  const texts = new Map(records.map((record) => [record, searchTextOf(record)]));
+  const texts = new Map(records.map((record) => [record, searchTextsOf(typeOf(record.type), [record])[0]]));
   const stored = new Map((await lab.database.sql('SELECT id, search FROM record')).map(Object.values));
   const wordsOf = (text) => text.match(/\S+/g).sort();
   expect(records.filter((record) => `${wordsOf(stored.get(record.id))}` !== `${wordsOf(texts.get(record))}`)).toEqual(
