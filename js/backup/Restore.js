@@ -1,5 +1,4 @@
 import {lastNumbers, skipNumbers} from '../nonconformities/Numbering';
-import {selectOperators} from '../records/operators/OperatorQueries';
 import {keepingPins} from '../records/pins/PinQueries';
 import {discard} from '../utilities/Jobs';
 import {copyTables, countEntriesNotIn, databaseSize} from './BackupQueries';
@@ -33,9 +32,8 @@ async function switchOver(lab, manifest) {
     const usedNumbers = await lastNumbers(scope);
     const replaced = await countEntriesNotIn(scope, ALIAS);
     await keepingPins(scope, () => copyTables(scope, ALIAS));
-    const isSameLab = (await selectOperators(scope)).some((restored) =>
-      operators.some((own) => own.id === restored.id),
-    );
+    await scope.rereadRoster();
+    const isSameLab = scope.operators.some((restored) => operators.some((own) => own.id === restored.id));
     if (isSameLab) {
       await skipNumbers(scope, usedNumbers);
     }

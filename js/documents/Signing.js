@@ -1,6 +1,5 @@
 import {t} from '../locale/Locale';
 import {readFields} from '../records/definitions/FieldReaders';
-import {selectOperators} from '../records/operators/OperatorQueries';
 import {refuseProblems, RuleError} from '../utilities/Errors';
 import {versionsOf} from './DocumentQueries';
 import {requireAllowed} from './Lifecycle';
@@ -65,7 +64,7 @@ export async function sign(scope, action, documentId, reason) {
   if (versions.length === 0) {
     throw new RuleError('errors.recordGone');
   }
-  if (!(await selectOperators(scope)).some(({id, active}) => active && id === scope.operatorId)) {
+  if (!scope.operators.some(({id, active}) => active && id === scope.operatorId)) {
     throw new RuleError('problems.operatorGone');
   }
   const version = requireAllowed(action, versions, scope.operatorId);

@@ -1,5 +1,4 @@
 import {t} from '../locale/Locale';
-import {selectOperators} from '../records/operators/OperatorQueries';
 import {daysOf} from '../utilities/Dates';
 import {chunksOf, distinct} from '../utilities/Lists';
 import {shortNamesOf} from '../utilities/ShortNames';
@@ -20,7 +19,7 @@ export const GRID_MARKS = {
  * gives its answer as `text` instead.
  */
 export async function readGridMaker(scope) {
-  const operators = await selectOperators(scope);
+  const {operators} = scope;
   return (tasks, period) => {
     const marks = tasks.map((task) => daysOf(period).map(task.on));
     const signers = new Set(marks.flat().map((cell) => cell?.entry?.operatorId));

@@ -1,7 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 import {dayOf} from '../utilities/Dates';
 import {logError} from '../utilities/ErrorLog';
-import {selectOperators} from './operators/OperatorQueries';
+import {readRoster} from './operators/OperatorQueries';
 import {selectPins} from './pins/PinQueries';
 import {countsByCategory} from './reading/RecordQueries';
 import {settleSettings, stagedSettings} from './Settings';
@@ -12,18 +12,22 @@ function currentOperator({operators, session}) {
 }
 
 const readShared = async (scope) => ({
-  operators: await selectOperators(scope),
   pins: await selectPins(scope),
   counts: await countsByCategory(scope),
   isStale: false,
 });
 
 /**
- * What all three views share: `{settings, session, operators, operator, pins, counts, today, revision}`. History stays
- * in SQLite, and the screen in view reads its part again whenever `revision` moves. `isStale` says that a reload failed.
+ * What all three views share: `{settings, session, operators, renames, operator, pins, counts, today, revision}`.
+ * History stays in SQLite, and the screen in view reads its part again whenever `revision` moves. `isStale` says that a
+ * reload failed.
  */
 export async function openLabStore({clock, preferences}, database) {
-  const load = async (sql) => ({settings: await settleSettings({sql}, preferences), ...(await readShared({sql}))});
+  const load = async (sql) => ({
+    settings: await settleSettings({sql}, preferences),
+    ...(await readRoster({sql})),
+    ...(await readShared({sql})),
+  });
 
   const store = createStore(() => ({revision: 0}));
   const publish = (changes) =>
@@ -51,7 +55,8 @@ export async function openLabStore({clock, preferences}, database) {
      */
     async publishOnCommit(scope) {
       const staged = await stagedSettings(scope);
-      const shared = {settings: staged ?? scope.settings, ...(await readShared(scope))};
+      const {operators, renames} = scope;
+      const shared = {settings: staged ?? scope.settings, operators, renames, ...(await readShared(scope))};
       scope.onCommit(async () => publish(shared));
       scope.onCommit(async () => staged && settleSettings(scope, preferences));
     },

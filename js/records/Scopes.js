@@ -2,6 +2,7 @@ import {inTransaction} from '../store/Database';
 import {dayOf} from '../utilities/Dates';
 import {logError} from '../utilities/ErrorLog';
 import {allTypes, typesOf} from './definitions/Definitions';
+import {readRoster} from './operators/OperatorQueries';
 import {createRecordReader} from './reading/RecordReader';
 import {refuseWrite} from './ReadOnly';
 import {createRecordWriter} from './writing/RecordWriter';
@@ -23,7 +24,7 @@ export function indexRules(ruleSets) {
 export function createScopes({device, database, store, rules, planners, publishOnCommit, readOnly}) {
   function openScope(sql, operatorId) {
     const now = device.clock.now();
-    const {settings, operator, session} = store.getState();
+    const {settings, operators, renames, operator, session} = store.getState();
     const scope = {
       sql,
       device,
@@ -31,6 +32,8 @@ export function createScopes({device, database, store, rules, planners, publishO
       planners,
       readOnly,
       settings,
+      operators,
+      renames,
       now: now.toISOString(),
       today: dayOf(now),
       operatorId: operatorId ?? operator?.id,
@@ -48,12 +51,16 @@ export function createScopes({device, database, store, rules, planners, publishO
     Object.assign(scope, createRecordWriter(scope), {
       onCommit: (tidy) => ifCommitted.push(tidy),
       onFailure: (tidy) => ifFailed.push(tidy),
+      async rereadRoster() {
+        Object.assign(scope, await readRoster(scope));
+        scope.records.forget();
+      },
     });
     let tidying = ifFailed;
     try {
       const result = await inTransaction(sql, async () => {
         const done = await work(scope);
-        if (!quiet) {
+        if (!quiet || scope.operators !== store.getState().operators) {
           await publishOnCommit(scope);
         }
         return done;
@@ -71,7 +78,10 @@ export function createScopes({device, database, store, rules, planners, publishO
   return {
     read: async (work) => work(openScope(database.sql)),
 
-    /** One transaction, signed by `operatorId` or the current operator. A `quiet` one refreshes no view. */
+    /**
+     * One transaction, signed by `operatorId` or the current operator. A `quiet` one refreshes no view, unless it has
+     * changed the roster, on which every later scope relies.
+     */
     write: readOnly ? refuseWrite : async (work, options) => database.exclusive((sql) => commit(sql, work, options)),
   };
 }

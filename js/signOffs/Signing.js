@@ -10,7 +10,6 @@ import {
 } from '../records/definitions/SignOff';
 import {SIGN_OFF_HISTORY} from '../records/definitions/SignOffFields';
 import {inputOf, valueOf} from '../records/definitions/Values';
-import {selectOperators} from '../records/operators/OperatorQueries';
 import {assess, setValues} from '../records/writing/Assess';
 import {isSame} from '../records/writing/Changes';
 import {settleException} from '../records/writing/FieldProblems';
@@ -109,7 +108,7 @@ export async function signAgain(scope, id, said = {}) {
   const {operatorId, now, today} = scope;
   const record = await storedRecord(scope, id);
   refuseIf(!isWithdrawn(record) && !record.values.changedOn, 'nothingToSign');
-  if (!(await selectOperators(scope)).some((operator) => operator.id === operatorId && operator.active)) {
+  if (!scope.operators.some((operator) => operator.id === operatorId && operator.active)) {
     throw new RuleError('problems.operatorGone');
   }
   const {signer, day} = signOffOf(record);

@@ -6,7 +6,6 @@ import {qcWorkOf, unauthorizedRuns} from '../../people/QcWork';
 import {readTestMenu} from '../../people/TestMenu';
 import {nameOf} from '../../records/definitions/Describe';
 import {valuesOn} from '../../records/history/EffectiveDated';
-import {selectOperators} from '../../records/operators/OperatorQueries';
 import {inTimeOrder} from '../../records/reading/Order';
 import {openFailure, readLogs} from '../../standing/Logs';
 import {unexcused} from '../../standing/Problems';
@@ -169,7 +168,7 @@ export async function readQcMonth(scope, sheets, period) {
       )
     ).sort(inTimeOrder),
     unauthorized: await unauthorizedRuns(scope, period, qcWorkOf(controls, await readTestMenu(scope), period)),
-    operators: await selectOperators(scope),
+    operators: scope.operators,
     gridOf: await readGridMaker(scope),
   };
   const byDevice = groupBy(controls, ({device}) => device?.id);

@@ -4,12 +4,11 @@ import {distinct, groupBy} from '../../utilities/Lists';
 import {selectRemovedAttachments} from '../attachments/AttachmentQueries';
 import {typeOf} from '../definitions/Definitions';
 import {describeValue, nameOf, nameThen, nounOf, textOf} from '../definitions/Describe';
-import {selectOperators} from '../operators/OperatorQueries';
 import {OPERATOR_FIELDS} from '../operators/Operators';
 import {SETTING_FIELDS} from '../Settings';
 import {selectAudit} from './AuditQueries';
 import {APPLIES_FROM, firstDayChanged} from './EffectiveDated';
-import {formerNameAt, readRenames, setFormerNames} from './FormerNames';
+import {formerNameAt, setFormerNames} from './FormerNames';
 import {tableChanges} from './TableChanges';
 import {versionsOf} from './Versions';
 
@@ -103,8 +102,8 @@ async function readVersions(scope, rows, records, renames) {
 export async function describeEntries(scope, rows) {
   const ids = distinct(rows.map((row) => row.entityId));
   const records = await scope.records.link(await scope.records.getMany(ids, {deleted: true, withoutLinks: true}));
-  const subjects = new Map([...records, ...(await selectOperators(scope))].map((one) => [one.id, one]));
-  const renames = await readRenames(scope);
+  const {operators, renames} = scope;
+  const subjects = new Map([...records, ...operators].map((one) => [one.id, one]));
   const shown = records.filter((record) => !record.withheld);
   const versions = await readVersions(scope, rows, shown, renames);
   const confirmations = await selectAudit(scope, {entityId: rows.some((row) => row.clockBehind) ? 'clock' : []});

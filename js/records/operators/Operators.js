@@ -7,7 +7,7 @@ import {writeAudit} from '../history/AuditQueries';
 import {changeFrom} from '../history/EffectiveDated';
 import {followRename} from '../search/SearchIndex';
 import {diffOf} from '../writing/Changes';
-import {selectOperators, storeOperator} from './OperatorQueries';
+import {storeOperator} from './OperatorQueries';
 
 export const OPERATOR_FIELDS = [
   {key: 'name', label: 'Operator name', type: 'text', required: true},
@@ -42,7 +42,7 @@ function activePeriods(before, active, today) {
 
 /** Adds an operator or, given an `id`, changes one. */
 export async function saveOperator(scope, input) {
-  const operators = await selectOperators(scope);
+  const {operators} = scope;
   const before = operators.find(({id}) => id === input.id);
   const others = operators.filter((operator) => operator !== before);
   const {values, problems} = readFields(OPERATOR_FIELDS, {...defaultsOf(OPERATOR_FIELDS), ...before, ...input});
@@ -64,6 +64,7 @@ export async function saveOperator(scope, input) {
     const author = {...scope, operatorId: scope.operatorId ?? after.id};
     await storeOperator(scope, after);
     await writeAudit(author, {entity: 'operator', entityId: after.id, action: before ? 'update' : 'create', diff});
+    await scope.rereadRoster();
     await followRename(scope, before ?? after, after);
     await scope.announce([{before, after}]);
   }

@@ -4,8 +4,7 @@ import {targetsOf, valueOf} from '../definitions/Values';
 import {inForceDuring, showAsTheyStood} from '../evidence/InForceDuring';
 import {dayToldBy, lookBackAmong} from '../history/AsItWas';
 import {everyValuesOf} from '../history/EffectiveDated';
-import {findFormerNames, readRenames} from '../history/FormerNames';
-import {selectOperators} from '../operators/OperatorQueries';
+import {findFormerNames} from '../history/FormerNames';
 import {searchRecords} from '../search/Search';
 import {markNamesakes} from './Namesakes';
 import {cover, discreet} from './Privacy';
@@ -16,7 +15,6 @@ const PAGE_SIZE = 40;
 /** `scope.records`: how everything reads records. Linked records are fetched once for each scope. */
 export function createRecordReader(scope) {
   let operators;
-  let renames;
   let targets = new Map();
   let hasPast = false;
 
@@ -27,7 +25,7 @@ export function createRecordReader(scope) {
    * its day. Given a `day`, the records' own values go back to that day too.
    */
   async function link(records, day) {
-    operators ??= new Map((await selectOperators(scope)).map((operator) => [operator.id, operator]));
+    operators ??= new Map(scope.operators.map((operator) => [operator.id, operator]));
     const known = new Map(targets);
     const findKnown = (id) => known.get(id);
     const unlinked = [];
@@ -44,8 +42,7 @@ export function createRecordReader(scope) {
         record.links[key] = type === 'link' ? targetsOf(value, findKnown) : operators.get(value);
       }
     }
-    renames ??= await readRenames(scope);
-    await findFormerNames(scope, renames, unlinked.flat());
+    await findFormerNames(scope, scope.renames, unlinked.flat());
     hasPast ||= unlinked.flat().some(({values}) => values.periods?.length > 1);
     if (hasPast) {
       const {recordOn, linksOn} = lookBackAmong(known);
@@ -59,8 +56,10 @@ export function createRecordReader(scope) {
     return records;
   }
 
-  async function complete(rows, {withoutLinks, editions, period} = {}) {
-    const records = await present(rows);
+  const complete = async (rows, options) => fillIn(await present(rows), options);
+
+  /** Gives records their links and their live values. */
+  async function fillIn(records, {withoutLinks, editions, period} = {}) {
     if (withoutLinks || records.length === 0) {
       return records;
     }
@@ -83,8 +82,12 @@ export function createRecordReader(scope) {
   }
 
   async function getMany(ids, {deleted, withoutLinks} = {}) {
-    const rows = await selectByIds(scope, ids);
-    return complete(deleted && !scope.readOnly ? rows : rows.filter((row) => !row.deletedAt), {withoutLinks});
+    const rows = ids.every((id) => targets.has(id))
+      ? distinct(ids)
+          .sort()
+          .map((id) => copyOf(targets.get(id)))
+      : await present(await selectByIds(scope, ids));
+    return fillIn(deleted && !scope.readOnly ? rows : rows.filter((row) => !row.deletedAt), {withoutLinks});
   }
 
   /** One screenful: `{records, next, correction}`. Pass `next` back as the cursor for more. */
@@ -106,6 +109,7 @@ export function createRecordReader(scope) {
 
   return {
     link,
+    fillIn,
     find,
     page,
     firstThat,
@@ -117,11 +121,12 @@ export function createRecordReader(scope) {
       complete(await selectLatestPerSubject(scope, type, options?.starts), options),
     forget() {
       operators = undefined;
-      renames = undefined;
       targets = new Map();
     },
   };
 }
+
+const copyOf = ({formerNames, ...record}) => ({...record, values: {...record.values}, links: {}});
 
 function linkedIds(record) {
   const ids = [];

@@ -61,6 +61,9 @@ export function readReason(reason) {
 
 const factsOf = ({values, occurredAt, operatorId}) => ({...values, occurredAt, operatorId});
 
+// A new record changes none that has been read, unless it can be the namesake of one.
+const outdatesLinks = ({before, after}) => before || (after.type && typeOf(after.type).toldApartBy);
+
 /** The one write path: what a write's scope can do to records. */
 export function createRecordWriter(scope) {
   const unheard = [];
@@ -68,7 +71,9 @@ export function createRecordWriter(scope) {
 
   /** Tells the subjects what changed. What they change in turn is announced next, until nothing more changes. */
   async function announce(changes) {
-    scope.records.forget();
+    if (changes.some(outdatesLinks)) {
+      scope.records.forget();
+    }
     unheard.push(changes);
     if (isAnnouncing) {
       return;

@@ -3,6 +3,7 @@ import {readMeta, removeMeta, writeMeta} from '../../store/Meta';
 import {beginStage} from '../../utilities/Jobs';
 import {groupBy} from '../../utilities/Lists';
 import {typeOf} from '../definitions/Definitions';
+import {readRoster} from '../operators/OperatorQueries';
 import {lastSeq, selectFollowing} from '../reading/RecordQueries';
 import {createRecordReader} from '../reading/RecordReader';
 import {clearIndexes, indexAgain, recount} from './RecordRows';
@@ -26,7 +27,8 @@ async function takeStep({sql}, {after}) {
     await clearIndexes(scope);
     return writeMeta(scope, PROGRESS, {after: 0});
   }
-  const records = await createRecordReader(scope).link(await selectFollowing(scope, after, RECORDS_AT_ONCE));
+  const reader = createRecordReader({sql, ...(await readRoster(scope))});
+  const records = await reader.link(await selectFollowing(scope, after, RECORDS_AT_ONCE));
   for (const [type, ofType] of groupBy(records, (record) => record.type)) {
     await indexAgain(scope, typeOf(type), ofType);
   }
