@@ -1,5 +1,6 @@
 import {pinOf} from '../../js/equipment/map/DepartmentMap';
 import {panned, pinAtPoint, pointOfPin, stageOf, WHOLE_PLAN, zoomed} from '../../js/equipment/map/Viewport';
+import {actionOf} from '../../js/records/history/EntryText';
 import {addSample} from '../support/Samples';
 import {openTestLab, pickFile, relaunch} from '../support/TestLab';
 
@@ -76,4 +77,13 @@ describe('the viewport', () => {
     expect(pointOfPin(phone, far, {x: 0, y: 0.5})).toEqual({x: -150, y: 0});
     expect(zoomed(phone, far, 0.01, {x: 0, y: 0})).toEqual(WHOLE_PLAN);
   });
+});
+
+test('a moved pin is no change of status in the history, as an outage is', async () => {
+  const lab = await openTestLab();
+  const {id} = await addSample(lab, 'equipment');
+  await lab.map.pin(id, {x: 0.25, y: 0.75});
+  await addSample(lab, 'equipment_event.fault', {device: id, takenOutOfService: true});
+
+  expect((await lab.history.ofRecord(id)).map(actionOf)).toEqual(['Status changed', 'Updated', 'Added']);
 });

@@ -4,6 +4,7 @@ import {distinct, groupBy} from '../../utilities/Lists';
 import {selectRemovedAttachments} from '../attachments/AttachmentQueries';
 import {typeOf} from '../definitions/Definitions';
 import {describeValue, nameOf, nameThen, nounOf, textOf} from '../definitions/Describe';
+import {stateOf} from '../definitions/Values';
 import {OPERATOR_FIELDS} from '../operators/Operators';
 import {SETTING_FIELDS} from '../Settings';
 import {selectAudit} from './AuditQueries';
@@ -127,6 +128,7 @@ export async function describeEntries(scope, rows) {
       operatorName: personName(row.operatorId),
       signerName: personName(row.signerId),
       reason,
+      isOfStatus: action === 'state_change' && (!version || stateOf(version.before)?.id !== stateOf(version.after)?.id),
       changes: version ? recordChanges(version) : plainChanges(row),
       firstValues: version && action === 'create' ? valuesOf(version.after) : undefined,
       removedFiles: version?.removedFiles,

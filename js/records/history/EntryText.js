@@ -3,7 +3,13 @@ import {t} from '../../locale/Locale';
 
 // An audit entry's words, which the screens and the exports share.
 
-export const actionOf = ({action}) => t(`form.history.actions.${action}`);
+// Whatever a subject's own rules set is audited as a `state_change`, even a pin's place on the map.
+export const actionOf = ({action, isOfStatus}) =>
+  t(
+    action === 'state_change'
+      ? `form.history.${isOfStatus ? 'statusChanged' : 'updated'}`
+      : `form.history.actions.${action}`,
+  );
 
 export const aboutOf = ({noun, name}) => (name === noun ? noun : `${noun}: ${name}`);
 
