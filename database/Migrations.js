@@ -14,6 +14,7 @@ import {recordsByMonth} from './012-RecordsByMonth';
 import {deviceGroups} from './013-DeviceGroups';
 import {namesakes} from './014-Namesakes';
 import {monthEnd} from './015-MonthEnd';
+import {schedulePlaces} from './016-SchedulePlaces';
 
 /** Each migration is a list of single statements. A database's `user_version` is how many it has had. */
 export const migrations = [
@@ -32,4 +33,5 @@ export const migrations = [
   deviceGroups,
   namesakes,
   monthEnd,
+  schedulePlaces,
 ];

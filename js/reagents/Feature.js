@@ -1,7 +1,8 @@
 import {lotRules} from './Lots';
-import {lotStandingRules} from './LotStanding';
+import {lotStandingRules, openLots} from './LotStanding';
 
 export const reagentsFeature = {
   rules: [...lotRules, lotStandingRules],
+  planners: {openLots},
   deadlines: [{for: 'reagent.lot', key: 'useBy', sourceType: 'reagent_expiry', clearedBy: 'open'}],
 };

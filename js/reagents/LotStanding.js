@@ -1,5 +1,8 @@
 import {nameOf} from '../records/definitions/Describe';
+import {isInactive} from '../records/definitions/Values';
 import {inTimeOrder} from '../records/reading/Order';
+import {everyId} from '../schedules/Tracks';
+import {flagFrom, selectFlags} from '../standing/Flags';
 import {liveTogether} from '../standing/LiveTogether';
 import {LAST_DAY, onlyDay} from '../standing/Problems';
 import {readRecalls, recallProblems} from '../standing/Recalls';
@@ -51,14 +54,28 @@ export async function readLots(scope, lots, period) {
 const problemsOfEach = async (scope, lots, day) =>
   (await readLots(scope, lots, onlyDay(day))).map((history) => lotProblems(history, day));
 
+/** Flags each open lot from the day on which it can be unfit, unless it is recalled before. */
+export const openLots = {
+  taskOf: () => ({}),
+  tracksOf: {'reagent.lot': (lot) => lot.values.openedOn && lot.id},
+  everyTrack: (scope) => everyId(scope, {of: 'reagent.lot', inUse: true, between: {openedOn: ['0', LAST_DAY]}}),
+  plan: async (scope, ids) =>
+    (await scope.records.getMany(ids, {withoutLinks: true})).flatMap((lot) => {
+      const from = acceptanceProblem(lot, LAST_DAY) ? '0' : lot.values.useBy;
+      return from && lot.values.openedOn && !isInactive(lot) ? flagFrom(from, lot) : [];
+    }),
+};
+
 // A lot that waits unopened is no alarm until it is recalled.
 async function unfitInUse(scope) {
-  const find = (filter) => scope.records.find({of: 'reagent.lot', inUse: true, withoutLinks: true, ...filter});
   const recalls = await scope.records.find({of: RECALL, notOver: {closedOn: scope.today}, withoutLinks: true});
-  const lots = [
-    ...(await find({between: {openedOn: ['0', LAST_DAY]}})),
-    ...(recalls.length > 0 ? await find({where: {openedOn: null}, ids: recalls.map(({subject}) => subject)}) : []),
-  ].sort((one, other) => inTimeOrder(other, one));
+  const ids = [...(await selectFlags(scope, 'openLots', scope.today)), ...recalls.map(({subject}) => subject)];
+  if (ids.length === 0) {
+    return [];
+  }
+  const lots = (await scope.records.getMany(ids, {withoutLinks: true}))
+    .filter((lot) => !isInactive(lot))
+    .sort((one, other) => inTimeOrder(other, one));
   return (await problemsOfEach(scope, lots, scope.today)).flatMap((all, index) => {
     const problems = all.filter(({reason}) => reason === 'recalled' || lots[index].values.openedOn);
     return problems.length > 0 ? {thing: lots[index], about: nameOf(lots[index]), problems} : [];

@@ -3,17 +3,21 @@ import {t} from '../locale/Locale';
 import {typeOf} from '../records/definitions/Definitions';
 import {addDays, atLocalTime, daysOf} from '../utilities/Dates';
 import {ascending, distinct, groupBy} from '../utilities/Lists';
+import {sizeOf} from './Bundles';
 import {scheduleAt} from './DailyWork';
 import {itemsOf} from './Items';
+import {selectByKeys} from './ScheduleQueries';
 import {morningRankOf, subjectNameOf, titleOf} from './Tasks';
 
 const HOUR = 9;
 
 // Android keeps no more than 50 reminders, so each day has one, which names everything.
-const MOST_DAYS = 50;
+export const MOST_DAYS = 50;
 // Daily work leaves the other places to dates that lie further off.
 const DAYS_OF_DAILY_WORK = 30;
 const MOST_NAMED = 3;
+
+const byId = (a, b) => ascending(a.id, b.id);
 
 const idOn = (day) => `due-${day}`;
 
@@ -39,7 +43,7 @@ function byTiming(rows) {
  */
 export function digestsOf(openRows, {now, today, settings: {leadDays}}, placesTaken = 0) {
   // In an order that entering the day's work does not alter, so that the later days' reminders need no setting again.
-  const rows = [...openRows].sort((a, b) => ascending(a.id, b.id));
+  const rows = [...openRows].sort(byId);
   const dueOn = groupBy(rows, (row) => row.dueDate);
   const days = new Set([
     ...[...dueOn.keys()].flatMap((day) => [day, addDays(day, -leadDays)]),
@@ -66,17 +70,36 @@ export function digestsOf(openRows, {now, today, settings: {leadDays}}, placesTa
 }
 
 // A notification shows on the lock screen, so a private record's subject is never named.
+const isPublic = (row) => !typeOf(row.type).private;
+
 const tasksOf = (rows, titles) =>
   [...groupBy(rows, (row) => titles.get(row))]
     .sort(([, [one]], [, [other]]) => morningRankOf(one) - morningRankOf(other))
     .map(([title, alike]) => ({
       title,
-      count: alike.length,
-      named: alike.filter((row) => !typeOf(row.type).private).slice(0, MOST_NAMED),
+      count: sizeOf(alike),
+      keys: alike
+        .filter(isPublic)
+        .slice(0, MOST_NAMED)
+        .flatMap(({keys}) => keys.slice(0, MOST_NAMED)),
     }));
 
-function lineOf({title, count, named}, namesById) {
-  const names = named.map(({id}) => namesById.get(id)).filter(Boolean);
+/** A Map from each of these tasks to the names of its first few rows. */
+async function readNames(scope, tasks) {
+  const found = await selectByKeys(scope, distinct(tasks.flatMap(({keys}) => keys)));
+  const rows = new Map(found.map((row) => [row.key, row]));
+  const named = tasks.map(({keys}) =>
+    keys
+      .flatMap((key) => rows.get(key) ?? [])
+      .sort(byId)
+      .slice(0, MOST_NAMED),
+  );
+  const items = await itemsOf(scope, distinct(named.flat()).filter(isPublic));
+  const names = new Map(items.map((item) => [item.key, subjectNameOf(item)]));
+  return new Map(tasks.map((task, index) => [task, named[index].map(({key}) => names.get(key)).filter(Boolean)]));
+}
+
+function lineOf({title, count}, names) {
   if (names.length === 0) {
     return title;
   }
@@ -98,23 +121,22 @@ export async function wordDigests(scope, digests) {
       .filter((name) => digest[name].length > 0)
       .map((name) => ({
         heading: t(`schedules.reminder.${name}`, {
-          total: digest[name].length,
+          total: sizeOf(digest[name]),
           day: formatShortDay(digest[name][0].dueDate),
         }),
         tasks: tasksOf(digest[name], titles),
       }));
   const sections = digests.map(sectionsOf);
-  const named = await itemsOf(
+  const names = await readNames(
     scope,
-    distinct(sections.flat().flatMap(({tasks}) => tasks.flatMap((task) => task.named))),
+    sections.flat().flatMap(({tasks}) => tasks),
   );
-  const namesById = new Map(named.map((item) => [item.id, subjectNameOf(item)]));
 
   return digests.map(({id, fireAt, overdue}, index) => {
     const parts = sections[index];
     const linesOf = ({heading, tasks}) =>
-      [parts.length > 1 ? heading : [], tasks.map((task) => lineOf(task, namesById))].flat();
-    const late = overdue.length > 0 ? t('schedules.reminder.overdue', {total: overdue.length}) : [];
+      [parts.length > 1 ? heading : [], tasks.map((task) => lineOf(task, names.get(task)))].flat();
+    const late = overdue.length > 0 ? t('schedules.reminder.overdue', {total: sizeOf(overdue)}) : [];
     const title = parts
       .map((part) => part.heading)
       .concat(late)

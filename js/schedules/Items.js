@@ -1,8 +1,9 @@
 import {typeOf} from '../records/definitions/Definitions';
 import {addDays} from '../utilities/Dates';
 import {ascending, distinct} from '../utilities/Lists';
+import {split} from './Bundles';
 import {scheduleAt} from './DailyWork';
-import {selectDone, selectOpen} from './ScheduleQueries';
+import {selectByKeys, selectDone, selectDue, selectOpen} from './ScheduleQueries';
 import {partRank} from './Tasks';
 
 export const EXPIRING_DAYS = 30;
@@ -13,73 +14,116 @@ function statusAt({now, today}) {
   return (row) => (row.dueDate <= today ? whenOwed(row) : 'upcoming');
 }
 
-const inOrder = (a, b) => ascending(a.dueDate, b.dueDate) || a.record.seq - b.record.seq || partRank(a) - partRank(b);
+/** Items or bundles, oldest first. */
+export const inOrder = (items) =>
+  [...items].sort(
+    (a, b) =>
+      ascending(a.dueDate ?? '', b.dueDate ?? '') ||
+      a.seq - b.seq ||
+      partRank(a) - partRank(b) ||
+      ascending(
+        [a.owedSince, a.planner, a.sourceType, a.part].join(),
+        [b.owedSince, b.planner, b.sourceType, b.part].join(),
+      ),
+  );
+
+async function withRecords(scope, rows) {
+  const ids = distinct(rows.map((row) => row.recordId));
+  const found = ids.length > 0 ? await scope.records.link(await scope.records.getMany(ids, {withoutLinks: true})) : [];
+  const records = new Map(found.map((record) => [record.id, record]));
+  // A deletion can commit between the two reads.
+  return rows
+    .filter((row) => records.has(row.recordId))
+    .map((row) => {
+      const record = records.get(row.recordId);
+      // A row's own id spells out its subject, and its section hints at it.
+      return {...row, record, ...(record.withheld && {id: `${record.id} ${row.part}`, section: null})};
+    });
+}
+
+function withStatus(scope, rows) {
+  const statusOf = statusAt(scope);
+  return rows.map((row) => ({...row, status: statusOf(row)}));
+}
 
 /**
  * Rows of the schedule as items, oldest first: `{id, sourceType, sourceId, part, type, record, task, dueDate, status, doneOn,
  * doneAt, notificationId}`. `type` is what has to be entered, `record` what it is for, and `part` a slot, a month, a plan's
  * id or a deadline's key.
  */
-export async function itemsOf(scope, rows) {
-  const found = await scope.records.getMany(distinct(rows.map((row) => row.recordId)), {withoutLinks: true});
-  const records = new Map((await scope.records.link(found)).map((record) => [record.id, record]));
-  const statusOf = statusAt(scope);
-  return (
-    rows
-      .map(({recordId, ...row}) => ({
-        ...row,
-        record: records.get(recordId),
-        // A row's own id spells out its subject.
-        ...(records.get(recordId)?.withheld && {id: `${recordId} ${row.part}`}),
-        status: statusOf(row),
-      }))
-      // A deletion can commit between the two reads.
-      .filter((item) => item.record)
-      .sort(inOrder)
+export const itemsOf = (scope, rows) => withRecords(scope, inOrder(withStatus(scope, rows)));
+
+/** A Map from each of these bundles to its first row as an item, which keeps the bundle's `count`. */
+export async function firstItemsOf(scope, bundles) {
+  const rows = await withRecords(
+    scope,
+    await selectByKeys(
+      scope,
+      bundles.map(({key}) => key),
+    ),
   );
+  const byKey = new Map(rows.map((row) => [row.key, row]));
+  const items = new Map();
+  for (const bundle of bundles) {
+    const {key, seq, planner, count, dueDate, status} = bundle;
+    const row = byKey.get(key);
+    // A write since the bundle was read can have given its key to another row.
+    if (row?.seq === seq && row.planner === planner) {
+      items.set(bundle, {...row, id: status === 'done' ? `${row.id} done` : row.id, count, dueDate, status});
+    }
+  }
+  return items;
+}
+
+/** Every item of these bundles, oldest first, and those that are done last. */
+export async function itemsIn(scope, bundles) {
+  const items = [...(await firstItemsOf(scope, inOrder(bundles.flatMap(split)))).values()];
+  return items.sort((a, b) => (a.status === 'done') - (b.status === 'done'));
 }
 
 /** The filter is `{sourceType, sourceId, type, from, to}`. The first three may be lists. */
 export const openItems = async (scope, filter = {}) => itemsOf(scope, await selectOpen(scope, filter));
 
-export async function overdueItems(scope) {
-  const rows = await selectOpen(scope, {to: addDays(scope.today, -1)});
-  return itemsOf(scope, rows.filter(scheduleAt(scope.now).isOverdue));
+export async function overdueBundles(scope) {
+  const bundles = await selectDue(scope, {to: addDays(scope.today, -1)});
+  return withStatus(scope, bundles.filter(scheduleAt(scope.now).isOverdue));
 }
 
-const selectDoneToday = async (scope) => (await selectDone(scope)).filter(scheduleAt(scope.now).isDone);
+const doneBundles = async (scope) =>
+  (await selectDone(scope)).filter(scheduleAt(scope.now).isDone).map((bundle) => ({...bundle, status: 'done'}));
 
 /**
- * What is due today, even where an earlier day's is also overdue, then what was completed today. The `dueDate` of a done
- * item is its next one, if any.
+ * What is due today, even where an earlier day's is also overdue, and what was completed today. The `dueDate` of what is
+ * done is its next one, if any.
  */
-export async function todaysItems(scope) {
+export async function todaysBundles(scope) {
   const {dueDay} = scheduleAt(scope.now);
-  const owed = (await selectOpen(scope, {to: scope.today})).map((row) => ({...row, dueDate: dueDay(row)}));
-  const due = await itemsOf(
-    scope,
-    owed.filter((row) => row.dueDate),
-  );
-  const done = await itemsOf(scope, await selectDoneToday(scope));
-  return [...due, ...done.map((item) => ({...item, id: `${item.id} done`, status: 'done'}))];
+  const owed = (await selectDue(scope, {to: scope.today})).map((one) => ({
+    ...one,
+    dueDate: dueDay(one),
+    status: 'due',
+  }));
+  return [...owed.filter(({dueDate}) => dueDate), ...(await doneBundles(scope))];
 }
+
+export const upcomingBundles = async (scope, to) =>
+  withStatus(scope, await selectDue(scope, {from: addDays(scope.today, 1), to}));
+
+export const expiringBundles = async (scope) =>
+  (await upcomingBundles(scope, addDays(scope.today, EXPIRING_DAYS))).filter(({task}) => task.expires);
+
+const inFull = (bundlesOf) => async (scope) => itemsIn(scope, await bundlesOf(scope));
+
+export const overdueItems = inFull(overdueBundles);
+export const todaysItems = inFull(todaysBundles);
+export const expiringItems = inFull(expiringBundles);
 
 /** `{overdue, due, done}` counts for each category that has work today. */
 export async function progressByCategory(scope) {
   const progress = {};
-  const statusOf = statusAt(scope);
-  function count(row, status) {
-    (progress[typeOf(row.type).category] ??= {overdue: 0, due: 0, done: 0})[status] += 1;
+  const owed = withStatus(scope, await selectDue(scope, {to: scope.today}));
+  for (const {type, status, count} of [...owed, ...(await doneBundles(scope))]) {
+    (progress[typeOf(type).category] ??= {overdue: 0, due: 0, done: 0})[status] += count;
   }
-  (await selectOpen(scope, {to: scope.today})).forEach((row) => count(row, statusOf(row)));
-  (await selectDoneToday(scope)).forEach((row) => count(row, 'done'));
   return progress;
-}
-
-export async function expiringItems(scope) {
-  const rows = await selectOpen(scope, {from: addDays(scope.today, 1), to: addDays(scope.today, EXPIRING_DAYS)});
-  return itemsOf(
-    scope,
-    rows.filter((row) => row.task.expires),
-  );
 }

@@ -5,7 +5,8 @@ import {cyclePlanner} from './CyclePlanner';
 import {oneOffPlanner, renewalPlanner} from './DeadlinePlanners';
 import {indexDeadlines} from './Deadlines';
 import {ABOUT_KEYS, switchedBy} from './Dormancy';
-import {clearSchedules, replaceTracks} from './ScheduleQueries';
+import {followMoves, placePlans} from './Places';
+import {clearSchedules, insertPlans, removeTracks} from './ScheduleQueries';
 
 /*
  * Schedules are derived from the live records and never from today's date, so edits, deletions, back-dating and
@@ -38,8 +39,11 @@ const silenceableTypes = ({planners: {cycles, oneOffs, renewals}}) =>
     .map(({id}) => id);
 
 async function replan(scope, name, tracks) {
+  const planner = scope.planners[name];
   for (const chunk of chunksOf(tracks, TRACKS_AT_ONCE)) {
-    await replaceTracks(scope, name, chunk, await scope.planners[name].plan(scope, chunk));
+    const plans = await planner.plan(scope, chunk);
+    const removed = await removeTracks(scope, name, chunk);
+    await insertPlans(scope, name, plans, await placePlans(scope, planner, plans, removed));
   }
 }
 
@@ -65,6 +69,7 @@ export async function followChanges(scope, changes) {
     );
     await replan(scope, name, distinct(tracks.flat()).filter(Boolean));
   }
+  await followMoves(scope, changes, switched);
 }
 
 export async function rebuildSchedules(scope) {

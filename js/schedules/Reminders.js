@@ -2,8 +2,8 @@ import {createStore} from 'zustand/vanilla';
 import {logError} from '../utilities/ErrorLog';
 import {groupBy} from '../utilities/Lists';
 import {createQueue} from '../utilities/Queue';
-import {digestsOf, lateAmong, wordDigests} from './Digests';
-import {selectOpen, storeNotificationIds} from './ScheduleQueries';
+import {digestsOf, lateAmong, MOST_DAYS, wordDigests} from './Digests';
+import {selectReminded, storeNotificationIds} from './ScheduleQueries';
 
 // Long enough for the screen to be drawn first after a save.
 const QUIET_MS = 300;
@@ -20,7 +20,11 @@ async function noteIds(lab, rows, digests) {
   );
   async function store(scope) {
     for (const [id, ofReminder] of stale) {
-      await storeNotificationIds(scope, id, ofReminder);
+      await storeNotificationIds(
+        scope,
+        id,
+        ofReminder.flatMap(({keys}) => keys),
+      );
     }
   }
   if (stale.size > 0) {
@@ -70,7 +74,7 @@ export function createReminders(lab) {
   }
 
   async function setAll(scope) {
-    const rows = await selectOpen(scope, {});
+    const rows = await selectReminded(scope, MOST_DAYS);
     const {late, pending} = await onPhone(scope);
     const digests = (await notifier.isAllowed()) ? digestsOf(rows, scope, late ? 1 : 0) : [];
     const areSet = await arm(await wordDigests(scope, digests), pending);

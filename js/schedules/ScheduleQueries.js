@@ -3,16 +3,55 @@ import {addDays} from '../utilities/Dates';
 
 const ID = "planner || ' ' || track || ' ' || source_type || ' ' || source_id || ' ' || part";
 
-const COLUMNS = `${ID} AS id, planner, source_type AS sourceType,
-  source_id AS sourceId, part, type, record_id AS recordId, due_date AS dueDate, done_on AS doneOn, done_at AS doneAt,
-  notification_id AS notificationId, daily`;
+// Both lists are in the order of the indexes, which therefore count like rows without sorting or reading them.
+const KIND = 'due_date, planner, source_type, type, part, daily';
+const PLACE = 'section, batch, fleet, member';
+
+const IS_NIGHT = "(daily ->> 'endsAt' IS NOT NULL)";
 
 const listOf = (wanted) => JSON.stringify([wanted].flat());
 
-async function selectRows({sql, planners}, clauses, params) {
-  const rows = await sql(`SELECT ${COLUMNS} FROM schedule ${clauses}`, params);
-  return rows.map((row) => ({...row, daily: JSON.parse(row.daily), task: planners[row.planner].taskOf(row)}));
+/** Selects `KIND` and these columns, which `name(values)` names. What many rows share is worked out once. */
+async function select({sql, planners}, columns, name, clauses, params) {
+  const rows = await sql(
+    `SELECT json_array(${KIND}) AS kind, json_array(${columns}) AS own FROM schedule ${clauses}`,
+    params,
+  );
+  const kinds = new Map();
+  return rows.map(({kind, own}) => {
+    if (!kinds.has(kind)) {
+      const [dueDate, planner, sourceType, type, part, daily] = JSON.parse(kind);
+      const row = {dueDate, owedSince: dueDate, planner, sourceType, type, part, daily: JSON.parse(daily)};
+      kinds.set(kind, {...row, task: planners[planner].taskOf(row)});
+    }
+    return Object.assign(name(JSON.parse(own)), kinds.get(kind));
+  });
 }
+
+const selectRows = (scope, clauses, params) =>
+  select(
+    scope,
+    `${PLACE}, rowid, ${ID}, source_id, record_id, record_seq, done_on, done_at, notification_id`,
+    ([section, batch, fleet, member, key, id, sourceId, recordId, seq, doneOn, doneAt, notificationId]) => ({
+      ...{section, batch, fleet, member, count: 1},
+      ...{key, id, sourceId, recordId, seq, doneOn, doneAt, notificationId},
+    }),
+    clauses,
+    params,
+  );
+
+/** See Bundles.js. */
+const selectBundles = (scope, more, clauses, params) =>
+  select(
+    scope,
+    [PLACE, 'json_group_array(rowid), json_group_array(record_seq)', ...more].join(),
+    ([section, batch, fleet, member, keys, seqs, doneOn, doneAts]) => {
+      const [count, key, seq, doneAt] = [keys.length, keys[0], seqs[0], doneAts?.[0]];
+      return {section, batch, fleet, member, count, key, keys, seq, seqs, doneOn, doneAt, doneAts};
+    },
+    clauses,
+    params,
+  );
 
 export function selectOpen(scope, {sourceType, sourceId, type, from, to}) {
   const conditions = [
@@ -30,18 +69,67 @@ export function selectOpen(scope, {sourceType, sourceId, type, from, to}) {
   );
 }
 
-/** What was done today, and yesterday's work that runs on into this morning. */
-export const selectDone = (scope) =>
-  selectRows(
-    scope,
-    `INDEXED BY schedule_by_done WHERE done_on BETWEEN ?1 AND ?2 AND (done_on = ?2 OR daily ->> 'endsAt' IS NOT NULL)`,
-    [addDays(scope.today, -1), scope.today],
-  );
+export const selectByKeys = async (scope, keys) =>
+  keys.length > 0 ? selectRows(scope, `WHERE rowid IN ${LIST}`, [listOf(keys)]) : [];
+
+/** Bundles of what falls due in a period, which may be open at either end. */
+export const selectDue = (scope, {from = '0', to = '9'}) =>
+  selectBundles(scope, [], `INDEXED BY schedule_by_due WHERE due_date BETWEEN ? AND ? GROUP BY ${KIND}, ${PLACE}`, [
+    from,
+    to,
+  ]);
+
+/** Bundles of what was done today, and of yesterday's work that runs on into this morning. */
+export async function selectDone(scope) {
+  const doneOn = (day, condition) =>
+    selectBundles(
+      scope,
+      ['done_on', 'json_group_array(done_at)'],
+      `INDEXED BY schedule_by_done WHERE done_on = ? ${condition} GROUP BY ${IS_NIGHT}, ${KIND}, ${PLACE}`,
+      [day],
+    );
+  return [...(await doneOn(addDays(scope.today, -1), `AND ${IS_NIGHT} = 1`)), ...(await doneOn(scope.today, ''))];
+}
 
 /** Every row of these planners, whether it has an open date or is paused. */
 export const selectPlanned = (scope, planners) => selectRows(scope, `WHERE planner IN ${LIST}`, [listOf(planners)]);
 
+/**
+ * The open rows that share their reminders, as `{id, keys, count, doneOn, notificationId}` beside their kind, in the
+ * order of their ids. Each due date has a reminder, so `most` reminders tell of no more dates than that, and of those
+ * that follow within the lead days. A later row is read only while it still holds a reminder's id.
+ */
+export const selectReminded = (scope, most) =>
+  select(
+    scope,
+    `min(${ID}), json_group_array(rowid ORDER BY track, source_id), done_on, notification_id`,
+    ([id, keys, doneOn, notificationId]) => ({id, keys, count: keys.length, doneOn, notificationId}),
+    `INDEXED BY schedule_by_due WHERE due_date <= max(
+      coalesce(date((
+        SELECT DISTINCT due_date FROM schedule INDEXED BY schedule_by_due WHERE due_date > ? ORDER BY 1 LIMIT 1 OFFSET ?
+      ), ?), '9'),
+      coalesce((SELECT max(due_date) FROM schedule INDEXED BY schedule_by_reminder WHERE notification_id IS NOT NULL), '')
+    ) GROUP BY ${KIND}, done_on, notification_id`,
+    [scope.today, most - 1, `+${scope.settings.leadDays} days`],
+  );
+
+export const storeNotificationIds = ({sql}, notificationId, keys) =>
+  sql(`UPDATE schedule SET notification_id = ? WHERE rowid IN ${LIST} AND +due_date IS NOT NULL`, [
+    notificationId,
+    listOf(keys),
+  ]);
+
 export const clearSchedules = ({sql}) => sql('DELETE FROM schedule');
+
+/** Gives the `{sourceType, recordId, place}` of each row that it has removed, and that had a place. */
+export async function removeTracks({sql}, planner, tracks) {
+  const rows = await sql(
+    `DELETE FROM schedule WHERE planner = ? AND track IN ${LIST} RETURNING source_type AS sourceType,
+      record_id AS recordId, coalesce(due_date, done_on) AS day, json_array(${PLACE}, placed_by) AS place`,
+    [planner, listOf(tracks)],
+  );
+  return rows.filter(({day}) => day).map((row) => ({...row, place: JSON.parse(row.place)}));
+}
 
 const dailyText = ({pauses, source, endsAt}, dueDate) =>
   JSON.stringify({
@@ -54,22 +142,33 @@ const dailyText = ({pauses, source, endsAt}, dueDate) =>
  * A plan is `{track, sourceType, sourceId, part, type, record, dueDate, done, daily}`, and `done` is `{day, occurredAt}`.
  * Work that is owed every day has `daily: {pauses, source, endsAt}`, whose `source` holds the `closedDays`.
  */
-export async function replaceTracks({sql}, planner, tracks, plans) {
-  await sql(`DELETE FROM schedule WHERE planner = ? AND track IN ${LIST}`, [planner, listOf(tracks)]);
-  await insertRows(
+export const insertPlans = ({sql}, planner, plans, places) =>
+  insertRows(
     sql,
-    (values) => `INSERT INTO schedule
-      (planner, track, source_type, source_id, part, type, record_id, due_date, done_on, done_at, daily) ${values}`,
-    plans.map(({track, sourceType, sourceId = track, part = '', type, record, dueDate = null, done, daily}) => [
+    (values) => `INSERT INTO schedule (planner, track, source_type, source_id, part, type, record_id,
+        due_date, done_on, done_at, daily, ${PLACE}, placed_by, record_seq)
+      SELECT *, (SELECT seq FROM record WHERE id = column7) FROM (${values})`,
+    plans.map(({track, sourceType, sourceId = track, part = '', type, record, dueDate = null, done, daily}, index) => [
       ...[planner, track, sourceType, sourceId, part, type, record.id],
       ...[dueDate, done?.day ?? null, done?.occurredAt ?? null, daily ? dailyText(daily, dueDate) : null],
+      ...places[index],
     ]),
   );
-}
 
-export const storeNotificationIds = ({sql}, notificationId, rows) =>
+/** The rows whose place rests on one of these records or people or, given no list, all that have a place. */
+export const selectPlacedBy = (scope, ids) =>
+  ids
+    ? selectRows(
+        scope,
+        `WHERE placed_by IS NOT NULL AND EXISTS (SELECT 1 FROM json_each(placed_by) WHERE value IN ${LIST})`,
+        [listOf(ids)],
+      )
+    : selectRows(scope, 'WHERE coalesce(due_date, done_on) IS NOT NULL');
+
+/** Takes `[key, place]` for each row. */
+export const storePlaces = ({sql}, places) =>
   sql(
-    `UPDATE schedule INDEXED BY schedule_by_due SET notification_id = ?
-    WHERE due_date IS NOT NULL AND due_date IN ${LIST} AND ${ID} IN ${LIST}`,
-    [notificationId, listOf(rows.map((row) => row.dueDate)), listOf(rows.map((row) => row.id))],
+    `UPDATE schedule SET (${PLACE}, placed_by) = (${[0, 1, 2, 3, 4].map((n) => `given.value ->> '$[1][${n}]'`)})
+    FROM json_each(?) AS given WHERE schedule.rowid = given.value ->> 0`,
+    [JSON.stringify(places)],
   );

@@ -14,8 +14,8 @@ const AFTER_MORNING = 100;
  * and, where it differs from the usual:
  *   card(items)        the `{title, subtitle}` of its card
  *   shortcut(item)     `{icon, label, entry}`: another way to clear it, offered on its card
- *   batchOf(item)      items for which this is the same are entered together
- *   fleetOf(item)      `{name, member}`, where the same work is done on many like devices
+ *   batchOf({record})  items for which this is the same are entered together
+ *   fleetOf({record})  `{name, member}`, where the same work is done on many like devices
  *   partRank(part)     the order of one record's items
  *   morningRank        its place in the morning's work, which a full board never leaves out
  *   isAlarm            it is a failure for as long as it is open

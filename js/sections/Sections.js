@@ -16,7 +16,7 @@ async function sectionIdsByPerson({sql}) {
  *   mine                      the id of the current operator's section. Undefined means all, as it is for an inspector
  *   of(record), ofPerson(id)  the id of its section, if it has one
  *   on(record, day)           the same, by where its device, limit or test belonged on that day
- *   shows(record, id), showsPerson(operatorId, id)
+ *   shows(record, id), showsPerson(operatorId, id), showsIn(ownSectionId, id)
  *                             whether it shows in that section. What has no section shows in all
  */
 export async function readSections(scope) {
@@ -50,13 +50,14 @@ export async function readSections(scope) {
   // An empty choice is "all sections". With none made, or one that has since ended, it is the operator's own.
   const {chosenSectionId: chosen, holderId} = scope;
   const mine = all.length < 2 || scope.readOnly || chosen === '' ? undefined : (inUse(chosen) ?? ofPerson(holderId));
-  const showing = (sectionOf) => (thing, sectionId) => !sectionId || (sectionOf(thing) ?? sectionId) === sectionId;
-  return {all, mine, of, on, ofPerson, shows: showing(of), showsPerson: showing(ofPerson)};
+  const showsIn = (own, sectionId) => !sectionId || (own ?? sectionId) === sectionId;
+  const showing = (sectionOf) => (thing, sectionId) => showsIn(sectionId && sectionOf(thing), sectionId);
+  return {all, mine, of, on, ofPerson, showsIn, shows: showing(of), showsPerson: showing(ofPerson)};
 }
 
 /** Those of these things that show in the current operator's section. `recordOf` gives each one's linked record. */
 export async function inMySection(scope, things, recordOf = (thing) => thing) {
-  const {shows, mine} = await readSections(scope);
+  const {shows, mine} = things.length > 0 ? await readSections(scope) : {};
   return things.filter((thing) => shows(recordOf(thing), mine));
 }
 

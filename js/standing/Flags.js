@@ -16,11 +16,15 @@ export async function findFlagged({sql, records}, planners) {
   return ids.length > 0 ? records.getMany(ids, {withoutLinks: true}) : [];
 }
 
-/** The tracks that a planner has flagged. */
-export const selectFlags = async ({sql}, planner) =>
+/** A flag that waits for a day, such as an expiry. */
+export const flagFrom = (day, record) => ({...flagOf(record.id, record), part: day});
+
+/** The tracks that a planner has flagged. Given a day, it leaves out those whose `flagFrom` is later. */
+export const selectFlags = async ({sql}, planner, day) =>
   (
     await sql(
-      "SELECT DISTINCT track FROM schedule INDEXED BY schedule_by_flag WHERE planner = ? AND source_type = 'unfit'",
-      [planner],
+      `SELECT DISTINCT track FROM schedule INDEXED BY schedule_by_flag
+      WHERE planner = ? AND source_type = 'unfit' ${day ? 'AND part <= ?' : ''}`,
+      [planner, day].filter(Boolean),
     )
   ).map((row) => row.track);

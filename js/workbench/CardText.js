@@ -2,12 +2,13 @@ import {formatDay, formatShortDay, formatTime} from '../locale/Formats';
 import {t} from '../locale/Locale';
 import {typeOf} from '../records/definitions/Definitions';
 import {chipOf} from '../records/definitions/Describe';
+import {sizeOf} from '../schedules/Bundles';
 import {EXPIRING_DAYS} from '../schedules/Items';
 import {partRank, subjectNameOf, titleOf} from '../schedules/Tasks';
 import {daysBetween, earliest, latest} from '../utilities/Dates';
 import {distinct} from '../utilities/Lists';
 import {joinParts, listOf, shorten} from '../utilities/Text';
-import {isBatched, isDone, isFleet, membersOf} from './Groups';
+import {isDone, isFleet, isStack, membersOf} from './Groups';
 
 const LONGEST_EXAMPLE = 32;
 const DAYS_WITHOUT_YEAR = 180;
@@ -18,10 +19,10 @@ const taskText = (items) =>
   items[0].task.card?.([...items].sort(asSetUp)) || {title: titleOf(items[0]), subtitle: subjectNameOf(items[0])};
 
 const stackText = (items) => ({
-  title: t('workbench.stack', {title: titleOf(items[0]), total: items.length}),
+  title: t('workbench.stack', {title: titleOf(items[0]), total: sizeOf(items)}),
   subtitle: t('common.andMore', {
     first: shorten(taskText([items[0]]).subtitle, LONGEST_EXAMPLE),
-    more: items.length - 1,
+    more: sizeOf(items) - 1,
   }),
 });
 
@@ -44,7 +45,7 @@ function namingText(items) {
   if (isFleet(items)) {
     return fleetText(items);
   }
-  return items.length > 1 && !isBatched(items[0]) ? stackText(items) : taskText(items);
+  return isStack(items) ? stackText(items) : taskText(items);
 }
 
 function stateText(items, today) {

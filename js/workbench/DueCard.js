@@ -6,7 +6,7 @@ import {useEntry, useOpenItems} from '../shell/OpenItem';
 import {useToday} from '../store/LabContext';
 import {earliest} from '../utilities/Dates';
 import {cardOf} from './CardText';
-import {fleetKeyOf, isBatched, isDone, isFleet, likenessOf} from './Groups';
+import {fleetKeyOf, isBatched, isDone, isFleet, isStack, likenessOf} from './Groups';
 
 // What was entered today for something that is logged, where the item's own record is only its device, limit or series.
 const entriesOf = (items, today) => ({
@@ -26,10 +26,10 @@ export function DueCard({list, items, heading}) {
   const [item] = items;
   const naming = card.title === heading && card.subtitle && {title: card.subtitle, subtitle: null};
   const fleet = isFleet(items) && fleetKeyOf(item);
-  const isStack = Boolean(fleet) || (items.length > 1 && !isBatched(item));
+  const opensList = isStack(items);
 
   function open() {
-    if (isStack) {
+    if (opensList) {
       go.to('DueList', {list, likeness: fleet || likenessOf(item), title: fleet ? card.title : titleOf(item)});
     } else if (!isDone(item)) {
       openItems(items);
@@ -65,8 +65,8 @@ export function DueCard({list, items, heading}) {
     <ItemCard
       {...card}
       {...naming}
-      chevron={isStack}
-      action={!isStack && (shortcut() ?? (item.status === 'overdue' && wayOut()))}
+      chevron={opensList}
+      action={!opensList && (shortcut() ?? (item.status === 'overdue' && wayOut()))}
       onPress={open}
     />
   );

@@ -4,16 +4,14 @@ import {PagedList} from '../form/PagedList';
 import {LabScreen} from '../shell/LabScreen';
 import {useLabPages} from '../store/LabQuery';
 import {DueCard} from './DueCard';
-import {dueLists} from './DueLists';
-import {fleetKeyOf, likenessOf, tasksOf} from './Groups';
+import {dueLists, readDuePage} from './DueLists';
 
 /** Route `DueList`: `{list}` for a whole due list, with `{likeness, title}` for one of its stacks. */
 export function DueListScreen({route}) {
   const {t} = useTranslation();
   const {list, likeness, title} = route.params;
-  const {icon, load} = dueLists[list];
-  const isWanted = (item) => !likeness || [likenessOf(item), fleetKeyOf(item)].includes(likeness);
-  const pages = useLabPages(async (lab) => ({items: tasksOf((await load(lab)).filter(isWanted))}), []);
+  const {icon} = dueLists[list];
+  const pages = useLabPages((lab, rest) => lab.read((scope) => readDuePage(scope, {list, likeness}, rest)), []);
   const listTitle = t(`workbench.${list}.title`);
   const drawGroup = (group) => <DueCard list={list} items={group} heading={title} />;
   return (

@@ -1,84 +1,104 @@
-import {inMySection} from '../sections/Sections';
-import {addDays, earliest} from '../utilities/Dates';
+import {typeOf} from '../records/definitions/Definitions';
+import {split} from '../schedules/Bundles';
+import {
+  expiringBundles,
+  firstItemsOf,
+  inOrder,
+  overdueBundles,
+  todaysBundles,
+  upcomingBundles,
+} from '../schedules/Items';
+import {readSections} from '../sections/Sections';
+import {earliest} from '../utilities/Dates';
 import {distinct, groupBy} from '../utilities/Lists';
-import {failuresIn} from './Failures';
-import {inOrderOfTheDay, isDone} from './Groups';
+import {fleetKeyOf, inOrderOfTheDay, isDone, isStack, likenessOf, splitFor, tasksOf} from './Groups';
 
-async function standingFailures({records, today}, items) {
-  const failedStates = new Map(
-    items.filter(({task}) => task.failedState).map(({type, task}) => [type, task.failedState]),
-  );
-  const period = {from: earliest(today, ...distinct(items.filter(isDone).map((item) => item.doneOn))), to: today};
+// A list is sorted and grouped as bundles. Records are read only for the cards in view, and for what may have failed.
+
+const CARDS_PER_PAGE = 40;
+
+const throughTheDay = (items) => inOrderOfTheDay(inOrder(items));
+
+/** The Workbench's lists of due items. */
+export const dueLists = {
+  today: {icon: 'clipboard-check-outline', read: todaysBundles, sorted: throughTheDay},
+  overdue: {icon: 'check-circle-outline', read: overdueBundles, sorted: inOrder},
+  expiring: {icon: 'calendar-check-outline', read: expiringBundles, sorted: inOrder},
+  upcoming: {icon: 'calendar-blank-outline', read: upcomingBundles, sorted: inOrder},
+};
+
+/** The rejected results and excursions among this finished work that no repeat has followed. */
+async function standingFailures({records, today}, done) {
+  const arms = [...groupBy(done, ({type}) => type)].map(([type, [{task}]]) => ({type, state: task.failedState}));
+  const period = {from: earliest(today, ...distinct(done.map((item) => item.doneOn))), to: today};
   const standing = [];
-  for (const [of, state] of failedStates) {
-    const failed = await records.find({of, state, period, withoutLinks: true});
-    for (const subject of distinct(failed.map((entry) => entry.subject))) {
-      const last = await records.latest({of, subject, withoutLinks: true});
-      standing.push(...failed.filter(({id}) => id === last?.id));
-    }
+  for (const [type, failed] of groupBy(await records.find({arms, period, withoutLinks: true}), (entry) => entry.type)) {
+    const starts = distinct(failed.map((entry) => entry.subject));
+    const last = new Set((await records.latestPerSubject(type, {starts, withoutLinks: true})).map(({id}) => id));
+    standing.push(...failed.filter(({id}) => last.has(id)));
   }
   return standing;
 }
 
-/** Gives a done item its `failure`: today's rejected result or excursion, until a repeat has followed it. */
-async function withFailures(scope, items) {
-  const failures = await standingFailures(scope, items);
-  const isFor = ({sourceId, part}, {subject, values}) => subject === sourceId && (!part || part === values.slot);
-  const failureOf = (item) => failures.find((entry) => (item.task.isFor ?? isFor)(item, entry));
-  return items.map((item) => (isDone(item) ? {...item, failure: failureOf(item)} : item));
+async function seqsNamedBy({records}, entries) {
+  const ids = entries.flatMap(({type, values}) => typeOf(type).subject.map((key) => values[key]));
+  return new Set((ids.length > 0 ? await records.getMany(ids, {withoutLinks: true}) : []).map(({seq}) => seq));
 }
 
-async function loadToday(lab) {
-  const items = await lab.schedules.today();
-  return inOrderOfTheDay(await lab.read((scope) => withFailures(scope, items)));
-}
-
-const loadUpcoming = (lab) => lab.schedules.open({from: addDays(lab.store.getState().today, 1)});
-
-const forMySection = (load) => async (lab) => {
-  const items = await load(lab);
-  return lab.read((scope) => inMySection(scope, items, (item) => item.record));
-};
-
-/** The Workbench's lists of due items, for the current operator's section. */
-export const dueLists = {
-  today: {icon: 'clipboard-check-outline', load: forMySection(loadToday)},
-  overdue: {icon: 'check-circle-outline', load: forMySection((lab) => lab.schedules.overdue())},
-  expiring: {icon: 'calendar-check-outline', load: forMySection((lab) => lab.schedules.expiring())},
-  upcoming: {icon: 'calendar-blank-outline', load: forMySection(loadUpcoming)},
-};
+const isFor = ({sourceId, part}, {subject, values}) => subject === sourceId && (!part || part === values.slot);
 
 /**
- * What the Workbench shows of the current operator's section: `{unfit, today, overdue, expiring}`. What has failed
- * `elsewhere` is `[{id, name, failures}]` by section, each failure a problem or a due item.
+ * A list of all sections, in no order. A done item has its `failure` until that is repeated. Those, the private ones
+ * and any bundle that `needsItems` are read in full.
  */
-export async function loadWorkbench(lab) {
-  const [unfit, today, overdue, expiring, {all, mine, of, shows}] = await Promise.all([
-    lab.standing.unfitInUse(),
-    loadToday(lab),
-    lab.schedules.overdue(),
-    lab.schedules.expiring(),
-    lab.sections.read(),
-  ]);
-  if (!mine) {
-    return {unfit, today, overdue, expiring, elsewhere: []};
-  }
-  // A problem holds only as much of its records as was needed to judge them.
-  const idOf = ({thing, record}) => (thing ?? record).id;
-  const whole = await lab.read(async ({records}) =>
-    records.link(await records.getMany(unfit.map(idOf), {withoutLinks: true})),
+export async function readList(scope, list, needsItems = () => false) {
+  const bundles = await dueLists[list].read(scope);
+  const canFail = (one) => isDone(one) && one.task.failedState;
+  const failures = await standingFailures(scope, bundles.filter(canFail));
+  const failed = await seqsNamedBy(scope, failures);
+  const isNeeded = (one, seqs) =>
+    typeOf(one.type).private ||
+    needsItems(one) ||
+    (failed.size > 0 && canFail(one) && seqs.some((seq) => failed.has(seq)));
+  const parts = bundles.flatMap((bundle) => (isNeeded(bundle, bundle.seqs) ? split(bundle) : bundle));
+  const needed = new Set(parts.filter((one) => isNeeded(one, [one.seq])));
+  const items = [...(await firstItemsOf(scope, [...needed])).values()];
+  const failureOf = (item) => failures.find((entry) => (item.task.isFor ?? isFor)(item, entry));
+  return [
+    ...parts.filter((one) => !needed.has(one)),
+    ...items.map((item) => (canFail(item) ? {...item, failure: failureOf(item)} : item)),
+  ];
+}
+
+/** Reads what these cards say: the first item of a stack, and every item of any other. A Map from each to its items. */
+export async function readCards(scope, groups) {
+  const cards = groups.map((group) =>
+    isStack(group) ? [group.slice(0, 1), group.slice(1)] : [throughTheDay(group.flatMap(split)), []],
   );
-  const byId = new Map(whole.map((record) => [record.id, record]));
-  const recordOf = (one) => byId.get(idOf(one)) ?? (one.task && one.record);
-  const own = (some) => some.filter((one) => shows(recordOf(one), mine));
-  const bySection = groupBy(failuresIn({unfit, overdue, today}), (failure) => of(recordOf(failure)));
-  return {
-    unfit: own(unfit),
-    today: own(today),
-    overdue: own(overdue),
-    expiring: own(expiring),
-    elsewhere: all
-      .filter(({id}) => id !== mine && bySection.has(id))
-      .map((section) => ({...section, failures: bySection.get(section.id)})),
-  };
+  const items = await firstItemsOf(
+    scope,
+    cards.flatMap(([named]) => named).filter((one) => !one.record),
+  );
+  return new Map(
+    cards.flatMap(([named, counted], index) => {
+      const read = named.flatMap((one) => (one.record ? one : (items.get(one) ?? [])));
+      return read.length > 0 ? [[groups[index], [...read, ...counted]]] : [];
+    }),
+  );
+}
+
+/**
+ * A screenful of a list's cards, for the current operator's section, as `{items, next}`. Pass `next` back for more. A
+ * `likeness` narrows it to one stack.
+ */
+export async function readDuePage(scope, {list, likeness}, rest) {
+  async function readGroups() {
+    const {mine, showsIn} = await readSections(scope);
+    const isWanted = (item) => !likeness || [likenessOf(item), fleetKeyOf(item)].includes(likeness);
+    const wanted = (await readList(scope, list)).filter((item) => showsIn(item.section, mine) && isWanted(item));
+    return tasksOf(dueLists[list].sorted(wanted.flatMap(splitFor(Infinity))));
+  }
+  const groups = rest ?? (await readGroups());
+  const cards = await readCards(scope, groups.slice(0, CARDS_PER_PAGE));
+  return {items: [...cards.values()], next: groups.length > CARDS_PER_PAGE && groups.slice(CARDS_PER_PAGE)};
 }

@@ -9,7 +9,11 @@ const tellsOf = ({record, since}, item) =>
     ? record?.type === item.failure.type && record.subject === item.failure.subject
     : record?.id === item.record.id && (item.task.isAlarm || (item.task.expires && since === item.dueDate));
 
-const isAmong = (unfit, item) => unfit.some((problem) => tellsOf(problem, item));
+/** Whether a bundle can be a failure, or be told of by a problem, so that its items have to be read to know. */
+export const mayBeLifted = (unfit, {task, dueDate}) =>
+  task.isAlarm || (task.expires && unfit.some(({since}) => since === dueDate));
+
+const isAmong = (unfit, item) => item.record && unfit.some((problem) => tellsOf(problem, item));
 
 const alarmsIn = (items, unfit) => items.filter((item) => isFailure(item) && !isAmong(unfit, item));
 

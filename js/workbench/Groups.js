@@ -1,8 +1,8 @@
+import {sizeOf, split} from '../schedules/Bundles';
 import {morningRankOf, titleOf} from '../schedules/Tasks';
-import {distinct, groupBy} from '../utilities/Lists';
-import {sameNameKey} from '../utilities/Text';
+import {distinct, groupBy, sum} from '../utilities/Lists';
 
-// Each card stands for a group of items.
+// Each card stands for a group of items, of which any may be a bundle of several.
 
 export const FEWEST_STACKED = 4;
 
@@ -13,7 +13,7 @@ export const isBatched = ({task}) => Boolean(task.batchOf);
 
 /** Items with the same likeness can share a card. */
 export const likenessOf = (item) =>
-  [isDone(item), Boolean(item.failure), item.isAbove, titleOf(item), item.task.batchOf?.(item)].join();
+  [isDone(item), Boolean(item.failure), item.isAbove, titleOf(item), item.batch].join();
 
 function grouped(items, isTogether) {
   const alike = groupBy(items, likenessOf);
@@ -27,18 +27,18 @@ function grouped(items, isTogether) {
 export const tasksOf = (items) => grouped(items, ([item]) => isBatched(item));
 
 /** The same for the same work on like devices, done or not. */
-export function fleetKeyOf(item) {
-  const fleet = item.task.fleetOf?.(item);
-  return fleet && [titleOf(item), sameNameKey(fleet.name)].join();
-}
+export const fleetKeyOf = (item) => (item.member ? [titleOf(item), item.fleet].join() : undefined);
 
 /** A fleet's items, device by device. */
-export const membersOf = (items) => [...groupBy(items, (item) => item.task.fleetOf(item).member).values()];
+export const membersOf = (items) => [...groupBy(items, (item) => item.member).values()];
 
 export function isFleet(items) {
   const keys = distinct(items.map(fleetKeyOf));
   return keys.length === 1 && Boolean(keys[0]) && membersOf(items).length >= FEWEST_STACKED;
 }
+
+/** A stack's card names only its first item, and opens a list of them all. */
+export const isStack = (items) => isFleet(items) || (sizeOf(items) > 1 && !isBatched(items[0]));
 
 /** As `tasksOf`, with one card for a fleet and one for many like tasks. */
 export function stacksOf(items) {
@@ -46,11 +46,15 @@ export function stacksOf(items) {
   const inFleets = new Set(fleets.flat());
   const stacks = grouped(
     items.filter((item) => !inFleets.has(item)),
-    (group) => isBatched(group[0]) || group.length >= FEWEST_STACKED,
+    (group) => isBatched(group[0]) || sizeOf(group) >= FEWEST_STACKED,
   );
   const byFirst = new Map([...fleets, ...stacks].map((group) => [group[0], group]));
   return items.map((item) => byFirst.get(item)).filter(Boolean);
 }
+
+/** Splits the bundles that may need a card for each of their rows, on a board of `most` cards. */
+export const splitFor = (most) => (item) =>
+  isBatched(item) || (item.count > most && item.count >= FEWEST_STACKED) ? item : split(item);
 
 const isWanted = (group) => !group.every((item) => item.isAbove);
 
@@ -61,7 +65,8 @@ const isWanted = (group) => !group.every((item) => item.isAbove);
 export function cardsOf(items, most) {
   const tasks = tasksOf(items).filter(isWanted);
   const isShown = ([item], index) => index < most || item.failure || (!isDone(item) && item.task.morningRank);
-  return tasks.length > most ? stacksOf(items).filter(isWanted).filter(isShown) : tasks;
+  const taskCount = sum(tasks.map(([item]) => (isBatched(item) ? 1 : item.count)));
+  return taskCount > most ? stacksOf(items).filter(isWanted).filter(isShown) : tasks;
 }
 
 /** Pending work in the order of a morning, then what failed, then finished work with the latest first. */

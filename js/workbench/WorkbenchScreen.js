@@ -13,24 +13,21 @@ import {useLabQuery} from '../store/LabQuery';
 import {space} from '../theme/Theme';
 import {joinParts} from '../utilities/Text';
 import {AddSheet} from './AddSheet';
+import {loadWorkbench} from './Boards';
 import {ClockBanner} from './ClockBanner';
 import {DueBoard} from './DueBoard';
-import {loadWorkbench} from './DueLists';
 import {FailureBoards} from './FailureBoards';
-import {withFailuresFirst} from './Failures';
 import {FirstSteps} from './FirstSteps';
-import {isDone} from './Groups';
 import {OtherSections} from './OtherSections';
 import {PhoneBanners} from './PhoneBanners';
 
-function TodayBoard({items}) {
+function TodayBoard(board) {
   const {t} = useTranslation();
-  const [done, total] = [items.filter((item) => isDone(item) && !item.failure).length, items.length];
+  const {done, total} = board;
   return (
     <DueBoard
       list="today"
-      items={items}
-      most={5}
+      {...board}
       aside={total > 0 && t('controls.doneOf', {done, total})}
       progress={total > 0 && done / total}
     />
@@ -38,7 +35,7 @@ function TodayBoard({items}) {
 }
 
 function Boards() {
-  const lists = useLabQuery(async (lab) => withFailuresFirst(await loadWorkbench(lab)));
+  const lists = useLabQuery(loadWorkbench);
   if (!lists) {
     return <Loading />;
   }
@@ -51,13 +48,13 @@ function Boards() {
         <Slot name="workbench.news" />
         <PhoneBanners />
         <Slot name="workbench.banners" />
-        <TodayBoard items={today} />
+        <TodayBoard {...today} />
       </View>
       <View style={styles.column}>
-        <DueBoard list="overdue" items={overdue} most={5} />
+        <DueBoard list="overdue" {...overdue} />
         <FirstSteps />
         <Slot name="workbench.attention" />
-        <DueBoard list="expiring" items={expiring} most={4} />
+        <DueBoard list="expiring" {...expiring} />
         <Slot name="workbench.boards" />
       </View>
     </View>

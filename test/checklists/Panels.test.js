@@ -1,8 +1,8 @@
 import {STARTING_POINTS} from '../../js/qc/panels/StartingPoints';
 import {entryOf} from '../../js/schedules/Tasks';
-import {dueLists} from '../../js/workbench/DueLists';
 import {addSample} from '../support/Samples';
 import {at, moveClock, openTestLab, problemsOf, SLIP} from '../support/TestLab';
+import {listed} from '../workbench/Listed';
 import {ANTI_D, runOf} from './ChecklistLab';
 
 const MARCH = {from: '2026-03-01', to: '2026-03-31'};
@@ -71,7 +71,7 @@ test.each([true, false])(
     const panel = await addPanel({device: hasDevice ? device.id : null});
     await run(panel, 'Positive', '1+', REPEATED);
     await run(panel, 'Negative', '0');
-    expect((await dueLists.today.load(lab)).map(({part, failure}) => [part, Boolean(failure)])).toEqual([
+    expect((await listed(lab, 'today')).map(({part, failure}) => [part, Boolean(failure)])).toEqual([
       ['Positive', true],
       ['Negative', false],
     ]);

@@ -1,9 +1,9 @@
 import {environmentChartSpec} from '../../js/environment/ChartSpec';
 import {slotInRound} from '../../js/environment/Round';
 import {monthSheet} from '../../js/reports/sheets/MonthSheet';
-import {dueLists} from '../../js/workbench/DueLists';
 import {pauseMonthEnd} from '../schedules/Bench';
 import {at, moveClock, openTestLab} from '../support/TestLab';
+import {listed} from '../workbench/Listed';
 import {addLimit, addReading} from './Fridge';
 
 let lab;
@@ -55,7 +55,7 @@ describe('the last night of March, at 00:05', () => {
 
   test('stays red on the Workbench if it was out of range before midnight', async () => {
     const {id} = await addReading(lab, fridge, '9', {when: '2026-03-31 23:50', correctiveNote: 'Door closed'});
-    expect((await dueLists.today.load(lab)).at(-1)).toMatchObject({status: 'done', failure: {id}});
+    expect((await listed(lab, 'today')).at(-1)).toMatchObject({status: 'done', failure: {id}});
   });
 
   test('a logger’s readings at both ends of one day count for two nights', async () => {

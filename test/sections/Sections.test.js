@@ -4,9 +4,10 @@ import {staffMatrix} from '../../js/people/Coverage';
 import {typeOf} from '../../js/records/definitions/Definitions';
 import {chipOf, nameOf} from '../../js/records/definitions/Describe';
 import {latestHandovers} from '../../js/shifts/Handovers';
-import {dueLists, loadWorkbench} from '../../js/workbench/DueLists';
+import {loadWorkbench} from '../../js/workbench/Boards';
 import {addSample} from '../support/Samples';
 import {at, moveClock, openTestLab, problemsOf, relaunch} from '../support/TestLab';
+import {listed} from '../workbench/Listed';
 import {labWithSections} from './SectionLab';
 
 const addFridge = (lab, location, section) =>
@@ -109,7 +110,7 @@ test('a round holds my section’s places and those of none or of one that has e
   const {lab, chemistry, haematology} = await labWithFridges();
   await lab.sections.choose(chemistry.id);
   expect(await roundOf(lab)).toEqual(['C1', 'Store', 'C2']);
-  expect(await dueLists.today.load(lab)).toHaveLength(3);
+  expect(await listed(lab, 'today')).toHaveLength(3);
 
   await lab.records.add('section', {name: 'Microbiology'});
   await lab.records.update(haematology.id, {endedOn: '2026-03-05'});
@@ -163,7 +164,9 @@ test('a section’s month end is on its own Workbench only', async () => {
   await moveClock(lab, '2026-04-03');
   await lab.sections.choose(haematology.id);
 
-  const monthEnds = (await loadWorkbench(lab)).overdue.filter(({sourceType}) => sourceType === 'month_end');
+  const monthEnds = (await loadWorkbench(lab)).overdue.cards
+    .flat()
+    .filter(({sourceType}) => sourceType === 'month_end');
   expect(monthEnds.map(({record}) => nameOf(record))).toEqual(['Haematology']);
 });
 
@@ -275,5 +278,5 @@ test('a lab with no sections has nothing to choose, and sees all its work', asyn
   await addFridge(lab, 'Fridge');
 
   expect(await lab.sections.read()).toMatchObject({all: [], mine: undefined});
-  expect(await loadWorkbench(lab)).toMatchObject({today: [{status: 'due'}], elsewhere: []});
+  expect(await loadWorkbench(lab)).toMatchObject({today: {cards: [[{status: 'due'}]]}, elsewhere: []});
 });

@@ -1,18 +1,15 @@
 import {titleOf} from '../../js/schedules/Tasks';
 import {hasUnseen, latestHandovers, markSeen} from '../../js/shifts/Handovers';
+import {loadWorkbench} from '../../js/workbench/Boards';
 import {cardOf} from '../../js/workbench/CardText';
-import {loadWorkbench} from '../../js/workbench/DueLists';
-import {problemStacksOf, withFailuresFirst} from '../../js/workbench/Failures';
-import {cardsOf} from '../../js/workbench/Groups';
+import {problemStacksOf} from '../../js/workbench/Failures';
 import {addLimit, addReading} from '../environment/Fridge';
 import {addResult, addSeries} from '../qc/QcLab';
 import {addSample} from '../support/Samples';
 import {moveClock, openTestLab, relaunch, SLIP} from '../support/TestLab';
 
-const workbenchOf = async (lab) => withFailuresFirst(await loadWorkbench(lab));
-
 async function todaysCards(lab) {
-  return cardsOf((await workbenchOf(lab)).today, 5)
+  return (await loadWorkbench(lab)).today.cards
     .map((items) => cardOf(items, '2026-03-05'))
     .map(({title, subtitle, chip}) => `${title}: ${subtitle}: ${chip.label}`);
 }
@@ -43,7 +40,7 @@ test('like failures share a card, and a failed control is shown once', async () 
   for (const one of [...series, series[0]]) {
     await addResult(lab, one, '109', {action: 'New strips'});
   }
-  const {unfit, alarms} = await workbenchOf(lab);
+  const {unfit, alarms} = await loadWorkbench(lab);
   expect(problemStacksOf(unfit).map(({length}) => length)).toEqual([4]);
   expect([alarms, await todaysCards(lab)]).toEqual([[], []]);
 });
@@ -52,9 +49,9 @@ test('an expired open lot is shown once, and still counts as overdue', async () 
   const lab = await openTestLab();
   await addSample(lab, 'reagent.lot', {expiry: '2026-03-06', accepted: 'accepted', openedOn: '2026-03-05'});
   moveClock(lab, '2026-03-09');
-  const {unfit, overdue} = await workbenchOf(lab);
+  const {unfit, overdue} = await loadWorkbench(lab);
   expect(unfit).toMatchObject([{reason: 'expired'}]);
-  expect([overdue.length, cardsOf(overdue, 5)]).toEqual([1, []]);
+  expect([overdue.total, overdue.cards]).toEqual([1, []]);
 });
 
 test('an unreached critical value, even yesterday’s, and an excursion come first', async () => {
@@ -62,18 +59,18 @@ test('an unreached critical value, even yesterday’s, and an excursion come fir
   await addSample(lab, 'critical_value', {status: 'not_reached'});
   moveClock(lab, '2026-03-06');
   await addReading(lab, await addLimit(lab), '9', {correctiveNote: 'Door closed'});
-  const {alarms, today, overdue} = await workbenchOf(lab);
+  const {alarms, today, overdue} = await loadWorkbench(lab);
   expect(alarms.map(({items}) => titleOf(items[0]))).toEqual(['Notify critical value', 'Temperature round']);
-  expect([...cardsOf(today, 5), ...cardsOf(overdue, 5)]).toEqual([]);
+  expect([...today.cards, ...overdue.cards]).toEqual([]);
 });
 
 test('an unanswered complaint and an open incident rank with the failures', async () => {
   const lab = await openTestLab();
   await addSample(lab, 'complaint');
   await addSample(lab, 'incident');
-  const {alarms, today} = await workbenchOf(lab);
+  const {alarms, today} = await loadWorkbench(lab);
   expect(alarms.map(({items}) => titleOf(items[0]))).toEqual(['Reply to complaint', 'Follow up incident']);
-  expect(cardsOf(today, 5)).toEqual([]);
+  expect(today.cards).toEqual([]);
 });
 
 test('a handover is news to each colleague until they have read it, and again once it is edited', async () => {

@@ -1,12 +1,12 @@
 import {cardOf} from '../../js/workbench/CardText';
-import {dueLists} from '../../js/workbench/DueLists';
 import {cardsOf} from '../../js/workbench/Groups';
 import {addLimit, addReading} from '../environment/Fridge';
 import {addResult, addSeries} from '../qc/QcLab';
 import {openTestLab} from '../support/TestLab';
+import {listed} from './Listed';
 
 async function todaysCards(lab, most = 5) {
-  const groups = cardsOf(await dueLists.today.load(lab), most);
+  const groups = cardsOf(await listed(lab, 'today'), most);
   return groups
     .map((items) => cardOf(items, lab.store.getState().today))
     .map(({subtitle, chip}) => `${subtitle}: ${chip.label}`);

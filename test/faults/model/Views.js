@@ -7,6 +7,7 @@ import {rebuildSchedules} from '../../../js/schedules/Planning';
 import {dayOf, latest} from '../../../js/utilities/Dates';
 import {distinct} from '../../../js/utilities/Lists';
 import {tileCount} from '../../support/TestLab';
+import {expectPlainReading} from '../../workbench/PlainReading';
 import {clausesOf, entriesNaming, entriesOf, newestFirst} from './Model';
 import {PRIVATE} from './PinSteps';
 import {MODELLED, REGISTERS} from './Steps';
@@ -137,8 +138,11 @@ async function expectInspection({lab: {inspector}, model, dice}) {
 }
 
 async function expectSchedules({lab}) {
+  await expectPlainReading(lab);
   const rows = async () =>
-    (await lab.database.sql('SELECT * FROM schedule')).map((row) => JSON.stringify({...row, notification_id: null}));
+    (await lab.database.sql('SELECT * FROM schedule ORDER BY 1, 2, 3, 4, 5')).map((row) =>
+      JSON.stringify({...row, notification_id: null}),
+    );
   const stored = await rows();
   await lab.write(rebuildSchedules, {quiet: true});
   expect(stored).toEqual(await rows());
