@@ -25,8 +25,13 @@ function editionOf(version) {
 export const editionRules = {
   for: 'document',
 
-  async editions({records}) {
-    const versions = await records.find({of: 'document_version', withoutLinks: true});
+  async editions({records}, clauses) {
+    const isEvery = !clauses || EVERY_DOCUMENTS_CLAUSES.some((clause) => clauses.includes(clause));
+    const versions = await records.find({
+      of: 'document_version',
+      listsAnyOf: isEvery ? {} : {clauseRefs: clauses},
+      withoutLinks: true,
+    });
     return versions
       .filter(({values}) => values.publishedOn)
       .sort(highestFirst)

@@ -22,7 +22,7 @@ async function lotsBeside({records}, series, allLevels) {
  * With `allLevels` it holds every level and lot of the analyte. `traces` has each one's `{series, statistics}`.
  */
 export async function qcChartData(scope, seriesId, period, allLevels) {
-  const series = await scope.records.get(seriesId);
+  const series = await scope.records.get(seriesId, {withoutLinks: true});
   if (!series) {
     return undefined;
   }

@@ -30,12 +30,7 @@ export function QcChartScreen({route: {params}}) {
   const [chartTop, setChartTop] = useState(0);
   const [period, setPeriod] = useState(params.period);
 
-  async function load(lab) {
-    const choices = await lab.qc.series(seriesId);
-    const shown = choices.find(({id}) => id === seriesId) ?? choices[0];
-    return {all: choices, chart: shown && (await lab.qc.chart(shown.id, {period, resultId, allLevels}))};
-  }
-
+  const load = (lab) => lab.qc.chartAmongSeries(seriesId, {period, resultId, allLevels});
   const {all, chart} = useSteadyLabQuery(load, [seriesId, period, allLevels]) ?? {};
   if (!chart) {
     const action = !readOnly && {label: t('qc.addTarget'), onPress: () => go.add('qc_series')};

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Dropdown} from '../controls/Dropdown';
 import {IconButton} from '../controls/IconButton';
 import {chipOf, textOf} from '../records/definitions/Describe';
+import {isInactive} from '../records/definitions/Values';
 import {groupBy} from '../utilities/Lists';
 import {sameNameKey} from '../utilities/Text';
 import {assayOf} from './Series';
@@ -75,7 +76,7 @@ export function SeriesPicker({all, chosen, allLevels, onChange, onAllLevels}) {
       {!allLevels &&
         dropdown(t('qc.chart.lot'), likeChosen(ofAssay, levelOf), lotOf, (series) => ({
           label: t('qc.lot', series.values),
-          detail: chipOf(series).label,
+          detail: isInactive(series) ? chipOf(series).label : undefined,
         }))}
     </>
   );

@@ -22,15 +22,17 @@ const DAYS_AFTER_RESULT = 7;
 
 const activeSeries = (scope) => findLinkedSeries(scope, {inUse: true});
 
+const eachOnce = (series) => [...new Map(series.map((one) => [one.id, one])).values()];
+
 async function seriesAround(scope, id) {
   const {records} = scope;
-  const latest = await records.latestPerSubject('qc_series', {withoutLinks: true});
-  const newest = await records.link(latest.filter(({values}) => !values.group));
-  const current = [...(await activeSeries(scope)), ...newest];
-  const shown = (id && (await records.get(id))) || (await mySectionFirst(scope, sortSeries(current)))[0];
+  const inUse = await records.find({of: 'qc_series', inUse: true, withoutLinks: true});
+  const newest = await records.latestPerSubject('qc_series', {withoutLinks: true});
+  const current = await records.link(eachOnce([...inUse, ...newest.filter(({values}) => !values.group)]));
+  const named = current.find((series) => series.id === id) ?? (id && (await records.get(id, {withoutLinks: true})));
+  const shown = named || (await mySectionFirst(scope, sortSeries(current)))[0];
   const subject = current.filter((series) => assayOf(series) === assayOf(shown)).map((series) => series.subject);
-  const all = [...current, ...(await records.find({of: 'qc_series', subject}))];
-  return mySectionFirst(scope, sortSeries(new Map(all.map((series) => [series.id, series])).values()));
+  return mySectionFirst(scope, sortSeries(eachOnce([...current, ...(await findLinkedSeries(scope, {subject}))])));
 }
 
 async function runsInUse(scope) {
@@ -91,6 +93,15 @@ async function usualPeriod(scope, seriesId, resultId) {
   return lastDays(earliest(scope.today, isOlder && addDays(result.day, DAYS_AFTER_RESULT)), CHART_DAYS);
 }
 
+const chartOf = async (scope, seriesId, {period, resultId, allLevels} = {}) =>
+  qcChartData(scope, seriesId, period ?? (await usualPeriod(scope, seriesId, resultId)), allLevels);
+
+async function chartAmongSeries(scope, seriesId, view) {
+  const all = await seriesAround(scope, seriesId);
+  const shown = all.find(({id}) => id === seriesId) ?? all[0];
+  return {all, chart: shown && (await chartOf(scope, shown.id, view))};
+}
+
 /** `lab.qc` */
 export const createQc = (lab) => ({
   /** Every lot of this series' analyte, or of the first analyte, and the newest and the unended lots of the others. */
@@ -127,8 +138,8 @@ export const createQc = (lab) => ({
   observed: (series) => lab.read((scope) => observe(scope, series)),
 
   /** With no `period`, the last 30 days, or the 30 around the given result or the latest one if that is older. */
-  chart: (seriesId, {period, resultId, allLevels} = {}) =>
-    lab.read(async (scope) =>
-      qcChartData(scope, seriesId, period ?? (await usualPeriod(scope, seriesId, resultId)), allLevels),
-    ),
+  chart: (seriesId, view) => lab.read((scope) => chartOf(scope, seriesId, view)),
+
+  /** `{all, chart}`: what `series` and `chart` give, in one read. With no such series, the chart is the first one's. */
+  chartAmongSeries: (seriesId, view) => lab.read((scope) => chartAmongSeries(scope, seriesId, view)),
 });

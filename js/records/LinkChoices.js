@@ -1,12 +1,14 @@
 import {isPickedBySection, readSections} from '../sections/Sections';
-import {byName, groupBy} from '../utilities/Lists';
+import {byName} from '../utilities/Lists';
 import {joinParts, sameNameKey} from '../utilities/Text';
 import {typeOf, typesOf} from './definitions/Definitions';
 import {nameOf, textOf} from './definitions/Describe';
+import {selectLeads} from './reading/RecordQueries';
 
-export const CHOICES_AT_A_TIME = 60;
+export const CHOICES_AT_A_TIME = 30;
 const READ_AT_A_TIME = 1000;
 const BATCH_GROWTH = 4;
+const AFTER_LEAD = ' · ';
 
 function isCalled(record, query) {
   const {name, toldApartBy = []} = typeOf(record.type);
@@ -29,35 +31,28 @@ const inNameOrder = (records) =>
     .sort((one, other) => byName(one.name, other.name))
     .map(({record}) => record);
 
-/** How a record's sorting name starts, where that needs none of its links. */
-function leadOf({type, values}) {
-  const {subject, name, fieldsByKey} = typeOf(type);
-  const key = subject?.[0] ?? name[0];
-  return fieldsByKey[key]?.type === 'text' && values[key] ? joinParts(values[key], ' ') : '';
-}
-
-/** A register in growing batches, each of whose names all come before those of the next. */
-function batchesOf(records, size) {
-  const byLead = groupBy(records, leadOf);
-  if (byLead.has('')) {
-    return [records];
-  }
+/** The `seqs` of a register in growing batches, each of whose names all come before those of the next. */
+function batchesOf(leads, size) {
+  const isOrdered = leads.every(({lead}) => lead);
+  const inOrder = leads
+    .map(({lead, seqs}) => ({start: `${lead}${AFTER_LEAD}`, seqs}))
+    .sort((one, other) => byName(one.start, other.start));
   const batches = [[]];
-  for (const lead of [...byLead.keys()].sort(byName)) {
-    if (batches.at(-1).length >= size * BATCH_GROWTH ** (batches.length - 1)) {
+  for (const {seqs} of inOrder) {
+    if (isOrdered && batches.at(-1).length >= size * BATCH_GROWTH ** (batches.length - 1)) {
       batches.push([]);
     }
-    batches.at(-1).push(...byLead.get(lead));
+    batches.at(-1).push(...seqs.split(','));
   }
   return batches;
 }
 
-/** Linking costs far more than reading, so only as much of a register is linked as is needed. */
-async function browseRegister({records}, filter, most, offered) {
+/** Only as much of a register is read as is needed. */
+async function browseRegister(scope, filter, most, offered) {
   const found = [];
-  for (const batch of batchesOf(await records.find(filter), most)) {
+  for (const batch of batchesOf(await selectLeads(scope, {...filter, withMasters: true}), most)) {
     if (found.length < most) {
-      found.push(...inNameOrder(await offered(batch)));
+      found.push(...inNameOrder(await offered(await scope.records.find({...filter, seqs: `[${batch}]`}))));
     }
   }
   return found;
@@ -97,9 +92,5 @@ export async function linkChoices(scope, field, input, query, most = CHOICES_AT_
       ? await browseRegister(scope, filter, most, offered)
       : await readPages(scope, filter, isRegister ? Infinity : most, offered);
   const choices = (isSearch ? exactFirst(found, query) : found).slice(0, most);
-  if (!types.every((type) => type.states.some((state) => state.live))) {
-    return choices;
-  }
-  const live = new Map((await records.getMany(choices.map(({id}) => id))).map((record) => [record.id, record]));
-  return choices.flatMap(({id}) => live.get(id) ?? []);
+  return types.every((type) => type.states.some((state) => state.live)) ? records.fillIn(choices) : choices;
 }

@@ -33,17 +33,19 @@ const STATE_OF_REASON = {
 
 const worstFirst = (items) => Object.keys(STATE_TONES).flatMap((state) => items.filter((item) => item.state === state));
 
-/** A Map from each of these series to its latest results, as `{value, z, state}`. */
-async function selectLatest({sql}, series) {
+/** A Map from the key of each of these controls to its latest results on any lot, oldest first: `{value, z, state}`. */
+async function selectLatest({sql}, controls) {
+  const lots = Object.fromEntries(controls.map(({key, series}) => [key, series.map(({id}) => id)]));
   const rows = await sql(
-    `SELECT subject, state, occurred_at AS occurredAt, seq, data ->> 'value' AS value, data ->> 'z' AS z
+    `SELECT wanted.key, state, occurred_at AS occurredAt, seq, data ->> 'value' AS value, data ->> 'z' AS z
     FROM json_each(?) AS wanted CROSS JOIN record WHERE seq IN (
       SELECT seq FROM record INDEXED BY record_by_subject
-      WHERE type = ? AND deleted_at IS NULL AND subject = wanted.value
+      WHERE type = ? AND deleted_at IS NULL AND subject IS NOT NULL
+        AND subject IN (SELECT value FROM json_each(wanted.value))
       ORDER BY occurred_at DESC, seq DESC LIMIT ?)`,
-    [JSON.stringify(series.map(({id}) => id)), RESULT, TREND_LENGTH],
+    [JSON.stringify(lots), RESULT, TREND_LENGTH],
   );
-  return groupBy(rows, ({subject}) => subject);
+  return groupBy(rows.sort(inTimeOrder), ({key}) => key);
 }
 
 function stateOfControl(control, last, today) {
@@ -64,18 +66,12 @@ export async function overviewOf(scope, deviceId) {
   const controls = new Map(
     (await readLevels(scope, [...listed.keys()], onlyDay(scope.today))).map((control) => [control.key, control]),
   );
-  const latestOf = await selectLatest(
-    scope,
-    [...controls.values()].flatMap(({series}) => series),
-  );
+  const latestOf = await selectLatest(scope, [...controls.values()]);
   const counts = ([key, [series]]) =>
     !series.values.endedOn || (controls.has(key) && standsUnfit(controls.get(key), scope.today));
   const levels = [...listed].filter(counts).map(([key, [series]]) => {
     const control = controls.get(key);
-    const trend = control.series
-      .flatMap(({id}) => latestOf.get(id) ?? [])
-      .sort(inTimeOrder)
-      .slice(-TREND_LENGTH);
+    const trend = latestOf.get(key) ?? [];
     return {series, trend, state: stateOfControl(control, trend.at(-1), scope.today)};
   });
   return worstFirst(

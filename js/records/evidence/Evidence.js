@@ -4,6 +4,7 @@ import {typeOf} from '../definitions/Definitions';
 import {clauseIds, isUnderClause, parentClause} from './Clauses';
 import {selectEvidenceGroups} from './EvidenceGroups';
 import {readExclusions} from './Exclusions';
+import {isUnderAny} from './InForceDuring';
 
 const totalOf = (groups) => ({
   count: sum(groups.map((group) => group.count)),
@@ -31,7 +32,7 @@ export async function clauseTotals(scope, period) {
 /** `{count, latestDay, arm}` for each type that has groups under these clauses. The arm of a filter finds their records. */
 export const wantedByType = (groups, clauses) =>
   [...groupBy(groups, (group) => group.type)].flatMap(([type, ofType]) => {
-    const wanted = ofType.filter((group) => group.clauses.some((clause) => clauses.includes(clause)));
+    const wanted = ofType.filter((group) => isUnderAny(group, clauses));
     const isWhole = typeOf(type).clauseRefs.some((clause) => clauses.includes(clause));
     const hasEditions = ofType.some((group) => group.filingKeys.length === 0);
     const filingKeys = wanted.length < ofType.length ? wanted.flatMap((group) => group.filingKeys) : undefined;
@@ -50,7 +51,7 @@ export const createEvidence = (lab) => ({
   sources: (ids, period = {}) =>
     lab.read(async (scope) => {
       const clauses = clauseIds.filter((clause) => ids.some((id) => isUnderClause(clause, id)));
-      const parts = wantedByType(await selectEvidenceGroups(scope, period), clauses);
+      const parts = wantedByType(await selectEvidenceGroups(scope, period, clauses), clauses);
       return [...groupBy(parts, ({arm}) => typeOf(arm.type).category)]
         .map(([category, own]) => ({category, ...totalOf(own), arms: own.map(({arm}) => arm)}))
         .sort((one, other) => other.count - one.count);

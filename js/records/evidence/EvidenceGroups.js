@@ -3,7 +3,7 @@ import {distinct, groupBy} from '../../utilities/Lists';
 import {allTypes, typeOf} from '../definitions/Definitions';
 import {countByArm} from '../reading/RecordQueries';
 import {clausesOfFilingKey, NOT_EVIDENCE} from './Filing';
-import {editionsOf, inForceDuring} from './InForceDuring';
+import {editionsOf, inForceDuring, isUnderAny} from './InForceDuring';
 
 // What `filing.by` leads to from a filing key: the filing key itself, or a value of the record that it names.
 function filingValueSql(type) {
@@ -54,23 +54,28 @@ async function countedDuring(scope, groups, period) {
 /**
  * Groups of records that share a type and their clauses: `{type, filingKeys, clauses, count, latestDay}`. Given a
  * period, even an empty one, they are counted in it, and there is a group for all that any other period could hold.
+ * Given `clauses`, only the groups under one of those are counted.
  */
-export async function selectEvidenceGroups(scope, period) {
+export async function selectEvidenceGroups(scope, period, clauses) {
   const present = await presentGroups(scope);
   if (!period) {
     return present;
   }
   const [plain, withEditions] = [[], []];
+  const uncounted = (group) => (period.from ? {...group, count: 0, latestDay: undefined} : group);
   for (const [type, groups] of groupBy(present, (group) => group.type)) {
-    const editions = await editionsOf(scope, type);
+    const editions = await editionsOf(scope, type, clauses);
     if (editions) {
-      withEditions.push(
-        ...groups.map((group) => (period.from ? {...group, count: 0, latestDay: undefined} : group)),
-        ...groupsOfEditions(type, editions, period),
-      );
+      withEditions.push(...groups.map(uncounted), ...groupsOfEditions(type, editions, period));
     } else {
       plain.push(...groups);
     }
   }
-  return [...(period.from ? await countedDuring(scope, plain, period) : plain), ...withEditions];
+  const isWanted = (group) => !clauses || isUnderAny(group, clauses);
+  const wanted = plain.filter(isWanted);
+  return [
+    ...(period.from ? await countedDuring(scope, wanted, period) : wanted),
+    ...plain.filter((group) => !isWanted(group)).map(uncounted),
+    ...withEditions,
+  ];
 }

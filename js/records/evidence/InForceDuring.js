@@ -1,5 +1,6 @@
 import {LIST} from '../../store/Sql';
 import {typeOf} from '../definitions/Definitions';
+import {END_KEYS} from '../reading/FilterSql';
 import {armsOf} from '../reading/RecordQueries';
 
 // A manual published two years ago is still evidence for this year, and so are a device and an authorization. What a
@@ -31,33 +32,41 @@ function lastDayOf({inactiveWhen, endsOn = [inactiveWhen.field], datedKeys}) {
     : [firstFilled(endsOn)];
 }
 
-function conditionsDuring(type, {from, to}) {
+function filterDuring(type, {from, to}) {
   const firstDay = firstFilled(type.startsOn ?? []);
   const [lastDay, ...params] = type.inactiveWhen ? lastDayOf(type) : [];
-  return [
+  const stillStood = [
     to && [`${firstDay} <= ?`, to],
     lastDay && [`(in_use IS NOT 0 OR ${lastDay} >= ?)`, ...params, from],
-    [`(${firstDay} >= ? OR coalesce(data ->> 'validUntil' >= ?, 1))`, from, from],
+    type.fieldsByKey.validUntil && [`(${firstDay} >= ? OR coalesce(data ->> 'validUntil' >= ?, 1))`, from, from],
     isRenewed(type) && [NOT_RENEWED_BEFORE, from, JSON.stringify(unfinishedStatesOf(type))],
   ];
+  const endKey = lastDay && END_KEYS.find((key) => type.fieldsByKey[key] && !type.datedKeys.includes(key));
+  return {period: {}, stillStood, ...(endKey && {notOver: {[endKey]: from}})};
 }
+
+/** Whether a group of records, or an edition, is filed on one of these clauses. */
+export const isUnderAny = (filed, clauses) => filed.clauses.some((clause) => clauses.includes(clause));
 
 const editionsRead = new WeakMap();
 
 /**
  * For a type that is in force edition by edition, as a document is, what its `editions` rule gives: `[{id, ownerId,
- * clauses, since, stoodDuring(period), ownerValues()}]`, the newest first. Undefined for any other type.
+ * clauses, since, stoodDuring(period), ownerValues()}]`, the newest first. Undefined for any other type. Given
+ * `clauses`, it may leave out those that are under none of them.
  */
-export function editionsOf(scope, type) {
+export function editionsOf(scope, type, clauses) {
   const [readEditions] = scope.rules('editions', type);
   const read = editionsRead.get(scope) ?? editionsRead.set(scope, {}).get(scope);
-  return (read[type] ??= readEditions?.(scope));
+  return read[type] ?? (clauses ? readEditions?.(scope, clauses) : (read[type] = readEditions?.(scope)));
 }
 
 /** Those that stood in a period under one of an arm's `clauses`, if it names any. */
 export async function editionsDuring(scope, {type, clauses}, period) {
-  const isWanted = (edition) => !clauses || edition.clauses.some((clause) => clauses.includes(clause));
-  return (await editionsOf(scope, type))?.filter((edition) => isWanted(edition) && edition.stoodDuring(period));
+  const isWanted = (edition) => !clauses || isUnderAny(edition, clauses);
+  return (await editionsOf(scope, type, clauses))?.filter(
+    (edition) => isWanted(edition) && edition.stoodDuring(period),
+  );
 }
 
 /**
@@ -74,9 +83,7 @@ export async function inForceDuring(scope, filter) {
       stood.reverse().forEach((edition) => editions.set(edition.ownerId, edition));
       arms.push({type: type.id, period: {}, stillStood: [[`id IN ${LIST}`, JSON.stringify([...editions.keys()])]]});
     } else {
-      arms.push(
-        period.from && staysInForce(type) ? {...arm, period: {}, stillStood: conditionsDuring(type, period)} : arm,
-      );
+      arms.push(period.from && staysInForce(type) ? {...arm, ...filterDuring(type, period)} : arm);
     }
   }
   return {...filter, arms, editions};

@@ -1,6 +1,6 @@
 import {LIST} from '../../store/Sql';
-import {addDays, earliest, instantBoundsOf, latest} from '../../utilities/Dates';
 import {typeOf, typesOf} from '../definitions/Definitions';
+import {filterSql} from './FilterSql';
 
 const COLUMNS = `seq, id, type, record.occurred_at, day, subject, operator_id, created_at, created_day, updated_at,
   json(corrected), deleted_at, delete_reason, batch_id, clock_behind`;
@@ -35,80 +35,6 @@ export function recordOf({packed}) {
   };
 }
 
-// The index is named, so that no query quietly becomes a scan of history.
-function sourceOf(filter) {
-  if (filter.linkedTo) {
-    return 'link CROSS JOIN record USING (seq, type, occurred_at)';
-  }
-  if (filter.seqs) {
-    return 'record NOT INDEXED';
-  }
-  const narrowest = [
-    ['batchId', 'batch'],
-    ['months', 'month'],
-    ['subject', 'subject'],
-    ['filingKeys', 'filing'],
-    ['state', 'state'],
-    ['inUse', 'use'],
-  ].find(([key]) => filter[key] !== undefined);
-  return `record INDEXED BY record_by_${narrowest?.[1] ?? 'time'}`;
-}
-
-const oneOf = (column, wanted) =>
-  Array.isArray(wanted) ? [`${column} IN ${LIST}`, JSON.stringify(wanted)] : [`${column} = ?`, wanted];
-
-const valueIs = ([key, wanted]) => ['data -> ? IS ?', key, wanted === null ? null : JSON.stringify(wanted)];
-
-const holdsAll = (terms) =>
-  terms.map((spellings) => `(${spellings.map(() => 'instr(search, ?)').join(' OR ')})`).join(' AND ');
-
-// A group's master is never run or due, so only a list finds it, and there it stands for its copies until they are
-// searched for. An import's own records are all found.
-function sharingCondition({asListed, terms, batchId, withMasters}) {
-  return !withMasters && !batchId && !(asListed && terms) && valueIs([asListed ? 'master' : 'group', null]);
-}
-
-function conditionsOf(type, filter) {
-  const {linkedTo, batchId, subject, filingKeys, state, period, before, after, where = {}, span, terms} = filter;
-  const [start, end] = instantBoundsOf({...period});
-  // SQLite bounds an index search by one term each way, so it is given the tightest.
-  const first = latest(start, after?.occurredAt, span?.first);
-  const last = earliest(end, before?.occurredAt, span?.last);
-  return [
-    ['type = ? AND deleted_at IS NULL', type],
-    filter.seqs && [`seq IN ${LIST}`, filter.seqs],
-    linkedTo && oneOf('target_id', linkedTo),
-    batchId && ['batch_id = ?', batchId],
-    subject !== undefined && oneOf('subject IS NOT NULL AND subject', subject),
-    filter.months && oneOf("data ->> 'month' IS NOT NULL AND data ->> 'month'", filter.months),
-    filingKeys && oneOf("filing_key != '' AND filing_key", filingKeys),
-    state && oneOf('state IS NOT NULL AND state', state),
-    filter.inUse && ['in_use = 1'],
-    first && ['occurred_at >= ?', first],
-    last && ['occurred_at <= ?', last],
-    // Well inside a period the index alone answers, and the row is not read.
-    period?.from && ['(occurred_at >= ? OR day >= ?)', addDays(period.from, 1), period.from],
-    period?.to && ['(occurred_at < ? OR day <= ?)', period.to, period.to],
-    filter.minutes && oneOf('substr(occurred_at, 1, 16)', filter.minutes),
-    before && ['(occurred_at, seq) < (?, ?)', before.occurredAt, before.seq ?? Number.MAX_SAFE_INTEGER],
-    after && ['(occurred_at, seq) > (?, ?)', after.occurredAt, after.seq ?? Number.MAX_SAFE_INTEGER],
-    ...(filter.stillStood ?? []),
-    filter.only,
-    typeOf(type).shared && sharingCondition(filter),
-    ...Object.entries(where).map(valueIs),
-    ...Object.entries(filter.notOver ?? {}).map(([key, day]) => ['coalesce(data ->> ? >= ?, 1)', key, day ?? null]),
-    filter.ids && oneOf('record.id', filter.ids),
-    ...Object.entries(filter.between ?? {}).map(([key, ends]) => ['data ->> ? BETWEEN ? AND ?', key, ...ends]),
-    ...Object.entries(filter.anyOf ?? {}).map(([key, wanted]) => [
-      `data ->> ? IN ${LIST}`,
-      key,
-      JSON.stringify(wanted),
-    ]),
-    terms && [holdsAll(terms), ...terms.flat()],
-    filter.notTerms && [`NOT (${holdsAll(filter.notTerms)})`, ...filter.notTerms.flat()],
-  ].filter(Boolean);
-}
-
 /** One arm per type: `{type}` and any filters of its own. */
 export const armsOf = (filter) => filter.arms ?? typesOf(filter.of).map((type) => ({type: type.id}));
 
@@ -116,9 +42,9 @@ function unionOf(filter, wrap) {
   const params = [];
   const selects = armsOf(filter).map((arm) => {
     const narrowed = {...filter, ...arm, inUse: (filter.inUse && typeOf(arm.type).inactiveWhen) || undefined};
-    const conditions = conditionsOf(arm.type, narrowed);
-    params.push(...conditions.flatMap((condition) => condition.slice(1)));
-    return wrap(`FROM ${sourceOf(narrowed)} WHERE ${conditions.map(([text]) => text).join(' AND ')}`);
+    const own = filterSql(arm.type, narrowed);
+    params.push(...own.params);
+    return wrap(own.from, typeOf(arm.type));
   });
   return {union: selects.join(' UNION ALL '), params};
 }
@@ -143,6 +69,24 @@ export function countByValue({sql}, filter, key) {
     key,
     ...params,
   ]);
+}
+
+function leadOf({subject, name, fieldsByKey}) {
+  if (fieldsByKey[(subject ?? name)[0]]?.type !== 'text') {
+    return 'NULL';
+  }
+  return subject ? "substr(subject, 1, instr(subject || '|', '|') - 1)" : `data ->> '${name[0]}'`;
+}
+
+/** `{lead, seqs}` for each text with which the subjects, or else the names, of a filter's records start. It may be null. */
+export async function selectLeads({sql}, filter) {
+  const {union, params} = unionOf(filter, (from, type) => `SELECT seq, ${leadOf(type)} AS lead ${from}`);
+  const [{leads}] = await sql(
+    `SELECT json_group_array(json_object('lead', lead, 'seqs', seqs)) AS leads
+    FROM (SELECT lead, group_concat(seq) AS seqs FROM (${union}) GROUP BY lead)`,
+    params,
+  );
+  return JSON.parse(leads);
 }
 
 /** `{count, latestAt}` for each of a filter's arms. */
