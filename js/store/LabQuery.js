@@ -1,28 +1,51 @@
-import {useIsFocused} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
-import {useLab, useLabState} from './LabContext';
+import {useLab} from './LabContext';
 
-/** The latest answer, `{key, data}`. A screen that is out of view reads nothing until it is back. */
+/**
+ * The latest answer, `{key, data}`. A screen that is out of view reads nothing until it is back. Only an answer draws
+ * it again: leaving it does not, and nor does a change to the lab.
+ */
 function useAnswer(load, key, isPaused) {
   const lab = useLab();
-  const isReading = useIsFocused() && !isPaused;
-  const revision = useLabState((state) => isReading && state.revision);
+  const navigation = useNavigation();
   const [answer, setAnswer] = useState({});
-  const isAnswered = useEffectEvent(() => answer.key === key && answer.revision === revision);
-  const ask = useEffectEvent(async () => load(lab, answer.key === key ? answer.data : undefined));
+  const answeredRevision = useEffectEvent(() => answer.key === key && answer.revision);
+  const read = useEffectEvent(async () => load(lab, answer.key === key ? answer.data : undefined));
 
   useEffect(() => {
-    let isWanted = true;
-    if (revision && !isAnswered()) {
-      ask().then(
-        (data) => isWanted && setAnswer({key, revision, data}),
-        (error) => isWanted && setAnswer({error}),
-      );
+    if (isPaused) {
+      return undefined;
     }
+    let wanted = answeredRevision();
+    let timer;
+
+    function ask() {
+      const {revision} = lab.store.getState();
+      if (revision !== wanted && navigation.isFocused()) {
+        wanted = revision;
+        const isWanted = () => revision === wanted && revision === lab.store.getState().revision;
+        read().then(
+          (data) => isWanted() && setAnswer({key, revision, data}),
+          (error) => isWanted() && setAnswer({error}),
+        );
+      }
+    }
+
+    // It waits for whatever else the same change draws, so that `load` has the newest properties.
+    function askSoon() {
+      clearTimeout(timer);
+      timer = setTimeout(ask);
+    }
+
+    ask();
+    const stops = [lab.store.subscribe(askSoon), navigation.addListener('focus', askSoon)];
     return () => {
-      isWanted = false;
+      wanted = null;
+      clearTimeout(timer);
+      stops.forEach((stop) => stop());
     };
-  }, [key, revision]);
+  }, [lab, navigation, key, isPaused]);
 
   if (answer.error) {
     throw answer.error;
