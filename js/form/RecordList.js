@@ -9,7 +9,7 @@ import {PagedList} from './PagedList';
 import {RecordCard} from './RecordCard';
 import {SwipeRow} from './SwipeRow';
 
-// The list is drawn again at each key typed and each time it is left, and swipeable rows are costly.
+// The list is drawn again at each key typed.
 const Row = memo(function RecordRow(props) {
   // Without its key, a row that is swiped open would be reused for another record.
   return useReadOnly() ? <RecordCard {...props} /> : <SwipeRow key={props.record.id} {...props} />;
