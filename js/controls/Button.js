@@ -1,9 +1,11 @@
 import {useContext} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import {colors, radius, sizes, space, tones} from '../theme/Theme';
+import {colors, tones} from '../theme/Colors';
+import {radius, sizes, space} from '../theme/Theme';
 import {useBusyPress} from './BusyPress';
 import {InButtonRow} from './ButtonRow';
 import {Icon} from './Icon';
+import {steady} from './Steady';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -13,7 +15,7 @@ const palettes = {
   disabled: {text: colors.muted, border: colors.divider, fill: tones.neutral.fill, onFill: colors.muted},
 };
 
-export function Button({label, onPress, kind = 'filled', danger, icon, disabled, busy}) {
+export const Button = steady(function Button({label, onPress, kind = 'filled', danger, icon, disabled, busy}) {
   const [pending, press] = useBusyPress(onPress);
   const inRow = useContext(InButtonRow);
   const working = Boolean(busy) || pending;
@@ -41,7 +43,7 @@ export function Button({label, onPress, kind = 'filled', danger, icon, disabled,
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

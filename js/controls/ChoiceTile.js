@@ -2,11 +2,20 @@ import {StyleSheet} from 'react-native';
 import {colors} from '../theme/Colors';
 import {fonts, radius, sizes, space} from '../theme/Theme';
 import {Icon} from './Icon';
+import {steady} from './Steady';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 /** The tile that choices, tabs and dropdowns share. Choosing it never changes its size, so its neighbours stay put. */
-export function ChoiceTile({text, icon, trailingIcon, chosen, tight, label = text, ...props}) {
+export const ChoiceTile = steady(function ChoiceTile({
+  text,
+  icon,
+  trailingIcon,
+  chosen,
+  tight,
+  label = text,
+  ...props
+}) {
   const color = chosen ? colors.primary : colors.text;
   return (
     <Touchable
@@ -18,7 +27,7 @@ export function ChoiceTile({text, icon, trailingIcon, chosen, tight, label = tex
       {Boolean(trailingIcon) && <Icon name={trailingIcon} size={18} color={color} />}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {

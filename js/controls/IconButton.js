@@ -1,10 +1,12 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import {colors, radius, sizes} from '../theme/Theme';
+import {colors} from '../theme/Colors';
+import {radius, sizes} from '../theme/Theme';
 import {useBusyPress} from './BusyPress';
 import {Icon} from './Icon';
+import {steady} from './Steady';
 import {Touchable} from './Touchable';
 
-export function IconButton({icon, label, hint, disabled, onPress}) {
+export const IconButton = steady(function IconButton({icon, label, hint, disabled, onPress}) {
   const [busy, press] = useBusyPress(onPress);
   const color = disabled ? colors.inputBorder : colors.primary;
   return (
@@ -18,7 +20,7 @@ export function IconButton({icon, label, hint, disabled, onPress}) {
       {busy ? <ActivityIndicator aria-hidden color={color} /> : <Icon name={icon} size={24} color={color} />}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -5,11 +5,12 @@ import {Card} from './Card';
 import {Chip} from './Chip';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
+import {steady} from './Steady';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 import {figureText, isGiven, nameShowing} from './Wording';
 
-export function ItemCard({tone, onPress, label, action, ...item}) {
+export const ItemCard = steady(function ItemCard({tone, onPress, label, action, ...item}) {
   const {lead, title, subtitle, caption, note, chip, figure} = item;
   const rowStyle = [styles.row, action && styles.beforeAction];
   return (
@@ -29,7 +30,7 @@ export function ItemCard({tone, onPress, label, action, ...item}) {
       {Boolean(action) && <IconButton {...action} />}
     </Card>
   );
-}
+});
 
 function ItemContent({thumbnail, icon, lead, title, subtitle, caption, note, chip, figure, chevron}) {
   return (

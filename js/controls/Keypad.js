@@ -1,6 +1,8 @@
+import {memo, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 import {colors} from '../theme/Colors';
 import {radius, sizes, space} from '../theme/Theme';
 import {Icon} from './Icon';
@@ -26,7 +28,7 @@ const SHORT_SCREEN = 720;
 const useShortScreen = () => useSafeAreaFrame().height < SHORT_SCREEN;
 
 /** Rows of keys. In a row that is short of some, the zero is wider. */
-export function Keys({rows, onKey}) {
+export const Keys = memo(function Keys({rows, onKey}) {
   const {t} = useTranslation();
   const short = useShortScreen();
   const columns = rows[0].length;
@@ -55,16 +57,15 @@ export function Keys({rows, onKey}) {
       ))}
     </View>
   );
-}
+});
 
 export function Keypad({value, openEnded, onChange}) {
-  const rows = useShortScreen() ? SHORT_ROWS : ROWS;
-  return (
-    <Keys
-      rows={openEnded ? [...rows.slice(0, -1), [...rows.at(-1), 'bound']] : rows}
-      onKey={(key) => onChange(afterKey(value, key))}
-    />
+  const usual = useShortScreen() ? SHORT_ROWS : ROWS;
+  const rows = useMemo(
+    () => (openEnded ? [...usual.slice(0, -1), [...usual.at(-1), 'bound']] : usual),
+    [usual, openEnded],
   );
+  return <Keys rows={rows} onKey={useLatestCallback((key) => onChange(afterKey(value, key)))} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,9 @@
 import {StyleSheet, View} from 'react-native';
-import {colors, radius, sizes, space} from '../theme/Theme';
+import {colors} from '../theme/Colors';
+import {radius, sizes, space} from '../theme/Theme';
 import {Chip} from './Chip';
 import {Icon} from './Icon';
+import {steady} from './Steady';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 import {spokenName} from './Wording';
@@ -11,7 +13,7 @@ const marks = {
   radio: {on: 'radiobox-marked', off: 'radiobox-blank'},
 };
 
-export function OptionRow({role, label, detail, chip, checked, onPress, style}) {
+export const OptionRow = steady(function OptionRow({role, label, detail, chip, checked, onPress, style}) {
   return (
     <Touchable
       role={role}
@@ -32,7 +34,7 @@ export function OptionRow({role, label, detail, chip, checked, onPress, style}) 
       {Boolean(chip) && <Chip {...chip} />}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -2,10 +2,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {colors} from '../theme/Colors';
-import {space} from '../theme/Theme';
+import {sizes, space} from '../theme/Theme';
 import {joinParts, matchesQuery} from '../utilities/Text';
 import {Button} from './Button';
 import {EmptyState} from './EmptyState';
+import {useInViewFirst} from './InViewFirst';
 import {OptionRow} from './OptionRow';
 import {SearchBox} from './SearchBox';
 import {chosenValues, toggled} from './Selection';
@@ -43,6 +44,7 @@ function OpenPicker({
   const searchable = Boolean(onSearch) || options.length > MOST_WITHOUT_SEARCH;
   const found = query && !onSearch ? matching(options, query) : options;
   const shown = onSearch ? found : found.slice(0, most);
+  const drawn = useInViewFirst(shown, {height: sizes.target});
   const showMore = shown.length < found.length ? () => setMost(most + AT_A_TIME) : onMore;
 
   function search(text) {
@@ -97,7 +99,7 @@ function OpenPicker({
         />
       ) : (
         <View role={multiple ? 'group' : 'radiogroup'}>
-          {shown.map((option) => (
+          {drawn.map((option) => (
             <OptionRow
               key={String(option.value)}
               role={multiple ? 'checkbox' : 'radio'}

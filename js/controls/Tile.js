@@ -5,6 +5,7 @@ import {Card} from './Card';
 import {Chip} from './Chip';
 import {Icon} from './Icon';
 import {Ring} from './Ring';
+import {steady} from './Steady';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 import {figureText} from './Wording';
@@ -29,7 +30,7 @@ function Status({progress, chip, onPress}) {
   );
 }
 
-export function Tile({icon, title, count, label, chip, progress, onPress}) {
+export const Tile = steady(function Tile({icon, title, count, label, chip, progress, onPress}) {
   return (
     <Card style={styles.tile}>
       <Touchable label={label} onPress={onPress} style={styles.summary}>
@@ -44,7 +45,7 @@ export function Tile({icon, title, count, label, chip, progress, onPress}) {
       {(progress || chip) && <Status progress={progress} chip={chip} onPress={onPress} />}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: {flexGrow: 1, gap: 0, minHeight: 92, padding: 0},

@@ -117,7 +117,7 @@ export function ClauseScreen({route}) {
       title={clauseNumber(id)}
       subtitle={fullClauseTitle(id)}
       actions={listsRecords && <Slot name="list.actions" title={clauseHeading(id)} filter={filter} />}
-      scroll={!listsRecords}
+      scroll={Boolean(totals) && !listsRecords}
       top={
         <>
           {children.length > 0 && <Tabs options={tabs} value={tab} onChange={setTab} />}

@@ -2,28 +2,34 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Board} from '../controls/Board';
 import {EmptyState} from '../controls/EmptyState';
+import {useInViewFirst} from '../controls/InViewFirst';
 import {Loading} from '../controls/Loading';
 import {SearchBox} from '../controls/SearchBox';
 import {Text} from '../controls/Text';
 import {PeriodHeading} from '../form/PeriodHeading';
-import {childClauses, clauseHeading, fullClauseTitle} from '../records/evidence/Clauses';
+import {childClauses, clauseHeading, fullClauseTitle, parentClause} from '../records/evidence/Clauses';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
 import {useSteadyLabQuery} from '../store/LabQuery';
+import {groupBy} from '../utilities/Lists';
 import {useChosenPeriod} from './ChosenPeriod';
 import {ClauseCard} from './ClauseCard';
 import {findClauses} from './ClauseSearch';
 
 function Tree({totals, heading}) {
   const {t} = useTranslation();
+  const clauses = useInViewFirst(
+    childClauses().flatMap((section) => childClauses(section)),
+    {height: 80},
+  );
   return (
     <>
       <Slot name="inspection" />
       {heading}
-      {childClauses().map((section) => (
+      {[...groupBy(clauses, parentClause)].map(([section, ids]) => (
         <Board key={section} title={clauseHeading(section)}>
           <Slot name="clause" about={section} />
-          {childClauses(section).map((id) => (
+          {ids.map((id) => (
             <ClauseCard key={id} id={id} totals={totals} />
           ))}
         </Board>
@@ -37,7 +43,7 @@ function Tree({totals, heading}) {
 
 function Found({query, totals, heading}) {
   const {t} = useTranslation();
-  const ids = findClauses(query);
+  const ids = useInViewFirst(findClauses(query), {height: 70});
   if (ids.length === 0) {
     return <EmptyState icon="magnify" title={t('inspection.noClause')} message={t('inspection.noClauseHint')} />;
   }

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Board} from '../controls/Board';
 import {EmptyState} from '../controls/EmptyState';
 import {Grid} from '../controls/Grid';
+import {useInViewFirst} from '../controls/InViewFirst';
 import {SearchBox} from '../controls/SearchBox';
 import {Tile} from '../controls/Tile';
 import {useListedCount} from '../groups/ListedCount';
@@ -38,7 +39,7 @@ export function RegistrationScreen() {
   const [query, setQuery] = useState('');
   const progress = useLabQuery((lab) => lab.schedules.progress());
   const words = query.trim();
-  const found = findCategories(query);
+  const found = useInViewFirst(findCategories(query), {height: 130, width: 150});
   return (
     <LabScreen
       inTabs

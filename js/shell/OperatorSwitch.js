@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Avatar} from '../controls/Avatar';
 import {useFeedback} from '../controls/Feedback';
@@ -20,7 +20,7 @@ export function useShortName() {
   return ({id}) => staff.get(id) ?? shortNamesOf(operators).get(id) ?? {};
 }
 
-export function OperatorSwitch() {
+export const OperatorSwitch = memo(function OperatorSwitch() {
   const {t} = useTranslation();
   const lab = useLab();
   const {attempt} = useFeedback();
@@ -47,4 +47,4 @@ export function OperatorSwitch() {
       />
     </>
   );
-}
+});

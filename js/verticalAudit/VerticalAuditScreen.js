@@ -5,6 +5,7 @@ import {Banner} from '../controls/Banner';
 import {Board} from '../controls/Board';
 import {EmptyState} from '../controls/EmptyState';
 import {Grid} from '../controls/Grid';
+import {useInViewFirst} from '../controls/InViewFirst';
 import {ItemCard} from '../controls/ItemCard';
 import {Loading} from '../controls/Loading';
 import {FieldInput} from '../form/inputs/FieldInput';
@@ -14,6 +15,7 @@ import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
 import {useLabState, useToday} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
+import {groupBy} from '../utilities/Lists';
 
 const TEST = {key: 'testId', label: 'Test', type: 'link', to: 'test_menu', required: true};
 const DAY = {key: 'day', label: 'Day', type: 'date', past: true, required: true};
@@ -22,6 +24,8 @@ function VerticalAudit({testId, day}) {
   const {t} = useTranslation();
   const go = useGo();
   const audit = useLabQuery((lab) => lab.verticalAudit.on(testId, day), [testId, day]);
+  const all = audit?.sections.flatMap((section) => section.lines.map((line) => ({...line, section})));
+  const drawn = useInViewFirst(all ?? [], {height: 80});
   if (!audit) {
     return <Loading />;
   }
@@ -35,9 +39,9 @@ function VerticalAudit({testId, day}) {
           message={doubtful.map(({title}) => title).join(', ')}
         />
       )}
-      {audit.sections.map((section) => (
+      {[...groupBy(drawn, ({section}) => section)].map(([section, lines]) => (
         <Board key={section.id} title={section.title}>
-          {section.lines.map(({title, detail, chip, record}, index) => (
+          {lines.map(({title, detail, chip, record}, index) => (
             <ItemCard
               key={index}
               title={title}

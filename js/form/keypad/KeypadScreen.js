@@ -24,6 +24,8 @@ export function KeypadScreen({loadSteps, columnsOf, empty, ...walk}) {
   return steps ? (
     <KeypadWalk {...walk} steps={steps} columns={columnsOf?.(steps)} />
   ) : (
-    <LabScreen title={walk.title}>{loaded ? empty : <Loading />}</LabScreen>
+    <LabScreen title={walk.title} scroll={Boolean(loaded)}>
+      {loaded ? empty : <Loading />}
+    </LabScreen>
   );
 }

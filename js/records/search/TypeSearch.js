@@ -42,4 +42,7 @@ export function findTypes(query, among) {
   return distinct(found.filter(({place}) => place < NAMING_PLACES || place === found[0].place).map(({type}) => type));
 }
 
-export const findCategories = (query) => distinct(findTypes(query, typesOf('any')).map(({id}) => categoryOf(id)));
+export function findCategories(query) {
+  const types = query.trim() ? findTypes(query, typesOf('any')) : typesOf('any');
+  return distinct(types.map(({id}) => categoryOf(id)));
+}
