@@ -28,6 +28,8 @@ export async function qcChartData(scope, seriesId, period, allLevels) {
   }
   const lots = await lotsBeside(scope, series, allLevels);
   const results = await resultsOf(scope, allLevels ? lots.map(({id}) => id) : seriesId, {period, oldestFirst: true});
+  const lotsById = new Map([...lots, series].map((lot) => [lot.id, lot]));
+  results.forEach((result) => Object.assign(result.links, {series: lotsById.get(result.subject)}));
   const bySeries = groupBy(results, ({subject}) => subject);
   const judged = results.map((result) => result.values);
   const {targetMean, targetSd} = valuesOn(series, period.to ?? scope.today);

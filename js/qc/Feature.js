@@ -3,7 +3,7 @@ import {owedNote} from '../schedules/Deadlines';
 import {pauseTimeOutOfUse} from '../schedules/Resuming';
 import {resultImporter} from './import/Importer';
 import {overruledRules} from './import/Overruled';
-import {controlLots, passOnExpiry} from './lots/ControlLots';
+import {controlLots, expiryRules} from './lots/ControlLots';
 import {instrumentSheet} from './monthEnd/InstrumentSheet';
 import {qcRuns, qualitativeRuns} from './Planners';
 import {seriesRules} from './Relabelling';
@@ -22,7 +22,7 @@ export const qcFeature = {
     overruledRules,
     reviewRules,
     {for: 'qc_series', afterWrite: pauseTimeOutOfUse(RESULT)},
-    {for: 'qc_series', afterWrite: passOnExpiry},
+    expiryRules,
   ],
   importers: [resultImporter],
   planners: {qcRuns, qualitativeRuns, controlLots},

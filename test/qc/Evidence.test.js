@@ -1,4 +1,5 @@
 import {RESULT} from '../../js/qc/Results';
+import {chipOf} from '../../js/records/definitions/Describe';
 import {renderPage} from '../../js/reports/page/Page';
 import {qcSheet} from '../../js/reports/sheets/QcSheet';
 import {monthOf} from '../../js/utilities/Dates';
@@ -39,6 +40,35 @@ describe('a result on an expired control lot', () => {
     expect(await lab.qc.overview(device)).toMatchObject([{state: 'expired'}]);
     const {sections} = await lab.inspector.verticalAudit.on(glucose.id, '2026-03-31');
     expect(sections.flatMap(({lines}) => lines.map(({problem}) => problem))).toContain('controlExpired');
+  });
+
+  test('is red as it is typed, in its list and on its chart, even after the lot is replaced', async () => {
+    const typed = await lab.records.preview(RESULT, {series: high.id, value: '200'});
+    expect(chipOf(typed.record)).toEqual({tone: 'problem', label: 'Expired lot'});
+    await addResult(lab, high, '200');
+    await addResult(lab, high, '300', {action: 'Recalibrated'});
+    await lab.qc.replaceLots([low, high].map((series) => ({series, lot: 'N', targetMean: '99'})));
+
+    const listed = await lab.inspector.records.find({of: RESULT, subject: high.id, oldestFirst: true});
+    for (const results of [listed, (await lab.qc.chart(high.id)).results]) {
+      expect(results.map((result) => chipOf(result).label)).toEqual(['Accepted', 'Expired lot', 'Rejected']);
+    }
+  });
+
+  test.each(['2027-03-30', null])('is accepted again when a mistyped expiry is corrected to %s', async (lotExpiry) => {
+    const added = await addSeries(lab, {device, level: 'Level 3'});
+    const {id} = await addResult(lab, added, '100');
+    expect(chipOf(await lab.records.get(id)).label).toBe('Expired lot');
+
+    await lab.records.update(low.id, {lotExpiry}, SLIP);
+
+    expect([chipOf(await lab.records.get(id)).label, await findings()]).toEqual(['Accepted', []]);
+    expect(await lab.records.count({of: RESULT, state: 'accepted'})).toBe(3);
+  });
+
+  test('is explained by a nonconformity that is raised on it', async () => {
+    await addSample(lab, 'nonconformity', {sourceRecord: (await addResult(lab, high, '200')).id});
+    expect(await findings()).toEqual([]);
   });
 
   test('is a finding, after the lot is replaced too, until the month’s sheet shows it and is signed', async () => {

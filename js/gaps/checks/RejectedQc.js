@@ -53,6 +53,7 @@ export function expiredControls(scope, {period, controls, explained}) {
     distinct(control.log.map(({day}) => day))
       .filter((day) => !(day < period.from || day > period.to))
       .filter((day) => expiredLotOn(control, day) && !isControlExplained(explained, control, day, 'expiredControl'))
+      .filter((day) => !explained.isRaised(lastEntry(control.log, day).id))
       .map((day) => ({control, day})),
   );
   return controlGaps(scope, faults, () => ({title: t('gaps.expiredControl')}));

@@ -1,6 +1,7 @@
 import {t} from '../../locale/Locale';
 import {typeOf} from '../../records/definitions/Definitions';
 import {assess} from '../../records/writing/Assess';
+import {earliest} from '../../utilities/Dates';
 import {refuseProblems} from '../../utilities/Errors';
 import {ascending, byName, distinct, groupBy} from '../../utilities/Lists';
 import {seriesOnDevice} from '../RunOrder';
@@ -48,15 +49,40 @@ export async function replaceLots(scope, rows, {sideBySide} = {}) {
 
 const trackOf = (series) => series.values.lotExpiry && lotKeyOf(series);
 
-/** An `afterWrite`. A series that ends leaves its lot's expiry to those that stay on that lot. */
-export async function passOnExpiry(scope, changes) {
-  const ended = changes.filter(({after, diff}) => diff?.endedOn && after.values.endedOn && trackOf(after));
-  const expiries = new Map(ended.map(({after}) => [lotKeyOf(after), after.values.lotExpiry]));
-  const staying = expiries.size > 0 ? await seriesInUse(scope, {where: {lotExpiry: null}, withoutLinks: true}) : [];
-  for (const series of staying.filter((one) => expiries.has(lotKeyOf(one)))) {
-    await scope.amend(series.id, {lotExpiry: expiries.get(lotKeyOf(series))});
+const isRelabelled = ({diff}) => diff?.lot || diff?.lotExpiry;
+
+async function shareExpiry(scope, changes) {
+  const bearing = changes.filter(
+    (change) => change.after && !change.after.values.master && (!change.before || isRelabelled(change)),
+  );
+  if (bearing.length === 0) {
+    return;
+  }
+  // A name such as "L1" may have served an earlier lot.
+  const notOver = {endedOn: earliest(...bearing.map(({after}) => after.day))};
+  const byLot = groupBy(
+    await scope.records.find({of: 'qc_series', notOver, asListed: true, withoutLinks: true}),
+    lotKeyOf,
+  );
+  const expiryAmong = (series) => earliest(...series.map(({values}) => values.lotExpiry));
+  for (const [key, own] of groupBy(bearing, ({after}) => lotKeyOf(after))) {
+    const series = byLot.get(key) ?? [];
+    const follows = ({values}) => values.sharesExpiry || !values.lotExpiry;
+    const wasTyped = own.some((change) => isRelabelled(change) && !change.after.values.sharesExpiry);
+    const lotExpiry =
+      expiryAmong(series.filter((one) => !follows(one))) ?? (wasTyped ? undefined : expiryAmong(series));
+    for (const {id} of series.filter((one) => follows(one) && one.values.lotExpiry !== lotExpiry)) {
+      await scope.amend(id, {lotExpiry, sharesExpiry: lotExpiry && true}, {reason: t('qc.lots.sharedExpiry')});
+    }
   }
 }
+
+/** An expiry is the lot's. A series that was given none takes that of the lot's others, until it gets its own. */
+export const expiryRules = {
+  for: 'qc_series',
+  derive: (scope, {values}, previous) => (previous?.values.lotExpiry === values.lotExpiry ? {} : {sharesExpiry: null}),
+  afterWrite: shareExpiry,
+};
 
 const task = {
   title: () => t('qc.lots.expires'),

@@ -11,7 +11,7 @@ import {QUALITATIVE} from './QualitativeControls';
  * A control is one level of one analyte on one device, on whatever lot; one qualitative control; or one of a panel's:
  * `{key, type, name, device, events, log, pausesOf, lotsOn(day), lotOf(result), entryFor(lots)}`. A lot is a QC series,
  * or stands in for one: `{id, day, values}`. While a panel is due on each new reagent lot, its controls' `newLotsOn(day)`
- * gives the days on which the lots that they have yet to try were opened. A measured control has `expiryOf(lot)`.
+ * gives the days on which the lots that they have yet to try were opened.
  * `raisedOn(result)` is the day on which a nonconformity was first raised on a result that failed.
  */
 
@@ -50,9 +50,9 @@ export function runsOn(control, day) {
 }
 
 /** The expired lot that a day's results were run on, unless one that was in date passed beside it. */
-export function expiredLotOn({log, lotOf, expiryOf}, day) {
+export function expiredLotOn({log, lotOf}, day) {
   const last = lastEntry(log, day);
-  const isExpired = (result) => expiryOf?.(lotOf(result)) < day;
+  const isExpired = (result) => lotOf(result).values.lotExpiry < day;
   const isSound = (result) => result.day === day && result.passed && !isExpired(result);
   return last?.day === day && isExpired(last) && !log.some(isSound) ? lotOf(last) : undefined;
 }
@@ -98,7 +98,7 @@ export function controlProblems(control, day) {
   if (expired) {
     const isReplaced = runs.some(({lot}) => lot.id !== expired.id);
     const remedy = isReplaced ? about.remedy : {route: 'QcLots', params: {deviceId: control.device?.id}};
-    return [{...about, reason: 'controlExpired', since: control.expiryOf(expired), remedy}];
+    return [{...about, reason: 'controlExpired', since: expired.values.lotExpiry, remedy}];
   }
   // A pause or an outage excuses a missed run, but makes no old result good.
   const isStale = runs.some(({lot, next}) => firstOpenDay(next, [], lot) < day);

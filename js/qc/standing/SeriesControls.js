@@ -5,7 +5,6 @@ import {addDays, earliest, latest} from '../../utilities/Dates';
 import {groupBy} from '../../utilities/Lists';
 import {joinParts} from '../../utilities/Text';
 import {RESULT} from '../Results';
-import {lotKeyOf} from '../Series';
 import {runEntry} from './ControlStanding';
 
 const LOG = {type: RESULT, pass: {key: 'accepted', is: true}, keys: ['reagentLot']};
@@ -40,16 +39,6 @@ async function findForerunners(scope, lots, from, keys) {
   return found.filter(({subject, values}) => values.endedOn < from && !(values.endedOn < passedOn.get(subject)));
 }
 
-/** Gives a series' expiry: its own, or that of another of its lot, among those `atHand` or the expired ones in use. */
-async function readExpiries(scope, atHand) {
-  const expired = await findSeries(scope, {inUse: true, between: {lotExpiry: ['0', scope.today]}});
-  const byLot = groupBy([...expired, ...atHand.filter(({values}) => values.lotExpiry)], lotKeyOf);
-  const expiries = new Map(
-    atHand.map((lot) => [lot.id, lot.values.lotExpiry ?? byLot.get(lotKeyOf(lot))?.[0].values.lotExpiry]),
-  );
-  return ({id}) => expiries.get(id);
-}
-
 function controlOf([key, own]) {
   const series = own.map(({lot}) => lot).sort(inTimeOrder);
   const {analyte, level, device} = series.at(-1).values;
@@ -74,14 +63,8 @@ function controlOf([key, own]) {
 export async function readSeriesControls(scope, filter, period, keys) {
   const lots = await withLogs(scope, await findSeries(scope, {...filter, notOver: {endedOn: period.from}}), period);
   const forerunners = period.from ? await findForerunners(scope, lots, period.from, keys) : [];
-  // What falls due does not depend on an expiry, so a planner, which asks about the future, is spared reading them.
-  const expiryOf =
-    lots.length > 0 && !(period.from > scope.today)
-      ? await readExpiries(scope, [...lots.map(({lot}) => lot), ...forerunners])
-      : undefined;
   return byControl([...lots, ...(await withLogs(scope, forerunners, period))]).map((own) => ({
     ...controlOf(own),
-    expiryOf,
     wasOver: own[1].every(({lot}) => lot.values.endedOn < period.from),
   }));
 }

@@ -34,6 +34,7 @@ export const conditions = {
   mostReportsLate: ({values}) => isOverTarget(values, 'medianMin') || values.nLate * 2 > Number(values.nReports),
   namesNoGroup: ({values}) => !values.group,
   namesNoTestOrDevice: ({values}) => !values.test && !values.device && !values.group,
+  passedOnExpiredLot: ({day, values, links}) => Boolean(values.accepted) && links.series?.values.lotExpiry < day,
   stockBelowZero: ({values}) => Number(values.balance) < 0,
   studyApproved: ({values}) => Boolean(values.approvedBy && values.outcome) && values.outcome !== 'in_progress',
   studyDecided,

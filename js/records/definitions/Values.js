@@ -58,6 +58,10 @@ export function stateOf(record) {
   return state?.tone === 'done' && isException(record) ? {...state, tone: 'warning', byException: true} : state;
 }
 
+/** The state that is stored and searched. A `live` one can change while the record does not. */
+export const lastingStateOf = (record) =>
+  typeOf(record.type).states.find(({when, live}) => !live && (!when || holds(when, record)));
+
 export function isInactive(record) {
   const {inactiveWhen} = typeOf(record.type);
   return Boolean(inactiveWhen) && holds(inactiveWhen, record);

@@ -3,7 +3,7 @@ import {distinct, groupBy, onceEach} from '../../utilities/Lists';
 import {allTypes, typeOf} from '../definitions/Definitions';
 import {describeValue} from '../definitions/Describe';
 import {typedColumnsOf} from '../definitions/Tables';
-import {isBlank, stateOf} from '../definitions/Values';
+import {isBlank, lastingStateOf} from '../definitions/Values';
 import {everyValuesOf} from '../history/EffectiveDated';
 import {withTagsMarked} from './Tags';
 
@@ -70,7 +70,7 @@ export function searchTextsOf(type, records) {
       .filter(Boolean)
       .map(linkedName);
     const ownNames = record.values.periods?.length > 1 ? namesOf(record, type) : [];
-    const words = labelsOf(stateOf(record)?.label).concat(ownWords(record.values, type.fields), ownNames);
+    const words = labelsOf(lastingStateOf(record)?.label).concat(ownWords(record.values, type.fields), ownNames);
     return `${words.map(marked).join(' ')} ${names.join(' ')}`;
   });
 }

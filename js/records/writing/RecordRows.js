@@ -1,7 +1,7 @@
 import {insertRows, LIST} from '../../store/Sql';
 import {groupBy} from '../../utilities/Lists';
 import {typeOf} from '../definitions/Definitions';
-import {isInactive, keyOf, stateOf, subjectOf} from '../definitions/Values';
+import {isInactive, keyOf, lastingStateOf, subjectOf} from '../definitions/Values';
 import {filingKeyOf, filingKeysMovedBy} from '../evidence/Filing';
 import {auditCreations, auditDeletions} from '../history/AuditQueries';
 import {behindParam, CLOCK_BEHIND} from '../history/Clock';
@@ -17,7 +17,7 @@ const CONTENT = `${DERIVED}, occurred_at, day, operator_id, data`;
 const derivedOf = (type, record, search) => [
   record.subject,
   filingKeyOf(type, record),
-  stateOf(record)?.id ?? null,
+  lastingStateOf(record)?.id ?? null,
   type.inactiveWhen ? Number(!isInactive(record)) : null,
   search,
 ];
