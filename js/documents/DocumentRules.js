@@ -84,8 +84,6 @@ export const documentRules = {
   check: (scope, {values}) =>
     values.version && !readVersion(values.version) ? {version: {key: 'documents.refused.notAVersion'}} : {},
 
-  live: ({today}, {values}) => ({reviewOverdue: values.nextReviewDue < today}),
-
   guardEdit: guardFirstDraft('edit', 'documents.refused.state.published'),
   guardRemove: guardFirstDraft('discard', 'documents.refused.obsoleteInstead'),
 

@@ -10,13 +10,19 @@ import {maintenanceSheet, planLogs} from './MaintenanceSheet';
 import {createDepartmentMap} from './map/DepartmentMap';
 import {calibrations, maintenance, returnChecks} from './Planners';
 import {stepRules} from './PlanSteps';
-import {standingRules} from './standing/UnfitDevices';
+import {problemsOfPlans, standingRules} from './standing/UnfitDevices';
 
 const nextDate = (rows, isWanted) => rows.find(isWanted)?.dueDate;
 
-/** A `live` hook that gives `valuesOf(rows, record, today)` the open schedule rows of each record's device. */
-const fromSchedule = (deviceIdOf, valuesOf) =>
-  liveTogether(async (scope, records) => {
+/**
+ * A `live` hook that gives `valuesOf(rows, record, today)` the open schedule rows of each record's device. The schedule
+ * knows only the present, so `valuesOfEachOn` answers for an earlier day.
+ */
+const fromSchedule = (deviceIdOf, valuesOf, valuesOfEachOn = () => []) =>
+  liveTogether(async (scope, records, day) => {
+    if (day < scope.today) {
+      return valuesOfEachOn(scope, records, day);
+    }
     const rows = await selectOpen(scope, {sourceId: distinct(records.flatMap((record) => deviceIdOf(record) ?? []))});
     const rowsOf = groupBy(rows, (row) => row.sourceId);
     return records.map((record) => valuesOf(rowsOf.get(deviceIdOf(record)) ?? [], record, scope.today));
@@ -33,6 +39,9 @@ function nextOfPlan(rows, plan, today) {
   return {nextDue, overdue: nextDue < today};
 }
 
+const plansOn = async (scope, plans, day) =>
+  (await problemsOfPlans(scope, plans, day)).map((problems) => ({overdue: problems.length > 0}));
+
 export const equipmentFeature = {
   rules: [
     {for: 'maintenance.plan', itemLogs: planLogs},
@@ -43,7 +52,7 @@ export const equipmentFeature = {
     ...standingRules,
     {for: 'floor_plan', stepKeys: everyKeyOf},
     {for: 'equipment', live: fromSchedule(({id}) => id, nextOfDevice)},
-    {for: 'maintenance.plan', live: fromSchedule(({values}) => values.device, nextOfPlan)},
+    {for: 'maintenance.plan', live: fromSchedule(({values}) => values.device, nextOfPlan, plansOn)},
   ],
   importers: equipmentImporters,
   planners: {maintenance, calibrations, returnChecks},

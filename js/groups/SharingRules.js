@@ -3,6 +3,7 @@ import {isInactive, masterOf} from '../records/definitions/Values';
 import {inTimeOrder} from '../records/reading/Order';
 import {bothSidesOf, isSame} from '../records/writing/Changes';
 import {liveTogether} from '../standing/LiveTogether';
+import {onlyDay} from '../standing/Problems';
 import {RuleError} from '../utilities/Errors';
 import {distinct} from '../utilities/Lists';
 import {followGroups, SHARED_TYPES} from './Copies';
@@ -30,9 +31,10 @@ async function keepWhatWasOwn(scope, {id, type, values}) {
 }
 
 /** A master stands for its copies in a list, so it is unfit or overdue while any of them is. */
-const worstOfCopies = (type) => async (scope, records) => {
-  const linkedTo = records.filter((record) => record.values.group && !isInactive(record)).map(({id}) => id);
-  const copies = linkedTo.length > 0 ? await scope.records.find({of: type.id, linkedTo, inUse: true}) : [];
+const worstOfCopies = (type) => async (scope, records, day) => {
+  const linkedTo = records.filter(({values}) => values.group && !(values.endedOn <= day)).map(({id}) => id);
+  const standing = day < scope.today ? {period: onlyDay(day), inForce: true} : {inUse: true};
+  const copies = linkedTo.length > 0 ? await scope.records.find({of: type.id, linkedTo, ...standing}) : [];
   const flags = type.fields.filter((field) => field.derived === 'live' && field.type === 'bool');
   const isRaised = (id, key) => copies.some(({values}) => values.master === id && values[key]);
   return records.map(({id}) =>

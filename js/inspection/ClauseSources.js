@@ -3,6 +3,7 @@ import {Banner} from '../controls/Banner';
 import {Board} from '../controls/Board';
 import {ItemCard} from '../controls/ItemCard';
 import {PeriodHeading} from '../form/PeriodHeading';
+import {formatDay} from '../locale/Formats';
 import {translateDefinition} from '../locale/Locale';
 import {categoryOf, typeOf} from '../records/definitions/Definitions';
 import {staysInForce} from '../records/evidence/InForceDuring';
@@ -37,6 +38,7 @@ function Categories({shown, category, onCategory}) {
 /** What stands above a clause's records: its categories, each of which narrows the list, and the period. */
 export function ClauseSources({id, shown, filter, category, onCategory, onPeriod}) {
   const {t} = useTranslation();
+  const today = useToday();
   const {arms, period, query} = filter;
   const filled = shown.filter((source) => category || source.count > 0);
   const count = sum(shown.map((source) => source.count));
@@ -53,7 +55,9 @@ export function ClauseSources({id, shown, filter, category, onCategory, onPeriod
         onPeriod={onPeriod}
       />
       {Boolean(period.from) && count > 0 && arms.some((arm) => staysInForce(typeOf(arm.type))) && (
-        <Banner message={t('inspection.inForce')} />
+        <Banner
+          message={period.to < today ? t('inspection.asItStood', {day: formatDay(period.to)}) : t('inspection.inForce')}
+        />
       )}
     </>
   );

@@ -95,9 +95,9 @@ export const authorizationRules = {
     return overridesOf(person, grant, day).map((problem) => withRemedy({...problem, record: problem.record ?? grant}));
   },
 
-  live: liveTogether(async (scope, grants) =>
-    (await readHolders(scope, grants, scope.today)).map((person, index) => {
-      const standing = grantStanding(person, grants[index], scope.today);
+  live: liveTogether(async (scope, grants, day) =>
+    (await readHolders(scope, grants, day)).map((person, index) => {
+      const standing = grantStanding(person, grants[index], day);
       return {standing, current: standing === 'in_force'};
     }),
   ),

@@ -82,12 +82,13 @@ async function unfitInUse(scope) {
   });
 }
 
-function liveValuesOf({values}, problems) {
+function liveValuesOf({values}, problems, day, isPast) {
   const has = (wanted) => problems.some(({reason}) => reason === wanted);
   return {
     expired: has('expired'),
     recalled: has('recalled'),
-    openUnaccepted: Boolean(values.openedOn) && has('notAccepted'),
+    openUnaccepted: values.openedOn <= day && has('notAccepted'),
+    ...(isPast && {accepted: has('rejected') ? 'rejected' : has('notAccepted') ? 'pending' : 'accepted'}),
   };
 }
 
@@ -95,7 +96,9 @@ export const lotStandingRules = {
   for: 'reagent.lot',
   unfitInUse,
   standing: async (scope, lot, day) => (await problemsOfEach(scope, [lot], day))[0],
-  live: liveTogether(async (scope, lots) =>
-    (await problemsOfEach(scope, lots, scope.today)).map((problems, index) => liveValuesOf(lots[index], problems)),
+  live: liveTogether(async (scope, lots, day) =>
+    (await problemsOfEach(scope, lots, day)).map((problems, index) =>
+      liveValuesOf(lots[index], problems, day, day < scope.today),
+    ),
   ),
 };

@@ -4,8 +4,8 @@ import {nameOf, nounOf} from '../../records/definitions/Describe';
 import {selectFlags} from '../../standing/Flags';
 import {liveTogether} from '../../standing/LiveTogether';
 import {onlyDay, problemTitle} from '../../standing/Problems';
-import {distinct} from '../../utilities/Lists';
-import {FAULT} from '../Status';
+import {distinct, groupBy} from '../../utilities/Lists';
+import {FAULT, statusAfter} from '../Status';
 import {deviceProblems, readDevices} from './DeviceStanding';
 
 // What is only overdue is on the Workbench already, as a due item.
@@ -53,9 +53,22 @@ async function takeOutIfAsked(scope, changes) {
   }
 }
 
-async function planProblems(scope, plan, day) {
-  const devices = await scope.records.getMany([plan.values.device ?? []].flat(), {withoutLinks: true});
-  return (await problemsOfEach(scope, devices, day)).flat().filter(({remedy}) => remedy?.prefill?.plan === plan.id);
+function statusAmong(problems) {
+  const stop = problems.find(({reason}) => reason === 'retired' || reason === 'outOfService')?.record;
+  return {status: statusAfter(stop), statusSince: stop?.occurredAt};
+}
+
+const liveValuesOfEach = async (scope, devices, day) =>
+  (await problemsOfEach(scope, devices, day)).map((problems) => ({
+    unfit: problems.length > 0,
+    ...(day < scope.today && statusAmong(problems)),
+  }));
+
+export async function problemsOfPlans(scope, plans, day) {
+  const ids = distinct(plans.flatMap(({values}) => values.device ?? []));
+  const problems = (await problemsOfEach(scope, await scope.records.getMany(ids, {withoutLinks: true}), day)).flat();
+  const byPlan = groupBy(problems, ({remedy}) => remedy?.prefill?.plan);
+  return plans.map(({id}) => byPlan.get(id) ?? []);
 }
 
 export const standingRules = [
@@ -63,10 +76,8 @@ export const standingRules = [
     for: 'equipment',
     unfitInUse,
     standing: async (scope, device, day) => (await problemsOfEach(scope, [device], day))[0],
-    live: liveTogether(async (scope, devices) =>
-      (await problemsOfEach(scope, devices, scope.today)).map((problems) => ({unfit: problems.length > 0})),
-    ),
+    live: liveTogether(liveValuesOfEach),
   },
-  {for: 'maintenance.plan', standing: planProblems},
+  {for: 'maintenance.plan', standing: async (scope, plan, day) => (await problemsOfPlans(scope, [plan], day))[0]},
   {for: 'calibration', afterWrite: takeOutIfAsked},
 ];

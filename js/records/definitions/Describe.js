@@ -116,9 +116,9 @@ export const summaryOf = (record) =>
       .map((key) => summaryPart(record, key)),
   );
 
-/** The `{tone, label}` of the record's state. */
+/** The `{tone, label}` of the record's state or, among a past period's evidence, of its state then. */
 export function chipOf(record) {
-  const state = stateOf(record);
+  const state = record.stateThen ?? stateOf(record);
   const label = state && translateDefinition(state.label);
   return state && {tone: state.tone, label: state.byException ? t('form.exception.chip', {label}) : label};
 }

@@ -1,5 +1,6 @@
 import {LIST} from '../../store/Sql';
 import {typeOf} from '../definitions/Definitions';
+import {stateOf} from '../definitions/Values';
 import {END_KEYS} from '../reading/FilterSql';
 import {armsOf} from '../reading/RecordQueries';
 
@@ -52,7 +53,7 @@ const editionsRead = new WeakMap();
 
 /**
  * For a type that is in force edition by edition, as a document is, what its `editions` rule gives: `[{id, ownerId,
- * clauses, since, stoodDuring(period), ownerValues()}]`, the newest first. Undefined for any other type. Given
+ * clauses, since, stoodDuring(period), ownerValues(pastDay)}]`, the newest first. Undefined for any other type. Given
  * `clauses`, it may leave out those that are under none of them.
  */
 export function editionsOf(scope, type, clauses) {
@@ -89,12 +90,31 @@ export async function inForceDuring(scope, filter) {
   return {...filter, arms, editions};
 }
 
-/** Makes the registers that such a filter found say what they said at the end of its period. */
-export async function showAsTheyStood(scope, records, {editions, period}) {
-  for (const record of records.filter(({id}) => editions.has(id))) {
+/** Makes the records that such a filter found say what their editions did. */
+export function showEditions({today}, records, editions, day) {
+  for (const record of records.filter(({id}) => editions?.has(id))) {
     const {id, ownerValues} = editions.get(record.id);
-    Object.assign(record, {editionId: id, values: {...record.values, ...ownerValues()}});
+    Object.assign(record, {editionId: id, values: {...record.values, ...ownerValues(day < today && day)}});
   }
+}
+
+/** The state that a record had before what is dated after that day, such as its revocation or its end. */
+function stateOn(record, day) {
+  const toCome = typeOf(record.type).fields.filter(
+    ({key, type, past}) => type === 'date' && past && record.values[key] > day,
+  );
+  return stateOf({
+    ...record,
+    values: {...record.values, ...Object.fromEntries(toCome.map(({key}) => [key, undefined]))},
+  });
+}
+
+/** Makes the registers that such a filter found say what they said at the end of its last day, with their `stateThen`. */
+export async function showAsTheyStood(scope, records, day) {
+  const isPast = day < scope.today;
   const registers = records.filter(({editionId, values}) => editionId || values.periods);
-  await scope.records.link(registers, period?.to < scope.today ? period.to : undefined);
+  await scope.records.link(registers, isPast ? day : undefined);
+  for (const record of records.filter(({type}) => isPast && staysInForce(typeOf(type)))) {
+    record.stateThen = stateOn(record, day);
+  }
 }

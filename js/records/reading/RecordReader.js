@@ -1,7 +1,8 @@
+import {earliest} from '../../utilities/Dates';
 import {distinct} from '../../utilities/Lists';
 import {typeOf} from '../definitions/Definitions';
 import {targetsOf, valueOf} from '../definitions/Values';
-import {inForceDuring, showAsTheyStood} from '../evidence/InForceDuring';
+import {inForceDuring, showAsTheyStood, showEditions} from '../evidence/InForceDuring';
 import {dayToldBy, lookBackAmong} from '../history/AsItWas';
 import {everyValuesOf} from '../history/EffectiveDated';
 import {findFormerNames} from '../history/FormerNames';
@@ -63,13 +64,15 @@ export function createRecordReader(scope) {
     if (withoutLinks || records.length === 0) {
       return records;
     }
-    for (const record of await link(records)) {
+    const day = editions ? earliest(period?.to, scope.today) : scope.today;
+    showEditions(scope, await link(records), editions, day);
+    for (const record of records) {
       for (const live of record.withheld ? [] : scope.rules('live', record.type)) {
-        Object.assign(record.values, await live(scope, record, records));
+        Object.assign(record.values, await live(scope, record, records, day));
       }
     }
     if (editions) {
-      await showAsTheyStood(scope, records, {editions, period});
+      await showAsTheyStood(scope, records, day);
     }
     return records;
   }
