@@ -15,6 +15,7 @@ import {deviceGroups} from './013-DeviceGroups';
 import {namesakes} from './014-Namesakes';
 import {monthEnd} from './015-MonthEnd';
 import {schedulePlaces} from './016-SchedulePlaces';
+import {endedThings} from './017-EndedThings';
 
 /** Each migration is a list of single statements. A database's `user_version` is how many it has had. */
 export const migrations = [
@@ -34,4 +35,5 @@ export const migrations = [
   namesakes,
   monthEnd,
   schedulePlaces,
+  endedThings,
 ];

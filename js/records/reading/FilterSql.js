@@ -27,7 +27,8 @@ function sourceOf(type, filter) {
     ['inUse', 'use'],
   ].find(([key]) => filter[key] !== undefined);
   const index = narrowest?.[1] ?? 'time';
-  return `record INDEXED BY record_by_${index}`;
+  const skipsEnded = !filter.limit && daysNotOver(filter).some(([key]) => isEndOf(type, key));
+  return `record INDEXED BY record_by_${(skipsEnded && {time: 'end', subject: 'subject_end'}[index]) || index}`;
 }
 
 const oneOf = (column, wanted) =>
