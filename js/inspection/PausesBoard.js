@@ -24,7 +24,6 @@ function PauseRow({pause}) {
   const isLate = Boolean(addedLate) || (from < pause.createdDay && !wasEnded);
   return (
     <ItemCard
-      icon="pause-circle-outline"
       title={joinParts(...distinct([translateDefinition(typeOf(recordType).title), nameOf(pause)]))}
       subtitle={joinParts(span, reason)}
       caption={entered}

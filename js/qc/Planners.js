@@ -10,7 +10,7 @@ import {distinct} from '../utilities/Lists';
 import {joinParts, listOf} from '../utilities/Text';
 import {fileEntry, RESULT} from './Results';
 import {NO_DEVICE, readLevels, readQualitative} from './standing/Controls';
-import {runEntry, runsOn} from './standing/ControlStanding';
+import {expiredLotOn, runEntry, runsOn} from './standing/ControlStanding';
 import {QUALITATIVE, qualitativeEntry} from './standing/QualitativeControls';
 
 const MOST_ANALYTES_NAMED = 3;
@@ -50,9 +50,11 @@ const task = {
 };
 
 /** A control that is out of use keeps its flag, by which the days that its failure stood for are found. */
-export function isUnfit({log, existsOn, lotsOn}, runs) {
+export function isUnfit(control, runs) {
+  const {log, existsOn, lotsOn} = control;
+  const ranExpired = log.length > 0 && expiredLotOn(control, log.at(-1).day);
   const counts = runs.length > 0 || (existsOn(LAST_DAY) && lotsOn(LAST_DAY).length === 0);
-  return runs.some(({request}) => request) || (counts && openFailure(log, LAST_DAY));
+  return runs.some(({request}) => request || ranExpired) || (counts && openFailure(log, LAST_DAY));
 }
 
 // What a return to service asks for is due that day, even if the lab is usually closed or the cycle is paused.

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {Banner} from '../controls/Banner';
 import {Chip} from '../controls/Chip';
 import {Choices} from '../controls/Choices';
 import {useFeedback} from '../controls/Feedback';
@@ -6,7 +7,8 @@ import {Field} from '../controls/Field';
 import {ItemCard} from '../controls/ItemCard';
 import {Text} from '../controls/Text';
 import {RepeatCard} from '../form/RepeatCard';
-import {chipOf} from '../records/definitions/Describe';
+import {chipOf, textOf} from '../records/definitions/Describe';
+import {stateOf} from '../records/definitions/Values';
 import {acceptanceLimitsOf} from '../records/history/AcceptanceLimits';
 import {useGo} from '../shell/Go';
 import {useLab} from '../store/LabContext';
@@ -40,6 +42,15 @@ export function ReagentLotChoice({label, lots, required, ...choice}) {
 export const CleanVerdict = ({record}) =>
   record.values.accepted && !record.values.violations && <Chip {...chipOf(record)} />;
 
+export function ExpiredLot({record}) {
+  const {t} = useTranslation();
+  return (
+    stateOf(record)?.id === 'expired_lot' && (
+      <Banner tone="problem" message={t('qc.lots.ranExpired', {day: textOf(record.links.series, 'lotExpiry')})} />
+    )
+  );
+}
+
 /** What a rejected result still needs: its note, and then word that the problem is corrected. */
 export function NextStep({record}) {
   const {t} = useTranslation();
@@ -68,5 +79,9 @@ export function RepeatRun({record}) {
   const go = useGo();
   const {series} = record.links;
   const run = () => go.to('QcRun', {seriesIds: [series.id]});
-  return <RepeatCard record={record} limits={series} title={t('qc.nextStep.repeat')} onPress={run} />;
+  return (
+    !record.values.accepted && (
+      <RepeatCard record={record} limits={series} title={t('qc.nextStep.repeat')} onPress={run} />
+    )
+  );
 }

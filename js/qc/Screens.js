@@ -6,7 +6,7 @@ import {LotsScreen} from './lots/LotsScreen';
 import {OverviewScreen} from './overview/OverviewScreen';
 import {QcChartScreen} from './QcChartScreen';
 import {QcRunScreen} from './QcRunScreen';
-import {CleanVerdict, NextStep, RepeatRun, TargetHint} from './ResultParts';
+import {CleanVerdict, ExpiredLot, NextStep, RepeatRun, TargetHint} from './ResultParts';
 import {RESULT} from './Results';
 import {EarlierRejection, RuleHits} from './RuleHits';
 import {RunOrderScreen} from './RunOrderScreen';
@@ -36,6 +36,7 @@ export const qcScreens = {
     {slot: 'form.value', for: RESULT, Part: RuleHits},
     {slot: 'form.value', for: RESULT, Part: EarlierRejection},
     {slot: 'record.top', for: 'qc_series', Part: SeriesStanding},
+    {slot: 'record.top', for: RESULT, Part: ExpiredLot},
     {slot: 'record.top', for: RESULT, Part: RuleHits},
     {slot: 'record.top', for: RESULT, edits: true, Part: NextStep},
     {slot: 'record.top', for: RESULT, edits: true, Part: RepeatRun},

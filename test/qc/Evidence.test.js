@@ -38,6 +38,7 @@ describe('a result on an expired control lot', () => {
 
     expect(await reasonsOf(high)).toEqual(['controlExpired']);
     expect(await lab.qc.overview(device)).toMatchObject([{state: 'expired'}]);
+    expect(await lab.standing.unfitInUse()).toMatchObject([{reason: 'controlExpired', remedy: {route: 'QcLots'}}]);
     const {sections} = await lab.inspector.verticalAudit.on(glucose.id, '2026-03-31');
     expect(sections.flatMap(({lines}) => lines.map(({problem}) => problem))).toContain('controlExpired');
   });

@@ -134,6 +134,7 @@ async function expectSpansToAgree({lab, devices}) {
         maintenanceOverdue: /missedMaintenance/,
         controlOverdue: /missedQc/,
         controlFailed: /rejectedQc|failedQcDays/,
+        controlDropped: /rejectedQc|failedQcDays/,
       };
       expect(`${reason}: ${own}`).toMatch(checks[reason] ?? /unfitDevices|unfitNow|overdueCalibrations/);
     }

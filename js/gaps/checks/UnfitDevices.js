@@ -19,7 +19,7 @@ const CLAUSES = {
 };
 
 // Those that have a check of their own, which counts their days.
-const COUNTED_ELSEWHERE = ['controlFailed', 'controlDropped', 'notAccepted'];
+const COUNTED_ELSEWHERE = ['controlFailed', 'controlDropped', 'controlExpired', 'notAccepted'];
 
 const clauseOf = ({reason, record}) => CLAUSES[reason] ?? typeOf(record.type).clauseRefs[0];
 

@@ -113,6 +113,8 @@ export const controlRules = {
     (await readFlaggedControls(scope)).map((control) => ({
       thing: control.device,
       about: control.device && nameOf(control.device),
-      problems: controlProblems(control, scope.today).filter(isControlFailure),
+      problems: controlProblems(control, scope.today).filter(
+        (problem) => isControlFailure(problem) || problem.reason === 'controlExpired',
+      ),
     })),
 };
