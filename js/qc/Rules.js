@@ -1,5 +1,6 @@
 import {acceptanceLimitsOf, keepsOriginalLimits, refuseAfterEnd} from '../records/history/AcceptanceLimits';
 import {setValues} from '../records/writing/Assess';
+import {onceEach} from '../utilities/Lists';
 import {judgeAmongNeighbours} from './Neighbours';
 import {rejudge} from './Rejudge';
 import {RESULT} from './Results';
@@ -7,9 +8,11 @@ import {leavesRun, runsByTime} from './Runs';
 import {zOf} from './Westgard';
 import {verdictValues} from './Wording';
 
-/** Puts results in their runs, and gives each the verdict that it has among the others and the saved ones. */
+/** Puts results in their runs, and gives each its distance and its verdict among the others and the saved ones. */
 async function judge(scope, results) {
   const complete = results.filter(({values, links}) => values.value && values.mean && links.series);
+  const distanceOf = onceEach(zOf, ({value, mean, sd}) => `${value} ${mean} ${sd}`);
+  complete.forEach((result) => setValues(result, {z: distanceOf(result.values)}));
   (await runsByTime(scope, complete)).forEach((runId, {values}) => (values.runId = runId));
   (await judgeAmongNeighbours(scope, complete)).forEach((verdict, result) => setValues(result, verdictValues(verdict)));
 }
@@ -29,6 +32,6 @@ export const resultRules = {
       ? result.values
       : {mean: target.targetMean, sd: target.targetSd, rules: target.rules};
     const runId = previous && leavesRun(result, previous) ? null : result.values.runId;
-    return {mean, sd, rules, runId, z: zOf({value: result.values.value, mean, sd})};
+    return {mean, sd, rules, runId};
   },
 };

@@ -66,16 +66,18 @@ const sheetDayOf = (scope, entry) => scope.rules('sheetDay', entry.type)[0]?.(en
 
 /** Gives `(linkedEntry) => boolean`. A review that leaves a `match` field blank covers every such thing. */
 function coverageOf(scope, review, isInSection) {
-  const covers = coversOf(review);
-  const agrees = (entry, [key, path]) => !review.values[key] || review.values[key] === valueAt(entry, path);
+  const covers = coversOf(review).map((cover) => ({
+    ...cover,
+    asked: Object.keys(cover.match ?? {}).filter((key) => review.values[key]),
+  }));
   return (entry) =>
     isInSection(review, entry) &&
     covers.some(
-      ({of, among, match = {}}) =>
-        startOfMonth(among ? sheetDayOf(scope, entry) : entry.day) === review.values.month &&
-        (!among || isAmongCovered(review, valueAt(entry, among))) &&
+      ({of, among, match, asked}) =>
         (of === entry.type || of === entry.category) &&
-        Object.entries(match).every((pair) => agrees(entry, pair)),
+        asked.every((key) => review.values[key] === valueAt(entry, match[key])) &&
+        (!among || isAmongCovered(review, valueAt(entry, among))) &&
+        startOfMonth(among ? sheetDayOf(scope, entry) : entry.day) === review.values.month,
     );
 }
 

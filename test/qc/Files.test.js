@@ -317,3 +317,28 @@ test('a run and a file record the one open reagent lot, and both ask between two
   const [later] = (await preview([lines[0], '2026-03-05 08:00,L1,Glucose,5.5'])).entries;
   expect([later.openLots.length, later.input.reagentLot]).toEqual([2, undefined]);
 });
+
+describe('what an import reads', () => {
+  async function rowsOfEachStatement(day, runs) {
+    const [connection] = lab.device.database.connections.values();
+    const lines = Array.from({length: runs}, (_, n) => {
+      const time = `${day} ${10 + Math.floor(n / 6)}:${n % 6}0`;
+      return [`Glucose,1,${time},${['5.82', '5.5', '5.4'][n % 3]}`, `Glucose,2,${time},15.8`];
+    });
+    const execute = jest.spyOn(connection, 'execute');
+    const batch = await commit(lab, await preview(['Test,Level,Date and time,Result', ...lines.flat()]));
+    const rows = await Promise.all(execute.mock.results.map(({value}) => value));
+    execute.mockRestore();
+    expect(batch.values.added).toBe(String(2 * runs));
+    return rows;
+  }
+
+  test('takes no more statements for a long file than for a short one', async () => {
+    const {length} = await rowsOfEachStatement('2026-03-02', 3);
+    expect((await rowsOfEachStatement('2026-03-03', 60)).length).toBeLessThanOrEqual(length);
+  });
+
+  test('leaves out the series of other instruments', async () => {
+    expect(JSON.stringify(await rowsOfEachStatement('2026-03-02', 3))).not.toContain('61021101');
+  });
+});

@@ -1,5 +1,6 @@
 import {isBlank} from '../../records/definitions/Values';
 import {RuleError} from '../../utilities/Errors';
+import {onceEach} from '../../utilities/Lists';
 import {DATE_ORDERS} from './DateColumns';
 import {labelOf} from './Formats';
 import {cellsOf, columnName} from './Grid';
@@ -11,9 +12,18 @@ import {cellsOf, columnName} from './Grid';
 /** What the user may have to say about a column, each with the sentence that asks for it. */
 const QUESTIONS = {spelling: 'dateOrderNeeded', unit: 'scaleNeeded', comma: 'commaNeeded', spread: 'spreadNeeded'};
 
+// A table's columns are described when they are proposed, when an earlier layout is recalled, and when this one is kept.
+const describers = new WeakMap();
+
 export function describeColumn(table, {cell}, index, texts) {
-  const heading = table.headings[index];
-  return {index, ...cell.describe?.({table, index, heading, texts: texts ?? cellsOf(table, index)})};
+  const describe = (kind, at, some) => kind.describe?.({table, index: at, heading: table.headings[at], texts: some});
+  if (!describers.has(table)) {
+    describers.set(
+      table,
+      onceEach((kind) => onceEach((at) => describe(kind, at, cellsOf(table, at)))),
+    );
+  }
+  return {index, ...(texts ? describe(cell, index, texts) : describers.get(table)(cell)(index))};
 }
 
 /** Reads a field from another column, or with no `index` from none. A column feeds one field. */

@@ -25,7 +25,8 @@ function valuesIn({from, ...period}, present) {
  */
 export function lookBackAmong(known) {
   const seenOn = onceEach(() => new Map());
-  // The days of one period share a copy.
+  // The days of one period share a copy, for as long as its links stay the same too.
+  const relinked = new Map();
   const copiesOf = onceEach((record) => onceEach((period) => ({...record, values: valuesIn(period, record.values)})));
 
   function targetOn(id, day) {
@@ -54,7 +55,13 @@ export function lookBackAmong(known) {
     const {periods = []} = record.values;
     const then = periods.length > 1 ? copiesOf(record)(periodOn(periods, day)) : record;
     const links = linksOn(then, day);
-    return links === record.links ? then : {...then, links};
+    if (links === record.links) {
+      return then;
+    }
+    if (!relinked.has(then) || Object.keys(links).some((key) => links[key] !== relinked.get(then).links[key])) {
+      relinked.set(then, {...then, links});
+    }
+    return relinked.get(then);
   }
 
   return {recordOn, linksOn};
