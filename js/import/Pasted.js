@@ -21,6 +21,21 @@ export function hasHeadings({rows}, format) {
   return isKnown || (!first.some(isNumeric) && rows.some(({cells}) => cells.some(isNumeric)));
 }
 
+const UNLIKE_BY = 10;
+
+const sizesIn = ({cells}) => cells.filter(isNumeric).map((cell) => Math.abs(parseFloat(cell.replace(',', '.'))) || 0);
+
+/** Whether a first line of whole numbers looks like names, as lot numbers or 1, 2, 3 do, beside the results below it. */
+export function mayBeHeadings({rows: [first, ...rest]}) {
+  const names = first.cells.filter(isNumeric);
+  const below = rest.flatMap(sizesIn);
+  const largest = below.reduce((most, size) => Math.max(most, size), 0);
+  const isUnlike =
+    names.every((name) => name > UNLIKE_BY * largest) ||
+    (names.length > 1 && names.every((name, at) => Number(name) === at + 1));
+  return names.length > 0 && below.length > 0 && names.every((name) => /^\d+$/.test(name)) && isUnlike;
+}
+
 function cellOf(field, text) {
   const isChoice = field.type === 'select' || field.type === 'bool';
   return isChoice ? (field.cell.read(text).value ?? text) : text;

@@ -1,5 +1,5 @@
 import {withNextCount} from '../../js/form/table/Entry';
-import {hasHeadings, pastedSheets, readingsOf} from '../../js/import/Pasted';
+import {hasHeadings, mayBeHeadings, pastedSheets, readingsOf} from '../../js/import/Pasted';
 import {proposeMapping} from '../../js/import/reader/Proposal';
 import {readRows} from '../../js/import/reader/Rows';
 import {tableFormatOf} from '../../js/import/Tables';
@@ -64,4 +64,16 @@ test('a level’s next run follows its own last', () => {
   ];
   const runAt = (level) => withNextCount(type.fieldsByKey.replicates, rows, {level}).run;
   expect(['Low', 'High', 'Mid'].map(runAt)).toEqual(['3', '2', '1']);
+});
+
+test.each([
+  ['24051\t24112\n2.8\t2.9\n3.6\t3.5', true],
+  ['Lot\t24051\t24112\nS1\t141\t140', true],
+  ['1\t2\t3\n5.1\t5.2\t5.0', true],
+  ['140\t141\n138\t139', false],
+  ['250.5\t251\n2.8\t2.9', false],
+  ['24051\t24112', false],
+])('whether the first line of %j must be asked about is %s', (text, isAsked) => {
+  const [sheet] = pastedSheets(text, tableFormatOf(type, type.fieldsByKey.pairs));
+  expect(mayBeHeadings(sheet)).toBe(isAsked);
 });

@@ -8,6 +8,11 @@ export const SAMPLE_CELLS = 20;
 const NOT_PLAIN = /[^ -~]/;
 const INVISIBLE = /[^\t\n -\uffff]|[\u200b\u200e\u200f\ufeff]/g;
 
+// Text copied from a chat or a wiki has a fence around it, or a rule under its headings.
+const MARKDOWN_MARK = /^((`{3,}|~{3,}) ?[\w-]*|:?-{3,}:?)$/;
+
+const hasContent = (text) => text !== '' && !MARKDOWN_MARK.test(text);
+
 function tidy(text) {
   if (!NOT_PLAIN.test(text)) {
     return text.trim();
@@ -25,7 +30,7 @@ export function filledRows(worksheet, textOf) {
   const rows = [];
   worksheet['!data']?.forEach((row, index) => {
     const cells = [...row].map((cell, column) => (cell ? tidy(textOf(cell, column)) : ''));
-    if (cells.some(Boolean)) {
+    if (cells.some(hasContent)) {
       checkColumns(filledWidth(cells));
       rows.push({number: index + 1, cells});
     }
