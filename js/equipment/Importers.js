@@ -1,7 +1,15 @@
+import {isOwnExport} from '../import/OwnExport';
 import {answerOf, problem, readYesNo} from '../import/reader/ValueCells';
 
 const IN_USE =
   /^(in (use|service|operation)|active|operational|working|functional|available|current|calibrated|good|ok|y|yes|true)$/;
+
+function readStatus(text, column, table) {
+  if (IN_USE.test(answerOf(text))) {
+    return {};
+  }
+  return isOwnExport({table}) ? {value: text} : problem('notInUse');
+}
 
 const devices = {
   for: 'equipment',
@@ -12,7 +20,8 @@ const devices = {
     // "S/N" may only count the rows.
     serial: {suits: (heading, cells) => cells.length < 2 || cells.some((cell, row) => Number(cell) !== row + 1)},
 
-    // A device joins the register in use. Leaving service is a signed event, which an import cannot make up.
+    // Leaving service is a signed event, which an import cannot make up. Another lab's events have an export of their
+    // own, so its idle devices come in, take their history, and are not fit until those events follow.
     status: {
       label: 'Status',
       headings: [
@@ -27,9 +36,10 @@ const devices = {
         'In service',
         'Active',
       ],
-      cell: {read: (text) => (IN_USE.test(answerOf(text)) ? {} : problem('notInUse'))},
+      cell: {read: readStatus},
     },
   },
+  inputOf: ({status, ...input}) => (status ? {...input, arrivedIdle: true} : input),
 };
 
 const OUTCOMES = {

@@ -34,10 +34,11 @@ function keepAcceptedDays({today}, {values}, previous) {
   }
 }
 
-// A lot that was accepted in time stays accepted, and editable, after it expires. Once finished, it can be entered as history.
+// A lot that was accepted in time stays accepted, and editable, after it expires. It can be entered as history
+// once it is finished, or from a list that gives the day of the decision.
 function checkAcceptance(scope, lot, previous) {
-  const {accepted, acceptedOn, expiry, finishedOn, useBy} = lot.values;
-  const decidedOn = (!previous && finishedOn && acceptedOn) || scope.today;
+  const {accepted, acceptedOn, expiry, finishedOn, fromList, useBy} = lot.values;
+  const decidedOn = (!previous && (finishedOn || fromList) && acceptedOn) || scope.today;
   const isTooLate = previous?.values.accepted === 'accepted' ? expiry < acceptedOn : isExpiredOn(lot, decidedOn);
   return accepted === 'accepted' && isTooLate
     ? {accepted: {key: 'reagents.expiredRefusal', params: {day: formatDay(useBy)}}}

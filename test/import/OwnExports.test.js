@@ -4,11 +4,13 @@ import {CREATE} from '../../js/import/Names';
 import {withReading} from '../../js/import/reader/Mapping';
 import {rejectedRows} from '../../js/import/SharedSheets';
 import {openLab} from '../../js/Lab';
+import {chipOf} from '../../js/records/definitions/Describe';
 import {csvLines} from '../../js/utilities/Csv';
+import {addDays} from '../../js/utilities/Dates';
 import {groupBy} from '../../js/utilities/Lists';
 import {addSample} from '../support/Samples';
 import {createTestDevice} from '../support/TestDevice';
-import {at, openTestLab} from '../support/TestLab';
+import {at, moveClock, openTestLab} from '../support/TestLab';
 import {answering, commit, exportOf, importLines, openLines, previewLines, reasonsIn, valuesOf} from './ImportLab';
 
 const twoLabs = async () => [await openTestLab(), await openTestLab()];
@@ -115,7 +117,7 @@ test('a name that fits two rows of the file can be matched to one', async () => 
   expect(links.affectedLot.values.receivedAt).toBe('2026-02-05');
 });
 
-test('a retired device is known at home; elsewhere its row says how to bring it in, and its events retire it', async () => {
+test('a retired device is known at home; elsewhere it comes in as not fit, until its events retire it', async () => {
   const [first, second] = await twoLabs();
   const {id: device} = await first.records.add('equipment', {assetNo: 'C-1', name: 'Centrifuge'});
   await addSample(first, 'equipment_event.fault', {
@@ -126,17 +128,19 @@ test('a retired device is known at home; elsewhere its row says how to bring it 
   await addSample(first, 'equipment_event.retirement', {device, occurredAt: at('2026-02-05', '09:00')});
   const file = await exportOf(first, 'equipment');
   expect((await previewLines(first, 'equipment', [file])).rows).toEqual([]);
-  expect(Object.values(reasonsIn(await previewLines(second, 'equipment', [file])))).toEqual([
-    expect.stringMatching(/“Retired”.*clear this cell/),
-  ]);
-  await importLines(second, 'equipment', [file.replaceAll('Retired', '')]);
+  const preview = await previewLines(second, 'equipment', [file]);
+  expect(reasonsIn(preview)).toEqual({});
+  await second.imports.undo(await commit(second, preview), 'Too early');
+  await importLines(second, 'equipment', [file]);
+  const centrifuge = await second.records.latest({of: 'equipment', where: {assetNo: 'C-1'}});
+  expect(chipOf(centrifuge)).toMatchObject({tone: 'problem', label: 'Not fit'});
   await importLines(second, 'equipment_event', [await exportOf(first, 'equipment_event')]);
   expect(await valuesOf(second, 'equipment')).toContainEqual(
     expect.objectContaining({assetNo: 'C-1', status: 'retired'}),
   );
 });
 
-test('an expired lot comes in as accepted only if its row shows a decision in time, and that it is finished', async () => {
+test('an expired lot comes in as accepted only if its row shows a decision in time', async () => {
   const lab = await openTestLab();
   const preview = await previewLines(lab, 'reagent.lot', [
     'Name,Lot,Expiry,Received,Acceptance,Decided on,Finished on',
@@ -145,10 +149,33 @@ test('an expired lot comes in as accepted only if its row shows a decision in ti
     'ALT,3,2025-06-30,2025-01-05,Accepted,,2025-05-01',
     'ALT,4,2025-06-30,2025-01-05,Accepted,2025-07-01,2025-08-01',
   ]);
-  const refusal = expect.stringMatching(/expired on 30 Jun 2025.*“Decided on” and “Finished on”/);
-  expect(reasonsIn(preview)).toEqual({3: refusal, 4: refusal, 5: refusal});
+  const refusal = expect.stringMatching(/expired on 30 Jun 2025.*“Decided on”/);
+  expect(reasonsIn(preview)).toEqual({4: refusal, 5: refusal});
   await commit(lab, preview);
   expect(await valuesOf(lab, 'reagent.lot')).toMatchObject([
     {lot: '1', accepted: 'accepted', acceptedOn: '2025-01-06'},
+    {lot: '2', accepted: 'accepted', acceptedOn: '2025-01-06', expired: true},
   ]);
+});
+
+test('a lot that has expired since its acceptance comes into another lab as it stood', async () => {
+  const [first, second] = await twoLabs();
+  const {today} = first.store.getState();
+  await first.records.add('reagent.lot', {name: 'ALT', lot: '7', expiry: addDays(today, 5), accepted: 'accepted'});
+  await Promise.all([first, second].map((lab) => moveClock(lab, addDays(today, 9))));
+  await importLines(second, 'reagent.lot', [await exportOf(first, 'reagent')]);
+  expect(await valuesOf(second, 'reagent.lot')).toMatchObject([
+    {accepted: 'accepted', acceptedOn: today, expired: true},
+  ]);
+});
+
+test('a device that came in out of service is fit again once it is returned to service', async () => {
+  const [first, second] = await twoLabs();
+  const {id} = await first.records.add('equipment', {assetNo: 'C-1', name: 'Centrifuge'});
+  await first.records.add('equipment_event.fault', {device: id, description: 'Lid', takenOutOfService: true});
+  await importLines(second, 'equipment', [await exportOf(first, 'equipment')]);
+  const device = await second.records.latest({of: 'equipment'});
+  expect(chipOf(device).label).toBe('Not fit');
+  await addSample(second, 'equipment_event.return_to_service', {device: device.id});
+  expect(chipOf(await second.records.get(device.id)).label).toBe('In use');
 });

@@ -59,7 +59,7 @@ export async function readDevices(scope, devices, period, controls) {
 
 /** Why a device was not in use at all on a day. */
 export function serviceProblems({device, events}, day) {
-  const {receivedOn, inServiceOn} = device.values;
+  const {receivedOn, inServiceOn, arrivedIdle} = device.values;
   const stop = stoppedBy(events, day);
   if (day < receivedOn) {
     return [{reason: 'notReceived', since: receivedOn, record: device}];
@@ -76,6 +76,10 @@ export function serviceProblems({device, events}, day) {
         remedy: {add: RETURN, prefill: {device: device.id, fault: stop.id}},
       },
     ];
+  }
+  if (arrivedIdle && day >= device.createdDay && !events.some(({type}) => type === RETURN)) {
+    const remedy = {route: 'Import', params: {type: RETIREMENT}};
+    return [{reason: 'eventsAwaited', since: device.createdDay, record: device, remedy}];
   }
   return day < inServiceOn ? [{reason: 'notYetInService', since: inServiceOn, record: device}] : [];
 }
