@@ -82,6 +82,7 @@ export function joinParts(mapping, parts) {
     skipped: Object.fromEntries([...skipped].map(([key, counts]) => [key, sum(counts.map(([, count]) => count))])),
     entries: all('entries'),
     edited: all('edited'),
+    typed: all('typed'),
     created: all('created'),
     questions: [...groupBy(all('questions'), ({id}) => id).values()].map((alike) => ({
       ...alike[0],

@@ -50,7 +50,7 @@ export const basisOf = async (scope) => `${await lastAuditSeq(scope)} ${scope.to
  * `repeated` has the saved records that the file's other rows are known to repeat.
  */
 export async function planImport(scope, mapping, allRows, {batchId, repeated: known = []}) {
-  const {type, prepare = prepareEntries, skipsRepeats, review} = mapping.format;
+  const {type, prepare = prepareEntries, skipsRepeats, findTyped, review} = mapping.format;
   const names = createNames(mapping);
   const entriesOf = await prepare(
     scope,
@@ -78,11 +78,21 @@ export async function planImport(scope, mapping, allRows, {batchId, repeated: kn
   const repeats = await findRepeats(scope, mapping, settled);
   const repeated = [...known, ...repeats.values()].filter(Boolean);
   const unrepeated = () => accepted().filter((entry) => !repeats.has(entry));
-  const edited = await findEdited(scope, mapping, unrepeated(), repeated);
+  const twins = (await findTyped?.(scope, unrepeated(), repeated)) ?? new Map();
+  const typed = [...twins]
+    .map(([{row, record}, saved]) => ({row, record, saved}))
+    .sort((a, b) => a.row.number - b.row.number);
+  const edited = await findEdited(
+    scope,
+    mapping,
+    unrepeated().filter((entry) => !twins.has(entry)),
+    [...repeated, ...twins.values()],
+  );
+  twins.forEach((saved, entry) => isTakenAsNew(mapping, entry.row) || repeats.set(entry, saved));
   for (const {row} of edited.filter((one) => !isTakenAsNew(mapping, one.row))) {
     Object.assign(row, {reasons: [t('import.problems.edited')], isWaiting: true});
   }
-  await scope.records.link(distinct(edited.map(({saved}) => saved)));
+  await scope.records.link(distinct([...edited, ...typed].map(({saved}) => saved)));
   const entries = unrepeated();
   await judgeTogether(
     scope,
@@ -110,6 +120,7 @@ export async function planImport(scope, mapping, allRows, {batchId, repeated: kn
     entries,
     repeated,
     edited,
+    typed,
     lacking,
     questions: names.asked(),
     created: created.filter((question) => [...question.rows].some((row) => row.records)),

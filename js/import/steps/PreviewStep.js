@@ -26,7 +26,7 @@ export function PreviewStep({fileName, preview, isRemembered, onChange, onBack, 
   const {t} = useTranslation();
   const lab = useLab();
   const {attempt, confirm} = useFeedback();
-  const {mapping, parts, rows, rejected, skipped, questions, edited, lookAlikes} = preview;
+  const {mapping, parts, rows, rejected, skipped, questions, lookAlikes} = preview;
   const {format} = mapping;
   const [answers, setAnswers] = useState();
   const [hasTried, setTried] = useState(false);
@@ -134,7 +134,10 @@ export function PreviewStep({fileName, preview, isRemembered, onChange, onBack, 
       {isRemembered && <EarlierAnswers preview={preview} onBack={goBack} />}
       {hadQuestions && nameBoards}
       <PreviewNotes preview={preview} onBack={goBack} />
-      {edited.length > 0 && <EditedBoard preview={preview} onChange={change} />}
+      {['edited', 'typed'].map(
+        (kind) =>
+          preview[kind].length > 0 && <EditedBoard key={kind} kind={kind} preview={preview} onChange={change} />,
+      )}
       {lookAlikes.total > 0 && <LookAlikeBoard lookAlikes={lookAlikes} />}
       {parts.map((part) => (
         <Slot
