@@ -22,8 +22,8 @@ function OpenedLab({device}) {
   const [{lab, error, progress}, setOutcome] = useState({});
 
   useEffect(() => {
-    // A small lab is done in one step, and is shown no progress.
-    const onProgress = (next) => next.fraction > 0 && setOutcome({progress: next});
+    // A small lab is done in one step, and is shown no percentage.
+    const onProgress = (next) => next.fraction !== 0 && setOutcome({progress: next});
     const opening = lastClosed.then(() => whileAwake(device, () => openLab(device, {onProgress})));
     opening.then(
       (opened) => setOutcome({lab: opened}),

@@ -12,7 +12,8 @@ import {createScopes, indexRules} from './records/Scopes';
 import {createSettings} from './records/Settings';
 import {isReindexDue, reindexFeatures, reindexRecords} from './records/writing/Reindex';
 import {collectPlanners} from './schedules/Planning';
-import {openDatabase} from './store/Database';
+import {DATABASE_PATH, openDatabase} from './store/Database';
+import {beginLastStage} from './utilities/Jobs';
 import {sweepCache} from './utilities/LentFiles';
 
 const services = [
@@ -41,7 +42,7 @@ function assemble(parts, access) {
 /**
  * Opens the lab on a device: the one door to its data for screens, importers, tests and benchmarks.
  * `lab.inspector` is the same lab, except that it refuses every write and withholds private detail. `job` hears of
- * the progress of a reindex, which the first launch after an update may need.
+ * the migration and the reindex that the first launch after an update may need.
  */
 export async function openLab(device, job) {
   // Tidying up is tried again at the next launch, and must never keep a lab from its records.
@@ -49,7 +50,7 @@ export async function openLab(device, job) {
   for (const feature of features) {
     await feature.beforeOpen?.(device);
   }
-  const database = await openDatabase(device);
+  const database = await openDatabase(device, DATABASE_PATH, () => beginLastStage(job, 'reindexing'));
   try {
     await database.exclusive((sql) => reindexRecords({sql}, job));
     const parts = {device, database, ...(await openLabStore(device, database))};

@@ -33,12 +33,15 @@ export async function inTransaction(sql, work) {
   }
 }
 
-async function migrate(sql) {
+async function migrate(sql, onUpdate) {
   const [{user_version: version}] = await sql('PRAGMA user_version');
   if (version > SCHEMA_VERSION) {
     throw new RuleError('errors.newerDatabase');
   }
   if (version < SCHEMA_VERSION) {
+    if (version > 0) {
+      onUpdate?.();
+    }
     await inTransaction(sql, async () => {
       for (const step of migrations.slice(version).flat()) {
         await (typeof step === 'function' ? step({sql}) : sql(step));
@@ -50,9 +53,10 @@ async function migrate(sql) {
 
 /**
  * Opens and migrates a database. `sql` runs one statement in its turn. `exclusive(work)` keeps everyone else waiting
- * while `work(sql, connection)` runs, so nobody reads half a transaction.
+ * while `work(sql, connection)` runs, so nobody reads half a transaction. `onUpdate` hears that an earlier release's
+ * database is about to be migrated.
  */
-export async function openDatabase(device, path = DATABASE_PATH) {
+export async function openDatabase(device, path = DATABASE_PATH, onUpdate) {
   const connection = await device.database.open(path);
   const run = (statement, params = []) => connection.execute(statement, params).catch(explain);
   try {
@@ -60,7 +64,7 @@ export async function openDatabase(device, path = DATABASE_PATH) {
     await run('PRAGMA temp_store = MEMORY');
     // Without this, INSERT OR REPLACE would delete an audit row behind its trigger's back.
     await run('PRAGMA recursive_triggers = ON');
-    await migrate(run);
+    await migrate(run, onUpdate);
   } catch (error) {
     await connection.close();
     throw error;

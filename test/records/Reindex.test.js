@@ -196,6 +196,17 @@ test('a restore that is cancelled while it reindexes changes nothing', async () 
   await expectContents(lab, before);
 });
 
+test('an update says that it is at work before it migrates, and a new lab says nothing', async () => {
+  const [phone, onProgress] = [newPhone(), jest.fn()];
+  await (await openLab(newPhone(), {onProgress})).close();
+  expect(onProgress).not.toHaveBeenCalledWith({stage: 'reindexing'});
+
+  onProgress.mockClear();
+  await phone.files.append(DATABASE_PATH, new Uint8Array(unpack(FIRST_BACKUP, ITS_PASSPHRASE).files[0][1]));
+  await (await openLab(phone, {onProgress})).close();
+  expect(onProgress).toHaveBeenNthCalledWith(1, {stage: 'reindexing'});
+});
+
 test('a database of the first release opens whole, just as its backup restores, with schedules worked out anew', async () => {
   const phone = newPhone();
   await phone.files.append(DATABASE_PATH, new Uint8Array(unpack(FIRST_BACKUP, ITS_PASSPHRASE).files[0][1]));

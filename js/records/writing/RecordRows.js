@@ -11,19 +11,19 @@ import {searchTextsOf} from '../search/SearchText';
 
 // The SQL that stores records, and keeps their links and words in step.
 
-const DERIVED = 'subject, filing_key, state, in_use, search';
-const CONTENT = `${DERIVED}, occurred_at, day, operator_id, data`;
+const DERIVED = 'subject, filing_key, state, in_use';
+const CONTENT = `${DERIVED}, search, occurred_at, day, operator_id, data`;
 
-const derivedOf = (type, record, search) => [
+const derivedOf = (type, record) => [
   record.subject,
   filingKeyOf(type, record),
   lastingStateOf(record)?.id ?? null,
   type.inactiveWhen ? Number(!isInactive(record)) : null,
-  search,
 ];
 
 const contentOf = (type, record, search) => [
-  ...derivedOf(type, record, search),
+  ...derivedOf(type, record),
+  search,
   record.occurredAt,
   record.day,
   record.operatorId,
@@ -128,6 +128,17 @@ export async function clearIndexes({sql}) {
   await sql('UPDATE record SET unique_key = NULL WHERE deleted_at IS NULL AND unique_key IS NOT NULL');
 }
 
+/** Each row is a record's `seq` and its values for these columns. A record that already has them is not rewritten. */
+function setColumns({sql}, columns, rows) {
+  const anew = rows[0].slice(1).map((_, index) => `column${index + 2}`);
+  return insertRows(
+    sql,
+    (values) => `UPDATE record SET (${columns}) = (${anew}) FROM (${values})
+      WHERE seq = column1 AND (${columns}) IS NOT (${anew})`,
+    rows,
+  );
+}
+
 // Records saved before their type had its unique key may share one. Each after the first holds it as a twin.
 async function storeKeys(scope, type, records) {
   const keys = records.map((record) => uniqueKeyOf(type, record));
@@ -137,11 +148,7 @@ async function storeKeys(scope, type, records) {
     taken.add(key);
     return [seq, key];
   });
-  await insertRows(
-    scope.sql,
-    (values) => `UPDATE record SET unique_key = column2 FROM (${values}) WHERE seq = column1`,
-    rows,
-  );
+  await setColumns(scope, 'unique_key', rows);
 }
 
 /** After `clearIndexes`, stores what today's definitions make of some linked records of one type. */
@@ -149,14 +156,14 @@ export async function indexAgain(scope, type, records) {
   const texts = searchTextsOf(type, records);
   const rows = records.map((record, index) => {
     record.subject = subjectOf(type.id, record.values);
-    return [record.seq, ...derivedOf(type, record, texts[index])];
+    return [record.seq, ...derivedOf(type, record)];
   });
-  const anew = rows[0].slice(1).map((_, index) => `column${index + 2}`);
-  await insertRows(
-    scope.sql,
-    (values) => `UPDATE record SET (${DERIVED}) = (${anew}) FROM (${values})
-      WHERE seq = column1 AND (${DERIVED}) IS NOT (${anew})`,
-    rows,
+  await setColumns(scope, DERIVED, rows);
+  // Apart, since SQLite rewrites the indexes of every column that is named, changed or not.
+  await setColumns(
+    scope,
+    'search',
+    records.map(({seq}, index) => [seq, texts[index]]),
   );
   if (type.unique) {
     await storeKeys(scope, type, records);
