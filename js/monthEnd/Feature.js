@@ -2,7 +2,8 @@ import {isSame} from '../records/writing/Changes';
 import {signAgain} from '../signOffs/Signing';
 import {RuleError} from '../utilities/Errors';
 import {SHEET} from './Kinds';
-import {monthEndPlanner} from './Planner';
+import {lateEntryRules, monthEndPlanner} from './Planner';
+import {reopeningRules} from './Reopening';
 import {readOneSheet, readSheets, sheetRules} from './Sheets';
 
 /** Signing reads the month afresh, which must give what the signer saw. */
@@ -27,7 +28,7 @@ async function signSheets(scope, sheets, {comment, nonconformity} = {}) {
 }
 
 export const monthEndFeature = {
-  rules: [sheetRules],
+  rules: [sheetRules, reopeningRules, lateEntryRules],
   planners: {monthEnd: monthEndPlanner},
   services: {
     monthEnd: (lab) => ({

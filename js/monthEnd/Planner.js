@@ -2,16 +2,17 @@ import {formatMonth} from '../locale/Formats';
 import {t} from '../locale/Locale';
 import {typeOf} from '../records/definitions/Definitions';
 import {nameOf} from '../records/definitions/Describe';
-import {keyOf} from '../records/definitions/Values';
 import {holdersOfKeys} from '../records/reading/RecordQueries';
 import {readCycle} from '../schedules/CycleChanges';
 import {firstUnpaused} from '../schedules/Months';
+import {replan} from '../schedules/Planning';
 import {readSections} from '../sections/Sections';
 import {REVIEWS} from '../signOffs/Coverage';
 import {readMeta} from '../store/Meta';
 import {addMonths, earliest, latest, startOfMonth} from '../utilities/Dates';
 import {distinct, groupBy} from '../utilities/Lists';
 import {SHEET, sheetKindsOf, sheetThingOf} from './Kinds';
+import {areOfLeftOut, leftOutSheets, uniqueKeyOf} from './LeftOut';
 import {reachesInto, readLogReviews} from './Sheets';
 
 const TRACK = 'lab';
@@ -85,12 +86,12 @@ async function unsignedSheets(scope, stretches) {
     return [...things.values()].flatMap(([{kind, id, source}]) => {
       const record = records.get(id);
       const thingId = record && sheetThingOf(kind, record, month);
-      const key = keyOf(typeOf(SHEET), typeOf(SHEET).unique, {month, log: kind.log, thing: thingId});
+      const key = uniqueKeyOf(kind, month, thingId);
       return reviewOf(kind, month, record ? [record] : []) ? [] : {month, placedBy: thingId ?? source.id, key, source};
     });
   });
   const signed = await holdersOfKeys(scope, SHEET, distinct(owed.map(({key}) => key)));
-  return owed.filter(({key}) => !signed.has(key));
+  return [...owed.filter(({key}) => !signed.has(key)), ...(await leftOutSheets(scope, stretches, months))];
 }
 
 /** A section's month end falls due when the month is over. Of several unsigned months in a row, the first is listed. */
@@ -133,4 +134,9 @@ export const monthEndPlanner = {
         }));
     });
   },
+};
+
+export const lateEntryRules = {
+  for: typeOf(SHEET).signOff.covers.map(({of}) => of),
+  afterWrite: async (scope, changes) => (await areOfLeftOut(scope, changes)) && replan(scope, 'monthEnd', [TRACK]),
 };

@@ -7,7 +7,7 @@ import {refuseProblems} from '../utilities/Errors';
 import {groupBy} from '../utilities/Lists';
 import {SHEET, sheetKindsOf, sheetThingOf} from './Kinds';
 
-const NOTHING_LOGGED = {figures: {}, exceptions: []};
+export const NOTHING_LOGGED = {figures: {}, exceptions: []};
 
 /** The reviews that sign a whole log at once, as the first release's did. */
 export const LOG_REVIEWS = REVIEWS.filter((type) => type !== SHEET);
@@ -27,7 +27,7 @@ export async function readLogReviews(scope, months) {
   };
 }
 
-const stands = (record) => isSignedOff(record) && !record.values.changedOn;
+export const stands = (record) => isSignedOff(record) && !record.values.changedOn;
 
 const signOffAmong = (signed, {log}, id) => signed.find(({values}) => values.log === log && values.thing === id);
 
@@ -96,6 +96,16 @@ export async function readSheets(scope, month, sectionId) {
     sheets.push(...ofKind.filter((sheet) => sheet.record || sheet.contents !== NOTHING_LOGGED || isOwed(sheet)));
   }
   return [...sheets.filter(hasExceptions), ...sheets.filter((sheet) => !hasExceptions(sheet))];
+}
+
+/** The things that a shared sheet was signed without, and whose own sheets are listed and have yet to be signed. */
+export async function readLeftOut(scope, kind, month, isOwed) {
+  const signatures = await readSignatures(scope, month);
+  const isLeftOut = ({thing}) => thing?.type === kind.of && sheetThingOf(kind, thing, month) !== thing.id;
+  const candidates = (await candidatesOf(scope, kind, month, signatures.signed)).filter(isLeftOut);
+  return (await filled(scope, kind, month, candidates, signatures))
+    .filter(({record, review, contents, thing}) => !record && !review && (contents !== NOTHING_LOGGED || isOwed(thing)))
+    .map(({thing}) => thing);
 }
 
 export const reachesInto =

@@ -38,7 +38,7 @@ const silenceableTypes = ({planners: {cycles, oneOffs, renewals}}) =>
     .filter(({linkFields}) => linkFields.some((field) => ABOUT_KEYS.includes(field.key)))
     .map(({id}) => id);
 
-async function replan(scope, name, tracks) {
+export async function replan(scope, name, tracks) {
   const planner = scope.planners[name];
   for (const chunk of chunksOf(tracks, TRACKS_AT_ONCE)) {
     const plans = await planner.plan(scope, chunk);

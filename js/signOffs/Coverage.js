@@ -11,6 +11,7 @@ import {readSections} from '../sections/Sections';
 import {LIST} from '../store/Sql';
 import {addMonths, dayOf, earliest, instantBoundsOf, latest, startOfMonth} from '../utilities/Dates';
 import {distinct, groupBy, onceEach} from '../utilities/Lists';
+import {changedGrounds, isAmongCovered} from './Grounds';
 
 // A review is a sign-off that `covers` the entries of its `month`. The first change to one of them is noted on the
 // review. What the changes were is read from the audit log, and only for a review that has that note.
@@ -46,9 +47,6 @@ export async function readSectionCover(scope, reviews) {
   const sections = reviews.some(({values}) => values.section) && (await readSections(scope));
   return ({values, day}, record) => !values.section || sections.on(record, day) === values.section;
 }
-
-/** A sheet that covers nothing is that of the entries that name nothing. */
-const isAmongCovered = ({values: {covered}}, id) => (covered ? covered.includes(id) : !id);
 
 /** Gives `(review, {type, of, device}) => boolean`: whether it answers for a thing's entries of that type. */
 export async function readThingCover(scope, reviews) {
@@ -157,9 +155,15 @@ export async function changesSinceSigning(scope, reviews, {seenOnly} = {}) {
   return changes;
 }
 
+async function everyChangeUnder(scope, review) {
+  const signing = (await selectAudit(scope, {entityId: review.id})).find(isSigning);
+  const ofEntries = (await changesSinceSigning(scope, [review])).get(review.id);
+  return [...ofEntries, ...(await changedGrounds(scope, review, signing.seq))].sort((a, b) => b.row.seq - a.row.seq);
+}
+
 export async function describeChanges(scope, id) {
   const review = await scope.records.get(id, {withoutLinks: true});
-  const changes = review?.values.changedOn ? (await changesSinceSigning(scope, [review])).get(id) : [];
+  const changes = review?.values.changedOn ? await everyChangeUnder(scope, review) : [];
   const shown = changes.filter(({after}) => !(scope.readOnly && after.deletedAt)).map(({row}) => row);
   const hidden = scope.readOnly ? changes.filter(({row}) => row.action === 'delete').length : 0;
   return {count: changes.length, hidden, entries: await describeEntries(scope, shown.slice(0, MOST_DESCRIBED))};

@@ -1,0 +1,114 @@
+import {subjectNameOf} from '../../js/schedules/Tasks';
+import {addSample} from '../support/Samples';
+import {at, moveClock, openTestLab, SLIP} from '../support/TestLab';
+
+const MONTH = '2026-02-01';
+const BACK = {appliesFrom: '2026-02-20', ...SLIP};
+
+let lab;
+beforeEach(async () => {
+  lab = await openTestLab({today: '2026-02-10', time: '07:00'});
+});
+
+const add = (type, values) => addSample(lab, type, values);
+const sheets = () => lab.monthEnd.sheets(MONTH);
+const unsigned = async () => (await sheets()).filter(({isSigned}) => !isSigned);
+const signAll = async () => lab.monthEnd.sign(await unsigned(), {comment: 'Seen'});
+const cards = async () =>
+  (await lab.schedules.open({sourceType: ['month_end', 'sign_off'], to: '2026-03-02'})).map(subjectNameOf);
+
+async function signTheMonth() {
+  await moveClock(lab, '2026-03-02');
+  await signAll();
+  expect(await cards()).toEqual([]);
+}
+
+describe('a device that its group’s sheet was signed without', () => {
+  let group;
+  beforeEach(async () => {
+    group = (await add('device_group')).id;
+    await add('equipment', {group});
+    await add('qc_series', {group});
+  });
+
+  async function expectCardUntilSigned(device) {
+    expect((await unsigned()).map(({thing}) => thing.id)).toEqual([device.id]);
+    expect(await cards()).toEqual(['February 2026']);
+    await signAll();
+    expect(await cards()).toEqual([]);
+  }
+
+  test('has a card when it joins from an earlier day', async () => {
+    const device = await add('equipment');
+    await signTheMonth();
+    await lab.records.update(device.id, {group}, BACK);
+    await expectCardUntilSigned(device);
+  });
+
+  test('has none when it joins from today, or is new', async () => {
+    const device = await add('equipment');
+    await signTheMonth();
+    await lab.records.update(device.id, {group});
+    await add('equipment', {group});
+    expect([await unsigned(), await cards()]).toEqual([[], []]);
+  });
+
+  test('has a card once a late entry gives it something to sign', async () => {
+    const other = (await add('device_group', {name: 'Strip readers'})).id;
+    await add('qc_series', {device: (await add('equipment', {group: other})).id});
+    await signTheMonth();
+    const device = await add('equipment', {group: other, occurredAt: at('2026-02-27')});
+    expect([await unsigned(), await cards()]).toEqual([[], []]);
+    await add('iqc.qualitative', {device: device.id, occurredAt: at('2026-02-28')});
+    await expectCardUntilSigned(device);
+  });
+});
+
+describe.each([
+  ['maintenance.plan', true, {frequency: 'daily'}],
+  ['qc_series', true, {}],
+  ['env_limit', false, {}],
+  ['checklist', false, {frequency: 'daily'}],
+])('a signed sheet that rests on a %s', (type, hasDevice, values) => {
+  let record;
+  beforeEach(async () => {
+    record = await add(type, {...values, ...(hasDevice && {device: (await add('equipment')).id})});
+    await add('env_limit', {location: 'Another place'});
+    await signTheMonth();
+  });
+
+  test.each([
+    ['closed on Sundays from a day in it', () => lab.records.update(record.id, {closedDays: ['sun']}, BACK)],
+    ['corrected', () => lab.records.update(record.id, {closedDays: ['sun']}, SLIP)],
+    ['ended on a day in it', () => lab.records.update(record.id, {endedOn: '2026-02-20'})],
+  ])('falls due again when that is %s, and lists the change', async (_, change) => {
+    await change();
+    const [sheet, ...others] = await unsigned();
+    expect([others, (await cards()).length]).toEqual([[], 1]);
+    expect(await lab.signOffs.changes(sheet.record.id)).toMatchObject({count: 1, entries: [{}]});
+    await signAll();
+    expect(await cards()).toEqual([]);
+  });
+
+  test('stays signed when that changes from today', async () => {
+    await lab.records.update(record.id, {closedDays: ['sun']});
+    await lab.records.update(record.id, {endedOn: '2026-03-02'});
+    expect([await unsigned(), await cards()]).toEqual([[], []]);
+  });
+});
+
+test('a plan that is added or deleted reopens a sheet, and a change that alters no finding does not', async () => {
+  const device = (await add('equipment')).id;
+  const plan = await add('maintenance.plan', {device, frequency: 'daily'});
+  await signTheMonth();
+  await lab.records.update(plan.id, {title: 'Rinse'}, SLIP);
+  await lab.records.update(plan.id, {closedDays: ['mon']}, {appliesFrom: '2026-02-25'});
+  expect(await unsigned()).toEqual([]);
+
+  const added = await add('maintenance.plan', {device, frequency: 'daily', occurredAt: at('2026-02-20')});
+  expect(await unsigned()).toHaveLength(1);
+  await signAll();
+  await lab.records.remove(added.id, 'Wrong device');
+  const [sheet] = await unsigned();
+  expect((await lab.signOffs.changes(sheet.record.id)).count).toBe(1);
+});
