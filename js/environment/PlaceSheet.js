@@ -3,7 +3,7 @@ import {hasCorrectedPoint} from '../records/definitions/Corrected';
 import {isEnteredLate} from '../records/definitions/Describe';
 import {distinct, groupBy} from '../utilities/Lists';
 import {joinParts} from '../utilities/Text';
-import {environmentChartData} from './ChartData';
+import {chartDataOfEach} from './ChartData';
 import {monthChartSpec, readingPoints} from './ChartSpec';
 import {worstOf} from './Judgement';
 import {countedDayOf} from './Slots';
@@ -78,11 +78,13 @@ export const placeSheet = {
     (await records.find({of: 'env_limit', withoutLinks: true})).map((limit) => stretchOf(limit, limit.id)),
 
   async read(scope, sheets, {from}) {
-    const contents = [];
-    for (const {thing} of sheets) {
-      contents.push(thing && contentsOf(await environmentChartData(scope, thing.id, from)));
-    }
-    return contents;
+    const charts = await chartDataOfEach(
+      scope,
+      sheets.flatMap(({thing}) => thing ?? []),
+      from,
+    );
+    const contents = new Map(charts.map((chart) => [chart.limit.id, contentsOf(chart)]));
+    return sheets.map(({thing}) => contents.get(thing?.id));
   },
 
   chartOf: ({trace}, period) => trace && monthChartSpec(trace, period),

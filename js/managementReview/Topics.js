@@ -1,5 +1,5 @@
 import {ROUND} from '../indicators/EqaRounds';
-import {countFigure, datedIn, figureOver} from '../indicators/figures/Figures';
+import {countFigure, datedIn, everyRecordOf, figureOver} from '../indicators/figures/Figures';
 import {MEASURES_FROM_RECORDS, QC_REJECTIONS, QC_RESULTS, reportedRounds} from '../indicators/figures/Measures';
 import {MEASUREMENT} from '../indicators/Targets';
 import {valuesOn} from '../records/history/EffectiveDated';
@@ -20,7 +20,7 @@ const measured = (name) => async (scope, period) => {
 const picked = (of, isWanted) => async (scope, period, review) =>
   figureOver(
     of,
-    (await scope.records.find({of, withoutLinks: true})).filter((record) => isWanted(record, period, review)),
+    (await everyRecordOf(scope, of)).filter((record) => isWanted(record, period, review)),
   );
 
 const openAtEnd = (of, key) => picked(of, ({day, values}, {to}) => day <= to && !(values[key] <= to));
@@ -54,7 +54,7 @@ const eqaRounds = (isWanted) => async (scope, period) =>
 /** `naming` is the filter that finds a type's records by their device. */
 const onPoct = (naming, filter) => async (scope, period) => {
   const isPoct = (device) => [period.from, period.to].some((day) => valuesOn(device, day).isPoct);
-  const devices = (await scope.records.find({of: 'equipment', withoutLinks: true})).filter(isPoct);
+  const devices = (await everyRecordOf(scope, 'equipment')).filter(isPoct);
   return countFigure(scope, {...filter, period, [naming]: devices.map(({id}) => id)});
 };
 

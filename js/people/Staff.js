@@ -1,6 +1,6 @@
 import {isInactive} from '../records/definitions/Values';
 import {wasActiveOn} from '../records/history/EffectiveDated';
-import {selectOperators} from '../records/operators/OperatorQueries';
+import {readOnce} from '../records/reading/ReadOnce';
 import {groupBy} from '../utilities/Lists';
 
 // Someone who returns gets a second profile, so the first still tells of the time between.
@@ -19,19 +19,17 @@ export async function listStaff(scope) {
     await scope.records.find({of: 'personnel.profile', withoutLinks: true}),
     (profile) => profile.subject,
   );
-  return (await selectOperators(scope)).map((operator) => {
+  return scope.operators.map((operator) => {
     const person = {operator, profiles: profilesOf.get(operator.id) ?? [], today: scope.today};
     return {...person, profile: person.profiles[0], isOnStaff: wasOnStaff(person, scope.today)};
   });
 }
 
-// A scope reads its operators afresh after each write, so an import's many rows ask once for each person.
-const latestProfiles = new WeakMap();
+const latestProfileOf = readOnce(({records}, subject) =>
+  records.latest({of: 'personnel.profile', subject, withoutLinks: true}),
+);
 
-export async function hasLeft({records}, operator) {
-  if (!latestProfiles.has(operator)) {
-    latestProfiles.set(operator, records.latest({of: 'personnel.profile', subject: operator.id, withoutLinks: true}));
-  }
-  const profile = await latestProfiles.get(operator);
+export async function hasLeft(scope, operator) {
+  const profile = await latestProfileOf(scope, operator.id);
   return Boolean(profile && isInactive(profile));
 }

@@ -1,5 +1,6 @@
 import {GROUP, groupOn, groupsEverOf} from '../groups/Groups';
 import {valuesOn} from '../records/history/EffectiveDated';
+import {readOnce} from '../records/reading/ReadOnce';
 import {dayOf} from '../utilities/Dates';
 import {distinct, groupBy} from '../utilities/Lists';
 import {sameNameKey} from '../utilities/Text';
@@ -37,7 +38,7 @@ async function readMembers({records}) {
  * Which test ran on which device on any day, and which test a QC series, a study or a round was about. A place is
  * `{test, device, group}`: one device with the group that it was in or, with no device, any member of the group.
  */
-export async function readTestMenu(scope) {
+export const readTestMenu = readOnce(async (scope) => {
   const tests = await scope.records.find({of: 'test_menu', withoutLinks: true, oldestFirst: true});
   const members = await readMembers(scope);
   const membersById = new Map(members.map((device) => [device.id, device]));
@@ -94,4 +95,4 @@ export async function readTestMenu(scope) {
             .map(({id}) => id);
     },
   };
-}
+});

@@ -1,10 +1,11 @@
 import {allTypes, typeOf} from '../records/definitions/Definitions';
 import {isUnderClause} from '../records/evidence/Clauses';
 import {isAfter} from '../records/reading/Order';
+import {readOnce} from '../records/reading/ReadOnce';
 import {addDays} from '../utilities/Dates';
 
 /** What the lab has made of a type's cycle: its length, and the pauses and end of each source. */
-export async function readCycle(scope, type) {
+export const readCycle = readOnce(async (scope, type) => {
   const changes = await scope.records.find({of: 'cycle', subject: type, withoutLinks: true});
   const ofKind = (kind) => changes.filter((change) => change.kind === kind);
   const pauses = ofKind('pause').map(({id, values, createdDay}) => ({id, ...values, decidedOn: createdDay}));
@@ -21,7 +22,7 @@ export async function readCycle(scope, type) {
     hasEnded: (sourceId, last, day) =>
       ofKind('end').some((end) => end.values.source === sourceId && !(end.day > day) && isAfter(end, last)),
   };
-}
+});
 
 /** The pauses, within a period, of the work that is evidence under a clause. */
 export function pausesUnder({records}, clause, {from, to}) {

@@ -1,5 +1,6 @@
 import {typeOf, typesOf} from '../records/definitions/Definitions';
 import {valuesOn} from '../records/history/EffectiveDated';
+import {readOnce} from '../records/reading/ReadOnce';
 import {byName, distinct} from '../utilities/Lists';
 
 async function sectionIdsByPerson({sql}) {
@@ -19,7 +20,7 @@ async function sectionIdsByPerson({sql}) {
  *   shows(record, id), showsPerson(operatorId, id), showsIn(ownSectionId, id)
  *                             whether it shows in that section. What has no section shows in all
  */
-export async function readSections(scope) {
+export const readSections = readOnce(async (scope) => {
   const all = (await scope.records.find({of: 'section', inUse: true, withoutLinks: true}))
     .map(({id, values}) => ({id, name: values.name}))
     .sort((one, other) => byName(one.name, other.name));
@@ -53,7 +54,7 @@ export async function readSections(scope) {
   const showsIn = (own, sectionId) => !sectionId || (own ?? sectionId) === sectionId;
   const showing = (sectionOf) => (thing, sectionId) => showsIn(sectionId && sectionOf(thing), sectionId);
   return {all, mine, of, on, ofPerson, showsIn, shows: showing(of), showsPerson: showing(ofPerson)};
-}
+});
 
 /** Those of these things that show in the current operator's section. `recordOf` gives each one's linked record. */
 export async function inMySection(scope, things, recordOf = (thing) => thing) {

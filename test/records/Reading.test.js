@@ -2,6 +2,7 @@ import {typeOf} from '../../js/records/definitions/Definitions';
 import {nameOf, textOf} from '../../js/records/definitions/Describe';
 import {readRoster} from '../../js/records/operators/OperatorQueries';
 import {saveOperator} from '../../js/records/operators/Operators';
+import {readOnce} from '../../js/records/reading/ReadOnce';
 import {addSample} from '../support/Samples';
 import {moveClock, openTestLab} from '../support/TestLab';
 
@@ -85,4 +86,17 @@ test('a picker’s first choices are the start of its whole list, however many a
   for (let most = 1; most < all.length; most++) {
     expect(await offered(most)).toEqual(all.slice(0, most));
   }
+});
+
+test('an answer is shared within a scope, and is read again after a change or in another scope', async () => {
+  const read = jest.fn(({records}, of) => records.count({of}));
+  const count = readOnce(read);
+  await lab.write(async (scope) => {
+    expect([await count(scope, 'work_log'), await count(scope, 'work_log')]).toEqual([0, 0]);
+    expect(read).toHaveBeenCalledTimes(1);
+    await scope.add('work_log', {text: 'Shift started'});
+    expect([await count(scope, 'work_log'), await count(scope, 'equipment')]).toEqual([1, 0]);
+  });
+  await lab.records.add('work_log', {text: 'Shift ended'});
+  expect(await lab.read((scope) => count(scope, 'work_log'))).toBe(2);
 });

@@ -1,6 +1,7 @@
 import {t} from '../../locale/Locale';
 import {typeOf} from '../../records/definitions/Definitions';
 import {optionLabel} from '../../records/definitions/Describe';
+import {readOnce} from '../../records/reading/ReadOnce';
 import {countByValue} from '../../records/reading/RecordQueries';
 import {groupBy, sum} from '../../utilities/Lists';
 import {sameNameKey} from '../../utilities/Text';
@@ -11,6 +12,9 @@ import {sameNameKey} from '../../utilities/Text';
  */
 
 export const countFigure = async ({records}, filter) => ({value: await records.count(filter), filter});
+
+/** For figures that go by a date with no index. A management review asks for several of each type. */
+export const everyRecordOf = readOnce(({records}, of) => records.find({of, withoutLinks: true}));
 
 /** The figure of records that were picked out one by one: their number, or the sum of what each `weighs`. */
 export const figureOver = (of, picked, weighs = () => 1) => ({

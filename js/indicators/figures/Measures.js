@@ -1,10 +1,11 @@
 import {RESULT_TYPES} from '../../qc/standing/Controls';
 import {typesOf} from '../../records/definitions/Definitions';
+import {readOnce} from '../../records/reading/ReadOnce';
 import {addDays, atLocalTime, earliest, latest, MINUTE_MS, monthOf} from '../../utilities/Dates';
 import {sameNameKey} from '../../utilities/Text';
 import {dayOfRound, ROUND} from '../EqaRounds';
 import {DEFINITION, MEASUREMENT} from '../Targets';
-import {countFigure, datedIn, figureOver} from './Figures';
+import {countFigure, datedIn, everyRecordOf, figureOver} from './Figures';
 
 const FAULT = 'equipment_event.fault';
 
@@ -43,11 +44,13 @@ async function turnaround(scope, period) {
   );
 }
 
+const everyReportedRound = readOnce(({records}) =>
+  records.find({of: ROUND, state: ['satisfactory', 'unsatisfactory'], withoutLinks: true}),
+);
+
 /** The rounds of a period whose reports have come. */
-export const reportedRounds = async ({records}, period) =>
-  (await records.find({of: ROUND, state: ['satisfactory', 'unsatisfactory'], withoutLinks: true})).filter((round) =>
-    isIn(period, dayOfRound(round)),
-  );
+export const reportedRounds = async (scope, period) =>
+  (await everyReportedRound(scope)).filter((round) => isIn(period, dayOfRound(round)));
 
 async function acceptableEqa(scope, period) {
   const graded = (await reportedRounds(scope, period)).filter(({values}) => values.nResults && values.nAcceptable);
@@ -94,11 +97,12 @@ async function systemDowntime(scope, period) {
 }
 
 /** Those that were due in the period, so one that is still open counts against it. */
-async function closedOnTime({records, today}, period) {
+async function closedOnTime(scope, period) {
   const of = 'nonconformity';
   const dueOf = ({values}) => latest(values.actionDue, values.checkDue);
-  const due = (await records.find({of, period: {to: period.to}, withoutLinks: true})).filter(
-    (record) => isIn(period, dueOf(record)) && (record.values.closedOn || dueOf(record) < today),
+  const due = (await everyRecordOf(scope, of)).filter(
+    (record) =>
+      record.day <= period.to && isIn(period, dueOf(record)) && (record.values.closedOn || dueOf(record) < scope.today),
   );
   return {
     numerator: figureOver(

@@ -2,7 +2,10 @@ import {LIST} from '../../store/Sql';
 import {addDays} from '../../utilities/Dates';
 import {groupBy} from '../../utilities/Lists';
 import {allTypes, typeOf, typesOf} from '../definitions/Definitions';
+import {markNamesakes} from './Namesakes';
 import {inTimeOrder} from './Order';
+import {cover} from './Privacy';
+import {PACKED, recordOf} from './RecordQueries';
 
 // Each query asks once for many records, since an import brings thousands.
 
@@ -29,11 +32,10 @@ export async function latestLinked({sql}, type, wanted, key = null) {
 /** A Map from each of these ids to the live records of these types that name it under `key`, oldest first. */
 export async function linkedRecords(scope, types, ids, key) {
   const rows = await scope.sql(
-    `SELECT id FROM link CROSS JOIN record USING (seq) WHERE target_id IN ${LIST} AND link.type IN ${LIST}`,
+    `SELECT ${PACKED} FROM record WHERE seq IN (SELECT seq FROM link WHERE target_id IN ${LIST} AND type IN ${LIST})`,
     [JSON.stringify(ids), JSON.stringify(types)],
   );
-  const linking = rows.map((row) => row.id);
-  const records = linking.length > 0 ? await scope.records.getMany(linking, {withoutLinks: true}) : [];
+  const records = await markNamesakes(scope, await cover(scope, rows.map(recordOf)));
   return groupBy(records.sort(inTimeOrder), (record) => record.values[key]);
 }
 

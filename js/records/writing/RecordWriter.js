@@ -10,6 +10,7 @@ import {writeAudit} from '../history/AuditQueries';
 import {markIfClockBehind} from '../history/Clock';
 import {APPLIES_FROM, keepPeriods} from '../history/EffectiveDated';
 import {confirmSignatures} from '../pins/Signatures';
+import {forgetAnswers} from '../reading/ReadOnce';
 import {assess, compute, setValues} from './Assess';
 import {diffOf} from './Changes';
 import {weighEdit} from './Corrections';
@@ -71,6 +72,7 @@ export function createRecordWriter(scope) {
 
   /** Tells the subjects what changed. What they change in turn is announced next, until nothing more changes. */
   async function announce(changes) {
+    forgetAnswers(scope);
     if (changes.some(outdatesLinks)) {
       scope.records.forget();
     }

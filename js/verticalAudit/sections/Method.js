@@ -3,6 +3,7 @@ import {formatDay} from '../../locale/Formats';
 import {t} from '../../locale/Locale';
 import {nounOf, textOf} from '../../records/definitions/Describe';
 import {isWithdrawn} from '../../records/definitions/SignOff';
+import {armsOf} from '../../records/reading/RecordQueries';
 import {addMonths, daysBetween} from '../../utilities/Dates';
 import {distinct, groupBy} from '../../utilities/Lists';
 import {chip, lineOf, missing, problemLine} from '../Lines';
@@ -32,10 +33,11 @@ export async function verification({records}, {test, day, isOfTest}) {
   const studies = {of: ['method.verification', 'method.validation'], period: {to: day}, withoutLinks: true};
   const isFinished = ({values}) =>
     values.outcome !== 'in_progress' && !((values.firstSignedOn ?? values.approvedOn) > day);
-  const newestFirst = [
-    ...(await records.find({...studies, linkedTo: test.id})),
-    ...(await records.find({...studies, where: {test: null}})),
-  ]
+  const arms = armsOf(studies).flatMap((arm) => [
+    {...arm, linkedTo: test.id},
+    {...arm, where: {test: null}},
+  ]);
+  const newestFirst = (await records.find({...studies, arms}))
     .filter((record) => isOfTest(record) && isFinished(record))
     .sort((one, other) => daysBetween(one.day, other.day));
   const latestOfEach = (some) => [...groupBy(some, ({values}) => values.study ?? 'typed').values()].map(([one]) => one);
