@@ -1,11 +1,11 @@
-import {strFromU8, zipSync} from 'fflate';
+import {strFromU8} from 'fflate';
 import {read, SSF, utils} from 'xlsx';
 import {RuleError} from '../../utilities/Errors';
 import {sum} from '../../utilities/Lists';
 import {serialText} from './DateCells';
 import {filledRows, filledWidth} from './Grid';
 import {checkFilledRows, checkSize, MAX_ROWS} from './Limits';
-import {unpack, zipEntries} from './Zip';
+import {repack, zipEntries} from './Zip';
 
 const WORKSHEET = /^xl\/worksheets\/[^/]+\.xml$/i;
 const ROW_END = /<\/(?:\w+:)?row>/;
@@ -119,8 +119,7 @@ export const readWorkbook = (bytes) =>
     }
     checkSize(sum(parts.map(({size}) => size)), 'import.refused.unpacksTooLarge');
     const isLongSheet = ({name, size}) => WORKSHEET.test(name) && size > LARGE_SHEET_BYTES;
-    const sound = parts.map((part) => [part.name, unpack(part, isLongSheet(part) ? rowCounter() : undefined)]);
-    return sheetsOf(zipSync(Object.fromEntries(sound), {level: 0}));
+    return sheetsOf(repack(parts, (part) => (isLongSheet(part) ? rowCounter() : undefined)));
   });
 
 /** The sheets of an .xls file. An .xlsx with a password comes in the same container. */

@@ -1,5 +1,4 @@
-import {buf as crc32} from 'crc-32';
-import {Inflate, strFromU8} from 'fflate';
+import {Inflate, strFromU8, zipSync} from 'fflate';
 import {RuleError} from '../../utilities/Errors';
 
 // fflate does not give out the checksums of a ZIP's directory, so the directory is read here.
@@ -49,8 +48,8 @@ export function zipEntries(bytes) {
   return entries;
 }
 
-/** An entry's content, if its size and checksum are the promised ones. `onChunk` can stop the work by throwing. */
-export function unpack({crc, size, isStored, packed}, onChunk) {
+/** An entry's content, if its size is the promised one. `onChunk` can stop the work by throwing. */
+function unpack({size, isStored, packed}, onChunk) {
   const content = new Uint8Array(size);
   let length = 0;
   function take(chunk) {
@@ -66,6 +65,16 @@ export function unpack({crc, size, isStored, packed}, onChunk) {
   } catch (error) {
     throw error instanceof RuleError ? error : damaged();
   }
-  demand(length === size && crc32(content) === crc);
+  demand(length === size);
   return content;
+}
+
+/** These entries as an archive with no compression, if each has its checksum. `watcherOf(entry)` may give an `onChunk`. */
+export function repack(entries, watcherOf) {
+  const parts = [...new Map(entries.map((entry) => [entry.name, entry])).values()];
+  const bytes = zipSync(Object.fromEntries(parts.map((part) => [part.name, unpack(part, watcherOf(part))])), {
+    level: 0,
+  });
+  demand(zipEntries(bytes).every(({crc}, index) => crc === parts[index].crc));
+  return bytes;
 }

@@ -55,6 +55,7 @@ function defineType({kinds, ...category}, kind) {
     allFields,
     fieldsByKey: Object.fromEntries(allFields.map((field) => [field.key, field])),
     inputFields: allFields.filter((field) => !field.compute && !field.derived),
+    computedFields: fields.filter((field) => field.compute),
     datedKeys: fields.filter((field) => field.dated).map((field) => field.key),
     linkFields: allFields.filter((field) => field.type === 'link' || field.type === 'operator'),
   };
@@ -89,6 +90,6 @@ export function typesOf(name) {
 }
 
 /** The definition of a type, or of a category's first kind. */
-export const typeOf = (name) => typesOf(name)[0];
+export const typeOf = (name) => (typesByName.get(name) ?? typesOf(name))[0];
 
 export const categoryOf = (name) => categoriesById.get(typeOf(name).category);

@@ -1,4 +1,4 @@
-import {onceEach} from '../../utilities/Lists';
+import {distinct, onceEach} from '../../utilities/Lists';
 import {typeOf} from '../definitions/Definitions';
 import {targetsOf} from '../definitions/Values';
 import {periodOn} from './EffectiveDated';
@@ -24,9 +24,12 @@ function valuesIn({from, ...period}, present) {
  * linked to, with its present links. Whatever has not changed since the day is given back itself, uncopied.
  */
 export function lookBackAmong(known) {
-  const seenOn = onceEach(() => new Map());
-  // The days of one period share a copy, for as long as its links stay the same too.
-  const relinked = new Map();
+  // The days from one change to the next share their copies.
+  const changes = onceEach(() =>
+    distinct([...known.values()].flatMap(({values}) => values.periods?.slice(1) ?? []).map(({from}) => from)).sort(),
+  );
+  const seenSince = onceEach(() => new Map());
+  const seenOn = onceEach((day) => seenSince(changes().findLast((from) => from <= day)));
   const copiesOf = onceEach((record) => onceEach((period) => ({...record, values: valuesIn(period, record.values)})));
 
   function targetOn(id, day) {
@@ -55,13 +58,7 @@ export function lookBackAmong(known) {
     const {periods = []} = record.values;
     const then = periods.length > 1 ? copiesOf(record)(periodOn(periods, day)) : record;
     const links = linksOn(then, day);
-    if (links === record.links) {
-      return then;
-    }
-    if (!relinked.has(then) || Object.keys(links).some((key) => links[key] !== relinked.get(then).links[key])) {
-      relinked.set(then, {...then, links});
-    }
-    return relinked.get(then);
+    return links === record.links ? then : {...then, links};
   }
 
   return {recordOn, linksOn};

@@ -9,24 +9,28 @@ import {TAG_START} from './Tags';
 // About 300 records. With more than that, a page of matches turns up early in a scan.
 const LONGEST_LIST = 2000;
 
+function addUse(uses, text, first, last, seqs) {
+  const use = uses.get(text);
+  if (!use) {
+    uses.set(text, {first, last, seqs});
+    return;
+  }
+  use.seqs = use.seqs?.length < LONGEST_LIST ? seqs && `${use.seqs},${seqs}` : null;
+  use.first = first < use.first ? first : use.first;
+  use.last = last > use.last ? last : use.last;
+}
+
 /** Notes the words of some `{search, occurredAt, seq}` as used by a type. With no `seq`, any record may hold them. */
 export function noteWords({sql}, type, entries) {
-  const uses = new Map();
+  // Records share their linked names, and often their own words, so each such part is split into words once.
+  const [parts, uses] = [new Map(), new Map()];
   for (const {search, occurredAt, seq} of entries) {
-    for (const word of search.match(/\S+/g) ?? []) {
-      const use = uses.get(word);
-      if (!use) {
-        uses.set(word, {first: occurredAt, last: occurredAt, seqs: seq ? String(seq) : null});
-        continue;
-      }
-      use.seqs &&= use.seqs.length < LONGEST_LIST ? `${use.seqs},${seq}` : null;
-      if (occurredAt > use.last) {
-        use.last = occurredAt;
-      } else if (occurredAt < use.first) {
-        use.first = occurredAt;
-      }
-    }
+    const seqs = seq ? String(seq) : null;
+    search.match(/\S[^\t]*/g)?.forEach((part) => addUse(parts, part, occurredAt, occurredAt, seqs));
   }
+  parts.forEach(({first, last, seqs}, part) =>
+    part.match(/\S+/g).forEach((word) => addUse(uses, word, first, last, seqs)),
+  );
   return insertRows(
     sql,
     (values) => `INSERT INTO word (type, word, first_at, last_at, seqs) ${values} ON CONFLICT DO UPDATE

@@ -19,10 +19,8 @@ export function setValues(record, values) {
 }
 
 export function compute(type, record) {
-  for (const field of type.fields) {
-    if (field.compute) {
-      setValues(record, {[field.key]: formulas[field.compute](record)});
-    }
+  for (const field of type.computedFields) {
+    setValues(record, {[field.key]: formulas[field.compute](record)});
   }
   record.subject = subjectOf(type.id, record.values);
 }
