@@ -12,7 +12,7 @@ import {addFiles} from './import/Filing';
 import {documentImporters} from './import/Importers';
 import {assign} from './reading/Assigning';
 import {recordOnPaper} from './reading/OnPaper';
-import {unreadVersions} from './reading/Unread';
+import {unreadPage} from './reading/Unread';
 import {paperRules, readRules, reviewRules} from './SignatureRules';
 import {sign, SIGNED_ACTIONS} from './Signing';
 
@@ -28,7 +28,7 @@ function createDocuments(lab) {
     addFiles: (files, choices) => lab.write((scope) => addFiles(scope, files, choices)),
     detail: (id) => lab.read((scope) => documentDetail(scope, id)),
     history: (version) => lab.read((scope) => versionHistory(scope, version)),
-    unread: (operatorId) => lab.read((scope) => unreadVersions(scope, operatorId)),
+    unread: (operatorId) => lab.read(async (scope) => (await unreadPage(scope, operatorId, 0, Infinity)).items),
     assign: (input) => lab.write((scope) => assign(scope, input)),
     recordOnPaper: (input) => lab.write((scope) => recordOnPaper(scope, input)),
 

@@ -12,21 +12,10 @@ import {LabScreen} from '../shell/LabScreen';
 import {useOperatorOptions} from '../shell/OperatorSwitch';
 import {useLabState, useReadOnly} from '../store/LabContext';
 import {useLabPages, useLabQuery} from '../store/LabQuery';
-import {whoHasNotRead, withVersions} from './reading/Unread';
+import {unreadPage} from './reading/Unread';
 
 const MOST_ON_WORKBENCH = 3;
-const PAGE_SIZE = 40;
 const MOST_NAMED = 4;
-
-async function unreadPage(scope, operatorId, size, start = 0) {
-  const unread = [...(await whoHasNotRead(scope, operatorId))];
-  const end = start + size;
-  return {
-    items: await withVersions(scope, unread.slice(start, end)),
-    total: unread.length,
-    next: end < unread.length && end,
-  };
-}
 
 function UnreadCard({version, ...props}) {
   const go = useGo();
@@ -40,7 +29,7 @@ export function ToReadBoard() {
   const go = useGo();
   const operatorId = useLabState((state) => state.operator.id);
   const unread = useLabQuery(
-    (lab) => lab.read((scope) => unreadPage(scope, operatorId, MOST_ON_WORKBENCH)),
+    (lab) => lab.read((scope) => unreadPage(scope, operatorId, 0, MOST_ON_WORKBENCH)),
     [operatorId],
   );
   const seeAll = {label: t('form.seeAll'), onPress: () => go.to('UnreadDocuments', {operatorId})};
@@ -71,10 +60,7 @@ export function UnreadDocumentsScreen({route}) {
   const go = useGo();
   const canEdit = !useReadOnly();
   const isOwn = useLabState((state) => state.operator.id === operatorId);
-  const pages = useLabPages(
-    (lab, start) => lab.read((scope) => unreadPage(scope, operatorId, PAGE_SIZE, start)),
-    [operatorId],
-  );
+  const pages = useLabPages((lab, start) => lab.read((scope) => unreadPage(scope, operatorId, start)), [operatorId]);
   const people = [{value: '', label: t('documents.reading.everyone')}, ...useOperatorOptions()];
   const drawVersion = ({version, operators}) => (
     <UnreadCard

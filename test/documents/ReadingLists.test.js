@@ -1,5 +1,5 @@
 import {documentListRows} from '../../js/documents/DocumentList';
-import {documentsReadBy, whoHasNotRead} from '../../js/documents/reading/Unread';
+import {documentsReadBy, unreadInForce} from '../../js/documents/reading/Unread';
 import {newVersionOf} from '../../js/documents/Versions';
 import {unreadDocuments} from '../../js/gaps/checks/UnreadDocuments';
 import {changeLinesOf} from '../../js/records/history/EntryText';
@@ -172,8 +172,8 @@ test('what is sent to find unread documents grows with staff plus documents, not
   });
 
   const sql = jest.fn(lab.database.sql);
-  const unread = await lab.read((scope) => whoHasNotRead({...scope, sql}));
+  const unread = await lab.read((scope) => unreadInForce({...scope, sql}));
 
-  expect([...unread.values()].flat()).toHaveLength(43 * 40);
+  expect(unread.flatMap(({operators}) => operators())).toHaveLength(43 * 40);
   expect(sql.mock.calls.flatMap(([, params = []]) => params).join('').length).toBeLessThan((43 + 40) * 45);
 });

@@ -1,69 +1,98 @@
-import {groupBy} from '../../utilities/Lists';
-import {reachesNobody, readReadingLists} from './ReadingLists';
+import {groupBy, onceEach} from '../../utilities/Lists';
+import {readReadingLists} from './ReadingLists';
+
+const PAGE_SIZE = 40;
 
 // Acknowledgements are looked up by their unique keys, so those of earlier versions are never touched.
-const readOf = (version, reader) => `record AS read INDEXED BY record_by_key WHERE read.type = 'document_read'
-  AND read.deleted_at IS NULL AND read.unique_key IS NOT NULL AND read.unique_key = ${version} || '|' || ${reader}`;
+const READS = 'record AS read INDEXED BY record_by_key';
+const isReadOf = (version, firstReader, lastReader = firstReader) => `read.type = 'document_read'
+  AND read.deleted_at IS NULL AND read.unique_key IS NOT NULL
+  AND read.unique_key BETWEEN ${version} || '|' || ${firstReader} AND ${version} || '|' || ${lastReader}`;
 
 const VERSIONS = 'record AS version INDEXED BY record_by_state';
 const IN_FORCE = `version.type = 'document_version' AND version.deleted_at IS NULL AND version.state = 'published'`;
 
 /** `[{id, documentId, list}]` for each version in force, newest first. */
-async function listsInForce(scope) {
+export async function listsInForce(scope) {
   const rows = await scope.sql(
-    `SELECT version.id, document.id AS documentId, document.data ->> 'readers' AS readers,
-      document.data ->> 'section' AS section
+    `SELECT json_array(version.id, document.id, document.data ->> 'readers', document.data ->> 'section') AS packed
     FROM ${VERSIONS} CROSS JOIN record AS document ON document.id = version.data ->> 'document'
     WHERE ${IN_FORCE} ORDER BY version.occurred_at DESC, version.seq DESC`,
   );
   const listOf = rows.length > 0 && (await readReadingLists(scope));
-  return rows.map(({id, documentId, ...values}) => ({
-    id,
-    documentId,
-    list: listOf({id: documentId, type: 'document', values}),
-  }));
+  return rows.map(({packed}) => {
+    const {0: id, 1: documentId, 2: readers, 3: section} = JSON.parse(packed);
+    return {id, documentId, list: listOf({id: documentId, type: 'document', values: {readers, section}})};
+  });
 }
 
-/** A Map from the id of each version in force that some of its readers, or the given one, have not read, to them. */
-export async function whoHasNotRead(scope, operatorId) {
-  const versions = await listsInForce(scope);
-  // Each list goes to the database once, however many documents share it, and only what is unread comes back.
-  const lists = [...groupBy(versions, ({list}) => list)].map(([{operators}, sharing]) => ({
-    readers: operators.filter(({id}) => id === (operatorId ?? id)),
-    sharing,
-  }));
-  const rows = await scope.sql(
-    `SELECT version.value AS id, list.key AS list, json_group_array(reader.key) AS places
-    FROM json_each(?) AS list CROSS JOIN json_each(list.value, '$[0]') AS reader
-    CROSS JOIN json_each(list.value, '$[1]') AS version
-    WHERE NOT EXISTS (SELECT 1 FROM ${readOf('version.value', 'reader.value')}) GROUP BY 1`,
-    [JSON.stringify(lists.map(({readers, sharing}) => [readers, sharing].map((some) => some.map(({id}) => id))))],
+/**
+ * `{[id]: places}` for each version that some of its list have not read: the places in the list of those who have, as
+ * JSON. Each list goes to the database once, however many versions share it, and only acknowledgements are walked.
+ */
+async function selectPlacesRead({sql}, lists) {
+  const asked = lists.map(({readers, versions}) => {
+    const ids = readers.map(({id}) => id);
+    const sorted = [...ids].sort();
+    return {readers: ids, first: sorted[0], last: sorted.at(-1), versions: versions.map(({id}) => id)};
+  });
+  const [{found}] = await sql(
+    `WITH list AS MATERIALIZED (
+      SELECT key, value -> 'readers' AS readers, json_array_length(value, '$.readers') AS size,
+        value ->> 'first' AS first, value ->> 'last' AS last, value -> 'versions' AS versions FROM json_each(?)
+    ), reader AS MATERIALIZED (
+      SELECT list.key AS list, one.key AS place, one.value AS id FROM list CROSS JOIN json_each(list.readers) AS one
+    ), reading AS MATERIALIZED (
+      SELECT version.value AS id, list.size, (
+        SELECT json_group_array(place) FROM ${READS}
+        CROSS JOIN reader ON reader.list = list.key AND reader.id = substr(read.unique_key, length(version.value) + 2)
+        WHERE ${isReadOf('version.value', 'list.first', 'list.last')}
+      ) AS places FROM list CROSS JOIN json_each(list.versions) AS version
+    )
+    SELECT json_group_object(id, '' || places) AS found FROM reading WHERE json_array_length(places) < size`,
+    [JSON.stringify(asked)],
   );
-  const readersIn = ({list, places}) =>
-    JSON.parse(places)
-      .sort((one, other) => one - other)
-      .map((place) => lists[list].readers[place]);
-  const byId = new Map(rows.map((row) => [row.id, row]));
-  return new Map(versions.filter(({id}) => byId.has(id)).map(({id}) => [id, readersIn(byId.get(id))]));
+  return JSON.parse(found);
 }
+
+/**
+ * Those of these versions in force that some of their readers, or the given one, have not read: `[{id, documentId,
+ * operators()}]`. Who they are is worked out only when asked for, and versions with the same people share the answer.
+ */
+export async function unreadAmong(scope, inForce, operatorId) {
+  const lists = new Map();
+  for (const [list, versions] of groupBy(inForce, (version) => version.list)) {
+    const readers = list.operators.filter(({id}) => id === (operatorId ?? id));
+    const allBut = onceEach((places) => {
+      const read = new Set(JSON.parse(places));
+      return readers.filter((_, place) => !read.has(place));
+    });
+    lists.set(list, {readers, versions, allBut});
+  }
+  const placesRead = inForce.length > 0 && (await selectPlacesRead(scope, [...lists.values()]));
+  return inForce
+    .filter(({id}) => placesRead[id])
+    .map(({id, documentId, list}) => ({id, documentId, operators: () => lists.get(list).allBut(placesRead[id])}));
+}
+
+export const unreadInForce = async (scope, operatorId) => unreadAmong(scope, await listsInForce(scope), operatorId);
 
 const linked = async ({records}, ids) => records.link(await records.getMany(ids, {withoutLinks: true}));
 
-/** `[{version, operators}]` for some entries of that Map, in their order. */
-export async function withVersions(scope, entries) {
-  const ids = entries.map(([id]) => id);
-  const versions = new Map((ids.length > 0 ? await linked(scope, ids) : []).map((version) => [version.id, version]));
-  return entries.map(([id, operators]) => ({version: versions.get(id), operators})).filter(({version}) => version);
-}
-
-/** `[{version, operators}]`: each version in force that some of its readers, or the given one, have not read. */
-export const unreadVersions = async (scope, operatorId) =>
-  withVersions(scope, [...(await whoHasNotRead(scope, operatorId))]);
-
-/** The documents in force that are meant to be read, but whose list holds nobody on the staff. */
-export async function documentsWithoutReaders(scope) {
-  const ids = (await listsInForce(scope)).filter(({list}) => reachesNobody(list)).map(({documentId}) => documentId);
-  return ids.length > 0 ? linked(scope, ids) : [];
+/** A page of the versions that are unread, as `{items: [{version, operators}], total, next}`. */
+export async function unreadPage(scope, operatorId, start = 0, size = PAGE_SIZE) {
+  const unread = await unreadInForce(scope, operatorId);
+  const end = start + size;
+  const shown = unread.slice(start, end);
+  const ids = shown.map(({id}) => id);
+  const versions = new Map((await linked(scope, ids)).map((version) => [version.id, version]));
+  return {
+    items: shown
+      .filter(({id}) => versions.has(id))
+      .map(({id, operators}) => ({version: versions.get(id), operators: operators()})),
+    total: unread.length,
+    next: end < unread.length && end,
+  };
 }
 
 /** When and how an acknowledgement was given: `{readAt}` in the app, and for one on paper `{readAt, paper}`. */
@@ -72,7 +101,7 @@ export const readingOf = ({occurredAt, links}) => ({readAt: occurredAt, paper: l
 /** `[{version, readAt, paper}]`: the versions in force that an operator has read, the latest read first. */
 export async function documentsReadBy(scope, operatorId) {
   const rows = await scope.sql(
-    `SELECT read.id FROM ${VERSIONS} CROSS JOIN ${readOf('version.id', '?')} AND ${IN_FORCE}`,
+    `SELECT read.id FROM ${VERSIONS} CROSS JOIN ${READS} WHERE ${isReadOf('version.id', '?1')} AND ${IN_FORCE}`,
     [operatorId],
   );
   const ids = rows.map(({id}) => id);

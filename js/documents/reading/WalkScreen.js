@@ -16,10 +16,10 @@ import {LabScreen} from '../../shell/LabScreen';
 import {useLab, useLabState} from '../../store/LabContext';
 import {useLabQuery} from '../../store/LabQuery';
 import {factsOf} from '../VersionCards';
-import {whoHasNotRead} from './Unread';
+import {unreadInForce} from './Unread';
 
 async function nextToRead(scope, operatorId, firstId, skipped) {
-  const unread = [...(await whoHasNotRead(scope, operatorId)).keys()];
+  const unread = (await unreadInForce(scope, operatorId)).map((version) => version.id);
   const left = unread.filter((id) => !skipped.includes(id));
   const id = left.includes(firstId) ? firstId : left[0];
   return {

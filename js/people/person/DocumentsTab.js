@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Board} from '../../controls/Board';
 import {EmptyState} from '../../controls/EmptyState';
 import {ItemCard} from '../../controls/ItemCard';
-import {documentsReadBy, whoHasNotRead} from '../../documents/reading/Unread';
+import {documentsReadBy, unreadInForce} from '../../documents/reading/Unread';
 import {formatDay, formatInstant} from '../../locale/Formats';
 import {nameOf} from '../../records/definitions/Describe';
 import {useGo} from '../../shell/Go';
@@ -15,14 +15,14 @@ export function DocumentsTab({person}) {
   const {t} = useTranslation();
   const go = useGo();
   const reading = useLabQuery(
-    (lab) => lab.read((scope) => Promise.all([documentsReadBy(scope, person.id), whoHasNotRead(scope, person.id)])),
+    (lab) => lab.read((scope) => Promise.all([documentsReadBy(scope, person.id), unreadInForce(scope, person.id)])),
     [person.id],
   );
   if (!reading) {
     return null;
   }
   const [read, unread] = reading;
-  const total = read.length + unread.size;
+  const total = read.length + unread.length;
   if (total === 0) {
     return (
       <EmptyState
@@ -42,13 +42,13 @@ export function DocumentsTab({person}) {
       aside={t('people.documents.progress', {read: read.length, total})}
       progress={read.length / total}
       action={{label: t('people.documents.history'), onPress: () => go.to('Records', history)}}>
-      {unread.size > 0 && (
+      {unread.length > 0 && (
         <LinkCard
           to="UnreadDocuments"
           params={{operatorId: person.id}}
           tone="todo"
           icon="book-clock-outline"
-          title={t('people.documents.unread', {count: unread.size})}
+          title={t('people.documents.unread', {count: unread.length})}
         />
       )}
       {read.slice(0, READINGS_SHOWN).map(({version, readAt, paper}) => (
