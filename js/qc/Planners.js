@@ -18,9 +18,9 @@ const LATEST = onlyDay(LAST_DAY);
 
 const title = () => t('schedules.tasks.qc');
 
-function card(items) {
+function card(items, first) {
   const each = (key) => distinct(items.map(({record}) => textOf(record, key)));
-  const [analytes, [device]] = [each('analyte'), each('device')];
+  const [analytes, device] = [each('analyte'), textOf(first.record, 'device')];
   const levels = analytes.length > 1 ? t('workbench.levels', {total: items.length}) : listOf(each('level'));
   return {
     title: joinParts(title(), device || analytes[0]),

@@ -1,6 +1,7 @@
 import {formatShortDay} from '../locale/Formats';
 import {t} from '../locale/Locale';
 import {typeOf} from '../records/definitions/Definitions';
+import {createRecordReader} from '../records/reading/RecordReader';
 import {addDays, atLocalTime, daysOf} from '../utilities/Dates';
 import {ascending, distinct, groupBy} from '../utilities/Lists';
 import {sizeOf} from './Bundles';
@@ -94,7 +95,8 @@ async function readNames(scope, tasks) {
       .sort(byId)
       .slice(0, MOST_NAMED),
   );
-  const items = await itemsOf(scope, distinct(named.flat()).filter(isPublic));
+  const naming = {...scope, records: createRecordReader(scope, {forNames: true})};
+  const items = await itemsOf(naming, distinct(named.flat()).filter(isPublic));
   const names = new Map(items.map((item) => [item.key, subjectNameOf(item)]));
   return new Map(tasks.map((task, index) => [task, named[index].map(({key}) => names.get(key)).filter(Boolean)]));
 }

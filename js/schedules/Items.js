@@ -27,23 +27,30 @@ export const inOrder = (items) =>
       ),
   );
 
+/** Gives each row its `record`, without links. A deletion can commit between the two reads, and then its row goes. */
 async function withRecords(scope, rows) {
   const ids = distinct(rows.map((row) => row.recordId));
-  const found = ids.length > 0 ? await scope.records.link(await scope.records.getMany(ids, {withoutLinks: true})) : [];
+  const found = ids.length > 0 ? await scope.records.getMany(ids, {withoutLinks: true}) : [];
   const records = new Map(found.map((record) => [record.id, record]));
-  // A deletion can commit between the two reads.
-  return rows
-    .filter((row) => records.has(row.recordId))
-    .map((row) => {
-      const record = records.get(row.recordId);
-      // A row's own id spells out its subject, and its section hints at it.
-      return {...row, record, ...(record.withheld && {id: `${record.id} ${row.part}`, section: null})};
-    });
+  for (const row of rows) {
+    row.record = records.get(row.recordId);
+    // A row's own id spells out its subject, and its section hints at it.
+    if (row.record?.withheld) {
+      Object.assign(row, {id: `${row.recordId} ${row.part}`, section: null});
+    }
+  }
+  return rows.filter((row) => row.record);
+}
+
+export async function linkItems(scope, items) {
+  await scope.records.link(distinct(items.map((item) => item.record)));
+  return items;
 }
 
 function withStatus(scope, rows) {
   const statusOf = statusAt(scope);
-  return rows.map((row) => ({...row, status: statusOf(row)}));
+  rows.forEach((row) => (row.status = statusOf(row)));
+  return rows;
 }
 
 /**
@@ -51,9 +58,10 @@ function withStatus(scope, rows) {
  * doneAt, notificationId}`. `type` is what has to be entered, `record` what it is for, and `part` a slot, a month, a plan's
  * id or a deadline's key.
  */
-export const itemsOf = (scope, rows) => withRecords(scope, inOrder(withStatus(scope, rows)));
+export const itemsOf = async (scope, rows) =>
+  linkItems(scope, await withRecords(scope, inOrder(withStatus(scope, rows))));
 
-/** A Map from each of these bundles to its first row as an item, which keeps the bundle's `count`. */
+/** A Map from each of these bundles to its first row as an item, which keeps the bundle's `count` and has no links. */
 export async function firstItemsOf(scope, bundles) {
   const rows = await withRecords(
     scope,
@@ -78,7 +86,7 @@ export async function firstItemsOf(scope, bundles) {
 /** Every item of these bundles, oldest first, and those that are done last. */
 export async function itemsIn(scope, bundles) {
   const items = [...(await firstItemsOf(scope, inOrder(bundles.flatMap(split)))).values()];
-  return items.sort((a, b) => (a.status === 'done') - (b.status === 'done'));
+  return (await linkItems(scope, items)).sort((a, b) => (a.status === 'done') - (b.status === 'done'));
 }
 
 /** The filter is `{sourceType, sourceId, type, from, to}`. The first three may be lists. */
@@ -90,7 +98,7 @@ export async function overdueBundles(scope) {
 }
 
 const doneBundles = async (scope) =>
-  (await selectDone(scope)).filter(scheduleAt(scope.now).isDone).map((bundle) => ({...bundle, status: 'done'}));
+  (await selectDone(scope)).filter(scheduleAt(scope.now).isDone).map((one) => Object.assign(one, {status: 'done'}));
 
 /**
  * What is due today, even where an earlier day's is also overdue, and what was completed today. The `dueDate` of what is
@@ -98,11 +106,8 @@ const doneBundles = async (scope) =>
  */
 export async function todaysBundles(scope) {
   const {dueDay} = scheduleAt(scope.now);
-  const owed = (await selectDue(scope, {to: scope.today})).map((one) => ({
-    ...one,
-    dueDate: dueDay(one),
-    status: 'due',
-  }));
+  const owed = await selectDue(scope, {to: scope.today});
+  owed.forEach((one) => Object.assign(one, {dueDate: dueDay(one), status: 'due'}));
   return [...owed.filter(({dueDate}) => dueDate), ...(await doneBundles(scope))];
 }
 

@@ -1,5 +1,6 @@
 import {insertRows, LIST} from '../store/Sql';
 import {addDays} from '../utilities/Dates';
+import {onceEach} from '../utilities/Lists';
 
 const ID = "planner || ' ' || track || ' ' || source_type || ' ' || source_id || ' ' || part";
 
@@ -11,20 +12,18 @@ const IS_NIGHT = "(daily ->> 'endsAt' IS NOT NULL)";
 
 const listOf = (wanted) => JSON.stringify([wanted].flat());
 
-/** Selects `KIND` and these columns, which `name(values)` names. What many rows share is worked out once. */
-async function select({sql, planners}, columns, name, clauses, params) {
+/** Rows with their kind and their task. `finish(values)` names what the `columns` hold. */
+async function select({sql, planners}, columns, finish, clauses, params) {
   const rows = await sql(
-    `SELECT json_array(${KIND}) AS kind, json_array(${columns}) AS own FROM schedule ${clauses}`,
+    `SELECT json_array(${KIND}, json_array(${columns})) AS packed FROM schedule ${clauses}`,
     params,
   );
-  const kinds = new Map();
-  return rows.map(({kind, own}) => {
-    if (!kinds.has(kind)) {
-      const [dueDate, planner, sourceType, type, part, daily] = JSON.parse(kind);
-      const row = {dueDate, owedSince: dueDate, planner, sourceType, type, part, daily: JSON.parse(daily)};
-      kinds.set(kind, {...row, task: planners[planner].taskOf(row)});
-    }
-    return Object.assign(name(JSON.parse(own)), kinds.get(kind));
+  const dailyOf = onceEach(JSON.parse);
+  return rows.map(({packed}) => {
+    const [dueDate, planner, sourceType, type, part, daily, values] = JSON.parse(packed);
+    const row = {dueDate, owedSince: dueDate, planner, sourceType, type, part, daily: dailyOf(daily)};
+    row.task = planners[planner].taskOf(row);
+    return Object.assign(row, finish(values));
   });
 }
 
@@ -32,10 +31,23 @@ const selectRows = (scope, clauses, params) =>
   select(
     scope,
     `${PLACE}, rowid, ${ID}, source_id, record_id, record_seq, done_on, done_at, notification_id`,
-    ([section, batch, fleet, member, key, id, sourceId, recordId, seq, doneOn, doneAt, notificationId]) => ({
-      ...{section, batch, fleet, member, count: 1},
-      ...{key, id, sourceId, recordId, seq, doneOn, doneAt, notificationId},
-    }),
+    ([section, batch, fleet, member, key, id, sourceId, recordId, seq, doneOn, doneAt, notificationId]) => {
+      return {
+        section,
+        batch,
+        fleet,
+        member,
+        count: 1,
+        key,
+        id,
+        sourceId,
+        recordId,
+        seq,
+        doneOn,
+        doneAt,
+        notificationId,
+      };
+    },
     clauses,
     params,
   );

@@ -12,7 +12,7 @@ const AFTER_MORNING = 100;
  *   names(item)        the texts that say what it has to be done for
  *   entry(items)       how it is cleared: `{open: record}`, `{edit: record}`, `{add: type, prefill}` or `{route, params}`
  * and, where it differs from the usual:
- *   card(items)        the `{title, subtitle}` of its card
+ *   card(items, first) the `{title, subtitle}` of its card. Only the `first` item's record has its links
  *   shortcut(item)     `{icon, label, entry}`: another way to clear it, offered on its card
  *   batchOf({record})  items for which this is the same are entered together
  *   fleetOf({record})  `{name, member}`, where the same work is done on many like devices

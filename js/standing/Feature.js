@@ -1,9 +1,13 @@
 import {allTypes} from '../records/definitions/Definitions';
-import {ascending} from '../utilities/Lists';
+import {ascending, onceEach} from '../utilities/Lists';
 import {unexcused} from './Problems';
 
 export async function unfitInUse(scope) {
-  const found = await Promise.all(allTypes.flatMap(({id}) => scope.rules('unfitInUse', id)).map((find) => find(scope)));
+  // Two rules that need the same reading ask for it with `shared(read)`.
+  const shared = onceEach((read) => read(scope));
+  const found = await Promise.all(
+    allTypes.flatMap(({id}) => scope.rules('unfitInUse', id)).map((find) => find(scope, shared)),
+  );
   return found
     .flat()
     .flatMap(({problems, ...thing}) => unexcused(problems).map((problem) => ({...problem, ...thing})))

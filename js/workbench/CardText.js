@@ -16,7 +16,10 @@ const DAYS_WITHOUT_YEAR = 180;
 const asSetUp = (a, b) => partRank(a) - partRank(b) || a.record.seq - b.record.seq;
 
 const taskText = (items) =>
-  items[0].task.card?.([...items].sort(asSetUp)) || {title: titleOf(items[0]), subtitle: subjectNameOf(items[0])};
+  items[0].task.card?.([...items].sort(asSetUp), items[0]) || {
+    title: titleOf(items[0]),
+    subtitle: subjectNameOf(items[0]),
+  };
 
 const stackText = (items) => ({
   title: t('workbench.stack', {title: titleOf(items[0]), total: sizeOf(items)}),

@@ -4,6 +4,7 @@ import {
   expiringBundles,
   firstItemsOf,
   inOrder,
+  linkItems,
   overdueBundles,
   todaysBundles,
   upcomingBundles,
@@ -62,7 +63,7 @@ export async function readList(scope, list, needsItems = () => false) {
     (failed.size > 0 && canFail(one) && seqs.some((seq) => failed.has(seq)));
   const parts = bundles.flatMap((bundle) => (isNeeded(bundle, bundle.seqs) ? split(bundle) : bundle));
   const needed = new Set(parts.filter((one) => isNeeded(one, [one.seq])));
-  const items = [...(await firstItemsOf(scope, [...needed])).values()];
+  const items = await linkItems(scope, [...(await firstItemsOf(scope, [...needed])).values()]);
   const failureOf = (item) => failures.find((entry) => (item.task.isFor ?? isFor)(item, entry));
   return [
     ...parts.filter((one) => !needed.has(one)),
@@ -79,12 +80,17 @@ export async function readCards(scope, groups) {
     scope,
     cards.flatMap(([named]) => named).filter((one) => !one.record),
   );
-  return new Map(
+  const byGroup = new Map(
     cards.flatMap(([named, counted], index) => {
       const read = named.flatMap((one) => (one.record ? one : (items.get(one) ?? [])));
       return read.length > 0 ? [[groups[index], [...read, ...counted]]] : [];
     }),
   );
+  await linkItems(
+    scope,
+    [...byGroup.values()].map(([first]) => first),
+  );
+  return byGroup;
 }
 
 /**

@@ -1,3 +1,6 @@
+import {createRecordReader} from '../../js/records/reading/RecordReader';
+import {openItems} from '../../js/schedules/Items';
+import {subjectNameOf} from '../../js/schedules/Tasks';
 import {addLimit, addReading} from '../environment/Fridge';
 import {LOW} from '../groups/GroupLab';
 import {addResult, addSeries} from '../qc/QcLab';
@@ -14,15 +17,26 @@ async function expectInEachSection(lab) {
   }
 }
 
+let reference;
+beforeAll(async () => {
+  reference = await openReferenceLab();
+}, 300000);
+afterAll(() => reference.close());
+
 test('the reference lab’s Workbench is its plain reading, through a day, a night shift and a missed week', async () => {
-  const lab = await openReferenceLab();
+  const lab = reference;
   expect((await expectPlainReading(lab)).today.total).toBeGreaterThan(20);
   for (const when of ['2027-01-07 08:30', '2027-01-08 02:00', '2027-01-15 09:00']) {
     moveClock(lab, ...when.split(' '));
     await expectInEachSection(lab);
   }
-  await lab.close();
 }, 300000);
+
+test('a reminder’s shorter reading names each item as the Workbench does', async () => {
+  const namesIn = async (scope) => (await openItems(scope)).map(subjectNameOf);
+  const forNames = (scope) => namesIn({...scope, records: createRecordReader(scope, {forNames: true})});
+  expect(await reference.read(forNames)).toEqual(await reference.read(namesIn));
+});
 
 test('work follows its devices, groups, tests, people and sections as they change', async () => {
   const {lab, chemistry, haematology, jun, rita} = await labWithSections();

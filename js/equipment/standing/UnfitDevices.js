@@ -28,12 +28,12 @@ async function problemsOfEach(scope, devices, day, controls) {
   );
 }
 
-async function unfitInUse(scope) {
+async function unfitInUse(scope, shared) {
   const [flagged, repaired] = await Promise.all(
     ['calibrations', 'returnChecks'].map((planner) => selectFlags(scope, planner)),
   );
   const controls = [
-    ...(await readFlaggedControls(scope)),
+    ...(await shared(readFlaggedControls)),
     ...(await readControls(scope, repaired, onlyDay(scope.today))),
   ];
   const ids = distinct([...flagged, ...repaired, ...controls.flatMap(({device}) => device?.id ?? [])]);

@@ -109,8 +109,8 @@ export const controlRules = {
   standing: async (scope, series, day) =>
     (await readLevels(scope, [series.subject], onlyDay(day))).flatMap((control) => controlProblems(control, day)),
 
-  unfitInUse: async (scope) =>
-    (await readFlaggedControls(scope)).map((control) => ({
+  unfitInUse: async (scope, shared) =>
+    (await shared(readFlaggedControls)).map((control) => ({
       thing: control.device,
       about: control.device && nameOf(control.device),
       problems: controlProblems(control, scope.today).filter(

@@ -1,5 +1,5 @@
 import {earliest} from '../../utilities/Dates';
-import {distinct} from '../../utilities/Lists';
+import {distinct, onceEach} from '../../utilities/Lists';
 import {typeOf} from '../definitions/Definitions';
 import {targetsOf, valueOf} from '../definitions/Values';
 import {inForceDuring, showAsTheyStood, showEditions} from '../evidence/InForceDuring';
@@ -13,8 +13,18 @@ import {countRecords, selectByIds, selectLatestPerSubject, selectRecords} from '
 
 const PAGE_SIZE = 40;
 
-/** `scope.records`: how everything reads records. Linked records are fetched once for each scope. */
-export function createRecordReader(scope) {
+// A record that is named after what it links to goes by its summary where that goes without saying.
+const namingFieldsOf = onceEach((id) => {
+  const {linkFields, name, summary = [], toldApartBy = []} = typeOf(id);
+  const keys = [...name, ...toldApartBy, ...(linkFields.some(({key}) => name.includes(key)) ? summary : [])];
+  return linkFields.filter(({key}) => keys.includes(key));
+});
+
+/**
+ * `scope.records`: how everything reads records. Linked records are fetched once for each scope. In a reader
+ * `forNames`, they have only those links of their own that name them.
+ */
+export function createRecordReader(scope, {forNames} = {}) {
   let operators;
   let targets = new Map();
   let hasPast = false;
@@ -32,7 +42,9 @@ export function createRecordReader(scope) {
     const unlinked = [];
     for (let wave = records; wave.length > 0;) {
       unlinked.push(wave);
-      const missing = distinct(wave.flatMap(linkedIds)).filter((id) => !known.has(id));
+      const idsOf = (record) =>
+        linkedIds(record, forNames && wave !== records ? namingFieldsOf(record.type) : undefined);
+      const missing = distinct(wave.flatMap(idsOf)).filter((id) => !known.has(id));
       wave = missing.length > 0 ? await present(await selectByIds(scope, missing)) : [];
       wave.forEach((target) => known.set(target.id, target));
     }
@@ -131,10 +143,10 @@ export function createRecordReader(scope) {
 
 const copyOf = ({formerNames, ...record}) => ({...record, values: {...record.values}, links: {}});
 
-function linkedIds(record) {
+function linkedIds(record, fields = typeOf(record.type).linkFields) {
   const ids = [];
   for (const values of everyValuesOf(record)) {
-    for (const {key, type, multiple} of typeOf(record.type).linkFields) {
+    for (const {key, type, multiple} of fields) {
       if (type === 'link' && values[key]) {
         ids.push(...(multiple ? values[key] : [values[key]]));
       }
