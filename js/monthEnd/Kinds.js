@@ -1,5 +1,5 @@
 import {earliest, latest, monthOf} from '../utilities/Dates';
-import {distinct} from '../utilities/Lists';
+import {distinct, onceEach} from '../utilities/Lists';
 
 export const SHEET = 'audit.sheet';
 
@@ -20,8 +20,11 @@ export const SHEET = 'audit.sheet';
  */
 export const sheetKindsOf = (scope) => scope.rules('sheetKind', SHEET);
 
+// The planner asks for each thing in each month.
+const lastDayOf = onceEach((month) => monthOf(month).to);
+
 /** The id of the thing whose sheet covers a record in a month. */
-export const sheetThingOf = (kind, record, month) => kind.sharedOn?.(record, monthOf(month).to) ?? record.id;
+export const sheetThingOf = (kind, record, month) => kind.sharedOn?.(record, lastDayOf(month)) ?? record.id;
 
 /** A register is owed sheets from the day that it was set up in the app, however old its imported history. */
 export const stretchOf = (source, id) => ({

@@ -108,10 +108,10 @@ export async function readLeftOut(scope, kind, month, isOwed) {
     .map(({thing}) => thing);
 }
 
-export const reachesInto =
-  (month) =>
-  ({from, to}) =>
-    startOfMonth(from) <= month && !(to < month);
+export function reachesInto(month) {
+  const period = monthOf(month);
+  return ({from, to}) => from <= period.to && !(to < month);
+}
 
 /** The sheet of a `log` that is `about` a thing, or covers it. */
 export async function readOneSheet(scope, {month, log, about}) {

@@ -119,3 +119,15 @@ test('the log exports as CSV and PDF, with its deletions and with no private det
   expect(wordsOf(html)).toContain('1 entry · Jun Tan · Deleted');
   expect(tableRows(html)).toEqual([expect.stringMatching(/Deleted .*Mixer.* Reason: Entered twice Jun Tan/)]);
 });
+
+test('a word that is common in one kind of record is still found in the others, and inside longer words', async () => {
+  const lab = await openTestLab();
+  await lab.records.addMany('work_log', Array(600).fill({text: 'Wiped the mixer'}));
+  await lab.records.add('equipment', {assetNo: 'EQ-1', name: 'Rollermixer'});
+  const found = async (filter) => (await lab.history.page(filter)).entries.slice(0, 2).map(({entity}) => entity);
+
+  expect(await found({query: 'mixer'})).toEqual(['equipment', 'work_log']);
+  expect(await found({query: 'mixer', category: 'equipment'})).toEqual(['equipment']);
+  expect(await found({query: 'Wiped mixer'})).toEqual(['work_log', 'work_log']);
+  expect(await found({query: 'mixer roller'})).toEqual(['equipment']);
+});

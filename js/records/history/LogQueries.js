@@ -2,7 +2,7 @@ import {LIST} from '../../store/Sql';
 import {addDays, atLocalTime} from '../../utilities/Dates';
 import {fold} from '../../utilities/Text';
 import {allTypes, typesOf} from '../definitions/Definitions';
-import {spansOfWords} from '../search/SearchIndex';
+import {areAllCommon, spansOfWords} from '../search/SearchIndex';
 import {AUDIT_COLUMNS, auditRowOf} from './AuditQueries';
 
 const MAX_TERMS = 8;
@@ -39,11 +39,12 @@ const LAST_RECORD_BEFORE = `(SELECT made.seq FROM audit AS entry CROSS JOIN reco
 
 /** A record's creation is found by the record's own words. */
 async function searchCreations(scope, filter, words) {
-  const arms = allTypes.map(({id}) => ({type: id}));
-  const spans = await Promise.all(words.map((word) => spansOfWords(scope, arms, [fold(word)])));
-  const types = (filter.category ? entitiesOf(filter.category) : [...spans[0].keys()]).filter((type) =>
-    spans.every((byType) => byType.has(type)),
-  );
+  const wanted = filter.category ? entitiesOf(filter.category) : allTypes.map(({id}) => id);
+  const arms = wanted.map((type) => ({type}));
+  // Looking through every word that the lab has used narrows nothing down for common ones.
+  const narrowing = (await areAllCommon(scope, arms, words.map(fold))) ? [] : words;
+  const spans = await Promise.all(narrowing.map((word) => spansOfWords(scope, arms, [fold(word)])));
+  const types = wanted.filter((type) => spans.every((byType) => byType.has(type)));
   const seqs = types.map((type) => spans.map((byType) => byType.get(type).seqs).find(Boolean));
   const isRare = seqs.every(Boolean);
   const where = [

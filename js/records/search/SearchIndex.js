@@ -98,6 +98,15 @@ export async function spansOfWords({sql}, arms, spellings) {
   return new Map(rows.map((row) => [row.type, row]));
 }
 
+/** Whether one of these types has used each of these very words too often for its records to be listed. */
+export async function areAllCommon({sql}, arms, words) {
+  const rows = await sql(
+    `SELECT 1 FROM word WHERE type IN ${LIST} AND word IN ${LIST} AND seqs IS NULL GROUP BY type HAVING count(*) = ?`,
+    [typesParam(arms), JSON.stringify(words), new Set(words).size],
+  );
+  return rows.length > 0;
+}
+
 /** The words that the term could be a misspelling of. */
 export async function wordsLike({sql}, arms, term) {
   const [{words}] = await sql(
