@@ -54,7 +54,8 @@ function FormPage({form, values, submitting, submitSucceeded, submitError, saved
   const type = typeOf(values.type);
   const kinds = id ? [] : typesOf(entry.type).filter(({noForm}) => !noForm);
   const isSaving = submitting || submitSucceeded;
-  const preview = useSteadyLabQuery((lab) => lab.records.preview(type.id, values, id), [values], isSaving);
+  const [previewOf] = useState(records.previewer);
+  const preview = useSteadyLabQuery(() => previewOf(type.id, values, id), [values], isSaving);
 
   // An edit's draft holds only what was changed, so that it cannot undo what happened to the record since.
   const changes = changesBetween(startingValues, values);

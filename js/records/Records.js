@@ -86,6 +86,12 @@ export function createRecords(lab) {
     /** `{record, problems}` for a new record or, given an id, an edit, with nothing written. */
     preview: (type, input, id) => lab.read((scope) => preview(scope, type, input, id)),
 
+    /** A `preview` for a screen that asks at each key typed. It reads nothing twice until the lab changes. */
+    previewer() {
+      const memory = {};
+      return (type, input, id) => lab.read((scope) => preview(scope, type, input, id), memory);
+    },
+
     /** The saved record that a new one, or an edit, seems to repeat. A form points to it, and saving is not refused. */
     lookAlike: (type, input, id) =>
       lab.read(async (scope) => {

@@ -1,6 +1,7 @@
 import {inTransaction} from '../store/Database';
 import {dayOf} from '../utilities/Dates';
 import {logError} from '../utilities/ErrorLog';
+import {onceEach} from '../utilities/Lists';
 import {allTypes, typesOf} from './definitions/Definitions';
 import {readRoster} from './operators/OperatorQueries';
 import {createRecordReader} from './reading/RecordReader';
@@ -45,6 +46,15 @@ export function createScopes({device, database, store, rules, planners, publishO
     return scope;
   }
 
+  function remembering(memory) {
+    const {revision} = store.getState();
+    if (memory.revision !== revision) {
+      const run = onceEach((call) => database.sql(...call), JSON.stringify);
+      Object.assign(memory, {revision, sql: (...call) => run(call)});
+    }
+    return memory.sql;
+  }
+
   async function commit(sql, work, {operatorId, quiet} = {}) {
     const [ifCommitted, ifFailed] = [[], []];
     const scope = openScope(sql, operatorId);
@@ -76,7 +86,8 @@ export function createScopes({device, database, store, rules, planners, publishO
   }
 
   return {
-    read: async (work) => work(openScope(database.sql)),
+    /** Reads that share a `memory`, at first `{}`, run each statement once until the lab changes. */
+    read: async (work, memory) => work(openScope(memory ? remembering(memory) : database.sql)),
 
     /**
      * One transaction, signed by `operatorId` or the current operator. A `quiet` one refreshes no view, unless it has

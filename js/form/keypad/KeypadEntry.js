@@ -9,7 +9,7 @@ import {errorText} from '../../locale/Locale';
 import {typeOf} from '../../records/definitions/Definitions';
 import {chipOf, nameOf, textOf} from '../../records/definitions/Describe';
 import {useGo} from '../../shell/Go';
-import {useSteadyLabQuery} from '../../store/LabQuery';
+import {useLabQuery, useSteadyLabQuery} from '../../store/LabQuery';
 import {space} from '../../theme/Theme';
 import {NoteChoice} from './NoteChoice';
 import {Readout} from './Readout';
@@ -18,10 +18,10 @@ import {Readout} from './Readout';
 const ROOM_FOR_BOTH = 380;
 
 /** The entry before this one, so that a slip of the thumb is seen and can be put right. */
-function LastSaved({id}) {
+function LastSaved({saved}) {
   const {t} = useTranslation();
   const go = useGo();
-  const record = useSteadyLabQuery((lab) => lab.records.get(id), [id]);
+  const [record] = useLabQuery(async (lab) => [await lab.records.get(saved.id)], [saved.id]) ?? [saved];
   return (
     record && (
       <ItemCard
@@ -37,13 +37,13 @@ function LastSaved({id}) {
 
 /** One step of a KeypadScreen. Its child, the keypad, stays put while the judgement and the note come and go above them. */
 export function KeypadEntry({type, noteKey, Verdict, Question, Explanation, step, settings, children, ...state}) {
-  const {value, note, failure, isSettled, lastSaved, onNote} = state;
+  const {value, note, failure, isSettled, lastSaved, previewOf, onNote} = state;
   const input = {...step.input, ...settings.input, value};
   const scrollRef = useRef(null);
   const [isCramped, setCramped] = useState(false);
   const measure = ({nativeEvent: {layout}}) => setCramped(layout.height < ROOM_FOR_BOTH);
   const preview = useSteadyLabQuery(
-    async (lab) => ({...(await lab.records.preview(type, input)), step, isNumber: /\d/.test(value)}),
+    async () => ({...(await previewOf(type, input)), step, isNumber: /\d/.test(value)}),
     [input],
     isSettled,
   );
@@ -87,7 +87,7 @@ export function KeypadEntry({type, noteKey, Verdict, Question, Explanation, step
         {Explanation && isJudged && <Explanation record={record} />}
         {settings.controls}
         {!refusal && <AidNote />}
-        {lastSaved && !needsNote && <LastSaved id={lastSaved.id} />}
+        {lastSaved && !needsNote && <LastSaved saved={lastSaved} />}
       </ScrollView>
       {!refusal && <View style={styles.keys}>{children}</View>}
     </>

@@ -49,6 +49,7 @@ export function KeypadWalk({title, steps, columns, save, settingsOf, ...entry}) 
   const [{left, saved, isSaving, isOver}, setProgress] = useState({left: steps, saved: new Map()});
   const hasGrid = useWindowDimensions().width >= ROOM_FOR_GRID && Boolean(columns) && steps.length > 1;
   const [typed, setTyped] = useState(new Map());
+  const [previewOf] = useState(lab.records.previewer);
   const [step, ...later] = left;
   const typedFor = (one) => ({...UNTOUCHED, ...typed.get(one)});
   const change = (one, changes) =>
@@ -77,7 +78,7 @@ export function KeypadWalk({title, steps, columns, save, settingsOf, ...entry}) 
     setProgress({left, saved, isSaving: true});
     try {
       const input = {...stepNow().input, ...settings.input, value};
-      const {problems} = await lab.records.preview(entry.type, input);
+      const {problems} = await previewOf(entry.type, input);
       moveOn(new Map(saved).set(step, await save(lab, {...input, [entry.noteKey]: problems[entry.noteKey] && note})));
     } catch (failure) {
       setProgress({left, saved});
@@ -120,6 +121,7 @@ export function KeypadWalk({title, steps, columns, save, settingsOf, ...entry}) 
             {...entry}
             {...typedFor(step)}
             step={step}
+            previewOf={previewOf}
             isSettled={isSettled}
             lastSaved={[...saved.values()].at(-1)}
             onNote={(chosen) => change(step, {note: chosen})}>

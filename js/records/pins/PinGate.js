@@ -114,7 +114,7 @@ export function behindPins({device, store, session}, scopes) {
     });
 
   return {
-    read: (work) => scopes.read((scope) => work(Object.assign(scope, {viewer: viewer()}))),
+    read: (work, memory) => scopes.read((scope) => work(Object.assign(scope, {viewer: viewer()})), memory),
     write,
     session: {update: updateSession},
     pinGate: {
