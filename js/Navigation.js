@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
@@ -20,11 +21,14 @@ import {WorkbenchScreen} from './workbench/WorkbenchScreen';
 const Stack = createStackNavigator();
 const Tab = createBottomTabNavigator();
 
+// Each visit gives a tab a new `route`, which none of them reads.
+const kept = (Screen) => memo(Screen, () => true);
+
 const TABS = [
-  {name: 'Workbench', component: WorkbenchScreen, icon: 'clipboard-check-outline'},
-  {name: 'Registration', component: RegistrationScreen, icon: 'view-grid-outline'},
-  {name: 'Inspection', component: InspectionScreen, icon: 'shield-search', readOnly: true},
-  {name: 'Settings', component: SettingsScreen, icon: 'cog-outline'},
+  {name: 'Workbench', component: kept(WorkbenchScreen), icon: 'clipboard-check-outline'},
+  {name: 'Registration', component: kept(RegistrationScreen), icon: 'view-grid-outline'},
+  {name: 'Inspection', component: kept(InspectionScreen), icon: 'shield-search', readOnly: true},
+  {name: 'Settings', component: kept(SettingsScreen), icon: 'cog-outline'},
 ];
 
 function Route({route, navigation, children}) {

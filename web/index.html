@@ -30,6 +30,12 @@
         height: 100%;
         background: #fff;
       }
+      /* A phone keeps the layout of a covered screen. Without one, its list would measure nothing and draw every row. */
+      [style='display: none;'] {
+        display: flex !important;
+        visibility: hidden;
+        content-visibility: hidden;
+      }
       @media (min-width: 1025px) {
         html {
           background: #dbe5e7;

@@ -1,10 +1,12 @@
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Line, Path, Rect, Text} from 'react-native-svg';
-import {useMeasuredWidth} from '../controls/MeasuredWidth';
+import {useWidthInPage} from '../controls/MeasuredWidth';
 import {fonts} from '../theme/Theme';
 import {pointNear} from './ChartFrame';
 import {layOutChart} from './ChartLayout';
+
+const INSET_IN_CARD = 13;
 
 const Label = ({text, ...attributes}) => (
   <Text {...attributes} fontFamily={fonts.regular}>
@@ -16,9 +18,9 @@ const elements = {line: Line, path: Path, rect: Rect, text: Label};
 
 /** Draws a `layOutChart` spec at the width it is given. `onPressPoint` gets the spec's point nearest to a tap. */
 export function Chart({spec, label, onPressPoint}) {
-  const [width, onLayout] = useMeasuredWidth();
+  const [width, onLayout] = useWidthInPage(INSET_IN_CARD);
   const height = spec.height ?? 260;
-  const primitives = useMemo(() => (width > 0 ? layOutChart({...spec, width, height}) : []), [spec, width, height]);
+  const primitives = useMemo(() => layOutChart({...spec, width, height}), [spec, width, height]);
 
   function press({nativeEvent: {locationX, locationY}}) {
     const point = pointNear({...spec, width, height}, locationX, locationY);

@@ -1,9 +1,11 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {fonts, radius, space, tones} from '../theme/Theme';
+import {tones} from '../theme/Colors';
+import {fonts, radius, space} from '../theme/Theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
-export function Chip({tone, label, icon}) {
+export const Chip = memo(function Chip({tone, label, icon}) {
   const look = tones[tone ?? 'neutral'];
   return (
     <View style={styles.holder}>
@@ -13,7 +15,7 @@ export function Chip({tone, label, icon}) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The holder takes its parent's alignment, so the pill hugs its text in a row and in a column alike.

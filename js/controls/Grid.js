@@ -1,16 +1,17 @@
 import {Children} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {space} from '../theme/Theme';
-import {useMeasuredWidth} from './MeasuredWidth';
+import {useWidthInPage} from './MeasuredWidth';
 
 // A small phone keeps two slightly narrow columns, which read better than one wide one.
 const SQUEEZED_PAIR = 1.6;
 // Just short of the whole, so that rounding never wraps the last column.
 const ROW_PERCENT = 99.99;
+const INSET_IN_BOARD = 7;
 
 export function Grid({minWidth = 150, children}) {
   const {fontScale} = useWindowDimensions();
-  const [width, onLayout] = useMeasuredWidth(2 * minWidth);
+  const [width, onLayout] = useWidthInPage(INSET_IN_BOARD);
   const room = width / (minWidth * fontScale);
   const columns = room < SQUEEZED_PAIR ? 1 : Math.max(2, Math.floor(room));
 

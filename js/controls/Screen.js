@@ -2,7 +2,8 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {KeyboardAwareScrollView, KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {colors, sizes, space} from '../theme/Theme';
+import {colors} from '../theme/Colors';
+import {sizes, space} from '../theme/Theme';
 import {AddButton} from './AddButton';
 import {ButtonRow} from './ButtonRow';
 import {Header} from './Header';
@@ -14,9 +15,10 @@ export const listPadding = {paddingHorizontal: space.md, paddingTop: space.xs, p
 
 export function Screen({title, subtitle, onBack, right, top, footer, fab, scroll = true, scrollRef, inTabs, children}) {
   const insets = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(sizes.target + 2 * space.md);
   const bottomInset = inTabs ? 0 : insets.bottom;
   const bodyInset = footer ? 0 : bottomInset;
+  const measureFooter = ({nativeEvent: {layout}}) => setFooterHeight(layout.height);
 
   return (
     <View style={[styles.screen, {paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right}]}>
@@ -45,7 +47,7 @@ export function Screen({title, subtitle, onBack, right, top, footer, fab, scroll
       </View>
       {Boolean(footer) && (
         <KeyboardStickyView offset={{opened: bottomInset}} style={[styles.footer, {paddingBottom: bottomInset}]}>
-          <View style={styles.column} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+          <View style={styles.column} onLayout={scroll ? measureFooter : undefined}>
             <ButtonRow style={styles.buttons}>{footer}</ButtonRow>
           </View>
         </KeyboardStickyView>

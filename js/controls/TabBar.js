@@ -1,8 +1,23 @@
 import {StyleSheet, View} from 'react-native';
-import {colors, fonts, radius, sizes, space} from '../theme/Theme';
+import {colors} from '../theme/Colors';
+import {fonts, radius, sizes, space} from '../theme/Theme';
 import {Icon} from './Icon';
+import {steady} from './Steady';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
+
+const Tab = steady(function Tab({title, icon, focused, onPress}) {
+  return (
+    <Touchable role="tab" label={title} aria-selected={focused} filled onPress={onPress} style={styles.tab}>
+      <View style={[styles.pill, focused && styles.focusedPill]}>
+        <Icon name={icon} color={focused ? colors.primary : colors.onPrimary} />
+      </View>
+      <Text numberOfLines={1} maxFontSizeMultiplier={1.1} style={[styles.label, focused && styles.focusedLabel]}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+});
 
 export function TabBar({state, descriptors, navigation, insets}) {
   function open(route, focused) {
@@ -19,24 +34,13 @@ export function TabBar({state, descriptors, navigation, insets}) {
           const {title, tabBarIconName} = descriptors[route.key].options;
           const focused = index === state.index;
           return (
-            <Touchable
+            <Tab
               key={route.key}
-              role="tab"
-              label={title}
-              aria-selected={focused}
-              filled
+              title={title}
+              icon={tabBarIconName}
+              focused={focused}
               onPress={() => open(route, focused)}
-              style={styles.tab}>
-              <View style={[styles.pill, focused && styles.focusedPill]}>
-                <Icon name={tabBarIconName} color={focused ? colors.primary : colors.onPrimary} />
-              </View>
-              <Text
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.1}
-                style={[styles.label, focused && styles.focusedLabel]}>
-                {title}
-              </Text>
-            </Touchable>
+            />
           );
         })}
       </View>

@@ -1,9 +1,9 @@
 import {createContext} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {colors} from '../theme/Colors';
-import {sizes, space} from '../theme/Theme';
+import {space} from '../theme/Theme';
 import {sum} from '../utilities/Lists';
-import {useMeasuredWidth} from './MeasuredWidth';
+import {useWidthInPage} from './MeasuredWidth';
 import {Text} from './Text';
 
 /** True for a control in a grid's cell, where the column's heading stands for its label and room is short. */
@@ -12,7 +12,7 @@ export const InCell = createContext(false);
 /** Gives `[fits, onLayout]`: whether columns of these least widths fit side by side. */
 export function useGridFit(widths) {
   const window = useWindowDimensions();
-  const [width, onLayout] = useMeasuredWidth(Math.min(window.width, sizes.content) - space.xl);
+  const [width, onLayout] = useWidthInPage();
   return [sum(widths) * window.fontScale + (widths.length - 1) * space.xs <= width, onLayout];
 }
 

@@ -1,15 +1,22 @@
+import {memo} from 'react';
 import {StyleSheet, Text as NativeText} from 'react-native';
-import {colors, fonts, tones} from '../theme/Theme';
+import {colors, tones} from '../theme/Colors';
+import {fonts} from '../theme/Theme';
 
-export function Text({variant = 'body', tone, muted, style, ...props}) {
-  const color = tones[tone]?.text ?? (muted ? colors.muted : colors.text);
-  return <NativeText {...props} style={[styles.text, variants[variant], {color}, style]} />;
-}
+export const Text = memo(function Text({variant = 'body', tone, muted, style, ...props}) {
+  const color = toned[tone] ?? (muted && styles.muted);
+  return <NativeText {...props} style={[styles.text, variants[variant], color, style]} />;
+});
 
 const styles = StyleSheet.create({
-  // A phone's default. Without it a browser would wrap text in a row that a phone lets overflow.
-  text: {flexShrink: 0},
+  // `flexShrink` is a phone's default. Without it a browser would wrap text in a row that a phone lets overflow.
+  text: {flexShrink: 0, color: colors.text},
+  muted: {color: colors.muted},
 });
+
+const toned = StyleSheet.create(
+  Object.fromEntries(Object.keys(tones).map((tone) => [tone, {color: tones[tone].text}])),
+);
 
 const variants = StyleSheet.create({
   title: {fontFamily: fonts.bold, fontSize: 24, lineHeight: 30},

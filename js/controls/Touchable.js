@@ -1,17 +1,31 @@
-import {TouchableRipple} from 'react-native-paper';
-import {colors} from '../theme/Theme';
+import {Platform, Pressable, StyleSheet, View} from 'react-native';
+import {colors} from '../theme/Colors';
+
+const HAS_RIPPLE = Platform.OS === 'android';
 
 /** The base of everything tappable. `onPress` is called with no event. */
-export function Touchable({label, role = 'button', filled, onPress, children, ...props}) {
+export function Touchable({label, role = 'button', filled, disabled, onPress, style, children, ...props}) {
+  const color = filled ? colors.rippleOnFill : colors.ripple;
   return (
-    <TouchableRipple
+    <Pressable
       {...props}
-      borderless
       role={role}
       aria-label={label}
-      rippleColor={filled ? colors.rippleOnFill : colors.ripple}
-      onPress={onPress ? () => onPress() : undefined}>
-      <>{children}</>
-    </TouchableRipple>
+      android_ripple={HAS_RIPPLE ? {color, foreground: true} : undefined}
+      disabled={disabled || !onPress}
+      onPress={() => onPress()}
+      style={[styles.touchable, style]}>
+      {({pressed}) => (
+        <>
+          {children}
+          {pressed && !HAS_RIPPLE && <View style={[styles.shade, {backgroundColor: color}]} />}
+        </>
+      )}
+    </Pressable>
   );
 }
+
+const styles = StyleSheet.create({
+  touchable: {overflow: 'hidden'},
+  shade: {position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'none'},
+});

@@ -25,6 +25,7 @@ export function PagedList({pages, keyOf, drawItem, header, empty, footer}) {
       data={pages.items}
       keyExtractor={keyOf}
       renderItem={({item}) => <View style={styles.item}>{drawItem(item)}</View>}
+      drawDistance={250}
       onEndReached={pages.loadMore}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={NEWEST_STAYS_ON_TOP}

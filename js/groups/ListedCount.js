@@ -1,6 +1,6 @@
 import {typesOf} from '../records/definitions/Definitions';
 import {useLabState} from '../store/LabContext';
-import {useLabQuery} from '../store/LabQuery';
+import {useSteadyLabQuery} from '../store/LabQuery';
 import {GROUP} from './Groups';
 
 async function countCopies({records}, of) {
@@ -12,6 +12,6 @@ export function useListedCount(category) {
   const stored = useLabState((state) => state.counts[category] ?? 0);
   const hasGroups = useLabState((state) => state.counts[GROUP] > 0);
   const shared = hasGroups && category ? typesOf(category).flatMap((type) => (type.shared ? type.id : [])) : [];
-  const copies = useLabQuery((lab) => (shared.length > 0 ? countCopies(lab, shared) : 0), shared);
-  return stored - (copies ?? 0);
+  const copies = useSteadyLabQuery((lab) => countCopies(lab, shared), shared, shared.length === 0);
+  return shared.length > 0 ? stored - (copies ?? 0) : stored;
 }

@@ -27,7 +27,7 @@ export function QcChartScreen({route: {params}}) {
   const scrollRef = useRef(null);
   const [{seriesId, resultId}, setShown] = useState(params);
   const [allLevels, setAllLevels] = useState(params.allLevels);
-  const [chartTop, setChartTop] = useState(0);
+  const chartTop = useRef(0);
   const [period, setPeriod] = useState(params.period);
 
   const load = (lab) => lab.qc.chartAmongSeries(seriesId, {period, resultId, allLevels});
@@ -60,7 +60,7 @@ export function QcChartScreen({route: {params}}) {
       }
       scrollRef={scrollRef}
       footer={!readOnly && !isInactive(series) && <Button label={t('qc.addResult')} onPress={addResult} />}>
-      <TileRow onLayout={({nativeEvent: {layout}}) => setChartTop(layout.y + layout.height)}>
+      <TileRow onLayout={({nativeEvent: {layout}}) => (chartTop.current = layout.y + layout.height)}>
         <SeriesPicker
           all={all}
           chosen={all.find(({id}) => id === seriesId) ?? series}
@@ -70,7 +70,11 @@ export function QcChartScreen({route: {params}}) {
         />
         <PeriodPicker value={chart.period} onChange={setPeriod} />
       </TileRow>
-      <LeveyJennings chart={chart} resultId={resultId} onPickHit={() => scrollRef.current.scrollTo({y: chartTop})} />
+      <LeveyJennings
+        chart={chart}
+        resultId={resultId}
+        onPickHit={() => scrollRef.current.scrollTo({y: chartTop.current})}
+      />
       <Button kind="text" icon="target" label={t('qc.chart.openTarget')} onPress={() => go.open(series)} />
       <AidNote />
     </LabScreen>

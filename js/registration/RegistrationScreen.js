@@ -39,7 +39,7 @@ export function RegistrationScreen() {
   const [query, setQuery] = useState('');
   const progress = useLabQuery((lab) => lab.schedules.progress());
   const words = query.trim();
-  const found = useInViewFirst(findCategories(query), {height: 130, width: 150});
+  const found = useInViewFirst(findCategories(query), {height: 130, width: 150, isFilled: Boolean(progress)});
   return (
     <LabScreen
       inTabs

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Board} from '../controls/Board';
+import {Later} from '../controls/InViewFirst';
 import {ItemCard} from '../controls/ItemCard';
 import {useListedCount} from '../groups/ListedCount';
 import {translateDefinition} from '../locale/Locale';
@@ -52,18 +53,29 @@ export function SettingsScreen() {
         <RegisterCard category="checklist" />
         <Slot name="settings.lab" />
       </Board>
-      <Board title={t('settings.boards.data')}>
-        <Slot name="settings.data" />
-        <LinkCard icon="history" title={t('settings.audit.title')} subtitle={t('settings.audit.hint')} to="AuditLog" />
-      </Board>
-      <Board title={t('settings.boards.assessment')}>
-        <Slot name="settings.assessment" />
-      </Board>
-      <Board title={t('settings.boards.about')}>
-        <Slot name="settings.about" />
-        <ItemCard icon="cellphone-lock" title={t('settings.offline.title')} subtitle={t('settings.offline.message')} />
-        <ItemCard icon="information-outline" title={t('settings.disclaimer')} subtitle={t('common.disclaimer')} />
-      </Board>
+      <Later>
+        <Board title={t('settings.boards.data')}>
+          <Slot name="settings.data" />
+          <LinkCard
+            icon="history"
+            title={t('settings.audit.title')}
+            subtitle={t('settings.audit.hint')}
+            to="AuditLog"
+          />
+        </Board>
+        <Board title={t('settings.boards.assessment')}>
+          <Slot name="settings.assessment" />
+        </Board>
+        <Board title={t('settings.boards.about')}>
+          <Slot name="settings.about" />
+          <ItemCard
+            icon="cellphone-lock"
+            title={t('settings.offline.title')}
+            subtitle={t('settings.offline.message')}
+          />
+          <ItemCard icon="information-outline" title={t('settings.disclaimer')} subtitle={t('common.disclaimer')} />
+        </Board>
+      </Later>
     </LabScreen>
   );
 }
