@@ -16,6 +16,7 @@ import {namesakes} from './014-Namesakes';
 import {monthEnd} from './015-MonthEnd';
 import {schedulePlaces} from './016-SchedulePlaces';
 import {endedThings} from './017-EndedThings';
+import {versionsInForce} from './018-VersionsInForce';
 
 /** Each migration is a list of single statements. A database's `user_version` is how many it has had. */
 export const migrations = [
@@ -36,4 +37,5 @@ export const migrations = [
   monthEnd,
   schedulePlaces,
   endedThings,
+  versionsInForce,
 ];

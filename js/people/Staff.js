@@ -13,13 +13,14 @@ function hadLeftBy(profiles, day) {
 export const wasOnStaff = ({operator, profiles, today}, day) =>
   !hadLeftBy(profiles, day) && (day < today ? wasActiveOn(operator, day) : operator.active);
 
-/** `[{operator, profile, profiles, isOnStaff}]` for every operator, by name. */
-export async function listStaff(scope) {
+/** `[{operator, profile, profiles, isOnStaff}]` for every operator, by name, or for the given one. */
+export async function listStaff(scope, operatorId) {
   const profilesOf = groupBy(
-    await scope.records.find({of: 'personnel.profile', withoutLinks: true}),
+    await scope.records.find({of: 'personnel.profile', subject: operatorId, withoutLinks: true}),
     (profile) => profile.subject,
   );
-  return scope.operators.map((operator) => {
+  const operators = scope.operators.filter(({id}) => id === (operatorId ?? id));
+  return operators.map((operator) => {
     const person = {operator, profiles: profilesOf.get(operator.id) ?? [], today: scope.today};
     return {...person, profile: person.profiles[0], isOnStaff: wasOnStaff(person, scope.today)};
   });

@@ -13,10 +13,10 @@ async function namedByDocument({sql}) {
 /**
  * The one rule for who must read what. Gives `listOf(document)`: `{kind, ids, operators}`. The kind is `everyone`,
  * `sections`, `people` or `nobody`, `ids` are the sections or people named, and `operators` those of them who are on the
- * staff today. Documents with the same readers share one list.
+ * staff today. Documents with the same readers share one list. Given a `readerId`, it considers nobody else.
  */
-export async function readReadingLists(scope) {
-  const staff = (await listStaff(scope)).filter(({isOnStaff}) => isOnStaff).map(({operator}) => operator);
+export async function readReadingLists(scope, readerId) {
+  const staff = (await listStaff(scope, readerId)).filter(({isOnStaff}) => isOnStaff).map(({operator}) => operator);
   const sections = await readSections(scope);
   const named = await namedByDocument(scope);
   const lists = new Map();

@@ -9,21 +9,31 @@ const isReadOf = (version, firstReader, lastReader = firstReader) => `read.type 
   AND read.deleted_at IS NULL AND read.unique_key IS NOT NULL
   AND read.unique_key BETWEEN ${version} || '|' || ${firstReader} AND ${version} || '|' || ${lastReader}`;
 
-const VERSIONS = 'record AS version INDEXED BY record_by_state';
-const IN_FORCE = `version.type = 'document_version' AND version.deleted_at IS NULL AND version.state = 'published'`;
+const VERSIONS = 'record AS version INDEXED BY version_in_force';
+const IN_FORCE = `+version.type = 'document_version' AND +version.state = 'published' AND version.deleted_at IS NULL`;
 
-/** `[{id, documentId, list}]` for each version in force, newest first. */
-export async function listsInForce(scope) {
-  const rows = await scope.sql(
-    `SELECT json_array(version.id, document.id, document.data ->> 'readers', document.data ->> 'section') AS packed
-    FROM ${VERSIONS} CROSS JOIN record AS document ON document.id = version.data ->> 'document'
-    WHERE ${IN_FORCE} ORDER BY version.occurred_at DESC, version.seq DESC`,
+/**
+ * `[{id, documentId, list}]` for each version in force, newest first. Given a reader, it leaves out what they have
+ * read, and the lists hold nobody else.
+ */
+export async function listsInForce(scope, readerId) {
+  const isUnread = `AND NOT EXISTS (SELECT 1 FROM ${READS} WHERE ${isReadOf('version.id', '?1')})`;
+  const [{packed}] = await scope.sql(
+    `SELECT json_group_array(json_array(id, document, readers, section)) AS packed FROM (
+      SELECT version.id, document.id AS document, document.data ->> 'readers' AS readers, document.data ->> 'section' AS section
+      FROM ${VERSIONS} CROSS JOIN record AS document INDEXED BY document_readers
+        ON +document.type = 'document' AND document.id = version.data ->> 'document'
+      WHERE ${IN_FORCE} ${readerId ? isUnread : ''} ORDER BY version.occurred_at DESC, version.seq DESC
+    )`,
+    readerId ? [readerId] : [],
   );
-  const listOf = rows.length > 0 && (await readReadingLists(scope));
-  return rows.map(({packed}) => {
-    const {0: id, 1: documentId, 2: readers, 3: section} = JSON.parse(packed);
-    return {id, documentId, list: listOf({id: documentId, type: 'document', values: {readers, section}})};
-  });
+  const rows = JSON.parse(packed);
+  const listOf = rows.length > 0 && (await readReadingLists(scope, readerId));
+  const listFor = onceEach(
+    ({1: id, 2: readers, 3: section}) => listOf({id, type: 'document', values: {readers, section}}),
+    ({1: id, 2: readers, 3: section}) => (readers ? id : section),
+  );
+  return rows.map((row) => ({id: row[0], documentId: row[1], list: listFor(row)}));
 }
 
 /**
@@ -56,13 +66,13 @@ async function selectPlacesRead({sql}, lists) {
 }
 
 /**
- * Those of these versions in force that some of their readers, or the given one, have not read: `[{id, documentId,
- * operators()}]`. Who they are is worked out only when asked for, and versions with the same people share the answer.
+ * Those of these versions in force that some of their readers have not read: `[{id, documentId, operators()}]`.
+ * Who they are is worked out only when asked for, and versions with the same people share the answer.
  */
-export async function unreadAmong(scope, inForce, operatorId) {
+export async function unreadAmong(scope, inForce) {
   const lists = new Map();
   for (const [list, versions] of groupBy(inForce, (version) => version.list)) {
-    const readers = list.operators.filter(({id}) => id === (operatorId ?? id));
+    const readers = list.operators;
     const allBut = onceEach((places) => {
       const read = new Set(JSON.parse(places));
       return readers.filter((_, place) => !read.has(place));
@@ -75,7 +85,15 @@ export async function unreadAmong(scope, inForce, operatorId) {
     .map(({id, documentId, list}) => ({id, documentId, operators: () => lists.get(list).allBut(placesRead[id])}));
 }
 
-export const unreadInForce = async (scope, operatorId) => unreadAmong(scope, await listsInForce(scope), operatorId);
+/** The same of all versions in force, for everyone or for the given reader. */
+export async function unreadInForce(scope, readerId) {
+  const versions = await listsInForce(scope, readerId);
+  return readerId
+    ? versions
+        .filter(({list}) => list.operators.length > 0)
+        .map(({id, documentId, list}) => ({id, documentId, operators: () => list.operators}))
+    : unreadAmong(scope, versions);
+}
 
 const linked = async ({records}, ids) => records.link(await records.getMany(ids, {withoutLinks: true}));
 
