@@ -1,13 +1,17 @@
 import {linkedRecords} from '../records/reading/LinkQueries';
 import {isAfter} from '../records/reading/Order';
+import {readOnce} from '../records/reading/ReadOnce';
 import {covers} from '../schedules/Calendar';
 import {FAULT, RETIREMENT, RETURN} from './Status';
 
 export const EVENT_TYPES = [FAULT, RETURN, RETIREMENT];
 
+// A device's rule and that of its controls both ask.
+const eventsOfList = readOnce((scope, ids) => linkedRecords(scope, EVENT_TYPES, ids.split(','), 'device'));
+
 /** Gives `eventsOf(deviceId)` for these devices: their faults, returns to service and retirement, oldest first. */
 export async function readEvents(scope, deviceIds) {
-  const events = deviceIds.length > 0 ? await linkedRecords(scope, EVENT_TYPES, deviceIds, 'device') : new Map();
+  const events = deviceIds.length > 0 ? await eventsOfList(scope, deviceIds.join()) : new Map();
   return (deviceId) => events.get(deviceId) ?? [];
 }
 

@@ -95,7 +95,7 @@ export function renewalPlanner(deadlines) {
     ),
 
     async plan(scope, tracks) {
-      const plans = [];
+      const planned = new Map();
       for (const [type, filters] of groupBy(tracks.map(filterOfTrack), (filter) => filter.of)) {
         for (const {record, earlier} of await renewalsOf(type).latestOf(
           scope,
@@ -103,8 +103,14 @@ export function renewalPlanner(deadlines) {
         )) {
           const renewing = (deadline) => (earlier && deadline.dateOf(earlier) ? record : undefined);
           const own = deadlinesOf(type).flatMap((one) => planOf(trackOf(record), record, one, renewing(one)));
-          plans.push(...(own.length > 0 && !(await isDormant(scope, record)) ? own : []));
+          if (own.length > 0) {
+            planned.set(record, own);
+          }
         }
+      }
+      const plans = [];
+      for (const record of await scope.records.link([...planned.keys()])) {
+        plans.push(...((await isDormant(scope, record)) ? [] : planned.get(record)));
       }
       return plans;
     },

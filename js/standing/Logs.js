@@ -5,13 +5,15 @@ import {LAST_DAY} from './Problems';
 // A log is a subject's entries, oldest first: `{id, seq, type, subject, day, occurredAt, operatorId, passed, values}`.
 
 const OF_SUBJECT =
-  'FROM record INDEXED BY record_by_subject WHERE type = ?1 AND deleted_at IS NULL AND subject = asked.value';
+  'FROM record INDEXED BY record_by_subject WHERE type = kind.value AND deleted_at IS NULL AND subject = asked.value';
 
 /**
  * Gives `logOf(subject)`: its entries in the period, and back to the last pass before it, since nothing older bears on
  * its standing. An entry has passed when it holds the value `pass.is` under `pass.key`. Only `keys` are read of the rest.
+ * Given a list as `type`, it gives `logOf(subject, type)`.
  */
-export async function readLogs({sql}, {type, pass, keys = []}, subjects, {from, to = LAST_DAY}) {
+export async function readLogs({sql}, {pass, keys = [], ...log}, subjects, {from, to = LAST_DAY}) {
+  const types = [log.type].flat();
   const passed = pass ? `data -> '${pass.key}' = '${JSON.stringify(pass.is)}'` : 'true';
   const columns = [
     'record.id',
@@ -26,15 +28,22 @@ export async function readLogs({sql}, {type, pass, keys = []}, subjects, {from, 
     subjects.length === 0
       ? []
       : await sql(
-          `SELECT asked.value AS subject, (
+          `SELECT kind.value AS type, asked.value AS subject, (
       SELECT json_group_array(json_array(${columns})) ${OF_SUBJECT} AND day <= ?5 AND occurred_at <= ?6
         AND occurred_at >= coalesce((
           SELECT occurred_at ${OF_SUBJECT} AND day < ?3 AND occurred_at <= ?4 AND ${passed} ORDER BY occurred_at DESC LIMIT 1
         ), '')
-    ) AS entries FROM json_each(?2) AS asked`,
-          [type, JSON.stringify(subjects), from ?? '', from ? addDays(from, 1) : '', to, addDays(to, 2)],
+    ) AS entries FROM json_each(?1) AS kind, json_each(?2) AS asked`,
+          [
+            JSON.stringify(types),
+            JSON.stringify(subjects),
+            from ?? '',
+            from ? addDays(from, 1) : '',
+            to,
+            addDays(to, 2),
+          ],
         );
-  const entriesOf = ({subject, entries}) =>
+  const entriesOf = ({type, subject, entries}) =>
     JSON.parse(entries).map(([id, seq, day, occurredAt, operatorId, hasPassed, ...own]) => ({
       id,
       seq,
@@ -46,8 +55,8 @@ export async function readLogs({sql}, {type, pass, keys = []}, subjects, {from, 
       passed: Boolean(hasPassed),
       values: Object.fromEntries(keys.map((key, index) => [key, own[index] ?? undefined])),
     }));
-  const logs = new Map(rows.map((row) => [row.subject, entriesOf(row).sort(inTimeOrder)]));
-  return (subject) => logs.get(subject) ?? [];
+  const logs = new Map(rows.map((row) => [row.type + row.subject, entriesOf(row).sort(inTimeOrder)]));
+  return (subject, type = types[0]) => logs.get(type + subject) ?? [];
 }
 
 function countBy(log, day) {

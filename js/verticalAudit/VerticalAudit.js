@@ -4,6 +4,7 @@ import {t} from '../locale/Locale';
 import {readTestMenu} from '../people/TestMenu';
 import {readControls, RESULT_TYPES} from '../qc/standing/Controls';
 import {recordsOn} from '../records/history/AsItWas';
+import {valuesOn} from '../records/history/EffectiveDated';
 import {inTimeOrder} from '../records/reading/Order';
 import {storedRecord} from '../records/writing/RecordWriter';
 import {onlyDay} from '../standing/Problems';
@@ -14,16 +15,23 @@ import {lotsOf, qualityControl, reagents, storage} from './sections/Run';
 
 const SECTIONS = {procedure, verification, authorized, equipment, reagents, qualityControl, storage, nearestEqa};
 
+async function resultsOn({records}, day, isOfTest) {
+  const controlOf = ({values}) => values.series ?? values.panel;
+  const ofDay = await records.find({of: RESULT_TYPES, period: onlyDay(day), oldestFirst: true, withoutLinks: true});
+  const controls = await records.getMany(ofDay.map(controlOf).filter(Boolean), {withoutLinks: true});
+  const own = controls.filter((control) => isOfTest({values: valuesOn(control, day)})).map(({id}) => id);
+  return records.link(
+    ofDay.filter((result) => (controlOf(result) ? own.includes(controlOf(result)) : isOfTest(result))),
+  );
+}
+
 /** The test as it was that day, its QC `results`, the `devices` that it names or that they ran on, and its `lots`. */
 async function readRun(scope, testId, day) {
   const {records} = scope;
   const [test] = await recordsOn(scope, [await storedRecord(scope, testId)], day);
   const menu = await readTestMenu(scope);
   const isOfTest = (record) => menu.testsOf(record, day).includes(testId);
-  const ofDay = await records.link(
-    await records.find({of: RESULT_TYPES, period: onlyDay(day), oldestFirst: true, withoutLinks: true}),
-  );
-  const results = ofDay.filter((result) => isOfTest(result.links.series ?? result.links.panel ?? result));
+  const results = await resultsOn(scope, day, isOfTest);
   const own = menu.devicesOf(testId, day);
   const named = await recordsOn(scope, (await records.getMany(own, {withoutLinks: true})).sort(inTimeOrder), day);
   const devices = [

@@ -9,15 +9,16 @@ export const CALIBRATION = 'calibration.calibration';
 export const RECALL = 'equipment_event.recall_or_adverse';
 export const CHECKS = {verificationFailed: 'calibration.verification', checkFailed: 'calibration.intermediate_check'};
 
+const LOGS = {type: [CALIBRATION, ...Object.values(CHECKS)], pass: {key: 'outcome', is: 'pass'}, keys: ['validUntil']};
+
 /** Gives `(device) => {calibrations, checks, recalls}` for a period. */
 export async function readChecks(scope, devices, period) {
   const ids = devices.map(({id}) => id);
-  const logs = (type) => readLogs(scope, {type, pass: {key: 'outcome', is: 'pass'}, keys: ['validUntil']}, ids, period);
-  const [calibrationsOf, ...checksOf] = await Promise.all([CALIBRATION, ...Object.values(CHECKS)].map(logs));
+  const logOf = await readLogs(scope, LOGS, ids, period);
   const recallsOf = await readRecalls(scope, RECALL, ids, period);
   return ({id}) => ({
-    calibrations: calibrationsOf(id),
-    checks: checksOf.map((logOf) => logOf(id)),
+    calibrations: logOf(id, CALIBRATION),
+    checks: Object.values(CHECKS).map((type) => logOf(id, type)),
     recalls: recallsOf(id),
   });
 }

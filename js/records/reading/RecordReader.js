@@ -37,7 +37,7 @@ export function createRecordReader(scope, {forNames} = {}) {
    */
   async function link(records, day) {
     operators ??= new Map(scope.operators.map((operator) => [operator.id, operator]));
-    const known = new Map(targets);
+    let known = targets;
     const findKnown = (id) => known.get(id);
     const unlinked = [];
     for (let wave = records; wave.length > 0;) {
@@ -46,6 +46,8 @@ export function createRecordReader(scope, {forNames} = {}) {
         linkedIds(record, forNames && wave !== records ? namingFieldsOf(record.type) : undefined);
       const missing = distinct(wave.flatMap(idsOf)).filter((id) => !known.has(id));
       wave = missing.length > 0 ? await present(await selectByIds(scope, missing)) : [];
+      // A copy, since nobody else may be given a record until it has its links.
+      known = wave.length > 0 ? new Map(known) : known;
       wave.forEach((target) => known.set(target.id, target));
     }
     for (const record of unlinked.flat()) {
