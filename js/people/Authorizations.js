@@ -22,9 +22,8 @@ async function readByPerson(scope, type, ids, {from}) {
   return groupBy([...earlier, ...newest].sort(inTimeOrder), (record) => record.values.person);
 }
 
-/** What the rule needs to know of the wanted people, to answer for any day of a period. */
-export async function readPeople(scope, period, isWanted = () => true) {
-  const staff = (await listStaff(scope)).filter(isWanted);
+/** What the rule needs to know of some of the staff, to answer for any day of a period. */
+export async function withRecords(scope, staff, period) {
   const ids = staff.map(({operator}) => operator.id);
   const [grants, assessments] = await Promise.all(
     [AUTHORIZATION, ASSESSMENT].map((type) => readByPerson(scope, type, ids, period)),
@@ -37,6 +36,9 @@ export async function readPeople(scope, period, isWanted = () => true) {
     assessments: assessments.get(ids[index]) ?? [],
   }));
 }
+
+export const readPeople = async (scope, period, isWanted = () => true) =>
+  withRecords(scope, (await listStaff(scope)).filter(isWanted), period);
 
 export const isAmong =
   (ids) =>

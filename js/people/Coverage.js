@@ -1,13 +1,13 @@
 import {t} from '../locale/Locale';
-import {besideName, nameOf, textOf} from '../records/definitions/Describe';
 import {EXPIRING_DAYS} from '../schedules/Items';
-import {readSections} from '../sections/Sections';
 import {onlyDay} from '../standing/Problems';
 import {addDays} from '../utilities/Dates';
-import {byName, groupBy} from '../utilities/Lists';
-import {listOf, sameNameKey} from '../utilities/Text';
-import {isWorkOver, readPeople} from './Authorizations';
+import {groupBy} from '../utilities/Lists';
+import {isWorkOver, withRecords} from './Authorizations';
 import {grantStanding, isOutlasted, latestOfEach, overridesOf, personStanding} from './PersonStanding';
+import {listStaff} from './Staff';
+
+const PAGE_SIZE = 15;
 
 /** From best to worst. */
 export const STATUS_TONES = {
@@ -50,10 +50,9 @@ function statusOfGrant(person, authorization, today) {
   return status === 'expiring' && isOutlasted(person, authorization, today) ? 'authorized' : status;
 }
 
-/** The wanted people, each with `grants`: `[{authorization, status}]` for their latest authorizations. */
-export async function staffWithGrants(scope, isWanted) {
+async function withGrants(scope, staff) {
   const {today} = scope;
-  const people = await readPeople(scope, onlyDay(today), isWanted);
+  const people = await withRecords(scope, staff, onlyDay(today));
   await scope.records.link(people.flatMap(({grants}) => grants));
   return people.map((person) => ({
     ...person,
@@ -64,60 +63,24 @@ export async function staffWithGrants(scope, isWanted) {
   }));
 }
 
-const REGISTERS = {test: 'test_menu', device: 'equipment', group: 'device_group'};
-
-async function registeredWork(scope, by, {shows, of}, section) {
-  const records = await scope.records.link(
-    await scope.records.find({of: REGISTERS[by], inUse: true, withoutLinks: true}),
-  );
-  return records
-    .filter((record) => shows(record, section))
-    .map((record) => ({
-      id: record.id,
-      name: nameOf(record),
-      isSectioned: Boolean(of(record)),
-      detail:
-        (record.values.assetNo && besideName(record, 'assetNo')) ??
-        (by === 'test' ? listOf(['device', 'otherDevices', 'group'].map((key) => textOf(record, key))) : ''),
-    }));
-}
-
-function otherWork(people, activity) {
-  const scopes = people
-    .flatMap(({grants}) => grants)
-    .filter(({values}) => values.activity === activity && !values.test && !values.device && !values.group)
-    .map(({values}) => values.scope);
-  return [...groupBy(scopes, sameNameKey).values()].map(([name]) => ({id: name, name}));
-}
-
-function cellOf(person, work, today) {
-  const standing = personStanding(person, work, today);
-  return {status: statusOf(standing, today), record: standing.problems[0]?.record ?? standing.authorization};
-}
+/** The wanted people, each with `grants`: `[{authorization, status}]` for their latest authorizations. */
+export const staffWithGrants = async (scope, isWanted = () => true) =>
+  withGrants(scope, (await listStaff(scope)).filter(isWanted));
 
 /**
- * Today's staff against each `test`, `device` or other `scope` of work, for one activity: `{staff, rows}`.
- * A row's `cells` follow the staff, each `{status, record}`. Work that nobody was ever authorized for comes last.
- * With a `section`, it shows that section's work and people, and anyone else who has a record for its work.
+ * A page of today's staff with their `grants`, and then of those who have left, without. The first of either kind
+ * `heads` that many.
  */
-export async function staffMatrix(scope, {by, activity, section}) {
-  const sections = await readSections(scope);
-  const people = await readPeople(scope, onlyDay(scope.today), ({isOnStaff}) => isOnStaff);
-  const rows = (by === 'scope' ? otherWork(people, activity) : await registeredWork(scope, by, sections, section)).map(
-    (row) => {
-      const prefill = {activity, [by]: row.id};
-      return {...row, prefill, cells: people.map((person) => cellOf(person, prefill, scope.today))};
-    },
+export async function peoplePage(scope, start = 0) {
+  const kinds = groupBy(await listStaff(scope), ({isOnStaff}) => isOnStaff);
+  const all = [true, false].flatMap((isOnStaff) =>
+    (kinds.get(isOnStaff) ?? []).map((person, place, alike) => (place ? person : {...person, heads: alike.length})),
   );
-  const isShown = people.map(
-    ({operator}, column) =>
-      sections.showsPerson(operator.id, section) || rows.some((row) => row.isSectioned && row.cells[column].record),
-  );
-  const shown = (columns) => columns.filter((_, column) => isShown[column]);
-  rows.forEach((row) => (row.cells = shown(row.cells)));
-  const untouched = new Set(rows.filter(({cells}) => !cells.some((cell) => cell.record)));
+  const end = start + PAGE_SIZE;
+  const shown = all.slice(start, end);
+  const present = shown.filter(({isOnStaff}) => isOnStaff);
   return {
-    staff: shown(people).map(({operator}) => operator),
-    rows: rows.sort((one, other) => untouched.has(one) - untouched.has(other) || byName(one.name, other.name)),
+    items: [...(await withGrants(scope, present)), ...shown.slice(present.length)],
+    next: end < all.length && end,
   };
 }

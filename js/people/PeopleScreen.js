@@ -1,12 +1,15 @@
 import {useTranslation} from 'react-i18next';
-import {Board} from '../controls/Board';
-import {Loading} from '../controls/Loading';
+import {StyleSheet, View} from 'react-native';
+import {Text} from '../controls/Text';
+import {figureText} from '../controls/Wording';
+import {PagedList} from '../form/PagedList';
 import {summaryOf} from '../records/definitions/Describe';
 import {roleOf} from '../records/operators/Operators';
 import {LabScreen} from '../shell/LabScreen';
 import {LinkCard} from '../shell/LinkCard';
-import {useLabQuery} from '../store/LabQuery';
-import {staffWithGrants, STATUS_TONES} from './Coverage';
+import {useLabPages} from '../store/LabQuery';
+import {space} from '../theme/Theme';
+import {peoplePage, STATUS_TONES} from './Coverage';
 
 function PersonCard({operator, profile, isOnStaff, grants}) {
   const {t} = useTranslation();
@@ -26,32 +29,38 @@ function PersonCard({operator, profile, isOnStaff, grants}) {
   );
 }
 
-function StaffBoard({title, people}) {
+function Row({person}) {
+  const {t} = useTranslation();
   return (
-    people.length > 0 && (
-      <Board title={title} aside={people.length}>
-        {people.map((person) => (
-          <PersonCard key={person.operator.id} {...person} />
-        ))}
-      </Board>
-    )
+    <>
+      {person.heads && (
+        <View style={styles.head}>
+          <Text role="heading" aria-level={2} variant="heading" tone="info">
+            {t(person.isOnStaff ? 'people.present' : 'people.former')}
+          </Text>
+          <Text variant="caption" muted>
+            {figureText(person.heads)}
+          </Text>
+        </View>
+      )}
+      <PersonCard {...person} />
+    </>
   );
 }
+
+const drawRow = (person) => <Row person={person} />;
 
 /** Route `People`. */
 export function PeopleScreen() {
   const {t} = useTranslation();
-  const people = useLabQuery((lab) => lab.read(staffWithGrants));
+  const pages = useLabPages((lab, start) => lab.read((scope) => peoplePage(scope, start)), []);
   return (
-    <LabScreen title={t('people.title')}>
-      {people ? (
-        <>
-          <StaffBoard title={t('people.present')} people={people.filter(({isOnStaff}) => isOnStaff)} />
-          <StaffBoard title={t('people.former')} people={people.filter(({isOnStaff}) => !isOnStaff)} />
-        </>
-      ) : (
-        <Loading />
-      )}
+    <LabScreen title={t('people.title')} scroll={false}>
+      <PagedList pages={pages} keyOf={({operator}) => operator.id} drawItem={drawRow} />
     </LabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  head: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', padding: space.sm},
+});

@@ -166,6 +166,14 @@ const reachOf = (person, day) =>
     elsewhere: standingForOne({...person, grants: [], assessments: []}, {}, day),
   }));
 
+export const idsReachedBy = (person, day) => reachOf(person, day).ids;
+
+/** The tests, devices and groups of some work. Only someone whose records reach one of them has a standing in it. */
+export const idsOfWork = (menu, work, day) =>
+  placesNamed(menu, work, day)
+    .flatMap(({test, device, group}) => [test, device, group])
+    .filter(Boolean);
+
 /**
  * `{problems, authorization, assessment, isPartial}`. Someone is fit for a test, a device, a group or work that names
  * nothing when an authorization for some of it holds. Unless it names nothing, none of them may be overridden by a

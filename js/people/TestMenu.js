@@ -81,6 +81,8 @@ export const readTestMenu = readOnce(async (scope) => {
     /** A key that devices share when they have the same group and tests. */
     likenessOf: (device, day) =>
       (indexOn(day).likenesses[device] ??= [groupOf(device, day), testsOn(device, day)].join()),
+    /** Every device that was in one of a Set of groups, retired or not. */
+    devicesIn: (groups, day) => members.filter((device) => groups.has(groupOn(device, day))).map(({id}) => id),
     placesOf: (test, day) => lookUp('byTest', test, day),
     placesIn: (group, day) => lookUp('byGroup', group, day),
     devicesOf: (test, day) =>

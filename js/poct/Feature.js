@@ -1,3 +1,5 @@
 import {readinessRows} from './Readiness';
 
-export const poctFeature = {services: {poct: (lab) => ({readiness: () => lab.read(readinessRows)})}};
+export const poctFeature = {
+  services: {poct: (lab) => ({readiness: (ids) => lab.read((scope) => readinessRows(scope, ids))})},
+};

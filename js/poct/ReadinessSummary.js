@@ -7,7 +7,8 @@ import {Text} from '../controls/Text';
 import {useGo} from '../shell/Go';
 import {LinkCard} from '../shell/LinkCard';
 import {useLabQuery} from '../store/LabQuery';
-import {colors, space} from '../theme/Theme';
+import {colors} from '../theme/Colors';
+import {space} from '../theme/Theme';
 import {readinessChip} from './DeviceRow';
 
 export const useReadiness = () => useLabQuery((lab) => lab.poct.readiness());
@@ -46,8 +47,7 @@ export function ClauseReadiness() {
 export function DeviceReadiness({record}) {
   const {t} = useTranslation();
   const {isPoct} = record.values;
-  const rows = useLabQuery((lab) => (isPoct ? lab.poct.readiness() : []), [isPoct]);
-  const row = rows?.find(({device}) => device.id === record.id);
+  const [row] = useLabQuery((lab) => (isPoct ? lab.poct.readiness([record.id]) : []), [isPoct, record.id]) ?? [];
   return row && <LinkCard to="PoctReadiness" icon="bed-outline" title={t('poct.title')} chip={readinessChip(row)} />;
 }
 

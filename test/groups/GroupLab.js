@@ -1,4 +1,4 @@
-import {staffMatrix} from '../../js/people/Coverage';
+import {staffMatrix} from '../../js/people/matrix/Matrix';
 import {reasonOf} from '../../js/poct/Readiness';
 import {addSample} from '../support/Samples';
 import {currentOperator, openTestLab} from '../support/TestLab';

@@ -1,6 +1,7 @@
 import {performing, readPeople} from '../../js/people/Authorizations';
 import {cautionsOf} from '../../js/people/Cautions';
-import {staffMatrix, staffWithGrants} from '../../js/people/Coverage';
+import {staffWithGrants} from '../../js/people/Coverage';
+import {staffMatrix} from '../../js/people/matrix/Matrix';
 import {personStanding} from '../../js/people/PersonStanding';
 import {chipOf} from '../../js/records/definitions/Describe';
 import {onlyDay} from '../../js/standing/Problems';

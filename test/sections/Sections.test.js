@@ -1,6 +1,6 @@
 import {startOfForm} from '../../js/form/StartingValues';
 import {findGaps} from '../../js/gaps/Findings';
-import {staffMatrix} from '../../js/people/Coverage';
+import {staffMatrix} from '../../js/people/matrix/Matrix';
 import {typeOf} from '../../js/records/definitions/Definitions';
 import {chipOf, nameOf} from '../../js/records/definitions/Describe';
 import {latestHandovers} from '../../js/shifts/Handovers';

@@ -1,6 +1,7 @@
 import {createChance} from '../../dev/Chance';
 import {deviceProblems, readDevices} from '../../js/equipment/standing/DeviceStanding';
-import {staffMatrix, staffWithGrants} from '../../js/people/Coverage';
+import {staffWithGrants} from '../../js/people/Coverage';
+import {staffMatrix} from '../../js/people/matrix/Matrix';
 import {readControls} from '../../js/qc/standing/Controls';
 import {controlProblems, runsOn} from '../../js/qc/standing/ControlStanding';
 import {chipOf} from '../../js/records/definitions/Describe';

@@ -86,6 +86,9 @@ export function serviceProblems({device, events}, day) {
 
 /** The QC that a return to service asks for is every series and panel in use or, where there is none, any control. */
 export function returnQcProblems({device, events, controls}, day) {
+  if (!events.some(({values}) => values.needsQc)) {
+    return [];
+  }
   const owed = controls
     .flatMap((control) => runsOn(control, day).map((run) => ({...run, control})))
     .filter((run) => run.request);

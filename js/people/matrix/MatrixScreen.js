@@ -1,11 +1,12 @@
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Chip} from '../../controls/Chip';
 import {Dropdown} from '../../controls/Dropdown';
 import {EmptyState} from '../../controls/EmptyState';
 import {useMeasuredWidth} from '../../controls/MeasuredWidth';
 import {SearchBox} from '../../controls/SearchBox';
+import {TileRow} from '../../controls/TileRow';
 import {PagedList} from '../../form/PagedList';
 import {translateDefinition} from '../../locale/Locale';
 import {typeOf} from '../../records/definitions/Definitions';
@@ -14,12 +15,12 @@ import {LabScreen} from '../../shell/LabScreen';
 import {Slot} from '../../shell/Parts';
 import {SectionDropdown, useSections} from '../../shell/SectionSwitch';
 import {useLabState} from '../../store/LabContext';
-import {useSteadyLabQuery} from '../../store/LabQuery';
+import {useLabPages} from '../../store/LabQuery';
 import {space} from '../../theme/Theme';
-import {staffMatrix, STATUS_TONES, statusChip} from '../Coverage';
+import {STATUS_TONES, statusChip} from '../Coverage';
 import {AUTHORIZATION} from '../PersonStanding';
+import {matrixPage} from './Matrix';
 import {MatrixRow} from './MatrixRow';
-import {searchMatrix} from './MatrixSearch';
 import {StaffHeader, StaffPager} from './StaffHeader';
 
 const ACTIVITY = typeOf(AUTHORIZATION).fieldsByKey.activity;
@@ -58,13 +59,12 @@ export function MatrixScreen() {
   const [activity, setActivity] = useState('perform_test');
   const sections = useSections();
   const section = sections?.mine;
-  const matrix = useSteadyLabQuery(
-    (lab) => lab.read((scope) => staffMatrix(scope, {by, activity, section})),
-    [by, activity, section],
-    !sections,
+  const view = {by, activity, section, query};
+  const pages = useLabPages(
+    (lab, cursor) => (sections ? lab.read((scope) => matrixPage(scope, view, cursor)) : {}),
+    [Boolean(sections), view],
   );
-  const {staff = [], rows} = useMemo(() => (matrix ? searchMatrix(matrix, query) : {}), [matrix, query]);
-  const hasRows = matrix?.rows.length > 0;
+  const {staff = [], items: rows, hasWork} = pages;
   const {onLayout, ...columns} = useColumns(staff.length);
   const inView = (items) => items.slice(columns.from, columns.to);
   const drawRow = (row) => <MatrixRow {...row} staff={inView(staff)} cells={inView(row.cells)} />;
@@ -73,17 +73,13 @@ export function MatrixScreen() {
     <LabScreen
       title={t('people.matrix.title')}
       subtitle={t('people.matrix.subtitle')}
-      actions={rows?.length > 0 && <Slot name="matrix.actions" view={{by, activity, section, query}} />}
+      actions={rows?.length > 0 && <Slot name="matrix.actions" view={view} />}
       scroll={false}
       footer={columns.to > 0 && inView(staff).length < staff.length && <StaffPager {...columns} />}
       top={
         <>
-          {hasRows && <SearchBox value={query} onChangeText={setQuery} placeholder={t('people.matrix.search')} />}
-          <ScrollView
-            horizontal
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.filters}>
+          {hasWork && <SearchBox value={query} onChangeText={setQuery} placeholder={t('people.matrix.search')} />}
+          <TileRow>
             <SectionDropdown sections={sections} />
             <Dropdown
               label={translateDefinition(ACTIVITY.label)}
@@ -100,17 +96,17 @@ export function MatrixScreen() {
               value={by}
               onChange={setBy}
             />
-          </ScrollView>
+          </TileRow>
           <StaffHeader staff={rows?.length > 0 ? inView(staff) : []} onLayout={onLayout} />
         </>
       }>
       <PagedList
-        pages={{items: rows, listKey: by}}
+        pages={pages}
         keyOf={({id}) => id}
         header={rows?.length > 0 && <Legend rows={rows} />}
         drawItem={drawRow}
         empty={
-          hasRows ? (
+          hasWork ? (
             <EmptyState icon="magnify" title={t('controls.noMatch', {query})} message={t('people.matrix.noMatch')} />
           ) : (
             <EmptyState
@@ -126,6 +122,5 @@ export function MatrixScreen() {
 }
 
 const styles = StyleSheet.create({
-  filters: {gap: space.sm},
   legend: {flexDirection: 'row', flexWrap: 'wrap', gap: space.xs},
 });

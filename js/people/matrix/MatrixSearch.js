@@ -12,11 +12,10 @@ export function searchMatrix({staff, rows}, query = '') {
   // "Ana" is a person before she is the start of "Analyser".
   const isName = staff.some(({name}) => words.every((word) => wordsOf(name).includes(word)));
   for (const [ofPeople, ofWork] of isName ? [[words, []]] : splits) {
-    const isFound = staff.map(({name}) => matchesQuery(name, ofPeople.join(' ')));
+    const people = staff.filter(({name}) => matchesQuery(name, ofPeople.join(' ')));
     const found = rows.filter(({name, detail}) => matchesQuery(joinParts(name, detail), ofWork.join(' ')));
-    const columns = (items) => items.filter((_, column) => isFound[column]);
-    if (found.length > 0 && isFound.includes(true)) {
-      return {staff: columns(staff), rows: found.map((row) => ({...row, cells: columns(row.cells)}))};
+    if (found.length > 0 && people.length > 0) {
+      return {staff: people, rows: found};
     }
   }
   return {staff, rows: []};

@@ -1,8 +1,8 @@
 import {strToU8} from 'fflate';
 import {formatDay} from '../../locale/Formats';
 import {t} from '../../locale/Locale';
-import {staffMatrix, statusChip} from '../../people/Coverage';
-import {searchMatrix} from '../../people/matrix/MatrixSearch';
+import {statusChip} from '../../people/Coverage';
+import {staffMatrix} from '../../people/matrix/Matrix';
 import {AUTHORIZATION} from '../../people/PersonStanding';
 import {correctionNoteOf} from '../../records/definitions/Corrected';
 import {typeOf} from '../../records/definitions/Definitions';
@@ -15,7 +15,7 @@ import {MOST_PDF_ROWS} from '../Paging';
 
 // A view of the matrix is `{by, activity, section, query}`, as its screen has them.
 
-const readMatrix = async (lab, view) => searchMatrix(await lab.read((scope) => staffMatrix(scope, view)), view.query);
+const readMatrix = (lab, view) => lab.read((scope) => staffMatrix(scope, view));
 
 const endOf = ({status, record}) => status !== 'none' && (record.values.revokedOn ?? record.values.validUntil);
 

@@ -1,0 +1,54 @@
+import {inTimeOrder} from '../records/reading/Order';
+import {PACKED, recordOf} from '../records/reading/RecordQueries';
+import {LIST} from '../store/Sql';
+import {distinct, groupBy} from '../utilities/Lists';
+import {ASSESSMENT, AUTHORIZATION, idsOfWork, idsReachedBy} from './PersonStanding';
+import {readTestMenu} from './TestMenu';
+
+/** The authorizations and assessments that name any of these, less those that a later one has replaced by today. */
+async function latestNaming({sql, today}, ids) {
+  const rows = await sql(
+    `SELECT ${PACKED} FROM record NOT INDEXED
+    WHERE seq IN (SELECT seq FROM link WHERE target_id IN ${LIST} AND link.type IN (?, ?)) AND day <= ? AND NOT EXISTS (
+      SELECT 1 FROM record AS later INDEXED BY record_by_subject
+      WHERE later.type = record.type AND later.subject = record.subject AND later.deleted_at IS NULL
+        AND (later.occurred_at, later.seq) > (record.occurred_at, record.seq) AND later.day <= ?
+    )`,
+    [JSON.stringify(ids), AUTHORIZATION, ASSESSMENT, today, today],
+  );
+  return rows.map(recordOf);
+}
+
+/** What can bear on some work names its tests, devices or groups, a group's members, or a test once done on them. */
+async function recordsBearingOn(scope, menu, works) {
+  const named = new Set(works.flatMap((work) => idsOfWork(menu, work, scope.today)));
+  const records = await latestNaming(scope, [...named, ...menu.devicesIn(named, scope.today)]);
+  const otherTests = works.every(({test}) => test)
+    ? []
+    : distinct(records.map(({values}) => values.test)).filter((test) => test && !named.has(test));
+  const others = otherTests.length > 0 ? await latestNaming(scope, otherTests) : [];
+  return [...new Map([...records, ...others].map((record) => [record.id, record])).values()];
+}
+
+/**
+ * Gives `peopleFor(work)` for any of these `works`, each of which names a test, a device or a group: those of the
+ * `staff` whose records reach it, in their order. Each has only what `personStanding` needs for these works today.
+ */
+export async function readPeopleByWork(scope, staff, works) {
+  const menu = await readTestMenu(scope);
+  const recordsOf = groupBy(await recordsBearingOn(scope, menu, works), ({values}) => values.person);
+  const placesReaching = new Map();
+  const people = staff.map((one, place) => {
+    const records = recordsOf.get(one.operator.id)?.sort(inTimeOrder) ?? [];
+    const [grants, assessments] = [AUTHORIZATION, ASSESSMENT].map((of) => records.filter(({type}) => type === of));
+    const person = {...one, menu, grants, assessments};
+    for (const id of idsReachedBy(person, scope.today)) {
+      (placesReaching.get(id) ?? placesReaching.set(id, []).get(id)).push(place);
+    }
+    return person;
+  });
+  return (work) =>
+    distinct(idsOfWork(menu, work, scope.today).flatMap((id) => placesReaching.get(id) ?? []))
+      .sort((one, other) => one - other)
+      .map((place) => people[place]);
+}
