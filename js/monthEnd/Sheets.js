@@ -48,8 +48,11 @@ async function candidatesOf({records}, kind, month, signed) {
 
 /** The sheet of a thing, or the one that it shares. */
 async function candidateFor(scope, kind, month, thing, signed = []) {
-  if (!thing || (thing.type === kind.of && sheetThingOf(kind, thing, month) === thing.id)) {
-    return {thing, covered: thing ? [thing] : []};
+  if (!thing) {
+    return kind.looseOf && {covered: []};
+  }
+  if (thing.type === kind.of && sheetThingOf(kind, thing, month) === thing.id) {
+    return {thing, covered: [thing]};
   }
   const isIts = (sheet) => [sheet.thing, ...sheet.covered].some((one) => one?.id === thing.id);
   return (await candidatesOf(scope, kind, month, signed)).find(isIts);

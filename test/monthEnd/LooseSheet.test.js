@@ -19,3 +19,9 @@ test('the sheet of tests with no instrument is listed and due only in the sectio
   await lab.records.update(grouping.id, {section: null});
   expect(await counts()).toEqual([1, 1]);
 });
+
+test.each(['environment', 'maintenance', 'routine_check'])('a sheet of %s must name its thing', async (log) => {
+  const {lab} = await labWithSections();
+  const {problems} = await lab.records.preview('audit.sheet', {log, month: '2026-02-01'});
+  expect(problems).toMatchObject({thing: {key: 'problems.required'}});
+});

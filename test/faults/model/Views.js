@@ -91,7 +91,7 @@ async function expectRecords(world) {
 
   const differences = entries.flatMap(({type, input}, index) => {
     const {values, occurredAt, operatorId} = records[index];
-    const stored = {...values, occurredAt, operatorId};
+    const stored = {...values, occurredAt, operatorId, ...(values.sharesExpiry && {lotExpiry: null})};
     return Object.keys(input)
       .filter((key) => key !== 'appliesFrom' && !SET_BY_RULES[type]?.includes(key))
       .filter((key) => String(stored[key] ?? null) !== String(input[key]))
