@@ -3,7 +3,8 @@ import {ChoiceTile} from './ChoiceTile';
 import {PickerSheet} from './PickerSheet';
 import {spokenName} from './Wording';
 
-export function Dropdown({label, options, value, onChange}) {
+/** One whose options are slow to read can start on that `onOpen`. Its sheet waits while it `isLoading`. */
+export function Dropdown({label, options, value, onChange, onOpen, isLoading}) {
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
   return (
@@ -14,10 +15,13 @@ export function Dropdown({label, options, value, onChange}) {
         text={chosen?.label ?? label}
         trailingIcon="menu-down"
         chosen={Boolean(chosen)}
-        onPress={() => setOpen(true)}
+        onPress={() => {
+          onOpen?.();
+          setOpen(true);
+        }}
       />
       <PickerSheet
-        visible={open}
+        visible={open && !isLoading}
         title={label}
         options={options}
         value={value}

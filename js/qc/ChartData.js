@@ -4,17 +4,11 @@ import {earliest} from '../utilities/Dates';
 import {distinct, groupBy} from '../utilities/Lists';
 import {chartEvents} from './ChartEvents';
 import {resultsOf} from './Results';
-import {assayOf, sortSeries} from './Series';
+import {lotsOfAssay} from './SeriesQueries';
 import {statisticsOf} from './Statistics';
 
 const figuresFor = (results) =>
   statisticsOf(results.filter(({values}) => values.accepted).map(({values}) => values.value));
-
-async function lotsBeside({records}, series, allLevels) {
-  const filter = allLevels ? {linkedTo: series.values.device} : {subject: series.subject};
-  const found = await records.find({of: 'qc_series', withoutLinks: true, ...filter});
-  return sortSeries(found.filter((lot) => assayOf(lot) === assayOf(series)));
-}
 
 /**
  * What a series' chart shows for a period: `{series, period, results, hits, statistics, target, events}`. Results are
@@ -26,7 +20,7 @@ export async function qcChartData(scope, seriesId, period, allLevels) {
   if (!series) {
     return undefined;
   }
-  const lots = await lotsBeside(scope, series, allLevels);
+  const lots = (await lotsOfAssay(scope, series)).filter(({subject}) => allLevels || subject === series.subject);
   const results = await resultsOf(scope, allLevels ? lots.map(({id}) => id) : seriesId, {period, oldestFirst: true});
   const lotsById = new Map([...lots, series].map((lot) => [lot.id, lot]));
   results.forEach((result) => Object.assign(result.links, {series: lotsById.get(result.subject)}));

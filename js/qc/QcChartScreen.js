@@ -31,12 +31,12 @@ export function QcChartScreen({route: {params}}) {
   const [period, setPeriod] = useState(params.period);
 
   const load = (lab) => lab.qc.chartAmongSeries(seriesId, {period, resultId, allLevels});
-  const {all, chart} = useSteadyLabQuery(load, [seriesId, period, allLevels]) ?? {};
+  const {nearby, chart} = useSteadyLabQuery(load, [seriesId, period, allLevels]) ?? {};
   if (!chart) {
     const action = !readOnly && {label: t('qc.addTarget'), onPress: () => go.add('qc_series')};
     return (
       <LabScreen title={t('qc.chart.title')}>
-        {all ? (
+        {nearby ? (
           <EmptyState icon="target" title={t('qc.noTargets')} message={t('qc.noTargetsHint')} action={action} />
         ) : (
           <Loading />
@@ -46,7 +46,7 @@ export function QcChartScreen({route: {params}}) {
   }
 
   const {series, target} = chart;
-  const run = allLevels ? all.filter((one) => assayOf(one) === assayOf(series) && !isInactive(one)) : [series];
+  const run = allLevels ? nearby.filter((one) => assayOf(one) === assayOf(series) && !isInactive(one)) : [series];
   const addResult = () => go.to('QcRun', {seriesIds: run.map(({id}) => id)});
   return (
     <LabScreen
@@ -62,8 +62,8 @@ export function QcChartScreen({route: {params}}) {
       footer={!readOnly && !isInactive(series) && <Button label={t('qc.addResult')} onPress={addResult} />}>
       <TileRow onLayout={({nativeEvent: {layout}}) => (chartTop.current = layout.y + layout.height)}>
         <SeriesPicker
-          all={all}
-          chosen={all.find(({id}) => id === seriesId) ?? series}
+          nearby={nearby}
+          chosen={nearby.find(({id}) => id === seriesId) ?? series}
           allLevels={allLevels}
           onAllLevels={setAllLevels}
           onChange={(id) => setShown({seriesId: id})}

@@ -2,7 +2,7 @@ import {readMeta, writeMeta} from '../store/Meta';
 import {distinct} from '../utilities/Lists';
 import {sameNameKey} from '../utilities/Text';
 import {inLevelOrder, sortSeries} from './Series';
-import {findLinkedSeries} from './SeriesQueries';
+import {findLinkedSeries, onDevice} from './SeriesQueries';
 
 const metaKeyOf = (deviceId) => `qcRunOrder ${deviceId ?? ''}`;
 
@@ -25,8 +25,7 @@ export function inPrintedOrder(series, {analytes, byLevel}) {
 
 /** The series in use on a device, analyte by analyte. Given no device, those that have no instrument. */
 export async function seriesOnDevice(scope, deviceId) {
-  const filter = deviceId ? {linkedTo: deviceId} : {where: {device: null}};
-  return inPrintedOrder(await findLinkedSeries(scope, {inUse: true, ...filter}), {
+  return inPrintedOrder(await findLinkedSeries(scope, {inUse: true, ...onDevice(deviceId)}), {
     ...(await readRunOrder(scope, deviceId)),
     byLevel: false,
   });

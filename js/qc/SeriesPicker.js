@@ -1,8 +1,10 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Dropdown} from '../controls/Dropdown';
 import {IconButton} from '../controls/IconButton';
 import {chipOf, textOf} from '../records/definitions/Describe';
 import {isInactive} from '../records/definitions/Values';
+import {useSteadyLabQuery} from '../store/LabQuery';
 import {groupBy} from '../utilities/Lists';
 import {sameNameKey} from '../utilities/Text';
 import {assayOf} from './Series';
@@ -11,11 +13,13 @@ const levelOf = ({values}) => sameNameKey(values.level);
 const ALL = 'All levels';
 const lotOf = ({values}) => sameNameKey(values.lot);
 
-/** Analyte, level and lot. Changing one keeps those after it where it can. */
-export function SeriesPicker({all, chosen, allLevels, onChange, onAllLevels}) {
+/** Analyte, level and lot. Changing one keeps those after it where it can. Other instruments are read when asked for. */
+export function SeriesPicker({nearby, chosen, allLevels, onChange, onAllLevels}) {
   const {t} = useTranslation();
   const likeChosen = (among, keyOf) => among.filter((series) => keyOf(series) === keyOf(chosen));
-  const ofAssay = likeChosen(all, assayOf);
+  const ofAssay = likeChosen(nearby, assayOf);
+  const [isAsked, setAsked] = useState(false);
+  const all = useSteadyLabQuery((lab) => lab.qc.series(chosen.id), [], !isAsked);
 
   function pickFrom(group) {
     const ofLevel = likeChosen(group, levelOf);
@@ -26,7 +30,7 @@ export function SeriesPicker({all, chosen, allLevels, onChange, onAllLevels}) {
   function step(by, icon, label) {
     const assays = [
       ...groupBy(
-        likeChosen(all, ({values}) => values.device),
+        likeChosen(nearby, ({values}) => values.device),
         assayOf,
       ).values(),
     ];
@@ -56,21 +60,33 @@ export function SeriesPicker({all, chosen, allLevels, onChange, onAllLevels}) {
     );
   }
 
-  function dropdown(label, among, keyOf, describe) {
+  function dropdown(label, among, keyOf, describe, more) {
     const groups = groupBy(among, keyOf);
     const options = [...groups].map(([value, [series]]) => ({value, ...describe(series)}));
     return (
-      <Dropdown label={label} options={options} value={keyOf(chosen)} onChange={(key) => pickFrom(groups.get(key))} />
+      <Dropdown
+        label={label}
+        options={options}
+        value={keyOf(chosen)}
+        onChange={(key) => pickFrom(groups.get(key))}
+        {...more}
+      />
     );
   }
 
   return (
     <>
       {step(-1, 'chevron-left', t('qc.chart.previous'))}
-      {dropdown(t('qc.chart.analyte'), all, assayOf, (series) => ({
-        label: series.values.analyte,
-        detail: textOf(series, 'device'),
-      }))}
+      {dropdown(
+        t('qc.chart.analyte'),
+        all ? [...all, ...ofAssay] : ofAssay,
+        assayOf,
+        (series) => ({
+          label: series.values.analyte,
+          detail: textOf(series, 'device'),
+        }),
+        {onOpen: () => setAsked(true), isLoading: !all},
+      )}
       {step(1, 'chevron-right', t('qc.chart.next'))}
       {levels()}
       {!allLevels &&

@@ -1,7 +1,7 @@
 import {isInactive} from '../records/definitions/Values';
-import {mySectionFirst} from '../sections/Sections';
 import {addDays, earliest, lastDays} from '../utilities/Dates';
 import {groupBy} from '../utilities/Lists';
+import {seriesAround, seriesNear} from './ChartChoices';
 import {qcChartData} from './ChartData';
 import {endSeries, lotsOnDevice, replaceLots} from './lots/ControlLots';
 import {judgeAmongNeighbours, otherLevels} from './Neighbours';
@@ -21,19 +21,6 @@ const CHART_DAYS = 30;
 const DAYS_AFTER_RESULT = 7;
 
 const activeSeries = (scope) => findLinkedSeries(scope, {inUse: true});
-
-const eachOnce = (series) => [...new Map(series.map((one) => [one.id, one])).values()];
-
-async function seriesAround(scope, id) {
-  const {records} = scope;
-  const inUse = await records.find({of: 'qc_series', inUse: true, withoutLinks: true});
-  const newest = await records.latestPerSubject('qc_series', {withoutLinks: true});
-  const current = await records.link(eachOnce([...inUse, ...newest.filter(({values}) => !values.group)]));
-  const named = current.find((series) => series.id === id) ?? (id && (await records.get(id, {withoutLinks: true})));
-  const shown = named || (await mySectionFirst(scope, sortSeries(current)))[0];
-  const subject = current.filter((series) => assayOf(series) === assayOf(shown)).map((series) => series.subject);
-  return mySectionFirst(scope, sortSeries(eachOnce([...current, ...(await findLinkedSeries(scope, {subject}))])));
-}
 
 async function runsInUse(scope) {
   const inUse = (await activeSeries(scope)).filter(({links: {device}}) => !device || !isInactive(device));
@@ -97,9 +84,8 @@ const chartOf = async (scope, seriesId, {period, resultId, allLevels} = {}) =>
   qcChartData(scope, seriesId, period ?? (await usualPeriod(scope, seriesId, resultId)), allLevels);
 
 async function chartAmongSeries(scope, seriesId, view) {
-  const all = await seriesAround(scope, seriesId);
-  const shown = all.find(({id}) => id === seriesId) ?? all[0];
-  return {all, chart: shown && (await chartOf(scope, shown.id, view))};
+  const {shown, nearby} = await seriesNear(scope, seriesId);
+  return {nearby, chart: shown && (await chartOf(scope, shown.id, view))};
 }
 
 /** `lab.qc` */
@@ -140,6 +126,6 @@ export const createQc = (lab) => ({
   /** With no `period`, the last 30 days, or the 30 around the given result or the latest one if that is older. */
   chart: (seriesId, view) => lab.read((scope) => chartOf(scope, seriesId, view)),
 
-  /** `{all, chart}`: what `series` and `chart` give, in one read. With no such series, the chart is the first one's. */
+  /** `{chart, nearby}`: with the series that one tap leads to. With no such series, the chart is the first one's. */
   chartAmongSeries: (seriesId, view) => lab.read((scope) => chartAmongSeries(scope, seriesId, view)),
 });

@@ -72,7 +72,7 @@ async function readPages({records}, filter, most, offered) {
  * The first `most` records that a link can name. A register runs by name, a log from its newest entry, and a search from
  * its exact matches. Retired and finished things, and those of other sections, are left out until they are searched for.
  */
-export async function linkChoices(scope, field, input, query, most = CHOICES_AT_A_TIME) {
+export async function findChoices(scope, field, input, query, most) {
   const {records} = scope;
   const types = typesOf(field.to);
   const isSearch = Boolean(query?.trim());
@@ -91,6 +91,12 @@ export async function linkChoices(scope, field, input, query, most = CHOICES_AT_
     isRegister && !isSearch
       ? await browseRegister(scope, filter, most, offered)
       : await readPages(scope, filter, isRegister ? Infinity : most, offered);
-  const choices = (isSearch ? exactFirst(found, query) : found).slice(0, most);
-  return types.every((type) => type.states.some((state) => state.live)) ? records.fillIn(choices) : choices;
+  return (isSearch ? exactFirst(found, query) : found).slice(0, most);
+}
+
+/** Those choices as a picker shows them, with today's standing. */
+export async function linkChoices(scope, field, input, query, most = CHOICES_AT_A_TIME) {
+  const choices = await findChoices(scope, field, input, query, most);
+  const hasStanding = typesOf(field.to).every((type) => type.states.some((state) => state.live));
+  return hasStanding ? scope.records.fillIn(choices) : choices;
 }

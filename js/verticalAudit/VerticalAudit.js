@@ -2,12 +2,13 @@ import {deviceOf} from '../equipment/EntryRules';
 import {readDevices} from '../equipment/standing/DeviceStanding';
 import {t} from '../locale/Locale';
 import {readTestMenu} from '../people/TestMenu';
+import {RESULT} from '../qc/Results';
 import {readControls, RESULT_TYPES} from '../qc/standing/Controls';
 import {recordsOn} from '../records/history/AsItWas';
-import {valuesOn} from '../records/history/EffectiveDated';
 import {inTimeOrder} from '../records/reading/Order';
 import {storedRecord} from '../records/writing/RecordWriter';
 import {onlyDay} from '../standing/Problems';
+import {sameNameKey} from '../utilities/Text';
 import {equipment} from './sections/Device';
 import {nearestEqa, procedure, verification} from './sections/Method';
 import {authorized} from './sections/People';
@@ -15,14 +16,20 @@ import {lotsOf, qualityControl, reagents, storage} from './sections/Run';
 
 const SECTIONS = {procedure, verification, authorized, equipment, reagents, qualityControl, storage, nearestEqa};
 
-async function resultsOn({records}, day, isOfTest) {
-  const controlOf = ({values}) => values.series ?? values.panel;
-  const ofDay = await records.find({of: RESULT_TYPES, period: onlyDay(day), oldestFirst: true, withoutLinks: true});
-  const controls = await records.getMany(ofDay.map(controlOf).filter(Boolean), {withoutLinks: true});
-  const own = controls.filter((control) => isOfTest({values: valuesOn(control, day)})).map(({id}) => id);
-  return records.link(
-    ofDay.filter((result) => (controlOf(result) ? own.includes(controlOf(result)) : isOfTest(result))),
+/** Only a series that has named the test, or that is called as it is, can be of it. */
+async function resultsOn({records}, test, day, isOfTest) {
+  const series = await records.find({
+    arms: [
+      {type: 'qc_series', everLinkedTo: test.id},
+      {type: 'qc_series', subjectStart: `${sameNameKey(test.values.name)}|`},
+    ],
+    withoutLinks: true,
+  });
+  const arms = RESULT_TYPES.map((type) => ({type, subject: type === RESULT ? series.map(({id}) => id) : undefined}));
+  const found = await records.link(
+    await records.find({arms, period: onlyDay(day), oldestFirst: true, withoutLinks: true}),
   );
+  return found.filter((result) => isOfTest(result.links.series ?? result.links.panel ?? result));
 }
 
 /** The test as it was that day, its QC `results`, the `devices` that it names or that they ran on, and its `lots`. */
@@ -31,7 +38,7 @@ async function readRun(scope, testId, day) {
   const [test] = await recordsOn(scope, [await storedRecord(scope, testId)], day);
   const menu = await readTestMenu(scope);
   const isOfTest = (record) => menu.testsOf(record, day).includes(testId);
-  const results = await resultsOn(scope, day, isOfTest);
+  const results = await resultsOn(scope, test, day, isOfTest);
   const own = menu.devicesOf(testId, day);
   const named = await recordsOn(scope, (await records.getMany(own, {withoutLinks: true})).sort(inTimeOrder), day);
   const devices = [

@@ -2,7 +2,6 @@ import {LIST} from '../../store/Sql';
 import {addDays} from '../../utilities/Dates';
 import {groupBy} from '../../utilities/Lists';
 import {allTypes, typeOf, typesOf} from '../definitions/Definitions';
-import {markNamesakes} from './Namesakes';
 import {inTimeOrder} from './Order';
 import {cover} from './Privacy';
 import {PACKED, recordOf} from './RecordQueries';
@@ -35,7 +34,7 @@ export async function linkedRecords(scope, types, ids, key) {
     `SELECT ${PACKED} FROM record WHERE seq IN (SELECT seq FROM link WHERE target_id IN ${LIST} AND type IN ${LIST})`,
     [JSON.stringify(ids), JSON.stringify(types)],
   );
-  const records = await markNamesakes(scope, await cover(scope, rows.map(recordOf)));
+  const records = await cover(scope, rows.map(recordOf));
   return groupBy(records.sort(inTimeOrder), (record) => record.values[key]);
 }
 

@@ -1,9 +1,10 @@
 import {LIST} from '../../store/Sql';
 import {typeOf, typesOf} from '../definitions/Definitions';
 import {filterSql} from './FilterSql';
+import {SHARED_NAMES} from './Namesakes';
 
 const COLUMNS = `seq, id, type, record.occurred_at, day, subject, operator_id, created_at, created_day, updated_at,
-  json(corrected), deleted_at, delete_reason, batch_id, clock_behind`;
+  json(corrected), deleted_at, delete_reason, batch_id, clock_behind, ${SHARED_NAMES}`;
 
 // One text column per row crosses from SQLite to JavaScript several times faster than many do.
 export const PACKED = `'[' || json_array(${COLUMNS}) || ',' || data || ']' AS packed`;
@@ -32,6 +33,7 @@ export function recordOf({packed}) {
     deleteReason: columns[12],
     batchId: columns[13],
     clockBehind: columns[14],
+    sharedNames: columns[15] ?? undefined,
   };
 }
 
@@ -98,6 +100,19 @@ export async function countByArm({sql}, filter) {
 /** Deleted records too. */
 export const selectByIds = async ({sql}, ids) =>
   (await sql(`SELECT ${PACKED} FROM record WHERE id IN ${LIST}`, [JSON.stringify(ids)])).map(recordOf);
+
+/** As `selectByIds`, with the records whose ids are among their values, and among those records' in turn. */
+export async function selectReached({sql}, ids) {
+  const rows = await sql(
+    `WITH RECURSIVE reached (id) AS (
+      SELECT value FROM json_each(?)
+      UNION SELECT atom FROM reached CROSS JOIN record USING (id), json_each(data) WHERE length(atom) BETWEEN 32 AND 36
+    )
+    SELECT ${PACKED} FROM reached CROSS JOIN record USING (id)`,
+    [JSON.stringify(ids)],
+  );
+  return rows.map(recordOf);
+}
 
 export const lastSeq = async ({sql}) => (await sql('SELECT coalesce(max(seq), 0) AS last FROM record'))[0].last;
 

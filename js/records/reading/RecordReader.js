@@ -7,11 +7,13 @@ import {dayToldBy, lookBackAmong} from '../history/AsItWas';
 import {everyValuesOf} from '../history/EffectiveDated';
 import {findFormerNames} from '../history/FormerNames';
 import {searchRecords} from '../search/Search';
-import {markNamesakes} from './Namesakes';
 import {cover, discreet} from './Privacy';
-import {countRecords, selectByIds, selectLatestPerSubject, selectRecords} from './RecordQueries';
+import {countRecords, selectByIds, selectLatestPerSubject, selectReached, selectRecords} from './RecordQueries';
 
 const PAGE_SIZE = 40;
+
+// Following links in SQL saves a round trip for each step, but costs more for each record.
+const MOST_FOLLOWED_IN_SQL = 60;
 
 // A record that is named after what it links to goes by its summary where that goes without saying.
 const namingFieldsOf = onceEach((id) => {
@@ -29,7 +31,15 @@ export function createRecordReader(scope, {forNames} = {}) {
   let targets = new Map();
   let hasPast = false;
 
-  const present = async (rows) => markNamesakes(scope, await cover(scope, rows));
+  /** `ahead` holds the rows that came with earlier ones, for what those link to. */
+  async function fetchTargets(ids, ahead) {
+    const unread = ids.filter((id) => !ahead.has(id));
+    const select = unread.length <= MOST_FOLLOWED_IN_SQL ? selectReached : selectByIds;
+    for (const row of unread.length > 0 ? await select(scope, unread) : []) {
+      ahead.set(row.id, row);
+    }
+    return cover(scope, ids.map((id) => ahead.get(id)).filter(Boolean));
+  }
 
   /**
    * Fills in `record.links`: the operator or record behind each id, with its own links. An entry's are as they were on
@@ -40,12 +50,13 @@ export function createRecordReader(scope, {forNames} = {}) {
     let known = targets;
     const findKnown = (id) => known.get(id);
     const unlinked = [];
+    const ahead = new Map();
     for (let wave = records; wave.length > 0;) {
       unlinked.push(wave);
       const idsOf = (record) =>
         linkedIds(record, forNames && wave !== records ? namingFieldsOf(record.type) : undefined);
       const missing = distinct(wave.flatMap(idsOf)).filter((id) => !known.has(id));
-      wave = missing.length > 0 ? await present(await selectByIds(scope, missing)) : [];
+      wave = missing.length > 0 ? await fetchTargets(missing, ahead) : [];
       // A copy, since nobody else may be given a record until it has its links.
       known = wave.length > 0 ? new Map(known) : known;
       wave.forEach((target) => known.set(target.id, target));
@@ -71,7 +82,7 @@ export function createRecordReader(scope, {forNames} = {}) {
     return records;
   }
 
-  const complete = async (rows, options) => fillIn(await present(rows), options);
+  const complete = async (rows, options) => fillIn(await cover(scope, rows), options);
 
   /** Gives records their links and their live values. */
   async function fillIn(records, {withoutLinks, editions, period} = {}) {
@@ -103,7 +114,7 @@ export function createRecordReader(scope, {forNames} = {}) {
       ? distinct(ids)
           .sort()
           .map((id) => copyOf(targets.get(id)))
-      : await present(await selectByIds(scope, ids));
+      : await cover(scope, await selectByIds(scope, ids));
     return fillIn(deleted && !scope.readOnly ? rows : rows.filter((row) => !row.deletedAt), {withoutLinks});
   }
 

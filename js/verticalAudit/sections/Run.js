@@ -21,7 +21,12 @@ const MOST_READINGS_LISTED = 5;
 /** The lots that the day's QC names, and the test's lots that were open on the day, as they were then. */
 export async function lotsOf(scope, {test, day, results}) {
   const {records} = scope;
-  const inStock = await records.find({of: 'reagent.lot', notOver: {finishedOn: day}, withoutLinks: true});
+  const inStock = await records.find({
+    of: 'reagent.lot',
+    everLinkedTo: test.id,
+    notOver: {finishedOn: day},
+    withoutLinks: true,
+  });
   const open = inStock.filter((lot) => wasOpenOn(lot, day) && valuesOn(lot, day).test === test.id);
   const ids = distinct([...results.flatMap(({values}) => values.reagentLot ?? []), ...open.map(({id}) => id)]);
   return recordsOn(scope, await records.getMany(ids, {withoutLinks: true}), day);
@@ -118,15 +123,24 @@ function takenLines(readings) {
   ];
 }
 
-async function readingLines(scope, limit, day) {
-  const readings = await scope.records.find({of: 'environment', subject: limit.id, ...onTheDay(day)});
-  const gaps = readings.length > 0 ? await missedReadings(scope, [limit], onlyDay(day)) : [{}];
+function readingLines(limit, readings, missed) {
+  const gaps = readings.length > 0 ? missed.filter((gap) => gap.limit === limit) : [{}];
   const gapLine = ({slot}) => missing('reading', {name: joinParts(nameOf(limit), slot && optionLabel({}, slot))});
   return [...takenLines(readings), ...gaps.map(gapLine)];
 }
 
 export async function storage(scope, {lots, day}) {
   const limits = new Map(lots.filter((lot) => lot.links.storage).map((lot) => [lot.values.storage, lot.links.storage]));
-  const lines = await Promise.all([...limits.values()].map((limit) => readingLines(scope, limit, day)));
-  return lines.length > 0 ? lines.flat() : [missing('storage')];
+  if (limits.size === 0) {
+    return [missing('storage')];
+  }
+  const readings = await scope.records.find({of: 'environment', subject: [...limits.keys()], ...onTheDay(day)});
+  const missed = readings.length > 0 ? await missedReadings(scope, [...limits.values()], onlyDay(day)) : [];
+  return [...limits.values()].flatMap((limit) =>
+    readingLines(
+      limit,
+      readings.filter(({subject}) => subject === limit.id),
+      missed,
+    ),
+  );
 }
