@@ -4,7 +4,7 @@ import {isSame} from '../records/writing/Changes';
 import {readSections} from '../sections/Sections';
 import {chunksOf, distinct} from '../utilities/Lists';
 import {sameNameKey} from '../utilities/Text';
-import {selectPlacedBy, storePlaces} from './ScheduleQueries';
+import {selectPlaced, selectPlacedBy, storePlaces} from './ScheduleQueries';
 
 // A row with a date keeps its place on the Workbench, so that a card can count its rows without reading their records.
 // A place is `[section, batch, fleet, member, placedBy]`. The last lists the records and people that it rests on.
@@ -66,20 +66,22 @@ const bearingOf = (record) =>
 
 const mayMoveWork = ({before, after}) => before?.type && after && !isSame(bearingOf(before), bearingOf(after));
 
-async function movesEverything(scope, changes, switched) {
+async function movedBy(scope, changes, switched) {
   const [{before, after}] = changes;
-  return (
+  // The first section, and one that ends or returns, can move anything.
+  if (
     (after ?? before).type === 'section' &&
     (switched.length > 0 || (await readSections(scope)).all.length <= changes.length)
-  );
+  ) {
+    return selectPlaced(scope);
+  }
+  const ids = distinct([...changes.filter(mayMoveWork).map((change) => change.after.id), ...switched]);
+  return ids.length > 0 ? selectPlacedBy(scope, ids) : [];
 }
 
 /** Works out again the places that rest on these changes, or on the records and people that they have `switched`. */
 export async function followMoves(scope, changes, switched) {
-  const ids = [...changes.filter(mayMoveWork).map(({after}) => after.id), ...switched];
-  const isEverything = await movesEverything(scope, changes, switched);
-  const moved = isEverything || ids.length > 0 ? await selectPlacedBy(scope, !isEverything && ids) : [];
-  for (const rows of chunksOf(moved, ROWS_AT_ONCE)) {
+  for (const rows of chunksOf(await movedBy(scope, changes, switched), ROWS_AT_ONCE)) {
     await storePlaces(
       scope,
       (await placesOf(scope, rows)).map((place, index) => [rows[index].key, place]),

@@ -167,15 +167,17 @@ export const insertPlans = ({sql}, planner, plans, places) =>
     ]),
   );
 
-/** The rows whose place rests on one of these records or people or, given no list, all that have a place. */
+export const selectPlaced = (scope) => selectRows(scope, 'WHERE coalesce(due_date, done_on) IS NOT NULL');
+
+/** The rows whose place rests on one of these records or people. One id is found much sooner as text. */
 export const selectPlacedBy = (scope, ids) =>
-  ids
-    ? selectRows(
+  ids.length === 1
+    ? selectRows(scope, 'WHERE instr(placed_by, ?)', ids)
+    : selectRows(
         scope,
         `WHERE placed_by IS NOT NULL AND EXISTS (SELECT 1 FROM json_each(placed_by) WHERE value IN ${LIST})`,
         [listOf(ids)],
-      )
-    : selectRows(scope, 'WHERE coalesce(due_date, done_on) IS NOT NULL');
+      );
 
 /** Takes `[key, place]` for each row. */
 export const storePlaces = ({sql}, places) =>

@@ -19,15 +19,14 @@ const IN_FORCE = `+version.type = 'document_version' AND +version.state = 'publi
 export async function listsInForce(scope, readerId) {
   const isUnread = `AND NOT EXISTS (SELECT 1 FROM ${READS} WHERE ${isReadOf('version.id', '?1')})`;
   const [{packed}] = await scope.sql(
-    `SELECT json_group_array(json_array(id, document, readers, section)) AS packed FROM (
-      SELECT version.id, document.id AS document, document.data ->> 'readers' AS readers, document.data ->> 'section' AS section
-      FROM ${VERSIONS} CROSS JOIN record AS document INDEXED BY document_readers
-        ON +document.type = 'document' AND document.id = version.data ->> 'document'
-      WHERE ${IN_FORCE} ${readerId ? isUnread : ''} ORDER BY version.occurred_at DESC, version.seq DESC
-    )`,
+    `SELECT json_group_array(json_array(version.id, document.id, document.data ->> 'readers', document.data ->> 'section')) AS packed
+    FROM ${VERSIONS} CROSS JOIN record AS document INDEXED BY document_readers
+      ON +document.type = 'document' AND document.id = version.data ->> 'document'
+    WHERE ${IN_FORCE} ${readerId ? isUnread : ''}`,
     readerId ? [readerId] : [],
   );
-  const rows = JSON.parse(packed);
+  // The index gives them oldest first.
+  const rows = JSON.parse(packed).reverse();
   const listOf = rows.length > 0 && (await readReadingLists(scope, readerId));
   const listFor = onceEach(
     ({1: id, 2: readers, 3: section}) => listOf({id, type: 'document', values: {readers, section}}),
