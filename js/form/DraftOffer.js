@@ -1,16 +1,15 @@
 import {useRoute} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner} from '../controls/Banner';
 import {Button} from '../controls/Button';
 import {EmptyState} from '../controls/EmptyState';
 import {useFeedback} from '../controls/Feedback';
 import {ItemCard} from '../controls/ItemCard';
-import {errorText} from '../locale/Locale';
 import {LabScreen} from '../shell/LabScreen';
 import {useLab, useLabState} from '../store/LabContext';
 import {isBeingTyped} from './DraftKeeper';
 import {cardOfDraft} from './DraftText';
+import {FormWait} from './FormWait';
 
 async function offerAt(drafts, route, params) {
   if (params.draftKey) {
@@ -42,7 +41,7 @@ export function DraftOffer({title, children}) {
     return children(draft?.key ?? key, draft?.values, draft?.place.wasPicking);
   }
   if (!draft) {
-    return <LabScreen title={title}>{error && <Banner tone="problem" message={errorText(error)} />}</LabScreen>;
+    return <FormWait title={title} error={error} />;
   }
 
   const startAfresh = () => setOffer({isSettled: true});

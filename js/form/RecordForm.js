@@ -23,6 +23,8 @@ import {useLookAlikeQuestion} from './LookAlike';
 import {SigningNotice} from './SignOffParts';
 import {submitWith} from './Submit';
 
+const WATCHED = {values: true, submitting: true, submitSucceeded: true, submitError: true};
+
 function KindChoice({kinds, form, value}) {
   const {t} = useTranslation();
   const lab = useLab();
@@ -146,7 +148,7 @@ export function RecordForm({restored, ...entry}) {
   }
 
   return (
-    <Form initialValues={initialValues} onSubmit={submitWith(store)}>
+    <Form initialValues={initialValues} subscription={WATCHED} onSubmit={submitWith(store)}>
       {({form, values, submitting, submitSucceeded, submitError}) => (
         <FormPage {...entry} {...{form, values, submitting, submitSucceeded, submitError, saved, answer}} />
       )}

@@ -1,12 +1,12 @@
 import {useEffect, useState} from 'react';
-import {Banner} from '../controls/Banner';
-import {errorText, translateDefinition} from '../locale/Locale';
+import {translateDefinition} from '../locale/Locale';
 import {categoryOf, typeOf} from '../records/definitions/Definitions';
 import {LabScreen} from '../shell/LabScreen';
 import {useLab} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
 import {Cover} from './Cover';
 import {DraftOffer} from './DraftOffer';
+import {FormWait} from './FormWait';
 import {RecordForm} from './RecordForm';
 import {startOfForm} from './StartingValues';
 
@@ -19,7 +19,7 @@ function StartedForm({route, title}) {
   }, [lab, route.params]);
 
   if (!values) {
-    return <LabScreen title={title}>{error && <Banner tone="problem" message={errorText(error)} />}</LabScreen>;
+    return <FormWait title={title} error={error} />;
   }
   return (
     <DraftOffer title={title}>

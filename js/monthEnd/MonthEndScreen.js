@@ -8,6 +8,7 @@ import {Card} from '../controls/Card';
 import {EmptyState} from '../controls/EmptyState';
 import {useFeedback} from '../controls/Feedback';
 import {Grid} from '../controls/Grid';
+import {useInViewFirst} from '../controls/InViewFirst';
 import {ItemCard} from '../controls/ItemCard';
 import {Loading} from '../controls/Loading';
 import {LongBoard} from '../controls/LongBoard';
@@ -55,6 +56,7 @@ function CleanBoard({sheets, total, onOpen}) {
   const {attempt, confirm, toast} = useFeedback();
   const {name} = useLabState((state) => state.operator);
   const count = sheets.length;
+  const drawn = useInViewFirst(sheets, {height: 200, width: 300});
 
   async function signAll() {
     const question = {
@@ -70,7 +72,7 @@ function CleanBoard({sheets, total, onOpen}) {
   return (
     <Board title={t('monthEnd.clean')} aside={total}>
       <Grid minWidth={300}>
-        {sheets.map((sheet) => (
+        {drawn.map((sheet) => (
           <Card key={idOf(sheet)} onPress={() => onOpen(sheet)}>
             <Text variant="label">{joinParts(sheetNameOf(sheet), sheetLogOf(sheet))}</Text>
             <SheetPicture sheet={sheet} size="small" />

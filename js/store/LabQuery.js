@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {createStore, useStore} from 'zustand';
 import {useLab} from './LabContext';
 
 /**
@@ -9,7 +10,9 @@ import {useLab} from './LabContext';
 function useAnswer(load, key, isPaused) {
   const lab = useLab();
   const navigation = useNavigation();
-  const [answer, setAnswer] = useState({});
+  // React draws a store's change at once, so an answer that needs no statement shares a frame with its question.
+  const [answers] = useState(() => createStore(() => ({})));
+  const answer = useStore(answers);
   const answeredRevision = useEffectEvent(() => answer.key === key && answer.revision);
   const read = useEffectEvent(async () => load(lab, answer.key === key ? answer.data : undefined));
 
@@ -26,8 +29,8 @@ function useAnswer(load, key, isPaused) {
         wanted = revision;
         const isWanted = () => revision === wanted && revision === lab.store.getState().revision;
         read().then(
-          (data) => isWanted() && setAnswer({key, revision, data}),
-          (error) => isWanted() && setAnswer({error}),
+          (data) => isWanted() && answers.setState({key, revision, data}),
+          (error) => isWanted() && answers.setState({error}),
         );
       }
     }
@@ -45,12 +48,12 @@ function useAnswer(load, key, isPaused) {
       clearTimeout(timer);
       stops.forEach((stop) => stop());
     };
-  }, [lab, navigation, key, isPaused]);
+  }, [lab, navigation, answers, key, isPaused]);
 
   if (answer.error) {
     throw answer.error;
   }
-  return [answer, setAnswer];
+  return [answer, answers.setState];
 }
 
 /** What `load(lab)` gives, read again after every change to the lab. Undefined until it has answered for `inputs`. */
