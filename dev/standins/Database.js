@@ -9,6 +9,7 @@ export function createDatabase({engine, files, namespace}) {
   const connections = new Map();
   const workingName = (path) => `/${namespace}_${path.replaceAll('/', '_')}`;
 
+  /** True if the file still holds the database, and has to be emptied at the first write. */
   async function checkOut(path) {
     const name = workingName(path);
     const size = await files.size(path);
@@ -18,6 +19,7 @@ export function createDatabase({engine, files, namespace}) {
     } else if (size > 0) {
       await engine.importFile(name, await files.readAll(path));
     }
+    return size > 0;
   }
 
   async function checkIn(path) {
@@ -28,10 +30,10 @@ export function createDatabase({engine, files, namespace}) {
     await engine.discardFile(name);
   }
 
-  function connect(path) {
+  function connect(path, isFull) {
     const name = workingName(path);
     const attached = new Map();
-    const unwritten = new Set([path]);
+    const unwritten = new Set(isFull ? [path] : []);
     let closed = false;
 
     async function execute(sql, params = []) {
@@ -104,9 +106,9 @@ export function createDatabase({engine, files, namespace}) {
     /** Opening a path again is a relaunch: the earlier connection dies, and its open transaction is lost. */
     async open(path) {
       await connections.get(path)?.close();
-      await checkOut(path);
+      const isFull = await checkOut(path);
       await engine.open(workingName(path));
-      connections.set(path, connect(path));
+      connections.set(path, connect(path, isFull));
       return connections.get(path);
     },
 
