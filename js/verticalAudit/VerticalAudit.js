@@ -3,7 +3,7 @@ import {readDevices} from '../equipment/standing/DeviceStanding';
 import {t} from '../locale/Locale';
 import {readTestMenu} from '../people/TestMenu';
 import {RESULT} from '../qc/Results';
-import {readControls, RESULT_TYPES} from '../qc/standing/Controls';
+import {readControlsAndLoose, RESULT_TYPES} from '../qc/standing/Controls';
 import {recordsOn} from '../records/history/AsItWas';
 import {inTimeOrder} from '../records/reading/Order';
 import {storedRecord} from '../records/writing/RecordWriter';
@@ -16,16 +16,14 @@ import {lotsOf, qualityControl, reagents, storage} from './sections/Run';
 
 const SECTIONS = {procedure, verification, authorized, equipment, reagents, qualityControl, storage, nearestEqa};
 
-/** Only a series that has named the test, or that is called as it is, can be of it. */
+// Only a series that has ever named the test, or that is called as it is, can be of it.
+const COULD_BE_OF_TEST = `EXISTS (
+  SELECT 1 FROM record AS series WHERE series.id = record.subject AND (instr(series.data, ?) OR instr(series.subject, ?))
+)`;
+
 async function resultsOn({records}, test, day, isOfTest) {
-  const series = await records.find({
-    arms: [
-      {type: 'qc_series', everLinkedTo: test.id},
-      {type: 'qc_series', subjectStart: `${sameNameKey(test.values.name)}|`},
-    ],
-    withoutLinks: true,
-  });
-  const arms = RESULT_TYPES.map((type) => ({type, subject: type === RESULT ? series.map(({id}) => id) : undefined}));
+  const only = [COULD_BE_OF_TEST, test.id, sameNameKey(test.values.name)];
+  const arms = RESULT_TYPES.map((type) => (type === RESULT ? {type, only} : {type}));
   const found = await records.link(
     await records.find({arms, period: onlyDay(day), oldestFirst: true, withoutLinks: true}),
   );
@@ -44,7 +42,7 @@ async function readRun(scope, testId, day) {
   const devices = [
     ...new Map([...named, ...results.map(deviceOf)].filter(Boolean).map((device) => [device.id, device])).values(),
   ];
-  const controls = await readControls(
+  const controls = await readControlsAndLoose(
     scope,
     devices.map(({id}) => id),
     onlyDay(day),
@@ -55,6 +53,7 @@ async function readRun(scope, testId, day) {
     isOfTest,
     runsOn: (device) => own.includes(device),
     results,
+    looseControls: controls.filter(({device}) => !device),
     devices: await readDevices(scope, devices, onlyDay(day), controls),
   };
   return {...run, lots: await lotsOf(scope, run)};

@@ -1,5 +1,6 @@
 import {typeOf} from '../../js/records/definitions/Definitions';
 import {nameOf} from '../../js/records/definitions/Describe';
+import {addSample} from '../support/Samples';
 import {openTestLab} from '../support/TestLab';
 
 const ENDED = '2026-03-05';
@@ -40,4 +41,29 @@ test('a result’s form offers an ended lot only when it is searched for or take
 
   await lab.records.update(oldGlucose.id, {endedOn: null});
   expect(lotsIn(await offered(''))).toEqual(['G2', 'G1']);
+});
+
+test('a chart opens on the first analyte, beside its own instrument’s series, even when all have ended', async () => {
+  const empty = await openTestLab({today: '2026-03-05'});
+  expect(await empty.qc.chartAmongSeries()).toEqual({nearby: []});
+  const [one, two] = [await addSample(empty, 'equipment'), await addSample(empty, 'equipment')];
+  const add = (analyte, level, {id}) => addSample(empty, 'qc_series', {analyte, level, device: id});
+  const all = [
+    await add('ALT', 'High', one),
+    await add('ALT', 'Low', one),
+    await add('Urea', 'Low', one),
+    await add('Hb', 'Low', two),
+  ];
+  const [high, low, urea, hb] = all.map(({id}) => id);
+  async function opened(id) {
+    const {chart, nearby} = await empty.qc.chartAmongSeries(id);
+    return [chart.series.id, nearby.map((series) => series.id)];
+  }
+
+  expect(await opened()).toEqual([low, [low, high, urea]]);
+  expect(await opened(hb)).toEqual([hb, [hb]]);
+  for (const {id} of all) {
+    await empty.records.update(id, {endedOn: '2026-03-05'});
+  }
+  expect(await opened()).toEqual([low, [low, high]]);
 });

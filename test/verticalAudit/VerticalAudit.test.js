@@ -136,3 +136,22 @@ test('a lot that was rejected later shows as it stood on the day', async () => {
   expect(await lotOn('2026-03-05')).toMatchObject({chip: 'Accepted'});
   expect(await lotOn('2026-03-11')).toBeUndefined();
 });
+
+test('a result and a lot stay with the test that they were of on their day', async () => {
+  const {lab, device, test} = await glucoseBench();
+  const other = await addSample(lab, 'test_menu', {name: 'Lactate', device: device.id});
+  const series = await addSample(lab, 'qc_series', {analyte: 'GLUC3', device: device.id, test: test.id});
+  const result = await lab.records.add('iqc.quantitative', {series: series.id, value: series.values.targetMean});
+  const lot = await addSample(lab, 'reagent.lot', {test: test.id, accepted: 'accepted', openedOn: '2026-03-02'});
+
+  await moveClock(lab, '2026-03-20');
+  await lab.records.update(series.id, {test: other.id});
+  await lab.records.update(lot.id, {test: other.id});
+
+  const idsOf = async (one) =>
+    Object.values(await linesOn(lab, one, '2026-03-02'))
+      .flat()
+      .map(({id}) => id);
+  expect(await idsOf(test)).toEqual(expect.arrayContaining([result.id, lot.id]));
+  expect((await idsOf(other)).filter((id) => [result.id, lot.id].includes(id))).toEqual([]);
+});

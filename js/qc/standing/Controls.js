@@ -67,6 +67,10 @@ export const readControls = async (scope, deviceIds, period) =>
 /** The controls that name no device. */
 export const readLooseControls = (scope, period) => readControlsAt(scope, [''], {where: {device: null}}, period);
 
+/** These devices' controls together with those that name none. */
+export const readControlsAndLoose = (scope, deviceIds, period) =>
+  readControlsAt(scope, [...deviceIds, ''], {either: [{linkedTo: deviceIds}, {where: {device: null}}]}, period);
+
 /** The quantitative controls with these keys. */
 export const readLevels = async (scope, keys, period) =>
   keys.length > 0 ? complete(scope, period, await readSeriesControls(scope, {subject: keys}, period, keys)) : [];

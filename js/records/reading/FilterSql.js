@@ -27,7 +27,7 @@ function sourceOf(type, filter) {
     ['state', 'state'],
     ['inUse', 'use'],
   ].find(([key]) => filter[key] !== undefined);
-  const index = narrowest?.[1] ?? 'time';
+  const index = filter.index ?? narrowest?.[1] ?? 'time';
   const skipsEnded = !filter.limit && daysNotOver(filter).some(([key]) => isEndOf(type, key));
   return `record INDEXED BY record_by_${(skipsEnded && {time: 'end', subject: 'subject_end'}[index]) || index}`;
 }

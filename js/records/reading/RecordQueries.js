@@ -37,8 +37,9 @@ export function recordOf({packed}) {
   };
 }
 
-/** One arm per type: `{type}` and any filters of its own. */
-export const armsOf = (filter) => filter.arms ?? typesOf(filter.of).map((type) => ({type: type.id}));
+/** `{type}` and any filters of its own, for each type, and for each filter of which `either` may hold. */
+export const armsOf = (filter) =>
+  filter.arms ?? typesOf(filter.of).flatMap(({id}) => (filter.either ?? [{}]).map((own) => ({type: id, ...own})));
 
 function unionOf(filter, wrap) {
   const params = [];
@@ -77,12 +78,17 @@ function leadOf({subject, name, fieldsByKey}) {
   if (fieldsByKey[(subject ?? name)[0]]?.type !== 'text') {
     return 'NULL';
   }
-  return subject ? "substr(subject, 1, instr(subject || '|', '|') - 1)" : `data ->> '${name[0]}'`;
+  return subject ? "substr(subject, 1, instr(subject || '|', '|') - 1)" : `lower(data ->> '${name[0]}')`;
 }
 
 /** `{lead, seqs}` for each text with which the subjects, or else the names, of a filter's records start. It may be null. */
 export async function selectLeads({sql}, filter) {
-  const {union, params} = unionOf(filter, (from, type) => `SELECT seq, ${leadOf(type)} AS lead ${from}`);
+  // The index of names has them ready, so that no record's values need be parsed.
+  const arms = armsOf(filter).map((arm) => ({
+    ...arm,
+    index: filter.inUse && typeOf(arm.type).inactiveWhen && !typeOf(arm.type).subject ? 'name' : undefined,
+  }));
+  const {union, params} = unionOf({...filter, arms}, (from, type) => `SELECT seq, ${leadOf(type)} AS lead ${from}`);
   const [{leads}] = await sql(
     `SELECT json_group_array(json_object('lead', lead, 'seqs', seqs)) AS leads
     FROM (SELECT lead, group_concat(seq) AS seqs FROM (${union}) GROUP BY lead)`,

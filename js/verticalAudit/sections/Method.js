@@ -3,7 +3,6 @@ import {formatDay} from '../../locale/Formats';
 import {t} from '../../locale/Locale';
 import {nounOf, textOf} from '../../records/definitions/Describe';
 import {isWithdrawn} from '../../records/definitions/SignOff';
-import {armsOf} from '../../records/reading/RecordQueries';
 import {addMonths, daysBetween} from '../../utilities/Dates';
 import {distinct, groupBy} from '../../utilities/Lists';
 import {chip, lineOf, missing, problemLine} from '../Lines';
@@ -33,11 +32,8 @@ export async function verification({records}, {test, day, isOfTest}) {
   const studies = {of: ['method.verification', 'method.validation'], period: {to: day}, withoutLinks: true};
   const isFinished = ({values}) =>
     values.outcome !== 'in_progress' && !((values.firstSignedOn ?? values.approvedOn) > day);
-  const arms = armsOf(studies).flatMap((arm) => [
-    {...arm, linkedTo: test.id},
-    {...arm, where: {test: null}},
-  ]);
-  const newestFirst = (await records.find({...studies, arms}))
+  const either = [{linkedTo: test.id}, {where: {test: null}}];
+  const newestFirst = (await records.find({...studies, either}))
     .filter((record) => isOfTest(record) && isFinished(record))
     .sort((one, other) => daysBetween(one.day, other.day));
   const latestOfEach = (some) => [...groupBy(some, ({values}) => values.study ?? 'typed').values()].map(([one]) => one);

@@ -1,11 +1,12 @@
 import {deviceOf} from '../../equipment/EntryRules';
 import {formatDay} from '../../locale/Formats';
 import {t} from '../../locale/Locale';
-import {isAmong, performing, readPeople} from '../../people/Authorizations';
+import {isAmong, performing} from '../../people/Authorizations';
 import {statusChip, statusOf} from '../../people/Coverage';
+import {withRecordsFor} from '../../people/PeopleByWork';
 import {personStanding} from '../../people/PersonStanding';
-import {wasOnStaff} from '../../people/Staff';
-import {onlyDay, problemTitle} from '../../standing/Problems';
+import {listStaff, wasOnStaff} from '../../people/Staff';
+import {problemTitle} from '../../standing/Problems';
 import {joinParts} from '../../utilities/Text';
 import {missing, problemLine} from '../Lines';
 
@@ -30,11 +31,13 @@ const isRed = (line) => line.chip.tone === 'problem';
 /** Whoever held an authorization for the test, and whoever signed its QC with or without one. Problems come first. */
 export async function authorized(scope, {test, day, results}) {
   const signers = results.map((result) => result.operatorId);
-  const people = await readPeople(scope, onlyDay(day), (person) => wasOnStaff(person, day) || isAmong(signers)(person));
+  const staff = (await listStaff(scope)).filter((person) => wasOnStaff(person, day) || isAmong(signers)(person));
+  const workOf = (result) => performing({test: test.id, device: result && deviceOf(result)?.id});
+  const people = await withRecordsFor(scope, staff, [workOf(), ...results.map(workOf)], day);
   const lines = people.flatMap((person) => {
     const signed = results.filter((result) => result.operatorId === person.operator.id);
-    const standings = [...signed.map((result) => deviceOf(result)?.id), ...(signed.length > 0 ? [] : [undefined])].map(
-      (device) => personStanding(person, performing({test: test.id, device}), day),
+    const standings = (signed.length > 0 ? signed.map(workOf) : [workOf()]).map((work) =>
+      personStanding(person, work, day),
     );
     const standing = standings.find(({problems}) => problems.length > 0) ?? standings[0];
     const line = (signed.length > 0 || standing.authorization) && personLine(person, standing, day, signed.length > 0);

@@ -3,7 +3,6 @@ import {missedReadings} from '../../environment/Missed';
 import {deviceOf} from '../../equipment/EntryRules';
 import {formatDay, formatTime} from '../../locale/Formats';
 import {t} from '../../locale/Locale';
-import {readLooseControls} from '../../qc/standing/Controls';
 import {controlProblems, runsOn, wasRunOn} from '../../qc/standing/ControlStanding';
 import {lotProblems, readLots, wasOpenOn} from '../../reagents/LotStanding';
 import {nameOf, optionLabel, textOf} from '../../records/definitions/Describe';
@@ -95,7 +94,7 @@ function lotsThatCount(control, day) {
   return lots.length > 0 ? lots : controlProblems(control, day).map(({record}) => control.lotOf(record));
 }
 
-export async function qualityControl(scope, {results, devices, day, isOfTest}) {
+export function qualityControl(scope, {results, devices, looseControls, day, isOfTest}) {
   const ofTest = (controls) => controls.filter((control) => lotsThatCount(control, day).some((lot) => isOfTest(lot)));
   const controlLines = (controls) =>
     controls.flatMap((control) => (wasRunOn(control, day) ? expiryLines(control, day) : unrunLine(control, day)));
@@ -104,7 +103,7 @@ export async function qualityControl(scope, {results, devices, day, isOfTest}) {
     const hasNone = own.length === 0 && !results.some((result) => deviceOf(result)?.id === device.id);
     return hasNone ? {...missing('qc'), detail: nameOf(device)} : controlLines(own);
   });
-  const loose = ofTest(await readLooseControls(scope, onlyDay(day))).filter(
+  const loose = ofTest(looseControls).filter(
     (control) => control.series || control.panel || controlProblems(control, day).length > 0,
   );
   const lines = [...results.map(resultLine), ...unrun, ...controlLines(loose)];
