@@ -57,7 +57,7 @@ function TargetSheet({field, title, within, value, onChange, onClose}) {
       onChange={onChange}
       onClose={onClose}
       onSearch={setQuery}
-      onMore={items?.length > most ? () => setMost(most + CHOICES_AT_A_TIME) : undefined}
+      onMore={items?.length > most ? () => setMost(3 * most) : undefined}
       note={mine && t('sections.searchTheRest', mine)}
       onCreate={canCreate ? create : undefined}
       emptyText={t('form.nothingToLink')}
