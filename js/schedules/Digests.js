@@ -1,12 +1,11 @@
 import {formatShortDay} from '../locale/Formats';
 import {t} from '../locale/Locale';
 import {typeOf} from '../records/definitions/Definitions';
-import {createRecordReader} from '../records/reading/RecordReader';
 import {addDays, atLocalTime, daysOf} from '../utilities/Dates';
 import {ascending, distinct, groupBy} from '../utilities/Lists';
 import {sizeOf} from './Bundles';
 import {scheduleAt} from './DailyWork';
-import {itemsOf} from './Items';
+import {forNaming, itemsOf} from './Items';
 import {selectByKeys} from './ScheduleQueries';
 import {morningRankOf, subjectNameOf, titleOf} from './Tasks';
 
@@ -95,8 +94,7 @@ async function readNames(scope, tasks) {
       .sort(byId)
       .slice(0, MOST_NAMED),
   );
-  const naming = {...scope, records: createRecordReader(scope, {forNames: true})};
-  const items = await itemsOf(naming, distinct(named.flat()).filter(isPublic));
+  const items = await itemsOf(forNaming(scope), distinct(named.flat()).filter(isPublic));
   const names = new Map(items.map((item) => [item.key, subjectNameOf(item)]));
   return new Map(tasks.map((task, index) => [task, named[index].map(({key}) => names.get(key)).filter(Boolean)]));
 }

@@ -1,4 +1,5 @@
 import {typeOf} from '../records/definitions/Definitions';
+import {createRecordReader} from '../records/reading/RecordReader';
 import {addDays} from '../utilities/Dates';
 import {ascending, distinct} from '../utilities/Lists';
 import {split} from './Bundles';
@@ -41,6 +42,9 @@ async function withRecords(scope, rows) {
   }
   return rows.filter((row) => row.record);
 }
+
+/** The same scope, whose items are linked only as far as their names need. */
+export const forNaming = (scope) => ({...scope, records: createRecordReader(scope, {forNames: true})});
 
 export async function linkItems(scope, items) {
   await scope.records.link(distinct(items.map((item) => item.record)));

@@ -3,6 +3,7 @@ import {split} from '../schedules/Bundles';
 import {
   expiringBundles,
   firstItemsOf,
+  forNaming,
   inOrder,
   linkItems,
   overdueBundles,
@@ -105,6 +106,6 @@ export async function readDuePage(scope, {list, likeness}, rest) {
     return tasksOf(dueLists[list].sorted(wanted.flatMap(splitFor(Infinity))));
   }
   const groups = rest ?? (await readGroups());
-  const cards = await readCards(scope, groups.slice(0, CARDS_PER_PAGE));
+  const cards = await readCards(forNaming(scope), groups.slice(0, CARDS_PER_PAGE));
   return {items: [...cards.values()], next: groups.length > CARDS_PER_PAGE && groups.slice(CARDS_PER_PAGE)};
 }

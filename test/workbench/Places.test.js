@@ -1,5 +1,4 @@
-import {createRecordReader} from '../../js/records/reading/RecordReader';
-import {openItems} from '../../js/schedules/Items';
+import {forNaming, openItems} from '../../js/schedules/Items';
 import {subjectNameOf} from '../../js/schedules/Tasks';
 import {addLimit, addReading} from '../environment/Fridge';
 import {LOW} from '../groups/GroupLab';
@@ -34,7 +33,7 @@ test('the reference lab’s Workbench is its plain reading, through a day, a nig
 
 test('a reminder’s shorter reading names each item as the Workbench does', async () => {
   const namesIn = async (scope) => (await openItems(scope)).map(subjectNameOf);
-  const forNames = (scope) => namesIn({...scope, records: createRecordReader(scope, {forNames: true})});
+  const forNames = (scope) => namesIn(forNaming(scope));
   expect(await reference.read(forNames)).toEqual(await reference.read(namesIn));
 });
 
