@@ -48,8 +48,12 @@ export function createScopes({device, database, store, rules, planners, publishO
 
   function remembering(memory) {
     const {revision} = store.getState();
+    function forget(error) {
+      delete memory.revision;
+      throw error;
+    }
     if (memory.revision !== revision) {
-      const run = onceEach((call) => database.sql(...call), JSON.stringify);
+      const run = onceEach((call) => database.sql(...call).catch(forget), JSON.stringify);
       Object.assign(memory, {revision, sql: (...call) => run(call)});
     }
     return memory.sql;
