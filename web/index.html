@@ -7,6 +7,7 @@
     <style>
       html {
         --teal: #0b7575;
+        overscroll-behavior: none;
         height: 100%;
         font:
           16px/1.5 Inter-Regular,
