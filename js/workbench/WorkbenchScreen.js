@@ -2,6 +2,7 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../controls/IconButton';
+import {Later} from '../controls/InViewFirst';
 import {Loading} from '../controls/Loading';
 import {formatWeekday} from '../locale/Formats';
 import {useGo} from '../shell/Go';
@@ -34,6 +35,8 @@ function TodayBoard(board) {
   );
 }
 
+const MySection = () => <SectionSwitch sections={useSections()} />;
+
 function Boards() {
   const lists = useLabQuery(loadWorkbench);
   if (!lists) {
@@ -53,9 +56,11 @@ function Boards() {
       <View style={styles.column}>
         <DueBoard list="overdue" {...overdue} />
         <FirstSteps />
-        <Slot name="workbench.attention" />
-        <DueBoard list="expiring" {...expiring} />
-        <Slot name="workbench.boards" />
+        <Later>
+          <Slot name="workbench.attention" />
+          <DueBoard list="expiring" {...expiring} />
+          <Slot name="workbench.boards" />
+        </Later>
       </View>
     </View>
   );
@@ -67,7 +72,6 @@ export function WorkbenchScreen({navigation}) {
   const {notifier} = useLab().device;
   const department = useLabState((state) => state.settings.department);
   const today = useToday();
-  const sections = useSections();
   const [isAdding, setAdding] = useState(false);
 
   useEffect(
@@ -88,7 +92,7 @@ export function WorkbenchScreen({navigation}) {
         />
       }
       fab={{label: t('workbench.add'), onPress: () => setAdding(true)}}>
-      <SectionSwitch sections={sections} />
+      <MySection />
       <ClockBanner />
       <Boards />
       {isAdding && <AddSheet onClose={() => setAdding(false)} />}
