@@ -217,6 +217,12 @@ const workedConditions = {
     [{priority: 'routine', targetMin: '30'}, false, TROPONIN],
     [{priority: 'urgent', targetMin: '30'}, false],
   ],
+  passedOnExpiredLot: [
+    [{accepted: true}, true, {series: {values: {lotExpiry: '2026-03-04'}}}],
+    [{accepted: true}, false, {series: {values: {lotExpiry: '2026-03-05'}}}],
+    [{accepted: true}, false, {series: {values: {}}}],
+    [{accepted: false}, false, {series: {values: {lotExpiry: '2026-03-04'}}}],
+  ],
   stockBelowZero: [
     [{balance: '-0.5'}, true],
     [{balance: '0'}, false],
