@@ -13,7 +13,20 @@ const ADD_BUTTON_ROOM = sizes.addButton + 2 * space.lg;
 /** The `contentContainerStyle` of a list that scrolls itself: the page's margins, and room for the add button. */
 export const listPadding = {paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: ADD_BUTTON_ROOM};
 
-export function Screen({title, subtitle, onBack, right, top, footer, fab, scroll = true, scrollRef, inTabs, children}) {
+export function Screen({
+  title,
+  subtitle,
+  onBack,
+  right,
+  top,
+  footer,
+  fab,
+  scroll = true,
+  scrollRef,
+  onScroll,
+  inTabs,
+  children,
+}) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(sizes.target + 2 * space.md);
   const bottomInset = inTabs ? 0 : insets.bottom;
@@ -30,6 +43,7 @@ export function Screen({title, subtitle, onBack, right, top, footer, fab, scroll
         {scroll ? (
           <KeyboardAwareScrollView
             ref={scrollRef}
+            onScroll={onScroll}
             tabIndex={0}
             bottomOffset={(footer ? footerHeight : 0) + space.xl}
             keyboardShouldPersistTaps="handled"

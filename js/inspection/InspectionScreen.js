@@ -16,7 +16,12 @@ import {useChosenPeriod} from './ChosenPeriod';
 import {ClauseCard} from './ClauseCard';
 import {findClauses} from './ClauseSearch';
 
-function Tree({totals, heading}) {
+const SCREENS_AHEAD = 3;
+
+const isNearEnd = ({contentOffset, layoutMeasurement, contentSize}) =>
+  contentSize.height - contentOffset.y < SCREENS_AHEAD * layoutMeasurement.height;
+
+function Tree({totals, heading, isFar}) {
   const {t} = useTranslation();
   const clauses = useInViewFirst(
     childClauses().flatMap((section) => childClauses(section)),
@@ -28,7 +33,7 @@ function Tree({totals, heading}) {
       {heading}
       {[...groupBy(clauses, parentClause)].map(([section, ids]) => (
         <Board key={section} title={clauseHeading(section)}>
-          <Slot name="clause" about={section} />
+          <Slot name="clause" about={section} isFar={isFar} />
           {ids.map((id) => (
             <ClauseCard key={id} id={id} totals={totals} />
           ))}
@@ -60,6 +65,8 @@ function Found({query, totals, heading}) {
 export function InspectionScreen() {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
+  // The annex, at the very end, judges every POCT device, so it waits until the user scrolls near it.
+  const [isFar, setFar] = useState(true);
   const [period, setPeriod] = useChosenPeriod();
   const totals = useSteadyLabQuery((lab) => lab.evidence.totals(period), [period]);
   const heading = <PeriodHeading title={t('inspection.byClause')} period={period} onPeriod={setPeriod} />;
@@ -67,10 +74,11 @@ export function InspectionScreen() {
   return (
     <LabScreen
       inTabs
+      onScroll={({nativeEvent}) => isNearEnd(nativeEvent) && setFar(false)}
       title={t('shell.tabs.Inspection')}
       subtitle={t('inspection.standard')}
       top={<SearchBox value={query} onChangeText={setQuery} placeholder={t('inspection.find')} />}>
-      {totals ? <Content query={query} totals={totals} heading={heading} /> : <Loading />}
+      {totals ? <Content query={query} totals={totals} heading={heading} isFar={isFar} /> : <Loading />}
     </LabScreen>
   );
 }

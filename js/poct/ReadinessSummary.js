@@ -6,23 +6,23 @@ import {Ring} from '../controls/Ring';
 import {Text} from '../controls/Text';
 import {useGo} from '../shell/Go';
 import {LinkCard} from '../shell/LinkCard';
-import {useLabQuery} from '../store/LabQuery';
+import {useLabQuery, useSteadyLabQuery} from '../store/LabQuery';
 import {colors} from '../theme/Colors';
 import {space} from '../theme/Theme';
 import {readinessChip} from './DeviceRow';
 
-export const useReadiness = () => useLabQuery((lab) => lab.poct.readiness());
+export const useReadiness = (isPaused) => useSteadyLabQuery((lab) => lab.poct.readiness(), [], isPaused);
 
 export function ReadinessSummary({rows, title, onPress}) {
   const {t} = useTranslation();
-  const ready = rows.filter((row) => row.isReady).length;
-  const tally = t('poct.tally', {ready, count: rows.length});
+  const ready = rows?.filter((row) => row.isReady).length;
+  const tally = rows ? t('poct.tally', {ready, count: rows.length}) : t('poct.checking');
   return (
     <Card onPress={onPress} style={styles.summary}>
       <View aria-hidden>
-        <Ring fraction={ready / Math.max(rows.length, 1)} label={tally}>
+        <Ring fraction={ready ? ready / rows.length : 0} label={tally}>
           <Text variant="label" maxFontSizeMultiplier={1}>
-            {t('poct.share', {ready, total: rows.length})}
+            {rows && t('poct.share', {ready, total: rows.length})}
           </Text>
         </Ring>
       </View>
@@ -37,11 +37,11 @@ export function ReadinessSummary({rows, title, onPress}) {
   );
 }
 
-export function ClauseReadiness() {
+export function ClauseReadiness({isFar}) {
   const {t} = useTranslation();
   const go = useGo();
-  const rows = useReadiness();
-  return rows && <ReadinessSummary rows={rows} title={t('poct.title')} onPress={() => go.to('PoctReadiness')} />;
+  const rows = useReadiness(isFar);
+  return <ReadinessSummary rows={rows} title={t('poct.title')} onPress={() => go.to('PoctReadiness')} />;
 }
 
 export function DeviceReadiness({record}) {

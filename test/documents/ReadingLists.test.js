@@ -1,5 +1,5 @@
 import {documentListRows} from '../../js/documents/DocumentList';
-import {documentsReadBy, unreadInForce} from '../../js/documents/reading/Unread';
+import {documentsReadBy, unreadInForce, unreadPage} from '../../js/documents/reading/Unread';
 import {newVersionOf} from '../../js/documents/Versions';
 import {unreadDocuments} from '../../js/gaps/checks/UnreadDocuments';
 import {changeLinesOf} from '../../js/records/history/EntryText';
@@ -176,4 +176,32 @@ test('what is sent to find unread documents grows with staff plus documents, not
 
   expect(unread.flatMap(({operators}) => operators())).toHaveLength(43 * 40);
   expect(sql.mock.calls.flatMap(([, params = []]) => params).join('').length).toBeLessThan((43 + 40) * 45);
+});
+
+test('unread documents come a page at a time, each with just those of its readers who have not read it', async () => {
+  const {lab, chemistry, maya, jun, rita} = await labWithSections();
+  const people = [jun, maya, rita];
+  const expected = [];
+  for (let n = 0; n < 16; n++) {
+    const section = n < 8 ? undefined : chemistry.id;
+    const {id} = await lab.records.add('document', {...IN_FORCE, code: `SOP-${n}`, section});
+    const read = people.filter((_, place) => Math.floor(n / 2 ** place) % 2);
+    for (const person of read) {
+      await lab.documents.acknowledge(id, by(person));
+    }
+    const unread = (section ? [jun] : people).filter((person) => !read.includes(person));
+    expected.unshift(...(unread.length > 0 ? [[id, ...unread.map(({name}) => name)]] : []));
+  }
+  const linesOf = (items) =>
+    items.map(({version, operators}) => [version.values.document, ...operators.map(({name}) => name)]);
+  const first = await lab.read((scope) => unreadPage(scope, undefined, 0, 6));
+  const second = await lab.read((scope) => unreadPage(scope, undefined, first.next, 6));
+
+  expect([first.total, first.next, second.next]).toEqual([11, 6, false]);
+  expect(linesOf([...first.items, ...second.items])).toEqual(expected);
+  for (const {id, name} of people) {
+    expect(linesOf(await lab.documents.unread(id))).toEqual(
+      expected.filter((line) => line.includes(name)).map(([document]) => [document, name]),
+    );
+  }
 });

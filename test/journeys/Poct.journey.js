@@ -59,7 +59,11 @@ test('a POCT device goes from not ready to ready, one condition at a time', asyn
   await expect(shown(page, '1 of 1 device ready')).toBeVisible();
 
   await goHome(page, 'Inspection');
-  await page.getByRole('button', {name: 'POCT readiness'}).click();
+  const summary = page.getByRole('button', {name: 'POCT readiness'});
+  await expect(summary).toContainText('Checking');
+  await summary.scrollIntoViewIfNeeded();
+  await expect(summary).toContainText('1 of 1 device ready');
+  await summary.click();
   await expect(shown(page, '1 of 1 device ready')).toBeVisible();
   await card(page, 'Calibration, Next due 4 Apr 2026').click();
   await expect(shown(page, 'Calibrations')).toBeVisible();

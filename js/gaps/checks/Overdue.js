@@ -16,9 +16,9 @@ const REVIEW_CYCLES = [
 
 const overdueCheck =
   (name, isWanted, clause) =>
-  (scope, {overdue, devices}) =>
+  (scope, {overdue}) =>
     overdue
-      .filter((item) => isWanted(item, scope.today, devices))
+      .filter((item) => isWanted(item, scope.today))
       .map((item) => ({
         clause: clause ?? typeOf(item.type).clauseRefs[0],
         title: t(`gaps.overdue.${name}`, {task: titleOf(item), noun: translateDefinition(typeOf(item.type).noun)}),
@@ -27,11 +27,12 @@ const overdueCheck =
       }));
 
 // One that is due because it failed is listed as that failure.
-const isOnlyLate = ({sourceType, sourceId}, today, devices) =>
-  sourceType === 'calibration' &&
-  !devices.some(({device, calibrations}) => device.id === sourceId && openFailure(calibrations, today));
-
-export const overdueCalibrations = overdueCheck('calibration', isOnlyLate, '6.5.2');
+export function overdueCalibrations(scope, shared) {
+  const failed = shared.devices.filter(({calibrations}) => openFailure(calibrations, scope.today));
+  const failedIds = new Set(failed.map(({device}) => device.id));
+  const isOnlyLate = ({sourceType, sourceId}) => sourceType === 'calibration' && !failedIds.has(sourceId);
+  return overdueCheck('calibration', isOnlyLate, '6.5.2')(scope, shared);
+}
 
 export const overdueMaintenance = overdueCheck('maintenance', (item) => item.sourceType === 'maintenance', '6.4.5');
 
