@@ -1,5 +1,5 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useRef} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFeedback} from '../controls/Feedback';
 
@@ -31,11 +31,16 @@ export function useLeaveGuard(hasChanges, draft, words = 'shell.leave') {
     return answer;
   }
 
-  usePreventRemove(hasChanges, async ({data}) => {
-    if (isReleased.current || (await agreesToLeave())) {
-      navigation.dispatch(data.action);
+  // The navigator's own usePreventRemove would draw it again at the first key typed, and at each save.
+  const guard = useEffectEvent(async (event) => {
+    if (hasChanges && !isReleased.current) {
+      event.preventDefault();
+      if (await agreesToLeave()) {
+        navigation.dispatch(event.data.action);
+      }
     }
   });
+  useEffect(() => navigation.addListener('beforeRemove', guard), [navigation]);
 
   return () => {
     isReleased.current = true;
