@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {memo, startTransition, useEffect, useState} from 'react';
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
@@ -20,6 +20,8 @@ import {WorkbenchScreen} from './workbench/WorkbenchScreen';
 
 const Stack = createStackNavigator();
 const Tab = createBottomTabNavigator();
+
+const READY_PAUSE_MS = 1000;
 
 // Each visit gives a tab a new `route`, which none of them reads.
 const kept = (Screen) => memo(Screen, () => true);
@@ -47,21 +49,32 @@ const drawRoute = (props) => <Route {...props} />;
 const drawTabBar = (props) => <TabBar {...props} />;
 const drawTakeBack = ({insets}) => <TakeBack insets={insets} />;
 
+/** How many tabs are drawn ahead of their first visit: one more after each pause, so that launch waits for none. */
+function useReadyTabs() {
+  const [count, setCount] = useState(1);
+  useEffect(() => {
+    const timer = count < TABS.length && setTimeout(() => startTransition(() => setCount(count + 1)), READY_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [count]);
+  return count;
+}
+
 function Tabs() {
   const {t} = useTranslation();
   const isInspecting = useInspecting();
+  const ready = useReadyTabs();
   return (
     <Tab.Navigator
       tabBar={isInspecting ? drawTakeBack : drawTabBar}
       screenLayout={drawRoute}
       screenOptions={{headerShown: false}}>
-      {TABS.filter((tab) => tab.readOnly || !isInspecting).map(({name, component, icon, readOnly}) => (
+      {TABS.filter((tab) => tab.readOnly || !isInspecting).map(({name, component, icon, readOnly}, index) => (
         <Tab.Screen
           key={name}
           name={name}
           component={component}
           initialParams={{readOnly}}
-          options={{title: t(`shell.tabs.${name}`), tabBarIconName: icon}}
+          options={{title: t(`shell.tabs.${name}`), tabBarIconName: icon, lazy: index >= ready}}
         />
       ))}
     </Tab.Navigator>

@@ -12,6 +12,3 @@ export function useInViewFirst(items, {height, width = Infinity, isFilled = item
   const rows = Math.ceil((frame.height - FRAME_HEIGHT) / height);
   return useDeferredValue(isFilled, false) ? items : items.slice(0, rows * columns);
 }
-
-/** For what a phone shows only after scrolling: it is drawn once the rest has been. */
-export const Later = ({children}) => useDeferredValue(true, false) && children;

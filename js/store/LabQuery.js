@@ -1,15 +1,30 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {createContext, useContext, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {createStore, useStore} from 'zustand';
 import {useLab} from './LabContext';
 
+/** True where queries wait for the others that are under way. */
+export const ReadsLast = createContext(false);
+
+let underWay = Promise.resolve();
+
+function inTurn(read, isLast) {
+  if (isLast) {
+    return underWay.then(read);
+  }
+  const reading = read();
+  underWay = Promise.allSettled([underWay, reading]).then(() => {});
+  return reading;
+}
+
 /**
- * The latest answer, `{key, data}`. A screen that is out of view reads nothing until it is back. Only an answer draws
- * it again: leaving it does not, and nor does a change to the lab.
+ * The latest answer, `{key, data}`. A screen that is out of view reads nothing again until it is back. Only an answer
+ * draws it again: leaving it does not, and nor does a change to the lab.
  */
 function useAnswer(load, key, isPaused) {
   const lab = useLab();
   const navigation = useNavigation();
+  const isLast = useContext(ReadsLast);
   // React draws a store's change at once, so an answer that needs no statement shares a frame with its question.
   const [answers] = useState(() => createStore(() => ({})));
   const answer = useStore(answers);
@@ -25,10 +40,10 @@ function useAnswer(load, key, isPaused) {
 
     function ask() {
       const {revision} = lab.store.getState();
-      if (revision !== wanted && navigation.isFocused()) {
+      if (revision !== wanted && (navigation.isFocused() || !answers.getState().key)) {
         wanted = revision;
         const isWanted = () => revision === wanted && revision === lab.store.getState().revision;
-        read().then(
+        inTurn(read, isLast).then(
           (data) => isWanted() && answers.setState({key, revision, data}),
           (error) => isWanted() && answers.setState({error}),
         );
@@ -48,7 +63,7 @@ function useAnswer(load, key, isPaused) {
       clearTimeout(timer);
       stops.forEach((stop) => stop());
     };
-  }, [lab, navigation, answers, key, isPaused]);
+  }, [lab, navigation, answers, key, isPaused, isLast]);
 
   if (answer.error) {
     throw answer.error;
