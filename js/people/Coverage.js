@@ -78,6 +78,7 @@ export async function peoplePage(scope, start = 0) {
   );
   const end = start + PAGE_SIZE;
   const shown = all.slice(start, end);
+  await scope.records.link(shown.flatMap(({profile}) => profile ?? []));
   const present = shown.filter(({isOnStaff}) => isOnStaff);
   return {
     items: [...(await withGrants(scope, present)), ...shown.slice(present.length)],

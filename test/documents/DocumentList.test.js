@@ -76,3 +76,14 @@ test('cancelling the share sheet is not reported as an export', async () => {
 
   expect(await lab.documents.shareList()).toBe(false);
 });
+
+test('a revised document is listed once, by its last published version, also when that is withdrawn', async () => {
+  const {lab, id, revise, release} = await labWithDocument(IN_FORCE);
+  await revise();
+  await release();
+  const latest = {Version: '4', 'Reviewed and approved by': 'Jun Tan'};
+  expect((await exported(lab)).rows).toMatchObject([{...latest, State: 'Published', 'Obsolete since': ''}]);
+
+  await lab.documents.obsolete(id, {reason: 'Merged'});
+  expect((await exported(lab)).rows).toMatchObject([{...latest, State: 'Obsolete', 'Obsolete since': '2026-03-05'}]);
+});

@@ -5,8 +5,10 @@ import {matrixPage, staffMatrix} from '../../js/people/matrix/Matrix';
 import {readPeopleByWork} from '../../js/people/PeopleByWork';
 import {ASSESSMENT, AUTHORIZATION, personStanding} from '../../js/people/PersonStanding';
 import {listStaff} from '../../js/people/Staff';
+import {summaryOf} from '../../js/records/definitions/Describe';
 import {onlyDay} from '../../js/standing/Problems';
 import {openGroupLab} from '../groups/GroupLab';
+import {labWithSections} from '../sections/SectionLab';
 import {addSample} from '../support/Samples';
 import {currentOperator, moveClock, openTestLab} from '../support/TestLab';
 
@@ -122,4 +124,13 @@ test('People comes a page at a time, the staff before those who have left', asyn
     [0, 20],
     [20, 1],
   ]);
+});
+
+test('People names each person’s section, also once they have left', async () => {
+  const {lab, rita} = await labWithSections();
+  await lab.records.update(rita.profile.id, {leftOn: '2026-03-05'});
+  await moveClock(lab, '2026-03-09');
+  const {items} = await lab.read(peoplePage);
+
+  expect(items.map(({profile}) => profile && summaryOf(profile))).toEqual(['Chemistry', undefined, 'Haematology']);
 });

@@ -75,7 +75,7 @@ export function MatrixScreen() {
       subtitle={t('people.matrix.subtitle')}
       actions={rows?.length > 0 && <Slot name="matrix.actions" view={view} />}
       scroll={false}
-      footer={columns.to > 0 && inView(staff).length < staff.length && <StaffPager {...columns} />}
+      footer={rows?.length > 0 && columns.to > 0 && inView(staff).length < staff.length && <StaffPager {...columns} />}
       top={
         <>
           {hasWork && <SearchBox value={query} onChangeText={setQuery} placeholder={t('people.matrix.search')} />}
