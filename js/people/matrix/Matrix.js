@@ -14,20 +14,23 @@ const PAGE_SIZE = 20;
 const REGISTERS = {test: 'test_menu', device: 'equipment', group: 'device_group'};
 const EMPTY_CELL = {status: 'none'};
 
-async function registeredWork(scope, {by, section}, {shows, of}) {
-  const records = await scope.records.link(
-    await scope.records.find({of: REGISTERS[by], inUse: true, withoutLinks: true}),
-  );
-  return records
-    .filter((record) => shows(record, section))
-    .map((record) => ({
-      id: record.id,
-      name: nameOf(record),
-      isSectioned: Boolean(of(record)),
-      detail:
-        (record.values.assetNo && besideName(record, 'assetNo')) ??
-        (by === 'test' ? listOf(['device', 'otherDevices', 'group'].map((key) => textOf(record, key))) : ''),
-    }));
+const detailOf = (record) =>
+  (record.values.assetNo && besideName(record, 'assetNo')) ??
+  (record.type === REGISTERS.test ? listOf(['device', 'otherDevices', 'group'].map((key) => textOf(record, key))) : '');
+
+/** Rows that still have a `record` get what its links tell in its place: their `detail` and `section`. */
+async function described(scope, {of}, rows) {
+  await scope.records.link(rows.flatMap(({record}) => record ?? []));
+  return rows.map(({record, ...row}) => (record ? {...row, detail: detailOf(record), section: of(record)} : row));
+}
+
+async function registeredWork(scope, {by, section, query}, sections) {
+  const records = await scope.records.find({of: REGISTERS[by], inUse: true, withoutLinks: true});
+  const rows = records.map((record) => ({id: record.id, name: nameOf(record), record}));
+  // Only choosing among the rows needs the links of all. Otherwise each page reads its own.
+  return section || query
+    ? (await described(scope, sections, rows)).filter((_, place) => sections.shows(records[place], section))
+    : rows;
 }
 
 /** Work that no register holds is known only from the authorizations, so its rows come with their `people`. */
@@ -68,10 +71,10 @@ async function outlineOf(scope, view) {
     .sort((one, other) => byName(one.name, other.name));
   const isOwn = ({operator}) => sections.showsPerson(operator.id, section);
   const others = staff.filter((person) => !isOwn(person));
-  const helped = await fill(scope, others, others.length > 0 ? rows.filter(({isSectioned}) => isSectioned) : []);
+  const helped = await fill(scope, others, others.length > 0 ? rows.filter((row) => row.section) : []);
   const people = staff.filter((person) => isOwn(person) || helped.some(({filled}) => filled.has(person.operator)));
   const found = searchMatrix({staff: people.map(({operator}) => operator), rows}, query);
-  return {people, columns: found.staff, rows: found.rows, untouched: [], hasWork: rows.length > 0};
+  return {sections, people, columns: found.staff, rows: found.rows, untouched: [], hasWork: rows.length > 0};
 }
 
 /**
@@ -82,9 +85,10 @@ async function outlineOf(scope, view) {
  */
 export async function matrixPage(scope, view, cursor, size = PAGE_SIZE) {
   const outline = cursor ?? (await outlineOf(scope, view));
-  const {people, columns, hasWork} = outline;
+  const {sections, people, columns, hasWork} = outline;
+  const rows = await described(scope, sections, outline.rows.slice(0, size));
   const [items, untouched] = [[], [...outline.untouched]];
-  for (const {filled, ...row} of await fill(scope, people, outline.rows.slice(0, size))) {
+  for (const {filled, ...row} of await fill(scope, people, rows)) {
     const cells = columns.map((operator) => filled.get(operator) ?? EMPTY_CELL);
     (filled.size > 0 ? items : untouched).push({...row, cells});
   }

@@ -12,7 +12,8 @@ import {countRecords, selectByIds, selectLatestPerSubject, selectReached, select
 
 const PAGE_SIZE = 40;
 
-// Following links in SQL saves a round trip for each step, but costs more for each record.
+// Following links in SQL saves a round trip for each step, but costs more for each record. So a long first step is
+// read plainly, and any number of records are linked in two statements.
 const MOST_FOLLOWED_IN_SQL = 60;
 
 // A record that is named after what it links to goes by its summary where that goes without saying.
@@ -34,7 +35,7 @@ export function createRecordReader(scope, {forNames} = {}) {
   /** `ahead` holds the rows that came with earlier ones, for what those link to. */
   async function fetchTargets(ids, ahead) {
     const unread = ids.filter((id) => !ahead.has(id));
-    const select = unread.length <= MOST_FOLLOWED_IN_SQL ? selectReached : selectByIds;
+    const select = ahead.size > 0 || unread.length <= MOST_FOLLOWED_IN_SQL ? selectReached : selectByIds;
     for (const row of unread.length > 0 ? await select(scope, unread) : []) {
       ahead.set(row.id, row);
     }
