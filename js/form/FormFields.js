@@ -9,7 +9,6 @@ import {typeOf} from '../records/definitions/Definitions';
 import {applies, holds, isBlank, isRequired, isSetUp} from '../records/definitions/Values';
 import {Slot} from '../shell/Parts';
 import {useLabState} from '../store/LabContext';
-import {useLabQuery} from '../store/LabQuery';
 import {space} from '../theme/Theme';
 import {distinct} from '../utilities/Lists';
 import {useFieldScroll} from './FieldScroll';
@@ -25,10 +24,9 @@ function inOrderOfEvents({allFields, fieldsByKey: {occurredAt}}) {
 }
 
 /** A type's fields: the required and usual ones, then `children`, then the rest under "More details". */
-export function FormFields({record, problems, form, prefill, failures, scrollRef, children}) {
+export function FormFields({record, problems, recent, form, prefill, failures, scrollRef, children}) {
   const {t} = useTranslation();
   const type = typeOf(record.type);
-  const recent = useLabQuery((lab) => lab.records.recentValues(type.id), [type.id]);
   const counts = useLabState((state) => state.counts);
   const [isMoreOpen, setMoreOpen] = useState(Boolean(record.id));
   const {listProps, rowProps, scrollTo} = useFieldScroll(scrollRef);
@@ -71,7 +69,7 @@ export function FormFields({record, problems, form, prefill, failures, scrollRef
             </Card>
           )
         : !field.drawnByPart && (
-            <FormField field={field} record={record} problems={problems} recent={recent?.[field.key]} />
+            <FormField field={field} record={record} problems={problems} recent={recent[field.key]} />
           )}
       {field.key === type.lookAlikes?.[0].same[0] && <LookAlikeNotice record={record} />}
       <Slot name={`form.${field.key}`} about={[type.id, type.category]} record={record} form={form} />

@@ -56,6 +56,7 @@ function FormPage({form, values, submitting, submitSucceeded, submitError, saved
   const type = typeOf(values.type);
   const kinds = id ? [] : typesOf(entry.type).filter(({noForm}) => !noForm);
   const isSaving = submitting || submitSucceeded;
+  const recent = useSteadyLabQuery(() => records.recentValues(type.id), [type.id], isSaving);
   const [previewOf] = useState(records.previewer);
   const preview = useSteadyLabQuery(() => previewOf(type.id, values, id), [values], isSaving);
 
@@ -118,11 +119,11 @@ function FormPage({form, values, submitting, submitSucceeded, submitError, saved
       subtitle={t(id ? 'form.editing' : 'form.adding')}
       scrollRef={scrollRef}
       top={alert ? <Banner tone="problem" message={alert} /> : isSigning && <SigningNotice record={preview.record} />}
-      footer={<Button label={t('common.save')} disabled={!preview} onPress={save} />}>
+      footer={<Button label={t('common.save')} disabled={!preview || !recent} onPress={save} />}>
       {isFileLost && <Banner tone="warning" title={t('form.draft.fileLost')} message={t('form.draft.fileLostWhy')} />}
       {kinds.length > 1 && <KindChoice kinds={kinds} form={form} value={type.id} />}
-      {preview && (
-        <FormFields {...preview} form={form} prefill={prefill} failures={failures} scrollRef={scrollRef}>
+      {preview && recent && (
+        <FormFields {...preview} {...{recent, form, prefill, failures, scrollRef}}>
           <AttachmentsInput
             attachments={values.attachments ?? []}
             onChange={(attachments) => form.change('attachments', attachments)}

@@ -66,14 +66,15 @@ function TargetSheet({field, title, within, value, onChange, onClose}) {
 }
 
 const readTargets = async ({records}, ids) =>
-  ids.length > 0 ? records.link(await records.getMany(ids, {deleted: true, withoutLinks: true})) : [];
+  records.link(await records.getMany(ids, {deleted: true, withoutLinks: true}));
 
 export function LinkInput({field, frame, record, value, onChange}) {
   const {t} = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const ids = [value || []].flat();
   const known = [record.links[field.key]].flat().filter((target) => ids.includes(target?.id));
-  const targets = useSteadyLabQuery((lab) => lab.read((scope) => readTargets(scope, ids)), [value]) ?? known;
+  const read = useSteadyLabQuery((lab) => lab.read((scope) => readTargets(scope, ids)), [value], ids.length === 0);
+  const targets = read?.filter((target) => ids.includes(target.id)) ?? known;
   return (
     <>
       <PickerField
