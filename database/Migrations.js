@@ -17,6 +17,7 @@ import {monthEnd} from './015-MonthEnd';
 import {schedulePlaces} from './016-SchedulePlaces';
 import {endedThings} from './017-EndedThings';
 import {versionsInForce} from './018-VersionsInForce';
+import {lateEntries} from './019-LateEntries';
 
 /** Each migration is a list of single statements. A database's `user_version` is how many it has had. */
 export const migrations = [
@@ -38,4 +39,5 @@ export const migrations = [
   schedulePlaces,
   endedThings,
   versionsInForce,
+  lateEntries,
 ];

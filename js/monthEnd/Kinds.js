@@ -1,3 +1,5 @@
+import {typeOf} from '../records/definitions/Definitions';
+import {holds, keyOf} from '../records/definitions/Values';
 import {earliest, latest, monthOf} from '../utilities/Dates';
 import {distinct, onceEach} from '../utilities/Lists';
 
@@ -19,6 +21,11 @@ export const SHEET = 'audit.sheet';
  * exception is `{reason, days, name, count, value, action, record}`, of which only `reason` is always there.
  */
 export const sheetKindsOf = (scope) => scope.rules('sheetKind', SHEET);
+
+export const coversOf = ({log}) =>
+  typeOf(SHEET).signOff.covers.filter(({when}) => holds(when, {type: SHEET, values: {log}}));
+
+export const uniqueKeyOf = ({log}, month, thing) => keyOf(typeOf(SHEET), typeOf(SHEET).unique, {month, log, thing});
 
 // The planner asks for each thing in each month.
 const lastDayOf = onceEach((month) => monthOf(month).to);

@@ -1,17 +1,15 @@
 import {typeOf} from '../records/definitions/Definitions';
-import {holds, keyOf, valueAt} from '../records/definitions/Values';
+import {valueAt} from '../records/definitions/Values';
 import {holdersOfKeys} from '../records/reading/RecordQueries';
 import {bothSidesOf} from '../records/writing/Changes';
 import {addMonths, latest, startOfMonth} from '../utilities/Dates';
 import {distinct} from '../utilities/Lists';
-import {SHEET, sheetKindsOf, sheetThingOf} from './Kinds';
+import {coversOf, SHEET, sheetKindsOf, sheetThingOf, uniqueKeyOf} from './Kinds';
 import {reachesInto, readLeftOut} from './Sheets';
 
 // A thing that belongs on a shared sheet, which was signed without it, is left out and has a sheet of its own.
 
 const sharedKindsOf = (scope) => sheetKindsOf(scope).filter((kind) => kind.sharedOn);
-
-export const uniqueKeyOf = ({log}, month, thing) => keyOf(typeOf(SHEET), typeOf(SHEET).unique, {month, log, thing});
 
 // An imported history is owed no sheets, but the month that is being signed when a thing is set up can still need one.
 const firstMonthOf = ({day, createdDay}) => latest(startOfMonth(day), addMonths(startOfMonth(createdDay), -1));
@@ -60,7 +58,7 @@ export async function areOfLeftOut(scope, changes) {
   const thisMonth = startOfMonth(scope.today);
   const entries = bothSidesOf(changes).filter(({day}) => day < thisMonth);
   const cover = typeOf(SHEET).signOff.covers.find(({of}) => of === entries[0]?.type);
-  const kind = cover && sharedKindsOf(scope).find(({log}) => holds(cover.when, {type: SHEET, values: {log}}));
+  const kind = cover && sharedKindsOf(scope).find((one) => coversOf(one).includes(cover));
   if (!kind) {
     return false;
   }

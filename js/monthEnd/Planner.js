@@ -11,8 +11,9 @@ import {REVIEWS} from '../signOffs/Coverage';
 import {readMeta} from '../store/Meta';
 import {addMonths, earliest, latest, startOfMonth} from '../utilities/Dates';
 import {distinct, groupBy} from '../utilities/Lists';
-import {SHEET, sheetKindsOf, sheetThingOf} from './Kinds';
-import {areOfLeftOut, leftOutSheets, uniqueKeyOf} from './LeftOut';
+import {SHEET, sheetKindsOf, sheetThingOf, uniqueKeyOf} from './Kinds';
+import {areLate, lateSheets} from './LateSheets';
+import {areOfLeftOut, leftOutSheets} from './LeftOut';
 import {reachesInto, readLogReviews} from './Sheets';
 
 const TRACK = 'lab';
@@ -91,7 +92,11 @@ async function unsignedSheets(scope, stretches) {
     });
   });
   const signed = await holdersOfKeys(scope, SHEET, distinct(owed.map(({key}) => key)));
-  return [...owed.filter(({key}) => !signed.has(key)), ...(await leftOutSheets(scope, stretches, months))];
+  return [
+    ...owed.filter(({key}) => !signed.has(key)),
+    ...(await leftOutSheets(scope, stretches, months)),
+    ...(await lateSheets(scope, stretches, months[0])),
+  ];
 }
 
 /** A section's month end falls due when the month is over. Of several unsigned months in a row, the first is listed. */
@@ -138,5 +143,6 @@ export const monthEndPlanner = {
 
 export const lateEntryRules = {
   for: typeOf(SHEET).signOff.covers.map(({of}) => of),
-  afterWrite: async (scope, changes) => (await areOfLeftOut(scope, changes)) && replan(scope, 'monthEnd', [TRACK]),
+  afterWrite: async (scope, changes) =>
+    ((await areLate(scope, changes)) || (await areOfLeftOut(scope, changes))) && replan(scope, 'monthEnd', [TRACK]),
 };

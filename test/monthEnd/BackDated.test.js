@@ -1,3 +1,4 @@
+import {rebuildSchedules} from '../../js/schedules/Planning';
 import {subjectNameOf} from '../../js/schedules/Tasks';
 import {addSample} from '../support/Samples';
 import {at, moveClock, openTestLab, SLIP} from '../support/TestLab';
@@ -61,6 +62,40 @@ describe('a device that its group’s sheet was signed without', () => {
     expect([await unsigned(), await cards()]).toEqual([[], []]);
     await add('iqc.qualitative', {device: device.id, occurredAt: at('2026-02-28')});
     await expectCardUntilSigned(device);
+  });
+});
+
+describe('a thing that was owed no sheet', () => {
+  const LATE = {occurredAt: at('2026-02-28')};
+  let device, plan;
+  beforeEach(async () => {
+    await add('env_limit');
+    device = (await add('equipment')).id;
+    plan = (await add('maintenance.plan', {device, frequency: 'yearly', firstDue: '2026-06-01'})).id;
+  });
+
+  test.each([
+    ['a control on a device', () => add('iqc.qualitative', {device, ...LATE})],
+    ['a control on no device', () => add('iqc.qualitative', LATE)],
+    ['yearly maintenance', () => add('maintenance.performed', {device, plan, ...LATE})],
+  ])('has a card for as long as a late entry leaves it something to sign: %s', async (_, enter) => {
+    await signTheMonth();
+    const entry = await enter();
+    expect([(await unsigned()).length, await cards()]).toEqual([1, ['February 2026']]);
+    await lab.records.remove(entry.id, 'Wrong day');
+    expect([await unsigned(), await cards()]).toEqual([[], []]);
+
+    await enter();
+    await lab.write(rebuildSchedules);
+    expect(await cards()).toEqual(['February 2026']);
+    await signAll();
+    expect(await cards()).toEqual([]);
+  });
+
+  test('has none for a late entry that shows on no sheet', async () => {
+    await signTheMonth();
+    await add('calibration', {device, ...LATE});
+    expect([await unsigned(), await cards()]).toEqual([[], []]);
   });
 });
 
