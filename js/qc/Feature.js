@@ -3,7 +3,7 @@ import {owedNote} from '../schedules/Deadlines';
 import {pauseTimeOutOfUse} from '../schedules/Resuming';
 import {resultImporter} from './import/Importer';
 import {overruledRules} from './import/Overruled';
-import {controlLots, expiryRules} from './lots/ControlLots';
+import {controlLots, expiryRules, shareEarlierExpiries} from './lots/ControlLots';
 import {instrumentSheet} from './monthEnd/InstrumentSheet';
 import {qcRuns, qualitativeRuns} from './Planners';
 import {seriesRules} from './Relabelling';
@@ -27,5 +27,6 @@ export const qcFeature = {
   importers: [resultImporter],
   planners: {qcRuns, qualitativeRuns, controlLots},
   deadlines: [owedNote({for: RESULT, state: 'rejected', key: 'action', title: 'Explain rejected QC', morningRank: 4})],
+  reindex: shareEarlierExpiries,
   services: {qc: createQc},
 };

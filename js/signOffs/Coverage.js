@@ -6,7 +6,7 @@ import {describeEntries} from '../records/history/Entries';
 import {versionsOf} from '../records/history/Versions';
 import {selectByIds} from '../records/reading/RecordQueries';
 import {bothSidesOf} from '../records/writing/Changes';
-import {createRecordWriter} from '../records/writing/RecordWriter';
+import {inNobodysName} from '../records/writing/RecordWriter';
 import {readSections} from '../sections/Sections';
 import {LIST} from '../store/Sql';
 import {addMonths, dayOf, earliest, instantBoundsOf, latest, startOfMonth} from '../utilities/Dates';
@@ -171,7 +171,7 @@ export async function describeChanges(scope, id) {
 
 /** The first release noted no changes. Those that it let through are noted now, in nobody's name. */
 export async function noteEarlierChanges(scope) {
-  const {amend} = createRecordWriter({...scope, operatorId: '', holderId: ''});
+  const {amend} = inNobodysName(scope);
   const where = {signedAt: null, changedOn: null, isWithdrawn: null};
   const reviews = await scope.records.find({of: REVIEWS, where, withoutLinks: true});
   const changes = await changesSinceSigning(scope, reviews);

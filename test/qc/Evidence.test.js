@@ -1,10 +1,11 @@
 import {RESULT} from '../../js/qc/Results';
 import {chipOf} from '../../js/records/definitions/Describe';
+import {leaveToFeatures} from '../../js/records/writing/Reindex';
 import {renderPage} from '../../js/reports/page/Page';
 import {qcSheet} from '../../js/reports/sheets/QcSheet';
 import {monthOf} from '../../js/utilities/Dates';
 import {addSample} from '../support/Samples';
-import {moveClock, openTestLab, SLIP} from '../support/TestLab';
+import {moveClock, openTestLab, relaunch, SLIP} from '../support/TestLab';
 import {addResult, addSeries} from './QcLab';
 
 const MONTH = '2026-03-01';
@@ -65,6 +66,26 @@ describe('a result on an expired control lot', () => {
 
     expect([chipOf(await lab.records.get(id)).label, await findings()]).toEqual(['Accepted', []]);
     expect(await lab.records.count({of: RESULT, state: 'accepted'})).toBe(3);
+  });
+
+  test('is marked after an update, though its series was stored without the lot’s expiry', async () => {
+    const group = (await addSample(lab, 'device_group')).id;
+    const meter = await addSample(lab, 'equipment', {group});
+    await addSeries(lab, {group});
+    const [copy] = await lab.records.find({of: 'qc_series', linkedTo: meter.id});
+    const results = [await addResult(lab, high, '200'), await addResult(lab, copy, '100')];
+    const chips = () => Promise.all(results.map(async ({id}) => chipOf(await lab.records.get(id)).label));
+    await lab.database.sql(
+      `UPDATE record SET data = json_remove(data, '$.lotExpiry', '$.sharesExpiry') WHERE type = 'qc_series' AND id != ?`,
+      [low.id],
+    );
+    expect(await chips()).toEqual(['Accepted', 'Accepted']);
+
+    await leaveToFeatures(lab.database);
+    lab = await relaunch(lab);
+
+    expect(await chips()).toEqual(['Expired lot', 'Expired lot']);
+    expect(await reasonsOf(high)).toEqual(['controlExpired']);
   });
 
   test('is explained by a nonconformity that is raised on it', async () => {

@@ -1,6 +1,7 @@
 import {t} from '../../locale/Locale';
 import {typeOf} from '../../records/definitions/Definitions';
 import {assess} from '../../records/writing/Assess';
+import {inNobodysName} from '../../records/writing/RecordWriter';
 import {earliest} from '../../utilities/Dates';
 import {refuseProblems} from '../../utilities/Errors';
 import {ascending, byName, distinct, groupBy} from '../../utilities/Lists';
@@ -51,6 +52,11 @@ const trackOf = (series) => series.values.lotExpiry && lotKeyOf(series);
 
 const isRelabelled = ({diff}) => diff?.lot || diff?.lotExpiry;
 
+const expiryAmong = (series) => earliest(...series.map(({values}) => values.lotExpiry));
+
+const giveExpiry = ({amend}, id, lotExpiry) =>
+  amend(id, {lotExpiry, sharesExpiry: lotExpiry && true}, {reason: t('qc.lots.sharedExpiry')});
+
 async function shareExpiry(scope, changes) {
   const bearing = changes.filter(
     (change) => change.after && !change.after.values.master && (!change.before || isRelabelled(change)),
@@ -64,7 +70,6 @@ async function shareExpiry(scope, changes) {
     await scope.records.find({of: 'qc_series', notOver, asListed: true, withoutLinks: true}),
     lotKeyOf,
   );
-  const expiryAmong = (series) => earliest(...series.map(({values}) => values.lotExpiry));
   for (const [key, own] of groupBy(bearing, ({after}) => lotKeyOf(after))) {
     const series = byLot.get(key) ?? [];
     const follows = ({values}) => values.sharesExpiry || !values.lotExpiry;
@@ -72,7 +77,7 @@ async function shareExpiry(scope, changes) {
     const lotExpiry =
       expiryAmong(series.filter((one) => !follows(one))) ?? (wasTyped ? undefined : expiryAmong(series));
     for (const {id} of series.filter((one) => follows(one) && one.values.lotExpiry !== lotExpiry)) {
-      await scope.amend(id, {lotExpiry, sharesExpiry: lotExpiry && true}, {reason: t('qc.lots.sharedExpiry')});
+      await giveExpiry(scope, id, lotExpiry);
     }
   }
 }
@@ -83,6 +88,17 @@ export const expiryRules = {
   derive: (scope, {values}, previous) => (previous?.values.lotExpiry === values.lotExpiry ? {} : {sharesExpiry: null}),
   afterWrite: shareExpiry,
 };
+
+/** Series in use that were stored without their lot's expiry take it now. */
+export async function shareEarlierExpiries(scope) {
+  const unsigned = inNobodysName(scope);
+  for (const series of groupBy(await seriesInUse(scope, {withoutLinks: true}), lotKeyOf).values()) {
+    const lotExpiry = expiryAmong(series);
+    for (const {id} of series.filter(({values}) => lotExpiry && !values.lotExpiry)) {
+      await giveExpiry(unsigned, id, lotExpiry);
+    }
+  }
+}
 
 const task = {
   title: () => t('qc.lots.expires'),

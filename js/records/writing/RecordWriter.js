@@ -209,3 +209,9 @@ export function createRecordWriter(scope) {
     remove: (id, reason) => removeMany([id], reason),
   };
 }
+
+/** The same write's scope, for what the app puts right by itself when a lab is opened. */
+export function inNobodysName(scope) {
+  const unsigned = {...scope, operatorId: '', holderId: ''};
+  return Object.assign(unsigned, createRecordWriter(unsigned));
+}
