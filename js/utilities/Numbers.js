@@ -3,6 +3,8 @@ import Big from 'big.js';
 const DECIMAL = /^([+-]?)\s*(\d*)(?:[.,](\d*))?$/;
 const GROUPED = /^[+-]?\s*[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
 const ONE_GROUP = /^[+-]?\s*[1-9]\d{0,2}[.,]\d{3}$/;
+// As in 1 290,5 and 1.290,5, where the mark between the groups can be no decimal mark.
+const SURELY_GROUPED = /^[+-]?\s*[1-9]\d{0,2}(?:(?:[\s'’]\d{3})+(?=[.,]\d*$|$)|(?:\.\d{3})+(?=,\d*$)|(?:\.\d{3}){2,}$)/;
 const MAX_DIGITS = 15;
 const AS_STORED = new RegExp(String.raw`^(?!-0$)-?(?:0|[1-9]\d{0,${MAX_DIGITS - 1}})(?:\.\d*[1-9])?$`);
 
@@ -17,7 +19,8 @@ const plainText = (typed) =>
   (Number.isFinite(typed) ? Big(typed).toFixed() : String(typed))
     .replace(/[\uff0b-\uff19]/g, (fullWidth) => fullWidth.normalize('NFKC'))
     .replace(/[\u2212\u2013]/, '-')
-    .trim();
+    .trim()
+    .replace(SURELY_GROUPED, (whole) => whole.replace(/[^\d+-]/g, ''));
 
 /** -1, 0 or 1 for two decimals, exactly. Floating point never reverses two, so only those that it merges need more. */
 export const compareDecimals = (one, other) => (one === other ? 0 : Math.sign(one - other) || Big(one).cmp(other));

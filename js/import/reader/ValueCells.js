@@ -42,13 +42,22 @@ export function describeCommas(texts, field) {
   return marks.has('either') || marks.has('thousands') ? {comma: certain.length === 1 ? certain[0] : undefined} : {};
 }
 
+// Beside 1.290,5 in its column, 1.300 is no 1.3.
+const POINT_GROUPED = /^\D*\d{1,3}\.\d{3}(,\d|\.\d{3})/;
+const ungrouped = (text) => text.replace(/^(\D*[1-9]\d{0,2})\.(\d{3}\s*)$/, '$1$2');
+
 export function numberCell(field) {
   const unit = typeof field.unit === 'string' ? field.unit.toLowerCase() : '';
   const withoutUnit = (text) => (unit && text.toLowerCase().endsWith(unit) ? text.slice(0, -unit.length) : text);
   return {
-    read: (text, {comma}) =>
-      (field.openEnded && readOpenEnded(text)) || readDecimal(withoutUnit(text), {integer: field.integer, comma}),
-    describe: ({texts}) => describeCommas(texts, field),
+    read(text, {comma, pointsGroup}) {
+      const figure = pointsGroup ? ungrouped(withoutUnit(text)) : withoutUnit(text);
+      return (field.openEnded && readOpenEnded(text)) || readDecimal(figure, {integer: field.integer, comma});
+    },
+    describe: ({texts}) => ({
+      ...describeCommas(texts, field),
+      ...(texts.some((text) => POINT_GROUPED.test(text)) && {pointsGroup: true}),
+    }),
   };
 }
 
