@@ -53,10 +53,11 @@ function forRules({values: {series, value, mean, sd, rules = [], problemCorrecte
 
 /**
  * Judges the `wanted` results among lists that each hold a series' results in order. Gives a Map from each to
- * `{violations, accepted, hits}`, a hit being `{rule, results}`.
+ * `{violations, accepted, hits}`, a hit being `{rule, results}`. `runs` has the `levels` of any whose run is not saved yet.
  */
-export async function judgeInOrder(scope, lists, wanted) {
+export async function judgeInOrder(scope, lists, wanted, runs) {
   const levels = await otherLevels(scope, wanted.some(({values}) => comparesLevels(values)) ? wanted : []);
+  runs?.forEach((run, result) => run.levels && levels.has(result) && levels.set(result, run.levels));
   const verdicts = new Map(wanted.map((result) => [result]));
   for (const list of lists) {
     const records = [...list];
@@ -81,10 +82,10 @@ export async function judgeInOrder(scope, lists, wanted) {
 }
 
 /** The verdicts of results that may be new, edited or as they were saved, among each other and the saved ones. */
-export async function judgeAmongNeighbours(scope, results) {
+export async function judgeAmongNeighbours(scope, results, runs) {
   const ids = new Set(results.map(({id}) => id));
   const lists = (await readNeighbours(scope, results)).map(({own, saved}) =>
     [...saved.filter(({id}) => !ids.has(id)), ...own].sort(inTimeOrder),
   );
-  return judgeInOrder(scope, lists, results);
+  return judgeInOrder(scope, lists, results, runs);
 }

@@ -1,6 +1,7 @@
 import {t} from '../locale/Locale';
 import {isAfter} from '../records/reading/Order';
 import {judgeInOrder, otherLevels, readNeighbours} from './Neighbours';
+import {runsAlteredBy} from './Runs';
 import {REACH} from './Westgard';
 import {verdictValues} from './Wording';
 
@@ -28,6 +29,9 @@ async function storeVerdicts(scope, places) {
 /** Judges again every result whose verdict these changes could alter: later ones, and other levels of their runs. */
 export async function rejudge(scope, changes) {
   const bearing = changes.filter(bearsOnOthers);
+  for (const [id, runId] of await runsAlteredBy(scope, bearing)) {
+    await scope.amend(id, {runId}, {reason: t('qc.judgedAgain')});
+  }
   for (const side of ['before', 'after']) {
     const changed = bearing.map((change) => change[side]).filter(Boolean);
     await storeVerdicts(scope, changed.concat(...(await otherLevels(scope, changed)).values()));

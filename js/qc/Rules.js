@@ -13,8 +13,11 @@ async function judge(scope, results) {
   const complete = results.filter(({values, links}) => values.value && values.mean && links.series);
   const distanceOf = onceEach(zOf, ({value, mean, sd}) => `${value} ${mean} ${sd}`);
   complete.forEach((result) => setValues(result, {z: distanceOf(result.values)}));
-  (await runsByTime(scope, complete)).forEach((runId, {values}) => (values.runId = runId));
-  (await judgeAmongNeighbours(scope, complete)).forEach((verdict, result) => setValues(result, verdictValues(verdict)));
+  const runs = await runsByTime(scope, complete);
+  runs.forEach(({runId}, {values}) => (values.runId = runId));
+  (await judgeAmongNeighbours(scope, complete, runs)).forEach((verdict, result) =>
+    setValues(result, verdictValues(verdict)),
+  );
 }
 
 export const resultRules = {
