@@ -7,7 +7,7 @@ import {readReason} from '../records/writing/RecordWriter';
 import {RuleError} from '../utilities/Errors';
 import {chunksOf, distinct} from '../utilities/Lists';
 import {operatorsAddedBy} from './Directories';
-import {withNewRows} from './Edited';
+import {isTakenAsNew, withNewRows} from './Edited';
 import {withRowsMatched} from './Kinds';
 import {forgetNames, rememberLayout} from './Layouts';
 import {basisOf, planImport} from './Preview';
@@ -66,6 +66,11 @@ export async function commitImport(scope, preview, {fileName, onProgress, ...ans
         onProgress?.((plans.length + (index + 1) / steps.length) / parts.length);
       }
     });
+    await part.mapping.format.keepTyped?.(
+      scope,
+      part.typed.filter(({row}) => !isTakenAsNew(part.mapping, row)),
+      batch,
+    );
     plans.push(plan);
   }
   await rememberLayout(scope, mapping, batch.id);

@@ -50,6 +50,17 @@ test('a typed result answers for one run only, in this file and in the next', as
   expect(rowsOf((await preview('07:30:00,101', '07:45:00,101')).entries)).toEqual([3]);
 });
 
+test('it hides no run of a second file, unless the first was undone', async () => {
+  await type('101', '08:30');
+  const batch = await commit(lab, await preview('05:00:00,99', '07:31:10,101'));
+  expect((await preview('07:52:00,101')).entries).toHaveLength(1);
+  expect((await preview('07:31,101')).entries).toEqual([]);
+
+  await lab.imports.undo(batch, 'Wrong analyser');
+  expect(await lab.records.count({of: RESULT})).toBe(1);
+  expect((await preview('07:52:00,101')).entries).toEqual([]);
+});
+
 test.each([
   ['after it was typed', '08:05:00,101'],
   ['hours before', '04:00:00,101'],

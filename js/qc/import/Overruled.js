@@ -1,5 +1,6 @@
 import {readMeta, writeMeta} from '../../store/Meta';
 import {RESULT} from '../Results';
+import {forgetTyped} from './Typed';
 
 // An analyser repeats earlier days in each export. A result that was corrected or deleted since it was imported must not
 // come back from the next file, so what the file said of it is kept, as `[identity, batchId]`.
@@ -39,4 +40,5 @@ export async function removeImported(scope, results, reason, batch) {
     reason,
   );
   await writeMeta(scope, KEY, others);
+  await forgetTyped(scope, batch);
 }
