@@ -49,6 +49,10 @@ const task = {
   failedState: 'rejected',
 };
 
+// The `part` of a lot whose last run came after its expiry.
+const RAN_EXPIRED = 'ranExpired';
+const voidTask = {...task, isVoid: true, isFor: ({sourceId}, {subject}) => subject === sourceId};
+
 /** A control that is out of use keeps its flag, by which the days that its failure stood for are found. */
 export function isUnfit(control, runs) {
   const {log, existsOn, lotsOn} = control;
@@ -68,7 +72,7 @@ const keysOf = async (scope, filter) =>
 
 /** One track for each control, with a row for each of its lots in use. */
 export const qcRuns = {
-  taskOf: () => task,
+  taskOf: ({part}) => (part === RAN_EXPIRED ? voidTask : task),
   cycles: [RESULT],
   tracksOf: {
     qc_series: (series) => series.subject,
@@ -84,16 +88,19 @@ export const qcRuns = {
   plan: async (scope, keys) =>
     (await readLevels(scope, keys, LATEST)).flatMap((control) => {
       const runs = runsOn(control, LAST_DAY);
-      const rows = runs.map((run) => ({
-        track: control.key,
-        sourceType: 'qc',
-        sourceId: run.lot.id,
-
-        type: RESULT,
-        record: run.lot,
-        done: control.log.findLast(({subject}) => subject === run.lot.id),
-        ...timingOf(control, run),
-      }));
+      const rows = runs.map((run) => {
+        const done = control.log.findLast(({subject}) => subject === run.lot.id);
+        return {
+          track: control.key,
+          sourceType: 'qc',
+          sourceId: run.lot.id,
+          part: done && expiredLotOn(control, done.day) && RAN_EXPIRED,
+          type: RESULT,
+          record: run.lot,
+          done,
+          ...timingOf(control, run),
+        };
+      });
       return isUnfit(control, runs)
         ? [...rows, flagOf(control.key, runs[0]?.lot ?? control.lotOf(control.log.at(-1)))]
         : rows;

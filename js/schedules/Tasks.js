@@ -20,6 +20,7 @@ const AFTER_MORNING = 100;
  *   morningRank        its place in the morning's work, which a full board never leaves out
  *   isAlarm            it is a failure for as long as it is open
  *   failedState        the state in which today's entry stays red until it is repeated
+ *   isVoid             its source's last entry does not count, and stays red likewise
  *   isFor(item, entry) whether an entry is this item's, where its subject is not the item's source
  *   expires            it is listed as expiring
  */

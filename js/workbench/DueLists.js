@@ -42,6 +42,16 @@ async function standingFailures({records, today}, done) {
   return standing;
 }
 
+const isVoid = (one) => isDone(one) && one.task.isVoid;
+
+async function voidEntries({records}, items) {
+  const entries = [];
+  for (const [type, own] of groupBy(items.filter(isVoid), (item) => item.type)) {
+    entries.push(...(await records.latestPerSubject(type, {starts: own.map(({sourceId}) => sourceId)})));
+  }
+  return entries;
+}
+
 async function seqsNamedBy({records}, entries) {
   const ids = entries.flatMap(({type, values}) => typeOf(type).subject.map((key) => values[key]));
   return new Set((ids.length > 0 ? await records.getMany(ids, {withoutLinks: true}) : []).map(({seq}) => seq));
@@ -61,10 +71,12 @@ export async function readList(scope, list, needsItems = () => false) {
   const isNeeded = (one, seqs) =>
     typeOf(one.type).private ||
     needsItems(one) ||
+    isVoid(one) ||
     (failed.size > 0 && canFail(one) && seqs.some((seq) => failed.has(seq)));
   const parts = bundles.flatMap((bundle) => (isNeeded(bundle, bundle.seqs) ? split(bundle) : bundle));
   const needed = new Set(parts.filter((one) => isNeeded(one, [one.seq])));
   const items = await linkItems(scope, [...(await firstItemsOf(scope, [...needed])).values()]);
+  failures.push(...(await voidEntries(scope, items)));
   const failureOf = (item) => failures.find((entry) => (item.task.isFor ?? isFor)(item, entry));
   return [
     ...parts.filter((one) => !needed.has(one)),

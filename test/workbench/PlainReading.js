@@ -47,6 +47,9 @@ async function everyItem({sql, records, planners}) {
 
 async function failureOf({records, today}, item) {
   const {task, type: of, sourceId, part, doneOn} = item;
+  if (task.isVoid) {
+    return records.latest({of, subject: sourceId});
+  }
   const isFor = task.isFor ?? ((_, {subject, values}) => subject === sourceId && (!part || part === values.slot));
   const failed =
     task.failedState && (await records.find({of, state: task.failedState, period: {from: doneOn, to: today}}));
