@@ -106,7 +106,7 @@ export const monthEndPlanner = {
   tracksOf: Object.fromEntries([...REGISTERS, ...REVIEWS].map((type) => [type, () => TRACK])),
   everyTrack: async () => [TRACK],
 
-  async plan(scope) {
+  async plan(scope, tracks, counted = (pause) => pause) {
     const stretches = await readStretches(scope);
     if (stretches.length === 0) {
       return [];
@@ -123,8 +123,9 @@ export const monthEndPlanner = {
     const listed = new Set([...bySection].flatMap(([id, own]) => (id === TRACK ? [] : own.map(({month}) => month))));
 
     return [...bySection].flatMap(([sourceId, own]) => {
+      const pauses = pausesOf(sourceId).flatMap((pause) => counted(pause, true));
       const months = distinct(own.map(({month}) => month)).filter(
-        (month) => firstUnpaused(month, pausesOf(sourceId)) === month && !(sourceId === TRACK && listed.has(month)),
+        (month) => firstUnpaused(month, pauses) === month && !(sourceId === TRACK && listed.has(month)),
       );
       return months
         .filter((month) => !months.includes(addMonths(month, -1)))

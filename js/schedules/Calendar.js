@@ -2,7 +2,7 @@ import {valuesOn} from '../records/history/EffectiveDated';
 import {addDays, weekdayOf} from '../utilities/Dates';
 
 // On which days an entry is expected. A pause is `{from, resumesOn, decidedOn}`, and has no end while `resumesOn` is blank.
-// Its `addedLate` are the stretches of it that had gone by when they were entered.
+// Its `addedLate` are the stretches of it that had gone by when they were entered, each with its own `decidedOn`.
 
 const DAYS_IN_WEEK = 7;
 

@@ -19,7 +19,7 @@ async function lastLogged(scope, filter) {
 }
 
 /** `[{record, dueDate, done, part}]`, before any pause. */
-async function owedOn(scope, track, cycle) {
+async function owedOn(scope, track, cycle, pauses) {
   const filter = filterOfTrack(track);
   const {record, done} = await (scope.rules('lastInCycle', filter.of)[0] ?? lastLogged)(scope, filter);
   if (!record || cycle.hasEnded(track, record) || (await isDormant(scope, record))) {
@@ -30,7 +30,7 @@ async function owedOn(scope, track, cycle) {
   }
   const isOfThisRun = (one) => one && !cycle.hasEnded(track, one);
   const [setUp] = [await setUpOf(scope, filter)].filter(isOfThisRun);
-  const owed = owedMonths((await scope.records.find(filter)).filter(isOfThisRun), setUp, cycle, cycle.pausesOf(track));
+  const owed = owedMonths((await scope.records.find(filter)).filter(isOfThisRun), setUp, cycle, pauses);
   return owed.map(({month, ...plan}, index) => ({
     ...plan,
     part: month,
@@ -79,15 +79,15 @@ export const cyclePlanner = {
     return distinct(tracks);
   },
 
-  async plan(scope, tracks) {
+  async plan(scope, tracks, counted = (pause) => pause) {
     const cycleOf = {};
     const plans = [];
     for (const track of tracks) {
       const type = filterOfTrack(track).of;
       const cycle = (cycleOf[type] ??= await readCycle(scope, type));
-      const pauses = cycle.pausesOf(track);
+      const pauses = cycle.pausesOf(track).flatMap((pause) => counted(pause, isMonthly(typeOf(type), cycle)));
       const shared = {track, sourceType: 'record_cycle', type, daily: cycle.days === 1 && {pauses}};
-      for (const {done, ...owed} of await owedOn(scope, track, cycle)) {
+      for (const {done, ...owed} of await owedOn(scope, track, cycle, pauses)) {
         const standing = done?.values && isWithdrawn(done) ? undefined : done;
         plans.push({...shared, ...owed, done: standing, dueDate: firstOpenDay(owed.dueDate, pauses)});
       }

@@ -30,7 +30,7 @@ function noteLateDays({today}, {values}, previous) {
   const added = [
     {from: values.from, resumesOn: earliest(from, until)},
     {from: resumesOn && latest(resumesOn, values.from), resumesOn: until},
-  ].filter((stretch) => stretch.from < stretch.resumesOn);
+  ].flatMap((stretch) => (stretch.from < stretch.resumesOn ? {...stretch, decidedOn: today} : []));
   return {addedLate: !previous && values.wasEnded ? [] : [...addedLate, ...added]};
 }
 

@@ -5,6 +5,7 @@ import {subjectNameOf, titleOf} from '../../schedules/Tasks';
 import {openFailure} from '../../standing/Logs';
 import {startOfMonth} from '../../utilities/Dates';
 import {joinParts} from '../../utilities/Text';
+import {overdueDespitePauses} from '../PausedLate';
 
 const REVIEW_CYCLES = [
   'management_review.review',
@@ -22,7 +23,10 @@ const overdueCheck =
       .map((item) => ({
         clause: clause ?? typeOf(item.type).clauseRefs[0],
         title: t(`gaps.overdue.${name}`, {task: titleOf(item), noun: translateDefinition(typeOf(item.type).noun)}),
-        detail: joinParts(subjectNameOf(item), t('gaps.due', {day: formatDay(item.dueDate)})),
+        detail: joinParts(
+          subjectNameOf(item),
+          t(item.wasPaused ? 'gaps.dueThenPaused' : 'gaps.due', {day: formatDay(item.dueDate)}),
+        ),
         item,
       }));
 
@@ -38,7 +42,7 @@ export const overdueMaintenance = overdueCheck('maintenance', (item) => item.sou
 
 export const overdueDocuments = overdueCheck('document', (item) => item.sourceType === 'document_review', '8.3.2');
 
-export const overdueReviews = overdueCheck(
+const lateReviews = overdueCheck(
   'review',
   // A month is signed during the next.
   (item, today) =>
@@ -46,6 +50,13 @@ export const overdueReviews = overdueCheck(
     REVIEW_CYCLES.includes(item.type) ||
     (item.sourceType === 'month_end' && item.dueDate < startOfMonth(today)),
 );
+
+export async function overdueReviews(scope, {overdue, period}) {
+  const keyOf = ({type, sourceId, part}) => [type, sourceId, part].join();
+  const listed = new Set(overdue.map(keyOf));
+  const paused = (await overdueDespitePauses(scope, REVIEW_CYCLES, period)).filter((item) => !listed.has(keyOf(item)));
+  return lateReviews(scope, {overdue: [...overdue, ...paused.map((item) => ({...item, wasPaused: true}))]});
+}
 
 export const lapsedCompetence = overdueCheck('competence', (item) => typeOf(item.type).category === 'competency');
 
