@@ -1,5 +1,6 @@
 import {earliest} from '../utilities/Dates';
 import {findGaps} from './Findings';
+import {lateChangeRules} from './LateChanges';
 
 async function nextAssessment({records, today}) {
   const planned = await records.find({of: 'audit.external', state: 'planned', withoutLinks: true});
@@ -8,6 +9,7 @@ async function nextAssessment({records, today}) {
 }
 
 export const gapsFeature = {
+  rules: lateChangeRules,
   services: {
     gaps: (lab) => ({
       find: (period) => lab.read((scope) => findGaps(scope, period)),

@@ -24,13 +24,17 @@ export const readCycle = readOnce(async (scope, type) => {
   };
 });
 
-/** The pauses, within a period, of the work that is evidence under a clause. */
+/** The pauses and other changes of schedule, within a period, of the work that is evidence under a clause. */
 export function pausesUnder({records}, clause, {from, to}) {
   const types = allTypes.filter(({clauseRefs}) => clauseRefs.some((own) => isUnderClause(own, clause)));
+  const between = to && {from: ['0', to]};
   return records.find({
-    of: 'cycle.pause',
     subject: types.map(({id}) => id),
-    notOver: {resumesOn: from && addDays(from, 1)},
-    between: to && {from: ['0', to]},
+    arms: [
+      {type: 'cycle.pause', notOver: {resumesOn: from && addDays(from, 1)}, between},
+      {type: 'late_change', period: {from}, notOver: {to: from}, between},
+      {type: 'cycle.end', period: {from, to}},
+      {type: 'cycle.length', period: {from, to}},
+    ],
   });
 }

@@ -150,6 +150,8 @@ export const WRITES = {
   'a pause': adding('cycle.pause', onBackups()),
   'a pause’s end': {write: (lab, made) => lab.records.update(made['a pause'].id, {resumesOn: TODAY})},
   'a cycle’s end': adding('cycle.end', onBackups({source: 'info_system.backup:lis'})),
+  'an older limit': adding('env_limit', () => ({location: 'Old fridge', occurredAt: '2026-03-02T12:00:00.000Z'})),
+  'its back-dated end': {write: (lab, made) => lab.records.update(made['an older limit'].id, {endedOn: '2026-03-03'})},
 
   'a clause not applicable': adding('clause_exclusion', () => ({clause: '6.7'})),
   'its lifting': {write: (lab, made) => lab.records.update(made['a clause not applicable'].id, {endedOn: TODAY})},

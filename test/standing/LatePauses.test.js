@@ -1,3 +1,5 @@
+import {typeOf} from '../../js/records/definitions/Definitions';
+import {inputOf} from '../../js/records/definitions/Values';
 import {pausesUnder} from '../../js/schedules/CycleChanges';
 import {CO2_ITEMS, co2Answers} from '../checklists/ChecklistLab';
 import {moveClock} from '../support/TestLab';
@@ -24,9 +26,12 @@ describe.each(Object.keys(DAILY_WORK))('%s', (recordType) => {
 
   async function openLog() {
     const bench = await openBench();
-    await bench.add(recordType, await setUp(bench));
+    const {values} = await bench.add(recordType, await setUp(bench));
     return {
       ...bench,
+      sourceId: values.series ?? values.limit ?? values.plan ?? values.checklist,
+      shown: (period = {}) =>
+        bench.lab.inspector.read((scope) => pausesUnder(scope, typeOf(recordType).clauseRefs[0], period)),
       pause: (from, resumesOn) => bench.add('cycle.pause', {recordType, from, resumesOn}),
       missed: async () => (await bench.findings(check)).map(({detail}) => detail.split(' · ').at(-1)),
     };
@@ -46,6 +51,30 @@ describe.each(Object.keys(DAILY_WORK))('%s', (recordType) => {
     ]);
     await signSheet(lab, review);
     expect(await missed()).toEqual([]);
+  });
+
+  test.each([
+    ['ended', {endedOn: '2026-03-02'}, '2026-03-05'],
+    ['closed', {closedDays: ['tue', 'wed'], appliesFrom: '2026-03-02'}, '2026-03-04'],
+    ['closed', {closedDays: ['tue']}, '2026-03-03'],
+  ])('missed days that are %s afterwards by %j leave a note for inspectors', async (change, edit, to) => {
+    const {lab, sourceId, shown} = await openLog();
+    await moveClock(lab, '2026-03-06');
+    await lab.records.update(sourceId, edit, {reason: 'Forgotten'});
+    const notes = await shown({from: to});
+    expect(notes).toMatchObject([{createdDay: '2026-03-06', values: {change, from: '2026-03-03', to}}]);
+    expect(await shown({from: '2026-03-06'})).toEqual([]);
+    await expect(lab.records.remove(notes[0].id, 'Untidy')).rejects.toThrow();
+  });
+
+  test('a change from today, or one that reaches only days with entries, leaves none', async () => {
+    const {lab, sourceId, shown} = await openLog();
+    await moveClock(lab, '2026-03-03');
+    await lab.records.update(sourceId, {closedDays: ['mon'], appliesFrom: '2026-03-02'});
+    await moveClock(lab, '2026-03-06');
+    await lab.records.update(sourceId, {closedDays: ['wed']});
+    await lab.records.update(sourceId, {endedOn: '2026-03-06'});
+    expect(await shown()).toEqual([]);
   });
 
   test('a pause entered in time excuses its days, but not those that it is stretched over later', async () => {
@@ -71,4 +100,29 @@ test('an inspector finds each pause under the clause of its work, in the periods
   expect([await under('7.3', {}), await under('8.9', {from: '2026-02-28'})]).toEqual([[qc.id], [review.id]]);
   expect([await under('7.3', {from: '2026-03-01'}), await under('7.3', {to: '2026-02-09'})]).toEqual([[], []]);
   expect(await under('6.3', {})).toEqual([]);
+});
+
+test('ending a finished lot late leaves no note where the next took over, but a longer interval does', async () => {
+  const {lab, add, level1, findings} = await openBench();
+  await add('iqc.quantitative', {series: level1.id, value: '100'});
+  await moveClock(lab, '2026-03-03');
+  const next = await add('qc_series', {...inputOf(level1), lot: 'Next'});
+  await add('iqc.quantitative', {series: next.id, value: '100'});
+  await moveClock(lab, '2026-03-09');
+  const missed = await findings('missedQc');
+  const notes = async () => (await lab.records.find({of: 'late_change'})).map(({values}) => values);
+
+  await lab.records.update(level1.id, {endedOn: '2026-03-03'});
+  expect(await notes()).toEqual([]);
+  expect(await findings('missedQc')).toHaveLength(missed.length);
+
+  await lab.records.update(next.id, {cycleDays: 30, appliesFrom: '2026-03-03'});
+  expect(await notes()).toMatchObject([{change: 'interval', from: '2026-03-04', to: '2026-03-08'}]);
+});
+
+test.each(['cycle.end', 'cycle.length'])('an inspector also finds a %s in its period', async (type) => {
+  const {lab, add} = await openBench();
+  const {id} = await add(type, {recordType: 'management_review.review'});
+  const under = (period) => lab.inspector.read((scope) => pausesUnder(scope, '8.9', period));
+  expect([await under({to: '2026-03-02'}), await under({to: '2026-03-01'})]).toMatchObject([[{id}], []]);
 });

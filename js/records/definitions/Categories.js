@@ -42,6 +42,7 @@ import envLimit from '../../../json/supporting/env_limit.json';
 import floorPlan from '../../../json/supporting/floor_plan.json';
 import handover from '../../../json/supporting/handover.json';
 import importBatch from '../../../json/supporting/import_batch.json';
+import lateChange from '../../../json/supporting/late_change.json';
 import paperReading from '../../../json/supporting/paper_reading.json';
 import qcPanel from '../../../json/supporting/qc_panel.json';
 import qcSeries from '../../../json/supporting/qc_series.json';
@@ -109,6 +110,7 @@ export const supportingDefinitions = [
   cycle,
   clauseExclusion,
   importBatch,
+  lateChange,
   envLimit,
   floorPlan,
   qcSeries,
