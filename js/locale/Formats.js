@@ -4,6 +4,7 @@ import {distinct} from '../utilities/Lists';
 import {t} from './Locale';
 
 const MONTHS = moment.monthsShort();
+const FULL_MONTHS = moment.months();
 const pad = (number) => String(number).padStart(2, '0');
 
 /** "7 Jan" */
@@ -16,7 +17,7 @@ export const formatDay = (day) => `${formatShortDay(day)} ${day.slice(0, 4)}`;
 export const formatWeekday = (day) => moment(day).format('ddd D MMM');
 
 /** "January 2027" */
-export const formatMonth = (day) => moment(day).format('MMMM YYYY');
+export const formatMonth = (day) => `${FULL_MONTHS[day.slice(5, 7) - 1]} ${day.slice(0, 4)}`;
 
 /** "Today", "Yesterday" or the date. */
 export function formatRecentDay(day, today) {

@@ -1,15 +1,15 @@
-import moment from 'moment';
-
 // A day is `YYYY-MM-DD` and never passes through a time zone. An instant is a UTC ISO string.
-// The functions that run over many records use Date, which is far quicker than moment on a phone.
+// These run over many records, so they use Date, which is far quicker than moment on a phone.
 
 export const MINUTE_MS = 60000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const NOON = 12;
+const SHORTEST_MONTH = 28;
 const pad = (number, width = 2) => String(number).padStart(width, '0');
 const partsOf = (day) => [Number(day.slice(0, 4)), day.slice(5, 7) - 1, Number(day.slice(8, 10))];
 const utcMidnight = (day) => Date.UTC(...partsOf(day));
+const utcDayOf = (time) => new Date(time).toISOString().slice(0, 10);
 
 /** The local day on which a Date or an instant falls. */
 export function dayOf(instant) {
@@ -26,10 +26,18 @@ export function hourOf(instant) {
 /** The Date at which local clocks show that time on that day. */
 export const atLocalTime = (day, hour = 0, minute = 0) => new Date(...partsOf(day), hour, minute);
 
-export const addDays = (day, count) => new Date(utcMidnight(day) + count * DAY_MS).toISOString().slice(0, 10);
+export function addDays(day, count) {
+  const date = Number(day.slice(8, 10)) + Math.floor(count);
+  const isInMonth = date >= 1 && date <= SHORTEST_MONTH;
+  return isInMonth ? day.slice(0, 8) + pad(date) : utcDayOf(utcMidnight(day) + count * DAY_MS);
+}
 
 /** Clamps to the month's end. */
-export const addMonths = (day, count) => moment.utc(day).add(Number(count), 'months').format('YYYY-MM-DD');
+export function addMonths(day, count) {
+  const [year, month, date] = partsOf(day);
+  const reached = month + Number(count);
+  return utcDayOf(Math.min(Date.UTC(year, reached, date), Date.UTC(year, reached + 1, 0)));
+}
 
 export const daysBetween = (from, to) => (utcMidnight(to) - utcMidnight(from)) / DAY_MS;
 
@@ -49,8 +57,8 @@ export const daysOf = ({from, to}) => Array.from({length: daysBetween(from, to) 
 const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 export const weekdayOf = (day) => WEEKDAYS[new Date(utcMidnight(day)).getUTCDay()];
 
-export const isDay = (text) => /^\d{4}-\d\d-\d\d$/.test(text) && addDays(text, 0) === text;
+export const isDay = (text) => /^\d{4}-\d\d-\d\d$/.test(text) && utcDayOf(utcMidnight(text)) === text;
 
 /** The earliest and the latest of some days or instants, ignoring blanks. */
-export const earliest = (...days) => days.filter(Boolean).sort()[0];
-export const latest = (...days) => days.filter(Boolean).sort().pop();
+export const earliest = (...days) => days.reduce((first, day) => (day && !(first <= day) ? day : first), undefined);
+export const latest = (...days) => days.reduce((last, day) => (day && !(last >= day) ? day : last), undefined);
