@@ -1,7 +1,7 @@
 import {inTimeOrder, isAfter} from '../records/reading/Order';
 import {LAST_DAY} from '../standing/Problems';
 import {addDays, earliest} from '../utilities/Dates';
-import {ascending, distinct} from '../utilities/Lists';
+import {ascending, distinct, onceEach} from '../utilities/Lists';
 import {sameNameKey} from '../utilities/Text';
 import {wasOnStaff} from './Staff';
 
@@ -192,6 +192,20 @@ export function personStanding(person, work, day) {
   // Devices that none of their records names differ only in their group and their tests.
   const key = [day, activity, test, person.menu.likenessOf(device, day)].join();
   return remembered(person, key, () => standingOverAll(person, work, day));
+}
+
+/** Gives `(day) => key`. Between days that share a key, nothing changed that decides the person's standing in any work. */
+export function standingKeysOf(person) {
+  const changeDays = distinct(
+    recordsBy(person, LAST_DAY).flatMap(({day, values: {revokedOn, validUntil}}) => [
+      day,
+      revokedOn,
+      validUntil && addDays(validUntil, 1),
+    ]),
+  );
+  return onceEach((day) =>
+    [changeDays.filter((changed) => changed <= day).length, person.menu.editionOn(day), wasOnStaff(person, day)].join(),
+  );
 }
 
 /** Whether others carry on all of an authorization's work after its end, so that it need not be renewed. */

@@ -1,8 +1,8 @@
 import {GROUP, groupOn, groupsEverOf} from '../groups/Groups';
-import {valuesOn} from '../records/history/EffectiveDated';
+import {everyValuesOf, valuesOn} from '../records/history/EffectiveDated';
 import {readOnce} from '../records/reading/ReadOnce';
 import {dayOf} from '../utilities/Dates';
-import {distinct, groupBy} from '../utilities/Lists';
+import {distinct, groupBy, onceEach} from '../utilities/Lists';
 import {sameNameKey} from '../utilities/Text';
 
 const devicesNamedBy = ({device, otherDevices}) => distinct([device ?? [], otherDevices ?? []].flat());
@@ -28,6 +28,8 @@ export function withDevicesApart(input) {
 const wasInLabOn = ({day: enteredOn, values: {status, statusSince}}, day) =>
   enteredOn <= day && !(status === 'retired' && dayOf(statusSince) <= day);
 
+const changeDaysOf = (record) => everyValuesOf(record).flatMap(({from, withdrawnOn}) => [from, withdrawnOn]);
+
 async function readMembers({records}) {
   const hasGroups = await records.latest({of: GROUP, withoutLinks: true});
   const devices = hasGroups ? await records.find({of: 'equipment', withoutLinks: true, oldestFirst: true}) : [];
@@ -43,31 +45,29 @@ export const readTestMenu = readOnce(async (scope) => {
   const members = await readMembers(scope);
   const membersById = new Map(members.map((device) => [device.id, device]));
   const groupOf = (device, day) => (membersById.has(device) ? groupOn(membersById.get(device), day) : undefined);
-  const days = new Map();
+  const changeDays = distinct([...tests, ...members].flatMap(changeDaysOf));
+  const editionOn = onceEach((day) => changeDays.filter((changed) => changed <= day).length);
 
   const placesOfTest = ({id: test, group, ...values}, day) => [
     ...devicesNamedBy(values).map((device) => ({test, device, group: groupOf(device, day)})),
     ...(group ? [{test, group}] : []),
   ];
 
-  function indexOn(day) {
-    if (!days.has(day)) {
-      const all = tests.map((test) => {
-        const {name, withdrawnOn, device, otherDevices, group} = valuesOn(test, day);
-        return {id: test.id, name, withdrawnOn, places: placesOfTest({id: test.id, device, otherDevices, group}, day)};
-      });
-      const offered = all.filter(({withdrawnOn}) => !(withdrawnOn <= day));
-      const places = offered.flatMap((test) => test.places);
-      days.set(day, {
-        byTest: new Map(all.map((test) => [test.id, test.places])),
-        byName: groupBy(offered, (test) => sameNameKey(test.name)),
-        byHost: groupBy(places, ({device, group}) => device ?? group),
-        byGroup: groupBy(places, ({group}) => group),
-        likenesses: {},
-      });
-    }
-    return days.get(day);
-  }
+  const indexOn = onceEach((day) => {
+    const all = tests.map((test) => {
+      const {name, withdrawnOn, device, otherDevices, group} = valuesOn(test, day);
+      return {id: test.id, name, withdrawnOn, places: placesOfTest({id: test.id, device, otherDevices, group}, day)};
+    });
+    const offered = all.filter(({withdrawnOn}) => !(withdrawnOn <= day));
+    const places = offered.flatMap((test) => test.places);
+    return {
+      byTest: new Map(all.map((test) => [test.id, test.places])),
+      byName: groupBy(offered, (test) => sameNameKey(test.name)),
+      byHost: groupBy(places, ({device, group}) => device ?? group),
+      byGroup: groupBy(places, ({group}) => group),
+      likenesses: {},
+    };
+  }, editionOn);
 
   const lookUp = (index, key, day) => (key && indexOn(day)[index].get(key)) || [];
   const membersOf = (group, day) =>
@@ -78,6 +78,8 @@ export const readTestMenu = readOnce(async (scope) => {
   return {
     groupOf,
     testsOn,
+    /** A key that days share when no test, and no device's group, changed between them. */
+    editionOn,
     /** A key that devices share when they have the same group and tests. */
     likenessOf: (device, day) =>
       (indexOn(day).likenesses[device] ??= [groupOf(device, day), testsOn(device, day)].join()),
