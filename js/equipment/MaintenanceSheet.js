@@ -13,31 +13,30 @@ import {PERFORMED, routinesOn} from './standing/Maintenance';
 
 export const AT_LEAST_MONTHLY = ['daily', 'weekly', 'monthly'];
 
-const daysFrom = (period) => (start) => daysOf(period).filter((day) => day >= start);
+const daysFrom = (days) => (start) => days.filter((day) => day >= start);
+
+const isOut = (history, day) => serviceProblems(history, day)[0]?.reason === 'outOfService';
 
 /** One of a device's routines as a task of the grid, with its `entries` and `missed` days. */
-function taskOf(history, routine, period) {
+function taskOf(history, routine, days) {
   const {source, log} = routine;
-  const entries = log.filter(({day}) => day >= period.from);
+  const entries = log.filter(({day}) => day >= days[0]);
   const byDay = groupBy(entries, ({day}) => day);
-  const missed = missedDaysOf(history, routine, daysFrom(period));
+  const missed = missedDaysOf(history, routine, daysFrom(days));
 
   function on(day) {
     const entry = byDay.get(day)?.find(({passed}) => !passed) ?? byDay.get(day)?.at(-1);
-    const [due] = routinesOn({...history, routines: [routine]}, day);
     if (entry) {
       return {mark: entry.passed ? 'done' : 'problem', entry};
     }
     if (missed.includes(day)) {
       return {mark: 'missed'};
     }
-    if (due && serviceProblems(history, day)[0]?.reason === 'outOfService') {
-      return {mark: 'outage'};
-    }
-    return due && isClosedOrPaused(source, history.pauses, day) ? {mark: 'closed'} : undefined;
+    const mark = isOut(history, day) ? 'outage' : isClosedOrPaused(source, history.pauses, day) && 'closed';
+    return mark && routinesOn({...history, routines: [routine]}, day).length > 0 ? {mark} : undefined;
   }
 
-  const name = source === history.device ? t('schedules.tasks.maintenance') : valuesOn(source, period.to).title;
+  const name = source === history.device ? t('schedules.tasks.maintenance') : valuesOn(source, days.at(-1)).title;
   return {name, entries, missed, on};
 }
 
@@ -45,7 +44,7 @@ function taskOf(history, routine, period) {
 export async function planLogs(scope, plan, period) {
   const [history] = await readDevices(scope, [plan.links.device], period);
   const routine = history.routines.find(({source}) => source.id === plan.id);
-  const task = routine && taskOf(history, routine, period);
+  const task = routine && taskOf(history, routine, daysOf(period));
   return [
     {
       filter: {of: PERFORMED, subject: subjectOf(PERFORMED, {device: plan.values.device, plan: plan.id})},
@@ -55,12 +54,20 @@ export async function planLogs(scope, plan, period) {
   ];
 }
 
+const unfitException = ({reason, days, record}) => ({
+  reason: 'unfit',
+  problem: reason,
+  days,
+  record: pointerTo(record),
+});
+
 async function read(scope, sheets, period) {
   const histories = await readDevices(
     scope,
     sheets.flatMap(({covered}) => covered),
     period,
   );
+  const days = daysOf(period);
   const gridOf = await readGridMaker(scope);
   const flawed = await scope.records.find({
     of: PERFORMED,
@@ -75,11 +82,11 @@ async function read(scope, sheets, period) {
   );
 
   function contentsOf(history) {
-    const tasks = history.routines.map((routine) => taskOf(history, routine, period));
+    const tasks = history.routines.map((routine) => taskOf(history, routine, days));
     const grid = gridOf(tasks, period);
-    const unfit = usedUnfitSpans(history, daysFrom(period));
+    const unfit = usedUnfitSpans(history, daysFrom(days));
     const exceptions = [
-      ...unfit.map(({reason, days, record}) => ({reason: 'unfit', problem: reason, days, record: pointerTo(record)})),
+      ...unfit.map(unfitException),
       ...(failed.get(history.device.id) ?? []).map((entry) => entryException('failedCalibration', entry)),
       ...tasks.flatMap(({name, entries, missed}) => [
         ...flawed
@@ -91,7 +98,7 @@ async function read(scope, sheets, period) {
     const figures = {
       done: sum(tasks.map(({entries}) => entries.filter(({passed}) => passed).length)),
       missed: sum(tasks.map(({missed}) => missed.length)),
-      daysOut: daysOf(period).filter((day) => serviceProblems(history, day)[0]?.reason === 'outOfService').length,
+      daysOut: days.filter((day) => isOut(history, day)).length,
     };
     return (exceptions.length > 0 || grid.rows.some(({cells}) => cells.some(Boolean))) && {figures, exceptions, grid};
   }

@@ -21,7 +21,8 @@ export const GRID_MARKS = {
 export async function readGridMaker(scope) {
   const {operators} = scope;
   return (tasks, period) => {
-    const marks = tasks.map((task) => daysOf(period).map(task.on));
+    const days = daysOf(period);
+    const marks = tasks.map((task) => days.map(task.on));
     const signers = new Set(marks.flat().map((cell) => cell?.entry?.operatorId));
     const people = operators.filter(({id}) => signers.has(id));
     const names = shortNamesOf(people);

@@ -1,4 +1,3 @@
-import Big from 'big.js';
 import {fewOf} from '../../locale/Formats';
 import {daysException, entryException} from '../../monthEnd/Kinds';
 import {readGridMaker} from '../../monthEnd/TaskGrid';
@@ -7,42 +6,17 @@ import {readTestMenu} from '../../people/TestMenu';
 import {nameOf} from '../../records/definitions/Describe';
 import {valuesOn} from '../../records/history/EffectiveDated';
 import {inTimeOrder} from '../../records/reading/Order';
-import {openFailure, readLogs} from '../../standing/Logs';
+import {openFailure} from '../../standing/Logs';
 import {unexcused} from '../../standing/Problems';
-import {addMonths, daysOf} from '../../utilities/Dates';
+import {daysOf} from '../../utilities/Dates';
 import {byName, distinct, groupBy} from '../../utilities/Lists';
 import {joinParts} from '../../utilities/Text';
-import {placeOf} from '../ChartSpec';
 import {controlTaskOf} from '../panels/Marks';
-import {RESULT} from '../Results';
 import {readControls, readLooseControls} from '../standing/Controls';
 import {controlProblems, expiredLotOn, wasRunMissed} from '../standing/ControlStanding';
-import {statisticsOf} from '../Statistics';
+import {readSeriesMonths, seriesFigures, traceOf} from './SeriesFigures';
 
-// A month has drifted when so many accepted results lie, on average, more than 1 SD to one side of their target.
-const FEWEST_FOR_DRIFT = 10;
-
-const RESULTS = {type: RESULT, pass: {key: 'accepted', is: true}, keys: ['value', 'mean', 'z']};
-
-const totalOf = (results, key) => results.reduce((total, {values}) => total.plus(values[key]), Big(0));
-
-/** Bias and drift hold each result against the target that it was judged by. */
-function seriesFigures(log, {from}) {
-  const valuesOf = (results) => results.map(({values}) => values.value);
-  const accepted = log.filter(({day, passed}) => passed && day >= from);
-  const monthBefore = addMonths(from, -1);
-  const before = log.filter(({day, passed}) => passed && day < from && day >= monthBefore);
-  const target = totalOf(accepted, 'mean');
-  const shift = accepted.length >= FEWEST_FOR_DRIFT && totalOf(accepted, 'z').div(accepted.length);
-  return {
-    ...statisticsOf(valuesOf(accepted)),
-    bias: target.eq(0)
-      ? undefined
-      : totalOf(accepted, 'value').minus(target).div(target.abs()).times(100).round(1).toFixed(1),
-    lastCv: statisticsOf(valuesOf(before)).cv,
-    drift: shift && shift.abs().gt(1) ? shift.toFixed(1) : undefined,
-  };
-}
+const hasFailure = ({log}) => log.some(({passed}) => !passed);
 
 /** Controls that went wrong on the same days of one device are one exception. */
 function alikeDays(reason, controls, nameFor, daysFor) {
@@ -61,14 +35,13 @@ function alikeDays(reason, controls, nameFor, daysFor) {
   });
 }
 
-function rowsOf(control, nameFor, {period, logOf}) {
-  const isOfMonth = ({day}) => day >= period.from;
-  const lots = (control.series ?? []).filter(({id}) => logOf(id).some(isOfMonth));
+function rowsOf(control, nameFor, {period, bySeries}) {
+  const lots = (control.series ?? []).filter(({id}) => bySeries.get(id).during.length > 0);
   return lots.map((lot) => ({
     series: lot.id,
     name: joinParts(nameFor(control), lots.length > 1 && lot.values.lot),
     unit: lot.values.unit,
-    ...seriesFigures(logOf(lot.id), period),
+    ...seriesFigures(bySeries.get(lot.id)),
     goal: valuesOn(lot, period.to).cvGoal,
   }));
 }
@@ -83,17 +56,8 @@ function rowExceptions({series, name, drift, cv, goal}, period) {
   ].filter(Boolean);
 }
 
-/** Each day's average distance from target or, if any result was rejected, that of the furthest. */
-const traceOf = (results) =>
-  [...groupBy(results, ({day}) => day)].map(([day, own]) => {
-    const rejected = own.filter(({passed}) => !passed).map(({values}) => Number(placeOf(values)));
-    const [furthest] = rejected.sort((one, other) => Math.abs(other) - Math.abs(one));
-    return {day, z: furthest ?? totalOf(own, 'z').div(own.length).round(2).toNumber(), passed: rejected.length === 0};
-  });
-
-function contentsOf(thing, controls, month) {
-  const {period, logOf, failures, unauthorized, operators} = month;
-  const days = daysOf(period);
+function contentsOf({thing, controls, unauthorized}, month) {
+  const {period, days, bySeries, failures, operators} = month;
   const nameFor = ({device, name}, text = name) => joinParts(device && device.id !== thing?.id && nameOf(device), text);
   const results = new Map(
     controls.flatMap((control) => control.log.filter(({day}) => day >= period.from).map(({id}) => [id, control])),
@@ -103,10 +67,7 @@ function contentsOf(thing, controls, month) {
   const missed = alikeDays('missedQc', controls, nameFor, (control) =>
     days.filter((day) => wasRunMissed(control, day)),
   );
-  const strangers = groupBy(
-    unauthorized.filter(({id}) => results.has(id)),
-    ({signer}) => signer,
-  );
+  const strangers = groupBy(unauthorized, ({signer}) => signer);
 
   const tasks = controls.filter(({series}) => !series).map((control) => controlTaskOf(control, nameFor(control)));
 
@@ -117,7 +78,7 @@ function contentsOf(thing, controls, month) {
         value: result.values.ruleHits,
       }),
     ),
-    ...alikeDays('leftFailed', controls, nameFor, (control) =>
+    ...alikeDays('leftFailed', controls.filter(hasFailure), nameFor, (control) =>
       days.filter((day) => openFailure(control.log, day) && unexcused(controlProblems(control, day)).length > 0),
     ),
     ...missed,
@@ -141,10 +102,12 @@ function contentsOf(thing, controls, month) {
       exceptions,
       rows,
       ...(tasks.length > 0 && {grid: month.gridOf(tasks, period)}),
-      trace: traceOf(rows.flatMap(({series}) => logOf(series)).filter(({day}) => day >= period.from)),
+      trace: traceOf(rows.flatMap(({series}) => bySeries.get(series).during)),
     }
   );
 }
+
+const deviceIdsOf = ({thing, covered}) => (thing ? covered.map(({id}) => id) : [undefined]);
 
 /** The contents of QC sheets. Signing one explains whatever the gap finder holds against its controls, so it shows all of that. */
 export async function readQcMonth(scope, sheets, period) {
@@ -160,23 +123,25 @@ export async function readQcMonth(scope, sheets, period) {
   const lots = controls.flatMap(({series = []}) => series.map(({id}) => id));
   const month = {
     period,
-    logOf: await readLogs(scope, RESULTS, lots, {...period, from: addMonths(period.from, -1)}),
+    days: daysOf(period),
+    bySeries: await readSeriesMonths(scope, lots, period),
     failures: (
       await scope.records.getMany(
         failed.map(({id}) => id),
         {withoutLinks: true},
       )
     ).sort(inTimeOrder),
-    unauthorized: await unauthorizedRuns(scope, period, qcWorkOf(controls, await readTestMenu(scope), period)),
     operators: scope.operators,
     gridOf: await readGridMaker(scope),
   };
   const byDevice = groupBy(controls, ({device}) => device?.id);
-  return sheets.map(({thing, covered}) =>
-    contentsOf(
-      thing,
-      (thing ? covered : [undefined]).flatMap((device) => byDevice.get(device?.id) ?? []),
-      month,
-    ),
+  const sheetOf = new Map(sheets.flatMap((sheet) => deviceIdsOf(sheet).map((id) => [id, sheet])));
+  const unauthorized = groupBy(
+    await unauthorizedRuns(scope, period, qcWorkOf(controls, await readTestMenu(scope), period)),
+    ({device}) => sheetOf.get(device),
   );
+  return sheets.map((sheet) => {
+    const own = deviceIdsOf(sheet).flatMap((id) => byDevice.get(id) ?? []);
+    return contentsOf({thing: sheet.thing, controls: own, unauthorized: unauthorized.get(sheet) ?? []}, month);
+  });
 }
