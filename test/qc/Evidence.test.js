@@ -88,6 +88,17 @@ describe('a result on an expired control lot', () => {
     expect(await reasonsOf(high)).toEqual(['controlExpired']);
   });
 
+  test('is marked when its series was out of use while the lot got its expiry', async () => {
+    const rested = await addSeries(lab, {device, level: 'Level 3', lot: 'K-9', endedOn: '2026-03-31'});
+    await moveClock(lab, '2026-04-01');
+    await addSeries(lab, {device, level: 'Level 4', lot: 'K-9', lotExpiry: '2026-04-01'});
+    await moveClock(lab, '2026-04-02');
+    await lab.records.update(rested.id, {endedOn: null}, SLIP);
+
+    const {id} = await addResult(lab, rested, '100');
+    expect(chipOf(await lab.records.get(id)).label).toBe('Expired lot');
+  });
+
   test('is explained by a nonconformity that is raised on it', async () => {
     await addSample(lab, 'nonconformity', {sourceRecord: (await addResult(lab, high, '200')).id});
     expect(await findings()).toEqual([]);

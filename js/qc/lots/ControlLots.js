@@ -52,6 +52,8 @@ const trackOf = (series) => series.values.lotExpiry && lotKeyOf(series);
 
 const isRelabelled = ({diff}) => diff?.lot || diff?.lotExpiry;
 
+const comesIntoUse = ({before, after}) => !before || (before.values.endedOn && !after.values.endedOn);
+
 const expiryAmong = (series) => earliest(...series.map(({values}) => values.lotExpiry));
 
 const giveExpiry = ({amend}, id, lotExpiry) =>
@@ -59,7 +61,7 @@ const giveExpiry = ({amend}, id, lotExpiry) =>
 
 async function shareExpiry(scope, changes) {
   const bearing = changes.filter(
-    (change) => change.after && !change.after.values.master && (!change.before || isRelabelled(change)),
+    (change) => change.after && !change.after.values.master && (comesIntoUse(change) || isRelabelled(change)),
   );
   if (bearing.length === 0) {
     return;
