@@ -1,4 +1,4 @@
-import {valuesOn} from '../records/history/EffectiveDated';
+import {valueOn} from '../records/history/EffectiveDated';
 import {addDays, weekdayOf} from '../utilities/Dates';
 
 // On which days an entry is expected. A pause is `{from, resumesOn, decidedOn}`, and has no end while `resumesOn` is blank.
@@ -11,7 +11,7 @@ export const covers = ({from, resumesOn}, day) => from <= day && !(resumesOn <= 
 // Pausing from now on also puts off what is already overdue. A pause planned ahead, or entered later, excuses only its own days.
 const putsOff = (pause, dueDate) => covers(pause, dueDate) || (dueDate < pause.from && covers(pause, pause.decidedOn));
 
-const isClosedOn = (source, day) => Boolean(valuesOn(source, day).closedDays?.includes(weekdayOf(day)));
+const isClosedOn = (source, day) => Boolean(valueOn(source, 'closedDays', day)?.includes(weekdayOf(day)));
 
 // A day that was missed stays missed, so a pause stops short of a stretch that was added to it afterwards.
 function asKnownOn(pause, day) {

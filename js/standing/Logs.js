@@ -60,10 +60,15 @@ export async function readLogs({sql}, {pass, keys = [], ...log}, subjects, {from
 }
 
 function countBy(log, day) {
-  let [low, high] = [0, log.length];
+  let low = 0;
+  let high = log.length;
   while (low < high) {
     const middle = Math.floor((low + high) / 2);
-    [low, high] = log[middle].day <= day ? [middle + 1, high] : [low, middle];
+    if (log[middle].day <= day) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
   }
   return low;
 }

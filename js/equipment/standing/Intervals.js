@@ -1,4 +1,4 @@
-import {periodOn, valuesOn} from '../../records/history/EffectiveDated';
+import {periodOn, valueOn} from '../../records/history/EffectiveDated';
 import {addDays, addMonths, latest} from '../../utilities/Dates';
 
 const AFTER_ONE = {
@@ -32,7 +32,7 @@ function typedBy({values}, key, day) {
  */
 export function byInterval(device, {key, typed, done}, day) {
   const lastDay = latest(typedBy(device, typed, day), done?.day);
-  const days = valuesOn(device, day)[key];
+  const days = valueOn(device, key, day);
   if (!days) {
     return {lastDay};
   }

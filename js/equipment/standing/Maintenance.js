@@ -1,6 +1,6 @@
 import {t} from '../../locale/Locale';
 import {subjectOf} from '../../records/definitions/Values';
-import {valuesOn} from '../../records/history/EffectiveDated';
+import {valueOn} from '../../records/history/EffectiveDated';
 import {linkedRecords} from '../../records/reading/LinkQueries';
 import {begunBy, firstOpenDay} from '../../schedules/Calendar';
 import {readCycle} from '../../schedules/CycleChanges';
@@ -42,7 +42,7 @@ function byPlan(plan, done, day) {
   if (day < earliest(plan.day, firstDue) || endedOn <= day || isOnBreak(plan, day)) {
     return {};
   }
-  const next = done ? afterFrequency(done.day, valuesOn(plan, day).frequency) : firstDue;
+  const next = done ? afterFrequency(done.day, valueOn(plan, 'frequency', day)) : firstDue;
   return {lastDay: done?.day, next: latest(next, resumedOn(plan, day))};
 }
 
@@ -59,7 +59,7 @@ export function routinesOn({device, events, routines, pauses}, day) {
     if (!next) {
       return [];
     }
-    const name = isOwn ? t('schedules.tasks.maintenance') : valuesOn(source, day).title;
+    const name = isOwn ? t('schedules.tasks.maintenance') : valueOn(source, 'title', day);
     const record = done && done.day === lastDay ? done : source;
     return {
       source,

@@ -1,6 +1,6 @@
 import {outagesOf, stoppedBy, unmetRequest} from '../../equipment/DeviceEvents';
 import {RETIREMENT} from '../../equipment/Status';
-import {valuesOn} from '../../records/history/EffectiveDated';
+import {valueOn} from '../../records/history/EffectiveDated';
 import {begunBy, firstOpenDay, isOwed} from '../../schedules/Calendar';
 import {lastEntry, openFailure} from '../../standing/Logs';
 import {problemTitle} from '../../standing/Problems';
@@ -19,8 +19,8 @@ export const runEntry = (seriesIds) => ({route: 'QcRun', params: {seriesIds}});
 
 /** On a POCT device, no control goes longer than the device's own interval. */
 function cycleDaysOf(lot, device, day) {
-  const {isPoct, qcCycleDays} = device ? valuesOn(device, day) : {};
-  const cycles = [valuesOn(lot, day).cycleDays, isPoct && qcCycleDays].filter(Boolean);
+  const ofDevice = device && valueOn(device, 'isPoct', day) && valueOn(device, 'qcCycleDays', day);
+  const cycles = [valueOn(lot, 'cycleDays', day), ofDevice].filter(Boolean);
   return cycles.length > 0 ? Math.min(...cycles) : undefined;
 }
 

@@ -57,6 +57,12 @@ export function keepPeriods({datedKeys}, record, previous = record, {from, corre
 /** A record's values, with its dated ones as they were on that day. A blank one is null. */
 export const valuesOn = ({values}, day) => Object.assign({}, values, periodOn(values.periods ?? [], day));
 
+/** One of `valuesOn`, without copying the rest, for rules that ask about every day. */
+export function valueOn({values}, key, day) {
+  const period = values.periods && periodOn(values.periods, day);
+  return period && key in period ? period[key] : values[key];
+}
+
 /** The record's values in each of its periods, oldest first, and as it holds them, which may not be saved yet. */
 export const everyValuesOf = ({values}) =>
   values.periods?.length > 1 ? [...values.periods.map((period) => ({...values, ...period})), values] : [values];
