@@ -1,4 +1,3 @@
-import {memo} from 'react';
 import {useField, useForm} from 'react-final-form';
 import {FieldInput} from './inputs/FieldInput';
 
@@ -9,7 +8,7 @@ const asGiven = (value) => value;
  * A FieldInput bound to the surrounding form. Its problem shows once a save has been tried, or once the user has moved
  * on from something they typed. One that runs `acrossFields` shows at once, and lapses when any of them changes.
  */
-export const FormField = memo(function FormField({field, problems, ...props}) {
+export function FormField({field, problems, ...props}) {
   const {input, meta} = useField(field.key, {parse: asGiven, format: asGiven, allowNull: true});
   const form = useForm();
   const {dirtySinceLastSubmit} = meta.submitError?.acrossFields ? form.getState() : meta;
@@ -27,4 +26,4 @@ export const FormField = memo(function FormField({field, problems, ...props}) {
       {...props}
     />
   );
-});
+}

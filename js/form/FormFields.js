@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {memo, useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AidNote} from '../controls/AidNote';
@@ -15,6 +15,9 @@ import {useFieldScroll} from './FieldScroll';
 import {FormField} from './FormField';
 import {LookAlikeNotice} from './LookAlike';
 import {factOf} from './RecordFacts';
+
+// A key typed draws only its own field, until the record that it makes has been judged.
+const JudgedField = memo(FormField);
 
 const isWorkedOut = (field) => Boolean(field.compute || field.derived);
 
@@ -69,7 +72,7 @@ export function FormFields({record, problems, recent, form, prefill, failures, s
             </Card>
           )
         : !field.drawnByPart && (
-            <FormField field={field} record={record} problems={problems} recent={recent[field.key]} />
+            <JudgedField field={field} record={record} problems={problems} recent={recent[field.key]} />
           )}
       {field.key === type.lookAlikes?.[0].same[0] && <LookAlikeNotice record={record} />}
       <Slot name={`form.${field.key}`} about={[type.id, type.category]} record={record} form={form} />
