@@ -17,26 +17,36 @@ import {joinParts, shorten} from '../utilities/Text';
 // An end date, closed days or an interval can honestly be entered late, and the days behind them are then not missed.
 // So that none goes unseen, a change that reaches over days with no entry leaves a record, which Inspection lists.
 
-const ENTRIES = {
-  env_limit: 'environment',
-  qc_series: RESULT,
-  [PANEL]: PANEL_RUN,
-  checklist: ROUTINE_CHECK,
-  'maintenance.plan': PERFORMED,
-};
+const ownSchedule = (of, recordType) => ({
+  of,
+  recordType,
+  keys: ['due', 'cycleDays', 'frequency', 'firstDue', 'slots'],
+});
+const deviceInterval = (key, recordType) => ({of: 'equipment', recordType, keys: [key]});
 
-const INTERVAL_KEYS = ['due', 'cycleDays', 'frequency', 'firstDue', 'slots'];
+const SCHEDULES = [
+  ownSchedule('env_limit', 'environment'),
+  ownSchedule('qc_series', RESULT),
+  ownSchedule(PANEL, PANEL_RUN),
+  ownSchedule('checklist', ROUTINE_CHECK),
+  ownSchedule('maintenance.plan', PERFORMED),
+  deviceInterval('maintIntervalDays', PERFORMED),
+  deviceInterval('calibIntervalDays', 'calibration.calibration'),
+  deviceInterval('qcCycleDays', RESULT),
+];
+
 const LONGEST_NAME = 160;
 
-function changeOn({before, after}, day) {
+function changeOn({of, keys}, {before, after}, day) {
   if (after.values.endedOn <= day) {
     return 'ended';
   }
-  if (!isWorkingDay(after, [], day)) {
+  if (of !== 'equipment' && !isWorkingDay(after, [], day)) {
     return day < after.day ? 'started' : 'closed';
   }
-  const [was, is] = [valuesOn(before, day), valuesOn(after, day)];
-  return INTERVAL_KEYS.some((key) => !isSame(was[key], is[key])) && 'interval';
+  const [was, is] = [before, after].map((source) => ({firstDue: before.day, ...valuesOn(source, day)}));
+  const isStricter = (key) => !was[key] || (is[key] && Number(is[key]) < Number(was[key]));
+  return keys.some((key) => !isSame(was[key], is[key]) && !isStricter(key)) && 'interval';
 }
 
 /** Gives `(source, day) => boolean`: whether it has all its entries for a day, from this one on. */
@@ -60,26 +70,26 @@ async function readOtherLots({records}, sources, from) {
     lots.get(source.subject)?.some((lot) => lot.id !== source.id && lot.values.cycleDays && isWorkingDay(lot, [], day));
 }
 
-async function noteLateChanges(scope, changes) {
+async function noteLateChanges(scope, schedule, changes) {
+  const {recordType, keys} = schedule;
   const late = changes
     .filter(({before, after}) => before && after && !after.values.group && before.values.due !== 'when_used')
-    .map((change) => ({...change, ...reachOf({watches: ['closedDays', ...INTERVAL_KEYS]}, change)}))
+    .map((change) => ({...change, ...reachOf({watches: ['closedDays', ...keys]}, change)}))
     .filter(({from}) => from < scope.today);
   if (late.length === 0) {
     return;
   }
   const [sources, first] = [late.map(({after}) => after), earliest(...late.map(({from}) => from))];
-  const recordType = ENTRIES[sources[0].type];
   const {pausesOf} = await readCycle(scope, recordType);
   const isEntered = await readEntered(scope, recordType, sources, first);
   const hasOtherLot = await readOtherLots(scope, sources, first);
   const notes = late.flatMap((change) => {
     const {before, after, from} = change;
-    const pauses = pausesOf(recordType === PERFORMED ? before.values.device : before.id);
+    const pauses = pausesOf(before.type === 'maintenance.plan' ? before.values.device : before.id);
     const days = daysOf({from, to: addDays(scope.today, -1)}).filter(
       (day) =>
         isWorkingDay(before, pauses, day) &&
-        changeOn(change, day) &&
+        changeOn(schedule, change, day) &&
         !isEntered(before, day) &&
         !hasOtherLot(after, day),
     );
@@ -88,7 +98,7 @@ async function noteLateChanges(scope, changes) {
       LONGEST_NAME,
     );
     return days.length > 0
-      ? {recordType, cycleName, change: changeOn(change, days[0]), from: days[0], to: days.at(-1)}
+      ? {recordType, cycleName, change: changeOn(schedule, change, days[0]), from: days[0], to: days.at(-1)}
       : [];
   });
   await scope.addMany('late_change', notes);
@@ -99,6 +109,6 @@ function refuse() {
 }
 
 export const lateChangeRules = [
-  {for: Object.keys(ENTRIES), afterWrite: noteLateChanges},
+  ...SCHEDULES.map((one) => ({for: one.of, afterWrite: (scope, changes) => noteLateChanges(scope, one, changes)})),
   {for: 'late_change', guardEdit: refuse, guardRemove: refuse},
 ];

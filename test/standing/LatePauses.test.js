@@ -126,3 +126,17 @@ test.each(['cycle.end', 'cycle.length'])('an inspector also finds a %s in its pe
   const under = (period) => lab.inspector.read((scope) => pausesUnder(scope, '8.9', period));
   expect([await under({to: '2026-03-02'}), await under({to: '2026-03-01'})]).toMatchObject([[{id}], []]);
 });
+
+test.each(['maintIntervalDays', 'calibIntervalDays', 'qcCycleDays'])(
+  'a device’s %s, changed afterwards, leaves a note only if it grew',
+  async (key) => {
+    const {lab, add} = await openBench();
+    const {id} = await add('equipment', {isPoct: true, [key]: 3});
+    await moveClock(lab, '2026-03-12');
+    const notesAfter = async (days) => {
+      await lab.records.update(id, {[key]: days, appliesFrom: '2026-03-02'});
+      return lab.records.find({of: 'late_change'});
+    };
+    expect([await notesAfter(2), await notesAfter(90)]).toMatchObject([[], [{values: {change: 'interval'}}]]);
+  },
+);
