@@ -42,7 +42,10 @@ function results(story) {
     const {isPoct, location, section} = DEVICE[assetNo];
     const [hour, minute] = isPoct ? [6, METERS.indexOf(DEVICE[assetNo]) * 3] : [9, 20];
     const places = Math.max(0, 1 - Math.floor(Math.log10(targetSd)));
-    const run = (repeat, {z = soundZ(story, index), ...handling} = {}) =>
+    const rejectionOn = (ago) => REJECTIONS[`${ago} ${assetNo} ${analyte} ${level}`];
+    // Straight after a rejection, even a sound value could be 4 SD away from it.
+    const spread = rejectionOn(daysAgo + 1) && !rejectionOn(daysAgo + 1).problemCorrected ? 0 : 1;
+    const run = (repeat, {z = spread * soundZ(story, index), ...handling} = {}) =>
       signed(story, isPoct ? nursesOf(location) : teamOf(section), [hour, minute + repeat * 25], {
         ...handling,
         series: series[index].id,
@@ -50,7 +53,7 @@ function results(story) {
         reagentLot: lots[test].id,
         runId: `${day} ${assetNo} ${analyte} ${repeat}`,
       });
-    const rejection = REJECTIONS[`${daysAgo} ${assetNo} ${analyte} ${level}`];
+    const rejection = rejectionOn(daysAgo);
     const repeat = rejection?.problemCorrected ? run(1, {z: -rejection.z / 10}) : [];
     return daysAgo < NEGLECTED_METERS[assetNo] ? [] : [...run(0, rejection), ...repeat];
   });
