@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {memo, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Avatar} from '../controls/Avatar';
@@ -23,13 +24,14 @@ export function useShortName() {
 export const OperatorSwitch = memo(function OperatorSwitch() {
   const {t} = useTranslation();
   const lab = useLab();
+  const navigation = useNavigation();
   const {attempt} = useFeedback();
   const operator = useLabState((state) => state.operator);
   const options = useOperatorOptions();
   const {initials} = useShortName()(operator);
-  // A restore can leave the phone not knowing who holds it.
+  // A restore can leave the phone not knowing who holds it. Only the screen in view asks, and no tab drawn ahead.
   const isKnown = useLabState((state) => state.session.operatorId === operator.id) || options.length === 1;
-  const [isOpen, setOpen] = useState(!isKnown);
+  const [isOpen, setOpen] = useState(() => !isKnown && navigation.isFocused());
   return (
     <>
       <Avatar

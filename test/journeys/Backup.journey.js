@@ -137,6 +137,9 @@ test('a new phone takes over a lab from First run, and asks who is signing', asy
   await unlock(page, phone, file);
   await tap(page, 'Restore this backup');
 
+  // The tabs that are drawn ahead do not ask as well.
+  await expect(page.getByTestId('route-Settings')).toBeAttached();
+  await expect(page.getByText('Who is signing?')).toHaveCount(1);
   await page.getByRole('dialog', {name: 'Who is signing?'}).getByRole('radio', {name: 'Maya Okafor'}).click();
   await expect(card(page, 'Switch operator, now Maya Okafor')).toBeVisible();
   await expectTile(page, 'Equipment register', 1);
