@@ -20,7 +20,13 @@ export function DueListScreen({route}) {
         pages={pages}
         keyOf={(group) => group[0].id}
         drawItem={drawGroup}
-        empty={<EmptyState icon={icon} title={t(likeness ? 'workbench.noneLeft' : `workbench.${list}.empty`)} />}
+        empty={
+          <EmptyState
+            icon={icon}
+            title={t(likeness ? 'workbench.noneLeft' : `workbench.${list}.empty`)}
+            message={likeness ? undefined : t('workbench.whatFallsDue')}
+          />
+        }
       />
     </LabScreen>
   );
