@@ -31,8 +31,9 @@
         height: 100%;
         background: #fff;
       }
-      /* A phone keeps the layout of a covered screen. Without one, its list would measure nothing and draw every row. */
-      [style='display: none;'] {
+      /* A phone hides a covered screen or tab, but keeps its layout. Without one, a list would draw every row. */
+      [style='display: none;'],
+      [style^='z-index: -1;'] {
         display: flex !important;
         visibility: hidden;
         content-visibility: hidden;
