@@ -83,3 +83,20 @@ test('the user can say that it is another run', async () => {
   await commit(lab, shown);
   expect(await lab.records.count({of: RESULT})).toBe(3);
 });
+
+test('a pass typed after a later failure takes its true time, until the import is undone', async () => {
+  const {id} = await type('101', '08:30');
+  const timeOf = async () => new Date((await lab.records.get(id)).occurredAt);
+  await moveClock(lab, DAY, '18:00');
+  const shown = await previewLines(lab, RESULT, [
+    'Test,Level,Date and time,Result,Action taken',
+    `Glucose,1,${DAY} 07:30,101,`,
+    `Glucose,1,${DAY} 08:00,120,Recalibrated`,
+  ]);
+  const batch = await commit(lab, shown);
+  expect(await lab.standing.of(series.id)).toMatchObject([{reason: 'controlFailed'}]);
+  expect(await timeOf()).toEqual(new Date(at(DAY, '07:30')));
+
+  await lab.imports.undo(batch, 'Wrong analyser');
+  expect([await lab.standing.of(series.id), await timeOf()]).toEqual([[], new Date(at(DAY, '08:30'))]);
+});
