@@ -2,7 +2,7 @@ import {inTimeOrder} from '../records/reading/Order';
 import {addDays} from '../utilities/Dates';
 import {LAST_DAY} from './Problems';
 
-// A log is a subject's entries, oldest first: `{id, seq, type, subject, day, occurredAt, operatorId, passed, values}`.
+// A log is a subject's entries, oldest first: `{id, seq, type, subject, day, occurredAt, operatorId, passed, isVoid, values}`.
 
 const OF_SUBJECT =
   'FROM record INDEXED BY record_by_subject WHERE type = kind.value AND deleted_at IS NULL AND subject = asked.value';
@@ -10,9 +10,9 @@ const OF_SUBJECT =
 /**
  * Gives `logOf(subject)`: its entries in the period, and back to the last pass before it, since nothing older bears on
  * its standing. An entry has passed when it holds the value `pass.is` under `pass.key`. Only `keys` are read of the rest.
- * Given a list as `type`, it gives `logOf(subject, type)`.
+ * Given a list as `type`, it gives `logOf(subject, type)`. A pass after the day `expiries[subject]` is void.
  */
-export async function readLogs({sql}, {pass, keys = [], ...log}, subjects, {from, to = LAST_DAY}) {
+export async function readLogs({sql}, {pass, keys = [], expiries = {}, ...log}, subjects, {from, to = LAST_DAY}) {
   const types = [log.type].flat();
   const passed = pass ? `data -> '${pass.key}' = '${JSON.stringify(pass.is)}'` : 'true';
   const columns = [
@@ -28,15 +28,18 @@ export async function readLogs({sql}, {pass, keys = [], ...log}, subjects, {from
     subjects.length === 0
       ? []
       : await sql(
-          `SELECT kind.value AS type, asked.value AS subject, (
+          `WITH asked (value, expiry) AS MATERIALIZED (SELECT value ->> 0, value ->> 1 FROM json_each(?2))
+    SELECT kind.value AS type, asked.value AS subject, (
       SELECT json_group_array(json_array(${columns})) ${OF_SUBJECT} AND day <= ?5 AND occurred_at <= ?6
         AND occurred_at >= coalesce((
-          SELECT occurred_at ${OF_SUBJECT} AND day < ?3 AND occurred_at <= ?4 AND ${passed} ORDER BY occurred_at DESC LIMIT 1
+          SELECT occurred_at ${OF_SUBJECT} AND day < ?3 AND day <= asked.expiry
+            AND occurred_at <= min(?4, coalesce(date(asked.expiry, '+2 days'), ?4))
+            AND ${passed} ORDER BY occurred_at DESC LIMIT 1
         ), '')
-    ) AS entries FROM json_each(?1) AS kind, json_each(?2) AS asked`,
+    ) AS entries FROM json_each(?1) AS kind, asked`,
           [
             JSON.stringify(types),
-            JSON.stringify(subjects),
+            JSON.stringify(subjects.map((subject) => [subject, expiries[subject] ?? LAST_DAY])),
             from ?? '',
             from ? addDays(from, 1) : '',
             to,
@@ -53,6 +56,7 @@ export async function readLogs({sql}, {pass, keys = [], ...log}, subjects, {from
       occurredAt,
       operatorId,
       passed: Boolean(hasPassed),
+      isVoid: Boolean(hasPassed) && expiries[subject] < day,
       values: Object.fromEntries(keys.map((key, index) => [key, own[index] ?? undefined])),
     }));
   const logs = new Map(rows.map((row) => [row.type + row.subject, entriesOf(row).sort(inTimeOrder)]));
@@ -75,7 +79,7 @@ function countBy(log, day) {
 
 function countToLastPass(log, day) {
   let count = countBy(log, day);
-  while (count > 0 && !log[count - 1].passed) {
+  while (count > 0 && (!log[count - 1].passed || log[count - 1].isVoid)) {
     count -= 1;
   }
   return count;
@@ -85,6 +89,8 @@ export const lastEntry = (log, day) => log[countBy(log, day) - 1];
 
 export const lastPass = (log, day) => log[countToLastPass(log, day) - 1];
 
-/** The first of the failures that no pass had followed by the end of that day. */
-export const openFailure = (log, day) =>
-  lastEntry(log, day)?.passed === false ? log[countToLastPass(log, day)] : undefined;
+/** The failures that no pass, other than a void one, had followed by the end of that day. */
+export const openFailures = (log, day) =>
+  log.slice(countToLastPass(log, day), countBy(log, day)).filter(({passed}) => !passed);
+
+export const openFailure = (log, day) => openFailures(log, day)[0];

@@ -110,3 +110,20 @@ test('retiring the device ends the alarm, and leaves the finding', async () => {
   await log('equipment_event.retirement');
   expect([await workbench(), (await findings('rejectedQc')).length]).toEqual([[], 1]);
 });
+
+test('a pass on an expired lot clears no failure, when the lot is ended either', async () => {
+  const {lab, add, addLevel, run, workUntil, workbench, findings} = await openBench();
+  const {id: series} = await addLevel('Level 2', {lot: 'OLD', lotExpiry: '2026-03-02'});
+  await run('120', {series});
+  await workUntil('2026-03-03');
+  await run('100', {series});
+  await workUntil('2026-03-04');
+  await lab.records.update(series, {endedOn: '2026-03-04'});
+  await workUntil('2026-03-06');
+  const views = async () => [await workbench(), (await findings('rejectedQc')).length];
+  expect(await views()).toEqual([['QC failed and is no longer run: Glucose · Level 2'], 1]);
+
+  const [{remedy}] = await lab.standing.unfitInUse();
+  await add(remedy.add, remedy.prefill);
+  expect(await views()).toEqual([[], 0]);
+});

@@ -3,7 +3,7 @@ import {t} from '../../locale/Locale';
 import {controlProblems, expiredLotOn} from '../../qc/standing/ControlStanding';
 import {nameOf} from '../../records/definitions/Describe';
 import {isAfter} from '../../records/reading/Order';
-import {lastEntry, openFailure} from '../../standing/Logs';
+import {lastEntry, openFailure, openFailures} from '../../standing/Logs';
 import {unexcused} from '../../standing/Problems';
 import {distinct} from '../../utilities/Lists';
 import {joinParts} from '../../utilities/Text';
@@ -15,7 +15,7 @@ const standingFailure = ({log, existsOn}, today) => (existsOn(today) ? openFailu
 export const rejectedQc = ({today}, {controls, explained}) =>
   controls.flatMap((control) => {
     const {name, device, log} = control;
-    const [failure, record] = [standingFailure(control, today), lastEntry(log, today)];
+    const [failure, record] = [standingFailure(control, today), openFailures(log, today).at(-1)];
     return failure && !explained.isRaised(record.id)
       ? {
           clause: '7.3.7.2',

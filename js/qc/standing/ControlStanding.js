@@ -2,7 +2,7 @@ import {outagesOf, stoppedBy, unmetRequest} from '../../equipment/DeviceEvents';
 import {RETIREMENT} from '../../equipment/Status';
 import {valueOn} from '../../records/history/EffectiveDated';
 import {begunBy, firstOpenDay, isOwed} from '../../schedules/Calendar';
-import {lastEntry, openFailure} from '../../standing/Logs';
+import {lastEntry, openFailure, openFailures} from '../../standing/Logs';
 import {problemTitle} from '../../standing/Problems';
 import {addDays, earliest, latest} from '../../utilities/Dates';
 import {QUALITATIVE} from './QualitativeControls';
@@ -59,7 +59,7 @@ export function expiredLotOn({log, lotOf}, day) {
 
 /** Taking a control out of use clears no failure. It can no longer pass, so a nonconformity has to answer for it. */
 function problemsOutOfUse({name, log, events, existsOn, raisedOn}, day) {
-  const [record, failure] = [lastEntry(log, day), openFailure(log, day)];
+  const [record, failure] = [openFailures(log, day).at(-1), openFailure(log, day)];
   const stop = failure && stoppedBy(events, day);
   if (!failure || !existsOn(day) || raisedOn(record) <= day || stop?.type === RETIREMENT) {
     return [];

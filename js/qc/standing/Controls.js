@@ -4,7 +4,8 @@ import {linkedRecords} from '../../records/reading/LinkQueries';
 import {readCycle} from '../../schedules/CycleChanges';
 import {findFlagged, selectFlags} from '../../standing/Flags';
 import {liveTogether} from '../../standing/LiveTogether';
-import {onlyDay} from '../../standing/Problems';
+import {openFailures} from '../../standing/Logs';
+import {LAST_DAY, onlyDay} from '../../standing/Problems';
 import {earliest} from '../../utilities/Dates';
 import {distinct} from '../../utilities/Lists';
 import {PANEL, PANEL_RUN} from '../panels/Panels';
@@ -27,8 +28,8 @@ async function readRaised(scope, controls, {from}) {
 /** Gives controls their `device`, its `events` and the lab's pauses. One that `wasOver` before the period counts only for a failure. */
 async function complete(scope, period, all) {
   const raisedOn = await readRaised(scope, all, period);
-  const isUnanswered = (last) => last?.passed === false && !(raisedOn(last) < period.from);
-  const controls = all.filter(({wasOver, log}) => !wasOver || isUnanswered(log.at(-1)));
+  const isUnanswered = (last) => last && !(raisedOn(last) < period.from);
+  const controls = all.filter(({wasOver, log}) => !wasOver || isUnanswered(openFailures(log, LAST_DAY).at(-1)));
   const ids = distinct(controls.flatMap(({deviceId}) => deviceId ?? []));
   const found = ids.length > 0 ? await scope.records.getMany(ids, {withoutLinks: true}) : [];
   const devices = new Map(found.map((device) => [device.id, device]));

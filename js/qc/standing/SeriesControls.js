@@ -15,7 +15,7 @@ const findSeries = ({records}, filter) =>
 async function withLogs(scope, series, period) {
   const logOf = await readLogs(
     scope,
-    LOG,
+    {...LOG, expiries: Object.fromEntries(series.map(({id, values}) => [id, values.lotExpiry]))},
     series.map(({id}) => id),
     period,
   );

@@ -85,7 +85,9 @@ function unrunLine(control, day) {
 
 const expiryLines = (control, day) =>
   controlProblems(control, day)
-    .filter(({reason}) => reason === 'controlExpired')
+    .filter(
+      ({reason}) => reason === 'controlExpired' || (reason === 'controlFailed' && lastEntry(control.log, day).isVoid),
+    )
     .map((problem) => problemLine(problem, control.device && nameOf(control.device)));
 
 /** The lots in use or, of a control that was left failed, the one that failed. */
