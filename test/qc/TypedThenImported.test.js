@@ -100,3 +100,16 @@ test('a pass typed after a later failure takes its true time, until the import i
   await lab.imports.undo(batch, 'Wrong analyser');
   expect([await lab.standing.of(series.id), await timeOf()]).toEqual([[], new Date(at(DAY, '08:30'))]);
 });
+
+test('a file with no new row still puts a typed pass and failure in order, and their history says so', async () => {
+  await moveClock(lab, DAY, '08:05');
+  await lab.records.add(RESULT, {series: series.id, value: '107', action: 'Recalibrated'});
+  const {id} = await type('103', '08:30');
+  expect(await lab.standing.of(series.id)).toEqual([]);
+
+  const batch = await commit(lab, await preview('07:30,103', '08:00,107'));
+
+  expect([batch.values.added, await lab.records.count({of: RESULT})]).toEqual(['0', 2]);
+  expect(await lab.standing.of(series.id)).toMatchObject([{reason: 'controlFailed'}]);
+  expect((await lab.history.ofRecord(id))[0]).toMatchObject({reason: expect.stringMatching(/analyser’s file/)});
+});

@@ -77,6 +77,14 @@ export function PreviewStep({fileName, preview, isRemembered, onChange, onBack, 
     }
   }
 
+  // A file with no new row still says when the typed results were run.
+  async function finish() {
+    if (preview.typed.length === 0 || (await attempt(() => lab.imports.commit(preview, {fileName})))) {
+      onDone();
+    }
+  }
+
+  const nothingNew = preview.typed.length > 0 ? 'import.preview.onlyTyped' : 'import.preview.nothingNew';
   const nameBoards = [...groupBy(questions, ({field}) => field.key)].map(([key, ofField]) => (
     <NameBoard key={key} questions={ofField} onAnswer={answerNames} />
   ));
@@ -95,7 +103,7 @@ export function PreviewStep({fileName, preview, isRemembered, onChange, onBack, 
             onPress={commit}
           />
         ) : isAllRecorded ? (
-          <Button label={t('common.done')} onPress={() => onDone()} />
+          <Button label={t('common.done')} onPress={finish} />
         ) : (
           <Button
             icon="export-variant"
@@ -122,13 +130,7 @@ export function PreviewStep({fileName, preview, isRemembered, onChange, onBack, 
       ) : (
         <Banner
           tone={toAdd > 0 || isAllRecorded ? 'info' : 'warning'}
-          message={t(
-            toAdd > 0
-              ? 'import.preview.unsaved'
-              : isAllRecorded
-                ? 'import.preview.nothingNew'
-                : 'import.preview.nothing',
-          )}
+          message={t(toAdd > 0 ? 'import.preview.unsaved' : isAllRecorded ? nothingNew : 'import.preview.nothing')}
         />
       )}
       {isRemembered && <EarlierAnswers preview={preview} onBack={goBack} />}
