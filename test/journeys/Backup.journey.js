@@ -44,10 +44,10 @@ async function deleteCentrifuge(page) {
 }
 
 /** Relaunches with the database gone or, when `garbled`, overwritten past its header. */
-async function loseDatabase(page, {garbled}) {
+async function loseDatabase(page, phone, {garbled}) {
+  await phone.kill();
   await page.evaluate(async (isGarbled) => {
-    const {database, files} = window.standIns;
-    await database.closeAll();
+    const {files} = window.standIns;
     const bytes = await files.readAll('data/lab.sqlite');
     await files.remove('data');
     if (isGarbled) {
@@ -131,7 +131,7 @@ test('checking a backup tells a damaged copy from a sound one', async ({page, ph
 test('a new phone takes over a lab from First run, and asks who is signing', async ({page, phone}) => {
   const file = await backUpLabWithCentrifuge(page, phone);
   await page.evaluate(() => window.standIns.preferences.set('session', '{}'));
-  await loseDatabase(page, {garbled: false});
+  await loseDatabase(page, phone, {garbled: false});
 
   await card(page, 'Restore a backup').click();
   await unlock(page, phone, file);
@@ -147,7 +147,7 @@ test('a new phone takes over a lab from First run, and asks who is signing', asy
 
 test('a database that will not open is kept aside, and a backup takes its place', async ({page, phone}) => {
   const file = await backUpLabWithCentrifuge(page, phone);
-  await loseDatabase(page, {garbled: true});
+  await loseDatabase(page, phone, {garbled: true});
   await expect(shown(page, 'Your records could not be opened')).toBeVisible();
 
   await card(page, 'Restore a backup').click();

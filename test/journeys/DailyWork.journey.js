@@ -41,7 +41,7 @@ test('a tap on one of two close map pins opens that one', async ({page, phone}) 
     await pick(page, 'Add or move a pin', name);
     await expect(page.getByRole('dialog')).toBeHidden();
     await page.mouse.click(x, 250);
-    await tap(page, 'Save pin');
+    await leaveBy(page, 'Save pin');
   }
 
   for (const name of Object.keys(across)) {

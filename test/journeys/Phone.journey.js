@@ -54,9 +54,9 @@ test('failed reminders and a failed reload are shown, and Check this phone share
 test('records that will not open leave encrypted, and the screen stays lit meanwhile', async ({page, phone}) => {
   await setUpLab(page, phone);
   await settle(page);
+  await phone.kill();
   await page.evaluate(async () => {
-    const {database, files} = window.standIns;
-    await database.closeAll();
+    const {files} = window.standIns;
     const bytes = await files.readAll('data/lab.sqlite');
     await files.remove('data');
     await files.append('data/lab.sqlite', bytes.fill(7, 100, 4096));

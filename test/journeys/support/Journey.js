@@ -44,6 +44,12 @@ function createPhone(page) {
       await page.clock.install({time: REFERENCE_TIME});
       await openReferenceLab({open, withDevice});
     },
+    /** Until the page is loaded again, the app's statements go unanswered, and its files are free to be changed. */
+    kill: () =>
+      withDevice(({database}) => {
+        database.connections.forEach((connection) => (connection.execute = () => new Promise(() => {})));
+        return database.closeAll();
+      }),
     /** Packs the database into the smallest pages and allows no more, so a row over 512 bytes cannot fit. */
     async fillDisk() {
       await sql('PRAGMA page_size = 512');
