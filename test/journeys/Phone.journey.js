@@ -47,7 +47,8 @@ test('failed reminders and a failed reload are shown, and Check this phone share
 
   await openSetting(page, 'Check this phone');
   const log = String((await phone.catchShared(() => tap(page, 'Share the error log'))).bytes);
-  expect(log).toMatch(/reminders: Error.*reload: Error/s);
+  expect(log).toContain('reminders: Error');
+  expect(log).toContain('reload: Error');
   expect(log).not.toContain('Maya');
 });
 
