@@ -29,12 +29,17 @@ export function DraftOffer({title, children}) {
   const {attempt} = useFeedback();
   const {key, name, params} = useRoute();
   const operatorId = useLabState((state) => state.operator.id);
-  const [{isSettled, draft, error}, setOffer] = useState({});
+  const [{isSettled, draft, error}, setOffer] = useState({isSettled: false});
 
   useEffect(() => {
+    let isWanted = true;
+    const show = (offer) => isWanted && setOffer({isSettled: false, ...offer});
     if (!isSettled) {
-      offerAt(drafts, name, params ?? {}).then(setOffer, (failure) => setOffer({error: failure}));
+      offerAt(drafts, name, params ?? {}).then(show, (failure) => show({error: failure}));
     }
+    return () => {
+      isWanted = false;
+    };
   }, [drafts, name, params, operatorId, isSettled]);
 
   if (isSettled) {

@@ -101,6 +101,13 @@ test('an unsaved form asks before it is left, and is offered again after the app
 
   await page.reload();
   await openCategory(page, 'Test menu');
+  // On a busy phone, a look for drafts can end after one has been taken up.
+  await page.evaluate(() => {
+    const [connection] = window.standIns.database.connections.values();
+    const {execute} = connection;
+    const wait = (sql) => /^SELECT.*FROM draft WHERE/s.test(sql) && new Promise((resolve) => setTimeout(resolve, 1500));
+    connection.execute = async (sql, params) => execute(sql, params).finally(() => wait(sql));
+  });
   await tap(page, 'Add');
   await tap(page, 'Continue draft');
   await expect(page.getByRole('textbox').first()).toHaveValue('Glucose');
