@@ -1,10 +1,9 @@
 import {createHash} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
-import {migrations} from '../../database/Migrations';
 import {moveClock, relaunch, tileCount} from '../support/TestLab';
-import {unpack} from './DocumentedFormat';
-import {freshInstall, newPhone, restore} from './Labs';
+import {freshInstall, restore} from './Labs';
+import {expectMigrationsToGive, openStored} from './StoredSchema';
 
 // Labs keep backups like this one for years. When a test here fails, mend the app: the fixture never changes.
 const FIXTURE = new Uint8Array(readFileSync(join(__dirname, '../fixtures/format-1.clausebook')));
@@ -16,15 +15,7 @@ test('the fixture is as the first release wrote it', () => {
 });
 
 test('the first migration is as the first release ran it', async () => {
-  const {database, files} = newPhone();
-  await files.append('data/then', new Uint8Array(unpack(FIXTURE, PASSPHRASE).files[0][1]));
-  const [then, now] = [await database.open('data/then'), await database.open('data/now')];
-  for (const statement of migrations[0]) {
-    await now.execute(statement);
-  }
-
-  const schemaOf = ({execute}) => execute('SELECT sql FROM sqlite_schema ORDER BY name');
-  expect(await schemaOf(now)).toEqual(await schemaOf(then));
+  await expectMigrationsToGive(await openStored(FIXTURE, PASSPHRASE), 1);
 });
 
 test('a backup of the first release restores, and its lab can be worked on', async () => {

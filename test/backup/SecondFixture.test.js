@@ -1,11 +1,10 @@
 import {createHash} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
-import {migrations} from '../../database/Migrations';
 import {knowing} from '../pins/PinLab';
 import {moveClock, relaunch} from '../support/TestLab';
-import {unpack} from './DocumentedFormat';
-import {freshInstall, newPhone, restore} from './Labs';
+import {freshInstall, restore} from './Labs';
+import {expectMigrationsToGive, openStored} from './StoredSchema';
 
 // It holds a record of every kind, and what each of the fault sweep's writes leaves. It never changes: mend the app.
 const SCHEMA = 19;
@@ -22,25 +21,12 @@ const ENTERED = [
   'SELECT id, owner_id, file_name, size_bytes, removed_at FROM attachment ORDER BY id',
 ];
 
-async function openStored({database, files}) {
-  await files.append('data/then', new Uint8Array(unpack(FIXTURE, PASSPHRASE).files[0][1]));
-  return database.open('data/then');
-}
-
 test('the fixture is as it was written', () => {
   expect(createHash('sha256').update(FIXTURE).digest('hex')).toBe(SHA_256);
 });
 
 test('the migrations up to its schema are as they were run for it', async () => {
-  const phone = newPhone();
-  const [then, now] = [await openStored(phone), await phone.database.open('data/now')];
-  for (const step of migrations.slice(0, SCHEMA).flat()) {
-    await (typeof step === 'function' ? step({sql: now.execute}) : now.execute(step));
-  }
-
-  const schemaOf = ({execute}) => execute('SELECT sql FROM sqlite_schema ORDER BY name');
-  expect(await then.execute('PRAGMA user_version')).toEqual([{user_version: SCHEMA}]);
-  expect(await schemaOf(now)).toEqual(await schemaOf(then));
+  await expectMigrationsToGive(await openStored(FIXTURE, PASSPHRASE), SCHEMA);
 });
 
 test('it restores whole, and its lab can be worked on', async () => {
@@ -50,7 +36,7 @@ test('it restores whole, and its lab can be worked on', async () => {
   await restore(installed, FIXTURE, PASSPHRASE);
 
   const lab = await relaunch(installed);
-  const then = await openStored(newPhone());
+  const then = await openStored(FIXTURE, PASSPHRASE);
   for (const query of ENTERED) {
     expect(await then.execute(query)).not.toEqual([]);
     expect(await lab.database.sql(query)).toEqual(await then.execute(query));
