@@ -7,7 +7,7 @@ import {readReason} from '../records/writing/RecordWriter';
 import {RuleError} from '../utilities/Errors';
 import {chunksOf, distinct} from '../utilities/Lists';
 import {operatorsAddedBy} from './Directories';
-import {isTakenAsNew, withNewRows} from './Edited';
+import {leftOutOf, withNewRows} from './Edited';
 import {withRowsMatched} from './Kinds';
 import {forgetNames, rememberLayout} from './Layouts';
 import {basisOf, planImport} from './Preview';
@@ -65,12 +65,16 @@ export async function commitImport(scope, preview, {fileName, onProgress, ...ans
         await scope.addAssessed(part.mapping.format.id, step, {batchId: batch.id});
         onProgress?.((plans.length + (index + 1) / steps.length) / parts.length);
       }
+      await part.mapping.format.keepTyped?.(
+        scope,
+        {
+          typed: leftOutOf(part.mapping, part.typed),
+          added: plan.entries.map(({record}) => record),
+          repeated: part.repeated,
+        },
+        batch,
+      );
     });
-    await part.mapping.format.keepTyped?.(
-      scope,
-      part.typed.filter(({row}) => !isTakenAsNew(part.mapping, row)),
-      batch,
-    );
     plans.push(plan);
   }
   await rememberLayout(scope, mapping, batch.id);

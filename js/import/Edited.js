@@ -9,6 +9,9 @@ const keyOfRow = ({number, name = ''}) => `${number} ${name}`;
 
 export const isTakenAsNew = ({ofFile}, row) => Boolean(ofFile?.newRows?.[keyOfRow(row)]);
 
+/** Those of some `{row}` that still stand for saved records. */
+export const leftOutOf = (mapping, items) => items.filter(({row}) => !isTakenAsNew(mapping, row));
+
 /** Says whether some rows that seem to be edits of saved records are added all the same. */
 export function withNewRows(mapping, rows, areNew) {
   const newRows = {...mapping.ofFile?.newRows, ...Object.fromEntries(rows.map((row) => [keyOfRow(row), areNew]))};

@@ -83,6 +83,7 @@ export function joinParts(mapping, parts) {
     entries: all('entries'),
     edited: all('edited'),
     typed: all('typed'),
+    moved: all('moved'),
     created: all('created'),
     questions: [...groupBy(all('questions'), ({id}) => id).values()].map((alike) => ({
       ...alike[0],

@@ -3,7 +3,7 @@ import {isFinished} from '../records/definitions/SignOff';
 import {lastAuditSeq} from '../records/history/AuditQueries';
 import {assessUnjudged, judgeTogether} from '../records/writing/Assess';
 import {distinct} from '../utilities/Lists';
-import {findEdited, isTakenAsNew} from './Edited';
+import {findEdited, isTakenAsNew, leftOutOf} from './Edited';
 import {fillLinks, prepareEntries} from './Entries';
 import {joinParts, mappingsByKind, readFurtherKind, withRowsMatched} from './Kinds';
 import {CREATE, createNames} from './Names';
@@ -50,7 +50,7 @@ export const basisOf = async (scope) => `${await lastAuditSeq(scope)} ${scope.to
  * `repeated` has the saved records that the file's other rows are known to repeat.
  */
 export async function planImport(scope, mapping, allRows, {batchId, repeated: known = []}) {
-  const {type, prepare = prepareEntries, skipsRepeats, findTyped, review} = mapping.format;
+  const {type, prepare = prepareEntries, skipsRepeats, findTyped, moveTyped, review} = mapping.format;
   const names = createNames(mapping);
   const entriesOf = await prepare(
     scope,
@@ -89,16 +89,14 @@ export async function planImport(scope, mapping, allRows, {batchId, repeated: kn
     [...repeated, ...twins.values()],
   );
   twins.forEach((saved, entry) => isTakenAsNew(mapping, entry.row) || repeats.set(entry, saved));
-  for (const {row} of edited.filter((one) => !isTakenAsNew(mapping, one.row))) {
+  for (const {row} of leftOutOf(mapping, edited)) {
     Object.assign(row, {reasons: [t('import.problems.edited')], isWaiting: true});
   }
   await scope.records.link(distinct([...edited, ...typed].map(({saved}) => saved)));
   const entries = unrepeated();
-  await judgeTogether(
-    scope,
-    type,
-    entries.map(({record}) => record),
-  );
+  const added = entries.map(({record}) => record);
+  const moved = (await moveTyped?.(scope, leftOutOf(mapping, typed), added)) ?? [];
+  await judgeTogether(scope, type, added.concat(moved));
   entries.forEach(({row, record}) => (row.records ??= []).push(record));
   for (const [{row, problems}, saved] of repeats) {
     if (!row.records && (isAccepted(row) || Object.keys(problems).length > 0)) {
@@ -121,6 +119,7 @@ export async function planImport(scope, mapping, allRows, {batchId, repeated: kn
     repeated,
     edited,
     typed,
+    moved,
     lacking,
     questions: names.asked(),
     created: created.filter((question) => [...question.rows].some((row) => row.records)),

@@ -1,3 +1,4 @@
+/* eslint-env jest */
 import {newVersionOf} from '../../js/documents/Versions';
 import {ANTI_D, runOf} from '../checklists/ChecklistLab';
 import {by, IN_FORCE, SOP} from '../documents/DocumentLab';
@@ -131,6 +132,20 @@ export const WRITES = {
   'a QC run’s order': {write: (lab) => lab.qc.setRunOrder(undefined, {analytes: ['Glucose'], byLevel: true})},
   'a QC target': adding('qc_series', () => ({analyte: 'Urea', level: 'Low', lot: 'U-1'})),
   'a file of QC results': importing('iqc.quantitative', 'Date,Level,Test,Result', '2026-03-04 08:00,Low,Urea,140'),
+  'a file that moves a typed QC result': {
+    async prepare(lab) {
+      const {id} = await addSample(lab, 'qc_series', {analyte: 'Iron', level: 'Low', lot: 'F-1'});
+      await lab.records.add('iqc.quantitative', {series: id, value: '101', occurredAt: at('2026-03-04', '08:30')});
+      const runs = ['2026-03-04 07:30,Low,Iron,101', '2026-03-04 08:00,Low,Iron,140'];
+      const preview = await previewLines(lab, 'iqc.quantitative', 'Date,Level,Test,Result', ...runs);
+      expect(preview.moved).toHaveLength(1);
+      return preview;
+    },
+    write: (lab, made, preview) => commitImport(lab, preview),
+  },
+  'that file undone': {
+    write: (lab, made) => lab.imports.undo(made['a file that moves a typed QC result'], MISTAKE.reason),
+  },
   'a corrected target': {write: (lab, made) => lab.records.update(made['a QC target'].id, {targetMean: '140'}, SLIP)},
   'judging again': {write: (lab, made) => lab.judging.judgeAgain(made['a QC target'], SLIP.reason)},
   'declining to judge again': {

@@ -9,17 +9,19 @@ import {typeOf} from '../../records/definitions/Definitions';
 import {nameOf, summaryOf} from '../../records/definitions/Describe';
 import {useGo} from '../../shell/Go';
 import {joinParts, listOf} from '../../utilities/Text';
-import {isTakenAsNew, withNewRows} from '../Edited';
+import {isTakenAsNew, leftOutOf, withNewRows} from '../Edited';
 import {labelOf} from '../reader/Formats';
 
 /**
  * The rows that seem to be saved records, either `edited` since or `typed` at another time. Each is left out until the
  * user says that it is another event.
  */
-export function EditedBoard({kind, preview: {mapping, [kind]: items}, onChange}) {
+export function EditedBoard({kind, preview: {mapping, moved, [kind]: items}, onChange}) {
   const {t} = useTranslation();
   const go = useGo();
-  const leftOut = items.map(({row}) => row).filter((row) => !isTakenAsNew(mapping, row));
+  const leftOut = leftOutOf(mapping, items).map(({row}) => row);
+  const movedIds = new Set(moved.map(({id}) => id));
+  const moves = ({saved}) => movedIds.has(saved.id);
 
   function drawEdit({row, record, saved, differing = []}) {
     const isNew = isTakenAsNew(mapping, row);
@@ -28,13 +30,13 @@ export function EditedBoard({kind, preview: {mapping, [kind]: items}, onChange})
       <Card
         key={title}
         label={t(`import.${kind}.row`, {row: title})}
-        tone={isNew ? 'done' : kind === 'edited' ? 'todo' : undefined}>
+        tone={isNew ? 'done' : kind === 'edited' ? 'todo' : moves({saved}) ? 'warning' : undefined}>
         <Text variant="label">{joinParts(title, t(isNew ? 'import.edited.added' : 'import.table.leftOut'))}</Text>
         <Text numberOfLines={4}>
           {t('import.edited.saved', {what: joinParts(nameOf(saved), summaryOf(saved), formatDay(saved.day))})}
         </Text>
         <Text variant="caption" muted>
-          {t(`import.${kind}.differs`, {
+          {t(moves({saved}) ? 'import.typed.moves' : `import.${kind}.differs`, {
             saved: formatTime(saved.occurredAt),
             inFile: formatTime(record.occurredAt),
             fields: listOf(differing.map((key) => labelOf(typeOf(saved.type).fieldsByKey[key]))),
@@ -54,7 +56,11 @@ export function EditedBoard({kind, preview: {mapping, [kind]: items}, onChange})
 
   return (
     <>
-      <LongBoard title={t(`import.${kind}.title`)} items={items} drawItem={drawEdit} />
+      <LongBoard
+        title={t(`import.${kind}.title`)}
+        items={[...items.filter(moves), ...items.filter((item) => !moves(item))]}
+        drawItem={drawEdit}
+      />
       {leftOut.length > 1 && (
         <Button
           kind="outlined"

@@ -26,7 +26,7 @@ export function PreviewStep({fileName, preview, isRemembered, onChange, onBack, 
   const {t} = useTranslation();
   const lab = useLab();
   const {attempt, confirm} = useFeedback();
-  const {mapping, parts, rows, rejected, skipped, questions, lookAlikes} = preview;
+  const {mapping, parts, rows, rejected, skipped, questions, moved, lookAlikes} = preview;
   const {format} = mapping;
   const [answers, setAnswers] = useState();
   const [hasTried, setTried] = useState(false);
@@ -84,7 +84,6 @@ export function PreviewStep({fileName, preview, isRemembered, onChange, onBack, 
     }
   }
 
-  const nothingNew = preview.typed.length > 0 ? 'import.preview.onlyTyped' : 'import.preview.nothingNew';
   const nameBoards = [...groupBy(questions, ({field}) => field.key)].map(([key, ofField]) => (
     <NameBoard key={key} questions={ofField} onAnswer={answerNames} />
   ));
@@ -95,7 +94,9 @@ export function PreviewStep({fileName, preview, isRemembered, onChange, onBack, 
       subtitle={fileName}
       top={isWorking ? <Progress fraction={progress} label={t('import.preview.working')} /> : notice}
       footer={
-        toAdd + waiting > 0 ? (
+        toAdd === 0 && moved.length > 0 ? (
+          <Button label={t('import.preview.move', {count: moved.length})} onPress={finish} />
+        ) : toAdd + waiting > 0 ? (
           <Button
             disabled={toAdd === 0}
             label={isWorking ? t('import.preview.working') : t('import.preview.confirm', {count: toAdd})}
@@ -130,9 +131,10 @@ export function PreviewStep({fileName, preview, isRemembered, onChange, onBack, 
       ) : (
         <Banner
           tone={toAdd > 0 || isAllRecorded ? 'info' : 'warning'}
-          message={t(toAdd > 0 ? 'import.preview.unsaved' : isAllRecorded ? nothingNew : 'import.preview.nothing')}
+          message={t(`import.preview.${toAdd > 0 ? 'unsaved' : isAllRecorded ? 'nothingNew' : 'nothing'}`)}
         />
       )}
+      {moved.length > 0 && <Banner tone="warning" message={t('import.preview.moved', {count: moved.length})} />}
       {isRemembered && <EarlierAnswers preview={preview} onBack={goBack} />}
       {hadQuestions && nameBoards}
       <PreviewNotes preview={preview} onBack={goBack} />

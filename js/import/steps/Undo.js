@@ -10,7 +10,9 @@ export function useUndo() {
   return async (batch) => {
     const reason = await ask({
       title: t('import.undo.title'),
-      message: t('import.undo.message', {file: batch.values.fileName}),
+      message: t([`import.types.${batch.values.importType}.undo`, 'import.undo.message'], {
+        file: batch.values.fileName,
+      }),
       label: t('import.undo.reason'),
       confirmLabel: t('import.undo.action'),
       danger: true,

@@ -5,7 +5,7 @@ import {RuleError} from '../../utilities/Errors';
 import {RESULT} from '../Results';
 import {CONTROL_KEYS, namesSeries, prepareResults} from './Matching';
 import {removeImported} from './Overruled';
-import {findTyped, keepTyped} from './Typed';
+import {findTyped, keepTyped, moveTyped} from './Typed';
 import {actionFor, isRejected} from './Verdicts';
 
 const REMARK_HEADING = /(^|[^a-z])(flags?|marks?|alarms?|comments?|status|units?|age|rack|position)$/i;
@@ -64,6 +64,7 @@ export const resultImporter = {
   identity: ['series', 'occurredAt', 'value'],
   skipsRepeats: true,
   findTyped,
+  moveTyped,
   keepTyped,
   prepare: prepareResults,
   remove: removeImported,
