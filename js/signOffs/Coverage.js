@@ -60,7 +60,7 @@ export async function readThingCover(scope, reviews) {
 }
 
 /** A sheet may count an entry for the day before its own, as it does a night's reading taken after midnight. */
-const sheetDayOf = (scope, entry) => scope.rules('sheetDay', entry.type)[0]?.(entry) ?? entry.day;
+export const sheetDayOf = (scope, entry) => scope.rules('sheetDay', entry.type)[0]?.(entry) ?? entry.day;
 
 /** Gives `(linkedEntry) => boolean`. A review that leaves a `match` field blank covers every such thing. */
 function coverageOf(scope, review, isInSection) {
