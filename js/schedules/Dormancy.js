@@ -1,6 +1,7 @@
 import {typeOf} from '../records/definitions/Definitions';
 import {isInactive} from '../records/definitions/Values';
 import {bothSidesOf} from '../records/writing/Changes';
+import {distinct} from '../utilities/Lists';
 
 // The links that say what an item is about. Others, such as an action's owner, never silence it.
 export const ABOUT_KEYS = ['device', 'group', 'test', 'indicator', 'provider', 'person'];
@@ -34,13 +35,10 @@ export async function isDormant(scope, record, keys = aboutKeysOf(record)) {
   return isInactive(record);
 }
 
-/** The ids of the records and people that a change may have silenced or woken. */
-export function switchedBy(scope, {before, after}) {
-  const named = bothSidesOf([{before, after}]).flatMap((record) =>
-    scope
-      .rules('switches', record.type)
-      .flatMap((rule) => rule(record))
-      .filter(Boolean),
-  );
-  return before && after && isOff(before) !== isOff(after) ? [after.id, ...named] : named;
+/** The ids of the records and people that changes of one type may have silenced or woken. */
+export function switchedBy(scope, changes) {
+  const {type} = changes[0].after ?? changes[0].before;
+  const turned = changes.filter(({before, after}) => before && after && isOff(before) !== isOff(after));
+  const named = scope.rules('switches', type).flatMap((rule) => bothSidesOf(changes).flatMap((record) => rule(record)));
+  return distinct([...turned.map(({after}) => after.id), ...named.filter(Boolean)]);
 }

@@ -1,6 +1,6 @@
 import {allTypes} from '../records/definitions/Definitions';
 import {bothSidesOf} from '../records/writing/Changes';
-import {chunksOf, distinct} from '../utilities/Lists';
+import {chunksOf, distinct, groupBy} from '../utilities/Lists';
 import {cyclePlanner} from './CyclePlanner';
 import {oneOffPlanner, renewalPlanner} from './DeadlinePlanners';
 import {indexDeadlines} from './Deadlines';
@@ -59,15 +59,16 @@ export async function followChanges(scope, changes) {
   if (records[0].category === 'cycle') {
     return replanAll(scope, pausablePlanners(scope));
   }
-  const switched = distinct(changes.flatMap((change) => switchedBy(scope, change)));
+  const switched = switchedBy(scope, changes);
   if (switched.length > 0) {
     records.push(...(await scope.records.find({of: silenceableTypes(scope), linkedTo: switched, withoutLinks: true})));
   }
+  const byType = [...groupBy(records, ({type}) => type)];
   for (const [name, {tracksOf}] of Object.entries(scope.planners)) {
-    const tracks = await Promise.all(
-      records.filter((record) => tracksOf[record.type]).map((record) => tracksOf[record.type](record, scope)),
+    const found = byType.flatMap(([type, ofType]) =>
+      tracksOf[type] ? distinct(ofType.map((record) => tracksOf[type](record, scope))) : [],
     );
-    await replan(scope, name, distinct(tracks.flat()).filter(Boolean));
+    await replan(scope, name, distinct((await Promise.all(found)).flat()).filter(Boolean));
   }
   await followMoves(scope, changes, switched);
 }

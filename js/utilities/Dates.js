@@ -6,7 +6,8 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const NOON = 12;
 const SHORTEST_MONTH = 28;
-const pad = (number, width = 2) => String(number).padStart(width, '0');
+const pad = (number, width) => String(number).padStart(width, '0');
+const TWO_DIGITS = Array.from({length: 32}, (_, number) => pad(number, 2));
 const partsOf = (day) => [Number(day.slice(0, 4)), day.slice(5, 7) - 1, Number(day.slice(8, 10))];
 const utcMidnight = (day) => Date.UTC(...partsOf(day));
 const utcDayOf = (time) => new Date(time).toISOString().slice(0, 10);
@@ -14,7 +15,7 @@ const utcDayOf = (time) => new Date(time).toISOString().slice(0, 10);
 /** The local day on which a Date or an instant falls. */
 export function dayOf(instant) {
   const date = new Date(instant);
-  return `${pad(date.getFullYear(), 4)}-${pad(date.getMonth() + 1)}-${pad(date.getDate())}`;
+  return `${pad(date.getFullYear(), 4)}-${TWO_DIGITS[date.getMonth() + 1]}-${TWO_DIGITS[date.getDate()]}`;
 }
 
 /** The local time of day, in hours. */
@@ -29,7 +30,7 @@ export const atLocalTime = (day, hour = 0, minute = 0) => new Date(...partsOf(da
 export function addDays(day, count) {
   const date = Number(day.slice(8, 10)) + Math.floor(count);
   const isInMonth = date >= 1 && date <= SHORTEST_MONTH;
-  return isInMonth ? day.slice(0, 8) + pad(date) : utcDayOf(utcMidnight(day) + count * DAY_MS);
+  return isInMonth ? day.slice(0, 8) + TWO_DIGITS[date] : utcDayOf(utcMidnight(day) + count * DAY_MS);
 }
 
 /** Clamps to the month's end. */
