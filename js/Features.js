@@ -30,7 +30,7 @@ import {standingFeature} from './standing/Feature';
 import {studiesFeature} from './studies/Feature';
 import {verticalAuditFeature} from './verticalAudit/Feature';
 
-/** What plugs into the lab. Schedules come last, so that they see what the other features' rules have done. */
+/** What plugs into the lab. Schedules come late, so that they see what the other features' rules have done. */
 export const features = [
   privacyFeature,
   pinsFeature,
@@ -59,10 +59,11 @@ export const features = [
   exclusionsFeature,
   verticalAuditFeature,
   selfcheckFeature,
-  monthEndFeature,
   managementReviewFeature,
   signOffsFeature,
   schedulesFeature,
+  // Its sheets read what the planners have flagged.
+  monthEndFeature,
 ];
 
 features.forEach(checkFeature);

@@ -32,7 +32,7 @@ export async function chartDataOfEach(scope, limits, month) {
   });
   const ofMonth = nearby.filter((reading) => startOfMonth(countedDayOf(reading)) === period.from);
   const readingsOf = groupBy(ofMonth, ({subject}) => subject);
-  const missedOf = groupBy(await missedReadings(scope, limits, period), ({limit}) => limit.id);
+  const missedOf = groupBy(await missedReadings(scope, limits, period, nearby), ({limit}) => limit.id);
   const limitsThen = await recordsOn(scope, limits, period.to);
   return limits.map((limit, index) => {
     const {min, max} = valuesOn(limit, period.to);

@@ -22,14 +22,14 @@ function expectedIn(scope, limit, {days, entered, pauses}) {
 }
 
 /** `[{day, slot, entered}]` for each limit: when, in a period and up to today, it expected a reading. */
-export const expectedReadings = async (scope, limits, period) =>
-  (await readDailyLogs(scope, 'environment', limits, period)).map((log, n) => expectedIn(scope, limits[n], log));
+export const expectedReadings = async (scope, limits, period, known) =>
+  (await readDailyLogs(scope, 'environment', limits, period, known)).map((log, n) => expectedIn(scope, limits[n], log));
 
 /**
  * The readings that these limits expected in a period and did not get: `[{limit, day, slot}]`, where a once-a-day
- * limit's slot is ''. No reading is loaded.
+ * limit's slot is ''. No reading is loaded, and none is looked for if they are `known`.
  */
-export const missedReadings = async (scope, limits, period) =>
-  (await expectedReadings(scope, limits, period)).flatMap((expected, n) =>
+export const missedReadings = async (scope, limits, period, known) =>
+  (await expectedReadings(scope, limits, period, known)).flatMap((expected, n) =>
     expected.filter((entry) => isMissed(entry, scope.today)).map(({day, slot}) => ({limit: limits[n], day, slot})),
   );

@@ -1,4 +1,4 @@
-import {daysException, entryException, stretchOf} from '../monthEnd/Kinds';
+import {daysException, entryException} from '../monthEnd/Kinds';
 import {hasCorrectedPoint} from '../records/definitions/Corrected';
 import {isEnteredLate} from '../records/definitions/Describe';
 import {distinct, groupBy} from '../utilities/Lists';
@@ -73,9 +73,7 @@ export const placeSheet = {
   of: 'env_limit',
   logs: 'environment',
   source: 'environment',
-
-  stretches: async ({records}) =>
-    (await records.find({of: 'env_limit', withoutLinks: true})).map((limit) => stretchOf(limit, limit.id)),
+  owedBy: {env_limit: () => true},
 
   async read(scope, sheets, {from}) {
     const charts = await chartDataOfEach(

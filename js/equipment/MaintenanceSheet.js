@@ -1,5 +1,5 @@
 import {t} from '../locale/Locale';
-import {daysException, entryException, pointerTo, stretchesInService} from '../monthEnd/Kinds';
+import {daysException, entryException, isAtLeastMonthly, pointerTo} from '../monthEnd/Kinds';
 import {readGridMaker} from '../monthEnd/TaskGrid';
 import {subjectOf} from '../records/definitions/Values';
 import {valuesOn} from '../records/history/EffectiveDated';
@@ -10,8 +10,6 @@ import {stepRowsOf} from './PlanSteps';
 import {readDevices, serviceProblems} from './standing/DeviceStanding';
 import {missedDaysOf, usedUnfitSpans} from './standing/Lapses';
 import {PERFORMED, routinesOn} from './standing/Maintenance';
-
-export const AT_LEAST_MONTHLY = ['daily', 'weekly', 'monthly'];
 
 const daysFrom = (days) => (start) => days.filter((day) => day >= start);
 
@@ -115,9 +113,5 @@ export const maintenanceSheet = {
   logs: PERFORMED,
   source: 'equipment',
   read,
-
-  stretches: async ({records}) =>
-    (await stretchesInService({records}, await records.find({of: 'maintenance.plan', withoutLinks: true}))).filter(
-      ({source}) => AT_LEAST_MONTHLY.includes(source.values.frequency),
-    ),
+  owedBy: {'maintenance.plan': isAtLeastMonthly},
 };

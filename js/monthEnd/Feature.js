@@ -2,9 +2,12 @@ import {isSame} from '../records/writing/Changes';
 import {signAgain} from '../signOffs/Signing';
 import {RuleError} from '../utilities/Errors';
 import {SHEET} from './Kinds';
-import {lateEntryRules, monthEndPlanner} from './Planner';
+import {readSheets} from './Listing';
+import {monthEndPlanner} from './Planner';
 import {reopeningRules} from './Reopening';
-import {readOneSheet, readSheets, sheetRules} from './Sheets';
+import {followMonths, replanningRules} from './Replanning';
+import {readOneSheet, sheetRules} from './Sheets';
+import {UNSIGNED, unsignedPlanner} from './Unsigned';
 
 /** Signing reads the month afresh, which must give what the signer saw. */
 function refuseUnseen(sheet, {values}) {
@@ -28,11 +31,12 @@ async function signSheets(scope, sheets, {comment, nonconformity} = {}) {
 }
 
 export const monthEndFeature = {
-  rules: [sheetRules, reopeningRules, lateEntryRules],
-  planners: {monthEnd: monthEndPlanner},
+  rules: [sheetRules, reopeningRules, replanningRules],
+  planners: {[UNSIGNED]: unsignedPlanner, monthEnd: monthEndPlanner},
+  start: followMonths,
   services: {
     monthEnd: (lab) => ({
-      sheets: (month, sectionId) => lab.read((scope) => readSheets(scope, month, sectionId)),
+      sheets: (month, sectionId, options) => lab.read((scope) => readSheets(scope, month, sectionId, options)),
       /** `{month, log, about}`, where `about` is the id of its thing or of one that it covers. */
       sheet: (wanted) => lab.read((scope) => readOneSheet(scope, wanted)),
       /** Signs sheets that were read here, all or none. Exceptions need a `comment` or a `nonconformity`. */

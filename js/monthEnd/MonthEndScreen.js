@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AidNote} from '../controls/AidNote';
 import {Banner} from '../controls/Banner';
@@ -20,11 +20,11 @@ import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
 import {SectionSwitch, useSections} from '../shell/SectionSwitch';
 import {useLab, useLabState, useReadOnly, useToday} from '../store/LabContext';
-import {useLabQuery} from '../store/LabQuery';
+import {useSteadyLabQuery} from '../store/LabQuery';
 import {addMonths, earliest, startOfMonth} from '../utilities/Dates';
 import {joinParts} from '../utilities/Text';
+import {needsLook, SHEETS_IN_VIEW} from './Listing';
 import {SheetPicture} from './sheet/SheetView';
-import {hasExceptions} from './Sheets';
 import {describeException, sheetChipOf, sheetKeyOf, sheetLogOf, sheetNameOf, sheetSignatureOf} from './Wording';
 
 // Only sheets that are on the screen are signed together.
@@ -32,6 +32,7 @@ const MOST_AT_ONCE = 24;
 const MONTHS_OFFERED = 60;
 
 const idOf = ({kind, thing}) => `${kind.log} ${thing?.id}`;
+const isRead = ({contents}) => Boolean(contents);
 
 function SheetCard({sheet, onPress}) {
   const titles = sheet.contents.exceptions.map((exception) => describeException(exception).title);
@@ -89,7 +90,7 @@ function SheetBoards({sheets}) {
   const go = useGo();
   const readOnly = useReadOnly();
   const signed = sheets.filter(({isSigned}) => isSigned);
-  const toLookAt = sheets.filter((sheet) => !sheet.isSigned && (sheet.record || hasExceptions(sheet)));
+  const toLookAt = sheets.filter(needsLook);
   const clean = sheets.filter((sheet) => !sheet.isSigned && !toLookAt.includes(sheet));
 
   function open(sheet) {
@@ -100,17 +101,51 @@ function SheetBoards({sheets}) {
   }
   const drawSheet = (sheet) => <SheetCard key={idOf(sheet)} sheet={sheet} onPress={() => open(sheet)} />;
 
+  const isExcused = signed.length < sheets.length && !sheets.some(({isDue}) => isDue);
+  const progress = t('monthEnd.progress', {signed: signed.length, count: sheets.length});
+  const areSorted = clean.every(isRead);
+
   return (
     <>
       <Banner
-        tone={signed.length === sheets.length ? 'done' : 'todo'}
-        message={t('monthEnd.progress', {signed: signed.length, count: sheets.length})}
+        tone={signed.length === sheets.length ? 'done' : isExcused ? 'neutral' : 'todo'}
+        message={isExcused ? t('monthEnd.noneDue', {progress}) : progress}
       />
-      {toLookAt.length > 0 && <LongBoard title={t('monthEnd.toLookAt')} items={toLookAt} drawItem={drawSheet} />}
-      {clean.length > 0 && <CleanBoard sheets={clean.slice(0, MOST_AT_ONCE)} total={clean.length} onOpen={open} />}
-      {signed.length > 0 && <LongBoard title={t('monthEnd.signedTitle')} items={signed} drawItem={drawSheet} />}
+      {toLookAt.length > 0 && (
+        <LongBoard
+          title={t('monthEnd.toLookAt')}
+          items={toLookAt}
+          aside={areSorted ? toLookAt.length : null}
+          drawItem={drawSheet}
+        />
+      )}
+      {areSorted && clean.length > 0 && (
+        <CleanBoard sheets={clean.slice(0, MOST_AT_ONCE)} total={clean.length} onOpen={open} />
+      )}
+      {sheets.every(isRead) && signed.length > 0 && (
+        <LongBoard title={t('monthEnd.signedTitle')} items={signed} drawItem={drawSheet} />
+      )}
     </>
   );
+}
+
+/** It shows the sheets that fill the screen before it reads the rest. */
+function useSheets(month, sections) {
+  const key = sections && `${month} ${sections.mine}`;
+  const [wholeKey, setWholeKey] = useState();
+  const inView = key === wholeKey ? undefined : SHEETS_IN_VIEW;
+  const answer = useSteadyLabQuery(
+    async (lab) => sections && {key, sheets: await lab.monthEnd.sheets(month, sections.mine, {inView})},
+    [key, inView],
+  );
+  const sheets = answer && answer.key === key ? answer.sheets : undefined;
+  const isWhole = sheets?.every(isRead);
+  useEffect(() => {
+    if (isWhole === false) {
+      setWholeKey(key);
+    }
+  }, [isWhole, key]);
+  return {sheets, isWhole};
 }
 
 /** Route `MonthEnd`: `{month, sectionId}`. Left out, they are last month and the current operator's section. */
@@ -121,10 +156,7 @@ export function MonthEndScreen({route: {params}}) {
   const [chosen, setChosen] = useState(params.sectionId && {mine: params.sectionId});
   const own = useSections();
   const sections = own && {...own, ...chosen, choose: (mine) => setChosen({mine})};
-  const sheets = useLabQuery(
-    (lab) => sections && lab.monthEnd.sheets(month, sections.mine),
-    [month, Boolean(sections), sections?.mine],
-  );
+  const {sheets, isWhole} = useSheets(month, sections);
 
   return (
     <LabScreen
@@ -132,12 +164,11 @@ export function MonthEndScreen({route: {params}}) {
       actions={sheets?.length > 0 && <Slot name="monthEnd.actions" month={month} sectionId={sections.mine} />}>
       <MonthStepper value={month} first={addMonths(last, -MONTHS_OFFERED)} last={last} onChange={setMonth} />
       <SectionSwitch sections={sections} />
-      {!sheets && <Loading />}
       {sheets?.length === 0 && (
         <EmptyState icon="calendar-check-outline" title={t('monthEnd.empty')} message={t('monthEnd.emptyHint')} />
       )}
       {sheets?.length > 0 && <SheetBoards sheets={sheets} />}
-      {sheets && <Slot name="monthEnd" month={month} />}
+      {isWhole ? <Slot name="monthEnd" month={month} /> : <Loading />}
       {sheets?.length > 0 && <AidNote />}
     </LabScreen>
   );

@@ -1,11 +1,12 @@
 import {isSignedOff, signedOnOf} from '../records/definitions/SignOff';
 import {areUnchanged} from '../records/definitions/Values';
-import {readSections} from '../sections/Sections';
+import {readOnce} from '../records/reading/ReadOnce';
+import {holdersOfKeys} from '../records/reading/RecordQueries';
 import {readThingCover, REVIEWS} from '../signOffs/Coverage';
 import {monthOf, startOfMonth} from '../utilities/Dates';
 import {refuseProblems} from '../utilities/Errors';
-import {groupBy} from '../utilities/Lists';
-import {SHEET, sheetKindsOf, sheetThingOf} from './Kinds';
+import {distinct, groupBy} from '../utilities/Lists';
+import {SHEET, sheetKindsOf, sheetThingOf, uniqueKeyOf} from './Kinds';
 
 export const NOTHING_LOGGED = {figures: {}, exceptions: []};
 
@@ -31,15 +32,18 @@ export const stands = (record) => isSignedOff(record) && !record.values.changedO
 
 const signOffAmong = (signed, {log}, id) => signed.find(({values}) => values.log === log && values.thing === id);
 
+const readThings = readOnce(async ({records}, of) =>
+  records.link(await records.find({of, withoutLinks: true, oldestFirst: true})),
+);
+
 /** `[{thing, covered}]`: every sheet that a kind could have in a month. What a shared one was `signed` without has its own. */
-async function candidatesOf({records}, kind, month, signed) {
-  const all = await records.link(await records.find({of: kind.of, withoutLinks: true, oldestFirst: true}));
-  const byThing = groupBy(all, (record) => {
+export async function candidatesOf(scope, kind, month, signed) {
+  const byThing = groupBy(await readThings(scope, kind.of), (record) => {
     const id = sheetThingOf(kind, record, month);
     const shared = id !== record.id && signOffAmong(signed, kind, id);
     return shared && stands(shared) && !shared.values.covered.includes(record.id) ? record.id : id;
   });
-  const shared = await records.getMany([...byThing].filter(([id, [first]]) => id !== first.id).map(([id]) => id));
+  const shared = await scope.records.getMany([...byThing].filter(([id, [first]]) => id !== first.id).map(([id]) => id));
   return [
     ...[...byThing].map(([id, covered]) => ({thing: shared.find((one) => one.id === id) ?? covered[0], covered})),
     ...(kind.looseOf ? [{covered: []}] : []),
@@ -58,73 +62,46 @@ async function candidateFor(scope, kind, month, thing, signed = []) {
   return (await candidatesOf(scope, kind, month, signed)).find(isIts);
 }
 
-/** A signed sheet shows what was signed. Any other is read afresh. */
-async function filled(scope, kind, month, candidates, {signed, reviewOf}) {
-  const sheets = candidates.map((candidate) => {
-    const record = signOffAmong(signed, kind, candidate.thing?.id);
-    const review = record ? undefined : reviewOf(kind, month, candidate.covered);
-    const isSigned = Boolean(record ? stands(record) : review);
-    return {...candidate, kind, month, record, review, isSigned, contents: isSigned && record?.values.contents};
-  });
+/** A signed sheet shows what was signed. Any other has yet to be read. */
+export function outlineOf(kind, month, candidate, {signed, reviewOf}) {
+  const record = signOffAmong(signed, kind, candidate.thing?.id);
+  const review = record ? undefined : reviewOf(kind, month, candidate.covered);
+  const isSigned = Boolean(record ? stands(record) : review);
+  return {
+    ...candidate,
+    kind,
+    month,
+    record,
+    review,
+    isSigned,
+    contents: isSigned ? record?.values.contents : undefined,
+  };
+}
+
+/** Reads the contents that these sheets, all of one kind and month, do not have. */
+export async function fill(scope, sheets) {
   const unread = sheets.filter(({contents}) => !contents);
-  const read = unread.length > 0 ? await kind.read(scope, unread, monthOf(month)) : [];
+  const read = unread.length > 0 ? await unread[0].kind.read(scope, unread, monthOf(unread[0].month)) : [];
   unread.forEach((sheet, index) => Object.assign(sheet, {contents: read[index] || NOTHING_LOGGED}));
   return sheets;
 }
 
-const readSignatures = async (scope, month) => ({
-  signed: await scope.records.find({of: SHEET, months: [month]}),
-  reviewOf: await readLogReviews(scope, [month]),
-});
-
 export const hasExceptions = ({contents}) => contents.exceptions.length > 0;
-
-/**
- * A section's sheets for a month that is over, those with exceptions first: `{kind, month, thing, covered, contents,
- * isSigned}`, with the `record` of its sign-off or the `review` that stands for one.
- */
-export async function readSheets(scope, month, sectionId) {
-  const {shows} = await readSections(scope);
-  const signatures = await readSignatures(scope, month);
-  const sheets = [];
-  for (const kind of sheetKindsOf(scope)) {
-    const owed = new Set((await kind.stretches(scope)).filter(reachesInto(month)).map(({id}) => id));
-    const isOwed = ({thing, covered}) => (thing ? covered.some(({id}) => owed.has(id)) : owed.has(undefined));
-    const loose = sectionId && kind.looseOf ? await kind.looseOf(scope, monthOf(month)) : [];
-    const showsLoose = loose.length === 0 || loose.some((record) => shows(record, sectionId));
-    const candidates = (await candidatesOf(scope, kind, month, signatures.signed)).filter(({thing}) =>
-      thing ? shows(thing, sectionId) : showsLoose,
-    );
-    const ofKind = await filled(scope, kind, month, candidates, signatures);
-    sheets.push(...ofKind.filter((sheet) => sheet.record || sheet.contents !== NOTHING_LOGGED || isOwed(sheet)));
-  }
-  return [...sheets.filter(hasExceptions), ...sheets.filter((sheet) => !hasExceptions(sheet))];
-}
-
-/** The things that a shared sheet was signed without, and whose own sheets are listed and have yet to be signed. */
-export async function readLeftOut(scope, kind, month, isOwed) {
-  const signatures = await readSignatures(scope, month);
-  const isLeftOut = ({thing}) => thing?.type === kind.of && sheetThingOf(kind, thing, month) !== thing.id;
-  const candidates = (await candidatesOf(scope, kind, month, signatures.signed)).filter(isLeftOut);
-  return (await filled(scope, kind, month, candidates, signatures))
-    .filter(({record, review, contents, thing}) => !record && !review && (contents !== NOTHING_LOGGED || isOwed(thing)))
-    .map(({thing}) => thing);
-}
-
-export function reachesInto(month) {
-  const period = monthOf(month);
-  return ({from, to}) => from <= period.to && !(to < month);
-}
 
 /** The sheet of a `log` that is `about` a thing, or covers it. */
 export async function readOneSheet(scope, {month, log, about}) {
   const kind = sheetKindsOf(scope).find((one) => one.log === log);
   const thing = about ? await scope.records.get(about) : undefined;
-  const signatures = await readSignatures(scope, month);
+  const sharedId = thing?.type === kind.of ? sheetThingOf(kind, thing, month) : about;
+  const keys = distinct([about, sharedId]).map((id) => uniqueKeyOf(kind, month, id));
+  const signatures = {
+    signed: await scope.records.getMany([...(await holdersOfKeys(scope, SHEET, keys)).values()]),
+    reviewOf: await readLogReviews(scope, [month]),
+  };
   const candidate = (await candidateFor(scope, kind, month, thing, signatures.signed)) ?? {thing, covered: []};
   // A device may have been put in a group, from an earlier day, since its own sheet was signed.
   const hasOwn = thing?.type === kind.of && signOffAmong(signatures.signed, kind, about);
-  return (await filled(scope, kind, month, [hasOwn ? {thing, covered: [thing]} : candidate], signatures))[0];
+  return (await fill(scope, [outlineOf(kind, month, hasOwn ? {thing, covered: [thing]} : candidate, signatures)]))[0];
 }
 
 const isOver = ({today}, month) => month < startOfMonth(today);

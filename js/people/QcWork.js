@@ -38,7 +38,7 @@ function unauthorizedRunsBy(person, qcWork) {
 /** One of a day's runs for each signer and work that no authorization covered. */
 export async function unauthorizedRuns(scope, period, qcWork) {
   const bySigner = groupBy(qcWork, ({result}) => result.operatorId);
-  const people = await readPeople(scope, period, ({operator}) => bySigner.has(operator.id));
+  const people = qcWork.length > 0 ? await readPeople(scope, period, ({operator}) => bySigner.has(operator.id)) : [];
   return people
     .flatMap((person) => unauthorizedRunsBy(person, bySigner.get(person.operator.id)))
     .sort((one, other) => ascending(one.day, other.day));

@@ -1,6 +1,5 @@
 import {itemTasksOf} from '../checklists/History';
-import {AT_LEAST_MONTHLY} from '../equipment/MaintenanceSheet';
-import {daysException, entryException, stretchOf} from '../monthEnd/Kinds';
+import {daysException, entryException, isAtLeastMonthly} from '../monthEnd/Kinds';
 import {readGridMaker} from '../monthEnd/TaskGrid';
 import {covers, isClosedOrPaused} from '../schedules/Calendar';
 import {daysOf} from '../utilities/Dates';
@@ -58,10 +57,5 @@ export const checkSheet = {
   logs: ROUTINE_CHECK,
   source: 'environment',
   read,
-
-  // One that is rarer has a sheet only in a month with something to show.
-  stretches: async ({records}) =>
-    (await records.find({of: CHECKLIST, withoutLinks: true}))
-      .filter(({values}) => AT_LEAST_MONTHLY.includes(values.frequency))
-      .map((checklist) => stretchOf(checklist, checklist.id)),
+  owedBy: {[CHECKLIST]: isAtLeastMonthly},
 };

@@ -1,4 +1,5 @@
 import {daysOf, earliest, instantBoundsOf, latest} from '../utilities/Dates';
+import {groupBy} from '../utilities/Lists';
 import {readCycle} from './CycleChanges';
 
 /** For each source, every `{day, slot}` of its period that has a record, with the `times` of its first and last. */
@@ -18,14 +19,23 @@ async function selectEntered({sql}, type, asked) {
   return new Map(rows.map(({id, pairs}) => [id, JSON.parse(pairs)]));
 }
 
-/** For each source: the `days` of a period, up to today, on which it was in use, what was `entered`, and its `pauses`. */
-export async function readDailyLogs(scope, type, sources, {from, to}) {
+function enteredAmong(records, asked) {
+  const bySource = groupBy(records, ({subject}) => subject);
+  const pairOf = ({day, occurredAt, values}) => ({day, slot: values.slot, times: [occurredAt]});
+  return new Map(asked.map(({id}) => [id, bySource.get(id)?.map(pairOf) ?? []]));
+}
+
+/**
+ * For each source: the `days` of a period, up to today, on which it was in use, what was `entered`, and its `pauses`.
+ * A caller that has read the period's records, and its morrow's, gives them as `known`.
+ */
+export async function readDailyLogs(scope, type, sources, {from, to}, known) {
   const spans = sources.map(({id, day, values}) => ({
     id,
     period: {from: latest(from, day), to: earliest(to, scope.today, values.endedOn)},
   }));
   const inUse = spans.filter(({period}) => period.from <= period.to);
-  const entered = await selectEntered(scope, type, inUse);
+  const entered = known ? enteredAmong(known, inUse) : await selectEntered(scope, type, inUse);
   const {pausesOf} = await readCycle(scope, type);
   return spans.map(({id, period}) => ({
     days: entered.has(id) ? daysOf(period) : [],

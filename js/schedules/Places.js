@@ -58,10 +58,17 @@ export async function placePlans(scope, planner, plans, removed) {
   return rows.map((row) => (row ? places.get(nameOf(row)) : NOWHERE));
 }
 
+const leadsToPlace = ({key, type}) => type === 'link' || key === 'person';
+
 // Any edit of a register may move work. An entry gives a place only its links, as they were on its day.
 const bearingOf = (record) =>
   dayToldBy(record)
-    ? [dayToldBy(record), typeOf(record.type).linkFields.map(({key}) => record.values[key])]
+    ? [
+        dayToldBy(record),
+        typeOf(record.type)
+          .linkFields.filter(leadsToPlace)
+          .map(({key}) => record.values[key]),
+      ]
     : record.values;
 
 const mayMoveWork = ({before, after}) => before?.type && after && !isSame(bearingOf(before), bearingOf(after));

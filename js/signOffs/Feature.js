@@ -34,7 +34,9 @@ const planner = {
     for (const type of types) {
       const find = (filter) => records.find({of: type, withoutLinks: true, ...filter});
       const unsettled = await find({state: ['withdrawn', 'changed']});
-      const others = unsettled.length > 0 ? await find({period: {from: earliest(...unsettled.map(startOf))}}) : [];
+      const subject = unsettled.every((one) => one.subject) ? unsettled.map((one) => one.subject) : undefined;
+      const others =
+        unsettled.length > 0 ? await find({subject, period: {from: earliest(...unsettled.map(startOf))}}) : [];
       for (const record of unsettled.filter((one) => !others.some(standsInFor(one)))) {
         const {id, values} = record;
         plans.push({

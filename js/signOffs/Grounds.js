@@ -1,6 +1,7 @@
 import {signOffOf} from '../records/definitions/SignOff';
 import {holds} from '../records/definitions/Values';
 import {selectAudit} from '../records/history/AuditQueries';
+import {isOnBreak} from '../records/history/Breaks';
 import {valuesOn} from '../records/history/EffectiveDated';
 import {versionsOf} from '../records/history/Versions';
 import {selectByIds} from '../records/reading/RecordQueries';
@@ -14,15 +15,21 @@ import {distinct, groupBy} from '../utilities/Lists';
 
 export const groundsOf = (review) => (signOffOf(review).restsOn ?? []).filter(({when}) => holds(when, review));
 
+// A plan can have fallen due before it was entered.
+const startOf = ({day, values}) => earliest(day, values.firstDue);
+
 /** The ids of the `things` whose sheets a change can alter, and the first day `from` which it can. */
 export function reachOf({among, watches}, {before, after}) {
   const sides = [before, after].filter(Boolean);
   const thingOf = (record) => (among ? record.values[among] : record.id);
   function saidOn(record, day) {
-    const isInUse = record && record.day <= day && !(record.values.endedOn <= day);
+    const isInUse = record && startOf(record) <= day && !(record.values.endedOn <= day) && !isOnBreak(record, day);
     return isInUse ? [thingOf(record), ...watches.map((key) => valuesOn(record, day)[key])] : null;
   }
-  const days = sides.flatMap(({day, values}) => [day, values.endedOn, ...(values.periods ?? []).map(({from}) => from)]);
+  const days = sides.flatMap(({day, values: {firstDue, endedOn, periods = [], breaks = []}}) => [
+    ...[day, firstDue, endedOn],
+    ...[...periods, ...breaks].flatMap(({from, until}) => [from, until]),
+  ]);
   return {
     things: distinct(sides.map(thingOf)),
     from: earliest(...days.filter((day) => day && !isSame(saidOn(before, day), saidOn(after, day)))),

@@ -1,7 +1,8 @@
 import {rebuildSchedules} from '../../js/schedules/Planning';
 import {subjectNameOf} from '../../js/schedules/Tasks';
+import {importLines} from '../import/ImportLab';
 import {addSample} from '../support/Samples';
-import {at, moveClock, openTestLab, SLIP} from '../support/TestLab';
+import {at, moveClock, openTestLab, relaunch, SLIP} from '../support/TestLab';
 
 const MONTH = '2026-02-01';
 const BACK = {appliesFrom: '2026-02-20', ...SLIP};
@@ -17,6 +18,11 @@ const unsigned = async () => (await sheets()).filter(({isSigned}) => !isSigned);
 const signAll = async () => lab.monthEnd.sign(await unsigned(), {comment: 'Seen'});
 const cards = async () =>
   (await lab.schedules.open({sourceType: ['month_end', 'sign_off'], to: '2026-03-02'})).map(subjectNameOf);
+
+const gaps = async () =>
+  (await lab.gaps.find({from: MONTH, to: lab.store.getState().today}))
+    .filter(({check}) => check === 'overdueReviews')
+    .map(({detail}) => detail);
 
 async function signTheMonth() {
   await moveClock(lab, '2026-03-02');
@@ -78,6 +84,11 @@ describe('a thing that was owed no sheet', () => {
     ['a control on a device', () => add('iqc.qualitative', {device, ...LATE})],
     ['a control on no device', () => add('iqc.qualitative', LATE)],
     ['yearly maintenance', () => add('maintenance.performed', {device, plan, ...LATE})],
+    [
+      'a plan that was first due then',
+      () => add('maintenance.plan', {device, frequency: 'yearly', firstDue: '2026-02-20'}),
+    ],
+    ['a device that was overdue then', () => add('equipment', {calibIntervalDays: 30, lastCalibDate: '2025-06-01'})],
   ])('has a card for as long as a late entry leaves it something to sign: %s', async (_, enter) => {
     await signTheMonth();
     const entry = await enter();
@@ -90,6 +101,49 @@ describe('a thing that was owed no sheet', () => {
     expect(await cards()).toEqual(['February 2026']);
     await signAll();
     expect(await cards()).toEqual([]);
+  });
+
+  test('has a card from an import, until that is undone', async () => {
+    await signTheMonth();
+    const {assetNo} = (await lab.records.get(device)).values;
+    const {title} = (await lab.records.get(plan)).values;
+    const batch = await importLines(lab, 'maintenance', [
+      'Asset no,Date,Plan,Work',
+      `${assetNo},2026-02-27,${title},Oiled`,
+    ]);
+    expect([(await unsigned()).length, await cards()]).toEqual([1, ['February 2026']]);
+    await lab.imports.undo(batch, 'Wrong file');
+    expect([await unsigned(), await cards()]).toEqual([[], []]);
+  });
+
+  test('keeps its month due, and becomes a gap, if it is listed and left unsigned', async () => {
+    await add('maintenance.performed', {device, plan});
+    await moveClock(lab, '2026-03-02');
+    await lab.monthEnd.sign(
+      (await unsigned()).filter(({thing}) => thing.id !== device),
+      {comment: 'Seen'},
+    );
+    expect([(await unsigned()).length, await cards(), await gaps()]).toEqual([1, ['February 2026'], []]);
+
+    await moveClock(lab, '2026-04-01');
+    expect(await gaps()).toEqual([expect.stringMatching('February 2026')]);
+    await signAll();
+    expect([await cards(), await gaps()]).toEqual([[], []]);
+  });
+
+  test('falls due in its own section as its month ends, though nothing was entered', async () => {
+    await lab.records.update(device, {section: 'Reception'});
+    await lab.records.update(plan, {firstDue: '2026-02-20'}, SLIP);
+    lab.device.clock.set(new Date(at('2026-03-01')));
+    lab = await relaunch(lab);
+    expect(await cards()).toEqual(['February 2026 · Reception']);
+    await lab.close();
+  });
+
+  test('is owed none for the months before its plan became daily', async () => {
+    await signTheMonth();
+    await lab.records.update(plan, {frequency: 'daily'});
+    expect([await unsigned(), await cards()]).toEqual([[], []]);
   });
 
   test('has none for a late entry that shows on no sheet', async () => {
@@ -146,4 +200,33 @@ test('a plan that is added or deleted reopens a sheet, and a change that alters 
   await lab.records.remove(added.id, 'Wrong device');
   const [sheet] = await unsigned();
   expect((await lab.signOffs.changes(sheet.record.id)).count).toBe(1);
+});
+
+test('a sheet that is withdrawn and left so is a gap once the next month is over', async () => {
+  await add('env_limit');
+  await signTheMonth();
+  await lab.signOffs.withdraw((await sheets())[0].record.id, 'Signed too soon');
+  await moveClock(lab, '2026-03-31');
+  expect(await gaps()).toEqual([]);
+  await moveClock(lab, '2026-04-01');
+  expect(await gaps()).toEqual([expect.stringMatching('February 2026')]);
+});
+
+test('an imported history and a paused month are listed, and are not due', async () => {
+  await add('env_limit', {location: 'Fridge 1'});
+  await importLines(lab, 'environment', ['Location,Date,Temperature', 'Fridge 1,2026-01-20 08:00,4']);
+  await moveClock(lab, '2026-03-02');
+  expect(await lab.monthEnd.sheets('2026-01-01')).toMatchObject([{isSigned: false, isDue: false}]);
+  expect([await sheets(), await cards()]).toMatchObject([[{isDue: true}], ['February 2026']]);
+
+  await add('cycle.pause', {recordType: 'audit.sheet', from: MONTH, resumesOn: '2026-03-01'});
+  expect([await sheets(), await cards()]).toMatchObject([[{isSigned: false, isDue: false}], []]);
+});
+
+test('a sheet with no section keeps its card when the only section that shares it is paused', async () => {
+  await add('env_limit');
+  const {section} = (await add('env_limit', {section: 'Chemistry'})).values;
+  await add('cycle.pause', {recordType: 'audit.sheet', source: section, from: MONTH});
+  await moveClock(lab, '2026-03-02');
+  expect(await cards()).toEqual(['February 2026']);
 });

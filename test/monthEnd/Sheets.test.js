@@ -379,3 +379,21 @@ describe('signing', () => {
     expect(await lab.schedules.open({sourceType: 'record_cycle'})).toEqual([]);
   });
 });
+
+test('a month that is read only as far as is in view has the same sheets, and starts with the same ones', async () => {
+  await begin(feb(27));
+  await addSample(lab, 'env_limit');
+  await addSample(lab, 'qc_series');
+  await addSample(lab, 'equipment');
+  await addSample(lab, 'maintenance.performed');
+  await endMonth();
+  const [whole, first] = [await lab.monthEnd.sheets(MONTH), await lab.monthEnd.sheets(MONTH, undefined, {inView: 1})];
+
+  expect(first[0]).toEqual(whole[0]);
+  expect(whole).toHaveLength(3);
+  expect(first.map(({kind, contents}) => [kind.log, Boolean(contents)])).toEqual([
+    ['environment', true],
+    ['maintenance', true],
+    ['qc', false],
+  ]);
+});

@@ -158,5 +158,5 @@ test('after any mix of changes, the stored schedules equal those worked out afre
     await lab.close();
   });
   await fc.assert(property, {seed: 15189, numRuns: 12, endOnFailure: true});
-  expect(plannersSeen.size).toBe(10);
+  expect(plannersSeen.size).toBe(11);
 }, 240000);

@@ -1,10 +1,10 @@
 import {t} from '../../locale/Locale';
 import {subjectOf} from '../../records/definitions/Values';
+import {isOnBreak, resumedOn} from '../../records/history/Breaks';
 import {valueOn} from '../../records/history/EffectiveDated';
 import {linkedRecords} from '../../records/reading/LinkQueries';
 import {begunBy, firstOpenDay} from '../../schedules/Calendar';
 import {readCycle} from '../../schedules/CycleChanges';
-import {isOnBreak, resumedOn} from '../../standing/Breaks';
 import {lastPass, readLogs} from '../../standing/Logs';
 import {earliest, latest} from '../../utilities/Dates';
 import {outagesOf} from '../DeviceEvents';

@@ -1,9 +1,10 @@
 import {formatDay} from '../../locale/Formats';
 import {t, translateDefinition} from '../../locale/Locale';
+import {SHEET} from '../../monthEnd/Kinds';
 import {typeOf} from '../../records/definitions/Definitions';
 import {subjectNameOf, titleOf} from '../../schedules/Tasks';
 import {openFailure} from '../../standing/Logs';
-import {startOfMonth} from '../../utilities/Dates';
+import {addMonths, startOfMonth} from '../../utilities/Dates';
 import {joinParts} from '../../utilities/Text';
 import {overdueDespitePauses} from '../PausedLate';
 
@@ -42,13 +43,13 @@ export const overdueMaintenance = overdueCheck('maintenance', (item) => item.sou
 
 export const overdueDocuments = overdueCheck('document', (item) => item.sourceType === 'document_review', '8.3.2');
 
+// A month is signed during the next. That holds too for a sheet that has to be signed again.
+const isSheetLate = ({type, sourceType, part, record}, today) =>
+  type === SHEET && addMonths(sourceType === 'month_end' ? part : record.values.month, 1) < startOfMonth(today);
+
 const lateReviews = overdueCheck(
   'review',
-  // A month is signed during the next.
-  (item, today) =>
-    item.part === 'reviewDue' ||
-    REVIEW_CYCLES.includes(item.type) ||
-    (item.sourceType === 'month_end' && item.dueDate < startOfMonth(today)),
+  (item, today) => item.part === 'reviewDue' || REVIEW_CYCLES.includes(item.type) || isSheetLate(item, today),
 );
 
 export async function overdueReviews(scope, {overdue, period}) {

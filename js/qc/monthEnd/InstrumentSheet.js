@@ -1,7 +1,6 @@
 import {monthAxis} from '../../charts/MonthAxis';
 import {groupOn} from '../../groups/Groups';
 import {t} from '../../locale/Locale';
-import {stretchesInService} from '../../monthEnd/Kinds';
 import {daysBetween} from '../../utilities/Dates';
 import {joinParts} from '../../utilities/Text';
 import {qcChartSpec} from '../ChartSpec';
@@ -22,12 +21,18 @@ function tableRow(row, period) {
   };
 }
 
-/** The series and panels that name no instrument. A qualitative control has no record, and so no section. */
+/** The series and panels that name no instrument, and then the last result of each qualitative control, in no section. */
 async function looseOf(scope, period) {
-  const controls = (await readLooseControls(scope, period)).filter(({existsOn}) => existsOn(period.to));
-  const records = controls.flatMap(({series, panel}) => series ?? panel);
-  await scope.records.link(records.filter(Boolean));
-  return records;
+  const controls = (await readLooseControls(scope, period)).filter(
+    ({existsOn, log}) => existsOn(period.to) || log.length > 0,
+  );
+  const registers = controls
+    .flatMap(({series, panel}) => series ?? panel ?? [])
+    .sort((one, other) => other.seq - one.seq);
+  return [
+    ...(await scope.records.link(registers)),
+    ...controls.filter(({series, panel}) => !series && !panel).map(({log}) => ({...log.at(-1), links: {}})),
+  ];
 }
 
 export const instrumentSheet = {
@@ -39,16 +44,7 @@ export const instrumentSheet = {
   looseOf,
   sharedOn: groupOn,
   read: readQcMonth,
-
-  // A panel with no cycle has a sheet only in a month with something to show.
-  stretches: async (scope) =>
-    stretchesInService(
-      scope,
-      await scope.records.find({
-        arms: [{type: 'qc_series'}, {type: 'qc_panel', where: {due: 'cycle'}}],
-        withoutLinks: true,
-      }),
-    ),
+  owedBy: {qc_series: () => true, qc_panel: ({due}) => due === 'cycle'},
 
   tableOf: ({rows = []}, period) =>
     rows.length > 0 && {

@@ -1,9 +1,9 @@
 import {AS_EXPECTED} from '../../checklists/Answers';
 import {wasOpenOn} from '../../reagents/LotStanding';
 import {subjectOf} from '../../records/definitions/Values';
+import {isOnBreak, resumedOn} from '../../records/history/Breaks';
 import {everyValuesOf, valuesOn} from '../../records/history/EffectiveDated';
 import {isAfter} from '../../records/reading/Order';
-import {isOnBreak, resumedOn} from '../../standing/Breaks';
 import {lastPass, readLogs} from '../../standing/Logs';
 import {earliest, latest} from '../../utilities/Dates';
 import {distinct} from '../../utilities/Lists';

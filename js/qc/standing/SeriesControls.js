@@ -1,5 +1,5 @@
+import {isOnBreak, resumedOn} from '../../records/history/Breaks';
 import {inTimeOrder} from '../../records/reading/Order';
-import {isOnBreak, resumedOn} from '../../standing/Breaks';
 import {lastPass, readLogs} from '../../standing/Logs';
 import {addDays, earliest, latest} from '../../utilities/Dates';
 import {groupBy} from '../../utilities/Lists';

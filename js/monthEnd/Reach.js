@@ -1,0 +1,160 @@
+import {typeOf, typesOf} from '../records/definitions/Definitions';
+import {bothSidesOf} from '../records/writing/Changes';
+import {sheetDayOf} from '../signOffs/Coverage';
+import {reachOf} from '../signOffs/Grounds';
+import {earliest, startOfMonth} from '../utilities/Dates';
+import {distinct, groupBy, onceEach} from '../utilities/Lists';
+import {coversOf, groundsOfKind, SHEET, sheetKindsOf} from './Kinds';
+import {firstMonthOf, stretchesOf} from './Owed';
+import {LOG_REVIEWS} from './Sheets';
+import {selectUnsigned, trackOf, tracksFrom} from './Unsigned';
+
+// Which months a change can give a sheet, or take one from. Each rule here gives tracks for changes of one type.
+
+const {covers, restsOn} = typeOf(SHEET).signOff;
+
+const sidesOf = (change) => bothSidesOf([change]);
+const differs = (change, read) => sidesOf(change).length === 1 || read(change.before) !== read(change.after);
+const tracksOf = (rows) => rows.map(({track}) => track);
+
+/** A device's outages and QC each bear on both of its sheets. */
+function kindsAround(scope, type) {
+  const names = (kind) => typesOf([...coversOf(kind), ...groundsOfKind(kind)].map(({of}) => of)).includes(typeOf(type));
+  const things = sheetKindsOf(scope)
+    .filter(names)
+    .map(({of}) => of);
+  return sheetKindsOf(scope).filter(({of}) => things.includes(of));
+}
+
+/** A shared sheet that stands, or ceases to, also decides who has a sheet of their own. */
+async function bySigning(scope, changes) {
+  const tracks = [];
+  for (const [track, sheets] of groupBy(bothSidesOf(changes), ({values}) => trackOf(values.month, values.log))) {
+    const named = (await selectUnsigned(scope, track)).map(({recordId}) => recordId);
+    if (sheets.some(({values: {thing, covered}}) => !covered?.includes(thing) || named.includes(thing))) {
+      tracks.push(track);
+    }
+  }
+  return tracks;
+}
+
+const monthsOf = (scope, reviews) =>
+  reviews.flatMap(({values}) => sheetKindsOf(scope).map(({log}) => trackOf(values.month, log)));
+
+/** One more entry on a sheet that is owed anyway can only take away some other sheet's lapse. */
+async function byEntries(scope, changes, type) {
+  const thisMonth = startOfMonth(scope.today);
+  const late = changes.filter((change) => sidesOf(change).some((entry) => sheetDayOf(scope, entry) < thisMonth));
+  if (late.length === 0) {
+    return [];
+  }
+  const kinds = kindsAround(scope, type);
+  const owedSince = onceEach((source) =>
+    earliest(
+      ...kinds.flatMap((kind) => stretchesOf(kind, source)).map(({from, until}) => !until && startOfMonth(from)),
+    ),
+  );
+  const isOneMore = ({before, after}) =>
+    after &&
+    (!before || (before.occurredAt === after.occurredAt && before.subject === after.subject)) &&
+    Object.values(after.links).some((source) => source?.type && owedSince(source) <= sheetDayOf(scope, after));
+  const firstDayOf = (some) => earliest(...distinct(bothSidesOf(some).map((entry) => sheetDayOf(scope, entry))));
+  const [first, others] = [startOfMonth(firstDayOf(late)), late.filter((change) => !isOneMore(change))];
+  const mayGo = ({isOwed, month, log}) => !isOwed && month >= first && kinds.some((kind) => kind.log === log);
+  return [
+    ...tracksOf((await selectUnsigned(scope)).filter(mayGo)),
+    ...(others.length > 0 ? await tracksFrom(scope, firstDayOf(others), kinds) : []),
+  ];
+}
+
+/** What a thing says from its start, such as when it was last calibrated, also tells of the days before it. */
+async function byGrounds(scope, changes, type) {
+  const kinds = kindsAround(scope, type);
+  const days = restsOn
+    .filter(({of}) => of === type)
+    .flatMap((ground) =>
+      changes.map((change) => {
+        const [record] = sidesOf(change);
+        const {from = differs(change, ({day}) => day) && record.day} = reachOf(
+          {...ground, watches: [...ground.watches, 'group']},
+          change,
+        );
+        return kinds[0].of === type && from <= record.day ? earliest(from, firstMonthOf(record)) : from;
+      }),
+    );
+  const first = earliest(...distinct(days));
+  return first ? tracksFrom(scope, first, kinds) : [];
+}
+
+const PLACING_KEYS = ['section', 'group', 'test', 'device'];
+
+/** Unsigned sheets go with their thing to its new section. A section's review covers what it had on the review's day. */
+async function byMoves(scope, changes, type) {
+  const watches = type === 'section' ? ['endedOn'] : PLACING_KEYS;
+  const moves = changes.filter(
+    (change) => change.before && change.after && watches.some((key) => differs(change, ({values}) => values[key])),
+  );
+  const backDated = changes.map((change) => change.before && change.after && reachOf({watches}, change).from);
+  const from = earliest(...distinct(backDated));
+  const reviews = from ? await scope.records.find({of: LOG_REVIEWS, period: {from}, withoutLinks: true}) : [];
+  return [
+    ...(moves.length > 0 ? tracksOf(await selectUnsigned(scope)) : []),
+    ...monthsOf(
+      scope,
+      reviews.filter(({values}) => values.section),
+    ),
+  ];
+}
+
+// What else makes work due or excuses it, as `{about, log, from, until}`, where `log` is the type of that work.
+const SPANS = {
+  'cycle.pause': ({values}) => ({
+    log: values.recordType,
+    about: values.source ?? 'all',
+    from: values.from,
+    until: values.resumesOn,
+  }),
+  'cycle.end': ({values, day}) => ({log: values.recordType, about: values.source, from: day}),
+  'reagent.lot': ({values}) => ({
+    log: 'iqc.panel',
+    about: values.test,
+    from: values.openedOn,
+    until: values.finishedOn,
+  }),
+  nonconformity: ({values, createdDay}) => ({log: 'iqc.quantitative', about: values.sourceRecord, from: createdDay}),
+};
+
+async function bySpans(scope, changes, type) {
+  const reaches = changes.flatMap((change) => {
+    const spans = sidesOf(change)
+      .map(SPANS[type])
+      .filter(({about}) => about);
+    const isAltered = (key) => differs(change, (record) => SPANS[type](record)[key]);
+    const end = ['log', 'about', 'from'].some(isAltered) ? 'from' : isAltered('until') && 'until';
+    return spans.map((span) => ({log: span.log, day: span[end]})).filter(({day}) => day < startOfMonth(scope.today));
+  });
+  const kinds = distinct(distinct(reaches.map(({log}) => log)).flatMap((log) => kindsAround(scope, log)));
+  return kinds.length > 0 ? tracksFrom(scope, earliest(...distinct(reaches.map(({day}) => day))), kinds) : [];
+}
+
+const GROUNDS = distinct(restsOn.map(({of}) => of));
+
+const RULES = [
+  [SHEET, bySigning],
+  [LOG_REVIEWS, (scope, changes) => monthsOf(scope, bothSidesOf(changes))],
+  [covers.map(({of}) => of), byEntries],
+  [GROUNDS, byGrounds],
+  [[...GROUNDS, 'device_group', 'test_menu', 'section'], byMoves],
+  [Object.keys(SPANS), bySpans],
+].map(([of, rule]) => ({types: typesOf(of).map(({id}) => id), rule}));
+
+export const BEARING_TYPES = distinct(RULES.flatMap(({types}) => types));
+
+export async function tracksReachedBy(scope, changes) {
+  const {type} = changes[0].after ?? changes[0].before;
+  const tracks = [];
+  for (const {rule} of RULES.filter(({types}) => types.includes(type))) {
+    tracks.push(...(await rule(scope, changes, type)));
+  }
+  return distinct(tracks);
+}

@@ -1,0 +1,44 @@
+import {replan} from '../schedules/Planning';
+import {readMeta, writeMeta} from '../store/Meta';
+import {earliest, startOfMonth} from '../utilities/Dates';
+import {distinct} from '../utilities/Lists';
+import {WHOLE_LAB} from './Owed';
+import {BEARING_TYPES, tracksReachedBy} from './Reach';
+import {selectUnsigned, tracksFrom, UNSIGNED} from './Unsigned';
+
+async function replanMonths(scope, tracks) {
+  if (tracks.length > 0) {
+    await replan(scope, UNSIGNED, tracks);
+    await replan(scope, 'monthEnd', [WHOLE_LAB]);
+  }
+}
+
+export const replanningRules = {
+  for: BEARING_TYPES,
+  afterWrite: async (scope, changes) => replanMonths(scope, await tracksReachedBy(scope, changes)),
+};
+
+// The month that was under way when the lab was last open.
+const KEY = 'monthUnderWay';
+
+async function turnMonth(scope) {
+  const [last, month] = [await readMeta(scope, KEY), startOfMonth(scope.today)];
+  // A clock that was put back leaves months that have yet to come.
+  const ahead = (await selectUnsigned(scope)).filter((row) => row.month > month).map(({track}) => track);
+  await replanMonths(scope, distinct([...(await tracksFrom(scope, last && earliest(last, month))), ...ahead]));
+  await writeMeta(scope, KEY, month);
+}
+
+/** Only a month that is over shows which lapses it holds, so its end is planned for as a write would be. */
+export async function followMonths(lab) {
+  let planned = await lab.read((scope) => readMeta(scope, KEY));
+  async function follow({today}) {
+    if (planned !== startOfMonth(today)) {
+      planned = startOfMonth(today);
+      // The failure is in the error log, and the lab's next change tries again.
+      await lab.write(turnMonth, {quiet: true}).catch(() => (planned = undefined));
+    }
+  }
+  await follow(lab.store.getState());
+  return lab.store.subscribe(follow);
+}
