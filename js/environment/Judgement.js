@@ -29,7 +29,7 @@ export const worstOf = (reading) =>
 /** How far a reading lies outside its limits. */
 export const excessOf = (reading) => beyondLimits(worstOf(reading), reading);
 
-export const judgementOf = (reading) =>
-  seenIn(reading).some((seen) => limitPassedBy(seen, reading) !== undefined) ? 'out_of_range' : 'in_range';
+export const judgementOf = (reading, limits) =>
+  seenIn(reading).some((seen) => limitPassedBy(seen, limits) !== undefined) ? 'out_of_range' : 'in_range';
 
 export const isOutOfRange = ({values}) => values.judgement === 'out_of_range';

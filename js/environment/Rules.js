@@ -1,8 +1,9 @@
 import {acceptanceLimitsOf, keepsOriginalLimits, refuseAfterEnd} from '../records/history/AcceptanceLimits';
+import {valueOn} from '../records/history/EffectiveDated';
 import {judgementOf} from './Judgement';
 import {lateSlotsAfter, slotAt} from './Slots';
 
-const slotByTime = (reading) => slotAt(acceptanceLimitsOf(reading, 'limit').slots, reading.occurredAt);
+const slotByTime = ({links, day, occurredAt}) => slotAt(valueOn(links.limit, 'slots', day), occurredAt);
 
 // A slot that came from the time follows the time when that is corrected. One that somebody chose stays.
 function slotOf(reading, previous) {
@@ -24,7 +25,7 @@ export const readingRules = {
     const {limitMin = limit.min, limitMax = limit.max} = keepsOriginalLimits(reading, previous, 'limit')
       ? previous.values
       : {};
-    const judgement = reading.values.value && judgementOf({...reading.values, limitMin, limitMax});
+    const judgement = reading.values.value && judgementOf(reading.values, {limitMin, limitMax});
     return {limitMin, limitMax, judgement, slot: slotOf(reading, previous)};
   },
 };

@@ -1,7 +1,7 @@
 import {valueOf} from '../records/definitions/Values';
 import {isSame} from '../records/writing/Changes';
 import {distinct, groupBy} from '../utilities/Lists';
-import {identityKeysOf, identityOf, recordedLike, toTheMinute} from './Repeats';
+import {identityBy, identityKeysOf, minuteOf, recordedLike, toTheMinute} from './Repeats';
 
 // A log's row has no number to know it by. One that was edited after its import is no repeat, and no new event either.
 
@@ -43,14 +43,17 @@ export async function findEdited(scope, mapping, entries, repeated) {
   const taken = new Set(repeated.map(({id}) => id));
   const batches = new Set(repeated.map(({batchId}) => batchId).filter(Boolean));
   const recorded = await recordedLike(scope, type, which, entries);
+  const minutes = new Set(recorded.map(minuteOf));
+  const suspects = when.includes('occurredAt') ? entries.filter(({record}) => minutes.has(minuteOf(record))) : entries;
   const found = new Map();
   function pairBy(keys, records) {
-    const anchorOf = (record) => identityOf(type, keys, toTheMinute(record));
+    const identityOf = identityBy(type, keys);
+    const anchorOf = (record) => identityOf(toTheMinute(record));
     const free = groupBy(
       records.filter(({id}) => !taken.has(id)),
       anchorOf,
     );
-    for (const {row, record} of free.size > 0 ? entries : []) {
+    for (const {row, record} of free.size > 0 ? suspects : []) {
       const alike = !found.has(row) && free.get(anchorOf(record));
       if (alike) {
         const saved = alike.length > 1 ? alike.pop() : alike[0];

@@ -33,7 +33,7 @@ export async function prepareEntries(scope, mapping, names) {
   const spread = linkFields.find(({each, multiple}) => each && !multiple)?.key;
 
   return (row) => {
-    const input = {...usual, ...row.values};
+    const input = Object.assign({}, usual, row.values);
     input.occurredAt ??= firstEventIn(events, input);
     // As a number, a count whose comma was settled for its column is not questioned again.
     counts.filter((key) => input[key] && row.columns[key]?.comma).forEach((key) => (input[key] = Number(input[key])));
@@ -43,7 +43,7 @@ export async function prepareEntries(scope, mapping, names) {
       const directory = directories.get(field.to);
       const parent = within && (links[within] ? links[within].value : input[within]);
       const narrow = parent ? {[within]: parent} : undefined;
-      const settle = (name) => names.settle(row, {field, name, directory, narrow});
+      const settle = (name) => names.settlerOf({field, name, directory, narrow})(row);
       if (!within || row.reasons.length === 0) {
         links[key] =
           multiple || key === spread ? namesIn(input[key], directory, narrow).map(settle) : settle(input[key]);

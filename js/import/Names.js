@@ -65,14 +65,15 @@ function causeOf({field, name, directory, narrow, candidates}) {
 /** Settles each name once, for all the rows that hold it. */
 export function createNames(mapping) {
   const questions = new Map();
-  return {
-    /** Gives the name's question, whose `value` is known after `create`. A row that must wait for it is rejected. */
-    settle(row, wanted) {
-      const id = questionIdOf(wanted);
-      if (!questions.has(id)) {
-        questions.set(id, questionAbout(mapping, id, wanted, row));
-      }
-      const question = questions.get(id);
+
+  /**
+   * Gives a function from a row that holds a name to its question, whose `value` is known after `create`. A row that
+   * must wait for it is rejected.
+   */
+  function settlerOf(wanted) {
+    const id = questionIdOf(wanted);
+    return (row) => {
+      const question = questions.get(id) ?? questions.set(id, questionAbout(mapping, id, wanted, row)).get(id);
       question.rows.add(row);
       if (question.isAsked && (question.answer ?? SKIP) === SKIP) {
         question.reason ??= reasonAbout(mapping, row, wanted.field, causeOf(question));
@@ -80,7 +81,11 @@ export function createNames(mapping) {
         row.isWaiting ||= !question.answer;
       }
       return question;
-    },
+    };
+  }
+
+  return {
+    settlerOf,
 
     /** Makes what is to be created, once for each name, unless all of its rows are rejected. */
     async create(scope, batchId) {

@@ -28,8 +28,14 @@ function noteProblems(mapping, entries) {
     if (isFinished(entry.record)) {
       row.reasons.push(t('import.problems.signedOff'));
     }
-    row.reasons.push(...[statusReason(mapping, entry)].filter(Boolean));
-    for (const key of Object.keys(problems).filter((one) => !awaits?.(entry, one))) {
+    const ended = statusReason(mapping, entry);
+    if (ended) {
+      row.reasons.push(ended);
+    }
+    for (const key in problems) {
+      if (awaits?.(entry, key)) {
+        continue;
+      }
       const field = fieldsByKey[sources?.[key] ?? key] ?? type.fieldsByKey[key];
       const needsColumn = problems[key].key === 'problems.required' && !inFile.has(field.key);
       const cause = needsColumn ? t('import.problems.needsColumn') : causeOf(problems[key]);
@@ -58,9 +64,13 @@ export async function planImport(scope, mapping, allRows, {batchId, repeated: kn
     names,
     allRows.filter((row) => !row.skipped),
   );
-  const all = allRows
-    .filter((row) => isAccepted(row) && !row.skipped)
-    .flatMap((row) => entriesOf(row).map((entry) => Object.assign(entry, {row})));
+  const all = [];
+  for (const row of allRows.filter((one) => isAccepted(one) && !one.skipped)) {
+    entriesOf(row).forEach((entry) => {
+      entry.row = row;
+      all.push(entry);
+    });
+  }
   const accepted = () => all.filter(({row}) => isAccepted(row));
 
   const created = await names.create(scope, batchId);
@@ -97,7 +107,7 @@ export async function planImport(scope, mapping, allRows, {batchId, repeated: kn
   const added = entries.map(({record}) => record);
   const moved = (await moveTyped?.(scope, leftOutOf(mapping, typed), added)) ?? [];
   await judgeTogether(scope, type, added.concat(moved));
-  entries.forEach(({row, record}) => (row.records ??= []).push(record));
+  entries.forEach(({row, record}) => (row.records = row.records?.concat(record) ?? [record]));
   for (const [{row, problems}, saved] of repeats) {
     if (!row.records && (isAccepted(row) || Object.keys(problems).length > 0)) {
       const reasons = [t(saved ? 'import.problems.repeat' : 'import.problems.repeatInFile')];

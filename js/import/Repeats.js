@@ -1,6 +1,6 @@
-import {keyOf, valueOf} from '../records/definitions/Values';
+import {keyOf, readerAt} from '../records/definitions/Values';
 import {isComparable, looksLike} from '../records/reading/LookAlikes';
-import {distinct, groupBy} from '../utilities/Lists';
+import {distinct, groupBy, onceEach} from '../utilities/Lists';
 import {nameKey} from './Directories';
 import {givenValues, keysInFile} from './reader/Mapping';
 
@@ -20,7 +20,7 @@ export function identityKeysOf(mapping) {
   return identity ?? distinct(keys).filter((key) => said.includes(key) && type.fieldsByKey[key]);
 }
 
-const minuteOf = ({occurredAt}) => occurredAt.slice(0, 16);
+export const minuteOf = ({occurredAt}) => occurredAt.slice(0, 16);
 
 /** The saved records that could agree with these entries under some keys. With `anyTime`, a day's will all do. */
 export function recordedLike({records}, type, keys, entries, {anyTime} = {}) {
@@ -38,24 +38,30 @@ export function recordedLike({records}, type, keys, entries, {anyTime} = {}) {
   });
 }
 
-export const identityOf = (type, keys, record) =>
-  JSON.stringify(
-    keys.map((key) =>
-      type.fieldsByKey[key].type === 'text' ? nameKey(record.values[key] ?? '') : valueOf(record, key),
-    ),
-  );
+/** Gives a function from a record to text that it shares with those that agree with it under some keys. */
+export function identityBy(type, keys) {
+  const readers = keys.map((key) => {
+    const {type: kind, multiple} = type.fieldsByKey[key];
+    const read = readerAt(key);
+    const write = kind === 'text' ? onceEach(nameKey) : (multiple || kind === 'table') && JSON.stringify;
+    return write ? (record) => write(read(record) ?? '') : read;
+  });
+  // No stored text holds a NUL.
+  return (record) => readers.map((read) => read(record)).join('\0');
+}
 
 /** An export gives times to the minute. */
 export const toTheMinute = (record) => ({values: record.values, occurredAt: `${minuteOf(record)}:00.000Z`});
 
 async function repeatsBy(scope, type, keys, entries) {
   const known = new Map();
+  const identityOf = identityBy(type, keys);
   for (const saved of entries.length > 0 ? await recordedLike(scope, type, keys, entries) : []) {
-    [saved, toTheMinute(saved)].forEach((form) => known.set(identityOf(type, keys, form), {saved}));
+    [saved, toTheMinute(saved)].forEach((form) => known.set(identityOf(form), {saved}));
   }
   const repeats = [];
   for (const entry of entries) {
-    const identity = identityOf(type, keys, entry.record);
+    const identity = identityOf(entry.record);
     const twin = known.get(identity);
     if (twin) {
       repeats.push([entry, twin.saved]);

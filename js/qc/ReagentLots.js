@@ -1,6 +1,6 @@
 import {wasOpenOn} from '../reagents/LotStanding';
-import {everyValuesOf, valuesOn} from '../records/history/EffectiveDated';
-import {distinct, groupBy} from '../utilities/Lists';
+import {everyValuesOf, valueOn} from '../records/history/EffectiveDated';
+import {distinct, groupBy, onceEach} from '../utilities/Lists';
 import {sameNameKey} from '../utilities/Text';
 
 const isReagent = ({values}) => !['calibrator', 'control', 'consumable'].includes(values.itemType);
@@ -15,17 +15,19 @@ export async function readOpenLots({records}, series, from) {
     ? []
     : await records.find({of: 'test_menu', inUse: true, withoutLinks: true});
   const named = groupBy(tests, ({values}) => sameNameKey(values.name));
-  function testOf({test, analyte}) {
+  const testCalled = onceEach((analyte) => {
     const namesakes = named.get(sameNameKey(analyte));
-    return test ?? (namesakes?.length === 1 ? namesakes[0].id : undefined);
-  }
-  const linkedTo = distinct(settings.map(testOf)).filter(Boolean);
+    return namesakes?.length === 1 ? namesakes[0].id : undefined;
+  });
+  const testOf = (test, analyte) => test ?? testCalled(analyte);
+  const linkedTo = distinct(settings.map(({test, analyte}) => testOf(test, analyte))).filter(Boolean);
   const lots =
     linkedTo.length > 0
       ? await records.find({of: 'reagent.lot', linkedTo, notOver: {finishedOn: from}, withoutLinks: true})
       : [];
   const byTest = groupBy(lots.filter(isReagent), ({values}) => values.test);
-  return (one, day) => (byTest.get(testOf(valuesOn(one, day))) ?? []).filter((lot) => wasOpenOn(lot, day));
+  const openFor = onceEach((test) => onceEach((day) => (byTest.get(test) ?? []).filter((lot) => wasOpenOn(lot, day))));
+  return (one, day) => openFor(testOf(valueOn(one, 'test', day), valueOn(one, 'analyte', day)))(day);
 }
 
 /** The id of the only one of these open lots or, of several, of the first that is among the `chosen` ids. */

@@ -1,6 +1,6 @@
 import {allTypes, typeOf, typesOf} from '../records/definitions/Definitions';
 import {isSignedOff, isSigning, signedAtOf, signOffOf} from '../records/definitions/SignOff';
-import {holds, valueAt, valueOf} from '../records/definitions/Values';
+import {holds, readerAt, valueAt, valueOf} from '../records/definitions/Values';
 import {selectAudit} from '../records/history/AuditQueries';
 import {describeEntries} from '../records/history/Entries';
 import {versionsOf} from '../records/history/Versions';
@@ -31,6 +31,12 @@ const WATCHED = new Map(
     .flatMap(({signOff}) => signOff.covers)
     .flatMap((cover) => typesIn([cover]).map((type) => [type, cover.watches])),
 );
+
+/** What reads each value by which reviews choose among a type's entries. */
+const coverReadersOf = onceEach((type) => {
+  const covers = reviewTypes.flatMap(({signOff}) => signOff.covers).filter((cover) => typesIn([cover]).includes(type));
+  return distinct(covers.flatMap(({among = [], match = {}}) => Object.values(match).concat(among))).map(readerAt);
+});
 
 /** A cover that `watches` only some values lets the rest be followed up, as when a fault is resolved the next month. */
 function bearsOnReviews({row, before, after}) {
@@ -89,17 +95,28 @@ async function noteChanged({amend, today}, review, entries, day = today) {
   }
 }
 
-export async function noteChanges(scope, changes) {
+/** Entries of one type, in groups that no review tells apart except by their section. */
+function groupAlike(scope, entries) {
   const monthOf = onceEach(startOfMonth);
-  const entries = bothSidesOf(changes.filter(bearsOnReviews));
-  const byOwnDay = groupBy(entries, ({day}) => monthOf(day));
-  const bySheetDay = groupBy(entries, (entry) => monthOf(sheetDayOf(scope, entry)));
-  const months = distinct([...byOwnDay.keys(), ...bySheetDay.keys()]);
-  const entriesIn = onceEach((month) => distinct([].concat(byOwnDay.get(month) ?? [], bySheetDay.get(month) ?? [])));
+  const readers = entries.length > 0 ? coverReadersOf(entries[0].type) : [];
+  const keyOf = (entry) =>
+    readers.reduce((key, read) => `${key} ${read(entry)}`, monthOf(entry.day) + monthOf(sheetDayOf(scope, entry)));
+  return [...groupBy(entries, keyOf).values()];
+}
+
+export async function noteChanges(scope, changes) {
+  const groups = groupAlike(scope, bothSidesOf(changes.filter(bearsOnReviews)));
+  const months = distinct(groups.flatMap(([entry]) => [entry.day, sheetDayOf(scope, entry)]).map(startOfMonth));
   const reviews = await scope.records.find({of: REVIEWS, months, withoutLinks: true});
   const isInSection = await readSectionCover(scope, reviews);
   for (const review of reviews.filter(isSignedOff)) {
-    await noteChanged(scope, review, entriesIn(review.values.month).filter(coverageOf(scope, review, isInSection)));
+    const covers = coverageOf(scope, review, () => true);
+    const entries = [].concat(...groups.filter(([entry]) => covers(entry)));
+    await noteChanged(
+      scope,
+      review,
+      entries.filter((entry) => isInSection(review, entry)),
+    );
   }
 }
 

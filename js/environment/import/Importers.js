@@ -2,6 +2,7 @@ import {directoryFor} from '../../import/Directories';
 import {t} from '../../locale/Locale';
 import {typeOf} from '../../records/definitions/Definitions';
 import {RuleError} from '../../utilities/Errors';
+import {onceEach} from '../../utilities/Lists';
 import {isOutOfRange} from '../Judgement';
 import {findExcursions, notesFor} from './Excursions';
 import {LOG_FIELDS, logColumnsBySight, splitPlaceHeading} from './LogColumns';
@@ -20,23 +21,28 @@ async function prepareReadings(scope, {format, place}, names) {
   const sources = Object.fromEntries(
     PARAMETERS.map((value) => [value, {value, limit: 'location', occurredAt: 'readAt'}]),
   );
+  const settlersAt = onceEach((location) => {
+    const [, name = location, named] = LIMIT_NAME.exec(location) ?? [];
+    return onceEach((key) =>
+      names.settlerOf({field, name, directory, narrow: {parameter: named?.toLowerCase() ?? key}}),
+    );
+  });
   return (row) => {
-    const {readAt, location = place, minSeen, maxSeen, correctiveNote, note} = row.values;
+    const {readAt: occurredAt, location = place, minSeen, maxSeen, correctiveNote, note} = row.values;
     if (!location) {
       throw new RuleError('import.refused.placeNeeded');
     }
-    const [, name = location, named] = LIMIT_NAME.exec(location) ?? [];
-    return PARAMETERS.filter((key) => row.values[key]).map((key) => ({
-      input: {
-        value: row.values[key],
-        occurredAt: readAt,
-        correctiveNote,
-        note,
-        ...(key === 'temperature' && {minSeen, maxSeen}),
-      },
-      links: {limit: names.settle(row, {field, name, directory, narrow: {parameter: named?.toLowerCase() ?? key}})},
-      sources: sources[key],
-    }));
+    return PARAMETERS.filter((key) => row.values[key]).map((key) => {
+      const value = row.values[key];
+      return {
+        input:
+          key === 'temperature'
+            ? {value, occurredAt, correctiveNote, note, minSeen, maxSeen}
+            : {value, occurredAt, correctiveNote, note},
+        links: {limit: settlersAt(location)(key)(row)},
+        sources: sources[key],
+      };
+    });
   };
 }
 

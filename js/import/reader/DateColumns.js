@@ -1,6 +1,6 @@
 import {formatDay, formatInstant} from '../../locale/Formats';
 import {DAY_MS, HOUR_MS, MINUTE_MS, monthOf} from '../../utilities/Dates';
-import {distinct} from '../../utilities/Lists';
+import {distinct, onceEach} from '../../utilities/Lists';
 import {isoText, offsetOf, readDate, readMonth, readTime, spellingOf} from './DateCells';
 import {bestOf} from './Grid';
 import {problem} from './ValueCells';
@@ -25,9 +25,18 @@ function fittingOrders(texts) {
   return !readsMore(usual, ymd) && spanOf(ymd) < spanOf(usual) ? [...orders, 'ymd'] : orders;
 }
 
+// Each row of a log has its own date and time, but few days and times of day make them all.
+function splitAtSpace(text) {
+  const at = text.indexOf(' ');
+  return at < 0 ? {day: text} : {day: text.slice(0, at), time: text.slice(at + 1)};
+}
+
+const hasMarks = (day) => /\D.*\D/.test(day);
+
 /** The spellings that a column's filled cells may be in. With more than one, the user must choose. */
 export function fittingSpellings(texts) {
-  const spellings = texts.map(spellingOf);
+  const spellingOfDay = onceEach((day) => hasMarks(day) && spellingOf(day));
+  const spellings = texts.map((text) => spellingOfDay(splitAtSpace(text).day) || spellingOf(text));
   const commonest = bestOf(
     distinct(['iso', ...spellings.filter(Boolean)]),
     (name) => spellings.filter((spelling) => spelling === name).length,
@@ -60,6 +69,18 @@ function readTimeIn({offset}, text) {
   return time.problem ? time : {value: {...time.value, offset: time.value.offset ?? offset}};
 }
 
+/** Reads a column's cells as a day beside a time of day, each of them once. Any other cell is read whole. */
+function instantReaderOf(column, {date1904}) {
+  const dayIn = onceEach((text) => hasMarks(text) && readDateIn(column, text, date1904).value);
+  const timeIn = onceEach((text) => readTimeIn(column, text).value);
+  return (text) => {
+    const parts = splitAtSpace(text);
+    const day = parts.time && dayIn(parts.day);
+    const time = day && !day.timed && timeIn(parts.time);
+    return time ? {value: withTime(day, time)} : readDateIn(column, text, date1904);
+  };
+}
+
 /** The time zone that a heading names, as `{name, offset}`. */
 export function zoneIn(heading) {
   const [name] = /\b(?:UTC|GMT)(?: ?[+-]\d[\d:]*|\b)/i.exec(heading) ?? [];
@@ -86,6 +107,7 @@ export const instantCell = {
   hasZone: true,
   describe: (column) => ({...describeDates(column), ...describeClock(column)}),
   read: (text, column, {date1904}) => readDateIn(column, text, date1904),
+  readerOf: instantReaderOf,
   show(value) {
     const instant = typeof value === 'string' ? value : value.timed && instantOf(value);
     return instant ? formatInstant(instant) : formatDay(isoText({wall: value.wall}));

@@ -21,19 +21,24 @@ export const isBlankCell = ({cell}, text = '') => text === '' || (STANDS_FOR_BLA
 /** In a matrix of dates, a tick says that there is a record, and gives no date. True, false or undefined. */
 export const tickIn = ({cell}, text) => (cell.isDate ? readYesNo(text).value : undefined);
 
-/** One cell of a field's column, as `{value}` or `{problem}`. A blank has neither. */
-export function readCell(table, field, column, text = '') {
-  if (isBlankCell(field, text)) {
-    return field.required || field.neverBlank ? problem('blank') : {};
-  }
-  if (column.name && tickIn(field, text)) {
-    return field.required && !column.hasOnlyTicks ? problem('notADate') : {};
-  }
-  if (text.includes('\ufffd')) {
-    return problem('undecodable');
-  }
-  return SPREADSHEET_ERROR.test(text) ? problem('errorCell') : field.cell.read(text, column, table);
+/** Gives a function that reads a cell of a field's column, as `{value}` or `{problem}`. A blank has neither. */
+function cellReaderOf(table, field, column) {
+  const read = field.cell.readerOf?.(column, table) ?? field.cell.read;
+  return (text = '') => {
+    if (isBlankCell(field, text)) {
+      return field.required || field.neverBlank ? problem('blank') : {};
+    }
+    if (column.name && tickIn(field, text)) {
+      return field.required && !column.hasOnlyTicks ? problem('notADate') : {};
+    }
+    if (text.includes('\ufffd')) {
+      return problem('undecodable');
+    }
+    return SPREADSHEET_ERROR.test(text) ? problem('errorCell') : read(text, column, table);
+  };
 }
+
+export const readCell = (table, field, column, text) => cellReaderOf(table, field, column)(text);
 
 /** A sentence about one of a row's fields, led by the name of its column. */
 export function reasonAbout({table}, {columns}, field, cause) {
@@ -109,7 +114,7 @@ function partsOf(mapping) {
     const readerOf = (field) => ({
       field,
       index: columns[field.key].index,
-      readText: onceEach((text) => readCell(table, field, columns[field.key], text)),
+      readText: onceEach(cellReaderOf(table, field, columns[field.key])),
     });
     return {
       columns,
@@ -186,7 +191,10 @@ export function readRows(mapping) {
     }
     checkWideEntries(rows.length);
   }
-  const times = format.fields.filter(({timeFor}) => timeFor);
+  const isRead = (key) => parts.some((part) => part.columns[key]);
+  const times = format.fields.filter(
+    ({key, timeFor}) => timeFor && (isRead(key) || format.fieldsByKey[timeFor].isTimed),
+  );
   rows.forEach((row) => joinTimes(mapping, row, times));
   format.fields.filter(({cell}) => cell === instantCell).forEach((field) => placeInTime(mapping, rows, field));
   return format.joinLines?.(mapping, rows) ?? rows;

@@ -84,7 +84,7 @@ function findSeparator(text, format) {
 // A quote that is never closed swallows the rows after it, and xlsx hands them back untouched as one cell.
 function checkQuotes(worksheet, text) {
   const isUnclosed = ({v: cell}) => /^"[^"\r\n]*[\r\n]/.test(cell) && !text.includes(`""${cell.split(/[\r\n]/, 1)[0]}`);
-  const index = worksheet['!data'].findIndex((row) => row?.some(isUnclosed));
+  const index = text.includes('"') ? worksheet['!data'].findIndex((row) => row?.some(isUnclosed)) : -1;
   if (index >= 0) {
     throw new RuleError('import.refused.openQuote', {row: index + 1});
   }

@@ -5,9 +5,10 @@ import {optionsOf} from '../../records/definitions/FieldReaders';
 import {commaIn, readNumber, readOpenEnded} from '../../utilities/Numbers';
 import {fold, listOf} from '../../utilities/Text';
 
-// A kind of cell is `{read, describe, units, isValue, show}`, of which only the first is needed.
-// `read(text, column, table)` gives `{value}` or `{problem}`. `describe({table, index, heading, texts})` says how a
-// column is written, with undefined for what the user must be asked. `isValue` keeps "None" from being a blank.
+// A kind of cell is `{read, readerOf, describe, units, isValue, show}`, of which only the first is needed.
+// `read(text, column, table)` gives `{value}` or `{problem}`, and `readerOf(column, table)` a quicker one for a whole
+// column. `describe({table, index, heading, texts})` says how a column is written, with undefined for what the user must
+// be asked. `isValue` keeps "None" from being a blank.
 
 export const problem = (name, params) => ({problem: `import.problems.${name}`, params});
 

@@ -38,6 +38,8 @@ function inUseAt(series, occurredAt) {
   return narrowed(begun, ({values, updatedAt}) => !values.endedOn || occurredAt < updatedAt);
 }
 
+const codeIn = ({control, controlLot}) => `${control ?? ''} ${controlLot ?? ''}`.trim();
+
 const unitIn = ({table}, {name, values, columns}) =>
   values.unit ?? (name && table.headings[columns.value.index].match(BRACKETED)?.at(-1).slice(1, -1));
 
@@ -46,22 +48,22 @@ async function createMatcher(scope, mapping, names, series) {
   const {fieldsByKey} = mapping.format;
   const [byAssay, byDevice] = [assayOf, ({values}) => values.device].map((keyOf) => groupBy(series, keyOf));
   const controlsOn = onceEach((device) => controlDirectory(byDevice.get(device)));
+  const namedOn = onceEach((device) => onceEach((values) => namedBy(values, byDevice.get(device)), codeIn));
   const [assays, devices] = [
     assayDirectory(series),
     mapping.columns.device && (await directoryFor(scope, fieldsByKey.device)),
   ];
   const given = givenValues(mapping);
-  const byCode = new Map();
+  const settlers = new Map();
 
   function settle(row, key, name, directory, narrow) {
     const isPrivate = key === 'control' && row.isPrivate;
-    const {value, answer} = names.settle(row, {
-      field: {...fieldsByKey[key], neverBlank: true},
-      name,
-      directory,
-      narrow,
-      isPrivate,
-    });
+    const id = `${key} ${isPrivate} ${narrow?.device} ${name}`;
+    if (!settlers.has(id)) {
+      const field = {...fieldsByKey[key], neverBlank: true};
+      settlers.set(id, names.settlerOf({field, name, directory, narrow, isPrivate}));
+    }
+    const {value, answer} = settlers.get(id)(row);
     if (answer === SKIP) {
       row.skipped = isPrivate ? NOT_CONTROLS : 'qc.import.leftOut';
     }
@@ -72,20 +74,19 @@ async function createMatcher(scope, mapping, names, series) {
     row.reasons.push(reasonAbout(mapping, row, fieldsByKey[key], t(cause, params)));
   }
 
-  function ofControl(row, values, ofAssay) {
+  const controlsOf = onceEach((assay) => {
+    const ofAssay = byAssay.get(assay);
     const {device} = ofAssay[0].values;
-    const code = `${values.control ?? ''} ${values.controlLot ?? ''}`.trim();
-    const id = `${device} ${code}`;
-    if (!byCode.has(id)) {
-      byCode.set(id, namedBy(values, byDevice.get(device)));
-    }
-    const {named, isOutright} = byCode.get(id);
-    const fitting = (isMeant = () => true) =>
-      inUseAt(
-        ofAssay.filter((one) => named.includes(one) && isMeant(one)),
-        values.occurredAt ?? scope.now,
-      );
-    const outright = isOutright && !row.isPrivate && fitting();
+    return onceEach((values) => {
+      const {named, isOutright} = namedOn(device)(values);
+      return {device, code: codeIn(values), isOutright, named: ofAssay.filter((one) => named.includes(one))};
+    }, codeIn);
+  });
+
+  function ofControl(row, values, assay) {
+    const {device, code, isOutright, named} = controlsOf(assay)(values);
+    const fitting = (some) => inUseAt(some, values.occurredAt ?? scope.now);
+    const outright = isOutright && !row.isPrivate && fitting(named);
     if (outright && outright.length < 2) {
       return outright;
     }
@@ -93,17 +94,17 @@ async function createMatcher(scope, mapping, names, series) {
       ? settle(row, 'control', code, controlsOn(device), {device})
       : refuse(row, 'control', 'import.problems.blank');
     row.isPrivate &&= !answer;
-    return answer && fitting((one) => isAnsweredBy(one, answer));
+    return answer && fitting(named.filter((one) => isAnsweredBy(one, answer)));
   }
 
   return (row) => {
-    const values = {...given, ...row.values};
+    const values = Object.assign({}, given, row.values);
     const device = row.values.device ? settle(row, 'device', values.device, devices) : values.device;
     const assay =
       values.analyte &&
       (device || !values.device) &&
       settle(row, 'analyte', values.analyte, assays, device && {device});
-    const found = assay && ofControl(row, values, byAssay.get(assay));
+    const found = assay && ofControl(row, values, assay);
     const unit = found && (unitIn(mapping, row) ?? given.unit);
     if (found && found.length !== 1) {
       refuse(
@@ -145,17 +146,17 @@ export async function prepareResults(scope, mapping, names, rows) {
   const wasOverruled = await readOverruled(scope);
   matched.forEach((one, row) => wasOverruled(one, row) && (row.skipped = 'qc.import.overruled'));
   const lotsOn = await readOpenLots(scope, distinct(matched.values()).filter(Boolean), dayOf(first));
+  const dayAt = onceEach(dayOf);
   return (row) =>
     entriesOf(row).map(({input, links}) => {
-      const lots = lotsOn(matched.get(row), dayOf(input.occurredAt));
-      return {
-        input: {reagentLot: lotInUse(lots, mapping.chosenLots), ...input, series: matched.get(row).id},
-        links,
-        sources: {series: 'control'},
-        openLots: input.reagentLot ? [] : lots,
-      };
+      const lots = input.reagentLot ? [] : lotsOn(matched.get(row), dayAt(input.occurredAt));
+      input.series = matched.get(row).id;
+      input.reagentLot ??= lotInUse(lots, mapping.chosenLots);
+      return {input, links, sources: SOURCES, openLots: lots};
     });
 }
+
+const SOURCES = {series: 'control'};
 
 export const CONTROL_KEYS = ['control', 'controlLot', 'sampleType'];
 

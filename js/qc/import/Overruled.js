@@ -29,7 +29,7 @@ export const overruledRules = {
 /** Gives `wasOverruled(series, row)`. */
 export async function readOverruled(scope) {
   const known = new Map(await readAll(scope));
-  return (series, {values}) => known.has(identityOf(series?.id, values));
+  return (series, {values}) => known.size > 0 && known.has(identityOf(series?.id, values));
 }
 
 /** The importer's `remove`. The rows of an import that is undone can be imported again. */

@@ -59,12 +59,16 @@ function readChoice(typed, field) {
   return {value: field.multiple ? options.filter((option) => chosen.includes(option)) : typed};
 }
 
+// Every month has these days, so such text needs no Date to check it.
+const INSTANT_AS_STORED = /^\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|1\d|2[0-8])T(?:[01]\d|2[0-3]):[0-5]\d:[0-5]\d\.\d{3}Z$/;
+
 const readers = {
   text: readText,
   number: (typed, field) => (field.openEnded && readOpenEnded(typed)) || readBoundedNumber(typed, field),
   date: (typed, field, {today}) =>
     withinCalendar(isDay(typed) && (field.month ? startOfMonth(typed) : typed), field, today),
-  datetime: (typed, field, {now}) => withinCalendar(new Date(typed).toJSON(), field, now),
+  datetime: (typed, field, {now}) =>
+    withinCalendar(INSTANT_AS_STORED.test(typed) ? String(typed) : new Date(typed).toJSON(), field, now),
   select: readChoice,
   bool: (typed) => (typeof typed === 'boolean' ? {value: typed} : refuse('notAnOption')),
   operator: readText,
@@ -72,22 +76,27 @@ const readers = {
   table: (typed, field, scope) => readTable(typed, field, (columns, row) => readFields(columns, row, scope)),
 };
 
-/** Reads what was typed for each field into its stored form. Gives `{values, problems}`, with blanks left out. */
+/** Reads what was typed for a field into its stored form, as `{value}` or `{problem}`. A blank has neither. */
+export function readField(field, typed, scope) {
+  const read = isBlank(typeof typed === 'string' ? typed.trim() : typed)
+    ? {}
+    : readers[field.type](typed, field, scope);
+  if (read.problem || !isBlank(read.value)) {
+    return read;
+  }
+  return field.required ? refuse('required') : {};
+}
+
+/** The same for each of some fields. Gives `{values, problems}`, with blanks left out. */
 export function readFields(fields, input, scope) {
   const values = {};
   const problems = {};
   for (const field of fields) {
-    const typed = input[field.key];
-    if (!isBlank(typeof typed === 'string' ? typed.trim() : typed)) {
-      const read = readers[field.type](typed, field, scope);
-      if (read.problem) {
-        problems[field.key] = read.problem;
-      } else if (!isBlank(read.value)) {
-        values[field.key] = read.value;
-      }
-    }
-    if (field.required && values[field.key] === undefined) {
-      problems[field.key] ??= problem('required');
+    const read = readField(field, input[field.key], scope);
+    if (read.problem) {
+      problems[field.key] = read.problem;
+    } else if (read.value !== undefined) {
+      values[field.key] = read.value;
     }
   }
   return {values, problems};

@@ -1,3 +1,4 @@
+import {onceEach} from '../../utilities/Lists';
 import {allTypes} from '../definitions/Definitions';
 import {isWithdrawn} from '../definitions/SignOff';
 import {holds, isBlank, valueAt} from '../definitions/Values';
@@ -11,7 +12,7 @@ export const NOT_EVIDENCE = '-';
 const filingKeyFor = (value) => (isBlank(value) ? NO_VALUE : String(value));
 
 // Filed by `series.device.isPoct`, a result is filed by its device, so that filing keys do not multiply with QC lots.
-const filingPath = ({filing}) => filing.by.replace(/\.\w+$/, '');
+const filingPath = onceEach(({filing}) => filing.by.replace(/\.\w+$/, ''));
 
 /** The `{type, filingKey}` to which an edit moves the records that are filed through the edited one. */
 export const filingKeysMovedBy = (before, after) =>

@@ -15,6 +15,8 @@ export function dayToldBy({type, day, values}) {
   }
 }
 
+const linkKeysOf = onceEach((id) => typeOf(id).linkFields.flatMap(({key, type}) => (type === 'link' ? key : [])));
+
 function valuesIn({from, ...period}, present) {
   return Object.fromEntries(Object.entries({...present, ...period}).filter(([, value]) => value !== null));
 }
@@ -33,24 +35,22 @@ export function lookBackAmong(known) {
   const copiesOf = onceEach((record) => onceEach((period) => ({...record, values: valuesIn(period, record.values)})));
 
   function targetOn(id, day) {
-    const target = known.get(id);
-    if (!target || !isRegister(typeOf(target.type))) {
-      return target;
-    }
     const seen = seenOn(day);
-    if (!seen.has(target)) {
+    if (!seen.has(id)) {
+      const target = known.get(id);
       // Set first, so that records that link to each other do not go round for ever.
-      seen.set(target, target).set(target, recordOn(target, day));
+      seen.set(id, target).set(id, target && isRegister(typeOf(target.type)) ? recordOn(target, day) : target);
     }
-    return seen.get(target);
+    return seen.get(id);
   }
 
   function linksOn({type, values, links}, day) {
     let then = links;
-    for (const field of typeOf(type).linkFields) {
-      const target = field.type === 'link' ? targetsOf(values[field.key], (id) => targetOn(id, day)) : links[field.key];
-      then = target === links[field.key] ? then : {...then, [field.key]: target};
-    }
+    const find = (id) => targetOn(id, day);
+    linkKeysOf(type).forEach((key) => {
+      const target = targetsOf(values[key], find);
+      then = target === links[key] ? then : {...then, [key]: target};
+    });
     return then;
   }
 

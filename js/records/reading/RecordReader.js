@@ -1,7 +1,7 @@
 import {earliest} from '../../utilities/Dates';
-import {distinct, onceEach} from '../../utilities/Lists';
+import {distinct, groupBy, onceEach} from '../../utilities/Lists';
 import {typeOf} from '../definitions/Definitions';
-import {targetsOf, valueOf} from '../definitions/Values';
+import {readerAt, targetsOf} from '../definitions/Values';
 import {inForceDuring, showAsTheyStood, showEditions} from '../evidence/InForceDuring';
 import {dayToldBy, lookBackAmong} from '../history/AsItWas';
 import {everyValuesOf} from '../history/EffectiveDated';
@@ -15,6 +15,10 @@ const PAGE_SIZE = 40;
 // Following links in SQL saves a round trip for each step, but costs more for each record. So a long first step is
 // read plainly, and any number of records are linked in two statements.
 const MOST_FOLLOWED_IN_SQL = 60;
+
+const linkFieldsOf = (id) => typeOf(id).linkFields;
+
+const byType = (records) => groupBy(records, ({type}) => type);
 
 // A record that is named after what it links to goes by its summary where that goes without saying.
 const namingFieldsOf = onceEach((id) => {
@@ -50,33 +54,33 @@ export function createRecordReader(scope, {forNames} = {}) {
     operators ??= new Map(scope.operators.map((operator) => [operator.id, operator]));
     let known = targets;
     const findKnown = (id) => known.get(id);
-    const unlinked = [];
+    let unlinked = [];
     const ahead = new Map();
     for (let wave = records; wave.length > 0;) {
-      unlinked.push(wave);
-      const idsOf = (record) =>
-        linkedIds(record, forNames && wave !== records ? namingFieldsOf(record.type) : undefined);
-      const missing = distinct(wave.flatMap(idsOf)).filter((id) => !known.has(id));
+      unlinked = unlinked.concat(wave);
+      const fieldsOf = forNames && wave !== records ? namingFieldsOf : linkFieldsOf;
+      const missing = linkedIds(wave, fieldsOf).filter((id) => !known.has(id));
       wave = missing.length > 0 ? await fetchTargets(missing, ahead) : [];
       // A copy, since nobody else may be given a record until it has its links.
       known = wave.length > 0 ? new Map(known) : known;
       wave.forEach((target) => known.set(target.id, target));
     }
-    for (const record of unlinked.flat()) {
-      record.links = {};
-      for (const {key, type} of typeOf(record.type).linkFields) {
-        const value = valueOf(record, key);
-        record.links[key] = type === 'link' ? targetsOf(value, findKnown) : operators.get(value);
+    byType(unlinked).forEach((ofType, id) => {
+      ofType.forEach((record) => (record.links = {}));
+      for (const {key, type} of linkFieldsOf(id)) {
+        const read = readerAt(key);
+        const find = type === 'link' ? (value) => targetsOf(value, findKnown) : (value) => operators.get(value);
+        ofType.forEach((record) => (record.links[key] = find(read(record))));
       }
-    }
-    await findFormerNames(scope, scope.renames, unlinked.flat());
-    hasPast ||= unlinked.flat().some(({values}) => values.periods?.length > 1);
+    });
+    await findFormerNames(scope, scope.renames, unlinked);
+    hasPast ||= unlinked.some(({values}) => values.periods?.length > 1);
     if (hasPast) {
       const {recordOn, linksOn} = lookBackAmong(known);
-      for (const record of unlinked.flat()) {
+      unlinked.forEach((record) => {
         const told = dayToldBy(record);
         record.links = told < scope.today ? linksOn(record, told) : record.links;
-      }
+      });
       records.forEach((record) => day && Object.assign(record, recordOn(record, day)));
     }
     targets = known;
@@ -157,14 +161,14 @@ export function createRecordReader(scope, {forNames} = {}) {
 
 const copyOf = ({formerNames, ...record}) => ({...record, values: {...record.values}, links: {}});
 
-function linkedIds(record, fields = typeOf(record.type).linkFields) {
-  const ids = [];
-  for (const values of everyValuesOf(record)) {
-    for (const {key, type, multiple} of fields) {
-      if (type === 'link' && values[key]) {
-        ids.push(...(multiple ? values[key] : [values[key]]));
-      }
+function linkedIds(records, fieldsOf) {
+  const ids = new Set();
+  byType(records).forEach((ofType, typeId) => {
+    const earlier = ofType.filter(({values}) => values.periods).flatMap(everyValuesOf);
+    const all = earlier.concat(ofType.map(({values}) => values));
+    for (const {key, multiple} of fieldsOf(typeId).filter(({type}) => type === 'link')) {
+      all.forEach(({[key]: value}) => value && (multiple ? value.forEach((id) => ids.add(id)) : ids.add(value)));
     }
-  }
-  return ids;
+  });
+  return [...ids];
 }

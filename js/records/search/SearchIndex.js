@@ -6,31 +6,44 @@ import {TAG_START} from './Tags';
 // The `word` table says, for each type, between which times each word has been used. While a word is rare, it also
 // lists the `seqs` of the records that have held it.
 
-// About 300 records. With more than that, a page of matches turns up early in a scan.
+// With more records than this, a page of matches turns up early in a scan. SQL goes by the length of their list.
+const MOST_LISTED = 300;
 const LONGEST_LIST = 2000;
 
-function addUse(uses, text, first, last, seqs) {
-  const use = uses.get(text);
-  if (!use) {
-    uses.set(text, {first, last, seqs});
-    return;
-  }
-  use.seqs = use.seqs?.length < LONGEST_LIST ? seqs && `${use.seqs},${seqs}` : null;
-  use.first = first < use.first ? first : use.first;
-  use.last = last > use.last ? last : use.last;
+function usageBy(records) {
+  let first = records[0].occurredAt;
+  let last = first;
+  records.forEach(({occurredAt}) => {
+    if (occurredAt >= last) {
+      last = occurredAt;
+    } else if (occurredAt < first) {
+      first = occurredAt;
+    }
+  });
+  const isListed = records[0].seq && records.length <= MOST_LISTED;
+  return {first, last, seqs: isListed ? records.map(({seq}) => seq).join() : null};
 }
 
-/** Notes the words of some `{search, occurredAt, seq}` as used by a type. With no `seq`, any record may hold them. */
-export function noteWords({sql}, type, entries) {
-  // Records share their linked names, and often their own words, so each such part is split into words once.
-  const [parts, uses] = [new Map(), new Map()];
-  for (const {search, occurredAt, seq} of entries) {
-    const seqs = seq ? String(seq) : null;
-    search.match(/\S[^\t]*/g)?.forEach((part) => addUse(parts, part, occurredAt, occurredAt, seqs));
-  }
-  parts.forEach(({first, last, seqs}, part) =>
-    part.match(/\S+/g).forEach((word) => addUse(uses, word, first, last, seqs)),
+const joinUsages = (one, other) => ({
+  first: one.first < other.first ? one.first : other.first,
+  last: one.last > other.last ? one.last : other.last,
+  seqs: one.seqs?.length < LONGEST_LIST ? other.seqs && `${one.seqs},${other.seqs}` : null,
+});
+
+/**
+ * Notes the words of some `{occurredAt, seq}` as used by a type, given the parts of each one's search text. With no
+ * `seq`, any record may hold them.
+ */
+export function noteWords({sql}, type, records, partsOfEach) {
+  // Records share most of their parts, so each is split into words once.
+  const [holders, uses] = [new Map(), new Map()];
+  records.forEach((record, index) =>
+    partsOfEach[index].forEach((part) => holders.get(part)?.push(record) ?? holders.set(part, [record])),
   );
+  holders.forEach((holding, part) => {
+    const usage = usageBy(holding);
+    part.match(/\S+/g)?.forEach((word) => uses.set(word, uses.has(word) ? joinUsages(uses.get(word), usage) : usage));
+  });
   return insertRows(
     sql,
     (values) => `INSERT INTO word (type, word, first_at, last_at, seqs) ${values} ON CONFLICT DO UPDATE
@@ -71,10 +84,7 @@ export async function followRename(scope, before, after) {
     params,
   );
   for (const {type, first, last} of spans) {
-    await noteWords(scope, type, [
-      {search, occurredAt: first},
-      {search, occurredAt: last},
-    ]);
+    await noteWords(scope, type, [{occurredAt: first}, {occurredAt: last}], [[search], [search]]);
   }
 }
 

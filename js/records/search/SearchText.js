@@ -10,22 +10,24 @@ import {withTagsMarked} from './Tags';
 // A record's `search` column holds its words, folded. Each linked name stands between tabs, so that a rename can
 // replace it.
 
-function ownWords(values, fields) {
-  const words = [];
-  for (const field of fields) {
-    const {key, type, unit, hidden, searched, derived} = field;
-    if (!isBlank(values[key]) && (!hidden || searched) && derived !== 'live') {
-      if (type === 'select') {
-        words.push(describeValue(values[key], field));
-      } else if (type === 'table') {
-        words.push(...distinct(values[key].flatMap((row) => ownWords(row, typedColumnsOf(field)))));
-      } else if (type === 'text' || type === 'number') {
-        words.push(typeof unit === 'string' ? `${values[key]} ${translateDefinition(unit)}` : String(values[key]));
-      }
-    }
+const isSearched = ({type, hidden, searched, derived}) =>
+  ['text', 'number', 'select', 'table'].includes(type) && (!hidden || searched) && derived !== 'live';
+
+function wordsOfValue(value, field) {
+  const {type, unit} = field;
+  if (type === 'table') {
+    return distinct(value.flatMap((row) => ownWords(row, typedColumnsOf(field))));
   }
-  return words;
+  if (type === 'select') {
+    return [describeValue(value, field)];
+  }
+  return [typeof unit === 'string' ? `${value} ${translateDefinition(unit)}` : String(value)];
 }
+
+const ownWords = (values, fields) =>
+  fields
+    .filter((field) => !isBlank(values[field.key]) && isSearched(field))
+    .flatMap((field) => wordsOfValue(values[field.key], field));
 
 // A reading takes its unit from its limit. That unit is kept with the limit's name, so that it follows a change.
 const unitsLent = groupBy(
@@ -61,16 +63,32 @@ export function linkedName(target) {
   return linkedNames.get(target);
 }
 
-/** The search text of each of some records of one type. They share most of their values, so each is folded once. */
-export function searchTextsOf(type, records) {
-  const marked = onceEach(withTagsMarked);
-  const labelsOf = onceEach((state) => [type.kind && type.title, state].filter(Boolean).map(translateDefinition));
-  return records.map((record) => {
-    const names = distinct([].concat(...Object.values(record.links)))
-      .filter(Boolean)
-      .map(linkedName);
-    const ownNames = record.values.periods?.length > 1 ? namesOf(record, type) : [];
-    const words = labelsOf(lastingStateOf(record)?.label).concat(ownWords(record.values, type.fields), ownNames);
-    return `${words.map(marked).join(' ')} ${names.join(' ')}`;
+/**
+ * The search text of each of some records of one type, as a list of parts. They share most of their values, so each is
+ * folded once.
+ */
+export function searchPartsOf(type, records) {
+  const labelsOf = onceEach((state) =>
+    [type.kind && type.title, state?.label].filter(Boolean).map(translateDefinition).map(withTagsMarked),
+  );
+  const parts = records.map((record) => [...labelsOf(lastingStateOf(record))]);
+  const isFilled = ({key}) => records.some(({values}) => values[key] !== undefined);
+  for (const field of type.fields.filter((one) => isSearched(one) && isFilled(one))) {
+    const {key} = field;
+    const partOf = onceEach((value) => !isBlank(value) && wordsOfValue(value, field).map(withTagsMarked).join(' '));
+    records.forEach(({values: {[key]: value}}, index) => {
+      const part = value !== undefined && partOf(value);
+      if (part) {
+        parts[index].push(part);
+      }
+    });
+  }
+  records.forEach((record, index) => {
+    if (record.values.periods?.length > 1) {
+      parts[index].push(...namesOf(record, type).map(withTagsMarked));
+    }
+    const targets = [].concat(...Object.values(record.links));
+    targets.forEach((target, at) => target && targets.indexOf(target) === at && parts[index].push(linkedName(target)));
   });
+  return parts;
 }

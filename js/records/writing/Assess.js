@@ -6,22 +6,21 @@ import {formulas} from '../definitions/Formulas';
 import {areUnchanged, isBlank, keyOf, subjectOf} from '../definitions/Values';
 import {holdersOfKeys} from '../reading/RecordQueries';
 import {readEntries} from './Entries';
-import {fieldProblem, settleException} from './FieldProblems';
+import {checkField, settleException} from './FieldProblems';
 
 export function setValues(record, values) {
   for (const key in values) {
-    if (isBlank(values[key])) {
+    const value = values[key];
+    if (isBlank(value)) {
       delete record.values[key];
     } else {
-      record.values[key] = values[key];
+      record.values[key] = value;
     }
   }
 }
 
 export function compute(type, record) {
-  for (const field of type.computedFields) {
-    setValues(record, {[field.key]: formulas[field.compute](record)});
-  }
+  type.computedFields.forEach((field) => setValues(record, {[field.key]: formulas[field.compute](record)}));
   record.subject = subjectOf(type.id, record.values);
 }
 
@@ -32,38 +31,60 @@ export async function judgeTogether(scope, type, records) {
   }
 }
 
-async function applyRules(scope, type, {record, problems}, previous, isJudged) {
-  const typedKeys = Object.keys(record.values);
-  compute(type, record);
-  for (const derive of scope.rules('derive', type.id)) {
-    const derived = (await derive(scope, record, previous)) ?? {};
+// Most rules answer at once, and waiting for each of a file's rows would cost more than they do.
+const isPending = (answer) => Boolean(answer?.then);
+
+async function deriveEach(scope, type, records, derive, previous) {
+  const linkKeys = type.linkFields.map(({key}) => key);
+  const relinked = [];
+  for (const record of records) {
+    const answer = derive(scope, record, previous);
+    const derived = (isPending(answer) ? await answer : answer) ?? {};
     setValues(record, derived);
-    if (type.linkFields.some(({key}) => key in derived)) {
-      await scope.records.link([record]);
-    }
-    compute(type, record);
-  }
-  if (isJudged) {
-    await judgeTogether(scope, type, [record]);
-  }
-  for (const field of type.inputFields) {
-    const found = problems[field.key] ?? fieldProblem(type, field, record, previous, typedKeys.includes(field.key));
-    if (found) {
-      problems[field.key] = found;
+    if (linkKeys.some((key) => key in derived)) {
+      relinked.push(record);
     }
   }
-  if (type.contradictions) {
-    settleException({record, problems}, previous);
+  if (relinked.length > 0) {
+    await scope.records.link(relinked);
   }
-  for (const check of scope.rules('check', type.id)) {
+}
+
+async function checkEach(scope, entries, check, previous) {
+  for (const {record, problems} of entries) {
     try {
-      Object.assign(problems, await check(scope, record, previous), {...problems});
+      const answer = check(scope, record, previous);
+      const found = isPending(answer) ? await answer : answer;
+      for (const key in found) {
+        problems[key] ??= found[key];
+      }
     } catch (error) {
       if (!(error instanceof RuleError)) {
         throw error;
       }
       problems.record ??= error;
     }
+  }
+}
+
+async function applyRules(scope, type, entries, {previous, isJudged}) {
+  const records = entries.map(({record}) => record);
+  const typedKeys = records.map(({values}) => Object.keys(values));
+  const computeAll = () => records.forEach((record) => compute(type, record));
+  computeAll();
+  for (const derive of scope.rules('derive', type.id)) {
+    await deriveEach(scope, type, records, derive, previous);
+    computeAll();
+  }
+  for (const record of isJudged ? records : []) {
+    await judgeTogether(scope, type, [record]);
+  }
+  type.inputFields.forEach((field) => checkField(type, field, entries, {previous, typedKeys}));
+  if (type.contradictions) {
+    entries.forEach((entry) => settleException(entry, previous));
+  }
+  for (const check of scope.rules('check', type.id)) {
+    await checkEach(scope, entries, check, previous);
   }
 }
 
@@ -82,9 +103,7 @@ async function markDuplicates(scope, type, entries) {
 
 async function assessEach(scope, type, inputs, {previous, isJudged}) {
   const entries = await readEntries(scope, type, inputs, previous);
-  for (const entry of entries) {
-    await applyRules(scope, type, entry, previous, isJudged);
-  }
+  await applyRules(scope, type, entries, {previous, isJudged});
   // Records from before their type had its unique key may share one, and stay editable.
   if (type.unique && !areUnchanged(type.unique, entries[0]?.record, previous)) {
     await markDuplicates(scope, type, entries);

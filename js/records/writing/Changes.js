@@ -9,6 +9,6 @@ export function diffOf(before, after) {
 /** Each record of some `[{before, after}]`, as it was and as it is. */
 export function bothSidesOf(changes) {
   const records = [];
-  changes.forEach(({before, after}) => records.push(before, after));
-  return records.filter(Boolean);
+  changes.forEach(({before, after}) => (before && after ? records.push(before, after) : records.push(after ?? before)));
+  return records;
 }

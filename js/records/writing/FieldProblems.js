@@ -4,20 +4,23 @@ import {dateOrderProblem, isTime} from '../definitions/DateOrder';
 import {EXCEPTION_REASON, typesOf} from '../definitions/Definitions';
 import {contradictionText} from '../definitions/Describe';
 import {problem} from '../definitions/FieldReaders';
-import {areUnchanged, isBlank, isRequired, valueOf} from '../definitions/Values';
+import {areUnchanged, isBlank, readerAt, requirementOf} from '../definitions/Values';
+
+function operatorProblem(type, {key}, record, previous) {
+  const operator = record.links[key];
+  const isNewSignature = key === 'operatorId' && record.operatorId !== previous?.operatorId;
+  return !operator || (isNewSignature && !operator.active) ? problem('operatorGone') : undefined;
+}
+
+const canBeLinked = ({to}, record, target) =>
+  target &&
+  !target.deletedAt &&
+  target.id !== record.id &&
+  (to === target.type || to === 'any' || typesOf(to).some(({id}) => id === target.type));
 
 function linkProblem(type, field, record, previous) {
   const target = record.links[field.key];
-  if (field.type === 'operator') {
-    const isNewSignature = field.key === 'operatorId' && record.operatorId !== previous?.operatorId;
-    return !target || (isNewSignature && !target.active) ? problem('operatorGone') : undefined;
-  }
-  const canBeLinked = (one) =>
-    one &&
-    !one.deletedAt &&
-    one.id !== record.id &&
-    (field.to === 'any' || typesOf(field.to).some(({id}) => id === one.type));
-  if (!(field.multiple ? target.every(canBeLinked) : canBeLinked(target))) {
+  if (!(field.multiple ? target.every((one) => canBeLinked(field, record, one)) : canBeLinked(field, record, target))) {
     return problem('linkGone');
   }
   const isElsewhere = field.within && target.values[field.within] !== record.values[field.within];
@@ -33,18 +36,27 @@ function sizeProblem(type, {key, atMost}, record, previous) {
   }
 }
 
-/** What is wrong with a value that could be read, given the rest of its record. A date set by a rule is taken as it is. */
-export function fieldProblem(type, field, record, previous, wasTyped) {
-  if (isBlank(valueOf(record, field.key))) {
-    return isRequired(field, record) ? problem('required') : undefined;
+const RULES = {operator: operatorProblem, link: linkProblem, date: dateOrderProblem, datetime: dateOrderProblem};
+
+/**
+ * Notes what is wrong with each entry's value for a field, given the rest of its record. A date that is not among the
+ * entry's `typedKeys` was set by a rule, and is taken as it is.
+ */
+export function checkField(type, field, entries, {previous, typedKeys}) {
+  const {key} = field;
+  const rule = field.atMost ? sizeProblem : RULES[field.type];
+  const isNeeded = requirementOf(field);
+  const [read, isDate] = [readerAt(key), isTime(field)];
+  if (rule || isNeeded) {
+    entries.forEach(({record, problems}, index) => {
+      const found = isBlank(read(record))
+        ? isNeeded?.(record) && problem('required')
+        : rule && (!isDate || typedKeys[index].includes(key)) && rule(type, field, record, previous);
+      if (found) {
+        problems[key] ??= found;
+      }
+    });
   }
-  if (field.type === 'link' || field.type === 'operator') {
-    return linkProblem(type, field, record, previous);
-  }
-  if (isTime(field)) {
-    return wasTyped && dateOrderProblem(type, field, record, previous);
-  }
-  return field.atMost && sizeProblem(type, field, record, previous);
 }
 
 /** A pass against the figures needs a reason, and no other record keeps one. One saved without it can still be edited. */

@@ -7,7 +7,7 @@ import {auditCreations, auditDeletions} from '../history/AuditQueries';
 import {behindParam, CLOCK_BEHIND} from '../history/Clock';
 import {holdersOfKeys, lastSeq, TWIN_MARK} from '../reading/RecordQueries';
 import {followRename, noteWords} from '../search/SearchIndex';
-import {searchTextsOf} from '../search/SearchText';
+import {searchPartsOf} from '../search/SearchText';
 
 // The SQL that stores records, and keeps their links and words in step.
 
@@ -21,16 +21,14 @@ const derivedOf = (type, record) => [
   type.inactiveWhen ? Number(!isInactive(record)) : null,
 ];
 
-const contentOf = (type, record, search) => [
-  ...derivedOf(type, record),
-  search,
-  record.occurredAt,
-  record.day,
-  record.operatorId,
-  JSON.stringify(record.values),
-];
-
-const usesOf = (records, texts) => records.map(({occurredAt, seq}, index) => ({search: texts[index], occurredAt, seq}));
+const contentOf = (type, record, searchParts) =>
+  derivedOf(type, record).concat([
+    searchParts.join(' '),
+    record.occurredAt,
+    record.day,
+    record.operatorId,
+    JSON.stringify(record.values),
+  ]);
 
 const uniqueKeyOf = (type, {values}) => (type.unique ? keyOf(type, type.unique, values) : null);
 
@@ -54,17 +52,24 @@ async function changeLinks({sql}, statement, records) {
 }
 
 // Wholly random ids would have an import rewrite nearly every page of the two indexes that hold them.
-const neighbouringIds = (id) => (index) => id.slice(0, -5) + index.toString(16).padStart(5, '0');
+function neighbouringIds(id) {
+  const start = id.slice(0, -5);
+  return (index) => start + index.toString(16).padStart(5, '0');
+}
 
 /** Stores new records of one type, each with the audit row of its creation, and gives them their ids. */
 export async function insertRecords(scope, type, records, batchId = null) {
   const {sql, now, today} = scope;
   const last = await lastSeq(scope);
   const idAt = neighbouringIds(scope.newId());
-  const texts = searchTextsOf(type, records);
+  const parts = searchPartsOf(type, records);
   const rows = records.map((record, index) => {
-    Object.assign(record, {seq: last + index + 1, id: idAt(index), createdAt: now, createdDay: today, batchId});
-    return [record.seq, record.id, uniqueKeyOf(type, record)].concat(contentOf(type, record, texts[index]));
+    record.seq = last + index + 1;
+    record.id = idAt(index);
+    record.createdAt = now;
+    record.createdDay = today;
+    record.batchId = batchId;
+    return [record.seq, record.id, uniqueKeyOf(type, record)].concat(contentOf(type, record, parts[index]));
   });
   await insertRows(
     sql,
@@ -77,7 +82,7 @@ export async function insertRecords(scope, type, records, batchId = null) {
   );
   await auditCreations(scope, last, type.signOff?.signer);
   await changeLinks(scope, ADD_LINKS, records);
-  await noteWords(scope, type.id, usesOf(records, texts));
+  await noteWords(scope, type.id, records, parts);
 }
 
 /** Moves the records that are filed by one of this record's values, when that has changed. */
@@ -93,8 +98,8 @@ async function followFilingKey({sql}, before, after) {
 
 export async function updateRecord(scope, before, after) {
   const type = typeOf(after.type);
-  const [search] = searchTextsOf(type, [after]);
-  const content = contentOf(type, after, search);
+  const parts = searchPartsOf(type, [after]);
+  const content = contentOf(type, after, parts[0]);
   after.updatedAt = scope.now;
   await changeLinks(scope, DROP_LINKS, [before]);
   await scope.sql(
@@ -105,7 +110,7 @@ export async function updateRecord(scope, before, after) {
     await scope.sql('UPDATE record SET unique_key = ? WHERE seq = ?', [uniqueKeyOf(type, after), after.seq]);
   }
   await changeLinks(scope, ADD_LINKS, [after]);
-  await noteWords(scope, after.type, usesOf([after], [search]));
+  await noteWords(scope, after.type, [after], parts);
   await followRename(scope, before, after);
   await followFilingKey(scope, before, after);
 }
@@ -153,7 +158,7 @@ async function storeKeys(scope, type, records) {
 
 /** After `clearIndexes`, stores what today's definitions make of some linked records of one type. */
 export async function indexAgain(scope, type, records) {
-  const texts = searchTextsOf(type, records);
+  const parts = searchPartsOf(type, records);
   const rows = records.map((record, index) => {
     record.subject = subjectOf(type.id, record.values);
     return [record.seq, ...derivedOf(type, record)];
@@ -163,13 +168,13 @@ export async function indexAgain(scope, type, records) {
   await setColumns(
     scope,
     'search',
-    records.map(({seq}, index) => [seq, texts[index]]),
+    records.map(({seq}, index) => [seq, parts[index].join(' ')]),
   );
   if (type.unique) {
     await storeKeys(scope, type, records);
   }
   await changeLinks(scope, ADD_LINKS, records);
-  await noteWords(scope, type.id, usesOf(records, texts));
+  await noteWords(scope, type.id, records, parts);
 }
 
 /** Row by row, since GROUP BY would sort every record in memory. */

@@ -17,15 +17,16 @@ import {weighEdit} from './Corrections';
 import {insertRecords, markDeleted, updateRecord} from './RecordRows';
 import {planRemoval} from './Removal';
 
-/** A live record as stored, with its links and without the values that are worked out on reading. */
-export async function storedRecord(scope, id) {
-  const record = await scope.records.get(id, {withoutLinks: true});
-  if (!record) {
+/** Live records as stored, with their links and without the values that are worked out on reading. */
+async function storedRecords({records}, ids) {
+  const byId = new Map((await records.getMany(ids, {withoutLinks: true})).map((record) => [record.id, record]));
+  if (!ids.every((id) => byId.has(id))) {
     throw new RuleError('errors.recordGone');
   }
-  await scope.records.link([record]);
-  return record;
+  return records.link(ids.map((id) => byId.get(id)));
 }
+
+export const storedRecord = async (scope, id) => (await storedRecords(scope, [id]))[0];
 
 export async function editableRecord(scope, id) {
   const record = await storedRecord(scope, id);
@@ -82,7 +83,10 @@ export function createRecordWriter(scope) {
     }
     isAnnouncing = true;
     while (unheard.length > 0) {
-      const byType = groupBy(unheard.splice(0).flat(), ({before, after}) => (after ?? before).type ?? 'operator');
+      const byType = groupBy(
+        [].concat(...unheard.splice(0)),
+        ({before, after}) => (after ?? before).type ?? 'operator',
+      );
       for (const [type, ofType] of byType) {
         for (const afterWrite of scope.rules('afterWrite', type)) {
           await afterWrite(scope, ofType);
@@ -106,9 +110,10 @@ export function createRecordWriter(scope) {
     entries.forEach((entry) => refuseProblems(entry.problems));
     const records = entries.map((entry) => entry.record);
     if (records.length > 0) {
-      records.forEach((record) => keepPeriods(typeOf(typeName), record));
+      const type = typeOf(typeName);
+      records.forEach((record) => keepPeriods(type, record));
       records.forEach((record) => confirmSignatures(scope, undefined, record));
-      await insertRecords(scope, typeOf(typeName), records, batchId);
+      await insertRecords(scope, type, records, batchId);
       for (const [index, {attachments}] of inputs.entries()) {
         if (attachments?.length > 0) {
           await storeAttachments(scope, records[index].id, attachments);
@@ -167,15 +172,20 @@ export function createRecordWriter(scope) {
 
   /**
    * For a subject's own rules: sets values as given, past guards and checks, and audits it as a change of state. The
-   * entry also holds `beside`, a diff of what is kept beside the record.
+   * entry also holds `beside`, a diff of what is kept beside the record. The records must not link to each other.
    */
-  async function amend(id, values, {reason, beside} = {}) {
-    const before = await storedRecord(scope, id);
-    const after = {...before, values: {...before.values}};
-    setValues(after, values);
-    await scope.records.link([after]);
-    compute(typeOf(after.type), after);
-    return replace(before, after, {action: 'state_change', reason, beside});
+  async function amendMany(valuesById, {reason, beside} = {}) {
+    const stored = await storedRecords(scope, [...valuesById.keys()]);
+    const amended = stored.map((record) => ({...record, values: {...record.values}}));
+    amended.forEach((record) => setValues(record, valuesById.get(record.id)));
+    await scope.records.link(amended);
+    await together(async () => {
+      for (const [index, after] of amended.entries()) {
+        compute(typeOf(after.type), after);
+        await replace(stored[index], after, {action: 'state_change', reason, beside});
+      }
+    });
+    return amended;
   }
 
   async function removeMany(ids, typedReason) {
@@ -202,7 +212,8 @@ export function createRecordWriter(scope) {
     addMany,
     add: async (typeName, input) => (await addMany(typeName, [input]))[0],
     update,
-    amend,
+    amendMany,
+    amend: async (id, values, options) => (await amendMany(new Map([[id, values]]), options))[0],
     replace,
     discard,
     removeMany,

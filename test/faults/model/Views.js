@@ -1,7 +1,7 @@
 /* eslint-env jest */
 import {categories, typeOf} from '../../../js/records/definitions/Definitions';
 import {clauseIds} from '../../../js/records/evidence/Clauses';
-import {searchTextsOf} from '../../../js/records/search/SearchText';
+import {searchPartsOf} from '../../../js/records/search/SearchText';
 import {rebuildSchedules} from '../../../js/schedules/Planning';
 import {dayOf, latest} from '../../../js/utilities/Dates';
 import {distinct} from '../../../js/utilities/Lists';
@@ -45,7 +45,7 @@ function expectTiles({lab, model}) {
 }
 
 async function expectSearch({lab, dice}, records) {
-  const texts = new Map(records.map((record) => [record, searchTextsOf(typeOf(record.type), [record])[0]]));
+  const texts = new Map(records.map((record) => [record, searchPartsOf(typeOf(record.type), [record])[0].join(' ')]));
   const stored = new Map((await lab.database.sql('SELECT id, search FROM record')).map(Object.values));
   const wordsOf = (text) => text.match(/\S+/g).sort();
   expect(records.filter((record) => `${wordsOf(stored.get(record.id))}` !== `${wordsOf(texts.get(record))}`)).toEqual(
