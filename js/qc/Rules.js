@@ -5,19 +5,21 @@ import {judgeAmongNeighbours} from './Neighbours';
 import {rejudge} from './Rejudge';
 import {RESULT} from './Results';
 import {leavesRun, runsByTime} from './Runs';
-import {zOf} from './Westgard';
+import {onceForEachFigure, zOf} from './Westgard';
 import {verdictValues} from './Wording';
 
 /** Puts results in their runs, and gives each its distance and its verdict among the others and the saved ones. */
 async function judge(scope, results) {
   const complete = results.filter(({values, links}) => values.value && values.mean && links.series);
-  const distanceOf = onceEach(zOf, ({value, mean, sd}) => `${value} ${mean} ${sd}`);
-  complete.forEach((result) => setValues(result, {z: distanceOf(result.values)}));
   const runs = await runsByTime(scope, complete);
   runs.forEach(({runId}, {values}) => (values.runId = runId));
-  (await judgeAmongNeighbours(scope, complete, runs)).forEach((verdict, result) =>
-    setValues(result, verdictValues(verdict)),
-  );
+  const verdictOf = await judgeAmongNeighbours(scope, complete, runs);
+  const distanceOf = onceForEachFigure((figures) => ({z: zOf(figures)}));
+  const valuesOf = onceEach(verdictValues);
+  complete.forEach((result) => {
+    setValues(result, distanceOf(result.values));
+    setValues(result, valuesOf(verdictOf(result)));
+  });
 }
 
 export const resultRules = {

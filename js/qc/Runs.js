@@ -1,9 +1,8 @@
 import {inTimeOrder} from '../records/reading/Order';
-import {selectStretches} from '../records/reading/Stretches';
 import {bothSidesOf} from '../records/writing/Changes';
 import {addDays, HOUR_MS, MINUTE_MS} from '../utilities/Dates';
-import {distinct, groupBy} from '../utilities/Lists';
-import {RESULT} from './Results';
+import {distinct, groupBy, onceEach} from '../utilities/Lists';
+import {figuresIn, RESULT} from './Results';
 import {assayOf} from './Series';
 import {seriesOfAssays} from './SeriesQueries';
 import {beyond2SdAmong} from './Westgard';
@@ -39,16 +38,18 @@ export async function runsByTime(scope, results) {
   if (loose.length === 0) {
     return runs;
   }
-  const series = await seriesOfAssays(
-    scope,
-    loose.map(({links}) => assayOf(links.series)),
+  const assayOfResult = onceEach(
+    ({links}) => assayOf(links.series),
+    ({links}) => links.series,
   );
+  const series = await seriesOfAssays(scope, loose.map(assayOfResult));
   const byAssay = groupBy(series, ({assay}) => assay);
-  const stretches = loose.flatMap((result) => {
+  const stretches = [];
+  for (const result of loose) {
     const [first, last] = [{occurredAt: shifted(result, -HOUR_MS), seq: 0}, {occurredAt: shifted(result, HOUR_MS)}];
-    return (byAssay.get(assayOf(result.links.series)) ?? []).map(({id}) => ({subject: id, first, last}));
-  });
-  const saved = new Map((await selectStretches(scope, RESULT, stretches)).map((one) => [one.id, one]));
+    byAssay.get(assayOfResult(result))?.forEach(({id}) => stretches.push({subject: id, first, last}));
+  }
+  const saved = new Map((await figuresIn(scope, stretches)).map((one) => [one.id, one]));
   results.forEach(({id}) => saved.delete(id));
   const assays = new Map(series.map(({id, assay}) => [id, assay]));
   const all = [...saved.values(), ...results.filter(({values}) => assays.has(values.series))];
@@ -87,7 +88,7 @@ export async function runsAlteredBy(scope, changes) {
     of: RESULT,
     subject: series.map(({id}) => id),
     period: {from: addDays(first.day, -1), to: addDays(last.day, 1)},
-    only: ["instr(data ->> 'runId', ' ')"],
+    only: ["instr(data ->> 'runId', '|')"],
     withoutLinks: true,
   });
   // Those that have just been added were placed together.

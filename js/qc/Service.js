@@ -55,14 +55,18 @@ async function saveInRun(scope, input) {
 }
 
 async function explain(scope, result) {
-  const {hits} = (await judgeAmongNeighbours(scope, [result])).get(result);
-  const levels = hits.flatMap(({results}) => results).filter(({values}) => values.series !== result.values.series);
+  const verdictOf = await judgeAmongNeighbours(scope, [result]);
+  const hits = verdictOf(result).hits.filter(({rule}) => namedRules(result.values).includes(rule));
+  const ids = hits.flatMap(({results}) => results.slice(0, -1)).map(({id}) => id);
+  const others = await scope.records.getMany(ids, {withoutLinks: true, deleted: true});
+  const levels = others.filter(({values}) => values.series !== result.values.series);
   if (levels.length > 0) {
     await scope.records.link(levels);
   }
-  return hits
-    .filter(({rule}) => namedRules(result.values).includes(rule))
-    .map((hit) => ({...hit, sentence: hitSentence(hit)}));
+  return hits.map(({rule, results}) => {
+    const hit = {rule, results: results.map((one) => others.find(({id}) => id === one.id) ?? one)};
+    return {...hit, sentence: hitSentence(hit)};
+  });
 }
 
 async function observe(scope, {id, values}) {

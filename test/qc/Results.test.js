@@ -103,7 +103,7 @@ test('saving a back-dated result reads as few rows in a long series as in a shor
     await addResult(lab, {id}, '101', {day: '2026-05-10'});
     const rows = await Promise.all(execute.mock.results.map(({value}) => value));
     execute.mockRestore();
-    return rows.flat().length;
+    return rows.flat().flatMap((row) => (row.lists ? JSON.parse(row.lists) : row)).length;
   }
 
   const amongFew = await rowsReadAmong(30);
