@@ -69,8 +69,8 @@ export function createRecordReader(scope, {forNames} = {}) {
       ofType.forEach((record) => (record.links = {}));
       for (const {key, type} of linkFieldsOf(id)) {
         const read = readerAt(key);
-        const find = type === 'link' ? (value) => targetsOf(value, findKnown) : (value) => operators.get(value);
-        ofType.forEach((record) => (record.links[key] = find(read(record))));
+        const lookUp = type === 'link' ? (value) => targetsOf(value, findKnown) : (value) => operators.get(value);
+        ofType.forEach((record) => (record.links[key] = lookUp(read(record))));
       }
     });
     await findFormerNames(scope, scope.renames, unlinked);
