@@ -15,6 +15,9 @@ import {distinct, groupBy} from '../utilities/Lists';
 
 export const groundsOf = (review) => (signOffOf(review).restsOn ?? []).filter(({when}) => holds(when, review));
 
+// These count from the day that they name, whenever they are typed.
+const LAST_DONE = ['lastCalibDate', 'lastMaintDate'];
+
 // A plan can have fallen due before it was entered.
 const startOf = ({day, values}) => earliest(day, values.firstDue);
 
@@ -30,9 +33,14 @@ export function reachOf({among, watches}, {before, after}) {
     ...[day, firstDue, endedOn],
     ...[...periods, ...breaks].flatMap(({from, until}) => [from, until]),
   ]);
+  const typed =
+    before && after ? watches.filter((key) => LAST_DONE.includes(key) && before.values[key] !== after.values[key]) : [];
   return {
     things: distinct(sides.map(thingOf)),
-    from: earliest(...days.filter((day) => day && !isSame(saidOn(before, day), saidOn(after, day)))),
+    from: earliest(
+      ...typed.map((key) => after.values[key]),
+      ...days.filter((day) => day && !isSame(saidOn(before, day), saidOn(after, day))),
+    ),
   };
 }
 

@@ -100,7 +100,7 @@ async function play(lab, {action, type, dice}) {
       return lab.records.update(
         record.id,
         Object.fromEntries([pick(...changes)]),
-        pick(SLIP, {...SLIP, appliesFrom: past()}),
+        pick({}, SLIP, {...SLIP, appliesFrom: past()}),
       );
     },
     remove: () => lab.records.remove(record.id, 'Mistake'),

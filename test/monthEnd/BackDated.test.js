@@ -230,3 +230,11 @@ test('a sheet with no section keeps its card when the only section that shares i
   await moveClock(lab, '2026-03-02');
   expect(await cards()).toEqual(['February 2026']);
 });
+
+test('a last calibration that is typed in later takes away the sheet of the lapse that it ends', async () => {
+  const {id} = await add('equipment', {calibIntervalDays: 365, lastCalibDate: '2025-02-20'});
+  await moveClock(lab, '2026-03-02');
+  expect(await cards()).toEqual(['February 2026']);
+  await lab.records.update(id, {lastCalibDate: '2026-02-19'});
+  expect([await sheets(), await cards()]).toEqual([[], []]);
+});

@@ -103,7 +103,7 @@ test('an inspector finds each pause under the clause of its work, in the periods
 });
 
 test('ending a finished lot late leaves no note where the next took over, but a longer interval does', async () => {
-  const {lab, add, level1, findings} = await openBench();
+  const {lab, add, level1, findings} = await openBench({meter: {isPoct: false}});
   await add('iqc.quantitative', {series: level1.id, value: '100'});
   await moveClock(lab, '2026-03-03');
   const next = await add('qc_series', {...inputOf(level1), lot: 'Next'});
@@ -131,7 +131,10 @@ test.each(['maintIntervalDays', 'calibIntervalDays', 'qcCycleDays'])(
   'a device’s %s, changed afterwards, leaves a note only if it grew',
   async (key) => {
     const {lab, add} = await openBench();
-    const {id} = await add('equipment', {isPoct: true, [key]: 3});
+    const lastDone = {lastMaintDate: '2026-03-02', lastCalibDate: '2026-03-02'};
+    const {id} = await add('equipment', {isPoct: true, ...lastDone, [key]: 3});
+    const series = await add('qc_series', {device: id, cycleDays: 90});
+    await add('iqc.quantitative', {series: series.id, value: '100'});
     await moveClock(lab, '2026-03-12');
     const notesAfter = async (days) => {
       await lab.records.update(id, {[key]: days, appliesFrom: '2026-03-02'});
@@ -140,3 +143,46 @@ test.each(['maintIntervalDays', 'calibIntervalDays', 'qcCycleDays'])(
     expect([await notesAfter(2), await notesAfter(90)]).toMatchObject([[], [{values: {change: 'interval'}}]]);
   },
 );
+
+describe.each([
+  [
+    'a plan',
+    'maintenance.plan',
+    {frequency: 'weekly'},
+    ({id, values}) => ['maintenance.performed', {device: values.device, plan: id}],
+  ],
+  ['a checklist', 'checklist', {frequency: 'weekly'}, ({id}) => ['safety.routine_check', {checklist: id}]],
+  ['a control', 'qc_series', {cycleDays: 7}, ({id}) => ['iqc.quantitative', {series: id, value: '100'}]],
+  ['a panel', 'qc_panel', {due: 'cycle', cycleDays: 7}, ({id}) => ['iqc.panel', {panel: id}]],
+])('%s that is due weekly, and is changed late', (_, type, weekly, entryFor) => {
+  test.each([
+    ['leaves no note if it had not fallen due', '2026-03-09', {endedOn: '2026-03-04'}, []],
+    ['leaves none for closing a day on which it was not due', '2026-03-11', {closedDays: ['sun']}, []],
+    [
+      'has a note from the day it fell due',
+      '2026-03-12',
+      {endedOn: '2026-03-04'},
+      [{from: '2026-03-09', to: '2026-03-11'}],
+    ],
+  ])('%s', async (title, today, edit, notes) => {
+    const {lab, add} = await openBench();
+    const source = await add(type, weekly);
+    await add(...entryFor(source));
+    await moveClock(lab, today);
+    await lab.records.update(source.id, edit, {reason: 'Forgotten'});
+    expect((await lab.records.find({of: 'late_change'})).map(({values}) => values)).toMatchObject(notes);
+  });
+});
+
+test.each([
+  [{calibIntervalDays: 400, appliesFrom: '2026-03-02'}, '2026-03-08', []],
+  [{calibIntervalDays: 400, appliesFrom: '2026-03-02'}, '2026-03-20', [{change: 'interval', from: '2026-03-11'}]],
+  [{lastCalibDate: '2026-03-15'}, '2026-03-20', [{change: 'interval', from: '2026-03-15', to: '2026-03-19'}]],
+  [{inServiceOn: '2026-03-18'}, '2026-03-20', [{change: 'started', from: '2026-03-11', to: '2026-03-17'}]],
+])('a device’s %j, entered on %s, leaves a note only of the days that were overdue', async (edit, today, notes) => {
+  const {lab, add} = await openBench();
+  const {id} = await add('equipment', {calibIntervalDays: 365, lastCalibDate: '2025-03-10'});
+  await moveClock(lab, today);
+  await lab.records.update(id, edit);
+  expect((await lab.records.find({of: 'late_change'})).map(({values}) => values)).toMatchObject(notes);
+});

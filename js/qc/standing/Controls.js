@@ -72,9 +72,11 @@ export const readLooseControls = (scope, period) => readControlsAt(scope, [''], 
 export const readControlsAndLoose = (scope, deviceIds, period) =>
   readControlsAt(scope, [...deviceIds, ''], {either: [{linkedTo: deviceIds}, {where: {device: null}}]}, period);
 
-/** The quantitative controls with these keys. */
-export const readLevels = async (scope, keys, period) =>
-  keys.length > 0 ? complete(scope, period, await readSeriesControls(scope, {subject: keys}, period, keys)) : [];
+/** The quantitative controls with these keys. Any `versions` of their lots stand in for the saved ones. */
+export const readLevels = async (scope, keys, period, versions) =>
+  keys.length > 0
+    ? complete(scope, period, await readSeriesControls(scope, {subject: keys}, period, keys, versions))
+    : [];
 
 export const NO_DEVICE = 'none';
 
@@ -84,10 +86,13 @@ export async function readQualitative(scope, deviceIds, period) {
   return wanted.length > 0 ? complete(scope, period, await readQualitativeControls(scope, wanted, period)) : [];
 }
 
+export const readControlsOfPanels = async (scope, panels, period) =>
+  complete(scope, period, await controlsOfPanels(scope, panels, period));
+
 /** The controls of the panels with these ids. */
 export async function readPanels(scope, ids, period) {
   const panels = ids.length > 0 ? await scope.records.getMany(ids, {withoutLinks: true}) : [];
-  return complete(scope, period, await controlsOfPanels(scope, panels, period));
+  return readControlsOfPanels(scope, panels, period);
 }
 
 export const readFlaggedControls = async (scope) => [
