@@ -18,15 +18,19 @@ const overriding = (service, methods) => Object.assign(Object.create(service), m
 
 function readOnlyDevice(device) {
   // Exports are made in cache/.
-  const isInCache = (path) => path.startsWith('cache/') && !path.includes('../');
-  const inCache = (name) => (path, bytes) => (isInCache(path) ? device.files[name](path, bytes) : refuseWrite());
+  const isInCache = (path) => path.startsWith('cache/') && !path.split('/').includes('..');
+  const inCache =
+    (service, name, position = 0) =>
+    (...given) =>
+      isInCache(given[position]) ? device[service][name](...given) : refuseWrite();
   return overriding(device, {
     database: {open: refuseWrite},
     preferences: overriding(device.preferences, {set: refuseWrite}),
+    printer: overriding(device.printer, {toPdf: inCache('printer', 'toPdf', 1)}),
     files: overriding(device.files, {
-      append: inCache('append'),
-      remove: inCache('remove'),
-      copy: (from, to) => (isInCache(to) ? device.files.copy(from, to) : refuseWrite()),
+      append: inCache('files', 'append'),
+      remove: inCache('files', 'remove'),
+      copy: inCache('files', 'copy', 1),
       move: refuseWrite,
     }),
   });

@@ -85,6 +85,8 @@ test('the inspector’s lab cannot write by any path', async () => {
     () => inspector.write(({sql}) => sql('DELETE FROM word')),
     () => inspector.operators.switchTo(jun.id),
     () => inspector.device.files.remove(file.path),
+    () => inspector.device.printer.toPdf('', 'data/report.pdf'),
+    () => inspector.device.printer.toPdf('', 'cache/../data/report.pdf'),
     () => inspector.device.preferences.set('settings', '{}'),
     () => inspector.device.database.open('data/lab.sqlite'),
   ]) {
