@@ -2,6 +2,7 @@ import {LIST} from '../../store/Sql';
 import {typeOf} from '../definitions/Definitions';
 import {stateOf} from '../definitions/Values';
 import {END_KEYS} from '../reading/FilterSql';
+import {readOnce} from '../reading/ReadOnce';
 import {armsOf} from '../reading/RecordQueries';
 
 // A manual published two years ago is still evidence for this year, and so are a device and an authorization. What a
@@ -49,26 +50,20 @@ function filterDuring(type, {from, to}) {
 /** Whether a group of records, or an edition, is filed on one of these clauses. */
 export const isUnderAny = (filed, clauses) => filed.clauses.some((clause) => clauses.includes(clause));
 
-const editionsRead = new WeakMap();
+const readEditions = (scope, type, clauses) => scope.rules('editions', type)[0]?.(scope, clauses);
+const readEveryEdition = readOnce(readEditions);
 
 /**
  * For a type that is in force edition by edition, as a document is, what its `editions` rule gives: `[{id, ownerId,
  * clauses, since, stoodDuring(period), ownerValues(pastDay)}]`, the newest first. Undefined for any other type. Given
  * `clauses`, it may leave out those that are under none of them.
  */
-export function editionsOf(scope, type, clauses) {
-  const [readEditions] = scope.rules('editions', type);
-  const read = editionsRead.get(scope) ?? editionsRead.set(scope, {}).get(scope);
-  return read[type] ?? (clauses ? readEditions?.(scope, clauses) : (read[type] = readEditions?.(scope)));
-}
+export const editionsOf = (scope, type, clauses) =>
+  clauses ? readEditions(scope, type, clauses) : readEveryEdition(scope, type);
 
-/** Those that stood in a period under one of an arm's `clauses`, if it names any. */
-export async function editionsDuring(scope, {type, clauses}, period) {
-  const isWanted = (edition) => !clauses || isUnderAny(edition, clauses);
-  return (await editionsOf(scope, type, clauses))?.filter(
-    (edition) => isWanted(edition) && edition.stoodDuring(period),
-  );
-}
+/** Those of some editions that stood in a period under one of an arm's `clauses`, if it names any. */
+export const editionsDuring = (editions, {clauses}, period) =>
+  editions?.filter((edition) => (!clauses || isUnderAny(edition, clauses)) && edition.stoodDuring(period));
 
 /**
  * What a filter with `inForce` becomes: each arm that stays in force has conditions in place of its period, and
@@ -79,7 +74,8 @@ export async function inForceDuring(scope, filter) {
   const [arms, editions] = [[], new Map()];
   for (const arm of armsOf(filter)) {
     const type = typeOf(arm.type);
-    const stood = (period.from || withoutDrafts) && (await editionsDuring(scope, arm, period));
+    const stood =
+      (period.from || withoutDrafts) && editionsDuring(await editionsOf(scope, arm.type, arm.clauses), arm, period);
     if (stood) {
       stood.reverse().forEach((edition) => editions.set(edition.ownerId, edition));
       arms.push({type: type.id, period: {}, stillStood: [[`id IN ${LIST}`, JSON.stringify([...editions.keys()])]]});

@@ -5,7 +5,7 @@ import {clauseIds, isUnderClause} from '../../records/evidence/Clauses';
 import {wantedByType} from '../../records/evidence/Evidence';
 import {selectEvidenceGroups} from '../../records/evidence/EvidenceGroups';
 import {readExclusions} from '../../records/evidence/Exclusions';
-import {editionsDuring, staysInForce} from '../../records/evidence/InForceDuring';
+import {editionsDuring, editionsOf, staysInForce} from '../../records/evidence/InForceDuring';
 import {LIST} from '../../store/Sql';
 import {distinct, groupBy, sum} from '../../utilities/Lists';
 
@@ -52,7 +52,16 @@ async function planClauses(scope, chosen, period) {
 
 /** Gives each section of documents as their `partsOf` the versions that stood under its clause in the period. Returns them all. */
 async function planVersions(scope, sections) {
-  const stood = await Promise.all(sections.map(({filter}) => editionsDuring(scope, filter.arms[0], filter.period)));
+  const stood = await Promise.all(
+    sections.map(
+      async ({
+        filter: {
+          arms: [arm],
+          period: own,
+        },
+      }) => editionsDuring(await editionsOf(scope, arm.type), arm, own),
+    ),
+  );
   const ids = distinct(stood.flatMap((editions = []) => editions.map(({id}) => id)));
   const versions = new Map((await scope.records.getMany(ids)).map((version) => [version.id, version]));
   stood.forEach((editions = [], index) => {
