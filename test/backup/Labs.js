@@ -74,6 +74,7 @@ export const refusalOf = (work) => work.then(() => 'It was not refused', errorTe
 export async function contentsOf({database, device: {files}, store}) {
   const contents = {settings: store.getState().settings, tables: {}, attachments: {}};
   for (const {name} of await database.sql(`SELECT name FROM sqlite_schema WHERE type = 'table' AND name != 'meta'`)) {
+    // Schedule rows lie in the order in which they were planned, which a rebuild changes and nothing reads.
     const clause = {audit: `WHERE entity != 'backup'`, schedule: 'ORDER BY 1, 2, 3, 4, 5'}[name] ?? '';
     const rows = await database.sql(`SELECT * FROM ${name} ${clause}`);
     contents.tables[name] = rows.map((row) => ({...row, notification_id: undefined}));

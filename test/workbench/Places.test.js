@@ -1,12 +1,14 @@
 import {forNaming, openItems} from '../../js/schedules/Items';
 import {subjectNameOf} from '../../js/schedules/Tasks';
+import {loadWorkbench} from '../../js/workbench/Boards';
+import {ANTI_D} from '../checklists/ChecklistLab';
 import {addLimit, addReading} from '../environment/Fridge';
 import {LOW} from '../groups/GroupLab';
 import {addResult, addSeries} from '../qc/QcLab';
 import {labWithSections} from '../sections/SectionLab';
 import {openReferenceLab} from '../support/ReferenceLab';
 import {addSample} from '../support/Samples';
-import {at, moveClock, SLIP} from '../support/TestLab';
+import {at, moveClock, openTestLab, SLIP} from '../support/TestLab';
 import {expectPlainReading} from './PlainReading';
 
 async function expectInEachSection(lab) {
@@ -35,6 +37,26 @@ test('a reminder’s shorter reading names each item as the Workbench does', asy
   const namesIn = async (scope) => (await openItems(scope)).map(subjectNameOf);
   const forNames = (scope) => namesIn(forNaming(scope));
   expect(await reference.read(forNames)).toEqual(await reference.read(namesIn));
+});
+
+test('no list depends on the order in which the schedule’s rows were written', async () => {
+  const lab = await openTestLab();
+  await addSample(lab, 'iqc.qualitative', {control: 'both'});
+  await addSample(lab, 'qc_panel', {...ANTI_D, due: 'cycle', cycleDays: 1});
+  await addLimit(lab, {slots: ['morning', 'evening']});
+  await moveClock(lab, '2026-03-07');
+  const rows = await lab.schedules.open({});
+  const idsOf = (items) => items.map(({id}) => id);
+  const listed = async (sourceId) => [
+    idsOf(await lab.schedules.open({sourceId})),
+    idsOf(await lab.schedules.today()),
+    idsOf(await lab.schedules.overdue()),
+    (await loadWorkbench(lab)).today.cards.map(idsOf),
+  ];
+  const before = await listed(rows.map(({sourceId}) => sourceId));
+
+  await lab.database.sql('UPDATE schedule SET rowid = 1000 - rowid');
+  expect(await listed(rows.map(({sourceId}) => sourceId).reverse())).toEqual(before);
 });
 
 test('work follows its devices, groups, tests, people and sections as they change', async () => {
