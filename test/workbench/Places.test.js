@@ -1,5 +1,6 @@
 import {forNaming, openItems} from '../../js/schedules/Items';
 import {subjectNameOf} from '../../js/schedules/Tasks';
+import {readSections} from '../../js/sections/Sections';
 import {loadWorkbench} from '../../js/workbench/Boards';
 import {ANTI_D} from '../checklists/ChecklistLab';
 import {addLimit, addReading} from '../environment/Fridge';
@@ -57,6 +58,23 @@ test('no list depends on the order in which the schedule’s rows were written',
 
   await lab.database.sql('UPDATE schedule SET rowid = 1000 - rowid');
   expect(await listed(rows.map(({sourceId}) => sourceId).reverse())).toEqual(before);
+});
+
+test('an entry made with the clock put back is in the section that its device had on that day', async () => {
+  const {lab, chemistry, haematology} = await labWithSections();
+  const device = await addSample(lab, 'equipment', {section: chemistry.id, isPoct: true});
+  await moveClock(lab, '2026-03-10');
+  await lab.records.update(device.id, {section: haematology.id});
+  await moveClock(lab, '2026-03-07');
+  const {id} = await addSample(lab, 'iqc.qualitative', {device: device.id});
+
+  for (const day of ['2026-03-07', '2026-03-11']) {
+    await moveClock(lab, day);
+    expect(await lab.read(async (scope) => (await readSections(scope)).of(await scope.records.get(id)))).toBe(
+      chemistry.id,
+    );
+    await expectInEachSection(lab);
+  }
 });
 
 test('work follows its devices, groups, tests, people and sections as they change', async () => {

@@ -1,4 +1,4 @@
-import {earliest} from '../../utilities/Dates';
+import {earliest, latest} from '../../utilities/Dates';
 import {distinct, groupBy, onceEach} from '../../utilities/Lists';
 import {typeOf} from '../definitions/Definitions';
 import {readerAt, targetsOf} from '../definitions/Values';
@@ -34,7 +34,7 @@ const namingFieldsOf = onceEach((id) => {
 export function createRecordReader(scope, {forNames} = {}) {
   let operators;
   let targets = new Map();
-  let hasPast = false;
+  let lastChange;
 
   /** `ahead` holds the rows that came with earlier ones, for what those link to. */
   async function fetchTargets(ids, ahead) {
@@ -74,12 +74,14 @@ export function createRecordReader(scope, {forNames} = {}) {
       }
     });
     await findFormerNames(scope, scope.renames, unlinked);
-    hasPast ||= unlinked.some(({values}) => values.periods?.length > 1);
-    if (hasPast) {
+    unlinked.forEach(
+      ({values: {periods}}) => periods?.length > 1 && (lastChange = latest(lastChange, periods.at(-1).from)),
+    );
+    if (lastChange) {
       const {recordOn, linksOn} = lookBackAmong(known);
       unlinked.forEach((record) => {
         const told = dayToldBy(record);
-        record.links = told < scope.today ? linksOn(record, told) : record.links;
+        record.links = told < lastChange ? linksOn(record, told) : record.links;
       });
       records.forEach((record) => day && Object.assign(record, recordOn(record, day)));
     }
