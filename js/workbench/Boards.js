@@ -4,7 +4,7 @@ import {unfitInUse} from '../standing/Feature';
 import {groupBy} from '../utilities/Lists';
 import {dueLists, readCards, readList} from './DueLists';
 import {failuresIn, mayBeLifted, withFailuresFirst} from './Failures';
-import {cardsOf, isDone, splitFor} from './Groups';
+import {cardsOf, forCards, isDone, splitFor} from './Groups';
 
 export const MOST_CARDS = {today: 5, overdue: 5, expiring: 4};
 
@@ -49,7 +49,8 @@ async function readBoards(scope) {
     const items = await readList(scope, list, (bundle) => list !== 'expiring' && mayBeLifted(whole.unfit, bundle));
     whole[list] = dueLists[list].sorted(items.flatMap(splitFor(most)));
   }
-  const lists = withFailuresFirst(await inMySection(scope, whole));
+  const mine = withFailuresFirst(await inMySection(scope, whole));
+  const lists = {...mine, ...forEachList((list) => forCards(list, mine[list]))};
   const groups = forEachList((list) => cardsOf(lists[list], MOST_CARDS[list]));
   const cards = await readCards(scope, Object.values(groups).flat());
   return {

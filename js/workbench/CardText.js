@@ -8,7 +8,7 @@ import {partRank, subjectNameOf, titleOf} from '../schedules/Tasks';
 import {daysBetween, earliest, latest} from '../utilities/Dates';
 import {distinct} from '../utilities/Lists';
 import {joinParts, listOf, shorten} from '../utilities/Text';
-import {isDone, isFleet, isStack, membersOf} from './Groups';
+import {isDone, isFleet, isStack, membersOf, UNLIKE} from './Groups';
 
 const LONGEST_EXAMPLE = 32;
 const DAYS_WITHOUT_YEAR = 180;
@@ -35,7 +35,7 @@ function fleetText(items) {
   const failed = members.filter((own) => own.some((one) => one.failure)).length;
   const done = members.filter((own) => own.every((one) => isDone(one) && !one.failure)).length;
   return {
-    title: joinParts(titleOf(item), item.task.fleetOf(item).name),
+    title: joinParts(titleOf(item), item.fleet !== UNLIKE && item.task.fleetOf(item).name),
     subtitle: listOf(
       Object.entries({devices: members.length, done, failed}).map(
         ([key, total]) => total && t(`workbench.fleet.${key}`, {total}),

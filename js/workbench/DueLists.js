@@ -13,7 +13,17 @@ import {
 import {readSections} from '../sections/Sections';
 import {earliest} from '../utilities/Dates';
 import {distinct, groupBy} from '../utilities/Lists';
-import {fleetKeyOf, inOrderOfTheDay, isDone, isStack, likenessOf, splitFor, tasksOf} from './Groups';
+import {
+  fleetKeyOf,
+  forCards,
+  inOrderOfTheDay,
+  isDone,
+  isStack,
+  likenessOf,
+  splitFor,
+  stacksOf,
+  tasksOf,
+} from './Groups';
 
 // A list is sorted and grouped as bundles. Records are read only for the cards in view, and for what may have failed.
 
@@ -93,6 +103,7 @@ export async function readCards(scope, groups) {
     scope,
     cards.flatMap(([named]) => named).filter((one) => !one.record),
   );
+  items.forEach((item, {fleet, cardDay}) => Object.assign(item, {fleet, cardDay}));
   const byGroup = new Map(
     cards.flatMap(([named, counted], index) => {
       const read = named.flatMap((one) => (one.record ? one : (items.get(one) ?? [])));
@@ -108,14 +119,19 @@ export async function readCards(scope, groups) {
 
 /**
  * A screenful of a list's cards, for the current operator's section, as `{items, next}`. Pass `next` back for more. A
- * `likeness` narrows it to one stack.
+ * `likeness` narrows it to one stack. What is coming up is stacked as on the Workbench.
  */
 export async function readDuePage(scope, {list, likeness}, rest) {
   async function readGroups() {
     const {mine, showsIn} = await readSections(scope);
     const isWanted = (item) => !likeness || [likenessOf(item), fleetKeyOf(item)].includes(likeness);
-    const wanted = (await readList(scope, list)).filter((item) => showsIn(item.section, mine) && isWanted(item));
-    return tasksOf(dueLists[list].sorted(wanted.flatMap(splitFor(Infinity))));
+    const own = (await readList(scope, list)).filter((item) => showsIn(item.section, mine));
+    // A stack keeps its items even once too few are left to make one.
+    const named = forCards(list, own, Infinity).filter(isWanted);
+    const wanted = named.length > 0 ? named : forCards(list, own, 0).filter(isWanted);
+    const isStacked = list === 'upcoming' && !likeness;
+    const sorted = dueLists[list].sorted(wanted.flatMap(splitFor(isStacked ? 0 : Infinity)));
+    return isStacked ? stacksOf(sorted) : tasksOf(sorted);
   }
   const groups = rest ?? (await readGroups());
   const cards = await readCards(forNaming(scope), groups.slice(0, CARDS_PER_PAGE));

@@ -5,6 +5,7 @@ import {distinct, groupBy, sum} from '../utilities/Lists';
 // Each card stands for a group of items, of which any may be a bundle of several.
 
 export const FEWEST_STACKED = 4;
+const MOST_LONE_DEVICES = 10;
 
 export const isDone = (item) => item.status === 'done';
 
@@ -13,7 +14,7 @@ export const isBatched = ({task}) => Boolean(task.batchOf);
 
 /** Items with the same likeness can share a card. */
 export const likenessOf = (item) =>
-  [isDone(item), Boolean(item.failure), item.isAbove, titleOf(item), item.batch].join();
+  [isDone(item), Boolean(item.failure), item.isAbove, titleOf(item), item.batch, item.cardDay].join();
 
 function grouped(items, isTogether) {
   const alike = groupBy(items, likenessOf);
@@ -27,7 +28,7 @@ function grouped(items, isTogether) {
 export const tasksOf = (items) => grouped(items, ([item]) => isBatched(item));
 
 /** The same for the same work on like devices, done or not. */
-export const fleetKeyOf = (item) => (item.member ? [titleOf(item), item.fleet].join() : undefined);
+export const fleetKeyOf = (item) => (item.member ? [titleOf(item), item.fleet, item.cardDay].join() : undefined);
 
 /** A fleet's items, device by device. */
 export const membersOf = (items) => [...groupBy(items, (item) => item.member).values()];
@@ -35,6 +36,21 @@ export const membersOf = (items) => [...groupBy(items, (item) => item.member).va
 export function isFleet(items) {
   const keys = distinct(items.map(fleetKeyOf));
   return keys.length === 1 && Boolean(keys[0]) && membersOf(items).length >= FEWEST_STACKED;
+}
+
+/** Stands for the name of a fleet whose devices have nothing in common but their work. */
+export const UNLIKE = '';
+
+/**
+ * A list's items as they share cards. What is coming up keeps to its own day. Devices that are in no fleet make one
+ * together when there are too many for a card each.
+ */
+export function forCards(list, all, mostLone = MOST_LONE_DEVICES) {
+  const items = list === 'upcoming' ? all.map((item) => ({...item, cardDay: item.dueDate})) : all;
+  const lone = [...groupBy(items, fleetKeyOf)].flatMap(([key, own]) => (key && !isFleet(own) ? own : []));
+  const crowds = [...groupBy(lone, (item) => fleetKeyOf({...item, fleet: UNLIKE})).values()];
+  const crowded = new Set(crowds.filter((own) => membersOf(own).length > mostLone).flat());
+  return items.map((item) => (crowded.has(item) ? {...item, fleet: UNLIKE} : item));
 }
 
 /** A stack's card names only its first item, and opens a list of them all. */

@@ -13,11 +13,13 @@ import {failuresIn, withFailuresFirst} from '../../js/workbench/Failures';
 import {
   cardsOf,
   fleetKeyOf,
+  forCards,
   inOrderOfTheDay,
   isDone,
   isFleet,
   isStack,
   likenessOf,
+  stacksOf,
   tasksOf,
 } from '../../js/workbench/Groups';
 import {listedCards} from './Listed';
@@ -126,7 +128,8 @@ export async function expectPlainReading(lab) {
   );
 
   for (const [list, most] of Object.entries(MOST_CARDS)) {
-    const [items, cards] = [plain[list], cardsOf(plain[list], most)];
+    const items = forCards(list, plain[list]);
+    const cards = cardsOf(items, most);
     const above = items.filter((item) => item.isAbove && !cards.flat().includes(item)).length;
     expect({...workbench[list], cards: workbench[list].cards.map(said)}).toEqual({
       cards: cards.map(said),
@@ -136,12 +139,16 @@ export async function expectPlainReading(lab) {
       hasMore: cards.flat().length + above < items.length,
     });
     for (const stack of cards.filter(isStack).map(stackOf)) {
-      const opened = tasksOf(mine[list].filter((item) => [likenessOf(item), fleetKeyOf(item)].includes(stack)));
+      const opened = tasksOf(
+        forCards(list, mine[list]).filter((item) => [likenessOf(item), fleetKeyOf(item)].includes(stack)),
+      );
       expect((await listedCards(lab, list, stack)).map(said)).toEqual(opened.map(said));
     }
   }
-  for (const list of [...Object.keys(MOST_CARDS), 'upcoming']) {
+  for (const list of Object.keys(MOST_CARDS)) {
     expect((await listedCards(lab, list)).map(said)).toEqual(tasksOf(mine[list]).map(said));
   }
+  const upcoming = stacksOf(forCards('upcoming', mine.upcoming));
+  expect((await listedCards(lab, 'upcoming')).map(said)).toEqual(upcoming.map(said));
   return workbench;
 }
