@@ -4,7 +4,7 @@ import {distinct, groupBy} from '../utilities/Lists';
 import {figuresIn, RESULT} from './Results';
 import {assayOf} from './Series';
 import {seriesOfAssays} from './SeriesQueries';
-import {beyond2SdAmong, comparesLevels, judgeResults, NO_HITS, REACH} from './Westgard';
+import {beyond2SdAmong, comparesLevels, judgeOfSeries, REACH} from './Westgard';
 
 const RESULTS_A_TURN = 500;
 
@@ -49,16 +49,15 @@ export function inTurns(results) {
   return turns;
 }
 
-/** For each of a turn's lists, the saved results of its series, from a few before its first to so many `later` than its last. */
-export async function readNeighbours(scope, lists, later) {
-  const stretches = lists.map((own) => ({subject: own[0].values.series, first: own[0], last: own.at(-1)}));
+/**
+ * For each series of a turn, `{own, saved}`, both in order: its own results, and the saved ones from a few before the
+ * first to so many `later` than the last.
+ */
+export async function readNeighbours(scope, turn, later) {
+  const stretches = turn.map((own) => ({subject: own[0].values.series, first: own[0], last: own.at(-1)}));
   // One more, since an edit that moves a result later still finds it stored at its old place.
-  const saved = bySeries(await figuresIn(scope, stretches, {earlier: REACH + 1, later}));
-  return stretches.map(({subject}) => saved.get(subject)?.sort(inTimeOrder) ?? []);
-}
-
-function forRules({values: {series, value, mean, sd, rules = [], problemCorrected}}, runId) {
-  return {seriesId: series, runId, value, mean, sd, rules, problemCorrected};
+  const saved = await figuresIn(scope, stretches, {earlier: REACH + 1, later});
+  return turn.map((own, index) => ({own, saved: saved[index].sort(inTimeOrder)}));
 }
 
 /** `otherLevels`, unless no rule of these results compares them. */
@@ -66,49 +65,23 @@ export const levelsToCompare = (scope, results) =>
   otherLevels(scope, distinct(results.map(({values}) => values.rules)).some(comparesLevels) ? results : []);
 
 /**
- * Judges a series' results, given in order. Gives `[result, {violations, accepted, hits}]` for each that has a hit, which
- * is `{rule, results}`.
- */
-export function hitsAmong(list, levels) {
-  const records = [...list];
-  const plain = list.map((result) => forRules(result));
-  // Each result's run is its own here, since a level that is within a day of one result may not be of the next.
-  (levels.size > 0 ? list : []).forEach((result, index) =>
-    levels.get(result)?.forEach((level) => {
-      plain[index].runId = index + 1;
-      records.push(level);
-      plain.push(forRules(level, index + 1));
-    }),
-  );
-  return judgeResults(plain)
-    .slice(0, list.length)
-    .filter(({hits}) => hits.length > 0)
-    .map(({violations, accepted, hits}) => {
-      const named = hits.map(({rule, indexes}) => ({rule, results: indexes.map((at) => records[at])}));
-      return [named[0].results.at(-1), {violations, accepted, hits: named}];
-    });
-}
-
-/** Gives a function from a result to its verdict. */
-export function verdictsFrom(hits) {
-  const verdicts = new Map(hits);
-  return (result) => verdicts.get(result) ?? NO_HITS;
-}
-
-/**
- * The verdicts of results that may be new, edited or as they were saved, among each other and the saved ones. `runs` has
- * the `levels` of any whose run is not saved yet.
+ * A Map from each of some results, which may be new, edited or as they were saved, to its verdict among the others and
+ * the saved ones. `runs` has the `levels` of any whose run is not saved yet.
  */
 export async function judgeAmongNeighbours(scope, results, runs) {
   const levels = await levelsToCompare(scope, results);
   runs?.forEach((run, result) => run.levels && levels.has(result) && levels.set(result, run.levels));
   const seqs = new Set(results.map(({seq}) => seq));
-  const hits = [];
-  for (const lists of inTurns(results)) {
-    (await readNeighbours(scope, lists)).forEach((saved, index) => {
-      const others = saved.filter(({seq}) => !seqs.has(seq));
-      hits.push(hitsAmong(others.concat(lists[index]).sort(inTimeOrder), levels));
-    });
+  const verdicts = new Map();
+  for (const turn of inTurns(results)) {
+    for (const {own, saved} of await readNeighbours(scope, turn)) {
+      const all = saved
+        .filter(({seq}) => !seqs.has(seq))
+        .concat(own)
+        .sort(inTimeOrder);
+      const judge = judgeOfSeries(all);
+      all.forEach((result, index) => seqs.has(result.seq) && verdicts.set(result, judge(index, levels.get(result))));
+    }
   }
-  return verdictsFrom(hits.flat());
+  return verdicts;
 }

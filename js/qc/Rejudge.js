@@ -1,8 +1,9 @@
 import {t} from '../locale/Locale';
 import {isAfter} from '../records/reading/Order';
-import {hitsAmong, inTurns, levelsToCompare, otherLevels, readNeighbours, verdictsFrom} from './Neighbours';
+import {isSame} from '../records/writing/Changes';
+import {inTurns, levelsToCompare, otherLevels, readNeighbours} from './Neighbours';
 import {runsAlteredBy} from './Runs';
-import {REACH} from './Westgard';
+import {judgeOfSeries, REACH} from './Westgard';
 import {verdictValues} from './Wording';
 
 const BEARING_KEYS = ['series', 'value', 'mean', 'sd', 'runId', 'problemCorrected'];
@@ -12,22 +13,30 @@ const bearsOnOthers = ({before, after}) =>
 
 const amendAll = (scope, amendments) => scope.amendMany(new Map(amendments), {reason: t('qc.judgedAgain')});
 
-function from(place, results) {
-  const start = results.findIndex((result) => !isAfter(place, result));
-  return start < 0 ? [] : results.slice(start);
+function countBefore(place, results) {
+  const index = results.findIndex((result) => !isAfter(place, result));
+  return index < 0 ? results.length : index;
 }
+
+const areSameRules = (some, others) => some.length === others.length && (some.length === 0 || isSame(some, others));
 
 /** Judges each series from its first changed place up to the last result whose verdict the changes can reach. */
 async function storeVerdicts(scope, places) {
   const altered = [];
-  for (const own of inTurns(places)) {
-    const lists = await readNeighbours(scope, own, REACH);
-    const reached = [].concat(...lists.map((saved, index) => from(own[index][0], saved)));
-    const levels = await levelsToCompare(scope, reached);
-    const verdictOf = verdictsFrom(lists.flatMap((saved) => hitsAmong(saved, levels)));
-    reached
-      .filter((result) => verdictOf(result).violations.join() !== result.values.violations.join())
-      .forEach((result) => altered.push([result.id, verdictValues(verdictOf(result))]));
+  for (const turn of inTurns(places)) {
+    const lists = (await readNeighbours(scope, turn, REACH)).map(({own, saved}) => {
+      const start = countBefore(own[0], saved);
+      return {start, reached: saved.slice(start), judge: judgeOfSeries(saved)};
+    });
+    const levels = await levelsToCompare(scope, [].concat(...lists.map(({reached}) => reached)));
+    for (const {start, reached, judge} of lists) {
+      reached.forEach((result, index) => {
+        const verdict = judge(start + index, levels.get(result));
+        if (!areSameRules(verdict.violations, result.values.violations)) {
+          altered.push([result.id, verdictValues(verdict)]);
+        }
+      });
+    }
   }
   await amendAll(scope, altered);
 }

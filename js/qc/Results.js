@@ -16,16 +16,18 @@ function sharedFiguresOf(json) {
   return {mean, sd, rules: rules ?? [], problemCorrected, violations: violations ?? []};
 }
 
-/** The results in some stretches, with only what the rules go by. A file can have many times its rows around it. */
+/** The results in each of some stretches, with only what the rules go by. A file can have many times its rows around it. */
 export async function figuresIn(scope, stretches, reach) {
   const readShared = onceEach(sharedFiguresOf);
+  const lists = stretches.map(() => []);
   const rows = await selectStretchColumns(scope, RESULT, stretches, FIGURES, reach);
-  return rows.map(({0: position, 1: id, 2: seq, 3: occurredAt, 4: day, 5: own, 6: shared}) => {
+  rows.forEach(({0: position, 1: id, 2: seq, 3: occurredAt, 4: day, 5: own, 6: shared}) => {
     const {mean, sd, rules, problemCorrected, violations} = readShared(shared);
     const series = stretches[position].subject;
     const values = {series, value: own[0], runId: own[1], mean, sd, rules, problemCorrected, violations};
-    return {id, seq, occurredAt, day, values};
+    lists[position].push({id, seq, occurredAt, day, values});
   });
+  return lists;
 }
 
 /** Where an instrument's results are read from a file. */

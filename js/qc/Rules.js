@@ -5,7 +5,7 @@ import {judgeAmongNeighbours} from './Neighbours';
 import {rejudge} from './Rejudge';
 import {RESULT} from './Results';
 import {leavesRun, runsByTime} from './Runs';
-import {onceForEachFigure, zOf} from './Westgard';
+import {zOf} from './Westgard';
 import {verdictValues} from './Wording';
 
 /** Puts results in their runs, and gives each its distance and its verdict among the others and the saved ones. */
@@ -13,12 +13,15 @@ async function judge(scope, results) {
   const complete = results.filter(({values, links}) => values.value && values.mean && links.series);
   const runs = await runsByTime(scope, complete);
   runs.forEach(({runId}, {values}) => (values.runId = runId));
-  const verdictOf = await judgeAmongNeighbours(scope, complete, runs);
-  const distanceOf = onceForEachFigure((figures) => ({z: zOf(figures)}));
+  const verdicts = await judgeAmongNeighbours(scope, complete, runs);
+  const distanceOf = onceEach(
+    (values) => ({z: zOf(values)}),
+    ({value, mean, sd}) => `${value} ${mean} ${sd}`,
+  );
   const valuesOf = onceEach(verdictValues);
-  complete.forEach((result) => {
+  verdicts.forEach((verdict, result) => {
     setValues(result, distanceOf(result.values));
-    setValues(result, valuesOf(verdictOf(result)));
+    setValues(result, valuesOf(verdict));
   });
 }
 

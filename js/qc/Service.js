@@ -55,8 +55,8 @@ async function saveInRun(scope, input) {
 }
 
 async function explain(scope, result) {
-  const verdictOf = await judgeAmongNeighbours(scope, [result]);
-  const hits = verdictOf(result).hits.filter(({rule}) => namedRules(result.values).includes(rule));
+  const verdicts = await judgeAmongNeighbours(scope, [result]);
+  const hits = verdicts.get(result).hits.filter(({rule}) => namedRules(result.values).includes(rule));
   const ids = hits.flatMap(({results}) => results.slice(0, -1)).map(({id}) => id);
   const others = await scope.records.getMany(ids, {withoutLinks: true, deleted: true});
   const levels = others.filter(({values}) => values.series !== result.values.series);

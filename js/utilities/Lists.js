@@ -20,15 +20,10 @@ export function groupBy(items, keyOf) {
 /** A function that does its work once for each distinct argument, or for each key of one. Keep it only for a batch. */
 export function onceEach(work, keyOf) {
   const answers = new Map();
-  return (argument) => {
-    const key = keyOf ? keyOf(argument) : argument;
-    let answer = answers.get(key);
-    if (answer === undefined && !answers.has(key)) {
-      answer = work(argument);
-      answers.set(key, answer);
-    }
-    return answer;
-  };
+  const answer = (key, argument) => (answers.has(key) ? answers : answers.set(key, work(argument))).get(key);
+  return keyOf
+    ? (argument) => answer(keyOf(argument), argument)
+    : (argument) => answers.get(argument) ?? answer(argument, argument);
 }
 
 export const chunksOf = (items, size) =>

@@ -33,6 +33,9 @@ function inUseAt(series, occurredAt) {
   }
   const day = dayOf(occurredAt);
   const unended = narrowed(series, ({values}) => !(values.endedOn < day));
+  if (unended.length === 1) {
+    return unended;
+  }
   const since = latest(occurredAt, earliest(...unended.map((one) => one.occurredAt)));
   const begun = unended.filter((one) => one.occurredAt <= since);
   return narrowed(begun, ({values, updatedAt}) => !values.endedOn || occurredAt < updatedAt);
