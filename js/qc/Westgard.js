@@ -47,8 +47,8 @@ function seriesOf(records) {
   return {records, placeAt, placeBefore};
 }
 
-function endsRow({placeAt, placeBefore}, index, {size, beyond}) {
-  const side = Math.sign(placeAt(index));
+function endsRow({placeBefore}, index, place, {size, beyond}) {
+  const side = Math.sign(place);
   let length = 1;
   while (length < size && side * placeBefore(index + 1 - length) > beyond) {
     length++;
@@ -64,8 +64,7 @@ const addsUpOver4 = (a, b) =>
 
 const NEARLY_4 = 3.9;
 
-function spreadsOver4({records, placeAt, placeBefore}, index) {
-  const place = placeAt(index);
+function spreadsOver4({records, placeBefore}, index, place) {
   const before = placeBefore(index);
   return (
     place * before < 0 &&
@@ -83,6 +82,9 @@ const SERIES_RULES = [
   {rule: '4_1s', size: 4, beyond: 1, isHit: endsRow},
   {rule: '10_x', size: 10, beyond: 0, isHit: endsRow},
 ];
+
+// Most results lie within 1 SD, where few rules apply.
+const NEAR_RULES = SERIES_RULES.filter(({beyond}) => beyond < 1);
 
 // Each compares the places of two levels that both lie beyond 2 SD.
 const RUN_RULES = [
@@ -117,11 +119,14 @@ export function judgeOfSeries(records) {
   const series = seriesOf(records);
   return (index, levels) => {
     const record = records[index];
-    const distance = Math.abs(series.placeAt(index));
+    const place = series.placeAt(index);
+    const distance = Math.abs(place);
     if (Number.isNaN(distance)) {
       return verdictOf([{rule: UNMEASURED, results: [record]}]);
     }
-    const broken = SERIES_RULES.filter((rule) => distance > rule.beyond && rule.isHit(series, index, rule));
+    const broken = (distance > 1 ? SERIES_RULES : NEAR_RULES).filter(
+      (rule) => distance > rule.beyond && rule.isHit(series, index, place, rule),
+    );
     if (broken.length === 0 && !levels) {
       return NO_HITS;
     }

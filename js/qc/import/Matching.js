@@ -24,7 +24,10 @@ function assayDirectory(series) {
   return directoryOf(items, {unknown: (name) => t('qc.import.unknownAnalyte', {name})});
 }
 
-const narrowed = (some, isWanted) => (some.some(isWanted) ? some.filter(isWanted) : some);
+function narrowed(some, isWanted) {
+  const wanted = some.filter(isWanted);
+  return wanted.length > 0 ? wanted : some;
+}
 
 // Where a row names no lot, it is of the one that was in use at its time. The first lot covers all earlier times.
 function inUseAt(series, occurredAt) {
