@@ -1,11 +1,12 @@
 import {StyleSheet} from 'react-native';
-import {colors, sizes, space} from '../theme/Theme';
+import {colors} from '../theme/Colors';
+import {sizes, space} from '../theme/Theme';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 
-export function AddButton({label, onPress, bottomInset}) {
+export function AddButton({bottomInset, ...button}) {
   return (
-    <Touchable label={label} filled onPress={onPress} style={[styles.button, {bottom: bottomInset + space.lg}]}>
+    <Touchable {...button} filled style={[styles.button, {bottom: bottomInset + space.lg}]}>
       <Icon name="plus" size={28} color={colors.text} />
     </Touchable>
   );

@@ -1,13 +1,12 @@
 import {StyleSheet, View} from 'react-native';
-import {colors, radius, sizes, space, tones} from '../theme/Theme';
+import {colors, tones} from '../theme/Colors';
+import {radius, sizes, space, stylesByTone} from '../theme/Theme';
 import {Touchable} from './Touchable';
 
-const glowOf = ({line}) => ({borderColor: `${line}55`, boxShadow: `0 1px 5px ${line}66`});
-
-export function Card({tone, onPress, label, style, children}) {
-  const look = [styles.card, tones[tone] && glowOf(tones[tone]), style];
+export function Card({tone, onPress, onPressIn, label, style, children}) {
+  const look = [styles.card, glows[tone], style];
   return onPress ? (
-    <Touchable label={label} onPress={onPress} style={look}>
+    <Touchable label={label} onPress={onPress} onPressIn={onPressIn} style={look}>
       {children}
     </Touchable>
   ) : (
@@ -16,6 +15,8 @@ export function Card({tone, onPress, label, style, children}) {
     </View>
   );
 }
+
+const glows = stylesByTone(({line}) => ({borderColor: `${line}55`, boxShadow: `0 1px 5px ${line}66`}));
 
 const styles = StyleSheet.create({
   card: {

@@ -20,9 +20,7 @@ export function Facts({rows}) {
             <Icon name="chevron-right" size={20} />
           </Touchable>
         ) : (
-          <View key={index} style={styles.row}>
-            <Fact label={label} value={value} />
-          </View>
+          <Fact key={index} label={label} value={value} />
         ),
       )}
     </View>
@@ -31,29 +29,27 @@ export function Facts({rows}) {
 
 function Fact({label, value, linked}) {
   return (
-    <View style={styles.fact}>
+    <View style={[styles.fact, linked ? styles.inLink : styles.row]}>
       <Text muted style={styles.part}>
         {label}
       </Text>
-      <View style={styles.part}>
-        {isValidElement(value) ? (
-          value
-        ) : (
-          <Text tone={linked && 'info'} style={linked && styles.linkText}>
-            {isGiven(value) ? value : '–'}
-          </Text>
-        )}
-      </View>
+      {isValidElement(value) ? (
+        <View style={styles.part}>{value}</View>
+      ) : (
+        <Text tone={linked && 'info'} style={[styles.part, linked && styles.linkText]}>
+          {isGiven(value) ? value : '–'}
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs, paddingVertical: 6},
-  link: {minHeight: sizes.target, borderRadius: space.sm},
+  row: {paddingHorizontal: space.xs, paddingVertical: 6},
+  inLink: {flex: 1},
+  link: {flexDirection: 'row', alignItems: 'center', gap: space.xs, minHeight: sizes.target, borderRadius: space.sm},
   // A value too long to share the line wraps under its label.
   fact: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-start',

@@ -8,6 +8,22 @@ import {InCell} from './TableGrid';
 import {Text} from './Text';
 import {spokenName} from './Wording';
 
+const Label = ({text, required}) =>
+  required ? (
+    <View style={[styles.line, styles.inset]}>
+      <Text variant="label" style={styles.text}>
+        {text}
+      </Text>
+      <Text aria-hidden variant="label" tone="problem">
+        *
+      </Text>
+    </View>
+  ) : (
+    <Text variant="label" style={styles.inset}>
+      {text}
+    </Text>
+  );
+
 export function Field({label, required, error, help, children}) {
   const inCell = useContext(InCell);
   useAnnouncement(!inCell && error && spokenName(label, error));
@@ -16,21 +32,10 @@ export function Field({label, required, error, help, children}) {
   }
   return (
     <View style={styles.field}>
-      {Boolean(label) && (
-        <View style={styles.line}>
-          <Text variant="label" style={styles.text}>
-            {label}
-          </Text>
-          {Boolean(required) && (
-            <Text aria-hidden variant="label" tone="problem">
-              *
-            </Text>
-          )}
-        </View>
-      )}
+      {Boolean(label) && <Label text={label} required={required} />}
       {children}
       {Boolean(error) && (
-        <View style={styles.line}>
+        <View style={[styles.line, styles.inset]}>
           <Icon name={tones.problem.icon} size={17} color={tones.problem.text} />
           <Text role="alert" variant="caption" tone="problem" style={styles.text}>
             {error}
@@ -38,7 +43,7 @@ export function Field({label, required, error, help, children}) {
         </View>
       )}
       {Boolean(help) && (
-        <Text variant="caption" muted style={styles.help}>
+        <Text variant="caption" muted style={styles.inset}>
           {help}
         </Text>
       )}
@@ -48,7 +53,7 @@ export function Field({label, required, error, help, children}) {
 
 const styles = StyleSheet.create({
   field: {gap: 6},
-  line: {flexDirection: 'row', gap: space.xs, paddingHorizontal: space.xs},
+  line: {flexDirection: 'row', gap: space.xs},
   text: {flexShrink: 1},
-  help: {paddingHorizontal: space.xs},
+  inset: {paddingHorizontal: space.xs},
 });

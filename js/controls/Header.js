@@ -8,12 +8,12 @@ import {Text} from './Text';
 // The header never scrolls away, so its growth is bounded to leave room for the page.
 const MAX_SCALE = {title: 1.2, subtitle: 1.5};
 
-export function Header({title, subtitle, onBack, right, large}) {
+export function Header({title, subtitle, onBack, onTouchBack, right, large}) {
   const {t} = useTranslation();
   const smallTitle = useNarrow() ? styles.narrowTitle : styles.smallTitle;
   return (
     <View style={[styles.header, onBack && styles.withBack]}>
-      {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
+      {onBack && <IconButton icon="arrow-left" label={t('common.back')} onPress={onBack} onPressIn={onTouchBack} />}
       <View style={styles.titles}>
         <Text
           role="heading"

@@ -6,7 +6,7 @@ import {Icon} from './Icon';
 import {steady} from './Steady';
 import {Touchable} from './Touchable';
 
-export const IconButton = steady(function IconButton({icon, label, hint, disabled, onPress}) {
+export const IconButton = steady(function IconButton({icon, label, hint, disabled, onPress, onPressIn}) {
   const [busy, press] = useBusyPress(onPress);
   const color = disabled ? colors.inputBorder : colors.primary;
   return (
@@ -16,6 +16,7 @@ export const IconButton = steady(function IconButton({icon, label, hint, disable
       aria-busy={busy}
       disabled={disabled}
       onPress={press}
+      onPressIn={onPressIn}
       style={styles.button}>
       {busy ? <ActivityIndicator aria-hidden color={color} /> : <Icon name={icon} size={24} color={color} />}
     </Touchable>

@@ -1,8 +1,7 @@
-import {memo, useMemo} from 'react';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
-import useLatestCallback from 'use-latest-callback';
 import {colors} from '../theme/Colors';
 import {radius, sizes, space} from '../theme/Theme';
 import {Icon} from './Icon';
@@ -59,14 +58,12 @@ export const Keys = memo(function Keys({rows, onKey}) {
   );
 });
 
-export function Keypad({value, openEnded, onChange}) {
+/** `onRetype(valueAfter)` is given the function that makes the next value from the present one. */
+export const Keypad = memo(function Keypad({openEnded, onRetype}) {
   const usual = useShortScreen() ? SHORT_ROWS : ROWS;
-  const rows = useMemo(
-    () => (openEnded ? [...usual.slice(0, -1), [...usual.at(-1), 'bound']] : usual),
-    [usual, openEnded],
-  );
-  return <Keys rows={rows} onKey={useLatestCallback((key) => onChange(afterKey(value, key)))} />;
-}
+  const rows = openEnded ? [...usual.slice(0, -1), [...usual.at(-1), 'bound']] : usual;
+  return <Keys rows={rows} onKey={(key) => onRetype((value) => afterKey(value, key))} />;
+});
 
 const styles = StyleSheet.create({
   keypad: {margin: -space.xs},

@@ -13,7 +13,7 @@ const marks = {
   radio: {on: 'radiobox-marked', off: 'radiobox-blank'},
 };
 
-export const OptionRow = steady(function OptionRow({role, label, detail, chip, checked, onPress, style}) {
+export const OptionRow = steady(function OptionRow({role, label, detail, chip, checked, onPress, onPressIn, style}) {
   return (
     <Touchable
       role={role}
@@ -21,6 +21,7 @@ export const OptionRow = steady(function OptionRow({role, label, detail, chip, c
       accessibilityHint={spokenName(detail, chip?.label) || undefined}
       aria-checked={checked}
       onPress={onPress}
+      onPressIn={onPressIn}
       style={[styles.row, style]}>
       <Icon name={marks[role][checked ? 'on' : 'off']} size={24} color={checked ? colors.primary : colors.muted} />
       <View style={styles.texts}>

@@ -18,7 +18,10 @@ const AT_A_TIME = 200;
 
 const matching = (options, query) => options.filter(({label, detail}) => matchesQuery(joinParts(label, detail), query));
 
-/** A single choice closes the sheet. So does the create button, which passes what was typed to `onCreate`. */
+/**
+ * A single choice closes the sheet. So does the create button, which passes what was typed to `onCreate`.
+ * `onTouch(value)` hears of a finger coming down on an option.
+ */
 export function PickerSheet({visible, ...props}) {
   return visible ? <OpenPicker {...props} /> : null;
 }
@@ -29,6 +32,7 @@ function OpenPicker({
   value,
   multiple,
   onChange,
+  onTouch,
   onClose,
   onSearch,
   onMore,
@@ -108,6 +112,7 @@ function OpenPicker({
               chip={option.chip}
               checked={chosen.includes(option.value)}
               onPress={() => choose(option.value)}
+              onPressIn={() => onTouch?.(option.value)}
               style={[styles.option, !multiple && option.value === value && styles.chosen]}
             />
           ))}

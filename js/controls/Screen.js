@@ -17,6 +17,7 @@ export function Screen({
   title,
   subtitle,
   onBack,
+  onTouchBack,
   right,
   top,
   footer,
@@ -36,7 +37,14 @@ export function Screen({
   return (
     <View style={[styles.screen, {paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right}]}>
       <View style={styles.column}>
-        <Header title={title} subtitle={subtitle} onBack={onBack} right={right} large={inTabs} />
+        <Header
+          title={title}
+          subtitle={subtitle}
+          onBack={onBack}
+          onTouchBack={onTouchBack}
+          right={right}
+          large={inTabs}
+        />
         {Boolean(top) && <View style={styles.top}>{top}</View>}
       </View>
       <View style={styles.body}>
@@ -57,7 +65,7 @@ export function Screen({
         ) : (
           <View style={[styles.column, styles.body, {paddingBottom: bodyInset}]}>{children}</View>
         )}
-        {Boolean(fab) && <AddButton label={fab.label} onPress={fab.onPress} bottomInset={bodyInset} />}
+        {Boolean(fab) && <AddButton {...fab} bottomInset={bodyInset} />}
       </View>
       {Boolean(footer) && (
         <KeyboardStickyView offset={{opened: bottomInset}} style={[styles.footer, {paddingBottom: bottomInset}]}>

@@ -4,11 +4,12 @@ import {shallow} from 'zustand/shallow';
 
 const areAlike = (before, after) => Object.keys({...before, ...after}).every((key) => shallow(before[key], after[key]));
 
-/** The same control, drawn again only when what it shows has changed. A new `onPress` is no such change. */
+/** The same control, drawn again only when what it shows has changed. A new handler is no such change. */
 export function steady(Control) {
   const Kept = memo(Control, areAlike);
-  return function Steady({onPress, ...props}) {
+  return function Steady({onPress, onPressIn, ...props}) {
     const press = useLatestCallback(onPress);
-    return <Kept {...props} onPress={onPress && press} />;
+    const pressIn = useLatestCallback(onPressIn);
+    return <Kept {...props} onPress={onPress && press} onPressIn={onPressIn && pressIn} />;
   };
 }

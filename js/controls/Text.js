@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import {StyleSheet, Text as NativeText} from 'react-native';
-import {colors, tones} from '../theme/Colors';
-import {fonts} from '../theme/Theme';
+import {colors} from '../theme/Colors';
+import {fonts, stylesByTone} from '../theme/Theme';
 
 export const Text = memo(function Text({variant = 'body', tone, muted, style, ...props}) {
   const color = toned[tone] ?? (muted && styles.muted);
@@ -14,9 +14,7 @@ const styles = StyleSheet.create({
   muted: {color: colors.muted},
 });
 
-const toned = StyleSheet.create(
-  Object.fromEntries(Object.keys(tones).map((tone) => [tone, {color: tones[tone].text}])),
-);
+const toned = stylesByTone(({text}) => ({color: text}));
 
 const variants = StyleSheet.create({
   title: {fontFamily: fonts.bold, fontSize: 24, lineHeight: 30},

@@ -30,10 +30,10 @@ function Status({progress, chip, onPress}) {
   );
 }
 
-export const Tile = steady(function Tile({icon, title, count, label, chip, progress, onPress}) {
+export const Tile = steady(function Tile({icon, title, count, label, chip, progress, onPress, onPressIn}) {
   return (
     <Card style={styles.tile}>
-      <Touchable label={label} onPress={onPress} style={styles.summary}>
+      <Touchable label={label} onPress={onPress} onPressIn={onPressIn} style={styles.summary}>
         <Text style={styles.title}>{title}</Text>
       </Touchable>
       <View aria-hidden style={styles.head}>

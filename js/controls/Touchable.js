@@ -13,6 +13,8 @@ export function Touchable({label, role = 'button', filled, disabled, onPress, st
       aria-label={label}
       android_ripple={HAS_RIPPLE ? {color, foreground: true} : undefined}
       disabled={disabled || !onPress}
+      // A phone's default. A browser would wait 50 ms.
+      delayPressIn={0}
       onPress={() => onPress()}
       style={[styles.touchable, style]}>
       {({pressed}) => (

@@ -60,7 +60,7 @@ export function UnreadDocumentsScreen({route}) {
   const go = useGo();
   const canEdit = !useReadOnly();
   const isOwn = useLabState((state) => state.operator.id === operatorId);
-  const pages = useLabPages((lab, start) => lab.read((scope) => unreadPage(scope, operatorId, start)), [operatorId]);
+  const pages = useLabPages((lab, id, start) => lab.read((scope) => unreadPage(scope, id, start)), [operatorId]);
   const people = [{value: '', label: t('documents.reading.everyone')}, ...useOperatorOptions()];
   const drawVersion = ({version, operators}) => (
     <UnreadCard

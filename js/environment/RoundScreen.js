@@ -33,17 +33,17 @@ function stepOf(item, early) {
   };
 }
 
+async function loadSteps(lab, early) {
+  const {now, later} = await lab.environment.pending();
+  const takenEarly = later.filter((item) => item.part === early?.slot);
+  return [...now.map((item) => stepOf(item)), ...takenEarly.map((item) => stepOf(item, early))];
+}
+
 /** Route `Round`: every reading that is pending at this time of day. */
 export function RoundScreen() {
   const {t} = useTranslation();
   const day = useToday();
   const [early, setEarly] = useState();
-
-  async function loadSteps(lab) {
-    const {now, later} = await lab.environment.pending();
-    const takenEarly = later.filter((item) => item.part === early?.slot);
-    return [...now.map((item) => stepOf(item)), ...takenEarly.map((item) => stepOf(item, early))];
-  }
 
   return (
     <KeypadScreen
@@ -53,8 +53,11 @@ export function RoundScreen() {
       noteKey="correctiveNote"
       Verdict={Verdict}
       loadSteps={loadSteps}
+      inputs={[early]}
       save={(lab, input) => lab.records.add('environment', input)}
       empty={<BetweenRounds onStartEarly={(slot) => setEarly({slot, day})} />}
     />
   );
 }
+
+RoundScreen.readAhead = ({read}) => read(loadSteps, [undefined]);

@@ -1,12 +1,13 @@
 import {useRoute} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../controls/Button';
 import {EmptyState} from '../controls/EmptyState';
 import {useFeedback} from '../controls/Feedback';
 import {ItemCard} from '../controls/ItemCard';
 import {LabScreen} from '../shell/LabScreen';
-import {useLab, useLabState} from '../store/LabContext';
+import {useLab} from '../store/LabContext';
+import {useLabQueryUntil} from '../store/LabQuery';
 import {isBeingTyped} from './DraftKeeper';
 import {cardOfDraft} from './DraftText';
 import {FormWait} from './FormWait';
@@ -19,6 +20,8 @@ async function offerAt(drafts, route, params) {
   return {isSettled: !draft, draft};
 }
 
+const readOffer = ({drafts}, route, params = {}) => offerAt(drafts, route, params).catch((error) => ({error}));
+
 /**
  * Offers the operator's unsaved draft of this form, unless the route's `draftKey` has chosen one. Then draws
  * `children(draftKey, values, wasPicking)`, with no values unless a draft was taken up.
@@ -28,19 +31,9 @@ export function DraftOffer({title, children}) {
   const {drafts} = useLab();
   const {attempt} = useFeedback();
   const {key, name, params} = useRoute();
-  const operatorId = useLabState((state) => state.operator.id);
-  const [{isSettled, draft, error}, setOffer] = useState({isSettled: false});
-
-  useEffect(() => {
-    let isWanted = true;
-    const show = (offer) => isWanted && setOffer({isSettled: false, ...offer});
-    if (!isSettled) {
-      offerAt(drafts, name, params ?? {}).then(show, (failure) => show({error: failure}));
-    }
-    return () => {
-      isWanted = false;
-    };
-  }, [drafts, name, params, operatorId, isSettled]);
+  const [chosen, setChosen] = useState();
+  const offer = useLabQueryUntil((found) => chosen || found.isSettled, readOffer, [name, params]);
+  const {isSettled, draft, error} = chosen ?? offer ?? {};
 
   if (isSettled) {
     return children(draft?.key ?? key, draft?.values, draft?.place.wasPicking);
@@ -49,8 +42,8 @@ export function DraftOffer({title, children}) {
     return <FormWait title={title} error={error} />;
   }
 
-  const startAfresh = () => setOffer({isSettled: true});
-  const takeUp = () => setOffer({isSettled: true, draft});
+  const startAfresh = () => setChosen({isSettled: true});
+  const takeUp = () => setChosen({isSettled: true, draft});
 
   async function discard() {
     await attempt(() => drafts.discard(draft.key));
@@ -72,3 +65,5 @@ export function DraftOffer({title, children}) {
     </LabScreen>
   );
 }
+
+DraftOffer.readAhead = ({read}, {name, params}) => read(readOffer, [name, params]);

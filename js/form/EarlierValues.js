@@ -16,7 +16,7 @@ import {useDayPicker} from './DayPicker';
 
 /** `[{until, lines}]`, newest first: what each earlier period said that the next one did not. */
 async function earlierValuesOf(scope, record) {
-  const {periods} = record.values;
+  const {periods = []} = record.values;
   const earlier = [];
   for (const [index, next] of periods.slice(1).entries()) {
     const until = addDays(next.from, -1);
@@ -34,14 +34,16 @@ async function earlierValuesOf(scope, record) {
   return earlier;
 }
 
+const readEarlier = (lab, id) =>
+  lab.read(async (scope) => earlierValuesOf(scope, await scope.records.get(id, {deleted: true})));
+
+const hasEarlier = ({values}) => values.periods?.length > 1;
+
 function EarlierBoard({record}) {
   const {records} = useLab();
   const readOnly = useReadOnly();
   const {attempt, toast} = useFeedback();
-  const earlier = useLabQuery(
-    (lab) => lab.read((scope) => earlierValuesOf(scope, record)),
-    [record.id, record.values.periods],
-  );
+  const earlier = useLabQuery(readEarlier, [record.id]);
 
   async function backDate(appliesFrom) {
     const {from} = record.values.periods.at(-1);
@@ -71,4 +73,6 @@ function EarlierBoard({record}) {
 }
 
 /** What a register said before each change, if it has had any. */
-export const EarlierValues = ({record}) => record.values.periods?.length > 1 && <EarlierBoard record={record} />;
+export const EarlierValues = ({record}) => hasEarlier(record) && <EarlierBoard record={record} />;
+
+EarlierValues.readAhead = ({read}, {record}) => hasEarlier(record) && read(readEarlier, [record.id]);

@@ -1,8 +1,13 @@
+import {memo} from 'react';
+import useLatestCallback from 'use-latest-callback';
 import {useField, useForm} from 'react-final-form';
 import {FieldInput} from './inputs/FieldInput';
 
 // A cleared field must stay null or empty, or it would get its default back.
 const asGiven = (value) => value;
+
+// A field's state also changes in ways that it does not show, such as by being registered.
+const KeptInput = memo(FieldInput);
 
 /**
  * A FieldInput bound to the surrounding form. Its problem shows once a save has been tried, or once the user has moved
@@ -15,14 +20,14 @@ export function FormField({field, problems, ...props}) {
   const problem = problems ? problems[field.key] : !dirtySinceLastSubmit && meta.submitError;
   const isSettled = meta.submitFailed || problem?.acrossFields || (Boolean(input.value?.length) && !meta.active);
   return (
-    <FieldInput
+    <KeptInput
       field={field}
       value={input.value}
       problem={(isSettled && problem) || undefined}
-      onChange={input.onChange}
+      onChange={useLatestCallback(input.onChange)}
       onChangeOther={form.change}
-      onFocus={() => input.onFocus()}
-      onBlur={() => input.onBlur()}
+      onFocus={useLatestCallback(() => input.onFocus())}
+      onBlur={useLatestCallback(() => input.onBlur())}
       {...props}
     />
   );

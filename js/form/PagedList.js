@@ -8,6 +8,8 @@ import {space} from '../theme/Theme';
 
 const NEWEST_STAYS_ON_TOP = {disabled: true};
 
+const Cell = ({index, style, ...props}) => <View {...props} style={[style, styles.item]} />;
+
 /** Draws what useLabPages gives, and asks for more near the end. */
 export function PagedList({pages, keyOf, drawItem, header, empty, footer}) {
   const list = useRef(null);
@@ -24,7 +26,8 @@ export function PagedList({pages, keyOf, drawItem, header, empty, footer}) {
       ref={list}
       data={pages.items}
       keyExtractor={keyOf}
-      renderItem={({item}) => <View style={styles.item}>{drawItem(item)}</View>}
+      renderItem={({item}) => drawItem(item)}
+      CellRendererComponent={Cell}
       drawDistance={250}
       onEndReached={pages.loadMore}
       onEndReachedThreshold={1}

@@ -40,7 +40,7 @@ export function RecordCard({record, mixed, within, ...props}) {
       note={correctionNoteOf(record)}
       chip={chip}
       tone={GLOWING.find((tone) => tone === chip?.tone)}
-      onPress={() => go.open(record)}
+      {...go.link((way) => way.open(record))}
       {...props}
     />
   );

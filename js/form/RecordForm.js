@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {memo, useRef, useState} from 'react';
 import {Form} from 'react-final-form';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../controls/Banner';
@@ -24,6 +24,9 @@ import {SigningNotice} from './SignOffParts';
 import {submitWith} from './Submit';
 
 const WATCHED = {values: true, submitting: true, submitSucceeded: true, submitError: true};
+
+const readRecent = ({records}, type) => records.recentValues(type);
+const readPreview = ({records}, values, id) => records.previewAsTyped(values.type, values, id);
 
 function KindChoice({kinds, form, value}) {
   const {t} = useTranslation();
@@ -56,9 +59,8 @@ function FormPage({form, values, submitting, submitSucceeded, submitError, saved
   const type = typeOf(values.type);
   const kinds = id ? [] : typesOf(entry.type).filter(({noForm}) => !noForm);
   const isSaving = submitting || submitSucceeded;
-  const recent = useSteadyLabQuery(() => records.recentValues(type.id), [type.id], isSaving);
-  const [previewOf] = useState(records.previewer);
-  const preview = useSteadyLabQuery(() => previewOf(type.id, values, id), [values], isSaving);
+  const recent = useSteadyLabQuery(readRecent, [values.type], isSaving);
+  const preview = useSteadyLabQuery(readPreview, [values, id], isSaving);
 
   // An edit's draft holds only what was changed, so that it cannot undo what happened to the record since.
   const changes = changesBetween(startingValues, values);
@@ -137,6 +139,9 @@ function FormPage({form, values, submitting, submitSucceeded, submitError, saved
   );
 }
 
+// The form tells of its state again once it has mounted, with nothing new in it.
+const KeptPage = memo((props) => <FormPage {...props} />);
+
 /** The one form for every type of record. The write path judges it on each change, and again on saving. */
 export function RecordForm({restored, ...entry}) {
   const lab = useLab();
@@ -151,8 +156,11 @@ export function RecordForm({restored, ...entry}) {
   return (
     <Form initialValues={initialValues} subscription={WATCHED} onSubmit={submitWith(store)}>
       {({form, values, submitting, submitSucceeded, submitError}) => (
-        <FormPage {...entry} {...{form, values, submitting, submitSucceeded, submitError, saved, answer}} />
+        <KeptPage {...entry} {...{form, values, submitting, submitSucceeded, submitError, saved, answer}} />
       )}
     </Form>
   );
 }
+
+RecordForm.readAhead = ({read}, {id, startingValues}) =>
+  Promise.all([read(readRecent, [startingValues.type]), read(readPreview, [startingValues, id])]);

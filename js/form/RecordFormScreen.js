@@ -1,23 +1,17 @@
-import {useEffect, useState} from 'react';
 import {translateDefinition} from '../locale/Locale';
 import {categoryOf, typeOf} from '../records/definitions/Definitions';
 import {LabScreen} from '../shell/LabScreen';
-import {useLab} from '../store/LabContext';
-import {useLabQuery} from '../store/LabQuery';
+import {useLabQuery, useLabQueryUntil} from '../store/LabQuery';
 import {Cover} from './Cover';
 import {DraftOffer} from './DraftOffer';
 import {FormWait} from './FormWait';
 import {RecordForm} from './RecordForm';
 import {startOfForm} from './StartingValues';
 
+const readStart = (lab, params) => startOfForm(lab, params).catch((error) => ({error}));
+
 function StartedForm({route, title}) {
-  const lab = useLab();
-  const [{values, inherited, error}, setStart] = useState({});
-
-  useEffect(() => {
-    startOfForm(lab, route.params).then(setStart, (failure) => setStart({error: failure}));
-  }, [lab, route.params]);
-
+  const {values, inherited, error} = useLabQueryUntil((start) => start.values, readStart, [route.params]) ?? {};
   if (!values) {
     return <FormWait title={title} error={error} />;
   }
@@ -47,3 +41,11 @@ export function RecordFormScreen({route}) {
   const Form = id && typeOf(type).private ? PrivateEdit : StartedForm;
   return <Form route={route} title={translateDefinition(categoryOf(type).title)} />;
 }
+
+RecordFormScreen.readAhead = async (reader, params) => {
+  const {values} = await reader.read(readStart, [params]);
+  if (values) {
+    await DraftOffer.readAhead(reader, {name: 'RecordForm', params});
+    await RecordForm.readAhead(reader, {id: params.id, startingValues: values});
+  }
+};

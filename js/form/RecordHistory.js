@@ -61,7 +61,9 @@ export function LogCard({entry}) {
   return <HistoryCard entry={entry} about={aboutOf(entry)} lines={lines} onPress={record && open} />;
 }
 
-export function RecordHistory({record, load = (lab) => lab.history.ofRecord(record.id)}) {
+const readHistory = (lab, id) => lab.history.ofRecord(id);
+
+export function RecordHistory({record, load = readHistory}) {
   const {t} = useTranslation();
   const entries = useLabQuery(load, [record.id]);
   const removed = {tone: 'neutral', icon: 'paperclip-off', label: t('history.removed')};
@@ -80,3 +82,5 @@ export function RecordHistory({record, load = (lab) => lab.history.ofRecord(reco
     )
   );
 }
+
+RecordHistory.readAhead = ({read}, {record}) => read(readHistory, [record.id]);

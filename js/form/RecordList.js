@@ -15,16 +15,15 @@ const Row = memo(function RecordRow(props) {
   return useReadOnly() ? <RecordCard {...props} /> : <SwipeRow key={props.record.id} {...props} />;
 });
 
+async function readPage(lab, filter, cursor) {
+  const {records, ...page} = await lab.records.page(filter, cursor);
+  return {...page, items: records};
+}
+
 /** Every record that a filter finds, newest first. */
 export function RecordList({filter, mixed, header, empty}) {
   const {t} = useTranslation();
-  const pages = useLabPages(
-    async (lab, cursor) => {
-      const {records, ...page} = await lab.records.page(filter, cursor);
-      return {...page, items: records};
-    },
-    [filter],
-  );
+  const pages = useLabPages(readPage, [filter]);
 
   const drawRecord = (record) => <Row record={record} mixed={mixed} />;
 
@@ -50,3 +49,5 @@ export function RecordList({filter, mixed, header, empty}) {
     />
   );
 }
+
+RecordList.readAhead = ({read}, {filter}) => read(readPage, [filter]);

@@ -20,6 +20,8 @@ import {RecordHistory} from './RecordHistory';
 import {SignOffButtons} from './SignOffParts';
 import {RecordTables} from './table/TableView';
 
+const readRecord = (lab, id) => lab.records.get(id, {deleted: true});
+
 function RecordBody({record}) {
   const {t} = useTranslation();
   const isJudged = typeOf(record.type).fields.some(
@@ -57,7 +59,7 @@ function RecordBody({record}) {
 export function RecordScreen({route}) {
   const {id} = route.params;
   const readOnly = useReadOnly();
-  const record = useLabQuery((lab) => lab.records.get(id, {deleted: true}), [id]);
+  const record = useLabQuery(readRecord, [id]);
   if (!record) {
     return (
       <LabScreen>
@@ -78,3 +80,13 @@ export function RecordScreen({route}) {
     </LabScreen>
   );
 }
+
+RecordScreen.readAhead = async (reader, {id}) => {
+  const record = await reader.read(readRecord, [id]);
+  if (record && !record.withheld && !record.deletedAt) {
+    await Promise.all([
+      ...[RecordAttachments, RecordHistory].map((Part) => Part.readAhead(reader, {record})),
+      ...['record.top', 'record'].map((name) => reader.readSlot(name, [record.type, record.category], {record})),
+    ]);
+  }
+};

@@ -5,14 +5,12 @@ import {Sheet} from '../controls/Sheet';
 import {Text} from '../controls/Text';
 import {nounOf} from '../records/definitions/Describe';
 import {useGo} from '../shell/Go';
-import {useOpenItems} from '../shell/OpenItem';
 
 /** Opens a finding's record or the form that mends it. A gap in the past first offers the ways to explain it. */
 export function FindingCard({finding}) {
   const {title, detail, item, form, record, review, nonconformity, aside} = finding;
   const {t} = useTranslation();
   const go = useGo();
-  const openItems = useOpenItems();
   const [isChoosing, setChoosing] = useState(false);
   const openForm = ({type, prefill}) => go.add(type, prefill);
 
@@ -21,7 +19,7 @@ export function FindingCard({finding}) {
       return setChoosing(true);
     }
     if (item) {
-      return openItems([item]);
+      return go.follow(item.task.entry([item]));
     }
     return form ? openForm(form) : go.open(record);
   }

@@ -35,7 +35,7 @@ export function ClauseCard({id, totals, title = clauseTitle(id)}) {
       caption={exclusion && shorten(exclusionText(exclusion), LONGEST_REASON)}
       figure={(count > 0 || !exclusion) && count}
       chevron
-      onPress={() => go.to('Clause', {id})}
+      {...go.link((way) => way.to('Clause', {id}))}
     />
   );
 }

@@ -9,15 +9,22 @@ import {exclusionSignature} from '../exclusions/Wording';
 import {PeriodHeading} from '../form/PeriodHeading';
 import {RecordList} from '../form/RecordList';
 import {childClauses, clauseHeading, clauseNumber, fullClauseTitle} from '../records/evidence/Clauses';
+import {clauseSources, clauseTotals} from '../records/evidence/Evidence';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
 import {useSteadyLabQuery} from '../store/LabQuery';
-import {useChosenPeriod} from './ChosenPeriod';
+import {chosenPeriodOf, useChosenPeriod} from './ChosenPeriod';
 import {ClauseCard, filedAbove} from './ClauseCard';
 import {ClauseSources} from './ClauseSources';
+import {PausesBoard} from './PausesBoard';
 
 const FEW_RECORDS = 5;
+
+const readClause = (lab, id, period, counted) =>
+  lab.read((scope) => Promise.all([clauseTotals(scope, counted), clauseSources(scope, [id], period)]));
+
+const filterOf = (sources, period, query) => ({arms: sources?.flatMap(({arms}) => arms), period, inForce: true, query});
 
 function NotApplicable({exclusion}) {
   const {t} = useTranslation();
@@ -54,11 +61,7 @@ export function ClauseScreen({route}) {
   const [category, setCategory] = useState(null);
   const [query, setQuery] = useState('');
   const counted = tab === 'subclauses' ? period : {};
-  const [totals, sources] =
-    useSteadyLabQuery(
-      ({evidence}) => Promise.all([evidence.totals(counted), evidence.sources([id], period)]),
-      [id, period, counted],
-    ) ?? [];
+  const [totals, sources] = useSteadyLabQuery(readClause, [id, period, counted]) ?? [];
 
   const children = childClauses(id);
   const tabs = ['evidence', 'subclauses'].map((value) => ({
@@ -66,7 +69,7 @@ export function ClauseScreen({route}) {
     label: t(`inspection.${value}`, {total: children.length}),
   }));
   const shown = sources?.filter((source) => !category || source.category === category);
-  const filter = {arms: shown?.flatMap((source) => source.arms), period, inForce: true, query: query.trim()};
+  const filter = filterOf(shown, period, query.trim());
   const listsRecords = tab === 'evidence' && sources?.length > 0;
 
   function drawContent() {
@@ -130,3 +133,12 @@ export function ClauseScreen({route}) {
     </LabScreen>
   );
 }
+
+ClauseScreen.readAhead = async (reader, {id}) => {
+  const period = chosenPeriodOf(reader.lab.store.getState());
+  const [, sources] = await reader.read(readClause, [id, period, {}]);
+  if (sources.length > 0) {
+    await RecordList.readAhead(reader, {filter: filterOf(sources, period, '')});
+    await PausesBoard.readAhead(reader, {id, period});
+  }
+};

@@ -40,12 +40,16 @@ function PauseRow({pause}) {
   );
 }
 
+const readPauses = (lab, id, period) => lab.read((scope) => pausesUnder(scope, id, period));
+
 /** Above a clause's records: where, in the period, the lab paused some of its work or changed when it is owed. */
 export function PausesBoard({id, period}) {
   const {t} = useTranslation();
-  const pauses = useLabQuery((lab) => lab.read((scope) => pausesUnder(scope, id, period)), [id, period]);
+  const pauses = useLabQuery(readPauses, [id, period]);
   const draw = (pause) => <PauseRow key={pause.id} pause={pause} />;
   return (
     pauses?.length > 0 && <LongBoard title={t('inspection.pauses.title')} items={pauses} drawItem={draw} atFirst={2} />
   );
 }
+
+PausesBoard.readAhead = ({read}, {id, period}) => read(readPauses, [id, period]);

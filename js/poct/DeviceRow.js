@@ -9,7 +9,7 @@ import {spokenName} from '../controls/Wording';
 import {CALIBRATION} from '../equipment/standing/Calibration';
 import {t} from '../locale/Locale';
 import {besideName, nameOf} from '../records/definitions/Describe';
-import {useEntry} from '../shell/OpenItem';
+import {useGo} from '../shell/Go';
 import {useReadOnly} from '../store/LabContext';
 import {tones} from '../theme/Colors';
 import {space} from '../theme/Theme';
@@ -29,7 +29,7 @@ const evidenceOf = ({device}, {condition, record}) =>
 
 /** A cell leads to its evidence or, when it fails outside Inspection, to where that is put right. */
 function Cell({row, cell}) {
-  const follow = useEntry();
+  const {follow} = useGo();
   const remedy = !useReadOnly() && cell.remedy;
   const tone = toneOf(cell.isMet);
   // The first condition also fails for whatever else makes the device itself unfit.

@@ -19,6 +19,9 @@ import {assayOf} from './Series';
 import {SeriesPicker} from './SeriesPicker';
 import {targetText} from './Wording';
 
+const readChart = (lab, seriesId, period, resultId, allLevels) =>
+  lab.qc.chartAmongSeries(seriesId, {period, resultId, allLevels});
+
 /** Route `QcChart`: `{seriesId, period, resultId, allLevels}`, all optional. A result given is picked out. */
 export function QcChartScreen({route: {params}}) {
   const {t} = useTranslation();
@@ -30,8 +33,7 @@ export function QcChartScreen({route: {params}}) {
   const chartTop = useRef(0);
   const [period, setPeriod] = useState(params.period);
 
-  const load = (lab) => lab.qc.chartAmongSeries(seriesId, {period, resultId, allLevels});
-  const {nearby, chart} = useSteadyLabQuery(load, [seriesId, period, allLevels]) ?? {};
+  const {nearby, chart} = useSteadyLabQuery(readChart, [seriesId, period, resultId, allLevels]) ?? {};
   if (!chart) {
     const action = !readOnly && {label: t('qc.addTarget'), onPress: () => go.add('qc_series')};
     return (
@@ -80,3 +82,6 @@ export function QcChartScreen({route: {params}}) {
     </LabScreen>
   );
 }
+
+QcChartScreen.readAhead = ({read}, {seriesId, period, resultId, allLevels}) =>
+  read(readChart, [seriesId, period, resultId, allLevels]);

@@ -1,11 +1,11 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../controls/Button';
 import {Chip} from '../controls/Chip';
 import {EmptyState} from '../controls/EmptyState';
 import {Text} from '../controls/Text';
 import {FieldInput} from '../form/inputs/FieldInput';
 import {KeypadScreen} from '../form/keypad/KeypadScreen';
+import {t} from '../locale/Locale';
 import {typeOf} from '../records/definitions/Definitions';
 import {chipOf, textOf} from '../records/definitions/Describe';
 import {acceptanceLimitsOf} from '../records/history/AcceptanceLimits';
@@ -41,33 +41,33 @@ const Explanation = ({record}) => <RuleHits record={record} least={2} />;
 const columnsOf = (steps) =>
   distinct([...steps].sort((one, other) => inLevelOrder(one.series, other.series)).map(({column}) => column));
 
+function stepOf({series, runId, lotsOn}, index, run) {
+  const {analyte, level, lot, unit} = series.values;
+  const {device} = series.links;
+  const hasTwoLots = run.some((other) => other.series !== series && other.series.subject === series.subject);
+  return {
+    series,
+    lotsOn,
+    row: analyte,
+    column: joinParts(level, hasTwoLots && lot),
+    name: joinParts(analyte, level),
+    detail: t('qc.lot', {lot}),
+    occasion: textOf(series, 'device'),
+    unit,
+    input: {series: series.id, runId},
+    wayOut: device && {label: t('qc.run.openInstrument'), record: device},
+  };
+}
+
+const loadSteps = async (lab, seriesIds) => (await lab.qc.planRun(seriesIds)).map(stepOf);
+
 /** Route `QcRun`: `{seriesIds}`. */
 export function QcRunScreen({route}) {
-  const {t} = useTranslation();
   const go = useGo();
   const today = useToday();
   const [occurredAt, setOccurredAt] = useState(null);
   const [chosenLots, setChosenLots] = useState([]);
   const [orderings, setOrderings] = useState(0);
-
-  function stepOf({series, runId, lotsOn}, index, run) {
-    const {analyte, level, lot, unit} = series.values;
-    const {device} = series.links;
-    const hasTwoLots = run.some((other) => other.series !== series && other.series.subject === series.subject);
-    return {
-      series,
-      lotsOn,
-      row: analyte,
-      column: joinParts(level, hasTwoLots && lot),
-      name: joinParts(analyte, level),
-      detail: t('qc.lot', {lot}),
-      occasion: textOf(series, 'device'),
-
-      unit,
-      input: {series: series.id, runId},
-      wayOut: device && {label: t('qc.run.openInstrument'), onPress: () => go.open(device)},
-    };
-  }
 
   function settingsOf({series, lotsOn}, hasBegun) {
     const day = occurredAt ? dayOf(occurredAt) : today;
@@ -110,9 +110,12 @@ export function QcRunScreen({route}) {
       type={RESULT}
       noteKey="action"
       Verdict={Verdict}
-      loadSteps={async (lab) => (await lab.qc.planRun(route.params.seriesIds)).map(stepOf)}
+      loadSteps={loadSteps}
+      inputs={[route.params.seriesIds]}
       save={(lab, input) => lab.qc.saveInRun(input)}
       empty={<EmptyState icon="target" title={t('qc.noneInUse')} message={t('qc.noneInUseHint')} />}
     />
   );
 }
+
+QcRunScreen.readAhead = ({read}, {seriesIds}) => read(loadSteps, [seriesIds]);

@@ -12,8 +12,9 @@ import {ruleName} from './Wording';
 /** A result's named rule hits, each with the results behind it and its sentence. */
 export function useRuleHits(result) {
   const isHit = Boolean(result?.values.violations);
-  const hits = useSteadyLabQuery((lab) => (isHit ? lab.qc.explain(result) : []), [result?.id, result?.values]);
-  return (isHit && hits) || [];
+  const read = async (lab) => ({rules: result.values.violations, hits: await lab.qc.explain(result)});
+  const {rules, hits} = useSteadyLabQuery(read, [result?.id, result?.values], !isHit) ?? {};
+  return isHit && String(rules) === String(result.values.violations) ? hits : [];
 }
 
 /** Why a saved or previewed result has its verdict, leaving out the hits that have fewer than `least` results. */

@@ -59,6 +59,7 @@ async function preview(scope, type, input, id) {
 
 /** `lab.records` */
 export function createRecords(lab) {
+  const memory = {};
   const reading = (name) => (first, second) => lab.read((scope) => scope.records[name](first, second));
   const writing = (name) => (first, second, options) => lab.write((scope) => scope[name](first, second, options));
   return {
@@ -87,10 +88,7 @@ export function createRecords(lab) {
     preview: (type, input, id) => lab.read((scope) => preview(scope, type, input, id)),
 
     /** A `preview` for a screen that asks at each key typed. It reads nothing twice until the lab changes. */
-    previewer() {
-      const memory = {};
-      return (type, input, id) => lab.read((scope) => preview(scope, type, input, id), memory);
-    },
+    previewAsTyped: (type, input, id) => lab.read((scope) => preview(scope, type, input, id), memory),
 
     /** The saved record that a new one, or an edit, seems to repeat. A form points to it, and saving is not refused. */
     lookAlike: (type, input, id) =>

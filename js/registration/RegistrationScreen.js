@@ -29,7 +29,7 @@ function CategoryTile({category, work: {overdue = 0, due = 0, done = 0} = {}}) {
       label={t('registration.tile', {title, total: count})}
       progress={due + done > 0 ? {done, total: due + done} : undefined}
       chip={overdue > 0 && {tone: 'problem', label: t('registration.overdue', {total: overdue})}}
-      onPress={() => go.to('Records', {category: category.id})}
+      {...go.link((way) => way.to('Records', {category: category.id}))}
     />
   );
 }

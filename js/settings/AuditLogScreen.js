@@ -40,8 +40,8 @@ export function AuditLogScreen() {
   const [filter, setFilter] = useState({operatorId: '', category: '', action: '', period: {}, query: ''});
   const setter = (key) => (value) => setFilter((now) => ({...now, [key]: value}));
   const pages = useLabPages(
-    async (lab, cursor) => {
-      const {entries, next} = await lab.history.page(filter, cursor);
+    async (lab, asked, cursor) => {
+      const {entries, next} = await lab.history.page(asked, cursor);
       return {items: entries, next};
     },
     [filter],

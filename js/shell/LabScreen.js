@@ -26,6 +26,7 @@ export function LabScreen({actions, ...props}) {
   return (
     <Screen
       onBack={props.inTabs ? undefined : go.back}
+      onTouchBack={go.readyBack}
       right={
         <View style={styles.right}>
           {actions}

@@ -4,5 +4,5 @@ import {useGo} from './Go';
 /** An ItemCard that leads to a route. */
 export function LinkCard({to, params, ...item}) {
   const go = useGo();
-  return <ItemCard chevron onPress={() => go.to(to, params)} {...item} />;
+  return <ItemCard chevron {...go.link((way) => way.to(to, params))} {...item} />;
 }

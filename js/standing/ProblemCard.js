@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Board} from '../controls/Board';
 import {Button} from '../controls/Button';
 import {ItemCard} from '../controls/ItemCard';
-import {useEntry} from '../shell/OpenItem';
+import {useGo} from '../shell/Go';
 import {useReadOnly} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
 import {joinParts} from '../utilities/Text';
@@ -11,7 +11,7 @@ import {problemChip, problemDate, problemTitle} from './Problems';
 /** A problem, which leads to the entry that mends it or, in Inspection, to the record behind it. */
 export function ProblemCard({problem}) {
   const {t} = useTranslation();
-  const follow = useEntry();
+  const {follow} = useGo();
   const readOnly = useReadOnly();
   const {reason, about, record, remedy, withdrawal} = problem;
   const mends = !readOnly && Boolean(remedy);
@@ -35,7 +35,7 @@ export const drawProblem = (problem, index) => <ProblemCard key={index} problem=
 /** On the page of something that is not fit for use today: why not. */
 export function ProblemsBoard({problems: all, omit = []}) {
   const {t} = useTranslation();
-  const follow = useEntry();
+  const {follow} = useGo();
   const readOnly = useReadOnly();
   const problems = all?.filter(({reason}) => !omit.includes(reason));
   const withdrawal = !readOnly && problems?.find((problem) => problem.withdrawal)?.withdrawal;

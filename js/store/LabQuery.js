@@ -1,7 +1,8 @@
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, useRoute} from '@react-navigation/native';
 import {createContext, useContext, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {createStore, useStore} from 'zustand';
 import {useLab} from './LabContext';
+import {askedAhead, isWoken} from './ReadAhead';
 
 /** True where queries wait for the others that are under way. */
 export const ReadsLast = createContext(false);
@@ -21,15 +22,20 @@ function inTurn(read, isLast) {
  * The latest answer, `{key, data}`. A screen that is out of view reads nothing again until it is back. Only an answer
  * draws it again: leaving it does not, and nor does a change to the lab.
  */
-function useAnswer(load, key, isPaused) {
+function useAnswer(load, inputs, {isPaused, extend} = {}) {
   const lab = useLab();
+  const key = JSON.stringify(inputs);
   const navigation = useNavigation();
+  const routeKey = useRoute().key;
   const isLast = useContext(ReadsLast);
   // React draws a store's change at once, so an answer that needs no statement shares a frame with its question.
-  const [answers] = useState(() => createStore(() => ({})));
+  const [answers] = useState(() => createStore(() => askedAhead(lab, load, key)?.answer ?? {}));
   const answer = useStore(answers);
   const answeredRevision = useEffectEvent(() => answer.key === key && answer.revision);
-  const read = useEffectEvent(async () => load(lab, answer.key === key ? answer.data : undefined));
+  const read = useEffectEvent(async () => {
+    const data = await (askedAhead(lab, load, key)?.reading ?? load(lab, ...inputs));
+    return extend && answer.key === key ? extend(data, answer.data) : data;
+  });
 
   useEffect(() => {
     if (isPaused) {
@@ -40,7 +46,10 @@ function useAnswer(load, key, isPaused) {
 
     function ask() {
       const {revision} = lab.store.getState();
-      if (revision !== wanted && (navigation.isFocused() || !answers.getState().key)) {
+      if (
+        revision !== wanted &&
+        (isWoken(lab.store.getState(), routeKey) || navigation.isFocused() || !answers.getState().key)
+      ) {
         wanted = revision;
         const isWanted = () => revision === wanted && revision === lab.store.getState().revision;
         inTurn(read, isLast).then(
@@ -63,47 +72,58 @@ function useAnswer(load, key, isPaused) {
       clearTimeout(timer);
       stops.forEach((stop) => stop());
     };
-  }, [lab, navigation, answers, key, isPaused, isLast]);
+  }, [lab, navigation, routeKey, answers, key, isPaused, isLast]);
 
   if (answer.error) {
     throw answer.error;
   }
-  return [answer, answers.setState];
+  return {answer, isCurrent: answer.key === key, setAnswer: answers.setState};
 }
 
-/** What `load(lab)` gives, read again after every change to the lab. Undefined until it has answered for `inputs`. */
+/** What `load(lab, ...inputs)` gives, read again after every change to the lab. Undefined until it has answered. */
 export function useLabQuery(load, inputs = []) {
-  const key = JSON.stringify(inputs);
-  const [answer] = useAnswer((lab) => load(lab), key);
-  return answer.key === key ? answer.data : undefined;
+  const {answer, isCurrent} = useAnswer(load, inputs);
+  return isCurrent ? answer.data : undefined;
 }
 
 /** As useLabQuery, but the last answer stays while the next loads: for inputs that change with each key. */
-export const useSteadyLabQuery = (load, inputs, isPaused) =>
-  useAnswer((lab) => load(lab), JSON.stringify(inputs), isPaused)[0].data;
+export const useSteadyLabQuery = (load, inputs, isPaused) => useAnswer(load, inputs, {isPaused}).answer.data;
+
+/** As useSteadyLabQuery, until an answer `isFinal`. That one stays, whatever changes. */
+export function useLabQueryUntil(isFinal, load, inputs) {
+  const [final, setFinal] = useState();
+  const data = useSteadyLabQuery(load, inputs, Boolean(final));
+  if (!final && data && isFinal(data)) {
+    setFinal(data);
+  }
+  return final ?? data;
+}
 
 const joined = (pages, page) => ({...pages, items: [...pages.items, ...page.items], next: page.next});
 
 /**
- * A list that `loadPage(lab, cursor)` gives a page at a time, as `{items, next}`. The last list stays in view while
- * one for new `inputs` loads, and a change to the lab reloads as far as the user had scrolled.
+ * A list that `loadPage(lab, ...inputs, cursor)` gives a page at a time, as `{items, next}`. The last list stays in view
+ * while one for new `inputs` loads, and a change to the lab reloads as far as the user had scrolled.
  */
 export function useLabPages(loadPage, inputs) {
   const lab = useLab();
-  const key = JSON.stringify(inputs);
   const extended = useRef(null);
-  const [answer, setAnswer] = useAnswer(async (_, shown) => {
-    let pages = await loadPage(lab);
-    while (pages.next && pages.items.length < shown?.items.length) {
-      pages = joined(pages, await loadPage(lab, pages.next));
+  const pageAfter = ({next}) => loadPage(lab, ...inputs, next);
+
+  async function extend(first, shown) {
+    let pages = first;
+    while (pages.next && pages.items.length < shown.items?.length) {
+      pages = joined(pages, await pageAfter(pages));
     }
     return pages;
-  }, key);
+  }
+
+  const {answer, isCurrent, setAnswer} = useAnswer(loadPage, inputs, {extend});
 
   function loadMore() {
-    if (answer.key === key && answer.data.next && extended.current !== answer) {
+    if (isCurrent && answer.data.next && extended.current !== answer) {
       extended.current = answer;
-      loadPage(lab, answer.data.next).then(
+      pageAfter(answer.data).then(
         (page) => setAnswer((now) => (now === answer ? {...answer, data: joined(answer.data, page)} : now)),
         (error) => setAnswer({error}),
       );

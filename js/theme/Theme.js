@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {DefaultTheme} from '@react-navigation/native';
 import {configureFonts, MD3LightTheme} from 'react-native-paper';
 import {colors, tones} from './Colors';
@@ -60,3 +61,7 @@ export const navigationTheme = {
     heavy: {fontFamily: fonts.bold},
   },
 };
+
+/** A style for each tone, from its colours. */
+export const stylesByTone = (styleOf) =>
+  StyleSheet.create(Object.fromEntries(Object.entries(tones).map(([tone, look]) => [tone, styleOf(look)])));

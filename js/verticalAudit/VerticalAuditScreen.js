@@ -9,21 +9,25 @@ import {useInViewFirst} from '../controls/InViewFirst';
 import {ItemCard} from '../controls/ItemCard';
 import {Loading} from '../controls/Loading';
 import {FieldInput} from '../form/inputs/FieldInput';
+import {LinkInput} from '../form/inputs/LinkInput';
 import {readFields} from '../records/definitions/FieldReaders';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
-import {useLabState, useToday} from '../store/LabContext';
+import {useLab, useLabState, useToday} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
+import {readAhead} from '../store/ReadAhead';
 import {groupBy} from '../utilities/Lists';
 
 const TEST = {key: 'testId', label: 'Test', type: 'link', to: 'test_menu', required: true};
 const DAY = {key: 'day', label: 'Day', type: 'date', past: true, required: true};
 
+const readAudit = (lab, testId, day) => lab.verticalAudit.on(testId, day);
+
 function VerticalAudit({testId, day}) {
   const {t} = useTranslation();
   const go = useGo();
-  const audit = useLabQuery((lab) => lab.verticalAudit.on(testId, day), [testId, day]);
+  const audit = useLabQuery(readAudit, [testId, day]);
   const all = audit?.sections.flatMap((section) => section.lines.map((line) => ({...line, section})));
   const drawn = useInViewFirst(all ?? [], {height: 80});
   if (!audit) {
@@ -60,12 +64,18 @@ function VerticalAudit({testId, day}) {
 
 export function VerticalAuditScreen() {
   const {t} = useTranslation();
+  const lab = useLab();
   const today = useToday();
   const [testId, setTestId] = useState(null);
   const [day, setDay] = useState(today);
   const {problems} = readFields([DAY], {day}, {today});
   const isChosen = Boolean(testId) && !problems.day;
   const hasTests = useLabState((state) => state.counts.test_menu > 0);
+  const prepare = (value) =>
+    problems.day ||
+    readAhead(lab, value, (reader) =>
+      Promise.all([LinkInput.readAhead(reader, {value}), reader.read(readAudit, [value, day])]),
+    );
   if (!hasTests) {
     return (
       <LabScreen title={t('verticalAudit.title')}>
@@ -82,7 +92,7 @@ export function VerticalAuditScreen() {
       title={t('verticalAudit.title')}
       actions={isChosen && <Slot name="verticalAudit.actions" testId={testId} day={day} />}>
       <Grid>
-        <FieldInput field={TEST} value={testId} onChange={setTestId} />
+        <FieldInput field={TEST} value={testId} onChange={setTestId} onTouch={prepare} />
         <FieldInput field={DAY} value={day} problem={problems.day} onChange={setDay} />
       </Grid>
       {isChosen ? (

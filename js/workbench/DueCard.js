@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {ItemCard} from '../controls/ItemCard';
 import {entryOf, titleOf} from '../schedules/Tasks';
 import {useGo} from '../shell/Go';
-import {useEntry, useOpenItems} from '../shell/OpenItem';
 import {useToday} from '../store/LabContext';
 import {earliest} from '../utilities/Dates';
 import {cardOf} from './CardText';
@@ -19,8 +18,6 @@ const entriesOf = (items, today) => ({
 export function DueCard({list, items, heading}) {
   const {t} = useTranslation();
   const go = useGo();
-  const openItems = useOpenItems();
-  const follow = useEntry();
   const today = useToday();
   const card = cardOf(items, today);
   const [item] = items;
@@ -28,23 +25,23 @@ export function DueCard({list, items, heading}) {
   const fleet = isFleet(items) && fleetKeyOf(item);
   const opensList = isStack(items);
 
-  function open() {
+  function open(way) {
     if (opensList) {
-      go.to('DueList', {list, likeness: fleet || likenessOf(item), title: fleet ? card.title : titleOf(item)});
+      way.to('DueList', {list, likeness: fleet || likenessOf(item), title: fleet ? card.title : titleOf(item)});
     } else if (!isDone(item)) {
-      openItems(items);
+      way.follow(item.task.entry(items));
     } else if (item.failure && items.length === 1) {
-      go.open(item.failure);
+      way.open(item.failure);
     } else if (item.record.type === item.type) {
-      go.open(item.record);
+      way.open(item.record);
     } else {
-      go.to('Records', {title: card.title, filter: entriesOf(items, today)});
+      way.to('Records', {title: card.title, filter: entriesOf(items, today)});
     }
   }
 
   function shortcut() {
     const {entry, ...button} = (!isDone(item) && item.task.shortcut?.(item)) || {};
-    return entry && {...button, hint: card.title, onPress: () => follow(entry)};
+    return entry && {...button, hint: card.title, onPress: () => go.follow(entry)};
   }
 
   // An item that asks for a new record may be overdue only because its subject is mistyped or no longer applies.
@@ -67,7 +64,7 @@ export function DueCard({list, items, heading}) {
       {...naming}
       chevron={opensList}
       action={!opensList && (shortcut() ?? (item.status === 'overdue' && wayOut()))}
-      onPress={open}
+      {...go.link(open)}
     />
   );
 }

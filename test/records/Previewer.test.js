@@ -4,7 +4,7 @@ import {openTestLab} from '../support/TestLab';
 async function typingAReading() {
   const lab = await openTestLab();
   const limit = await addSample(lab, 'env_limit', {min: '2', max: '8'});
-  const previewOf = lab.records.previewer();
+  const previewOf = lab.records.previewAsTyped;
   const judge = async (value) => (await previewOf('environment', {limit: limit.id, value})).record.values.judgement;
   await judge('');
   return {lab, limit, judge};

@@ -34,7 +34,7 @@ function namedAs(typed, type) {
   return typed && fieldsByKey[key]?.type === 'text' ? {[key]: typed} : {};
 }
 
-function TargetSheet({field, title, within, value, onChange, onClose}) {
+function TargetSheet({field, title, within, value, onChange, onTouch, onClose}) {
   const {t} = useTranslation();
   const go = useGo();
   const canCreate = !useReadOnly() && field.to !== 'any';
@@ -55,6 +55,7 @@ function TargetSheet({field, title, within, value, onChange, onClose}) {
       multiple={field.multiple}
       value={value}
       onChange={onChange}
+      onTouch={onTouch}
       onClose={onClose}
       onSearch={setQuery}
       onMore={items?.length > most ? () => setMost(3 * most) : undefined}
@@ -65,15 +66,15 @@ function TargetSheet({field, title, within, value, onChange, onClose}) {
   );
 }
 
-const readTargets = async ({records}, ids) =>
-  records.link(await records.getMany(ids, {deleted: true, withoutLinks: true}));
+const readTargets = (lab, ids) =>
+  lab.read(async ({records}) => records.link(await records.getMany(ids, {deleted: true, withoutLinks: true})));
 
-export function LinkInput({field, frame, record, value, onChange}) {
+export function LinkInput({field, frame, record, value, onChange, onTouch}) {
   const {t} = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const ids = [value || []].flat();
   const known = [record.links[field.key]].flat().filter((target) => ids.includes(target?.id));
-  const read = useSteadyLabQuery((lab) => lab.read((scope) => readTargets(scope, ids)), [value], ids.length === 0);
+  const read = useSteadyLabQuery(readTargets, [ids], ids.length === 0);
   const targets = read?.filter((target) => ids.includes(target.id)) ?? known;
   return (
     <>
@@ -94,9 +95,12 @@ export function LinkInput({field, frame, record, value, onChange}) {
           within={field.within ? {[field.within]: record.values[field.within]} : {}}
           value={field.multiple ? ids : value}
           onChange={onChange}
+          onTouch={onTouch}
           onClose={() => setOpen(false)}
         />
       )}
     </>
   );
 }
+
+LinkInput.readAhead = ({read}, {value}) => read(readTargets, [[value]]);

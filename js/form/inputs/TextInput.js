@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
 import {ChoiceTile} from '../../controls/ChoiceTile';
 import {TextField} from '../../controls/TextField';
 import {translateDefinition} from '../../locale/Locale';
@@ -14,7 +14,7 @@ export function TextInput({field, frame, recent = [], value, onChange, onFocus, 
     (offer) => offer !== text && matchesQuery(offer, text),
   );
   return (
-    <View style={styles.spaced}>
+    <>
       <TextField
         {...frame}
         multiline={field.multiline}
@@ -43,7 +43,7 @@ export function TextInput({field, frame, recent = [], value, onChange, onFocus, 
           ))}
         </ScrollView>
       )}
-    </View>
+    </>
   );
 }
 

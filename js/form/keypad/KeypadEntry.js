@@ -1,9 +1,11 @@
 import {useEffect, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
 import {AidNote} from '../../controls/AidNote';
 import {Banner} from '../../controls/Banner';
 import {ItemCard} from '../../controls/ItemCard';
+import {Keypad} from '../../controls/Keypad';
 import {Text} from '../../controls/Text';
 import {errorText} from '../../locale/Locale';
 import {typeOf} from '../../records/definitions/Definitions';
@@ -13,6 +15,7 @@ import {useLabQuery, useSteadyLabQuery} from '../../store/LabQuery';
 import {space} from '../../theme/Theme';
 import {NoteChoice} from './NoteChoice';
 import {Readout} from './Readout';
+import {typedFor} from './Walk';
 
 // The height of a full readout with the choice of notes below it.
 const ROOM_FOR_BOTH = 380;
@@ -35,30 +38,43 @@ function LastSaved({saved}) {
   );
 }
 
-/** One step of a KeypadScreen. Its child, the keypad, stays put while the judgement and the note come and go above them. */
-export function KeypadEntry({type, noteKey, Verdict, Question, Explanation, step, settings, children, ...state}) {
-  const {value, note, failure, isSettled, lastSaved, previewOf, onNote} = state;
-  const input = {...step.input, ...settings.input, value};
+const readPreview = async ({records}, type, input, stepInput) => ({
+  ...(await records.previewAsTyped(type, input)),
+  stepInput,
+  isNumber: /\d/.test(input.value),
+});
+
+/** One step of a KeypadScreen. The keypad stays put while the judgement and the note come and go above it. */
+export function KeypadEntry({walk, type, noteKey, Verdict, Question, Explanation, step, settings}) {
+  const go = useGo();
+  const {value, note, failure} = useStore(walk, (now) => typedFor(now, step));
+  const isSettled = useStore(walk, (now) => now.isSaving || now.isOver);
+  const lastSaved = useStore(walk, (now) => [...now.saved.values()].at(-1));
   const scrollRef = useRef(null);
+  const isScrolled = useRef(false);
   const [isCramped, setCramped] = useState(false);
   const measure = ({nativeEvent: {layout}}) => setCramped(layout.height < ROOM_FOR_BOTH);
-  const preview = useSteadyLabQuery(
-    async () => ({...(await previewOf(type, input)), step, isNumber: /\d/.test(value)}),
-    [input],
-    isSettled,
-  );
-  const {record, problems = {}, isNumber} = preview?.step === step ? preview : {};
+  const input = {...step.input, ...settings.input, value};
+  const preview = useSteadyLabQuery(readPreview, [type, input, step.input], isSettled);
+  const {record, problems = {}, isNumber} = preview?.stepInput === step.input ? preview : {};
   const {value: unfinished, [noteKey]: needsNote, ...refusals} = problems;
   const [refusal] = Object.values(refusals);
   const isJudged = record && !unfinished && !refusal;
 
   useEffect(() => {
-    scrollRef.current.scrollTo({y: 0});
+    if (isScrolled.current) {
+      scrollRef.current.scrollTo({y: 0});
+    }
   }, [failure, step, value]);
 
   return (
     <>
-      <ScrollView ref={scrollRef} tabIndex={0} onLayout={measure} contentContainerStyle={styles.page}>
+      <ScrollView
+        ref={scrollRef}
+        tabIndex={0}
+        onLayout={measure}
+        onScroll={({nativeEvent}) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
+        contentContainerStyle={styles.page}>
         <Readout
           step={{...step, ...settings}}
           value={value}
@@ -72,7 +88,13 @@ export function KeypadEntry({type, noteKey, Verdict, Question, Explanation, step
             </Text>
           )}
         </Readout>
-        {refusal && <Banner tone="problem" message={errorText(refusal)} action={step.wayOut} />}
+        {refusal && (
+          <Banner
+            tone="problem"
+            message={errorText(refusal)}
+            action={step.wayOut && {label: step.wayOut.label, onPress: () => go.open(step.wayOut.record)}}
+          />
+        )}
         {failure && !failure.problems && !refusal && <Banner tone="problem" message={errorText(failure)} />}
         {settings.question}
         {Question && isJudged && !failure && <Question record={record} />}
@@ -81,7 +103,7 @@ export function KeypadEntry({type, noteKey, Verdict, Question, Explanation, step
             field={typeOf(type).fieldsByKey[noteKey]}
             value={note}
             isMissed={Boolean(failure?.problems)}
-            onChange={onNote}
+            onChange={(chosen) => walk.change(step, {note: chosen})}
           />
         )}
         {Explanation && isJudged && <Explanation record={record} />}
@@ -89,7 +111,11 @@ export function KeypadEntry({type, noteKey, Verdict, Question, Explanation, step
         {!refusal && <AidNote />}
         {lastSaved && !needsNote && <LastSaved saved={lastSaved} />}
       </ScrollView>
-      {!refusal && <View style={styles.keys}>{children}</View>}
+      {!refusal && (
+        <View style={styles.keys}>
+          <Keypad openEnded={typeOf(type).fieldsByKey.value.openEnded} onRetype={walk.retype} />
+        </View>
+      )}
     </>
   );
 }

@@ -1,27 +1,18 @@
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {Button} from '../../controls/Button';
-import {useFeedback} from '../../controls/Feedback';
+import {useStore} from 'zustand';
 import {IconButton} from '../../controls/IconButton';
-import {Keypad} from '../../controls/Keypad';
 import {PickerSheet} from '../../controls/PickerSheet';
-import {typeOf} from '../../records/definitions/Definitions';
 import {LabScreen} from '../../shell/LabScreen';
-import {useLeaveGuard} from '../../shell/LeaveGuard';
 import {useLab} from '../../store/LabContext';
 import {joinParts} from '../../utilities/Text';
 import {KeypadEntry} from './KeypadEntry';
 import {StepGrid} from './StepGrid';
+import {createWalk} from './Walk';
+import {WalkButtons} from './WalkButtons';
 
 const ROOM_FOR_GRID = 700;
-const UNTOUCHED = {value: '', note: null, failure: null};
-
-// A step that was skipped comes back.
-function startingAt(left, step) {
-  const index = left.indexOf(step);
-  return index < 0 ? [step, ...left] : [...left.slice(index), ...left.slice(0, index)];
-}
 
 function StepPicker({steps, onPick}) {
   const {t} = useTranslation();
@@ -32,7 +23,7 @@ function StepPicker({steps, onPick}) {
       <PickerSheet
         visible={isOpen}
         title={t('keypad.remaining')}
-        options={steps.map(({name, detail}, value) => ({value, label: name, detail}))}
+        options={isOpen && steps.map(({name, detail}, value) => ({value, label: name, detail}))}
         value={0}
         onChange={onPick}
         onClose={() => setOpen(false)}
@@ -45,53 +36,21 @@ function StepPicker({steps, onPick}) {
 export function KeypadWalk({title, steps, columns, save, settingsOf, ...entry}) {
   const {t} = useTranslation();
   const lab = useLab();
-  const {toast} = useFeedback();
-  const [{left, saved, isSaving, isOver}, setProgress] = useState({left: steps, saved: new Map()});
+  const [walk] = useState(() => createWalk(steps));
+  const left = useStore(walk, (now) => now.left);
+  const hasBegun = useStore(walk, (now) => Boolean(settingsOf) && now.typed.size > 0);
   const hasGrid = useWindowDimensions().width >= ROOM_FOR_GRID && Boolean(columns) && steps.length > 1;
-  const [typed, setTyped] = useState(new Map());
-  const [previewOf] = useState(lab.records.previewer);
   const [step, ...later] = left;
-  const typedFor = (one) => ({...UNTOUCHED, ...typed.get(one)});
-  const change = (one, changes) =>
-    setTyped((all) => new Map(all).set(one, {...all.get(one), failure: null, ...changes}));
-  const {value, note} = typedFor(step);
   const stepNow = () => step.at?.(lab.device.clock.now()) ?? step;
-  const settings = settingsOf?.(step, typed.size > 0) ?? {};
-  const leave = useLeaveGuard(left.some((one) => typedFor(one).value));
-
-  // Keys tapped during a save belong to the next value. Dropping them would turn a quick 4.5 into 5.
-  const keyed = isSaving ? later[0] : step;
-
-  function moveOn(done) {
-    if (later.length > 0) {
-      setProgress({left: later, saved: done});
-    } else {
-      const skipped = steps.length - done.size;
-      toast(joinParts(t('keypad.saved', {count: done.size}), skipped > 0 && t('keypad.skipped', {skipped})));
-      setProgress({left, saved, isOver: true});
-      leave();
-    }
-  }
+  const settings = settingsOf?.(step, hasBegun) ?? {};
 
   // Judged afresh, so that a note picked for a mistyped value is not saved with the corrected one.
-  async function saveStep() {
-    setProgress({left, saved, isSaving: true});
-    try {
-      const input = {...stepNow().input, ...settings.input, value};
-      const {problems} = await previewOf(entry.type, input);
-      moveOn(new Map(saved).set(step, await save(lab, {...input, [entry.noteKey]: problems[entry.noteKey] && note})));
-    } catch (failure) {
-      setProgress({left, saved});
-      change(later[0], typedFor(later[0]));
-      change(step, {failure});
-    }
+  async function write({value, note}) {
+    const input = {...stepNow().input, ...settings.input, value};
+    const needsNote = note && (await lab.records.previewAsTyped(entry.type, input)).problems[entry.noteKey];
+    return save(lab, {...input, [entry.noteKey]: needsNote ? note : undefined});
   }
 
-  const jumpTo = useCallback(
-    (to) => setProgress((now) => (now.isSaving ? now : {...now, left: startingAt(now.left, to)})),
-    [],
-  );
-  const isSettled = Boolean(isSaving || isOver);
   return (
     <LabScreen
       title={title}
@@ -99,38 +58,20 @@ export function KeypadWalk({title, steps, columns, save, settingsOf, ...entry}) 
         t('keypad.position', {at: steps.length - later.length, of: steps.length}),
         stepNow().occasion,
       )}
-      actions={later.length > 0 && <StepPicker steps={left} onPick={(index) => jumpTo(left[index])} />}
+      actions={later.length > 0 && <StepPicker steps={left} onPick={(index) => walk.jumpTo(left[index])} />}
       scroll={false}
       footer={
-        <>
-          {steps.length > 1 && (
-            <Button kind="outlined" label={t('keypad.skip')} disabled={isSettled} onPress={() => moveOn(saved)} />
-          )}
-          <Button
-            label={t(later.length > 0 ? 'keypad.saveAndNext' : 'keypad.saveAndFinish')}
-            disabled={isOver || settings.isWaiting || !/\d/.test(value)}
-            onPress={saveStep}
-          />
-        </>
+        <WalkButtons
+          {...{walk, write}}
+          canSkip={steps.length > 1}
+          isLast={later.length === 0}
+          isWaiting={settings.isWaiting}
+        />
       }>
       <View style={styles.sides}>
-        {hasGrid && <StepGrid {...{steps, columns, saved, typed}} current={step} onPick={jumpTo} />}
+        {hasGrid && <StepGrid {...{walk, steps, columns}} />}
         <View style={styles.side}>
-          <KeypadEntry
-            settings={settings}
-            {...entry}
-            {...typedFor(step)}
-            step={step}
-            previewOf={previewOf}
-            isSettled={isSettled}
-            lastSaved={[...saved.values()].at(-1)}
-            onNote={(chosen) => change(step, {note: chosen})}>
-            <Keypad
-              openEnded={typeOf(entry.type).fieldsByKey.value.openEnded}
-              value={typedFor(keyed).value}
-              onChange={(next) => change(keyed, {value: next})}
-            />
-          </KeypadEntry>
+          <KeypadEntry {...entry} {...{walk, step, settings}} />
         </View>
       </View>
     </LabScreen>

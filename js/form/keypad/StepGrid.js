@@ -1,6 +1,7 @@
 import {memo, useCallback, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
 import {Icon} from '../../controls/Icon';
 import {GridHeadings, GridLine} from '../../controls/TableGrid';
 import {Text} from '../../controls/Text';
@@ -32,13 +33,18 @@ const Cell = memo(function StepCell({step, record, value, isCurrent, onPick}) {
   );
 });
 
-/** All of a walk's steps by their `row` and `column`. `saved` is a Map from a step to its record. */
-export function StepGrid({steps, columns, current, saved, typed, onPick}) {
+/** All of a walk's steps by their `row` and `column`. */
+export function StepGrid({walk, steps, columns}) {
   const {t} = useTranslation();
+  const {
+    left: [current],
+    saved,
+    typed,
+  } = useStore(walk);
   const go = useGo();
   const scroller = useRef(null);
   const tops = useRef({});
-  const pick = useCallback((step, record) => (record ? go.open(record) : onPick(step)), [go, onPick]);
+  const pick = useCallback((step, record) => (record ? go.open(record) : walk.jumpTo(step)), [go, walk]);
   // A later entry can change an earlier one's verdict.
   const ids = [...saved.values()].map(({id}) => id);
   const records = useSteadyLabQuery(

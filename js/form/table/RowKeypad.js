@@ -95,7 +95,7 @@ export function RowKeypad({field, rows, record, onChange, onClose}) {
       {isFull ? (
         <Text muted>{t('table.full', {most: mostRowsOf(field)})}</Text>
       ) : (
-        <Keypad value={value} openEnded={columns[earlier.length].openEnded} onChange={setValue} />
+        <Keypad openEnded={columns[earlier.length].openEnded} onRetype={setValue} />
       )}
     </Sheet>
   );

@@ -9,7 +9,7 @@ import {EmptyState} from '../../controls/EmptyState';
 import {ItemCard} from '../../controls/ItemCard';
 import {LongBoard} from '../../controls/LongBoard';
 import {Text} from '../../controls/Text';
-import {useEntry} from '../../shell/OpenItem';
+import {useGo} from '../../shell/Go';
 import {space} from '../../theme/Theme';
 import {monthOf} from '../../utilities/Dates';
 import {describeException, sheetFiguresOf, sheetNameOf} from '../Wording';
@@ -43,7 +43,7 @@ export function SheetPicture({sheet, size = 'whole'}) {
 
 export function ExceptionBoard({exceptions}) {
   const {t} = useTranslation();
-  const follow = useEntry();
+  const {follow} = useGo();
 
   function drawException(exception, index) {
     const {title, detail, action} = describeException(exception);
@@ -74,7 +74,7 @@ export function ExceptionBoard({exceptions}) {
 }
 
 export function SheetTable({sheet: {kind, contents, month}}) {
-  const follow = useEntry();
+  const {follow} = useGo();
   const table = kind.tableOf?.(contents, monthOf(month));
 
   const drawRow = ({name, cells, entry}, index) => (

@@ -61,7 +61,7 @@ export function MatrixScreen() {
   const section = sections?.mine;
   const view = {by, activity, section, query};
   const pages = useLabPages(
-    (lab, cursor) => (sections ? lab.read((scope) => matrixPage(scope, view, cursor)) : {}),
+    (lab, isReady, asked, cursor) => (isReady ? lab.read((scope) => matrixPage(scope, asked, cursor)) : {}),
     [Boolean(sections), view],
   );
   const {staff = [], items: rows, hasWork} = pages;

@@ -8,8 +8,8 @@ import {FormField} from '../../form/FormField';
 import {typeOf} from '../../records/definitions/Definitions';
 import {isInactive} from '../../records/definitions/Values';
 import {valuesOn} from '../../records/history/EffectiveDated';
+import {useGo} from '../../shell/Go';
 import {LinkCard} from '../../shell/LinkCard';
-import {useEntry} from '../../shell/OpenItem';
 import {StandingBoard} from '../../standing/ProblemCard';
 import {distinct} from '../../utilities/Lists';
 import {PanelRunScreen} from './PanelRunScreen';
@@ -72,7 +72,7 @@ function ControlChoice({
 
 function RunButton({record}) {
   const {t} = useTranslation();
-  const follow = useEntry();
+  const {follow} = useGo();
   return (
     isRun(record) && (
       <Button icon="play-outline" label={t('checklists.panels.run')} onPress={() => follow(panelEntry(record.id))} />

@@ -40,20 +40,20 @@ export const wantedByType = (groups, clauses) =>
     return wanted.length > 0 ? {...totalOf(wanted), arm} : [];
   });
 
+/**
+ * The categories that have ever had evidence for any of these clauses: `{category, count, latestDay, arms}`. The
+ * count is the period's. `arms` is a filter, and serves for any period.
+ */
+export async function clauseSources(scope, ids, period = {}) {
+  const clauses = clauseIds.filter((clause) => ids.some((id) => isUnderClause(clause, id)));
+  const parts = wantedByType(await selectEvidenceGroups(scope, period, clauses), clauses);
+  return [...groupBy(parts, ({arm}) => typeOf(arm.type).category)]
+    .map(([category, own]) => ({category, ...totalOf(own), arms: own.map(({arm}) => arm)}))
+    .sort((one, other) => other.count - one.count);
+}
+
 /** `lab.evidence`: records by ISO 15189 clause. A clause counts its own and its descendants', each record once. */
 export const createEvidence = (lab) => ({
   totals: (period) => lab.read((scope) => clauseTotals(scope, period)),
-
-  /**
-   * The categories that have ever had evidence for any of these clauses: `{category, count, latestDay, arms}`. The
-   * count is the period's. `arms` is a filter, and serves for any period.
-   */
-  sources: (ids, period = {}) =>
-    lab.read(async (scope) => {
-      const clauses = clauseIds.filter((clause) => ids.some((id) => isUnderClause(clause, id)));
-      const parts = wantedByType(await selectEvidenceGroups(scope, period, clauses), clauses);
-      return [...groupBy(parts, ({arm}) => typeOf(arm.type).category)]
-        .map(([category, own]) => ({category, ...totalOf(own), arms: own.map(({arm}) => arm)}))
-        .sort((one, other) => other.count - one.count);
-    }),
+  sources: (ids, period) => lab.read((scope) => clauseSources(scope, ids, period)),
 });

@@ -1,6 +1,7 @@
 import {dayOf, earliest} from '../../utilities/Dates';
 import {distinct, groupBy} from '../../utilities/Lists';
 import {allTypes, typeOf} from '../definitions/Definitions';
+import {readOnce} from '../reading/ReadOnce';
 import {countByArm} from '../reading/RecordQueries';
 import {clausesOfFilingKey, NOT_EVIDENCE} from './Filing';
 import {editionsOf, inForceDuring, isUnderAny} from './InForceDuring';
@@ -16,7 +17,7 @@ const FILING_VALUE = `CASE WHEN filing_key = '${NOT_EVIDENCE}' THEN filing_key $
   .map((type) => `WHEN type = '${type.id}' THEN ${filingValueSql(type)}`)
   .join(' ')} ELSE filing_key END`;
 
-async function presentGroups({sql}) {
+const presentGroups = readOnce(async ({sql}) => {
   const rows = await sql(
     `SELECT type, ${FILING_VALUE} AS value, json_group_array(filing_key) AS filingKeys, sum(count) AS count,
       max(latest_day) AS latestDay
@@ -26,7 +27,7 @@ async function presentGroups({sql}) {
     const filingKeys = JSON.parse(row.filingKeys);
     return {type, filingKeys, count, latestDay, clauses: clausesOfFilingKey(typeOf(type), filingKeys[0], value)};
   });
-}
+});
 
 /** A group for each record that has editions. It counts in a period alone, under the clauses that stood then. */
 function groupsOfEditions(type, editions, period) {
@@ -63,15 +64,17 @@ export async function selectEvidenceGroups(scope, period, clauses) {
   }
   const [plain, withEditions] = [[], []];
   const uncounted = (group) => (period.from ? {...group, count: 0, latestDay: undefined} : group);
+  const isWanted = (group) => !clauses || isUnderAny(group, clauses);
   for (const [type, groups] of groupBy(present, (group) => group.type)) {
-    const editions = await editionsOf(scope, type, clauses);
-    if (editions) {
+    if (scope.rules('editions', type).length > 0) {
+      // With no period, editions could only show that the type is under these clauses, as its present groups may.
+      const isShown = !period.from && groups.some(isWanted) && clauses;
+      const editions = isShown ? groups : await editionsOf(scope, type, clauses);
       withEditions.push(...groups.map(uncounted), ...groupsOfEditions(type, editions, period));
     } else {
       plain.push(...groups);
     }
   }
-  const isWanted = (group) => !clauses || isUnderAny(group, clauses);
   const wanted = plain.filter(isWanted);
   return [
     ...(period.from ? await countedDuring(scope, wanted, period) : wanted),

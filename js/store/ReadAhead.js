@@ -1,0 +1,47 @@
+// A finger that stays down for longer, or that went on to scroll, leaves answers that the time of day may have outdated.
+const FRESH_MS = 2000;
+
+const latestOf = new WeakMap();
+
+const revisionOf = (lab) => lab.store.getState().revision;
+
+function current(lab) {
+  const latest = latestOf.get(lab);
+  const isFresh = latest?.revision === revisionOf(lab) && Math.abs(lab.device.clock.now() - latest.begunAt) < FRESH_MS;
+  return isFresh ? latest : undefined;
+}
+
+/**
+ * Starts on what is about to be drawn, so that it is drawn once, whole. `work({lab, read})` calls `read(load, inputs)`
+ * as the components will call useLabQuery. A failure is theirs to show.
+ */
+export function readAhead(lab, purpose, work) {
+  const ahead = {purpose, revision: revisionOf(lab), begunAt: lab.device.clock.now(), asked: []};
+  function read(load, inputs = []) {
+    const asked = {load, key: JSON.stringify(inputs), reading: (async () => load(lab, ...inputs))()};
+    ahead.asked.push(asked);
+    return asked.reading.then((data) => {
+      asked.answer = {key: asked.key, revision: ahead.revision, data};
+      return data;
+    });
+  }
+  ahead.ended = Promise.allSettled([(async () => work({lab, read}))()]);
+  latestOf.set(lab, ahead);
+  return ahead;
+}
+
+/** Resolves once the reading for this purpose has ended. Reading that has begun serves once. */
+export function finishReadingAhead(lab, purpose, work) {
+  const begun = current(lab);
+  const ahead = begun?.purpose === purpose ? begun : readAhead(lab, purpose, work);
+  ahead.purpose = undefined;
+  return ahead.ended;
+}
+
+/** `{reading, answer}`, if that was asked ahead and nothing has changed since. The `answer` may be yet to come. */
+export const askedAhead = (lab, load, key) => current(lab)?.asked.find((one) => one.load === load && one.key === key);
+
+/** Lets a covered screen catch up with the lab, since it is about to be in view again. */
+export const wake = ({store}, routeKey) => store.setState(({revision}) => ({woken: {routeKey, revision}}));
+
+export const isWoken = ({woken, revision}, routeKey) => woken?.routeKey === routeKey && woken.revision === revision;
