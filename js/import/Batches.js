@@ -5,7 +5,7 @@ import {typesLinkingTo} from '../records/reading/LinkQueries';
 import {assessUnjudged} from '../records/writing/Assess';
 import {readReason} from '../records/writing/RecordWriter';
 import {RuleError} from '../utilities/Errors';
-import {chunksOf, distinct} from '../utilities/Lists';
+import {distinct} from '../utilities/Lists';
 import {operatorsAddedBy} from './Directories';
 import {leftOutOf, withNewRows} from './Edited';
 import {withRowsMatched} from './Kinds';
@@ -13,8 +13,6 @@ import {forgetNames, rememberLayout} from './Layouts';
 import {basisOf, planImport} from './Preview';
 
 // Each import is an `import_batch` record, whose id marks the records that it added.
-
-const RECORDS_PER_STEP = 1000;
 
 /** The ids of the types that a batch added, in the order in which it added them. */
 export const typesAddedBy = ({values}) => values.importType.split(' ');
@@ -59,12 +57,12 @@ export async function commitImport(scope, preview, {fileName, onProgress, ...ans
   for (const part of parts) {
     const answered = {...part.mapping, matches: mapping.matches};
     const plan = isCurrent ? part : await planAgain(scope, {...part, mapping: answered}, plans, batch.id);
-    const steps = chunksOf(await completed(scope, part, plan.entries, answers), RECORDS_PER_STEP);
+    const entries = await completed(scope, part, plan.entries, answers);
     await scope.together(async () => {
-      for (const [index, step] of steps.entries()) {
-        await scope.addAssessed(part.mapping.format.id, step, {batchId: batch.id});
-        onProgress?.((plans.length + (index + 1) / steps.length) / parts.length);
-      }
+      await scope.addAssessed(part.mapping.format.id, entries, {
+        batchId: batch.id,
+        onProgress: (fraction) => onProgress?.((plans.length + fraction) / parts.length),
+      });
       await part.mapping.format.keepTyped?.(
         scope,
         {

@@ -14,13 +14,11 @@ async function judge(scope, results) {
   const runs = await runsByTime(scope, complete);
   runs.forEach(({runId}, {values}) => (values.runId = runId));
   const verdicts = await judgeAmongNeighbours(scope, complete, runs);
-  const distanceOf = onceEach(
-    (values) => ({z: zOf(values)}),
-    ({value, mean, sd}) => `${value} ${mean} ${sd}`,
-  );
+  const distanceOf = onceEach((mean) => onceEach((sd) => onceEach((value) => ({z: zOf({value, mean, sd})}))));
   const valuesOf = onceEach(verdictValues);
   verdicts.forEach((verdict, result) => {
-    setValues(result, distanceOf(result.values));
+    const {value, mean, sd} = result.values;
+    setValues(result, distanceOf(mean)(sd)(value));
     setValues(result, valuesOf(verdict));
   });
 }

@@ -1,6 +1,6 @@
 import {chunksOf} from '../utilities/Lists';
 
-const ROWS_PER_INSERT = 500;
+export const ROWS_PER_INSERT = 500;
 
 /** Follows IN, and takes one parameter: a list as JSON. */
 export const LIST = '(SELECT value FROM json_each(?))';

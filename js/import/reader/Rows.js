@@ -59,21 +59,19 @@ function shiftedTest({headings, rows}) {
 }
 
 /**
- * Puts each time of day with its date, or with the row's own where it has no column for one. A field that `isTimed`
+ * Puts a time of day with its date, or with the row's own where it has no column for one. A field that `isTimed`
  * measures how long something took, so a missing time is not taken for midnight.
  */
-function joinTimes(mapping, row, times) {
+function joinTime(mapping, row, time) {
   const {values, columns} = row;
-  for (const time of times) {
-    const field = mapping.format.fieldsByKey[time.timeFor];
-    const date = columns[field.key] ? values[field.key] : values[time.key] && values.occurredAt;
-    if (date && values[time.key]) {
-      values[field.key] = withTime(date, values[time.key]);
-    } else if (date && !date.timed && field.isTimed && (field.required || columns[time.key]) && !row.reasons.length) {
-      reject(mapping, row, field, problem('notATime'));
-    }
-    delete values[time.key];
+  const field = mapping.format.fieldsByKey[time.timeFor];
+  const date = columns[field.key] ? values[field.key] : values[time.key] && values.occurredAt;
+  if (date && values[time.key]) {
+    values[field.key] = withTime(date, values[time.key]);
+  } else if (date && !date.timed && field.isTimed && (field.required || columns[time.key]) && !row.reasons.length) {
+    reject(mapping, row, field, problem('notATime'));
   }
+  delete values[time.key];
 }
 
 /** Turns each row's date and time into an instant. In the hour that repeats in autumn, a log's order tells which is meant. */
@@ -150,7 +148,7 @@ function turnIntoSd(mapping, row, field) {
 function readPart(mapping, {number, cells}, {name, columns, readers, spreads, lacking}) {
   const {format} = mapping;
   const row = {number, name, cells, columns, values: name ? {[format.wide.across]: name} : {}, reasons: []};
-  for (const {field, index, readText} of readers) {
+  readers.forEach(({field, index, readText}) => {
     const read = readText(cells[index]);
     if (read.problem) {
       reject(mapping, row, field, read);
@@ -159,7 +157,7 @@ function readPart(mapping, {number, cells}, {name, columns, readers, spreads, la
     } else if (read.value !== undefined) {
       row.values[field.key] = read.value;
     }
-  }
+  });
   spreads.forEach((field) => row.values[field.key] && turnIntoSd(mapping, row, field));
   lacking.forEach((field) => reject(mapping, row, field, problem('needsColumn')));
   if (row.reasons.length === 0 && format.needsOneOf?.every((key) => !row.values[key])) {
@@ -195,7 +193,7 @@ export function readRows(mapping) {
   const times = format.fields.filter(
     ({key, timeFor}) => timeFor && (isRead(key) || format.fieldsByKey[timeFor].isTimed),
   );
-  rows.forEach((row) => joinTimes(mapping, row, times));
+  times.forEach((time) => rows.forEach((row) => joinTime(mapping, row, time)));
   format.fields.filter(({cell}) => cell === instantCell).forEach((field) => placeInTime(mapping, rows, field));
   return format.joinLines?.(mapping, rows) ?? rows;
 }

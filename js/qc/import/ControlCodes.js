@@ -2,7 +2,7 @@ import {nameKey} from '../../import/Directories';
 import {isPrivateId, questionIdOf, withAnswer} from '../../import/Names';
 import {wordsOf} from '../../import/reader/ValueCells';
 import {t} from '../../locale/Locale';
-import {byName, distinct} from '../../utilities/Lists';
+import {byName, distinct, onceEach} from '../../utilities/Lists';
 import {sameNameKey} from '../../utilities/Text';
 import {levelKeyOf} from '../Series';
 
@@ -69,16 +69,21 @@ export function controlTest(mapping, series) {
   const resembles = (code) =>
     CONTROL_WORD.test(code) ||
     (/[a-z]/i.test(code) && (levels.has(levelKeyOf(code)) || lots.some((lot) => holds(code, lot))));
-
-  return (row) => {
-    const {values} = row;
-    const type = cellOf(row, columns, 'sampleType');
+  const verdictOfType = onceEach((type) => {
     if (CONTROL_WORD.test(type) || NOT_A_CONTROL.test(type)) {
       return CONTROL_WORD.test(type) && !NEVER_A_CONTROL.test(type) && SURE;
     }
+  });
+  const isMark = onceEach((text) => isFilled(text) && !NOT_A_CONTROL.test(text));
+
+  return (row) => {
+    const byType = verdictOfType(cellOf(row, columns, 'sampleType'));
+    if (byType !== undefined) {
+      return byType;
+    }
     const codes = keys.map((key) => cellOf(row, columns, key));
     const hasPatient = namesPatient(row);
-    const isMarked = ownKeys.some((key) => isFilled(values[key]) && !NOT_A_CONTROL.test(values[key]));
+    const isMarked = ownKeys.some((key) => isMark(row.values[key]));
     if (!hasPatient && (isMarked || codes.some((code) => CONTROL_NAME.test(code)))) {
       return SURE;
     }

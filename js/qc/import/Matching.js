@@ -30,13 +30,9 @@ function narrowed(some, isWanted) {
 }
 
 // Where a row names no lot, it is of the one that was in use at its time. The first lot covers all earlier times.
-function inUseAt(series, occurredAt) {
-  if (series.length < 2) {
-    return series;
-  }
-  const day = dayOf(occurredAt);
+function inUseAt(series, occurredAt, day) {
   const unended = narrowed(series, ({values}) => !(values.endedOn < day));
-  if (unended.length === 1) {
+  if (unended.length < 2) {
     return unended;
   }
   const since = latest(occurredAt, earliest(...unended.map((one) => one.occurredAt)));
@@ -60,16 +56,17 @@ async function createMatcher(scope, mapping, names, series) {
     mapping.columns.device && (await directoryFor(scope, fieldsByKey.device)),
   ];
   const given = givenValues(mapping);
-  const settlers = new Map();
+  const dayAt = onceEach(dayOf);
+  const settlersOf = onceEach(() => onceEach(() => new Map()));
 
   function settle(row, key, name, directory, narrow) {
     const isPrivate = key === 'control' && row.isPrivate;
-    const id = `${key} ${isPrivate} ${narrow?.device} ${name}`;
-    if (!settlers.has(id)) {
+    const settlers = settlersOf(isPrivate ? 'private' : key)(narrow?.device);
+    if (!settlers.has(name)) {
       const field = {...fieldsByKey[key], neverBlank: true};
-      settlers.set(id, names.settlerOf({field, name, directory, narrow, isPrivate}));
+      settlers.set(name, names.settlerOf({field, name, directory, narrow, isPrivate}));
     }
-    const {value, answer} = settlers.get(id)(row);
+    const {value, answer} = settlers.get(name)(row);
     if (answer === SKIP) {
       row.skipped = isPrivate ? NOT_CONTROLS : 'qc.import.leftOut';
     }
@@ -91,7 +88,8 @@ async function createMatcher(scope, mapping, names, series) {
 
   function ofControl(row, values, assay) {
     const {device, code, isOutright, named} = controlsOf(assay)(values);
-    const fitting = (some) => inUseAt(some, values.occurredAt ?? scope.now);
+    const {occurredAt = scope.now} = values;
+    const fitting = (some) => inUseAt(some, occurredAt, dayAt(occurredAt));
     const outright = isOutright && !row.isPrivate && fitting(named);
     if (outright && outright.length < 2) {
       return outright;

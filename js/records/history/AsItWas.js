@@ -6,11 +6,11 @@ import {periodOn} from './EffectiveDated';
 // A register tells of the present, unless it is asked about a day. An entry tells of its own day, and so does
 // everything that it links to.
 
-const isRegister = (type) => Boolean(type.register || type.inactiveWhen);
+const isRegister = onceEach((id) => Boolean(typeOf(id).register || typeOf(id).inactiveWhen));
 
 /** The day that an entry tells of. A month's result tells of that month's end. */
 export function dayToldBy({type, day, values}) {
-  if (!isRegister(typeOf(type))) {
+  if (!isRegister(type)) {
     return values.month?.slice(0, 7) < day.slice(0, 7) ? `${values.month.slice(0, 7)}-31` : day;
   }
 }
@@ -31,25 +31,28 @@ export function lookBackAmong(known) {
     distinct([...known.values()].flatMap(({values}) => values.periods?.slice(1) ?? []).map(({from}) => from)).sort(),
   );
   const seenSince = onceEach(() => new Map());
-  const seenOn = onceEach((day) => seenSince(changes().findLast((from) => from <= day)));
   const copiesOf = onceEach((record) => onceEach((period) => ({...record, values: valuesIn(period, record.values)})));
 
-  function targetOn(id, day) {
-    const seen = seenOn(day);
-    if (!seen.has(id)) {
+  const targetsOn = onceEach((day) => {
+    const seen = seenSince(changes().findLast((from) => from <= day));
+    function look(id) {
       const target = known.get(id);
       // Set first, so that records that link to each other do not go round for ever.
-      seen.set(id, target).set(id, target && isRegister(typeOf(target.type)) ? recordOn(target, day) : target);
+      seen.set(id, target).set(id, target && isRegister(target.type) ? recordOn(target, day) : target);
+      return seen.get(id);
     }
-    return seen.get(id);
-  }
+    return (id) => (id ? (seen.get(id) ?? look(id)) : undefined);
+  });
 
   function linksOn({type, values, links}, day) {
     let then = links;
-    const find = (id) => targetOn(id, day);
+    const find = targetsOn(day);
     linkKeysOf(type).forEach((key) => {
       const target = targetsOf(values[key], find);
-      then = target === links[key] ? then : {...then, [key]: target};
+      if (target !== links[key]) {
+        then = {...then};
+        then[key] = target;
+      }
     });
     return then;
   }

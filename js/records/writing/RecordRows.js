@@ -1,5 +1,5 @@
-import {insertRows, LIST} from '../../store/Sql';
-import {groupBy} from '../../utilities/Lists';
+import {insertRows, LIST, ROWS_PER_INSERT} from '../../store/Sql';
+import {chunksOf, groupBy} from '../../utilities/Lists';
 import {typeOf} from '../definitions/Definitions';
 import {isInactive, keyOf, lastingStateOf, subjectOf} from '../definitions/Values';
 import {filingKeyOf, filingKeysMovedBy} from '../evidence/Filing';
@@ -57,29 +57,31 @@ function neighbouringIds(id) {
   return (index) => start + index.toString(16).padStart(5, '0');
 }
 
+const INSERT_RECORDS = (values) =>
+  `INSERT INTO record (clock_behind, created_at, created_day, batch_id, type, seq, id, unique_key, ${CONTENT})
+  SELECT ${CLOCK_BEHIND}, ?, ?, ?, ?, * FROM (${values})`;
+
 /** Stores new records of one type, each with the audit row of its creation, and gives them their ids. */
-export async function insertRecords(scope, type, records, batchId = null) {
+export async function insertRecords(scope, type, records, {batchId = null, onProgress}) {
   const {sql, now, today} = scope;
   const last = await lastSeq(scope);
   const idAt = neighbouringIds(scope.newId());
   const parts = searchPartsOf(type, records);
-  const rows = records.map((record, index) => {
+  function rowOf(record, index) {
     record.seq = last + index + 1;
     record.id = idAt(index);
     record.createdAt = now;
     record.createdDay = today;
     record.batchId = batchId;
     return [record.seq, record.id, uniqueKeyOf(type, record)].concat(contentOf(type, record, parts[index]));
-  });
-  await insertRows(
-    sql,
-    (
-      values,
-    ) => `INSERT INTO record (clock_behind, created_at, created_day, batch_id, type, seq, id, unique_key, ${CONTENT})
-      SELECT ${CLOCK_BEHIND}, ?, ?, ?, ?, * FROM (${values})`,
-    rows,
-    [behindParam(now), now, today, batchId, type.id],
-  );
+  }
+  let stored = 0;
+  for (const chunk of chunksOf(records, ROWS_PER_INSERT)) {
+    const rows = chunk.map((record, index) => rowOf(record, stored + index));
+    await insertRows(sql, INSERT_RECORDS, rows, [behindParam(now), now, today, batchId, type.id]);
+    stored += chunk.length;
+    onProgress?.(stored / records.length);
+  }
   await auditCreations(scope, last, type.signOff?.signer);
   await changeLinks(scope, ADD_LINKS, records);
   await noteWords(scope, type.id, records, parts);

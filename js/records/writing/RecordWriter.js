@@ -106,14 +106,14 @@ export function createRecordWriter(scope) {
   }
 
   /** Stores what `assess` made of some inputs. The lab must not have changed since in any way that bears on them. */
-  async function addAssessed(typeName, entries, {batchId, inputs = []}) {
+  async function addAssessed(typeName, entries, {inputs = [], ...options}) {
     entries.forEach((entry) => refuseProblems(entry.problems));
     const records = entries.map((entry) => entry.record);
     if (records.length > 0) {
       const type = typeOf(typeName);
       records.forEach((record) => keepPeriods(type, record));
       records.forEach((record) => confirmSignatures(scope, undefined, record));
-      await insertRecords(scope, type, records, batchId);
+      await insertRecords(scope, type, records, options);
       for (const [index, {attachments}] of inputs.entries()) {
         if (attachments?.length > 0) {
           await storeAttachments(scope, records[index].id, attachments);
