@@ -58,7 +58,7 @@ export async function readSheets(scope, month, sectionId, {inView} = {}) {
       own.filter((sheet) => !inView || isInDoubt(sheet) || !(isViewFull || sheet.isSigned)),
     );
     for (const sheet of own.filter(isListed)) {
-      const placing = await readPlacing(scope, sheet);
+      const placing = sections.all.length > 0 ? await readPlacing(scope, sheet) : [];
       const isAsked = () =>
         !isHistory(sheet, firstMonth) && dueIn(sections, placing).some((id) => firstUnpaused(month, id) === month);
       if (placing.length === 0 || placing.some((record) => sections.shows(record, sectionId))) {

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useDeferredValue, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AidNote} from '../controls/AidNote';
 import {Banner} from '../controls/Banner';
@@ -140,11 +140,12 @@ function useSheets(month, sections) {
   );
   const sheets = answer && answer.key === key ? answer.sheets : undefined;
   const isWhole = sheets?.every(isRead);
+  const partlyDrawn = useDeferredValue(isWhole === false && key);
   useEffect(() => {
-    if (isWhole === false) {
-      setWholeKey(key);
+    if (partlyDrawn) {
+      setWholeKey(partlyDrawn);
     }
-  }, [isWhole, key]);
+  }, [partlyDrawn]);
   return {sheets, isWhole};
 }
 

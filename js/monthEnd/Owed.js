@@ -1,9 +1,11 @@
 import {RETIREMENT} from '../equipment/Status';
+import {readOnce} from '../records/reading/ReadOnce';
 import {readCycle} from '../schedules/CycleChanges';
 import {firstUnpaused} from '../schedules/Months';
 import {readMeta} from '../store/Meta';
 import {addMonths, earliest, latest, monthOf, startOfMonth} from '../utilities/Dates';
 import {SHEET} from './Kinds';
+import {readThings} from './Sheets';
 
 // A thing is owed a sheet, even a blank one, while one of its kind's `owedBy` is in use. Any other has a sheet only in
 // a month with something to show. Either must be signed, unless it is history or its month is paused.
@@ -19,11 +21,13 @@ export function stretchesOf(kind, {type, id, day, createdDay, values}) {
   });
 }
 
+const readRetirements = readOnce(({records}) => records.find({of: RETIREMENT, withoutLinks: true}));
+
 /** Gives `(month) => Set`: the ids of the things that are owed a sheet in a month from this one on. Retirement ends that. */
-export async function readOwed({records}, kind, firstMonth) {
-  const find = (filter) => records.find({...filter, withoutLinks: true});
-  const sources = await find({of: Object.keys(kind.owedBy), notOver: {endedOn: firstMonth}});
-  const retirements = sources.some(({values}) => values.device) ? await find({of: RETIREMENT}) : [];
+export async function readOwed(scope, kind, firstMonth) {
+  const filter = {of: Object.keys(kind.owedBy), notOver: {endedOn: firstMonth}, withoutLinks: true};
+  const sources = await (kind.owedBy[kind.of] ? readThings(scope, kind.of) : scope.records.find(filter));
+  const retirements = sources.some(({values}) => values.device) ? await readRetirements(scope) : [];
   const retiredOn = new Map(retirements.map(({values, day}) => [values.device, day]));
   const stretches = sources.flatMap((source) => stretchesOf(kind, source));
   return (month) => {

@@ -32,7 +32,7 @@ export const stands = (record) => isSignedOff(record) && !record.values.changedO
 
 const signOffAmong = (signed, {log}, id) => signed.find(({values}) => values.log === log && values.thing === id);
 
-const readThings = readOnce(async ({records}, of) =>
+export const readThings = readOnce(async ({records}, of) =>
   records.link(await records.find({of, withoutLinks: true, oldestFirst: true})),
 );
 

@@ -12,7 +12,7 @@ import {daysOf} from '../../utilities/Dates';
 import {byName, distinct, groupBy} from '../../utilities/Lists';
 import {joinParts} from '../../utilities/Text';
 import {controlTaskOf} from '../panels/Marks';
-import {readControls, readLooseControls} from '../standing/Controls';
+import {readControls, readControlsAndLoose} from '../standing/Controls';
 import {controlProblems, expiredLotOn, wasRunMissed} from '../standing/ControlStanding';
 import {readSeriesMonths, seriesFigures, traceOf} from './SeriesFigures';
 
@@ -111,20 +111,15 @@ const deviceIdsOf = ({thing, covered}) => (thing ? covered.map(({id}) => id) : [
 
 /** The contents of QC sheets. Signing one explains whatever the gap finder holds against its controls, so it shows all of that. */
 export async function readQcMonth(scope, sheets, period) {
-  const controls = [
-    ...(await readControls(
-      scope,
-      sheets.flatMap(({covered}) => covered.map(({id}) => id)),
-      period,
-    )),
-    ...(sheets.some(({thing}) => !thing) ? await readLooseControls(scope, period) : []),
-  ].sort((one, other) => byName(one.name, other.name));
+  const read = sheets.some(({thing}) => !thing) ? readControlsAndLoose : readControls;
+  const deviceIds = sheets.flatMap(({covered}) => covered.map(({id}) => id));
+  const controls = (await read(scope, deviceIds, period)).sort((one, other) => byName(one.name, other.name));
   const failed = controls.flatMap(({log}) => log.filter(({day, passed}) => !passed && day >= period.from));
   const lots = controls.flatMap(({series = []}) => series.map(({id}) => id));
   const month = {
     period,
     days: daysOf(period),
-    bySeries: await readSeriesMonths(scope, lots, period),
+    bySeries: lots.length > 0 && (await readSeriesMonths(scope, lots, period)),
     failures: (
       await scope.records.getMany(
         failed.map(({id}) => id),
