@@ -44,7 +44,8 @@ const monthsOf = (scope, reviews) =>
 /** One more entry on a sheet that is owed anyway can only take away some other sheet's lapse. */
 async function byEntries(scope, changes, type) {
   const thisMonth = startOfMonth(scope.today);
-  const late = changes.filter((change) => sidesOf(change).some((entry) => sheetDayOf(scope, entry) < thisMonth));
+  const isLate = (entry) => entry && sheetDayOf(scope, entry) < thisMonth;
+  const late = changes.filter(({before, after}) => isLate(before) || isLate(after));
   if (late.length === 0) {
     return [];
   }

@@ -18,7 +18,8 @@ export function indexRules(ruleSets) {
       types.forEach((type) => (index[name][type] ??= []).push(hook));
     }
   }
-  return (name, type) => index[name]?.[type] ?? [];
+  const none = [];
+  return (name, type) => index[name]?.[type] ?? none;
 }
 
 /** `read(work)` and `write(work)`, which hand `work` a scope: everything that a rule or a query needs. */
