@@ -1,5 +1,5 @@
 import {t} from '../locale/Locale';
-import {daysException, entryException, isAtLeastMonthly, pointerTo} from '../monthEnd/Kinds';
+import {daysException, entryException, isAtLeastMonthly, lateException, pointerTo} from '../monthEnd/Kinds';
 import {readGridMaker} from '../monthEnd/TaskGrid';
 import {subjectOf} from '../records/definitions/Values';
 import {valuesOn} from '../records/history/EffectiveDated';
@@ -92,6 +92,7 @@ async function read(scope, sheets, period) {
           .map((entry) => entryException(entry.values.outcome, entry, {name})),
         ...daysException('missedMaintenance', missed, {name}),
       ]),
+      ...lateException(tasks.flatMap(({entries}) => entries)),
     ];
     const figures = {
       done: sum(tasks.map(({entries}) => entries.filter(({passed}) => passed).length)),

@@ -54,3 +54,9 @@ export const entryException = (reason, entry, more) => ({
 /** An exception about some days, if there are any. */
 export const daysException = (reason, days, more) =>
   days.length > 0 ? [{reason, days: distinct(days).sort(), ...more}] : [];
+
+/** An exception about those of a log's entries that were typed in on a later day, if there are any. */
+export function lateException(entries) {
+  const days = entries.filter(({isLate}) => isLate).map(({day}) => day);
+  return daysException('lateEntries', days, {count: days.length});
+}

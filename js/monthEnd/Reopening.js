@@ -1,10 +1,10 @@
 import {typeOf} from '../records/definitions/Definitions';
 import {isSame} from '../records/writing/Changes';
 import {groundsOf, reaches, reachOf} from '../signOffs/Grounds';
-import {earliest, monthOf, startOfMonth} from '../utilities/Dates';
+import {earliest, startOfMonth} from '../utilities/Dates';
 import {distinct} from '../utilities/Lists';
 import {SHEET, sheetKindsOf} from './Kinds';
-import {NOTHING_LOGGED, stands} from './Sheets';
+import {readContents, stands} from './Sheets';
 
 const GROUNDS = typeOf(SHEET).signOff.restsOn;
 
@@ -15,10 +15,9 @@ async function hasChanged(scope, {values: {log, month, contents, thing, covered 
   const found = await scope.records.link(await scope.records.getMany([thing, ...covered], {withoutLinks: true}));
   const recordOf = (id) => found.find((record) => record.id === id);
   const sheet = {thing: recordOf(thing), covered: covered.map(recordOf).filter(Boolean)};
-  const [now] = await sheetKindsOf(scope)
-    .find((kind) => kind.log === log)
-    .read(scope, [sheet], monthOf(month));
-  return !isSame(findingsOf(contents), findingsOf(now || NOTHING_LOGGED));
+  const kind = sheetKindsOf(scope).find((one) => one.log === log);
+  const [now] = await readContents(scope, kind, month, [sheet]);
+  return !isSame(findingsOf(contents), findingsOf(now));
 }
 
 /** A plan, limit or target that is changed from an earlier month reopens the signed sheets whose findings that alters. */

@@ -6,6 +6,7 @@ import {readThingCover, REVIEWS} from '../signOffs/Coverage';
 import {monthOf, startOfMonth} from '../utilities/Dates';
 import {refuseProblems} from '../utilities/Errors';
 import {distinct, groupBy} from '../utilities/Lists';
+import {readGoneFailures} from './GoneFailures';
 import {SHEET, sheetKindsOf, sheetThingOf, uniqueKeyOf} from './Kinds';
 
 export const NOTHING_LOGGED = {figures: {}, exceptions: []};
@@ -78,11 +79,20 @@ export function outlineOf(kind, month, candidate, {signed, reviewOf}) {
   };
 }
 
+/** The contents of each `{thing, covered}`, as its month now stands. */
+export async function readContents(scope, kind, month, sheets) {
+  const read = await kind.read(scope, sheets, monthOf(month));
+  const goneFrom = read.some(Boolean) && (await readGoneFailures(scope, kind, monthOf(month)));
+  return sheets.map((sheet, n) =>
+    read[n] ? {...read[n], exceptions: [...read[n].exceptions, ...goneFrom(sheet)]} : NOTHING_LOGGED,
+  );
+}
+
 /** Reads the contents that these sheets, all of one kind and month, do not have. */
 export async function fill(scope, sheets) {
   const unread = sheets.filter(({contents}) => !contents);
-  const read = unread.length > 0 ? await unread[0].kind.read(scope, unread, monthOf(unread[0].month)) : [];
-  unread.forEach((sheet, index) => Object.assign(sheet, {contents: read[index] || NOTHING_LOGGED}));
+  const read = unread.length > 0 ? await readContents(scope, unread[0].kind, unread[0].month, unread) : [];
+  unread.forEach((sheet, index) => Object.assign(sheet, {contents: read[index]}));
   return sheets;
 }
 
@@ -119,7 +129,7 @@ export const sheetRules = {
       return {};
     }
     const sheet = thing?.type === kind.of ? {thing, covered: [thing]} : await candidateFor(scope, kind, month, thing);
-    const contents = sheet && ((await kind.read(scope, [sheet], monthOf(month)))[0] || NOTHING_LOGGED);
+    const contents = sheet && (await readContents(scope, kind, month, [sheet]))[0];
     return {contents, covered: sheet?.covered.map(({id}) => id), exceptions: String(contents?.exceptions.length || '')};
   },
 

@@ -1,5 +1,5 @@
 import {itemTasksOf} from '../checklists/History';
-import {daysException, entryException, isAtLeastMonthly} from '../monthEnd/Kinds';
+import {daysException, entryException, isAtLeastMonthly, lateException} from '../monthEnd/Kinds';
 import {readGridMaker} from '../monthEnd/TaskGrid';
 import {covers, isClosedOrPaused} from '../schedules/Calendar';
 import {daysOf} from '../utilities/Dates';
@@ -43,6 +43,7 @@ async function read(scope, sheets, period) {
         exceptions: [
           ...flawed.map((entry) => entryException('unexpected', entry, {name: entry.values.unexpected})),
           ...daysException('missedCheck', missed),
+          ...lateException(routine.log.filter(({day}) => day >= period.from)),
         ],
         grid: gridOf(itemTasksOf(itemLogOf(routine), entries, scope.today), period),
       }

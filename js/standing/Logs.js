@@ -3,6 +3,7 @@ import {addDays} from '../utilities/Dates';
 import {LAST_DAY} from './Problems';
 
 // A log is a subject's entries, oldest first: `{id, seq, type, subject, day, occurredAt, operatorId, passed, isVoid, values}`.
+// One that `isLate` was typed in on a later day.
 
 const OF_SUBJECT =
   'FROM record INDEXED BY record_by_subject WHERE type = kind.value AND deleted_at IS NULL AND subject = asked.value';
@@ -22,6 +23,7 @@ export async function readLogs({sql}, {pass, keys = [], expiries = {}, ...log}, 
     'occurred_at',
     'operator_id',
     passed,
+    'created_day > day AND batch_id IS NULL',
     ...keys.map((key) => `data ->> '${key}'`),
   ];
   const rows =
@@ -47,7 +49,7 @@ export async function readLogs({sql}, {pass, keys = [], expiries = {}, ...log}, 
           ],
         );
   const entriesOf = ({type, subject, entries}) =>
-    JSON.parse(entries).map(([id, seq, day, occurredAt, operatorId, hasPassed, ...own]) => ({
+    JSON.parse(entries).map(([id, seq, day, occurredAt, operatorId, hasPassed, isLate, ...own]) => ({
       id,
       seq,
       type,
@@ -56,6 +58,7 @@ export async function readLogs({sql}, {pass, keys = [], expiries = {}, ...log}, 
       occurredAt,
       operatorId,
       passed: Boolean(hasPassed),
+      isLate: Boolean(isLate),
       isVoid: Boolean(hasPassed) && expiries[subject] < day,
       values: Object.fromEntries(keys.map((key, index) => [key, own[index] ?? undefined])),
     }));

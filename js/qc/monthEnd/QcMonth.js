@@ -1,5 +1,5 @@
 import {fewOf} from '../../locale/Formats';
-import {daysException, entryException} from '../../monthEnd/Kinds';
+import {daysException, entryException, lateException} from '../../monthEnd/Kinds';
 import {readGridMaker} from '../../monthEnd/TaskGrid';
 import {qcWorkOf, unauthorizedRuns} from '../../people/QcWork';
 import {readTestMenu} from '../../people/TestMenu';
@@ -82,6 +82,7 @@ function contentsOf({thing, controls, unauthorized}, month) {
       days.filter((day) => openFailure(control.log, day) && unexcused(controlProblems(control, day)).length > 0),
     ),
     ...missed,
+    ...lateException(controls.flatMap(({log}) => log.filter(({day}) => day >= period.from))),
     ...alikeDays('expiredControl', controls, nameFor, (control) => days.filter((day) => expiredLotOn(control, day))),
     ...rows.flatMap((row) => rowExceptions(row, period)),
     ...[...strangers].flatMap(([signer, runs]) =>
