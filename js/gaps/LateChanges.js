@@ -1,9 +1,11 @@
+import {EVENT_TYPES} from '../equipment/DeviceEvents';
 import {CALIBRATION} from '../equipment/standing/Calibration';
 import {PERFORMED} from '../equipment/standing/Maintenance';
 import {PANEL, PANEL_RUN} from '../qc/panels/Panels';
 import {RESULT} from '../qc/Results';
 import {typeOf} from '../records/definitions/Definitions';
 import {nameOf} from '../records/definitions/Describe';
+import {bothSidesOf} from '../records/writing/Changes';
 import {ROUTINE_CHECK} from '../safety/RoutineChecks';
 import {isWorkingDay} from '../schedules/Calendar';
 import {reachOf} from '../signOffs/Grounds';
@@ -20,9 +22,10 @@ import {
   panelRunsMissed,
   planWorkMissed,
   readingsMissed,
+  withEvent,
 } from './MissedUnder';
 
-// An end date, closed days or an interval can honestly be entered late, and the days behind them are then not missed.
+// An end, an outage, closed days or an interval can honestly be entered late, and the days behind it are then not missed.
 // So that none goes unseen, a change that takes away missed days leaves a record, which Inspection lists.
 
 const ownSchedule = (of, recordType, readMissed) => ({
@@ -58,11 +61,33 @@ function changeOn(source, day) {
   return source.values.endedOn <= day ? 'ended' : day < source.day ? 'started' : 'closed';
 }
 
-async function noteLateChanges(scope, {recordType, readMissed, watches}, changes) {
-  const late = changes
+const lateEdits = (scope, {watches}, changes) =>
+  changes
     .filter(({before, after}) => before && after && !(typeOf(after.type).shared && after.values.group))
     .map((change) => ({...change, ...reachOf({watches}, change)}))
     .filter(({from}) => from < scope.today);
+
+/** An outage that is typed in late is a change to its device. An imported one is that device's history. */
+async function lateOutages(scope, schedule, changes) {
+  const late = changes
+    .filter((change) => !bothSidesOf([change])[0].batchId)
+    .map((change) => ({...change, ...reachOf({among: 'device', watches: ['takenOutOfService']}, change)}))
+    .filter(({from}) => from < scope.today);
+  const devices = await scope.records.getMany(
+    late.flatMap(({things}) => things),
+    {withoutLinks: true},
+  );
+  return late.flatMap(({before, after, things, from}) =>
+    devices
+      .filter(({id}) => things.includes(id))
+      .map((device) => {
+        const {id} = after ?? before;
+        return {before: withEvent(device, id, before), after: withEvent(device, id, after), from, change: 'outage'};
+      }),
+  );
+}
+
+async function noteLateChanges(scope, {recordType, readMissed}, late) {
   if (late.length === 0) {
     return;
   }
@@ -74,7 +99,7 @@ async function noteLateChanges(scope, {recordType, readMissed, watches}, changes
       period,
     );
   const [were, are] = [await missedUnder('before'), await missedUnder('after')];
-  const notes = late.flatMap(({after}, index) => {
+  const notes = late.flatMap(({after, change}, index) => {
     const keyOf = ({day, part}) => `${day} ${part}`;
     const stillMissed = new Set(are[index].map(keyOf));
     const days = were[index]
@@ -86,7 +111,7 @@ async function noteLateChanges(scope, {recordType, readMissed, watches}, changes
       LONGEST_NAME,
     );
     return days.length > 0
-      ? {recordType, cycleName, change: changeOn(after, days[0]), from: days[0], to: days.at(-1)}
+      ? {recordType, cycleName, change: change ?? changeOn(after, days[0]), from: days[0], to: days.at(-1)}
       : [];
   });
   await scope.addMany('late_change', notes);
@@ -96,7 +121,13 @@ function refuse() {
   throw new RuleError('gaps.lateChangeKept');
 }
 
+const noting = (lateAmong, schedule, of = schedule.of) => ({
+  for: of,
+  afterWrite: async (scope, changes) => noteLateChanges(scope, schedule, await lateAmong(scope, schedule, changes)),
+});
+
 export const lateChangeRules = [
-  ...SCHEDULES.map((one) => ({for: one.of, afterWrite: (scope, changes) => noteLateChanges(scope, one, changes)})),
+  ...SCHEDULES.map((schedule) => noting(lateEdits, schedule)),
+  ...SCHEDULES.filter(({of}) => of === 'equipment').map((schedule) => noting(lateOutages, schedule, EVENT_TYPES)),
   {for: 'late_change', guardEdit: refuse, guardRemove: refuse},
 ];

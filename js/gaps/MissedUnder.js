@@ -3,6 +3,7 @@ import {readDevices} from '../equipment/standing/DeviceStanding';
 import {missedDaysOf, misuseOn} from '../equipment/standing/Lapses';
 import {readControls, readControlsOfPanels, readLevels} from '../qc/standing/Controls';
 import {wasRunMissed} from '../qc/standing/ControlStanding';
+import {inTimeOrder} from '../records/reading/Order';
 import {readRoutines, wasCheckMissed} from '../safety/RoutineChecks';
 import {addDays, daysOf} from '../utilities/Dates';
 import {distinct, groupBy} from '../utilities/Lists';
@@ -39,12 +40,30 @@ export async function panelRunsMissed(scope, panels, period) {
   return panels.map(({id}) => missedRunsOf(controls.get(id), period));
 }
 
+/** A version of a device that has this `version` of one of its events, or lacks that event. */
+export const withEvent = (device, id, version) => ({
+  ...device,
+  eventsFrom: (saved) =>
+    [...saved.filter((event) => event.id !== id), ...(version?.values.device === device.id ? [version] : [])].sort(
+      inTimeOrder,
+    ),
+});
+
+const under = (device, history) => ({
+  ...history,
+  device,
+  events: device.eventsFrom?.(history.events) ?? history.events,
+});
+
+const readHistories = async (scope, devices, period) =>
+  (await readDevices(scope, devices, period)).map((history) => under(history.device, history));
+
 export async function deviceRunsMissed(scope, devices, period) {
   const ids = devices.map(({id}) => id);
   const controls = groupBy(await readControls(scope, ids, period), ({device}) => device?.id);
   return devices.map((device) =>
     missedRunsOf(
-      controls.get(device.id)?.map((control) => ({...control, device})),
+      controls.get(device.id)?.map((control) => under(device, control)),
       period,
     ),
   );
@@ -54,7 +73,7 @@ const workOf = (history, routine, period) =>
   missedDaysOf(history, routine, () => daysOf(period)).map((day) => ({day, part: routine.source.id}));
 
 export const deviceWorkMissed = async (scope, devices, period) =>
-  (await readDevices(scope, devices, period)).map((history) =>
+  (await readHistories(scope, devices, period)).map((history) =>
     history.routines.flatMap((routine) => workOf(history, routine, period)),
   );
 
@@ -75,6 +94,6 @@ export async function planWorkMissed(scope, plans, period) {
 }
 
 export const calibrationsMissed = async (scope, devices, period) =>
-  (await readDevices(scope, devices, period)).map((history) =>
+  (await readHistories(scope, devices, period)).map((history) =>
     onDays(period, (day) => misuseOn(history, day).some(({reason}) => reason === 'calibrationOverdue')),
   );

@@ -2,7 +2,7 @@ import {typeOf} from '../../js/records/definitions/Definitions';
 import {inputOf} from '../../js/records/definitions/Values';
 import {pausesUnder} from '../../js/schedules/CycleChanges';
 import {CO2_ITEMS, co2Answers} from '../checklists/ChecklistLab';
-import {moveClock} from '../support/TestLab';
+import {at, moveClock} from '../support/TestLab';
 import {openBench, signSheet} from './Bench';
 
 const DAILY_WORK = {
@@ -185,4 +185,34 @@ test.each([
   await moveClock(lab, today);
   await lab.records.update(id, edit);
   expect((await lab.records.find({of: 'late_change'})).map(({values}) => values)).toMatchObject(notes);
+});
+
+describe('an outage that is entered late', () => {
+  const FAULT = ['equipment_event.fault', {takenOutOfService: true}];
+  const notesIn = async (lab) => (await lab.records.find({of: 'late_change'})).map(({values}) => values);
+
+  test.each([FAULT, ['equipment_event.retirement', {}]])(
+    'leaves a note of the missed QC that a %s takes away',
+    async (type, values) => {
+      const {lab, log, findings} = await openBench();
+      await moveClock(lab, '2026-03-09');
+      await log(type, {...values, occurredAt: at('2026-03-05')});
+      expect(await findings('missedQc')).toMatchObject([{title: 'QC was missed on 2 days'}]);
+      expect(await notesIn(lab)).toEqual([
+        {cycleName: 'Meter', recordType: 'iqc.quantitative', change: 'outage', from: '2026-03-05', to: '2026-03-08'},
+      ]);
+    },
+  );
+
+  test('leaves one too when its return is put later, and none for a fault that stopped nothing', async () => {
+    const {lab, log} = await openBench();
+    await log(...FAULT);
+    const back = await log('equipment_event.return_to_service');
+    await moveClock(lab, '2026-03-09');
+    await log('equipment_event.fault', {takenOutOfService: false, occurredAt: at('2026-03-08')});
+    expect(await notesIn(lab)).toEqual([]);
+
+    await lab.records.update(back.id, {occurredAt: at('2026-03-06')}, {reason: 'Wrong day'});
+    expect(await notesIn(lab)).toMatchObject([{change: 'outage', from: '2026-03-03', to: '2026-03-05'}]);
+  });
 });
