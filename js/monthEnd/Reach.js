@@ -107,46 +107,24 @@ async function byMoves(scope, changes, type) {
   ];
 }
 
-// What else makes work due or excuses it, as `{about, log, from, until}`, where `log` is the type of that work.
-const SPANS = {
-  'cycle.pause': ({values}) => ({
-    log: values.recordType,
-    about: values.source ?? 'all',
-    from: values.from,
-    until: values.resumesOn,
-  }),
-  'cycle.end': ({values, day}) => ({log: values.recordType, about: values.source, from: day}),
-  'reagent.lot': ({values}) => ({
-    log: 'iqc.panel',
-    about: values.test,
-    from: values.openedOn,
-    until: values.finishedOn,
-  }),
-  nonconformity: ({values, createdDay}) => ({log: 'iqc.quantitative', about: values.sourceRecord, from: createdDay}),
-};
-
-async function bySpans(scope, changes, type) {
-  const reaches = changes.flatMap((change) => {
-    const spans = sidesOf(change)
-      .map(SPANS[type])
-      .filter(({about}) => about);
-    const isAltered = (key) => differs(change, (record) => SPANS[type](record)[key]);
-    const end = ['log', 'about', 'from'].some(isAltered) ? 'from' : isAltered('until') && 'until';
-    return spans.map((span) => ({log: span.log, day: span[end]})).filter(({day}) => day < startOfMonth(scope.today));
-  });
-  const kinds = distinct(distinct(reaches.map(({log}) => log)).flatMap((log) => kindsAround(scope, log)));
-  return kinds.length > 0 ? tracksFrom(scope, earliest(...distinct(reaches.map(({day}) => day))), kinds) : [];
+/** A pause, or a lot that a panel is run on, makes work due or excuses it. */
+async function byWiderGrounds(scope, changes, type) {
+  const ground = restsOn.find(({of}) => of === type);
+  const first = earliest(...distinct(changes.map((change) => reachOf(ground, change).from)));
+  const kinds = sheetKindsOf(scope).filter((kind) => groundsOfKind(kind).includes(ground));
+  return first < startOfMonth(scope.today) ? tracksFrom(scope, first, kinds) : [];
 }
 
-const GROUNDS = distinct(restsOn.map(({of}) => of));
+const typesIn = (grounds) => distinct(grounds.map(({of}) => of));
+const REGISTERS = typesIn(restsOn.filter(({watches, forAll}) => watches && !forAll));
 
 const RULES = [
   [SHEET, bySigning],
   [LOG_REVIEWS, (scope, changes) => monthsOf(scope, bothSidesOf(changes))],
-  [covers.map(({of}) => of), byEntries],
-  [GROUNDS, byGrounds],
-  [[...GROUNDS, 'device_group', 'test_menu', 'section'], byMoves],
-  [Object.keys(SPANS), bySpans],
+  [typesIn(covers), byEntries],
+  [REGISTERS, byGrounds],
+  [[...REGISTERS, 'device_group', 'test_menu', 'section'], byMoves],
+  [typesIn(restsOn.filter(({forAll}) => forAll)), byWiderGrounds],
 ].map(([of, rule]) => ({types: typesOf(of).map(({id}) => id), rule}));
 
 export const BEARING_TYPES = distinct(RULES.flatMap(({types}) => types));

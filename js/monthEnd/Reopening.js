@@ -1,8 +1,8 @@
 import {typeOf} from '../records/definitions/Definitions';
 import {isSame} from '../records/writing/Changes';
-import {groundsOf, reaches, reachOf} from '../signOffs/Grounds';
+import {groundsOf, isGround, reaches, reachOf} from '../signOffs/Grounds';
 import {earliest, startOfMonth} from '../utilities/Dates';
-import {distinct} from '../utilities/Lists';
+import {distinct, groupBy} from '../utilities/Lists';
 import {SHEET, sheetKindsOf} from './Kinds';
 import {readContents, stands} from './Sheets';
 
@@ -11,24 +11,45 @@ const GROUNDS = typeOf(SHEET).signOff.restsOn;
 // A name that has been put right is no finding.
 const findingsOf = ({figures, exceptions}) => [figures, exceptions.map(({reason, days}) => [reason, days])];
 
-async function hasChanged(scope, {values: {log, month, contents, thing, covered = []}}) {
-  const found = await scope.records.link(await scope.records.getMany([thing, ...covered], {withoutLinks: true}));
-  const recordOf = (id) => found.find((record) => record.id === id);
-  const sheet = {thing: recordOf(thing), covered: covered.map(recordOf).filter(Boolean)};
-  const kind = sheetKindsOf(scope).find((one) => one.log === log);
-  const [now] = await readContents(scope, kind, month, [sheet]);
-  return !isSame(findingsOf(contents), findingsOf(now));
+/** Those of a month's signed sheets of one kind whose findings are no longer what was signed. */
+async function alteredAmong(scope, signed) {
+  const {log, month} = signed[0].values;
+  const ids = distinct(signed.flatMap(({values}) => [values.thing ?? [], values.covered ?? []].flat()));
+  const found = await scope.records.link(await scope.records.getMany(ids, {withoutLinks: true}));
+  const byId = new Map(found.map((record) => [record.id, record]));
+  const sheets = signed.map(({values: {thing, covered = []}}) => ({
+    thing: byId.get(thing),
+    covered: covered.flatMap((id) => byId.get(id) ?? []),
+  }));
+  const now = await readContents(
+    scope,
+    sheetKindsOf(scope).find((kind) => kind.log === log),
+    month,
+    sheets,
+  );
+  return signed.filter(({values}, n) => !isSame(findingsOf(values.contents), findingsOf(now[n])));
 }
 
-/** A plan, limit or target that is changed from an earlier month reopens the signed sheets whose findings that alters. */
+/** A change that reaches into an earlier month reopens the signed sheets, from then on, whose findings it alters. */
 export const reopeningRules = {
   for: distinct(GROUNDS.map(({of}) => of)),
 
   async afterWrite(scope, changes) {
     const {type} = changes[0].after ?? changes[0].before;
-    const backDated = GROUNDS.filter(({of}) => of === type)
-      .flatMap((ground) => changes.map((change) => ({ground, ...reachOf(ground, change)})))
-      .filter(({from}) => from < startOfMonth(scope.today));
+    const thisMonth = startOfMonth(scope.today);
+    const isLate = ({before, after}) => before?.day < thisMonth || after?.day < thisMonth;
+    const backDated = GROUNDS.filter(isGround(type)).flatMap((ground) => {
+      const all = (ground.watches ? changes : changes.filter(isLate)).map((change) => reachOf(ground, change));
+      const byThing = groupBy(
+        all.filter(({from}) => from < thisMonth),
+        ({things}) => things?.join(),
+      );
+      return [...byThing.values()].map((own) => ({
+        ground,
+        ...own[0],
+        from: earliest(...distinct(own.map(({from}) => from))),
+      }));
+    });
     if (backDated.length === 0) {
       return;
     }
@@ -39,11 +60,15 @@ export const reopeningRules = {
       linkedTo: things.every(Boolean) ? things : undefined,
       withoutLinks: true,
     });
-    for (const sheet of signed.filter(stands)) {
+    const reached = [...new Map(signed.map((sheet) => [sheet.id, sheet])).values()].filter((sheet) => {
       const grounds = groundsOf(sheet);
-      const isReached = backDated.some((reach) => grounds.includes(reach.ground) && reaches(reach, sheet));
-      if (isReached && (await hasChanged(scope, sheet))) {
-        await scope.amend(sheet.id, {changedOn: scope.today, dueAgainOn: scope.today});
+      return stands(sheet) && backDated.some((reach) => grounds.includes(reach.ground) && reaches(reach, sheet));
+    });
+    // A device can be on both its own sheet and its group's, so those are read apart.
+    const batchOf = ({values: {month, log, thing, covered}}) => [month, log, covered?.includes(thing) || thing].join();
+    for (const batch of groupBy(reached, batchOf).values()) {
+      for (const {id} of await alteredAmong(scope, batch)) {
+        await scope.amend(id, {changedOn: scope.today, dueAgainOn: scope.today});
       }
     }
   },

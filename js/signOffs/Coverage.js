@@ -175,7 +175,9 @@ export async function changesSinceSigning(scope, reviews, {seenOnly} = {}) {
 async function everyChangeUnder(scope, review) {
   const signing = (await selectAudit(scope, {entityId: review.id})).find(isSigning);
   const ofEntries = (await changesSinceSigning(scope, [review])).get(review.id);
-  return [...ofEntries, ...(await changedGrounds(scope, review, signing.seq))].sort((a, b) => b.row.seq - a.row.seq);
+  const ofGrounds = (await changedGrounds(scope, review, signing.seq)).filter(bearsOnReviews);
+  const byRow = new Map([...ofGrounds, ...ofEntries].map((change) => [change.row.seq, change]));
+  return [...byRow.values()].sort((a, b) => b.row.seq - a.row.seq);
 }
 
 export async function describeChanges(scope, id) {

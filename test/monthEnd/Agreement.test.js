@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import {sheetKindsOf} from '../../js/monthEnd/Kinds';
+import {readContents} from '../../js/monthEnd/Sheets';
 import {rebuildSchedules} from '../../js/schedules/Planning';
 import {addDays, addMonths, startOfMonth} from '../../js/utilities/Dates';
 import {RuleError, ValidationError} from '../../js/utilities/Errors';
@@ -143,7 +145,20 @@ async function expectCardsOfDueSheets(lab) {
   }
 }
 
-test('after any mix of changes, the cards are those of the Month end screen, and of planning afresh', async () => {
+const findingsOf = ({figures, exceptions}) => [figures, exceptions.map(({reason, days}) => [reason, days])];
+
+/** A sheet that reads as signed says what signing it now would. */
+async function expectSignedSheetsToHold(lab) {
+  for (const {values, links} of await lab.records.find({of: 'audit.sheet', state: ['clean', 'with_exceptions']})) {
+    const [now] = await lab.read((scope) => {
+      const kind = sheetKindsOf(scope).find(({log}) => log === values.log);
+      return readContents(scope, kind, values.month, [{thing: links.thing, covered: links.covered ?? []}]);
+    });
+    expect(findingsOf(values.contents)).toEqual(findingsOf(now));
+  }
+}
+
+test('after any mix of changes, the cards are those of the Month end screen, and of planning afresh, and what is signed still holds', async () => {
   const reasonsSeen = new Set();
   const property = fc.asyncProperty(fc.array(step, {minLength: 50, maxLength: 50}), async (steps) => {
     const lab = await openTestLab({today: '2026-01-20'});
@@ -157,6 +172,7 @@ test('after any mix of changes, the cards are those of the Month end screen, and
       await lab.write(rebuildSchedules, {quiet: true});
       expect(stored).toEqual(await storedRows(lab));
       await expectCardsOfDueSheets(lab);
+      await expectSignedSheetsToHold(lab);
       stored.forEach(({track, part}) => reasonsSeen.add(`${track.slice(11)} ${part}`));
     }
     await lab.close();
