@@ -36,7 +36,7 @@ export async function prepareEntries(scope, mapping, names) {
     const input = Object.assign({}, usual, row.values);
     input.occurredAt ??= firstEventIn(events, input);
     // As a number, a count whose comma was settled for its column is not questioned again.
-    counts.filter((key) => input[key] && row.columns[key]?.comma).forEach((key) => (input[key] = Number(input[key])));
+    counts.forEach((key) => input[key] && row.columns[key]?.comma && (input[key] = Number(input[key])));
     const links = {};
     for (const field of linkFields.filter(({key}) => row.values[key])) {
       const {key, within, multiple} = field;
@@ -50,7 +50,7 @@ export async function prepareEntries(scope, mapping, names) {
       }
     }
     const whole = inputOf?.(input, mapping, row) ?? input;
-    return links[spread]?.length > 0
+    return spread && links[spread]?.length > 0
       ? links[spread].map((one) => ({input: {...whole}, links: {...links, [spread]: one}}))
       : [{input: whole, links}];
   };

@@ -1,5 +1,5 @@
 import {selectStretchColumns} from '../records/reading/Stretches';
-import {onceEach} from '../utilities/Lists';
+import {onceEach, onceInARow} from '../utilities/Lists';
 
 export const RESULT = 'iqc.quantitative';
 
@@ -18,7 +18,7 @@ function sharedFiguresOf(json) {
 
 /** The results in each of some stretches, with only what the rules go by. A file can have many times its rows around it. */
 export async function figuresIn(scope, stretches, reach) {
-  const readShared = onceEach(sharedFiguresOf);
+  const readShared = onceInARow(onceEach(sharedFiguresOf));
   const lists = stretches.map(() => []);
   const rows = await selectStretchColumns(scope, RESULT, stretches, FIGURES, reach);
   rows.forEach(({0: position, 1: id, 2: seq, 3: occurredAt, 4: day, 5: own, 6: shared}) => {

@@ -11,12 +11,12 @@ const LONGEST_GAP_MS = 15 * MINUTE_MS;
 
 const shifted = ({occurredAt}, ms) => new Date(new Date(occurredAt).getTime() + ms).toISOString();
 
-function splitIntoRuns(results) {
+function splitIntoRuns(results, timeOf) {
   const runs = [];
   let lastTime = -Infinity;
   for (const result of results) {
     const run = runs.at(-1);
-    const time = new Date(result.occurredAt).getTime();
+    const time = timeOf(result.occurredAt);
     const isNear = time - lastTime <= LONGEST_GAP_MS;
     lastTime = time;
     if (isNear && run.every(({values}) => values.series !== result.values.series)) {
@@ -54,8 +54,10 @@ export async function runsByTime(scope, results) {
   const assays = new Map(series.map(({id, assay}) => [id, assay]));
   const all = [...saved.values(), ...results.filter(({values}) => assays.has(values.series))];
   const isLoose = new Set(loose);
+  const timeOf = onceEach((instant) => new Date(instant).getTime());
+  const hasLoose = (run) => run.some((one) => isLoose.has(one));
   for (const [assay, ofAssay] of groupBy(all, ({values}) => assays.get(values.series))) {
-    for (const run of splitIntoRuns(ofAssay.sort(inTimeOrder))) {
+    for (const run of splitIntoRuns(ofAssay.sort(inTimeOrder), timeOf).filter(hasLoose)) {
       for (const result of run.filter((one) => isLoose.has(one))) {
         const ids = run.flatMap(({values}) => values.runId ?? []);
         const keyedIn = ids.find((id) => !id.endsWith(assay));

@@ -30,7 +30,7 @@ function placeOf(result) {
   const {value, mean, sd} = result;
   const z = (value - mean) / sd;
   // In floating point, (5.7 - 5.5) / 0.1 exceeds 2. So it settles only what lies clear of every limit.
-  if (Math.abs(z - Math.round(z)) > ROUNDING_ERROR * (Math.abs(z) + Math.abs(mean / sd))) {
+  if (value === mean || Math.abs(z - Math.round(z)) > ROUNDING_ERROR * (Math.abs(z) + Math.abs(mean / sd))) {
     return z;
   }
   return openSideOf(value) ? NaN : Number(zBy(WHOLLY_OUTWARD, result));
@@ -41,7 +41,7 @@ export const beyond2SdAmong = (records) => records.filter(({values}) => Math.abs
 
 /** A series' records, in order. Each is placed only when a rule comes to look at it. */
 function seriesOf(records) {
-  const places = new Array(records.length);
+  const places = records.map(() => undefined);
   const placeAt = (index) => (places[index] ??= placeOf(records[index].values));
   const placeBefore = (index) => (index === 0 || records[index - 1].values.problemCorrected ? NaN : placeAt(index - 1));
   return {records, placeAt, placeBefore};

@@ -26,6 +26,18 @@ export function onceEach(work, keyOf) {
     : (argument) => answers.get(argument) ?? answer(argument, argument);
 }
 
+/** The same for arguments that repeat only in a row, if at all, as the times in a file do. It remembers just the last. */
+export function onceInARow(work) {
+  let [last, answer] = [NaN];
+  return (argument) => {
+    if (argument !== last) {
+      answer = work(argument);
+      last = argument;
+    }
+    return answer;
+  };
+}
+
 export const chunksOf = (items, size) =>
   Array.from({length: Math.ceil(items.length / size)}, (_, n) => items.slice(n * size, (n + 1) * size));
 

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import moment from 'moment';
 import {humidityCell, readTemperature} from '../../js/environment/import/Measures';
 import {readDate, readTime} from '../../js/import/reader/DateCells';
-import {fittingSpellings} from '../../js/import/reader/DateColumns';
+import {fittingSpellings, instantCell} from '../../js/import/reader/DateColumns';
 import {durationCell} from '../../js/import/reader/Durations';
 import {readDecimal} from '../../js/import/reader/ValueCells';
 import {i18n} from '../../js/locale/Locale';
@@ -55,6 +55,42 @@ test('a date and time in a supported spelling reads back equal', () => {
       expect(readDate(moment.utc(wall).format(date + time), spelling).value.wall).toBe(wall);
     },
   );
+});
+
+test('a column of dates and times reads as each of its cells does alone', () => {
+  const day = fc.oneof(
+    fc
+      .tuple(
+        anyWall,
+        fc.constantFrom(...DATE_FORMATS.map(([, format]) => format), 'D-MMM-YY', 'YY.MM.DD', 'YYYY-MM-DD[T]HH:mm'),
+      )
+      .map(([wall, format]) => moment.utc(wall).format(format)),
+    fc.constantFrom('46027', '46027.5', '2026-02-30', '8:30', 'Mon'),
+  );
+  const time = fc.oneof(
+    fc
+      .tuple(
+        anyWall,
+        fc.constantFrom(
+          'HH:mm',
+          'H:mm:ss',
+          'h:mm A',
+          'HHmm',
+          'HH:mm[Z]',
+          'HH:mm[-05:00]',
+          'HH:mm:ss [+01]',
+          'A',
+          'D/M/YY',
+        ),
+      )
+      .map(([wall, format]) => moment.utc(wall).format(format)),
+    anyText,
+  );
+  const column = fc.record({spelling: fc.constantFrom(...SPELLINGS), offset: fc.constantFrom(undefined, 0)});
+  check(day, time, column, (one, other, written) => {
+    const text = `${one} ${other}`.trim();
+    expect(instantCell.readerOf(written, {})(text)).toEqual(instantCell.read(text, written, {}));
+  });
 });
 
 test('a serial of either date system reads back to the second', () => {

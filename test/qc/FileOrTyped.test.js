@@ -1,5 +1,7 @@
 import fc from 'fast-check';
 import {RESULT} from '../../js/qc/Results';
+import {judgeResults} from '../../js/qc/Westgard';
+import {daysOf} from '../../js/utilities/Dates';
 import {commit, previewLines} from '../import/ImportLab';
 import {at, moveClock, openTestLab} from '../support/TestLab';
 import {addSeries, EVERY_RULE} from './QcLab';
@@ -77,4 +79,31 @@ test.each([
     '1300',
     '998.25',
   ]);
+});
+
+test.each([
+  ['as it was previewed', []],
+  ['after a result was typed since its preview', [{lot: 1, value: 105, day: '2026-01-10', time: '07:30'}]],
+])('a long file has the verdicts of one pass over all results, %s', async (_, typedSince) => {
+  const {lab, type} = await openLots();
+  const hours = daysOf({from: '2026-01-01', to: '2026-01-25'}).flatMap((day) =>
+    Array.from({length: 24}, (__, hour) => ({day, time: `${hour}:00`})),
+  );
+  const values = fc.sample(row, {seed: 15189, numRuns: 2 * hours.length, unbiased: true}).map(({value}) => value);
+  const rows = hours.flatMap((hour) => [1, 2].map((lot) => ({...hour, lot, value: values.pop()})));
+  const [before, after] = ['7:00', '8:00'].map((time) =>
+    rows.find((one) => one.day === '2026-01-10' && one.time === time),
+  );
+  [before.value, after.value] = [100, 104.5];
+
+  const previewed = await preview(lab, rows);
+  await type(typedSince);
+  await commit(lab, previewed);
+
+  const stored = await lab.records.find({of: RESULT, oldestFirst: true, withoutLinks: true});
+  const onePass = judgeResults(stored.map((one) => ({...one.values, seriesId: one.subject, runId: one.occurredAt})));
+  expect(stored).toHaveLength(rows.length + typedSince.length);
+  expect(stored.map((one) => one.values.violations ?? [])).toEqual(onePass.map(({violations}) => violations));
+  const following = stored.find(({occurredAt}) => occurredAt === new Date(at('2026-01-10', '08:00')).toISOString());
+  expect(following.values.violations.includes('2_2s')).toBe(typedSince.length > 0);
 });

@@ -1,3 +1,5 @@
+import Big from 'big.js';
+import fc from 'fast-check';
 import {statisticsOf} from '../../js/qc/Statistics';
 import {judgeResults, zOf} from '../../js/qc/Westgard';
 import {EVERY_RULE, SIX_RULES} from './QcLab';
@@ -67,6 +69,27 @@ describe('within a series of mean 100 and SD 2', () => {
 test('limits are exact in decimals', () => {
   expect(hitsOf([result('1.3', {mean: '1.0', sd: '0.1'})])).toEqual(['1_2s']);
   expect(hitsOf([result('5.7', {mean: '5.5', sd: '0.1'})])).toEqual(['']);
+});
+
+test('a result on a limit has not passed it, and one a hair beyond has, whatever the size of the figures', () => {
+  const decimal = (least) =>
+    fc.tuple(fc.integer({min: least}), fc.nat(18)).map(([digits, places]) => Big(`${digits}e-${places}`));
+  const limit = fc.constantFrom([0, '10_x'], [1, '4_1s'], [2, '1_2s'], [3, '1_3s']);
+  const isExact = fc.property(
+    decimal(-(2 ** 31)),
+    decimal(1),
+    limit,
+    fc.constantFrom(-1, 1),
+    fc.integer({min: 1, max: 25}),
+    (mean, sd, [multiple, rule], side, places) => {
+      const hitAt = (hairs) => {
+        const value = Big(`${hairs}e-${places}`).plus(multiple).times(sd).times(side).plus(mean).toFixed();
+        return hitsOf(times(10, result(value, {mean: mean.toFixed(), sd: sd.toFixed(), rules: [rule]}))).at(-1);
+      };
+      expect([-1, 0, 1].map(hitAt)).toEqual([multiple === 0 ? rule : '', '', rule]);
+    },
+  );
+  fc.assert(isExact, {seed: 15189, numRuns: 1000});
 });
 
 test('across a change of target, each result counts in its own SD', () => {

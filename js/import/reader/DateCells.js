@@ -49,6 +49,8 @@ const inRange = (wall) => wall >= FIRST_WALL && wall < END_WALL;
 const halfWidth = (text) => (/[\uff01-\uff5e\u3000]/.test(text) ? text.normalize('NFKC') : text);
 const plain = (text) => halfWidth(text).replace(TIME_FIRST, '$2 $1').replace(WEEKDAY, '');
 
+export const isSerial = (cell) => SERIAL.test(plain(cell));
+
 /** The minutes east of UTC that "Z", "+01:00" or "GMT-8" stand for; undefined for other text. */
 export function offsetOf(zone) {
   const [found, sign, hours = 0, minutes = 0] = ZONE.exec(zone) ?? [];

@@ -1,7 +1,7 @@
 import {formatDay, formatInstant} from '../../locale/Formats';
 import {DAY_MS, HOUR_MS, MINUTE_MS, monthOf} from '../../utilities/Dates';
-import {distinct, onceEach} from '../../utilities/Lists';
-import {isoText, offsetOf, readDate, readMonth, readTime, spellingOf} from './DateCells';
+import {distinct, onceEach, onceInARow} from '../../utilities/Lists';
+import {isoText, isSerial, offsetOf, readDate, readMonth, readTime, spellingOf} from './DateCells';
 import {bestOf} from './Grid';
 import {problem} from './ValueCells';
 
@@ -31,12 +31,10 @@ function splitAtSpace(text) {
   return at < 0 ? {day: text} : {day: text.slice(0, at), time: text.slice(at + 1)};
 }
 
-const hasMarks = (day) => /\D.*\D/.test(day);
-
 /** The spellings that a column's filled cells may be in. With more than one, the user must choose. */
 export function fittingSpellings(texts) {
-  const spellingOfDay = onceEach((day) => hasMarks(day) && spellingOf(day));
-  const spellings = texts.map((text) => spellingOfDay(splitAtSpace(text).day) || spellingOf(text));
+  const spellingOfDay = onceEach((day) => !isSerial(day) && spellingOf(day));
+  const spellings = texts.map(onceInARow((text) => spellingOfDay(splitAtSpace(text).day) || spellingOf(text)));
   const commonest = bestOf(
     distinct(['iso', ...spellings.filter(Boolean)]),
     (name) => spellings.filter((spelling) => spelling === name).length,
@@ -71,7 +69,7 @@ function readTimeIn({offset}, text) {
 
 /** Reads a column's cells as a day beside a time of day, each of them once. Any other cell is read whole. */
 function instantReaderOf(column, {date1904}) {
-  const dayIn = onceEach((text) => hasMarks(text) && readDateIn(column, text, date1904).value);
+  const dayIn = onceEach((text) => !isSerial(text) && readDateIn(column, text, date1904).value);
   const timeIn = onceEach((text) => readTimeIn(column, text).value);
   return (text) => {
     const parts = splitAtSpace(text);

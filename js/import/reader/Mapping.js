@@ -20,7 +20,7 @@ export function describeColumn(table, {cell}, index, texts) {
   if (!describers.has(table)) {
     describers.set(
       table,
-      onceEach((kind) => onceEach((at) => describe(kind, at, cellsOf(table, at)))),
+      onceEach((kind) => onceEach((at) => kind.describe && describe(kind, at, cellsOf(table, at)))),
     );
   }
   return {index, ...(texts ? describe(cell, index, texts) : describers.get(table)(cell)(index))};

@@ -1,5 +1,5 @@
 import {t} from '../../locale/Locale';
-import {groupBy, onceEach} from '../../utilities/Lists';
+import {groupBy, onceEach, onceInARow} from '../../utilities/Lists';
 import {sameNameKey} from '../../utilities/Text';
 import {instantCell, instantOf, secondPassOf, withTime} from './DateColumns';
 import {labelOf} from './Formats';
@@ -84,9 +84,10 @@ function placeInTime(mapping, rows, field) {
     dated.reverse();
   }
   const latestAt = new Map();
+  const [instantAt, textOf] = [instantOf, (instant) => new Date(instant).toISOString()].map(onceInARow);
   for (const row of dated) {
     const {[key]: date, [loggedPer]: log} = row.values;
-    let instant = instantOf(date);
+    let instant = instantAt(date);
     if (instant === undefined) {
       delete row.values[key];
       reject(mapping, row, time || field, problem('skippedTime'));
@@ -96,7 +97,7 @@ function placeInTime(mapping, rows, field) {
       instant = secondPassOf(instant);
     }
     latestAt.set(log, instant);
-    row.values[key] = new Date(instant).toISOString();
+    row.values[key] = textOf(instant);
   }
 }
 
@@ -112,7 +113,7 @@ function partsOf(mapping) {
     const readerOf = (field) => ({
       field,
       index: columns[field.key].index,
-      readText: onceEach(cellReaderOf(table, field, columns[field.key])),
+      readText: (field.cell.readerOf ? onceInARow : onceEach)(cellReaderOf(table, field, columns[field.key])),
     });
     return {
       columns,

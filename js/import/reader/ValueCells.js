@@ -2,6 +2,7 @@ import Big from 'big.js';
 import synonyms from '../../../json/synonyms.json';
 import {optionLabel} from '../../records/definitions/Describe';
 import {optionsOf} from '../../records/definitions/FieldReaders';
+import {distinct} from '../../utilities/Lists';
 import {commaIn, readNumber, readOpenEnded} from '../../utilities/Numbers';
 import {fold, listOf} from '../../utilities/Text';
 
@@ -57,7 +58,7 @@ export function numberCell(field) {
     },
     describe: ({texts}) => ({
       ...describeCommas(texts, field),
-      ...(texts.some((text) => POINT_GROUPED.test(text)) && {pointsGroup: true}),
+      ...(distinct(texts).some((text) => POINT_GROUPED.test(text)) && {pointsGroup: true}),
     }),
   };
 }

@@ -14,10 +14,12 @@ const filingKeyFor = (value) => (isBlank(value) ? NO_VALUE : String(value));
 // Filed by `series.device.isPoct`, a result is filed by its device, so that filing keys do not multiply with QC lots.
 const filingPath = onceEach(({filing}) => filing.by.replace(/\.\w+$/, ''));
 
+const FILED_TYPES = allTypes.filter(({filing}) => filing);
+
 /** The `{type, filingKey}` to which an edit moves the records that are filed through the edited one. */
 export const filingKeysMovedBy = (before, after) =>
-  allTypes.flatMap((type) => {
-    const [link, key] = type.filing ? filingPath(type).split('.') : [];
+  FILED_TYPES.flatMap((type) => {
+    const [link, key] = filingPath(type).split('.');
     const isMoved = key && type.fieldsByKey[link].to === after.type && before.values[key] !== after.values[key];
     return isMoved ? {type: type.id, filingKey: filingKeyFor(after.values[key])} : [];
   });

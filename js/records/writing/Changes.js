@@ -1,4 +1,4 @@
-export const isSame = (one, other) => JSON.stringify(one) === JSON.stringify(other);
+export const isSame = (one, other) => one === other || JSON.stringify(one) === JSON.stringify(other);
 
 /** `{key: [old, new]}` for each value that differs. */
 export function diffOf(before, after) {

@@ -1,5 +1,5 @@
 import {dayOf} from '../../utilities/Dates';
-import {onceEach} from '../../utilities/Lists';
+import {onceEach, onceInARow} from '../../utilities/Lists';
 import {PHYSICAL_BOUNDS} from '../../utilities/Numbers';
 import {dropAssumedDate} from '../definitions/DateOrder';
 import {defaultsOf, readField} from '../definitions/FieldReaders';
@@ -16,8 +16,11 @@ function readerOf(scope, field, previous) {
     const wasSaved = found.problem && previous && !isBlank(typed) && isSame(typed, valueOf(previous, field.key));
     return wasSaved ? {value: typed} : found;
   }
-  // Each record needs a list of its own, and times seldom repeat.
-  return field.multiple || ['table', 'datetime'].includes(field.type) ? read : onceEach(read);
+  // Each record needs a list of its own.
+  if (field.multiple || field.type === 'table') {
+    return read;
+  }
+  return field.type === 'datetime' ? onceInARow(read) : onceEach(read);
 }
 
 /** A number's physical bounds follow from what it `measures`, which may be known only through the record's links. */
@@ -78,8 +81,9 @@ export async function readEntries(scope, type, given, previous) {
   for (const field of fields.filter(({measures}) => !measures)) {
     readColumn(entries, whole, field, readerOf(scope, field, previous));
   }
+  const dayAt = onceInARow(dayOf);
   records.forEach((record) => {
-    record.day = record.occurredAt === previous?.occurredAt ? previous.day : dayOf(record.occurredAt);
+    record.day = record.occurredAt === previous?.occurredAt ? previous.day : dayAt(record.occurredAt);
   });
   await scope.records.link(records);
   for (const field of fields.filter(({measures}) => measures)) {
