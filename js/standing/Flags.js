@@ -1,5 +1,4 @@
 import {LIST} from '../store/Sql';
-import {LAST_DAY} from './Problems';
 
 // A planner flags what its records leave unfit, with a schedule row that has no date. The Workbench then asks the
 // rules about those few things, and not about every device and control.
@@ -24,10 +23,11 @@ export const flagFrom = (day, record) => ({...flagOf(record.id, record), part: d
  * The tracks that a planner has flagged. Given a day, it leaves out those whose `flagFrom` is later. A pass that a wrong
  * clock has dated in the future hides a failure from the planner, so its track counts as flagged.
  */
-export const selectFlags = async ({sql, today}, planner, day = LAST_DAY) =>
+export const selectFlags = async ({sql, today}, planner, day = null) =>
   (
     await sql(
-      `SELECT track FROM schedule INDEXED BY schedule_by_flag WHERE planner = ?1 AND source_type = 'unfit' AND part <= ?2
+      `SELECT track FROM schedule INDEXED BY schedule_by_flag WHERE planner = ?1 AND source_type = 'unfit'
+        AND (?2 IS NULL OR part <= ?2)
       UNION SELECT track FROM schedule INDEXED BY schedule_by_done WHERE done_on > ?3 AND planner = ?1`,
       [planner, day, today],
     )
