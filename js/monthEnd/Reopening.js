@@ -1,5 +1,6 @@
 import {typeOf} from '../records/definitions/Definitions';
-import {isSame} from '../records/writing/Changes';
+import {readerAt} from '../records/definitions/Values';
+import {bothSidesOf, isSame} from '../records/writing/Changes';
 import {groundsOf, isGround, reaches, reachOf} from '../signOffs/Grounds';
 import {earliest, startOfMonth} from '../utilities/Dates';
 import {distinct, groupBy} from '../utilities/Lists';
@@ -30,6 +31,12 @@ async function alteredAmong(scope, signed) {
   return signed.filter(({values}, n) => !isSame(findingsOf(values.contents), findingsOf(now[n])));
 }
 
+/** Of changes to entries, the earliest for each thing reaches as far back as all of them. */
+function earliestForEachThing({among}, changes) {
+  const byThing = groupBy(bothSidesOf(changes), among ? readerAt(among) : ({id}) => id);
+  return [...byThing.values()].map((own) => ({after: own.reduce((first, one) => (one.day < first.day ? one : first))}));
+}
+
 /** A change that reaches into an earlier month reopens the signed sheets, from then on, whose findings it alters. */
 export const reopeningRules = {
   for: distinct(GROUNDS.map(({of}) => of)),
@@ -37,9 +44,10 @@ export const reopeningRules = {
   async afterWrite(scope, changes) {
     const {type} = changes[0].after ?? changes[0].before;
     const thisMonth = startOfMonth(scope.today);
-    const isLate = ({before, after}) => before?.day < thisMonth || after?.day < thisMonth;
     const backDated = GROUNDS.filter(isGround(type)).flatMap((ground) => {
-      const all = (ground.watches ? changes : changes.filter(isLate)).map((change) => reachOf(ground, change));
+      const all = (ground.watches ? changes : earliestForEachThing(ground, changes)).map((change) =>
+        reachOf(ground, change),
+      );
       const byThing = groupBy(
         all.filter(({from}) => from < thisMonth),
         ({things}) => things?.join(),

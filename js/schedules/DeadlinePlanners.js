@@ -1,5 +1,5 @@
 import {allTypes, typeOf} from '../records/definitions/Definitions';
-import {stateOf} from '../records/definitions/Values';
+import {stateOf, testOf} from '../records/definitions/Values';
 import {readEdits} from '../records/history/AuditQueries';
 import {isAttempt} from '../records/Renewals';
 import {groupBy} from '../utilities/Lists';
@@ -18,6 +18,13 @@ const taskAmong = (deadlinesOf) => (row) => deadlinesOf(row.type).find(({key}) =
 
 const isInState = (record, state) => !state || stateOf(record)?.id === state;
 
+/** Few records meet a state's own condition, so that is asked first. */
+function trackIfIn({type, state}) {
+  const {when} = typeOf(type).states.find(({id}) => id === state) ?? {};
+  const mayBe = when ? testOf(when) : () => true;
+  return (record) => mayBe(record) && isInState(record, state) && record.id;
+}
+
 /** Plans the deadlines that are met by editing the record that carries them. */
 export function oneOffPlanner(deadlines) {
   const deadlinesOf = (type) => deadlines.get(type).filter((deadline) => !deadline.renewed);
@@ -30,9 +37,7 @@ export function oneOffPlanner(deadlines) {
 
   return {
     taskOf: taskAmong(deadlinesOf),
-    tracksOf: Object.fromEntries(
-      arms.map(({type, state}) => [type, (record) => isInState(record, state) && record.id]),
-    ),
+    tracksOf: Object.fromEntries(arms.map((arm) => [arm.type, trackIfIn(arm)])),
     everyTrack: (scope) => everyId(scope, {arms}),
 
     async plan(scope, ids) {

@@ -39,7 +39,7 @@ export const isException = (record) => contradictionsOf(record).length > 0;
 const namedConditions = {...conditions, isException};
 
 /** A condition as a function of a record, for asking it of many. */
-function testOf(condition) {
+export function testOf(condition) {
   if (typeof condition === 'string') {
     return namedConditions[condition];
   }
