@@ -21,7 +21,7 @@ export const typesAddedBy = ({values}) => values.importType.split(' ');
 async function planAgain(scope, {mapping, entries}, earlierPlans, batchId) {
   const rows = distinct(entries.map(({row}) => row)).map((row) => ({...row, reasons: [], records: undefined}));
   const confirmed = withNewRows(withRowsMatched(mapping, earlierPlans), rows, true);
-  const plan = await planImport(scope, confirmed, rows, {batchId});
+  const plan = await planImport(scope, confirmed, rows, {batchId, areInOrder: true});
   if (plan.rejected.length > 0 || plan.entries.length !== entries.length) {
     throw new RuleError('import.refused.recordedSince');
   }

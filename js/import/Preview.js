@@ -5,6 +5,7 @@ import {assessUnjudged, judgeTogether} from '../records/writing/Assess';
 import {distinct} from '../utilities/Lists';
 import {findEdited, isTakenAsNew, leftOutOf} from './Edited';
 import {fillLinks, prepareEntries} from './Entries';
+import {inOrderOfEvents} from './FileOrder';
 import {joinParts, mappingsByKind, readFurtherKind, withRowsMatched} from './Kinds';
 import {CREATE, createNames} from './Names';
 import {ALREADY_RECORDED, isOwnExport, skipExported} from './OwnExport';
@@ -55,7 +56,7 @@ export const basisOf = async (scope) => `${await lastAuditSeq(scope)} ${scope.to
  * Works out the records of some rows, and rejects the rows that give none. Only names to be created are written.
  * `repeated` has the saved records that the file's other rows are known to repeat.
  */
-export async function planImport(scope, mapping, allRows, {batchId, repeated: known = []}) {
+export async function planImport(scope, mapping, allRows, {batchId, areInOrder, repeated: known = []}) {
   const {type, prepare = prepareEntries, skipsRepeats, findTyped, moveTyped, review} = mapping.format;
   const names = createNames(mapping);
   const entriesOf = await prepare(
@@ -103,7 +104,7 @@ export async function planImport(scope, mapping, allRows, {batchId, repeated: kn
     Object.assign(row, {reasons: [t('import.problems.edited')], isWaiting: true});
   }
   await scope.records.link(distinct([...edited, ...typed].map(({saved}) => saved)));
-  const entries = unrepeated();
+  const entries = (areInOrder ? accepted() : inOrderOfEvents(accepted())).filter((entry) => !repeats.has(entry));
   const added = entries.map(({record}) => record);
   const moved = (await moveTyped?.(scope, leftOutOf(mapping, typed), added)) ?? [];
   await judgeTogether(scope, type, added.concat(moved));
