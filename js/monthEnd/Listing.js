@@ -3,7 +3,7 @@ import {monthOf} from '../utilities/Dates';
 import {distinct} from '../utilities/Lists';
 import {SHEET, sheetKindsOf} from './Kinds';
 import {isHistory, readFirstMonth, readOwed, readUnpaused, WHOLE_LAB} from './Owed';
-import {candidatesOf, fill, hasExceptions, NOTHING_LOGGED, outlineOf, readLogReviews} from './Sheets';
+import {candidatesOf, fill, hasExceptions, NOTHING_LOGGED, outlineOf, readLogReviews, stands} from './Sheets';
 
 // Which sheets a month has. The Month end screen asks here, and so does the planner behind the Workbench and the gap finder.
 
@@ -59,10 +59,11 @@ export async function readSheets(scope, month, sectionId, {inView} = {}) {
     );
     for (const sheet of own.filter(isListed)) {
       const placing = sections.all.length > 0 ? await readPlacing(scope, sheet) : [];
+      const signOff = sheet.record ?? sheet.review;
       const isAsked = () =>
         !isHistory(sheet, firstMonth) && dueIn(sections, placing).some((id) => firstUnpaused(month, id) === month);
       if (placing.length === 0 || placing.some((record) => sections.shows(record, sectionId))) {
-        sheets.push({...sheet, isDue: !sheet.isSigned && (Boolean(sheet.record) || isAsked())});
+        sheets.push({...sheet, isDue: signOff ? !stands(signOff) : isAsked()});
       }
     }
   }

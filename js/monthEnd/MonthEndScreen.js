@@ -101,14 +101,15 @@ function SheetBoards({sheets}) {
   }
   const drawSheet = (sheet) => <SheetCard key={idOf(sheet)} sheet={sheet} onPress={() => open(sheet)} />;
 
-  const isExcused = signed.length < sheets.length && !sheets.some(({isDue}) => isDue);
+  const isSettled = !sheets.some(({isDue}) => isDue);
+  const isExcused = isSettled && signed.length < sheets.length;
   const progress = t('monthEnd.progress', {signed: signed.length, count: sheets.length});
   const areSorted = clean.every(isRead);
 
   return (
     <>
       <Banner
-        tone={signed.length === sheets.length ? 'done' : isExcused ? 'neutral' : 'todo'}
+        tone={isExcused ? 'neutral' : isSettled ? 'done' : 'todo'}
         message={isExcused ? t('monthEnd.noneDue', {progress}) : progress}
       />
       {toLookAt.length > 0 && (

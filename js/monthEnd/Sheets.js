@@ -14,6 +14,8 @@ export const NOTHING_LOGGED = {figures: {}, exceptions: []};
 /** The reviews that sign a whole log at once, as the first release's did. */
 export const LOG_REVIEWS = REVIEWS.filter((type) => type !== SHEET);
 
+export const stands = (record) => isSignedOff(record) && !record.values.changedOn;
+
 /** Gives `(kind, month, covered) => review`: one that was signed after the month, and leaves those things no sheet to sign. */
 export async function readLogReviews(scope, months) {
   const isAfterItsMonth = (review) => startOfMonth(signedOnOf(review)) > review.values.month;
@@ -28,8 +30,6 @@ export async function readLogReviews(scope, months) {
     return found.every(Boolean) ? found[0] : undefined;
   };
 }
-
-export const stands = (record) => isSignedOff(record) && !record.values.changedOn;
 
 const signOffAmong = (signed, {log}, id) => signed.find(({values}) => values.log === log && values.thing === id);
 
@@ -82,10 +82,13 @@ export function outlineOf(kind, month, candidate, {signed, reviewOf}) {
 /** The contents of each `{thing, covered}`, as its month now stands. */
 export async function readContents(scope, kind, month, sheets) {
   const read = await kind.read(scope, sheets, monthOf(month));
-  const goneFrom = read.some(Boolean) && (await readGoneFailures(scope, kind, monthOf(month)));
-  return sheets.map((sheet, n) =>
-    read[n] ? {...read[n], exceptions: [...read[n].exceptions, ...goneFrom(sheet)]} : NOTHING_LOGGED,
-  );
+  const goneFrom = await readGoneFailures(scope, kind, monthOf(month));
+  return sheets.map((sheet, n) => {
+    const contents = read[n] || NOTHING_LOGGED;
+    // With neither a thing nor an entry left, nothing would say whose sheet it is.
+    const gone = sheet.thing || read[n] ? goneFrom(sheet) : [];
+    return gone.length > 0 ? {...contents, exceptions: [...contents.exceptions, ...gone]} : contents;
+  });
 }
 
 /** Reads the contents that these sheets, all of one kind and month, do not have. */

@@ -100,3 +100,9 @@ test('a file is not late, and its rejection is shown once whether it stands, is 
   await importFile();
   expect(await reasons()).toEqual(['rejected']);
 });
+
+test('a deleted failure gives a sheet to a device that would have had none', async () => {
+  const {id} = await bench.log('calibration.calibration', {outcome: 'fail'});
+  await lab.records.remove(id, 'Not needed');
+  expect(await exceptionsOn('maintenance')).toEqual([{reason: 'failureGone', days: [EVE], count: 1}]);
+});

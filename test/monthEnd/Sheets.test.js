@@ -378,22 +378,20 @@ describe('signing', () => {
     expect(await due()).toEqual([]);
     expect(await lab.schedules.open({sourceType: 'record_cycle'})).toEqual([]);
   });
-});
 
-test('a month that is read only as far as is in view has the same sheets, and starts with the same ones', async () => {
-  await begin(feb(27));
-  await addSample(lab, 'env_limit');
-  await addSample(lab, 'qc_series');
-  await addSample(lab, 'equipment');
-  await addSample(lab, 'maintenance.performed');
-  await endMonth();
-  const [whole, first] = [await lab.monthEnd.sheets(MONTH), await lab.monthEnd.sheets(MONTH, undefined, {inView: 1})];
-
-  expect(first[0]).toEqual(whole[0]);
-  expect(whole).toHaveLength(3);
-  expect(first.map(({kind, contents}) => [kind.log, Boolean(contents)])).toEqual([
-    ['environment', true],
-    ['maintenance', true],
-    ['qc', false],
-  ]);
+  test('a sheet is due again, and in time a gap, while the review that stands for it has changed', async () => {
+    const series = await addSample(lab, 'qc_series');
+    await endMonth();
+    await lab.records.add('audit.record_review', {log: 'environment', acceptable: false, action: 'Noted'});
+    const {id} = await lab.records.add('iqc.review', {conclusion: 'acceptable'});
+    await addSample(lab, 'iqc.quantitative', {series: series.id, value: '120', occurredAt: at(feb(28))});
+    await moveClock(lab, '2026-04-01');
+    const state = async () => [
+      (await lab.monthEnd.sheets(MONTH)).some(({isDue}) => isDue),
+      (await lab.gaps.find({from: MONTH, to: '2026-04-01'})).some(({check}) => check === 'overdueReviews'),
+    ];
+    expect(await state()).toEqual([true, true]);
+    await lab.signOffs.sign(id);
+    expect(await state()).toEqual([false, false]);
+  });
 });

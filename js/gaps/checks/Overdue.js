@@ -1,8 +1,8 @@
 import {formatDay} from '../../locale/Formats';
 import {t, translateDefinition} from '../../locale/Locale';
-import {SHEET} from '../../monthEnd/Kinds';
 import {typeOf} from '../../records/definitions/Definitions';
 import {subjectNameOf, titleOf} from '../../schedules/Tasks';
+import {REVIEWS} from '../../signOffs/Coverage';
 import {openFailure} from '../../standing/Logs';
 import {addMonths, startOfMonth} from '../../utilities/Dates';
 import {joinParts} from '../../utilities/Text';
@@ -43,9 +43,9 @@ export const overdueMaintenance = overdueCheck('maintenance', (item) => item.sou
 
 export const overdueDocuments = overdueCheck('document', (item) => item.sourceType === 'document_review', '8.3.2');
 
-// A month is signed during the next. That holds too for a sheet that has to be signed again.
+// A month is signed during the next. That holds too for a sheet or review that has to be signed again.
 const isSheetLate = ({type, sourceType, part, record}, today) =>
-  type === SHEET && addMonths(sourceType === 'month_end' ? part : record.values.month, 1) < startOfMonth(today);
+  REVIEWS.includes(type) && addMonths(sourceType === 'month_end' ? part : record.values.month, 1) < startOfMonth(today);
 
 const lateReviews = overdueCheck(
   'review',
