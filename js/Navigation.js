@@ -14,7 +14,8 @@ import {usePinPrompts} from './settings/pins/PinPrompt';
 import {SettingsScreen} from './settings/SettingsScreen';
 import {CrashGuard} from './shell/CrashGuard';
 import {useFreshDay} from './shell/FreshDay';
-import {LabContext, useInspecting, useLab, useLabState} from './store/LabContext';
+import {LabContext, RouteStore, useInspecting, useLab, useLabState} from './store/LabContext';
+import {storeInView} from './store/StoreInView';
 import {navigationTheme} from './theme/Theme';
 import {WorkbenchScreen} from './workbench/WorkbenchScreen';
 
@@ -36,11 +37,15 @@ const TABS = [
 function Route({route, navigation, children}) {
   const lab = useLab();
   const readOnly = useInspecting() || route.params?.readOnly;
+  const [store] = useState(() => storeInView(lab.store, navigation, route.key));
+  useEffect(() => store.connect(), [store]);
   return (
     <LabContext value={readOnly ? lab.inspector : lab}>
-      <View testID={`route-${route.name}`} style={styles.route}>
-        <CrashGuard onBack={navigation.canGoBack() ? navigation.goBack : undefined}>{children}</CrashGuard>
-      </View>
+      <RouteStore value={store}>
+        <View testID={`route-${route.name}`} style={styles.route}>
+          <CrashGuard onBack={navigation.canGoBack() ? navigation.goBack : undefined}>{children}</CrashGuard>
+        </View>
+      </RouteStore>
     </LabContext>
   );
 }

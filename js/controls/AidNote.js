@@ -1,10 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {t} from '../locale/Locale';
 import {space} from '../theme/Theme';
 import {Text} from './Text';
 
 export function AidNote() {
-  const {t} = useTranslation();
   return (
     <Text variant="caption" muted style={styles.note}>
       {t('controls.aidNote')}

@@ -1,6 +1,5 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {errorText} from '../locale/Locale';
+import {errorText, t} from '../locale/Locale';
 import {Banner} from './Banner';
 import {useBusyPress} from './BusyPress';
 import {Button} from './Button';
@@ -10,7 +9,6 @@ import {TextField} from './TextField';
 
 export function ConfirmDialog({title, message, danger, busy, onAnswer, children, ...labels}) {
   const {confirmLabel, cancelLabel, otherLabel} = labels;
-  const {t} = useTranslation();
 
   function decline() {
     if (!busy) {
@@ -37,7 +35,6 @@ export function ConfirmDialog({title, message, danger, busy, onAnswer, children,
 }
 
 export function AskDialog({label, initial, onSubmit, onAnswer, ...question}) {
-  const {t} = useTranslation();
   const [text, setText] = useState(initial ?? '');
   const [problem, setProblem] = useState(null);
 
@@ -76,7 +73,6 @@ export function AskDialog({label, initial, onSubmit, onAnswer, ...question}) {
 }
 
 export function ErrorDialog({error, onAnswer}) {
-  const {t} = useTranslation();
   return (
     <Sheet
       visible

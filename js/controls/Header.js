@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {t} from '../locale/Locale';
 import {space} from '../theme/Theme';
 import {IconButton} from './IconButton';
 import {useNarrow} from './Narrow';
@@ -9,7 +9,6 @@ import {Text} from './Text';
 const MAX_SCALE = {title: 1.2, subtitle: 1.5};
 
 export function Header({title, subtitle, onBack, onTouchBack, right, large}) {
-  const {t} = useTranslation();
   const smallTitle = useNarrow() ? styles.narrowTitle : styles.smallTitle;
   return (
     <View style={[styles.header, onBack && styles.withBack]}>

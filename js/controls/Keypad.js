@@ -1,7 +1,7 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {t} from '../locale/Locale';
 import {colors} from '../theme/Colors';
 import {radius, sizes, space} from '../theme/Theme';
 import {Icon} from './Icon';
@@ -28,7 +28,6 @@ const useShortScreen = () => useSafeAreaFrame().height < SHORT_SCREEN;
 
 /** Rows of keys. In a row that is short of some, the zero is wider. */
 export const Keys = memo(function Keys({rows, onKey}) {
-  const {t} = useTranslation();
   const short = useShortScreen();
   const columns = rows[0].length;
   const widthOf = (span) => ({width: `${(100 * span) / columns}%`});

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
-import {colors, space} from '../theme/Theme';
+import {t} from '../locale/Locale';
+import {colors} from '../theme/Colors';
+import {space} from '../theme/Theme';
 
 export function Loading() {
-  const {t} = useTranslation();
   return (
     <ActivityIndicator aria-label={t('controls.loading')} size="large" color={colors.primary} style={styles.loading} />
   );

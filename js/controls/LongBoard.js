@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {t} from '../locale/Locale';
 import {Board} from './Board';
 import {EmptyState} from './EmptyState';
 
@@ -8,7 +8,6 @@ const AT_A_TIME = 40;
 
 /** A Board of findings that opens on its first few, however many there are. Having none is good news. */
 export function LongBoard({title, items, aside = items.length, drawItem, emptyText, atFirst = AT_FIRST}) {
-  const {t} = useTranslation();
   const [most, setMost] = useState(atFirst);
   const more = {label: t('controls.showMore'), onPress: () => setMost(most + AT_A_TIME)};
   return (

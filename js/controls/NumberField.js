@@ -1,6 +1,6 @@
 import {Platform} from 'react-native';
 import {useContext} from 'react';
-import {useTranslation} from 'react-i18next';
+import {t} from '../locale/Locale';
 import {IconButton} from './IconButton';
 import {afterKey} from './KeypadKeys';
 import {InCell} from './TableGrid';
@@ -10,7 +10,6 @@ const WITH_MINUS = Platform.select({ios: 'numbers-and-punctuation', default: 'nu
 
 /** Holds the number as typed. `signed` adds a ± key, since the iPhone's number pad has no minus. */
 export function NumberField({integer, signed, openEnded, ...props}) {
-  const {t} = useTranslation();
   // A grid's cell has no room for that key, so it asks for a keyboard that has one.
   const inCell = useContext(InCell);
   const drawKey = (key, icon) => (

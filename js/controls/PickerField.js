@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {t} from '../locale/Locale';
 import {radius, sizes, space} from '../theme/Theme';
 import {Field} from './Field';
 import {Icon} from './Icon';
@@ -10,7 +10,6 @@ import {Touchable} from './Touchable';
 import {spokenName} from './Wording';
 
 export function PickerField({label, required, error, help, text, placeholder, icon = 'menu-down', onPress, onClear}) {
-  const {t} = useTranslation();
   const shown = text || (placeholder ?? t('controls.choose'));
   return (
     <Field label={label} required={required} error={error} help={help}>

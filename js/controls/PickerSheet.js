@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {t} from '../locale/Locale';
 import {colors} from '../theme/Colors';
 import {sizes, space} from '../theme/Theme';
 import {joinParts, matchesQuery} from '../utilities/Text';
@@ -41,7 +41,6 @@ function OpenPicker({
   emptyText,
   note,
 }) {
-  const {t} = useTranslation();
   const [query, setQuery] = useState('');
   const [most, setMost] = useState(AT_A_TIME);
   const chosen = chosenValues(value, multiple);

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {t} from '../locale/Locale';
 import {colors} from '../theme/Colors';
 import {space} from '../theme/Theme';
 import {Keys} from './Keypad';
@@ -14,7 +14,6 @@ const DOT = 16;
 
 /** Digits that show only as dots. */
 export function PinPad({value, fewest, most, onChange}) {
-  const {t} = useTranslation();
   const press = (key) => onChange({clear: '', back: value.slice(0, -1)}[key] ?? (value + key).slice(0, most));
   return (
     <>

@@ -1,12 +1,12 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {colors, radius, space} from '../theme/Theme';
+import {t} from '../locale/Locale';
+import {colors} from '../theme/Colors';
+import {radius, space} from '../theme/Theme';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Input} from './Input';
 
 export function SearchBox({value, onChangeText, placeholder}) {
-  const {t} = useTranslation();
   const prompt = placeholder ?? t('controls.search');
   return (
     <Input

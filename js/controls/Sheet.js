@@ -1,9 +1,10 @@
 import {useLayoutEffect, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 import {Modal, Portal} from 'react-native-paper';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
-import {colors, radius, sizes, space} from '../theme/Theme';
+import {t} from '../locale/Locale';
+import {colors} from '../theme/Colors';
+import {radius, sizes, space} from '../theme/Theme';
 import {useBottomInset} from './BottomInset';
 import {ButtonRow} from './ButtonRow';
 import {IconButton} from './IconButton';
@@ -22,7 +23,6 @@ export function Sheet({visible, ...props}) {
 }
 
 function OpenSheet({title, onClose, top, tall, footer, children}) {
-  const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const bottomInset = useBottomInset();

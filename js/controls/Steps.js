@@ -1,12 +1,12 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {colors, fonts, space} from '../theme/Theme';
+import {t} from '../locale/Locale';
+import {colors} from '../theme/Colors';
+import {fonts, space} from '../theme/Theme';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
 /** `reached` is the index of the latest step reached. */
 export function Steps({labels, reached}) {
-  const {t} = useTranslation();
   const lineInto = (step) => [
     styles.line,
     step > 0 && step < labels.length && (step <= reached ? styles.travelled : styles.ahead),

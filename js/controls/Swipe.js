@@ -7,8 +7,9 @@ const LEAST_SWIPE = 10;
 // A flick counts as far as it would travel in this time.
 const FLICK_MS = 150;
 
-function createSlide(setAside) {
+function createSlide(setAside, setShift) {
   const offset = new Animated.Value(0);
+  offset.addListener(({value}) => setShift(value));
   let rest = 0;
   const reach = (dx) => Math.max(-ACTIONS_WIDTH, Math.min(0, rest + dx));
 
@@ -30,7 +31,7 @@ function createSlide(setAside) {
     onPanResponderRelease: letGo,
     onPanResponderTerminate: letGo,
   });
-  return {panHandlers, motion: {transform: [{translateX: offset}]}, close: () => settle(false)};
+  return {panHandlers, close: () => settle(false)};
 }
 
 /**
@@ -39,14 +40,15 @@ function createSlide(setAside) {
  */
 export function Swipe({drawActions, children}) {
   const [isAside, setAside] = useState(false);
-  const [{panHandlers, motion, close}] = useState(() => createSlide(setAside));
+  const [translateX, setShift] = useState(0);
+  const [{panHandlers, close}] = useState(() => createSlide(setAside, setShift));
   return (
     <View>
       {isAside && <View style={styles.actions}>{drawActions(close)}</View>}
-      <Animated.View {...panHandlers} style={[styles.row, motion]}>
+      <View {...panHandlers} style={[styles.row, isAside && {transform: [{translateX}]}]}>
         {children}
         {isAside && <View collapsable={false} style={StyleSheet.absoluteFill} />}
-      </Animated.View>
+      </View>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {t} from '../locale/Locale';
 import {space} from '../theme/Theme';
 import {Field} from './Field';
 import {IconButton} from './IconButton';
@@ -11,7 +11,6 @@ import {spokenName} from './Wording';
 const AS_TYPED = {autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off', spellCheck: false};
 
 export function TextField({label, required, error, help, unit, secure, trailing, ...props}) {
-  const {t} = useTranslation();
   const [revealed, setRevealed] = useState(false);
   return (
     <Field label={label} required={required} error={error} help={help}>

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';
+import {t} from '../locale/Locale';
 import {fonts, radius, space} from '../theme/Theme';
 import {Card} from './Card';
 import {Chip} from './Chip';
@@ -14,7 +14,6 @@ const HEAD_HEIGHT = 46;
 
 // It takes a tap like the rest of the tile, but is read on its own, so that the button's name holds through the day.
 function Status({progress, chip, onPress}) {
-  const {t} = useTranslation();
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={() => onPress()} style={styles.status}>
       {progress && (

@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Chip} from '../controls/Chip';
 import {KeypadScreen} from '../form/keypad/KeypadScreen';
+import {t} from '../locale/Locale';
 import {chipOf, textOf} from '../records/definitions/Describe';
 import {useToday} from '../store/LabContext';
 import {BetweenRounds} from './BetweenRounds';
@@ -11,7 +11,6 @@ import {slotNameOf} from './Slots';
 import {rangeText} from './Wording';
 
 function Verdict({record}) {
-  const {t} = useTranslation();
   const chip = chipOf(record);
   const excess = excessOf(record.values);
   const outBy = t('environment.outBy', {excess: excess.toFixed(), unit: record.links.limit.values.unit});
@@ -41,7 +40,6 @@ async function loadSteps(lab, early) {
 
 /** Route `Round`: every reading that is pending at this time of day. */
 export function RoundScreen() {
-  const {t} = useTranslation();
   const day = useToday();
   const [early, setEarly] = useState();
 

@@ -1,11 +1,11 @@
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
 import {useFeedback} from '../controls/Feedback';
 import {Icon} from '../controls/Icon';
 import {ItemCard} from '../controls/ItemCard';
 import {spokenName} from '../controls/Wording';
 import {formatBytes} from '../locale/Formats';
+import {t} from '../locale/Locale';
 import {useGo} from '../shell/Go';
 import {useLab} from '../store/LabContext';
 import {colors} from '../theme/Colors';
@@ -30,7 +30,6 @@ export function useImageUri({path, mime} = {}) {
 
 /** A picture opens full screen, and any other file in the system's viewer. */
 export function AttachmentCard({attachment, chip, onRemove}) {
-  const {t} = useTranslation();
   const lab = useLab();
   const go = useGo();
   const {attempt} = useFeedback();

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../controls/Banner';
 import {ChoiceTile} from '../controls/ChoiceTile';
 import {useFeedback} from '../controls/Feedback';
 import {Field} from '../controls/Field';
 import {TileRow} from '../controls/TileRow';
+import {t} from '../locale/Locale';
 import {useLab} from '../store/LabContext';
 import {AttachmentCard} from './AttachmentCard';
 
@@ -11,7 +11,6 @@ const SOURCES = {camera: 'camera-outline', photos: 'image-outline', files: 'pape
 
 /** A picked file takes the place of the `inherited` ones, each of which can then be kept on purpose. */
 export function AttachmentsInput({attachments, inherited = [], onChange, whilePicking = (ask) => ask()}) {
-  const {t} = useTranslation();
   const lab = useLab();
   const {attempt} = useFeedback();
   const own = attachments.filter((file) => !inherited.some(({id}) => id === file.id));

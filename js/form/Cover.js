@@ -1,12 +1,11 @@
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../controls/Banner';
 import {EmptyState} from '../controls/EmptyState';
 import {useFeedback} from '../controls/Feedback';
+import {t} from '../locale/Locale';
 import {useLab, useReadOnly} from '../store/LabContext';
 
 /** Stands in for health or exposure details. `onShow(lab.privacy)` uncovers them. */
 export function Cover({compact, onShow}) {
-  const {t} = useTranslation();
   const {privacy} = useLab();
   const {attempt} = useFeedback();
   return useReadOnly() ? (

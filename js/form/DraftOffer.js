@@ -1,10 +1,10 @@
 import {useRoute} from '@react-navigation/native';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../controls/Button';
 import {EmptyState} from '../controls/EmptyState';
 import {useFeedback} from '../controls/Feedback';
 import {ItemCard} from '../controls/ItemCard';
+import {t} from '../locale/Locale';
 import {LabScreen} from '../shell/LabScreen';
 import {useLab} from '../store/LabContext';
 import {useLabQueryUntil} from '../store/LabQuery';
@@ -27,7 +27,6 @@ const readOffer = ({drafts}, route, params = {}) => offerAt(drafts, route, param
  * `children(draftKey, values, wasPicking)`, with no values unless a draft was taken up.
  */
 export function DraftOffer({title, children}) {
-  const {t} = useTranslation();
   const {drafts} = useLab();
   const {attempt} = useFeedback();
   const {key, name, params} = useRoute();

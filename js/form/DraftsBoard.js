@@ -1,9 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFeedback} from '../controls/Feedback';
 import {ItemCard} from '../controls/ItemCard';
 import {LongBoard} from '../controls/LongBoard';
+import {t} from '../locale/Locale';
 import {useGo} from '../shell/Go';
 import {useLab, useLabState} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
@@ -12,7 +12,6 @@ import {cardOfDraft} from './DraftText';
 
 /** The current operator's unsaved forms. */
 export function DraftsBoard() {
-  const {t} = useTranslation();
   const {drafts} = useLab();
   const go = useGo();
   const {attempt, confirm} = useFeedback();

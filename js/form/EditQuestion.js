@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../controls/Button';
 import {Card} from '../controls/Card';
 import {ChoiceTile} from '../controls/ChoiceTile';
@@ -9,6 +8,7 @@ import {Sheet} from '../controls/Sheet';
 import {TextField} from '../controls/TextField';
 import {TileRow} from '../controls/TileRow';
 import {formatDay} from '../locale/Formats';
+import {t} from '../locale/Locale';
 import {correctedLabelsOf} from '../records/definitions/Corrected';
 import {textOf} from '../records/definitions/Describe';
 import {useLab, useToday} from '../store/LabContext';
@@ -24,8 +24,6 @@ const Answer = (props) => <ChoiceTile role="button" {...props} />;
 const labelsOf = ({type}, corrected) => correctedLabelsOf({type, corrected});
 
 function WhatDiffers({before, after, asChange}) {
-  const {t} = useTranslation();
-
   function differenceIn(key) {
     const [from, to] = [before, after].map(
       (side) => shorten(textOf(side, key), LONGEST_VALUE) || t('corrections.blank'),
@@ -46,7 +44,6 @@ function WhatDiffers({before, after, asChange}) {
 
 function QuestionSheet({question, onAnswer}) {
   const {before, asChange, asCorrection} = question;
-  const {t} = useTranslation();
   const today = useToday();
   const [day, setDay] = useState();
   const [typed, setTyped] = useState();

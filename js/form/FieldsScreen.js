@@ -1,10 +1,10 @@
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {Form} from 'react-final-form';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Banner} from '../controls/Banner';
 import {Button} from '../controls/Button';
 import {useFeedback} from '../controls/Feedback';
+import {t} from '../locale/Locale';
 import {typeOf} from '../records/definitions/Definitions';
 import {LabScreen} from '../shell/LabScreen';
 import {useLeaveGuard} from '../shell/LeaveGuard';
@@ -16,7 +16,6 @@ import {FormField} from './FormField';
 import {submitWith} from './Submit';
 
 function Fields({title, subtitle, fields, draftKey, form, changes, isSaving, submitError, submitErrors, children}) {
-  const {t} = useTranslation();
   const {toast} = useFeedback();
   const draft = useDraftKeeper(draftKey, changes, isSaving, title);
   const leave = useLeaveGuard(Boolean(changes), draft);

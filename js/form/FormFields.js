@@ -1,10 +1,10 @@
 import {memo, useEffect, useEffectEvent, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AidNote} from '../controls/AidNote';
 import {Button} from '../controls/Button';
 import {Card} from '../controls/Card';
 import {Facts} from '../controls/Facts';
+import {t} from '../locale/Locale';
 import {typeOf} from '../records/definitions/Definitions';
 import {applies, holds, isBlank, isRequired, isSetUp} from '../records/definitions/Values';
 import {Slot} from '../shell/Parts';
@@ -28,7 +28,6 @@ function inOrderOfEvents({allFields, fieldsByKey: {occurredAt}}) {
 
 /** A type's fields: the required and usual ones, then `children`, then the rest under "More details". */
 export function FormFields({record, problems, recent, form, prefill, failures, scrollRef, children}) {
-  const {t} = useTranslation();
   const type = typeOf(record.type);
   const counts = useLabState((state) => state.counts);
   const [isMoreOpen, setMoreOpen] = useState(Boolean(record.id));

@@ -1,16 +1,15 @@
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../controls/Banner';
 import {Button} from '../controls/Button';
 import {ButtonRow} from '../controls/ButtonRow';
 import {Card} from '../controls/Card';
 import {useFeedback} from '../controls/Feedback';
 import {formatPeriod} from '../locale/Formats';
+import {t} from '../locale/Locale';
 import {useLab} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
 
 /** On a limit, a QC series or an indicator that was put right after entries had been judged by it. */
 export function JudgeAgainOffer({record}) {
-  const {t} = useTranslation();
   const lab = useLab();
   const {ask, attempt, confirm, toast} = useFeedback();
   const days = (useLabQuery(() => lab.judging.offer(record), [record.id]) ?? []).map(({day}) => day).sort();

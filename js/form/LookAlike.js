@@ -1,8 +1,8 @@
 import {useFormState} from 'react-final-form';
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../controls/Banner';
 import {useFeedback} from '../controls/Feedback';
 import {formatDay} from '../locale/Formats';
+import {t} from '../locale/Locale';
 import {typeOf} from '../records/definitions/Definitions';
 import {chipOf, nameOf, summaryOf} from '../records/definitions/Describe';
 import {inputOf} from '../records/definitions/Values';
@@ -18,7 +18,6 @@ export const lookAlikeWords = (other) => ({
 
 /** Points to the saved record that the one in a form seems to repeat. */
 export function LookAlikeNotice({record}) {
-  const {t} = useTranslation();
   const go = useGo();
   const {submitting, submitSucceeded} = useFormState({subscription: {submitting: true, submitSucceeded: true}});
   const keys = typeOf(record.type).lookAlikes.flatMap(({same, butNot = []}) => [...same, ...butNot]);
@@ -41,7 +40,6 @@ export function LookAlikeNotice({record}) {
 
 /** `isMeant(values, id)` resolves to true at once or, if they repeat a saved record, once the user says to go on. */
 export function useLookAlikeQuestion() {
-  const {t} = useTranslation();
   const {records} = useLab();
   const {confirm} = useFeedback();
   const go = useGo();

@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Button} from '../controls/Button';
 import {Dropdown} from '../controls/Dropdown';
 import {Sheet} from '../controls/Sheet';
 import {formatPeriod} from '../locale/Formats';
+import {t} from '../locale/Locale';
 import {LabContext, useLab, useToday} from '../store/LabContext';
 import {addDays, addMonths, lastDays, monthOf, startOfMonth} from '../utilities/Dates';
 import {FieldInput} from './inputs/FieldInput';
@@ -23,7 +23,6 @@ export const presetsOn = (today) => ({
 });
 
 function CustomPeriod({initial, onChange, onClose}) {
-  const {t} = useTranslation();
   const lab = useLab();
   const [period, setPeriod] = useState(initial);
   const isBackwards = period.from > period.to;
@@ -56,7 +55,6 @@ function CustomPeriod({initial, onChange, onClose}) {
 
 /** Picks a period `{from, to}` of days. `{}` is all time. */
 export function PeriodPicker({value, onChange}) {
-  const {t} = useTranslation();
   const presets = presetsOn(useToday());
   const [isCustomOpen, setCustomOpen] = useState(false);
   const preset = Object.keys(presets).find((id) => presets[id].from === value.from && presets[id].to === value.to);

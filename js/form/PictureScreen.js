@@ -1,16 +1,15 @@
-import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet} from 'react-native';
 import {Button} from '../controls/Button';
 import {useFeedback} from '../controls/Feedback';
 import {formatBytes} from '../locale/Formats';
+import {t} from '../locale/Locale';
 import {LabScreen} from '../shell/LabScreen';
 import {useLab} from '../store/LabContext';
-import {colors} from '../theme/Theme';
+import {colors} from '../theme/Colors';
 import {useImageUri} from './AttachmentCard';
 
 export function PictureScreen({route}) {
   const {attachment} = route.params;
-  const {t} = useTranslation();
   const lab = useLab();
   const {attempt} = useFeedback();
   const uri = useImageUri(attachment);

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Button} from '../controls/Button';
 import {useFeedback} from '../controls/Feedback';
+import {t} from '../locale/Locale';
 import {nameOf} from '../records/definitions/Describe';
 import {masterOf} from '../records/definitions/Values';
 import {useGo} from '../shell/Go';
@@ -8,7 +8,6 @@ import {useLab} from '../store/LabContext';
 
 /** `edit(record)` and `remove(record)`, which first say why not, if not. `remove` resolves to whether it deleted. */
 export function useRecordActions() {
-  const {t} = useTranslation();
   const {records} = useLab();
   const go = useGo();
   const {ask, attempt, toast} = useFeedback();
@@ -41,7 +40,6 @@ export function useRecordActions() {
 
 /** Deletes the record whose page this is, and leaves the page. */
 export function DeleteButton({record}) {
-  const {t} = useTranslation();
   const go = useGo();
   const {remove} = useRecordActions();
   return (
@@ -56,7 +54,6 @@ export function DeleteButton({record}) {
 
 /** The footer of an opened record. A device's copy changes only with its group's master. */
 export function RecordButtons({record}) {
-  const {t} = useTranslation();
   const {edit} = useRecordActions();
   const master = masterOf(record);
   return master ? (

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {Board} from '../controls/Board';
 import {Button} from '../controls/Button';
 import {EmptyState} from '../controls/EmptyState';
+import {t} from '../locale/Locale';
 import {stateOf} from '../records/definitions/Values';
 import {readSections} from '../sections/Sections';
 import {useGo} from '../shell/Go';
@@ -33,7 +33,6 @@ async function readBoard(scope, filter, {most, bySection, problemsFirst}) {
  * `problemsFirst`, so that none is behind "See all" while the board looks well.
  */
 export function RecordBoard({title, filter, add, emptyText, within, bySection, problemsFirst, most = 5, children}) {
-  const {t} = useTranslation();
   const go = useGo();
   const readOnly = useReadOnly();
   const {records, elsewhere} =

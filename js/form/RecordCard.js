@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {ItemCard} from '../controls/ItemCard';
 import {formatDay, formatInstant} from '../locale/Formats';
+import {t} from '../locale/Locale';
 import {correctionNoteOf} from '../records/definitions/Corrected';
 import {typeOf} from '../records/definitions/Definitions';
 import {chipOf, clockMarkOf, isEnteredLate, nameOf, nounOf, summaryOf, textOf} from '../records/definitions/Describe';
@@ -14,7 +14,6 @@ const GLOWING = ['problem', 'warning', 'todo'];
  * name of the device or person whose page it is on, which the row need not repeat.
  */
 export function RecordCard({record, mixed, within, ...props}) {
-  const {t} = useTranslation();
   const go = useGo();
   const name = nameOf(record) === within ? nounOf(record) : nameOf(record);
   const {icon, register} = typeOf(record.type);

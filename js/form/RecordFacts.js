@@ -1,8 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {Chip} from '../controls/Chip';
 import {Facts} from '../controls/Facts';
 import {formatDay} from '../locale/Formats';
-import {translateDefinition} from '../locale/Locale';
+import {t, translateDefinition} from '../locale/Locale';
 import {isCorrected, markIfCorrected} from '../records/definitions/Corrected';
 import {typeOf} from '../records/definitions/Definitions';
 import {chipOf, isEnteredLate, textOf} from '../records/definitions/Describe';
@@ -23,7 +22,6 @@ export function factOf(record, field) {
 
 /** A record's filled fields, except the keys in `omit` unless they were corrected. Links open their records. */
 export function RecordFacts({record, omit = []}) {
-  const {t} = useTranslation();
   const go = useGo();
   const chip = chipOf(record);
   const {register} = typeOf(record.type);

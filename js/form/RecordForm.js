@@ -1,12 +1,12 @@
 import {memo, useRef, useState} from 'react';
 import {Form} from 'react-final-form';
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../controls/Banner';
 import {Button} from '../controls/Button';
 import {Choices} from '../controls/Choices';
 import {useFeedback} from '../controls/Feedback';
 import {Field} from '../controls/Field';
-import {errorText, translateDefinition} from '../locale/Locale';
+import {areAlike} from '../controls/Steady';
+import {errorText, t, translateDefinition} from '../locale/Locale';
 import {typeOf, typesOf} from '../records/definitions/Definitions';
 import {isSignedOff} from '../records/definitions/SignOff';
 import {holds} from '../records/definitions/Values';
@@ -29,7 +29,6 @@ const readRecent = ({records}, type) => records.recentValues(type);
 const readPreview = ({records}, values, id) => records.previewAsTyped(values.type, values, id);
 
 function KindChoice({kinds, form, value}) {
-  const {t} = useTranslation();
   const lab = useLab();
 
   async function choose(type) {
@@ -48,7 +47,6 @@ function KindChoice({kinds, form, value}) {
 
 function FormPage({form, values, submitting, submitSucceeded, submitError, saved, answer, ...entry}) {
   const {id, prefill = {}, ticket, draftKey, startingValues} = entry;
-  const {t} = useTranslation();
   const {records} = useLab();
   const {toast, confirm} = useFeedback();
   const {askAbout, sheet} = useEditQuestion();
@@ -140,7 +138,7 @@ function FormPage({form, values, submitting, submitSucceeded, submitError, saved
 }
 
 // The form tells of its state again once it has mounted, with nothing new in it.
-const KeptPage = memo((props) => <FormPage {...props} />);
+const KeptPage = memo((props) => <FormPage {...props} />, areAlike);
 
 /** The one form for every type of record. The write path judges it on each change, and again on saving. */
 export function RecordForm({restored, ...entry}) {

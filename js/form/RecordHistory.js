@@ -1,8 +1,8 @@
 import {Fragment} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Board} from '../controls/Board';
 import {ItemCard} from '../controls/ItemCard';
 import {formatDay, formatInstant} from '../locale/Formats';
+import {t} from '../locale/Locale';
 import {typeOf} from '../records/definitions/Definitions';
 import {summaryOf} from '../records/definitions/Describe';
 import {
@@ -32,7 +32,6 @@ const ICONS = {
 
 /** One audit entry: what was done, by whom and when, with each old and new value, after any `lines`. */
 function HistoryCard({entry, about, lines = [], onPress}) {
-  const {t} = useTranslation();
   const isMarked = entry.clockBehind && !entry.isClockConfirmed;
   return (
     <ItemCard
@@ -48,7 +47,6 @@ function HistoryCard({entry, about, lines = [], onPress}) {
 
 /** An entry among those of other records. It names its own, and opens it. */
 export function LogCard({entry}) {
-  const {t} = useTranslation();
   const go = useGo();
   const {record, at, withheld} = entry;
   const isOfAnotherDay = record && !withheld && !typeOf(record.type).register && record.day !== dayOf(at);
@@ -64,7 +62,6 @@ export function LogCard({entry}) {
 const readHistory = (lab, id) => lab.history.ofRecord(id);
 
 export function RecordHistory({record, load = readHistory}) {
-  const {t} = useTranslation();
   const entries = useLabQuery(load, [record.id]);
   const removed = {tone: 'neutral', icon: 'paperclip-off', label: t('history.removed')};
   return (

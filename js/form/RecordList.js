@@ -1,6 +1,6 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Text} from '../controls/Text';
+import {t} from '../locale/Locale';
 import {leavesOutCovered} from '../records/reading/Privacy';
 import {armsOf} from '../records/reading/RecordQueries';
 import {useReadOnly} from '../store/LabContext';
@@ -22,7 +22,6 @@ async function readPage(lab, filter, cursor) {
 
 /** Every record that a filter finds, newest first. */
 export function RecordList({filter, mixed, header, empty}) {
-  const {t} = useTranslation();
   const pages = useLabPages(readPage, [filter]);
 
   const drawRecord = (record) => <Row record={record} mixed={mixed} />;

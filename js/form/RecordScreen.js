@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {AidNote} from '../controls/AidNote';
 import {Banner} from '../controls/Banner';
 import {Card} from '../controls/Card';
 import {Loading} from '../controls/Loading';
 import {formatDay} from '../locale/Formats';
+import {t} from '../locale/Locale';
 import {typeOf} from '../records/definitions/Definitions';
 import {contradictionText, nameOf, nounOf, textOf} from '../records/definitions/Describe';
 import {wasEverSignedOff} from '../records/definitions/SignOff';
@@ -23,7 +23,6 @@ import {RecordTables} from './table/TableView';
 const readRecord = (lab, id) => lab.records.get(id, {deleted: true});
 
 function RecordBody({record}) {
-  const {t} = useTranslation();
   const isJudged = typeOf(record.type).fields.some(
     (field) =>
       (field.compute || field.derived || field.columns?.some(({compute}) => compute)) &&

@@ -1,13 +1,12 @@
-import {useTranslation} from 'react-i18next';
 import {Button} from '../controls/Button';
 import {formatDay} from '../locale/Formats';
+import {t} from '../locale/Locale';
 import {allTypes} from '../records/definitions/Definitions';
 import {stateOf} from '../records/definitions/Values';
 import {isAttempt, proposedDates, renewedFieldsOf} from '../records/Renewals';
 import {useLabQuery} from '../store/LabQuery';
 
 function SameTerm({fieldKey, record, form}) {
-  const {t} = useTranslation();
   const isWanted = !record.id && !record.values[fieldKey] && !isAttempt(stateOf(record));
   const dates = useLabQuery(
     (lab) => isWanted && lab.read((scope) => proposedDates(scope, record)),

@@ -1,9 +1,9 @@
 import {useContext} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../controls/Banner';
 import {Button} from '../controls/Button';
 import {useFeedback} from '../controls/Feedback';
 import {LongBoard} from '../controls/LongBoard';
+import {t} from '../locale/Locale';
 import {typeOf} from '../records/definitions/Definitions';
 import {textOf} from '../records/definitions/Describe';
 import {isSignedOff, isWithdrawn, signerKeyOf, signOffOf} from '../records/definitions/SignOff';
@@ -21,7 +21,6 @@ const openFieldsOf = (record) => signOffOf(record).open.filter((key) => typeOf(r
 const drawChange = (entry) => <LogCard key={entry.seq} entry={entry} />;
 
 function Changes({record}) {
-  const {t} = useTranslation();
   const {count, hidden, entries} = useLabQuery((lab) => lab.signOffs.changes(record.id), [record.id]) ?? {};
   const sentences = [
     t('signOffs.changed.count', {count}),
@@ -39,13 +38,11 @@ function Changes({record}) {
 
 /** Above a form whose saving will sign it off. */
 export function SigningNotice({record}) {
-  const {t} = useTranslation();
   return <Banner message={t('signOffs.notice', {name: record.links[signerKeyOf(record)]?.name})} />;
 }
 
 /** A record's signature, its latest withdrawal and what has changed under it. */
 export function SignOffNotices({record}) {
-  const {t} = useTranslation();
   const {withdrawnAt, withdrawalReason, changedOn} = record.values;
   const name = textOf(record, signerKeyOf(record));
   return (
@@ -82,7 +79,6 @@ export function LaterAttachments({record}) {
 
 /** The footer of a record that is, or once was, signed off. */
 export function SignOffButtons({record}) {
-  const {t} = useTranslation();
   const {signOffs} = useLab();
   const go = useGo();
   const {name} = useLabState((state) => state.operator);
@@ -136,7 +132,6 @@ export function SignOffButtons({record}) {
 
 /** Route `FollowUp`: `{id, type}`. Edits the fields that stay open after signing. */
 export function FollowUpScreen({route: {params}}) {
-  const {t} = useTranslation();
   const step = {keys: openFieldsOf(params), valuesOn: () => ({})};
   return <RecordStepScreen id={params.id} step={step} titleOf={() => t('signOffs.followUp')} />;
 }

@@ -1,12 +1,11 @@
-import {useTranslation} from 'react-i18next';
 import {Button} from '../controls/Button';
 import {Swipe} from '../controls/Swipe';
+import {t} from '../locale/Locale';
 import {masterOf} from '../records/definitions/Values';
 import {useRecordActions} from './RecordActions';
 import {RecordCard} from './RecordCard';
 
 function Actions({record, onChosen}) {
-  const {t} = useTranslation();
   const {edit, remove} = useRecordActions();
   const choose = (action) => () => {
     onChosen();

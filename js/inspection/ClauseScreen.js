@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../controls/Banner';
 import {EmptyState} from '../controls/EmptyState';
 import {Loading} from '../controls/Loading';
@@ -8,6 +7,7 @@ import {Tabs} from '../controls/Tabs';
 import {exclusionSignature} from '../exclusions/Wording';
 import {PeriodHeading} from '../form/PeriodHeading';
 import {RecordList} from '../form/RecordList';
+import {t} from '../locale/Locale';
 import {childClauses, clauseHeading, clauseNumber, fullClauseTitle} from '../records/evidence/Clauses';
 import {clauseSources, clauseTotals} from '../records/evidence/Evidence';
 import {useGo} from '../shell/Go';
@@ -27,13 +27,11 @@ const readClause = (lab, id, period, counted) =>
 const filterOf = (sources, period, query) => ({arms: sources?.flatMap(({arms}) => arms), period, inForce: true, query});
 
 function NotApplicable({exclusion}) {
-  const {t} = useTranslation();
   const message = `${exclusion.values.justification}\n${exclusionSignature(exclusion)}`;
   return <Banner tone="neutral" title={t('inspection.exclusion.title')} message={message} />;
 }
 
 function NoEvidence({id, totals, notice}) {
-  const {t} = useTranslation();
   const go = useGo();
   const above = filedAbove(id, totals);
   const clause = above && clauseNumber(above);
@@ -55,7 +53,6 @@ function NoEvidence({id, totals, notice}) {
 /** Route `Clause`: `{id}`. */
 export function ClauseScreen({route}) {
   const {id} = route.params;
-  const {t} = useTranslation();
   const [tab, setTab] = useState('evidence');
   const [period, setPeriod] = useChosenPeriod();
   const [category, setCategory] = useState(null);

@@ -1,10 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../controls/Banner';
 import {Board} from '../controls/Board';
 import {ItemCard} from '../controls/ItemCard';
 import {PeriodHeading} from '../form/PeriodHeading';
 import {formatDay} from '../locale/Formats';
-import {translateDefinition} from '../locale/Locale';
+import {t, translateDefinition} from '../locale/Locale';
 import {categoryOf, typeOf} from '../records/definitions/Definitions';
 import {staysInForce} from '../records/evidence/InForceDuring';
 import {Slot} from '../shell/Parts';
@@ -14,7 +13,6 @@ import {latestText} from './ClauseCard';
 import {PausesBoard} from './PausesBoard';
 
 function Categories({shown, category, onCategory}) {
-  const {t} = useTranslation();
   const today = useToday();
   return (
     <Board
@@ -37,7 +35,6 @@ function Categories({shown, category, onCategory}) {
 
 /** What stands above a clause's records: its categories, each of which narrows the list, and the period. */
 export function ClauseSources({id, shown, filter, category, onCategory, onPeriod}) {
-  const {t} = useTranslation();
   const today = useToday();
   const {arms, period, query} = filter;
   const filled = shown.filter((source) => category || source.count > 0);

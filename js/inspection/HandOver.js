@@ -1,17 +1,17 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useFeedback} from '../controls/Feedback';
 import {Icon} from '../controls/Icon';
 import {ItemCard} from '../controls/ItemCard';
 import {Text} from '../controls/Text';
 import {Touchable} from '../controls/Touchable';
+import {t} from '../locale/Locale';
 import {useLab} from '../store/LabContext';
-import {colors, space} from '../theme/Theme';
+import {colors} from '../theme/Colors';
+import {space} from '../theme/Theme';
 
 const HOLD_MS = 1500;
 
 function useSwitchTo(inspecting, words) {
-  const {t} = useTranslation();
   const lab = useLab();
   const {attempt, confirm} = useFeedback();
   return async () => {
@@ -22,7 +22,6 @@ function useSwitchTo(inspecting, words) {
 }
 
 export function HandToInspector() {
-  const {t} = useTranslation();
   return (
     <ItemCard
       icon="account-eye-outline"
@@ -36,7 +35,6 @@ export function HandToInspector() {
 
 /** Takes the tab bar's place while an inspector has the phone. */
 export function TakeBack({insets}) {
-  const {t} = useTranslation();
   const {toast} = useFeedback();
   return (
     <Touchable

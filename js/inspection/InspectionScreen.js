@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Board} from '../controls/Board';
 import {EmptyState} from '../controls/EmptyState';
 import {useInViewFirst} from '../controls/InViewFirst';
@@ -7,6 +6,7 @@ import {Loading} from '../controls/Loading';
 import {SearchBox} from '../controls/SearchBox';
 import {Text} from '../controls/Text';
 import {PeriodHeading} from '../form/PeriodHeading';
+import {t} from '../locale/Locale';
 import {childClauses, clauseHeading, fullClauseTitle, parentClause} from '../records/evidence/Clauses';
 import {LabScreen} from '../shell/LabScreen';
 import {Slot} from '../shell/Parts';
@@ -22,7 +22,6 @@ const isNearEnd = ({contentOffset, layoutMeasurement, contentSize}) =>
   contentSize.height - contentOffset.y < SCREENS_AHEAD * layoutMeasurement.height;
 
 function Tree({totals, heading, isFar}) {
-  const {t} = useTranslation();
   const clauses = useInViewFirst(
     childClauses().flatMap((section) => childClauses(section)),
     {height: 80},
@@ -47,7 +46,6 @@ function Tree({totals, heading, isFar}) {
 }
 
 function Found({query, totals, heading}) {
-  const {t} = useTranslation();
   const ids = useInViewFirst(findClauses(query), {height: 70});
   if (ids.length === 0) {
     return <EmptyState icon="magnify" title={t('inspection.noClause')} message={t('inspection.noClauseHint')} />;
@@ -63,7 +61,6 @@ function Found({query, totals, heading}) {
 }
 
 export function InspectionScreen() {
-  const {t} = useTranslation();
   const [query, setQuery] = useState('');
   // The annex, at the very end, judges every POCT device, so it waits until the user scrolls near it.
   const [isFar, setFar] = useState(true);

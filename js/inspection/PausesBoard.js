@@ -1,8 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {ItemCard} from '../controls/ItemCard';
 import {LongBoard} from '../controls/LongBoard';
 import {formatDay} from '../locale/Formats';
-import {translateDefinition} from '../locale/Locale';
+import {t, translateDefinition} from '../locale/Locale';
 import {typeOf} from '../records/definitions/Definitions';
 import {nameOf, summaryOf, textOf} from '../records/definitions/Describe';
 import {pausesUnder} from '../schedules/CycleChanges';
@@ -11,7 +10,7 @@ import {useLabQuery} from '../store/LabQuery';
 import {distinct} from '../utilities/Lists';
 import {joinParts} from '../utilities/Text';
 
-function wordsFor(record, t) {
+function wordsFor(record) {
   const {from, to, resumesOn, reason} = record.values;
   const days = {from: from && formatDay(from), to: (to ?? resumesOn) && formatDay(to ?? resumesOn)};
   if (record.type === 'cycle.pause') {
@@ -23,7 +22,6 @@ function wordsFor(record, t) {
 }
 
 function PauseRow({pause}) {
-  const {t} = useTranslation();
   const go = useGo();
   const {recordType, from, addedLate, wasEnded} = pause.values;
   const entered = t('inspection.pauses.entered', {name: textOf(pause, 'operatorId'), day: formatDay(pause.createdDay)});
@@ -32,7 +30,7 @@ function PauseRow({pause}) {
   return (
     <ItemCard
       title={joinParts(...distinct([translateDefinition(typeOf(recordType).title), nameOf(pause)]))}
-      subtitle={joinParts(...wordsFor(pause, t))}
+      subtitle={joinParts(...wordsFor(pause))}
       caption={entered}
       chip={isLate && {tone: pause.type === 'late_change' ? 'neutral' : 'warning', label: t('inspection.pauses.late')}}
       onPress={() => go.open(pause)}
@@ -44,7 +42,6 @@ const readPauses = (lab, id, period) => lab.read((scope) => pausesUnder(scope, i
 
 /** Above a clause's records: where, in the period, the lab paused some of its work or changed when it is owed. */
 export function PausesBoard({id, period}) {
-  const {t} = useTranslation();
   const pauses = useLabQuery(readPauses, [id, period]);
   const draw = (pause) => <PauseRow key={pause.id} pause={pause} />;
   return (

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import Svg, {Line} from 'react-native-svg';
 import {traceLook} from '../charts/ChartLayout';
 import {ItemCard} from '../controls/ItemCard';
 import {LongBoard} from '../controls/LongBoard';
 import {formatInstant} from '../locale/Formats';
+import {t} from '../locale/Locale';
 import {useGo} from '../shell/Go';
 import {joinParts} from '../utilities/Text';
 import {figuresOf} from './Wording';
@@ -24,7 +24,6 @@ export const TraceKey = ({traces}) =>
   ));
 
 export function EventBoard({events}) {
-  const {t} = useTranslation();
   const go = useGo();
   const drawEvent = ({kind, occurredAt, detail, record}, index) => (
     <ItemCard

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Chart} from '../charts/Chart';
 import {ChartFigures} from '../charts/ChartFigures';
 import {Banner} from '../controls/Banner';
@@ -9,6 +8,7 @@ import {ItemCard} from '../controls/ItemCard';
 import {LongBoard} from '../controls/LongBoard';
 import {RecordCard} from '../form/RecordCard';
 import {formatInstant} from '../locale/Formats';
+import {t} from '../locale/Locale';
 import {correctionNoteOf} from '../records/definitions/Corrected';
 import {chipOf, nameOf} from '../records/definitions/Describe';
 import {joinParts} from '../utilities/Text';
@@ -19,7 +19,6 @@ import {distanceText, figuresOf} from './Wording';
 
 /** The chart, its figures and its rule hits. Tapping a point or a hit marks the results behind its verdict. */
 export function LeveyJennings({chart, resultId, onPickHit}) {
-  const {t} = useTranslation();
   const {series, results, hits, statistics, target, traces, events} = chart;
   const [pickedId, setPickedId] = useState(resultId);
   const picked = results.find(({id}) => id === pickedId);

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../controls/EmptyState';
 import {ItemCard} from '../controls/ItemCard';
 import {PickerSheet} from '../controls/PickerSheet';
+import {t} from '../locale/Locale';
 import {textOf} from '../records/definitions/Describe';
 import {useGo} from '../shell/Go';
 import {LinkCard} from '../shell/LinkCard';
@@ -12,7 +12,6 @@ const useHasSeries = () => useLabState((state) => state.counts.qc_series > 0);
 
 /** Leads to the chart of a series, to a result's place on it or, with no record, to the first chart. */
 export function ChartLink({record}) {
-  const {t} = useTranslation();
   const hasSeries = useHasSeries();
   const series = record?.values.series;
   return (
@@ -30,13 +29,11 @@ export function ChartLink({record}) {
 }
 
 export function NoneInUse() {
-  const {t} = useTranslation();
   return <EmptyState icon="target" title={t('qc.noneInUse')} message={t('qc.noneInUseHint')} />;
 }
 
 /** A card that leads to a route for one instrument, and asks which if there are several. */
 function InstrumentLink({to, ...card}) {
-  const {t} = useTranslation();
   const go = useGo();
   const lab = useLab();
   const hasSeries = useHasSeries();
@@ -70,7 +67,6 @@ function InstrumentLink({to, ...card}) {
 }
 
 export function RunLink() {
-  const {t} = useTranslation();
   return <InstrumentLink to="QcRun" icon="dialpad" title={t('qc.run.enter')} subtitle={t('qc.run.hint')} />;
 }
 
@@ -78,7 +74,6 @@ export function RunLink() {
 const useHasMany = () => useLabState((state) => state.counts.qc_series > 2);
 
 export function OverviewLink() {
-  const {t} = useTranslation();
   return (
     useHasMany() && (
       <InstrumentLink
@@ -93,7 +88,6 @@ export function OverviewLink() {
 
 /** On a series' page it leads to the lots of that series' instrument. */
 export function LotsLink({record}) {
-  const {t} = useTranslation();
   const card = {to: 'QcLots', icon: 'swap-horizontal', title: t('qc.lots.title'), subtitle: t('qc.lots.hint')};
   const isPlaced = record && !record.values.group;
   return (

@@ -1,11 +1,11 @@
 import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AidNote} from '../controls/AidNote';
 import {Button} from '../controls/Button';
 import {EmptyState} from '../controls/EmptyState';
 import {Loading} from '../controls/Loading';
 import {TileRow} from '../controls/TileRow';
 import {PeriodPicker} from '../form/PeriodPicker';
+import {t} from '../locale/Locale';
 import {textOf} from '../records/definitions/Describe';
 import {isInactive} from '../records/definitions/Values';
 import {useGo} from '../shell/Go';
@@ -24,7 +24,6 @@ const readChart = (lab, seriesId, period, resultId, allLevels) =>
 
 /** Route `QcChart`: `{seriesId, period, resultId, allLevels}`, all optional. A result given is picked out. */
 export function QcChartScreen({route: {params}}) {
-  const {t} = useTranslation();
   const go = useGo();
   const readOnly = useReadOnly();
   const scrollRef = useRef(null);

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../controls/Banner';
 import {useFeedback} from '../controls/Feedback';
 import {formatInstant} from '../locale/Formats';
+import {t} from '../locale/Locale';
 import {chipOf, textOf} from '../records/definitions/Describe';
 import {inTimeOrder} from '../records/reading/Order';
 import {useLab} from '../store/LabContext';
@@ -32,7 +32,6 @@ export const RuleHits = ({record, least = 1}) =>
 
 /** Asks about the rejection that counts against a result which is being entered. */
 export function EarlierRejection({record}) {
-  const {t} = useTranslation();
   const lab = useLab();
   const {ask, attempt} = useFeedback();
   const failure = useRuleHits(record)

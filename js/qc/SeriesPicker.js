@@ -1,7 +1,7 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Dropdown} from '../controls/Dropdown';
 import {IconButton} from '../controls/IconButton';
+import {t} from '../locale/Locale';
 import {chipOf, textOf} from '../records/definitions/Describe';
 import {isInactive} from '../records/definitions/Values';
 import {useSteadyLabQuery} from '../store/LabQuery';
@@ -15,7 +15,6 @@ const lotOf = ({values}) => sameNameKey(values.lot);
 
 /** Analyte, level and lot. Changing one keeps those after it where it can. Other instruments are read when asked for. */
 export function SeriesPicker({nearby, chosen, allLevels, onChange, onAllLevels}) {
-  const {t} = useTranslation();
   const likeChosen = (among, keyOf) => among.filter((series) => keyOf(series) === keyOf(chosen));
   const ofAssay = likeChosen(nearby, assayOf);
   const [isAsked, setAsked] = useState(false);

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Dropdown} from '../controls/Dropdown';
 import {EmptyState} from '../controls/EmptyState';
 import {SearchBox} from '../controls/SearchBox';
@@ -7,7 +6,7 @@ import {TileRow} from '../controls/TileRow';
 import {PeriodPicker} from '../form/PeriodPicker';
 import {RecordList} from '../form/RecordList';
 import {useListedCount} from '../groups/ListedCount';
-import {translateDefinition} from '../locale/Locale';
+import {t, translateDefinition} from '../locale/Locale';
 import {categoryOf, typesOf} from '../records/definitions/Definitions';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
@@ -25,7 +24,6 @@ function listOf(params, {query, period, chosen}) {
 
 /** Route `Records`: `{category}` for a whole category, or `{title, filter, add: {type, prefill}}` for any other list. */
 export function RecordsScreen({route: {params}}) {
-  const {t} = useTranslation();
   const go = useGo();
   const readOnly = useReadOnly();
   const [view, setView] = useState(firstViewOf(params));

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Board} from '../controls/Board';
 import {EmptyState} from '../controls/EmptyState';
 import {Grid} from '../controls/Grid';
@@ -7,7 +6,7 @@ import {useInViewFirst} from '../controls/InViewFirst';
 import {SearchBox} from '../controls/SearchBox';
 import {Tile} from '../controls/Tile';
 import {useListedCount} from '../groups/ListedCount';
-import {translateDefinition} from '../locale/Locale';
+import {t, translateDefinition} from '../locale/Locale';
 import {categories} from '../records/definitions/Definitions';
 import {findCategories} from '../records/search/TypeSearch';
 import {useGo} from '../shell/Go';
@@ -17,7 +16,6 @@ import {useLabQuery} from '../store/LabQuery';
 import {groupBy} from '../utilities/Lists';
 
 function CategoryTile({category, work: {overdue = 0, due = 0, done = 0} = {}}) {
-  const {t} = useTranslation();
   const go = useGo();
   const count = useListedCount(category.id);
   const title = translateDefinition(category.title);
@@ -35,7 +33,6 @@ function CategoryTile({category, work: {overdue = 0, due = 0, done = 0} = {}}) {
 }
 
 export function RegistrationScreen() {
-  const {t} = useTranslation();
   const [query, setQuery] = useState('');
   const progress = useLabQuery((lab) => lab.schedules.progress());
   const words = query.trim();

@@ -1,13 +1,11 @@
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../controls/Banner';
 import {Button} from '../controls/Button';
 import {EmptyState} from '../controls/EmptyState';
 import {Screen} from '../controls/Screen';
-import {errorText} from '../locale/Locale';
+import {errorText, t} from '../locale/Locale';
 import {Slot} from './Parts';
 
 export function CannotOpenScreen({device, error, onRetry}) {
-  const {t} = useTranslation();
   return (
     <Screen title={t('common.appName')} footer={<Button label={t('common.tryAgain')} onPress={onRetry} />}>
       <EmptyState

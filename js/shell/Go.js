@@ -2,7 +2,8 @@ import {NavigationContainerRefContext, useNavigation} from '@react-navigation/na
 import {useContext, useMemo} from 'react';
 import {isSignedOff} from '../records/definitions/SignOff';
 import {useLab} from '../store/LabContext';
-import {finishReadingAhead, readAhead, wake} from '../store/ReadAhead';
+import {finishReadingAhead, readAhead} from '../store/ReadAhead';
+import {wake} from '../store/StoreInView';
 import {partsOf, ScreensContext} from './Parts';
 
 // A screen that takes longer to read opens all the same, and shows that it is loading.
@@ -93,7 +94,7 @@ function createGo(navigation, root, lab, screens) {
     ...going,
     back: () => navigation.isFocused() && navigation.goBack(),
 
-    readyBack: () => wake(lab, routeShownBy(root.getRootState().routes.at(-2))?.key),
+    readyBack: () => wake(lab.store, routeShownBy(root.getRootState().routes.at(-2))?.key),
 
     /** The handlers of a control that leads where `lead(go)` does. Reading starts as the finger comes down. */
     link: (lead) => ({onPressIn: () => lead(waysBy(prepare, screens.opens)), onPress: () => lead(going)}),

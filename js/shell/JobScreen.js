@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {Banner} from '../controls/Banner';
 import {EmptyState} from '../controls/EmptyState';
@@ -6,7 +5,7 @@ import {percentOf} from '../controls/Progress';
 import {Ring} from '../controls/Ring';
 import {Screen} from '../controls/Screen';
 import {Text} from '../controls/Text';
-import {errorText} from '../locale/Locale';
+import {errorText, t} from '../locale/Locale';
 import {colors} from '../theme/Colors';
 
 /**
@@ -14,7 +13,6 @@ import {colors} from '../theme/Colors';
  * The stages' names lie under the key `stages` in js/locale, and any advice on an error under `<its key>Advice`.
  */
 export function JobScreen({job: {progress, error, cancel}, stages, title, ...screen}) {
-  const {t} = useTranslation();
   if (!progress) {
     const advice = error && t(`${error.key}Advice`, {defaultValue: ''});
     const words = advice ? {title: errorText(error), message: advice} : {message: error && errorText(error)};

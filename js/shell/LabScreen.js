@@ -1,15 +1,14 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Chip} from '../controls/Chip';
 import {Icon} from '../controls/Icon';
 import {useNarrow} from '../controls/Narrow';
 import {Screen} from '../controls/Screen';
+import {t} from '../locale/Locale';
 import {useReadOnly} from '../store/LabContext';
 import {useGo} from './Go';
 import {OperatorSwitch} from './OperatorSwitch';
 
 function ReadOnlyMark({hasRoom}) {
-  const {t} = useTranslation();
   return useNarrow() && !hasRoom ? (
     <View accessible role="img" aria-label={t('common.readOnly')}>
       <Icon name="lock-outline" size={20} />

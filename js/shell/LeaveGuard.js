@@ -1,14 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useFeedback} from '../controls/Feedback';
+import {t} from '../locale/Locale';
 
 /**
  * Asks before a screen with unsaved entries is left, and offers to keep its `draft`, if it has one.
  * Gives a function that leaves without asking.
  */
 export function useLeaveGuard(hasChanges, draft, words = 'shell.leave') {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const {attempt, confirm} = useFeedback();
   const isReleased = useRef(false);

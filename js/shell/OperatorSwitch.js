@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Avatar} from '../controls/Avatar';
 import {useFeedback} from '../controls/Feedback';
 import {PickerSheet} from '../controls/PickerSheet';
+import {t} from '../locale/Locale';
 import {roleOf} from '../records/operators/Operators';
 import {useLab, useLabState} from '../store/LabContext';
 import {shortNamesOf} from '../utilities/ShortNames';
@@ -22,7 +22,6 @@ export function useShortName() {
 }
 
 export const OperatorSwitch = memo(function OperatorSwitch() {
-  const {t} = useTranslation();
   const lab = useLab();
   const navigation = useNavigation();
   const {attempt} = useFeedback();

@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Dropdown} from '../controls/Dropdown';
 import {useFeedback} from '../controls/Feedback';
 import {TileRow} from '../controls/TileRow';
+import {t} from '../locale/Locale';
 import {useLab} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
 
@@ -24,7 +24,6 @@ export function useSections({browsing} = {}) {
 
 /** Chooses "my section". A lab with nothing to choose between sees nothing. */
 export function SectionDropdown({sections}) {
-  const {t} = useTranslation();
   return (
     sections?.all.length > 1 && (
       <Dropdown

@@ -1,8 +1,7 @@
-import {useNavigation, useRoute} from '@react-navigation/native';
 import {createContext, useContext, useEffect, useEffectEvent, useRef, useState} from 'react';
 import {createStore, useStore} from 'zustand';
-import {useLab} from './LabContext';
-import {askedAhead, isWoken} from './ReadAhead';
+import {RouteStore, useLab} from './LabContext';
+import {askedAhead} from './ReadAhead';
 
 /** True where queries wait for the others that are under way. */
 export const ReadsLast = createContext(false);
@@ -25,8 +24,7 @@ function inTurn(read, isLast) {
 function useAnswer(load, inputs, {isPaused, extend} = {}) {
   const lab = useLab();
   const key = JSON.stringify(inputs);
-  const navigation = useNavigation();
-  const routeKey = useRoute().key;
+  const store = useContext(RouteStore);
   const isLast = useContext(ReadsLast);
   // React draws a store's change at once, so an answer that needs no statement shares a frame with its question.
   const [answers] = useState(() => createStore(() => askedAhead(lab, load, key)?.answer ?? {}));
@@ -45,13 +43,10 @@ function useAnswer(load, inputs, {isPaused, extend} = {}) {
     let timer;
 
     function ask() {
-      const {revision} = lab.store.getState();
-      if (
-        revision !== wanted &&
-        (isWoken(lab.store.getState(), routeKey) || navigation.isFocused() || !answers.getState().key)
-      ) {
+      const {revision} = store.getState();
+      if (revision !== wanted && (store.isInView() || !answers.getState().key)) {
         wanted = revision;
-        const isWanted = () => revision === wanted && revision === lab.store.getState().revision;
+        const isWanted = () => revision === wanted && revision === store.getState().revision;
         inTurn(read, isLast).then(
           (data) => isWanted() && answers.setState({key, revision, data}),
           (error) => isWanted() && answers.setState({error}),
@@ -66,13 +61,13 @@ function useAnswer(load, inputs, {isPaused, extend} = {}) {
     }
 
     ask();
-    const stops = [lab.store.subscribe(askSoon), navigation.addListener('focus', askSoon)];
+    const stop = store.subscribe(askSoon);
     return () => {
       wanted = null;
       clearTimeout(timer);
-      stops.forEach((stop) => stop());
+      stop();
     };
-  }, [lab, navigation, routeKey, answers, key, isPaused, isLast]);
+  }, [lab, store, answers, key, isPaused, isLast]);
 
   if (answer.error) {
     throw answer.error;

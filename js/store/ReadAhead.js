@@ -40,8 +40,3 @@ export function finishReadingAhead(lab, purpose, work) {
 
 /** `{reading, answer}`, if that was asked ahead and nothing has changed since. The `answer` may be yet to come. */
 export const askedAhead = (lab, load, key) => current(lab)?.asked.find((one) => one.load === load && one.key === key);
-
-/** Lets a covered screen catch up with the lab, since it is about to be in view again. */
-export const wake = ({store}, routeKey) => store.setState(({revision}) => ({woken: {routeKey, revision}}));
-
-export const isWoken = ({woken, revision}, routeKey) => woken?.routeKey === routeKey && woken.revision === revision;

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AidNote} from '../controls/AidNote';
 import {Banner} from '../controls/Banner';
 import {Board} from '../controls/Board';
@@ -10,6 +9,7 @@ import {ItemCard} from '../controls/ItemCard';
 import {Loading} from '../controls/Loading';
 import {FieldInput} from '../form/inputs/FieldInput';
 import {LinkInput} from '../form/inputs/LinkInput';
+import {t} from '../locale/Locale';
 import {readFields} from '../records/definitions/FieldReaders';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
@@ -25,7 +25,6 @@ const DAY = {key: 'day', label: 'Day', type: 'date', past: true, required: true}
 const readAudit = (lab, testId, day) => lab.verticalAudit.on(testId, day);
 
 function VerticalAudit({testId, day}) {
-  const {t} = useTranslation();
   const go = useGo();
   const audit = useLabQuery(readAudit, [testId, day]);
   const all = audit?.sections.flatMap((section) => section.lines.map((line) => ({...line, section})));
@@ -63,7 +62,6 @@ function VerticalAudit({testId, day}) {
 }
 
 export function VerticalAuditScreen() {
-  const {t} = useTranslation();
   const lab = useLab();
   const today = useToday();
   const [testId, setTestId] = useState(null);

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {ItemCard} from '../controls/ItemCard';
+import {t} from '../locale/Locale';
 import {entryOf, titleOf} from '../schedules/Tasks';
 import {useGo} from '../shell/Go';
 import {useToday} from '../store/LabContext';
@@ -16,7 +16,6 @@ const entriesOf = (items, today) => ({
 
 /** A group of like items from one of the due lists. It opens their form, what was entered, or a stack's own list. */
 export function DueCard({list, items, heading}) {
-  const {t} = useTranslation();
   const go = useGo();
   const today = useToday();
   const card = cardOf(items, today);

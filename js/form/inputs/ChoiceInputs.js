@@ -1,9 +1,9 @@
 import {useContext} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Choices} from '../../controls/Choices';
 import {Field} from '../../controls/Field';
 import {OptionField} from '../../controls/OptionField';
 import {InCell} from '../../controls/TableGrid';
+import {t} from '../../locale/Locale';
 import {optionLabel} from '../../records/definitions/Describe';
 import {optionsOf} from '../../records/definitions/FieldReaders';
 import {isBlank} from '../../records/definitions/Values';
@@ -16,7 +16,6 @@ const MOST_TICKED_TILES = 8;
 
 // A grid's cell has no room for a button that clears it, so that is one more option.
 function Picked({frame, options, ...choice}) {
-  const {t} = useTranslation();
   const inCell = useContext(InCell);
   const none = inCell && !frame.required && !isBlank(choice.value) ? [{value: null, label: t('controls.clear')}] : [];
   return (
@@ -53,7 +52,6 @@ export function SelectInput({field, frame, value, onChange}) {
 }
 
 export function BoolInput({frame, value, onChange}) {
-  const {t} = useTranslation();
   const options = [
     {value: true, label: t('common.yes')},
     {value: false, label: t('common.no')},

@@ -1,10 +1,10 @@
 import moment from 'moment';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {ChoiceTile} from '../../controls/ChoiceTile';
 import {PickerField} from '../../controls/PickerField';
 import {TileRow} from '../../controls/TileRow';
+import {t} from '../../locale/Locale';
 import {describeValue} from '../../records/definitions/Describe';
 import {valueOf} from '../../records/definitions/Values';
 import {useLab} from '../../store/LabContext';
@@ -17,7 +17,6 @@ function instantOf(picked, earlier) {
 }
 
 export function DateInput({field, frame, record, value, onChange}) {
-  const {t} = useTranslation();
   const {DatePicker, clock} = useLab().device;
   const [picker, setPicker] = useState(null);
   const hasTime = field.type === 'datetime';

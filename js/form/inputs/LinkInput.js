@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {PickerField} from '../../controls/PickerField';
 import {PickerSheet} from '../../controls/PickerSheet';
 import {formatDay} from '../../locale/Formats';
+import {t} from '../../locale/Locale';
 import {typeOf} from '../../records/definitions/Definitions';
 import {chipOf, nounOf, summaryOf, targetNameOf} from '../../records/definitions/Describe';
 import {CHOICES_AT_A_TIME} from '../../records/LinkChoices';
@@ -35,7 +35,6 @@ function namedAs(typed, type) {
 }
 
 function TargetSheet({field, title, within, value, onChange, onTouch, onClose}) {
-  const {t} = useTranslation();
   const go = useGo();
   const canCreate = !useReadOnly() && field.to !== 'any';
   const [query, setQuery] = useState('');
@@ -70,7 +69,6 @@ const readTargets = (lab, ids) =>
   lab.read(async ({records}) => records.link(await records.getMany(ids, {deleted: true, withoutLinks: true})));
 
 export function LinkInput({field, frame, record, value, onChange, onTouch}) {
-  const {t} = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const ids = [value || []].flat();
   const known = [record.links[field.key]].flat().filter((target) => ids.includes(target?.id));

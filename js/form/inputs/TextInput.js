@@ -1,14 +1,12 @@
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {ChoiceTile} from '../../controls/ChoiceTile';
 import {TextField} from '../../controls/TextField';
-import {translateDefinition} from '../../locale/Locale';
+import {t, translateDefinition} from '../../locale/Locale';
 import {space} from '../../theme/Theme';
 import {distinct} from '../../utilities/Lists';
 import {matchesQuery} from '../../utilities/Text';
 
 export function TextInput({field, frame, recent = [], value, onChange, onFocus, onBlur}) {
-  const {t} = useTranslation();
   const text = value ?? '';
   const offers = distinct([...recent, ...(field.suggestions ?? []).map(translateDefinition)]).filter(
     (offer) => offer !== text && matchesQuery(offer, text),

@@ -1,13 +1,12 @@
-import {useEffect, useRef, useState} from 'react';
+import {memo, useEffect, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {AidNote} from '../../controls/AidNote';
 import {Banner} from '../../controls/Banner';
 import {ItemCard} from '../../controls/ItemCard';
 import {Keypad} from '../../controls/Keypad';
 import {Text} from '../../controls/Text';
-import {errorText} from '../../locale/Locale';
+import {errorText, t} from '../../locale/Locale';
 import {typeOf} from '../../records/definitions/Definitions';
 import {chipOf, nameOf, textOf} from '../../records/definitions/Describe';
 import {useGo} from '../../shell/Go';
@@ -22,7 +21,6 @@ const ROOM_FOR_BOTH = 380;
 
 /** The entry before this one, so that a slip of the thumb is seen and can be put right. */
 function LastSaved({saved}) {
-  const {t} = useTranslation();
   const go = useGo();
   const [record] = useLabQuery(async (lab) => [await lab.records.get(saved.id)], [saved.id]) ?? [saved];
   return (
@@ -38,34 +36,32 @@ function LastSaved({saved}) {
   );
 }
 
-const readPreview = async ({records}, type, input, stepInput) => ({
-  ...(await records.previewAsTyped(type, input)),
+const readPreview = async ({records}, type, stepInput, input) => ({
+  ...(await records.previewAsTyped(type, {...stepInput, ...input})),
   stepInput,
   isNumber: /\d/.test(input.value),
 });
 
-/** One step of a KeypadScreen. The keypad stays put while the judgement and the note come and go above it. */
-export function KeypadEntry({walk, type, noteKey, Verdict, Question, Explanation, step, settings}) {
+const JudgedEntry = memo(function JudgedEntry({walk, type, noteKey, step, settings, preview = {}, ...parts}) {
+  const {Verdict, Question, Explanation} = parts;
   const go = useGo();
-  const {value, note, failure} = useStore(walk, (now) => typedFor(now, step));
-  const isSettled = useStore(walk, (now) => now.isSaving || now.isOver);
+  const note = useStore(walk, (now) => typedFor(now, step).note);
+  const failure = useStore(walk, (now) => typedFor(now, step).failure);
   const lastSaved = useStore(walk, (now) => [...now.saved.values()].at(-1));
   const scrollRef = useRef(null);
   const isScrolled = useRef(false);
   const [isCramped, setCramped] = useState(false);
   const measure = ({nativeEvent: {layout}}) => setCramped(layout.height < ROOM_FOR_BOTH);
-  const input = {...step.input, ...settings.input, value};
-  const preview = useSteadyLabQuery(readPreview, [type, input, step.input], isSettled);
-  const {record, problems = {}, isNumber} = preview?.stepInput === step.input ? preview : {};
+  const {record, problems = {}, isNumber} = preview;
   const {value: unfinished, [noteKey]: needsNote, ...refusals} = problems;
   const [refusal] = Object.values(refusals);
   const isJudged = record && !unfinished && !refusal;
 
   useEffect(() => {
-    if (isScrolled.current) {
-      scrollRef.current.scrollTo({y: 0});
-    }
-  }, [failure, step, value]);
+    const showReadout = () => isScrolled.current && scrollRef.current.scrollTo({y: 0});
+    showReadout();
+    return walk.subscribe((now, before) => typedFor(now, step).value !== typedFor(before, step).value && showReadout());
+  }, [walk, step, failure]);
 
   return (
     <>
@@ -76,8 +72,9 @@ export function KeypadEntry({walk, type, noteKey, Verdict, Question, Explanation
         onScroll={({nativeEvent}) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
         contentContainerStyle={styles.page}>
         <Readout
-          step={{...step, ...settings}}
-          value={value}
+          walk={walk}
+          step={step}
+          expected={settings.expected ?? step.expected}
           record={record}
           isRefused={Boolean(refusal)}
           compact={isCramped}>
@@ -118,6 +115,15 @@ export function KeypadEntry({walk, type, noteKey, Verdict, Question, Explanation
       )}
     </>
   );
+});
+
+/** One step of a KeypadScreen. The keypad stays put while the judgement and the note come and go above it. */
+export function KeypadEntry(entry) {
+  const {walk, type, step, settings} = entry;
+  const value = useStore(walk, (now) => typedFor(now, step).value);
+  const isOver = useStore(walk, (now) => now.isOver);
+  const preview = useSteadyLabQuery(readPreview, [type, step.input, {...settings.input, value}], isOver);
+  return <JudgedEntry {...entry} preview={preview?.stepInput === step.input ? preview : undefined} />;
 }
 
 const styles = StyleSheet.create({

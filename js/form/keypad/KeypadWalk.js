@@ -1,9 +1,9 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useStore} from 'zustand';
 import {IconButton} from '../../controls/IconButton';
 import {PickerSheet} from '../../controls/PickerSheet';
+import {t} from '../../locale/Locale';
 import {LabScreen} from '../../shell/LabScreen';
 import {useLab} from '../../store/LabContext';
 import {joinParts} from '../../utilities/Text';
@@ -14,64 +14,85 @@ import {WalkButtons} from './WalkButtons';
 
 const ROOM_FOR_GRID = 700;
 
-function StepPicker({steps, onPick}) {
-  const {t} = useTranslation();
-  const [isOpen, setOpen] = useState(false);
-  return (
-    <>
-      <IconButton icon="format-list-bulleted" label={t('keypad.remaining')} onPress={() => setOpen(true)} />
-      <PickerSheet
-        visible={isOpen}
-        title={t('keypad.remaining')}
-        options={isOpen && steps.map(({name, detail}, value) => ({value, label: name, detail}))}
-        value={0}
-        onChange={onPick}
-        onClose={() => setOpen(false)}
-      />
-    </>
+const atThisTime = (step, lab) => step.at?.(lab.device.clock.now()) ?? step;
+
+function Position({walk, total}) {
+  const lab = useLab();
+  const at = useStore(walk, ({left}) => total - left.length + 1);
+  return joinParts(
+    t('keypad.position', {at, of: total}),
+    useStore(walk, ({left}) => atThisTime(left[0], lab).occasion),
   );
+}
+
+function StepPicker({walk}) {
+  const [isOpen, setOpen] = useState(false);
+  const left = useStore(walk, (now) => now.left);
+  return (
+    left.length > 1 && (
+      <>
+        <IconButton icon="format-list-bulleted" label={t('keypad.remaining')} onPress={() => setOpen(true)} />
+        {isOpen && (
+          <PickerSheet
+            visible
+            title={t('keypad.remaining')}
+            options={left.map(({name, detail}, value) => ({value, label: name, detail}))}
+            value={0}
+            onChange={(index) => walk.jumpTo(left[index])}
+            onClose={() => setOpen(false)}
+          />
+        )}
+      </>
+    )
+  );
+}
+
+/** Draws `children(step, settings)` for the step that is shown. */
+function AtStep({walk, settingsOf, children}) {
+  const step = useStore(walk, ({left}) => left[0]);
+  const hasBegun = useStore(walk, ({typed}) => Boolean(settingsOf) && typed.size > 0);
+  return children(step, settingsOf?.(step, hasBegun) ?? {});
 }
 
 /** The steps of a KeypadScreen, one after another. */
 export function KeypadWalk({title, steps, columns, save, settingsOf, ...entry}) {
-  const {t} = useTranslation();
   const lab = useLab();
   const [walk] = useState(() => createWalk(steps));
-  const left = useStore(walk, (now) => now.left);
-  const hasBegun = useStore(walk, (now) => Boolean(settingsOf) && now.typed.size > 0);
   const hasGrid = useWindowDimensions().width >= ROOM_FOR_GRID && Boolean(columns) && steps.length > 1;
-  const [step, ...later] = left;
-  const stepNow = () => step.at?.(lab.device.clock.now()) ?? step;
-  const settings = settingsOf?.(step, hasBegun) ?? {};
 
   // Judged afresh, so that a note picked for a mistyped value is not saved with the corrected one.
-  async function write({value, note}) {
-    const input = {...stepNow().input, ...settings.input, value};
+  async function write(step, settings, {value, note}) {
+    const input = {...atThisTime(step, lab).input, ...settings.input, value};
     const needsNote = note && (await lab.records.previewAsTyped(entry.type, input)).problems[entry.noteKey];
     return save(lab, {...input, [entry.noteKey]: needsNote ? note : undefined});
   }
 
+  const atStep = (draw) => (
+    <AtStep walk={walk} settingsOf={settingsOf}>
+      {draw}
+    </AtStep>
+  );
+  const buttons = atStep((step, settings) => (
+    <WalkButtons
+      walk={walk}
+      canSkip={steps.length > 1}
+      isWaiting={settings.isWaiting}
+      write={(typed) => write(step, settings, typed)}
+    />
+  ));
   return (
     <LabScreen
       title={title}
-      subtitle={joinParts(
-        t('keypad.position', {at: steps.length - later.length, of: steps.length}),
-        stepNow().occasion,
-      )}
-      actions={later.length > 0 && <StepPicker steps={left} onPick={(index) => walk.jumpTo(left[index])} />}
+      subtitle={<Position walk={walk} total={steps.length} />}
+      actions={<StepPicker walk={walk} />}
       scroll={false}
-      footer={
-        <WalkButtons
-          {...{walk, write}}
-          canSkip={steps.length > 1}
-          isLast={later.length === 0}
-          isWaiting={settings.isWaiting}
-        />
-      }>
+      footer={buttons}>
       <View style={styles.sides}>
         {hasGrid && <StepGrid {...{walk, steps, columns}} />}
         <View style={styles.side}>
-          <KeypadEntry {...entry} {...{walk, step, settings}} />
+          {atStep((step, settings) => (
+            <KeypadEntry {...entry} {...{walk, step, settings}} />
+          ))}
         </View>
       </View>
     </LabScreen>

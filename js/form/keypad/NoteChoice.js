@@ -1,8 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {Choices} from '../../controls/Choices';
 import {useFeedback} from '../../controls/Feedback';
 import {Field} from '../../controls/Field';
-import {translateDefinition} from '../../locale/Locale';
+import {t, translateDefinition} from '../../locale/Locale';
 import {shorten} from '../../utilities/Text';
 
 const OWN_WORDS = '';
@@ -10,7 +9,6 @@ const LONGEST_TILE = 60;
 
 /** A required note in one tap: one of the field's suggestions, or the user's own words. */
 export function NoteChoice({field, heading, value, isMissed, onChange}) {
-  const {t} = useTranslation();
   const {ask} = useFeedback();
   const label = translateDefinition(field.label);
   const suggestions = field.suggestions.map(translateDefinition);

@@ -1,16 +1,31 @@
 import {Children} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
 import {Card} from '../../controls/Card';
 import {Text} from '../../controls/Text';
+import {t} from '../../locale/Locale';
 import {stateOf} from '../../records/definitions/Values';
 import {space} from '../../theme/Theme';
+import {typedFor} from './Walk';
 
 const LONG_VALUE = 6;
 
+function Figure({walk, step, tone, compact}) {
+  const value = useStore(walk, (now) => typedFor(now, step).value);
+  return (
+    <Text
+      variant="figure"
+      tone={tone}
+      muted={!value}
+      maxFontSizeMultiplier={1}
+      style={[styles.value, value.length > LONG_VALUE && styles.longValue, compact && styles.compactValue]}>
+      {value.replace('-', '−') || '_'}
+    </Text>
+  );
+}
+
 /** What is being entered, the number so far in the colour of its judgement, and the judgement itself. */
-export function Readout({step, value, record, isRefused, compact, children}) {
-  const {t} = useTranslation();
+export function Readout({walk, step, expected, record, isRefused, compact, children}) {
   const tone = record && stateOf(record)?.tone;
   return (
     <Card tone={tone}>
@@ -23,19 +38,12 @@ export function Readout({step, value, record, isRefused, compact, children}) {
             </Text>
           )}
         </View>
-        <Text muted>{step.expected}</Text>
+        <Text muted>{expected}</Text>
       </View>
       {!isRefused && (
         <View style={[styles.entry, compact && styles.head]} aria-live="polite">
           <View style={styles.figure}>
-            <Text
-              variant="figure"
-              tone={tone}
-              muted={!value}
-              maxFontSizeMultiplier={1}
-              style={[styles.value, value.length > LONG_VALUE && styles.longValue, compact && styles.compactValue]}>
-              {value.replace('-', '−') || '_'}
-            </Text>
+            <Figure {...{walk, step, tone, compact}} />
             <Text variant="heading" tone={tone} muted style={styles.names}>
               {step.unit}
             </Text>

@@ -1,5 +1,4 @@
 import {memo, useCallback, useEffect, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {Icon} from '../../controls/Icon';
@@ -7,6 +6,7 @@ import {GridHeadings, GridLine} from '../../controls/TableGrid';
 import {Text} from '../../controls/Text';
 import {Touchable} from '../../controls/Touchable';
 import {spokenName} from '../../controls/Wording';
+import {t} from '../../locale/Locale';
 import {chipOf} from '../../records/definitions/Describe';
 import {useGo} from '../../shell/Go';
 import {useSteadyLabQuery} from '../../store/LabQuery';
@@ -35,7 +35,6 @@ const Cell = memo(function StepCell({step, record, value, isCurrent, onPick}) {
 
 /** All of a walk's steps by their `row` and `column`. */
 export function StepGrid({walk, steps, columns}) {
-  const {t} = useTranslation();
   const {
     left: [current],
     saved,

@@ -1,8 +1,8 @@
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {Button} from '../../controls/Button';
 import {useFeedback} from '../../controls/Feedback';
+import {t} from '../../locale/Locale';
 import {useLeaveGuard} from '../../shell/LeaveGuard';
 import {joinParts} from '../../utilities/Text';
 import {typedFor} from './Walk';
@@ -27,10 +27,10 @@ function useSlowSave(walk) {
 }
 
 /** Skip and Save. After the last step they leave the screen. */
-export function WalkButtons({walk, canSkip, isLast, isWaiting, write}) {
-  const {t} = useTranslation();
+export function WalkButtons({walk, canSkip, isWaiting, write}) {
   const {toast} = useFeedback();
   const isSlow = useSlowSave(walk);
+  const isLast = useStore(walk, ({left}) => left.length === 1);
   const hasNumber = useStore(walk, (now) => /\d/.test(typedFor(now, now.left[0]).value));
   const leave = useLeaveGuard(useStore(walk, (now) => now.left.some((step) => typedFor(now, step).value)));
 

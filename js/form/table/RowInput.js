@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Card} from '../../controls/Card';
 import {Field} from '../../controls/Field';
@@ -7,7 +6,7 @@ import {Grid} from '../../controls/Grid';
 import {IconButton} from '../../controls/IconButton';
 import {GridLine} from '../../controls/TableGrid';
 import {Text} from '../../controls/Text';
-import {errorText, translateDefinition} from '../../locale/Locale';
+import {errorText, t, translateDefinition} from '../../locale/Locale';
 import {cellsOf, filledColumnsOf, rowAsRecord} from '../../records/definitions/DescribeTable';
 import {isBlank, isShown} from '../../records/definitions/Values';
 import {sizes, space} from '../../theme/Theme';
@@ -52,7 +51,6 @@ export function RowInput({
   onChange,
   onRemove,
 }) {
-  const {t} = useTranslation();
   const [typingIn, setTypingIn] = useState();
   const number = index + 1;
   const title = t('table.row', {number});

@@ -1,12 +1,11 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../controls/Button';
 import {Card} from '../../controls/Card';
 import {Keypad} from '../../controls/Keypad';
 import {Sheet} from '../../controls/Sheet';
 import {Text} from '../../controls/Text';
-import {translateDefinition} from '../../locale/Locale';
+import {t, translateDefinition} from '../../locale/Locale';
 import {mostRowsOf} from '../../records/definitions/Tables';
 import {joinParts} from '../../utilities/Text';
 import {columnsNamed, rowsSharing} from './Entry';
@@ -16,7 +15,6 @@ const LATEST_SHOWN = 5;
 
 /** Adds rows to a table one number after another. Closing it keeps whatever was typed. */
 export function RowKeypad({field, rows, record, onChange, onClose}) {
-  const {t} = useTranslation();
   const {shared, inputs, countOn} = useSharedCells(field, rows, record);
   const [earlier, setEarlier] = useState([]);
   const [value, setValue] = useState('');

@@ -1,13 +1,12 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../controls/IconButton';
 import {Text} from '../../controls/Text';
+import {t} from '../../locale/Locale';
 
 const ROWS_AT_ONCE = 20;
 
 function Pager({start, end, total, turnTo}) {
-  const {t} = useTranslation();
   return (
     <View style={styles.pager}>
       <IconButton

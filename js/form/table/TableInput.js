@@ -1,6 +1,5 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useFormState} from 'react-final-form';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../controls/Button';
 import {ButtonRow} from '../../controls/ButtonRow';
@@ -9,7 +8,7 @@ import {useFeedback} from '../../controls/Feedback';
 import {Field} from '../../controls/Field';
 import {GridHeadings, useGridFit} from '../../controls/TableGrid';
 import {Text} from '../../controls/Text';
-import {translateDefinition} from '../../locale/Locale';
+import {t, translateDefinition} from '../../locale/Locale';
 import {rowNameOf} from '../../records/definitions/DescribeTable';
 import {readFields} from '../../records/definitions/FieldReaders';
 import {isEmptyRow, mostRowsOf, readRow, typedColumnsOf} from '../../records/definitions/Tables';
@@ -37,7 +36,6 @@ const widthsOf = (field, columns) =>
  * is tapped or has a problem.
  */
 export function TableInput({Input, field, frame, record, problem, value, onChange}) {
-  const {t} = useTranslation();
   const {ask, confirm} = useFeedback();
   const lab = useLab();
   const today = useToday();

@@ -1,10 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Board} from '../../controls/Board';
 import {Card} from '../../controls/Card';
 import {GridHeadings, GridLine, useGridFit} from '../../controls/TableGrid';
 import {spokenName} from '../../controls/Wording';
-import {translateDefinition} from '../../locale/Locale';
+import {t, translateDefinition} from '../../locale/Locale';
 import {markIfCorrected} from '../../records/definitions/Corrected';
 import {cellsOf, filledColumnsOf} from '../../records/definitions/DescribeTable';
 import {filledTablesOf} from '../../records/definitions/Tables';
@@ -44,7 +43,6 @@ function ReadLine({widths, cells}) {
 
 /** A record's table: a grid where its filled columns fit, and otherwise a card for each row. */
 export function TableView({field, record}) {
-  const {t} = useTranslation();
   const rows = record.values[field.key];
   const columns = [...(isNumbered(field) ? [ROW_NUMBER] : []), ...filledColumnsOf(field, rows)];
   const {indexes, pager} = useRowPages(rows.length);
