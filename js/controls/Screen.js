@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {KeyboardAwareScrollView, KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors} from '../theme/Colors';
@@ -13,6 +13,16 @@ const ADD_BUTTON_ROOM = sizes.addButton + 2 * space.lg;
 /** The `contentContainerStyle` of a list that scrolls itself: the page's margins, and room for the add button. */
 export const listPadding = {paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: ADD_BUTTON_ROOM};
 
+// Those that follow the keyboard are slow to set up.
+const FRAMES = {
+  typing: {Page: KeyboardAwareScrollView, Footer: KeyboardStickyView},
+  plain: {
+    Page: ({bottomOffset, ...props}) => <ScrollView {...props} />,
+    Footer: ({offset, ...props}) => <View {...props} />,
+  },
+};
+
+/** One that says `noTyping` has no text field of its own, and so makes no way for the keyboard. */
 export function Screen({
   title,
   subtitle,
@@ -26,8 +36,10 @@ export function Screen({
   scrollRef,
   onScroll,
   inTabs,
+  noTyping,
   children,
 }) {
+  const {Page, Footer} = noTyping ? FRAMES.plain : FRAMES.typing;
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(sizes.target + 2 * space.md);
   const bottomInset = inTabs ? 0 : insets.bottom;
@@ -49,7 +61,7 @@ export function Screen({
       </View>
       <View style={styles.body}>
         {scroll ? (
-          <KeyboardAwareScrollView
+          <Page
             ref={scrollRef}
             onScroll={onScroll}
             tabIndex={0}
@@ -61,18 +73,18 @@ export function Screen({
               {paddingBottom: bodyInset + (fab ? ADD_BUTTON_ROOM : space.lg)},
             ]}>
             {children}
-          </KeyboardAwareScrollView>
+          </Page>
         ) : (
           <View style={[styles.column, styles.body, {paddingBottom: bodyInset}]}>{children}</View>
         )}
         {Boolean(fab) && <AddButton {...fab} bottomInset={bodyInset} />}
       </View>
       {Boolean(footer) && (
-        <KeyboardStickyView offset={{opened: bottomInset}} style={[styles.footer, {paddingBottom: bottomInset}]}>
-          <View style={styles.column} onLayout={scroll ? measureFooter : undefined}>
+        <Footer offset={{opened: bottomInset}} style={[styles.footer, {paddingBottom: bottomInset}]}>
+          <View style={styles.column} onLayout={scroll && !noTyping ? measureFooter : undefined}>
             <ButtonRow style={styles.buttons}>{footer}</ButtonRow>
           </View>
-        </KeyboardStickyView>
+        </Footer>
       )}
     </View>
   );

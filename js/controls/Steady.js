@@ -2,8 +2,7 @@ import {memo} from 'react';
 import useLatestCallback from 'use-latest-callback';
 import {shallow} from 'zustand/shallow';
 
-export const areAlike = (before, after) =>
-  Object.keys({...before, ...after}).every((key) => shallow(before[key], after[key]));
+const areAlike = (before, after) => Object.keys({...before, ...after}).every((key) => shallow(before[key], after[key]));
 
 /** The same control, drawn again only when what it shows has changed. A new handler is no such change. */
 export function steady(Control) {

@@ -60,7 +60,7 @@ export function EnvironmentChartScreen({route: {params}}) {
   if (!chart) {
     const action = !readOnly && {label: t('environment.addLimit'), onPress: () => go.add('env_limit')};
     return (
-      <LabScreen title={t('environment.chart.title')}>
+      <LabScreen noTyping title={t('environment.chart.title')}>
         {limits ? (
           <EmptyState icon="thermometer-lines" title={t('environment.noLimits')} action={action} />
         ) : (
@@ -74,6 +74,7 @@ export function EnvironmentChartScreen({route: {params}}) {
   const addReading = () => go.add('environment', {limit: limit.id});
   return (
     <LabScreen
+      noTyping
       title={t('environment.chart.title')}
       subtitle={t('environment.limits', {range: rangeText(ranges.at(-1).min, ranges.at(-1).max, limit.values.unit)})}
       actions={<Slot name="chart.actions" about="environment" limitId={limit.id} month={period.from} />}

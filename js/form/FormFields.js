@@ -4,6 +4,7 @@ import {AidNote} from '../controls/AidNote';
 import {Button} from '../controls/Button';
 import {Card} from '../controls/Card';
 import {Facts} from '../controls/Facts';
+import {useInViewFirst} from '../controls/InViewFirst';
 import {t} from '../locale/Locale';
 import {typeOf} from '../records/definitions/Definitions';
 import {applies, holds, isBlank, isRequired, isSetUp} from '../records/definitions/Values';
@@ -15,6 +16,8 @@ import {useFieldScroll} from './FieldScroll';
 import {FormField} from './FormField';
 import {LookAlikeNotice} from './LookAlike';
 import {factOf} from './RecordFacts';
+
+const LEAST_ROW_HEIGHT = 92;
 
 // A key typed draws only its own field, until the record that it makes has been judged.
 const JudgedField = memo(FormField);
@@ -79,20 +82,24 @@ export function FormFields({record, problems, recent, form, prefill, failures, s
   );
 
   // One keyed list, so that a field keeps its focus when it becomes required and moves up.
+  const rows = useInViewFirst(
+    [
+      ...usual.map(drawRow),
+      <View key="attachments">{children}</View>,
+      <Button
+        key="more details"
+        kind="text"
+        icon={isMoreOpen ? 'chevron-up' : 'chevron-down'}
+        label={t(isMoreOpen ? 'form.fewerDetails' : 'form.moreDetails')}
+        onPress={() => setMoreOpen(!isMoreOpen)}
+      />,
+      ...(isMoreOpen ? more.map(drawRow) : []),
+    ],
+    {height: LEAST_ROW_HEIGHT},
+  );
   return (
     <View {...listProps} style={styles.fields}>
-      {[
-        ...usual.map(drawRow),
-        <View key="attachments">{children}</View>,
-        <Button
-          key="more details"
-          kind="text"
-          icon={isMoreOpen ? 'chevron-up' : 'chevron-down'}
-          label={t(isMoreOpen ? 'form.fewerDetails' : 'form.moreDetails')}
-          onPress={() => setMoreOpen(!isMoreOpen)}
-        />,
-        ...(isMoreOpen ? more.map(drawRow) : []),
-      ]}
+      {rows}
       {fields.some(isWorkedOut) && <AidNote />}
     </View>
   );

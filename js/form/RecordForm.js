@@ -1,11 +1,10 @@
 import {memo, useRef, useState} from 'react';
-import {Form} from 'react-final-form';
+import {Form, useForm} from 'react-final-form';
 import {Banner} from '../controls/Banner';
 import {Button} from '../controls/Button';
 import {Choices} from '../controls/Choices';
 import {useFeedback} from '../controls/Feedback';
 import {Field} from '../controls/Field';
-import {areAlike} from '../controls/Steady';
 import {errorText, t, translateDefinition} from '../locale/Locale';
 import {typeOf, typesOf} from '../records/definitions/Definitions';
 import {isSignedOff} from '../records/definitions/SignOff';
@@ -45,9 +44,10 @@ function KindChoice({kinds, form, value}) {
   );
 }
 
-function FormPage({form, values, submitting, submitSucceeded, submitError, saved, answer, ...entry}) {
+function FormPage({values, submitting, submitSucceeded, submitError, saved, answer, ...entry}) {
   const {id, prefill = {}, ticket, draftKey, startingValues} = entry;
   const {records} = useLab();
+  const form = useForm();
   const {toast, confirm} = useFeedback();
   const {askAbout, sheet} = useEditQuestion();
   const isMeant = useLookAlikeQuestion();
@@ -138,7 +138,7 @@ function FormPage({form, values, submitting, submitSucceeded, submitError, saved
 }
 
 // The form tells of its state again once it has mounted, with nothing new in it.
-const KeptPage = memo((props) => <FormPage {...props} />, areAlike);
+const KeptPage = memo((props) => <FormPage {...props} />);
 
 /** The one form for every type of record. The write path judges it on each change, and again on saving. */
 export function RecordForm({restored, ...entry}) {
@@ -153,8 +153,8 @@ export function RecordForm({restored, ...entry}) {
 
   return (
     <Form initialValues={initialValues} subscription={WATCHED} onSubmit={submitWith(store)}>
-      {({form, values, submitting, submitSucceeded, submitError}) => (
-        <KeptPage {...entry} {...{form, values, submitting, submitSucceeded, submitError, saved, answer}} />
+      {({values, submitting, submitSucceeded, submitError}) => (
+        <KeptPage {...entry} {...{values, submitting, submitSucceeded, submitError, saved, answer}} />
       )}
     </Form>
   );

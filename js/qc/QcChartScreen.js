@@ -36,7 +36,7 @@ export function QcChartScreen({route: {params}}) {
   if (!chart) {
     const action = !readOnly && {label: t('qc.addTarget'), onPress: () => go.add('qc_series')};
     return (
-      <LabScreen title={t('qc.chart.title')}>
+      <LabScreen noTyping title={t('qc.chart.title')}>
         {nearby ? (
           <EmptyState icon="target" title={t('qc.noTargets')} message={t('qc.noTargetsHint')} action={action} />
         ) : (
@@ -51,6 +51,7 @@ export function QcChartScreen({route: {params}}) {
   const addResult = () => go.to('QcRun', {seriesIds: run.map(({id}) => id)});
   return (
     <LabScreen
+      noTyping
       title={t('qc.chart.title')}
       subtitle={joinParts(
         textOf(series, 'device'),

@@ -30,41 +30,35 @@ async function resultsOn({records}, test, day, isOfTest) {
   return found.filter((result) => isOfTest(result.links.series ?? result.links.panel ?? result));
 }
 
+async function devicesOfRun(scope, own, {results, day}) {
+  const named = await recordsOn(scope, (await scope.records.getMany(own, {withoutLinks: true})).sort(inTimeOrder), day);
+  const byId = new Map([...named, ...results.map(deviceOf)].filter(Boolean).map((device) => [device.id, device]));
+  const controls = await readControlsAndLoose(scope, [...byId.keys()], onlyDay(day));
+  return {
+    looseControls: controls.filter(({device}) => !device),
+    devices: await readDevices(scope, [...byId.values()], onlyDay(day), controls),
+  };
+}
+
 /** The test as it was that day, its QC `results`, the `devices` that it names or that they ran on, and its `lots`. */
 async function readRun(scope, testId, day) {
-  const {records} = scope;
   const [test] = await recordsOn(scope, [await storedRecord(scope, testId)], day);
   const menu = await readTestMenu(scope);
   const isOfTest = (record) => menu.testsOf(record, day).includes(testId);
-  const results = await resultsOn(scope, test, day, isOfTest);
   const own = menu.devicesOf(testId, day);
-  const named = await recordsOn(scope, (await records.getMany(own, {withoutLinks: true})).sort(inTimeOrder), day);
-  const devices = [
-    ...new Map([...named, ...results.map(deviceOf)].filter(Boolean).map((device) => [device.id, device])).values(),
-  ];
-  const controls = await readControlsAndLoose(
-    scope,
-    devices.map(({id}) => id),
-    onlyDay(day),
-  );
-  const run = {
-    test,
-    day,
-    isOfTest,
-    runsOn: (device) => own.includes(device),
-    results,
-    looseControls: controls.filter(({device}) => !device),
-    devices: await readDevices(scope, devices, onlyDay(day), controls),
-  };
-  return {...run, lots: await lotsOf(scope, run)};
+  const results = await resultsOn(scope, test, day, isOfTest);
+  const run = {test, day, isOfTest, runsOn: (device) => own.includes(device), results};
+  const [ofDevices, lots] = await Promise.all([devicesOfRun(scope, own, run), lotsOf(scope, run)]);
+  return {...run, ...ofDevices, lots};
 }
 
 /** The vertical audit: what held for a test on a day, as `sections` of `{title, detail, chip, record}` lines. */
 export async function verticalAuditOn(scope, testId, day) {
   const run = await readRun(scope, testId, day);
-  const sections = [];
-  for (const [id, linesOf] of Object.entries(SECTIONS)) {
-    sections.push({id, title: t(`verticalAudit.sections.${id}`), lines: await linesOf(scope, run)});
-  }
-  return {test: run.test, day, sections};
+  const readSection = async ([id, linesOf]) => ({
+    id,
+    title: t(`verticalAudit.sections.${id}`),
+    lines: await linesOf(scope, run),
+  });
+  return {test: run.test, day, sections: await Promise.all(Object.entries(SECTIONS).map(readSection))};
 }

@@ -28,7 +28,7 @@ function VerticalAudit({testId, day}) {
   const go = useGo();
   const audit = useLabQuery(readAudit, [testId, day]);
   const all = audit?.sections.flatMap((section) => section.lines.map((line) => ({...line, section})));
-  const drawn = useInViewFirst(all ?? [], {height: 80});
+  const drawn = useInViewFirst(all ?? [], {height: 92});
   if (!audit) {
     return <Loading />;
   }
@@ -76,7 +76,7 @@ export function VerticalAuditScreen() {
     );
   if (!hasTests) {
     return (
-      <LabScreen title={t('verticalAudit.title')}>
+      <LabScreen noTyping title={t('verticalAudit.title')}>
         <EmptyState
           icon="timeline-check-outline"
           title={t('verticalAudit.noTests')}
@@ -87,6 +87,7 @@ export function VerticalAuditScreen() {
   }
   return (
     <LabScreen
+      noTyping
       title={t('verticalAudit.title')}
       actions={isChosen && <Slot name="verticalAudit.actions" testId={testId} day={day} />}>
       <Grid>

@@ -82,6 +82,7 @@ export function KeypadWalk({title, steps, columns, save, settingsOf, ...entry}) 
   ));
   return (
     <LabScreen
+      noTyping
       title={title}
       subtitle={<Position walk={walk} total={steps.length} />}
       actions={<StepPicker walk={walk} />}
