@@ -42,7 +42,7 @@ function Fields({title, subtitle, fields, draftKey, form, changes, isSaving, sub
       footer={<Button label={t('common.save')} onPress={save} />}>
       <View {...listProps} style={styles.fields}>
         {fields.map((field) => (
-          <View key={field.key} {...rowProps(field.key)}>
+          <View key={field.key} style={styles.row} {...rowProps(field.key)}>
             <FormField field={field} />
           </View>
         ))}
@@ -95,4 +95,5 @@ export function FieldsScreen({title, type, fields, initialValues = {}, onSave, .
 
 const styles = StyleSheet.create({
   fields: {gap: space.lg},
+  row: {gap: space.sm},
 });

@@ -17,7 +17,7 @@ import {FormField} from './FormField';
 import {LookAlikeNotice} from './LookAlike';
 import {factOf} from './RecordFacts';
 
-const LEAST_ROW_HEIGHT = 92;
+const LEAST_ROW_HEIGHT = 88;
 
 // A key typed draws only its own field, until the record that it makes has been judged.
 const JudgedField = memo(FormField);

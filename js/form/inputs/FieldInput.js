@@ -1,9 +1,7 @@
-import {StyleSheet, View} from 'react-native';
 import {NumberField} from '../../controls/NumberField';
 import {errorText, translateDefinition} from '../../locale/Locale';
 import {unitOf} from '../../records/definitions/Describe';
 import {isRequired} from '../../records/definitions/Values';
-import {space} from '../../theme/Theme';
 import {TableInput} from '../table/TableInput';
 import {BoolInput, OperatorInput, SelectInput} from './ChoiceInputs';
 import {DateInput} from './DateInput';
@@ -53,13 +51,9 @@ export function FieldInput({field, problem, record = NO_RECORD, onChangeOther, .
   };
   const take = (offer) => (offer.field ? onChangeOther(offer.field, offer.value) : props.onChange(offer.value));
   return (
-    <View style={styles.field}>
+    <>
       <Input field={field} frame={frame} record={record} {...props} />
       <Offers problem={problem} onTake={take} />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  field: {gap: space.sm},
-});
