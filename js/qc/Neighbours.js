@@ -34,7 +34,7 @@ export async function otherLevels(scope, results) {
   return new Map(asking.map((result) => [result, levelsBeside(result)]));
 }
 
-/** Whole series, each in order, a few at a time. That keeps memory flat, however many saved results lie among them. */
+/** Some results as turns of a few whole series, each in order, so that only one turn's neighbours are in memory. */
 export function inTurns(results) {
   const turns = [];
   let room = 0;
@@ -71,16 +71,13 @@ export const levelsToCompare = (scope, results) =>
 export async function judgeAmongNeighbours(scope, results, runs) {
   const levels = await levelsToCompare(scope, results);
   runs?.forEach((run, result) => run.levels && levels.has(result) && levels.set(result, run.levels));
-  const seqs = new Set(results.map(({seq}) => seq));
-  const verdicts = new Map();
+  const ids = new Set(results.map(({id}) => id).filter(Boolean));
+  const verdicts = new Map(results.map((result) => [result]));
   for (const turn of inTurns(results)) {
     for (const {own, saved} of await readNeighbours(scope, turn)) {
-      const all = saved
-        .filter(({seq}) => !seqs.has(seq))
-        .concat(own)
-        .sort(inTimeOrder);
+      const all = (ids.size > 0 ? saved.filter(({id}) => !ids.has(id)) : saved).concat(own).sort(inTimeOrder);
       const judge = judgeOfSeries(all);
-      all.forEach((result, index) => seqs.has(result.seq) && verdicts.set(result, judge(index, levels.get(result))));
+      all.forEach((result, index) => verdicts.has(result) && verdicts.set(result, judge(index, levels.get(result))));
     }
   }
   return verdicts;

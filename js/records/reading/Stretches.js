@@ -4,12 +4,11 @@ import {PACKED, recordOf} from './RecordQueries';
 const OF_SUBJECT = `SELECT seq FROM record INDEXED BY record_by_subject
   WHERE type = ?1 AND deleted_at IS NULL AND subject IS NOT NULL AND subject = wanted`;
 
-const stretchesSql = (
-  columns,
-) => `WITH stretch (position, wanted, first_at, first_seq, last_at, last_seq) AS MATERIALIZED (
+const ASKED = `WITH stretch (position, wanted, first_at, first_seq, last_at, last_seq) AS MATERIALIZED (
     SELECT key, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?2)
-  )
-  SELECT ${columns} FROM stretch CROSS JOIN record WHERE seq IN (
+  )`;
+
+const WITHIN = `FROM stretch CROSS JOIN record WHERE seq IN (
     SELECT * FROM (${OF_SUBJECT} AND occurred_at <= first_at AND (occurred_at, seq) < (first_at, first_seq)
       ORDER BY occurred_at DESC, seq DESC LIMIT ?3)
     UNION ALL ${OF_SUBJECT} AND occurred_at BETWEEN first_at AND last_at
@@ -26,7 +25,8 @@ function select({sql}, columns, type, stretches, {earlier = 0, later = 0} = {}) 
     last.occurredAt,
     seqOf(last),
   ]);
-  return asked.length > 0 ? sql(stretchesSql(columns), [type, JSON.stringify(asked), earlier, later]) : [];
+  const statement = `${ASKED} SELECT ${columns} ${WITHIN}`;
+  return asked.length > 0 ? sql(statement, [type, JSON.stringify(asked), earlier, later]) : [];
 }
 
 /**
@@ -41,14 +41,9 @@ export const selectStretches = async (scope, type, stretches) =>
  * `earlier` and `later` ones too.
  */
 export async function selectStretchColumns(scope, type, stretches, columns, reach) {
-  const [{lists = '[]'} = {}] = await select(
-    scope,
-    `json_group_array(json_array(position, ${columns})) AS lists`,
-    type,
-    stretches,
-    reach,
-  );
-  return JSON.parse(lists);
+  const packed = `json_group_array(json_array(position, ${columns})) AS lists`;
+  const [row] = await select(scope, packed, type, stretches, reach);
+  return row ? JSON.parse(row.lists) : [];
 }
 
 /** `{id, start}` for each live record of a type whose subject has one of these starts. */
