@@ -113,12 +113,7 @@ function SheetBoards({sheets}) {
         message={isExcused ? t('monthEnd.noneDue', {progress}) : progress}
       />
       {toLookAt.length > 0 && (
-        <LongBoard
-          title={t('monthEnd.toLookAt')}
-          items={toLookAt}
-          aside={areSorted ? toLookAt.length : null}
-          drawItem={drawSheet}
-        />
+        <LongBoard title={t('monthEnd.toLookAt')} items={toLookAt} aside={null} drawItem={drawSheet} />
       )}
       {areSorted && clean.length > 0 && (
         <CleanBoard sheets={clean.slice(0, MOST_AT_ONCE)} total={clean.length} onOpen={open} />

@@ -10,7 +10,7 @@ import {clearSchedules, insertPlans, removeTracks} from './ScheduleQueries';
 
 /*
  * Schedules are derived from the live records and never from today's date, so edits, deletions, back-dating and
- * midnight need no cases of their own. A planner has:
+ * midnight need no cases of their own. Month end alone also plans as a month turns. A planner has:
  *   tracksOf[type](record, scope)  the track or tracks that a record of that type bears on
  *   everyTrack(scope)
  *   plan(scope, tracks)            their rows, worked out afresh
