@@ -14,16 +14,15 @@ import {ANSWER, keyOfQuestion, progressOf, questionText} from './Questions';
 
 const LONGEST_REMARK = 140;
 
+const loadQuestions = async (lab, id) => lab.audits.questions(await lab.records.get(id, {deleted: true}));
+
 /** An internal audit's questions, how far it has got, and the next step. */
 export function QuestionsBoard({record: audit}) {
   const {t} = useTranslation();
   const go = useGo();
   const today = useToday();
   const isOpen = !useReadOnly() && !isSignedOff(audit);
-  const lines = useLabQuery(
-    (lab) => lab.audits.questions(audit),
-    [audit.id, audit.values.clauseRefs, audit.values.questions],
-  );
+  const lines = useLabQuery(loadQuestions, [audit.id]);
   const {done, total} = progressOf(lines ?? []);
   const {indexes, pager} = useRowPages(total);
   if (!lines || (!isOpen && done === 0)) {
@@ -71,3 +70,5 @@ export function QuestionsBoard({record: audit}) {
     </Board>
   );
 }
+
+QuestionsBoard.readAhead = ({read}, {record}) => read(loadQuestions, [record.id]);

@@ -1,5 +1,4 @@
 import {useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Chart} from '../charts/Chart';
 import {AidNote} from '../controls/AidNote';
 import {Card} from '../controls/Card';
@@ -9,12 +8,14 @@ import {Text} from '../controls/Text';
 import {MonthStepper} from '../environment/MonthStepper';
 import {RecordBoard} from '../form/RecordBoard';
 import {formatShortDay} from '../locale/Formats';
+import {t} from '../locale/Locale';
 import {GridView} from '../monthEnd/sheet/GridView';
 import {hasCorrectedPoint} from '../records/definitions/Corrected';
 import {nameOf} from '../records/definitions/Describe';
 import {useGo} from '../shell/Go';
 import {LabScreen} from '../shell/LabScreen';
 import {LinkCard} from '../shell/LinkCard';
+import {mapProps} from '../shell/Parts';
 import {useToday} from '../store/LabContext';
 import {useSteadyLabQuery} from '../store/LabQuery';
 import {daysBetween, hourOf, startOfMonth} from '../utilities/Dates';
@@ -46,7 +47,6 @@ function trendSpec(rows) {
 }
 
 function Trend({name, rows}) {
-  const {t} = useTranslation();
   const go = useGo();
   const spec = useMemo(() => trendSpec(rows), [rows]);
   return (
@@ -61,27 +61,32 @@ function Trend({name, rows}) {
   );
 }
 
+const Entries = mapProps(RecordBoard, ({filter}) => ({
+  title: t('checklists.history.entries'),
+  filter,
+  emptyText: t('checklists.history.empty'),
+  most: 3,
+}));
+
+const loadHistory = (lab, ...inputs) => lab.read((scope) => readHistory(scope, ...inputs));
+
 /** Route `ChecklistHistory`: `{id}` of a panel, a checklist or a maintenance plan. */
 export function HistoryScreen({route}) {
   const {id} = route.params;
-  const {t} = useTranslation();
   const thisMonth = startOfMonth(useToday());
   const [month, setMonth] = useState(thisMonth);
   const [chosen, choose] = useState();
-  const history = useSteadyLabQuery(
-    (lab) => lab.read((scope) => readHistory(scope, id, month, chosen)),
-    [id, month, chosen],
-  );
+  const history = useSteadyLabQuery(loadHistory, [id, month, chosen]);
   if (!history) {
     return (
-      <LabScreen>
+      <LabScreen noTyping>
         <Loading />
       </LabScreen>
     );
   }
   const {record, names, name, filter, firstDay, period, grid, trends} = history;
   return (
-    <LabScreen title={nameOf(record)} subtitle={t('checklists.history.title')}>
+    <LabScreen noTyping title={nameOf(record)} subtitle={t('checklists.history.title')}>
       <MonthStepper value={month} first={startOfMonth(firstDay)} last={thisMonth} onChange={setMonth} />
       {names.length > 1 && (
         <Choices
@@ -99,19 +104,18 @@ export function HistoryScreen({route}) {
       {trends.map((trend) => (
         <Trend key={trend.name} {...trend} />
       ))}
-      <RecordBoard
-        title={t('checklists.history.entries')}
-        filter={filter}
-        emptyText={t('checklists.history.empty')}
-        most={3}
-      />
+      <Entries filter={filter} />
       <AidNote />
     </LabScreen>
   );
 }
 
+HistoryScreen.readAhead = async (reader, {id}) => {
+  const thisMonth = startOfMonth(reader.lab.store.getState().today);
+  await Entries.readAhead(reader, await reader.read(loadHistory, [id, thisMonth, undefined]));
+};
+
 export function HistoryLink({record: {id, values}}) {
-  const {t} = useTranslation();
   return (
     Boolean(values.items ?? values.steps) &&
     !values.group && (

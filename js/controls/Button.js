@@ -15,7 +15,16 @@ const palettes = {
   disabled: {text: colors.muted, border: colors.divider, fill: tones.neutral.fill, onFill: colors.muted},
 };
 
-export const Button = steady(function Button({label, onPress, kind = 'filled', danger, icon, disabled, busy}) {
+export const Button = steady(function Button({
+  label,
+  onPress,
+  onPressIn,
+  kind = 'filled',
+  danger,
+  icon,
+  disabled,
+  busy,
+}) {
   const [pending, press] = useBusyPress(onPress);
   const inRow = useContext(InButtonRow);
   const working = Boolean(busy) || pending;
@@ -30,6 +39,7 @@ export const Button = steady(function Button({label, onPress, kind = 'filled', d
       disabled={Boolean(disabled) || working}
       filled={filled}
       onPress={press}
+      onPressIn={onPressIn}
       style={[
         styles.button,
         filled && {backgroundColor: palette.fill},

@@ -9,12 +9,13 @@ import {isGiven, spokenName} from './Wording';
 export function Facts({rows}) {
   return (
     <View>
-      {rows.filter(Boolean).map(({label, value, onPress}, index) =>
+      {rows.filter(Boolean).map(({label, value, onPress, onPressIn}, index) =>
         onPress ? (
           <Touchable
             key={index}
             label={isValidElement(value) ? undefined : spokenName(label, value)}
             onPress={onPress}
+            onPressIn={onPressIn}
             style={[styles.row, styles.link]}>
             <Fact label={label} value={value} linked />
             <Icon name="chevron-right" size={20} />

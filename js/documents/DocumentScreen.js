@@ -15,6 +15,11 @@ import {VersionCard, VersionRow} from './VersionCards';
 import {VersionNotices} from './VersionNotices';
 import {isOpen} from './Versions';
 
+const readDetail = (lab, id) => lab.documents.detail(id);
+
+const readHistory = async (lab, id) =>
+  lab.documents.history(await lab.records.get(id, {deleted: true, withoutLinks: true}));
+
 function VersionPage({detail}) {
   const {document, version, versions, files, reviews} = detail;
   const {t} = useTranslation();
@@ -22,7 +27,7 @@ function VersionPage({detail}) {
   const main = buttonsFor('edit', 'takeOver', 'returnToDraft', 'revise', 'submit', 'approve', 'publish', 'acknowledge');
   const further = buttonsFor('review', 'obsolete', 'discard');
   return (
-    <LabScreen title={document.values.code} subtitle={version.values.title} footer={main}>
+    <LabScreen noTyping title={document.values.code} subtitle={version.values.title} footer={main}>
       <VersionNotices {...detail} />
       {versions[0] !== version && isOpen(versions[0]) && <VersionRow version={versions[0]} tone="todo" />}
       {files.map((file) => (
@@ -40,7 +45,7 @@ function VersionPage({detail}) {
         </Board>
       )}
       <Slot name="record" about={document.type} record={document} />
-      <RecordHistory record={version} load={(lab) => lab.documents.history(version)} />
+      <RecordHistory record={version} load={readHistory} />
       {buttonsFor('retract')}
       {sheet}
     </LabScreen>
@@ -51,13 +56,23 @@ function VersionPage({detail}) {
 export function DocumentScreen({route}) {
   const {id} = route.params;
   const {t} = useTranslation();
-  const detail = useLabQuery((lab) => lab.documents.detail(id), [id]);
+  const detail = useLabQuery(readDetail, [id]);
   if (detail) {
     return <VersionPage detail={detail} />;
   }
   return (
-    <LabScreen>
+    <LabScreen noTyping>
       {detail === null ? <EmptyState icon="delete-outline" title={t('errors.recordGone')} /> : <Loading />}
     </LabScreen>
   );
 }
+
+DocumentScreen.readAhead = async (reader, {id}) => {
+  const detail = await reader.read(readDetail, [id]);
+  if (detail) {
+    await Promise.all([
+      reader.readSlot('record', detail.document.type, {record: detail.document}),
+      RecordHistory.readAhead(reader, {record: detail.version, load: readHistory}),
+    ]);
+  }
+};

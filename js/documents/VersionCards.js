@@ -95,7 +95,7 @@ export function VersionRow({version, isShown, tone}) {
       caption={from && (to ? formatPeriod({from, to}) : t('documents.since', {day: formatDay(from)}))}
       chip={chipOf(version)}
       chevron={!isShown}
-      onPress={isShown ? undefined : () => go.open(version)}
+      {...(!isShown && go.link((way) => way.open(version)))}
     />
   );
 }

@@ -28,6 +28,25 @@ const optionOf = (limit) => ({
 const readLimits = async (scope) =>
   mySectionFirst(scope, await scope.records.find({of: 'env_limit', oldestFirst: true}));
 
+async function readChart(lab, limitId, month) {
+  const limits = await lab.read(readLimits);
+  const shown = limits.find(({id}) => id === limitId) ?? limits.find((limit) => !isInactive(limit)) ?? limits[0];
+  if (!shown) {
+    return {limits};
+  }
+  const oldest = await lab.records.latest({
+    of: 'environment',
+    subject: shown.id,
+    oldestFirst: true,
+    withoutLinks: true,
+  });
+  return {
+    limits,
+    since: earliest(shown.day, oldest && countedDayOf(oldest)),
+    chart: await lab.environment.chart(shown.id, month ?? shown.values.endedOn ?? lab.store.getState().today),
+  };
+}
+
 /** Route `EnvironmentChart`: `{limitId, month}`, both optional. `month` is any day of it. */
 export function EnvironmentChartScreen({route: {params}}) {
   const {t} = useTranslation();
@@ -37,26 +56,7 @@ export function EnvironmentChartScreen({route: {params}}) {
   const [limitId, setLimitId] = useState(params.limitId);
   const [month, setMonth] = useState(params.month);
 
-  async function load(lab) {
-    const all = await lab.read(readLimits);
-    const shown = all.find(({id}) => id === limitId) ?? all.find((limit) => !isInactive(limit)) ?? all[0];
-    if (!shown) {
-      return {limits: all};
-    }
-    const oldest = await lab.records.latest({
-      of: 'environment',
-      subject: shown.id,
-      oldestFirst: true,
-      withoutLinks: true,
-    });
-    return {
-      limits: all,
-      since: earliest(shown.day, oldest && countedDayOf(oldest)),
-      chart: await lab.environment.chart(shown.id, month ?? shown.values.endedOn ?? today),
-    };
-  }
-
-  const {limits, since, chart} = useSteadyLabQuery(load, [limitId, month]) ?? {};
+  const {limits, since, chart} = useSteadyLabQuery(readChart, [limitId, month]) ?? {};
   if (!chart) {
     const action = !readOnly && {label: t('environment.addLimit'), onPress: () => go.add('env_limit')};
     return (
@@ -91,3 +91,5 @@ export function EnvironmentChartScreen({route: {params}}) {
     </LabScreen>
   );
 }
+
+EnvironmentChartScreen.readAhead = ({read}, {limitId, month}) => read(readChart, [limitId, month]);

@@ -28,37 +28,41 @@ const TABS = {
 
 const LONGEST_CAUSE = 160;
 
-function WhyNotInUse({device}) {
+function WhyNotInUse({device, event}) {
   const {t} = useTranslation();
   const {status} = device.values;
-  const event = useLabQuery((lab) => lab.read((scope) => statusEvent(scope, device.id)), [device.id, status]);
   return (
-    event && (
-      <Banner
-        tone={chipOf(device).tone}
-        title={t(`equipment.since.${status}`, {when: formatInstant(event.occurredAt)})}
-        message={shorten(joinParts(event.values.description, event.values.reason), LONGEST_CAUSE)}
-      />
-    )
+    <Banner
+      tone={chipOf(device).tone}
+      title={t(`equipment.since.${status}`, {when: formatInstant(event.occurredAt)})}
+      message={shorten(joinParts(event.values.description, event.values.reason), LONGEST_CAUSE)}
+    />
   );
 }
+
+// Read together, so that the problems do not push a button from under the thumb.
+async function readDevice(lab, id) {
+  const [device, problems] = await Promise.all([
+    lab.read((scope) => deviceForShowing(scope, id, {deleted: true})),
+    lab.standing.of(id),
+  ]);
+  const event = device?.values.status !== 'in_use' && (await lab.read((scope) => statusEvent(scope, id)));
+  return {device, problems, event};
+}
+
+const firstTabOf = ({tab}) => tab ?? 'overview';
 
 /** Route `Equipment`: `{id, tab}`. */
 export function EquipmentScreen({route}) {
   const {id} = route.params;
   const {t} = useTranslation();
   const readOnly = useReadOnly();
-  const [tab, setTab] = useState(route.params.tab ?? 'overview');
+  const [tab, setTab] = useState(firstTabOf(route.params));
   const page = useRef(null);
-  // Read together, so that the problems do not push a button from under the thumb.
-  const [device, problems] =
-    useLabQuery(
-      (lab) => Promise.all([lab.read((scope) => deviceForShowing(scope, id, {deleted: true})), lab.standing.of(id)]),
-      [id],
-    ) ?? [];
+  const {device, problems, event} = useLabQuery(readDevice, [id]) ?? {};
   if (!device) {
     return (
-      <LabScreen>
+      <LabScreen noTyping>
         <Loading />
       </LabScreen>
     );
@@ -76,15 +80,23 @@ export function EquipmentScreen({route}) {
   const tabs = Object.keys(TABS).map((value) => ({value, label: t(`equipment.tabs.${value}`)}));
   return (
     <LabScreen
+      noTyping
       title={nameOf(device)}
       subtitle={besideName(device, 'assetNo', 'model')}
       actions={<Slot name="device.actions" record={device} />}
       scrollRef={page}
       top={<Tabs options={tabs} value={tab} onChange={showTab} />}
       footer={!readOnly && <DeviceButtons device={device} tab={tab} />}>
-      {device.values.status !== 'in_use' && <WhyNotInUse device={device} />}
+      {event && <WhyNotInUse device={device} event={event} />}
       <ProblemsBoard problems={problems} omit={['outOfService', 'retired']} />
       <Tab device={device} />
     </LabScreen>
   );
 }
+
+EquipmentScreen.readAhead = async (reader, params) => {
+  const {device} = await reader.read(readDevice, [params.id]);
+  return device.deletedAt
+    ? RecordScreen.readAhead(reader, params)
+    : TABS[firstTabOf(params)].readAhead?.(reader, {device});
+};

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {RecordBoard} from '../form/RecordBoard';
+import {mapProps} from '../shell/Parts';
 import {StandingBoard} from '../standing/ProblemCard';
 import {StepsDone, StepTicks} from './Checklist';
 import {DuePlans} from './DuePlans';
@@ -18,8 +19,10 @@ function OutOfServiceBoard() {
   return <RecordBoard title={t('equipment.stopped')} filter={STOPPED} bySection most={3} />;
 }
 
-const AfterFailure = ({record: {values, links}}) =>
-  values.outcome === 'fail' && <StandingBoard record={links.device} />;
+const AfterFailure = mapProps(
+  StandingBoard,
+  ({record: {values, links}}) => values.outcome === 'fail' && {record: links.device},
+);
 
 export const equipmentScreens = {
   views: {Equipment: EquipmentScreen, DepartmentMap: MapScreen},

@@ -8,11 +8,13 @@ import {t} from '../locale/Locale';
 import {useLab} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
 
+const readOffer = async (lab, id) => lab.judging.offer(await lab.records.get(id, {deleted: true}));
+
 /** On a limit, a QC series or an indicator that was put right after entries had been judged by it. */
 export function JudgeAgainOffer({record}) {
   const lab = useLab();
   const {ask, attempt, confirm, toast} = useFeedback();
-  const days = (useLabQuery(() => lab.judging.offer(record), [record.id]) ?? []).map(({day}) => day).sort();
+  const days = (useLabQuery(readOffer, [record.id]) ?? []).map(({day}) => day).sort();
   const count = days.length;
   const [title, label, keep] = ['title', 'action', 'keep'].map((key) => t(`corrections.again.${key}`, {count}));
 
@@ -48,3 +50,5 @@ export function JudgeAgainOffer({record}) {
     )
   );
 }
+
+JudgeAgainOffer.readAhead = ({read}, {record}) => read(readOffer, [record.id]);

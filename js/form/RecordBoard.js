@@ -10,6 +10,8 @@ import {useLabQuery} from '../store/LabQuery';
 import {distinct} from '../utilities/Lists';
 import {RecordCard} from './RecordCard';
 
+const FEW = 5;
+
 const hasProblem = (record) => ['problem', 'warning'].includes(stateOf(record)?.tone);
 
 async function readBoard(scope, filter, {most, bySection, problemsFirst}) {
@@ -26,18 +28,18 @@ async function readBoard(scope, filter, {most, bySection, problemsFirst}) {
   return {records, elsewhere: all.length - records.length};
 }
 
+const loadBoard = (lab, filter, options) => lab.read((scope) => readBoard(scope, filter, options));
+
 /**
  * The newest few records of a filter, with a way to the rest. `add` is `{label, type, prefill}`.
  * With no `emptyText`, a board that would be empty is left out. One of work that is still open can be `bySection`:
  * it then shows what is in the current operator's section, and counts the rest. One of a register can put its
  * `problemsFirst`, so that none is behind "See all" while the board looks well.
  */
-export function RecordBoard({title, filter, add, emptyText, within, bySection, problemsFirst, most = 5, children}) {
+export function RecordBoard({title, filter, add, emptyText, within, bySection, problemsFirst, most = FEW, children}) {
   const go = useGo();
   const readOnly = useReadOnly();
-  const {records, elsewhere} =
-    useLabQuery((lab) => lab.read((scope) => readBoard(scope, filter, {most, bySection, problemsFirst})), [filter]) ??
-    {};
+  const {records, elsewhere} = useLabQuery(loadBoard, [filter, {most, bySection, problemsFirst}]) ?? {};
   if (!records || (records.length + elsewhere === 0 && !emptyText)) {
     return null;
   }
@@ -58,3 +60,6 @@ export function RecordBoard({title, filter, add, emptyText, within, bySection, p
     </Board>
   );
 }
+
+RecordBoard.readAhead = ({read}, {filter, most = FEW, bySection, problemsFirst}) =>
+  read(loadBoard, [filter, {most, bySection, problemsFirst}]);

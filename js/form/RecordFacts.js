@@ -30,7 +30,7 @@ export function RecordFacts({record, omit = []}) {
     return {
       ...factOf(record, field),
       key: field.key,
-      onPress: target && !target.deletedAt ? () => go.open(target) : undefined,
+      ...(target && !target.deletedAt && go.link((way) => way.open(target))),
     };
   });
   const hasOwnStateRow = chip && !facts.some((fact) => fact.isState);

@@ -80,4 +80,4 @@ export function RecordHistory({record, load = readHistory}) {
   );
 }
 
-RecordHistory.readAhead = ({read}, {record}) => read(readHistory, [record.id]);
+RecordHistory.readAhead = ({read}, {record, load = readHistory}) => read(load, [record.id]);

@@ -61,7 +61,7 @@ export function RecordScreen({route}) {
   const record = useLabQuery(readRecord, [id]);
   if (!record) {
     return (
-      <LabScreen>
+      <LabScreen noTyping>
         <Loading />
       </LabScreen>
     );
@@ -69,6 +69,7 @@ export function RecordScreen({route}) {
   const Buttons = wasEverSignedOff(record) ? SignOffButtons : RecordButtons;
   return (
     <LabScreen
+      noTyping
       title={nameOf(record)}
       subtitle={nameOf(record) === nounOf(record) ? formatDay(record.day) : nounOf(record)}
       actions={

@@ -8,7 +8,7 @@ import {typeOf} from '../records/definitions/Definitions';
 import {textOf} from '../records/definitions/Describe';
 import {isSignedOff, isWithdrawn, signerKeyOf, signOffOf} from '../records/definitions/SignOff';
 import {useGo} from '../shell/Go';
-import {ScreensContext} from '../shell/Parts';
+import {mapProps, ScreensContext} from '../shell/Parts';
 import {useLab, useLabState} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
 import {joinParts} from '../utilities/Text';
@@ -20,8 +20,10 @@ const openFieldsOf = (record) => signOffOf(record).open.filter((key) => typeOf(r
 
 const drawChange = (entry) => <LogCard key={entry.seq} entry={entry} />;
 
-function Changes({record}) {
-  const {count, hidden, entries} = useLabQuery((lab) => lab.signOffs.changes(record.id), [record.id]) ?? {};
+const readChanges = (lab, id) => lab.signOffs.changes(id);
+
+function ChangesBoard({record}) {
+  const {count, hidden, entries} = useLabQuery(readChanges, [record.id]) ?? {};
   const sentences = [
     t('signOffs.changed.count', {count}),
     hidden > 0 && t('signOffs.changed.deleted', {count: hidden}),
@@ -36,6 +38,10 @@ function Changes({record}) {
   );
 }
 
+ChangesBoard.readAhead = ({read}, {record}) => read(readChanges, [record.id]);
+
+const Changes = mapProps(ChangesBoard, ({record}) => record.values.changedOn && {record});
+
 /** Above a form whose saving will sign it off. */
 export function SigningNotice({record}) {
   return <Banner message={t('signOffs.notice', {name: record.links[signerKeyOf(record)]?.name})} />;
@@ -43,7 +49,7 @@ export function SigningNotice({record}) {
 
 /** A record's signature, its latest withdrawal and what has changed under it. */
 export function SignOffNotices({record}) {
-  const {withdrawnAt, withdrawalReason, changedOn} = record.values;
+  const {withdrawnAt, withdrawalReason} = record.values;
   const name = textOf(record, signerKeyOf(record));
   return (
     <>
@@ -62,10 +68,12 @@ export function SignOffNotices({record}) {
           message={joinParts(textOf(record, 'withdrawnAt'), withdrawalReason)}
         />
       )}
-      {changedOn && <Changes record={record} />}
+      <Changes record={record} />
     </>
   );
 }
+
+SignOffNotices.readAhead = Changes.readAhead;
 
 /** Adds files to a signed record whose attachments stay open. */
 export function LaterAttachments({record}) {

@@ -11,13 +11,15 @@ import {trendOf} from './Trends';
 
 const SPANS_IN_YEARS = [1, 2, 5];
 
+const readTrend = (lab, id, years) =>
+  lab.read(async (scope) =>
+    trendOf(scope, await scope.records.get(id, {deleted: true, withoutLinks: true}), years * 12),
+  );
+
 export function IndicatorTrend({record}) {
   const {t} = useTranslation();
-  const [years, setYears] = useState(1);
-  const trend = useSteadyLabQuery(
-    (lab) => lab.read((scope) => trendOf(scope, record, years * 12)),
-    [years, record.values.endedOn],
-  );
+  const [years, setYears] = useState(SPANS_IN_YEARS[0]);
+  const trend = useSteadyLabQuery(readTrend, [record.id, years]);
   const spans = SPANS_IN_YEARS.map((count) => ({value: count, label: t('indicators.years', {count})}));
   return (
     <>
@@ -26,6 +28,8 @@ export function IndicatorTrend({record}) {
     </>
   );
 }
+
+IndicatorTrend.readAhead = ({read}, {record}) => read(readTrend, [record.id, SPANS_IN_YEARS[0]]);
 
 export function IndicatorResults({record}) {
   const {t} = useTranslation();

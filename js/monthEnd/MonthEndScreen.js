@@ -34,7 +34,7 @@ const MONTHS_OFFERED = 60;
 const idOf = ({kind, thing}) => `${kind.log} ${thing?.id}`;
 const isRead = ({contents}) => Boolean(contents);
 
-function SheetCard({sheet, onPress}) {
+function SheetCard({sheet, ...link}) {
   const titles = sheet.contents.exceptions.map((exception) => describeException(exception).title);
   const chip = sheetChipOf(sheet);
   return (
@@ -46,12 +46,12 @@ function SheetCard({sheet, onPress}) {
       tone={chip.tone}
       chip={chip}
       chevron
-      onPress={onPress}
+      {...link}
     />
   );
 }
 
-function CleanBoard({sheets, total, onOpen}) {
+function CleanBoard({sheets, total, linkTo}) {
   const {t} = useTranslation();
   const {monthEnd, readOnly} = useLab();
   const {attempt, confirm, toast} = useFeedback();
@@ -74,7 +74,7 @@ function CleanBoard({sheets, total, onOpen}) {
     <Board title={t('monthEnd.clean')} aside={total}>
       <Grid minWidth={300}>
         {drawn.map((sheet) => (
-          <Card key={idOf(sheet)} onPress={() => onOpen(sheet)}>
+          <Card key={idOf(sheet)} {...linkTo(sheet)}>
             <Text variant="label">{joinParts(sheetNameOf(sheet), sheetLogOf(sheet))}</Text>
             <SheetPicture sheet={sheet} size="small" />
           </Card>
@@ -93,13 +93,13 @@ function SheetBoards({sheets}) {
   const toLookAt = sheets.filter(needsLook);
   const clean = sheets.filter((sheet) => !sheet.isSigned && !toLookAt.includes(sheet));
 
-  function open(sheet) {
+  function queueFrom(sheet) {
     const among = clean.includes(sheet) ? clean : toLookAt;
     const place = among.indexOf(sheet);
-    const queue = sheet.isSigned || readOnly ? [sheet] : [...among.slice(place), ...among.slice(0, place)];
-    go.to('MonthSheet', {sheets: queue.map(sheetKeyOf)});
+    return sheet.isSigned || readOnly ? [sheet] : [...among.slice(place), ...among.slice(0, place)];
   }
-  const drawSheet = (sheet) => <SheetCard key={idOf(sheet)} sheet={sheet} onPress={() => open(sheet)} />;
+  const linkTo = (sheet) => go.link((way) => way.to('MonthSheet', {sheets: queueFrom(sheet).map(sheetKeyOf)}));
+  const drawSheet = (sheet) => <SheetCard key={idOf(sheet)} sheet={sheet} {...linkTo(sheet)} />;
 
   const isSettled = !sheets.some(({isDue}) => isDue);
   const isExcused = isSettled && signed.length < sheets.length;
@@ -116,7 +116,7 @@ function SheetBoards({sheets}) {
         <LongBoard title={t('monthEnd.toLookAt')} items={toLookAt} aside={null} drawItem={drawSheet} />
       )}
       {areSorted && clean.length > 0 && (
-        <CleanBoard sheets={clean.slice(0, MOST_AT_ONCE)} total={clean.length} onOpen={open} />
+        <CleanBoard sheets={clean.slice(0, MOST_AT_ONCE)} total={clean.length} linkTo={linkTo} />
       )}
       {sheets.every(isRead) && signed.length > 0 && (
         <LongBoard title={t('monthEnd.signedTitle')} items={signed} drawItem={drawSheet} />

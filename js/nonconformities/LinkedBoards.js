@@ -6,12 +6,14 @@ import {useReadOnly} from '../store/LabContext';
 import {AUDITS} from './Audits';
 import {hasFailed, raisedFrom} from './Raising';
 
+const filterOf = (record) => ({of: 'nonconformity', linkedTo: record.id});
+
 /** The nonconformities that came of a record, and the way to raise one. An audit calls them its findings. */
 export function RaisedFromRecord({record}) {
   const {t} = useTranslation();
   const go = useGo();
   const readOnly = useReadOnly();
-  const filter = {of: 'nonconformity', linkedTo: record.id};
+  const filter = filterOf(record);
 
   if (AUDITS.includes(record.type)) {
     return (
@@ -37,6 +39,8 @@ export function RaisedFromRecord({record}) {
     </>
   );
 }
+
+RaisedFromRecord.readAhead = (reader, {record}) => RecordBoard.readAhead(reader, {filter: filterOf(record)});
 
 export function ReviewActions({record}) {
   const {t} = useTranslation();

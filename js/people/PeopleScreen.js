@@ -50,16 +50,20 @@ function Row({person}) {
 
 const drawRow = (person) => <Row person={person} />;
 
+const readPage = (lab, start) => lab.read((scope) => peoplePage(scope, start));
+
 /** Route `People`. */
 export function PeopleScreen() {
   const {t} = useTranslation();
-  const pages = useLabPages((lab, start) => lab.read((scope) => peoplePage(scope, start)), []);
+  const pages = useLabPages(readPage, []);
   return (
     <LabScreen title={t('people.title')} scroll={false}>
       <PagedList pages={pages} keyOf={({operator}) => operator.id} drawItem={drawRow} />
     </LabScreen>
   );
 }
+
+PeopleScreen.readAhead = ({read}) => read(readPage);
 
 const styles = StyleSheet.create({
   head: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', padding: space.sm},

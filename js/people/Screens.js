@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {RecordBoard} from '../form/RecordBoard';
 import {LinkCard} from '../shell/LinkCard';
+import {mapProps} from '../shell/Parts';
 import {StandingBoard} from '../standing/ProblemCard';
 import {ManyLink, ManyScreen} from './many/ManyScreen';
 import {MatrixScreen} from './matrix/MatrixScreen';
@@ -46,7 +47,7 @@ function GroupGrants({record}) {
   );
 }
 
-const Overrides = ({record}) => record.values.standing === 'overridden' && <StandingBoard record={record} />;
+const Overrides = mapProps(StandingBoard, ({record}) => record.values.standing === 'overridden' && {record});
 
 export const peopleScreens = {
   views: {People: PeopleScreen, Person: PersonScreen, StaffMatrix: MatrixScreen},

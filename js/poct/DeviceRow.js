@@ -29,7 +29,7 @@ const evidenceOf = ({device}, {condition, record}) =>
 
 /** A cell leads to its evidence or, when it fails outside Inspection, to where that is put right. */
 function Cell({row, cell}) {
-  const {follow} = useGo();
+  const go = useGo();
   const remedy = !useReadOnly() && cell.remedy;
   const tone = toneOf(cell.isMet);
   // The first condition also fails for whatever else makes the device itself unfit.
@@ -39,7 +39,7 @@ function Cell({row, cell}) {
     <Card
       tone={cell.isMet ? undefined : tone}
       label={spokenName(title, reasonOf(cell), t(cell.isMet ? 'poct.met' : 'poct.notMet'))}
-      onPress={() => follow(remedy || evidenceOf(row, cell))}
+      {...go.link((way) => way.follow(remedy || evidenceOf(row, cell)))}
       style={styles.cell}>
       <View style={styles.condition}>
         <Icon name={tones[tone].icon} size={18} color={tones[tone].text} />

@@ -38,3 +38,5 @@ export function ReadinessScreen() {
     </LabScreen>
   );
 }
+
+ReadinessScreen.readAhead = (reader) => Promise.all([useReadiness.readAhead(reader), useSections.readAhead(reader)]);

@@ -11,14 +11,18 @@ import {colors} from '../theme/Colors';
 import {space} from '../theme/Theme';
 import {readinessChip} from './DeviceRow';
 
-export const useReadiness = (isPaused) => useSteadyLabQuery((lab) => lab.poct.readiness(), [], isPaused);
+const loadReadiness = (lab) => lab.poct.readiness();
 
-export function ReadinessSummary({rows, title, onPress}) {
+export const useReadiness = (isPaused) => useSteadyLabQuery(loadReadiness, [], isPaused);
+
+useReadiness.readAhead = ({read}) => read(loadReadiness);
+
+export function ReadinessSummary({rows, title, onPress, onPressIn}) {
   const {t} = useTranslation();
   const ready = rows?.filter((row) => row.isReady).length;
   const tally = rows ? t('poct.tally', {ready, count: rows.length}) : t('poct.checking');
   return (
-    <Card onPress={onPress} style={styles.summary}>
+    <Card onPress={onPress} onPressIn={onPressIn} style={styles.summary}>
       <View aria-hidden>
         <Ring fraction={ready ? ready / rows.length : 0} label={tally}>
           <Text variant="label" maxFontSizeMultiplier={1}>
@@ -41,7 +45,7 @@ export function ClauseReadiness({isFar}) {
   const {t} = useTranslation();
   const go = useGo();
   const rows = useReadiness(isFar);
-  return <ReadinessSummary rows={rows} title={t('poct.title')} onPress={() => go.to('PoctReadiness')} />;
+  return <ReadinessSummary rows={rows} title={t('poct.title')} {...go.link((way) => way.to('PoctReadiness'))} />;
 }
 
 export function DeviceReadiness({record}) {

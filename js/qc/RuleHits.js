@@ -9,12 +9,17 @@ import {useSteadyLabQuery} from '../store/LabQuery';
 import {joinParts} from '../utilities/Text';
 import {ruleName} from './Wording';
 
+const isHit = (result) => Boolean(result?.values.violations);
+
+// Inputs are compared as JSON, which a result's links are kept out of.
+const inputsOf = (result) => [{result, toJSON: () => [result?.id, result?.values]}];
+
+const readHits = async (lab, {result}) => ({rules: result.values.violations, hits: await lab.qc.explain(result)});
+
 /** A result's named rule hits, each with the results behind it and its sentence. */
 export function useRuleHits(result) {
-  const isHit = Boolean(result?.values.violations);
-  const read = async (lab) => ({rules: result.values.violations, hits: await lab.qc.explain(result)});
-  const {rules, hits} = useSteadyLabQuery(read, [result?.id, result?.values], !isHit) ?? {};
-  return isHit && String(rules) === String(result.values.violations) ? hits : [];
+  const {rules, hits} = useSteadyLabQuery(readHits, inputsOf(result), !isHit(result)) ?? {};
+  return isHit(result) && String(rules) === String(result.values.violations) ? hits : [];
 }
 
 /** Why a saved or previewed result has its verdict, leaving out the hits that have fewer than `least` results. */
@@ -29,6 +34,8 @@ export const RuleHits = ({record, least = 1}) =>
         message={sentence}
       />
     ));
+
+RuleHits.readAhead = ({read}, {record}) => isHit(record) && read(readHits, inputsOf(record));
 
 /** Asks about the rejection that counts against a result which is being entered. */
 export function EarlierRejection({record}) {

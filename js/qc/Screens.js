@@ -1,4 +1,5 @@
 import {isInactive} from '../records/definitions/Values';
+import {mapProps} from '../shell/Parts';
 import {StandingBoard} from '../standing/ProblemCard';
 import {InstrumentChoice, MissedControl, OverviewAfterImport, ReagentLotChoices, RejectionBoard} from './import/Boards';
 import {ChartLink, LotsLink, OverviewLink, RunLink} from './Links';
@@ -12,8 +13,10 @@ import {EarlierRejection, RuleHits} from './RuleHits';
 import {RunOrderScreen} from './RunOrderScreen';
 import {NewLevel, NewLot, Observed} from './SeriesParts';
 
-const SeriesStanding = ({record}) =>
-  !isInactive(record) && !record.values.group && <StandingBoard record={record} omit={['controlNeverRun']} />;
+const SeriesStanding = mapProps(
+  StandingBoard,
+  ({record}) => !isInactive(record) && !record.values.group && {record, omit: ['controlNeverRun']},
+);
 
 export const qcScreens = {
   views: {QcChart: QcChartScreen, QcOverview: OverviewScreen},

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {RecordStepScreen} from '../form/RecordStepScreen';
 import {isInactive} from '../records/definitions/Values';
+import {mapProps} from '../shell/Parts';
 import {StandingBoard} from '../standing/ProblemCard';
 import {LotLife} from './LotLife';
 import {LOT_STEPS} from './LotSteps';
@@ -20,8 +21,10 @@ function LotStepScreen({route}) {
 }
 
 // The card below it tells of expiry, and of a lot that waits unopened to be accepted.
-const LotStanding = ({record}) =>
-  !isInactive(record) && <StandingBoard record={record} omit={['expired', !record.values.openedOn && 'notAccepted']} />;
+const LotStanding = mapProps(
+  StandingBoard,
+  ({record}) => !isInactive(record) && {record, omit: ['expired', !record.values.openedOn && 'notAccepted']},
+);
 
 export const reagentsScreens = {
   editors: {LotStep: LotStepScreen},

@@ -18,3 +18,16 @@ export const Slot = memo(function Slot({name, about, ...props}) {
     <part.Part key={screens.parts.indexOf(part)} {...props} />
   ));
 });
+
+/** A component that draws `Inner` with the props that `propsOf(props)` gives, if it gives any, and reads ahead for it. */
+export function mapProps(Inner, propsOf) {
+  function Mapped(props) {
+    const inner = propsOf(props);
+    return inner ? <Inner {...inner} /> : null;
+  }
+  Mapped.readAhead = (reader, props) => {
+    const inner = propsOf(props);
+    return inner && Inner.readAhead(reader, inner);
+  };
+  return Mapped;
+}

@@ -6,6 +6,8 @@ import {t} from '../locale/Locale';
 import {useLab} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
 
+const loadSections = (lab) => lab.sections.read();
+
 /**
  * What `readSections` gives, with `choose(id)`. Undefined until it has been read. An inspector starts with all sections,
  * and their choice lasts only as long as the screen. So does anyone who is `browsing` the whole lab as an assessor would.
@@ -14,13 +16,15 @@ export function useSections({browsing} = {}) {
   const lab = useLab();
   const {attempt} = useFeedback();
   const [browsed, browse] = useState();
-  const sections = useLabQuery(() => lab.sections.read());
+  const sections = useLabQuery(loadSections);
   const choice =
     lab.readOnly || browsing
       ? {mine: browsed, choose: browse}
       : {choose: (id) => attempt(() => lab.sections.choose(id))};
   return sections && {...sections, ...choice};
 }
+
+useSections.readAhead = ({read}) => read(loadSections);
 
 /** Chooses "my section". A lab with nothing to choose between sees nothing. */
 export function SectionDropdown({sections}) {

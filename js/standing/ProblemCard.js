@@ -11,7 +11,7 @@ import {problemChip, problemDate, problemTitle} from './Problems';
 /** A problem, which leads to the entry that mends it or, in Inspection, to the record behind it. */
 export function ProblemCard({problem}) {
   const {t} = useTranslation();
-  const {follow} = useGo();
+  const {follow, link} = useGo();
   const readOnly = useReadOnly();
   const {reason, about, record, remedy, withdrawal} = problem;
   const mends = !readOnly && Boolean(remedy);
@@ -25,7 +25,7 @@ export function ProblemCard({problem}) {
       caption={mends && t(`standing.${reason}.remedy`)}
       chip={problemChip(problem)}
       action={!readOnly && Boolean(withdrawal) && withdraw}
-      onPress={() => follow(mends ? remedy : {open: record})}
+      {...link((way) => way.follow(mends ? remedy : {open: record}))}
     />
   );
 }
@@ -52,6 +52,10 @@ export function ProblemsBoard({problems: all, omit = []}) {
   );
 }
 
+const readStanding = (lab, id) => lab.standing.of(id);
+
 export function StandingBoard({record, omit}) {
-  return <ProblemsBoard problems={useLabQuery((lab) => lab.standing.of(record.id), [record.id])} omit={omit} />;
+  return <ProblemsBoard problems={useLabQuery(readStanding, [record.id])} omit={omit} />;
 }
+
+StandingBoard.readAhead = ({read}, {record}) => read(readStanding, [record.id]);

@@ -11,8 +11,9 @@ import {typeOf} from '../records/definitions/Definitions';
 import {applies} from '../records/definitions/Values';
 import {useGo} from '../shell/Go';
 import {LinkCard} from '../shell/LinkCard';
+import {mapProps} from '../shell/Parts';
 import {useLab, useLabState, useToday} from '../store/LabContext';
-import {useLabQuery, useSteadyLabQuery} from '../store/LabQuery';
+import {useLabQuery} from '../store/LabQuery';
 import {addMonths} from '../utilities/Dates';
 import {DRAFT_FIELDS} from './Feature';
 import {STUDY_TYPES} from './Studies';
@@ -20,12 +21,16 @@ import {StudyBoard} from './StudyBoard';
 
 const USUAL_MONTHS = 6;
 
+const readStudy = async (lab, id) => lab.studies.asItStands(await lab.records.get(id, {deleted: true}));
+
 function AsItStands({record}) {
-  const current = useSteadyLabQuery((lab) => lab.studies.asItStands(record), [record.id, record.values]);
-  return current && <StudyBoard record={current} />;
+  const current = useLabQuery(readStudy, [record.id]);
+  return current?.values.figures && <StudyBoard record={current} />;
 }
 
-const WorkedOut = ({record}) => Boolean(record.values.figures) && <AsItStands record={record} />;
+AsItStands.readAhead = ({read}, {record}) => read(readStudy, [record.id]);
+
+const WorkedOut = mapProps(AsItStands, ({record}) => record.values.figures && {record});
 
 /** The rules see no table while one of its rows has a problem, so what they work out then would mislead. */
 function WorkedOutSoFar({record, form}) {

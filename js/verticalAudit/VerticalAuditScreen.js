@@ -51,7 +51,7 @@ function VerticalAudit({testId, day}) {
               subtitle={detail}
               chip={chip}
               tone={chip?.tone === 'problem' ? 'problem' : undefined}
-              onPress={record && (() => go.open(record))}
+              {...(record && go.link((way) => way.open(record)))}
             />
           ))}
         </Board>

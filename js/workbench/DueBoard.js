@@ -9,7 +9,7 @@ import {dueLists} from './DueLists';
 export function DueBoard({list, cards, total, above, hasMore, aside = total > 0 && total, progress}) {
   const {t} = useTranslation();
   const go = useGo();
-  const seeAll = {label: t(`workbench.${list}.seeAll`, {total}), onPress: () => go.to('DueList', {list})};
+  const seeAll = {label: t(`workbench.${list}.seeAll`, {total}), ...go.link((way) => way.to('DueList', {list}))};
   return (
     <Board title={t(`workbench.${list}.title`)} aside={aside} progress={progress} action={hasMore && seeAll}>
       {cards.map((items) => (

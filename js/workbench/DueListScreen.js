@@ -6,12 +6,14 @@ import {useLabPages} from '../store/LabQuery';
 import {DueCard} from './DueCard';
 import {dueLists, readDuePage} from './DueLists';
 
+const readPage = (lab, list, likeness, rest) => lab.read((scope) => readDuePage(scope, {list, likeness}, rest));
+
 /** Route `DueList`: `{list}` for a whole due list, with `{likeness, title}` for one of its stacks. */
 export function DueListScreen({route}) {
   const {t} = useTranslation();
   const {list, likeness, title} = route.params;
   const {icon} = dueLists[list];
-  const pages = useLabPages((lab, rest) => lab.read((scope) => readDuePage(scope, {list, likeness}, rest)), []);
+  const pages = useLabPages(readPage, [list, likeness]);
   const listTitle = t(`workbench.${list}.title`);
   const drawGroup = (group) => <DueCard list={list} items={group} heading={title} />;
   return (
@@ -31,3 +33,5 @@ export function DueListScreen({route}) {
     </LabScreen>
   );
 }
+
+DueListScreen.readAhead = ({read}, {list, likeness}) => read(readPage, [list, likeness]);

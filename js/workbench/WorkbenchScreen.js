@@ -88,7 +88,7 @@ export function WorkbenchScreen({navigation}) {
         <IconButton
           icon="calendar-month-outline"
           label={t('workbench.upcoming.title')}
-          onPress={() => go.to('DueList', {list: 'upcoming'})}
+          {...go.link((way) => way.to('DueList', {list: 'upcoming'}))}
         />
       }
       fab={{label: t('workbench.add'), onPress: () => setAdding(true)}}>

@@ -98,6 +98,7 @@ function SheetPage({sheet, place, onNext}) {
 
   return (
     <LabScreen
+      noTyping={readOnly}
       title={sheetNameOf(sheet)}
       subtitle={joinParts(sheetLogOf(sheet), formatMonth(sheet.month), place)}
       actions={<Slot name="monthEnd.actions" month={sheet.month} log={sheet.kind.log} thingId={sheet.thing?.id} />}
@@ -144,7 +145,7 @@ export function SheetScreen({route}) {
   const {sheets = [], id} = route.params;
   const {t} = useTranslation();
   const [index, setIndex] = useState(0);
-  const sheet = useLabQuery((lab) => loadSheet(lab, sheets[index], id), [index]);
+  const sheet = useLabQuery(loadSheet, [sheets[index], id]);
 
   return sheet ? (
     <SheetPage
@@ -160,10 +161,14 @@ export function SheetScreen({route}) {
   );
 }
 
+SheetScreen.readAhead = ({read}, {sheets, id}) => read(loadSheet, [sheets?.[0], id]);
+
+const readKinds = (lab) => lab.read(sheetKindsOf);
+
 /** On a sign-off's own page: the sheet as it was signed. */
 export function SignedSheet({record}) {
   const {log, month, contents} = record.values;
-  const kind = useLabQuery((lab) => lab.read(sheetKindsOf))?.find((one) => one.log === log);
+  const kind = useLabQuery(readKinds)?.find((one) => one.log === log);
   const sheet = {kind, month, contents, thing: record.links.thing};
   return (
     kind && (
@@ -177,3 +182,5 @@ export function SignedSheet({record}) {
     )
   );
 }
+
+SignedSheet.readAhead = ({read}) => read(readKinds);

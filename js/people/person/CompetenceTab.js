@@ -5,6 +5,7 @@ import {RecordCard} from '../../form/RecordCard';
 import {formatDay} from '../../locale/Formats';
 import {textOf} from '../../records/definitions/Describe';
 import {useGo} from '../../shell/Go';
+import {mapProps} from '../../shell/Parts';
 import {useReadOnly} from '../../store/LabContext';
 import {useLabQuery} from '../../store/LabQuery';
 import {isAmong, workNameOf} from '../Authorizations';
@@ -31,14 +32,15 @@ function GrantCard({authorization, status}) {
   );
 }
 
+const readGrants = (lab, id) => lab.read(async (scope) => (await staffWithGrants(scope, isAmong([id])))[0].grants);
+
+const Assessments = mapProps(PersonBoard, ({person}) => ({person, of: 'competency.assessment', name: 'assessments'}));
+
 export function CompetenceTab({person}) {
   const {t} = useTranslation();
   const go = useGo();
   const readOnly = useReadOnly();
-  const grants = useLabQuery(
-    (lab) => lab.read(async (scope) => (await staffWithGrants(scope, isAmong([person.id])))[0].grants),
-    [person.id],
-  );
+  const grants = useLabQuery(readGrants, [person.id]);
   const add = {
     icon: 'plus',
     label: t('people.authorizations.add'),
@@ -53,8 +55,11 @@ export function CompetenceTab({person}) {
           ))}
           {grants.length === 0 && <EmptyState compact icon="tray" message={t('people.authorizations.empty')} />}
         </Board>
-        <PersonBoard person={person} of="competency.assessment" name="assessments" />
+        <Assessments person={person} />
       </>
     )
   );
 }
+
+CompetenceTab.readAhead = (reader, {person}) =>
+  Promise.all([reader.read(readGrants, [person.id]), Assessments.readAhead(reader, {person})]);

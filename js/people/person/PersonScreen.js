@@ -14,17 +14,22 @@ const TrainingTab = ({person}) => <PersonBoard person={person} of="training" nam
 
 const TABS = {competence: CompetenceTab, training: TrainingTab, documents: DocumentsTab, profile: ProfileTab};
 
+const personIn = ({operators}, id) => operators.find((operator) => operator.id === id);
+
+const readProfiles = (lab, id) => lab.records.find({of: 'personnel.profile', subject: id, limit: 1});
+
 /** Route `Person`: `{id}` of an operator. */
 export function PersonScreen({route}) {
   const {id} = route.params;
   const {t} = useTranslation();
-  const person = useLabState((state) => state.operators.find((operator) => operator.id === id));
-  const profiles = useLabQuery((lab) => lab.records.find({of: 'personnel.profile', subject: id, limit: 1}), [id]);
+  const person = useLabState((state) => personIn(state, id));
+  const profiles = useLabQuery(readProfiles, [id]);
   const [tab, setTab] = useState('competence');
   const Tab = TABS[tab];
   const tabs = Object.keys(TABS).map((value) => ({value, label: t(`people.tabs.${value}`)}));
   return (
     <LabScreen
+      noTyping
       title={person.name}
       subtitle={profiles?.[0]?.values.jobTitle ?? roleOf(person)}
       top={<Tabs options={tabs} value={tab} onChange={setTab} />}>
@@ -32,3 +37,9 @@ export function PersonScreen({route}) {
     </LabScreen>
   );
 }
+
+PersonScreen.readAhead = (reader, {id}) =>
+  Promise.all([
+    reader.read(readProfiles, [id]),
+    CompetenceTab.readAhead(reader, {person: personIn(reader.lab.store.getState(), id)}),
+  ]);

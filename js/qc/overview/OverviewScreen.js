@@ -35,7 +35,7 @@ function AnalyteCard({analyte: {series, state, levels}}) {
         unit,
         ...levels.flatMap((level) => [level.series.values.level, level.trend.at(-1)?.value, stateText(level)]),
       )}
-      onPress={() => go.to('QcChart', {seriesId: series.id, allLevels: true})}>
+      {...go.link((way) => way.to('QcChart', {seriesId: series.id, allLevels: true}))}>
       <View style={styles.line}>
         <Text variant="label" style={styles.grow}>
           {analyte}
@@ -63,18 +63,24 @@ function AnalyteCard({analyte: {series, state, levels}}) {
 
 const drawAnalyte = (analyte) => <AnalyteCard key={analyte.series.id} analyte={analyte} />;
 
+const readOverview = (lab, deviceId) => lab.qc.overview(deviceId);
+
 /** Route `QcOverview`: `{deviceId}`, which is left out for the controls that have no instrument. */
 export function OverviewScreen({route}) {
   const {t} = useTranslation();
   const readOnly = useReadOnly();
   const {deviceId} = route.params;
-  const analytes = useLabQuery((lab) => lab.qc.overview(deviceId));
+  const analytes = useLabQuery(readOverview, [deviceId]);
   if (!analytes?.length) {
-    return <LabScreen title={t('qc.overview.title')}>{analytes ? <NoneInUse /> : <Loading />}</LabScreen>;
+    return (
+      <LabScreen noTyping title={t('qc.overview.title')}>
+        {analytes ? <NoneInUse /> : <Loading />}
+      </LabScreen>
+    );
   }
   const sound = analytes.filter(({state}) => state === 'accepted').length;
   return (
-    <LabScreen title={t('qc.overview.title')} subtitle={textOf(analytes[0].series, 'device')}>
+    <LabScreen noTyping title={t('qc.overview.title')} subtitle={textOf(analytes[0].series, 'device')}>
       <LongBoard
         title={t('qc.overview.analytes')}
         aside={t('qc.overview.inControl', {sound, total: analytes.length})}
@@ -109,6 +115,8 @@ export function OverviewScreen({route}) {
     </LabScreen>
   );
 }
+
+OverviewScreen.readAhead = ({read}, {deviceId}) => read(readOverview, [deviceId]);
 
 const styles = StyleSheet.create({
   line: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: space.xs},

@@ -4,6 +4,7 @@ import {AnswersInput} from '../../checklists/AnswersInput';
 import {AidNote} from '../../controls/AidNote';
 import {Loading} from '../../controls/Loading';
 import {Text} from '../../controls/Text';
+import {DraftOffer} from '../../form/DraftOffer';
 import {FieldsScreen} from '../../form/FieldsScreen';
 import {translateDefinition} from '../../locale/Locale';
 import {typeOf} from '../../records/definitions/Definitions';
@@ -36,12 +37,14 @@ function ControlInput({field: {control, lot, material, items}, frame, value, onC
 // A form's key cannot hold a point or a bracket, as a control's name can.
 const keyFor = (key, {control}) => `${key} ${control.replace(/[.[\]]/g, (mark) => `%${mark.charCodeAt(0)}`)}`;
 
+const readPanel = ({records}, id) => records.get(id, {deleted: true});
+
 /** Route `PanelRun`: `{panelId, controls}`. A control that is left wholly blank is not saved, and stays due. */
 export function PanelRunScreen({route}) {
   const {panelId, controls: wanted = []} = route.params;
   const lab = useLab();
   const today = useToday();
-  const panel = useLabQuery(({records}) => records.get(panelId, {deleted: true}), [panelId]);
+  const panel = useLabQuery(readPanel, [panelId]);
   const {action, reagentLot, occurredAt, note} = typeOf(PANEL_RUN).fieldsByKey;
   if (!panel) {
     return (
@@ -100,3 +103,6 @@ export function PanelRunScreen({route}) {
     </FieldsScreen>
   );
 }
+
+PanelRunScreen.readAhead = (reader, params) =>
+  Promise.all([reader.read(readPanel, [params.panelId]), DraftOffer.readAhead(reader, {name: 'PanelRun', params})]);

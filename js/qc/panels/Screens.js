@@ -10,6 +10,7 @@ import {isInactive} from '../../records/definitions/Values';
 import {valuesOn} from '../../records/history/EffectiveDated';
 import {useGo} from '../../shell/Go';
 import {LinkCard} from '../../shell/LinkCard';
+import {mapProps} from '../../shell/Parts';
 import {StandingBoard} from '../../standing/ProblemCard';
 import {distinct} from '../../utilities/Lists';
 import {PanelRunScreen} from './PanelRunScreen';
@@ -72,15 +73,11 @@ function ControlChoice({
 
 function RunButton({record}) {
   const {t} = useTranslation();
-  const {follow} = useGo();
-  return (
-    isRun(record) && (
-      <Button icon="play-outline" label={t('checklists.panels.run')} onPress={() => follow(panelEntry(record.id))} />
-    )
-  );
+  const run = useGo().link((way) => way.follow(panelEntry(record.id)));
+  return isRun(record) && <Button icon="play-outline" label={t('checklists.panels.run')} {...run} />;
 }
 
-const PanelStanding = ({record}) => isRun(record) && <StandingBoard record={record} omit={['controlNeverRun']} />;
+const PanelStanding = mapProps(StandingBoard, ({record}) => isRun(record) && {record, omit: ['controlNeverRun']});
 
 export const panelsScreens = {
   editors: {PanelRun: PanelRunScreen},
