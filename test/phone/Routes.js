@@ -1,5 +1,8 @@
 import {eqaOverview} from '../../js/indicators/EqaRounds';
 import {sheetKeyOf} from '../../js/monthEnd/Wording';
+import {typesOf} from '../../js/records/definitions/Definitions';
+import {screens} from '../../js/Screens';
+import {distinct, groupBy} from '../../js/utilities/Lists';
 
 /** What each route is opened with in the demo lab. A new route needs a line here. */
 export async function paramsByRoute(lab) {
@@ -72,4 +75,11 @@ export async function paramsByRoute(lab) {
     UnreadDocuments: {},
     VerticalAudit: {},
   };
+}
+
+/** The latest record in each state of each type that has a part at the top of its page. */
+export async function recordsWithTops(lab) {
+  const of = screens.parts.flatMap((part) => (part.slot === 'record.top' ? part.for : []));
+  const records = await lab.records.find({of: distinct(typesOf(of).map(({id}) => id)), withoutLinks: true});
+  return [...groupBy(records, ({type, state}) => `${type} ${state}`).values()].map(([latest]) => latest);
 }

@@ -1,5 +1,6 @@
 /* eslint-env jest */
-import {Platform} from 'react-native';
+import {Profiler} from 'react';
+import {Platform, TextInput} from 'react-native';
 import {act, create} from 'react-test-renderer';
 import {buildDemoLab} from '../../dev/demo/DemoLab';
 import {App} from '../../js/App';
@@ -7,10 +8,12 @@ import {Header} from '../../js/controls/Header';
 import {Loading} from '../../js/controls/Loading';
 import {Navigation} from '../../js/Navigation';
 import {screens} from '../../js/Screens';
+import {useGo} from '../../js/shell/Go';
 import {readErrorLog} from '../../js/utilities/ErrorLog';
 import {WorkbenchScreen} from '../../js/workbench/WorkbenchScreen';
 import {createTestDevice} from '../support/TestDevice';
-import {paramsByRoute} from './Routes';
+import {watchReadings} from './Readings';
+import {paramsByRoute, recordsWithTops} from './Routes';
 
 const TEXT_HOLDERS = ['Text', 'TextInput', 'RNSVGText', 'RNSVGTSpan'];
 const STEP_MS = 500;
@@ -18,6 +21,19 @@ const STEP_MS = 500;
 let app;
 let device;
 let complaints = [];
+let onCommit;
+
+// `useGo()` as a part on each of these tabs has it.
+const goFrom = {};
+for (const [tab, slot] of Object.entries({Workbench: 'workbench.banners', Inspection: 'inspection'})) {
+  screens.parts.push({
+    slot,
+    Part() {
+      goFrom[tab] = useGo();
+      return null;
+    },
+  });
+}
 
 jest.useFakeTimers({doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask']});
 jest.spyOn(console, 'error').mockImplementation((...words) => complaints.push(words.join(' ')));
@@ -40,7 +56,14 @@ async function step(action) {
 async function launch(fill) {
   device = {...createTestDevice({now: new Date(2027, 0, 7, 20)}), DatePicker: () => null};
   await fill?.(device);
-  await step(() => (app = create(<App device={device} />)));
+  await step(
+    () =>
+      (app = create(
+        <Profiler id="app" onRender={() => onCommit?.()}>
+          <App device={device} />
+        </Profiler>,
+      )),
+  );
 }
 
 const quit = () => act(async () => app.unmount());
@@ -64,6 +87,37 @@ async function expectDrawn(name) {
   expect(route.findByType(Header).props.title).toMatch(/\S/);
   expect(route.findAllByType(Loading)).toHaveLength(0);
   expect(bareTextIn(route)).toEqual([]);
+  expect(route.findAllByProps({noTyping: true}).flatMap((screen) => screen.findAllByType(TextInput))).toHaveLength(0);
+}
+
+const wordsIn = (node) => (typeof node === 'string' ? [node] : node.children.flatMap(wordsIn));
+
+function lookAt(name) {
+  const [route] = app.root.findAllByProps({testID: `route-${name}`}, {deep: false});
+  return (
+    route && {
+      isLoading: route.findAllByType(Loading).length > 0,
+      top: [...route.findAllByType(Header), ...route.findAllByProps({name: 'record.top'}, {deep: false})].flatMap(
+        wordsIn,
+      ),
+    }
+  );
+}
+
+/** Taps a link to a route, and gives its first commit, whose top must be as it will stay. */
+async function openReadAhead(go, name, params) {
+  const {onPressIn, onPress} = go.link((way) => way.to(name, params));
+  let first;
+  const {ahead, ...wasted} = await watchReadings(async () => {
+    await step(onPressIn);
+    onCommit = () => (first ??= lookAt(name));
+    await step(onPress).finally(() => (onCommit = undefined));
+  });
+  await expectDrawn(name);
+  expect(ahead).not.toEqual([]);
+  expect(wasted).toEqual({unused: [], readAgain: []});
+  expect(first.top).toEqual(lookAt(name).top);
+  return first;
 }
 
 test('FirstRun', async () => {
@@ -73,18 +127,22 @@ test('FirstRun', async () => {
 
 describe(`the demo lab on ${Platform.OS}`, () => {
   let tabs;
+  let lab;
   let params;
   beforeAll(async () => {
     await launch(buildDemoLab);
     tabs = app.root.findByType(WorkbenchScreen).props.navigation;
-    params = await paramsByRoute(app.root.findByType(Navigation).props.lab);
+    lab = app.root.findByType(Navigation).props.lab;
+    params = await paramsByRoute(lab);
   });
   afterAll(quit);
+
+  const goHome = () => step(() => tabs.getParent().popToTop());
 
   test.each(Object.keys({...screens.views, ...screens.editors}))('%s', async (name) => {
     expect(Object.keys(params)).toContain(name);
     await step(() => tabs.getParent().push(name, params[name]));
-    await expectDrawn(name).finally(() => step(() => tabs.getParent().popToTop()));
+    await expectDrawn(name).finally(goHome);
   });
 
   test('each tab', async () => {
@@ -92,5 +150,25 @@ describe(`the demo lab on ${Platform.OS}`, () => {
       await step(() => tabs.navigate(name));
       await expectDrawn(name);
     }
+  });
+
+  describe.each([
+    ['Workbench', {...screens.views, ...screens.editors}],
+    ['Inspection', screens.views],
+  ])('read ahead from %s', (tab, routes) => {
+    beforeAll(() => step(() => tabs.navigate(tab)));
+
+    test.each(Object.keys(routes).filter((name) => routes[name].readAhead))('%s', async (name) => {
+      const first = await openReadAhead(goFrom[tab], name, params[name]).finally(goHome);
+      expect(first.isLoading).toBe(false);
+    });
+
+    test('the top of a record, in each state of each type that has one', async () => {
+      const records = await recordsWithTops(lab);
+      expect(records).not.toEqual([]);
+      for (const {id} of records) {
+        await openReadAhead(goFrom[tab], 'Record', {id}).finally(goHome);
+      }
+    });
   });
 });
