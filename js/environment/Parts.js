@@ -1,8 +1,8 @@
-import {useTranslation} from 'react-i18next';
 import {Text} from '../controls/Text';
 import {RepeatCard} from '../form/RepeatCard';
-import {useGo} from '../shell/Go';
+import {t} from '../locale/Locale';
 import {LinkCard} from '../shell/LinkCard';
+import {mapProps} from '../shell/Parts';
 import {useLabState} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
 import {countedDayOf} from './Slots';
@@ -12,7 +12,6 @@ const useHasLimits = () => useLabState((state) => state.counts.env_limit > 0);
 
 /** Leads to the chart of a limit, to a reading's month on it or, with no record, to the first chart. */
 export function ChartLink({record}) {
-  const {t} = useTranslation();
   const hasLimits = useHasLimits();
   const limit = record?.values.limit;
   return (
@@ -29,7 +28,6 @@ export function ChartLink({record}) {
 }
 
 export function RoundLink() {
-  const {t} = useTranslation();
   const hasLimits = useHasLimits();
   const count = useLabQuery((lab) => lab.environment.pending())?.now.length;
   return (
@@ -46,14 +44,12 @@ export function RoundLink() {
 }
 
 export function RoundOrderLink() {
-  const {t} = useTranslation();
   const hasSeveral = useLabState((state) => state.counts.env_limit > 1);
   return hasSeveral && <LinkCard icon="sort-numeric-ascending" title={t('environment.order.title')} to="RoundOrder" />;
 }
 
 /** Under a reading's value on its form. */
 export function LimitsHint({record: {values, links}}) {
-  const {t} = useTranslation();
   return (
     values.limitMin !== undefined && (
       <Text variant="caption" muted>
@@ -63,10 +59,9 @@ export function LimitsHint({record: {values, links}}) {
   );
 }
 
-export function Recheck({record}) {
-  const {t} = useTranslation();
-  const go = useGo();
-  const {limit} = record.links;
-  const add = () => go.add('environment', {limit: limit.id});
-  return <RepeatCard record={record} limits={limit} title={t('environment.round.recheck')} onPress={add} />;
-}
+export const Recheck = mapProps(RepeatCard, ({record}) => ({
+  record,
+  limits: record.links.limit,
+  title: t('environment.round.recheck'),
+  lead: (go) => go.add('environment', {limit: record.values.limit}),
+}));

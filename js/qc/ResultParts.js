@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {Banner} from '../controls/Banner';
 import {Chip} from '../controls/Chip';
 import {Choices} from '../controls/Choices';
@@ -7,16 +6,17 @@ import {Field} from '../controls/Field';
 import {ItemCard} from '../controls/ItemCard';
 import {Text} from '../controls/Text';
 import {RepeatCard} from '../form/RepeatCard';
+import {t} from '../locale/Locale';
 import {chipOf, textOf} from '../records/definitions/Describe';
 import {stateOf} from '../records/definitions/Values';
 import {acceptanceLimitsOf} from '../records/history/AcceptanceLimits';
 import {useGo} from '../shell/Go';
+import {mapProps} from '../shell/Parts';
 import {useLab} from '../store/LabContext';
 import {targetText} from './Wording';
 
 /** Under a result's value on its form. */
 export function TargetHint({record}) {
-  const {t} = useTranslation();
   const series = acceptanceLimitsOf(record, 'series');
   const {mean = series?.targetMean, sd = series?.targetSd} = record.values;
   return (
@@ -29,7 +29,6 @@ export function TargetHint({record}) {
 }
 
 export function ReagentLotChoice({label, lots, required, ...choice}) {
-  const {t} = useTranslation();
   const options = lots.map(({id, values}) => ({value: id, label: t('qc.lot', values)}));
   return (
     <Field label={label} required={required}>
@@ -43,7 +42,6 @@ export const CleanVerdict = ({record}) =>
   record.values.accepted && !record.values.violations && <Chip {...chipOf(record)} />;
 
 export function ExpiredLot({record}) {
-  const {t} = useTranslation();
   return (
     stateOf(record)?.id === 'expired_lot' && (
       <Banner tone="problem" message={t('qc.lots.ranExpired', {day: textOf(record.links.series, 'lotExpiry')})} />
@@ -53,7 +51,6 @@ export function ExpiredLot({record}) {
 
 /** What a rejected result still needs: its note, and then word that the problem is corrected. */
 export function NextStep({record}) {
-  const {t} = useTranslation();
   const go = useGo();
   const lab = useLab();
   const {attempt} = useFeedback();
@@ -74,14 +71,13 @@ export function NextStep({record}) {
   );
 }
 
-export function RepeatRun({record}) {
-  const {t} = useTranslation();
-  const go = useGo();
-  const {series} = record.links;
-  const run = () => go.to('QcRun', {seriesIds: [series.id]});
-  return (
-    !record.values.accepted && (
-      <RepeatCard record={record} limits={series} title={t('qc.nextStep.repeat')} onPress={run} />
-    )
-  );
-}
+export const RepeatRun = mapProps(
+  RepeatCard,
+  ({record}) =>
+    !record.values.accepted && {
+      record,
+      limits: record.links.series,
+      title: t('qc.nextStep.repeat'),
+      lead: (go) => go.to('QcRun', {seriesIds: [record.values.series]}),
+    },
+);
