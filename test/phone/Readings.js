@@ -4,19 +4,32 @@ import * as ReadAhead from '../../js/store/ReadAhead';
 const isSameAs = (one) => (other) => one.load === other.load && one.key === other.key;
 const named = (queries) => queries.map(({load, key}) => `${load.name} ${key}`);
 
-/** Of the queries that are read ahead during `action`: all, those that nothing drew from, and those read once more. */
+/** The queries of an `action` that were read `ahead` or `late`, and which of the former were `unused` or `readAgain`. */
 export async function watchReadings(action) {
-  const spies = [jest.spyOn(ReadAhead, 'readAhead'), jest.spyOn(ReadAhead, 'askedAhead')];
-  const [begun, sought] = spies.map(({mock}) => mock);
+  const {askedAhead} = ReadAhead;
+  const late = [];
+  // A query that is paused looks for an answer too, but asks for no `reading`.
+  const missing = (query) => ({
+    get reading() {
+      late.push(query);
+      return undefined;
+    },
+  });
+  const spies = [
+    jest.spyOn(ReadAhead, 'readAhead'),
+    jest
+      .spyOn(ReadAhead, 'askedAhead')
+      .mockImplementation((lab, load, key) => askedAhead(lab, load, key) ?? missing({load, key})),
+  ];
   try {
     await action();
-    const ahead = begun.results.flatMap(({value}) => value.asked);
-    const taken = sought.results.map(({value}) => value);
-    const afresh = sought.calls.filter((call, index) => !taken[index]).map(([, load, key]) => ({load, key}));
+    const [begun, taken] = spies.map(({mock}) => mock.results.map(({value}) => value));
+    const ahead = begun.flatMap(({asked}) => asked);
     return {
       ahead: named(ahead),
+      late: named(late),
       unused: named(ahead.filter((query) => !taken.includes(query))),
-      readAgain: named(ahead.filter((query) => [...ahead, ...afresh].filter(isSameAs(query)).length > 1)),
+      readAgain: named(ahead.filter((query) => [...ahead, ...late].filter(isSameAs(query)).length > 1)),
     };
   } finally {
     spies.forEach((spy) => spy.mockRestore());

@@ -1,8 +1,10 @@
 import {eqaOverview} from '../../js/indicators/EqaRounds';
 import {sheetKeyOf} from '../../js/monthEnd/Wording';
 import {typesOf} from '../../js/records/definitions/Definitions';
+import {chipOf} from '../../js/records/definitions/Describe';
 import {screens} from '../../js/Screens';
 import {distinct, groupBy} from '../../js/utilities/Lists';
+import {joinParts} from '../../js/utilities/Text';
 
 /** What each route is opened with in the demo lab. A new route needs a line here. */
 export async function paramsByRoute(lab) {
@@ -77,9 +79,10 @@ export async function paramsByRoute(lab) {
   };
 }
 
-/** The latest record in each state of each type that has a part at the top of its page. */
+/** `[[kind, id]]`: a record in each state of each type that has a part at the top of its page. */
 export async function recordsWithTops(lab) {
   const of = screens.parts.flatMap((part) => (part.slot === 'record.top' ? part.for : []));
-  const records = await lab.records.find({of: distinct(typesOf(of).map(({id}) => id)), withoutLinks: true});
-  return [...groupBy(records, ({type, state}) => `${type} ${state}`).values()].map(([latest]) => latest);
+  const records = await lab.records.find({of: distinct(typesOf(of).map(({id}) => id))});
+  const kindOf = (record) => joinParts(record.type, chipOf(record)?.label, record.values.figures && 'worked out');
+  return [...groupBy(records, kindOf)].map(([kind, [latest]]) => [kind, latest.id]);
 }
