@@ -49,7 +49,8 @@ export async function runsByTime(scope, results) {
     const [first, last] = [{occurredAt: shifted(result, -HOUR_MS), seq: 0}, {occurredAt: shifted(result, HOUR_MS)}];
     byAssay.get(assayOfResult(result))?.forEach(({id}) => stretches.push({subject: id, first, last}));
   }
-  const saved = new Map((await figuresIn(scope, stretches)).flat().map((one) => [one.id, one]));
+  const saved = new Map();
+  (await figuresIn(scope, stretches)).forEach((found) => found.forEach((one) => saved.set(one.id, one)));
   results.forEach(({id}) => saved.delete(id));
   const assays = new Map(series.map(({id, assay}) => [id, assay]));
   const all = [...saved.values(), ...results.filter(({values}) => assays.has(values.series))];

@@ -48,7 +48,7 @@ function seriesOf(records) {
 }
 
 function endsRow({placeBefore}, index, place, {size, beyond}) {
-  const side = Math.sign(place);
+  const side = place > 0 ? 1 : -1;
   let length = 1;
   while (length < size && side * placeBefore(index + 1 - length) > beyond) {
     length++;

@@ -6,7 +6,6 @@ import {flagFrom, selectFlags} from '../standing/Flags';
 import {liveTogether} from '../standing/LiveTogether';
 import {LAST_DAY, onlyDay} from '../standing/Problems';
 import {readRecalls, recallProblems} from '../standing/Recalls';
-import {earliest} from '../utilities/Dates';
 
 const RECALL = 'reagent.recall_or_adverse';
 
@@ -20,7 +19,7 @@ const rejectedOn = ({values}) => (values.accepted === 'rejected' ? values.accept
 
 /** Whether a lot was open at any time of that day. */
 export const wasOpenOn = (lot, day) =>
-  lot.values.openedOn <= day && !(earliest(lot.values.finishedOn, rejectedOn(lot)) < day);
+  lot.values.openedOn <= day && !(lot.values.finishedOn < day || rejectedOn(lot) < day);
 
 function acceptanceProblem(lot, day) {
   const {wasAcceptedTo, receivedAt = lot.day} = lot.values;

@@ -131,7 +131,7 @@ export async function prepareResults(scope, mapping, names, rows) {
     rows.filter(patientTest(mapping)).forEach((row) => (row.skipped = NOT_CONTROLS));
     return entriesOf;
   }
-  const [first = scope.now] = rows.map(({values}) => values.occurredAt).sort();
+  const [first = scope.now] = distinct(rows.map(({values}) => values.occurredAt)).sort();
   const series = sortSeries(await seriesForFile(scope, mapping, rows, dayOf(first)));
   const isControl = controlTest(mapping, series);
   const seriesFor = await createMatcher(scope, mapping, names, series);

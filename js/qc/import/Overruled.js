@@ -10,7 +10,8 @@ const MOST_KEPT = 500;
 
 const identityOf = (series, {occurredAt, value}) => `${series} ${occurredAt} ${value}`;
 
-const asInFile = (result) => result && identityOf(result.values.series, {...result, ...result.values});
+const asInFile = (result) =>
+  result && identityOf(result.values.series, {occurredAt: result.occurredAt, value: result.values.value});
 
 const readAll = async (scope) => (await readMeta(scope, KEY)) ?? [];
 

@@ -63,19 +63,23 @@ export function linkedName(target) {
   return linkedNames.get(target);
 }
 
+// The definitions' own words are few enough to keep.
+const markedLabel = onceEach(withTagsMarked);
+
 /**
  * The search text of each of some records of one type, as a list of parts. They share most of their values, so each is
  * folded once.
  */
 export function searchPartsOf(type, records) {
   const labelsOf = onceEach((state) =>
-    [type.kind && type.title, state?.label].filter(Boolean).map(translateDefinition).map(withTagsMarked),
+    [type.kind && type.title, state?.label].filter(Boolean).map(translateDefinition).map(markedLabel),
   );
   const parts = records.map((record) => [...labelsOf(lastingStateOf(record))]);
   const isFilled = ({key}) => records.some(({values}) => values[key] !== undefined);
   for (const field of type.fields.filter((one) => isSearched(one) && isFilled(one))) {
     const {key} = field;
-    const partOf = onceEach((value) => !isBlank(value) && wordsOfValue(value, field).map(withTagsMarked).join(' '));
+    const mark = field.type === 'select' ? markedLabel : withTagsMarked;
+    const partOf = onceEach((value) => !isBlank(value) && wordsOfValue(value, field).map(mark).join(' '));
     records.forEach(({values: {[key]: value}}, index) => {
       const part = value !== undefined && partOf(value);
       if (part) {

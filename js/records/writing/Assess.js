@@ -11,10 +11,10 @@ import {checkField, settleException} from './FieldProblems';
 export function setValues(record, values) {
   for (const key in values) {
     const value = values[key];
-    if (isBlank(value)) {
-      delete record.values[key];
-    } else {
+    if (!isBlank(value)) {
       record.values[key] = value;
+    } else if (key in record.values) {
+      delete record.values[key];
     }
   }
 }
