@@ -41,6 +41,6 @@ export function OverviewTab({device}) {
 
 OverviewTab.readAhead = (reader, {device: record}) =>
   Promise.all([
-    ...[RecordAttachments, RecordHistory].map((Part) => Part.readAhead(reader, {record})),
+    ...[MapLocation, RecordAttachments, RecordHistory].map((Part) => Part.readAhead(reader, {record})),
     reader.readSlot('record', record.type, {record}),
   ]);

@@ -68,7 +68,7 @@ function GroupSop({record: device}) {
         icon="file-document-outline"
         title={textOf(holder, 'sop')}
         subtitle={t('groups.sharedBy', {group: nameOf(holder)})}
-        onPress={() => go.open(holder.links.sop)}
+        {...go.link((way) => way.open(holder.links.sop))}
       />
     )
   );

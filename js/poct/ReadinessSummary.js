@@ -6,6 +6,7 @@ import {Ring} from '../controls/Ring';
 import {Text} from '../controls/Text';
 import {useGo} from '../shell/Go';
 import {LinkCard} from '../shell/LinkCard';
+import {mapProps} from '../shell/Parts';
 import {useLabQuery, useSteadyLabQuery} from '../store/LabQuery';
 import {colors} from '../theme/Colors';
 import {space} from '../theme/Theme';
@@ -48,12 +49,17 @@ export function ClauseReadiness({isFar}) {
   return <ReadinessSummary rows={rows} title={t('poct.title')} {...go.link((way) => way.to('PoctReadiness'))} />;
 }
 
-export function DeviceReadiness({record}) {
+const readDevice = (lab, id) => lab.poct.readiness([id]);
+
+function ReadinessLink({id}) {
   const {t} = useTranslation();
-  const {isPoct} = record.values;
-  const [row] = useLabQuery((lab) => (isPoct ? lab.poct.readiness([record.id]) : []), [isPoct, record.id]) ?? [];
+  const [row] = useLabQuery(readDevice, [id]) ?? [];
   return row && <LinkCard to="PoctReadiness" icon="bed-outline" title={t('poct.title')} chip={readinessChip(row)} />;
 }
+
+ReadinessLink.readAhead = ({read}, {id}) => read(readDevice, [id]);
+
+export const DeviceReadiness = mapProps(ReadinessLink, ({record: {id, values}}) => values.isPoct && {id});
 
 const styles = StyleSheet.create({
   summary: {flexDirection: 'row', alignItems: 'center', gap: space.md},

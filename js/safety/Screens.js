@@ -28,7 +28,7 @@ function EnterButton({record}) {
       <Button
         icon="plus"
         label={t('checklists.routines.enter')}
-        onPress={() => go.add(ROUTINE_CHECK, {checklist: record.id})}
+        {...go.link((way) => way.add(ROUTINE_CHECK, {checklist: record.id}))}
       />
     )
   );

@@ -33,6 +33,8 @@ async function loadPlan(lab) {
 /** `{picture: {uri, width, height}}`, with no picture when there is no plan, or `{error}` when it cannot be shown. */
 export const useFloorPlan = () => useLabQuery(loadPlan);
 
+useFloorPlan.readAhead = ({read}) => read(loadPlan);
+
 export function ImportPlanSheet({replaces, onClose}) {
   const {t} = useTranslation();
   const lab = useLab();

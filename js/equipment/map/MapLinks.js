@@ -76,6 +76,8 @@ export function MapLocation({device}) {
   );
 }
 
+MapLocation.readAhead = useFloorPlan.readAhead;
+
 const styles = StyleSheet.create({
   strip: {height: STRIP_HEIGHT, overflow: 'hidden', borderRadius: space.sm, backgroundColor: colors.board},
   plan: {position: 'absolute'},

@@ -60,7 +60,7 @@ export function DocumentsTab({person}) {
             when: paper ? formatDay(paper.values.signedOn) : formatInstant(readAt),
           })}
           chip={{tone: 'done', label: t(paper ? 'documents.paper.mark' : 'people.documents.read')}}
-          onPress={() => go.open(version.links.document)}
+          {...go.link((way) => way.open(version.links.document))}
         />
       ))}
     </Board>
