@@ -14,6 +14,7 @@ import {usePinPrompts} from './settings/pins/PinPrompt';
 import {SettingsScreen} from './settings/SettingsScreen';
 import {CrashGuard} from './shell/CrashGuard';
 import {useFreshDay} from './shell/FreshDay';
+import {Leaving} from './shell/Go';
 import {LabContext, RouteStore, useInspecting, useLab, useLabState} from './store/LabContext';
 import {storeInView} from './store/StoreInView';
 import {navigationTheme} from './theme/Theme';
@@ -39,11 +40,17 @@ function Route({route, navigation, children}) {
   const readOnly = useInspecting() || route.params?.readOnly;
   const [store] = useState(() => storeInView(lab.store, navigation, route.key));
   useEffect(() => store.connect(), [store]);
+  const [isLeaving, setLeaving] = useState(false);
   return (
     <LabContext value={readOnly ? lab.inspector : lab}>
       <RouteStore value={store}>
-        <View testID={`route-${route.name}`} style={styles.route}>
-          <CrashGuard onBack={navigation.canGoBack() ? navigation.goBack : undefined}>{children}</CrashGuard>
+        <View
+          testID={`route-${route.name}`}
+          aria-hidden={isLeaving || undefined}
+          style={[styles.route, isLeaving && styles.leaving]}>
+          <Leaving value={setLeaving}>
+            <CrashGuard onBack={navigation.canGoBack() ? navigation.goBack : undefined}>{children}</CrashGuard>
+          </Leaving>
         </View>
       </RouteStore>
     </LabContext>
@@ -113,4 +120,5 @@ export function Navigation({lab}) {
 
 const styles = StyleSheet.create({
   route: {flex: 1},
+  leaving: {pointerEvents: 'none'},
 });

@@ -1,5 +1,5 @@
 import {NavigationContainerRefContext, useNavigation} from '@react-navigation/native';
-import {useContext, useMemo} from 'react';
+import {createContext, useContext, useMemo} from 'react';
 import {isSignedOff} from '../records/definitions/SignOff';
 import {useLab} from '../store/LabContext';
 import {finishReadingAhead, readAhead} from '../store/ReadAhead';
@@ -8,6 +8,9 @@ import {partsOf, ScreensContext} from './Parts';
 
 // A screen that takes longer to read opens all the same, and shows that it is loading.
 const PATIENCE_MS = 150;
+
+/** Tells a route whether it is waiting for the next one to be read. Meanwhile it takes no taps. */
+export const Leaving = createContext(null);
 
 // Route parameters cannot hold functions, so a form that owes someone its record carries a ticket.
 const awaited = new Map();
@@ -52,7 +55,7 @@ function waysBy(to, opens) {
 
 const routeShownBy = (route) => (route?.state ? route.state.routes[route.state.index] : route);
 
-function createGo(navigation, root, lab, screens) {
+function createGo({navigation, root, lab, screens, setLeaving}) {
   const {readOnly} = lab;
 
   /** The arguments of `readAhead`, if the route's screen has a `readAhead({lab, read, readSlot}, params)`. */
@@ -75,11 +78,14 @@ function createGo(navigation, root, lab, screens) {
 
   async function push(route, params) {
     const reading = readingOf(route, params);
-    if (reading) {
+    const underWay = reading && finishReadingAhead(...reading);
+    if (underWay) {
+      setLeaving(true);
       let timer;
       const impatient = new Promise((resolve) => (timer = setTimeout(resolve, PATIENCE_MS)));
-      await Promise.race([finishReadingAhead(...reading), impatient]);
+      await Promise.race([underWay, impatient]);
       clearTimeout(timer);
+      setLeaving(false);
     }
     // The second tap of a double tap finds this screen already out of focus.
     if (navigation.isFocused()) {
@@ -107,5 +113,9 @@ export function useGo() {
   const root = useContext(NavigationContainerRefContext);
   const lab = useLab();
   const screens = useContext(ScreensContext);
-  return useMemo(() => createGo(navigation, root, lab, screens), [navigation, root, lab, screens]);
+  const setLeaving = useContext(Leaving);
+  return useMemo(
+    () => createGo({navigation, root, lab, screens, setLeaving}),
+    [navigation, root, lab, screens, setLeaving],
+  );
 }

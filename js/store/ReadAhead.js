@@ -25,17 +25,17 @@ export function readAhead(lab, purpose, work) {
       return data;
     });
   }
-  ahead.ended = Promise.allSettled([(async () => work({lab, read}))()]);
+  ahead.underWay = Promise.allSettled([(async () => work({lab, read}))()]).then(() => delete ahead.underWay);
   latestOf.set(lab, ahead);
   return ahead;
 }
 
-/** Resolves once the reading for this purpose has ended. Reading that has begun serves once. */
+/** A promise of the end of the reading for this purpose, unless it has ended. Reading that has begun serves once. */
 export function finishReadingAhead(lab, purpose, work) {
   const begun = current(lab);
   const ahead = begun?.purpose === purpose ? begun : readAhead(lab, purpose, work);
   ahead.purpose = undefined;
-  return ahead.ended;
+  return ahead.underWay;
 }
 
 /** `{reading, answer}`, if that was asked ahead and nothing has changed since. The `answer` may be yet to come. */

@@ -32,7 +32,7 @@ test('an answer serves only the query and the inputs that it was read for, and n
 
 test('a change between the touch and the tap is read', async () => {
   const {lab, id, work, answerFor} = await labWithLimit();
-  await readAhead(lab, 'limit', work).ended;
+  await readAhead(lab, 'limit', work).underWay;
   await lab.records.update(id, {max: '6'});
   expect(answerFor()).toBeUndefined();
 
@@ -42,7 +42,7 @@ test('a change between the touch and the tap is read', async () => {
 
 test.each([2000, -2000])('a touch serves no tap once the clock has moved by %i ms', async (ms) => {
   const {lab, load, work, answerFor} = await labWithLimit();
-  await readAhead(lab, 'limit', work).ended;
+  await readAhead(lab, 'limit', work).underWay;
   lab.device.clock.set(new Date(lab.device.clock.now().getTime() + ms));
   expect(answerFor()).toBeUndefined();
 
