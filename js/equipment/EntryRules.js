@@ -38,7 +38,7 @@ async function checkStatusAtTheTime(scope, record, previous) {
   if (allows(status, record.type)) {
     return {};
   }
-  if (record.occurredAt === scope.now && status === device.values.status) {
+  if (record.occurredAt >= scope.now && status === device.values.status) {
     throw refusal(device);
   }
   return {occurredAt: {key: `equipment.refusedThen.${status}`, params: {name: nameOf(device)}}};

@@ -1,5 +1,6 @@
 import {refuseProblems} from '../utilities/Errors';
 import {distinct} from '../utilities/Lists';
+import {timesAfterOwn} from './definitions/DateOrder';
 import {allTypes, typeOf} from './definitions/Definitions';
 import {defaultsOf} from './definitions/FieldReaders';
 import {inputOf} from './definitions/Values';
@@ -23,9 +24,9 @@ function spread(type, input) {
 }
 
 // A record's time is normally the moment of saving, which would fall after any time on the form that must follow it.
-function startingInput(scope, {inputFields}) {
-  const isFollowed = inputFields.some((field) => field.type === 'datetime' && field.notBefore === 'occurredAt');
-  return {...defaultsOf(inputFields, scope), ...(isFollowed && {occurredAt: scope.now})};
+function startingInput(scope, type) {
+  const isFollowed = timesAfterOwn(type).length > 0;
+  return {...defaultsOf(type.inputFields, scope), ...(isFollowed && {occurredAt: scope.now})};
 }
 
 async function recentValues({records}, type) {

@@ -17,6 +17,10 @@ export function datesBefore(type, field) {
   return distinct([followsRecord && own, field.notBefore].filter(Boolean));
 }
 
+/** The fields for a time of day that follows the record's own, such as the end of a fault. */
+export const timesAfterOwn = ({inputFields}) =>
+  inputFields.filter((field) => field.type === 'datetime' && field.notBefore === 'occurredAt');
+
 const dayIn = (time) => (time.includes('T') ? dayOf(time) : time);
 
 // Unless the form asks for it, a record's time is when it was typed, which is after the phone call that it reports.

@@ -5,6 +5,7 @@ import {dropAssumedDate} from '../definitions/DateOrder';
 import {defaultsOf, readField} from '../definitions/FieldReaders';
 import {applies, isBlank, isOwnKey, readerAt, valueOf} from '../definitions/Values';
 import {isSame} from './Changes';
+import {keepOrderOfEntry} from './EntryTimes';
 
 // Inputs are read a field at a time, so that a file of thousands pays once for what depends only on the field.
 
@@ -86,6 +87,9 @@ export async function readEntries(scope, type, given, previous) {
     record.day = record.occurredAt === previous?.occurredAt ? previous.day : dayAt(record.occurredAt);
   });
   await scope.records.link(records);
+  if (!previous) {
+    await keepOrderOfEntry(scope, type, records, inputs);
+  }
   for (const field of fields.filter(({measures}) => measures)) {
     readColumn(entries, inputs, field, measurementReaderOf(scope, field, previous));
   }
