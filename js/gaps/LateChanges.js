@@ -61,10 +61,13 @@ function changeOn(source, day) {
   return source.values.endedOn <= day ? 'ended' : day < source.day ? 'started' : 'closed';
 }
 
+const isMaster = ({type, values}) => typeOf(type).shared && values.group;
+
+/** What is deleted on the day it was entered was a slip, and nobody has missed a day of it. */
 const lateEdits = (scope, {watches}, changes) =>
   changes
-    .filter(({before, after}) => before && after && !(typeOf(after.type).shared && after.values.group))
-    .map((change) => ({...change, ...reachOf({watches}, change)}))
+    .filter(({before, after}) => before && !isMaster(after ?? before) && (after || before.createdDay < scope.today))
+    .map((change) => ({...change, ...reachOf({watches}, change), change: change.after ? undefined : 'deleted'}))
     .filter(({from}) => from < scope.today);
 
 /** An outage that is typed in late is a change to its device. An imported one is that device's history. */
@@ -95,19 +98,20 @@ async function noteLateChanges(scope, {recordType, readMissed}, late) {
   const missedUnder = (side) =>
     readMissed(
       scope,
-      late.map((change) => change[side]),
+      late.map((change) => change[side] ?? change.before),
       period,
     );
   const [were, are] = [await missedUnder('before'), await missedUnder('after')];
-  const notes = late.flatMap(({after, change}, index) => {
+  const notes = late.flatMap(({before, after, change}, index) => {
+    const source = after ?? before;
     const keyOf = ({day, part}) => `${day} ${part}`;
-    const stillMissed = new Set(are[index].map(keyOf));
+    const stillMissed = new Set(after ? are[index].map(keyOf) : []);
     const days = were[index]
       .filter((one) => !stillMissed.has(keyOf(one)))
       .map(({day}) => day)
       .sort();
     const cycleName = shorten(
-      joinParts(...distinct([after.links.device, after].filter(Boolean).map((one) => nameOf(one)))),
+      joinParts(...distinct([source.links.device, source].filter(Boolean).map((one) => nameOf(one)))),
       LONGEST_NAME,
     );
     return days.length > 0

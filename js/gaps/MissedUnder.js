@@ -80,15 +80,15 @@ export const deviceWorkMissed = async (scope, devices, period) =>
 export async function planWorkMissed(scope, plans, period) {
   const devices = await scope.records.getMany(
     plans.map(({values}) => values.device),
-    {withoutLinks: true},
+    {withoutLinks: true, deleted: true},
   );
   // From the eve, so that a plan that now ends on the first day is read.
   const histories = await readDevices(scope, devices, {...period, from: addDays(period.from, -1)});
-  const byPlan = new Map(
-    histories.flatMap((history) => history.routines.map(({source, log}) => [source.id, {history, log}])),
-  );
+  const byDevice = new Map(histories.map((history) => [history.device.id, history]));
+  const logs = new Map(histories.flatMap(({routines}) => routines.map(({source, log}) => [source.id, log])));
   return plans.map((source) => {
-    const {history, log} = byPlan.get(source.id) ?? {};
+    // Only a plan that was never done can be deleted.
+    const [history, log = []] = [byDevice.get(source.values.device), logs.get(source.id)];
     return history ? workOf(history, {source, log}, period) : [];
   });
 }

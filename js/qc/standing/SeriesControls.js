@@ -61,13 +61,9 @@ function controlOf([key, own]) {
 
 /** The controls whose series, in use at some time in the period, a filter finds, and those with these `keys`. */
 export async function readSeriesControls(scope, filter, period, keys, versions = []) {
-  const standIns = new Map(versions.map((lot) => [lot.id, lot]));
   const saved = await findSeries(scope, {...filter, notOver: {endedOn: period.from}});
-  const lots = await withLogs(
-    scope,
-    saved.map((lot) => standIns.get(lot.id) ?? lot),
-    period,
-  );
+  const byId = new Map([...saved, ...versions].map((lot) => [lot.id, lot]));
+  const lots = await withLogs(scope, [...byId.values()], period);
   const forerunners = period.from ? await findForerunners(scope, lots, period.from, keys) : [];
   return byControl([...lots, ...(await withLogs(scope, forerunners, period))]).map((own) => ({
     ...controlOf(own),
