@@ -3,6 +3,7 @@ import {owedNote} from '../schedules/Deadlines';
 import {pauseTimeOutOfUse} from '../schedules/Resuming';
 import {resultImporter} from './import/Importer';
 import {overruledRules} from './import/Overruled';
+import {typedAgainRules} from './import/TypedAgain';
 import {controlLots, expiryRules, shareEarlierExpiries} from './lots/ControlLots';
 import {instrumentSheet} from './monthEnd/InstrumentSheet';
 import {qcRuns, qualitativeRuns} from './Planners';
@@ -20,6 +21,7 @@ export const qcFeature = {
     seriesRules,
     resultRules,
     overruledRules,
+    typedAgainRules,
     reviewRules,
     {for: 'qc_series', afterWrite: pauseTimeOutOfUse(RESULT)},
     expiryRules,

@@ -12,6 +12,7 @@ import {chipOf, nameOf, textOf} from '../../records/definitions/Describe';
 import {useGo} from '../../shell/Go';
 import {useLabQuery, useSteadyLabQuery} from '../../store/LabQuery';
 import {space} from '../../theme/Theme';
+import {Offers} from '../inputs/Offers';
 import {NoteChoice} from './NoteChoice';
 import {Readout} from './Readout';
 import {typedFor} from './Walk';
@@ -56,6 +57,7 @@ const JudgedEntry = memo(function JudgedEntry({walk, type, noteKey, step, settin
   const {value: unfinished, [noteKey]: needsNote, ...refusals} = problems;
   const [refusal] = Object.values(refusals);
   const isJudged = record && !unfinished && !refusal;
+  const take = ({field, value}) => walk.change(step, field ? {answer: {[field]: value}} : {value: String(value)});
 
   useEffect(() => {
     const showReadout = () => isScrolled.current && scrollRef.current.scrollTo({y: 0});
@@ -85,6 +87,7 @@ const JudgedEntry = memo(function JudgedEntry({walk, type, noteKey, step, settin
             </Text>
           )}
         </Readout>
+        <Offers problem={unfinished} onTake={take} />
         {refusal && (
           <Banner
             tone="problem"
@@ -121,8 +124,9 @@ const JudgedEntry = memo(function JudgedEntry({walk, type, noteKey, step, settin
 export function KeypadEntry(entry) {
   const {walk, type, step, settings} = entry;
   const value = useStore(walk, (now) => typedFor(now, step).value);
+  const answer = useStore(walk, (now) => typedFor(now, step).answer);
   const isOver = useStore(walk, (now) => now.isOver);
-  const preview = useSteadyLabQuery(readPreview, [type, step.input, {...settings.input, value}], isOver);
+  const preview = useSteadyLabQuery(readPreview, [type, step.input, {...settings.input, ...answer, value}], isOver);
   return <JudgedEntry {...entry} preview={preview?.stepInput === step.input ? preview : undefined} />;
 }
 

@@ -61,8 +61,8 @@ export function KeypadWalk({title, steps, columns, save, settingsOf, ...entry}) 
   const hasGrid = useWindowDimensions().width >= ROOM_FOR_GRID && Boolean(columns) && steps.length > 1;
 
   // Judged afresh, so that a note picked for a mistyped value is not saved with the corrected one.
-  async function write(step, settings, {value, note}) {
-    const input = {...atThisTime(step, lab).input, ...settings.input, value};
+  async function write(step, settings, {value, note, answer}) {
+    const input = {...atThisTime(step, lab).input, ...settings.input, ...answer, value};
     const needsNote = note && (await lab.records.previewAsTyped(entry.type, input)).problems[entry.noteKey];
     return save(lab, {...input, [entry.noteKey]: needsNote ? note : undefined});
   }

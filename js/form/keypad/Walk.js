@@ -2,7 +2,7 @@ import {createStore} from 'zustand';
 
 const UNTOUCHED = {value: '', note: null, failure: null};
 
-/** `{value, note, failure}` */
+/** `{value, note, failure}`, and the `answer` to an offer: a value for another field. */
 export const typedFor = ({typed}, step) => typed.get(step) ?? UNTOUCHED;
 
 // A step that was skipped comes back.

@@ -21,19 +21,25 @@ const TYPED_NEAR = `WITH asked (position, series, run_at, result) AS MATERIALIZE
   ORDER BY abs(julianday(occurred_at) - julianday(run_at))`;
 
 // Each `[id, runAt, batchId]` says which run a typed result has answered for, so that it hides none in another file.
+// One that ends with `isPresumed` only puts the result in order, until a file has a run of its own for it.
 const KEY = 'qcTypedRuns';
 const MOST_KEPT = 500;
 
 const readAnswered = async (scope) => (await readMeta(scope, KEY)) ?? [];
 
-const isNear = (time, first, last = first) =>
+const addAnswered = async (scope, answered) =>
+  writeMeta(scope, KEY, [...answered, ...(await readAnswered(scope))].slice(0, MOST_KEPT));
+
+export const presumeRun = (scope, {id}, {occurredAt, batchId}) => addAnswered(scope, [[id, occurredAt, batchId, true]]);
+
+export const isNear = (time, first, last = first) =>
   Math.max(new Date(first) - new Date(time), new Date(time) - new Date(last)) <= NEAR_HOURS * HOUR_MS;
 
 /** `[{result, runAt}]`: when typed results were run, as this file says or, near its rows, an earlier one. */
 async function readRuns(scope, typed, added) {
   const times = [...typed.map(({record}) => record), ...added].map(({occurredAt}) => occurredAt).sort();
   const earlier = (await readAnswered(scope)).filter(([, runAt]) => isNear(runAt, times[0], times.at(-1)));
-  const runs = new Map([...earlier, ...typed.map(({saved, record}) => [saved.id, record.occurredAt])]);
+  const runs = new Map([...earlier.reverse(), ...typed.map(({saved, record}) => [saved.id, record.occurredAt])]);
   return (await scope.records.getMany([...runs.keys()], {withoutLinks: true}))
     .map((result) => ({result, runAt: runs.get(result.id)}))
     .filter(({result, runAt}) => isNear(result.occurredAt, runAt));
@@ -48,7 +54,7 @@ export async function keepTyped(scope, {typed, added, repeated}, batch) {
   await makeMoves(scope, await planMoves(scope, await readRuns(scope, typed, added), []), repeated, batch);
   if (typed.length > 0) {
     const answered = typed.map(({saved, record}) => [saved.id, record.occurredAt, batch.id]);
-    await writeMeta(scope, KEY, [...answered, ...(await readAnswered(scope))].slice(0, MOST_KEPT));
+    await addAnswered(scope, answered);
   }
 }
 
@@ -67,7 +73,8 @@ export async function findTyped(scope, entries, repeated) {
   const taken = new Set(repeated.map(({id}) => id));
   const typed = new Map();
   const near = await scope.sql(TYPED_NEAR, [JSON.stringify(asked), RESULT]);
-  const runOf = new Map(near.length > 0 ? await readAnswered(scope) : []);
+  const answered = near.length > 0 ? await readAnswered(scope) : [];
+  const runOf = new Map(answered.filter(([, , , isPresumed]) => !isPresumed));
   for (const row of near) {
     const [entry, saved] = [entries[row.position], recordOf(row)];
     // Saving a file again can drop its seconds.
