@@ -5,7 +5,7 @@ import {SHEET} from './Kinds';
 import {readSheets} from './Listing';
 import {monthEndPlanner} from './Planner';
 import {reopeningRules} from './Reopening';
-import {followMonths, replanningRules} from './Replanning';
+import {followMonths, notePlanned, replanningRules} from './Replanning';
 import {readOneSheet, sheetRules} from './Sheets';
 import {UNSIGNED, unsignedPlanner} from './Unsigned';
 
@@ -33,6 +33,7 @@ async function signSheets(scope, sheets, {comment, nonconformity} = {}) {
 export const monthEndFeature = {
   rules: [sheetRules, reopeningRules, replanningRules],
   planners: {[UNSIGNED]: unsignedPlanner, monthEnd: monthEndPlanner},
+  reindex: notePlanned,
   start: followMonths,
   services: {
     monthEnd: (lab) => ({

@@ -18,15 +18,18 @@ export const replanningRules = {
   afterWrite: async (scope, changes) => replanMonths(scope, await tracksReachedBy(scope, changes)),
 };
 
-// The month that was under way when the lab was last open.
+// The month that was under way when the months were last planned.
 const KEY = 'monthUnderWay';
+
+/** Also follows a restore, which plans by this phone's clock and not by the backup's. */
+export const notePlanned = (scope) => writeMeta(scope, KEY, startOfMonth(scope.today));
 
 async function turnMonth(scope) {
   const [last, month] = [await readMeta(scope, KEY), startOfMonth(scope.today)];
   // A clock that was put back leaves months that have yet to come.
   const ahead = (await selectUnsigned(scope)).filter((row) => row.month > month).map(({track}) => track);
   await replanMonths(scope, distinct([...(await tracksFrom(scope, last && earliest(last, month))), ...ahead]));
-  await writeMeta(scope, KEY, month);
+  await notePlanned(scope);
 }
 
 /** Only a month that is over shows which lapses it holds, so its end is planned for as a write would be. */
