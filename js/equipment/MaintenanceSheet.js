@@ -59,6 +59,17 @@ const unfitException = ({reason, days, record}) => ({
   record: pointerTo(record),
 });
 
+const daysUnfit = (spans) => sum(spans.map(({days}) => days.length));
+
+/** Certificates often come late, so late calibrations and checks count only if they take away unfit days. */
+function lateExcuses(history, days, unfit) {
+  const logs = [history.calibrations, ...history.checks];
+  const late = logs.flat().filter((entry) => entry.day >= days[0] && entry.passed && (entry.isLate || entry.wasMoved));
+  const [calibrations, ...checks] = logs.map((log) => log.filter((entry) => !late.includes(entry)));
+  const without = late.length > 0 ? usedUnfitSpans({...history, calibrations, checks}, daysFrom(days)) : unfit;
+  return daysUnfit(without) > daysUnfit(unfit) ? late : [];
+}
+
 async function read(scope, sheets, period) {
   const histories = await readDevices(
     scope,
@@ -92,7 +103,7 @@ async function read(scope, sheets, period) {
           .map((entry) => entryException(entry.values.outcome, entry, {name})),
         ...daysException('missedMaintenance', missed, {name}),
       ]),
-      ...lateException(tasks.flatMap(({entries}) => entries)),
+      ...lateException([...tasks.flatMap(({entries}) => entries), ...lateExcuses(history, days, unfit)]),
     ];
     const figures = {
       done: sum(tasks.map(({entries}) => entries.filter(({passed}) => passed).length)),

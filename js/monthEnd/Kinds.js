@@ -55,8 +55,9 @@ export const entryException = (reason, entry, more) => ({
 export const daysException = (reason, days, more) =>
   days.length > 0 ? [{reason, days: distinct(days).sort(), ...more}] : [];
 
-/** An exception about those of a log's entries that were typed in on a later day, if there are any. */
-export function lateException(entries) {
-  const days = entries.filter(({isLate}) => isLate).map(({day}) => day);
-  return daysException('lateEntries', days, {count: days.length});
-}
+/** Exceptions about those of a log's entries that were typed in on a later day, or given another time afterwards. */
+export const lateException = (entries) =>
+  Object.entries({lateEntries: 'isLate', movedEntries: 'wasMoved'}).flatMap(([reason, mark]) => {
+    const days = entries.filter((entry) => entry[mark]).map(({day}) => day);
+    return daysException(reason, days, {count: days.length});
+  });

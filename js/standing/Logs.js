@@ -3,7 +3,7 @@ import {addDays} from '../utilities/Dates';
 import {LAST_DAY} from './Problems';
 
 // A log is a subject's entries, oldest first: `{id, seq, type, subject, day, occurredAt, operatorId, passed, isVoid, values}`.
-// One that `isLate` was typed in on a later day.
+// One that `isLate` was typed in on a later day. One that `wasMoved` has had its date or time corrected.
 
 const OF_SUBJECT =
   'FROM record INDEXED BY record_by_subject WHERE type = kind.value AND deleted_at IS NULL AND subject = asked.value';
@@ -24,6 +24,7 @@ export async function readLogs({sql}, {pass, keys = [], expiries = {}, ...log}, 
     'operator_id',
     passed,
     'created_day > day AND batch_id IS NULL',
+    `instr(corrected, '"occurredAt"')`,
     ...keys.map((key) => `data ->> '${key}'`),
   ];
   const rows =
@@ -49,7 +50,7 @@ export async function readLogs({sql}, {pass, keys = [], expiries = {}, ...log}, 
           ],
         );
   const entriesOf = ({type, subject, entries}) =>
-    JSON.parse(entries).map(([id, seq, day, occurredAt, operatorId, hasPassed, isLate, ...own]) => ({
+    JSON.parse(entries).map(([id, seq, day, occurredAt, operatorId, hasPassed, isLate, wasMoved, ...own]) => ({
       id,
       seq,
       type,
@@ -59,6 +60,7 @@ export async function readLogs({sql}, {pass, keys = [], expiries = {}, ...log}, 
       operatorId,
       passed: Boolean(hasPassed),
       isLate: Boolean(isLate),
+      wasMoved: Boolean(wasMoved),
       isVoid: Boolean(hasPassed) && expiries[subject] < day,
       values: Object.fromEntries(keys.map((key, index) => [key, own[index] ?? undefined])),
     }));

@@ -52,6 +52,15 @@ describe.each(Object.keys(LOGS))('a sheet of %s', (log) => {
     return failed;
   }
 
+  test('shows a day that was filled by moving an earlier entry to it', async () => {
+    const {id} = await enter(pass, EVE);
+    await moveClock(lab, '2026-04-01');
+    await lab.records.update(id, {occurredAt: at(LAST)}, SLIP);
+    expect(await exceptionsOn(log)).toMatchObject([
+      {reason: expect.stringMatching(/^(moved|corrected)/), days: [LAST]},
+    ]);
+  });
+
   test('shows a day that was filled in afterwards', async () => {
     await moveClock(lab, '2026-04-01');
     await enter(pass, LAST);
@@ -105,4 +114,15 @@ test('a deleted failure gives a sheet to a device that would have had none', asy
   const {id} = await bench.log('calibration.calibration', {outcome: 'fail'});
   await lab.records.remove(id, 'Not needed');
   expect(await exceptionsOn('maintenance')).toEqual([{reason: 'failureGone', days: [EVE], count: 1}]);
+});
+
+test.each([
+  ['shows a late calibration that takes away overdue days', '2025-03-29', [{reason: 'lateEntries', days: [EVE]}]],
+  ['is not made for one that takes away none', '2025-06-01', []],
+])('a device’s sheet %s', async (_, lastCalibDate, exceptions) => {
+  const {id: device} = await bench.add('equipment', {calibIntervalDays: 365, lastCalibDate});
+  await moveClock(lab, '2026-04-01');
+  await bench.add('calibration.calibration', {device, outcome: 'pass', occurredAt: at(EVE)});
+  const sheets = (await lab.monthEnd.sheets(MONTH)).filter(({thing}) => thing?.id === device);
+  expect(sheets.flatMap(({contents}) => contents.exceptions)).toMatchObject(exceptions);
 });

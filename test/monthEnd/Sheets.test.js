@@ -188,7 +188,10 @@ test('a failed calibration is an exception, even if it was put right that day or
 
   const sheet = await sheetOf('maintenance', device);
   expect(sheet.isSigned).toBe(false);
-  expect(exceptionsOn(sheet)).toEqual(['Failed calibration or check · 21 Feb · Action: Lamp changed']);
+  expect(exceptionsOn(sheet)).toEqual([
+    'Failed calibration or check · 21 Feb · Action: Lamp changed',
+    '1 entry made on a later day · 21 Feb',
+  ]);
 });
 
 test('an outage that is entered after its month was signed reopens the device’s sheet', async () => {
