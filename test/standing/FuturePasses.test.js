@@ -9,7 +9,10 @@ test.each([
     'a qualitative control',
     (bench) => (passes) => bench.log('iqc.qualitative', {analyte: 'hCG', outcome: passes ? 'as_expected' : 'invalid'}),
   ],
-  ['a calibration', (bench) => (passes) => bench.log('calibration.calibration', {outcome: passes ? 'pass' : 'fail'})],
+  ...['calibration', 'verification', 'intermediate_check'].map((kind) => [
+    `a device’s ${kind}`,
+    (bench) => (passes) => bench.log(`calibration.${kind}`, {outcome: passes ? 'pass' : 'fail'}),
+  ]),
   [
     'a panel’s run',
     async (bench) => {

@@ -4,8 +4,10 @@ import {nameOf, nounOf} from '../../records/definitions/Describe';
 import {selectFlags} from '../../standing/Flags';
 import {liveTogether} from '../../standing/LiveTogether';
 import {onlyDay, problemTitle} from '../../standing/Problems';
+import {addDays} from '../../utilities/Dates';
 import {distinct, groupBy} from '../../utilities/Lists';
 import {FAULT, statusAfter} from '../Status';
+import {CHECKS} from './Calibration';
 import {deviceProblems, readDevices} from './DeviceStanding';
 
 // What is only overdue is on the Workbench already, as a due item.
@@ -36,7 +38,15 @@ async function unfitInUse(scope, shared) {
     ...(await shared(readFlaggedControls)),
     ...(await readControls(scope, repaired, onlyDay(scope.today))),
   ];
-  const ids = distinct([...flagged, ...repaired, ...controls.flatMap(({device}) => device?.id ?? [])]);
+  // A check that a wrong clock has dated in the future hides a failure from the planner, and has no row to say so.
+  const period = {from: addDays(scope.today, 1)};
+  const ahead = await scope.records.find({of: Object.values(CHECKS), period, withoutLinks: true});
+  const ids = distinct([
+    ...flagged,
+    ...repaired,
+    ...ahead.map(({values}) => values.device),
+    ...controls.flatMap(({device}) => device?.id ?? []),
+  ]);
   const devices = await scope.records.getMany(ids, {withoutLinks: true});
   return (await problemsOfEach(scope, devices, scope.today, controls)).map((problems, index) => ({
     thing: devices[index],
