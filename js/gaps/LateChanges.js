@@ -5,13 +5,12 @@ import {PANEL, PANEL_RUN} from '../qc/panels/Panels';
 import {RESULT} from '../qc/Results';
 import {typeOf} from '../records/definitions/Definitions';
 import {nameOf} from '../records/definitions/Describe';
-import {bothSidesOf} from '../records/writing/Changes';
 import {ROUTINE_CHECK} from '../safety/RoutineChecks';
 import {isWorkingDay} from '../schedules/Calendar';
 import {reachOf} from '../signOffs/Grounds';
 import {addDays, earliest} from '../utilities/Dates';
 import {RuleError} from '../utilities/Errors';
-import {distinct} from '../utilities/Lists';
+import {distinct, groupBy} from '../utilities/Lists';
 import {joinParts, shorten} from '../utilities/Text';
 import {
   calibrationsMissed,
@@ -22,7 +21,7 @@ import {
   panelRunsMissed,
   planWorkMissed,
   readingsMissed,
-  withEvent,
+  withEvents,
 } from './MissedUnder';
 
 // An end, an outage, closed days or an interval can honestly be entered late, and the days behind it are then not missed.
@@ -70,24 +69,24 @@ const lateEdits = (scope, {watches}, changes) =>
     .map((change) => ({...change, ...reachOf({watches}, change), change: change.after ? undefined : 'deleted'}))
     .filter(({from}) => from < scope.today);
 
-/** An outage that is typed in late is a change to its device. An imported one is that device's history. */
+/** An outage that is entered late is a change to its device. One imported from before that was set up is its history. */
 async function lateOutages(scope, schedule, changes) {
   const late = changes
-    .filter((change) => !bothSidesOf([change])[0].batchId)
     .map((change) => ({...change, ...reachOf({among: 'device', watches: ['takenOutOfService']}, change)}))
     .filter(({from}) => from < scope.today);
-  const devices = await scope.records.getMany(
-    late.flatMap(({things}) => things),
-    {withoutLinks: true},
+  const byDevice = groupBy(
+    late.flatMap((change) => change.things.map((id) => ({...change, id}))),
+    ({id}) => id,
   );
-  return late.flatMap(({before, after, things, from}) =>
-    devices
-      .filter(({id}) => things.includes(id))
-      .map((device) => {
-        const {id} = after ?? before;
-        return {before: withEvent(device, id, before), after: withEvent(device, id, after), from, change: 'outage'};
-      }),
-  );
+  return (await scope.records.getMany([...byDevice.keys()], {withoutLinks: true})).flatMap((device) => {
+    const isHistory = ({before, after, from}) =>
+      !(before && after) && (after ?? before).batchId && from < device.createdDay;
+    const own = byDevice.get(device.id).filter((change) => !isHistory(change));
+    const [before, after] = ['before', 'after'].map((side) => withEvents(device, own, side));
+    return own.length > 0
+      ? {before, after, from: earliest(...distinct(own.map(({from}) => from))), change: 'outage'}
+      : [];
+  });
 }
 
 async function noteLateChanges(scope, {recordType, readMissed}, late) {

@@ -4,6 +4,7 @@ import {missedDaysOf, misuseOn} from '../equipment/standing/Lapses';
 import {readControls, readControlsOfPanels, readLevels} from '../qc/standing/Controls';
 import {wasRunMissed} from '../qc/standing/ControlStanding';
 import {inTimeOrder} from '../records/reading/Order';
+import {bothSidesOf} from '../records/writing/Changes';
 import {readRoutines, wasCheckMissed} from '../safety/RoutineChecks';
 import {addDays, daysOf} from '../utilities/Dates';
 import {distinct, groupBy} from '../utilities/Lists';
@@ -40,14 +41,15 @@ export async function panelRunsMissed(scope, panels, period) {
   return panels.map(({id}) => missedRunsOf(controls.get(id), period));
 }
 
-/** A version of a device that has this `version` of one of its events, or lacks that event. */
-export const withEvent = (device, id, version) => ({
-  ...device,
-  eventsFrom: (saved) =>
-    [...saved.filter((event) => event.id !== id), ...(version?.values.device === device.id ? [version] : [])].sort(
-      inTimeOrder,
-    ),
-});
+/** A version of a device whose events are as on one `side` of these changes to them. */
+export function withEvents(device, changes, side) {
+  const changed = new Set(bothSidesOf(changes).map(({id}) => id));
+  const versions = changes.map((change) => change[side]).filter((event) => event?.values.device === device.id);
+  return {
+    ...device,
+    eventsFrom: (saved) => [...saved.filter(({id}) => !changed.has(id)), ...versions].sort(inTimeOrder),
+  };
+}
 
 const under = (device, history) => ({
   ...history,

@@ -2,6 +2,7 @@ import {typeOf} from '../../js/records/definitions/Definitions';
 import {inputOf} from '../../js/records/definitions/Values';
 import {pausesUnder} from '../../js/schedules/CycleChanges';
 import {CO2_ITEMS, co2Answers} from '../checklists/ChecklistLab';
+import {importLines} from '../import/ImportLab';
 import {at, moveClock} from '../support/TestLab';
 import {openBench, signSheet} from './Bench';
 
@@ -203,6 +204,20 @@ describe('an outage that is entered late', () => {
       ]);
     },
   );
+
+  test.each([
+    ['2026-03-05', [{change: 'outage', from: '2026-03-05', to: '2026-03-08'}]],
+    ['2026-02-05', []],
+  ])('leaves one when imported, unless it is history from before the device was set up: %s', async (day, notes) => {
+    const {lab} = await openBench({meter: {assetNo: 'EQ-1'}});
+    await moveClock(lab, '2026-03-09');
+    await importLines(lab, FAULT[0], [
+      'Equipment,Date and time,Description,Taken out of service',
+      `EQ-1,${day} 08:00,No display,Yes`,
+      `EQ-1,${day} 09:00,Cracked case,Yes`,
+    ]);
+    expect(await notesIn(lab)).toMatchObject(notes);
+  });
 
   test('leaves one too when its return is put later, and none for a fault that stopped nothing', async () => {
     const {lab, log} = await openBench();
