@@ -126,10 +126,10 @@ export async function readDuePage(scope, {list, likeness}, rest) {
     const {mine, showsIn} = await readSections(scope);
     const isWanted = (item) => !likeness || [likenessOf(item), fleetKeyOf(item)].includes(likeness);
     const own = (await readList(scope, list)).filter((item) => showsIn(item.section, mine));
-    // A stack keeps its items even once too few are left to make one.
-    const named = forCards(list, own, Infinity).filter(isWanted);
-    const wanted = named.length > 0 ? named : forCards(list, own, 0).filter(isWanted);
     const isStacked = list === 'upcoming' && !likeness;
+    // A stack keeps its items even once too few are left to make one.
+    const named = forCards(list, own, isStacked ? undefined : Infinity).filter(isWanted);
+    const wanted = named.length > 0 ? named : forCards(list, own, 0).filter(isWanted);
     const sorted = dueLists[list].sorted(wanted.flatMap(splitFor(isStacked ? 0 : Infinity)));
     return isStacked ? stacksOf(sorted) : tasksOf(sorted);
   }

@@ -48,4 +48,11 @@ test('ten unlike analysers have a card each, and more share one, whose failures 
   ]);
   expect(unfit).toMatchObject([{reason: 'controlFailed'}]);
   expect(await listedCards(lab, 'today', fleetKeyOf(today.cards[0][0]))).toHaveLength(11);
+
+  for (const {id} of series.slice(2)) {
+    await addSample(lab, 'iqc.quantitative', {series: id, value: '100'});
+  }
+  await expectPlainReading(lab);
+  const [tomorrow] = await listedCards(lab, 'upcoming');
+  expect(await listedCards(lab, 'upcoming', fleetKeyOf(tomorrow[0]))).toHaveLength(11);
 });
