@@ -1,5 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
 import {useFeedback} from '../controls/Feedback';
 import {ItemCard} from '../controls/ItemCard';
 import {LongBoard} from '../controls/LongBoard';
@@ -16,12 +14,8 @@ export function DraftsBoard() {
   const go = useGo();
   const {attempt, confirm} = useFeedback();
   const operatorId = useLabState((state) => state.operator.id);
-  const isFocused = useIsFocused();
-
-  // Keeping a draft refreshes no view, so the board reads them afresh on each return.
-  const [reading, setReading] = useState(0);
-  const items = useLabQuery(drafts.list, [operatorId, reading]);
-  useEffect(() => (isFocused ? () => setReading((count) => count + 1) : undefined), [isFocused]);
+  const draftChanges = useLabState((state) => state.draftChanges);
+  const items = useLabQuery(drafts.list, [operatorId, draftChanges]);
 
   async function discard(draft, {title, subtitle}) {
     const question = {
@@ -32,7 +26,6 @@ export function DraftsBoard() {
     };
     if (await confirm(question)) {
       await attempt(() => drafts.discard(draft.key));
-      setReading((count) => count + 1);
     }
   }
 

@@ -3,7 +3,7 @@ import {typeOf, typesOf} from './definitions/Definitions';
 import {readFields} from './definitions/FieldReaders';
 import {isBlank} from './definitions/Values';
 
-// Unsaved forms. They are no part of the record, so they are not audited and refresh no view.
+// Unsaved forms. They are no part of the record, so they are not audited, and move `draftChanges` but no `revision`.
 // A draft belongs to whoever last typed in it. Its `place`, `{route, params, title}`, is the form that it was typed in.
 
 export const isInDraft = async ({sql}, text) =>
@@ -83,6 +83,16 @@ export function createDrafts(lab) {
       return drafts.length > 0 ? withRecords(scope, drafts) : [];
     });
 
+  const countChange = () => lab.store.setState(({draftChanges}) => ({draftChanges: draftChanges + 1}));
+  const change = (work) =>
+    lab.write(
+      (scope) => {
+        scope.onCommit(countChange);
+        return work(scope);
+      },
+      {quiet: true},
+    );
+
   return {
     /** `[{key, values, place, savedAt, record}]`, the latest first. */
     list: () => select(() => true),
@@ -92,18 +102,16 @@ export function createDrafts(lab) {
     at: (place) => select((draft) => belongsAt(place, draft)),
 
     keep: (key, values, place = {params: {}}) =>
-      lab.write(
-        ({sql, now, operatorId}) =>
-          sql('INSERT OR REPLACE INTO draft (key, data, place, operator_id, saved_at) VALUES (?, ?, ?, ?, ?)', [
-            key,
-            JSON.stringify(values),
-            JSON.stringify(place),
-            operatorId,
-            now,
-          ]),
-        {quiet: true},
+      change(({sql, now, operatorId}) =>
+        sql('INSERT OR REPLACE INTO draft (key, data, place, operator_id, saved_at) VALUES (?, ?, ?, ?, ?)', [
+          key,
+          JSON.stringify(values),
+          JSON.stringify(place),
+          operatorId,
+          now,
+        ]),
       ),
 
-    discard: (key) => lab.write((scope) => removeDrafts(scope, [key]), {quiet: true}),
+    discard: (key) => change((scope) => removeDrafts(scope, [key])),
   };
 }

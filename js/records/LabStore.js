@@ -29,7 +29,7 @@ export async function openLabStore({clock, preferences}, database) {
     ...(await readShared({sql})),
   });
 
-  const store = createStore(() => ({revision: 0}));
+  const store = createStore(() => ({revision: 0, draftChanges: 0}));
   const publish = (changes) =>
     store.setState((state) => ({
       ...changes,

@@ -3,12 +3,11 @@ const FRESH_MS = 2000;
 
 const latestOf = new WeakMap();
 
-const revisionOf = (lab) => lab.store.getState().revision;
-
 function current(lab) {
   const latest = latestOf.get(lab);
-  const isFresh = latest?.revision === revisionOf(lab) && Math.abs(lab.device.clock.now() - latest.begunAt) < FRESH_MS;
-  return isFresh ? latest : undefined;
+  const {revision, draftChanges} = lab.store.getState();
+  const isUnchanged = latest?.revision === revision && latest.draftChanges === draftChanges;
+  return isUnchanged && Math.abs(lab.device.clock.now() - latest.begunAt) < FRESH_MS ? latest : undefined;
 }
 
 /**
@@ -16,7 +15,8 @@ function current(lab) {
  * as the components will call useLabQuery. A failure is theirs to show.
  */
 export function readAhead(lab, purpose, work) {
-  const ahead = {purpose, revision: revisionOf(lab), begunAt: lab.device.clock.now(), asked: []};
+  const {revision, draftChanges} = lab.store.getState();
+  const ahead = {purpose, revision, draftChanges, begunAt: lab.device.clock.now(), asked: []};
   function read(load, inputs = []) {
     const asked = {load, key: JSON.stringify(inputs), reading: (async () => load(lab, ...inputs))()};
     ahead.asked.push(asked);

@@ -1,6 +1,7 @@
 import {expect, test} from './support/Journey';
 import {
   addOperator,
+  button,
   card,
   goHome,
   leaveBy,
@@ -59,4 +60,28 @@ test('a kept revision stays with its document and its author, and its new file r
   await expect(shown(page, 'Receipt v4.pdf')).toBeVisible();
   await expect(shown(page, 'Receipt v3.pdf')).toBeHidden();
   expect(await phone.sql('SELECT 1 FROM draft')).toEqual([]);
+});
+
+test('the Workbench lists a draft that was kept after a touch on Back, and none that was discarded', async ({
+  page,
+  phone,
+}) => {
+  await setUpLab(page, phone);
+  await tap(page, 'Add a record');
+  await card(page.getByRole('dialog'), 'Critical value').click();
+  await button(page, 'Back').hover();
+  await page.mouse.down();
+  await page.mouse.move(200, 400);
+  await page.mouse.up();
+  await type(page, 'Analyte', 'Sodium');
+  await tap(page, 'Back');
+  await leaveBy(page, 'Keep draft');
+  await expect(shown(page, 'Your unsaved drafts')).toBeVisible();
+
+  await card(page, 'Critical value').click();
+  await expect(page.getByRole('textbox', {name: 'Analyte'})).toHaveValue('Sodium');
+  await tap(page, 'Back');
+  await leaveBy(page, 'Discard');
+  await expect(button(page, 'Add a record')).toBeVisible();
+  await expect(shown(page, 'Your unsaved drafts')).toBeHidden();
 });

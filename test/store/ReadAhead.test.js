@@ -40,6 +40,22 @@ test('a change between the touch and the tap is read', async () => {
   expect(answerFor()).toBe('6');
 });
 
+test('so is a draft that was kept or discarded meanwhile, though that moves no revision', async () => {
+  const lab = await openTestLab();
+  const work = ({read}) => read(lab.drafts.list);
+  async function draftsAfter(change) {
+    await readAhead(lab, 'form', work).underWay;
+    await change();
+    await finishReadingAhead(lab, 'form', work);
+    return askedAhead(lab, lab.drafts.list, '[]').answer.data;
+  }
+  const {revision} = lab.store.getState();
+
+  expect(await draftsAfter(() => lab.drafts.keep('risk', {title: 'Flood'}))).toHaveLength(1);
+  expect(await draftsAfter(() => lab.drafts.discard('risk'))).toEqual([]);
+  expect(lab.store.getState().revision).toBe(revision);
+});
+
 test.each([2000, -2000])('a touch serves no tap once the clock has moved by %i ms', async (ms) => {
   const {lab, load, work, answerFor} = await labWithLimit();
   await readAhead(lab, 'limit', work).underWay;
