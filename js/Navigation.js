@@ -1,4 +1,4 @@
-import {memo, startTransition, useEffect, useState} from 'react';
+import {memo, startTransition, useEffect, useRef, useState} from 'react';
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
@@ -16,7 +16,7 @@ import {CrashGuard} from './shell/CrashGuard';
 import {useFreshDay} from './shell/FreshDay';
 import {Leaving} from './shell/Go';
 import {LabContext, RouteStore, useInspecting, useLab, useLabState} from './store/LabContext';
-import {storeInView} from './store/StoreInView';
+import {storeInView, wakeBeneath} from './store/StoreInView';
 import {navigationTheme} from './theme/Theme';
 import {WorkbenchScreen} from './workbench/WorkbenchScreen';
 
@@ -97,9 +97,17 @@ function Routes() {
   const isSetUp = useLabState((state) => Boolean(state.settings.setUp && state.operator));
   const isInspecting = useInspecting();
   const home = isSetUp ? {Tabs} : {FirstRun: FirstRunScreen};
+  const {store} = useLab();
+  const root = useRef(null);
+  // A swipe back that is held halfway shows the screen beneath, which may still hold another operator's private details.
+  const listeners = {gestureStart: () => wakeBeneath(store, root.current)};
   return (
-    <NavigationContainer key={`${isSetUp} ${isInspecting}`} theme={navigationTheme} documentTitle={{enabled: false}}>
-      <Stack.Navigator screenLayout={drawRoute} screenOptions={{headerShown: false}}>
+    <NavigationContainer
+      ref={root}
+      key={`${isSetUp} ${isInspecting}`}
+      theme={navigationTheme}
+      documentTitle={{enabled: false}}>
+      <Stack.Navigator screenLayout={drawRoute} screenListeners={listeners} screenOptions={{headerShown: false}}>
         {Object.entries({...home, ...screens.views, ...(!isInspecting && screens.editors)}).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

@@ -3,7 +3,7 @@ import {createContext, useContext, useMemo} from 'react';
 import {isSignedOff} from '../records/definitions/SignOff';
 import {useLab} from '../store/LabContext';
 import {finishReadingAhead, readAhead} from '../store/ReadAhead';
-import {wake} from '../store/StoreInView';
+import {wakeBeneath} from '../store/StoreInView';
 import {partsOf, ScreensContext} from './Parts';
 
 // A screen that takes longer to read opens all the same, and shows that it is loading.
@@ -53,8 +53,6 @@ function waysBy(to, opens) {
   return ways;
 }
 
-const routeShownBy = (route) => (route?.state ? route.state.routes[route.state.index] : route);
-
 function createGo({navigation, root, lab, screens, setLeaving}) {
   const {readOnly} = lab;
 
@@ -100,7 +98,7 @@ function createGo({navigation, root, lab, screens, setLeaving}) {
     ...going,
     back: () => navigation.isFocused() && navigation.goBack(),
 
-    readyBack: () => wake(lab.store, routeShownBy(root.getRootState().routes.at(-2))?.key),
+    readyBack: () => wakeBeneath(lab.store, root),
 
     /** The handlers of a control that leads where `lead(go)` does. Reading starts as the finger comes down. */
     link: (lead) => ({onPressIn: () => lead(waysBy(prepare, screens.opens)), onPress: () => lead(going)}),

@@ -1,5 +1,10 @@
-/** Lets a covered screen catch up with the lab, since it is about to be in view again. */
-export const wake = (store, routeKey) => store.setState(({revision}) => ({woken: {routeKey, revision}}));
+const routeShownBy = (route) => (route?.state ? route.state.routes[route.state.index] : route);
+
+/** Lets the screen under the top one catch up with the lab, since it is about to be in view again. */
+export function wakeBeneath(store, root) {
+  const routeKey = routeShownBy(root.getRootState().routes.at(-2))?.key;
+  store.setState(({revision}) => ({woken: {routeKey, revision}}));
+}
 
 /** The lab's store as one route hears it: while it is covered it hears nothing, and once it is back it catches up. */
 export function storeInView(store, navigation, routeKey) {

@@ -1,5 +1,5 @@
 import {createStore} from 'zustand/vanilla';
-import {storeInView, wake} from '../../js/store/StoreInView';
+import {storeInView, wakeBeneath} from '../../js/store/StoreInView';
 
 function coveredRoute() {
   const store = createStore(() => ({revision: 0}));
@@ -22,13 +22,19 @@ test('a covered route hears of changes once, when it is back, and then of each',
   expect(heard).toEqual([2, 3]);
 });
 
+const formOverTab = (index) => ({
+  getRootState: () => ({
+    routes: [{key: 'tabs', state: {index, routes: [{key: 'workbench'}, {key: 'settings'}]}}, {key: 'form'}],
+  }),
+});
+
 test('one that is woken catches up, and hears no later change while it stays covered', () => {
   const {store, heard, change} = coveredRoute();
   change();
-  wake(store, 'another route');
+  wakeBeneath(store, formOverTab(1));
   expect(heard).toEqual([]);
 
-  wake(store, 'workbench');
+  wakeBeneath(store, formOverTab(0));
   change();
   expect(heard).toEqual([1]);
 });
