@@ -9,11 +9,11 @@ const SQUEEZED_PAIR = 1.6;
 const ROW_PERCENT = 99.99;
 const INSET_IN_BOARD = 7;
 
-export function Grid({minWidth = 150, children}) {
+export function Grid({minWidth = 150, mostColumns = Infinity, children}) {
   const {fontScale} = useWindowDimensions();
   const [width, onLayout] = useWidthInPage(INSET_IN_BOARD);
   const room = width / (minWidth * fontScale);
-  const columns = room < SQUEEZED_PAIR ? 1 : Math.max(2, Math.floor(room));
+  const columns = room < SQUEEZED_PAIR ? 1 : Math.min(mostColumns, Math.max(2, Math.floor(room)));
 
   return (
     <View style={styles.grid} onLayout={onLayout}>
@@ -28,5 +28,5 @@ export function Grid({minWidth = 150, children}) {
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs},
-  cell: {padding: space.xs},
+  cell: {gap: space.sm, padding: space.xs},
 });

@@ -44,7 +44,7 @@ export function GridHeadings({widths, labels}) {
 
 const styles = StyleSheet.create({
   line: {flexDirection: 'row', gap: space.xs},
-  cell: {flexBasis: 0, minWidth: 0},
+  cell: {flexBasis: 0, minWidth: 0, gap: space.sm},
   headings: {alignItems: 'flex-end', paddingVertical: 6, borderRadius: space.sm, backgroundColor: colors.selected},
   heading: {paddingHorizontal: space.xs},
 });

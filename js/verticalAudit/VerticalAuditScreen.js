@@ -90,7 +90,7 @@ export function VerticalAuditScreen() {
       noTyping
       title={t('verticalAudit.title')}
       actions={isChosen && <Slot name="verticalAudit.actions" testId={testId} day={day} />}>
-      <Grid>
+      <Grid mostColumns={2}>
         <FieldInput field={TEST} value={testId} onChange={setTestId} onTouch={prepare} />
         <FieldInput field={DAY} value={day} problem={problems.day} onChange={setDay} />
       </Grid>

@@ -47,6 +47,7 @@ export function TextInput({field, frame, recent = [], value, onChange, onFocus, 
 
 const styles = StyleSheet.create({
   spaced: {gap: space.sm},
-  offers: {marginHorizontal: -space.md},
+  // A ScrollView would take up its parent's spare height, and stretch the tiles.
+  offers: {flexGrow: 0, marginHorizontal: -space.md},
   inset: {paddingHorizontal: space.md},
 });
