@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {StackActions, useNavigation, useRoute} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useRef} from 'react';
 import {useFeedback} from '../controls/Feedback';
 import {t} from '../locale/Locale';
@@ -9,6 +9,7 @@ import {t} from '../locale/Locale';
  */
 export function useLeaveGuard(hasChanges, draft, words = 'shell.leave') {
   const navigation = useNavigation();
+  const route = useRoute();
   const {attempt, confirm} = useFeedback();
   const isReleased = useRef(false);
 
@@ -43,6 +44,10 @@ export function useLeaveGuard(hasChanges, draft, words = 'shell.leave') {
 
   return () => {
     isReleased.current = true;
-    navigation.goBack();
+    // During a slow save the user may have left or opened another screen, and going back would close that one.
+    const stack = navigation.getState();
+    if (stack.routes.some(({key}) => key === route.key)) {
+      navigation.dispatch({...StackActions.pop(), target: stack.key});
+    }
   };
 }

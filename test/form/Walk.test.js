@@ -12,20 +12,38 @@ function walkOf(...steps) {
 
 const write = async ({value}) => value;
 
-test('keys tapped during a save belong to the next step, and nothing else is heeded meanwhile', async () => {
+test('keys tapped during a save belong to the next step, and neither Skip nor Save is heeded meanwhile', async () => {
   const {walk, type, shown} = walkOf('fridge', 'freezer', 'room');
   const again = jest.fn();
   type('4');
   const saving = walk.save(write);
   type('-2');
   walk.skip();
-  walk.jumpTo('room');
   await Promise.all([walk.save(again), saving]);
   type('0');
 
   expect(shown()).toMatchObject({step: 'freezer', value: '-20'});
   expect([...walk.getState().saved]).toEqual([['fridge', '4']]);
   expect(again).not.toHaveBeenCalled();
+});
+
+test('a step picked during a save takes the keys that follow, unless that save fails', async () => {
+  const {walk, type, shown} = walkOf('fridge', 'freezer', 'room');
+  async function pickDuring(saving) {
+    walk.jumpTo('room');
+    walk.jumpTo('fridge');
+    type('21');
+    await saving;
+  }
+  type('4');
+
+  await pickDuring(walk.save(() => Promise.reject(new Error('full'))));
+  expect(walk.getState().left).toEqual(['fridge', 'freezer', 'room']);
+
+  await pickDuring(walk.save(write));
+  expect([...walk.getState().saved]).toEqual([['fridge', '4']]);
+  expect(walk.getState().left).toEqual(['room', 'freezer']);
+  expect(shown().value).toBe('21');
 });
 
 test('a failed save stays on its step with its value, and drops what was typed ahead', async () => {

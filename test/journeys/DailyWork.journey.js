@@ -29,6 +29,27 @@ test('a round opened at 08:30 takes an afternoon reading at 16:00, with value an
   await expect(card(page, 'Reagent fridge 1')).toContainText('Afternoon');
 });
 
+test('a value left typed past noon says so, and its slow save closes no screen but its own', async ({page, phone}) => {
+  await addFridges(page, ['Fridge 1', 'Fridge 2'], ['Morning', 'Afternoon']);
+  await card(page, 'Temperature round').click();
+  await tapKeys(page, '4');
+  await tap(page, 'Save and next');
+  await tapKeys(page, '5');
+  await expect(shown(page, '2 of 2 · Morning')).toBeVisible();
+  await page.clock.fastForward('04:00:00');
+  await expect(shown(page, '2 of 2 · Afternoon')).toBeVisible();
+
+  await phone.whileSavesWait(async () => {
+    await tap(page, 'Save and finish');
+    await card(page, 'Saved 4').click();
+    await expect(page.getByTestId('route-Record')).toBeVisible();
+  });
+  await expect(button(page, 'Edit')).toBeVisible();
+  await expect(page.getByTestId('route-Round')).toHaveCount(0);
+  await goBack(page);
+  await expect(button(page, 'Add a record')).toBeVisible();
+});
+
 test('a tap on one of two close map pins opens that one', async ({page, phone}) => {
   const across = {Balance: 170, Mixer: 190};
   for (const name of Object.keys(across)) {

@@ -5,7 +5,7 @@ import {IconButton} from '../../controls/IconButton';
 import {PickerSheet} from '../../controls/PickerSheet';
 import {t} from '../../locale/Locale';
 import {LabScreen} from '../../shell/LabScreen';
-import {useLab} from '../../store/LabContext';
+import {useLab, useLabState} from '../../store/LabContext';
 import {joinParts} from '../../utilities/Text';
 import {KeypadEntry} from './KeypadEntry';
 import {StepGrid} from './StepGrid';
@@ -19,10 +19,10 @@ const atThisTime = (step, lab) => step.at?.(lab.device.clock.now()) ?? step;
 function Position({walk, total}) {
   const lab = useLab();
   const at = useStore(walk, ({left}) => total - left.length + 1);
-  return joinParts(
-    t('keypad.position', {at, of: total}),
-    useStore(walk, ({left}) => atThisTime(left[0], lab).occasion),
-  );
+  const occasionNow = () => atThisTime(walk.getState().left[0], lab).occasion;
+  // The lab is refreshed when a round ends, which can be between the last key and Save.
+  useLabState(occasionNow);
+  return joinParts(t('keypad.position', {at, of: total}), useStore(walk, occasionNow));
 }
 
 function StepPicker({walk}) {

@@ -32,7 +32,15 @@ export function createWalk(steps) {
   return {
     ...store,
     change,
-    jumpTo: (step) => isSettled() || setState({left: startingAt(getState().left, step)}),
+
+    // A step picked during a save comes next, so that the keys tapped for it go to no other.
+    jumpTo(step) {
+      const {left, isSaving, isOver} = getState();
+      const [shown, ...later] = left;
+      if (!isOver && step !== shown) {
+        setState({left: isSaving ? [shown, ...startingAt(later, step)] : startingAt(left, step)});
+      }
+    },
 
     // Keys tapped during a save belong to the next value. Dropping them would turn a quick 4.5 into 5.
     retype(valueAfter) {
@@ -52,7 +60,7 @@ export function createWalk(steps) {
       try {
         return moveOn(new Map(before.saved).set(step, await write(typedFor(before, step))));
       } catch (failure) {
-        setState({isSaving: false, typed: before.typed});
+        setState({isSaving: false, typed: before.typed, left: before.left});
         change(step, {failure});
         return false;
       }

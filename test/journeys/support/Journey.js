@@ -50,6 +50,20 @@ function createPhone(page) {
         database.connections.forEach((connection) => (connection.execute = () => new Promise(() => {})));
         return database.closeAll();
       }),
+    /** No save ends until `action` has. */
+    async whileSavesWait(action) {
+      await withDevice(({database}) => {
+        const [connection] = database.connections.values();
+        const {execute} = connection;
+        const released = new Promise((resolve) => (connection.release = resolve));
+        connection.execute = async (statement, params) => {
+          await (statement === 'COMMIT' && released);
+          return execute.call(connection, statement, params);
+        };
+      });
+      await action();
+      await withDevice(({database}) => [...database.connections.values()][0].release());
+    },
     /** Packs the database into the smallest pages and allows no more, so a row over 512 bytes cannot fit. */
     async fillDisk() {
       await sql('PRAGMA page_size = 512');
