@@ -61,8 +61,7 @@ export async function readSheets(scope, month, sectionId, {inView} = {}) {
       const placing = sections.all.length > 0 ? await readPlacing(scope, sheet) : [];
       const signOff = sheet.record ?? sheet.review;
       const isAsked = () =>
-        !isHistory(sheet, firstMonth, scope.today) &&
-        dueIn(sections, placing).some((id) => firstUnpaused(month, id) === month);
+        !isHistory(sheet, firstMonth) && dueIn(sections, placing).some((id) => firstUnpaused(month, id) === month);
       if (placing.length === 0 || placing.some((record) => sections.shows(record, sectionId))) {
         sheets.push({...sheet, isDue: signOff ? !stands(signOff) : isAsked()});
       }

@@ -10,15 +10,11 @@ import {readThings} from './Sheets';
 // A thing is owed a sheet, even a blank one, while one of its kind's `owedBy` is in use. Any other has a sheet only in
 // a month with something to show. Either must be signed, unless it is history or its month is paused.
 
-/** A clock that was ahead says nothing of when a record was set up, so its own day, which can be put right, serves. */
-const setUpDayOf = ({day, createdDay}, today) => (createdDay > today ? day : createdDay);
-
 /** `[{id, from, until}]`: when a record leaves the thing `id` owed a sheet. That starts as it is set up in the app. */
-export function stretchesOf(kind, record, today) {
-  const {type, id, day, values} = record;
+export function stretchesOf(kind, {type, id, day, createdDay, values}) {
   const {periods = [{}], endedOn, device} = values;
   return periods.flatMap((period, index) => {
-    const from = latest(day, setUpDayOf(record, today), index > 0 && period.from);
+    const from = latest(day, createdDay, index > 0 && period.from);
     const until = earliest(periods[index + 1]?.from, endedOn);
     const isOwed = kind.owedBy[type]?.({...values, ...period}) && !(until <= from);
     return isOwed ? {id: type === kind.of ? id : device, from, until} : [];
@@ -33,7 +29,7 @@ export async function readOwed(scope, kind, firstMonth) {
   const sources = await (kind.owedBy[kind.of] ? readThings(scope, kind.of) : scope.records.find(filter));
   const retirements = sources.some(({values}) => values.device) ? await readRetirements(scope) : [];
   const retiredOn = new Map(retirements.map(({values, day}) => [values.device, day]));
-  const stretches = sources.flatMap((source) => stretchesOf(kind, source, scope.today));
+  const stretches = sources.flatMap((source) => stretchesOf(kind, source));
   return (month) => {
     const lastDay = monthOf(month).to;
     const reachesIn = ({id, from, until}) => from <= lastDay && !(until <= month) && !(retiredOn.get(id) < month);
@@ -43,18 +39,16 @@ export async function readOwed(scope, kind, firstMonth) {
 
 /** The month of the lab's first record. One that updates from the first release owes none of the months behind it. */
 export async function readFirstMonth(scope) {
-  const [first] = await scope.sql('SELECT created_day AS day FROM record WHERE created_day <= ? ORDER BY seq LIMIT 1', [
-    scope.today,
-  ]);
+  const [first] = await scope.sql('SELECT created_day AS day FROM record ORDER BY seq LIMIT 1');
   return latest(startOfMonth(first?.day ?? scope.today), await readMeta(scope, 'monthEndFrom'));
 }
 
 /** The month that is being signed when a thing is set up can still need its sheet. */
-export const firstMonthOf = (thing, today) => addMonths(startOfMonth(setUpDayOf(thing, today)), -1);
+export const firstMonthOf = ({createdDay}) => addMonths(startOfMonth(createdDay), -1);
 
 /** What was brought in from before the lab or the thing was set up in the app needs no signature. */
-export const isHistory = ({month, covered}, labsFirstMonth, today) =>
-  month < labsFirstMonth || (covered.length > 0 && covered.every((thing) => month < firstMonthOf(thing, today)));
+export const isHistory = ({month, covered}, labsFirstMonth) =>
+  month < labsFirstMonth || (covered.length > 0 && covered.every((thing) => month < firstMonthOf(thing)));
 
 /** Stands for no section, among a cycle's sources. */
 export const WHOLE_LAB = 'lab';

@@ -52,9 +52,7 @@ async function byEntries(scope, changes, type) {
   const kinds = kindsAround(scope, type);
   const owedSince = onceEach((source) =>
     earliest(
-      ...kinds
-        .flatMap((kind) => stretchesOf(kind, source, scope.today))
-        .map(({from, until}) => !until && startOfMonth(from)),
+      ...kinds.flatMap((kind) => stretchesOf(kind, source)).map(({from, until}) => !until && startOfMonth(from)),
     ),
   );
   const isOneMore = ({before, after}) =>
@@ -82,7 +80,7 @@ async function byGrounds(scope, changes, type) {
           {...ground, watches: [...ground.watches, 'group']},
           change,
         );
-        return kinds[0].of === type && from <= record.day ? earliest(from, firstMonthOf(record, scope.today)) : from;
+        return kinds[0].of === type && from <= record.day ? earliest(from, firstMonthOf(record)) : from;
       }),
     );
   const first = earliest(...distinct(days));

@@ -83,7 +83,7 @@ export const unsignedPlanner = {
           withoutLinks: true,
         });
         const sheets = await outlinesOf(scope, kind, month, {owed: owedIn(month), signed, reviewOf});
-        const isUnsigned = (sheet) => !sheet.record && !sheet.review && !isHistory(sheet, firstMonth, scope.today);
+        const isUnsigned = (sheet) => !sheet.record && !sheet.review && !isHistory(sheet, firstMonth);
         plans.push(...(await planMonth(scope, sheets.filter(isUnsigned))));
       }
     }

@@ -1,7 +1,7 @@
 import {openLab} from '../../js/Lab';
 import {exportBackup, restore} from '../backup/Labs';
 import {addSample} from '../support/Samples';
-import {at, moveClock, openTestLab, SLIP} from '../support/TestLab';
+import {at, moveClock, openTestLab} from '../support/TestLab';
 
 const MARCH = '2026-03-01';
 
@@ -17,15 +17,4 @@ test('month end is due after a restore under a wrong clock, which is put right w
 
   other.device.clock.set(new Date(at('2026-05-04')));
   expect(await monthsDue(await openLab(other.device))).toEqual([MARCH]);
-});
-
-test('a lab and its fridge that were set up under next year’s date still owe this year’s months', async () => {
-  const lab = await openTestLab({today: '2027-03-02'});
-  const {id} = await addSample(lab, 'env_limit');
-  await moveClock(lab, '2026-03-02');
-  await lab.records.update(id, {occurredAt: at('2026-03-02')}, SLIP);
-  await addSample(lab, 'environment', {limit: id});
-
-  await moveClock(lab, '2026-04-01');
-  expect([await monthsDue(lab), await lab.monthEnd.sheets(MARCH)]).toMatchObject([[MARCH], [{isDue: true}]]);
 });
