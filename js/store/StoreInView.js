@@ -6,16 +6,30 @@ export function wakeBeneath(store, root) {
   store.setState(({revision}) => ({woken: {routeKey, revision}}));
 }
 
-/** The lab's store as one route hears it: while it is covered it hears nothing, and once it is back it catches up. */
+/**
+ * The lab's store as one route hears it, which catches up once it is back. While covered it hears only of a change of
+ * operator, or it would come back showing what the last one was allowed to see.
+ */
 export function storeInView(store, navigation, routeKey) {
   const listeners = new Set();
+  let changedHandsAt;
 
   function isInView() {
     const {woken, revision} = store.getState();
-    return navigation.isFocused() || (woken?.routeKey === routeKey && woken.revision === revision);
+    return (
+      navigation.isFocused() ||
+      changedHandsAt === revision ||
+      (woken?.routeKey === routeKey && woken.revision === revision)
+    );
   }
 
   const tell = () => isInView() && listeners.forEach((listener) => listener());
+
+  function hear({operator, revision}, before) {
+    changedHandsAt = operator?.id === before.operator?.id ? changedHandsAt : revision;
+    tell();
+  }
+
   return {
     ...store,
     isInView,
@@ -24,7 +38,7 @@ export function storeInView(store, navigation, routeKey) {
       return () => listeners.delete(listener);
     },
     connect() {
-      const stops = [store.subscribe(tell), navigation.addListener('focus', tell)];
+      const stops = [store.subscribe(hear), navigation.addListener('focus', tell)];
       return () => stops.forEach((stop) => stop());
     },
   };

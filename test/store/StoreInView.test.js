@@ -22,6 +22,13 @@ test('a covered route hears of changes once, when it is back, and then of each',
   expect(heard).toEqual([2, 3]);
 });
 
+test('it hears at once that the phone has changed hands', () => {
+  const {store, heard, change} = coveredRoute();
+  store.setState({operator: {id: 'colleague'}, revision: 1});
+  change();
+  expect(heard).toEqual([1]);
+});
+
 const formOverTab = (index) => ({
   getRootState: () => ({
     routes: [{key: 'tabs', state: {index, routes: [{key: 'workbench'}, {key: 'settings'}]}}, {key: 'form'}],
