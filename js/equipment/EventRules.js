@@ -1,11 +1,13 @@
 import {bothSidesOf} from '../records/writing/Changes';
 import {RuleError} from '../utilities/Errors';
 import {distinct} from '../utilities/Lists';
-import {FAULT, RETIREMENT, RETURN, statusAfter, statusEvent} from './Status';
+import {FAULT, RETIREMENT, RETURN, statusAfter, statusEvent, wasStillToCome} from './Status';
 
 /** A return to service resolves the fault that it names, and every fault that was keeping the device out of service. */
 const resolves = (event, fault) =>
-  event.type === RETURN && (event.values.fault === fault.id || fault.values.takenOutOfService);
+  event.type === RETURN &&
+  !wasStillToCome(event, fault) &&
+  (event.values.fault === fault.id || fault.values.takenOutOfService);
 
 // A time that someone typed on the fault stays. One that came from a return follows that return.
 async function resolveFaults(scope, deviceId, formerReturnTimes) {

@@ -1,7 +1,7 @@
 import {deviceForShowing} from '../../js/equipment/LastDone';
 import {FAULT, RETIREMENT, RETURN, statusAt} from '../../js/equipment/Status';
 import {addSample} from '../support/Samples';
-import {at, openTestLab, problemsOf} from '../support/TestLab';
+import {at, moveClock, openTestLab, problemsOf} from '../support/TestLab';
 
 let lab, analyser, series;
 
@@ -23,6 +23,20 @@ describe('status follows the live events', () => {
 
     await breakDown('2026-03-02');
     expect(await status()).toBe('out_of_service');
+  });
+
+  test('a return that a wrong clock dated next month ends no fault that is entered since', async () => {
+    await moveClock(lab, '2026-04-05');
+    await log(RETURN, '2026-04-02', {fault: (await breakDown('2026-04-01')).id});
+    await moveClock(lab, '2026-03-05');
+
+    const leak = await breakDown('2026-03-03');
+    expect(await status()).toBe('out_of_service');
+    expect(await valuesOf(leak)).not.toHaveProperty('resolvedAt');
+
+    await log(RETURN, '2026-03-04', {fault: leak.id});
+    expect(await status()).toBe('in_use');
+    expect(await valuesOf(leak)).toMatchObject({downtimeHours: '24'});
   });
 
   test('a return to service resolves every fault that stopped the device, and no other', async () => {
