@@ -1,9 +1,8 @@
-import {RuleError} from '../../utilities/Errors';
-import {readReason} from '../writing/RecordWriter';
-import {selectAudit, writeAudit} from './AuditQueries';
+import {selectAudit} from './AuditQueries';
 import {readClockBehind} from './Clock';
 import {describeEntries} from './Entries';
 import {selectLog} from './LogQueries';
+import {confirmClock} from './WrongTime';
 
 const PAGE_SIZE = 40;
 
@@ -22,16 +21,6 @@ async function readPage(scope, {limit = PAGE_SIZE, ...filter}, beforeSeq) {
   return {entries, next};
 }
 
-async function confirmClock(scope, reason) {
-  const wrongTime = await readClockBehind(scope);
-  if (!wrongTime) {
-    throw new RuleError('history.clock.caughtUp');
-  }
-  const diff = {wrongTime: [null, wrongTime]};
-  await writeAudit(scope, {entity: 'clock', action: 'clock_confirmed', diff, reason: readReason(reason)});
-  await scope.sql('UPDATE record SET clock_behind = NULL WHERE clock_behind = ?', [wrongTime]);
-}
-
 /** `lab.history`. Entries are those of `describeEntries`, newest first. */
 export const createHistory = (lab) => ({
   ofRecord: (id) =>
@@ -47,5 +36,9 @@ export const createHistory = (lab) => ({
   clockBehind: () => lab.read(readClockBehind),
 
   /** Says that the time of that earlier entry was the wrong one. */
-  confirmClock: (reason) => lab.write((scope) => confirmClock(scope, reason)),
+  confirmClock: (reason) =>
+    lab.write(async (scope) => {
+      await confirmClock(scope, reason);
+      await lab.reindexFeatures(scope);
+    }),
 });
