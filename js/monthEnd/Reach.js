@@ -1,3 +1,4 @@
+import {RETIREMENT} from '../equipment/Status';
 import {typeOf, typesOf} from '../records/definitions/Definitions';
 import {bothSidesOf} from '../records/writing/Changes';
 import {sheetDayOf} from '../signOffs/Coverage';
@@ -62,9 +63,11 @@ async function byEntries(scope, changes, type) {
   const firstDayOf = (some) => earliest(...distinct(bothSidesOf(some).map((entry) => sheetDayOf(scope, entry))));
   const [first, others] = [startOfMonth(firstDayOf(late)), late.filter((change) => !isOneMore(change))];
   const mayGo = ({isOwed, month, log}) => !isOwed && month >= first && kinds.some((kind) => kind.log === log);
+  const reached = others.length > 0 ? await tracksFrom(scope, firstDayOf(others), kinds) : [];
+  // The month under way holds only the sheets that are owed, and no entry but a retirement changes those.
   return [
     ...tracksOf((await selectUnsigned(scope)).filter(mayGo)),
-    ...(others.length > 0 ? await tracksFrom(scope, firstDayOf(others), kinds) : []),
+    ...reached.filter((track) => type === RETIREMENT || track < thisMonth),
   ];
 }
 

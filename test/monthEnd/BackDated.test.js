@@ -238,3 +238,13 @@ test('a last calibration that is typed in later takes away the sheet of the laps
   await lab.records.update(id, {lastCalibDate: '2026-02-19'});
   expect([await sheets(), await cards()]).toEqual([[], []]);
 });
+
+test('a retirement that is entered late takes away the sheet of the month under way', async () => {
+  const {id: device} = await add('equipment');
+  await add('maintenance.plan', {device, frequency: 'monthly'});
+  await signTheMonth();
+  const months = async () => (await lab.schedules.open({sourceType: 'month_end'})).map(({part}) => part);
+  expect(await months()).toEqual(['2026-03-01']);
+  await add('equipment_event.retirement', {device, occurredAt: at('2026-02-25')});
+  expect(await months()).toEqual([]);
+});
