@@ -12,7 +12,7 @@ function current(lab) {
 
 /**
  * Starts on what is about to be drawn, so that it is drawn once, whole. `work({lab, read})` calls `read(load, inputs)`
- * as the components will call useLabQuery. A failure is theirs to show.
+ * as the components will call useLabQuery. A failure is forgotten, so that they, and Try again, ask afresh.
  */
 export function readAhead(lab, purpose, work) {
   const {revision, draftChanges} = lab.store.getState();
@@ -20,6 +20,7 @@ export function readAhead(lab, purpose, work) {
   function read(load, inputs = []) {
     const asked = {load, key: JSON.stringify(inputs), reading: (async () => load(lab, ...inputs))()};
     ahead.asked.push(asked);
+    asked.reading.catch(() => (ahead.asked = ahead.asked.filter((one) => one !== asked)));
     return asked.reading.then((data) => {
       asked.answer = {key: asked.key, revision: ahead.revision, data};
       return data;

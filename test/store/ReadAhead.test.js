@@ -66,10 +66,10 @@ test.each([2000, -2000])('a touch serves no tap once the clock has moved by %i m
   expect(load).toHaveBeenCalledTimes(2);
 });
 
-test('a failure does not keep the screen from opening, and is handed to its query', async () => {
+test('a failure does not keep the screen from opening, and is not kept for Try again', async () => {
   const {lab, id, load, work} = await labWithLimit();
   load.mockRejectedValue(new Error('database is locked'));
   await finishReadingAhead(lab, 'limit', work);
 
-  await expect(askedAhead(lab, load, JSON.stringify([id])).reading).rejects.toThrow('locked');
+  expect(askedAhead(lab, load, JSON.stringify([id]))).toBeUndefined();
 });
