@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useImperativeHandle, useRef, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {KeyboardAwareScrollView, KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -40,6 +40,9 @@ export function Screen({
   children,
 }) {
   const {Page, Footer} = noTyping ? FRAMES.plain : FRAMES.typing;
+  const page = useRef(null);
+  // A screen that was first drawn as loading gives its ref late, and a browser's ScrollView keeps only the first.
+  useImperativeHandle(scrollRef, () => page.current);
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(sizes.target + 2 * space.md);
   const bottomInset = inTabs ? 0 : insets.bottom;
@@ -62,7 +65,7 @@ export function Screen({
       <View style={styles.body}>
         {scroll ? (
           <Page
-            ref={scrollRef}
+            ref={page}
             onScroll={onScroll}
             tabIndex={0}
             bottomOffset={(footer ? footerHeight : 0) + space.xl}

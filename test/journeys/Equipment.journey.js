@@ -4,6 +4,7 @@ import {
   button,
   card,
   choose,
+  goBack,
   goHome,
   openCategory,
   openTab,
@@ -123,4 +124,15 @@ test('ticking off one plan’s steps logs it, and leaves the other plan due', as
   await card(page, 'Maintenance record').click();
   await expect(shown(page, '2 of 2')).toBeVisible();
   await expect(page.getByTestId('route-Record')).toContainText(/Wipe the bowl\W*Done.*Inspect the rotor\W*Done/);
+});
+
+test('a device’s page that is slow to read opens as loading, and its tabs then work', async ({page, phone}) => {
+  await expect(button(page, 'Report fault')).toBeVisible();
+  await goBack(page);
+  await phone.whileReadsWait(async () => {
+    await card(page, 'Centrifuge').click();
+    await expect(page.getByTestId('route-Equipment').getByRole('progressbar')).toBeVisible();
+  });
+  await openTab(page, 'Calibration');
+  await expect(button(page, 'Log calibration')).toBeVisible();
 });

@@ -20,6 +20,20 @@ function createPhone(page) {
   const sql = (text, params = []) =>
     withDevice(({database}, query) => [...database.connections.values()][0].execute(...query), [text, params]);
 
+  async function holding(word, action) {
+    await withDevice(({database}, held) => {
+      const [connection] = database.connections.values();
+      const {execute} = connection;
+      const released = new Promise((resolve) => (connection.release = resolve));
+      connection.execute = async (statement, params) => {
+        await (statement.includes(held) && released);
+        return execute.call(connection, statement, params);
+      };
+    }, word);
+    await action();
+    await withDevice(({database}) => [...database.connections.values()][0].release());
+  }
+
   async function during(action, eventName) {
     const [event] = await Promise.all([page.waitForEvent(eventName), action()]);
     return event;
@@ -51,19 +65,8 @@ function createPhone(page) {
         return database.closeAll();
       }),
     /** No save ends until `action` has. */
-    async whileSavesWait(action) {
-      await withDevice(({database}) => {
-        const [connection] = database.connections.values();
-        const {execute} = connection;
-        const released = new Promise((resolve) => (connection.release = resolve));
-        connection.execute = async (statement, params) => {
-          await (statement === 'COMMIT' && released);
-          return execute.call(connection, statement, params);
-        };
-      });
-      await action();
-      await withDevice(({database}) => [...database.connections.values()][0].release());
-    },
+    whileSavesWait: (action) => holding('COMMIT', action),
+    whileReadsWait: (action) => holding('SELECT', action),
     /** Packs the database into the smallest pages and allows no more, so a row over 512 bytes cannot fit. */
     async fillDisk() {
       await sql('PRAGMA page_size = 512');
