@@ -3,18 +3,19 @@ import {Banner} from '../controls/Banner';
 import {useFeedback} from '../controls/Feedback';
 import {formatDay, formatInstant} from '../locale/Formats';
 import {useGo} from '../shell/Go';
-import {useLab} from '../store/LabContext';
+import {useLab, useToday} from '../store/LabContext';
 import {useLabQuery} from '../store/LabQuery';
 
 function SetBackBanner({when}) {
   const {t} = useTranslation();
   const {history} = useLab();
+  const today = useToday();
   const {ask, toast} = useFeedback();
 
   async function confirm() {
     const reason = await ask({
       title: t('history.clock.question', {when}),
-      message: t('history.clock.explanation'),
+      message: t('history.clock.explanation', {today: formatDay(today)}),
       label: t('form.remove.reason'),
       confirmLabel: t('form.confirm'),
       onSubmit: history.confirmClock,

@@ -13,6 +13,10 @@ test('a record entered while the clock ran a year ahead is pointed out until it 
   await page.reload();
   await expect(shown(page, 'A record is dated 5 Mar 2027, after today')).toBeVisible();
 
+  await tap(page, 'That time was wrong');
+  await expect(page.getByRole('dialog')).toContainText('Confirm only if today is 5 Mar 2026');
+  await tap(page, 'Cancel');
+
   await tap(page, 'Open the record');
   await tap(page, 'Edit');
   await setDate(page, 'Date and time', '2026-03-05T10:00');
