@@ -58,13 +58,14 @@ test('the time of entry stays, and so does the day on which a log entry was made
   ]);
 });
 
-test('a time that is called wrong in error leaves what was set up long before it alone', async () => {
+test('a time that is called wrong in error moves no day of set-up', async () => {
   const lab = await openTestLab({today: TODAY});
   const {id} = await addSample(lab, 'env_limit');
   await moveClock(lab, NEXT_YEAR);
-  await addSample(lab, 'handover');
+  const recent = await addSample(lab, 'equipment');
   await moveClock(lab, '2020-01-01');
   await lab.history.confirmClock('To be rid of the banner');
 
   expect(await lab.records.get(id)).toMatchObject({createdDay: TODAY});
+  expect(await lab.records.get(recent.id)).toMatchObject({createdDay: NEXT_YEAR});
 });

@@ -12,21 +12,11 @@ import {changeFrom, periodOn} from './EffectiveDated';
 const REGISTERS = allTypes.filter(({register}) => register).map(({id}) => id);
 
 /**
- * Work falls due from the day on which its thing, and the lab's first record, were entered. A clock seldom stays wrong for
- * a month in use, so a confirmation made in error leaves older things alone. A log keeps the days that show it was late.
+ * The first day on which the clock is known to have been right again. A clock seldom stays wrong for a month in use, so
+ * there is none while it is still behind older entries: it is then more likely the present time that is mistaken.
  */
-const bringSetUpToToday = ({sql, today}, firstWrongDay) =>
-  sql(
-    `UPDATE record SET created_day = ?1 WHERE created_day > ?1 AND created_day >= ?2
-      AND (type IN ${LIST} OR seq = (SELECT min(seq) FROM record))`,
-    [today, firstWrongDay, JSON.stringify(REGISTERS)],
-  );
-
-/**
- * The first day on which the clock is known to have been right again. There is none while it is still behind entries
- * from before it can have gone wrong, since it is then more likely the present time that is mistaken.
- */
-async function readDayPutRight({sql, now, today}, wrongTime, firstWrongDay) {
+async function readDayPutRight({sql, now, today}, wrongTime) {
+  const firstWrongDay = addMonths(dayOf(wrongTime), -1);
   const [{lastRight}] = await sql(
     `SELECT coalesce(max(at), '') AS lastRight FROM audit WHERE at < ? AND clock_behind IS NULL
       AND seq > (SELECT coalesce(max(seq), 0) FROM audit WHERE action = 'clock_confirmed')`,
@@ -38,6 +28,13 @@ async function readDayPutRight({sql, now, today}, wrongTime, firstWrongDay) {
   ]);
   return lastRight > now ? undefined : earliest(today, at && dayOf(at));
 }
+
+/** Work falls due from the day on which its thing, and the lab's first record, were entered. A log keeps its late days. */
+const bringSetUpTo = ({sql, today}, day) =>
+  sql(
+    `UPDATE record SET created_day = ? WHERE created_day > ? AND (type IN ${LIST} OR seq = (SELECT min(seq) FROM record))`,
+    [day, today, JSON.stringify(REGISTERS)],
+  );
 
 /** A change from a day still to come leaves each day until then to the old values. A group's copies follow their master. */
 async function bringChangesTo(scope, day) {
@@ -66,13 +63,12 @@ export async function confirmClock(scope, reason) {
   if (!wrongTime) {
     throw new RuleError('history.clock.caughtUp');
   }
-  const firstWrongDay = addMonths(dayOf(wrongTime), -1);
-  const dayPutRight = await readDayPutRight(scope, wrongTime, firstWrongDay);
+  const dayPutRight = await readDayPutRight(scope, wrongTime);
   const diff = {wrongTime: [null, wrongTime]};
   await writeAudit(scope, {entity: 'clock', action: 'clock_confirmed', diff, reason: readReason(reason)});
   await scope.sql('UPDATE record SET clock_behind = NULL WHERE clock_behind = ?', [wrongTime]);
-  await bringSetUpToToday(scope, firstWrongDay);
   if (dayPutRight) {
+    await bringSetUpTo(scope, dayPutRight);
     await bringChangesTo(scope, dayPutRight);
   }
 }
