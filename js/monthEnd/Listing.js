@@ -3,13 +3,26 @@ import {monthOf} from '../utilities/Dates';
 import {distinct} from '../utilities/Lists';
 import {SHEET, sheetKindsOf} from './Kinds';
 import {isHistory, readFirstMonth, readOwed, readUnpaused, WHOLE_LAB} from './Owed';
-import {candidatesOf, fill, hasExceptions, NOTHING_LOGGED, outlineOf, readLogReviews, stands} from './Sheets';
+import {
+  candidatesOf,
+  fill,
+  hasExceptions,
+  NOTHING_LOGGED,
+  outlineOf,
+  ownSheetOf,
+  readLogReviews,
+  stands,
+} from './Sheets';
 
 // Which sheets a month has. The Month end screen asks here, and so does the planner behind the Workbench and the gap finder.
 
-/** Every sheet that a kind could have in a month, and whether it `isOwed`, with no contents but those that were signed. */
-export async function outlinesOf(scope, kind, month, {owed, ...signatures}) {
-  return (await candidatesOf(scope, kind, month, signatures.signed)).map(({thing, covered}) => ({
+/**
+ * Every sheet that a kind could have in a month, or `only` those of some things that share none, and whether it `isOwed`.
+ * They have no contents but those that were signed.
+ */
+export async function outlinesOf(scope, kind, month, {owed, only, ...signatures}) {
+  const candidates = only?.map(ownSheetOf) ?? (await candidatesOf(scope, kind, month, signatures.signed));
+  return candidates.map(({thing, covered}) => ({
     ...outlineOf(kind, month, {thing, covered}, signatures),
     isOwed: thing ? covered.some(({id}) => owed.has(id)) : owed.has(undefined),
   }));

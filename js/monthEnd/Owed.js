@@ -23,10 +23,14 @@ export function stretchesOf(kind, {type, id, day, createdDay, values}) {
 
 const readRetirements = readOnce(({records}) => records.find({of: RETIREMENT, withoutLinks: true}));
 
-/** Gives `(month) => Set`: the ids of the things that are owed a sheet in a month from this one on. Retirement ends that. */
-export async function readOwed(scope, kind, firstMonth) {
-  const filter = {of: Object.keys(kind.owedBy), notOver: {endedOn: firstMonth}, withoutLinks: true};
-  const sources = await (kind.owedBy[kind.of] ? readThings(scope, kind.of) : scope.records.find(filter));
+/**
+ * Gives `(month) => Set`: the ids of the things, or of `only` some, that are owed a sheet in a month from this one on.
+ * Retirement ends that.
+ */
+export async function readOwed(scope, kind, firstMonth, only) {
+  const linkedTo = only?.map(({id}) => id);
+  const filter = {of: Object.keys(kind.owedBy), linkedTo, notOver: {endedOn: firstMonth}, withoutLinks: true};
+  const sources = await (kind.owedBy[kind.of] ? (only ?? readThings(scope, kind.of)) : scope.records.find(filter));
   const retirements = sources.some(({values}) => values.device) ? await readRetirements(scope) : [];
   const retiredOn = new Map(retirements.map(({values, day}) => [values.device, day]));
   const stretches = sources.flatMap((source) => stretchesOf(kind, source));

@@ -1,16 +1,19 @@
 import {RETIREMENT} from '../equipment/Status';
 import {typeOf, typesOf} from '../records/definitions/Definitions';
+import {readerAt} from '../records/definitions/Values';
 import {bothSidesOf} from '../records/writing/Changes';
 import {sheetDayOf} from '../signOffs/Coverage';
-import {reachOf} from '../signOffs/Grounds';
+import {isGround, reachOf} from '../signOffs/Grounds';
 import {earliest, startOfMonth} from '../utilities/Dates';
 import {distinct, groupBy, onceEach} from '../utilities/Lists';
 import {coversOf, groundsOfKind, SHEET, sheetKindsOf} from './Kinds';
 import {firstMonthOf, stretchesOf} from './Owed';
+import {isEverShared} from './OwnSheets';
 import {LOG_REVIEWS} from './Sheets';
-import {selectUnsigned, trackOf, tracksFrom} from './Unsigned';
+import {isOwed, selectUnsigned, trackOf, tracksFrom} from './Unsigned';
 
-// Which months a change can give a sheet, or take one from. Each rule here gives tracks for changes of one type.
+// Which months a change can give a sheet, or take one from. Each rule here takes changes of one type, and gives those
+// `tracks` with, if it can tell, the ids of the `things` whose sheets they bear on. A missing id stands for any.
 
 const {covers, restsOn} = typeOf(SHEET).signOff;
 
@@ -36,11 +39,19 @@ async function bySigning(scope, changes) {
       tracks.push(track);
     }
   }
-  return tracks;
+  return {tracks};
 }
 
 const monthsOf = (scope, reviews) =>
   reviews.flatMap(({values}) => sheetKindsOf(scope).map(({log}) => trackOf(values.month, log)));
+
+/** An entry is on the sheet of the device that its series, panel or plan has now. */
+function thingsOfEntries(entries, kinds) {
+  const read = readerAt(covers.find(isGround(entries[0].type)).among);
+  const isSource = (record) => kinds.some(({of, owedBy}) => owedBy[record?.type] && record.type !== of);
+  const sources = distinct(entries.flatMap(({links}) => Object.values(links))).filter(isSource);
+  return distinct([...entries.map(read), ...sources.map(({values}) => values.device)]);
+}
 
 /** One more entry on a sheet that is owed anyway can only take away some other sheet's lapse. */
 async function byEntries(scope, changes, type) {
@@ -48,7 +59,7 @@ async function byEntries(scope, changes, type) {
   const isLate = (entry) => entry && sheetDayOf(scope, entry) < thisMonth;
   const late = changes.filter(({before, after}) => isLate(before) || isLate(after));
   if (late.length === 0) {
-    return [];
+    return {tracks: []};
   }
   const kinds = kindsAround(scope, type);
   const owedSince = onceEach((source) =>
@@ -62,32 +73,35 @@ async function byEntries(scope, changes, type) {
     Object.values(after.links).some((source) => source?.type && owedSince(source) <= sheetDayOf(scope, after));
   const firstDayOf = (some) => earliest(...distinct(bothSidesOf(some).map((entry) => sheetDayOf(scope, entry))));
   const [first, others] = [startOfMonth(firstDayOf(late)), late.filter((change) => !isOneMore(change))];
-  const mayGo = ({isOwed, month, log}) => !isOwed && month >= first && kinds.some((kind) => kind.log === log);
+  const mayGo = (row) => !isOwed(row) && row.month >= first && kinds.some(({log}) => log === row.log);
   const reached = others.length > 0 ? await tracksFrom(scope, firstDayOf(others), kinds) : [];
   // The month under way holds only the sheets that are owed, and no entry but a retirement changes those.
-  return [
+  const tracks = distinct([
     ...tracksOf((await selectUnsigned(scope)).filter(mayGo)),
     ...reached.filter((track) => type === RETIREMENT || track < thisMonth),
-  ];
+  ]);
+  return {tracks, things: tracks.length > 0 ? thingsOfEntries(bothSidesOf(late), kinds) : []};
 }
 
 /** What a thing says from its start, such as when it was last calibrated, also tells of the days before it. */
 async function byGrounds(scope, changes, type) {
   const kinds = kindsAround(scope, type);
-  const days = restsOn
-    .filter(({of}) => of === type)
-    .flatMap((ground) =>
-      changes.map((change) => {
-        const [record] = sidesOf(change);
-        const {from = differs(change, ({day}) => day) && record.day} = reachOf(
-          {...ground, watches: [...ground.watches, 'group']},
-          change,
-        );
-        return kinds[0].of === type && from <= record.day ? earliest(from, firstMonthOf(record)) : from;
-      }),
-    );
+  const grounds = restsOn.filter(({of}) => of === type);
+  const days = grounds.flatMap((ground) =>
+    changes.map((change) => {
+      const [record] = sidesOf(change);
+      const {from = differs(change, ({day}) => day) && record.day} = reachOf(
+        {...ground, watches: [...ground.watches, 'group']},
+        change,
+      );
+      return kinds[0].of === type && from <= record.day ? earliest(from, firstMonthOf(record)) : from;
+    }),
+  );
   const first = earliest(...distinct(days));
-  return first ? tracksFrom(scope, first, kinds) : [];
+  const thingsOf = (change) => (sidesOf(change).some(isEverShared) ? undefined : reachOf(grounds[0], change).things);
+  return first
+    ? {tracks: await tracksFrom(scope, first, kinds), things: distinct(changes.flatMap(thingsOf))}
+    : {tracks: []};
 }
 
 const PLACING_KEYS = ['section', 'group', 'test', 'device'];
@@ -101,13 +115,8 @@ async function byMoves(scope, changes, type) {
   const backDated = changes.map((change) => change.before && change.after && reachOf({watches}, change).from);
   const from = earliest(...distinct(backDated));
   const reviews = from ? await scope.records.find({of: LOG_REVIEWS, period: {from}, withoutLinks: true}) : [];
-  return [
-    ...(moves.length > 0 ? tracksOf(await selectUnsigned(scope)) : []),
-    ...monthsOf(
-      scope,
-      reviews.filter(({values}) => values.section),
-    ),
-  ];
+  const ofSections = reviews.filter(({values}) => values.section);
+  return {tracks: [...(moves.length > 0 ? tracksOf(await selectUnsigned(scope)) : []), ...monthsOf(scope, ofSections)]};
 }
 
 /** A pause, or a lot that a panel is run on, makes work due or excuses it. */
@@ -115,7 +124,7 @@ async function byWiderGrounds(scope, changes, type) {
   const ground = restsOn.find(({of}) => of === type);
   const first = earliest(...distinct(changes.map((change) => reachOf(ground, change).from)));
   const kinds = sheetKindsOf(scope).filter((kind) => groundsOfKind(kind).includes(ground));
-  return first < startOfMonth(scope.today) ? tracksFrom(scope, first, kinds) : [];
+  return {tracks: first < startOfMonth(scope.today) ? await tracksFrom(scope, first, kinds) : []};
 }
 
 const typesIn = (grounds) => distinct(grounds.map(({of}) => of));
@@ -123,7 +132,7 @@ const REGISTERS = typesIn(restsOn.filter(({watches, forAll}) => watches && !forA
 
 const RULES = [
   [SHEET, bySigning],
-  [LOG_REVIEWS, (scope, changes) => monthsOf(scope, bothSidesOf(changes))],
+  [LOG_REVIEWS, (scope, changes) => ({tracks: monthsOf(scope, bothSidesOf(changes))})],
   [typesIn(covers), byEntries],
   [REGISTERS, byGrounds],
   [[...REGISTERS, 'device_group', 'test_menu', 'section'], byMoves],
@@ -132,11 +141,11 @@ const RULES = [
 
 export const BEARING_TYPES = distinct(RULES.flatMap(({types}) => types));
 
-export async function tracksReachedBy(scope, changes) {
+export async function reachesOf(scope, changes) {
   const {type} = changes[0].after ?? changes[0].before;
-  const tracks = [];
+  const reaches = [];
   for (const {rule} of RULES.filter(({types}) => types.includes(type))) {
-    tracks.push(...(await rule(scope, changes, type)));
+    reaches.push(await rule(scope, changes, type));
   }
-  return distinct(tracks);
+  return reaches;
 }

@@ -3,7 +3,7 @@ import {readerAt} from '../records/definitions/Values';
 import {bothSidesOf, isSame} from '../records/writing/Changes';
 import {groundsOf, isGround, reaches, reachOf} from '../signOffs/Grounds';
 import {earliest, startOfMonth} from '../utilities/Dates';
-import {distinct, groupBy} from '../utilities/Lists';
+import {distinct, distinctById, groupBy} from '../utilities/Lists';
 import {SHEET, sheetKindsOf} from './Kinds';
 import {readContents, stands} from './Sheets';
 
@@ -68,7 +68,7 @@ export const reopeningRules = {
       linkedTo: things.every(Boolean) ? things : undefined,
       withoutLinks: true,
     });
-    const reached = [...new Map(signed.map((sheet) => [sheet.id, sheet])).values()].filter((sheet) => {
+    const reached = distinctById(signed).filter((sheet) => {
       const grounds = groundsOf(sheet);
       return stands(sheet) && backDated.some((reach) => grounds.includes(reach.ground) && reaches(reach, sheet));
     });

@@ -3,19 +3,24 @@ import {readMeta, writeMeta} from '../store/Meta';
 import {earliest, startOfMonth} from '../utilities/Dates';
 import {distinct} from '../utilities/Lists';
 import {WHOLE_LAB} from './Owed';
-import {BEARING_TYPES, tracksReachedBy} from './Reach';
+import {replanOwnSheets} from './OwnSheets';
+import {BEARING_TYPES, reachesOf} from './Reach';
 import {selectUnsigned, tracksFrom, UNSIGNED} from './Unsigned';
 
-async function replanMonths(scope, tracks) {
-  if (tracks.length > 0) {
-    await replan(scope, UNSIGNED, tracks);
+async function replanMonths(scope, reaches) {
+  const tracksToPlan = [];
+  for (const {tracks, things} of reaches.filter((reach) => reach.tracks.length > 0)) {
+    tracksToPlan.push(things?.every(Boolean) ? await replanOwnSheets(scope, tracks, things) : tracks);
+  }
+  if (tracksToPlan.length > 0) {
+    await replan(scope, UNSIGNED, distinct(tracksToPlan.flat()));
     await replan(scope, 'monthEnd', [WHOLE_LAB]);
   }
 }
 
 export const replanningRules = {
   for: BEARING_TYPES,
-  afterWrite: async (scope, changes) => replanMonths(scope, await tracksReachedBy(scope, changes)),
+  afterWrite: async (scope, changes) => replanMonths(scope, await reachesOf(scope, changes)),
 };
 
 // The month that was under way when the months were last planned.
@@ -28,7 +33,7 @@ async function turnMonth(scope) {
   const [last, month] = [await readMeta(scope, KEY), startOfMonth(scope.today)];
   // A clock that was put back leaves months that have yet to come.
   const ahead = (await selectUnsigned(scope)).filter((row) => row.month > month).map(({track}) => track);
-  await replanMonths(scope, distinct([...(await tracksFrom(scope, last && earliest(last, month))), ...ahead]));
+  await replanMonths(scope, [{tracks: [...(await tracksFrom(scope, last && earliest(last, month))), ...ahead]}]);
   await notePlanned(scope);
 }
 

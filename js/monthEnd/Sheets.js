@@ -37,6 +37,8 @@ export const readThings = readOnce(async ({records}, of) =>
   records.link(await records.find({of, withoutLinks: true, oldestFirst: true})),
 );
 
+export const ownSheetOf = (thing) => ({thing, covered: [thing]});
+
 /** `[{thing, covered}]`: every sheet that a kind could have in a month. What a shared one was `signed` without has its own. */
 export async function candidatesOf(scope, kind, month, signed) {
   const byThing = groupBy(await readThings(scope, kind.of), (record) => {
@@ -57,7 +59,7 @@ async function candidateFor(scope, kind, month, thing, signed = []) {
     return kind.looseOf && {covered: []};
   }
   if (thing.type === kind.of && sheetThingOf(kind, thing, month) === thing.id) {
-    return {thing, covered: [thing]};
+    return ownSheetOf(thing);
   }
   const isIts = (sheet) => [sheet.thing, ...sheet.covered].some((one) => one?.id === thing.id);
   return (await candidatesOf(scope, kind, month, signed)).find(isIts);
@@ -114,7 +116,7 @@ export async function readOneSheet(scope, {month, log, about}) {
   const candidate = (await candidateFor(scope, kind, month, thing, signatures.signed)) ?? {thing, covered: []};
   // A device may have been put in a group, from an earlier day, since its own sheet was signed.
   const hasOwn = thing?.type === kind.of && signOffAmong(signatures.signed, kind, about);
-  return (await fill(scope, [outlineOf(kind, month, hasOwn ? {thing, covered: [thing]} : candidate, signatures)]))[0];
+  return (await fill(scope, [outlineOf(kind, month, hasOwn ? ownSheetOf(thing) : candidate, signatures)]))[0];
 }
 
 const isOver = ({today}, month) => month < startOfMonth(today);
@@ -131,7 +133,7 @@ export const sheetRules = {
     if (!kind || !isOver(scope, month) || areUnchanged(['log', 'month', 'thing'], record, previous)) {
       return {};
     }
-    const sheet = thing?.type === kind.of ? {thing, covered: [thing]} : await candidateFor(scope, kind, month, thing);
+    const sheet = thing?.type === kind.of ? ownSheetOf(thing) : await candidateFor(scope, kind, month, thing);
     const contents = sheet && (await readContents(scope, kind, month, [sheet]))[0];
     return {contents, covered: sheet?.covered.map(({id}) => id), exceptions: String(contents?.exceptions.length || '')};
   },

@@ -1,7 +1,7 @@
 import {inTimeOrder} from '../records/reading/Order';
 import {PACKED, recordOf} from '../records/reading/RecordQueries';
 import {LIST} from '../store/Sql';
-import {distinct, groupBy} from '../utilities/Lists';
+import {distinct, distinctById, groupBy} from '../utilities/Lists';
 import {ASSESSMENT, AUTHORIZATION, idsOfWork, idsReachedBy} from './PersonStanding';
 import {readTestMenu} from './TestMenu';
 
@@ -27,7 +27,7 @@ async function recordsBearingOn(scope, menu, works, day) {
     ? []
     : distinct(records.map(({values}) => values.test)).filter((test) => test && !named.has(test));
   const others = otherTests.length > 0 ? await latestNaming(scope, otherTests, day) : [];
-  return [...new Map([...records, ...others].map((record) => [record.id, record])).values()];
+  return distinctById([...records, ...others]);
 }
 
 /** Some staff, each with only what `personStanding` needs on a day for works that name a test, a device or a group. */

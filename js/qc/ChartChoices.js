@@ -1,9 +1,10 @@
 import {findChoices} from '../records/LinkChoices';
 import {mySectionFirst} from '../sections/Sections';
+import {distinctById} from '../utilities/Lists';
 import {sortSeries} from './Series';
 import {lotsOfAssay, onDevice} from './SeriesQueries';
 
-const inOrderOnce = (series) => sortSeries(new Map(series.map((one) => [one.id, one])).values());
+const inOrderOnce = (series) => sortSeries(distinctById(series));
 
 const findInUse = ({records}, filter) => records.find({of: 'qc_series', inUse: true, withoutLinks: true, ...filter});
 

@@ -38,12 +38,14 @@ const silenceableTypes = ({planners: {cycles, oneOffs, renewals}}) =>
     .filter(({linkFields}) => linkFields.some((field) => ABOUT_KEYS.includes(field.key)))
     .map(({id}) => id);
 
+export async function replaceTracks(scope, name, tracks, plans) {
+  const removed = await removeTracks(scope, name, tracks);
+  await insertPlans(scope, name, plans, await placePlans(scope, scope.planners[name], plans, removed));
+}
+
 export async function replan(scope, name, tracks) {
-  const planner = scope.planners[name];
   for (const chunk of chunksOf(tracks, TRACKS_AT_ONCE)) {
-    const plans = await planner.plan(scope, chunk);
-    const removed = await removeTracks(scope, name, chunk);
-    await insertPlans(scope, name, plans, await placePlans(scope, planner, plans, removed));
+    await replaceTracks(scope, name, chunk, await scope.planners[name].plan(scope, chunk));
   }
 }
 

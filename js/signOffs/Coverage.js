@@ -10,7 +10,7 @@ import {inNobodysName} from '../records/writing/RecordWriter';
 import {readSections} from '../sections/Sections';
 import {LIST} from '../store/Sql';
 import {addMonths, dayOf, earliest, instantBoundsOf, latest, startOfMonth} from '../utilities/Dates';
-import {distinct, groupBy, onceEach} from '../utilities/Lists';
+import {distinct, distinctById, groupBy, onceEach} from '../utilities/Lists';
 import {changedGrounds, isAmongCovered} from './Grounds';
 
 // A review is a sign-off that `covers` the entries of its `month`. The first change to one of them is noted on the
@@ -32,9 +32,11 @@ const WATCHED = new Map(
     .flatMap((cover) => typesIn([cover]).map((type) => [type, cover.watches])),
 );
 
+const coversOfEntry = ({signOff}, type) => signOff.covers.filter((cover) => typesIn([cover]).includes(type));
+
 /** What reads each value by which reviews choose among a type's entries. */
 const coverReadersOf = onceEach((type) => {
-  const covers = reviewTypes.flatMap(({signOff}) => signOff.covers).filter((cover) => typesIn([cover]).includes(type));
+  const covers = reviewTypes.flatMap((reviewType) => coversOfEntry(reviewType, type));
   return distinct(covers.flatMap(({among = [], match = {}}) => Object.values(match).concat(among))).map(readerAt);
 });
 
@@ -104,10 +106,19 @@ function groupAlike(scope, entries) {
   return [...groupBy(entries, keyOf).values()];
 }
 
+/** A month has a sheet for each thing, so only those of the entries' own things are read. None is older than its month. */
+function armReaching(reviewType, entries, months) {
+  const {among} = coversOfEntry(reviewType, entries[0]?.type)[0] ?? {};
+  const linkedTo = among && distinct(entries.map(readerAt(among)));
+  return {type: reviewType.id, ...(linkedTo?.every(Boolean) && {linkedTo, period: {from: earliest(...months)}})};
+}
+
 export async function noteChanges(scope, changes) {
   const groups = groupAlike(scope, bothSidesOf(changes.filter(bearsOnReviews)));
   const months = distinct(groups.flatMap(([entry]) => [entry.day, sheetDayOf(scope, entry)]).map(startOfMonth));
-  const reviews = await scope.records.find({of: REVIEWS, months, withoutLinks: true});
+  const firsts = groups.map(([entry]) => entry);
+  const arms = reviewTypes.map((reviewType) => armReaching(reviewType, firsts, months));
+  const reviews = distinctById(await scope.records.find({arms, months, withoutLinks: true}));
   const isInSection = await readSectionCover(scope, reviews);
   for (const review of reviews.filter(isSignedOff)) {
     const covers = coverageOf(scope, review, () => true);

@@ -1,5 +1,7 @@
 export const distinct = (items) => [...new Set(items)];
 
+export const distinctById = (items) => [...new Map(items.map((item) => [item.id, item])).values()];
+
 export const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
 /** A Map from each key to its items, in the order first seen. */

@@ -2,7 +2,7 @@ import {t} from '../../locale/Locale';
 import {lotProblems, readLots, wasOpenOn} from '../../reagents/LotStanding';
 import {nameOf} from '../../records/definitions/Describe';
 import {everyValuesOf, valuesOn} from '../../records/history/EffectiveDated';
-import {distinct, groupBy} from '../../utilities/Lists';
+import {distinct, distinctById, groupBy} from '../../utilities/Lists';
 import {pastGap} from '../PastGap';
 
 // A lot has to be opened, and may have QC run on it, in order to be accepted or rejected at all.
@@ -47,7 +47,7 @@ export async function unfitLots(scope, {period, explained, qcWork}) {
     ...(await records.find({of: 'reagent.lot', notOver: {finishedOn: period.from}, withoutLinks: true})),
     ...(await records.getMany(distinct(named.map(({lot}) => lot)), {withoutLinks: true})),
   ];
-  const histories = await readLots(scope, [...new Map(lots.map((lot) => [lot.id, lot])).values()], period);
+  const histories = await readLots(scope, distinctById(lots), period);
   const openings = histories
     .map(({lot}) => ({lot: lot.id, day: lot.values.openedOn, isOpening: true}))
     .filter(({day}) => day && !(day < period.from || day > period.to));

@@ -132,10 +132,8 @@ export async function readQcMonth(scope, sheets, period) {
   };
   const byDevice = groupBy(controls, ({device}) => device?.id);
   const sheetOf = new Map(sheets.flatMap((sheet) => deviceIdsOf(sheet).map((id) => [id, sheet])));
-  const unauthorized = groupBy(
-    await unauthorizedRuns(scope, period, qcWorkOf(controls, await readTestMenu(scope), period)),
-    ({device}) => sheetOf.get(device),
-  );
+  const work = controls.length > 0 ? qcWorkOf(controls, await readTestMenu(scope), period) : [];
+  const unauthorized = groupBy(await unauthorizedRuns(scope, period, work), ({device}) => sheetOf.get(device));
   return sheets.map((sheet) => {
     const own = deviceIdsOf(sheet).flatMap((id) => byDevice.get(id) ?? []);
     return contentsOf({thing: sheet.thing, controls: own, unauthorized: unauthorized.get(sheet) ?? []}, month);

@@ -3,6 +3,7 @@ import {RuleError} from '../../utilities/Errors';
 import {categoryOf, typeOf} from '../definitions/Definitions';
 import {holds} from '../definitions/Values';
 import {typesLinkingTo, typesOnceLinkingTo} from '../reading/LinkQueries';
+import {distinctById} from '../../utilities/Lists';
 
 async function withOwned(scope, owners) {
   const owned = [];
@@ -28,7 +29,7 @@ export async function planRemoval(scope, ids) {
       await guard(scope, record);
     }
   }
-  const records = [...new Map((await withOwned(scope, chosen)).map((record) => [record.id, record])).values()];
+  const records = distinctById(await withOwned(scope, chosen));
   const [dependentType] = [...(await typesLinkingTo(scope, records)), ...(await typesOnceLinkingTo(scope, records))];
   if (dependentType) {
     const {insteadOfDeleting} = typeOf(chosen[0].type);
