@@ -1,5 +1,6 @@
 import {t} from '../../locale/Locale';
 import {typeOf} from '../../records/definitions/Definitions';
+import {selectByValue} from '../../records/reading/RecordQueries';
 import {assess} from '../../records/writing/Assess';
 import {inNobodysName} from '../../records/writing/RecordWriter';
 import {earliest} from '../../utilities/Dates';
@@ -68,11 +69,13 @@ async function shareExpiry(scope, changes) {
   }
   // A name such as "L1" may have served an earlier lot.
   const notOver = {endedOn: earliest(...bearing.map(({after}) => after.day))};
+  const changed = groupBy(bearing, ({after}) => lotKeyOf(after));
+  const isChanged = (lot) => changed.has(lotKeyOf({values: {lot}}));
   const byLot = groupBy(
-    await scope.records.find({of: 'qc_series', notOver, asListed: true, withoutLinks: true}),
+    await selectByValue(scope, {of: 'qc_series', notOver, asListed: true}, 'lot', isChanged),
     lotKeyOf,
   );
-  for (const [key, own] of groupBy(bearing, ({after}) => lotKeyOf(after))) {
+  for (const [key, own] of changed) {
     const series = byLot.get(key) ?? [];
     const follows = ({values}) => values.sharesExpiry || !values.lotExpiry;
     const wasTyped = own.some((change) => isRelabelled(change) && !change.after.values.sharesExpiry);

@@ -74,6 +74,14 @@ export function countByValue({sql}, filter, key) {
   ]);
 }
 
+/** A filter's records whose value under a key `isWanted`. The others are not read out. */
+export async function selectByValue(scope, filter, key, isWanted) {
+  const {union, params} = unionOf(filter, (from) => `SELECT seq, data ${from}`);
+  const statement = `SELECT data ->> ? AS value, group_concat(seq) AS seqs FROM (${union}) GROUP BY 1`;
+  const wanted = (await scope.sql(statement, [key, ...params])).filter(({value}) => isWanted(value));
+  return selectRecords(scope, {...filter, seqs: `[${wanted.map(({seqs}) => seqs)}]`});
+}
+
 function leadOf({subject, name, fieldsByKey}) {
   if (fieldsByKey[(subject ?? name)[0]]?.type !== 'text') {
     return 'NULL';
