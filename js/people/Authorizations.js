@@ -1,7 +1,7 @@
 import {nameOf, textOf} from '../records/definitions/Describe';
 import {isInactive} from '../records/definitions/Values';
 import {inTimeOrder} from '../records/reading/Order';
-import {isSame} from '../records/writing/Changes';
+import {bothSidesOf, isSame} from '../records/writing/Changes';
 import {followChanges} from '../schedules/Planning';
 import {liveTogether} from '../standing/LiveTogether';
 import {readLogs} from '../standing/Logs';
@@ -10,7 +10,7 @@ import {distinct, groupBy} from '../utilities/Lists';
 import {joinParts} from '../utilities/Text';
 import {ASSESSMENT, AUTHORIZATION, grantStanding, isOutlasted, overridesOf} from './PersonStanding';
 import {listStaff} from './Staff';
-import {readTestMenu} from './TestMenu';
+import {idsAround, readTestMenu} from './TestMenu';
 
 /** A Map from each person to their records of the period, and their last before it about each piece of work. */
 async function readByPerson(scope, type, ids, {from}) {
@@ -123,9 +123,9 @@ const PLACING_KEYS = ['device', 'otherDevices', 'group', 'withdrawnOn'];
 /** Whether others carry an authorization's work on depends on which test runs where. */
 export async function replanRenewals(scope, changes) {
   const hasMoved = ({before, after}) => PLACING_KEYS.some((key) => !isSame(before?.values[key], after?.values[key]));
-  const grants = changes.some(hasMoved)
-    ? await scope.records.latestPerSubject(AUTHORIZATION, {withoutLinks: true})
-    : [];
+  const moved = bothSidesOf(changes.filter(hasMoved));
+  const linkedTo = moved.length > 0 && idsAround(await readTestMenu(scope), moved, LAST_DAY);
+  const grants = linkedTo ? await scope.records.find({of: AUTHORIZATION, linkedTo, withoutLinks: true}) : [];
   if (grants.length > 0) {
     await followChanges(
       scope,

@@ -100,3 +100,12 @@ export const readTestMenu = readOnce(async (scope) => {
     },
   };
 });
+
+/** These tests or devices, with the devices and groups whose work can change when they move. */
+export function idsAround(menu, records, day) {
+  const named = records.flatMap(({id, values}) => [id, ...devicesNamedBy(values)]);
+  const groups = new Set(
+    [...records.map(({values}) => values.group), ...named.map((id) => menu.groupOf(id, day))].filter(Boolean),
+  );
+  return distinct([...named, ...groups, ...menu.devicesIn(groups, day)]);
+}
