@@ -38,6 +38,12 @@ const silenceableTypes = ({planners: {cycles, oneOffs, renewals}}) =>
     .filter(({linkFields}) => linkFields.some((field) => ABOUT_KEYS.includes(field.key)))
     .map(({id}) => id);
 
+/** A person is also named by all that they granted, assessed or accepted, none of which they silence. */
+function findAbout(scope, ids) {
+  const anyOf = scope.operators.some(({id}) => id === ids[0]) ? {person: ids} : undefined;
+  return scope.records.find({of: silenceableTypes(scope), linkedTo: ids, anyOf, withoutLinks: true});
+}
+
 export async function replaceTracks(scope, name, tracks, plans) {
   const removed = await removeTracks(scope, name, tracks);
   await insertPlans(scope, name, plans, await placePlans(scope, scope.planners[name], plans, removed));
@@ -59,11 +65,12 @@ async function replanAll(scope, names) {
 export async function followChanges(scope, changes) {
   const records = bothSidesOf(changes);
   if (records[0].category === 'cycle') {
-    return replanAll(scope, pausablePlanners(scope));
+    const isAboutIt = (name) => records.some(({values}) => scope.planners[name].cycles.includes(values.recordType));
+    return replanAll(scope, pausablePlanners(scope).filter(isAboutIt));
   }
   const switched = switchedBy(scope, changes);
   if (switched.length > 0) {
-    records.push(...(await scope.records.find({of: silenceableTypes(scope), linkedTo: switched, withoutLinks: true})));
+    records.push(...(await findAbout(scope, switched)));
   }
   const byType = [...groupBy(records, ({type}) => type)];
   for (const [name, {tracksOf}] of Object.entries(scope.planners)) {
