@@ -3,8 +3,8 @@ import {areUnchanged} from '../records/definitions/Values';
 import {readOnce} from '../records/reading/ReadOnce';
 import {holdersOfKeys} from '../records/reading/RecordQueries';
 import {readThingCover, REVIEWS} from '../signOffs/Coverage';
-import {monthOf, startOfMonth} from '../utilities/Dates';
-import {refuseProblems} from '../utilities/Errors';
+import {earliest, monthOf, startOfMonth} from '../utilities/Dates';
+import {refuseProblems, RuleError} from '../utilities/Errors';
 import {distinct, groupBy} from '../utilities/Lists';
 import {readGoneFailures} from './GoneFailures';
 import {SHEET, sheetKindsOf, sheetThingOf, uniqueKeyOf} from './Kinds';
@@ -119,7 +119,7 @@ export async function readOneSheet(scope, {month, log, about}) {
   return (await fill(scope, [outlineOf(kind, month, hasOwn ? ownSheetOf(thing) : candidate, signatures)]))[0];
 }
 
-const isOver = ({today}, month) => month < startOfMonth(today);
+const isOverOn = (day, month) => month < startOfMonth(day);
 
 export const sheetRules = {
   for: SHEET,
@@ -130,7 +130,7 @@ export const sheetRules = {
       links: {thing},
     } = record;
     const kind = sheetKindsOf(scope).find((one) => one.log === log);
-    if (!kind || !isOver(scope, month) || areUnchanged(['log', 'month', 'thing'], record, previous)) {
+    if (!kind || !isOverOn(scope.today, month) || areUnchanged(['log', 'month', 'thing'], record, previous)) {
       return {};
     }
     const sheet = thing?.type === kind.of ? ownSheetOf(thing) : await candidateFor(scope, kind, month, thing);
@@ -138,15 +138,19 @@ export const sheetRules = {
     return {contents, covered: sheet?.covered.map(({id}) => id), exceptions: String(contents?.exceptions.length || '')};
   },
 
-  check(scope, {values}) {
-    if (values.month && !isOver(scope, values.month)) {
+  // A sheet is looked for only among those dated since its month began, so its own day must be after that month too.
+  check(scope, {values, day}) {
+    if (values.month && !isOverOn(earliest(day, scope.today), values.month)) {
       return {month: {key: 'monthEnd.problems.notOver'}};
     }
     return values.log && values.month && !values.contents ? {thing: {key: 'monthEnd.problems.noSheet'}} : {};
   },
 
-  // Signing again runs no check, and may find exceptions that were not there before.
+  // Signing again runs no check, and may find a clock that has gone back, or exceptions that were not there before.
   afterWrite(scope, changes) {
+    if (changes.some(({after, diff}) => diff?.signedAt?.[1] && !isOverOn(scope.today, after.values.month))) {
+      throw new RuleError('monthEnd.problems.signedEarly');
+    }
     const isUnanswered = ({values}) => values.exceptions && !values.comment && !values.nonconformity;
     if (changes.some(({after}) => after && isSignedOff(after) && isUnanswered(after))) {
       refuseProblems({comment: {key: 'monthEnd.problems.unanswered'}});

@@ -1,7 +1,7 @@
 import {openLab} from '../../js/Lab';
 import {exportBackup, restore} from '../backup/Labs';
 import {addSample} from '../support/Samples';
-import {at, moveClock, openTestLab} from '../support/TestLab';
+import {at, moveClock, openTestLab, problemsOf} from '../support/TestLab';
 
 const MARCH = '2026-03-01';
 
@@ -17,4 +17,32 @@ test('month end is due after a restore under a wrong clock, which is put right w
 
   other.device.clock.set(new Date(at('2026-05-04')));
   expect(await monthsDue(await openLab(other.device))).toEqual([MARCH]);
+});
+
+describe('a sheet is never dated before its month is over', () => {
+  let lab, limit;
+  const readSheet = () => lab.monthEnd.sheet({month: MARCH, log: 'environment', about: limit.id});
+
+  beforeEach(async () => {
+    lab = await openTestLab({today: '2026-03-02'});
+    limit = await addSample(lab, 'env_limit');
+    await moveClock(lab, '2026-04-03');
+  });
+
+  test('by the time that it is given', async () => {
+    const input = {log: 'environment', month: MARCH, thing: limit.id, comment: 'Seen', occurredAt: at('2026-02-10')};
+    expect(await problemsOf(lab.records.add('audit.sheet', input))).toEqual({month: 'monthEnd.problems.notOver'});
+  });
+
+  test('by being signed again under a clock that has gone back', async () => {
+    await lab.monthEnd.sign([await readSheet()], {comment: 'Seen'});
+    const {record} = await readSheet();
+    await lab.signOffs.withdraw(record.id, 'Too soon');
+    await moveClock(lab, '2026-03-20');
+
+    const refusal = {key: 'monthEnd.problems.signedEarly'};
+    await expect(lab.monthEnd.sign([await readSheet()], {comment: 'Seen'})).rejects.toMatchObject(refusal);
+    await expect(lab.signOffs.sign(record.id)).rejects.toMatchObject(refusal);
+    expect(await readSheet()).toMatchObject({isSigned: false, record: {values: {covered: [limit.id]}}});
+  });
 });
