@@ -53,6 +53,17 @@ export async function candidatesOf(scope, kind, month, signed) {
   ];
 }
 
+async function readSignOffs(scope, kind, month, ids) {
+  const keys = ids.map((id) => uniqueKeyOf(kind, month, id));
+  return scope.records.getMany([...(await holdersOfKeys(scope, SHEET, keys)).values()]);
+}
+
+/** A shared sheet that all its things have left since it was signed keeps them, or it could never be signed again. */
+async function asSignedFor(scope, kind, month, thing) {
+  const [record] = await readSignOffs(scope, kind, month, [thing.id]);
+  return record && {thing, covered: record.links.covered};
+}
+
 /** The sheet of a thing, or the one that it shares. */
 async function candidateFor(scope, kind, month, thing, signed = []) {
   if (!thing) {
@@ -62,7 +73,7 @@ async function candidateFor(scope, kind, month, thing, signed = []) {
     return ownSheetOf(thing);
   }
   const isIts = (sheet) => [sheet.thing, ...sheet.covered].some((one) => one?.id === thing.id);
-  return (await candidatesOf(scope, kind, month, signed)).find(isIts);
+  return (await candidatesOf(scope, kind, month, signed)).find(isIts) ?? asSignedFor(scope, kind, month, thing);
 }
 
 /** A signed sheet shows what was signed. Any other has yet to be read. */
@@ -108,9 +119,8 @@ export async function readOneSheet(scope, {month, log, about}) {
   const kind = sheetKindsOf(scope).find((one) => one.log === log);
   const thing = about ? await scope.records.get(about) : undefined;
   const sharedId = thing?.type === kind.of ? sheetThingOf(kind, thing, month) : about;
-  const keys = distinct([about, sharedId]).map((id) => uniqueKeyOf(kind, month, id));
   const signatures = {
-    signed: await scope.records.getMany([...(await holdersOfKeys(scope, SHEET, keys)).values()]),
+    signed: await readSignOffs(scope, kind, month, distinct([about, sharedId])),
     reviewOf: await readLogReviews(scope, [month]),
   };
   const candidate = (await candidateFor(scope, kind, month, thing, signatures.signed)) ?? {thing, covered: []};

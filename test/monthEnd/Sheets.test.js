@@ -153,6 +153,25 @@ test('a device that its group’s sheet was signed without has its own', async (
   ]);
 });
 
+test('a group’s sheet can be signed again after its only device is corrected out of the group', async () => {
+  await begin(feb(27));
+  const group = await addSample(lab, 'device_group');
+  const device = await addSample(lab, 'equipment', {group: group.id});
+  const series = await addSample(lab, 'qc_series', {device: device.id});
+  const result = await lab.records.add('iqc.quantitative', {series: series.id, value: '100'});
+  await endMonth();
+  await lab.monthEnd.sign([await sheetOf('qc', group)], {comment: 'Seen'});
+  await lab.records.update(device.id, {group: null}, SLIP);
+  await lab.records.update(result.id, {value: '101'}, SLIP);
+
+  const sheet = await sheetOf('qc', group);
+  expect(sheet).toMatchObject({isSigned: false, contents: {figures: {results: 1}}});
+  await lab.monthEnd.sign([sheet], {comment: 'Seen'});
+  expect(await lab.schedules.open({sourceType: 'sign_off'})).toEqual([]);
+  expect((await sheetOf('qc', group)).record.values.covered).toEqual([device.id]);
+  expect(await lab.monthEnd.sheets(MONTH)).toMatchObject([{thing: {id: device.id}, isSigned: false}]);
+});
+
 test('the last night’s reading reopens its own month, though it was taken in the next', async () => {
   await begin(feb(28));
   const fridge = await addSample(lab, 'env_limit', {slots: ['morning', 'night']});
