@@ -1,5 +1,6 @@
 import {typeOf} from '../records/definitions/Definitions';
 import {readerAt} from '../records/definitions/Values';
+import {typesUsedAfter} from '../records/reading/RecordQueries';
 import {bothSidesOf, isSame} from '../records/writing/Changes';
 import {groundsOf, isGround, reaches, reachOf} from '../signOffs/Grounds';
 import {earliest, startOfMonth} from '../utilities/Dates';
@@ -44,12 +45,14 @@ export const reopeningRules = {
   async afterWrite(scope, changes) {
     const {type} = changes[0].after ?? changes[0].before;
     const thisMonth = startOfMonth(scope.today);
+    // A sheet that is dated ahead of the clock may be of this month, or a later one.
+    const isSignedAhead = (await typesUsedAfter(scope, [typeOf(SHEET)], scope.today)).length > 0;
     const backDated = GROUNDS.filter(isGround(type)).flatMap((ground) => {
       const all = (ground.watches ? changes : earliestForEachThing(ground, changes)).map((change) =>
         reachOf(ground, change),
       );
       const byThing = groupBy(
-        all.filter(({from}) => from < thisMonth),
+        all.filter(({from}) => from < thisMonth || (from && isSignedAhead)),
         ({things}) => things?.join(),
       );
       return [...byThing.values()].map((own) => ({

@@ -46,3 +46,23 @@ describe('a sheet is never dated before its month is over', () => {
     expect(await readSheet()).toMatchObject({isSigned: false, record: {values: {covered: [limit.id]}}});
   });
 });
+
+test('a sheet that was signed under a clock that ran ahead reopens when the rest of its month is owed more', async () => {
+  const lab = await openTestLab({today: '2026-03-02'});
+  const [device, other] = [await addSample(lab, 'equipment'), await addSample(lab, 'equipment')];
+  for (const {id} of [device, other]) {
+    const series = await addSample(lab, 'qc_series', {device: id, cycleDays: 90});
+    await lab.records.add('iqc.quantitative', {series: series.id, value: '100'});
+  }
+  await moveClock(lab, '2026-04-03');
+  await lab.monthEnd.sign(await lab.monthEnd.sheets(MARCH), {comment: 'Seen'});
+  await moveClock(lab, '2026-03-10');
+
+  await addSample(lab, 'qc_series', {device: device.id});
+
+  await moveClock(lab, '2026-04-03');
+  expect(await lab.monthEnd.sheets(MARCH)).toMatchObject([
+    {thing: {id: device.id}, isSigned: false},
+    {thing: {id: other.id}, isSigned: true},
+  ]);
+});
