@@ -90,3 +90,31 @@ test('it stays signed when an earlier entry or an authorization changes nothing 
 
   expect(await lab.monthEnd.sheets(APRIL)).toMatchObject([{isSigned: true}]);
 });
+
+describe('a signed maintenance sheet reopens when the QC that a repair asked for', () => {
+  async function signAfterRepair() {
+    const bench = await openBench({today: '2026-03-31'});
+    await bench.log('maintenance.plan', {frequency: 'monthly', firstDue: '2026-06-01'});
+    await bench.log('equipment_event.return_to_service', {needsQc: true});
+    await moveClock(bench.lab, '2026-03-31', '12:00');
+    const result = await bench.run();
+    await moveClock(bench.lab, MAY);
+    const readSheet = () => bench.lab.monthEnd.sheet({month: APRIL, log: 'maintenance', about: bench.meter.id});
+    await bench.lab.monthEnd.sign([await readSheet()]);
+    return {...bench, result, readSheet};
+  }
+  const AWAITING_QC = {isSigned: false, contents: {exceptions: [{problem: 'qcAwaited'}]}};
+
+  test('is deleted', async () => {
+    const {lab, result, readSheet} = await signAfterRepair();
+    await lab.records.remove(result.id, 'A mistake');
+    expect(await readSheet()).toMatchObject(AWAITING_QC);
+    expect(await lab.signOffs.changes((await readSheet()).record.id)).toMatchObject({count: 1});
+  });
+
+  test('turns out to have left out a control', async () => {
+    const {addLevel, readSheet} = await signAfterRepair();
+    await addLevel('Level 2', {occurredAt: at('2026-03-30')});
+    expect(await readSheet()).toMatchObject(AWAITING_QC);
+  });
+});
