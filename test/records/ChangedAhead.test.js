@@ -69,3 +69,33 @@ test('a time that is called wrong in error back-dates no change', async () => {
     {from: NEXT_YEAR, max: '12'},
   ]);
 });
+
+test('an authorization that was revoked under next year’s date no longer holds', async () => {
+  const {lab, authorization, matrix} = await openBench({today: SET_UP});
+  await changeAhead(lab, authorization, {revokedOn: NEXT_YEAR});
+  await confirm(lab);
+
+  expect((await lab.records.get(authorization.id)).values).toMatchObject({revokedOn: PUT_RIGHT, current: false});
+  expect(await matrix('device')).not.toContain('authorized');
+});
+
+test('someone who left under next year’s date is no longer authorized from the day after', async () => {
+  const {lab, add, maya, matrix, authorization} = await openBench({today: SET_UP});
+  await changeAhead(lab, await add('personnel.profile', {person: maya}), {leftOn: NEXT_YEAR});
+  await confirm(lab);
+  await moveClock(lab, '2026-03-05');
+
+  expect((await lab.records.get(authorization.id)).values.standing).toBe('left');
+  expect(await matrix('device')).not.toContain('authorized');
+});
+
+test('a group’s control that was ended under next year’s date ends on its devices too', async () => {
+  const lab = await openTestLab({today: SET_UP});
+  const {id: group} = await addSample(lab, 'device_group');
+  await addSample(lab, 'equipment', {group});
+  await changeAhead(lab, await addSample(lab, 'qc_series', {group}), {endedOn: NEXT_YEAR});
+  await confirm(lab);
+
+  const series = await lab.records.find({of: 'qc_series', withMasters: true});
+  expect(series.map(({values}) => values.endedOn)).toEqual([PUT_RIGHT, PUT_RIGHT]);
+});

@@ -58,6 +58,23 @@ async function bringChangesTo(scope, day) {
   }
 }
 
+const ENDINGS = allTypes
+  .filter(({fieldsByKey, inactiveWhen}) => fieldsByKey[inactiveWhen?.field]?.past)
+  .map(({id, inactiveWhen}) => [id, inactiveWhen.field]);
+
+/** Nothing can be revoked, withdrawn or ended from a day still to come, and it would hold until then. */
+async function bringEndingsTo(scope, day) {
+  for (const [type, key] of ENDINGS) {
+    const ended = await scope.sql(
+      "SELECT id FROM record WHERE type = ? AND deleted_at IS NULL AND data ->> 'master' IS NULL AND data ->> ? > ?",
+      [type, key, scope.today],
+    );
+    for (const {id} of ended) {
+      await scope.amend(id, {[key]: day}, {reason: t('history.clock.changeMoved')});
+    }
+  }
+}
+
 export async function confirmClock(scope, reason) {
   const wrongTime = await readClockBehind(scope);
   if (!wrongTime) {
@@ -70,5 +87,6 @@ export async function confirmClock(scope, reason) {
   if (dayPutRight) {
     await bringSetUpTo(scope, dayPutRight);
     await bringChangesTo(scope, dayPutRight);
+    await bringEndingsTo(scope, dayPutRight);
   }
 }
