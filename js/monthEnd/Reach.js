@@ -45,13 +45,7 @@ async function bySigning(scope, changes) {
 const monthsOf = (scope, reviews) =>
   reviews.flatMap(({values}) => sheetKindsOf(scope).map(({log}) => trackOf(values.month, log)));
 
-/** An entry is on the sheet of the device that its series, panel or plan has now. */
-function thingsOfEntries(entries, kinds) {
-  const read = readerAt(covers.find(isGround(entries[0].type)).among);
-  const isSource = (record) => kinds.some(({of, owedBy}) => owedBy[record?.type] && record.type !== of);
-  const sources = distinct(entries.flatMap(({links}) => Object.values(links))).filter(isSource);
-  return distinct([...entries.map(read), ...sources.map(({values}) => values.device)]);
-}
+const thingsOfEntries = (entries) => distinct(entries.map(readerAt(covers.find(isGround(entries[0].type)).among)));
 
 /** One more entry on a sheet that is owed anyway can only take away some other sheet's lapse. */
 async function byEntries(scope, changes, type) {
@@ -80,7 +74,7 @@ async function byEntries(scope, changes, type) {
     ...tracksOf((await selectUnsigned(scope)).filter(mayGo)),
     ...reached.filter((track) => type === RETIREMENT || track < thisMonth),
   ]);
-  return {tracks, things: tracks.length > 0 ? thingsOfEntries(bothSidesOf(late), kinds) : []};
+  return {tracks, things: tracks.length > 0 ? thingsOfEntries(bothSidesOf(late)) : []};
 }
 
 /** What a thing says from its start, such as when it was last calibrated, also tells of the days before it. */

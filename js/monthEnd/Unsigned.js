@@ -7,8 +7,8 @@ import {isHistory, readFirstMonth, readOwed} from './Owed';
 import {fill, readLogReviews} from './Sheets';
 
 // For each month, kind and section that has sheets to sign, the schedule keeps a row with no date, which names the
-// strongest of them. So signing any other changes nothing, and no write reads a month that it cannot reach. A sheet that was
-// withdrawn or has changed is due as that.
+// strongest of them. So signing any other changes nothing, and no write reads a month that it cannot reach. A sheet
+// that was withdrawn or has changed is due as that.
 
 export const UNSIGNED = 'unsignedSheets';
 

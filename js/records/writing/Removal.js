@@ -1,9 +1,9 @@
 import {t, translateDefinition} from '../../locale/Locale';
 import {RuleError} from '../../utilities/Errors';
+import {distinctById} from '../../utilities/Lists';
 import {categoryOf, typeOf} from '../definitions/Definitions';
 import {holds} from '../definitions/Values';
 import {typesLinkingTo, typesOnceLinkingTo} from '../reading/LinkQueries';
-import {distinctById} from '../../utilities/Lists';
 
 async function withOwned(scope, owners) {
   const owned = [];
