@@ -58,17 +58,17 @@ async function bringChangesTo(scope, day) {
   }
 }
 
-const ENDINGS = allTypes
-  .filter(({fieldsByKey, inactiveWhen}) => fieldsByKey[inactiveWhen?.field]?.past)
-  .map(({id, inactiveWhen}) => [id, inactiveWhen.field]);
+// Other ends stay as they were typed, since an earlier one would excuse missed work.
+const ENDINGS = {'competency.authorization': 'revokedOn', 'personnel.profile': 'leftOn'};
 
-/** Nothing can be revoked, withdrawn or ended from a day still to come, and it would hold until then. */
+/** Someone who is revoked or leaves from a day still to come would stay authorized until then. */
 async function bringEndingsTo(scope, day) {
-  for (const [type, key] of ENDINGS) {
-    const ended = await scope.sql(
-      "SELECT id FROM record WHERE type = ? AND deleted_at IS NULL AND data ->> 'master' IS NULL AND data ->> ? > ?",
-      [type, key, scope.today],
-    );
+  for (const [type, key] of Object.entries(ENDINGS)) {
+    const ended = await scope.sql('SELECT id FROM record WHERE type = ? AND deleted_at IS NULL AND data ->> ? > ?', [
+      type,
+      key,
+      scope.today,
+    ]);
     for (const {id} of ended) {
       await scope.amend(id, {[key]: day}, {reason: t('history.clock.changeMoved')});
     }

@@ -85,9 +85,18 @@ export async function reviewReadings({lab, model, dice}) {
   }
 }
 
-export async function confirmClock({lab}) {
+/** A revocation or a leaving day that is still to come is either kept or brought to a day that has begun. */
+export async function confirmClock({lab, model}) {
   await lab.history.confirmClock('The date was mistyped');
   expect(await lab.history.clockBehind()).toBeNull();
+  const {today} = lab.store.getState();
+  for (const key of ['revokedOn', 'leftOn']) {
+    for (const {id, input} of model.entries.filter((entry) => entry.input[key] > today)) {
+      const stored = (await lab.records.get(id)).values[key];
+      expect(stored === input[key] || stored <= today).toBe(true);
+      input[key] = stored;
+    }
+  }
 }
 
 /** What each write noted on the reviews is what the audit log says has changed under them. */
